@@ -1,0 +1,28 @@
+import cors from 'cors';
+import express from 'express';
+import { createApp } from '../../server/app.js';
+import { runAllJobs } from './dependencies.js';
+
+/** Wraps the API with CORS for the browser preview, and with /dev routes that control the fakes. */
+export function createDevApp(dependencies) {
+  const { clock, mailer } = dependencies;
+  const app = express();
+  app.use(cors({ origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/, exposedHeaders: ['X-Server-Time'], maxAge: 600 }));
+
+  app.get('/dev/clock', (request, response) => response.json({ now: clock.now() }));
+
+  app.put('/dev/clock', express.json(), (request, response) => {
+    clock.setTime(request.body.now);
+    response.json({ now: clock.now() });
+  });
+
+  app.post('/dev/jobs', async (request, response) => {
+    await runAllJobs(dependencies);
+    response.status(204).end();
+  });
+
+  app.get('/dev/mail', (request, response) => response.json({ items: mailer.sentEmails }));
+
+  app.use(createApp(dependencies));
+  return app;
+}

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+const requiredText = z.string({ error: 'is required' }).min(1, 'is required');
+
+const environmentSchema = z.object({
+  DATABASE_URL: requiredText,
+  MEDIA_DIRECTORY: requiredText,
+  SMTP_URL: requiredText.regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://'),
+  MAIL_FROM: requiredText,
+  ENCRYPTION_KEY: requiredText.regex(/^[0-9a-f]{64}$/i, 'must be 64 hexadecimal digits'),
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  HOST: z.string().default('0.0.0.0'),
+  // Express takes a proxy count or a comma-separated list of proxy addresses.
+  TRUST_PROXY: z.union([z.coerce.number().int().min(0), z.string()]).default(0),
+});
+
+/** Returns the server's settings. Throws an error that names each missing or invalid variable. */
+export function readConfig(environment) {
+  const { data, error } = environmentSchema.safeParse(environment);
+  if (error) {
+    const problems = error.issues.map((issue) => `${issue.path[0]} ${issue.message}`);
+    throw new Error(`Invalid configuration: ${problems.join('; ')}`);
+  }
+  return {
+    databaseUrl: data.DATABASE_URL,
+    mediaDirectory: data.MEDIA_DIRECTORY,
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
+    encryptionKey: data.ENCRYPTION_KEY,
+    port: data.PORT,
+    host: data.HOST,
+    trustProxy: data.TRUST_PROXY,
+  };
+}

@@ -1,0 +1,21 @@
+import { BadRequestError } from '../http/errors.js';
+
+const CURSOR_SEPARATOR = '_';
+
+/** Returns the sort values in `cursor`, parsed with `valueSchemas`, or one null per schema for the first page. */
+export function parseCursor(cursor, valueSchemas) {
+  if (!cursor) return valueSchemas.map(() => null);
+
+  const values = cursor.split(CURSOR_SEPARATOR);
+  return valueSchemas.map((schema, index) => {
+    const result = schema.safeParse(values[index]);
+    if (!result.success) throw new BadRequestError('invalid_input', 'cursor must be a nextCursor of this list');
+    return result.data;
+  });
+}
+
+/** Builds a list response from `rows`, which were selected with `LIMIT limit + 1`. */
+export function buildPage(rows, limit, getSortValues = (row) => [row.id]) {
+  const items = rows.slice(0, limit);
+  return { items, nextCursor: rows.length > limit ? getSortValues(items.at(-1)).join(CURSOR_SEPARATOR) : null };
+}

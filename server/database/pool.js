@@ -1,0 +1,49 @@
+import pg from 'pg';
+
+const POOL_SIZE = 10;
+const CONNECTION_TIMEOUT_MS = 5000;
+const DATE_ARRAY_OID = 1182;
+const TEXT_ARRAY_OID = 1009;
+
+/** Parses columns into the API's own types: dates and instants as ISO strings, bigint and numeric as numbers. */
+function createTypeParsers() {
+  const { builtins, getTypeParser } = pg.types;
+  const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ);
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+  types.setTypeParser(builtins.DATE, String);
+  types.setTypeParser(DATE_ARRAY_OID, getTypeParser(TEXT_ARRAY_OID));
+  types.setTypeParser(builtins.INT8, Number);
+  types.setTypeParser(builtins.NUMERIC, Number);
+  return types;
+}
+
+export function createPool(databaseUrl, logger) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types: createTypeParsers(),
+  });
+  // Without these listeners a dropped connection is an uncaught exception.
+  const logConnectionError = (error) => logger.warn(`PostgreSQL connection failed: ${error.message}`);
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+/** Runs `callback(client)` in one transaction and returns its result after the commit. */
+export async function runTransaction(pool, callback) {
+  const client = await pool.connect();
+  try {
+    await client.query('BEGIN');
+    const result = await callback(client);
+    await client.query('COMMIT');
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK');
+    throw error;
+  } finally {
+    client.release();
+  }
+}

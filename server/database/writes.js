@@ -1,0 +1,53 @@
+// The replay and conflict rules of queued writes. Call these inside a transaction.
+import { ConflictError, ForbiddenError, NotFoundError } from '../http/errors.js';
+import { findRow, insertRow, lockRow, updateRow } from './rows.js';
+
+/**
+ * Inserts a row with a client-generated id. A replay returns the stored row with `isApplied` false.
+ * Throws 403 when the id belongs to another company or store, so that the response never exposes that row.
+ */
+export async function insertOnce(client, tableName, fields) {
+  const insertedRow = await insertRow(client, tableName, fields);
+  if (insertedRow) return { row: insertedRow, isApplied: true };
+
+  const storedRow = await findRow(client, tableName, fields.id);
+  if (!storedRow) {
+    throw new ConflictError('duplicate', `${tableName} already has a row with these unique values under another id`);
+  }
+  if (storedRow.companyId !== fields.companyId || storedRow.storeId !== fields.storeId) {
+    throw new ForbiddenError(`id ${fields.id} belongs to another company or store`);
+  }
+  return { row: storedRow, isApplied: false };
+}
+
+function requireBaseVersion(row, baseVersion) {
+  if (baseVersion !== undefined && baseVersion !== row.version) {
+    throw new ConflictError('stale_edit', `baseVersion is ${baseVersion}, but the stored version is ${row.version}`, {
+      version: row.version,
+    });
+  }
+}
+
+/**
+ * Applies `fields` and increments `version`. A replayed `writeId` returns the stored row with `isApplied` false.
+ * Throws 409 when `baseVersion` is stale and 404 when the row is deleted.
+ */
+export async function updateVersioned(client, tableName, id, { writeId, baseVersion, ...fields }) {
+  const previousRow = await lockRow(client, tableName, id);
+  const isReplay = writeId && !(await insertRow(client, 'applied_writes', { recordId: id, writeId }));
+  if (isReplay) return { row: previousRow, previousRow, isApplied: false };
+
+  if (!previousRow || previousRow.deletedAt) throw new NotFoundError(`${tableName} row ${id} is deleted`);
+  requireBaseVersion(previousRow, baseVersion);
+  const row = await updateRow(client, tableName, id, { ...fields, version: previousRow.version + 1 });
+  return { row, previousRow, isApplied: true };
+}
+
+/** Sets `deletedAt`. Deleting a deleted row succeeds with `isApplied` false. Throws 409 when `baseVersion` is stale. */
+export async function deleteVersioned(client, tableName, id, { baseVersion, deletedAt }) {
+  const previousRow = await lockRow(client, tableName, id);
+  if (previousRow.deletedAt) return { row: previousRow, isApplied: false };
+
+  requireBaseVersion(previousRow, baseVersion);
+  return { row: await updateRow(client, tableName, id, { deletedAt }), isApplied: true };
+}

@@ -1,0 +1,19 @@
+import { createHash, randomBytes, randomInt } from 'node:crypto';
+
+// No 0, 1, I, L or O, which are easy to misread.
+const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+const CODE_LENGTH = 10;
+const TOKEN_BYTES = 32;
+
+export function createSessionToken() {
+  return randomBytes(TOKEN_BYTES).toString('base64url');
+}
+
+/** Returns a random invite or reset code that a person can type. */
+export function createOneTimeCode() {
+  return Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
+}
+
+export function hashSecret(secret) {
+  return createHash('sha256').update(secret).digest();
+}

@@ -1,0 +1,43 @@
+import { once } from 'node:events';
+import pino from 'pino';
+import { createCipher } from './adapters/cipher.js';
+import { systemClock } from './adapters/clock.js';
+import { createMediaStorage } from './adapters/mediaStorage.js';
+import { createSmtpMailer } from './adapters/smtpMailer.js';
+import { createApp } from './app.js';
+import { readConfig } from './config.js';
+import { migrateDatabase } from './database/migrate.js';
+import { createPool } from './database/pool.js';
+import { startJobs } from './jobs.js';
+
+const logger = pino();
+
+async function serveUntilSignal() {
+  const config = readConfig(process.env);
+  const pool = createPool(config.databaseUrl, logger);
+  const dependencies = {
+    pool,
+    logger,
+    clock: systemClock,
+    cipher: createCipher(config.encryptionKey),
+    mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
+    mediaStorage: createMediaStorage(config.mediaDirectory),
+  };
+
+  await migrateDatabase(dependencies);
+  const jobRunner = await startJobs(dependencies);
+  const server = createApp(dependencies).set('trust proxy', config.trustProxy).listen(config.port, config.host);
+  await once(server, 'listening');
+  logger.info({ host: config.host, port: server.address().port }, 'Listening');
+
+  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  await Promise.all([once(server.close(), 'close'), jobRunner.stop()]);
+  await pool.end();
+}
+
+try {
+  await serveUntilSignal();
+} catch (error) {
+  logger.fatal(error);
+  process.exit(1);
+}

@@ -1,0 +1,15 @@
+import { addMember, createCompany, createStore, signUpUser } from '../../dev/demo/accounts.js';
+
+/** Monday 2026-03-02, 07:00 in São Paulo. */
+export const TEST_START_TIME = '2026-03-02T10:00:00.000Z';
+
+/** Creates a company with two stores. `manager` and `staff` belong to `store` only. People are API clients. */
+export async function createTeam({ apiUrl }) {
+  const owner = await signUpUser(apiUrl);
+  const company = await createCompany(owner);
+  const store = await createStore(owner, company, { name: 'Centro' });
+  const otherStore = await createStore(owner, company, { name: 'Manaus', timezone: 'America/Manaus' });
+  const manager = await addMember(owner, 'manager', [store], { name: 'Marcos Lima' });
+  const staff = await addMember(owner, 'staff', [store], { name: 'Ana Souza' });
+  return { company, store, otherStore, owner, manager, staff };
+}

@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import pino from 'pino';
+import { createApiClient } from '../../dev/server/apiClient.js';
+import { dropDatabase } from '../../dev/server/databases.js';
+import { createDevDependencies, runAllJobs } from '../../dev/server/dependencies.js';
+import { createDevApp } from '../../dev/server/devApp.js';
+import { TEST_START_TIME } from './team.js';
+
+/** Starts the API on a loopback port with a database of its own. `overrides` replaces dependencies. */
+export async function startTestServer(overrides = {}) {
+  const databaseName = `prumo_test_${randomUUID().replaceAll('-', '')}`;
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'prumo-media-'));
+  const logger = pino({ level: 'error' }, process.stderr);
+  const dependencies = { ...(await createDevDependencies({ databaseName, mediaDirectory, logger })), ...overrides };
+  dependencies.clock.setTime(TEST_START_TIME);
+
+  const httpServer = createDevApp(dependencies).listen(0, '127.0.0.1');
+  await once(httpServer, 'listening');
+  const apiUrl = `http://127.0.0.1:${httpServer.address().port}`;
+
+  return {
+    ...dependencies,
+    dependencies,
+    databaseName,
+    mediaDirectory,
+    apiUrl,
+    anonymous: createApiClient(apiUrl),
+    runJobs: () => runAllJobs(dependencies),
+    async stop() {
+      httpServer.close();
+      httpServer.closeAllConnections();
+      await dependencies.pool.end();
+      await dropDatabase(databaseName);
+      await rm(mediaDirectory, { recursive: true, force: true });
+    },
+  };
+}
