@@ -1,0 +1,70 @@
+import AppError from '../utils/AppError';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+/**
+ * Builds the HTTP client. A failed call rejects with an AppError whose `status` is null unless this API answered.
+ * `onResult(status)` is called after each call, with null when the API was not reached.
+ */
+export default function createApiClient({ adapters, clock, token, onResult }) {
+  const { config, http } = adapters;
+  const authorizationHeaders = token ? { Authorization: `Bearer ${token}` } : {};
+
+  async function fetchResult(path, init) {
+    const sentAt = adapters.clock.now();
+    const response = await http.fetch(config.apiUrl + path, init);
+    const serverTime = response.headers.get('X-Server-Time');
+    // A captive portal or a proxy answers without this header, with any status.
+    if (!serverTime) throw new Error(`status ${response.status} without X-Server-Time`);
+
+    clock.recordServerTime(serverTime, sentAt);
+    if (!response.ok) return { status: response.status, error: (await response.json()).error };
+    return { status: response.status, body: response.status === 204 ? null : await response.json() };
+  }
+
+  async function fetchWithTimeout(path, init, timeoutMs) {
+    const controller = new AbortController();
+    const timer = adapters.clock.setTimeout(() => controller.abort(), timeoutMs);
+    try {
+      const headers = { ...authorizationHeaders, ...init.headers };
+      return await fetchResult(path, { ...init, headers, signal: controller.signal });
+    } catch (error) {
+      const code = controller.signal.aborted ? 'timeout' : 'network';
+      return { status: null, error: { code, message: `${init.method} ${path} failed: ${error.message}` } };
+    } finally {
+      adapters.clock.clearTimeout(timer);
+    }
+  }
+
+  async function sendRequest(path, init, timeoutMs = REQUEST_TIMEOUT_MS) {
+    const { status, body, error } = await fetchWithTimeout(path, init, timeoutMs);
+    onResult?.(status);
+    if (error) throw new AppError(error.code, error.message, { status, details: error.details });
+    return body;
+  }
+
+  function sendJson(method, path, body) {
+    const content = body && { headers: { 'Content-Type': 'application/json' }, body: JSON.stringify(body) };
+    return sendRequest(path, { method, ...content });
+  }
+
+  /** Posts `uploadPart`, from the photoFiles or documentPicker adapter, as the multipart field `file`. */
+  function uploadFile(path, uploadPart, textFields = {}) {
+    const body = http.createFormData();
+    Object.entries(textFields).forEach(([name, value]) => body.append(name, value));
+    body.append('file', uploadPart);
+    return sendRequest(path, { method: 'POST', body }, UPLOAD_TIMEOUT_MS);
+  }
+
+  return {
+    sendJson,
+    uploadFile,
+    get: (path) => sendJson('GET', path),
+    post: (path, body) => sendJson('POST', path, body),
+    put: (path, body) => sendJson('PUT', path, body),
+    delete: (path, body) => sendJson('DELETE', path, body),
+    /** Returns an expo-image `source` for an authenticated path. */
+    getImageSource: (path) => ({ uri: config.apiUrl + path, headers: authorizationHeaders }),
+  };
+}

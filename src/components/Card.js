@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+import { SIZES, useTheme } from '../theme';
+import Touchable from './Touchable';
+
+/** `stripe` is the theme colour name of the status stripe: done, pending, late or missed. */
+export default function Card({ stripe, onPress, style, ...viewProps }) {
+  const { colors } = useTheme();
+  const cardStyle = [
+    styles.card,
+    { backgroundColor: colors.card, boxShadow: `0 1px 4px ${colors.shadow}` },
+    stripe && [styles.striped, { borderLeftColor: colors[stripe] }],
+    style,
+  ];
+  return onPress ? (
+    <Touchable onPress={onPress} style={cardStyle} {...viewProps} />
+  ) : (
+    <View style={cardStyle} {...viewProps} />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SIZES.gutter, gap: 8, borderRadius: SIZES.cardRadius },
+  striped: { borderLeftWidth: 6 },
+});

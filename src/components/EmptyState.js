@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { SIZES, useTheme } from '../theme';
+import AppText from './AppText';
+import Button from './Button';
+import Icon from './Icon';
+
+export default function EmptyState({ icon, title, message, actionLabel, onAction }) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.container}>
+      <View style={[styles.iconCircle, { backgroundColor: colors.surface }]}>
+        <Icon name={icon} color="primary" size={36} />
+      </View>
+      <AppText variant="heading" isCentered>
+        {title}
+      </AppText>
+      {message ? (
+        <AppText color="secondaryText" isCentered>
+          {message}
+        </AppText>
+      ) : null}
+      {onAction && <Button variant="secondary" isCompact label={actionLabel} onPress={onAction} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignItems: 'center',
+    alignSelf: 'center',
+    maxWidth: 420,
+    gap: SIZES.gap,
+    paddingHorizontal: 8,
+    paddingVertical: 28,
+  },
+  iconCircle: { width: 72, height: 72, borderRadius: 36, alignItems: 'center', justifyContent: 'center' },
+});

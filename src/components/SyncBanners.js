@@ -1,0 +1,44 @@
+import { isClockSkewed } from '@prumo/domain/time';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useDeviceSelector } from '../hooks/useDevice';
+import { selectIsOnline } from '../state/connection/slice';
+import { selectFailedGroupIds, selectUnsentCount } from '../state/queue/slice';
+import { SIZES } from '../theme';
+import Banner from './Banner';
+
+/** Tells the user about a missing connection, unsent items and a wrong device clock. */
+export default function SyncBanners() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useSelector(selectIsOnline);
+  const unsentCount = useSelector(selectUnsentCount);
+  const failedCount = useSelector((state) => selectFailedGroupIds(state).size);
+  const isClockWrong = useDeviceSelector((state) => isClockSkewed(state.clockOffsetMs));
+  const messageParts = [
+    !isOnline && t('sync.offline'),
+    unsentCount > 0 && t('sync.unsent', { count: unsentCount }),
+    failedCount > 0 && t('sync.failed', { count: failedCount }),
+  ].filter(Boolean);
+
+  if (messageParts.length === 0 && !isClockWrong) return null;
+  return (
+    <View style={styles.banners}>
+      {messageParts.length > 0 && (
+        <Banner
+          variant={failedCount > 0 ? 'error' : 'warning'}
+          icon={isOnline ? 'cloud-upload-outline' : 'cloud-off-outline'}
+          message={messageParts.join(' · ')}
+          onPress={() => navigation.navigate('UnsentItems')}
+        />
+      )}
+      {isClockWrong && <Banner icon="clock-alert-outline" message={t('sync.clockWrong')} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banners: { gap: 8, paddingHorizontal: SIZES.gutter, paddingTop: SIZES.gap },
+});

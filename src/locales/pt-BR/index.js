@@ -1,0 +1,27 @@
+import auth from './auth.json';
+import common from './common.json';
+import finance from './finance.json';
+import inventory from './inventory.json';
+import invoices from './invoices.json';
+import labels from './labels.json';
+import monitoring from './monitoring.json';
+import notifications from './notifications.json';
+import planning from './planning.json';
+import run from './run.json';
+import settings from './settings.json';
+import stores from './stores.json';
+
+export default [
+  common,
+  auth,
+  stores,
+  planning,
+  run,
+  monitoring,
+  labels,
+  inventory,
+  finance,
+  invoices,
+  notifications,
+  settings,
+];

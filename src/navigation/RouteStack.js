@@ -1,0 +1,22 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useTheme } from '../theme';
+
+const Stack = createStackNavigator();
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+/** A stack of `routes` that starts on the first one. `children` render beside it and can navigate. */
+export default function RouteStack({ routes, children }) {
+  const { colors, colorScheme } = useTheme();
+  const theme = { ...DefaultTheme, dark: colorScheme === 'dark', colors: { ...DefaultTheme.colors, ...colors } };
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        {routes.map(({ name, component, navigationKey }) => (
+          <Stack.Screen key={name} name={name} component={component} navigationKey={navigationKey} />
+        ))}
+      </Stack.Navigator>
+      {children}
+    </NavigationContainer>
+  );
+}

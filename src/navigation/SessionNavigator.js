@@ -1,0 +1,15 @@
+import useActiveStore from '../hooks/useActiveStore';
+import HomeScreen from '../screens/home/HomeScreen';
+import listFeatureRoutes from './listFeatureRoutes';
+import RouteStack from './RouteStack';
+
+const HOME_ROUTE = { name: 'Home', component: HomeScreen };
+
+export default function SessionNavigator() {
+  const store = useActiveStore();
+  // A store-bound screen closes when the active store changes, so a form never saves into another store.
+  const routes = listFeatureRoutes(store?.role).map((route) =>
+    route.roles ? { ...route, navigationKey: store.id } : route,
+  );
+  return <RouteStack routes={[HOME_ROUTE, ...routes]} />;
+}

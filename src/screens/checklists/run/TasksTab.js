@@ -1,0 +1,5 @@
+import HomeLayout from '../../home/HomeLayout';
+
+export default function TasksTab() {
+  return <HomeLayout />;
+}

@@ -1,0 +1,20 @@
+import { ALL_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
+
+const HOME_TABS = [
+  { name: 'tasks', icon: 'clipboard-check-outline', roles: ['staff'] },
+  { name: 'today', icon: 'view-dashboard-outline', roles: MANAGER_ROLES },
+  { name: 'labels', icon: 'label-outline', roles: ALL_ROLES },
+  { name: 'inventory', icon: 'package-variant-closed', roles: ALL_ROLES },
+  { name: 'finance', icon: 'cash-multiple', roles: MANAGER_ROLES },
+  { name: 'more', icon: 'dots-horizontal', roles: ALL_ROLES },
+];
+
+export function listHomeTabs(role) {
+  return HOME_TABS.filter((tab) => tab.roles.includes(role));
+}
+
+/** Returns the tab `tabName`, or the role's first tab when the role does not have it. */
+export function getActiveTab(role, tabName) {
+  const tabs = listHomeTabs(role);
+  return tabs.find((tab) => tab.name === tabName) ?? tabs[0];
+}

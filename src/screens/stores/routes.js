@@ -1,0 +1,3 @@
+import StorePickerScreen from './StorePickerScreen';
+
+export default [{ name: 'StorePicker', component: StorePickerScreen }];

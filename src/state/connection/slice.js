@@ -1,0 +1,29 @@
+import { createAction, createSlice } from '@reduxjs/toolkit';
+
+/** Dispatched on start, sign-in, foreground, reconnect and "send now". Ends retry delays and refreshes data. */
+export const syncRequested = createAction('connection/syncRequested');
+
+const connectionSlice = createSlice({
+  name: 'connection',
+  // isOnline is for display. It never prevents a request, because NetInfo can be wrong either way.
+  initialState: { isOnline: true, isForeground: true, syncCount: 0 },
+  reducers: {
+    onlineChanged(state, { payload }) {
+      state.isOnline = payload;
+    },
+    foregroundChanged(state, { payload }) {
+      state.isForeground = payload;
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(syncRequested, (state) => {
+      state.syncCount += 1;
+    }),
+});
+
+export const { onlineChanged, foregroundChanged } = connectionSlice.actions;
+export default connectionSlice.reducer;
+
+export const selectIsOnline = (state) => state.connection.isOnline;
+export const selectIsForeground = (state) => state.connection.isForeground;
+export const selectSyncCount = (state) => state.connection.syncCount;

@@ -1,0 +1,1 @@
+export const getMembersSource = (companyId) => ({ path: `/members?company=${companyId}` });

@@ -1,0 +1,75 @@
+import { buffers } from 'redux-saga';
+import { actionChannel, call, debounce, fork, put, putResolve, race, select, take } from 'redux-saga/effects';
+import { reportUnexpectedError, serializeError } from '../../utils/AppError';
+import { selectSyncCount, syncRequested } from '../connection/slice';
+import { delayOnClock } from '../effects';
+import { listsInvalidated } from '../lists/slice';
+import { computeRetryDelayMs, findNextBatches } from './scheduling';
+import { itemsRemoved, itemsSaved, itemsUpdated, selectQueueItems } from './slice';
+import { acknowledgeItems, markItemsFailed } from './thunks';
+
+const REFRESH_DEBOUNCE_MS = 300;
+
+/** The uploader of kind `request`. */
+export async function sendQueuedRequest({ api }, [{ request }]) {
+  await api.sendJson(request.method, request.path, request.body);
+}
+
+const getItemIds = (batch) => batch.map((item) => item.id);
+const updateBatch = (batch, fields) => put(itemsUpdated({ itemIds: getItemIds(batch), fields }));
+
+// A 401 ends the session, and the items are sent after the next sign-in.
+const isRejection = (error) => error.status >= 400 && error.status < 500 && error.status !== 401;
+
+function* sendBatch(services, uploaders, batch) {
+  try {
+    const changes = yield call(uploaders[batch[0].kind], services, batch);
+    yield putResolve(acknowledgeItems(getItemIds(batch), changes ?? []));
+  } catch (error) {
+    if (!isRejection(error)) throw error;
+    if (batch.length === 1) {
+      yield putResolve(markItemsFailed(batch, serializeError(error)));
+    } else {
+      // Sent one by one, only the rejected items fail.
+      yield updateBatch(batch, { status: 'waiting', batchKey: null });
+    }
+  }
+}
+
+function* sendBatchOrScheduleRetry(services, uploaders, batch) {
+  const initialSyncCount = yield select(selectSyncCount);
+  try {
+    yield call(sendBatch, services, uploaders, batch);
+  } catch (error) {
+    reportUnexpectedError(services.adapters, error);
+    if ((yield select(selectSyncCount)) !== initialSyncCount) {
+      // The phone reconnected while the request was in flight on the old connection.
+      yield updateBatch(batch, { status: 'waiting' });
+      return;
+    }
+    const failureCount = batch[0].failureCount + 1;
+    yield updateBatch(batch, { status: 'delayed', failureCount, error: serializeError(error) });
+    const [hasElapsed] = yield race([
+      delayOnClock(services, computeRetryDelayMs(failureCount)),
+      take(syncRequested.type),
+    ]);
+    if (hasElapsed) yield updateBatch(batch, { status: 'waiting' });
+  }
+}
+
+function* invalidateLists() {
+  yield put(listsInvalidated());
+}
+
+/** Uploads the queue. `uploaders[kind](services, batch)` sends one batch and may return record changes to save. */
+export default function* runUploadQueue(services, uploaders) {
+  yield debounce(REFRESH_DEBOUNCE_MS, itemsRemoved.type, invalidateLists);
+  const queueChanges = yield actionChannel([itemsSaved.type, itemsUpdated.type, itemsRemoved.type], buffers.sliding(1));
+  while (true) {
+    for (const batch of findNextBatches(yield select(selectQueueItems))) {
+      yield updateBatch(batch, { status: 'sending' });
+      yield fork(sendBatchOrScheduleRetry, services, uploaders, batch);
+    }
+    yield take(queueChanges);
+  }
+}

@@ -1,0 +1,62 @@
+import { configureStore } from '@reduxjs/toolkit';
+import createApiClient from '../api/createApiClient';
+import createCorrectedClock from '../api/createCorrectedClock';
+import { createI18n, resolveLocale } from '../locales';
+import { restoreSessions } from './device/sessionThunks';
+import deviceReducer, { clockOffsetMeasured, deviceRestored, startStatusChanged } from './device/slice';
+
+const DEVICE_STATE_KEY = 'device';
+const runtimesByAdapters = new WeakMap();
+
+function createRuntime(adapters) {
+  const { preferenceStorage, crashReporter, system } = adapters;
+  const sessions = new Map();
+  const i18n = createI18n();
+  const clock = createCorrectedClock(adapters.clock, {
+    getOffsetMs: () => deviceStore.getState().clockOffsetMs,
+    setOffsetMs: (offsetMs) => deviceStore.dispatch(clockOffsetMeasured(offsetMs)),
+  });
+  const services = { adapters, clock, i18n, sessions, api: createApiClient({ adapters, clock }) };
+  const deviceStore = configureStore({
+    reducer: deviceReducer,
+    middleware: (getDefaultMiddleware) => getDefaultMiddleware({ thunk: { extraArgument: services } }),
+  });
+
+  deviceStore.subscribe(function applyLanguage() {
+    const locale = resolveLocale(deviceStore.getState().preferences.language, system.getLanguageTags());
+    if (locale !== i18n.language) i18n.changeLanguage(locale);
+  });
+
+  deviceStore.subscribe(function saveDeviceState() {
+    const { startStatus, ...savedState } = deviceStore.getState();
+    if (startStatus !== 'started') return;
+    preferenceStorage.setItem(DEVICE_STATE_KEY, JSON.stringify(savedState)).catch(crashReporter.recordError);
+  });
+
+  let startPromise = null;
+  async function restoreDevice() {
+    try {
+      deviceStore.dispatch(deviceRestored(JSON.parse(await preferenceStorage.getItem(DEVICE_STATE_KEY))));
+      await deviceStore.dispatch(restoreSessions());
+      deviceStore.dispatch(startStatusChanged('started'));
+    } catch (error) {
+      startPromise = null;
+      crashReporter.recordError(error);
+      deviceStore.dispatch(startStatusChanged('failed'));
+    }
+  }
+
+  return {
+    ...services,
+    deviceStore,
+    /** Opens the session of each signed-in account, once. After a failure it can be called again. */
+    start: () => (startPromise ??= restoreDevice()),
+    stop: () => Promise.all([...sessions.values()].map((session) => session.close())),
+  };
+}
+
+/** Returns the process's one runtime, which outlives `<App>` and is shared with the background task. */
+export default function getRuntime(adapters) {
+  if (!runtimesByAdapters.has(adapters)) runtimesByAdapters.set(adapters, createRuntime(adapters));
+  return runtimesByAdapters.get(adapters);
+}
