@@ -1,13 +1,18 @@
+import { fileURLToPath } from 'node:url';
 import cors from 'cors';
 import express from 'express';
 import { createApp } from '../../server/app.js';
 import { runAllJobs } from './dependencies.js';
+
+const SQL_JS_DIRECTORY = fileURLToPath(new URL('.', import.meta.resolve('sql.js')));
 
 /** Wraps the API with CORS for the browser preview, and with /dev routes that control the fakes. */
 export function createDevApp(dependencies) {
   const { clock, mailer } = dependencies;
   const app = express();
   app.use(cors({ origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/, exposedHeaders: ['X-Server-Time'], maxAge: 600 }));
+
+  app.use('/dev/sqlite', express.static(SQL_JS_DIRECTORY));
 
   app.get('/dev/clock', (request, response) => response.json({ now: clock.now() }));
 

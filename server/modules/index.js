@@ -1,11 +1,54 @@
 import { accountJobs } from './accounts/jobs.js';
 import { addAccountRoutes } from './accounts/routes.js';
+import { addAuditRoutes } from './audit/routes.js';
+import { addFinanceRoutes } from './finance/routes.js';
 import { addHealthRoutes } from './health/routes.js';
-import { mailJobs } from './mail/jobs.js';
+import { addInventoryRoutes } from './inventory/routes.js';
+import { invoiceJobs } from './invoices/jobs.js';
+import { addInvoiceRoutes } from './invoices/routes.js';
+import { addLabelRoutes } from './labels/routes.js';
+import { mediaJobs } from './media/jobs.js';
+import { addMediaRoutes } from './media/routes.js';
 import { addMemberRoutes } from './members/routes.js';
+import { addMonitoringRoutes } from './monitoring/routes.js';
+import { notificationJobs } from './notifications/jobs.js';
+import { addNotificationRoutes } from './notifications/routes.js';
+import { addPrinterRoutes } from './printers/routes.js';
+import { addProductRoutes } from './products/routes.js';
+import { runJobs } from './runs/jobs.js';
+import { addRunRoutes } from './runs/routes.js';
+import { addScheduleRoutes } from './schedules/routes.js';
 import { addStoreRoutes } from './stores/routes.js';
+import { addSupplierRoutes } from './suppliers/routes.js';
+import { addTemplateRoutes } from './templates/routes.js';
 
 /** Each is called with `(router, dependencies)`. */
-export const routeRegistrars = [addHealthRoutes, addAccountRoutes, addStoreRoutes, addMemberRoutes];
+export const routeRegistrars = [
+  addHealthRoutes,
+  addAccountRoutes,
+  addStoreRoutes,
+  addMemberRoutes,
+  addAuditRoutes,
+  addTemplateRoutes,
+  addScheduleRoutes,
+  addRunRoutes,
+  addMediaRoutes,
+  addMonitoringRoutes,
+  addProductRoutes,
+  addLabelRoutes,
+  addPrinterRoutes,
+  addInventoryRoutes,
+  addSupplierRoutes,
+  addFinanceRoutes,
+  addInvoiceRoutes,
+  addNotificationRoutes,
+];
 
-export const jobDefinitions = [...accountJobs, ...mailJobs];
+export const jobDefinitions = [
+  ...accountJobs,
+  ...mailJobs,
+  ...runJobs,
+  ...mediaJobs,
+  ...invoiceJobs,
+  ...notificationJobs,
+];

@@ -1,0 +1,1 @@
+module.exports = { name: 'Prumo preview', slug: 'prumo-preview', platforms: ['web'] };

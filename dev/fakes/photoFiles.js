@@ -1,0 +1,24 @@
+/** Keeps photos as data URIs under `document/` in `storage`. `encodeJpeg(svg, options)` returns such a URI. */
+export function createFakePhotoFiles(storage, { encodeJpeg, fetch }) {
+  const listKeys = (prefix) => [...storage.keys()].filter((key) => key.startsWith(prefix));
+  const deleteKeys = (prefix) => listKeys(prefix).forEach((key) => storage.delete(key));
+
+  return {
+    async saveJpeg(sourceUri, path, options) {
+      if (!storage.has(sourceUri)) throw new Error(`sourceUri ${sourceUri} does not exist`);
+      storage.set(`document/${path}`, await encodeJpeg(storage.get(sourceUri), options));
+    },
+    getUri: (path) => storage.get(`document/${path}`) ?? `file:///documents/${path}`,
+    async getUploadPart(path) {
+      const dataUri = storage.get(`document/${path}`);
+      return dataUri ? (await fetch(dataUri)).blob() : null;
+    },
+    listFiles: async (directoryPath) =>
+      listKeys(`document/${directoryPath}/`).map((key) => key.replace('document/', '')),
+    deleteFile: async (path) => deleteKeys(`document/${path}`),
+    deleteDirectory: async (directoryPath) => deleteKeys(`document/${directoryPath}/`),
+    deleteCapture: async (uri) => deleteKeys(uri),
+
+    clearCacheDirectory: () => deleteKeys('cache/'),
+  };
+}

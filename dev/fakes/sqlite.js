@@ -1,0 +1,63 @@
+/**
+ * Real SQLite through sql.js, behind expo-sqlite's connection methods.
+ * With `storage`, a Map, each commit that changed rows saves the database file there.
+ */
+export function createFakeSqlite(SQL, storage) {
+  const databasesByName = new Map();
+  const openConnections = new Set();
+
+  function getDatabase(name) {
+    if (!databasesByName.has(name)) databasesByName.set(name, new SQL.Database(storage?.get(`sqlite/${name}`)));
+    return databasesByName.get(name);
+  }
+
+  async function openDatabase(name) {
+    const database = getDatabase(name);
+    const state = { name, isValid: true, isInTransaction: false, hasChanges: false };
+    openConnections.add(state);
+
+    function requireValidConnection() {
+      if (!state.isValid) throw new Error("Call to function 'NativeDatabase.prepareAsync' has been rejected");
+    }
+
+    return {
+      async execAsync(sql) {
+        requireValidConnection();
+        database.exec(sql);
+        state.isInTransaction = sql === 'BEGIN';
+        if (sql === 'COMMIT' && state.hasChanges) storage?.set(`sqlite/${name}`, database.export());
+        state.hasChanges = false;
+      },
+      async runAsync(sql, parameters) {
+        requireValidConnection();
+        database.run(sql, parameters);
+        state.hasChanges ||= database.getRowsModified() > 0;
+      },
+      async getAllAsync(sql, parameters) {
+        requireValidConnection();
+        const [{ columns, values } = { values: [] }] = database.exec(sql, parameters);
+        return values.map((row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])));
+      },
+      async closeAsync() {
+        if (state.isInTransaction) database.exec('ROLLBACK');
+        state.isValid = false;
+        openConnections.delete(state);
+      },
+    };
+  }
+
+  return {
+    openDatabase,
+    async deleteDatabase(name) {
+      if ([...openConnections].some((state) => state.name === name)) throw new Error(`Database ${name} is open`);
+      databasesByName.delete(name);
+      storage?.delete(`sqlite/${name}`);
+    },
+
+    listDatabaseNames: () => [...databasesByName.keys()],
+    /** Makes every open connection reject, as after Android recreates the activity. */
+    invalidateConnections() {
+      for (const state of openConnections) state.isValid = false;
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import { registerRootComponent } from 'expo';
+import App from '../../src/App';
+import createPreviewAdapters from './createPreviewAdapters';
+import DevPanel from './DevPanel';
+
+const parameters = new URLSearchParams(window.location.search);
+
+createPreviewAdapters(parameters.get('api') ?? process.env.EXPO_PUBLIC_API_URL).then((adapters) => {
+  // Browser tests control the fakes through this global.
+  window.adapters = adapters;
+  registerRootComponent(function Preview() {
+    return (
+      <>
+        <App adapters={adapters} />
+        {parameters.get('panel') !== 'off' && <DevPanel adapters={adapters} />}
+      </>
+    );
+  });
+});

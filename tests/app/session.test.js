@@ -1,0 +1,41 @@
+import { screen } from '@testing-library/react-native';
+import { DEMO_PASSWORD } from '../../dev/demo/accounts';
+import { createTeam } from '../support/team';
+import { createPhone } from './support/phone';
+import { setUpServer } from './support/server';
+import { fillField, launchApp, launchSignedInApp, pressControl } from './support/ui';
+
+const server = setUpServer();
+
+test('signing in with one store opens Home in that store', async () => {
+  const { staff } = await createTeam(server);
+  launchApp(await createPhone(server));
+
+  await fillField('E-mail', ` ${staff.user.email.toUpperCase()} `);
+  await fillField('Password', DEMO_PASSWORD);
+  await pressControl('Sign in');
+
+  expect(await screen.findByText('Centro')).toBeOnTheScreen();
+});
+
+test('a signed-in app opens from local data while offline', async () => {
+  const { staff, store } = await createTeam(server);
+  const phone = await launchSignedInApp(server, staff, store);
+  await phone.kill();
+  phone.adapters.connectivity.setOnline(false);
+
+  launchApp(phone);
+
+  expect(await screen.findByText('Centro')).toBeOnTheScreen();
+  expect(await screen.findByText('No connection')).toBeOnTheScreen();
+});
+
+test('a 401 signs the user out', async () => {
+  const { staff, store } = await createTeam(server);
+  const phone = await launchSignedInApp(server, staff, store);
+  await phone.session.services.api.post('/auth/logout');
+
+  phone.adapters.appState.setForeground(true);
+
+  expect(await screen.findByLabelText('Sign in')).toBeOnTheScreen();
+});

@@ -1,0 +1,66 @@
+import { createFakeAppAdapters } from '../../../dev/fakes/appAdapters';
+import { DEMO_PASSWORD } from '../../../dev/demo/accounts';
+import { createFakeSqlite } from '../../../dev/fakes/sqlite';
+import { signIn } from '../../../src/state/device/sessionThunks';
+import getRuntime from '../../../src/state/runtime';
+import { refreshScope } from '../../../src/state/scope/thunks';
+
+const SAFE_AREA_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
+const phones = [];
+
+afterEach(async () => {
+  const usedPhones = phones.splice(0);
+  await Promise.all(usedPhones.map((phone) => phone.kill()));
+  // A test that expects a crash report takes it out of recordedErrors.
+  const [unexpectedError] = usedPhones.flatMap((phone) => phone.adapters.crashReporter.recordedErrors);
+  if (unexpectedError) throw unexpectedError;
+});
+
+/** Returns a phone with a fresh install, fake `adapters` and the server's time. It renders nothing by itself. */
+export async function createPhone(server, { languageTags = ['en-US'] } = {}) {
+  const host = globalThis.nodeHost;
+  const options = {
+    apiUrl: server.apiUrl,
+    host,
+    storage: new Map(),
+    languageTags,
+    initialSafeAreaMetrics: SAFE_AREA_METRICS,
+  };
+
+  const phone = {
+    adapters: { ...createFakeAppAdapters(options), sqlite: createFakeSqlite(host.SQL) },
+    /** The render result while the app is on screen. */
+    view: null,
+
+    async startRuntime() {
+      const runtime = getRuntime(phone.adapters);
+      await runtime.start();
+      return runtime;
+    },
+
+    /** Signs in `person`, an API client, without the form. Returns their session: `{reduxStore, services}`. */
+    async signIn(person) {
+      const { deviceStore, sessions } = await phone.startRuntime();
+      await deviceStore.dispatch(signIn({ email: person.user.email, password: DEMO_PASSWORD }));
+      const session = sessions.get(person.user.id);
+      await session.reduxStore.dispatch(refreshScope());
+      return session;
+    },
+
+    /** Ends the app's process. Storage stays, and the next start gets a new runtime. */
+    async kill() {
+      phone.view?.unmount();
+      phone.view = null;
+      await getRuntime(phone.adapters).stop();
+      phone.adapters.clock.clearAllTimers();
+      phone.adapters = { ...phone.adapters };
+    },
+  };
+  phone.adapters.clock.setTime(await server.getTime());
+  phones.push(phone);
+  return phone;
+}

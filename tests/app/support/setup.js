@@ -1,0 +1,16 @@
+import { configure } from '@testing-library/react-native';
+
+// The test renderer has no layout, so FlashList gets a fixed viewport.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 1600 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 1600 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// The app updates itself from real sockets and timers, at moments that no act() call can enclose.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

@@ -1,0 +1,42 @@
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import App from '../../../src/App';
+import { setActiveStore } from '../../../src/state/scope/thunks';
+import { createPhone } from './phone';
+
+/** Renders the real app on `phone`. `screen` then queries this phone. */
+export function launchApp(phone) {
+  phone.view?.unmount();
+  phone.view = render(<App adapters={phone.adapters} />);
+}
+
+/** Returns a new phone that shows Home for `person` in `store`, with their session as `phone.session`. */
+export async function launchSignedInApp(server, person, store, phoneOptions) {
+  const phone = await createPhone(server, phoneOptions);
+  phone.session = await phone.signIn(person);
+  await phone.session.reduxStore.dispatch(setActiveStore(store.id));
+  launchApp(phone);
+  await screen.findAllByRole('tab');
+  return phone;
+}
+
+/** Presses the topmost control whose accessibility label, or else text, is `name`, once it is enabled and idle. */
+export async function pressControl(name) {
+  const control = await waitFor(() => {
+    const element = screen.queryAllByLabelText(name).at(-1) ?? screen.getAllByText(name).at(-1);
+    expect(element).toBeEnabled();
+    expect(element).not.toBeBusy();
+    return element;
+  });
+  fireEvent.press(control);
+}
+
+export async function fillField(label, text) {
+  fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
+}
+
+/** Chooses `value`, `YYYY-MM-DD` or `HH:mm`, in the date or time field `label`. */
+export async function pickDateTime(label, value) {
+  await pressControl(label);
+  await fillField(value.includes(':') ? 'HH:mm' : 'YYYY-MM-DD', value);
+  await pressControl('Done');
+}
