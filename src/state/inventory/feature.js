@@ -1,1 +1,5 @@
-export default {};
+import { getProductsSource } from '../products/sources';
+
+export default {
+  listOfflineSources: (store) => [getProductsSource(store.id)],
+};

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { createTextSchema, editFields, idSchema, nameSchema, quantitySchema } from '../validation/index.js';
+import { MAX_SHELF_LIFE_MINUTES, STORAGE_METHODS } from './shelfLife.js';
+
+const MAX_UNIT_LENGTH = 20;
+
+// Null, which a blank form field gives, and 0 both mean that no value is set.
+const convertNullToZero = (schema) => schema.nullable().transform((value) => value ?? 0);
+const shelfLifeSchema = convertNullToZero(z.int().min(0).max(MAX_SHELF_LIFE_MINUTES));
+
+const storageShelfLivesSchema = z
+  .partialRecord(z.enum(STORAGE_METHODS), shelfLifeSchema)
+  .transform((shelfLives) => Object.fromEntries(Object.entries(shelfLives).filter(([, minutes]) => minutes > 0)));
+
+const overridableFields = {
+  shelfLifeMinutes: shelfLifeSchema,
+  storageShelfLives: storageShelfLivesSchema.optional(),
+  minStock: convertNullToZero(quantitySchema),
+  targetStock: convertNullToZero(quantitySchema),
+};
+
+/** The fields for which a store's own value replaces the company's. */
+export const OVERRIDABLE_FIELD_NAMES = Object.keys(overridableFields);
+
+const productSchema = z.object({
+  name: nameSchema,
+  unit: createTextSchema(MAX_UNIT_LENGTH).min(1),
+  ...overridableFields,
+});
+
+export const createProductSchema = productSchema.extend({ id: idSchema, companyId: idSchema });
+export const updateProductSchema = productSchema.partial().extend(editFields);
+export const updateStoreProductSchema = z
+  .object({ ...overridableFields, isStocked: z.boolean() })
+  .partial()
+  .extend(editFields);
+export const productFormSchema = productSchema.extend({ isStocked: z.boolean(), isCompanyWide: z.boolean() });
