@@ -7,6 +7,7 @@ import { addInventoryRoutes } from './inventory/routes.js';
 import { invoiceJobs } from './invoices/jobs.js';
 import { addInvoiceRoutes } from './invoices/routes.js';
 import { addLabelRoutes } from './labels/routes.js';
+import { mailJobs } from './mail/jobs.js';
 import { mediaJobs } from './media/jobs.js';
 import { addMediaRoutes } from './media/routes.js';
 import { addMemberRoutes } from './members/routes.js';

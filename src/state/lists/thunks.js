@@ -4,7 +4,8 @@ import { reportUnexpectedError, serializeError } from '../../utils/AppError';
 import { fetchEnded, fetchStarted, listLoaded, selectList } from './slice';
 import { getListKey, toDocumentRecord } from './sources';
 
-async function fetchRecords(api, source, startCursor) {
+/** Fetches `source` without caching it. */
+export async function fetchRecords(api, source, startCursor) {
   if (source.isDocument) return { records: [toDocumentRecord(await api.get(source.path))], nextCursor: null };
 
   const separator = source.path.includes('?') ? '&' : '?';
