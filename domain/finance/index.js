@@ -1,0 +1,4 @@
+export * from './categories.js';
+export * from './entries.js';
+export * from './reports.js';
+export * from './schemas.js';

@@ -1,0 +1,83 @@
+import { queryRow, queryRows } from '../../database/rows.js';
+
+const ENTRY_SQL = `
+  SELECT e.id, e.store_id, s.name AS store_name, s.timezone, e.kind, e.category, e.description, e.amount_cents,
+    e.due_date, e.paid_at, e.invoice_id, e.is_invoice_cancelled, e.version
+  FROM finance_entries e
+  JOIN stores s ON s.id = e.store_id`;
+
+export function findEntry(client, id) {
+  return queryRow(client, `${ENTRY_SQL} WHERE e.id = $1`, [id]);
+}
+
+/** Lists entries by latest `paid_at` when `isPaid` is true, otherwise by earliest `due_date`. */
+export function listEntries(client, storeIds, filters, { cursorDate, cursorId, limit }) {
+  const { kind, isPaid, dueFrom, dueTo, paidFrom, paidTo } = filters;
+  const [sortColumn, comparison, direction] = isPaid ? ['e.paid_at', '<', 'DESC'] : ['e.due_date', '>', 'ASC'];
+  return queryRows(
+    client,
+    `${ENTRY_SQL}
+     WHERE e.store_id = ANY($1) AND e.deleted_at IS NULL
+       AND ($2::text IS NULL OR e.kind = $2)
+       AND ($3::boolean IS NULL OR (e.paid_at IS NOT NULL) = $3)
+       AND ($4::date IS NULL OR e.due_date >= $4) AND ($5::date IS NULL OR e.due_date <= $5)
+       AND ($6::date IS NULL OR e.paid_at >= $6) AND ($7::date IS NULL OR e.paid_at <= $7)
+       AND ($8::date IS NULL OR (${sortColumn}, e.id) ${comparison} ($8, $9::uuid))
+     ORDER BY ${sortColumn} ${direction}, e.id ${direction}
+     LIMIT $10`,
+    [storeIds, kind, isPaid, dueFrom, dueTo, paidFrom, paidTo, cursorDate, cursorId, limit + 1],
+  );
+}
+
+/** Returns how the store's entries, other than `excludedEntryId`, spell the category with `categoryKey`, or null. */
+export async function findCategorySpelling(client, storeId, categoryKey, excludedEntryId) {
+  const row = await queryRow(
+    client,
+    `SELECT category FROM finance_entries
+     WHERE store_id = $1 AND category_key = $2 AND id <> $3 AND deleted_at IS NULL
+     LIMIT 1`,
+    [storeId, categoryKey, excludedEntryId],
+  );
+  return row?.category ?? null;
+}
+
+/** Lists the store's `limit` most used categories. */
+export function listCategories(client, storeId, limit) {
+  return queryRows(
+    client,
+    `SELECT kind || ':' || category_key AS id, kind, min(category COLLATE "C") AS name
+     FROM finance_entries
+     WHERE store_id = $1 AND deleted_at IS NULL
+     GROUP BY kind, category_key
+     ORDER BY count(*) DESC, kind, category_key
+     LIMIT $2`,
+    [storeId, limit],
+  );
+}
+
+/** Where stores spell a category differently, the "C" collation selects the capitalized spelling. */
+export function listCategoryTotals(client, storeIds, { firstDate, lastDate }) {
+  return queryRows(
+    client,
+    `SELECT kind, min(category COLLATE "C") AS category, sum(amount_cents) AS total_cents
+     FROM finance_entries
+     WHERE store_id = ANY($1) AND due_date BETWEEN $2 AND $3 AND deleted_at IS NULL
+     GROUP BY kind, category_key
+     ORDER BY kind DESC, total_cents DESC, category_key`,
+    [storeIds, firstDate, lastDate],
+  );
+}
+
+export function listDailyTotals(client, storeIds, { firstDate, lastDate }) {
+  return queryRows(
+    client,
+    `SELECT paid_at AS date,
+       coalesce(sum(amount_cents) FILTER (WHERE kind = 'receivable'), 0) AS received_cents,
+       coalesce(sum(amount_cents) FILTER (WHERE kind = 'payable'), 0) AS paid_cents
+     FROM finance_entries
+     WHERE store_id = ANY($1) AND paid_at BETWEEN $2 AND $3 AND deleted_at IS NULL
+     GROUP BY paid_at
+     ORDER BY paid_at`,
+    [storeIds, firstDate, lastDate],
+  );
+}

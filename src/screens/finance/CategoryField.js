@@ -1,0 +1,74 @@
+import { findCategory, mergeCategories } from '@prumo/domain/finance';
+import { matchesSearch } from '@prumo/domain/input';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import PickerButton from '../../components/fields/PickerButton';
+import SearchField from '../../components/fields/SearchField';
+import ListRow from '../../components/ListRow';
+import Sheet from '../../components/Sheet';
+import useActiveStore from '../../hooks/useActiveStore';
+import useList from '../../hooks/useList';
+import { getCategoriesSource } from '../../state/finance/sources';
+
+/** Chooses a category for an entry of `kind`: one that the active store uses, a suggested one, or a new one. */
+export default function CategoryField({ kind = 'payable', value, onChange, ...fieldProps }) {
+  const { t } = useTranslation();
+  const { records } = useList(getCategoriesSource(useActiveStore().id));
+  const [isOpen, setIsOpen] = useState(false);
+  const [query, setQuery] = useState('');
+  const categories = mergeCategories(
+    records.filter((category) => category.kind === kind).map((category) => category.name),
+    Object.values(t(`finance.suggestedCategories.${kind}`, { returnObjects: true })),
+  );
+  const typedCategory = query.trim();
+
+  function closeSheet() {
+    setIsOpen(false);
+    setQuery('');
+  }
+
+  function selectCategory(category) {
+    closeSheet();
+    onChange(category);
+  }
+
+  return (
+    <>
+      <PickerButton
+        label={t('finance.category')}
+        placeholder={t('common.choose')}
+        valueText={value ?? ''}
+        onPress={() => setIsOpen(true)}
+        {...fieldProps}
+      />
+      {isOpen && (
+        <Sheet title={t('finance.category')} onClose={closeSheet}>
+          <SearchField placeholder={t('finance.searchCategory')} value={query} onChange={setQuery} />
+          <View>
+            {categories
+              .filter((category) => matchesSearch(category, query))
+              .map((category) => (
+                <ListRow
+                  key={category}
+                  title={category}
+                  aria-selected={category === value}
+                  trailingIcon={category === value ? 'check' : null}
+                  onPress={() => selectCategory(category)}
+                />
+              ))}
+            {typedCategory !== '' && !findCategory(categories, typedCategory) && (
+              <ListRow
+                icon="plus"
+                color="primary"
+                title={t('finance.createCategory', { category: typedCategory })}
+                trailingIcon={null}
+                onPress={() => selectCategory(typedCategory)}
+              />
+            )}
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}
