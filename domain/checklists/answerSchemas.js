@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import {
+  allowNull,
+  dateSchema,
+  idSchema,
+  instantSchema,
+  latitudeSchema,
+  longitudeSchema,
+  noteSchema,
+  versionSchema,
+} from '../validation/index.js';
+import { readingSchema } from './planningSchemas.js';
+
+const MAX_ANSWERS_PER_REQUEST = 500;
+
+export const answerSchema = z
+  .object({
+    id: idSchema,
+    taskDefId: idSchema,
+    value: allowNull(z.union([readingSchema, z.boolean()])),
+    isSkipped: z.boolean().default(false),
+    photoKey: allowNull(idSchema),
+    note: allowNull(noteSchema).transform((note) => note || null),
+    lat: allowNull(latitudeSchema),
+    lng: allowNull(longitudeSchema),
+    accuracyM: allowNull(z.number().min(0)),
+    isMocked: z.boolean().default(false),
+    answeredAt: instantSchema,
+  })
+  .refine(({ lat, lng }) => (lat === null) === (lng === null), 'lat and lng must be given together');
+
+const answersSchema = z
+  .array(answerSchema)
+  .max(MAX_ANSWERS_PER_REQUEST)
+  .refine(
+    (answers) => new Set(answers.map((answer) => answer.id)).size === answers.length,
+    'answer ids must be unique',
+  );
+
+const submissionFields = {
+  scheduleId: allowNull(idSchema),
+  date: dateSchema.optional(),
+  templateId: idSchema.optional(),
+  templateVersion: versionSchema.optional(),
+  sentAt: instantSchema.optional(),
+};
+
+export const submitAnswersSchema = z.object({ ...submissionFields, answers: answersSchema.min(1) });
+
+export const finishRunSchema = z.object({
+  ...submissionFields,
+  answers: answersSchema.default([]),
+  finishId: idSchema,
+  finishedAt: instantSchema,
+});
+
+export const createRunSchema = z.object({
+  id: idSchema,
+  templateId: idSchema,
+  templateVersion: versionSchema,
+  storeId: idSchema,
+  date: dateSchema,
+});

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { ALL_ROLES } from '../access/index.js';
+import {
+  allowNull,
+  createTextSchema,
+  describeIssue,
+  editFields,
+  idSchema,
+  MAX_QUANTITY,
+  nameSchema,
+  timeOfDaySchema,
+} from '../validation/index.js';
+
+export const EVIDENCE_TYPES = ['photo', 'number', 'check'];
+export const MAX_TASK_COUNT = 200;
+const MAX_UNIT_LENGTH = 20;
+
+export const readingSchema = z.number().min(-MAX_QUANTITY).max(MAX_QUANTITY);
+
+export const taskSchema = z
+  .object({
+    id: idSchema,
+    order: z.int().min(0),
+    title: nameSchema,
+    evidence: z.enum(EVIDENCE_TYPES),
+    min: allowNull(readingSchema),
+    max: allowNull(readingSchema),
+    unit: allowNull(createTextSchema(MAX_UNIT_LENGTH)),
+    requireLocation: z.boolean().default(false),
+    requirePhoto: z.boolean().default(false),
+    allowSkip: z.boolean().default(false),
+  })
+  .refine(
+    ({ min, max }) => min === null || max === null || min <= max,
+    describeIssue('max_below_min', 'must not be less than min', ['max']),
+  );
+
+export const templateFieldsSchema = z.object({
+  name: nameSchema,
+  allowUnscheduled: z.boolean().default(false),
+  tasks: z
+    .array(taskSchema)
+    .min(1)
+    .max(MAX_TASK_COUNT)
+    .refine((tasks) => new Set(tasks.map((task) => task.id)).size === tasks.length, 'task ids must be unique')
+    .transform((tasks) => [...tasks].sort((left, right) => left.order - right.order)),
+});
+export const createTemplateSchema = templateFieldsSchema.extend({ id: idSchema, companyId: idSchema });
+export const editTemplateSchema = templateFieldsSchema.extend(editFields);
+
+export const scheduleFieldsSchema = z
+  .object({
+    templateId: idSchema,
+    assigneeId: allowNull(idSchema),
+    assigneeRole: allowNull(z.enum(ALL_ROLES)),
+    weekdays: z
+      .array(z.int().min(0).max(6))
+      .min(1)
+      .transform((weekdays) => [...new Set(weekdays)].sort()),
+    startTime: timeOfDaySchema,
+    dueTime: timeOfDaySchema,
+    active: z.boolean().default(true),
+  })
+  .refine(
+    ({ assigneeId, assigneeRole }) => (assigneeId === null) !== (assigneeRole === null),
+    describeIssue('required', 'exactly one of assigneeId and assigneeRole is required', ['assigneeId']),
+  );
+export const createScheduleSchema = scheduleFieldsSchema.safeExtend({ id: idSchema, storeId: idSchema });
+export const editScheduleSchema = scheduleFieldsSchema.safeExtend(editFields);
