@@ -1,1 +1,50 @@
-export async function loadDemoChecklists() {}
+// Builds templates, schedules and answers through the API. The demo data and the tests both use these.
+import { randomUUID } from 'node:crypto';
+import { createFileForm } from '../server/apiClient.js';
+
+export const PHOTO_TASK = { title: 'Bancadas higienizadas', evidence: 'photo' };
+export const NUMBER_TASK = { title: 'Geladeira 1', evidence: 'number', min: 0, max: 5, unit: '°C' };
+export const CHECK_TASK = { title: 'Gás conferido', evidence: 'check' };
+
+export function buildTasks(taskFields) {
+  return taskFields.map((fields, order) => ({ id: randomUUID(), order, requireLocation: false, ...fields }));
+}
+
+/** Creates a template, by default with one photo task and one reading of 0 to 5 °C. */
+export function createTemplate(manager, companyId, { tasks = [PHOTO_TASK, NUMBER_TASK], ...fields } = {}) {
+  return manager.post('/templates', {
+    id: randomUUID(),
+    companyId,
+    name: 'Abertura',
+    tasks: buildTasks(tasks),
+    ...fields,
+  });
+}
+
+/** Schedules `template`, by default daily from 08:00 to 10:00 for the role staff. */
+export function createSchedule(manager, template, store, fields = {}) {
+  return manager.post('/schedules', {
+    id: randomUUID(),
+    templateId: template.id,
+    storeId: store.id,
+    assigneeRole: fields.assigneeId ? null : 'staff',
+    weekdays: [0, 1, 2, 3, 4, 5, 6],
+    startTime: '08:00',
+    dueTime: '10:00',
+    active: true,
+    ...fields,
+  });
+}
+
+export async function uploadPhoto(person, store, bytes, id = randomUUID()) {
+  const { photoKey } = await person.post(`/media?store=${store.id}&id=${id}`, createFileForm(bytes, 'photo.jpg'));
+  return photoKey;
+}
+
+export function buildAnswer(task, answeredAt, fields) {
+  return { id: randomUUID(), taskDefId: task.id, value: null, answeredAt, ...fields };
+}
+
+export function finishRun(person, runId, finishedAt, fields) {
+  return person.post(`/runs/${runId}/finish`, { finishId: randomUUID(), finishedAt, ...fields });
+}

@@ -1,7 +1,7 @@
 import { addMilliseconds, DAY_MS } from '@prumo/domain/time';
 import { DEFAULT_POSITION } from '../fakes/location.js';
 import { addMember, createCompany, createStore, signUpUser } from './accounts.js';
-import { loadDemoChecklists } from './checklists.js';
+import { loadDemoChecklists } from './checklistHistory.js';
 import { loadDemoFinance } from './finance.js';
 import { loadDemoInventory } from './inventory.js';
 import { loadDemoInvoices } from './invoices.js';

@@ -1,1 +1,51 @@
-export function addMediaRoutes() {}
+import { ALL_ROLES, isManagerRole } from '@prumo/domain/access';
+import { isAssignedTo } from '@prumo/domain/checklists';
+import { idSchema } from '@prumo/domain/validation';
+import { z } from 'zod';
+import { authorizeRequest } from '../../http/authorize.js';
+import { ForbiddenError } from '../../http/errors.js';
+import { hasRowRole, hasStoreRole } from '../../http/policies.js';
+import { readUploadedFile } from '../../http/upload.js';
+import { validateQuery } from '../../http/validate.js';
+import { listPhotoRuns } from './queries.js';
+import { readPhoto, readThumbnail, savePhoto } from './service.js';
+
+const canUploadPhoto = hasStoreRole(ALL_ROLES, 'query.store');
+const uploadQuerySchema = z.object({ store: idSchema, id: idSchema });
+
+/** Admits the store's managers, the uploader, and the assignees of a run that the photo answers. */
+async function canReadPhoto(request, dependencies) {
+  const member = await hasRowRole(ALL_ROLES, 'photos')(request, dependencies);
+  if (isManagerRole(member.role) || request.row.byUserId === member.userId) return member;
+
+  const runs = await listPhotoRuns(dependencies.pool, request.row.id);
+  if (!runs.some((run) => isAssignedTo(run, member))) {
+    throw new ForbiddenError(`Photo ${request.row.id} belongs to someone else's run`);
+  }
+  return member;
+}
+
+export function addMediaRoutes(router, dependencies) {
+  router.post(
+    '/media',
+    authorizeRequest(canUploadPhoto),
+    validateQuery(uploadQuerySchema),
+    readUploadedFile,
+    async (request, response) => {
+      const { id, store: storeId } = request.validQuery;
+      response
+        .status(201)
+        .json(await savePhoto(dependencies, request.member, { id, storeId, bytes: request.file.buffer }));
+    },
+  );
+
+  router.get('/media/:id', authorizeRequest(canReadPhoto), async (request, response) => {
+    const bytes = await readPhoto(dependencies, request.row);
+    response.type('jpeg').send(bytes);
+  });
+
+  router.get('/media/:id/thumbnail', authorizeRequest(canReadPhoto), async (request, response) => {
+    const bytes = await readThumbnail(dependencies, request.row);
+    response.type('jpeg').send(bytes);
+  });
+}

@@ -1,1 +1,66 @@
-export function addRunRoutes() {}
+import { ALL_ROLES } from '@prumo/domain/access';
+import {
+  ANSWER_FLAGS,
+  createRunSchema,
+  finishRunSchema,
+  RUN_STATUSES,
+  submitAnswersSchema,
+} from '@prumo/domain/checklists';
+import { createTextSchema, dateSchema, idSchema, MAX_NAME_LENGTH, pageFields } from '@prumo/domain/validation';
+import { z } from 'zod';
+import { authorizeRequest } from '../../http/authorize.js';
+import { hasStoreRole } from '../../http/policies.js';
+import { validateBody, validateQuery } from '../../http/validate.js';
+import { canAnswerRun, canListRuns, canReadRun } from './policies.js';
+import { getRun, listRuns } from './reading.js';
+import { createUnscheduledRun, finishRun, submitAnswers } from './submission.js';
+
+const canStartRun = hasStoreRole(ALL_ROLES, 'body.storeId');
+
+const listQuerySchema = z
+  .object({
+    store: idSchema,
+    date: dateSchema,
+    from: dateSchema,
+    to: dateSchema,
+    userId: idSchema,
+    status: z.enum(RUN_STATUSES),
+    flag: z.enum(['alert', ...ANSWER_FLAGS]),
+    search: createTextSchema(MAX_NAME_LENGTH),
+    assignee: z.literal('me'),
+    include: z.literal('answers'),
+  })
+  .partial()
+  .extend(pageFields);
+
+export function addRunRoutes(router, dependencies) {
+  router.get('/runs', authorizeRequest(canListRuns), validateQuery(listQuerySchema), async (request, response) => {
+    response.json(await listRuns(dependencies, request.member, request.storeIds, request.validQuery));
+  });
+
+  router.post('/runs', authorizeRequest(canStartRun), validateBody(createRunSchema), async (request, response) => {
+    response.status(201).json(await createUnscheduledRun(dependencies, request.member, request.body));
+  });
+
+  router.get('/runs/:id', authorizeRequest(canReadRun), async (request, response) => {
+    response.json(await getRun(dependencies, request.member, request.params.id));
+  });
+
+  router.post(
+    '/runs/:id/answers',
+    authorizeRequest(canAnswerRun),
+    validateBody(submitAnswersSchema),
+    async (request, response) => {
+      response.json(await submitAnswers(dependencies, request.member, request.params.id, request.body));
+    },
+  );
+
+  router.post(
+    '/runs/:id/finish',
+    authorizeRequest(canAnswerRun),
+    validateBody(finishRunSchema),
+    async (request, response) => {
+      response.json(await finishRun(dependencies, request.member, request.params.id, request.body));
+    },
+  );
+}

@@ -1,1 +1,68 @@
-export function addScheduleRoutes() {}
+import { ALL_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
+import { createScheduleSchema, editScheduleSchema } from '@prumo/domain/checklists';
+import { editFields, idSchema, pageFields } from '@prumo/domain/validation';
+import { z } from 'zod';
+import { buildPage, parseCursor } from '../../database/pagination.js';
+import { authorizeRequest } from '../../http/authorize.js';
+import { hasRowRole, hasScopeRole, hasStoreRole, readRequestId } from '../../http/policies.js';
+import { validateBody, validateQuery } from '../../http/validate.js';
+import { listSchedules } from './queries.js';
+import { createSchedule, deleteSchedule, editSchedule, getAssignments, toPublicSchedule } from './service.js';
+
+const canListSchedules = hasScopeRole(MANAGER_ROLES);
+const canCreateSchedule = hasStoreRole(MANAGER_ROLES, 'body.storeId');
+const canChangeSchedule = hasRowRole(MANAGER_ROLES, 'schedules');
+const canReadAssignments = hasStoreRole(ALL_ROLES, 'query.store');
+
+const listQuerySchema = z.object({ ...pageFields, assigneeId: idSchema.optional() });
+
+export function addScheduleRoutes(router, dependencies) {
+  router.get(
+    '/schedules',
+    authorizeRequest(canListSchedules),
+    validateQuery(listQuerySchema),
+    async (request, response) => {
+      const { cursor, limit, assigneeId } = request.validQuery;
+      const [afterId] = parseCursor(cursor, [idSchema]);
+      const schedules = await listSchedules(dependencies.pool, {
+        storeIds: request.storeIds,
+        assigneeId,
+        afterId,
+        limit,
+      });
+      response.json(buildPage(schedules.map(toPublicSchedule), limit));
+    },
+  );
+
+  router.post(
+    '/schedules',
+    authorizeRequest(canCreateSchedule),
+    validateBody(createScheduleSchema),
+    async (request, response) => {
+      response.status(201).json(await createSchedule(dependencies, request.member, request.body));
+    },
+  );
+
+  router.put(
+    '/schedules/:id',
+    authorizeRequest(canChangeSchedule),
+    validateBody(editScheduleSchema),
+    async (request, response) => {
+      response.json(await editSchedule(dependencies, request.member, request.row.id, request.body));
+    },
+  );
+
+  router.delete(
+    '/schedules/:id',
+    authorizeRequest(canChangeSchedule),
+    validateBody(z.object(editFields)),
+    async (request, response) => {
+      await deleteSchedule(dependencies, request.member, request.row, request.body);
+      response.status(204).end();
+    },
+  );
+
+  router.get('/assignments', authorizeRequest(canReadAssignments), async (request, response) => {
+    response.json(await getAssignments(dependencies, request.member, readRequestId(request, 'query.store')));
+  });
+}

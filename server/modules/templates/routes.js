@@ -1,1 +1,55 @@
-export function addTemplateRoutes() {}
+import { MANAGER_ROLES } from '@prumo/domain/access';
+import { createTemplateSchema, editTemplateSchema } from '@prumo/domain/checklists';
+import { editFields, idSchema, pageFields } from '@prumo/domain/validation';
+import { z } from 'zod';
+import { buildPage, parseCursor } from '../../database/pagination.js';
+import { authorizeRequest } from '../../http/authorize.js';
+import { hasCompanyRole, hasRowRole } from '../../http/policies.js';
+import { validateBody, validateQuery } from '../../http/validate.js';
+import { listTemplates } from './queries.js';
+import { createTemplate, deleteTemplate, editTemplate } from './service.js';
+
+const canListTemplates = hasCompanyRole(MANAGER_ROLES, 'query.company');
+const canCreateTemplate = hasCompanyRole(MANAGER_ROLES, 'body.companyId');
+const canChangeTemplate = hasRowRole(MANAGER_ROLES, 'templates');
+
+export function addTemplateRoutes(router, dependencies) {
+  router.get(
+    '/templates',
+    authorizeRequest(canListTemplates),
+    validateQuery(z.object(pageFields)),
+    async (request, response) => {
+      const { cursor, limit } = request.validQuery;
+      const [afterId] = parseCursor(cursor, [idSchema]);
+      response.json(buildPage(await listTemplates(dependencies.pool, request.member, { afterId, limit }), limit));
+    },
+  );
+
+  router.post(
+    '/templates',
+    authorizeRequest(canCreateTemplate),
+    validateBody(createTemplateSchema),
+    async (request, response) => {
+      response.status(201).json(await createTemplate(dependencies, request.member, request.body));
+    },
+  );
+
+  router.put(
+    '/templates/:id',
+    authorizeRequest(canChangeTemplate),
+    validateBody(editTemplateSchema),
+    async (request, response) => {
+      response.json(await editTemplate(dependencies, request.member, request.row.id, request.body));
+    },
+  );
+
+  router.delete(
+    '/templates/:id',
+    authorizeRequest(canChangeTemplate),
+    validateBody(z.object(editFields)),
+    async (request, response) => {
+      await deleteTemplate(dependencies, request.member, request.row.id, request.body);
+      response.status(204).end();
+    },
+  );
+}

@@ -1,0 +1,34 @@
+import { isAlertValue } from '@prumo/domain/checklists';
+import { insertRow } from '../../database/rows.js';
+import { enqueueEmail } from '../mail/service.js';
+import { listResponsibleUsers } from '../members/queries.js';
+import { insertNotifications } from '../notifications/queries.js';
+import { buildAlertEmail } from './alertEmail.js';
+
+/** Opens an alert and a notification for each out-of-range or non-conforming answer, with one e-mail for them all. */
+export async function openAlerts(dependencies, client, answers, { run, runName, store }) {
+  const alertAnswers = answers.filter(({ task, value }) => isAlertValue(task, value));
+  if (alertAnswers.length === 0) return;
+
+  const { companyId, storeId } = run;
+  const recipients = await listResponsibleUsers(client, storeId);
+  const recipientIds = recipients.map((user) => user.id);
+  for (const { id, task, value, receivedAt } of alertAnswers) {
+    await insertRow(client, 'alerts', { id, companyId, storeId, createdAt: receivedAt });
+    const data = { runId: run.id, runName, taskTitle: task.title, value, unit: task.unit };
+    await insertNotifications(client, recipientIds, {
+      companyId,
+      storeId,
+      type: 'out_of_range',
+      refId: id,
+      sendAt: receivedAt,
+      data,
+    });
+  }
+  for (const { email, locale } of recipients) {
+    await enqueueEmail(dependencies, client, {
+      to: email,
+      ...buildAlertEmail(locale, { runName, store, answers: alertAnswers }),
+    });
+  }
+}

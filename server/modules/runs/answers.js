@@ -1,0 +1,89 @@
+import { computeAnswerFlags, computeDistanceM, findAnswerProblem, isOutOfRange } from '@prumo/domain/checklists';
+import { BadRequestError, ConflictError } from '../../http/errors.js';
+import { insertAnswers, lockPhotos } from './submissionQueries.js';
+
+const EVIDENCE_FIELDS = [
+  'taskDefId',
+  'value',
+  'isSkipped',
+  'photoKey',
+  'note',
+  'lat',
+  'lng',
+  'accuracyM',
+  'answeredAt',
+];
+
+/** Returns the `answers` that are not replays. Throws 409 for an id that is stored with different evidence. */
+export function listNewAnswers(answers, storedAnswers) {
+  const storedAnswersById = new Map(storedAnswers.map((answer) => [answer.id, answer]));
+  for (const answer of answers) {
+    const storedAnswer = storedAnswersById.get(answer.id);
+    const changedField = storedAnswer && EVIDENCE_FIELDS.find((field) => storedAnswer[field] !== answer[field]);
+    if (changedField) {
+      throw new ConflictError('answer_conflict', `Answer ${answer.id} is stored with a different ${changedField}`);
+    }
+  }
+  return answers.filter((answer) => !storedAnswersById.has(answer.id));
+}
+
+function requireAnsweredTask(templateVersion, answer) {
+  const task = templateVersion.tasks.find(({ id }) => id === answer.taskDefId);
+  const problem = task ? findAnswerProblem(task, answer) : 'unknown_task';
+  if (problem) {
+    const message = `Answer ${answer.id} to task ${answer.taskDefId} is invalid: ${problem}`;
+    throw new BadRequestError('invalid_answer', message, { answerId: answer.id, problem });
+  }
+  return task;
+}
+
+/** Returns the ids of the `answers` whose photo has the bytes of another task's. Throws 409 for a missing photo. */
+async function findDuplicatePhotoAnswerIds(client, run, answers) {
+  const photoAnswers = answers.filter((answer) => answer.photoKey);
+  const photoKeys = photoAnswers.map((answer) => answer.photoKey);
+  const photos = photoKeys.length > 0 ? await lockPhotos(client, run.storeId, photoKeys) : [];
+  const hashesByKey = new Map(photos.map((photo) => [photo.id, photo.sha256]));
+  const missingKeys = photoKeys.filter((photoKey) => !hashesByKey.has(photoKey));
+  if (missingKeys.length > 0) {
+    const message = `photoKey ${missingKeys[0]} has not been uploaded to the run's store`;
+    throw new ConflictError('photo_missing', message, { photoKeys: missingKeys });
+  }
+
+  const usesByHash = new Map(photos.map((photo) => [photo.sha256, new Set(photo.uses)]));
+  const duplicateIds = new Set();
+  for (const answer of photoAnswers) {
+    const uses = usesByHash.get(hashesByKey.get(answer.photoKey));
+    uses.add(`${run.id}/${answer.taskDefId}`);
+    if (uses.size > 1) duplicateIds.add(answer.id);
+  }
+  return duplicateIds;
+}
+
+/** Validates, flags and stores new `answers` to `run`, and returns them as stored. */
+export async function storeAnswers(
+  client,
+  answers,
+  { run, store, templateVersion, byUserId, isConflicting, sentAt, receivedAt },
+) {
+  const tasks = answers.map((answer) => requireAnsweredTask(templateVersion, answer));
+  const duplicatePhotoIds = await findDuplicatePhotoAnswerIds(client, run, answers);
+  const rows = answers.map((answer, index) => {
+    const task = tasks[index];
+    const isDuplicatePhoto = duplicatePhotoIds.has(answer.id);
+    return {
+      ...answer,
+      task,
+      byUserId,
+      isConflicting,
+      receivedAt,
+      distanceM: computeDistanceM(answer, store),
+      outOfRange: isOutOfRange(task, answer.value),
+      flags: computeAnswerFlags({ answer, task, store, sentAt, receivedAt, isDuplicatePhoto }),
+    };
+  });
+
+  if (rows.length > 0 && (await insertAnswers(client, run, rows)) < rows.length) {
+    throw new ConflictError('answer_conflict', 'An answer id is already stored under another run');
+  }
+  return rows;
+}

@@ -1,0 +1,46 @@
+import { ALL_ROLES, isManagerRole, MANAGER_ROLES } from '@prumo/domain/access';
+import { deriveRunId, isAssignedTo } from '@prumo/domain/checklists';
+import { dateSchema } from '@prumo/domain/validation';
+import { findRow } from '../../database/rows.js';
+import { ForbiddenError, NotFoundError } from '../../http/errors.js';
+import { authorizeStore, hasRowRole, hasScopeRole, readRequestId } from '../../http/policies.js';
+import { parseInput } from '../../http/validate.js';
+import { findRunAssignment } from './submissionQueries.js';
+
+const HISTORY_PARAMETERS = ['from', 'to', 'userId', 'flag'];
+
+/** Staff can list one day of one store. History and several stores need a manager. */
+export function canListRuns(request) {
+  const isHistory = request.query.store === undefined || HISTORY_PARAMETERS.some((name) => name in request.query);
+  return hasScopeRole(isHistory ? MANAGER_ROLES : ALL_ROLES, { includeDeleted: true })(request);
+}
+
+export async function canReadRun(request, dependencies) {
+  const member = await hasRowRole(ALL_ROLES, 'runs')(request, dependencies);
+  if (!isManagerRole(member.role) && !isAssignedTo(request.row, member)) {
+    throw new ForbiddenError(`Run ${request.row.id} is assigned to someone else`);
+  }
+  return member;
+}
+
+/** Returns the schedule from which the phone derived `runId` before the server created that run, or null. */
+async function findDerivingSchedule(pool, request, runId) {
+  if (!request.body?.scheduleId) return null;
+  const scheduleId = readRequestId(request, 'body.scheduleId');
+  const date = parseInput(dateSchema, request.body.date, 'body.date');
+  return deriveRunId(scheduleId, date) === runId ? findRow(pool, 'schedules', scheduleId) : null;
+}
+
+/** Admits the store's managers, the run's assignees, and previous assignees who are still in the store. */
+export async function canAnswerRun(request, { pool }) {
+  const runId = readRequestId(request, 'params.id');
+  const assignment = (await findRunAssignment(pool, runId)) ?? (await findDerivingSchedule(pool, request, runId));
+  if (!assignment) throw new NotFoundError(`Run ${runId} does not exist`);
+
+  const member = authorizeStore(request, assignment.storeId, ALL_ROLES);
+  const wasAssigned = [member.userId, member.role].some((assignee) => assignment.assigneeHistory?.includes(assignee));
+  if (!isManagerRole(member.role) && !isAssignedTo(assignment, member) && !wasAssigned) {
+    throw new ForbiddenError(`Run ${runId} is assigned to someone else`);
+  }
+  return member;
+}

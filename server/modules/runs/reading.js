@@ -1,0 +1,72 @@
+import { isManagerRole } from '@prumo/domain/access';
+import { getLatestAnswers, getRunStatus, isFinishedLate } from '@prumo/domain/checklists';
+import { normalizeText } from '@prumo/domain/input';
+import { addDays, getLocalDate } from '@prumo/domain/time';
+import { dateSchema, idSchema, instantSchema } from '@prumo/domain/validation';
+import { buildPage, parseCursor } from '../../database/pagination.js';
+import { findRow } from '../../database/rows.js';
+import { findRunSummary, listRunAnswers, listRunSummaries } from './readingQueries.js';
+
+export function addRunStatus(run, now) {
+  return { ...run, status: getRunStatus(run, now), finishedLate: isFinishedLate(run) };
+}
+
+function toPublicAnswer({ sequence, alertId, resolvedAt, resolutionNote, resolvedByUserName, ...answer }) {
+  return { ...answer, alert: alertId && { id: alertId, resolvedAt, resolutionNote, resolvedByUserName } };
+}
+
+/** Splits a run's answers into those that count and, for managers, the replaced and the conflicting ones. */
+function groupAnswers(allAnswers, isManager) {
+  const countedAnswers = allAnswers.filter((answer) => !answer.isConflicting);
+  const answers = [...getLatestAnswers(countedAnswers).values()];
+  return {
+    answers,
+    previousAnswers: isManager ? countedAnswers.filter((answer) => !answers.includes(answer)) : [],
+    conflictingAnswers: isManager ? allAnswers.filter((answer) => answer.isConflicting) : [],
+  };
+}
+
+async function addAnswers(pool, runs, isManager) {
+  const answersByRunId = new Map(runs.map((run) => [run.id, []]));
+  for (const answer of await listRunAnswers(pool, [...answersByRunId.keys()])) {
+    answersByRunId.get(answer.runId).push(toPublicAnswer(answer));
+  }
+  return runs.map((run) => ({ ...run, ...groupAnswers(answersByRunId.get(run.id), isManager) }));
+}
+
+export async function getRun({ pool, clock }, member, runId) {
+  const summary = addRunStatus(await findRunSummary(pool, runId), clock.now().toISOString());
+  const [run] = await addAnswers(pool, [summary], isManagerRole(member.role));
+  const { lat, lng, radiusM } = await findRow(pool, 'stores', run.storeId);
+  return { ...run, storePosition: lat === null ? null : { lat, lng, radiusM } };
+}
+
+/** Without dates or history filters, one store's list is its today, with yesterday's overnight runs. */
+async function resolvePeriod(pool, { store, date, from, to, userId, flag }, now) {
+  if (!store || date || from || to || userId || flag) {
+    return { from: date ?? from ?? '-infinity', to: date ?? to ?? 'infinity', isCurrentOnly: false };
+  }
+  const today = getLocalDate(now, (await findRow(pool, 'stores', store)).timezone);
+  return { from: addDays(today, -1), to: today, isCurrentOnly: true };
+}
+
+/** Lists the runs of `storeIds`. `member` is null when they span companies, which only managers can ask for. */
+export async function listRuns({ pool, clock }, member, storeIds, query) {
+  const now = clock.now().toISOString();
+  const isManager = !member || isManagerRole(member.role);
+  const includesAnswers = query.include === 'answers';
+  const rows = await listRunSummaries(pool, {
+    ...query,
+    ...(await resolvePeriod(pool, query, now)),
+    storeIds,
+    now,
+    assignee: !isManager || query.assignee === 'me' ? member : null,
+    search: query.search && normalizeText(query.search),
+    cursorValues: parseCursor(query.cursor, [dateSchema, instantSchema, idSchema]),
+    includesTasks: includesAnswers,
+  });
+
+  const { items, nextCursor } = buildPage(rows, query.limit, (run) => [run.date, run.startAt, run.id]);
+  const runs = items.map((run) => addRunStatus(run, now));
+  return { items: includesAnswers ? await addAnswers(pool, runs, isManager) : runs, nextCursor };
+}

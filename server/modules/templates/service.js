@@ -1,0 +1,58 @@
+import { runTransaction } from '../../database/pool.js';
+import { deleteVersioned, insertOnce, updateVersioned } from '../../database/writes.js';
+import { ConflictError, ForbiddenError } from '../../http/errors.js';
+import { insertAuditEvent } from '../audit/queries.js';
+import { findTemplate, insertTemplateVersion, updateOpenRunVersions } from './queries.js';
+
+function auditTemplate(client, member, { id, name }, action, createdAt) {
+  return insertAuditEvent(client, member, {
+    subjectType: 'template',
+    subjectId: id,
+    action,
+    details: { name },
+    createdAt,
+  });
+}
+
+function requireEditable(template) {
+  if (!template.isEditable) throw new ForbiddenError(`Template ${template.id} is used by a store that is out of scope`);
+}
+
+export function createTemplate({ pool, clock }, member, { id, companyId, ...content }) {
+  return runTransaction(pool, async (client) => {
+    const { row, isApplied } = await insertOnce(client, 'templates', { id, companyId });
+    if (isApplied) {
+      await insertTemplateVersion(client, row, content);
+      await auditTemplate(client, member, { id, name: content.name }, 'created', clock.now());
+    }
+    return findTemplate(client, member, id);
+  });
+}
+
+export function editTemplate({ pool, clock }, member, templateId, { writeId, baseVersion, ...content }) {
+  return runTransaction(pool, async (client) => {
+    const { row, isApplied } = await updateVersioned(client, 'templates', templateId, { writeId, baseVersion });
+    if (!isApplied) return findTemplate(client, member, templateId);
+
+    await insertTemplateVersion(client, row, content);
+    const template = await findTemplate(client, member, templateId);
+    requireEditable(template);
+    await updateOpenRunVersions(client, template, clock.now());
+    await auditTemplate(client, member, template, 'updated', clock.now());
+    return template;
+  });
+}
+
+export function deleteTemplate({ pool, clock }, member, templateId, { baseVersion }) {
+  return runTransaction(pool, async (client) => {
+    const deletedAt = clock.now();
+    const { isApplied } = await deleteVersioned(client, 'templates', templateId, { baseVersion, deletedAt });
+    if (!isApplied) return;
+
+    const template = await findTemplate(client, member, templateId);
+    requireEditable(template);
+    if (template.isScheduled)
+      throw new ConflictError('template_in_use', `Template ${templateId} has an active schedule`);
+    await auditTemplate(client, member, template, 'deleted', deletedAt);
+  });
+}

@@ -1,0 +1,176 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { deriveRunId, getRunStatus } from '@prumo/domain/checklists';
+import { buildAnswer, createSchedule, createTemplate, finishRun } from '../../dev/demo/checklists.js';
+import { createScheduledChecklist } from '../support/checklists.js';
+import { setUpTestServer } from '../support/setUpTestServer.js';
+
+const server = await setUpTestServer();
+
+async function listRuns(person, store, query = '') {
+  const { items } = await person.get(`/runs?store=${store.id}${query}`);
+  return items.map((run) => `${run.date} ${run.status}`);
+}
+
+async function runJobsAt(instant) {
+  server.clock.setTime(instant);
+  await server.runJobs();
+}
+
+test("saving a schedule creates today's run when its due time is ahead", async () => {
+  const { staff, store } = await createScheduledChecklist(server);
+
+  assert.deepEqual(await listRuns(staff, store), ['2026-03-02 pending']);
+});
+
+test('saving a schedule after its due time creates no run today', async () => {
+  const { staff, store } = await createScheduledChecklist(server, { startTime: '05:00', dueTime: '06:00' });
+
+  await server.runJobs();
+
+  assert.deepEqual(await listRuns(staff, store), []);
+});
+
+test("runs are created at 00:00 in each store's own time zone", async () => {
+  const { owner, store, otherStore, template } = await createScheduledChecklist(server);
+  await createSchedule(owner, template, otherStore);
+
+  await runJobsAt('2026-03-03T00:30:00-03:00');
+
+  assert.deepEqual(await listRuns(owner, store), ['2026-03-03 pending']);
+  assert.deepEqual(await listRuns(owner, otherStore), ['2026-03-02 late']);
+});
+
+test('the job catches up on the scheduled weekdays after downtime', async () => {
+  const { manager, store } = await createScheduledChecklist(server, { weekdays: [1, 3, 4] });
+
+  await runJobsAt('2026-03-05T07:00:00-03:00');
+
+  assert.deepEqual(await listRuns(manager, store, '&from=2026-03-01'), [
+    '2026-03-05 pending',
+    '2026-03-04 missed',
+    '2026-03-02 missed',
+  ]);
+});
+
+for (const [instant, expectedRuns] of [
+  ['2026-03-03T00:30:00-03:00', ['2026-03-02 pending']],
+  ['2026-03-03T02:01:00-03:00', ['2026-03-02 late']],
+  ['2026-03-04T00:00:00-03:00', []],
+]) {
+  test(`E6: at ${instant}, today's list of a 23:00–02:00 schedule is [${expectedRuns}]`, async () => {
+    const { staff, store } = await createScheduledChecklist(server, {
+      weekdays: [1],
+      startTime: '23:00',
+      dueTime: '02:00',
+    });
+
+    await runJobsAt(instant);
+
+    assert.deepEqual(await listRuns(staff, store), expectedRuns);
+  });
+}
+
+test('the SQL function run_status agrees with getRunStatus at each boundary', async () => {
+  const { staff, runId, buildFirstAnswer } = await createScheduledChecklist(server);
+  const instants = [
+    '2026-03-02T13:00:00.000Z',
+    '2026-03-02T13:00:00.001Z',
+    '2026-03-03T02:59:59.999Z',
+    '2026-03-03T03:00:00.000Z',
+  ];
+  const steps = [
+    () => staff.get(`/runs/${runId}`),
+    () => staff.post(`/runs/${runId}/answers`, { answers: [buildFirstAnswer({ value: 4 })] }),
+    () => finishRun(staff, runId, instants[0]),
+  ];
+
+  for (const runStep of steps) {
+    const run = await runStep();
+    for (const instant of instants) {
+      const { rows } = await server.pool.query('SELECT run_status(runs, $2) FROM runs WHERE id = $1', [runId, instant]);
+      assert.equal(rows[0].run_status, getRunStatus(run, instant));
+    }
+  }
+});
+
+test("editing a schedule moves today's unanswered run", async () => {
+  const { manager, schedule, runId } = await createScheduledChecklist(server);
+
+  await manager.put(`/schedules/${schedule.id}`, { ...schedule, dueTime: '11:00' });
+
+  assert.equal((await manager.get(`/runs/${runId}`)).dueAt, '2026-03-02T14:00:00.000Z');
+});
+
+test('editing a schedule leaves a late run late', async () => {
+  const { manager, store, schedule } = await createScheduledChecklist(server);
+  server.clock.setTime('2026-03-02T10:30:00-03:00');
+
+  await manager.put(`/schedules/${schedule.id}`, { ...schedule, dueTime: '18:00' });
+
+  assert.deepEqual(await listRuns(manager, store), ['2026-03-02 late']);
+});
+
+test("deactivating a schedule cancels today's unanswered run", async () => {
+  const { manager, store, schedule } = await createScheduledChecklist(server);
+
+  await manager.put(`/schedules/${schedule.id}`, { ...schedule, active: false });
+
+  assert.deepEqual(await listRuns(manager, store), []);
+});
+
+test('an answer restores a cancelled run', async () => {
+  const { manager, staff, store, schedule, runId, buildFirstAnswer } = await createScheduledChecklist(server);
+  await manager.delete(`/schedules/${schedule.id}`);
+
+  await staff.post(`/runs/${runId}/answers`, { answers: [buildFirstAnswer({ value: 4 })] });
+
+  assert.deepEqual(await listRuns(manager, store), ['2026-03-02 in_progress']);
+});
+
+test('a previous assignee can deliver their answers', async () => {
+  const { manager, staff, schedule, runId, buildFirstAnswer } = await createScheduledChecklist(server);
+  await manager.put(`/schedules/${schedule.id}`, { ...schedule, assigneeId: manager.user.id });
+
+  const run = await finishRun(staff, runId, server.clock.now(), { answers: [buildFirstAnswer({ value: 4 })] });
+
+  assert.equal(run.status, 'done');
+});
+
+test("answers to the schedule's previous template are accepted under that template", async () => {
+  const { manager, staff, company, template, schedule, runId, buildFirstAnswer } =
+    await createScheduledChecklist(server);
+  const newTemplate = await createTemplate(manager, company.id, { name: 'Fechamento' });
+  await manager.put(`/schedules/${schedule.id}`, { ...schedule, templateId: newTemplate.id });
+
+  await finishRun(staff, runId, server.clock.now(), {
+    templateId: template.id,
+    templateVersion: 1,
+    answers: [buildFirstAnswer({ value: 4 })],
+  });
+
+  assert.equal((await manager.get(`/runs/${runId}`)).name, 'Abertura');
+});
+
+test('an answer that arrives before the job creates its run', async () => {
+  const { staff, store, template, schedule } = await createScheduledChecklist(server);
+  server.clock.setTime('2026-03-03T00:00:05-03:00');
+  const answers = [buildAnswer(template.tasks[0], server.clock.now(), { value: 4 })];
+
+  await staff.post(`/runs/${deriveRunId(schedule.id, '2026-03-03')}/answers`, {
+    scheduleId: schedule.id,
+    date: '2026-03-03',
+    answers,
+  });
+  await server.runJobs();
+
+  assert.deepEqual(await listRuns(staff, store), ['2026-03-03 in_progress']);
+});
+
+test('a schedule cannot be assigned to a user outside its store', async () => {
+  const { owner, staff, template, otherStore } = await createScheduledChecklist(server);
+
+  for (const assigneeId of [staff.user.id, crypto.randomUUID()]) {
+    await assert.rejects(createSchedule(owner, template, otherStore, { assigneeId }), /400.*assignee_not_in_store/);
+  }
+});

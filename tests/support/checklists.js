@@ -1,0 +1,21 @@
+import { deriveRunId } from '@prumo/domain/checklists';
+import { buildAnswer, createSchedule, createTemplate, NUMBER_TASK } from '../../dev/demo/checklists.js';
+import { createTeam, TEST_START_TIME } from './team.js';
+
+/**
+ * Creates a team with a template that is scheduled daily for `staff`. Call it while the server is at TEST_START_TIME.
+ * `runId` is that day's run, and `buildFirstAnswer(fields)` builds an answer to its first task.
+ */
+export async function createScheduledChecklist(server, { tasks = [NUMBER_TASK], ...scheduleFields } = {}) {
+  const team = await createTeam(server);
+  const template = await createTemplate(team.manager, team.company.id, { tasks });
+  const assignee = scheduleFields.assigneeRole ? {} : { assigneeId: team.staff.user.id };
+  const schedule = await createSchedule(team.manager, template, team.store, { ...assignee, ...scheduleFields });
+  return {
+    ...team,
+    template,
+    schedule,
+    runId: deriveRunId(schedule.id, '2026-03-02'),
+    buildFirstAnswer: (fields) => buildAnswer(template.tasks[0], TEST_START_TIME, fields),
+  };
+}
