@@ -1,13 +1,17 @@
 import { z } from 'zod';
 import { ALL_ROLES } from '../access/index.js';
 import { oneTimeCodeSchema } from '../accounts/index.js';
-import { emailSchema, idSchema, storeIdsSchema } from '../validation/index.js';
+import { allowNull, describeIssue, emailSchema, idSchema, storeIdsSchema } from '../validation/index.js';
 
-export const createInviteSchema = z.object({
-  companyId: idSchema,
-  email: emailSchema,
-  role: z.enum(ALL_ROLES),
-  storeIds: storeIdsSchema,
-});
+export const updateMemberSchema = z.object({ role: z.enum(ALL_ROLES), storeIds: storeIdsSchema });
+
+export const removeMemberSchema = z.object({ reassignToUserId: allowNull(idSchema) });
+
+export const createInviteSchema = updateMemberSchema
+  .extend({ id: idSchema.optional(), companyId: idSchema, email: emailSchema })
+  .refine(
+    ({ role, storeIds }) => role === 'owner' || storeIds.length > 0,
+    describeIssue('store_required', 'must not be empty unless role is owner', ['storeIds']),
+  );
 
 export const acceptInviteSchema = z.object({ code: oneTimeCodeSchema });

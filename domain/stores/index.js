@@ -1,1 +1,4 @@
+export * from './audit.js';
+export * from './position.js';
 export * from './schemas.js';
+export * from './timezones.js';

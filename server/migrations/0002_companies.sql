@@ -76,3 +76,4 @@ CREATE TABLE audit_events (
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON audit_events (company_id, id);
+CREATE INDEX ON audit_events (company_id, subject_type, id);

@@ -1,4 +1,4 @@
-import { insertRow } from '../../database/rows.js';
+import { insertRow, queryRows } from '../../database/rows.js';
 
 /**
  * Records that `member` performed `action` on a subject. `details` holds ids and the names of things,
@@ -14,4 +14,36 @@ export function insertAuditEvent(client, member, { subjectType, subjectId, actio
     details,
     createdAt,
   });
+}
+
+export async function moveAuditEvents(client, { companyId, fromSubjectId, toSubjectId }) {
+  await client.query('UPDATE audit_events SET subject_id = $3 WHERE company_id = $1 AND subject_id = $2', [
+    companyId,
+    fromSubjectId,
+    toSubjectId,
+  ]);
+}
+
+const buildStoreNamesSql = (detailName) => `ARRAY(
+  SELECT name FROM stores
+  WHERE company_id = e.company_id AND id IN (SELECT jsonb_array_elements_text(e.details -> '${detailName}')::uuid)
+  ORDER BY name)`;
+
+/** Lists events newest first, with the current names of people and stores. A revoked invite has no `subjectName`. */
+export function listAuditEvents(client, companyId, { subjectType, beforeId, limit }) {
+  return queryRows(
+    client,
+    `SELECT e.*, author.name AS by_user_name, s.name AS store_name,
+       coalesce(e.details ->> 'name', subject_user.name, m.invite_email) AS subject_name,
+       ${buildStoreNamesSql('addedStoreIds')} AS added_store_names,
+       ${buildStoreNamesSql('removedStoreIds')} AS removed_store_names
+     FROM audit_events e
+     JOIN users author ON author.id = e.by_user_id
+     LEFT JOIN members m ON e.subject_type = 'member' AND m.company_id = e.company_id AND m.id = e.subject_id
+     LEFT JOIN users subject_user ON subject_user.id = m.user_id
+     LEFT JOIN stores s ON s.id = (e.details ->> 'storeId')::uuid
+     WHERE e.company_id = $1 AND ($2::text IS NULL OR e.subject_type = $2) AND ($3::bigint IS NULL OR e.id < $3)
+     ORDER BY e.id DESC LIMIT $4`,
+    [companyId, subjectType, beforeId, limit + 1],
+  );
 }

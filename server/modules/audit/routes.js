@@ -1,1 +1,27 @@
-export function addAuditRoutes() {}
+import { OWNER_ROLES } from '@prumo/domain/access';
+import { AUDIT_SUBJECT_TYPES } from '@prumo/domain/stores';
+import { pageFields } from '@prumo/domain/validation';
+import { z } from 'zod';
+import { buildPage, parseCursor } from '../../database/pagination.js';
+import { authorizeRequest } from '../../http/authorize.js';
+import { hasCompanyRole } from '../../http/policies.js';
+import { validateQuery } from '../../http/validate.js';
+import { listAuditEvents } from './queries.js';
+
+const canReadAuditLog = hasCompanyRole(OWNER_ROLES, 'query.company');
+const auditQuerySchema = z.object({ ...pageFields, subjectType: z.enum(AUDIT_SUBJECT_TYPES).optional() });
+const eventIdSchema = z.coerce.number().int().positive();
+
+export function addAuditRoutes(router, { pool }) {
+  router.get(
+    '/audit-events',
+    authorizeRequest(canReadAuditLog),
+    validateQuery(auditQuerySchema),
+    async (request, response) => {
+      const { subjectType, cursor, limit } = request.validQuery;
+      const [beforeId] = parseCursor(cursor, [eventIdSchema]);
+      const events = await listAuditEvents(pool, request.member.companyId, { subjectType, beforeId, limit });
+      response.json(buildPage(events, limit));
+    },
+  );
+}

@@ -1,9 +1,15 @@
 import { queryRow, queryRows } from '../../database/rows.js';
 
+// store_ids leaves out deleted stores. For an owner it holds every other store of the company.
 const MEMBER_SQL = `
-  SELECT m.id, m.user_id, m.company_id, m.role, m.status, m.invite_expires_at, u.name,
-    coalesce(u.email, m.invite_email) AS email,
-    ARRAY(SELECT store_id FROM member_stores WHERE member_id = m.id) AS store_ids
+  SELECT m.id, m.user_id, m.company_id, m.role, m.status, m.invite_expires_at,
+    coalesce(u.name, m.invite_email) AS name, coalesce(u.email, m.invite_email) AS email,
+    CASE WHEN m.role = 'owner'
+      THEN ARRAY(SELECT id FROM stores WHERE company_id = m.company_id AND deleted_at IS NULL ORDER BY created_at, id)
+      ELSE ARRAY(
+        SELECT s.id FROM member_stores ms JOIN stores s ON s.id = ms.store_id
+        WHERE ms.member_id = m.id AND s.deleted_at IS NULL ORDER BY s.created_at, s.id)
+    END AS store_ids
   FROM members m
   LEFT JOIN users u ON u.id = m.user_id`;
 
@@ -15,32 +21,67 @@ export function findMemberByUser(client, companyId, userId) {
   return queryRow(client, `${MEMBER_SQL} WHERE m.company_id = $1 AND m.user_id = $2`, [companyId, userId]);
 }
 
-/** Lists all members for an owner. A manager gets the owners and the members of the stores in their scope. */
+/** Lists all members for an owner. A manager gets the owners who have joined and the members of their stores. */
 export function listVisibleMembers(client, viewer, { afterId, limit }) {
   return queryRows(
     client,
     `${MEMBER_SQL}
-     WHERE m.company_id = $1 AND ($4::uuid IS NULL OR m.id > $4)
-       AND ($2 OR m.role = 'owner' OR EXISTS (SELECT FROM member_stores WHERE member_id = m.id AND store_id = ANY($3)))
+     WHERE m.company_id = $1 AND ($4::uuid IS NULL OR m.id > $4) AND (
+       $2 OR (m.role = 'owner' AND m.status <> 'invited')
+       OR EXISTS (SELECT FROM member_stores WHERE member_id = m.id AND store_id = ANY($3)))
      ORDER BY m.id LIMIT $5`,
     [viewer.companyId, viewer.role === 'owner', viewer.storeIds, afterId, limit + 1],
   );
 }
 
-export function lockInvite(client, codeHash, now) {
-  return queryRow(client, 'SELECT * FROM members WHERE invite_code_hash = $1 AND invite_expires_at > $2 FOR UPDATE', [
-    codeHash,
-    now,
-  ]);
+export function findOtherOwner(client, member) {
+  return queryRow(
+    client,
+    "SELECT id FROM members WHERE company_id = $1 AND id <> $2 AND role = 'owner' AND status = 'active' LIMIT 1",
+    [member.companyId, member.id],
+  );
 }
 
-export async function replaceMemberStores(client, member, storeIds) {
+/** Sets the role and stores of `member`. An owner's scope is the company, so an owner has no store rows. */
+export async function saveMemberAccess(client, member, { role, storeIds }) {
+  await client.query('UPDATE members SET role = $2 WHERE id = $1', [member.id, role]);
   await client.query('DELETE FROM member_stores WHERE member_id = $1', [member.id]);
   await client.query('INSERT INTO member_stores (company_id, member_id, store_id) SELECT $1, $2, unnest($3::uuid[])', [
     member.companyId,
     member.id,
-    storeIds,
+    role === 'owner' ? [] : storeIds,
   ]);
+  return findMember(client, member.id);
+}
+
+export function findInviteByCode(client, codeHash, now) {
+  return queryRow(client, `${MEMBER_SQL} WHERE m.invite_code_hash = $1 AND m.invite_expires_at > $2`, [codeHash, now]);
+}
+
+/** Returns the active member who was given the current code of `invite`, or null. */
+export function findInviter(client, invite) {
+  return queryRow(
+    client,
+    `${MEMBER_SQL}
+     WHERE m.company_id = $1 AND m.status = 'active'
+       AND m.user_id = (SELECT invited_by_user_id FROM members WHERE id = $2)`,
+    [invite.companyId, invite.id],
+  );
+}
+
+export function listInvitesByInviter(client, inviter) {
+  return queryRows(
+    client,
+    `${MEMBER_SQL} WHERE m.company_id = $1 AND m.invited_by_user_id = $2 AND m.invite_code_hash IS NOT NULL`,
+    [inviter.companyId, inviter.userId],
+  );
+}
+
+export async function expireInvites(client, invites, now) {
+  await client.query(
+    'UPDATE members SET invite_code_hash = NULL, invite_expires_at = least(invite_expires_at, $2) WHERE id = ANY($1)',
+    [invites.map((invite) => invite.id), now],
+  );
 }
 
 export async function deleteInvite(client, inviteId) {

@@ -1,16 +1,19 @@
 import { MANAGER_ROLES } from '@prumo/domain/access';
-import { acceptInviteSchema, createInviteSchema } from '@prumo/domain/members';
+import { acceptInviteSchema, createInviteSchema, removeMemberSchema, updateMemberSchema } from '@prumo/domain/members';
 import { idSchema, pageFields } from '@prumo/domain/validation';
 import { z } from 'zod';
 import { buildPage, parseCursor } from '../../database/pagination.js';
 import { authorizeRequest } from '../../http/authorize.js';
-import { hasCompanyRole, isSignedIn } from '../../http/policies.js';
+import { hasCompanyRole, hasRowRole, isSignedIn } from '../../http/policies.js';
 import { limitFailedAttempts, limitRequestsPerAddress } from '../../http/rateLimits.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
-import { acceptInvite, createInvite, listMembers } from './service.js';
+import { acceptInvite, createInvite, resendInvite } from './invites.js';
+import { listMembers, removeMember, updateMember } from './service.js';
 
 const canInvite = hasCompanyRole(MANAGER_ROLES, 'body.companyId');
 const canListMembers = hasCompanyRole(MANAGER_ROLES, 'query.company');
+// The service limits a manager to the staff of their stores, under the company's lock.
+const canChangeMembers = hasRowRole(MANAGER_ROLES, 'members');
 
 export function addMemberRoutes(router, dependencies) {
   router.post(
@@ -19,7 +22,7 @@ export function addMemberRoutes(router, dependencies) {
     validateBody(createInviteSchema),
     limitRequestsPerAddress,
     async (request, response) => {
-      response.status(201).json(await createInvite(dependencies, request.member, request.user.locale, request.body));
+      response.status(201).json(await createInvite(dependencies, request.member, request.body));
     },
   );
 
@@ -46,4 +49,35 @@ export function addMemberRoutes(router, dependencies) {
       response.json(buildPage(await listMembers(dependencies, request.member, { afterId, limit }), limit));
     },
   );
+
+  router.post(
+    '/invites/:id/resend',
+    authorizeRequest(canChangeMembers),
+    limitRequestsPerAddress,
+    async (request, response) => {
+      response.json(await resendInvite(dependencies, request.member, request.row.id));
+    },
+  );
+
+  router.put(
+    '/members/:id',
+    authorizeRequest(canChangeMembers),
+    validateBody(updateMemberSchema),
+    async (request, response) => {
+      response.json(await updateMember(dependencies, request.member, request.row.id, request.body));
+    },
+  );
+
+  // An invite is a member with status invited, so revoking it is removing that member.
+  for (const path of ['/members/:id', '/invites/:id']) {
+    router.delete(
+      path,
+      authorizeRequest(canChangeMembers),
+      validateBody(removeMemberSchema),
+      async (request, response) => {
+        await removeMember(dependencies, request.member, request.row.id, request.body);
+        response.status(204).end();
+      },
+    );
+  }
 }

@@ -1,77 +1,67 @@
-import { randomUUID } from 'node:crypto';
-import { addMilliseconds, DAY_MS } from '@prumo/domain/time';
-import { runTransaction } from '../../database/pool.js';
-import { insertRow, updateRow } from '../../database/rows.js';
-import { BadRequestError, ConflictError, ForbiddenError } from '../../http/errors.js';
+import { canGrantAccess, restrictToScope, subtractStoreIds } from '@prumo/domain/members';
+import { BadRequestError, NotFoundError } from '../../http/errors.js';
 import { requireWritableStores } from '../../http/scope.js';
-import { createOneTimeCode, hashSecret } from '../../http/secrets.js';
-import { enqueueEmail } from '../mail/service.js';
-import { buildInviteEmail } from './inviteEmail.js';
-import {
-  deleteInvite,
-  findMember,
-  findMemberByUser,
-  listVisibleMembers,
-  lockInvite,
-  replaceMemberStores,
-} from './queries.js';
-
-const INVITE_VALID_DAY_COUNT = 7;
-
-export function createInvite(dependencies, inviter, locale, { email, role, storeIds }) {
-  if (inviter.role !== 'owner' && role !== 'staff') throw new ForbiddenError(`A manager cannot grant role ${role}`);
-  requireWritableStores(inviter, storeIds);
-
-  return runTransaction(dependencies.pool, async (client) => {
-    const code = createOneTimeCode();
-    const createdAt = dependencies.clock.now();
-    const invite = await insertRow(client, 'members', {
-      id: randomUUID(),
-      companyId: inviter.companyId,
-      role,
-      status: 'invited',
-      inviteEmail: email,
-      inviteCodeHash: hashSecret(code),
-      inviteExpiresAt: addMilliseconds(createdAt, INVITE_VALID_DAY_COUNT * DAY_MS),
-      invitedByUserId: inviter.userId,
-      createdAt,
-    });
-    await replaceMemberStores(client, invite, storeIds);
-    const values = { companyName: inviter.companyName, code, validDayCount: INVITE_VALID_DAY_COUNT };
-    await enqueueEmail(dependencies, client, { to: email, ...buildInviteEmail(locale, values) });
-    return { id: invite.id, code, expiresAt: invite.inviteExpiresAt };
-  });
-}
-
-export function acceptInvite({ pool, clock }, user, code) {
-  return runTransaction(pool, async (client) => {
-    const invite = await lockInvite(client, hashSecret(code), clock.now());
-    if (!invite) throw new BadRequestError('invalid_code', 'code is unknown, used or expired');
-
-    const previousMember = await findMemberByUser(client, invite.companyId, user.id);
-    if (previousMember?.status === 'active') {
-      throw new ConflictError('already_member', 'The user is already a member of the company');
-    }
-    if (!previousMember) {
-      const clearedInvite = { inviteEmail: null, inviteCodeHash: null, inviteExpiresAt: null };
-      await updateRow(client, 'members', invite.id, { ...clearedInvite, userId: user.id, status: 'active' });
-      return findMember(client, invite.id);
-    }
-
-    // A removed member returns in their own row, which their history refers to.
-    const { storeIds } = await findMember(client, invite.id);
-    await deleteInvite(client, invite.id);
-    await updateRow(client, 'members', previousMember.id, { role: invite.role, status: 'active' });
-    await replaceMemberStores(client, previousMember, storeIds);
-    return findMember(client, previousMember.id);
-  });
-}
+import { changeMemberAccess, deactivateMember, insertMemberEvent } from './access.js';
+import { requireGrantableAccess, requireManageableMember, runMemberTransaction } from './guards.js';
+import { issueInviteCode } from './invites.js';
+import { deleteInvite, findInviter, findMemberByUser, listVisibleMembers } from './queries.js';
 
 /** Lists the members that `viewer` can see, each with only the stores that are in the viewer's scope. */
 export async function listMembers({ pool }, viewer, page) {
   const members = await listVisibleMembers(pool, viewer, page);
-  return members.map((member) => ({
-    ...member,
-    storeIds: viewer.storeIds.filter((storeId) => member.role === 'owner' || member.storeIds.includes(storeId)),
-  }));
+  return members.map((member) => restrictToScope(viewer, member));
+}
+
+/** Replaces the code of `invite` if its inviter, who knows that code, cannot grant its access. Otherwise returns null. */
+async function replaceUngrantableCode(dependencies, client, actor, invite) {
+  const inviter = await findInviter(client, invite);
+  return inviter && canGrantAccess(inviter, invite) ? null : issueInviteCode(dependencies, client, actor, invite);
+}
+
+/** Sets a member's role and their stores within the caller's scope. Their other stores stay as they are. */
+export function updateMember(dependencies, membership, memberId, { role, storeIds }) {
+  return runMemberTransaction(dependencies.pool, membership, async (client, actor) => {
+    const member = await requireManageableMember(client, actor, memberId);
+    if (member.status === 'removed') throw new NotFoundError(`Member ${memberId} is removed`);
+    requireWritableStores(actor, storeIds);
+    requireGrantableAccess(actor, { role, storeIds });
+
+    const updatedMember = await changeMemberAccess(client, actor, member, {
+      role,
+      storeIds: [...subtractStoreIds(member.storeIds, actor.storeIds), ...storeIds],
+      now: dependencies.clock.now(),
+    });
+    const reissuedInvite =
+      member.status === 'invited' ? await replaceUngrantableCode(dependencies, client, actor, updatedMember) : null;
+    return { ...restrictToScope(actor, updatedMember), reissuedInvite };
+  });
+}
+
+async function requireReplacement(client, actor, member, userId) {
+  const replacement = await findMemberByUser(client, actor.companyId, userId);
+  const isInScope = replacement?.status === 'active' && restrictToScope(actor, replacement).storeIds.length > 0;
+  if (!isInScope || replacement.id === member.id) {
+    throw new BadRequestError('invalid_replacement', 'reassignToUserId must be another member of a store in scope');
+  }
+}
+
+/** Removes a member or revokes an invite. One who also has stores outside the caller's scope keeps those. */
+export function removeMember({ pool, clock }, membership, memberId, { reassignToUserId }) {
+  return runMemberTransaction(pool, membership, async (client, actor) => {
+    const member = await requireManageableMember(client, actor, memberId);
+    if (member.status === 'removed') return;
+    if (reassignToUserId) await requireReplacement(client, actor, member, reassignToUserId);
+
+    const { role } = member;
+    const now = clock.now();
+    const keptStoreIds = subtractStoreIds(member.storeIds, actor.storeIds);
+    if (actor.role !== 'owner' && keptStoreIds.length > 0) {
+      await changeMemberAccess(client, actor, member, { role, storeIds: keptStoreIds, reassignToUserId, now });
+    } else if (member.status === 'invited') {
+      await deleteInvite(client, member.id);
+      await insertMemberEvent(client, actor, member, { action: 'invite_revoked', details: { role }, now });
+    } else {
+      await deactivateMember(client, actor, member, { reassignToUserId, now });
+    }
+  });
 }

@@ -1,24 +1,52 @@
-import { ALL_ROLES, OWNER_ROLES } from '@prumo/domain/access';
-import { createCompanySchema, createStoreSchema } from '@prumo/domain/stores';
-import { idSchema, pageFields } from '@prumo/domain/validation';
+import { ALL_ROLES, MANAGER_ROLES, OWNER_ROLES } from '@prumo/domain/access';
+import { createCompanySchema, createStoreSchema, updateCompanySchema, updateStoreSchema } from '@prumo/domain/stores';
+import { editFields, idSchema, pageFields } from '@prumo/domain/validation';
 import { z } from 'zod';
 import { buildPage, parseCursor } from '../../database/pagination.js';
 import { authorizeRequest } from '../../http/authorize.js';
-import { hasCompanyRole, isSignedIn } from '../../http/policies.js';
-import { listScopeStoreIds } from '../../http/scope.js';
+import { hasCompanyRole, hasStoreRole, isSignedIn, readRequestId } from '../../http/policies.js';
+import { listScopeStoreIds, requireStoreAccess } from '../../http/scope.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
-import { listStores } from './queries.js';
-import { createCompany, createStore } from './service.js';
+import { listOwnedCompanies, listStores } from './queries.js';
+import { createCompany, createStore, deleteStore, updateCompany, updateStore } from './service.js';
 
+const canEditCompany = hasCompanyRole(OWNER_ROLES, 'params.id');
 const canCreateStore = hasCompanyRole(OWNER_ROLES, 'body.companyId');
+const canEditStore = hasStoreRole(MANAGER_ROLES, 'params.id');
+const canListDeletedStores = hasCompanyRole(OWNER_ROLES, 'query.company');
+// Unlike hasStoreRole, this admits a deleted store, so that a replayed delete succeeds.
+const canDeleteStore = (request) => requireStoreAccess(request.user, readRequestId(request, 'params.id'), OWNER_ROLES);
+
+const validatePage = validateQuery(z.object(pageFields));
+
+function readPage({ validQuery: { cursor, limit } }) {
+  const [afterId] = parseCursor(cursor, [idSchema]);
+  return { afterId, limit };
+}
 
 export function addStoreRoutes(router, dependencies) {
+  const { pool } = dependencies;
+
   router.post(
     '/companies',
     authorizeRequest(isSignedIn),
     validateBody(createCompanySchema),
     async (request, response) => {
       response.status(201).json(await createCompany(dependencies, request.user, request.body));
+    },
+  );
+
+  router.get('/companies', authorizeRequest(isSignedIn), validatePage, async (request, response) => {
+    const page = readPage(request);
+    response.json(buildPage(await listOwnedCompanies(pool, request.user.id, page), page.limit));
+  });
+
+  router.put(
+    '/companies/:id',
+    authorizeRequest(canEditCompany),
+    validateBody(updateCompanySchema),
+    async (request, response) => {
+      response.json(await updateCompany(dependencies, request.member, request.body));
     },
   );
 
@@ -31,18 +59,32 @@ export function addStoreRoutes(router, dependencies) {
     },
   );
 
-  router.get(
-    '/stores',
-    authorizeRequest(isSignedIn),
-    validateQuery(z.object(pageFields)),
+  router.get('/stores', authorizeRequest(isSignedIn), validatePage, async (request, response) => {
+    const page = readPage(request);
+    response.json(buildPage(await listStores(pool, listScopeStoreIds(request.user, ALL_ROLES), page), page.limit));
+  });
+
+  router.get('/deleted-stores', authorizeRequest(canListDeletedStores), validatePage, async (request, response) => {
+    const page = readPage(request);
+    response.json(buildPage(await listStores(pool, request.member.deletedStoreIds, page), page.limit));
+  });
+
+  router.put(
+    '/stores/:id',
+    authorizeRequest(canEditStore),
+    validateBody(updateStoreSchema),
     async (request, response) => {
-      const { cursor, limit } = request.validQuery;
-      const [afterId] = parseCursor(cursor, [idSchema]);
-      const stores = await listStores(dependencies.pool, listScopeStoreIds(request.user, ALL_ROLES), {
-        afterId,
-        limit,
-      });
-      response.json(buildPage(stores, limit));
+      response.json(await updateStore(dependencies, request.member, request.params.id, request.body));
+    },
+  );
+
+  router.delete(
+    '/stores/:id',
+    authorizeRequest(canDeleteStore),
+    validateBody(z.object(editFields)),
+    async (request, response) => {
+      await deleteStore(dependencies, request.member, request.params.id, request.body);
+      response.status(204).end();
     },
   );
 }

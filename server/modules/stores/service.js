@@ -1,10 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { runTransaction } from '../../database/pool.js';
 import { insertRow } from '../../database/rows.js';
-import { insertOnce } from '../../database/writes.js';
+import { deleteVersioned, insertOnce, updateVersioned } from '../../database/writes.js';
 import { ForbiddenError } from '../../http/errors.js';
+import { requireWritableStores } from '../../http/scope.js';
 import { insertAuditEvent } from '../audit/queries.js';
 import { findMemberByUser } from '../members/queries.js';
+import { copyStoreProducts } from '../products/queries.js';
+import { syncScheduledRuns } from '../runs/scheduling.js';
+import { copyStoreSchedules } from '../schedules/service.js';
 
 export function createCompany({ pool, clock }, user, fields) {
   return runTransaction(pool, async (client) => {
@@ -24,14 +29,75 @@ export function createCompany({ pool, clock }, user, fields) {
   });
 }
 
-export function createStore({ pool, clock }, member, fields) {
+function listChangedFields({ row, previousRow }) {
+  return Object.keys(row).filter((name) => name !== 'version' && !isDeepStrictEqual(row[name], previousRow[name]));
+}
+
+/** Records `update`, a result of `updateVersioned`, unless it changed nothing. */
+async function insertUpdateEvent(client, member, { subjectType, update, now }) {
+  const changedFields = listChangedFields(update);
+  if (changedFields.length === 0) return;
+
+  const details = { name: update.row.name, previousName: update.previousRow.name, changedFields };
+  const event = { subjectType, subjectId: update.row.id, action: 'updated', details, createdAt: now };
+  await insertAuditEvent(client, member, event);
+}
+
+function insertStoreEvent(client, member, { store, action, now }) {
+  const event = { subjectType: 'store', subjectId: store.id, action, details: { name: store.name }, createdAt: now };
+  return insertAuditEvent(client, member, event);
+}
+
+export function updateCompany({ pool, clock }, member, fields) {
   return runTransaction(pool, async (client) => {
-    const createdAt = clock.now();
-    const { row: store, isApplied } = await insertOnce(client, 'stores', { ...fields, createdAt });
-    if (isApplied) {
-      const event = { subjectType: 'store', subjectId: store.id, action: 'created', details: { name: store.name } };
-      await insertAuditEvent(client, member, { ...event, createdAt });
+    const update = await updateVersioned(client, 'companies', member.companyId, fields);
+    await insertUpdateEvent(client, member, { subjectType: 'company', update, now: clock.now() });
+    return update.row;
+  });
+}
+
+export function createStore({ pool, clock }, member, { copyFromStoreId, ...fields }) {
+  if (copyFromStoreId) requireWritableStores(member, [copyFromStoreId]);
+
+  return runTransaction(pool, async (client) => {
+    const now = clock.now();
+    const { row: store, isApplied } = await insertOnce(client, 'stores', { ...fields, createdAt: now });
+    if (!isApplied) return store;
+
+    await insertStoreEvent(client, member, { store, action: 'created', now });
+    if (copyFromStoreId) {
+      await copyStoreProducts(client, { fromStoreId: copyFromStoreId, toStoreId: store.id });
+      await copyStoreSchedules(client, member, { fromStoreId: copyFromStoreId, toStoreId: store.id, now });
     }
     return store;
+  });
+}
+
+export function updateStore({ pool, clock }, member, storeId, fields) {
+  return runTransaction(pool, async (client) => {
+    const now = clock.now();
+    const update = await updateVersioned(client, 'stores', storeId, fields);
+    const changedFields = listChangedFields(update);
+    // The CNPJ selects the invoices that a store imports, so with another store's a manager could read those.
+    if (changedFields.includes('taxId') && member.role !== 'owner') {
+      throw new ForbiddenError('Changing taxId requires role owner');
+    }
+
+    await insertUpdateEvent(client, member, { subjectType: 'store', update, now });
+    if (changedFields.includes('timezone') || changedFields.includes('closedDates')) {
+      await syncScheduledRuns(client, update.row.id, now);
+    }
+    return update.row;
+  });
+}
+
+export function deleteStore({ pool, clock }, member, storeId, { baseVersion }) {
+  return runTransaction(pool, async (client) => {
+    const now = clock.now();
+    const { row: store, isApplied } = await deleteVersioned(client, 'stores', storeId, { baseVersion, deletedAt: now });
+    if (!isApplied) return;
+
+    await insertStoreEvent(client, member, { store, action: 'deleted', now });
+    await syncScheduledRuns(client, store.id, now);
   });
 }

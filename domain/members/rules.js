@@ -1,0 +1,38 @@
+// `actor` is the membership that makes a change: `{role, storeIds}`, with every store in its scope.
+import { ALL_ROLES } from '../access/index.js';
+
+const GRANTABLE_ROLES = { owner: ALL_ROLES, manager: ['staff'], staff: [] };
+
+export function listGrantableRoles(actor) {
+  return GRANTABLE_ROLES[actor.role];
+}
+
+/** Tells whether `actor` may give someone `role` in all of `storeIds`, and so may hold an invite code for that. */
+export function canGrantAccess(actor, { role, storeIds }) {
+  return listGrantableRoles(actor).includes(role) && storeIds.every((storeId) => actor.storeIds.includes(storeId));
+}
+
+/** Tells whether `actor` may change or remove `member`, for the stores that they share. */
+export function canManageMember(actor, member) {
+  const hasSharedStore = member.storeIds.some((storeId) => actor.storeIds.includes(storeId));
+  return listGrantableRoles(actor).includes(member.role) && (actor.role === 'owner' || hasSharedStore);
+}
+
+export function subtractStoreIds(storeIds, excludedStoreIds) {
+  return storeIds.filter((storeId) => !excludedStoreIds.includes(storeId));
+}
+
+/** Returns `member` with only the stores that are in the scope of `actor`. */
+export function restrictToScope(actor, member) {
+  return { ...member, storeIds: member.storeIds.filter((storeId) => actor.storeIds.includes(storeId)) };
+}
+
+/** Lists the `members` who can take over at least one of the `schedules` of `leavingMember`. */
+export function listReplacementMembers(members, leavingMember, schedules) {
+  return members.filter(
+    (member) =>
+      member.status === 'active' &&
+      member.id !== leavingMember.id &&
+      schedules.some((schedule) => member.storeIds.includes(schedule.storeId)),
+  );
+}

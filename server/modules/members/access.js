@@ -1,0 +1,59 @@
+// The effects of a change of access. Except for `leaveCompany`, call these under the company's row lock.
+import { canGrantAccess, subtractStoreIds } from '@prumo/domain/members';
+import { lockRow, updateRow } from '../../database/rows.js';
+import { insertAuditEvent } from '../audit/queries.js';
+import { reassignSchedules } from '../schedules/service.js';
+import { requireOtherOwner } from './guards.js';
+import { expireInvites, findMember, listInvitesByInviter, saveMemberAccess } from './queries.js';
+
+export function insertMemberEvent(client, actor, member, { action, details, now }) {
+  const event = { subjectType: 'member', subjectId: member.id, action, details, createdAt: now };
+  return insertAuditEvent(client, actor, event);
+}
+
+/** Sets the role and stores of a member or an invite, and returns it. */
+export async function changeMemberAccess(client, actor, member, { role, storeIds, reassignToUserId = null, now }) {
+  const addedStoreIds = role === 'owner' ? [] : subtractStoreIds(storeIds, member.storeIds);
+  const removedStoreIds = role === 'owner' ? [] : subtractStoreIds(member.storeIds, storeIds);
+  if (role === member.role && addedStoreIds.length === 0 && removedStoreIds.length === 0) return member;
+
+  if (member.status === 'active' && role !== 'owner') {
+    await requireOtherOwner(client, member);
+    await reassignSchedules(client, actor, {
+      fromUserId: member.userId,
+      toUserId: reassignToUserId,
+      storeIds: removedStoreIds,
+      now,
+    });
+    // An inviter knows the codes of their invites, and could use one to regain the lost access.
+    const invites = await listInvitesByInviter(client, member);
+    const ungrantableInvites = invites.filter((invite) => !canGrantAccess({ role, storeIds }, invite));
+    await expireInvites(client, ungrantableInvites, now);
+  }
+
+  const details = { role, previousRole: member.role, addedStoreIds, removedStoreIds };
+  await insertMemberEvent(client, actor, member, { action: 'updated', details, now });
+  return saveMemberAccess(client, member, { role, storeIds });
+}
+
+/** Ends a membership. Its store rows stay, so that those stores' managers can still filter history by the person. */
+export async function deactivateMember(client, actor, member, { reassignToUserId = null, now }) {
+  await requireOtherOwner(client, member);
+  await reassignSchedules(client, actor, {
+    fromUserId: member.userId,
+    toUserId: reassignToUserId,
+    storeIds: member.storeIds,
+    now,
+  });
+  await expireInvites(client, await listInvitesByInviter(client, member), now);
+  await updateRow(client, 'members', member.id, { status: 'removed' });
+  const action = actor.id === member.id ? 'left' : 'removed';
+  await insertMemberEvent(client, actor, member, { action, details: { role: member.role }, now });
+}
+
+/** Ends the user's own `membership`, as account deletion does. Throws 409 `last_owner` for the only owner. */
+export async function leaveCompany(client, membership, now) {
+  await lockRow(client, 'companies', membership.companyId);
+  const member = await findMember(client, membership.id);
+  if (member?.status === 'active') await deactivateMember(client, member, member, { now });
+}

@@ -1,0 +1,45 @@
+import { canGrantAccess, canManageMember } from '@prumo/domain/members';
+import { runTransaction } from '../../database/pool.js';
+import { lockRow } from '../../database/rows.js';
+import { ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.js';
+import { findMember, findOtherOwner } from './queries.js';
+
+/**
+ * Runs `callback(client, actor)` under the company's row lock, which serializes all changes to its members.
+ * `actor` is `membership` read again under the lock, because a concurrent request may have just reduced it.
+ */
+export function runMemberTransaction(pool, membership, callback) {
+  return runTransaction(pool, async (client) => {
+    await lockRow(client, 'companies', membership.companyId);
+    const member = await findMember(client, membership.id);
+    if (member?.status !== 'active') throw new ForbiddenError(`Member ${membership.id} is no longer active`);
+    return callback(client, { ...membership, role: member.role, storeIds: member.storeIds });
+  });
+}
+
+export function requireGrantableAccess(actor, access) {
+  if (!canGrantAccess(actor, access)) {
+    throw new ForbiddenError(`Role ${actor.role} cannot grant role ${access.role} in these stores`);
+  }
+}
+
+/** Returns the member `memberId`, or throws unless `actor` may change them. */
+export async function requireManageableMember(client, actor, memberId) {
+  const member = await findMember(client, memberId);
+  if (!member) throw new NotFoundError(`members has no row with id ${memberId}`);
+  if (member.companyId !== actor.companyId || !canManageMember(actor, member)) {
+    throw new ForbiddenError(`Member ${memberId} is not staff of a store in scope`);
+  }
+  return member;
+}
+
+/** Locks the company and throws 409 `last_owner` when `member` is its only active owner. */
+export async function requireOtherOwner(client, member) {
+  const company = await lockRow(client, 'companies', member.companyId);
+  if (!(await findOtherOwner(client, member))) {
+    throw new ConflictError('last_owner', `Member ${member.id} is the only owner of the company`, {
+      companyId: company.id,
+      companyName: company.name,
+    });
+  }
+}
