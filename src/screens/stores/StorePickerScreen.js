@@ -1,36 +1,112 @@
+import { isManagerRole } from '@prumo/domain/access';
+import { matchesSearch } from '@prumo/domain/input';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import Card from '../../components/Card';
 import CardList from '../../components/CardList';
-import ListRow from '../../components/ListRow';
+import EmptyState from '../../components/EmptyState';
+import SearchField from '../../components/fields/SearchField';
 import Screen from '../../components/Screen';
-import useList from '../../hooks/useList';
-import { selectStores, STORES_SOURCE } from '../../state/scope/selectors';
+import SyncBanners from '../../components/SyncBanners';
+import useActiveStore from '../../hooks/useActiveStore';
+import { selectMemberships, selectUser } from '../../state/scope/selectors';
 import { setActiveStore } from '../../state/scope/thunks';
+import CompanyActions from './CompanyActions';
+import NoStoresState from './NoStoresState';
+import RowCard from './RowCard';
+import useOpenStore from './useOpenStore';
+import useStoreList from './useStoreList';
 
 export default function StorePickerScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const list = useList(STORES_SOURCE);
-  const stores = useSelector(selectStores);
+  const openStore = useOpenStore();
+  const list = useStoreList();
+  const user = useSelector(selectUser);
+  const memberships = useSelector(selectMemberships);
+  const activeStore = useActiveStore();
+  const [query, setQuery] = useState('');
+  const hasCompany = memberships.length > 0;
+  const managedStores = list.records.filter((store) => isManagerRole(store.role));
 
-  async function chooseStore(store) {
-    await dispatch(setActiveStore(store.id));
-    if (navigation.canGoBack()) navigation.goBack();
+  function listCompanyItems(membership) {
+    const { companyId, companyName, role } = membership;
+    const heading = { id: companyId, sectionTitle: `${companyName} · ${t(`roles.${role}`)}` };
+    const stores = list.records.filter(
+      (store) => store.companyId === companyId && matchesSearch(`${store.name} ${companyName}`, query),
+    );
+    if (stores.length > 0) return [heading, ...stores];
+    return query ? [] : [heading, { id: membership.id, membership }];
+  }
+
+  async function openAllStores() {
+    if (!managedStores.includes(activeStore)) await dispatch(setActiveStore(managedStores[0].id));
+    navigation.popTo('Home', { tab: 'today' });
+  }
+
+  function renderItem(item) {
+    if (item.membership) return <NoStoresState membership={item.membership} />;
+    const isActive = item.id === activeStore?.id;
+    return (
+      <RowCard
+        icon="storefront-outline"
+        title={item.name}
+        subtitle={isActive ? t('stores.picker.activeStore') : undefined}
+        trailingIcon={isActive ? 'check' : undefined}
+        aria-selected={isActive}
+        onPress={() => openStore(item.id)}
+      />
+    );
   }
 
   return (
-    <Screen title={t('home.switchStore')}>
+    <Screen
+      title={t(hasCompany ? 'stores.picker.title' : 'stores.picker.welcome')}
+      subtitle={user.name}
+      headerActions={[
+        {
+          icon: 'account-switch-outline',
+          label: t('stores.picker.switchAccount'),
+          onPress: () => navigation.navigate('AccountSwitcher'),
+        },
+        { icon: 'cog-outline', label: t('stores.picker.settings'), onPress: () => navigation.navigate('Settings') },
+      ]}
+    >
+      {!activeStore && <SyncBanners />}
       <CardList
         list={list}
-        items={stores}
-        renderItem={(store) => (
-          <Card>
-            <ListRow title={store.name} onPress={() => chooseStore(store)} />
-          </Card>
-        )}
+        items={memberships.flatMap(listCompanyItems)}
+        renderItem={renderItem}
+        isSingleColumn={list.records.length === 0}
+        header={
+          list.records.length > 1 && (
+            <>
+              <SearchField placeholder={t('stores.search')} value={query} onChange={setQuery} />
+              {managedStores.length > 1 && !query && (
+                <RowCard
+                  icon="view-dashboard-outline"
+                  title={t('common.allStores')}
+                  subtitle={t('stores.picker.allStoresHint', { count: managedStores.length })}
+                  onPress={openAllStores}
+                />
+              )}
+            </>
+          )
+        }
+        emptyState={
+          hasCompany ? (
+            <EmptyState icon="magnify" title={t('common.noResults')} />
+          ) : (
+            <EmptyState
+              icon="storefront-outline"
+              title={t('stores.picker.startTitle')}
+              message={t('stores.picker.startMessage')}
+            />
+          )
+        }
+        footer={<CompanyActions hasCompany={hasCompany} />}
       />
     </Screen>
   );

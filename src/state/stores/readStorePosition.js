@@ -1,0 +1,35 @@
+import { isUsableStoreFix } from '@prumo/domain/stores';
+import { SECOND_MS } from '@prumo/domain/time';
+import AppError from '../../utils/AppError';
+
+const POSITION_TIMEOUT_MS = 15 * SECOND_MS;
+
+async function waitForUsableFix({ clock, location }) {
+  let timer;
+  let pendingStop;
+  try {
+    return await new Promise((resolve, reject) => {
+      timer = clock.setTimeout(
+        () => reject(new AppError('position_timeout', `No usable fix arrived within ${POSITION_TIMEOUT_MS} ms`)),
+        POSITION_TIMEOUT_MS,
+      );
+      pendingStop = location
+        .watchPosition((fix) => isUsableStoreFix(fix, clock.now().getTime()) && resolve(fix))
+        .catch((error) => reject(new AppError('position_unavailable', `watchPosition failed: ${error.message}`)));
+    });
+  } finally {
+    clock.clearTimeout(timer);
+    // Not awaited, because watchPosition itself can outlast the timeout.
+    pendingStop.then((stopWatching) => stopWatching?.());
+  }
+}
+
+/** Returns a fix of the phone, or throws `position_denied`, `position_unavailable` or `position_timeout`. */
+export default function readStorePosition() {
+  return async (dispatch, getState, { adapters }) => {
+    const permission = await adapters.location.requestPermission();
+    if (permission !== 'granted') throw new AppError('position_denied', `The location permission is ${permission}`);
+
+    return waitForUsableFix(adapters);
+  };
+}
