@@ -4,7 +4,7 @@ import { lockRow, updateRow } from '../../database/rows.js';
 import { insertAuditEvent } from '../audit/queries.js';
 import { reassignSchedules } from '../schedules/service.js';
 import { requireOtherOwner } from './guards.js';
-import { expireInvites, findMember, listInvitesByInviter, saveMemberAccess } from './queries.js';
+import { deleteInvite, expireInvites, findMember, listInvitesByInviter, saveMemberAccess } from './queries.js';
 
 export function insertMemberEvent(client, actor, member, { action, details, now }) {
   const event = { subjectType: 'member', subjectId: member.id, action, details, createdAt: now };
@@ -37,7 +37,7 @@ export async function changeMemberAccess(client, actor, member, { role, storeIds
 }
 
 /** Ends a membership. Its store rows stay, so that those stores' managers can still filter history by the person. */
-export async function deactivateMember(client, actor, member, { reassignToUserId = null, now }) {
+async function deactivateMember(client, actor, member, { reassignToUserId = null, now }) {
   await requireOtherOwner(client, member);
   await reassignSchedules(client, actor, {
     fromUserId: member.userId,
@@ -49,6 +49,20 @@ export async function deactivateMember(client, actor, member, { reassignToUserId
   await updateRow(client, 'members', member.id, { status: 'removed' });
   const action = actor.id === member.id ? 'left' : 'removed';
   await insertMemberEvent(client, actor, member, { action, details: { role: member.role }, now });
+}
+
+/** Removes a member or an invite from the stores of `actor`, and from the company if it has no other store. */
+export async function removeFromScope(client, actor, member, { reassignToUserId, now }) {
+  const { role } = member;
+  const keptStoreIds = subtractStoreIds(member.storeIds, actor.storeIds);
+  if (actor.role !== 'owner' && keptStoreIds.length > 0) {
+    await changeMemberAccess(client, actor, member, { role, storeIds: keptStoreIds, reassignToUserId, now });
+  } else if (member.status === 'invited') {
+    await deleteInvite(client, member.id);
+    await insertMemberEvent(client, actor, member, { action: 'invite_revoked', details: { role }, now });
+  } else {
+    await deactivateMember(client, actor, member, { reassignToUserId, now });
+  }
 }
 
 /** Ends the user's own `membership`, as account deletion does. Throws 409 `last_owner` for the only owner. */

@@ -8,7 +8,7 @@ import { requireWritableStores } from '../../http/scope.js';
 import { createOneTimeCode, hashSecret } from '../../http/secrets.js';
 import { moveAuditEvents } from '../audit/queries.js';
 import { enqueueEmail } from '../mail/service.js';
-import { changeMemberAccess, insertMemberEvent } from './access.js';
+import { changeMemberAccess, insertMemberEvent, removeFromScope } from './access.js';
 import { requireGrantableAccess, requireManageableMember, runMemberTransaction } from './guards.js';
 import { buildInviteEmail } from './inviteEmail.js';
 import { deleteInvite, findInviteByCode, findMemberByUser, saveMemberAccess } from './queries.js';
@@ -56,7 +56,9 @@ export function createInvite(dependencies, membership, { id = randomUUID(), emai
       const details = { role, addedStoreIds: role === 'owner' ? [] : storeIds };
       await insertMemberEvent(client, actor, insertedRow, { action: 'invited', details, now });
     } else {
-      await changeMemberAccess(client, actor, await requirePendingInvite(client, actor, id), { role, storeIds, now });
+      const storedInvite = await requirePendingInvite(client, actor, id);
+      requireGrantableAccess(actor, storedInvite);
+      await changeMemberAccess(client, actor, storedInvite, { role, storeIds, now });
     }
     return issueInviteCode(dependencies, client, actor, { id, email, role, storeIds });
   });
@@ -67,6 +69,13 @@ export function resendInvite(dependencies, membership, inviteId) {
     const invite = await requirePendingInvite(client, actor, inviteId);
     await insertMemberEvent(client, actor, invite, { action: 'invite_resent', now: dependencies.clock.now() });
     return issueInviteCode(dependencies, client, actor, invite);
+  });
+}
+
+/** Deletes an invite. One that also has stores outside the caller's scope stays valid for those. */
+export function revokeInvite({ pool, clock }, membership, inviteId) {
+  return runMemberTransaction(pool, membership, async (client, actor) => {
+    await removeFromScope(client, actor, await requirePendingInvite(client, actor, inviteId), { now: clock.now() });
   });
 }
 

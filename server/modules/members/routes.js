@@ -7,7 +7,7 @@ import { authorizeRequest } from '../../http/authorize.js';
 import { hasCompanyRole, hasRowRole, isSignedIn } from '../../http/policies.js';
 import { limitFailedAttempts, limitRequestsPerAddress } from '../../http/rateLimits.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
-import { acceptInvite, createInvite, resendInvite } from './invites.js';
+import { acceptInvite, createInvite, resendInvite, revokeInvite } from './invites.js';
 import { listMembers, removeMember, updateMember } from './service.js';
 
 const canInvite = hasCompanyRole(MANAGER_ROLES, 'body.companyId');
@@ -68,16 +68,18 @@ export function addMemberRoutes(router, dependencies) {
     },
   );
 
-  // An invite is a member with status invited, so revoking it is removing that member.
-  for (const path of ['/members/:id', '/invites/:id']) {
-    router.delete(
-      path,
-      authorizeRequest(canChangeMembers),
-      validateBody(removeMemberSchema),
-      async (request, response) => {
-        await removeMember(dependencies, request.member, request.row.id, request.body);
-        response.status(204).end();
-      },
-    );
-  }
+  router.delete(
+    '/members/:id',
+    authorizeRequest(canChangeMembers),
+    validateBody(removeMemberSchema),
+    async (request, response) => {
+      await removeMember(dependencies, request.member, request.row.id, request.body);
+      response.status(204).end();
+    },
+  );
+
+  router.delete('/invites/:id', authorizeRequest(canChangeMembers), async (request, response) => {
+    await revokeInvite(dependencies, request.member, request.row.id);
+    response.status(204).end();
+  });
 }

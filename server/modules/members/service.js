@@ -1,10 +1,10 @@
 import { canGrantAccess, restrictToScope, subtractStoreIds } from '@prumo/domain/members';
 import { BadRequestError, NotFoundError } from '../../http/errors.js';
 import { requireWritableStores } from '../../http/scope.js';
-import { changeMemberAccess, deactivateMember, insertMemberEvent } from './access.js';
+import { changeMemberAccess, removeFromScope } from './access.js';
 import { requireGrantableAccess, requireManageableMember, runMemberTransaction } from './guards.js';
 import { issueInviteCode } from './invites.js';
-import { deleteInvite, findInviter, findMemberByUser, listVisibleMembers } from './queries.js';
+import { findInviter, findMemberByUser, listVisibleMembers } from './queries.js';
 
 /** Lists the members that `viewer` can see, each with only the stores that are in the viewer's scope. */
 export async function listMembers({ pool }, viewer, page) {
@@ -45,23 +45,11 @@ async function requireReplacement(client, actor, member, userId) {
   }
 }
 
-/** Removes a member or revokes an invite. One who also has stores outside the caller's scope keeps those. */
 export function removeMember({ pool, clock }, membership, memberId, { reassignToUserId }) {
   return runMemberTransaction(pool, membership, async (client, actor) => {
     const member = await requireManageableMember(client, actor, memberId);
     if (member.status === 'removed') return;
     if (reassignToUserId) await requireReplacement(client, actor, member, reassignToUserId);
-
-    const { role } = member;
-    const now = clock.now();
-    const keptStoreIds = subtractStoreIds(member.storeIds, actor.storeIds);
-    if (actor.role !== 'owner' && keptStoreIds.length > 0) {
-      await changeMemberAccess(client, actor, member, { role, storeIds: keptStoreIds, reassignToUserId, now });
-    } else if (member.status === 'invited') {
-      await deleteInvite(client, member.id);
-      await insertMemberEvent(client, actor, member, { action: 'invite_revoked', details: { role }, now });
-    } else {
-      await deactivateMember(client, actor, member, { reassignToUserId, now });
-    }
+    await removeFromScope(client, actor, member, { reassignToUserId, now: clock.now() });
   });
 }

@@ -23,11 +23,14 @@ export function resendInvite(invite) {
   return sendMemberWrite(invite.companyId, 'POST', `/invites/${invite.id}/resend`);
 }
 
+export function revokeInvite(invite) {
+  return sendMemberWrite(invite.companyId, 'DELETE', `/invites/${invite.id}`);
+}
+
 export function updateMember(member, fields) {
   return sendMemberWrite(member.companyId, 'PUT', `/members/${member.id}`, fields);
 }
 
-/** Removes a member or revokes an invite. */
-export function removeMember(member, reassignToUserId = null) {
+export function removeMember(member, reassignToUserId) {
   return sendMemberWrite(member.companyId, 'DELETE', `/members/${member.id}`, { reassignToUserId });
 }

@@ -1,0 +1,86 @@
+import { matchesSearch, sortByName } from '@prumo/domain/input';
+import { getLocalDate } from '@prumo/domain/time';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import CardList from '../../components/CardList';
+import EmptyState from '../../components/EmptyState';
+import SearchField from '../../components/fields/SearchField';
+import Screen from '../../components/Screen';
+import SyncBanners from '../../components/SyncBanners';
+import useActiveStore from '../../hooks/useActiveStore';
+import useFormatters from '../../hooks/useFormatters';
+import useList from '../../hooks/useList';
+import useNow from '../../hooks/useNow';
+import { COMPANIES_SOURCE, getDeletedStoresSource } from '../../state/stores/sources';
+import RowCard from './RowCard';
+import StoreSummaryCard from './StoreSummaryCard';
+import useStoreList from './useStoreList';
+
+export default function StoresScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { formatDate, formatTaxId } = useFormatters();
+  const { companyId, companyName, role } = useActiveStore();
+  const isOwner = role === 'owner';
+  const now = useNow();
+  const list = useStoreList();
+  const deletedList = useList(isOwner ? getDeletedStoresSource(companyId) : null);
+  const company = useList(isOwner ? COMPANIES_SOURCE : null).records.find(({ id }) => id === companyId);
+  const [query, setQuery] = useState('');
+
+  const isListed = (store) => store.companyId === companyId && matchesSearch(store.name, query);
+  const deletedStores = sortByName(deletedList.records.filter(isListed));
+  const deletedItems = deletedStores.length > 0 ? [{ sectionTitle: t('stores.deleted.title') }, ...deletedStores] : [];
+
+  function renderStore(store) {
+    const { id, name, timezone, deletedAt } = store;
+    if (!deletedAt) {
+      return <StoreSummaryCard store={store} now={now} onPress={() => navigation.navigate('EditStore', { store })} />;
+    }
+    return (
+      <RowCard
+        icon="history"
+        title={name}
+        subtitle={t('stores.deleted.hint', { date: formatDate(getLocalDate(deletedAt, timezone)) })}
+        onPress={() => navigation.navigate('History', { store: { id, name, timezone, companyId } })}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('stores.title')}
+      subtitle={company?.name ?? companyName}
+      mainAction={
+        isOwner && (
+          <Button
+            icon="plus"
+            label={t('stores.create')}
+            onPress={() => navigation.navigate('CreateStore', { companyId, companyName })}
+          />
+        )
+      }
+    >
+      <SyncBanners />
+      <CardList
+        list={list}
+        items={[...list.records.filter(isListed), ...deletedItems]}
+        renderItem={renderStore}
+        header={
+          <>
+            <SearchField placeholder={t('stores.search')} value={query} onChange={setQuery} />
+            {company && !query && (
+              <RowCard
+                icon="domain"
+                title={t('stores.company.editTitle')}
+                subtitle={`CNPJ ${formatTaxId(company.taxId)}`}
+                onPress={() => navigation.navigate('EditCompany', { company })}
+              />
+            )}
+          </>
+        }
+        emptyState={<EmptyState icon="magnify" title={t('common.noResults')} />}
+      />
+    </Screen>
+  );
+}

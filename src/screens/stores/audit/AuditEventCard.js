@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import Fill from '../../../components/Fill';
+import Icon from '../../../components/Icon';
+import Row from '../../../components/Row';
+import useFormatters from '../../../hooks/useFormatters';
+import { SIZES } from '../../../theme';
+import listEventDetails from './listEventDetails';
+
+const SUBJECT_ICONS = {
+  member: 'account-outline',
+  store: 'storefront-outline',
+  template: 'clipboard-list-outline',
+  schedule: 'calendar-clock',
+  company: 'domain',
+};
+
+export default function AuditEventCard({ event, timezone }) {
+  const { t } = useTranslation();
+  const { formatDateTime, formatPersonName } = useFormatters();
+  const sentence = t(`audit.events.${event.subjectType}.${event.action}`, {
+    author: formatPersonName(event.byUserName),
+    subject: event.subjectName ? formatPersonName(event.subjectName) : t('audit.unnamedInvitee'),
+    store: event.storeName,
+  });
+
+  return (
+    <Card>
+      <Row gap={SIZES.gap}>
+        <Icon name={SUBJECT_ICONS[event.subjectType]} color="primary" />
+        <Fill>
+          <AppText>{sentence}</AppText>
+          {[...listEventDetails(t, event), formatDateTime(event.createdAt, timezone)].map((line) => (
+            <AppText key={line} variant="caption">
+              {line}
+            </AppText>
+          ))}
+        </Fill>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,45 @@
+import { updateMemberSchema } from '@prumo/domain/members';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import FormScreen from '../../../components/FormScreen';
+import useFeedback from '../../../hooks/useFeedback';
+import useSchemaForm from '../../../hooks/useSchemaForm';
+import { updateMember } from '../../../state/members/thunks';
+import { selectUser } from '../../../state/scope/selectors';
+import ConnectionNotice from '../ConnectionNotice';
+import AccessFields from './AccessFields';
+
+export default function EditMemberScreen({ navigation, route }) {
+  const { member } = route.params;
+  const { t } = useTranslation();
+  const { requestConfirmation } = useFeedback();
+  const dispatch = useDispatch();
+  const isSelf = useSelector(selectUser).id === member.userId;
+  const form = useSchemaForm(updateMemberSchema, { role: member.role, storeIds: member.storeIds });
+
+  function confirmDemotion() {
+    return requestConfirmation({
+      title: t('members.access.demoteSelfTitle'),
+      message: t('members.access.demoteSelfMessage'),
+      confirmLabel: t('common.confirm'),
+      isDestructive: true,
+    });
+  }
+
+  async function saveAccess(fields) {
+    if (isSelf && fields.role !== member.role && !(await confirmDemotion())) return;
+
+    const { reissuedInvite } = await dispatch(updateMember(member, fields));
+    // Giving up one's own access can have closed this screen already.
+    if (!navigation.isFocused()) return;
+    if (reissuedInvite) navigation.replace('InviteCode', { invite: reissuedInvite });
+    else navigation.goBack();
+  }
+
+  return (
+    <FormScreen title={t('members.access.title')} subtitle={member.name} form={form} onSubmit={saveAccess}>
+      <ConnectionNotice />
+      <AccessFields form={form} storesHint={member.status === 'active' ? t('members.access.storesHint') : null} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,50 @@
+import { createInviteSchema } from '@prumo/domain/members';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import EmailField from '../../../components/fields/EmailField';
+import FormField from '../../../components/fields/FormField';
+import FormScreen from '../../../components/FormScreen';
+import useActiveStore from '../../../hooks/useActiveStore';
+import useList from '../../../hooks/useList';
+import useNewId from '../../../hooks/useNewId';
+import useSchemaForm from '../../../hooks/useSchemaForm';
+import { getMembersSource } from '../../../state/members/sources';
+import { createInvite } from '../../../state/members/thunks';
+import ConnectionNotice from '../ConnectionNotice';
+import AccessFields from './AccessFields';
+
+export default function InviteMemberScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const store = useActiveStore();
+  const members = useList(getMembersSource(store.companyId)).records;
+  const form = useSchemaForm(createInviteSchema, {
+    id: useNewId(),
+    companyId: store.companyId,
+    email: '',
+    role: 'staff',
+    storeIds: [route.params?.storeId ?? store.id],
+  });
+
+  async function sendInvite(fields) {
+    const duplicate = members.find(
+      ({ id, email, status }) => email === fields.email && id !== fields.id && status !== 'removed',
+    );
+    if (duplicate) form.setError('email', { message: t(`members.invite.duplicate.${duplicate.status}`) });
+    else navigation.replace('InviteCode', { invite: await dispatch(createInvite(fields)) });
+  }
+
+  return (
+    <FormScreen
+      title={t('members.invite.title')}
+      subtitle={store.companyName}
+      form={form}
+      submitLabel={t('members.invite.send')}
+      onSubmit={sendInvite}
+    >
+      <ConnectionNotice />
+      <FormField form={form} name="email" component={EmailField} autoComplete="off" />
+      <AccessFields form={form} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,90 @@
+import { ALL_ROLES } from '@prumo/domain/access';
+import { matchesSearch, sortByName } from '@prumo/domain/input';
+import { canManageMember } from '@prumo/domain/members';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import Button from '../../../components/Button';
+import CardList from '../../../components/CardList';
+import EmptyState from '../../../components/EmptyState';
+import SearchField from '../../../components/fields/SearchField';
+import SelectField from '../../../components/fields/SelectField';
+import Screen from '../../../components/Screen';
+import useList from '../../../hooks/useList';
+import useNow from '../../../hooks/useNow';
+import { getMembersSource } from '../../../state/members/sources';
+import { selectActiveMembership } from '../../../state/scope/selectors';
+import MemberActionsSheet from './MemberActionsSheet';
+import MemberCard from './MemberCard';
+import useCompanyStores from './useCompanyStores';
+
+const SECTIONS = ['invited', ...ALL_ROLES];
+
+// Removed members have no section, so they are not listed.
+const getSection = (member) => (member.status === 'active' ? member.role : member.status);
+
+export default function MembersScreen({ navigation }) {
+  const { t } = useTranslation();
+  const actor = useSelector(selectActiveMembership);
+  const stores = useCompanyStores();
+  const list = useList(getMembersSource(actor.companyId));
+  const now = useNow();
+  const [query, setQuery] = useState('');
+  const [storeId, setStoreId] = useState(null);
+  const [selectedId, setSelectedId] = useState(null);
+  const selectedMember = list.records.find((member) => member.id === selectedId);
+
+  const members = sortByName(list.records)
+    .filter((member) => storeId === null || member.storeIds.includes(storeId))
+    .filter((member) => matchesSearch(`${member.name} ${member.email}`, query));
+  const items = SECTIONS.flatMap((section) => {
+    const sectionMembers = members.filter((member) => getSection(member) === section);
+    return sectionMembers.length > 0 ? [{ sectionTitle: t(`members.sections.${section}`) }, ...sectionMembers] : [];
+  });
+
+  return (
+    <Screen
+      title={t('members.title')}
+      subtitle={actor.companyName}
+      mainAction={
+        <Button
+          icon="account-plus-outline"
+          label={t('members.invite.title')}
+          onPress={() => navigation.navigate('InviteMember', { storeId })}
+        />
+      }
+    >
+      <CardList
+        list={list}
+        items={items}
+        renderItem={(member) => (
+          <MemberCard
+            member={member}
+            stores={stores}
+            now={now}
+            isSelf={member.id === actor.id}
+            onPress={canManageMember(actor, member) ? () => setSelectedId(member.id) : undefined}
+          />
+        )}
+        header={
+          <>
+            <SearchField placeholder={t('members.search')} value={query} onChange={setQuery} />
+            {stores.length > 1 && (
+              <SelectField
+                label={t('common.store')}
+                options={[
+                  { value: null, label: t('common.allStores') },
+                  ...stores.map((store) => ({ value: store.id, label: store.name })),
+                ]}
+                value={storeId}
+                onChange={setStoreId}
+              />
+            )}
+          </>
+        }
+        emptyState={<EmptyState icon="magnify" title={t('common.noResults')} />}
+      />
+      {selectedMember && <MemberActionsSheet member={selectedMember} onClose={() => setSelectedId(null)} />}
+    </Screen>
+  );
+}
