@@ -1,1 +1,82 @@
-export function addInventoryRoutes() {}
+import { ALL_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
+import { createCountSchema, updateCountSchema, updateShoppingListSchema } from '@prumo/domain/inventory';
+import { dateSchema, editFields, idSchema, pageFields } from '@prumo/domain/validation';
+import { z } from 'zod';
+import { buildPage, parseCursor } from '../../database/pagination.js';
+import { authorizeRequest } from '../../http/authorize.js';
+import { hasRowRole, hasStoreRole } from '../../http/policies.js';
+import { validateBody, validateQuery } from '../../http/validate.js';
+import { listCounts } from './countQueries.js';
+import { createCount, reopenCount, updateCount } from './countService.js';
+import { listShoppingLists, updateShoppingList } from './listService.js';
+
+const canListCounts = hasStoreRole(ALL_ROLES, 'query.store');
+const canCreateCount = hasStoreRole(ALL_ROLES, 'body.storeId');
+const canEditCount = hasRowRole(ALL_ROLES, 'inventory_counts');
+const canReopenCount = hasRowRole(MANAGER_ROLES, 'inventory_counts');
+const canListShoppingLists = hasStoreRole(MANAGER_ROLES, 'query.store');
+const canEditShoppingList = hasRowRole(MANAGER_ROLES, 'shopping_lists');
+
+const storePageSchema = z.object({ store: idSchema, ...pageFields });
+
+export function addInventoryRoutes(router, dependencies) {
+  router.get(
+    '/inventory-counts',
+    authorizeRequest(canListCounts),
+    validateQuery(storePageSchema),
+    async (request, response) => {
+      const { store: storeId, cursor, limit } = request.validQuery;
+      const [beforeWeekStart, beforeId] = parseCursor(cursor, [dateSchema, idSchema]);
+      const counts = await listCounts(dependencies.pool, storeId, { beforeWeekStart, beforeId, limit });
+      response.json(buildPage(counts, limit, (count) => [count.weekStart, count.id]));
+    },
+  );
+
+  router.post(
+    '/inventory-counts',
+    authorizeRequest(canCreateCount),
+    validateBody(createCountSchema),
+    async (request, response) => {
+      response.status(201).json(await createCount(dependencies, request.member, request.body));
+    },
+  );
+
+  router.put(
+    '/inventory-counts/:id',
+    authorizeRequest(canEditCount),
+    validateBody(updateCountSchema),
+    async (request, response) => {
+      response.json(await updateCount(dependencies, request.member, request.row.id, request.body));
+    },
+  );
+
+  router.post(
+    '/inventory-counts/:id/reopen',
+    authorizeRequest(canReopenCount),
+    validateBody(z.object(editFields)),
+    async (request, response) => {
+      response.json(await reopenCount(dependencies, request.row.id, request.body));
+    },
+  );
+
+  router.get(
+    '/shopping-lists',
+    authorizeRequest(canListShoppingLists),
+    validateQuery(storePageSchema),
+    async (request, response) => {
+      const { store: storeId, cursor, limit } = request.validQuery;
+      const [beforeWeekStart] = parseCursor(cursor, [dateSchema]);
+      const lists = await listShoppingLists(dependencies, storeId, { beforeWeekStart, limit });
+      response.json(buildPage(lists, limit, (list) => [list.weekStart]));
+    },
+  );
+
+  router.put(
+    '/shopping-lists/:id',
+    authorizeRequest(canEditShoppingList),
+    validateBody(updateShoppingListSchema),
+    async (request, response) => {
+      response.json(await updateShoppingList(dependencies, request.row, request.body));
+    },
+  );
+}

@@ -1,1 +1,64 @@
-export function addSupplierRoutes() {}
+import { MANAGER_ROLES } from '@prumo/domain/access';
+import { createSupplierSchema, updatePriceSchema, updateSupplierSchema } from '@prumo/domain/inventory';
+import { editFields, idSchema, pageFields } from '@prumo/domain/validation';
+import { z } from 'zod';
+import { buildPage, parseCursor } from '../../database/pagination.js';
+import { authorizeRequest } from '../../http/authorize.js';
+import { hasCompanyRole, hasRowRole, hasScopeRole } from '../../http/policies.js';
+import { validateBody, validateQuery } from '../../http/validate.js';
+import { createSupplier, deleteSupplier, listScopeSuppliers, updatePrice, updateSupplier } from './service.js';
+
+const canListSuppliers = hasScopeRole(MANAGER_ROLES);
+const canCreateSupplier = hasCompanyRole(MANAGER_ROLES, 'body.companyId');
+const canManageSupplier = hasRowRole(MANAGER_ROLES, 'suppliers');
+
+export function addSupplierRoutes(router, dependencies) {
+  router.get(
+    '/suppliers',
+    authorizeRequest(canListSuppliers),
+    validateQuery(z.object(pageFields)),
+    async (request, response) => {
+      const { cursor, limit } = request.validQuery;
+      const [afterId] = parseCursor(cursor, [idSchema]);
+      const suppliers = await listScopeSuppliers(dependencies, request.user, request.storeIds, { afterId, limit });
+      response.json(buildPage(suppliers, limit));
+    },
+  );
+
+  router.post(
+    '/suppliers',
+    authorizeRequest(canCreateSupplier),
+    validateBody(createSupplierSchema),
+    async (request, response) => {
+      response.status(201).json(await createSupplier(dependencies, request.member, request.body));
+    },
+  );
+
+  router.put(
+    '/suppliers/:id',
+    authorizeRequest(canManageSupplier),
+    validateBody(updateSupplierSchema),
+    async (request, response) => {
+      response.json(await updateSupplier(dependencies, request.member, request.row.id, request.body));
+    },
+  );
+
+  router.put(
+    '/suppliers/:id/prices',
+    authorizeRequest(canManageSupplier),
+    validateBody(updatePriceSchema),
+    async (request, response) => {
+      response.json(await updatePrice(dependencies, request.member, request.row.id, request.body));
+    },
+  );
+
+  router.delete(
+    '/suppliers/:id',
+    authorizeRequest(canManageSupplier),
+    validateBody(z.object(editFields)),
+    async (request, response) => {
+      await deleteSupplier(dependencies, request.member, request.row.id, request.body);
+      response.status(204).end();
+    },
+  );
+}

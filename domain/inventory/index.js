@@ -1,0 +1,4 @@
+export * from './counts.js';
+export * from './prices.js';
+export * from './schemas.js';
+export * from './shoppingLists.js';
