@@ -10,6 +10,12 @@ export function findEntry(client, id) {
   return queryRow(client, `${ENTRY_SQL} WHERE e.id = $1`, [id]);
 }
 
+export function listInvoiceEntries(client, invoiceId) {
+  return queryRows(client, `${ENTRY_SQL} WHERE e.invoice_id = $1 AND e.deleted_at IS NULL ORDER BY e.due_date, e.id`, [
+    invoiceId,
+  ]);
+}
+
 /** Lists entries by latest `paid_at` when `isPaid` is true, otherwise by earliest `due_date`. */
 export function listEntries(client, storeIds, filters, { cursorDate, cursorId, limit }) {
   const { kind, isPaid, dueFrom, dueTo, paidFrom, paidTo } = filters;

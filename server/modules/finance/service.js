@@ -10,7 +10,14 @@ import { dateSchema, idSchema } from '@prumo/domain/validation';
 import { buildPage, parseCursor } from '../../database/pagination.js';
 import { runTransaction } from '../../database/pool.js';
 import { deleteVersioned, insertOnce, updateVersioned } from '../../database/writes.js';
-import { findCategorySpelling, findEntry, listCategoryTotals, listDailyTotals, listEntries } from './queries.js';
+import {
+  findCategorySpelling,
+  findEntry,
+  listCategoryTotals,
+  listDailyTotals,
+  listEntries,
+  listInvoiceEntries,
+} from './queries.js';
 
 function serializeEntry({ timezone, ...entry }, now) {
   return { ...entry, status: getEntryStatus(entry, getLocalDate(now, timezone)) };
@@ -55,6 +62,11 @@ export async function getEntryPage({ pool, clock }, storeIds, { cursor, limit, .
   const now = clock.now();
   const entries = rows.map((row) => serializeEntry(row, now));
   return buildPage(entries, limit, (entry) => [filters.isPaid ? entry.paidAt : entry.dueDate, entry.id]);
+}
+
+export async function getInvoiceEntries(client, invoiceId, now) {
+  const rows = await listInvoiceEntries(client, invoiceId);
+  return rows.map((row) => serializeEntry(row, now));
 }
 
 export async function getIncomeStatement({ pool }, storeIds, month) {
