@@ -1,0 +1,28 @@
+import { getSignedAmountCents } from '@prumo/domain/finance';
+import buildCsv from './buildCsv';
+
+const HEADER_KEYS = [
+  'common.store',
+  'finance.kind',
+  'finance.category',
+  'finance.description',
+  'finance.dueDate',
+  'finance.payable.paidDate',
+  'finance.status',
+  'finance.amountInReais',
+];
+
+/** Returns `entries` as CSV text. Payables are negative, so that the amount column sums to the result. */
+export default function buildFinanceCsv(entries, { t, formatDate }) {
+  const rows = entries.map((entry) => [
+    entry.storeName,
+    t(`finance.${entry.kind}.name`),
+    entry.category,
+    entry.description,
+    formatDate(entry.dueDate),
+    entry.paidAt && formatDate(entry.paidAt),
+    t(`finance.${entry.kind}.status.${entry.status}`),
+    getSignedAmountCents(entry) / 100,
+  ]);
+  return buildCsv([HEADER_KEYS.map((key) => t(key)), ...rows]);
+}

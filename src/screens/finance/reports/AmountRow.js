@@ -1,0 +1,19 @@
+import AppText from '../../../components/AppText';
+import Fill from '../../../components/Fill';
+import Row from '../../../components/Row';
+import useFormatters from '../../../hooks/useFormatters';
+
+/** A line of a report. `variant` is an AppText variant. */
+export default function AmountRow({ label, amountCents, variant = 'body' }) {
+  const { formatMoney } = useFormatters();
+  return (
+    <Row accessible aria-label={`${label}: ${formatMoney(amountCents)}`}>
+      <Fill>
+        <AppText variant={variant}>{label}</AppText>
+      </Fill>
+      <AppText variant={variant} color={amountCents < 0 ? 'danger' : undefined}>
+        {formatMoney(amountCents)}
+      </AppText>
+    </Row>
+  );
+}

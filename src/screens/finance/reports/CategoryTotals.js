@@ -1,0 +1,29 @@
+import { Fragment } from 'react';
+import Card from '../../../components/Card';
+import ProgressBar from '../../../components/ProgressBar';
+import SectionTitle from '../../../components/SectionTitle';
+import AmountRow from './AmountRow';
+
+/** The categories of one `kind` in an income statement, each with its share of `amountCents`. */
+export default function CategoryTotals({ kind, label, amountCents, color, categoryTotals }) {
+  const kindTotals = categoryTotals.filter((categoryTotal) => categoryTotal.kind === kind);
+  if (kindTotals.length === 0) return null;
+
+  return (
+    <>
+      <SectionTitle>{label}</SectionTitle>
+      <Card>
+        {kindTotals.map(({ category, totalCents }) => (
+          <Fragment key={category}>
+            <AmountRow label={category} amountCents={totalCents} />
+            <ProgressBar
+              label={category}
+              segments={[{ value: Math.ceil((100 * totalCents) / amountCents), color }]}
+              total={100}
+            />
+          </Fragment>
+        ))}
+      </Card>
+    </>
+  );
+}

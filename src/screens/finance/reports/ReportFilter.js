@@ -1,0 +1,52 @@
+import { addMonths } from '@prumo/domain/time';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import AppText from '../../../components/AppText';
+import Chip from '../../../components/Chip';
+import Fill from '../../../components/Fill';
+import IconButton from '../../../components/IconButton';
+import OptionSheet from '../../../components/OptionSheet';
+import Row from '../../../components/Row';
+import useFormatters from '../../../hooks/useFormatters';
+import { selectStores } from '../../../state/scope/selectors';
+
+/** Chooses a report's month and, for a user with several stores in the company, one store or all of them. */
+export default function ReportFilter({ filter, onChange }) {
+  const { t } = useTranslation();
+  const { formatMonth } = useFormatters();
+  const [isStoreSheetOpen, setIsStoreSheetOpen] = useState(false);
+  const storeOptions = useSelector(selectStores)
+    .filter((store) => store.companyId === filter.companyId)
+    .map((store) => ({ value: store.id, label: store.name }));
+  const shiftMonth = (monthCount) => onChange({ ...filter, month: addMonths(filter.month, monthCount) });
+
+  return (
+    <Row gap={0} style={styles.row}>
+      <IconButton icon="chevron-left" label={t('finance.previousMonth')} onPress={() => shiftMonth(-1)} />
+      <Fill>
+        <AppText aria-live="polite" variant="heading" isCentered>
+          {formatMonth(filter.month)}
+        </AppText>
+      </Fill>
+      <IconButton icon="chevron-right" label={t('finance.nextMonth')} onPress={() => shiftMonth(1)} />
+      {storeOptions.length > 1 && (
+        <Chip icon="store-outline" label={t('finance.stores')} onPress={() => setIsStoreSheetOpen(true)} />
+      )}
+      {isStoreSheetOpen && (
+        <OptionSheet
+          title={t('finance.stores')}
+          options={[{ value: null, label: t('common.allStores') }, ...storeOptions]}
+          value={filter.storeId}
+          onChange={(storeId) => onChange({ ...filter, storeId })}
+          onClose={() => setIsStoreSheetOpen(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginVertical: -6 },
+});

@@ -1,0 +1,86 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createEntry } from '../../dev/demo/finance';
+import computeChartScale from '../../src/screens/finance/reports/computeChartScale';
+import { createTeam } from '../support/team';
+import { setUpServer } from './support/server';
+import { launchSignedInApp, pressControl } from './support/ui';
+
+const server = setUpServer();
+
+async function waitForSharedFile(phone) {
+  const { sharedItems } = phone.adapters.sharing;
+  await waitFor(() => expect(sharedItems).toHaveLength(1));
+  return sharedItems[0];
+}
+
+test.each([
+  ['zero', [0, 0], { stepCents: 100, positiveSectionCount: 1, negativeSectionCount: 0 }],
+  ['positive', [90_000, 10_000], { stepCents: 20_000, positiveSectionCount: 5, negativeSectionCount: 0 }],
+  ['negative', [-50_000, 0], { stepCents: 10_000, positiveSectionCount: 1, negativeSectionCount: 5 }],
+  ['mixed', [120_000, -60_000], { stepCents: 50_000, positiveSectionCount: 3, negativeSectionCount: 2 }],
+])('computeChartScale holds %s amounts', (_description, amountsCents, expectedScale) => {
+  expect(computeChartScale(amountsCents)).toEqual(expectedScale);
+});
+
+test('the cash flow follows the chosen month and stores', async () => {
+  const { owner, store, otherStore } = await createTeam(server);
+  await createEntry(owner, store, { paidAt: '2026-02-10' });
+  await createEntry(owner, otherStore, { kind: 'receivable', amountCents: 20_000, paidAt: '2026-02-11' });
+  await launchSignedInApp(server, owner, store);
+  await pressControl('Finance');
+  await pressControl('Cash flow');
+  await screen.findByText('No money in or out this month');
+
+  await pressControl('Previous month');
+  await screen.findByLabelText('Net: −R$ 500.00');
+  await pressControl('Stores');
+  await pressControl('All stores');
+
+  expect(await screen.findByLabelText('Net: −R$ 300.00')).toBeOnTheScreen();
+});
+
+test('a report says that it omits unsent changes', async () => {
+  const { manager, store } = await createTeam(server);
+  await createEntry(manager, store);
+  const phone = await launchSignedInApp(server, manager, store);
+  await pressControl('Finance');
+  await pressControl('Mark paid');
+  phone.adapters.connectivity.setOnline(false);
+  await pressControl('Confirm');
+
+  await pressControl('Cash flow');
+
+  expect(await screen.findByText('Unsent changes are not in these totals or the export yet.')).toBeOnTheScreen();
+});
+
+test('the income statement and its export cover more entries than the cached page', async () => {
+  const { manager, store } = await createTeam(server);
+  for (let index = 0; index < 201; index += 1) await createEntry(manager, store, { amountCents: 100 });
+  const phone = await launchSignedInApp(server, manager, store);
+  await pressControl('Finance');
+
+  await pressControl('Income statement');
+  await pressControl('Export month (CSV)');
+
+  expect(await screen.findByLabelText('Expenses: R$ 201.00')).toBeOnTheScreen();
+  expect((await waitForSharedFile(phone)).text.split('\r\n')).toHaveLength(202);
+});
+
+test("the cash flow exports the entries paid in the month, in the user's language", async () => {
+  const { manager, store } = await createTeam(server);
+  await createEntry(manager, store, { amountCents: 123_456, dueDate: '2026-02-10', paidAt: '2026-03-01' });
+  await createEntry(manager, store, { description: 'Em aberto' });
+  const phone = await launchSignedInApp(server, manager, store, { languageTags: ['pt-BR'] });
+  await pressControl('Finanças');
+  await pressControl('Fluxo de caixa');
+
+  await pressControl('Exportar mês (CSV)');
+
+  expect(await waitForSharedFile(phone)).toEqual({
+    fileName: 'fluxo-de-caixa-centro-2026-03.csv',
+    mimeType: 'text/csv',
+    text:
+      '\ufeffLoja;Tipo;Categoria;Descrição;Vencimento;Data do pagamento;Situação;Valor (R$)\r\n' +
+      'Centro;Conta a pagar;Aluguel;Aluguel do salão;10/02/2026;01/03/2026;Paga;-1234,56',
+  });
+});
