@@ -1,1 +1,89 @@
-export function addMonitoringRoutes() {}
+import { MANAGER_ROLES } from '@prumo/domain/access';
+import {
+  ALERT_STATUSES,
+  COMPARISON_DAY_COUNTS,
+  MAX_THUMBNAILS_PER_REQUEST,
+  periodSchema,
+  resolveAlertSchema,
+} from '@prumo/domain/monitoring';
+import { idSchema, pageFields } from '@prumo/domain/validation';
+import { z } from 'zod';
+import { authorizeRequest } from '../../http/authorize.js';
+import { hasRowRole, hasScopeRole, hasStoreRole } from '../../http/policies.js';
+import { validateBody, validateQuery } from '../../http/validate.js';
+import { listAlerts, resolveAlert } from './alerts.js';
+import { listReadings, listThumbnails } from './evidence.js';
+import { getComparison, getDashboard } from './statistics.js';
+
+const canMonitorStores = hasScopeRole(MANAGER_ROLES);
+const canMonitorStore = hasStoreRole(MANAGER_ROLES, 'query.store');
+const canResolveAlert = hasRowRole(MANAGER_ROLES, 'alerts');
+
+const comparisonQuerySchema = z.object({
+  days: z.coerce.number().pipe(z.literal(COMPARISON_DAY_COUNTS)).default(COMPARISON_DAY_COUNTS[0]),
+});
+const alertsQuerySchema = z.object({ status: z.enum(ALERT_STATUSES).default('open'), ...pageFields });
+const readingsQuerySchema = periodSchema.safeExtend({
+  store: idSchema,
+  template: idSchema,
+  task: idSchema,
+  ...pageFields,
+});
+const thumbnailsQuerySchema = z.object({
+  store: idSchema,
+  photoKeys: z
+    .string()
+    .transform((text) => text.split(','))
+    .pipe(z.array(idSchema).max(MAX_THUMBNAILS_PER_REQUEST)),
+});
+
+export function addMonitoringRoutes(router, dependencies) {
+  router.get('/dashboard', authorizeRequest(canMonitorStores), async (request, response) => {
+    response.json(await getDashboard(dependencies, request.storeIds));
+  });
+
+  router.get(
+    '/comparison',
+    authorizeRequest(canMonitorStores),
+    validateQuery(comparisonQuerySchema),
+    async (request, response) => {
+      response.json(await getComparison(dependencies, request.storeIds, request.validQuery.days));
+    },
+  );
+
+  router.get(
+    '/alerts',
+    authorizeRequest(canMonitorStores),
+    validateQuery(alertsQuerySchema),
+    async (request, response) => {
+      response.json(await listAlerts(dependencies, request.storeIds, request.validQuery));
+    },
+  );
+
+  router.post(
+    '/alerts/:id/resolve',
+    authorizeRequest(canResolveAlert),
+    validateBody(resolveAlertSchema),
+    async (request, response) => {
+      response.json(await resolveAlert(dependencies, request.member, request.row.id, request.body));
+    },
+  );
+
+  router.get(
+    '/readings',
+    authorizeRequest(canMonitorStore),
+    validateQuery(readingsQuerySchema),
+    async (request, response) => {
+      response.json(await listReadings(dependencies, request.validQuery));
+    },
+  );
+
+  router.get(
+    '/thumbnails',
+    authorizeRequest(canMonitorStore),
+    validateQuery(thumbnailsQuerySchema),
+    async (request, response) => {
+      response.json(await listThumbnails(dependencies, request.validQuery));
+    },
+  );
+}

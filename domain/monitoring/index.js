@@ -1,0 +1,4 @@
+export * from './periods.js';
+export * from './ranking.js';
+export * from './runEntries.js';
+export * from './schemas.js';

@@ -1,0 +1,14 @@
+// A period is `{from, to}`, two dates that are both included.
+import { addDays, DAY_MS } from '../time/index.js';
+
+export const COMPARISON_DAY_COUNTS = [7, 30];
+export const MAX_PERIOD_DAY_COUNT = 366;
+
+/** Returns the period of `dayCount` days that ends on `today`. */
+export function getRecentPeriod(today, dayCount) {
+  return { from: addDays(today, 1 - dayCount), to: today };
+}
+
+export function countPeriodDays({ from, to }) {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
+}

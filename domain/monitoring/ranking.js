@@ -1,0 +1,27 @@
+import { sortByName } from '../input/index.js';
+
+/** Returns `count` as a whole percentage of `totalCount`: 0 when `totalCount` is 0, and 100 only when they are equal. */
+export function computePercent(count, totalCount) {
+  if (totalCount === 0) return 0;
+  return count === totalCount ? 100 : Math.min(99, Math.round((100 * count) / totalCount));
+}
+
+/** Returns how many things in a dashboard store need a manager now. */
+export function countProblems({ openAlertCount, lateCount }) {
+  return openAlertCount + lateCount;
+}
+
+/** Sorts dashboard stores by most problems, then most pending runs, then name. */
+export function sortByAttention(stores) {
+  return sortByName(stores).sort(
+    (left, right) => countProblems(right) - countProblems(left) || right.pendingCount - left.pendingCount,
+  );
+}
+
+/** Adds `onTimePercent` to each store's or person's counts, and sorts the lowest first. It is null without runs. */
+export function rankByOnTimePercent(rows) {
+  const getSortValue = (row) => row.onTimePercent ?? Number.MAX_SAFE_INTEGER;
+  return sortByName(rows)
+    .map((row) => ({ ...row, onTimePercent: row.runCount > 0 ? computePercent(row.onTimeCount, row.runCount) : null }))
+    .sort((left, right) => getSortValue(left) - getSortValue(right));
+}

@@ -1,0 +1,25 @@
+import { idSchema, instantSchema } from '@prumo/domain/validation';
+import { buildPage, parseCursor } from '../../database/pagination.js';
+import { ForbiddenError } from '../../http/errors.js';
+import { readThumbnail } from '../media/service.js';
+import { listStorePhotos, listTaskReadings } from './evidenceQueries.js';
+
+export async function listReadings({ pool }, { store, template, task, from, to, cursor, limit }) {
+  const cursorValues = parseCursor(cursor, [instantSchema, idSchema]);
+  const filter = { storeId: store, templateId: template, taskDefId: task, from, to, cursorValues, limit };
+  return buildPage(await listTaskReadings(pool, filter), limit, (reading) => [reading.answeredAt, reading.id]);
+}
+
+/** Returns thumbnails as data URIs, because a phone's PDF renderer cannot send the bearer token. */
+export async function listThumbnails(dependencies, { store: storeId, photoKeys }) {
+  const photos = await listStorePhotos(dependencies.pool, storeId, photoKeys);
+  if (photos.length < new Set(photoKeys).size) throw new ForbiddenError(`photoKeys must belong to store ${storeId}`);
+
+  const items = [];
+  // One at a time, so that a report does not occupy every image thread.
+  for (const photo of photos) {
+    const bytes = await readThumbnail(dependencies, photo);
+    items.push({ photoKey: photo.id, dataUri: `data:image/jpeg;base64,${bytes.toString('base64')}` });
+  }
+  return { items, nextCursor: null };
+}

@@ -1,0 +1,63 @@
+import { queryRows } from '../../database/rows.js';
+
+export async function listStoreTimezones(client, storeIds) {
+  const rows = await queryRows(client, 'SELECT DISTINCT timezone FROM stores WHERE id = ANY($1)', [storeIds]);
+  return rows.map((row) => row.timezone);
+}
+
+/** Counts each store's runs of today and overnight runs of yesterday. `localDates` has a `date` per `timezone`. */
+export function countCurrentRuns(client, { storeIds, localDates, now }) {
+  return queryRows(
+    client,
+    `SELECT s.id AS store_id, s.name, s.timezone, today.date, counts.*,
+       (SELECT count(*) FROM alerts WHERE store_id = s.id AND resolved_at IS NULL) AS open_alert_count,
+       EXISTS (SELECT FROM schedules WHERE store_id = s.id AND active AND deleted_at IS NULL) AS has_schedules,
+       EXISTS (SELECT FROM templates WHERE company_id = s.company_id AND deleted_at IS NULL) AS has_templates
+     FROM stores s
+     JOIN json_to_recordset($2) AS today (timezone text, date date) USING (timezone)
+     CROSS JOIN LATERAL (
+       SELECT count(*) AS run_count,
+         count(*) FILTER (WHERE run_status(r, $3) = 'done') AS done_count,
+         count(*) FILTER (WHERE run_status(r, $3) = 'late') AS late_count,
+         count(*) FILTER (WHERE run_status(r, $3) IN ('pending', 'in_progress')) AS pending_count
+       FROM runs r
+       WHERE r.store_id = s.id AND r.date BETWEEN today.date - 1 AND today.date
+         AND r.missed_at > $3 AND r.cancelled_at IS NULL
+     ) counts
+     WHERE s.id = ANY($1)`,
+    [storeIds, JSON.stringify(localDates), now],
+  );
+}
+
+/**
+ * Counts the runs that are finished or past due, and their alerts: one row per store and one per user.
+ * A run belongs to its assignee, a role's run to whoever finished it, and an alert to the answer's author.
+ */
+export function countOutcomes(client, { storeIds, localPeriods, now }) {
+  return queryRows(
+    client,
+    `SELECT s.id AS store_id, u.id AS user_id, coalesce(s.name, u.name) AS name,
+       count(*) FILTER (WHERE outcome <> 'alert') AS run_count,
+       count(*) FILTER (WHERE outcome = 'done') AS on_time_count,
+       count(*) FILTER (WHERE outcome = 'late') AS late_count,
+       count(*) FILTER (WHERE outcome = 'missed') AS missed_count,
+       count(*) FILTER (WHERE outcome = 'alert') AS alert_count
+     FROM stores s
+     JOIN json_to_recordset($2) AS period (timezone text, "from" date, "to" date, "startAt" timestamptz) USING (timezone)
+     LEFT JOIN LATERAL (
+       SELECT coalesce(r.assignee_id, r.finished_by_user_id) AS user_id,
+         CASE WHEN r.finished_at > r.due_at THEN 'late' ELSE run_status(r, $3) END AS outcome
+       FROM runs r
+       WHERE r.store_id = s.id AND r.date BETWEEN period."from" AND period."to"
+         AND r.cancelled_at IS NULL AND (r.finished_at IS NOT NULL OR r.due_at < $3)
+       UNION ALL
+       SELECT a.by_user_id, 'alert'
+       FROM alerts JOIN answers a USING (id) JOIN runs r ON r.id = a.run_id
+       WHERE alerts.store_id = s.id AND alerts.created_at >= period."startAt" AND r.date >= period."from"
+     ) outcomes ON true
+     LEFT JOIN users u ON u.id = outcomes.user_id
+     WHERE s.id = ANY($1)
+     GROUP BY GROUPING SETS ((s.id, s.name), (u.id, u.name))`,
+    [storeIds, JSON.stringify(localPeriods), now],
+  );
+}
