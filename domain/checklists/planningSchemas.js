@@ -33,7 +33,8 @@ export const taskSchema = z
   .refine(
     ({ min, max }) => min === null || max === null || min <= max,
     describeIssue('max_below_min', 'must not be less than min', ['max']),
-  );
+  )
+  .transform((task) => (task.evidence === 'number' ? task : { ...task, min: null, max: null, unit: null }));
 
 export const templateFieldsSchema = z.object({
   name: nameSchema,
@@ -67,3 +68,4 @@ export const scheduleFieldsSchema = z
   );
 export const createScheduleSchema = scheduleFieldsSchema.safeExtend({ id: idSchema, storeId: idSchema });
 export const editScheduleSchema = scheduleFieldsSchema.safeExtend(editFields);
+export const multiStoreScheduleSchema = scheduleFieldsSchema.safeExtend({ storeIds: z.array(idSchema).min(1) });

@@ -1,7 +1,7 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import useDiscardGuard from '../hooks/useDiscardGuard';
 import useFeedback from '../hooks/useFeedback';
 import Button from './Button';
 import Screen from './Screen';
@@ -9,45 +9,53 @@ import ScrollContent from './ScrollContent';
 
 /**
  * A screen for a form from `useSchemaForm`. `onSubmit` receives the parsed values, saves them and navigates away.
+ * `deletion`, `{title, message, onDelete}`, adds a delete button with that confirmation.
  * Leaving in any other way with unsaved changes asks first.
  */
 export default function FormScreen({
   form,
   onSubmit,
   submitLabel,
+  deletion,
   asksBeforeLeaving = true,
-  scrollProps,
   children,
   ...screenProps
 }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { requestConfirmation, showToast } = useFeedback();
   const { isDirty } = useFormState({ control: form.control });
-  const isSubmittingRef = useRef(false);
+  const isSavingRef = useRef(false);
+  useDiscardGuard(asksBeforeLeaving && isDirty, () => isSavingRef.current);
 
-  usePreventRemove(asksBeforeLeaving && isDirty, async ({ data }) => {
-    const question = {
-      title: t('common.discardChangesTitle'),
-      message: t('common.discardChangesMessage'),
-      confirmLabel: t('common.discard'),
-      isDestructive: true,
-    };
-    if (isSubmittingRef.current || (await requestConfirmation(question))) navigation.dispatch(data.action);
-  });
-
-  async function submitForm() {
-    isSubmittingRef.current = true;
+  async function runWithoutGuard(action) {
+    isSavingRef.current = true;
     try {
-      await form.handleSubmit(onSubmit, () => showToast(t('validation.checkFields')))();
+      await action();
     } finally {
-      isSubmittingRef.current = false;
+      isSavingRef.current = false;
+    }
+  }
+
+  function submitForm() {
+    return runWithoutGuard(form.handleSubmit(onSubmit, () => showToast(t('validation.checkFields'))));
+  }
+
+  async function confirmDeletion() {
+    const { title, message, onDelete } = deletion;
+    if (await requestConfirmation({ title, message, confirmLabel: t('common.delete'), isDestructive: true })) {
+      await runWithoutGuard(onDelete);
     }
   }
 
   return (
-    <Screen mainAction={<Button label={submitLabel ?? t('common.save')} onPress={submitForm} />} {...screenProps}>
-      <ScrollContent {...scrollProps}>{children}</ScrollContent>
+    <Screen
+      headerActions={
+        deletion ? [{ icon: 'trash-can-outline', label: t('common.delete'), onPress: confirmDeletion }] : []
+      }
+      mainAction={<Button label={submitLabel ?? t('common.save')} onPress={submitForm} />}
+      {...screenProps}
+    >
+      <ScrollContent>{children}</ScrollContent>
     </Screen>
   );
 }

@@ -34,6 +34,7 @@ export default function useList(source, { pollIntervalMs = null } = {}) {
     /** False until there is something to show, which can be an empty list. */
     hasData,
     hasNextPage: list.nextCursor !== null,
+    isLoaded: list.isLoaded,
     isFetching: list.isFetching,
     error: list.error,
     refresh: refreshSource,

@@ -14,7 +14,27 @@ export default function createFormatters(t, locale) {
 
   const getMonthName = (dateOrMonth) => t(`calendar.months.${Number(dateOrMonth.slice(5, 7)) - 1}`);
 
+  const formatNumber = (value) => numberFormat.format(value).replace('-', '−');
+  const formatReading = (value, unit) => (unit ? `${formatNumber(value)} ${unit}` : formatNumber(value));
+
+  /** Formats a task's limits as "0 a 5 °C", or returns null when it has none. */
+  function formatRange({ min, max, unit }) {
+    if (min == null) return max == null ? null : t('answer.atMost', { max: formatReading(max, unit) });
+    if (max == null) return t('answer.atLeast', { min: formatReading(min, unit) });
+    return t('answer.between', { min: formatNumber(min), max: formatReading(max, unit) });
+  }
+
+  function formatAnswerValue(task, answer) {
+    if (answer.isSkipped) return t('answer.notApplicable');
+    if (task.evidence === 'number') return formatReading(answer.value, task.unit);
+    if (task.evidence === 'photo') return t('answer.photoTaken');
+    return t(answer.value ? 'answer.conforms' : 'answer.doesNotConform');
+  }
+
   return {
+    formatNumber,
+    formatRange,
+    formatAnswerValue,
     formatDate,
     formatTime: getLocalTime,
     formatDateTime: (instant, timezone) =>
@@ -27,7 +47,6 @@ export default function createFormatters(t, locale) {
         month: getMonthName(date),
       }),
     formatMonth: (month) => t('calendar.month', { month: getMonthName(month), year: month.slice(0, 4) }),
-    formatNumber: (value) => numberFormat.format(value).replace('-', '−'),
     formatMoney: (amountCents) =>
       `${amountCents < 0 ? '−' : ''}R$\u00a0${moneyFormat.format(Math.abs(amountCents) / 100)}`,
     /** Formats `value` as editable text that parses back to it. */

@@ -29,3 +29,12 @@ export async function isUserInStore(client, userId, storeId) {
   ]);
   return rowCount > 0;
 }
+
+export function listCurrentRuns(client, storeId, now) {
+  return queryRows(
+    client,
+    `SELECT id, schedule_id, assignee_id, assignee_role, cancelled_at FROM runs
+     WHERE store_id = $1 AND missed_at > $2 AND date >= $2::date - 2`,
+    [storeId, now],
+  );
+}

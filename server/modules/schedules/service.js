@@ -8,7 +8,7 @@ import { insertAuditEvent } from '../audit/queries.js';
 import { findMemberByUser } from '../members/queries.js';
 import { createDueRuns, syncScheduleRuns } from '../runs/scheduling.js';
 import { listRunnableTemplates } from '../templates/queries.js';
-import { isUserInStore, listSchedules, lockTemplate } from './queries.js';
+import { isUserInStore, listCurrentRuns, listSchedules, lockTemplate } from './queries.js';
 
 export function toPublicSchedule({ assigneeHistory, templateHistory, nextRunDate, nextRunAt, ...schedule }) {
   return schedule;
@@ -124,7 +124,7 @@ export async function reassignSchedules(client, member, { fromUserId, toUserId, 
 }
 
 /** Returns what the phone of `member` needs to derive their runs in `storeId` without a connection. */
-export async function getAssignments({ pool }, member, storeId) {
+export async function getAssignments({ pool, clock }, member, storeId) {
   const storeSchedules = await listSchedules(pool, { storeIds: [storeId] });
   const schedules = storeSchedules.filter((schedule) => schedule.active && isAssignedTo(schedule, member));
   const templates = await listRunnableTemplates(
@@ -132,5 +132,11 @@ export async function getAssignments({ pool }, member, storeId) {
     member.companyId,
     schedules.map((schedule) => schedule.templateId),
   );
-  return { schedules: schedules.map(toPublicSchedule), templates };
+  // A schedule that was edited today can have a run that is cancelled or stayed with its previous assignee.
+  const excludedRunIds = (await listCurrentRuns(pool, storeId, clock.now()))
+    .filter(
+      (run) => schedules.some(({ id }) => id === run.scheduleId) && (run.cancelledAt || !isAssignedTo(run, member)),
+    )
+    .map((run) => run.id);
+  return { schedules: schedules.map(toPublicSchedule), templates, excludedRunIds };
 }

@@ -50,3 +50,15 @@ export const selectFailedGroupIds = createSelector(
 );
 
 export const selectUnsentCount = (state) => selectUnsentGroupIds(state).size;
+
+/** Selects each group as `{id, items}`, those with a failed item first. */
+export const selectUnsentGroups = createSelector(
+  selectQueueItems,
+  selectFailedGroupIds,
+  selectUnsentGroupIds,
+  (items, failedGroupIds, groupIds) => {
+    const groupsById = new Map([...failedGroupIds, ...groupIds].map((id) => [id, { id, items: [] }]));
+    for (const item of items) groupsById.get(item.groupId).items.push(item);
+    return [...groupsById.values()];
+  },
+);

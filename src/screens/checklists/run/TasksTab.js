@@ -1,5 +1,10 @@
 import HomeLayout from '../../home/HomeLayout';
+import TaskList from './TaskList';
 
 export default function TasksTab() {
-  return <HomeLayout />;
+  return (
+    <HomeLayout>
+      <TaskList />
+    </HomeLayout>
+  );
 }

@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import EmptyState from '../../../components/EmptyState';
+import LoadingState from '../../../components/LoadingState';
+import Screen from '../../../components/Screen';
+import useTodayRuns from '../../../hooks/useTodayRuns';
+import RunSteps from './RunSteps';
+
+/** Route parameters: `runId`, and `newRun` for an unscheduled run that is not stored yet. */
+export default function ChecklistRunScreen({ route }) {
+  const { t } = useTranslation();
+  const { runId, newRun } = route.params;
+  const { list, runs, storedRuns } = useTodayRuns();
+  // The run stays open when it leaves today's list, as at midnight or after a reassignment.
+  const [run, setRun] = useState(newRun);
+  const hasRunId = (candidate) => candidate?.id === runId;
+  const latestRun = storedRuns.find(hasRunId) ?? (hasRunId(run) ? run : runs.find(hasRunId));
+  if (latestRun !== run) setRun(latestRun);
+
+  if (latestRun) return <RunSteps key={runId} run={latestRun} />;
+  return (
+    <Screen title={t('run.title')}>
+      {list.hasData ? (
+        <EmptyState icon="clipboard-off-outline" title={t('run.goneTitle')} message={t('run.goneMessage')} />
+      ) : (
+        <LoadingState error={list.error} onRetry={list.refresh} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { getLatestAnswers, listUnansweredTasks } from '@prumo/domain/checklists';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import Banner from '../../../components/Banner';
+import Button from '../../../components/Button';
+import Screen from '../../../components/Screen';
+import ScrollContent from '../../../components/ScrollContent';
+import useActiveStore from '../../../hooks/useActiveStore';
+import useFeedback from '../../../hooks/useFeedback';
+import useFormatters from '../../../hooks/useFormatters';
+import { finishRun } from '../../../state/checklists/runThunks';
+import TaskSummaryCard from './TaskSummaryCard';
+
+/** All tasks of `run` with their answers. Until the finish, tapping one answers it again. */
+export default function RunOverview({ run, onOpenTask }) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const { requestConfirmation } = useFeedback();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const store = useActiveStore();
+  const answersByTaskId = getLatestAnswers(run.answers);
+  const [nextTask] = listUnansweredTasks(run.tasks, run.answers);
+
+  async function confirmFinish() {
+    const question = { title: t('run.finishTitle'), message: t('run.finishMessage'), confirmLabel: t('run.finishNow') };
+    if (!(await requestConfirmation(question))) return;
+    await dispatch(finishRun(run));
+    navigation.goBack();
+  }
+
+  const mainAction = nextTask ? (
+    <Button label={t('run.continue')} onPress={() => onOpenTask(nextTask.id)} />
+  ) : (
+    <Button icon="check-all" label={t('run.finish')} onPress={confirmFinish} />
+  );
+
+  return (
+    <Screen title={run.name} subtitle={store.name} mainAction={!run.finishedAt && mainAction}>
+      <ScrollContent>
+        {run.finishedAt && (
+          <Banner
+            variant="info"
+            icon="lock-outline"
+            message={t('run.locked', { time: formatTime(run.finishedAt, store.timezone) })}
+          />
+        )}
+        {run.tasks.map((task) => (
+          <TaskSummaryCard
+            key={task.id}
+            task={task}
+            answer={answersByTaskId.get(task.id)}
+            onPress={run.finishedAt ? undefined : () => onOpenTask(task.id)}
+          />
+        ))}
+      </ScrollContent>
+    </Screen>
+  );
+}
