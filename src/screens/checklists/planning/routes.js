@@ -1,1 +1,22 @@
-export default [];
+import { MANAGER_ROLES } from '@prumo/domain/access';
+import ScheduleFormScreen from './ScheduleFormScreen';
+import SchedulesScreen from './SchedulesScreen';
+import TemplateFormScreen from './TemplateFormScreen';
+import TemplatesScreen from './TemplatesScreen';
+
+export default [
+  {
+    name: 'Templates',
+    component: TemplatesScreen,
+    roles: MANAGER_ROLES,
+    menu: { section: 'operations', icon: 'clipboard-list-outline', labelKey: 'templates.title' },
+  },
+  { name: 'TemplateForm', component: TemplateFormScreen, roles: MANAGER_ROLES },
+  {
+    name: 'Schedules',
+    component: SchedulesScreen,
+    roles: MANAGER_ROLES,
+    menu: { section: 'operations', icon: 'calendar-clock-outline', labelKey: 'schedules.title' },
+  },
+  { name: 'ScheduleForm', component: ScheduleFormScreen, roles: MANAGER_ROLES },
+];

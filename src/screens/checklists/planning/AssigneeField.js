@@ -1,0 +1,44 @@
+import { ALL_ROLES } from '@prumo/domain/access';
+import { sortByName } from '@prumo/domain/input';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import SelectField from '../../../components/fields/SelectField';
+import useActiveStore from '../../../hooks/useActiveStore';
+import useList from '../../../hooks/useList';
+import { getMembersSource } from '../../../state/members/sources';
+
+/** Sets the form's `assigneeRole`, or its `assigneeId` to a person who works in all of `storeIds`. */
+export default function AssigneeField({ form, storeIds }) {
+  const { t } = useTranslation();
+  const { records: members } = useList(getMembersSource(useActiveStore().companyId));
+  const { field: idField, fieldState } = useController({ control: form.control, name: 'assigneeId' });
+  const { field: roleField } = useController({ control: form.control, name: 'assigneeRole' });
+
+  const people = members.filter(
+    (member) => member.status === 'active' && storeIds.every((storeId) => member.storeIds.includes(storeId)),
+  );
+  const options = [
+    ...[...ALL_ROLES].reverse().map((role) => ({ value: role, label: t(`schedules.roles.${role}`) })),
+    ...sortByName(people).map((member) => ({
+      value: member.userId,
+      label: member.name,
+      description: t(`roles.${member.role}`),
+    })),
+  ];
+
+  function changeAssignee(value) {
+    const isRole = ALL_ROLES.includes(value);
+    roleField.onChange(isRole ? value : null);
+    idField.onChange(isRole ? null : value);
+  }
+
+  return (
+    <SelectField
+      label={t('schedules.assignee')}
+      options={options}
+      value={idField.value ?? roleField.value}
+      onChange={changeAssignee}
+      error={fieldState.error?.message}
+    />
+  );
+}

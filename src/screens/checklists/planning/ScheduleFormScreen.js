@@ -1,0 +1,126 @@
+import { isManagerRole } from '@prumo/domain/access';
+import { multiStoreScheduleSchema } from '@prumo/domain/checklists';
+import { sortByName } from '@prumo/domain/input';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import ChipsField from '../../../components/fields/ChipsField';
+import DateTimeField from '../../../components/fields/DateTimeField';
+import FormField from '../../../components/fields/FormField';
+import SelectField from '../../../components/fields/SelectField';
+import SwitchField from '../../../components/fields/SwitchField';
+import FormScreen from '../../../components/FormScreen';
+import useActiveStore from '../../../hooks/useActiveStore';
+import useList from '../../../hooks/useList';
+import useSchemaForm from '../../../hooks/useSchemaForm';
+import { deleteSchedule, saveSchedule } from '../../../state/checklists/planningThunks';
+import { getTemplatesSource } from '../../../state/checklists/sources';
+import { selectStores } from '../../../state/scope/selectors';
+import AssigneeField from './AssigneeField';
+
+const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+const NEW_SCHEDULE = {
+  templateId: null,
+  assigneeId: null,
+  assigneeRole: 'staff',
+  weekdays: WEEKDAYS,
+  startTime: '08:00',
+  dueTime: '10:00',
+  active: true,
+};
+
+const toOption = ({ id, name }) => ({ value: id, label: name });
+
+/** Route parameter: `schedule` to edit. Without it, the form creates one schedule in each chosen store. */
+export default function ScheduleFormScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { schedule } = route.params;
+  const activeStore = useActiveStore();
+  const stores = useSelector(selectStores).filter(
+    ({ companyId, role }) => companyId === activeStore.companyId && isManagerRole(role),
+  );
+  const { records: templates } = useList(getTemplatesSource(activeStore.companyId));
+  const form = useSchemaForm(multiStoreScheduleSchema, { ...NEW_SCHEDULE, ...schedule, storeIds: [activeStore.id] });
+  const { field: storesField, fieldState: storesState } = useController({ control: form.control, name: 'storeIds' });
+  const [templateId, startTime, dueTime] = useWatch({
+    control: form.control,
+    name: ['templateId', 'startTime', 'dueTime'],
+  });
+  const templateName = templates.find(({ id }) => id === templateId)?.name;
+
+  function changeStores(storeIds) {
+    storesField.onChange(storeIds);
+    // The chosen person may not work in the new stores.
+    form.setValue('assigneeId', null);
+  }
+
+  async function saveFields({ storeIds, ...fields }) {
+    for (const storeId of storeIds) await dispatch(saveSchedule(schedule, { ...fields, storeId }, templateName));
+    navigation.goBack();
+  }
+
+  async function removeSchedule() {
+    await dispatch(deleteSchedule(schedule, templateName));
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t(schedule ? 'schedules.edit' : 'schedules.new')}
+      subtitle={activeStore.name}
+      form={form}
+      onSubmit={saveFields}
+      deletion={
+        schedule && {
+          title: t('schedules.deleteTitle'),
+          message: t('schedules.deleteMessage'),
+          onDelete: removeSchedule,
+        }
+      }
+    >
+      <FormField
+        form={form}
+        name="templateId"
+        component={SelectField}
+        label={t('schedules.template')}
+        options={sortByName(templates).map(toOption)}
+      />
+      {!schedule && stores.length > 1 && (
+        <SelectField
+          isMultiple
+          label={t('schedules.stores')}
+          options={stores.map(toOption)}
+          value={storesField.value}
+          onChange={changeStores}
+          error={storesState.error?.message}
+        />
+      )}
+      <AssigneeField form={form} storeIds={storesField.value} />
+      <FormField
+        form={form}
+        name="weekdays"
+        component={ChipsField}
+        isMultiple
+        label={t('schedules.weekdays')}
+        options={WEEKDAYS.map((value) => ({ value, label: t(`calendar.shortWeekdays.${value}`) }))}
+      />
+      <FormField form={form} name="startTime" component={DateTimeField} mode="time" label={t('schedules.startTime')} />
+      <FormField
+        form={form}
+        name="dueTime"
+        component={DateTimeField}
+        mode="time"
+        label={t('schedules.dueTime')}
+        hint={t(dueTime <= startTime ? 'schedules.dueNextDay' : 'schedules.storeTime')}
+      />
+      <FormField
+        form={form}
+        name="active"
+        component={SwitchField}
+        label={t('schedules.active')}
+        hint={t('schedules.activeHint')}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,43 @@
+import { templateFieldsSchema } from '@prumo/domain/checklists';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import FormField from '../../../components/fields/FormField';
+import SwitchField from '../../../components/fields/SwitchField';
+import FormScreen from '../../../components/FormScreen';
+import useActiveStore from '../../../hooks/useActiveStore';
+import useSchemaForm from '../../../hooks/useSchemaForm';
+import { saveTemplate } from '../../../state/checklists/planningThunks';
+import TaskListField from './TaskListField';
+
+/** Route parameters: `template` to edit, or `draft` with the first values of a new one. */
+export default function TemplateFormScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { companyId, companyName } = useActiveStore();
+  const { template, draft } = route.params;
+  const form = useSchemaForm(templateFieldsSchema, template ?? draft);
+
+  async function saveFields(fields) {
+    await dispatch(saveTemplate(template, { ...fields, companyId }));
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t(template ? 'templates.edit' : 'templates.new')}
+      subtitle={companyName}
+      form={form}
+      onSubmit={saveFields}
+    >
+      <FormField form={form} name="name" label={t('common.name')} />
+      <FormField form={form} name="tasks" component={TaskListField} />
+      <FormField
+        form={form}
+        name="allowUnscheduled"
+        component={SwitchField}
+        label={t('templates.allowUnscheduled')}
+        hint={t('templates.allowUnscheduledHint')}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,91 @@
+import { STARTER_TEMPLATES } from '@prumo/domain/checklists';
+import { matchesSearch, sortByName } from '@prumo/domain/input';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button';
+import CardList from '../../../components/CardList';
+import EmptyState from '../../../components/EmptyState';
+import SearchField from '../../../components/fields/SearchField';
+import ListRow from '../../../components/ListRow';
+import Screen from '../../../components/Screen';
+import SectionTitle from '../../../components/SectionTitle';
+import Sheet from '../../../components/Sheet';
+import useActiveStore from '../../../hooks/useActiveStore';
+import useAdapters from '../../../hooks/useAdapters';
+import useList from '../../../hooks/useList';
+import { getSchedulesSource, getTemplatesSource } from '../../../state/checklists/sources';
+import TemplateCard from './TemplateCard';
+
+const MIN_SEARCHABLE_COUNT = 9;
+
+export default function TemplatesScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { crypto } = useAdapters();
+  const store = useActiveStore();
+  const list = useList(getTemplatesSource(store.companyId));
+  const { records: schedules } = useList(getSchedulesSource(store.id));
+  const [query, setQuery] = useState('');
+  const [isChoosingStarter, setIsChoosingStarter] = useState(false);
+
+  function openDraft({ name, tasks, allowUnscheduled = false }) {
+    const draftTasks = tasks.map((task, order) => ({ ...task, id: crypto.createUuid(), order }));
+    setIsChoosingStarter(false);
+    navigation.navigate('TemplateForm', { draft: { name, allowUnscheduled, tasks: draftTasks } });
+  }
+
+  return (
+    <Screen
+      title={t('templates.title')}
+      subtitle={store.companyName}
+      mainAction={<Button icon="plus" label={t('templates.new')} onPress={() => setIsChoosingStarter(true)} />}
+    >
+      <CardList
+        list={list}
+        items={sortByName(list.records).filter((template) => matchesSearch(template.name, query))}
+        header={
+          (query !== '' || list.records.length >= MIN_SEARCHABLE_COUNT) && (
+            <SearchField placeholder={t('common.search')} value={query} onChange={setQuery} />
+          )
+        }
+        renderItem={(template) => (
+          <TemplateCard
+            template={template}
+            schedules={schedules}
+            onEdit={() => navigation.navigate('TemplateForm', { template })}
+            onDuplicate={() => openDraft({ ...template, name: t('templates.copyName', { name: template.name }) })}
+          />
+        )}
+        emptyState={
+          query ? (
+            <EmptyState icon="magnify" title={t('common.noResults')} />
+          ) : (
+            <EmptyState
+              icon="clipboard-list-outline"
+              title={t('templates.emptyTitle')}
+              message={t('templates.emptyMessage')}
+            />
+          )
+        }
+      />
+      {isChoosingStarter && (
+        <Sheet title={t('templates.new')} onClose={() => setIsChoosingStarter(false)}>
+          <ListRow
+            icon="file-outline"
+            title={t('templates.blank')}
+            onPress={() => openDraft({ name: '', tasks: [] })}
+          />
+          <SectionTitle>{t('templates.starters')}</SectionTitle>
+          {STARTER_TEMPLATES.map((starter) => (
+            <ListRow
+              key={starter.name}
+              icon="clipboard-text-outline"
+              title={starter.name}
+              subtitle={t('templates.taskCount', { count: starter.tasks.length })}
+              onPress={() => openDraft(starter)}
+            />
+          ))}
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
