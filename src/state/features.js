@@ -6,11 +6,12 @@
 import checklists from './checklists/feature';
 import finance from './finance/feature';
 import inventory from './inventory/feature';
+import invoices from './invoices/feature';
 import labels from './labels/feature';
 import notifications from './notifications/feature';
 import { sendQueuedRequest } from './queue/saga';
 
-const FEATURES = [checklists, labels, inventory, finance, notifications];
+const FEATURES = [checklists, labels, inventory, finance, invoices, notifications];
 
 export const featureReducers = Object.assign({}, ...FEATURES.map((feature) => feature.reducers));
 export const featureSagas = FEATURES.flatMap((feature) => feature.sagas ?? []);

@@ -39,6 +39,7 @@ export default function DateTimeField({ mode = 'date', value, onChange, ...field
       />
       {pickerValue && (
         <dateTimePicker.Picker
+          title={fieldProps.label}
           mode={mode}
           value={pickerValue}
           locale={i18n.language}

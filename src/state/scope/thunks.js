@@ -2,7 +2,7 @@ import { listsInvalidated, selectDocument } from '../lists/slice';
 import { putDocument } from '../lists/sources';
 import { clearCachedLists, loadList, refetchList } from '../lists/thunks';
 import { saveLocalChanges } from '../queue/thunks';
-import { ACTIVE_STORE_SOURCE, PROFILE_SOURCE, selectMemberships, STORES_SOURCE } from './selectors';
+import { ACTIVE_STORE_SOURCE, PROFILE_SOURCE, selectMemberships, selectStores, STORES_SOURCE } from './selectors';
 
 // The role per store id under which the cached lists were fetched.
 const CACHED_ROLES_SOURCE = { key: 'cachedRoles', isDocument: true };
@@ -39,5 +39,8 @@ export function refreshScope() {
   return async (dispatch) => {
     await Promise.all([dispatch(refetchList(PROFILE_SOURCE)), dispatch(refetchList(STORES_SOURCE))]);
     await dispatch(clearCacheOfLostAccess());
+    // An only store is active without being chosen. Saving it keeps it active when a second one is added.
+    const [onlyStore, secondStore] = selectStores(getState());
+    if (onlyStore && !secondStore) await dispatch(setActiveStore(onlyStore.id));
   };
 }
