@@ -1,1 +1,2 @@
+export * from './pin.js';
 export * from './schemas.js';

@@ -25,3 +25,17 @@ export const signUpSchema = z.object({
 });
 
 export const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
+
+export const updateProfileSchema = z.object({ locale: z.enum(LOCALES) });
+
+export const requestPasswordResetSchema = z.object({ email: emailSchema });
+
+export const resetPasswordSchema = z.object({
+  email: emailSchema,
+  code: oneTimeCodeSchema,
+  password: newPasswordSchema,
+});
+
+export const changePasswordSchema = z.object({ currentPassword: passwordSchema, newPassword: newPasswordSchema });
+
+export const confirmPasswordSchema = z.object({ password: passwordSchema });

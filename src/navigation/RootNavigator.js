@@ -5,16 +5,19 @@ import ScreenFrame from '../components/ScreenFrame';
 import useAdapters from '../hooks/useAdapters';
 import { useDeviceSelector } from '../hooks/useDevice';
 import useRuntime from '../hooks/useRuntime';
-import { signedOutRoutes } from '../screens/auth/routes';
+import { lockedRoutes, requiredPinRoutes, signedOutRoutes } from '../screens/auth/routes';
+import { selectActiveAccountHasPin, selectIsPhoneShared } from '../state/device/slice';
 import RouteStack from './RouteStack';
 import SessionNavigator from './SessionNavigator';
 
-/** Starts the runtime, then shows the active account's screens or the signed-out ones. */
+/** Starts the runtime, then shows the active account's screens, the lock screen or the sign-in. */
 export default function RootNavigator() {
   const runtime = useRuntime();
   const { system, crashReporter } = useAdapters();
   const startStatus = useDeviceSelector((state) => state.startStatus);
   const session = useDeviceSelector((state) => runtime.sessions.get(state.activeUserId));
+  const hasAccounts = useDeviceSelector((state) => state.accounts.length > 0);
+  const needsPin = useDeviceSelector((state) => selectIsPhoneShared(state) && !selectActiveAccountHasPin(state));
 
   useEffect(() => {
     runtime.start().then(system.hideSplashScreen).catch(crashReporter.recordError);
@@ -28,10 +31,11 @@ export default function RootNavigator() {
       </ScreenFrame>
     );
   }
-  if (!session) return <RouteStack routes={signedOutRoutes} />;
+  if (!hasAccounts) return <RouteStack key="signedOut" routes={signedOutRoutes} />;
+  if (!session) return <RouteStack key="locked" routes={lockedRoutes} />;
   return (
     <Provider key={session.services.userId} store={session.reduxStore}>
-      <SessionNavigator />
+      {needsPin ? <RouteStack routes={requiredPinRoutes} /> : <SessionNavigator />}
     </Provider>
   );
 }

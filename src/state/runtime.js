@@ -3,7 +3,13 @@ import createApiClient from '../api/createApiClient';
 import createCorrectedClock from '../api/createCorrectedClock';
 import { createI18n, resolveLocale } from '../locales';
 import { restoreSessions } from './device/sessionThunks';
-import deviceReducer, { clockOffsetMeasured, deviceRestored, startStatusChanged } from './device/slice';
+import deviceReducer, {
+  clockOffsetMeasured,
+  deviceRestored,
+  selectSavedState,
+  startStatusChanged,
+} from './device/slice';
+import subscribeToDeviceEvents from './device/subscribeToDeviceEvents';
 
 const DEVICE_STATE_KEY = 'device';
 const runtimesByAdapters = new WeakMap();
@@ -16,7 +22,14 @@ function createRuntime(adapters) {
     getOffsetMs: () => deviceStore.getState().clockOffsetMs,
     setOffsetMs: (offsetMs) => deviceStore.dispatch(clockOffsetMeasured(offsetMs)),
   });
-  const services = { adapters, clock, i18n, sessions, api: createApiClient({ adapters, clock }) };
+  const services = {
+    adapters,
+    clock,
+    i18n,
+    sessions,
+    pendingCloses: new Map(),
+    api: createApiClient({ adapters, clock }),
+  };
   const deviceStore = configureStore({
     reducer: deviceReducer,
     middleware: (getDefaultMiddleware) => getDefaultMiddleware({ thunk: { extraArgument: services } }),
@@ -28,17 +41,21 @@ function createRuntime(adapters) {
   });
 
   deviceStore.subscribe(function saveDeviceState() {
-    const { startStatus, ...savedState } = deviceStore.getState();
-    if (startStatus !== 'started') return;
-    preferenceStorage.setItem(DEVICE_STATE_KEY, JSON.stringify(savedState)).catch(crashReporter.recordError);
+    const state = deviceStore.getState();
+    if (state.startStatus !== 'started') return;
+    preferenceStorage
+      .setItem(DEVICE_STATE_KEY, JSON.stringify(selectSavedState(state)))
+      .catch(crashReporter.recordError);
   });
 
   let startPromise = null;
+  let unsubscribeFromDevice = null;
   async function restoreDevice() {
     try {
       deviceStore.dispatch(deviceRestored(JSON.parse(await preferenceStorage.getItem(DEVICE_STATE_KEY))));
       await deviceStore.dispatch(restoreSessions());
       deviceStore.dispatch(startStatusChanged('started'));
+      unsubscribeFromDevice = subscribeToDeviceEvents(adapters, deviceStore);
     } catch (error) {
       startPromise = null;
       crashReporter.recordError(error);
@@ -51,7 +68,10 @@ function createRuntime(adapters) {
     deviceStore,
     /** Opens the session of each signed-in account, once. After a failure it can be called again. */
     start: () => (startPromise ??= restoreDevice()),
-    stop: () => Promise.all([...sessions.values()].map((session) => session.close())),
+    async stop() {
+      unsubscribeFromDevice?.();
+      await Promise.all([...sessions.values()].map((session) => session.close()));
+    },
   };
 }
 

@@ -1,17 +1,35 @@
 import { reportUnexpectedError } from '../../utils/AppError';
 import createSession from '../createSession';
-import { accountSignedIn, accountSignedOut } from './slice';
+import { selectUnsentCount } from '../queue/slice';
+import { clearDownloadedData, deleteAccountData } from './accountData';
+import { deletePin } from './pinThunks';
+import { queueRevocation, sendRevocations } from './revocationThunks';
+import { getTokenKey } from './secureKeys';
+import { accountDataDeleted, accountSignedIn, accountSignedOut, sessionExpired } from './slice';
 
-const getTokenKey = (userId) => `token.${userId}`;
-
-/** Ends the account's session on this phone. Its SQLite file and photos stay for its next sign-in. */
-export function closeSession(userId) {
+function removeAccount(userId) {
   return async (dispatch, getState, { adapters, sessions }) => {
     const session = sessions.get(userId);
-    dispatch(accountSignedOut(userId));
+    dispatch(accountSignedOut({ userId, unsentCount: session ? selectUnsentCount(session.reduxStore.getState()) : 0 }));
     sessions.delete(userId);
-    await adapters.secureStorage.removeItem(getTokenKey(userId));
-    await session?.close();
+    await Promise.all([
+      adapters.secureStorage.removeItem(getTokenKey(userId)),
+      dispatch(deletePin(userId)),
+      session?.close(),
+    ]);
+    // A full disk must not fail a sign-out or an account deletion.
+    await clearDownloadedData(adapters, userId).catch((error) => reportUnexpectedError(adapters, error));
+  };
+}
+
+/** Ends the account's session on this phone, or joins the close in progress. Its unsent items stay. */
+export function closeSession(userId) {
+  return (dispatch, getState, { pendingCloses }) => {
+    if (!pendingCloses.has(userId)) {
+      const closePromise = dispatch(removeAccount(userId)).finally(() => pendingCloses.delete(userId));
+      pendingCloses.set(userId, closePromise);
+    }
+    return pendingCloses.get(userId);
   };
 }
 
@@ -20,10 +38,14 @@ function openSession(userId, token) {
     let session = null;
     function handleUnauthorized() {
       // A late 401 for a replaced token must not end the newer session.
-      if (sessions.get(userId) === session) dispatch(closeSession(userId)).catch(adapters.crashReporter.recordError);
+      if (sessions.get(userId) !== session) return;
+      dispatch(sessionExpired(userId));
+      dispatch(closeSession(userId)).catch(adapters.crashReporter.recordError);
     }
 
-    await sessions.get(userId)?.close();
+    const previousSession = sessions.get(userId);
+    sessions.delete(userId);
+    await previousSession?.close();
     session = await createSession({ adapters, clock, userId, token, onUnauthorized: handleUnauthorized });
     sessions.set(userId, session);
   };
@@ -38,27 +60,43 @@ export function restoreSessions() {
   };
 }
 
-function startSession({ token, user }) {
-  return async (dispatch, getState, { adapters }) => {
+/** Posts `body` to `path` and opens the session in the response, which replaces the account's earlier token and PIN. */
+function startSession(path, body) {
+  return async (dispatch, getState, { adapters, api, pendingCloses }) => {
+    const { token, user } = await api.post(path, body);
+    await pendingCloses.get(user.id);
+    await dispatch(queueRevocation(user.id));
+    await dispatch(deletePin(user.id));
     await adapters.secureStorage.setItem(getTokenKey(user.id), token);
     await dispatch(openSession(user.id, token));
     dispatch(accountSignedIn({ userId: user.id, name: user.name, email: user.email }));
+    dispatch(sendRevocations());
   };
 }
 
-export function signIn(credentials) {
-  return async (dispatch, getState, { api }) => dispatch(startSession(await api.post('/auth/login', credentials)));
+export const signIn = (credentials) => startSession('/auth/login', credentials);
+export const signUp = (profile) => startSession('/auth/signup', profile);
+export const resetPassword = (fields) => startSession('/auth/password-reset/confirm', fields);
+
+export function requestPasswordReset(email) {
+  return (dispatch, getState, { api }) => api.post('/auth/password-reset', { email });
 }
 
-export function signUp(profile) {
-  return async (dispatch, getState, { api }) => dispatch(startSession(await api.post('/auth/signup', profile)));
-}
-
-/** Signs out at once, offline too. The server's session is revoked if the request gets through. */
+/** Signs out at once, offline too. The server's session is revoked when the API can be reached. */
 export function signOut(userId) {
-  return async (dispatch, getState, { adapters, sessions }) => {
-    const { api } = sessions.get(userId).services;
-    api.post('/auth/logout').catch((error) => reportUnexpectedError(adapters, error));
+  return async (dispatch) => {
+    await dispatch(queueRevocation(userId));
     await dispatch(closeSession(userId));
+    dispatch(sendRevocations());
+  };
+}
+
+/** Deletes the account on the server, then its session, SQLite file and photos on this phone. */
+export function deleteAccount(userId, password) {
+  return async (dispatch, getState, { adapters, sessions }) => {
+    await sessions.get(userId).services.api.delete('/me', { password });
+    await dispatch(closeSession(userId));
+    await deleteAccountData(adapters, userId);
+    dispatch(accountDataDeleted(userId));
   };
 }

@@ -1,13 +1,36 @@
-// State that the phone's accounts share. Everything but `startStatus` is saved in preference storage.
+// State that the phone's accounts share. An account's `pinStatus` is one of:
+//   none     It has no PIN, so once it is locked only its password opens it.
+//   set      Its PIN opens it.
+//   blocked  Too many wrong PINs were entered, so only its password opens it.
 import { createSlice } from '@reduxjs/toolkit';
+
+export const selectAccount = (state, userId) => state.accounts.find((account) => account.userId === userId) ?? null;
+export const selectActiveAccount = (state) => selectAccount(state, state.activeUserId);
+export const selectActiveAccountHasPin = (state) => selectActiveAccount(state)?.pinStatus === 'set';
+export const selectIsPhoneShared = (state) => state.accounts.length > 1;
+
+/** Selects the number of unsent items that wait for their authors to sign in again. */
+export const selectSignedOutUnsentCount = (state) =>
+  Object.values(state.signedOutUnsentCounts).reduce((total, unsentCount) => total + unsentCount, 0);
+
+/** Selects the part of the state that is saved in preference storage. */
+export const selectSavedState = ({ startStatus, isAddingAccount, ...savedState }) => savedState;
 
 const deviceSlice = createSlice({
   name: 'device',
   initialState: {
     startStatus: 'starting',
-    /** The signed-in accounts: `{userId, name, email}`. */
+    /** The signed-in accounts: `{userId, name, email, pinStatus}`. */
     accounts: [],
+    /** The account on screen. Null while the phone is locked or has no account. */
     activeUserId: null,
+    isAddingAccount: false,
+    /** True from the active account's 401 until an account is opened. */
+    hasSessionExpired: false,
+    /** Counts of unsent items by the user id of a signed-out account. */
+    signedOutUnsentCounts: {},
+    /** Ids of the tokens in secure storage whose server sessions have yet to be revoked. */
+    revocationIds: [],
     /** `'system'` follows the phone. */
     preferences: { language: 'system', theme: 'system' },
     clockOffsetMs: 0,
@@ -15,17 +38,50 @@ const deviceSlice = createSlice({
   reducers: {
     deviceRestored(state, { payload }) {
       Object.assign(state, payload);
+      // The person who starts the app may not be the one who last used it.
+      if (selectIsPhoneShared(state) || selectActiveAccountHasPin(state)) state.activeUserId = null;
     },
     startStatusChanged(state, { payload }) {
       state.startStatus = payload;
     },
     accountSignedIn(state, { payload: account }) {
-      state.accounts = [...state.accounts.filter(({ userId }) => userId !== account.userId), account];
-      state.activeUserId = account.userId;
+      const otherAccounts = state.accounts.filter(({ userId }) => userId !== account.userId);
+      state.accounts = [...otherAccounts, { ...account, pinStatus: 'none' }];
+      delete state.signedOutUnsentCounts[account.userId];
+      deviceSlice.caseReducers.accountUnlocked(state, { payload: account.userId });
     },
-    accountSignedOut(state, { payload: userId }) {
+    accountSignedOut(state, { payload: { userId, unsentCount } }) {
       state.accounts = state.accounts.filter((account) => account.userId !== userId);
       if (state.activeUserId === userId) state.activeUserId = null;
+      if (unsentCount > 0) state.signedOutUnsentCounts[userId] = unsentCount;
+    },
+    accountDataDeleted(state, { payload: userId }) {
+      delete state.signedOutUnsentCounts[userId];
+      state.hasSessionExpired = false;
+    },
+    sessionExpired(state, { payload: userId }) {
+      if (state.activeUserId === userId) state.hasSessionExpired = true;
+    },
+    accountUnlocked(state, { payload: userId }) {
+      Object.assign(state, { activeUserId: userId, isAddingAccount: false, hasSessionExpired: false });
+    },
+    phoneLocked(state) {
+      state.activeUserId = null;
+    },
+    // Locks first, so that a person who cancels the sign-in does not return to the previous account.
+    accountAdditionStarted(state) {
+      Object.assign(state, { activeUserId: null, isAddingAccount: true });
+    },
+    pinStatusChanged(state, { payload: { userId, pinStatus } }) {
+      const account = selectAccount(state, userId);
+      if (account) account.pinStatus = pinStatus;
+      if (pinStatus === 'blocked' && state.activeUserId === userId) state.activeUserId = null;
+    },
+    revocationQueued(state, { payload: revocationId }) {
+      state.revocationIds.push(revocationId);
+    },
+    revocationCompleted(state, { payload: revocationId }) {
+      state.revocationIds = state.revocationIds.filter((id) => id !== revocationId);
     },
     preferencesChanged(state, { payload }) {
       Object.assign(state.preferences, payload);
@@ -41,6 +97,14 @@ export const {
   startStatusChanged,
   accountSignedIn,
   accountSignedOut,
+  accountDataDeleted,
+  sessionExpired,
+  accountUnlocked,
+  phoneLocked,
+  accountAdditionStarted,
+  pinStatusChanged,
+  revocationQueued,
+  revocationCompleted,
   preferencesChanged,
   clockOffsetMeasured,
 } = deviceSlice.actions;

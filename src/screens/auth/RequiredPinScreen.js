@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import Screen from '../../components/Screen';
+import { useDeviceSelector } from '../../hooks/useDevice';
+import { selectActiveAccount } from '../../state/device/slice';
+import NewPinEntry from './NewPinEntry';
+import useSignOut from './useSignOut';
+
+/** The only screen of an account that has signed in on a shared phone and has no PIN yet. */
+export default function RequiredPinScreen() {
+  const { t } = useTranslation();
+  const account = useDeviceSelector(selectActiveAccount);
+  const confirmSignOut = useSignOut();
+
+  return (
+    <Screen title={t('auth.pin.create')} subtitle={account.name}>
+      <NewPinEntry hint={t('auth.pin.sharedHint')}>
+        <Button variant="text" isCompact label={t('auth.signOut.action')} onPress={confirmSignOut} />
+      </NewPinEntry>
+    </Screen>
+  );
+}

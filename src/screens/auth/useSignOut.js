@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { useDeviceDispatch, useDeviceSelector } from '../../hooks/useDevice';
+import useFeedback from '../../hooks/useFeedback';
+import { signOut } from '../../state/device/sessionThunks';
+import { selectUnsentCount } from '../../state/queue/slice';
+
+/** Returns a function that signs the active account out after a confirmation, which warns about unsent items. */
+export default function useSignOut() {
+  const { t } = useTranslation();
+  const dispatch = useDeviceDispatch();
+  const { requestConfirmation } = useFeedback();
+  const userId = useDeviceSelector((state) => state.activeUserId);
+  const unsentCount = useSelector(selectUnsentCount);
+
+  return async function confirmSignOut() {
+    const hasUnsentItems = unsentCount > 0;
+    const isConfirmed = await requestConfirmation({
+      title: t('auth.signOut.title'),
+      message: hasUnsentItems ? t('auth.signOut.unsent', { count: unsentCount }) : t('auth.signOut.message'),
+      confirmLabel: t(hasUnsentItems ? 'auth.signOut.confirmUnsent' : 'auth.signOut.action'),
+      isDestructive: hasUnsentItems,
+    });
+    if (isConfirmed) await dispatch(signOut(userId));
+  };
+}

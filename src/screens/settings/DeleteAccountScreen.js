@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import Banner from '../../components/Banner';
+import Card from '../../components/Card';
+import LoadingState from '../../components/LoadingState';
+import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import { useDeviceDispatch, useDeviceSelector } from '../../hooks/useDevice';
+import useFeedback from '../../hooks/useFeedback';
+import useList from '../../hooks/useList';
+import { deleteAccount } from '../../state/device/sessionThunks';
+import { SOLE_OWNED_COMPANIES_SOURCE } from '../../state/device/sources';
+import { selectUnsentCount } from '../../state/queue/slice';
+import DeletionForm from './DeletionForm';
+import IconParagraph from './IconParagraph';
+import SoleOwnedCompanyCard from './SoleOwnedCompanyCard';
+
+export default function DeleteAccountScreen() {
+  const { t } = useTranslation(undefined, { keyPrefix: 'settings.deleteAccount' });
+  const dispatch = useDeviceDispatch();
+  const { showToast } = useFeedback();
+  const userId = useDeviceSelector((state) => state.activeUserId);
+  const unsentCount = useSelector(selectUnsentCount);
+  const companies = useList(SOLE_OWNED_COMPANIES_SOURCE);
+
+  async function submitDeletion(password) {
+    try {
+      await dispatch(deleteAccount(userId, password));
+    } catch (error) {
+      if (error.code === 'sole_owner') companies.refresh();
+      throw error;
+    }
+    showToast(t('done'));
+  }
+
+  if (!companies.hasData) {
+    return (
+      <Screen title={t('title')}>
+        <LoadingState error={companies.error} onRetry={companies.refresh} />
+      </Screen>
+    );
+  }
+
+  if (companies.records.length > 0) {
+    return (
+      <Screen title={t('title')}>
+        <ScrollContent>
+          <Banner message={t('soleOwner', { count: companies.records.length })} />
+          {companies.records.map((company) => (
+            <SoleOwnedCompanyCard key={company.id} company={company} />
+          ))}
+        </ScrollContent>
+      </Screen>
+    );
+  }
+
+  const unsentWarning = unsentCount > 0 ? t('unsent', { count: unsentCount }) : null;
+  const question = { title: t('question'), message: unsentWarning ?? t('irreversible') };
+  return (
+    <DeletionForm title={t('title')} submitLabel={t('submit')} question={question} onDelete={submitDeletion}>
+      {unsentWarning && <Banner variant="error" message={unsentWarning} />}
+      <Card>
+        <IconParagraph icon="delete-outline" color="danger" title={t('removedTitle')} text={t('removedText')} />
+      </Card>
+      <Card>
+        <IconParagraph icon="archive-outline" title={t('keptTitle')} text={t('keptText')} />
+      </Card>
+    </DeletionForm>
+  );
+}

@@ -1,0 +1,28 @@
+// Unlike the other thunks of this directory, these are dispatched to a session's Redux store.
+import { enqueueWrites } from '../queue/thunks';
+import { refreshScope } from '../scope/thunks';
+
+/** Queues `locale` as the language of the user's e-mails. `languageName` names the item while it is unsent. */
+export function saveLocale(locale, languageName) {
+  return (dispatch, getState, { userId }) =>
+    dispatch(
+      enqueueWrites([
+        {
+          recordId: `locale:${userId}`,
+          request: { method: 'PUT', path: '/me', body: { locale } },
+          summary: { labelKey: 'uploads.language', name: languageName },
+        },
+      ]),
+    );
+}
+
+export function changePassword(passwords) {
+  return (dispatch, getState, { api }) => api.put('/me/password', passwords);
+}
+
+export function deleteCompany(companyId, password) {
+  return async (dispatch, getState, { api }) => {
+    await api.delete(`/companies/${companyId}`, { password });
+    await dispatch(refreshScope());
+  };
+}

@@ -1,0 +1,26 @@
+import { BACKGROUND_LOCK_DELAY_MS } from '@prumo/domain/accounts';
+import { sendRevocations } from './revocationThunks';
+import { phoneLocked, selectActiveAccountHasPin } from './slice';
+
+/** Retries queued revocations and locks an account that was left open. Returns the unsubscribe function. */
+export default function subscribeToDeviceEvents({ appState, clock, connectivity }, { dispatch, getState }) {
+  let backgroundStartedAt = null;
+
+  function lockAfterBackground(isForeground) {
+    if (!isForeground) {
+      backgroundStartedAt ??= clock.now();
+      return;
+    }
+    // The absolute value covers a device clock that was set back.
+    const backgroundMs = backgroundStartedAt ? Math.abs(clock.now() - backgroundStartedAt) : 0;
+    backgroundStartedAt = null;
+    if (backgroundMs >= BACKGROUND_LOCK_DELAY_MS && selectActiveAccountHasPin(getState())) dispatch(phoneLocked());
+  }
+
+  const unsubscribers = [
+    appState.subscribe(lockAfterBackground),
+    appState.subscribe((isForeground) => isForeground && dispatch(sendRevocations())),
+    connectivity.subscribe((isConnected) => isConnected && dispatch(sendRevocations())),
+  ];
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}
