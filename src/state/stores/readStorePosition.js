@@ -4,7 +4,9 @@ import AppError from '../../utils/AppError';
 
 const POSITION_TIMEOUT_MS = 15 * SECOND_MS;
 
-async function waitForUsableFix({ clock, location }) {
+async function waitForUsableFix({ clock, location }, correctedClock) {
+  // A fix carries either the device's time or true GPS time, which differ when the device's clock is wrong.
+  const getNowMs = () => Math.min(clock.now().getTime(), correctedClock.now().getTime());
   let timer;
   let pendingStop;
   try {
@@ -14,7 +16,7 @@ async function waitForUsableFix({ clock, location }) {
         POSITION_TIMEOUT_MS,
       );
       pendingStop = location
-        .watchPosition((fix) => isUsableStoreFix(fix, clock.now().getTime()) && resolve(fix))
+        .watchPosition((fix) => isUsableStoreFix(fix, getNowMs()) && resolve(fix))
         .catch((error) => reject(new AppError('position_unavailable', `watchPosition failed: ${error.message}`)));
     });
   } finally {
@@ -26,10 +28,10 @@ async function waitForUsableFix({ clock, location }) {
 
 /** Returns a fix of the phone, or throws `position_denied`, `position_unavailable` or `position_timeout`. */
 export default function readStorePosition() {
-  return async (dispatch, getState, { adapters }) => {
+  return async (dispatch, getState, { adapters, clock }) => {
     const permission = await adapters.location.requestPermission();
     if (permission !== 'granted') throw new AppError('position_denied', `The location permission is ${permission}`);
 
-    return waitForUsableFix(adapters);
+    return waitForUsableFix(adapters, clock);
   };
 }

@@ -1,0 +1,174 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createSchedule, createTemplate } from '../../dev/demo/checklists';
+import { createTeam } from '../support/team';
+import { setUpServer } from './support/server';
+import { fillField, launchSignedInApp, pickDateTime, pressControl } from './support/ui';
+
+const server = setUpServer();
+
+async function openStores(role = 'owner') {
+  const team = await createTeam(server);
+  const phone = await launchSignedInApp(server, team[role], team.store);
+  await pressControl('More');
+  await screen.findByLabelText('Members');
+  await pressControl('Stores');
+  const findStore = async (name) => (await team.owner.get('/stores')).items.find((store) => store.name === name);
+  return { ...team, ...phone.adapters, findStore };
+}
+
+test("a manager's offline edit of their store uploads on reconnect", async () => {
+  const { connectivity, findStore } = await openStores('manager');
+  connectivity.setOnline(false);
+  await pressControl('Centro');
+  await fillField('Store name', 'Sé');
+  await pressControl('Time zone');
+  await pressControl('Cuiabá time');
+  await pressControl('Save');
+  await screen.findByText('Not sent');
+
+  connectivity.setOnline(true);
+
+  await waitFor(async () => expect(await findStore('Sé')).toMatchObject({ timezone: 'America/Cuiaba', version: 2 }));
+});
+
+test("an edit made after a colleague's shows as failed", async () => {
+  const { manager, store } = await openStores();
+  await pressControl('Centro');
+  await fillField('Store name', 'Sé');
+  await manager.put(`/stores/${store.id}`, { name: 'Luz' });
+
+  await pressControl('Save');
+
+  expect(await screen.findByText('Failed to send')).toBeOnTheScreen();
+});
+
+test('an owner renames the company', async () => {
+  const { owner } = await openStores();
+
+  await pressControl('Company details');
+  await fillField('Company name', 'Sabor');
+  await pressControl('Save');
+
+  await waitFor(async () => expect((await owner.get('/companies')).items[0].name).toBe('Sabor'));
+});
+
+test('closed dates are saved', async () => {
+  const { findStore } = await openStores();
+  await pressControl('Centro');
+
+  await pickDateTime('Add a date', '2026-12-24');
+  await pressControl('Close the next day too');
+  await pressControl('Save');
+
+  await waitFor(async () => expect((await findStore('Centro')).closedDates).toEqual(['2026-12-24', '2026-12-25']));
+});
+
+test('"Use my position" sets the position with the suggested radius', async () => {
+  const { findStore } = await openStores();
+  await pressControl('Centro');
+
+  await pressControl('Use my position');
+  await screen.findByDisplayValue('-23.550300, -46.633900');
+  await pressControl('Save');
+
+  await waitFor(async () =>
+    expect(await findStore('Centro')).toMatchObject({ lat: -23.5503, lng: -46.6339, radiusM: 150 }),
+  );
+});
+
+test('"Use my position" stops after 15 s without a fix', async () => {
+  const { location, clock } = await openStores();
+  location.setPosition(null);
+  await pressControl('Centro');
+  await pressControl('Use my position');
+  await waitFor(() => expect(location.getWatcherCount()).toBe(1));
+
+  clock.advanceTime(15_000);
+
+  expect(await screen.findByText(/No precise position arrived in 15 seconds/)).toBeOnTheScreen();
+  expect(location.getWatcherCount()).toBe(0);
+});
+
+test('a denied location permission links to system settings', async () => {
+  const { location, system } = await openStores();
+  location.setPermission('blocked');
+  await pressControl('Centro');
+
+  await pressControl('Use my position');
+  await pressControl('Open settings');
+
+  expect(system.getSettingsOpenCount()).toBe(1);
+});
+
+test('unreadable coordinates show an example beside the field', async () => {
+  await openStores();
+  await pressControl('Centro');
+
+  await fillField('Coordinates', '-23,55');
+  await pressControl('Save');
+
+  expect(await screen.findByText('Enter latitude and longitude, like -23.5503, -46.6339.')).toBeOnTheScreen();
+});
+
+test("a new store starts with another's schedules", async () => {
+  const { owner, company, otherStore, findStore } = await openStores();
+  await createSchedule(owner, await createTemplate(owner, company.id), otherStore);
+
+  await pressControl('Create store');
+  await fillField('Store name', 'Moema');
+  await pressControl('Copy schedules and items from');
+  await pressControl('Manaus');
+  await pressControl('Create store');
+
+  await screen.findByLabelText('Moema');
+  expect((await owner.get(`/schedules?store=${(await findStore('Moema')).id}`)).items).toHaveLength(1);
+});
+
+test('deleting a store stays disabled until its name is typed', async () => {
+  await openStores();
+  await pressControl('Manaus');
+  await pressControl('Delete store');
+
+  await fillField('To confirm, type “Manaus”', 'Centro');
+
+  await screen.findByDisplayValue('Centro');
+  expect(screen.getByLabelText('Delete permanently')).toBeDisabled();
+});
+
+async function deleteStoreByName(name) {
+  await pressControl(name);
+  await pressControl('Delete store');
+  await fillField(`To confirm, type “${name}”`, `${name.toLowerCase()} `);
+  await pressControl('Delete permanently');
+}
+
+test('a deleted store is listed with its history', async () => {
+  await openStores();
+
+  await deleteStoreByName('Manaus');
+
+  expect(await screen.findByText('Deleted on 2026-03-02 · See history')).toBeOnTheScreen();
+});
+
+test('deleting the last store shows the empty store picker', async () => {
+  const { owner, otherStore } = await openStores();
+  await owner.delete(`/stores/${otherStore.id}`);
+
+  await deleteStoreByName('Centro');
+
+  expect(await screen.findByText('No stores yet')).toBeOnTheScreen();
+});
+
+test('the audit log describes changes in plain words', async () => {
+  const { owner, manager, company, store } = await createTeam(server);
+  await createSchedule(manager, await createTemplate(manager, company.id), store);
+  await launchSignedInApp(server, owner, store);
+
+  await pressControl('More');
+  await pressControl('Audit log');
+
+  expect(await screen.findByText('Marcos Lima scheduled “Abertura” at Centro')).toBeOnTheScreen();
+  expect(await screen.findByText('Marcos Lima created the template “Abertura”')).toBeOnTheScreen();
+  expect(await screen.findByText('Olívia Prado invited Ana Souza')).toBeOnTheScreen();
+  expect(await screen.findByText('Olívia Prado created the store Manaus')).toBeOnTheScreen();
+});
