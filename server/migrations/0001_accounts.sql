@@ -16,6 +16,13 @@ CREATE TABLE sessions (
 );
 CREATE INDEX ON sessions (user_id);
 
+CREATE TABLE password_resets (
+  code_hash bytea PRIMARY KEY,
+  user_id uuid NOT NULL REFERENCES users,
+  expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON password_resets (user_id);
+
 -- rate-limiter-flexible defines these columns and their order.
 CREATE TABLE rate_limits (
   key varchar(255) PRIMARY KEY,

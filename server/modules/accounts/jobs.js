@@ -1,3 +1,16 @@
 import { deleteExpiredRateLimits } from '../../http/rateLimits.js';
+import { deleteCompanyMedia, deleteLateActivityData } from './deletion.js';
+import { issueResetCode } from './passwordReset.js';
+import { deleteExpiredResets } from './queries.js';
 
-export const accountJobs = [{ name: 'delete_expired_rate_limits', cron: '17 * * * *', run: deleteExpiredRateLimits }];
+export const accountJobs = [
+  { name: 'issue_reset_code', run: issueResetCode },
+  { name: 'delete_company_media', run: deleteCompanyMedia },
+  { name: 'delete_expired_rate_limits', cron: '17 * * * *', run: deleteExpiredRateLimits },
+  {
+    name: 'delete_expired_resets',
+    cron: '18 * * * *',
+    run: ({ pool, clock }) => deleteExpiredResets(pool, clock.now()),
+  },
+  { name: 'delete_late_activity_data', cron: '19 * * * *', run: deleteLateActivityData },
+];

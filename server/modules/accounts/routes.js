@@ -1,12 +1,32 @@
-import { signInSchema, signUpSchema } from '@prumo/domain/accounts';
+import { OWNER_ROLES } from '@prumo/domain/access';
+import {
+  changePasswordSchema,
+  confirmPasswordSchema,
+  requestPasswordResetSchema,
+  resetPasswordSchema,
+  signInSchema,
+  signUpSchema,
+  updateProfileSchema,
+} from '@prumo/domain/accounts';
 import { authorizeRequest } from '../../http/authorize.js';
-import { isAnyone, isSignedIn } from '../../http/policies.js';
+import { hasCompanyRole, isAnyone, isSignedIn } from '../../http/policies.js';
 import { limitFailedAttempts, limitRequestsPerAddress } from '../../http/rateLimits.js';
 import { validateBody } from '../../http/validate.js';
+import { deleteAccount, deleteCompany, listSoleOwnedCompanies } from './deletion.js';
+import { requestPasswordReset, resetPassword } from './passwordReset.js';
 import { deleteSession } from './queries.js';
-import { signInUser, signUpUser, toPublicUser } from './service.js';
+import { changePassword, signInUser, signUpUser, toPublicUser, updateProfile, verifyPassword } from './service.js';
 
-export function addAccountRoutes(router, dependencies) {
+const canDeleteCompany = hasCompanyRole(OWNER_ROLES, 'params.id');
+
+// Sign-in and password confirmations share one limit, so that a second route gives no extra guesses.
+const getPasswordLimitKey = (email, ip) => ['password', email, ip];
+
+function confirmPassword(pool, { user, ip }, password) {
+  return limitFailedAttempts(pool, getPasswordLimitKey(user.email, ip), () => verifyPassword(pool, user.id, password));
+}
+
+function addAuthRoutes(router, dependencies) {
   const { pool } = dependencies;
 
   router.post(
@@ -20,7 +40,7 @@ export function addAccountRoutes(router, dependencies) {
   );
 
   router.post('/auth/login', authorizeRequest(isAnyone), validateBody(signInSchema), async (request, response) => {
-    const limitKey = ['password', request.body.email, request.ip];
+    const limitKey = getPasswordLimitKey(request.body.email, request.ip);
     response.json(await limitFailedAttempts(pool, limitKey, () => signInUser(dependencies, request.body)));
   });
 
@@ -29,7 +49,77 @@ export function addAccountRoutes(router, dependencies) {
     response.status(204).end();
   });
 
+  router.post(
+    '/auth/password-reset',
+    authorizeRequest(isAnyone),
+    validateBody(requestPasswordResetSchema),
+    limitRequestsPerAddress,
+    async (request, response) => {
+      await requestPasswordReset(dependencies, request.body);
+      response.status(204).end();
+    },
+  );
+
+  router.post(
+    '/auth/password-reset/confirm',
+    authorizeRequest(isAnyone),
+    validateBody(resetPasswordSchema),
+    async (request, response) => {
+      const limitKey = ['reset', request.body.email, request.ip];
+      response.json(await limitFailedAttempts(pool, limitKey, () => resetPassword(dependencies, request.body)));
+    },
+  );
+}
+
+function addProfileRoutes(router, dependencies) {
   router.get('/me', authorizeRequest(isSignedIn), (request, response) => {
     response.json({ user: toPublicUser(request.user), memberships: request.user.memberships });
   });
+
+  router.put('/me', authorizeRequest(isSignedIn), validateBody(updateProfileSchema), async (request, response) => {
+    response.json(await updateProfile(dependencies, request.user.id, request.body));
+  });
+
+  router.put(
+    '/me/password',
+    authorizeRequest(isSignedIn),
+    validateBody(changePasswordSchema),
+    async (request, response) => {
+      const { currentPassword, newPassword } = request.body;
+      const verifiedUser = await confirmPassword(dependencies.pool, request, currentPassword);
+      await changePassword(dependencies, verifiedUser, { newPassword, keptTokenHash: request.user.tokenHash });
+      response.status(204).end();
+    },
+  );
+}
+
+function addDeletionRoutes(router, dependencies) {
+  const { pool } = dependencies;
+
+  router.get('/me/sole-owned-companies', authorizeRequest(isSignedIn), async (request, response) => {
+    response.json({ items: await listSoleOwnedCompanies(dependencies, request.user), nextCursor: null });
+  });
+
+  router.delete('/me', authorizeRequest(isSignedIn), validateBody(confirmPasswordSchema), async (request, response) => {
+    await deleteAccount(dependencies, await confirmPassword(pool, request, request.body.password));
+    response.status(204).end();
+  });
+
+  router.delete(
+    '/companies/:id',
+    authorizeRequest(canDeleteCompany),
+    validateBody(confirmPasswordSchema.partial()),
+    async (request, response) => {
+      // The owner's token authorizes the call. The app adds the password because a shared phone can be left unlocked.
+      if (request.body.password) await confirmPassword(pool, request, request.body.password);
+      await deleteCompany(dependencies, request.member.companyId);
+      response.status(204).end();
+    },
+  );
+}
+
+export function addAccountRoutes(router, dependencies) {
+  addAuthRoutes(router, dependencies);
+  addProfileRoutes(router, dependencies);
+  addDeletionRoutes(router, dependencies);
 }

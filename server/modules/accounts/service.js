@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import argon2 from '@node-rs/argon2';
 import { runTransaction } from '../../database/pool.js';
-import { insertRow } from '../../database/rows.js';
-import { ConflictError, UnauthorizedError } from '../../http/errors.js';
+import { findRow, insertRow, lockRow, updateRow } from '../../database/rows.js';
+import { BadRequestError, ConflictError, UnauthorizedError } from '../../http/errors.js';
 import { createSessionToken, hashSecret } from '../../http/secrets.js';
-import { findUserByEmail } from './queries.js';
+import { deleteCredentials, findUserByEmail } from './queries.js';
 
 // Verified for an unknown e-mail address, so that the response time does not reveal which addresses are registered.
 const UNKNOWN_USER_PASSWORD_HASH = await argon2.hash(randomUUID());
@@ -13,7 +13,7 @@ export function toPublicUser({ id, name, email, locale }) {
   return { id, name, email, locale };
 }
 
-async function createSession(client, user, createdAt) {
+export async function createSession(client, user, createdAt) {
   const token = createSessionToken();
   await insertRow(client, 'sessions', { tokenHash: hashSecret(token), userId: user.id, createdAt });
   return { token, user: toPublicUser(user) };
@@ -29,9 +29,44 @@ export async function signUpUser({ pool, clock }, { password, ...profile }) {
   });
 }
 
+/**
+ * Runs `callback(client)` under the row lock of `verifiedUser`, the row that a password was checked against.
+ * Throws 400 when a concurrent reset, change or deletion has replaced that password.
+ */
+export function runVerifiedTransaction(pool, verifiedUser, callback) {
+  return runTransaction(pool, async (client) => {
+    const { passwordHash } = await lockRow(client, 'users', verifiedUser.id);
+    if (passwordHash !== verifiedUser.passwordHash) {
+      throw new BadRequestError('wrong_password', 'password was replaced during the request');
+    }
+    return callback(client);
+  });
+}
+
 export async function signInUser({ pool, clock }, { email, password }) {
   const user = await findUserByEmail(pool, email);
   const isPasswordValid = await argon2.verify(user?.passwordHash ?? UNKNOWN_USER_PASSWORD_HASH, password);
   if (!user || !isPasswordValid) throw new UnauthorizedError('invalid_credentials', 'email or password is incorrect');
-  return createSession(pool, user, clock.now());
+  return runVerifiedTransaction(pool, user, (client) => createSession(client, user, clock.now()));
+}
+
+/** Returns the row of a signed-in user if `password` is theirs. Otherwise throws 400, because a 401 signs the app out. */
+export async function verifyPassword(pool, userId, password) {
+  const user = await findRow(pool, 'users', userId);
+  const isPasswordValid = await argon2.verify(user.passwordHash ?? UNKNOWN_USER_PASSWORD_HASH, password);
+  if (!isPasswordValid) throw new BadRequestError('wrong_password', 'password is incorrect');
+  return user;
+}
+
+/** Sets the password and ends every session but the one with `keptTokenHash`. */
+export async function changePassword({ pool }, verifiedUser, { newPassword, keptTokenHash }) {
+  const passwordHash = await argon2.hash(newPassword);
+  await runVerifiedTransaction(pool, verifiedUser, async (client) => {
+    await updateRow(client, 'users', verifiedUser.id, { passwordHash });
+    await deleteCredentials(client, verifiedUser.id, keptTokenHash);
+  });
+}
+
+export async function updateProfile({ pool }, userId, { locale }) {
+  return toPublicUser(await updateRow(pool, 'users', userId, { locale }));
 }

@@ -27,7 +27,7 @@ export default function DeleteAccountScreen() {
     try {
       await dispatch(deleteAccount(userId, password));
     } catch (error) {
-      if (error.code === 'sole_owner') companies.refresh();
+      if (error.code === 'last_owner') companies.refresh();
       throw error;
     }
     showToast(t('done'));
