@@ -36,7 +36,7 @@ function clearCacheOfLostAccess() {
 
 /** Fetches the user's memberships and stores, and drops cached data that they can no longer read. */
 export function refreshScope() {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     await Promise.all([dispatch(refetchList(PROFILE_SOURCE)), dispatch(refetchList(STORES_SOURCE))]);
     await dispatch(clearCacheOfLostAccess());
     // An only store is active without being chosen. Saving it keeps it active when a second one is added.

@@ -8,6 +8,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
 
+// @react-navigation/stack reads the deprecated InteractionManager, which would print a warning in every test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
+
 configure({ asyncUtilTimeout: 20_000 });
 
 // The app updates itself from real sockets and timers, at moments that no act() call can enclose.
