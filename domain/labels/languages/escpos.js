@@ -1,0 +1,63 @@
+import { encodeText } from '../codePages.js';
+import { getRollMedia, listRollLines, ROLL_FONT } from './media.js';
+
+const INITIALIZE = '\x1b@';
+const DISABLE_CHINESE_MODE = '\x1c.';
+const FEED_AND_CUT = '\n\n\n\n\x1dV';
+const CODE_PAGE_NUMBERS = { ascii: 0, cp850: 2, cp860: 3, windows1252: 16 };
+const DEFAULT_DIALECT = { prefix: '', suffix: '', cutMode: '\x01', qrModuleSize: 4, codePages: CODE_PAGE_NUMBERS };
+
+const DIALECTS_BY_MODEL = {
+  elgin_receipt: { cutMode: '\x30', codePages: { ...CODE_PAGE_NUMBERS, cp860: 4, windows1252: 1 } },
+  // Switches from ESC/Bema to ESC/POS and back without saving, because a point-of-sale system may share the printer.
+  // Its QR commands are proprietary.
+  bematech: { prefix: '\x1d\xf9\x20\x01', suffix: '\x1d\xf9\x1f\x31', qrModuleSize: 0 },
+};
+
+const FONTS = {
+  title: [{ width: ROLL_FONT.width, height: 2 * ROLL_FONT.height, isBold: true }],
+  body: [ROLL_FONT],
+  expiry: [{ width: 2 * ROLL_FONT.width, height: 2 * ROLL_FONT.height, isBold: true }],
+  footer: [ROLL_FONT],
+};
+
+const encodeBytes = String.fromCharCode;
+const getDialect = (printer) => ({ ...DEFAULT_DIALECT, ...DIALECTS_BY_MODEL[printer.model] });
+
+function encodeLine({ text, font }, codePage) {
+  const size = ((font.width / ROLL_FONT.width - 1) << 4) | (font.height / ROLL_FONT.height - 1);
+  return `\x1d!${encodeBytes(size)}\x1bE${encodeBytes(font.isBold ? 1 : 0)}${encodeText(text, codePage)}\n`;
+}
+
+/** Selects model 2, the module size and correction level M, then stores and prints `data`. */
+function encodeQrCode({ moduleSize, data }) {
+  return ['1A2\0', `1C${encodeBytes(moduleSize)}`, '1E1', `1P0${data}`, '1Q0']
+    .map((parameters) => `\x1d(k${encodeBytes(parameters.length & 0xff, parameters.length >> 8)}${parameters}`)
+    .join('');
+}
+
+function encodeLabel(layout, printer, copyCount) {
+  const { prefix, suffix, cutMode, codePages } = getDialect(printer);
+  const setup = `${INITIALIZE}${DISABLE_CHINESE_MODE}\x1bt${encodeBytes(codePages[layout.codePage])}`;
+  const lines = listRollLines(layout).map((line) => encodeLine(line, layout.codePage));
+  const copy = lines.join('') + (layout.qrCode ? encodeQrCode(layout.qrCode) : '') + FEED_AND_CUT + cutMode;
+  return prefix + setup + copy.repeat(copyCount) + suffix;
+}
+
+/** Reads the replies to DLE EOT 2 (offline cause) and DLE EOT 4 (paper sensor). */
+function parseStatus(reply) {
+  const bytes = Array.from(reply, (character) => character.charCodeAt(0));
+  const [offlineCause, paperSensor] = bytes.filter((byte) => (byte & 0x93) === 0x12);
+  if (offlineCause & 0x04) return 'cover_open';
+  if (offlineCause & 0x20 || paperSensor & 0x60) return 'paper_out';
+  if (paperSensor === undefined) return null;
+  return offlineCause & 0x40 ? 'fault' : 'ready';
+}
+
+export const escpos = {
+  getMedia: (printer) => ({ ...getRollMedia(printer), qrModuleSize: getDialect(printer).qrModuleSize }),
+  getFonts: () => FONTS,
+  encodeLabel,
+  statusQuery: '\x10\x04\x02\x10\x04\x04',
+  parseStatus,
+};

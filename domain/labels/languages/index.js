@@ -1,0 +1,13 @@
+// A printer language has these members. Commands and replies are binary strings: one character per byte.
+//   getMedia(printer)                        `{width, height, margin, qrModuleSize}` in dots; a roll's height is null.
+//   getFonts(printer)                        The fonts of each text style, largest first.
+//   removeCommands(text)                     Optional. Removes command syntax that the language cannot escape.
+//   emphasizeText(text)                      Optional. Marks the expiry where all fonts are alike.
+//   encodeLabel(layout, printer, copyCount)  The commands that print `layout`.
+//   statusQuery, parseStatus(reply)          Optional. `parseStatus` returns null until `reply` is complete.
+import { escpos } from './escpos.js';
+import { text } from './text.js';
+import { tspl } from './tspl.js';
+import { zpl } from './zpl.js';
+
+export const LANGUAGES = { zpl, escpos, tspl, text };

@@ -1,0 +1,113 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { buildLabelLayout, encodeLabelJob, PRINTER_LANGUAGES } from '@prumo/domain/labels';
+import fc from 'fast-check';
+import jsQR from 'jsqr';
+import { PNG } from 'pngjs';
+import { renderZpl } from '../../dev/fakes/renderZpl.js';
+import {
+  buildFullLabel,
+  describePrinter,
+  LABEL,
+  listPrinters,
+  PRINT_OPTIONS,
+  TEXT_FIELD_NAMES,
+} from '../support/labels.js';
+
+const LONG_LABEL = buildFullLabel('Escondidinho de carne-seca com purê de mandioca e requeijão '.repeat(3));
+const WIDE_LABEL = buildFullLabel('W'.repeat(200));
+const EXPECTED_DATE_LINES = {
+  'pt-BR': ['Preparo: 01/03/2026 10:00', '04/03/2026 10:00', 'V.orig.: 28/12/2026'],
+  en: ['Prepared: 2026-03-01 10:00', '2026-03-04 10:00', 'Mfr exp: 2026-12-28'],
+};
+
+const textArbitrary = fc.string({ unit: fc.constantFrom(...'Wmaeiã- '), minLength: 1, maxLength: 120, size: 'max' });
+const labelArbitrary = fc.record(Object.fromEntries(TEXT_FIELD_NAMES.map((name) => [name, textArbitrary])));
+
+const listTextElements = (layout) => layout.elements.filter((element) => element.type === 'text');
+
+async function renderLabels(labels, printer) {
+  const images = await renderZpl(Buffer.from(encodeLabelJob(labels, printer, PRINT_OPTIONS)).toString());
+  return images.map((image) => PNG.sync.read(Buffer.from(image, 'base64')));
+}
+
+/** Returns the distance in dots from the image's nearest edge to any black dot. */
+function measureBlankMargin({ width, height, data }) {
+  let margin = Infinity;
+  for (let index = 0; index < width * height; index += 1) {
+    const [x, y] = [index % width, Math.floor(index / width)];
+    if (data[index * 4] < 128) margin = Math.min(margin, x, y, width - 1 - x, height - 1 - y);
+  }
+  return margin;
+}
+
+for (const printer of PRINTER_LANGUAGES.flatMap(listPrinters)) {
+  test(`${describePrinter(printer)}: long text truncates no date`, () => {
+    for (const [locale, expectedLines] of Object.entries(EXPECTED_DATE_LINES)) {
+      const elements = listTextElements(buildLabelLayout(LONG_LABEL, printer, { ...PRINT_OPTIONS, locale }));
+
+      const missingLines = expectedLines.filter((line) => !elements.some(({ text }) => text.includes(line)));
+
+      assert.deepEqual(missingLines, []);
+    }
+  });
+}
+
+for (const printer of ['zpl', 'tspl', 'escpos'].flatMap(listPrinters)) {
+  test(`${describePrinter(printer)}: the expiry has the largest font`, () => {
+    const elements = listTextElements(buildLabelLayout(LABEL, printer, { ...PRINT_OPTIONS, locale: 'en' }));
+    const getArea = ({ font }) => font.width * font.height;
+
+    const largestElements = elements.filter((element) => getArea(element) === Math.max(...elements.map(getArea)));
+
+    assert.deepEqual(
+      largestElements.map(({ text }) => text),
+      ['2026-03-04 10:00'],
+    );
+  });
+}
+
+for (const printer of ['zpl', 'tspl'].flatMap(listPrinters)) {
+  test(`${describePrinter(printer)}: no text makes rows overlap or leave the label`, () => {
+    const property = fc.property(labelArbitrary, (fields) => {
+      const { elements, height } = buildLabelLayout({ ...LONG_LABEL, ...fields }, printer, PRINT_OPTIONS);
+      return elements.every((element, index) => element.y + element.height <= (elements[index + 1]?.y ?? height - 8));
+    });
+
+    fc.assert(property, { seed: 1, numRuns: 50 });
+  });
+}
+
+for (const printer of listPrinters('zpl')) {
+  test(`${describePrinter(printer)}: the rendered QR code decodes to the label id`, async () => {
+    const images = await renderLabels([LABEL, LONG_LABEL], printer);
+
+    const codes = images.map(({ data, width, height }) => jsQR(new Uint8ClampedArray(data), width, height)?.data);
+
+    assert.deepEqual(codes, [LABEL.id, LABEL.id]);
+  });
+
+  test(`${describePrinter(printer)}: rendered long text stays 1 mm from every edge`, async () => {
+    const images = await renderLabels([LONG_LABEL, WIDE_LABEL], printer);
+
+    assert.deepEqual(
+      images.map((image) => measureBlankMargin(image) >= printer.dpi / 25.4),
+      [true, true],
+    );
+  });
+}
+
+test('a long product name wraps at spaces and ends with an ellipsis', () => {
+  const layout = buildLabelLayout(LONG_LABEL, { language: 'escpos', widthMm: 58 }, PRINT_OPTIONS);
+
+  assert.deepEqual(
+    layout.elements.filter(({ style }) => style === 'title').map(({ text }) => text),
+    ['Escondidinho de carne-seca com', 'purê de mandioca e requeijão', 'Escondidinho de carne-seca co...'],
+  );
+});
+
+test("dates use the store's time zone", () => {
+  const layout = buildLabelLayout(LABEL, listPrinters('zpl')[0], { locale: 'pt-BR', timezone: 'America/Manaus' });
+
+  assert.equal(layout.elements.find(({ style }) => style === 'expiry').text, '04/03/2026 09:00');
+});
