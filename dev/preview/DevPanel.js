@@ -1,6 +1,7 @@
 import { addMilliseconds, DAY_MS, formatInstant, HOUR_MS, MINUTE_MS } from '@prumo/domain/time';
 import { clear as clearIndexedDb } from 'idb-keyval';
 import { useState } from 'react';
+import PrinterPanel from './PrinterPanel';
 
 const CLOCK_STEPS_MS = { '+15 min': 15 * MINUTE_MS, '+1 h': HOUR_MS, '+1 day': DAY_MS };
 
@@ -55,6 +56,7 @@ export default function DevPanel({ adapters }) {
           ))}
         </div>
         <button onClick={erasePhone}>Erase this phone</button>
+        <PrinterPanel adapters={adapters} />
         <strong>Sent mail ({emails.length})</strong>
         {emails.map((email, index) => (
           <div key={index} style={styles.email}>{`To: ${email.to}\n${email.subject}\n\n${email.text}`}</div>

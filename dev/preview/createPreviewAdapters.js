@@ -3,7 +3,9 @@ import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
 import { createFakeAppAdapters } from '../fakes/appAdapters';
 import { createFakeSharing } from '../fakes/files';
 import { createFakeSqlite } from '../fakes/sqlite';
+import { createFakeTcpSocket } from '../fakes/tcpSocket';
 import { downloadSharedItem, encodeJpeg, pickFiles } from './browserFiles';
+import { createPrinterTransport } from './printerTransport';
 
 /** Returns a Map-like disk that IndexedDB keeps, so that reloading the page is an app restart. */
 async function loadStorage() {
@@ -36,6 +38,7 @@ export default async function createPreviewAdapters(apiUrl) {
   return {
     ...adapters,
     sqlite: createFakeSqlite(SQL, storage),
+    tcpSocket: createFakeTcpSocket({ openTransport: createPrinterTransport(apiUrl), clock: adapters.clock }),
     sharing: createFakeSharing(downloadSharedItem),
     documentPicker: { pickFiles },
     crashReporter: { recordError: console.error },

@@ -3,11 +3,12 @@ import cors from 'cors';
 import express from 'express';
 import { createApp } from '../../server/app.js';
 import { runAllJobs } from './dependencies.js';
+import { createPrinterRouter } from './printerBridge.js';
 
 const SQL_JS_DIRECTORY = fileURLToPath(new URL('.', import.meta.resolve('sql.js')));
 
 /** Wraps the API with CORS for the browser preview, and with /dev routes that control the fakes. */
-export function createDevApp(dependencies) {
+export function createDevApp(dependencies, fakePrinter) {
   const { clock, mailer } = dependencies;
   const app = express();
   app.use(cors({ origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/, exposedHeaders: ['X-Server-Time'], maxAge: 600 }));
@@ -27,6 +28,8 @@ export function createDevApp(dependencies) {
   });
 
   app.get('/dev/mail', (request, response) => response.json({ items: mailer.sentEmails }));
+
+  app.use('/dev/printer', createPrinterRouter(fakePrinter));
 
   app.use(createApp(dependencies));
   return app;

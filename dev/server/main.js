@@ -7,9 +7,11 @@ import pino from 'pino';
 import { startJobs } from '../../server/jobs.js';
 import { DEMO_PASSWORD } from '../demo/accounts.js';
 import { DEMO_LOGINS, loadDemoData } from '../demo/index.js';
+import { startFakePrinterServer } from '../fakes/printerServer.js';
 import { dropDatabase } from './databases.js';
 import { createDevDependencies } from './dependencies.js';
 import { createDevApp } from './devApp.js';
+import { attachPrinterBridge } from './printerBridge.js';
 
 const DATABASE_NAME = 'prumo_dev';
 const MEDIA_DIRECTORY = '.data/media';
@@ -32,7 +34,10 @@ async function startApi() {
     mediaDirectory: MEDIA_DIRECTORY,
     logger,
   });
-  await once(createDevApp(dependencies).listen(API_PORT, apiHost), 'listening');
+  const fakePrinter = await startFakePrinterServer();
+  const httpServer = createDevApp(dependencies, fakePrinter).listen(API_PORT, apiHost);
+  await once(httpServer, 'listening');
+  attachPrinterBridge(httpServer, fakePrinter);
 
   const { rowCount: userCount } = await dependencies.pool.query('SELECT FROM users LIMIT 1');
   if (userCount === 0) {

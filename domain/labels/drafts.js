@@ -32,7 +32,7 @@ export function createDraft(fields) {
     brand: null,
     lot: null,
     manufacturerExpiryDate: null,
-    copyCount: 0,
+    copyCount: 1,
     ...fields,
   };
 }

@@ -4,10 +4,12 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import pino from 'pino';
+import { startFakePrinterServer } from '../../dev/fakes/printerServer.js';
 import { createApiClient } from '../../dev/server/apiClient.js';
 import { dropDatabase } from '../../dev/server/databases.js';
 import { createDevDependencies, runAllJobs } from '../../dev/server/dependencies.js';
 import { createDevApp } from '../../dev/server/devApp.js';
+import { attachPrinterBridge } from '../../dev/server/printerBridge.js';
 import { TEST_START_TIME } from './team.js';
 
 /** Starts the API on a loopback port with a database of its own. `overrides` replaces dependencies. */
@@ -18,8 +20,10 @@ export async function startTestServer(overrides = {}) {
   const dependencies = { ...(await createDevDependencies({ databaseName, mediaDirectory, logger })), ...overrides };
   dependencies.clock.setTime(TEST_START_TIME);
 
-  const httpServer = createDevApp(dependencies).listen(0, '127.0.0.1');
+  const fakePrinter = await startFakePrinterServer();
+  const httpServer = createDevApp(dependencies, fakePrinter).listen(0, '127.0.0.1');
   await once(httpServer, 'listening');
+  attachPrinterBridge(httpServer, fakePrinter);
   const apiUrl = `http://127.0.0.1:${httpServer.address().port}`;
 
   return {
@@ -28,11 +32,13 @@ export async function startTestServer(overrides = {}) {
     databaseName,
     mediaDirectory,
     apiUrl,
+    fakePrinter,
     anonymous: createApiClient(apiUrl),
     runJobs: () => runAllJobs(dependencies),
     async stop() {
       httpServer.close();
       httpServer.closeAllConnections();
+      await fakePrinter.stop();
       await dependencies.pool.end();
       await dropDatabase(databaseName);
       await rm(mediaDirectory, { recursive: true, force: true });

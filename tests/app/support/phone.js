@@ -1,6 +1,8 @@
 import { createFakeAppAdapters } from '../../../dev/fakes/appAdapters';
 import { DEMO_PASSWORD } from '../../../dev/demo/accounts';
+import { startFakePrinterServer } from '../../../dev/fakes/printerServer';
 import { createFakeSqlite } from '../../../dev/fakes/sqlite';
+import { createFakeTcpSocket } from '../../../dev/fakes/tcpSocket';
 import { signIn } from '../../../src/state/device/sessionThunks';
 import getRuntime from '../../../src/state/runtime';
 import { refreshScope } from '../../../src/state/scope/thunks';
@@ -15,6 +17,7 @@ const phones = [];
 afterEach(async () => {
   const usedPhones = phones.splice(0);
   await Promise.all(usedPhones.map((phone) => phone.kill()));
+  await Promise.all(usedPhones.map((phone) => phone.fakePrinter.stop()));
   // A test that expects a crash report takes it out of recordedErrors.
   const [unexpectedError] = usedPhones.flatMap((phone) => phone.adapters.crashReporter.recordedErrors);
   if (unexpectedError) throw unexpectedError;
@@ -30,9 +33,14 @@ export async function createPhone(server, { languageTags = ['en-US'] } = {}) {
     languageTags,
     initialSafeAreaMetrics: SAFE_AREA_METRICS,
   };
+  const sharedAdapters = createFakeAppAdapters(options);
+  const fakePrinter = await startFakePrinterServer();
+  const tcpSocket = createFakeTcpSocket({ openTransport: fakePrinter.openTransport, clock: sharedAdapters.clock });
 
   const phone = {
-    adapters: { ...createFakeAppAdapters(options), sqlite: createFakeSqlite(host.SQL) },
+    adapters: { ...sharedAdapters, sqlite: createFakeSqlite(host.SQL), tcpSocket },
+    /** The printer that every socket of this phone reaches. */
+    fakePrinter,
     /** The render result while the app is on screen. */
     view: null,
 
