@@ -3,12 +3,18 @@ import pino from 'pino';
 import { createCipher } from './adapters/cipher.js';
 import { systemClock } from './adapters/clock.js';
 import { createMediaStorage } from './adapters/mediaStorage.js';
+import { createSefazInvoiceSource } from './adapters/sefaz/invoiceSource.js';
 import { createSmtpMailer } from './adapters/smtpMailer.js';
 import { createApp } from './app.js';
 import { readConfig } from './config.js';
 import { migrateDatabase } from './database/migrate.js';
 import { createPool } from './database/pool.js';
 import { startJobs } from './jobs.js';
+
+const SEFAZ_ENDPOINTS = {
+  distributionUrl: 'https://www1.nfe.fazenda.gov.br/NFeDistribuicaoDFe/NFeDistribuicaoDFe.asmx',
+  eventUrl: 'https://www.nfe.fazenda.gov.br/NFeRecepcaoEvento4/NFeRecepcaoEvento4.asmx',
+};
 
 const logger = pino();
 
@@ -20,6 +26,7 @@ async function serveUntilSignal() {
     logger,
     clock: systemClock,
     cipher: createCipher(config.encryptionKey),
+    invoiceSource: createSefazInvoiceSource(SEFAZ_ENDPOINTS),
     mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
     mediaStorage: createMediaStorage(config.mediaDirectory),
   };

@@ -7,6 +7,7 @@ import { createPool } from '../../server/database/pool.js';
 import { createTaskList } from '../../server/jobs.js';
 import { jobDefinitions } from '../../server/modules/index.js';
 import { createFakeClock } from '../fakes/clock.js';
+import { createFakeInvoiceSource } from '../fakes/invoiceSource.js';
 import { createFakeMailer } from '../fakes/mailer.js';
 import { ensureDatabase } from './databases.js';
 
@@ -14,11 +15,13 @@ const DEVELOPMENT_ENCRYPTION_KEY = '0'.repeat(64);
 
 /** Builds server dependencies on a migrated database, with a fake for the clock and for each external service. */
 export async function createDevDependencies({ databaseName, mediaDirectory, logger }) {
+  const clock = createFakeClock();
   const dependencies = {
     pool: createPool(await ensureDatabase(databaseName), logger),
     logger,
-    clock: createFakeClock(),
+    clock,
     cipher: createCipher(DEVELOPMENT_ENCRYPTION_KEY),
+    invoiceSource: createFakeInvoiceSource(clock),
     mailer: createFakeMailer(),
     mediaStorage: createMediaStorage(mediaDirectory),
   };

@@ -1,1 +1,76 @@
-export function addInvoiceRoutes() {}
+import { MANAGER_ROLES } from '@prumo/domain/access';
+import { confirmReviewSchema, createPayablesSchema, moveInvoiceSchema } from '@prumo/domain/invoices';
+import { pageFields } from '@prumo/domain/validation';
+import { z } from 'zod';
+import { authorizeRequest } from '../../http/authorize.js';
+import { hasRowRole, hasScopeRole, hasStoreRole } from '../../http/policies.js';
+import { readUploadedFile } from '../../http/upload.js';
+import { validateBody, validateQuery } from '../../http/validate.js';
+import { addCertificateRoutes } from './certificates/routes.js';
+import { getImportStatus } from './imports/status.js';
+import { convertInvoice } from './payables.js';
+import { findInvoice } from './queries.js';
+import { confirmReview, getInvoicePage, moveInvoice, uploadInvoice } from './service.js';
+
+const canListInvoices = hasScopeRole(MANAGER_ROLES);
+const canManageStore = hasStoreRole(MANAGER_ROLES, 'query.store');
+const canManageInvoice = hasRowRole(MANAGER_ROLES, 'invoices');
+
+export function addInvoiceRoutes(router, dependencies) {
+  addCertificateRoutes(router, dependencies);
+
+  router.get(
+    '/invoices',
+    authorizeRequest(canListInvoices),
+    validateQuery(z.object(pageFields)),
+    async (request, response) => {
+      response.json(await getInvoicePage(dependencies, request.storeIds, request.validQuery));
+    },
+  );
+
+  router.post('/invoices', authorizeRequest(canManageStore), readUploadedFile, async (request, response) => {
+    const invoice = await uploadInvoice(dependencies, request.member, request.query.store, request.file.buffer);
+    response.status(invoice.isNew ? 201 : 200).json(invoice);
+  });
+
+  router.get('/invoices/import-status', authorizeRequest(canManageStore), async (request, response) => {
+    response.json(await getImportStatus(dependencies, request.query.store));
+  });
+
+  router.get('/invoices/:id', authorizeRequest(canManageInvoice), async (request, response) => {
+    response.json(await findInvoice(dependencies.pool, request.row.id));
+  });
+
+  router.get('/invoices/:id/xml', authorizeRequest(canManageInvoice), async (request, response) => {
+    const xmlBytes = await dependencies.mediaStorage.readFile(request.row.xmlKey);
+    response.attachment(`${request.row.accessKey}.xml`).send(xmlBytes);
+  });
+
+  router.post(
+    '/invoices/:id/confirm',
+    authorizeRequest(canManageInvoice),
+    validateBody(confirmReviewSchema),
+    async (request, response) => {
+      response.json(await confirmReview(dependencies, request.row.id, request.body));
+    },
+  );
+
+  router.post(
+    '/invoices/:id/move',
+    authorizeRequest(canManageInvoice),
+    validateBody(moveInvoiceSchema),
+    async (request, response) => {
+      response.json(await moveInvoice(dependencies, request.member, request.row.id, request.body));
+    },
+  );
+
+  router.post(
+    '/invoices/:id/payables',
+    authorizeRequest(canManageInvoice),
+    validateBody(createPayablesSchema),
+    async (request, response) => {
+      const items = await convertInvoice(dependencies, request.member, request.row.id, request.body);
+      response.status(201).json({ items, nextCursor: null });
+    },
+  );
+}

@@ -1,0 +1,5 @@
+export * from './accessKey.js';
+export * from './distribution.js';
+export * from './payables.js';
+export * from './review.js';
+export * from './schemas.js';

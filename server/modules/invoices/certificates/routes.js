@@ -1,0 +1,57 @@
+import { OWNER_ROLES } from '@prumo/domain/access';
+import { updateCertificateSchema, uploadCertificateSchema } from '@prumo/domain/invoices';
+import { idSchema, pageFields } from '@prumo/domain/validation';
+import { z } from 'zod';
+import { buildPage, parseCursor } from '../../../database/pagination.js';
+import { authorizeRequest } from '../../../http/authorize.js';
+import { hasCompanyRole, hasRowRole } from '../../../http/policies.js';
+import { limitFailedAttempts } from '../../../http/rateLimits.js';
+import { readUploadedFile } from '../../../http/upload.js';
+import { validateBody, validateQuery } from '../../../http/validate.js';
+import { deleteCertificate, listCertificates, updateAwareness } from './queries.js';
+import { saveCertificate } from './service.js';
+
+const canManageCertificates = hasCompanyRole(OWNER_ROLES, 'query.company');
+const canChangeCertificate = hasRowRole(OWNER_ROLES, 'invoice_certificates');
+
+export function addCertificateRoutes(router, dependencies) {
+  const { pool } = dependencies;
+
+  router.get(
+    '/invoice-certificates',
+    authorizeRequest(canManageCertificates),
+    validateQuery(z.object(pageFields)),
+    async (request, response) => {
+      const { cursor, limit } = request.validQuery;
+      const [afterId] = parseCursor(cursor, [idSchema]);
+      response.json(buildPage(await listCertificates(pool, request.member.companyId, { afterId, limit }), limit));
+    },
+  );
+
+  router.post(
+    '/invoice-certificates',
+    authorizeRequest(canManageCertificates),
+    readUploadedFile,
+    validateBody(uploadCertificateSchema),
+    async ({ member, file, body }, response) => {
+      const certificate = await limitFailedAttempts(pool, ['certificate', member.userId], () =>
+        saveCertificate(dependencies, member, file.buffer, body.password),
+      );
+      response.status(201).json(certificate);
+    },
+  );
+
+  router.put(
+    '/invoice-certificates/:id',
+    authorizeRequest(canChangeCertificate),
+    validateBody(updateCertificateSchema),
+    async ({ member, row, body }, response) => {
+      response.json(await updateAwareness(pool, row.id, body.isAwarenessEnabled ? member.userId : null));
+    },
+  );
+
+  router.delete('/invoice-certificates/:id', authorizeRequest(canChangeCertificate), async (request, response) => {
+    await deleteCertificate(pool, request.row.id);
+    response.status(204).end();
+  });
+}

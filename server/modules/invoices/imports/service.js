@@ -1,0 +1,49 @@
+import { IMPORT_INTERVAL_MS } from '@prumo/domain/invoices';
+import { addMilliseconds, MINUTE_MS } from '@prumo/domain/time';
+import { queryRow, updateRow } from '../../../database/rows.js';
+import { listStoresByTaxId } from '../documents/queries.js';
+import { importFeed } from './importFeed.js';
+import { claimDueFeed, insertMissingFeeds } from './queries.js';
+
+// A job claims no further feed after this long, so that a shutdown does not wait for every store.
+const JOB_DURATION_MS = MINUTE_MS;
+
+const getNextImportAt = (clock) => addMilliseconds(clock.now(), IMPORT_INTERVAL_MS);
+
+async function importFeedOrRecordFailure(dependencies, feed) {
+  const { pool, clock, cipher, logger } = dependencies;
+  try {
+    const credentials = JSON.parse(cipher.decrypt(feed.encryptedCredentials));
+    const [store] = await listStoresByTaxId(pool, feed.companyId, feed.taxId);
+    await importFeed(dependencies, { ...feed, credentials, store });
+  } catch (error) {
+    // Only the stack is logged: a request error's properties can refer to the private key.
+    logger.warn({ feedId: feed.id, stack: error.stack }, 'Invoice import failed');
+    await updateRow(pool, 'invoice_feeds', feed.id, {
+      problem: error.isCertificateRejected ? 'certificate_rejected' : 'unavailable',
+      nextImportAt: getNextImportAt(clock),
+    });
+  }
+}
+
+async function importDueFeeds(dependencies) {
+  const { pool, clock } = dependencies;
+  const startedAt = clock.now();
+  await insertMissingFeeds(pool, startedAt);
+  while (clock.now() - startedAt < JOB_DURATION_MS) {
+    const feed = await claimDueFeed(pool, clock.now(), getNextImportAt(clock));
+    if (!feed) return;
+    await importFeedOrRecordFailure(dependencies, feed);
+  }
+}
+
+/** Imports each due feed. Returns at once while any process runs an import, so a slow SEFAZ occupies one worker. */
+export async function importInvoices(dependencies) {
+  const lockClient = await dependencies.pool.connect();
+  try {
+    const lock = await queryRow(lockClient, "SELECT pg_try_advisory_lock(hashtext('import_invoices')) AS is_acquired");
+    if (lock.isAcquired) await importDueFeeds(dependencies);
+  } finally {
+    await lockClient.query('SELECT pg_advisory_unlock_all()').finally(() => lockClient.release());
+  }
+}

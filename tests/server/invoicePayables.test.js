@@ -1,0 +1,175 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { createStore } from '../../dev/demo/accounts.js';
+import { uploadInvoice, uploadXml } from '../../dev/demo/invoices.js';
+import { buildEventXml } from '../../dev/fakes/invoiceXml.js';
+import { createInvoiceTeam, listPayables, THREE_INSTALLMENTS, UNRELATED_TAX_ID } from '../support/invoiceTeam.js';
+import { setUpTestServer } from '../support/setUpTestServer.js';
+
+const server = await setUpTestServer();
+
+const getError = ({ status, body }) => [status, body.error?.code];
+const listDueAmounts = (entries) => entries.map((entry) => [entry.dueDate, entry.amountCents]);
+
+/** Returns a team with one `invoice`, and `kiosk`, a store that shares the CNPJ of the invoice's store. */
+async function createTeamWithInvoice(fields) {
+  const team = await createInvoiceTeam(server);
+  const { owner, manager, company, store } = team;
+  const invoice = await uploadInvoice(manager, store, { installments: THREE_INSTALLMENTS, ...fields });
+  const path = `/invoices/${invoice.id}`;
+  return {
+    ...team,
+    invoice,
+    kiosk: await createStore(owner, company, { name: 'Quiosque', taxId: store.taxId }),
+    convertInvoice: (body) => manager.send('POST', `${path}/payables`, { category: 'Insumos', ...body }),
+    confirmReasons: (reviewReasons) => manager.post(`${path}/confirm`, { reviewReasons }),
+    moveInvoice: (target, writeId) => owner.send('POST', `${path}/move`, { storeId: target.id, writeId }),
+    cancelInvoice: () => uploadXml(manager, store, buildEventXml(invoice)),
+  };
+}
+
+test('F1: an invoice with three instalments becomes three payables on their own due dates', async () => {
+  const { convertInvoice } = await createTeamWithInvoice();
+
+  const { body } = await convertInvoice();
+
+  assert.deepEqual(listDueAmounts(body.items), [
+    ['2026-03-10', 30001],
+    ['2026-04-10', 30000],
+    ['2026-05-10', 29999],
+  ]);
+});
+
+test('a payable names its supplier, invoice and instalment', async () => {
+  const { convertInvoice } = await createTeamWithInvoice();
+
+  const { body } = await convertInvoice();
+
+  assert.equal(body.items[1].description, 'Laticínios Serra Azul Ltda · NF-e 1201 (2/3)');
+});
+
+test('concurrent conversions return the same three payables', async () => {
+  const { manager, store, convertInvoice } = await createTeamWithInvoice();
+
+  const [firstResponse, secondResponse] = await Promise.all([convertInvoice(), convertInvoice()]);
+
+  assert.deepEqual(firstResponse.body, secondResponse.body);
+  assert.equal((await listPayables(manager, store)).length, 3);
+});
+
+test('a replayed conversion does not restore a deleted payable', async () => {
+  const { manager, convertInvoice } = await createTeamWithInvoice();
+  const { body } = await convertInvoice();
+  await manager.delete(`/finance/entries/${body.items[0].id}`);
+
+  assert.equal((await convertInvoice()).body.items.length, 2);
+});
+
+test('an invoice without instalments requires dueDate', async () => {
+  const { convertInvoice } = await createTeamWithInvoice({ installments: [] });
+
+  assert.deepEqual(getError(await convertInvoice()), [400, 'invoice_due_date_required']);
+});
+
+test('an invoice without instalments becomes one payable of its total on dueDate', async () => {
+  const { convertInvoice } = await createTeamWithInvoice({ installments: [] });
+
+  const { body } = await convertInvoice({ dueDate: '2026-03-20' });
+
+  assert.deepEqual(listDueAmounts(body.items), [['2026-03-20', 90000]]);
+});
+
+for (const total of ['0.00', '9999999999999.99']) {
+  test(`an invoice with total ${total} cannot be converted`, async () => {
+    const { convertInvoice } = await createTeamWithInvoice({ installments: [], total });
+
+    assert.deepEqual(getError(await convertInvoice({ dueDate: '2026-03-20' })), [409, 'invoice_amount_invalid']);
+  });
+}
+
+test('an invoice with an unconfirmed review reason cannot be converted', async () => {
+  const { confirmReasons, convertInvoice } = await createTeamWithInvoice({ purpose: 4, environment: 2 });
+  await confirmReasons(['return']);
+
+  assert.deepEqual(getError(await convertInvoice()), [409, 'invoice_needs_review']);
+});
+
+test('an invoice can be converted once its review reasons are confirmed', async () => {
+  const { confirmReasons, convertInvoice } = await createTeamWithInvoice({ purpose: 4 });
+  await confirmReasons(['return']);
+
+  assert.equal((await convertInvoice()).status, 201);
+});
+
+test('a cancelled invoice cannot be converted', async () => {
+  const { cancelInvoice, convertInvoice } = await createTeamWithInvoice();
+  await cancelInvoice();
+
+  assert.deepEqual(getError(await convertInvoice()), [409, 'invoice_cancelled']);
+});
+
+test('a cancellation marks the payables that the invoice already has', async () => {
+  const { manager, store, cancelInvoice, convertInvoice } = await createTeamWithInvoice();
+  await convertInvoice();
+
+  await cancelInvoice();
+
+  const flags = (await listPayables(manager, store)).map((entry) => entry.isInvoiceCancelled);
+  assert.deepEqual(flags, [true, true, true]);
+});
+
+test('a conversion that is replayed after a cancellation succeeds', async () => {
+  const { cancelInvoice, convertInvoice } = await createTeamWithInvoice();
+  await convertInvoice();
+  await cancelInvoice();
+
+  assert.equal((await convertInvoice()).status, 201);
+});
+
+test('an invoice moves between stores that share a CNPJ', async () => {
+  const { kiosk, moveInvoice } = await createTeamWithInvoice();
+
+  assert.equal((await moveInvoice(kiosk)).body.storeId, kiosk.id);
+});
+
+test('a moved invoice stays in its new store when its XML arrives again', async () => {
+  const { owner, store, kiosk, moveInvoice } = await createTeamWithInvoice();
+  await moveInvoice(kiosk);
+
+  assert.equal((await uploadInvoice(owner, store)).storeId, kiosk.id);
+});
+
+test('a replayed move does not undo a later move', async () => {
+  const { store, kiosk, moveInvoice } = await createTeamWithInvoice();
+  const writeId = randomUUID();
+  await moveInvoice(kiosk, writeId);
+  await moveInvoice(store);
+
+  assert.equal((await moveInvoice(kiosk, writeId)).body.storeId, store.id);
+});
+
+test('an invoice cannot move to a store with another CNPJ', async () => {
+  const { branch, moveInvoice } = await createTeamWithInvoice();
+
+  assert.deepEqual(getError(await moveInvoice(branch)), [409, 'invoice_recipient_mismatch']);
+});
+
+test('an invoice with an unknown recipient can move to any store', async () => {
+  const { branch, moveInvoice } = await createTeamWithInvoice({ recipientTaxId: UNRELATED_TAX_ID });
+
+  assert.equal((await moveInvoice(branch)).body.storeId, branch.id);
+});
+
+test('a converted invoice cannot move', async () => {
+  const { kiosk, convertInvoice, moveInvoice } = await createTeamWithInvoice();
+  await convertInvoice();
+
+  assert.deepEqual(getError(await moveInvoice(kiosk)), [409, 'invoice_converted']);
+});
+
+test('a manager cannot move an invoice to a store that is out of scope', async () => {
+  const { manager, invoice, kiosk } = await createTeamWithInvoice();
+
+  assert.equal((await manager.send('POST', `/invoices/${invoice.id}/move`, { storeId: kiosk.id })).status, 403);
+});
