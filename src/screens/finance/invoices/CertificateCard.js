@@ -1,0 +1,73 @@
+import { getTaxIdRoot } from '@prumo/domain/invoices';
+import { getLocalDate } from '@prumo/domain/time';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import AppText from '../../../components/AppText';
+import Badge from '../../../components/Badge';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import SwitchField from '../../../components/fields/SwitchField';
+import Row from '../../../components/Row';
+import useActiveStore from '../../../hooks/useActiveStore';
+import useAsyncAction from '../../../hooks/useAsyncAction';
+import useFeedback from '../../../hooks/useFeedback';
+import useFormatters from '../../../hooks/useFormatters';
+import useNow from '../../../hooks/useNow';
+import { deleteCertificate, setAwarenessEnabled } from '../../../state/invoices/thunks';
+import { selectStores } from '../../../state/scope/selectors';
+
+const VALID_BADGE = { labelKey: 'certificates.validUntil', color: 'done', icon: 'check' };
+const EXPIRED_BADGE = { labelKey: 'certificates.expiredOn', color: 'late', icon: 'alert-outline' };
+
+export default function CertificateCard({ certificate }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { requestConfirmation } = useFeedback();
+  const { formatDate, formatTaxId } = useFormatters();
+  const { companyId, timezone } = useActiveStore();
+  const { labelKey, color, icon } = certificate.expiresAt > useNow() ? VALID_BADGE : EXPIRED_BADGE;
+  const expiryDate = formatDate(getLocalDate(certificate.expiresAt, timezone));
+  const storeNames = useSelector(selectStores)
+    .filter((store) => store.companyId === companyId && store.taxId?.startsWith(getTaxIdRoot(certificate.taxId)))
+    .map((store) => store.name);
+
+  const [changeAwareness, isChangingAwareness] = useAsyncAction(async (isEnabled) => {
+    const question = {
+      title: t('certificates.awarenessTitle'),
+      message: t('certificates.awarenessMessage'),
+      confirmLabel: t('certificates.turnOn'),
+    };
+    if (isEnabled && !(await requestConfirmation(question))) return;
+    await dispatch(setAwarenessEnabled(companyId, certificate.id, isEnabled));
+  });
+
+  async function removeCertificate() {
+    const question = {
+      title: t('certificates.deleteTitle'),
+      message: t('certificates.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    };
+    if (await requestConfirmation(question)) await dispatch(deleteCertificate(companyId, certificate.id));
+  }
+
+  return (
+    <Card stripe={color}>
+      <AppText variant="heading">{formatTaxId(certificate.taxId)}</AppText>
+      <AppText variant="caption" numberOfLines={3}>
+        {storeNames.length > 0 ? storeNames.join(', ') : t('certificates.noStores')}
+      </AppText>
+      <Row>
+        <Badge label={t(labelKey, { date: expiryDate })} color={color} icon={icon} />
+      </Row>
+      <SwitchField
+        label={t('certificates.awareness')}
+        hint={t('certificates.awarenessHint')}
+        value={certificate.isAwarenessEnabled}
+        disabled={isChangingAwareness}
+        onChange={changeAwareness}
+      />
+      <Button variant="danger" isCompact label={t('certificates.delete')} onPress={removeCertificate} />
+    </Card>
+  );
+}

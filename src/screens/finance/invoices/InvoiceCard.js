@@ -1,0 +1,33 @@
+import { getInvoiceNumber } from '@prumo/domain/invoices';
+import { getLocalDate } from '@prumo/domain/time';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import Fill from '../../../components/Fill';
+import Row from '../../../components/Row';
+import useFormatters from '../../../hooks/useFormatters';
+import getInvoiceBadge from './getInvoiceBadge';
+import InvoiceBadges from './InvoiceBadges';
+
+export default function InvoiceCard({ invoice, timezone }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate, formatMoney } = useFormatters();
+  const title = t('invoices.title', { number: getInvoiceNumber(invoice.accessKey) });
+
+  return (
+    <Card stripe={getInvoiceBadge(invoice).color} onPress={() => navigation.navigate('Invoice', { invoice })}>
+      <AppText variant="heading" numberOfLines={2}>
+        {invoice.issuerName}
+      </AppText>
+      <AppText variant="caption">{`${title} · ${formatDate(getLocalDate(invoice.issuedAt, timezone))}`}</AppText>
+      <Row>
+        <Fill>
+          <InvoiceBadges invoice={invoice} />
+        </Fill>
+        <AppText variant="heading">{formatMoney(invoice.totalCents)}</AppText>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,150 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createStore } from '../../dev/demo/accounts';
+import { uploadCertificate, uploadInvoice, uploadXml } from '../../dev/demo/invoices';
+import { CERTIFICATE_PASSWORD, createCompanyCertificate, encodeCertificateFile } from '../../dev/fakes/certificates';
+import { buildEventXml, buildInvoiceFields, buildInvoiceXml } from '../../dev/fakes/invoiceXml';
+import { createInvoiceTeam, listInvoices, listPayables, THREE_INSTALLMENTS } from '../support/invoiceTeam';
+import { setUpServer } from './support/server';
+import { fillField, launchSignedInApp, pickDateTime, pressControl } from './support/ui';
+
+const ISSUER_NAME = 'Laticínios Serra Azul Ltda';
+
+const server = setUpServer();
+
+async function openInvoices(person, store) {
+  const phone = await launchSignedInApp(server, person, store);
+  await pressControl('Finance');
+  await pressControl('Invoices');
+  return phone;
+}
+
+function setPickedFiles(phone, contentsByName) {
+  const files = Object.entries(contentsByName).map(([name, content]) => ({ name, blob: new Blob([content]) }));
+  phone.adapters.documentPicker.setNextFiles(files);
+}
+
+async function startConversion() {
+  await pressControl('Turn into payable');
+  await pressControl('Category');
+  await pressControl('Rent');
+}
+
+async function submitCertificate(password) {
+  const { owner, company, store } = await createInvoiceTeam(server);
+  const phone = await openInvoices(owner, store);
+  setPickedFiles(phone, { 'tempero.pfx': encodeCertificateFile(createCompanyCertificate(company.taxId)) });
+  await pressControl(/^No certificate/);
+  await pressControl('Add certificate');
+  await pressControl('A1 certificate file');
+  await screen.findByText('tempero.pfx');
+  await fillField('Certificate password', password);
+  await pressControl('Upload certificate');
+}
+
+test('a manager sees that the store has no certificate', async () => {
+  const { manager, store } = await createInvoiceTeam(server);
+
+  await openInvoices(manager, store);
+
+  expect(await screen.findByText(/^No certificate\. Ask the owner/)).toBeOnTheScreen();
+});
+
+test('uploading several files shows the result of each', async () => {
+  const { manager, store, branch } = await createInvoiceTeam(server);
+  setPickedFiles(await openInvoices(manager, store), {
+    'danfe.pdf': '%PDF-1.7',
+    'pinheiros.xml': buildInvoiceXml(buildInvoiceFields({ recipientTaxId: branch.taxId })),
+    'centro.xml': buildInvoiceXml(buildInvoiceFields()),
+  });
+
+  await pressControl('Upload XML');
+
+  expect(await screen.findByText('Added to Centro')).toBeOnTheScreen();
+  expect(screen.getByText(/^This file is not XML/)).toBeOnTheScreen();
+  expect(screen.getByText('This invoice belongs to a store that you have no access to.')).toBeOnTheScreen();
+});
+
+test('an invoice that is confirmed and converted offline becomes payables after reconnecting', async () => {
+  const { manager, store } = await createInvoiceTeam(server);
+  await uploadInvoice(manager, store, { installments: THREE_INSTALLMENTS, environment: 2 });
+  const { connectivity } = (await openInvoices(manager, store)).adapters;
+  await pressControl(ISSUER_NAME);
+  act(() => connectivity.setOnline(false));
+
+  await pressControl('Confirm invoice');
+  await pressControl('Confirm');
+  await startConversion();
+  await pressControl('Create 3 payables');
+  await screen.findByText('In payables');
+  act(() => connectivity.setOnline(true));
+
+  await waitFor(async () => expect(await listPayables(manager, store)).toHaveLength(3));
+});
+
+test('converting an invoice without instalments asks for the due date', async () => {
+  const { manager, store } = await createInvoiceTeam(server);
+  await uploadInvoice(manager, store);
+  await openInvoices(manager, store);
+  await pressControl(ISSUER_NAME);
+  await startConversion();
+
+  await pressControl('Create 1 payable');
+  await screen.findByText('Fill in this field.');
+  await pickDateTime('Due date', '2026-03-20');
+  await pressControl('Create 1 payable');
+
+  await waitFor(async () => expect(await listPayables(manager, store)).toMatchObject([{ dueDate: '2026-03-20' }]));
+});
+
+test('a cancelled invoice offers no conversion', async () => {
+  const { manager, store } = await createInvoiceTeam(server);
+  await uploadXml(manager, store, buildEventXml(await uploadInvoice(manager, store)));
+  await openInvoices(manager, store);
+
+  await pressControl(ISSUER_NAME);
+
+  expect(await screen.findByText('The supplier cancelled this invoice.')).toBeOnTheScreen();
+  expect(screen.queryByText('Turn into payable')).toBeNull();
+});
+
+test('an owner moves an invoice to a store with the same CNPJ', async () => {
+  const { owner, company, store } = await createInvoiceTeam(server);
+  const kiosk = await createStore(owner, company, { name: 'Quiosque', taxId: store.taxId });
+  await uploadInvoice(owner, store);
+  await openInvoices(owner, store);
+  await pressControl(ISSUER_NAME);
+
+  await pressControl('Move to another store');
+  await pressControl('Quiosque');
+
+  expect(await screen.findByText('No invoices yet')).toBeOnTheScreen();
+  await waitFor(async () => expect(await listInvoices(owner, kiosk)).toHaveLength(1));
+});
+
+test('an owner uploads the certificate', async () => {
+  await submitCertificate(CERTIFICATE_PASSWORD);
+
+  expect(await screen.findByText('Valid until 2099-01-01')).toBeOnTheScreen();
+});
+
+test('a wrong certificate password has its own message', async () => {
+  await submitCertificate('wrong');
+
+  expect(await screen.findByText('Wrong password for this certificate.')).toBeOnTheScreen();
+});
+
+test('an owner turns on the awareness event after a confirmation', async () => {
+  const { owner, company, store } = await createInvoiceTeam(server);
+  await uploadCertificate(owner, company);
+  await launchSignedInApp(server, owner, store);
+  await pressControl('More');
+  await pressControl('NF-e certificate');
+
+  fireEvent(await screen.findByLabelText('Get full invoices'), 'valueChange', true);
+  await pressControl('Turn on');
+
+  await waitFor(async () => {
+    const { items } = await owner.get(`/invoice-certificates?company=${company.id}`);
+    expect(items).toMatchObject([{ isAwarenessEnabled: true }]);
+  });
+});
