@@ -24,6 +24,7 @@ const STATUSES_BY_PROTOCOL_CODE = {
 };
 
 const codeSchema = z.coerce.number().int().nullable();
+const issuerNameSchema = nameSchema.transform((name) => name.replace(/\s+/g, ' '));
 const accessKeySchema = z
   .string()
   .transform((text) => text.toUpperCase().replace(/^NFE|[\s./-]/g, ''))
@@ -85,7 +86,7 @@ function readInvoice(root) {
     status: protocolStatus ?? 'complete',
     issuerTaxId:
       readOptionalField(invoice, 'emit/CPF', partyTaxIdSchema) ?? readField(invoice, 'emit/CNPJ', partyTaxIdSchema),
-    issuerName: readField(invoice, 'emit/xNome', nameSchema),
+    issuerName: readField(invoice, 'emit/xNome', issuerNameSchema),
     recipientTaxId:
       readOptionalField(invoice, 'dest/CNPJ', partyTaxIdSchema) ??
       readOptionalField(invoice, 'dest/CPF', partyTaxIdSchema),
@@ -110,7 +111,7 @@ function readSummary(summary) {
     accessKey: readField(summary, 'chNFe', accessKeySchema),
     status: STATUSES_BY_SITUATION[readField(summary, 'cSitNFe', codeSchema)] ?? 'summary',
     issuerTaxId: readOptionalField(summary, 'CPF', partyTaxIdSchema) ?? readField(summary, 'CNPJ', partyTaxIdSchema),
-    issuerName: readField(summary, 'xNome', nameSchema),
+    issuerName: readField(summary, 'xNome', issuerNameSchema),
     recipientTaxId: null,
     issuedAt: readField(summary, 'dhEmi', instantSchema),
     authorizedAt: readOptionalField(summary, 'dhRecbto', instantSchema),

@@ -33,23 +33,26 @@ export default function InvoiceScreen() {
     if (await requestConfirmation(question)) await dispatch(confirmInvoiceReview(invoice));
   }
 
-  const nextAction = needsReview(invoice) ? (
-    <Button label={t('invoices.confirmReview')} onPress={confirmReview} />
-  ) : (
-    <Button label={t('invoices.convert')} onPress={() => navigation.navigate('InvoicePayables', { invoice })} />
-  );
+  function renderMainAction() {
+    if (!isVoid && needsReview(invoice)) return <Button label={t('invoices.confirmReview')} onPress={confirmReview} />;
+    if (!isOpen || !hasPayableAmounts(invoice)) return null;
+    return <Button label={t('invoices.convert')} onPress={() => navigation.navigate('InvoicePayables', { invoice })} />;
+  }
 
   return (
     <Screen
       title={t('invoices.title', { number: getInvoiceNumber(invoice.accessKey) })}
       subtitle={store.name}
-      mainAction={isOpen && hasPayableAmounts(invoice) ? nextAction : null}
+      mainAction={renderMainAction()}
     >
       <ScrollContent>
         {isVoid && <Banner variant="error" message={t(`invoices.notices.${invoice.status}`)} />}
         {isVoid && invoice.linkedEntryId && <Banner message={t('invoices.notices.voidWithPayables')} />}
         {isOpen && invoice.status === 'summary' && <Banner variant="info" message={t('invoices.notices.summary')} />}
         {isOpen && !hasPayableAmounts(invoice) && <Banner message={t('errors.invoice_amount_invalid')} />}
+        {!isVoid && invoice.convertedAt && needsReview(invoice) && (
+          <Banner message={t('invoices.notices.reviewAfterConversion')} />
+        )}
         {invoice.reviewReasons.map((reason) => (
           <Banner
             key={reason}
