@@ -1,5 +1,50 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import ChipRow from '../../../components/ChipRow';
+import useActiveStore from '../../../hooks/useActiveStore';
+import useList from '../../../hooks/useList';
+import { getDashboardSource, LIVE_POLLING } from '../../../state/monitoring/sources';
 import HomeLayout from '../../home/HomeLayout';
+import TaskList from '../run/TaskList';
+import AllStoresOverview from './dashboard/AllStoresOverview';
+import LastUpdateText from './dashboard/LastUpdateText';
+import StoreOverview from './dashboard/StoreOverview';
+import useCompanyStores from './useCompanyStores';
 
+const VIEWS = ['stores', 'tasks', 'history'];
+
+/** Shows the store in the route parameter `storeId`, or all stores without it, or My tasks for `view: 'tasks'`. */
 export default function TodayTab() {
-  return <HomeLayout />;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { storeId, view = 'stores' } = useRoute().params ?? {};
+  const { companyId } = useActiveStore();
+  const store = useCompanyStores().find(({ id }) => id === storeId);
+  const showsTasks = view === 'tasks';
+  const dashboard = useList(showsTasks ? null : getDashboardSource({ storeId: store?.id, companyId }), LIVE_POLLING);
+
+  function selectView(nextView) {
+    if (nextView === 'history') navigation.navigate('History', { store });
+    else navigation.setParams({ view: nextView });
+  }
+
+  const options = VIEWS.map((value) => ({ value, label: t(`dashboard.views.${value}`) }));
+  const toolbar = <ChipRow options={options} value={view} onChange={selectView} />;
+
+  if (showsTasks) {
+    return (
+      <HomeLayout toolbar={toolbar}>
+        <TaskList />
+      </HomeLayout>
+    );
+  }
+  return (
+    <HomeLayout
+      title={store?.name ?? t('common.allStores')}
+      subtitle={dashboard.fetchedAt && <LastUpdateText fetchedAt={dashboard.fetchedAt} />}
+      toolbar={toolbar}
+    >
+      {store ? <StoreOverview storeId={store.id} dashboard={dashboard} /> : <AllStoresOverview dashboard={dashboard} />}
+    </HomeLayout>
+  );
 }

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import Icon from '../components/Icon';
+import Touchable from '../components/Touchable';
+import { selectIsOnline } from '../state/connection/slice';
+import { SIZES, useTheme } from '../theme';
+import PhotoViewer from './PhotoViewer';
+import StoredPhoto from './StoredPhoto';
+
+/** A stored photo's thumbnail, which opens it full screen. */
+export default function PhotoThumbnail({ photoKey, title }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isOnline = useSelector(selectIsOnline);
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <Touchable
+        aria-label={t('evidence.openPhoto', { title })}
+        onPress={() => setIsOpen(true)}
+        style={[styles.frame, { backgroundColor: colors.surface }]}
+      >
+        <Icon name={isOnline ? 'image-outline' : 'cloud-off-outline'} color="secondaryText" />
+        {/* The key makes a load that failed offline start again on reconnection. */}
+        <StoredPhoto key={isOnline} path={`/media/${photoKey}/thumbnail`} style={StyleSheet.absoluteFill} />
+      </Touchable>
+      {isOpen && <PhotoViewer photoKey={photoKey} title={title} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    width: 84,
+    height: 84,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: SIZES.controlRadius,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,51 @@
+import { isManagerRole } from '@prumo/domain/access';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import AppText from '../../../../components/AppText';
+import Badge from '../../../../components/Badge';
+import Button from '../../../../components/Button';
+import Row from '../../../../components/Row';
+import UnsentBadge from '../../../../components/UnsentBadge';
+import useEvidenceFormatters from '../../../../hooks/useEvidenceFormatters';
+import { selectStore } from '../../../../state/scope/selectors';
+import { SIZES, useTheme } from '../../../../theme';
+
+/** Shows how the alert of `answer` was resolved, or that it is open, with a Resolve button for the store's managers. */
+export default function AlertStatus({ answer, resolution, storeName, timezone }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const { formatAlertReason, formatResolution } = useEvidenceFormatters();
+  const canResolve = useSelector((state) => isManagerRole(selectStore(state, answer.storeId)?.role));
+
+  if (resolution.resolvedAt) {
+    return (
+      <View style={[styles.resolution, { backgroundColor: colors.surface }]}>
+        <AppText variant="caption">{formatResolution(resolution, timezone)}</AppText>
+        <AppText>{resolution.resolutionNote}</AppText>
+        <UnsentBadge groupId={answer.id} />
+      </View>
+    );
+  }
+  return (
+    <Row isSpread isWrapped>
+      <View>
+        <Badge color="late" icon="alert" label={formatAlertReason(answer)} />
+      </View>
+      {canResolve && (
+        <Button
+          variant="secondary"
+          isCompact
+          label={t('alerts.resolve')}
+          onPress={() => navigation.navigate('ResolveAlert', { answer, storeName })}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  resolution: { gap: 4, padding: SIZES.gap, borderRadius: SIZES.controlRadius },
+});

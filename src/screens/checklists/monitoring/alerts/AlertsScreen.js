@@ -1,0 +1,46 @@
+import { ALERT_STATUSES } from '@prumo/domain/monitoring';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import CardList from '../../../../components/CardList';
+import ChipRow from '../../../../components/ChipRow';
+import EmptyState from '../../../../components/EmptyState';
+import Screen from '../../../../components/Screen';
+import SyncBanners from '../../../../components/SyncBanners';
+import useActiveStore from '../../../../hooks/useActiveStore';
+import useList from '../../../../hooks/useList';
+import { getAlertsSource, LIVE_POLLING } from '../../../../state/monitoring/sources';
+import StoreFilterChip from '../StoreFilterChip';
+import useCompanyStores from '../useCompanyStores';
+import AlertCard from './AlertCard';
+
+export default function AlertsScreen({ route }) {
+  const { t } = useTranslation();
+  const { companyId } = useActiveStore();
+  const stores = useCompanyStores();
+  const [storeId, setStoreId] = useState(route.params?.storeId ?? null);
+  const [status, setStatus] = useState('open');
+  const alerts = useList(getAlertsSource({ storeId, companyId }, status), status === 'open' ? LIVE_POLLING : {});
+  const statusOptions = ALERT_STATUSES.map((value) => ({ value, label: t(`alerts.statuses.${value}`) }));
+
+  return (
+    <Screen title={t('alerts.title')} subtitle={stores.find(({ id }) => id === storeId)?.name ?? t('common.allStores')}>
+      <SyncBanners />
+      <CardList
+        list={alerts}
+        header={
+          <ChipRow options={statusOptions} value={status} onChange={setStatus}>
+            <StoreFilterChip stores={stores} value={storeId} onChange={setStoreId} />
+          </ChipRow>
+        }
+        renderItem={(alert) => <AlertCard alert={alert} />}
+        emptyState={
+          <EmptyState
+            icon="check-decagram-outline"
+            title={t(`alerts.empty.${status}`)}
+            message={t('alerts.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Banner from '../../../../components/Banner';
+import Button from '../../../../components/Button';
+import CardList from '../../../../components/CardList';
+import FigureTiles from '../FigureTiles';
+import StoreProgressCard from './StoreProgressCard';
+
+const TOTAL_FIELDS = ['doneCount', 'lateCount', 'pendingCount'];
+
+/** `dashboard` is the `useList` result of a dashboard source. */
+export default function AllStoresOverview({ dashboard }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const stores = dashboard.document?.stores ?? [];
+  const sumField = (field) => stores.reduce((total, store) => total + store[field], 0);
+  const openAlertCount = sumField('openAlertCount');
+
+  const header = (
+    <>
+      <FigureTiles
+        figures={TOTAL_FIELDS.map((field) => ({ label: t(`dashboard.totals.${field}`), value: sumField(field) }))}
+      />
+      {openAlertCount > 0 && (
+        <Banner
+          variant="error"
+          message={t('dashboard.alertsToResolve', { count: openAlertCount })}
+          onPress={() => navigation.navigate('Alerts')}
+        />
+      )}
+    </>
+  );
+  const footer = (
+    <Button
+      variant="text"
+      icon="poll"
+      label={t('dashboard.compare')}
+      onPress={() => navigation.navigate('Comparison')}
+    />
+  );
+
+  return (
+    <CardList
+      list={dashboard}
+      items={stores.map((store) => ({ ...store, id: store.storeId }))}
+      header={dashboard.hasData && header}
+      footer={dashboard.hasData && footer}
+      renderItem={(store) => (
+        <StoreProgressCard
+          store={store}
+          title={store.name}
+          onPress={() => navigation.navigate('StoreRuns', { storeId: store.storeId, storeName: store.name })}
+        />
+      )}
+    />
+  );
+}

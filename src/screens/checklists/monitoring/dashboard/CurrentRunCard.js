@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../../../components/AppText';
+import Card from '../../../../components/Card';
+import { RUN_STATUS_STYLES } from '../../../../components/RunStatusBadge';
+import useEvidenceFormatters from '../../../../hooks/useEvidenceFormatters';
+import RunSummary from '../RunSummary';
+
+export default function CurrentRunCard({ run }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatRunPerson, formatRunTime } = useEvidenceFormatters();
+
+  return (
+    <Card
+      stripe={RUN_STATUS_STYLES[run.status].color}
+      onPress={() => navigation.navigate('RunDetail', { runId: run.id })}
+    >
+      <RunSummary run={run} captionParts={[formatRunPerson(run), formatRunTime(run)]}>
+        <AppText variant="caption">{t('evidence.answeredCount', { replace: run })}</AppText>
+      </RunSummary>
+    </Card>
+  );
+}

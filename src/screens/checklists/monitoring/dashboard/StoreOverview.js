@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../../components/Button';
+import CardList from '../../../../components/CardList';
+import SectionTitle from '../../../../components/SectionTitle';
+import useList from '../../../../hooks/useList';
+import { getAlertsSource, getCurrentRunsSource, LIVE_POLLING } from '../../../../state/monitoring/sources';
+import AlertCard from '../alerts/AlertCard';
+import CurrentRunCard from './CurrentRunCard';
+import StoreProgressCard from './StoreProgressCard';
+
+const MAX_VISIBLE_ALERT_COUNT = 2;
+const RUN_SECTIONS = [
+  { titleKey: 'dashboard.totals.lateCount', statuses: ['late'] },
+  { titleKey: 'dashboard.totals.pendingCount', statuses: ['pending', 'in_progress'] },
+  { titleKey: 'dashboard.totals.doneCount', statuses: ['done'] },
+];
+
+/** One store's progress, open alerts and runs of today. `dashboard` is the `useList` result of its dashboard source. */
+export default function StoreOverview({ storeId, dashboard }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const runs = useList(getCurrentRunsSource(storeId), LIVE_POLLING);
+  const alerts = useList(getAlertsSource({ storeId }, 'open'), LIVE_POLLING);
+  const store = dashboard.document?.stores[0];
+
+  const refreshAll = () => Promise.all([dashboard, runs, alerts].map((list) => list.refresh()));
+  const items = RUN_SECTIONS.flatMap(({ titleKey, statuses }) => {
+    const sectionRuns = runs.records.filter((run) => statuses.includes(run.status)).reverse();
+    return sectionRuns.length > 0 ? [{ sectionTitle: t(titleKey) }, ...sectionRuns] : [];
+  });
+
+  const header = (
+    <>
+      {store && <StoreProgressCard store={store} title={t('dashboard.todaysChecklists')} />}
+      {alerts.records.length > 0 && <SectionTitle>{t('alerts.title')}</SectionTitle>}
+      {alerts.records.slice(0, MAX_VISIBLE_ALERT_COUNT).map((alert) => (
+        <AlertCard key={alert.id} alert={alert} />
+      ))}
+      {alerts.records.length > MAX_VISIBLE_ALERT_COUNT && (
+        <Button variant="text" label={t('alerts.seeAll')} onPress={() => navigation.navigate('Alerts', { storeId })} />
+      )}
+    </>
+  );
+
+  return (
+    <CardList
+      list={{ ...runs, refresh: refreshAll }}
+      items={items}
+      header={header}
+      renderItem={(run) => <CurrentRunCard run={run} />}
+    />
+  );
+}

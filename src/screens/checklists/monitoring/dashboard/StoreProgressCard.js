@@ -1,0 +1,71 @@
+import { countProblems } from '@prumo/domain/monitoring';
+import { getLocalDate, getLocalTime } from '@prumo/domain/time';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../../components/AppText';
+import Badge from '../../../../components/Badge';
+import Card from '../../../../components/Card';
+import Fill from '../../../../components/Fill';
+import ProgressBar from '../../../../components/ProgressBar';
+import Row from '../../../../components/Row';
+import Touchable from '../../../../components/Touchable';
+import useAdapters from '../../../../hooks/useAdapters';
+import useFormatters from '../../../../hooks/useFormatters';
+import useNow from '../../../../hooks/useNow';
+import { SIZES } from '../../../../theme';
+import PlanningButton from './PlanningButton';
+
+const COUNTED_STATUSES = ['done', 'late', 'pending'];
+
+function getStripeColor(store) {
+  if (countProblems(store) > 0) return 'late';
+  if (store.runCount === 0) return 'missed';
+  return store.pendingCount > 0 ? 'pending' : 'done';
+}
+
+/** The day of one `store` of the dashboard response. */
+export default function StoreProgressCard({ store, title, onPress }) {
+  const { t } = useTranslation();
+  const { system } = useAdapters();
+  const { formatLongDate } = useFormatters();
+  const now = useNow();
+  const localTime = getLocalTime(now, store.timezone);
+  const hasRuns = store.runCount > 0;
+  const segments = COUNTED_STATUSES.map((status) => ({ color: status, value: store[`${status}Count`] }));
+  const Summary = onPress ? Touchable : View;
+
+  return (
+    <Card stripe={getStripeColor(store)} style={styles.card}>
+      <Summary onPress={onPress} style={styles.summary}>
+        <Row>
+          <Fill>
+            <AppText variant="heading">{title}</AppText>
+            {localTime !== getLocalTime(now, system.getTimezone()) && (
+              <AppText variant="caption">{t('dashboard.localTime', { time: localTime })}</AppText>
+            )}
+            {store.date !== getLocalDate(now, store.timezone) && (
+              <AppText variant="caption">{formatLongDate(store.date)}</AppText>
+            )}
+          </Fill>
+          <AppText variant="heading">{hasRuns ? `${store.completionPercent}%` : t('dashboard.noRuns')}</AppText>
+        </Row>
+        {hasRuns && <ProgressBar segments={segments} total={store.runCount} label={t('dashboard.completion')} />}
+        <AppText variant="caption">
+          {hasRuns
+            ? segments.map(({ color, value }) => t(`dashboard.counts.${color}`, { count: value })).join(' · ')
+            : t(store.hasSchedules ? 'dashboard.nothingToday' : 'dashboard.noSchedules')}
+        </AppText>
+        {store.openAlertCount > 0 && (
+          <Badge color="late" icon="alert" label={t('alerts.openCount', { count: store.openAlertCount })} />
+        )}
+      </Summary>
+      {!hasRuns && <PlanningButton store={store} style={styles.button} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
+  summary: { padding: SIZES.gutter, gap: 8 },
+  button: { marginHorizontal: SIZES.gutter, marginBottom: SIZES.gutter },
+});

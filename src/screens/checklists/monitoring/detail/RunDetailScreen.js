@@ -1,0 +1,41 @@
+import { listRunEntries } from '@prumo/domain/monitoring';
+import { useTranslation } from 'react-i18next';
+import CardList from '../../../../components/CardList';
+import Screen from '../../../../components/Screen';
+import SyncBanners from '../../../../components/SyncBanners';
+import useFormatters from '../../../../hooks/useFormatters';
+import useList from '../../../../hooks/useList';
+import { getRunDetailSource, LIVE_POLLING } from '../../../../state/monitoring/sources';
+import AnswerCard from './AnswerCard';
+import RunFacts from './RunFacts';
+import RunMap from './RunMap';
+import UnansweredCard from './UnansweredCard';
+
+export default function RunDetailScreen({ route }) {
+  const { t } = useTranslation();
+  const { formatLongDate } = useFormatters();
+  const detail = useList(getRunDetailSource(route.params.runId), LIVE_POLLING);
+  const run = detail.document;
+  const entries = run ? listRunEntries(run) : [];
+
+  return (
+    <Screen title={run?.name ?? t('evidence.title')} subtitle={run && `${run.storeName} · ${formatLongDate(run.date)}`}>
+      <SyncBanners />
+      <CardList
+        list={detail}
+        items={entries}
+        header={
+          run && (
+            <>
+              <RunFacts run={run} />
+              <RunMap answers={entries.flatMap((entry) => entry.answer ?? [])} storePosition={run.storePosition} />
+            </>
+          )
+        }
+        renderItem={({ kind, task, answer }) =>
+          answer ? <AnswerCard run={run} answer={answer} kind={kind} /> : <UnansweredCard task={task} />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { getLocalDate } from '@prumo/domain/time';
+
+const METERS_PER_KILOMETER = 1000;
+const COORDINATE_DECIMALS = 5;
+
+/** Builds the wording of runs and answers that the screens and the inspection report share. */
+export default function createEvidenceFormatters(t, { formatDateTime, formatNumber, formatPersonName, formatTime }) {
+  /** Formats `instant` in the run's time zone, with its date unless that is the run's own. */
+  function formatRunInstant(instant, { date, timezone }) {
+    return (getLocalDate(instant, timezone) === date ? formatTime : formatDateTime)(instant, timezone);
+  }
+
+  function formatDistance(distanceM) {
+    if (distanceM < METERS_PER_KILOMETER) return `${Math.round(distanceM)}\u00a0m`;
+    return `${formatNumber(Number((distanceM / METERS_PER_KILOMETER).toFixed(1)))}\u00a0km`;
+  }
+
+  const formatCoordinates = ({ lat, lng }) =>
+    [lat, lng].map((degrees) => degrees.toFixed(COORDINATE_DECIMALS)).join(', ');
+
+  function formatRunWindow({ scheduleId, startAt, dueAt, timezone }) {
+    if (!scheduleId) return t('evidence.unscheduled');
+    return t('evidence.window', { start: formatTime(startAt, timezone), due: formatTime(dueAt, timezone) });
+  }
+
+  const formatRunAssignee = (run) => formatPersonName(run.assigneeName) ?? t(`roles.${run.assigneeRole}`);
+
+  return {
+    formatRunAssignee,
+    formatRunInstant,
+    formatCoordinates,
+    formatRunWindow,
+    formatRunTime: (run) => (run.finishedAt ? formatRunInstant(run.finishedAt, run) : formatRunWindow(run)),
+    /** Names whoever finished the run, or else its assignee or role. */
+    formatRunPerson: (run) => formatPersonName(run.finishedByUserName) ?? formatRunAssignee(run),
+    formatAlertReason: ({ value }) => t(value === false ? 'evidence.nonConforming' : 'evidence.outOfRange'),
+    formatResolution: ({ resolvedByUserName, resolvedAt }, timezone) =>
+      t('alerts.resolvedBy', {
+        name: formatPersonName(resolvedByUserName),
+        time: formatDateTime(resolvedAt, timezone),
+      }),
+    /** Returns the distance from the store, the coordinates when the store has no position, or null without a fix. */
+    formatAnswerLocation(answer) {
+      if (answer.lat === null) return null;
+      const location =
+        answer.distanceM === null
+          ? formatCoordinates(answer)
+          : t('evidence.distance', { distance: formatDistance(answer.distanceM) });
+      return answer.accuracyM === null ? location : `${location} (±${formatDistance(answer.accuracyM)})`;
+    },
+  };
+}
