@@ -1,4 +1,6 @@
 export * from './periods.js';
 export * from './ranking.js';
+export * from './readingAxis.js';
+export * from './reportPhotos.js';
 export * from './runEntries.js';
 export * from './schemas.js';

@@ -4,7 +4,9 @@ const METERS_PER_KILOMETER = 1000;
 const COORDINATE_DECIMALS = 5;
 
 /** Builds the wording of runs and answers that the screens and the inspection report share. */
-export default function createEvidenceFormatters(t, { formatDateTime, formatNumber, formatPersonName, formatTime }) {
+export default function createEvidenceFormatters(t, formatters) {
+  const { formatDateTime, formatLongDate, formatNumber, formatPersonName, formatTime } = formatters;
+
   /** Formats `instant` in the run's time zone, with its date unless that is the run's own. */
   function formatRunInstant(instant, { date, timezone }) {
     return (getLocalDate(instant, timezone) === date ? formatTime : formatDateTime)(instant, timezone);
@@ -24,16 +26,25 @@ export default function createEvidenceFormatters(t, { formatDateTime, formatNumb
   }
 
   const formatRunAssignee = (run) => formatPersonName(run.assigneeName) ?? t(`roles.${run.assigneeRole}`);
+  const formatAlertReason = ({ value }) => t(value === false ? 'evidence.nonConforming' : 'evidence.outOfRange');
 
   return {
+    formatAlertReason,
     formatRunAssignee,
     formatRunInstant,
     formatCoordinates,
     formatRunWindow,
+    formatFullDate: (date) => t('history.dateWithYear', { date: formatLongDate(date), year: date.slice(0, 4) }),
     formatRunTime: (run) => (run.finishedAt ? formatRunInstant(run.finishedAt, run) : formatRunWindow(run)),
     /** Names whoever finished the run, or else its assignee or role. */
     formatRunPerson: (run) => formatPersonName(run.finishedByUserName) ?? formatRunAssignee(run),
-    formatAlertReason: ({ value }) => t(value === false ? 'evidence.nonConforming' : 'evidence.outOfRange'),
+    /** Names what is unusual about an entry of `listRunEntries`. */
+    listEntryRemarks: ({ kind, answer }) =>
+      [
+        kind !== 'counted' && t(`evidence.kinds.${kind}`),
+        answer?.alert && formatAlertReason(answer),
+        ...(answer?.flags ?? []).map((flag) => t(`evidence.flags.${flag}`)),
+      ].filter(Boolean),
     formatResolution: ({ resolvedByUserName, resolvedAt }, timezone) =>
       t('alerts.resolvedBy', {
         name: formatPersonName(resolvedByUserName),
@@ -44,7 +55,7 @@ export default function createEvidenceFormatters(t, { formatDateTime, formatNumb
       if (answer.lat === null) return null;
       const location =
         answer.distanceM === null
-          ? formatCoordinates(answer)
+          ? t('evidence.coordinates', { coordinates: formatCoordinates(answer) })
           : t('evidence.distance', { distance: formatDistance(answer.distanceM) });
       return answer.accuracyM === null ? location : `${location} (±${formatDistance(answer.accuracyM)})`;
     },

@@ -4,8 +4,7 @@ import { queryRows } from '../../database/rows.js';
 export function listTaskReadings(client, { storeId, templateId, taskDefId, from, to, cursorValues, limit }) {
   return queryRows(
     client,
-    `SELECT a.id, a.run_id, a.value, a.out_of_range, a.answered_at, author.name AS by_user_name,
-       a.task -> 'min' AS min, a.task -> 'max' AS max, a.task -> 'unit' AS unit
+    `SELECT a.id, a.run_id, a.task, a.value, a.out_of_range, a.answered_at, author.name AS by_user_name
      FROM runs r
      JOIN answers a ON a.run_id = r.id
      JOIN users author ON author.id = a.by_user_id

@@ -7,6 +7,8 @@ import { getScopeParameters } from '../finance/sources';
 export const LIVE_POLLING = { pollIntervalMs: 30 * SECOND_MS };
 
 const PAGE_SIZE = 30;
+// Without `from`, GET /runs returns only a store's runs of today.
+const EARLIEST_DATE = '1970-01-01';
 
 function buildScopedSource(pathname, scope, parameters) {
   return { path: buildPath(pathname, { ...getScopeParameters(scope), ...parameters }), storeId: scope.storeId };
@@ -36,7 +38,8 @@ export function getRunDetailSource(runId) {
 
 /** Runs with their answers, newest first. `filter` holds query parameters of `GET /runs`. */
 export function getHistorySource(scope, filter) {
-  return { ...buildScopedSource('/runs', scope, { ...filter, include: 'answers', limit: PAGE_SIZE }), isPaged: true };
+  const parameters = { from: EARLIEST_DATE, ...filter, include: 'answers', limit: PAGE_SIZE };
+  return { ...buildScopedSource('/runs', scope, parameters), isPaged: true };
 }
 
 export function getReadingsSource({ storeId, templateId, taskDefId }, period) {

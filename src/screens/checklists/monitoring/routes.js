@@ -1,8 +1,12 @@
 import { MANAGER_ROLES } from '@prumo/domain/access';
 import AlertsScreen from './alerts/AlertsScreen';
 import ResolveAlertScreen from './alerts/ResolveAlertScreen';
+import ComparisonScreen from './comparison/ComparisonScreen';
 import StoreRunsScreen from './dashboard/StoreRunsScreen';
 import RunDetailScreen from './detail/RunDetailScreen';
+import HistoryScreen from './history/HistoryScreen';
+import ReadingsScreen from './readings/ReadingsScreen';
+import InspectionReportScreen from './report/InspectionReportScreen';
 
 const buildMenuRoute = (name, component, icon, labelKey) => ({
   name,
@@ -13,8 +17,12 @@ const buildMenuRoute = (name, component, icon, labelKey) => ({
 
 export default [
   buildMenuRoute('Alerts', AlertsScreen, 'alert-outline', 'alerts.title'),
+  buildMenuRoute('History', HistoryScreen, 'history', 'history.title'),
+  buildMenuRoute('Comparison', ComparisonScreen, 'poll', 'comparison.title'),
+  buildMenuRoute('InspectionReport', InspectionReportScreen, 'file-export-outline', 'inspection.title'),
   { name: 'StoreRuns', component: StoreRunsScreen, roles: MANAGER_ROLES },
   // A notification opens a run of any store, so these do not depend on the role in the active one.
   { name: 'RunDetail', component: RunDetailScreen },
+  { name: 'Readings', component: ReadingsScreen },
   { name: 'ResolveAlert', component: ResolveAlertScreen },
 ];

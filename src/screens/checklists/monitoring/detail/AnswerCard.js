@@ -7,6 +7,7 @@ import Evidence from '../../../../forms/Evidence';
 import useEvidenceFormatters from '../../../../hooks/useEvidenceFormatters';
 import AlertStatus from '../alerts/AlertStatus';
 import FlagBadge from '../FlagBadge';
+import ReadingsButton from '../readings/ReadingsButton';
 
 const KIND_ICONS = { replaced: 'history', conflicting: 'call-split' };
 
@@ -49,6 +50,7 @@ export default function AnswerCard({ run, answer, kind }) {
       {answer.alert && (
         <AlertStatus answer={answer} resolution={answer.alert} storeName={run.storeName} timezone={run.timezone} />
       )}
+      {answer.task.evidence === 'number' && <ReadingsButton run={run} task={answer.task} />}
     </Card>
   );
 }

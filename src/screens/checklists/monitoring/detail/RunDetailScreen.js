@@ -5,7 +5,10 @@ import Screen from '../../../../components/Screen';
 import SyncBanners from '../../../../components/SyncBanners';
 import useFormatters from '../../../../hooks/useFormatters';
 import useList from '../../../../hooks/useList';
+import { shareRunReport } from '../../../../state/monitoring/reportThunks';
 import { getRunDetailSource, LIVE_POLLING } from '../../../../state/monitoring/sources';
+import ReportProgress from '../report/ReportProgress';
+import useReportSharing from '../report/useReportSharing';
 import AnswerCard from './AnswerCard';
 import RunFacts from './RunFacts';
 import RunMap from './RunMap';
@@ -15,11 +18,18 @@ export default function RunDetailScreen({ route }) {
   const { t } = useTranslation();
   const { formatLongDate } = useFormatters();
   const detail = useList(getRunDetailSource(route.params.runId), LIVE_POLLING);
+  const [shareReport, progress] = useReportSharing(shareRunReport);
   const run = detail.document;
   const entries = run ? listRunEntries(run) : [];
 
   return (
-    <Screen title={run?.name ?? t('evidence.title')} subtitle={run && `${run.storeName} · ${formatLongDate(run.date)}`}>
+    <Screen
+      title={run?.name ?? t('evidence.title')}
+      subtitle={run && `${run.storeName} · ${formatLongDate(run.date)}`}
+      headerActions={
+        run ? [{ icon: 'share-variant-outline', label: t('common.share'), onPress: () => shareReport(run) }] : []
+      }
+    >
       <SyncBanners />
       <CardList
         list={detail}
@@ -36,6 +46,7 @@ export default function RunDetailScreen({ route }) {
           answer ? <AnswerCard run={run} answer={answer} kind={kind} /> : <UnansweredCard task={task} />
         }
       />
+      <ReportProgress progress={progress} />
     </Screen>
   );
 }

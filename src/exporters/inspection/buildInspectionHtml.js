@@ -1,0 +1,73 @@
+import markup from './markup';
+import renderSummary from './renderSummary';
+import renderTable, { renderLines, renderRow } from './renderTable';
+import reportStyles from './reportStyles';
+
+const RECORD_COLUMN_WIDTHS = { task: 25, answer: 15, range: 13, author: 14, time: 11, remarks: 22 };
+
+function renderHeader({ store, period, issuerName, issuedAt }, { t, formatters }) {
+  const { formatDate, formatDateTime, formatTaxId } = formatters;
+  const storeParts = [store.companyName, store.name, store.taxId && `CNPJ ${formatTaxId(store.taxId)}`];
+  const issue = { name: issuerName, time: formatDateTime(issuedAt, store.timezone) };
+  return markup`<header>
+<h1>${t('inspection.title')}</h1>
+<p class="store"><b>${storeParts.filter(Boolean).join(' · ')}</b></p>
+<p class="store">${t('history.dateRange', { from: formatDate(period.from), to: formatDate(period.to) })}</p>
+<small>${t('inspection.issuedBy', issue)}</small>
+</header>`;
+}
+
+function renderRun(run, thumbnails, { t, formatters }) {
+  const formatInstant = (instant) => instant && formatters.formatRunInstant(instant, run);
+  const status = [run.statusText, formatInstant(run.finishedAt)].filter(Boolean).join(': ');
+  const rows = run.rows.map((row) => {
+    const photo = thumbnails?.has(row.photoKey) && markup`<img alt="" src="${thumbnails.get(row.photoKey)}">`;
+    const cells = [
+      row.taskTitle,
+      [row.valueText, photo],
+      formatters.formatRange(row),
+      row.author,
+      formatInstant(row.answeredAt),
+      renderLines(
+        row.remarks && markup`<b>${row.remarks}</b>`,
+        row.isFlagged && row.location,
+        row.isFlagged && `${t('inspection.columns.receivedAt')} ${formatInstant(row.receivedAt)}`,
+        row.note,
+      ),
+    ];
+    return renderRow(cells, row.hasAlert && 'alert');
+  });
+  const title = markup`${run.name} <small>${run.window} · ${run.person} · ${status}</small>`;
+  return renderTable({ title, widthsByColumn: RECORD_COLUMN_WIDTHS, rows }, t);
+}
+
+function renderRecords({ runs, thumbnails }, localization) {
+  const { t, formatters } = localization;
+  const answeredRuns = runs.filter((run) => run.rows.some((row) => row.answeredAt));
+  if (answeredRuns.length === 0) return null;
+
+  const photoCount = new Set(runs.flatMap((run) => run.rows.flatMap((row) => row.photoKey ?? []))).size;
+  const omitsPhotos = Boolean(thumbnails) && thumbnails.size < photoCount;
+  return [
+    markup`<h2>${t('inspection.records')}</h2>`,
+    omitsPhotos && markup`<small>${t('inspection.photosOmitted', { shownCount: thumbnails.size, photoCount })}</small>`,
+    answeredRuns.map((run, index) => [
+      run.date !== answeredRuns[index - 1]?.date && markup`<h3>${formatters.formatFullDate(run.date)}</h3>`,
+      renderRun(run, thumbnails, localization),
+    ]),
+  ];
+}
+
+/**
+ * Returns the HTML of the inspection report. `report` is `{store, period, runs, thumbnails, issuerName, issuedAt}`,
+ * with `runs` from `describeRun`, oldest first, and `thumbnails` a Map from photo key to data URI, or null.
+ */
+export default function buildInspectionHtml(report, localization) {
+  return markup`<!doctype html>
+<html><head><meta charset="utf-8"><title>${localization.t('inspection.title')} · ${report.store.name}</title>
+<style>${reportStyles}</style></head><body>
+${renderHeader(report, localization)}
+${renderSummary(report.runs, localization)}
+${renderRecords(report, localization)}
+</body></html>`.text;
+}

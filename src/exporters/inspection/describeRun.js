@@ -1,0 +1,46 @@
+import { listRunEntries } from '@prumo/domain/monitoring';
+
+function describeAnswer(answer, run, formatters) {
+  const { task, alert } = answer;
+  return {
+    value: answer.value,
+    valueText: formatters.formatAnswerValue(task, answer),
+    author: formatters.formatPersonName(answer.byUserName),
+    answeredAt: answer.answeredAt,
+    receivedAt: answer.receivedAt,
+    location: formatters.formatAnswerLocation(answer),
+    note: answer.note,
+    photoKey: answer.photoKey,
+    isFlagged: answer.flags.length > 0,
+    hasAlert: Boolean(alert),
+    resolution: alert?.resolvedAt && `${alert.resolutionNote} (${formatters.formatResolution(alert, run.timezone)})`,
+  };
+}
+
+/**
+ * Reduces a run with its answers to what the PDF and the CSV print, so that a long period fits in a phone's memory.
+ * `rows` has one element per entry of `listRunEntries`.
+ */
+export default function describeRun(run, { t, formatters }) {
+  const { date, timezone, name, status, finishedAt, finishedLate } = run;
+  return {
+    date,
+    timezone,
+    name,
+    status,
+    finishedAt,
+    finishedLate,
+    statusText: t(finishedLate ? 'inspection.doneLate' : `runStatus.${status}`),
+    person: formatters.formatRunPerson(run),
+    window: formatters.formatRunWindow(run),
+    progress: t('evidence.answeredCount', { answeredCount: run.answeredCount, taskCount: run.taskCount }),
+    rows: listRunEntries(run).map((entry) => ({
+      taskTitle: entry.task.title,
+      unit: entry.task.unit,
+      min: entry.task.min,
+      max: entry.task.max,
+      remarks: formatters.listEntryRemarks(entry).join(', '),
+      ...(entry.answer && describeAnswer(entry.answer, run, formatters)),
+    })),
+  };
+}

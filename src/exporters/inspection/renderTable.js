@@ -1,0 +1,23 @@
+import markup from './markup';
+
+/**
+ * Renders `rows`, which are `<tr>` markup. `widthsByColumn` maps the keys of `inspection.columns` to percentages.
+ * A table with a `title` is kept on one page if it fits, and otherwise repeats the title on each.
+ */
+export default function renderTable({ title, widthsByColumn, rows }, t) {
+  const columns = Object.keys(widthsByColumn);
+  return markup`<table class="${title && 'run'}">
+${columns.map((column) => markup`<col style="width:${widthsByColumn[column]}%">`)}
+<thead>${title && markup`<tr><th class="title" colspan="${columns.length}">${title}</th></tr>`}
+<tr>${columns.map((column) => markup`<th>${t(`inspection.columns.${column}`)}</th>`)}</tr></thead>
+<tbody>${rows}</tbody></table>`;
+}
+
+export function renderRow(cells, className) {
+  return markup`<tr class="${className}">${cells.map((cell) => markup`<td>${cell}</td>`)}</tr>`;
+}
+
+/** Renders each of `lines` that is not empty as a paragraph. */
+export function renderLines(...lines) {
+  return lines.filter(Boolean).map((line) => markup`<p>${line}</p>`);
+}

@@ -1,0 +1,28 @@
+import { THEMES } from '../../theme';
+import markup from './markup';
+
+const { colors } = THEMES.light;
+
+export default markup`
+  @page { size: A4; margin: 36pt; @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt sans-serif; } }
+  body { margin: 0; font: 8.5pt/1.35 sans-serif; color: ${colors.text}; overflow-wrap: anywhere;
+    -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+  header { padding-bottom: 6pt; border-bottom: 2pt solid ${colors.headerStart}; }
+  h1, h2, h3, p { margin: 0; }
+  h1 { font-size: 18pt; color: ${colors.primary}; }
+  h2 { margin: 14pt 0 4pt; font-size: 12pt; color: ${colors.primary}; break-after: avoid; }
+  h3 { margin: 10pt 0 3pt; font-size: 10pt; break-after: avoid; }
+  small { font-size: 8pt; font-weight: normal; color: ${colors.secondaryText}; }
+  table { width: 100%; margin-bottom: 6pt; border-collapse: collapse; table-layout: fixed; }
+  tr, table.run { break-inside: avoid; }
+  th, td { padding: 2pt 4pt; border-bottom: 0.5pt solid ${colors.border}; text-align: left; vertical-align: top; }
+  th { font-size: 7.5pt; color: ${colors.secondaryText}; }
+  th.title { font-size: 9pt; color: ${colors.text}; background: ${colors.surface}; }
+  .store { font-size: 11pt; }
+  .figures { margin-top: 8pt; }
+  .figures td { padding: 5pt 2pt; border: 0.5pt solid ${colors.border}; text-align: center; }
+  .figures b { display: block; font-size: 15pt; }
+  .alert { background: ${colors.dangerSurface}; }
+  .danger { font-weight: bold; color: ${colors.danger}; }
+  img { display: block; max-width: 100%; max-height: 72pt; margin-top: 2pt; }
+`;

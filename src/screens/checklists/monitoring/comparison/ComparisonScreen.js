@@ -1,0 +1,64 @@
+import { COMPARISON_DAY_COUNTS } from '@prumo/domain/monitoring';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../../../components/AppText';
+import CardList from '../../../../components/CardList';
+import ChipRow from '../../../../components/ChipRow';
+import EmptyState from '../../../../components/EmptyState';
+import Screen from '../../../../components/Screen';
+import SyncBanners from '../../../../components/SyncBanners';
+import useFormatters from '../../../../hooks/useFormatters';
+import useList from '../../../../hooks/useList';
+import { getComparisonSource } from '../../../../state/monitoring/sources';
+import DayCountChips from '../DayCountChips';
+import StoreFilterChip from '../StoreFilterChip';
+import useCompanyStores from '../useCompanyStores';
+import OutcomeCard from './OutcomeCard';
+
+const GROUPINGS = ['stores', 'people'];
+
+export default function ComparisonScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { formatPersonName } = useFormatters();
+  const stores = useCompanyStores();
+  const [grouping, setGrouping] = useState(GROUPINGS[0]);
+  const [dayCount, setDayCount] = useState(COMPARISON_DAY_COUNTS[0]);
+  const [storeId, setStoreId] = useState(null);
+  const comparison = useList(getComparisonSource({ storeId, companyId: stores[0].companyId }, dayCount));
+  const rows = comparison.document?.[grouping] ?? [];
+  const findStore = (id) => stores.find((store) => store.id === id);
+
+  function openHistory(row) {
+    const filter = { period: { dayCount }, userId: row.userId ?? null };
+    navigation.navigate('History', { store: findStore(row.storeId ?? storeId), filter });
+  }
+
+  const header = (
+    <>
+      <ChipRow
+        options={GROUPINGS.map((value) => ({ value, label: t(`comparison.groupings.${value}`) }))}
+        value={grouping}
+        onChange={setGrouping}
+      />
+      <DayCountChips dayCounts={COMPARISON_DAY_COUNTS} value={dayCount} onChange={setDayCount}>
+        <StoreFilterChip stores={stores} value={storeId} onChange={setStoreId} />
+      </DayCountChips>
+    </>
+  );
+
+  return (
+    <Screen title={t('comparison.title')} subtitle={findStore(storeId)?.name ?? t('common.allStores')}>
+      <SyncBanners />
+      <CardList
+        list={comparison}
+        items={rows.map((row) => ({ ...row, id: row.storeId ?? row.userId }))}
+        header={header}
+        footer={rows.length > 0 && <AppText variant="caption">{t(`comparison.explanations.${grouping}`)}</AppText>}
+        renderItem={(row) => (
+          <OutcomeCard title={formatPersonName(row.name)} outcomes={row} onPress={() => openHistory(row)} />
+        )}
+        emptyState={<EmptyState icon="poll" title={t('comparison.empty')} message={t('comparison.emptyMessage')} />}
+      />
+    </Screen>
+  );
+}

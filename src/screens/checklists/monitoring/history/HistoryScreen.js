@@ -1,0 +1,91 @@
+import { getRecentPeriod } from '@prumo/domain/monitoring';
+import { getLocalDate } from '@prumo/domain/time';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import CardList from '../../../../components/CardList';
+import EmptyState from '../../../../components/EmptyState';
+import Screen from '../../../../components/Screen';
+import SyncBanners from '../../../../components/SyncBanners';
+import useDebouncedValue from '../../../../hooks/useDebouncedValue';
+import useEvidenceFormatters from '../../../../hooks/useEvidenceFormatters';
+import useList from '../../../../hooks/useList';
+import useNow from '../../../../hooks/useNow';
+import { getHistorySource } from '../../../../state/monitoring/sources';
+import useCompanyStores from '../useCompanyStores';
+import HistoryFilters from './HistoryFilters';
+import HistoryRunCard from './HistoryRunCard';
+
+const SEARCH_DEBOUNCE_MS = 400;
+const DEFAULT_PERIOD = { dayCount: 7 };
+const EMPTY_FILTER = { period: null, storeId: null, userId: null, status: null, flag: null, search: '' };
+
+/** The route parameter `store`, which can be a deleted store, and the fields of `filter` preset the filters. */
+export default function HistoryScreen({ navigation, route }) {
+  const { store: initialStore, filter: initialFilter } = route.params ?? {};
+  const { t } = useTranslation();
+  const { formatFullDate, formatLongDate } = useEvidenceFormatters();
+  const now = useNow();
+  const stores = useCompanyStores(initialStore);
+  const [filter, setFilter] = useState({
+    ...EMPTY_FILTER,
+    period: DEFAULT_PERIOD,
+    storeId: initialStore?.id ?? null,
+    ...initialFilter,
+  });
+  const [expandedRunIds, setExpandedRunIds] = useState({});
+
+  const { period, storeId, userId, status, flag } = filter;
+  const { companyId } = stores[0];
+  const store = stores.find(({ id }) => id === storeId);
+  const timezones = new Set((store ? [store] : stores).map(({ timezone }) => timezone));
+  const today = [...timezones]
+    .map((timezone) => getLocalDate(now, timezone))
+    .sort()
+    .pop();
+  const dates = period?.dayCount ? getRecentPeriod(today, period.dayCount) : period;
+  const search = useDebouncedValue(filter.search.trim(), SEARCH_DEBOUNCE_MS);
+  const runs = useList(getHistorySource({ storeId, companyId }, { ...dates, userId, status, flag, search }));
+
+  const formatHeading = (date) => (date.slice(0, 4) === today.slice(0, 4) ? formatLongDate : formatFullDate)(date);
+  const items = runs.records.flatMap((run, index) =>
+    run.date === runs.records[index - 1]?.date ? run : [{ sectionTitle: formatHeading(run.date) }, run],
+  );
+  const openReport = () => navigation.navigate('InspectionReport', { store: store ?? initialStore, period: dates });
+  const isFiltered = Boolean(period || userId || status || flag || search);
+
+  return (
+    <Screen
+      title={t('history.title')}
+      subtitle={store?.name ?? t('common.allStores')}
+      headerActions={[{ icon: 'file-export-outline', label: t('inspection.title'), onPress: openReport }]}
+    >
+      <SyncBanners />
+      <HistoryFilters
+        stores={stores}
+        filter={filter}
+        dates={dates}
+        onChange={(fields) => setFilter({ ...filter, ...fields })}
+      />
+      <CardList
+        list={runs}
+        items={items}
+        renderItem={(run) => (
+          <HistoryRunCard
+            run={run}
+            isExpanded={Boolean(expandedRunIds[run.id])}
+            onToggle={() => setExpandedRunIds((runIds) => ({ ...runIds, [run.id]: !runIds[run.id] }))}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon="history"
+            title={t('history.empty')}
+            message={t(isFiltered ? 'history.noMatchMessage' : 'history.emptyMessage')}
+            actionLabel={t('history.clearFilters')}
+            onAction={isFiltered ? () => setFilter({ ...EMPTY_FILTER, storeId }) : null}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import {
+  countPeriodDays,
+  getRecentPeriod,
+  MAX_REPORT_PHOTO_COUNT,
+  REPORT_FORMATS,
+  reportOptionsSchema,
+} from '@prumo/domain/monitoring';
+import { getLocalDate } from '@prumo/domain/time';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../../components/Button';
+import ChipsField from '../../../../components/fields/ChipsField';
+import FormField from '../../../../components/fields/FormField';
+import SelectField from '../../../../components/fields/SelectField';
+import SwitchField from '../../../../components/fields/SwitchField';
+import Screen from '../../../../components/Screen';
+import ScrollContent from '../../../../components/ScrollContent';
+import SyncBanners from '../../../../components/SyncBanners';
+import useActiveStore from '../../../../hooks/useActiveStore';
+import useNow from '../../../../hooks/useNow';
+import useSchemaForm from '../../../../hooks/useSchemaForm';
+import { sharePeriodReport } from '../../../../state/monitoring/reportThunks';
+import DayCountChips from '../DayCountChips';
+import PeriodFields from '../PeriodFields';
+import useCompanyStores from '../useCompanyStores';
+import ReportProgress from './ReportProgress';
+import useReportSharing from './useReportSharing';
+
+const DAY_COUNTS = [7, 30, 90, 180];
+const DEFAULT_DAY_COUNT = 30;
+
+/** The route parameters `store`, which can be a deleted store, and `period` preset the form. */
+export default function InspectionReportScreen({ route }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const activeStore = useActiveStore();
+  const initialStore = route.params?.store ?? activeStore;
+  const stores = useCompanyStores(initialStore);
+  const [shareReport, progress] = useReportSharing(sharePeriodReport);
+  const form = useSchemaForm(reportOptionsSchema, {
+    ...(route.params?.period ?? getRecentPeriod(getLocalDate(now, initialStore.timezone), DEFAULT_DAY_COUNT)),
+    storeId: initialStore.id,
+    format: 'pdf',
+    includesPhotos: false,
+  });
+  const { storeId, format, includesPhotos, ...period } = useWatch({ control: form.control });
+  const store = stores.find(({ id }) => id === storeId) ?? initialStore;
+  const today = getLocalDate(now, store.timezone);
+
+  const selectDayCount = (dayCount) => form.reset({ ...form.getValues(), ...getRecentPeriod(today, dayCount) });
+  const submitForm = form.handleSubmit(() => shareReport({ store, period, format, includesPhotos }));
+
+  return (
+    <Screen
+      title={t('inspection.title')}
+      subtitle={store.name}
+      mainAction={<Button icon="share-variant-outline" label={t('inspection.share')} onPress={submitForm} />}
+    >
+      <SyncBanners />
+      <ScrollContent>
+        {stores.length > 1 && (
+          <FormField
+            form={form}
+            name="storeId"
+            component={SelectField}
+            label={t('common.store')}
+            options={stores.map(({ id, name }) => ({ value: id, label: name }))}
+          />
+        )}
+        <DayCountChips
+          dayCounts={DAY_COUNTS}
+          value={period.to === today ? countPeriodDays(period) : null}
+          onChange={selectDayCount}
+        />
+        <PeriodFields form={form} />
+        <FormField
+          form={form}
+          name="format"
+          component={ChipsField}
+          label={t('inspection.format')}
+          hint={t(`inspection.formatHints.${format}`)}
+          options={REPORT_FORMATS.map((value) => ({ value, label: t(`inspection.formats.${value}`) }))}
+        />
+        {format === 'pdf' && (
+          <FormField
+            form={form}
+            name="includesPhotos"
+            component={SwitchField}
+            label={t('inspection.includePhotos')}
+            hint={t('inspection.includePhotosHint', { limit: MAX_REPORT_PHOTO_COUNT })}
+          />
+        )}
+      </ScrollContent>
+      <ReportProgress progress={progress} />
+    </Screen>
+  );
+}

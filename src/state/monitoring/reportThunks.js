@@ -1,0 +1,86 @@
+// `localization` is `{t, formatters}`, with the formatters of `useEvidenceFormatters`.
+// `onProgress({stage, doneCount, totalCount})` reports the stages records, photos and file.
+// Once `signal` is aborted, no further request is made and nothing is shared.
+import { countPeriodDays, MAX_THUMBNAILS_PER_REQUEST, selectReportPhotoKeys } from '@prumo/domain/monitoring';
+import buildInspectionCsv from '../../exporters/inspection/buildInspectionCsv';
+import buildInspectionHtml from '../../exporters/inspection/buildInspectionHtml';
+import describeRun from '../../exporters/inspection/describeRun';
+import AppError from '../../utils/AppError';
+import buildPath from '../../utils/buildPath';
+import { fetchRecords } from '../lists/thunks';
+import { selectStore, selectUser } from '../scope/selectors';
+import { getHistorySource } from './sources';
+
+/** Returns the period's described runs, oldest first. Only one page of full responses is in memory at a time. */
+async function fetchDescribedRuns(api, { store, period }, { localization, onProgress, signal }) {
+  const source = getHistorySource({ storeId: store.id }, period);
+  const runs = [];
+  let cursor = null;
+  do {
+    const doneCount = runs.length > 0 ? countPeriodDays({ from: runs.at(-1).date, to: period.to }) : 0;
+    onProgress({ stage: 'records', doneCount, totalCount: countPeriodDays(period) });
+    const page = await fetchRecords(api, source, cursor);
+    runs.push(...page.records.map((run) => describeRun(run, localization)));
+    cursor = page.nextCursor;
+  } while (cursor && !signal.aborted);
+  return runs.reverse();
+}
+
+async function fetchThumbnails(api, { store, runs }, { onProgress, signal }) {
+  const photoKeys = selectReportPhotoKeys(runs.flatMap((run) => run.rows));
+  const thumbnails = new Map();
+  for (let index = 0; index < photoKeys.length && !signal.aborted; index += MAX_THUMBNAILS_PER_REQUEST) {
+    onProgress({ stage: 'photos', doneCount: index, totalCount: photoKeys.length });
+    const batch = photoKeys.slice(index, index + MAX_THUMBNAILS_PER_REQUEST);
+    const { items } = await api.get(buildPath('/thumbnails', { store: store.id, photoKeys: batch.join(',') }));
+    items.forEach(({ photoKey, dataUri }) => thumbnails.set(photoKey, dataUri));
+  }
+  return thumbnails;
+}
+
+function shareRuns({ format, includesPhotos, ...report }, controls) {
+  return async (dispatch, getState, { adapters, api, clock }) => {
+    const { localization, onProgress, signal } = controls;
+    const thumbnails = format === 'pdf' && includesPhotos ? await fetchThumbnails(api, report, controls) : null;
+    onProgress({ stage: 'file', doneCount: 1, totalCount: 1 });
+    // Building the file blocks the JavaScript thread, so let the stage render first.
+    await new Promise((resolve) => adapters.clock.setTimeout(resolve, 0));
+    if (signal.aborted) return;
+
+    const fileName = `${localization.t('inspection.fileName', { store: report.store.name, ...report.period })}.${format}`;
+    if (format === 'csv') {
+      await adapters.sharing.shareFile({
+        fileName,
+        mimeType: 'text/csv',
+        text: buildInspectionCsv(report, localization),
+      });
+      return;
+    }
+    const issue = { issuerName: selectUser(getState()).name, issuedAt: clock.now() };
+    const html = buildInspectionHtml({ ...report, ...issue, thumbnails }, localization);
+    await adapters.sharing.sharePdf({ fileName, html });
+  };
+}
+
+/** Shares the inspection report of `options`: `{store, period, format, includesPhotos}`. */
+export function sharePeriodReport(options, controls) {
+  return async (dispatch, getState, { api }) => {
+    const runs = await fetchDescribedRuns(api, options, controls);
+    if (runs.length === 0) throw new AppError('empty_period', `Store ${options.store.id} has no run in the period`);
+    await dispatch(shareRuns({ ...options, runs }, controls));
+  };
+}
+
+/** Shares the PDF of one `run`, with its photos. */
+export function shareRunReport(run, controls) {
+  return (dispatch, getState) => {
+    const store = selectStore(getState(), run.storeId) ?? {
+      id: run.storeId,
+      name: run.storeName,
+      timezone: run.timezone,
+    };
+    const runs = [describeRun(run, controls.localization)];
+    const period = { from: run.date, to: run.date };
+    return dispatch(shareRuns({ store, period, runs, format: 'pdf', includesPhotos: true }, controls));
+  };
+}
