@@ -62,12 +62,12 @@ function shareRuns({ format, includesPhotos, ...report }, controls) {
   };
 }
 
-/** Shares the inspection report of `options`: `{store, period, format, includesPhotos}`. */
-export function sharePeriodReport(options, controls) {
+export function sharePeriodReport({ store, from, to, format, includesPhotos }, controls) {
   return async (dispatch, getState, { api }) => {
-    const runs = await fetchDescribedRuns(api, options, controls);
-    if (runs.length === 0) throw new AppError('empty_period', `Store ${options.store.id} has no run in the period`);
-    await dispatch(shareRuns({ ...options, runs }, controls));
+    const period = { from, to };
+    const runs = await fetchDescribedRuns(api, { store, period }, controls);
+    if (runs.length === 0) throw new AppError('empty_period', `Store ${store.id} has no run from ${from} to ${to}`);
+    await dispatch(shareRuns({ store, period, runs, format, includesPhotos }, controls));
   };
 }
 

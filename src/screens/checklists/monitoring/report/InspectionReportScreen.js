@@ -43,12 +43,12 @@ export default function InspectionReportScreen({ route }) {
     format: 'pdf',
     includesPhotos: false,
   });
-  const { storeId, format, includesPhotos, ...period } = useWatch({ control: form.control });
+  const { storeId, format, from, to } = useWatch({ control: form.control });
   const store = stores.find(({ id }) => id === storeId) ?? initialStore;
   const today = getLocalDate(now, store.timezone);
 
   const selectDayCount = (dayCount) => form.reset({ ...form.getValues(), ...getRecentPeriod(today, dayCount) });
-  const submitForm = form.handleSubmit(() => shareReport({ store, period, format, includesPhotos }));
+  const submitForm = form.handleSubmit((options) => shareReport({ ...options, store }));
 
   return (
     <Screen
@@ -69,7 +69,7 @@ export default function InspectionReportScreen({ route }) {
         )}
         <DayCountChips
           dayCounts={DAY_COUNTS}
-          value={period.to === today ? countPeriodDays(period) : null}
+          value={to === today ? countPeriodDays({ from, to }) : null}
           onChange={selectDayCount}
         />
         <PeriodFields form={form} />

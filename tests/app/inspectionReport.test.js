@@ -1,0 +1,116 @@
+import { addDays } from '@prumo/domain/time';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { NUMBER_TASK, uploadPhoto } from '../../dev/demo/checklists';
+import { createScheduledChecklist } from '../support/checklists';
+import { finishRunAt } from '../support/runHistory';
+import { createTeam } from '../support/team';
+import { setUpServer } from './support/server';
+import { launchSignedInApp, pressControl } from './support/ui';
+
+const server = setUpServer();
+
+async function openReportForm({ manager, store }) {
+  const phone = await launchSignedInApp(server, manager, store);
+  await pressControl('More');
+  await pressControl('Inspection report');
+  return phone;
+}
+
+async function shareReport(phone) {
+  await pressControl('Create and share');
+  await waitFor(() => expect(phone.adapters.sharing.sharedItems).toHaveLength(1));
+  return phone.adapters.sharing.sharedItems[0];
+}
+
+/** Monday's reading is out of range and resolved, and Tuesday's run is missed. Each text is `userText` if given. */
+async function createFreezerHistory(userText) {
+  const tasks = [{ ...NUMBER_TASK, title: userText ?? 'Freezer', min: -25, max: -18 }];
+  const checklist = await createScheduledChecklist(server, { tasks, weekdays: [1, 2] });
+  await server.setTime('2026-03-04T09:00:00-03:00');
+  const run = await finishRunAt(checklist, '2026-03-02T08:30', { value: -12.5, note: userText ?? 'Porta aberta' });
+  await checklist.manager.post(`/alerts/${run.answers[0].id}/resolve`, { note: userText ?? 'Borracha trocada' });
+  await server.runJobs();
+  return checklist;
+}
+
+const getPlainText = (html) => html.replace(/(<[^>]*>|\s)+/g, ' ');
+
+test('the PDF lists an alert with its author, limits, corrective action and resolution', async () => {
+  const { html } = await shareReport(await openReportForm(await createFreezerHistory()));
+
+  expect(getPlainText(html)).toContain(
+    '2026-03-02 08:30 Ana Souza Freezer Abertura −12.5 °C −25 to −18 °C Porta aberta Borracha trocada (Resolved by Marcos Lima',
+  );
+});
+
+test('the PDF lists missed runs', async () => {
+  const { html } = await shareReport(await openReportForm(await createFreezerHistory()));
+
+  expect(getPlainText(html)).toMatch(/Missed checklists .* 2026-03-03 Abertura 08:00 to 10:00 Ana Souza 0 of 1/);
+});
+
+test("the PDF escapes users' text", async () => {
+  const { html } = await shareReport(await openReportForm(await createFreezerHistory('<i>A & B</i>')));
+
+  expect(html).toContain('&lt;i&gt;A &amp; B&lt;/i&gt;');
+  expect(html).not.toContain('<i>');
+});
+
+test('the CSV has one line per task, with readings and limits as Brazilian numbers', async () => {
+  const phone = await openReportForm(await createFreezerHistory());
+  await pressControl('Spreadsheet (CSV)');
+
+  const { fileName, text } = await shareReport(phone);
+
+  expect(fileName).toBe('inspection-Centro-2026-02-03-2026-03-04.csv');
+  expect(text.split('\r\n').slice(1)).toEqual([
+    expect.stringContaining(';Done;Ana Souza;2026-03-02 08:30;Freezer;-12,5;°C;-25;-18;Ana Souza;2026-03-02 08:30;'),
+    'Centro;2026-03-03;Abertura;08:00 to 10:00;Missed;Ana Souza;;Freezer;;°C;-25;-18;;;;;;Not answered;;',
+  ]);
+});
+
+test('a period without runs shows a message instead of an empty report', async () => {
+  await openReportForm(await createTeam(server));
+
+  await pressControl('Create and share');
+
+  expect(await screen.findByText(/This store has no checklists in this period/)).toBeOnTheScreen();
+});
+
+test('a report of 180 days holds every reading and thumbnail', async () => {
+  const checklist = await createScheduledChecklist(server);
+  await server.setTime('2026-08-28T12:00:00-03:00');
+  const picture = { create: { width: 8, height: 8, channels: 3, background: 'white' } };
+  const bytes = await globalThis.nodeHost.sharp(picture).jpeg().toBuffer();
+  for (let dayIndex = 0; dayIndex < 180; dayIndex += 1) {
+    const photoKey = dayIndex % 4 === 0 ? await uploadPhoto(checklist.staff, checklist.store, bytes) : null;
+    await finishRunAt(checklist, `${addDays('2026-03-02', dayIndex)}T09:00`, { value: 3.5, photoKey });
+  }
+  const phone = await openReportForm(checklist);
+  await pressControl('180 days');
+  fireEvent(screen.getByLabelText('Include photo thumbnails'), 'valueChange', true);
+
+  const { html } = await shareReport(phone);
+
+  expect(html.match(/3\.5\s°C/g)).toHaveLength(180);
+  expect(html.match(/<img /g)).toHaveLength(45);
+});
+
+test('a report shows its progress, and shares nothing when a later page fails', async () => {
+  const checklist = await createScheduledChecklist(server);
+  await server.setTime('2026-05-30T12:00:00-03:00');
+  await server.runJobs();
+  const phone = await openReportForm(checklist);
+  let failRequest;
+  phone.adapters.http.setInterceptor((url, init, sendRequest) =>
+    url.includes('cursor=') ? new Promise((resolve, reject) => (failRequest = reject)) : sendRequest(),
+  );
+  await pressControl('90 days');
+
+  await pressControl('Create and share');
+  await screen.findByText('Loading records… 33%');
+  failRequest(new TypeError('Network request failed'));
+
+  expect(await screen.findByText(/Could not reach the server/)).toBeOnTheScreen();
+  expect(phone.adapters.sharing.sharedItems).toEqual([]);
+});

@@ -1,0 +1,141 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { CHECK_TASK, NUMBER_TASK, PHOTO_TASK, uploadPhoto } from '../../dev/demo/checklists';
+import { drawKitchenPicture } from '../../dev/fakes/kitchenPicture';
+import { createScheduledChecklist } from '../support/checklists';
+import { createTeam } from '../support/team';
+import { setUpServer } from './support/server';
+import { fillField, launchSignedInApp, pressControl } from './support/ui';
+
+const server = setUpServer();
+const POSITION = { lat: -23.56, lng: -46.63, accuracyM: 12 };
+
+function sendAnswers({ staff, runId, buildFirstAnswer }, ...answerFields) {
+  return staff.post(`/runs/${runId}/answers`, { answers: answerFields.map(buildFirstAnswer) });
+}
+
+async function openStoreRuns({ manager, store }) {
+  const phone = await launchSignedInApp(server, manager, store);
+  await pressControl('Centro');
+  await screen.findByText('Abertura');
+  return phone;
+}
+
+async function openRunDetail(checklist) {
+  await openStoreRuns(checklist);
+  await pressControl('Abertura');
+  await screen.findByText(/Assigned to Ana Souza/);
+}
+
+test('a store without runs shows "0 runs" and the next step', async () => {
+  const { manager, store } = await createTeam(server);
+
+  await launchSignedInApp(server, manager, store);
+
+  expect(await screen.findByText('0 runs')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Create the first checklist')).toBeOnTheScreen();
+});
+
+test('choosing a store in the header shows only that store', async () => {
+  const { owner, otherStore } = await createScheduledChecklist(server);
+  await launchSignedInApp(server, owner, otherStore);
+
+  await pressControl('Switch store');
+  await screen.findByText(/Grupo Tempero/);
+  await pressControl('Centro');
+
+  expect(await screen.findByText('Abertura')).toBeOnTheScreen();
+  expect(screen.queryByText('Manaus')).toBeNull();
+});
+
+test('an alert resolved offline reaches the server after reconnecting', async () => {
+  const checklist = await createScheduledChecklist(server);
+  await sendAnswers(checklist, { value: 9 });
+  const phone = await openStoreRuns(checklist);
+  await pressControl('Resolve');
+  phone.adapters.connectivity.setOnline(false);
+
+  await fillField('How was it resolved?', 'Termostato trocado');
+  await pressControl('Mark as resolved');
+  await screen.findByText('Not sent');
+  phone.adapters.connectivity.setOnline(true);
+
+  await waitFor(() => expect(screen.queryByText('9 °C')).toBeNull());
+  const { items } = await checklist.manager.get('/alerts?status=resolved');
+  expect(items[0].resolutionNote).toBe('Termostato trocado');
+});
+
+test('resolving an alert requires a note', async () => {
+  const checklist = await createScheduledChecklist(server);
+  await sendAnswers(checklist, { value: 9 });
+  await openRunDetail(checklist);
+
+  await pressControl('Resolve');
+  await pressControl('Mark as resolved');
+
+  expect(await screen.findByText('Fill in this field.')).toBeOnTheScreen();
+});
+
+test('run detail shows replaced answers and unanswered tasks', async () => {
+  const checklist = await createScheduledChecklist(server, { tasks: [NUMBER_TASK, CHECK_TASK] });
+  await sendAnswers(checklist, { value: 9 }, { value: 4 });
+
+  await openRunDetail(checklist);
+
+  for (const text of ['4 °C', '9 °C', 'Replaced answer', 'Gás conferido', 'Not answered']) {
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  }
+});
+
+test('run detail shows the flag, distance and map of an answer given away from the store', async () => {
+  const checklist = await createScheduledChecklist(server);
+  const { owner, store } = checklist;
+  await owner.put(`/stores/${store.id}`, { ...store, lat: -23.55, lng: -46.63, radiusM: 100 });
+  await sendAnswers(checklist, { value: 4, ...POSITION });
+
+  await openRunDetail(checklist);
+
+  expect(await screen.findByText('1.1 km from the store (±12 m)')).toBeOnTheScreen();
+  expect(screen.getByText(/The phone was outside the store's area/)).toBeOnTheScreen();
+  expect(screen.getByTestId('map')).toBeOnTheScreen();
+});
+
+test('run detail shows coordinates in a build without a map', async () => {
+  const checklist = await createScheduledChecklist(server);
+  await sendAnswers(checklist, { value: 4, ...POSITION });
+  const phone = await openStoreRuns(checklist);
+  phone.adapters.map.PinMap = null;
+
+  await pressControl('Abertura');
+
+  expect(await screen.findByText('Geladeira 1: -23.56000, -46.63000')).toBeOnTheScreen();
+});
+
+test('a thumbnail opens the full photo without a disk cache', async () => {
+  const checklist = await createScheduledChecklist(server, { tasks: [PHOTO_TASK] });
+  const bytes = await globalThis.nodeHost
+    .sharp(Buffer.from(drawKitchenPicture(1)))
+    .jpeg()
+    .toBuffer();
+  const photoKey = await uploadPhoto(checklist.staff, checklist.store, bytes);
+  await sendAnswers(checklist, { photoKey });
+  await openRunDetail(checklist);
+
+  await pressControl('Open photo: Bancadas higienizadas');
+
+  expect((await screen.findByLabelText('Photo: Bancadas higienizadas')).props).toMatchObject({
+    cachePolicy: 'memory',
+    source: [{ uri: `${server.apiUrl}/media/${photoKey}` }],
+  });
+});
+
+test("a reading opens the chart of its task's readings and limits", async () => {
+  const checklist = await createScheduledChecklist(server, { tasks: [{ ...NUMBER_TASK, min: -25, max: -18 }] });
+  await sendAnswers(checklist, { value: -12.5 }, { value: -20 });
+  await openRunDetail(checklist);
+
+  await pressControl('Readings over time');
+
+  expect(await screen.findByLabelText('Chart of 2 readings')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Highest: −12.5')).toBeOnTheScreen();
+  expect(screen.getByText('Dashed: allowed range (−25 to −18 °C)')).toBeOnTheScreen();
+});

@@ -1,0 +1,69 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  computeAxisTicks,
+  computePercent,
+  getRecentPeriod,
+  listRunEntries,
+  periodSchema,
+  selectReportPhotoKeys,
+} from '@prumo/domain/monitoring';
+
+const buildAnswer = (id, taskDefId) => ({ id, taskDefId, task: { id: taskDefId } });
+const listEntryNames = (run) =>
+  listRunEntries({ previousAnswers: [], conflictingAnswers: [], ...run }).map(({ kind, id }) => `${kind} ${id}`);
+const getPeriodIssue = (from, to) => periodSchema.safeParse({ from, to }).error?.issues[0].params.reason;
+
+test('computePercent does not round up to 100 while a run is left', () => {
+  assert.equal(computePercent(299, 300), 99);
+});
+
+test('getRecentPeriod includes today', () => {
+  assert.deepEqual(getRecentPeriod('2026-03-02', 7), { from: '2026-02-24', to: '2026-03-02' });
+});
+
+test('periodSchema rejects a period that ends before it starts', () => {
+  assert.equal(getPeriodIssue('2026-03-02', '2026-03-01'), 'period_reversed');
+});
+
+test('periodSchema accepts at most 366 days', () => {
+  assert.equal(getPeriodIssue('2026-01-01', '2027-01-01'), undefined);
+  assert.equal(getPeriodIssue('2026-01-01', '2027-01-02'), 'period_too_long');
+});
+
+test('computeAxisTicks frames freezer readings without reaching zero', () => {
+  assert.deepEqual(computeAxisTicks([-25, -18, -12.5]), [-30, -25, -20, -15, -10]);
+});
+
+test('computeAxisTicks frames a single value', () => {
+  assert.deepEqual(computeAxisTicks([4]), [3, 4, 5]);
+});
+
+test('listRunEntries follows task order, with replaced answers after the counted one and conflicting ones last', () => {
+  const names = listEntryNames({
+    tasks: [{ id: 'fridge' }, { id: 'floor' }, { id: 'gas' }],
+    answers: [buildAnswer('a3', 'gas'), buildAnswer('a2', 'fridge')],
+    previousAnswers: [buildAnswer('a1', 'fridge')],
+    conflictingAnswers: [buildAnswer('a4', 'fridge')],
+  });
+
+  assert.deepEqual(names, ['counted a2', 'replaced a1', 'unanswered floor', 'counted a3', 'conflicting a4']);
+});
+
+test("listRunEntries keeps an answer whose task is not in the run's template version", () => {
+  const answers = [buildAnswer('a1', 'deleted'), buildAnswer('a2', 'fridge')];
+
+  assert.deepEqual(listEntryNames({ tasks: [{ id: 'fridge' }], answers }), ['counted a2', 'counted a1']);
+});
+
+test('selectReportPhotoKeys prefers alerts, then flagged answers, then the newest', () => {
+  const rows = [
+    { photoKey: 'alert', hasAlert: true, isFlagged: false },
+    { photoKey: 'flagged', hasAlert: false, isFlagged: true },
+    { photoKey: 'older', hasAlert: false, isFlagged: false },
+    { photoKey: 'newer', hasAlert: false, isFlagged: false },
+    { photoKey: null, hasAlert: true, isFlagged: false },
+  ];
+
+  assert.deepEqual(selectReportPhotoKeys(rows, 3), ['alert', 'flagged', 'newer']);
+});
