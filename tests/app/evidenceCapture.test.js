@@ -1,0 +1,193 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { CHECK_TASK, createTemplate, NUMBER_TASK, PHOTO_TASK } from '../../dev/demo/checklists';
+import { createTeam } from '../support/team';
+import {
+  answerPhoto,
+  answerReading,
+  finishOpenRun,
+  launchStaffApp,
+  typeReading,
+  waitForQueueStatuses,
+} from './support/checklists';
+import { setUpServer } from './support/server';
+import { fillField, launchApp, launchSignedInApp, pressControl } from './support/ui';
+
+const server = setUpServer();
+const LOCATED_TASK = { ...NUMBER_TASK, requireLocation: true };
+
+async function openRun(tasks, configureAdapters) {
+  const app = await launchStaffApp(server, { tasks });
+  configureAdapters?.(app.phone.adapters);
+  await pressControl('Abertura');
+  return app;
+}
+
+test('E5: −18,5 typed on the keypad is stored as -18.5', async () => {
+  const { waitForAnswers } = await openRun([{ ...NUMBER_TASK, min: null, max: -18 }]);
+
+  await answerReading('-18,5');
+
+  expect(await waitForAnswers(1)).toMatchObject([{ value: -18.5, outOfRange: false }]);
+});
+
+test('an out-of-range reading while offline tells the user to warn the manager in person', async () => {
+  await openRun([NUMBER_TASK], ({ connectivity }) => connectivity.setOnline(false));
+
+  await answerReading('9');
+
+  expect(await screen.findByText(/Warn the manager in person/)).toBeOnTheScreen();
+});
+
+test('a non-conforming answer is saved with its corrective action', async () => {
+  const { waitForAnswers } = await openRun([CHECK_TASK]);
+
+  await pressControl('Does not conform');
+  await pressControl('Confirm');
+  await fillField('What did you do about it?', 'Fechei o registro');
+  await pressControl('Save answer');
+
+  expect(await waitForAnswers(1)).toMatchObject([{ value: false, note: 'Fechei o registro' }]);
+});
+
+test('"Not applicable" is saved with its reason', async () => {
+  const { waitForAnswers } = await openRun([{ ...PHOTO_TASK, allowSkip: true }]);
+
+  await pressControl('Not applicable');
+  await fillField('Why does it not apply?', 'Em reforma');
+  await pressControl('Save answer');
+
+  expect(await waitForAnswers(1)).toMatchObject([{ isSkipped: true, note: 'Em reforma' }]);
+});
+
+test('E13: a reading with requirePhoto uploads a 1200×1600 JPEG beside it', async () => {
+  const { manager, waitForAnswers } = await openRun([{ ...NUMBER_TASK, requirePhoto: true }]);
+
+  await typeReading('4');
+  await pressControl('Add photo');
+  await answerPhoto();
+
+  const [{ value, photoKey }] = await waitForAnswers(1);
+  const metadata = await globalThis.nodeHost.sharp(await manager.get(`/media/${photoKey}`)).metadata();
+  expect({ value, ...metadata }).toMatchObject({ value: 4, format: 'jpeg', width: 1200, height: 1600 });
+});
+
+test('a double tap on Confirm saves one answer', async () => {
+  const { phone } = await openRun([NUMBER_TASK], ({ connectivity }) => connectivity.setOnline(false));
+  await typeReading('4');
+
+  fireEvent.press(screen.getByLabelText('Confirm'));
+  fireEvent.press(screen.getByLabelText('Confirm'));
+
+  await screen.findByLabelText('Finish');
+  await waitForQueueStatuses(phone.session, ['delayed']);
+});
+
+test('E3: a rejected SQLite write keeps the input, and saving again reconnects', async () => {
+  const { phone, waitForAnswers } = await openRun([NUMBER_TASK]);
+  await typeReading('4');
+  await waitFor(() => expect(phone.session.services.pendingFetches.size).toBe(0));
+  phone.adapters.sqlite.invalidateConnections();
+
+  await pressControl('Confirm');
+  await screen.findByText(/Could not use this phone's storage/);
+  expect(phone.adapters.crashReporter.recordedErrors.splice(0)).toHaveLength(1);
+  await pressControl('Confirm');
+
+  expect(await waitForAnswers(1)).toMatchObject([{ value: 4 }]);
+});
+
+test('E12: an app killed after the third photo resumes at task four', async () => {
+  const { phone } = await openRun(Array(4).fill(PHOTO_TASK), ({ connectivity }) => connectivity.setOnline(false));
+  for (const position of [2, 3, 4]) {
+    await answerPhoto();
+    await screen.findByText(`Task ${position} of 4 · Centro`);
+  }
+  await phone.kill();
+
+  launchApp(phone);
+  await pressControl('Abertura');
+
+  expect(await screen.findByText('Task 4 of 4 · Centro')).toBeOnTheScreen();
+});
+
+test('a denied camera shows an explanation that opens system settings', async () => {
+  const { phone } = await openRun([PHOTO_TASK], ({ camera }) => camera.setPermission('blocked'));
+
+  await pressControl('Open settings');
+
+  expect(phone.adapters.system.getSettingsOpenCount()).toBe(1);
+});
+
+test('E4: without a fix the answer is saved at once and flagged no_location after 15 s', async () => {
+  const { phone, waitForAnswers } = await openRun([LOCATED_TASK], ({ location }) => location.setPosition(null));
+  await answerReading('4');
+  await waitForQueueStatuses(phone.session, ['held']);
+
+  phone.adapters.clock.advanceTime(15_000);
+
+  expect(await waitForAnswers(1)).toMatchObject([{ lat: null, lng: null, flags: ['no_location'] }]);
+});
+
+test('a fix that arrives after the answer is attached to it', async () => {
+  const { phone, waitForAnswers } = await openRun([LOCATED_TASK], ({ location }) => location.setPosition(null));
+  await answerReading('4');
+  await waitForQueueStatuses(phone.session, ['held']);
+
+  phone.adapters.location.setPosition({ lat: -3.1, lng: -60 });
+
+  expect(await waitForAnswers(1)).toMatchObject([{ lat: -3.1, lng: -60, flags: [] }]);
+});
+
+test('a denied location is explained and does not block the answer', async () => {
+  const { waitForAnswers } = await openRun([LOCATED_TASK], ({ location }) => location.setPermission('blocked'));
+  await screen.findByText(/Location access is off/);
+
+  await answerReading('4');
+
+  expect(await waitForAnswers(1)).toMatchObject([{ flags: ['no_location'] }]);
+});
+
+test('E14: a mocked fix is flagged mock_location', async () => {
+  const { waitForAnswers } = await openRun([LOCATED_TASK], ({ location }) => location.setPosition({ isMocked: true }));
+
+  await answerReading('4');
+
+  expect(await waitForAnswers(1)).toMatchObject([{ flags: ['mock_location'] }]);
+});
+
+test('E14: a fix that is five minutes old is not used', async () => {
+  const { phone, waitForAnswers } = await openRun([LOCATED_TASK], ({ location, clock }) =>
+    location.setPosition({ timestampMs: clock.now().getTime() - 300_000 }),
+  );
+  await answerReading('4');
+  await waitForQueueStatuses(phone.session, ['held']);
+
+  phone.adapters.clock.advanceTime(15_000);
+
+  expect(await waitForAnswers(1)).toMatchObject([{ lat: null, flags: ['no_location'] }]);
+});
+
+test('location is no longer read after the run closes', async () => {
+  const { phone } = await openRun([LOCATED_TASK]);
+  await screen.findByText('Location found (±12 m)');
+
+  await pressControl('Back');
+
+  await waitFor(() => expect(phone.adapters.location.getWatcherCount()).toBe(0));
+});
+
+test('an unscheduled run that is completed offline reaches the server', async () => {
+  const { manager, staff, company, store } = await createTeam(server);
+  await createTemplate(manager, company.id, { name: 'Recebimento', tasks: [NUMBER_TASK], allowUnscheduled: true });
+  const phone = await launchSignedInApp(server, staff, store);
+  await pressControl('Start another checklist');
+  phone.adapters.connectivity.setOnline(false);
+  await pressControl('Recebimento');
+  await answerReading('4');
+  await finishOpenRun();
+
+  phone.adapters.connectivity.setOnline(true);
+
+  await waitForQueueStatuses(phone.session, []);
+  expect((await manager.get(`/runs?store=${store.id}`)).items).toMatchObject([{ name: 'Recebimento', status: 'done' }]);
+});

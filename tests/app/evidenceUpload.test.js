@@ -1,0 +1,121 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { finishRun, NUMBER_TASK, PHOTO_TASK } from '../../dev/demo/checklists';
+import { TEST_START_TIME } from '../support/team';
+import { answerPhoto, answerReading, finishOpenRun, launchStaffApp, waitForQueueStatuses } from './support/checklists';
+import { setUpServer } from './support/server';
+import { pressControl } from './support/ui';
+
+const server = setUpServer();
+
+/** Answers each of `tasks` in airplane mode, with a photo or the reading 4, and finishes the run. */
+async function completeRunOffline(tasks) {
+  const app = await launchStaffApp(server, { tasks });
+  app.phone.adapters.connectivity.setOnline(false);
+  await pressControl('Abertura');
+  for (const task of tasks) await (task === PHOTO_TASK ? answerPhoto() : answerReading('4'));
+  await finishOpenRun();
+  const listPhotoFiles = () => app.phone.adapters.photoFiles.listFiles(`photos/${app.staff.user.id}`);
+  return { ...app, ...app.phone.adapters, listPhotoFiles };
+}
+
+const failRequestsTo = (urlPattern) => (url, init, sendRequest) =>
+  urlPattern.test(url) ? Promise.reject(new TypeError('Network request failed')) : sendRequest();
+
+test('E2: a photo uploads after the cache directory is cleared', async () => {
+  const { connectivity, photoFiles, manager, waitForAnswers } = await completeRunOffline([PHOTO_TASK]);
+
+  photoFiles.clearCacheDirectory();
+  connectivity.setOnline(true);
+
+  const [{ photoKey }] = await waitForAnswers(1);
+  expect((await manager.send('GET', `/media/${photoKey}`)).status).toBe(200);
+});
+
+test('an uploaded photo is removed from the phone', async () => {
+  const { connectivity, listPhotoFiles } = await completeRunOffline([PHOTO_TASK]);
+  expect(await listPhotoFiles()).toHaveLength(1);
+
+  connectivity.setOnline(true);
+
+  await waitFor(async () => expect(await listPhotoFiles()).toEqual([]));
+});
+
+test('a photo that the server removed while its answer was queued is uploaded again', async () => {
+  const { phone, http, connectivity, manager, waitForAnswers } = await completeRunOffline([PHOTO_TASK]);
+  http.setInterceptor(failRequestsTo(/\/finish$/));
+  connectivity.setOnline(true);
+  await waitForQueueStatuses(phone.session, ['delayed', 'delayed']);
+  await server.setTime('2026-04-05T10:00:00Z');
+  await server.runJobs();
+
+  http.setInterceptor(null);
+  connectivity.setOnline(true);
+
+  const [{ photoKey }] = await waitForAnswers(1);
+  expect((await manager.send('GET', `/media/${photoKey}`)).status).toBe(200);
+});
+
+test('E8: a refused finish stays on the phone with its reason', async () => {
+  const { connectivity, manager, runId, buildFirstAnswer } = await completeRunOffline([NUMBER_TASK]);
+  await finishRun(manager, runId, TEST_START_TIME, { answers: [buildFirstAnswer({ value: 3 })] });
+
+  connectivity.setOnline(true);
+  await pressControl('1 unsent · 1 failed');
+
+  expect(await screen.findByText(/Someone else finished this checklist first/)).toBeOnTheScreen();
+});
+
+test('discarding a refused item empties the unsent-items screen', async () => {
+  const { connectivity, manager, runId, buildFirstAnswer } = await completeRunOffline([NUMBER_TASK]);
+  await finishRun(manager, runId, TEST_START_TIME, { answers: [buildFirstAnswer({ value: 3 })] });
+  connectivity.setOnline(true);
+
+  for (const name of ['1 unsent · 1 failed', 'Discard', 'Discard permanently']) await pressControl(name);
+
+  expect(await screen.findByText('Everything has been sent')).toBeOnTheScreen();
+});
+
+test("E9: a captive portal's 200 leaves the run queued", async () => {
+  const { phone, http, connectivity } = await completeRunOffline([NUMBER_TASK]);
+  http.setInterceptor(async () => new globalThis.nodeHost.Response('<html>Wi-Fi login</html>'));
+
+  connectivity.setOnline(true);
+
+  await waitForQueueStatuses(phone.session, ['delayed', 'delayed']);
+});
+
+test('E9: the run uploads on the backoff while NetInfo reports offline', async () => {
+  const { phone, http, clock, connectivity, waitForAnswers } = await completeRunOffline([NUMBER_TASK]);
+  http.setInterceptor(failRequestsTo(/./));
+  connectivity.setOnline(true);
+  await waitForQueueStatuses(phone.session, ['delayed', 'delayed']);
+  connectivity.reportConnected(false);
+  http.setInterceptor(null);
+
+  clock.advanceTime(120_000);
+
+  expect(await waitForAnswers(1)).toMatchObject([{ value: 4 }]);
+});
+
+test('E10: a photo that keeps failing does not hold back a later reading', async () => {
+  const { http, connectivity, waitForAnswers } = await completeRunOffline([PHOTO_TASK, NUMBER_TASK]);
+  http.setInterceptor(failRequestsTo(/\/media\?/));
+
+  connectivity.setOnline(true);
+
+  expect(await waitForAnswers(1)).toMatchObject([{ value: 4 }]);
+});
+
+test('E7: a phone a day ahead warns the user, records the true time and is flagged', async () => {
+  const { phone, waitForAnswers } = await launchStaffApp(server);
+  phone.adapters.clock.setTime('2026-03-03T10:00:00Z');
+  phone.adapters.appState.setForeground(true);
+  await screen.findByText(/This phone's clock is wrong/);
+
+  await pressControl('Abertura');
+  await answerReading('4');
+
+  expect(await waitForAnswers(1)).toMatchObject([
+    { answeredAt: expect.stringMatching(/^2026-03-02/), flags: ['clock_skew'] },
+  ]);
+});

@@ -1,0 +1,99 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { CHECK_TASK, createSchedule, createTemplate, NUMBER_TASK } from '../../dev/demo/checklists';
+import { createTeam } from '../support/team';
+import { waitForQueueStatuses } from './support/checklists';
+import { setUpServer } from './support/server';
+import { fillField, launchSignedInApp, pickDateTime, pressControl } from './support/ui';
+
+const server = setUpServer();
+
+async function pressControls(...names) {
+  for (const name of names) await pressControl(name);
+}
+
+async function launchOwnerApp(menuLabel) {
+  const team = await createTeam(server);
+  const template = await createTemplate(team.owner, team.company.id, { tasks: [NUMBER_TASK, CHECK_TASK] });
+  const phone = await launchSignedInApp(server, team.owner, team.store);
+  await pressControls('More', menuLabel);
+  const expectItems = (path, expectedItems) =>
+    waitFor(async () =>
+      expect((await team.owner.get(`${path}?company=${team.company.id}`)).items).toMatchObject(expectedItems),
+    );
+  return { ...team, template, phone, expectItems };
+}
+
+async function renameTemplate(name, newName) {
+  await pressControl(name);
+  await fillField('Name', newName);
+  await pressControl('Save');
+  await screen.findByText(newName);
+}
+
+test('a starter template is saved with its limits', async () => {
+  const { owner, company, phone } = await launchOwnerApp('Templates');
+
+  await pressControls('New template', 'Temperaturas da manhã', 'Save');
+
+  await screen.findByText('6 tasks');
+  await waitForQueueStatuses(phone.session, []);
+  const tasks = (await owner.get(`/templates?company=${company.id}`)).items.flatMap((template) => template.tasks);
+  expect(tasks).toContainEqual(expect.objectContaining({ title: 'Freezer', min: null, max: -18 }));
+});
+
+test('a task is reordered without dragging', async () => {
+  const { expectItems } = await launchOwnerApp('Templates');
+
+  await pressControls('Abertura', 'Gás conferido', 'Move up', 'Done');
+  await waitFor(() => expect(screen.queryByLabelText('Done')).toBeNull());
+  await pressControl('Save');
+
+  await expectItems('/templates', [{ tasks: [{ title: 'Gás conferido' }, { title: 'Geladeira 1' }] }]);
+});
+
+test('two offline edits of a template both apply', async () => {
+  const { phone, expectItems } = await launchOwnerApp('Templates');
+  await screen.findByText('Abertura');
+  phone.adapters.connectivity.setOnline(false);
+  await renameTemplate('Abertura', 'Abertura 2');
+  await renameTemplate('Abertura 2', 'Abertura 3');
+
+  phone.adapters.connectivity.setOnline(true);
+
+  await expectItems('/templates', [{ name: 'Abertura 3', version: 3 }]);
+});
+
+test("two offline edits do not overwrite a colleague's edit", async () => {
+  const { phone, manager, template, expectItems } = await launchOwnerApp('Templates');
+  await screen.findByText('Abertura');
+  phone.adapters.connectivity.setOnline(false);
+  await renameTemplate('Abertura', 'Abertura 2');
+  await renameTemplate('Abertura 2', 'Abertura 3');
+  await manager.put(`/templates/${template.id}`, { ...template, name: 'Do gerente' });
+
+  phone.adapters.connectivity.setOnline(true);
+
+  await waitForQueueStatuses(phone.session, ['failed', 'waiting']);
+  await expectItems('/templates', [{ name: 'Do gerente' }]);
+});
+
+test('deleting a scheduled template explains why it cannot be deleted', async () => {
+  const { phone, owner, template, otherStore } = await launchOwnerApp('Templates');
+  await createSchedule(owner, template, otherStore);
+  phone.adapters.appState.setForeground(true);
+  await screen.findByText('2 tasks · scheduled');
+
+  await pressControl('Delete Abertura');
+
+  expect(await screen.findByText(/Pause or delete the schedule first/)).toBeOnTheScreen();
+});
+
+test('one form creates the schedule in several stores', async () => {
+  const { expectItems } = await launchOwnerApp('Schedules');
+
+  await pressControls('New schedule', 'Template', 'Abertura', 'Stores', 'Manaus', 'Done');
+  await pickDateTime('Due time', '11:30');
+  await pressControl('Save');
+
+  await expectItems('/schedules', [{ dueTime: '11:30' }, { dueTime: '11:30' }]);
+});
