@@ -18,6 +18,11 @@ export async function sendQueuedEmail({ pool, cipher, mailer }, { emailId }) {
   // Account deletion removes the recipient's queued e-mails.
   if (!email) return;
 
-  await mailer.sendEmail({ to: email.recipient, ...JSON.parse(cipher.decrypt(email.encryptedMessage)) });
+  try {
+    await mailer.sendEmail({ to: email.recipient, ...JSON.parse(cipher.decrypt(email.encryptedMessage)) });
+  } catch (error) {
+    // The job queue stores and logs this message, and an SMTP reply can quote the recipient.
+    throw new Error(`E-mail ${emailId} was not sent: ${error.message.replace(/\S+@\S+/g, '<address>')}`);
+  }
   await pool.query('DELETE FROM outgoing_emails WHERE id = $1', [emailId]);
 }

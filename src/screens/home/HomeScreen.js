@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import LoadingState from '../../components/LoadingState';
 import Screen from '../../components/Screen';
@@ -23,7 +24,8 @@ const TAB_COMPONENTS = {
 };
 
 /** Shows the tab named by the route parameter `tab`, or the store picker while no store is active. */
-export default function HomeScreen({ route }) {
+export default function HomeScreen({ route, navigation }) {
+  const { t } = useTranslation();
   const dispatch = useDispatch();
   const isScopeKnown = useSelector(selectIsScopeKnown);
   const scopeError = useSelector((state) => (isScopeKnown ? null : selectScopeError(state)));
@@ -31,7 +33,12 @@ export default function HomeScreen({ route }) {
 
   if (!isScopeKnown) {
     return (
-      <Screen title="Prumo">
+      <Screen
+        title="Prumo"
+        headerActions={[
+          { icon: 'cog-outline', label: t('settings.title'), onPress: () => navigation.navigate('Settings') },
+        ]}
+      >
         <LoadingState error={scopeError} onRetry={() => dispatch(refreshScope())} />
       </Screen>
     );

@@ -11,9 +11,11 @@ import Logo from '../../components/Logo';
 import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
 import useActiveStore from '../../hooks/useActiveStore';
+import { useDeviceSelector } from '../../hooks/useDevice';
 import useFormatters from '../../hooks/useFormatters';
 import useNow from '../../hooks/useNow';
 import { selectIsOnline } from '../../state/connection/slice';
+import { selectIsPhoneShared } from '../../state/device/slice';
 import { selectUnsentCount } from '../../state/queue/slice';
 import { selectUser } from '../../state/scope/selectors';
 import { SIZES, useTheme } from '../../theme';
@@ -35,6 +37,7 @@ export default function StoreCard({ title, subtitle }) {
   const navigation = useNavigation();
   const store = useActiveStore();
   const syncIcon = useSelector(selectSyncIcon);
+  const isPhoneShared = useDeviceSelector(selectIsPhoneShared);
   const [firstName] = useSelector(selectUser).name.split(' ');
   const today = getLocalDate(useNow(), store.timezone);
 
@@ -65,12 +68,22 @@ export default function StoreCard({ title, subtitle }) {
           </AppText>
         </Fill>
       </Touchable>
-      <IconButton
-        icon={syncIcon}
-        color="onHeader"
-        label={t('sync.title')}
-        onPress={() => navigation.navigate('UnsentItems')}
-      />
+      {/* There is room for two buttons, and the sync banner also opens the unsent items. */}
+      {isPhoneShared ? (
+        <IconButton
+          icon="account-switch-outline"
+          color="onHeader"
+          label={t('auth.accounts.title')}
+          onPress={() => navigation.navigate('AccountSwitcher')}
+        />
+      ) : (
+        <IconButton
+          icon={syncIcon}
+          color="onHeader"
+          label={t('sync.title')}
+          onPress={() => navigation.navigate('UnsentItems')}
+        />
+      )}
       <InboxButton />
     </Row>
   );
