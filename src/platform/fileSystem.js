@@ -1,0 +1,4 @@
+/** Deletes `entry`, an expo-file-system File or Directory, whose own `delete` throws when it is missing. */
+export function deleteIfExists(entry) {
+  if (entry.exists) entry.delete();
+}

@@ -1,0 +1,3 @@
+import TcpSocket from 'react-native-tcp-socket';
+
+export default { createConnection: (options, onConnect) => TcpSocket.createConnection(options, onConnect) };
