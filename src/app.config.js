@@ -1,0 +1,97 @@
+const { androidServiceFile, hasFirebase, iosServiceFile } = require('./firebase.config');
+const { version } = require('./package.json');
+
+const APPLICATION_ID = 'br.com.prumo.app';
+const BRAND_COLOR = '#185a9d';
+const DARK_BACKGROUND_COLOR = '#0b1220';
+const buildNumber = process.env.BUILD_NUMBER || '1';
+const googleMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+
+const PORTUGUESE_PERMISSION_TEXTS = {
+  NSCameraUsageDescription: 'O Prumo usa a câmera para fotografar as tarefas e ler o QR code das etiquetas.',
+  NSLocationWhenInUseUsageDescription: 'O Prumo registra onde cada tarefa do checklist foi feita.',
+  NSLocalNetworkUsageDescription: 'O Prumo usa a rede local para enviar etiquetas à impressora da cozinha.',
+};
+
+const ENGLISH_PERMISSION_TEXTS = {
+  NSCameraUsageDescription: 'Prumo uses the camera to photograph tasks and to read the QR code on labels.',
+  NSLocationWhenInUseUsageDescription: 'Prumo records where each checklist task was done.',
+  NSLocalNetworkUsageDescription: 'Prumo uses the local network to send labels to the kitchen printer.',
+};
+
+const FIREBASE_PLUGINS = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+];
+
+const buildProperties = {
+  // From target 37, printing needs the ACCESS_LOCAL_NETWORK permission, declared here and requested at run time.
+  android: { targetSdkVersion: 36 },
+  ios: hasFirebase ? { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } : {},
+};
+
+module.exports = {
+  name: 'Prumo',
+  slug: 'prumo',
+  version,
+  platforms: ['android', 'ios'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  primaryColor: BRAND_COLOR,
+  icon: './assets/icon.png',
+  locales: { 'pt-BR': { ios: PORTUGUESE_PERMISSION_TEXTS }, en: { ios: ENGLISH_PERMISSION_TEXTS } },
+  extra: { hasFirebase, hasGoogleMapsKey: Boolean(googleMapsKey) },
+
+  android: {
+    package: APPLICATION_ID,
+    versionCode: Number(buildNumber),
+    googleServicesFile: androidServiceFile,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundImage: './assets/adaptive-icon-background.png',
+    },
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    buildNumber,
+    googleServicesFile: iosServiceFile,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleDevelopmentRegion: 'pt-BR', ...PORTUGUESE_PERMISSION_TEXTS },
+  },
+
+  plugins: [
+    'expo-background-task',
+    ['expo-build-properties', buildProperties],
+    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-localization', { supportedLocales: ['pt-BR', 'en'] }],
+    [
+      'expo-location',
+      { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false, motionUsagePermission: false },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    // Its backup rules keep files, databases and tokens out of a phone-to-phone transfer, which ignores allowBackup.
+    ['expo-secure-store', { configureAndroidBackup: true, faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 180,
+        backgroundColor: BRAND_COLOR,
+        dark: { image: './assets/splash-icon.png', backgroundColor: DARK_BACKGROUND_COLOR },
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
+    ...(hasFirebase ? FIREBASE_PLUGINS : []),
+  ],
+};
