@@ -1,4 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
+import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -7,6 +8,8 @@ import FeedbackProvider from './components/FeedbackProvider';
 import { AdaptersContext } from './hooks/useAdapters';
 import { DeviceStoreContext } from './hooks/useDevice';
 import RootNavigator from './navigation/RootNavigator';
+import CrashScreen from './screens/failure/CrashScreen';
+import MissingApiUrlScreen from './screens/failure/MissingApiUrlScreen';
 import getRuntime from './state/runtime';
 import ThemeProvider from './theme/ThemeProvider';
 
@@ -21,7 +24,12 @@ export default function App({ adapters }) {
               <ThemeProvider>
                 <StatusBar style="light" />
                 <FeedbackProvider>
-                  <RootNavigator />
+                  <ErrorBoundary
+                    FallbackComponent={CrashScreen}
+                    onError={(error) => adapters.crashReporter.recordError(error)}
+                  >
+                    {adapters.config.apiUrl ? <RootNavigator /> : <MissingApiUrlScreen />}
+                  </ErrorBoundary>
                 </FeedbackProvider>
               </ThemeProvider>
             </SafeAreaProvider>
