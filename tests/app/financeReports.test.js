@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createEntry } from '../../dev/demo/finance';
 import computeChartScale from '../../src/screens/finance/reports/computeChartScale';
 import { createTeam } from '../support/team';
@@ -37,6 +37,18 @@ test('the cash flow follows the chosen month and stores', async () => {
   await pressControl('All stores');
 
   expect(await screen.findByLabelText('Net: −R$ 300.00')).toBeOnTheScreen();
+});
+
+test('the chart of a month with only payments extends below zero', async () => {
+  const { manager, store } = await createTeam(server);
+  await createEntry(manager, store, { amountCents: 480_000, paidAt: '2026-03-01' });
+  await launchSignedInApp(server, manager, store);
+  await pressControl('Finance');
+  await pressControl('Cash flow');
+
+  fireEvent(await screen.findByLabelText(/^1–7: /), 'layout', { nativeEvent: { layout: { width: 326 } } });
+
+  expect(await screen.findByText('−5k')).toBeOnTheScreen();
 });
 
 test('a report says that it omits unsent changes', async () => {
