@@ -129,6 +129,7 @@ CREATE TABLE answers (
   FOREIGN KEY (photo_key, store_id) REFERENCES photos (id, store_id) DEFERRABLE INITIALLY DEFERRED
 );
 CREATE INDEX ON answers (run_id);
+CREATE INDEX ON answers (by_user_id);
 CREATE INDEX ON answers (photo_key) WHERE photo_key IS NOT NULL;
 
 -- An alert has the id of the answer that opened it.

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
+import { useDeviceSelector } from '../hooks/useDevice';
 import { FeedbackContext, ToastContext } from '../hooks/useFeedback';
 import AppText from './AppText';
 import Button from './Button';
@@ -11,6 +12,7 @@ const TOAST_DURATIONS_MS = { info: 2500, warning: 6000, error: 6000 };
 
 export default function FeedbackProvider({ children }) {
   const { t } = useTranslation();
+  const activeUserId = useDeviceSelector((state) => state.activeUserId);
   const [toast, setToast] = useState(null);
   const [question, setQuestion] = useState(null);
 
@@ -28,6 +30,9 @@ export default function FeedbackProvider({ children }) {
     const timer = setTimeout(() => setToast(null), TOAST_DURATIONS_MS[toast.variant]);
     return () => clearTimeout(timer);
   }, [toast]);
+
+  // A question that one account left open must not be answered by the next person.
+  useEffect(() => () => setQuestion(null), [activeUserId]);
 
   function answerQuestion(isConfirmed) {
     setQuestion(null);
