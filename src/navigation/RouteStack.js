@@ -12,8 +12,8 @@ export default function RouteStack({ routes, children }) {
   return (
     <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        {routes.map(({ name, component, navigationKey }) => (
-          <Stack.Screen key={name} name={name} component={component} navigationKey={navigationKey} />
+        {routes.map(({ name, component, navigationKey, layout }) => (
+          <Stack.Screen key={name} name={name} component={component} navigationKey={navigationKey} layout={layout} />
         ))}
       </Stack.Navigator>
       {children}

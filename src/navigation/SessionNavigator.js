@@ -2,6 +2,7 @@ import useActiveStore from '../hooks/useActiveStore';
 import HomeScreen from '../screens/home/HomeScreen';
 import listFeatureRoutes from './listFeatureRoutes';
 import RouteStack from './RouteStack';
+import StoreGuard from './StoreGuard';
 
 const HOME_ROUTE = { name: 'Home', component: HomeScreen };
 
@@ -9,7 +10,17 @@ export default function SessionNavigator() {
   const store = useActiveStore();
   // A store-bound screen closes when the active store changes, so a form never saves into another store.
   const routes = listFeatureRoutes(store?.role).map((route) =>
-    route.roles ? { ...route, navigationKey: store.id } : route,
+    route.roles
+      ? {
+          ...route,
+          navigationKey: store.id,
+          layout: ({ children }) => (
+            <StoreGuard storeId={store.id} roles={route.roles}>
+              {children}
+            </StoreGuard>
+          ),
+        }
+      : route,
   );
   return <RouteStack routes={[HOME_ROUTE, ...routes]} />;
 }

@@ -42,6 +42,7 @@ export default async function createSession({ adapters, clock, userId, token, on
     api: createApiClient({ adapters, clock, token, onResult: handleResult }),
     database: createDatabase(adapters, userId),
     pendingFetches: new Map(),
+    accessLossCount: 0,
   };
   const sagaMiddleware = createSagaMiddleware({ onError: (error) => adapters.crashReporter.recordError(error) });
   const reduxStore = configureStore({

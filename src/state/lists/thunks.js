@@ -50,11 +50,15 @@ export function clearCachedLists(shouldClear) {
 }
 
 function downloadList(source, cursor) {
-  return async (dispatch, getState, { api, clock, database }) => {
+  return async (dispatch, getState, services) => {
+    const { api, clock, database, accessLossCount } = services;
     const listKey = getListKey(source);
     await database.runTransaction((connection) => deleteAcknowledgedChanges(connection, listKey));
     try {
       const response = await fetchRecords(api, source, cursor);
+      // A response from before a loss of access would put the lost store's data back in the cache.
+      if (services.accessLossCount !== accessLossCount) return dispatch(downloadList(source, null));
+
       const header = { listKey, storeId: source.storeId ?? null, fetchedAt: clock.now().toISOString() };
       await database.runTransaction((connection) =>
         writeFetchedRecords(connection, { ...header, ...response, isNextPage: Boolean(cursor) }),

@@ -18,7 +18,7 @@ export function setActiveStore(storeId) {
 }
 
 function clearCacheOfLostAccess() {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, services) => {
     const cachedRoles = selectDocument(getState(), CACHED_ROLES_SOURCE) ?? {};
     const roles = Object.fromEntries(
       selectMemberships(getState()).flatMap(({ storeIds, role }) => storeIds.map((storeId) => [storeId, role])),
@@ -27,6 +27,7 @@ function clearCacheOfLostAccess() {
       // Any fetched list can hold data of a lost store, such as the all-stores dashboard.
       const shouldClear = ({ listKey, storeId, fetchedAt }) =>
         fetchedAt ? !SCOPE_LIST_KEYS.includes(listKey) : storeId !== null && !roles[storeId];
+      services.accessLossCount += 1;
       await dispatch(clearCachedLists(shouldClear));
       dispatch(listsInvalidated());
     }

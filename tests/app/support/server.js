@@ -27,6 +27,7 @@ export function setUpServer() {
   });
   beforeEach(() => server.setTime(TEST_START_TIME));
   afterAll(async () => {
+    if (serverProcess.exitCode !== null) return;
     serverProcess.disconnect();
     await once(serverProcess, 'exit');
   });
