@@ -3,15 +3,18 @@ import NetInfo from '@react-native-community/netinfo';
 // By default NetInfo polls a Google address on iOS. The API's own responses already show whether it is reachable.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
+// NetInfo also emits when signal strength changes or reachability is lost, which must not end retry delays.
+function hasConnectionChanged(previousState, { type, isConnected, isInternetReachable }) {
+  const hasRegainedInternet = isConnected && isInternetReachable && !previousState.isInternetReachable;
+  return type !== previousState.type || isConnected !== previousState.isConnected || hasRegainedInternet;
+}
+
 export default {
   subscribe(listener) {
-    let previousStateKey = null;
-    return NetInfo.addEventListener(({ type, isConnected, isInternetReachable }) => {
-      // Android also emits on each change of signal strength, which must not end the upload queue's retry delays.
-      const stateKey = [type, isConnected, isInternetReachable].join();
-      if (stateKey === previousStateKey) return;
-      previousStateKey = stateKey;
-      listener(isConnected !== false);
+    let previousState = {};
+    return NetInfo.addEventListener((state) => {
+      if (hasConnectionChanged(previousState, state)) listener(state.isConnected !== false);
+      previousState = state;
     });
   },
 };

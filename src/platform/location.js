@@ -28,7 +28,11 @@ export default {
     // With location services off, Android accepts the watch and never reports a fix.
     if (!(await Location.hasServicesEnabledAsync())) throw new Error('Location services are disabled');
 
-    const subscription = await Location.watchPositionAsync(WATCH_OPTIONS, (fix) => listener(convertLocation(fix)));
+    const subscription = await Location.watchPositionAsync(WATCH_OPTIONS, (fix) => {
+      // iOS marks invalid coordinates with a negative accuracy.
+      if (fix.coords.accuracy < 0) return;
+      listener(convertLocation(fix));
+    });
     return () => subscription.remove();
   },
 };
