@@ -23,6 +23,7 @@ const createPhoneAdapters = () => createAdapters({ onBackgroundTask: jest.fn() }
 
 test('the production entry replaces the splash screen with sign-in', async () => {
   process.env.EXPO_PUBLIC_API_URL = 'https://api.test';
+  nativeModules.netInfo.getCurrentState.mockResolvedValue({ type: 'none', isConnected: false });
   require('../../../src');
   const [Root] = registerRootComponent.mock.lastCall;
 
