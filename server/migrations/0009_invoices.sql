@@ -50,8 +50,7 @@ CREATE TABLE invoice_certificates (
   tax_id_root text NOT NULL GENERATED ALWAYS AS (left(tax_id, 8)) STORED,
   encrypted_credentials bytea NOT NULL,
   expires_at timestamptz NOT NULL,
-  -- The owner who authorized awareness events, or null while they are off.
-  awareness_enabled_by_user_id uuid REFERENCES users,
+  is_awareness_enabled boolean NOT NULL DEFAULT false,
   UNIQUE (company_id, tax_id_root)
 );
 

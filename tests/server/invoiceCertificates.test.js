@@ -105,6 +105,18 @@ test('a company keeps its latest certificate of each CNPJ root', async () => {
   assert.deepEqual(items.map((item) => item.taxId).sort(), ['11222333000262', '98765432000198']);
 });
 
+test('the audit log records each change of a certificate', async () => {
+  const { owner, company } = await createInvoiceTeam(server);
+
+  const { id } = await uploadCertificate(owner, company, certificate);
+  await owner.put(`/invoice-certificates/${id}`, { isAwarenessEnabled: true });
+  await owner.delete(`/invoice-certificates/${id}`);
+
+  const { items } = await owner.get(`/audit-events?company=${company.id}&subjectType=company`);
+  const actions = items.map((event) => event.action);
+  assert.deepEqual(actions, ['certificate_deleted', 'awareness_enabled', 'certificate_saved']);
+});
+
 test('every certificate route returns 403 to a manager', async () => {
   const { owner, manager, company } = await createInvoiceTeam(server);
   const { id } = await uploadCertificate(owner, company, certificate);

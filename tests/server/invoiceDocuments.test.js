@@ -15,6 +15,10 @@ test('parseDocument reads ISO-8859-1', () => {
   assert.equal(document.issuerName, 'Laticínios Serra Azul Ltda');
 });
 
+test('parseDocument replaces no-break spaces and line breaks in the issuer name', () => {
+  assert.equal(parseXml(buildXml({ issuerName: 'Serra\u00a0Azul\n  Ltda' })).issuerName, 'Serra Azul Ltda');
+});
+
 test('parseDocument reads elements with a namespace prefix', () => {
   const xml = buildXml()
     .replace(/<(\/?)(\w)/g, '<$1ns2:$2')

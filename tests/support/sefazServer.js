@@ -10,7 +10,13 @@ import { createTaxpayerAccount } from './sefazRules.js';
 
 const HOST = '127.0.0.1';
 const IP_ADDRESS_NAME_TYPE = 7;
+const ACTIONS_BY_PATH = {
+  '/distribution': `${NFE_NAMESPACE}/wsdl/NFeDistribuicaoDFe/nfeDistDFeInteresse`,
+  '/events': `${NFE_NAMESPACE}/wsdl/NFeRecepcaoEvento4/nfeRecepcaoEventoNF`,
+};
 
+const hasSoapAction = ({ headers, url }) =>
+  headers['content-type'] === `application/soap+xml; charset=utf-8; action="${ACTIONS_BY_PATH[url]}"`;
 const readElement = (xml, name) => xml.match(`<${name}>(.*?)</${name}>`)?.[1];
 const formatNsu = (nsu) => String(nsu).padStart(15, '0');
 
@@ -76,6 +82,10 @@ export async function startSefazServer(clock) {
   }
 
   async function handleRequest(request, response) {
+    if (!hasSoapAction(request)) {
+      response.writeHead(415).end();
+      return;
+    }
     const xml = await text(request);
     const [, type] = xml.match(/<(distNSU|consNSU|envEvento)/);
     const nsu = Number(readElement(xml, 'ultNSU') ?? readElement(xml, 'NSU'));

@@ -1,7 +1,7 @@
 import { queryRow, queryRows } from '../../../database/rows.js';
 
 // encrypted_credentials never leaves the server.
-const PUBLIC_COLUMNS = 'id, tax_id, expires_at, awareness_enabled_by_user_id IS NOT NULL AS is_awareness_enabled';
+const PUBLIC_COLUMNS = 'id, tax_id, expires_at, is_awareness_enabled';
 
 export function listCertificates(client, companyId, { afterId, limit }) {
   return queryRows(
@@ -24,15 +24,15 @@ export function upsertCertificate(client, { id, companyId, taxId, encryptedCrede
   );
 }
 
-export function updateAwareness(client, id, enabledByUserId) {
+export function updateAwareness(client, id, isAwarenessEnabled) {
   return queryRow(
     client,
-    `UPDATE invoice_certificates SET awareness_enabled_by_user_id = $2 WHERE id = $1 RETURNING ${PUBLIC_COLUMNS}`,
-    [id, enabledByUserId],
+    `UPDATE invoice_certificates SET is_awareness_enabled = $2 WHERE id = $1 RETURNING ${PUBLIC_COLUMNS}`,
+    [id, isAwarenessEnabled],
   );
 }
 
-export async function deleteCertificate(client, id) {
+export async function deleteCertificateRow(client, id) {
   await client.query('DELETE FROM invoice_certificates WHERE id = $1', [id]);
 }
 

@@ -8,8 +8,8 @@ import { hasCompanyRole, hasRowRole } from '../../../http/policies.js';
 import { limitFailedAttempts } from '../../../http/rateLimits.js';
 import { readUploadedFile } from '../../../http/upload.js';
 import { validateBody, validateQuery } from '../../../http/validate.js';
-import { deleteCertificate, listCertificates, updateAwareness } from './queries.js';
-import { saveCertificate } from './service.js';
+import { listCertificates } from './queries.js';
+import { deleteCertificate, saveCertificate, setAwareness } from './service.js';
 
 const canManageCertificates = hasCompanyRole(OWNER_ROLES, 'query.company');
 const canChangeCertificate = hasRowRole(OWNER_ROLES, 'invoice_certificates');
@@ -46,12 +46,12 @@ export function addCertificateRoutes(router, dependencies) {
     authorizeRequest(canChangeCertificate),
     validateBody(updateCertificateSchema),
     async ({ member, row, body }, response) => {
-      response.json(await updateAwareness(pool, row.id, body.isAwarenessEnabled ? member.userId : null));
+      response.json(await setAwareness(dependencies, member, row.id, body));
     },
   );
 
   router.delete('/invoice-certificates/:id', authorizeRequest(canChangeCertificate), async (request, response) => {
-    await deleteCertificate(pool, request.row.id);
+    await deleteCertificate(dependencies, request.member, request.row.id);
     response.status(204).end();
   });
 }

@@ -4,8 +4,9 @@ import { Worker } from 'node:worker_threads';
 import { getTaxIdRoot } from '@prumo/domain/invoices';
 import { runTransaction } from '../../../database/pool.js';
 import { BadRequestError } from '../../../http/errors.js';
+import { insertAuditEvent } from '../../audit/queries.js';
 import { clearCertificateProblems } from '../imports/queries.js';
-import { hasTaxIdRoot, upsertCertificate } from './queries.js';
+import { deleteCertificateRow, hasTaxIdRoot, updateAwareness, upsertCertificate } from './queries.js';
 
 const WORKER_URL = new URL('./pkcs12Worker.js', import.meta.url);
 
@@ -19,8 +20,19 @@ async function readCertificateFile(fileBytes, password) {
   return certificate;
 }
 
+/** Runs `write(client)` and records `action` in the company's audit log, in one transaction. */
+function runAuditedWrite({ pool, clock }, member, action, write) {
+  return runTransaction(pool, async (client) => {
+    const event = { subjectType: 'company', subjectId: member.companyId, action, createdAt: clock.now() };
+    await insertAuditEvent(client, member, event);
+    return write(client);
+  });
+}
+
 /** Validates an A1 certificate file and stores its key and certificates encrypted. The password is not stored. */
-export async function saveCertificate({ pool, cipher, clock }, { companyId }, fileBytes, password) {
+export async function saveCertificate(dependencies, member, fileBytes, password) {
+  const { pool, cipher, clock } = dependencies;
+  const { companyId } = member;
   const { taxId, expiresAt, credentials } = await readCertificateFile(fileBytes, password);
   if (!taxId) throw new BadRequestError('certificate_without_tax_id', 'The certificate holds no CNPJ');
   if (!(await hasTaxIdRoot(pool, companyId, getTaxIdRoot(taxId)))) {
@@ -31,8 +43,21 @@ export async function saveCertificate({ pool, cipher, clock }, { companyId }, fi
   }
 
   const encryptedCredentials = cipher.encrypt(JSON.stringify(credentials));
-  return runTransaction(pool, async (client) => {
+  return runAuditedWrite(dependencies, member, 'certificate_saved', async (client) => {
     await clearCertificateProblems(client, companyId, getTaxIdRoot(taxId));
     return upsertCertificate(client, { id: randomUUID(), companyId, taxId, encryptedCredentials, expiresAt });
   });
+}
+
+export function setAwareness(dependencies, member, certificateId, { isAwarenessEnabled }) {
+  const action = isAwarenessEnabled ? 'awareness_enabled' : 'awareness_disabled';
+  return runAuditedWrite(dependencies, member, action, (client) =>
+    updateAwareness(client, certificateId, isAwarenessEnabled),
+  );
+}
+
+export function deleteCertificate(dependencies, member, certificateId) {
+  return runAuditedWrite(dependencies, member, 'certificate_deleted', (client) =>
+    deleteCertificateRow(client, certificateId),
+  );
 }

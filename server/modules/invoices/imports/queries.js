@@ -19,7 +19,7 @@ export function claimDueFeed(client, now, nextImportAt) {
   return queryRow(
     client,
     `WITH due AS (
-       SELECT f.id, c.encrypted_credentials, c.awareness_enabled_by_user_id IS NOT NULL AS is_awareness_enabled
+       SELECT f.id, c.encrypted_credentials, c.is_awareness_enabled
        FROM invoice_feeds f
        JOIN invoice_certificates c ON c.company_id = f.company_id AND starts_with(f.tax_id, c.tax_id_root)
        WHERE f.next_import_at <= $1 AND c.expires_at > $1

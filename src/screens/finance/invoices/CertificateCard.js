@@ -1,6 +1,7 @@
 import { getTaxIdRoot } from '@prumo/domain/invoices';
 import { getLocalDate } from '@prumo/domain/time';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
@@ -15,6 +16,7 @@ import useFormatters from '../../../hooks/useFormatters';
 import useNow from '../../../hooks/useNow';
 import { deleteCertificate, setAwarenessEnabled } from '../../../state/invoices/thunks';
 import { selectStores } from '../../../state/scope/selectors';
+import { SIZES } from '../../../theme';
 
 const VALID_BADGE = { labelKey: 'certificates.validUntil', color: 'done', icon: 'check' };
 const EXPIRED_BADGE = { labelKey: 'certificates.expiredOn', color: 'late', icon: 'alert-outline' };
@@ -52,7 +54,7 @@ export default function CertificateCard({ certificate }) {
   }
 
   return (
-    <Card stripe={color}>
+    <Card stripe={color} style={styles.card}>
       <AppText variant="heading">{formatTaxId(certificate.taxId)}</AppText>
       <AppText variant="caption" numberOfLines={3}>
         {storeNames.length > 0 ? storeNames.join(', ') : t('certificates.noStores')}
@@ -71,3 +73,7 @@ export default function CertificateCard({ certificate }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: SIZES.gap },
+});
