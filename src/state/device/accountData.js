@@ -1,6 +1,7 @@
 // Operations on the files of an account whose session is closed.
 import createDatabase, { getDatabaseName } from '../../database/createDatabase';
 import { clearLists, readListHeaders } from '../../database/listQueries';
+import { getPhotoDirectory } from '../checklists/photos';
 
 /** Deletes what the account downloaded. Its unsent items, their photos and its drafts stay. */
 export async function clearDownloadedData(adapters, userId) {
@@ -14,5 +15,8 @@ export async function clearDownloadedData(adapters, userId) {
 }
 
 export async function deleteAccountData({ photoFiles, sqlite }, userId) {
-  await Promise.all([sqlite.deleteDatabase(getDatabaseName(userId)), photoFiles.deleteDirectory(`photos/${userId}`)]);
+  await Promise.all([
+    sqlite.deleteDatabase(getDatabaseName(userId)),
+    photoFiles.deleteDirectory(getPhotoDirectory(userId)),
+  ]);
 }

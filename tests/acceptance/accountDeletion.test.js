@@ -1,0 +1,86 @@
+import { screen } from '@testing-library/react-native';
+import { finishRun, PHOTO_TASK } from '../../dev/demo/checklists';
+import { getDatabaseName } from '../../src/database/createDatabase';
+import { openSetting, signInWithPin, submitDeletionForm } from '../app/support/accounts';
+import { answerPhoto, launchStaffApp } from '../app/support/checklists';
+import { createPhone } from '../app/support/phone';
+import { setUpServer } from '../app/support/server';
+import { launchApp, launchSignedInApp, pressControl } from '../app/support/ui';
+import { createScheduledChecklist } from '../support/checklists';
+import { createTeam, TEST_START_TIME } from '../support/team';
+
+const server = setUpServer();
+
+async function deleteActiveAccount() {
+  await openSetting('Delete my account and data');
+  await submitDeletionForm('Delete my account');
+  await screen.findByText('Your account was deleted.');
+}
+
+test('acceptance 12: a user who deletes their account is signed out, and History shows "former member"', async () => {
+  const { staff, manager, store, runId, buildFirstAnswer } = await createScheduledChecklist(server);
+  await finishRun(staff, runId, TEST_START_TIME, { answers: [buildFirstAnswer({ value: 4 })] });
+  const staffPhone = await launchSignedInApp(server, staff, store);
+
+  await deleteActiveAccount();
+  expect(screen.getByLabelText('Sign in')).toBeOnTheScreen();
+
+  await staffPhone.kill();
+  await launchSignedInApp(server, manager, store);
+  await pressControl('More');
+  await pressControl('History');
+  expect(await screen.findByText(/former member/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Ana/)).not.toBeOnTheScreen();
+});
+
+test("deleting an account on a shared phone removes its database and no one else's", async () => {
+  const { staff, manager } = await createTeam(server);
+  const phone = await createPhone(server);
+  await signInWithPin(phone, manager, '2580');
+  await signInWithPin(phone, staff, '1379');
+  launchApp(phone);
+
+  await deleteActiveAccount();
+
+  expect(phone.adapters.sqlite.listDatabaseNames()).toEqual([getDatabaseName(manager.user.id)]);
+  expect(screen.getByLabelText('Marcos Lima')).toBeOnTheScreen();
+});
+
+test('deleting an account removes its unsent photos from the phone', async () => {
+  const { phone } = await launchStaffApp(server, { tasks: [PHOTO_TASK] });
+  phone.adapters.http.setInterceptor((url, init, sendRequest) =>
+    url.includes('/media') ? Promise.reject(new TypeError('Network request failed')) : sendRequest(),
+  );
+  await pressControl('Abertura');
+  await answerPhoto();
+  await screen.findByLabelText('Finish');
+  await pressControl('Back');
+  expect(await phone.adapters.photoFiles.listFiles('photos')).toHaveLength(1);
+
+  await deleteActiveAccount();
+
+  expect(await phone.adapters.photoFiles.listFiles('photos')).toEqual([]);
+});
+
+test('a wrong password keeps the account and the session', async () => {
+  const { staff, store } = await createTeam(server);
+  await launchSignedInApp(server, staff, store);
+  await openSetting('Delete my account and data');
+
+  await submitDeletionForm('Delete my account', 'wrong-password');
+
+  expect(await screen.findByText('Wrong password.')).toBeOnTheScreen();
+  expect((await staff.get('/me')).user.name).toBe('Ana Souza');
+});
+
+test('a sole owner deletes the company first, then the account', async () => {
+  const { owner, store } = await createTeam(server);
+  await launchSignedInApp(server, owner, store);
+  await openSetting('Delete my account and data');
+
+  await pressControl('Delete company');
+  await submitDeletionForm('Delete company and data');
+  await submitDeletionForm('Delete my account');
+
+  expect(await screen.findByText('Your account was deleted.')).toBeOnTheScreen();
+});

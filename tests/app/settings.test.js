@@ -1,0 +1,109 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { DEMO_PASSWORD } from '../../dev/demo/accounts';
+import { createTeam } from '../support/team';
+import { openSetting, signInWithPin, typePin } from './support/accounts';
+import { createPhone } from './support/phone';
+import { setUpServer } from './support/server';
+import { fillField, launchApp, pressControl } from './support/ui';
+
+const CURRENT_PIN = '2580';
+
+const server = setUpServer();
+
+async function launchSetting(label) {
+  const { staff } = await createTeam(server);
+  const phone = await createPhone(server);
+  await signInWithPin(phone, staff, CURRENT_PIN);
+  launchApp(phone);
+  await openSetting(label);
+  return { staff, phone };
+}
+
+async function submitPasswordForm(currentPassword) {
+  await fillField('Current password', currentPassword);
+  await fillField('New password', 'new-password');
+  await pressControl('Save');
+}
+
+test('a language chosen offline applies at once and reaches the server on reconnect', async () => {
+  const { staff, phone } = await launchSetting('Language');
+  await staff.put('/me', { locale: 'en' });
+  phone.adapters.connectivity.setOnline(false);
+
+  await pressControl('Português (Brasil)');
+  expect(await screen.findByText('Prumo, versão 1.0.0')).toBeOnTheScreen();
+
+  phone.adapters.connectivity.setOnline(true);
+  await waitFor(async () => expect((await staff.get('/me')).user.locale).toBe('pt-BR'));
+});
+
+test('the dark theme stays after a restart', async () => {
+  const { phone } = await launchSetting('Theme');
+  await pressControl('Dark');
+
+  await phone.kill();
+  launchApp(phone);
+
+  expect(await screen.findByText('Ana Souza')).toHaveStyle({ color: '#e6eef2' });
+});
+
+test('the password form changes the password', async () => {
+  const { staff } = await launchSetting('Change password');
+
+  await submitPasswordForm(DEMO_PASSWORD);
+  await screen.findByText('Password changed.');
+
+  const credentials = { email: staff.user.email, password: 'new-password' };
+  expect((await server.anonymous.send('POST', '/auth/login', credentials)).status).toBe(200);
+});
+
+test('a wrong current password shows beside its field and keeps the user signed in', async () => {
+  await launchSetting('Change password');
+
+  await submitPasswordForm('wrong-password');
+
+  expect(await screen.findByText('Wrong password.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('New password')).toHaveDisplayValue('new-password');
+});
+
+test('a changed PIN opens the account', async () => {
+  const { phone } = await launchSetting('Change PIN');
+  for (const pin of [CURRENT_PIN, '1379', '1379']) await typePin(pin);
+  await screen.findByText('PIN saved.');
+
+  await phone.kill();
+  launchApp(phone);
+  await pressControl('Ana Souza');
+  await typePin('1379');
+
+  expect(await screen.findByText('Centro')).toBeOnTheScreen();
+});
+
+test('a wrong current PIN does not lead to a new one', async () => {
+  await launchSetting('Change PIN');
+
+  await typePin('0000');
+
+  expect(await screen.findByText('Wrong PIN. Attempts left: 4.')).toBeOnTheScreen();
+  expect(screen.getByText('Enter your current PIN')).toBeOnTheScreen();
+});
+
+test('two different entries of a new PIN start the entry again', async () => {
+  await launchSetting('Change PIN');
+
+  for (const pin of [CURRENT_PIN, '1379', '1378']) await typePin(pin);
+
+  expect(await screen.findByText('The two PINs were different. Start again.')).toBeOnTheScreen();
+});
+
+test("the phone's only account can remove its PIN", async () => {
+  const { phone } = await launchSetting('Change PIN');
+  await typePin(CURRENT_PIN);
+  await pressControl('Remove PIN');
+  await screen.findByText('PIN removed.');
+
+  await phone.kill();
+  launchApp(phone);
+
+  expect(await screen.findByText('Centro')).toBeOnTheScreen();
+});

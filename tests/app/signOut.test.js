@@ -1,0 +1,104 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { addMember, signUpUser } from '../../dev/demo/accounts';
+import { PHOTO_TASK } from '../../dev/demo/checklists';
+import { createApiClient } from '../../dev/server/apiClient';
+import { getDatabaseName } from '../../src/database/createDatabase';
+import { getTokenKey } from '../../src/state/device/secureKeys';
+import { signOut } from '../../src/state/device/sessionThunks';
+import { openSetting, submitSignInForm } from './support/accounts';
+import { answerPhoto, launchStaffApp } from './support/checklists';
+import { createPhone } from './support/phone';
+import { setUpServer } from './support/server';
+import { pressControl } from './support/ui';
+
+const server = setUpServer();
+
+/** Signs a new user in on a new phone. `waitForRevocation` waits until the server refuses that phone's token. */
+async function signInNewUser() {
+  const person = await signUpUser(server.apiUrl);
+  const phone = await createPhone(server);
+  await phone.signIn(person);
+  const { deviceStore } = await phone.startRuntime();
+  const tokenClient = createApiClient(
+    server.apiUrl,
+    await phone.adapters.secureStorage.getItem(getTokenKey(person.user.id)),
+  );
+  expect((await tokenClient.send('GET', '/me')).status).toBe(200);
+
+  return {
+    person,
+    phone,
+    signOutPerson: () => deviceStore.dispatch(signOut(person.user.id)),
+    waitForRevocation: () => waitFor(async () => expect((await tokenClient.send('GET', '/me')).status).toBe(401)),
+  };
+}
+
+async function startSignOutWithUnsentPhoto() {
+  const checklist = await launchStaffApp(server, { tasks: [PHOTO_TASK] });
+  checklist.phone.adapters.connectivity.setOnline(false);
+  await pressControl('Abertura');
+  await answerPhoto();
+  await screen.findByLabelText('Finish');
+  await pressControl('Back');
+  await openSetting('Sign out');
+  return checklist;
+}
+
+test('signing out with an unsent item warns that it stays on the phone', async () => {
+  await startSignOutWithUnsentPhoto();
+
+  expect(await screen.findByText(/^You have 1 unsent item\. It stays on this phone/)).toBeOnTheScreen();
+});
+
+test('S1: a second user sees nothing of the first, whose queue keeps its author', async () => {
+  const { phone, owner, staff, store, waitForAnswers } = await startSignOutWithUnsentPhoto();
+  await pressControl('Sign out anyway');
+  await screen.findByText(/^1 unsent item is saved on this phone/);
+  phone.adapters.connectivity.setOnline(true);
+
+  await submitSignInForm(await addMember(owner, 'staff', [store], { name: 'Bruno Tavares' }));
+  expect(await screen.findByText('Nothing for you today')).toBeOnTheScreen();
+  expect(screen.queryByText(/Ana|Abertura|unsent/)).not.toBeOnTheScreen();
+
+  await phone.signIn(staff);
+  expect(await waitForAnswers(1)).toMatchObject([{ photoKey: expect.any(String), byUserName: 'Ana Souza' }]);
+});
+
+test('signing out revokes the server session', async () => {
+  const { signOutPerson, waitForRevocation } = await signInNewUser();
+
+  await signOutPerson();
+
+  await waitForRevocation();
+});
+
+test('a sign-out made offline revokes the server session after a restart and a reconnect', async () => {
+  const { phone, signOutPerson, waitForRevocation } = await signInNewUser();
+  phone.adapters.connectivity.setOnline(false);
+  await signOutPerson();
+
+  await phone.kill();
+  await phone.startRuntime();
+  phone.adapters.connectivity.setOnline(true);
+
+  await waitForRevocation();
+});
+
+test('signing in again on the same phone revokes the replaced token', async () => {
+  const { person, phone, waitForRevocation } = await signInNewUser();
+
+  await phone.signIn(person);
+
+  await waitForRevocation();
+});
+
+test("signing out removes the downloaded profile from the phone's database", async () => {
+  const { person, phone, signOutPerson } = await signInNewUser();
+  const connection = await phone.adapters.sqlite.openDatabase(getDatabaseName(person.user.id));
+  const readRecords = async () => JSON.stringify(await connection.getAllAsync('SELECT data FROM records', []));
+  expect(await readRecords()).toContain(person.user.email);
+
+  await signOutPerson();
+
+  expect(await readRecords()).not.toContain(person.user.email);
+});
