@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { DEMO_PASSWORD } from '../../dev/demo/accounts';
 import { createTeam } from '../support/team';
 import { openSetting, signInWithPin, submitSignInForm, typePin } from './support/accounts';
@@ -27,6 +27,12 @@ async function launchSharedPhone() {
 async function restartApp(phone) {
   await phone.kill();
   launchApp(phone);
+}
+
+function suspendApp({ adapters }, durationMs) {
+  adapters.appState.setForeground(false);
+  adapters.clock.advanceTime(durationMs);
+  adapters.appState.setForeground(true);
 }
 
 async function chooseManager() {
@@ -117,13 +123,20 @@ test('after a 401 the remaining account still needs its PIN, also across a resta
 });
 
 test('a shared phone is locked after 15 minutes in the background', async () => {
-  const { adapters } = await launchSharedPhone();
-
-  adapters.appState.setForeground(false);
-  adapters.clock.advanceTime(15 * 60_000);
-  adapters.appState.setForeground(true);
+  suspendApp(await launchSharedPhone(), 15 * 60_000);
 
   expect(await screen.findByText(LOCK_SCREEN_TITLE)).toBeOnTheScreen();
+});
+
+test('locking closes a confirmation that was left open', async () => {
+  const phone = await launchSharedPhone();
+  await openSetting('Sign out');
+  await screen.findByText('Sign out of this phone?');
+
+  suspendApp(phone, 15 * 60_000);
+
+  await screen.findByText(LOCK_SCREEN_TITLE);
+  await waitFor(() => expect(screen.queryByText('Sign out of this phone?')).not.toBeOnTheScreen());
 });
 
 test('wrong PINs add up across a restart', async () => {
@@ -150,6 +163,17 @@ test('after five wrong PINs only the password opens the account, also across a r
   await fillField('Password', DEMO_PASSWORD);
   await pressControl('Sign in');
   expect(await screen.findByText('Choose a 4-digit PIN')).toBeOnTheScreen();
+});
+
+test("a colleague's account can be removed from the phone without its PIN", async () => {
+  await launchSharedPhone();
+  await chooseManager();
+
+  await pressControl('Remove from this phone');
+  await pressControl('Remove');
+
+  await waitFor(() => expect(screen.queryByText('Marcos Lima')).not.toBeOnTheScreen());
+  expect(screen.getByLabelText('Ana Souza')).toBeOnTheScreen();
 });
 
 test("a locked account's queue uploads under its own author", async () => {

@@ -13,7 +13,7 @@ import useSchemaForm from '../../hooks/useSchemaForm';
 import { signIn } from '../../state/device/sessionThunks';
 
 /** Opens an account whose PIN is missing, forgotten or blocked, by signing in again. */
-export default function PasswordUnlockForm({ account: { name, email, pinStatus } }) {
+export default function PasswordUnlockForm({ account: { name, email, pinStatus }, headerActions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useDeviceDispatch();
@@ -26,6 +26,7 @@ export default function PasswordUnlockForm({ account: { name, email, pinStatus }
     <FormScreen
       title={name}
       subtitle={email}
+      headerActions={headerActions}
       form={form}
       submitLabel={t('auth.signIn')}
       asksBeforeLeaving={false}

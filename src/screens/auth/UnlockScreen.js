@@ -3,22 +3,41 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Screen from '../../components/Screen';
 import { useDeviceDispatch, useDeviceSelector } from '../../hooks/useDevice';
+import useFeedback from '../../hooks/useFeedback';
 import { unlockAccount } from '../../state/device/pinThunks';
+import { signOut } from '../../state/device/sessionThunks';
 import { selectAccount } from '../../state/device/slice';
 import PasswordUnlockForm from './PasswordUnlockForm';
 import PinEntry from './PinEntry';
 
-export default function UnlockScreen({ route }) {
+export default function UnlockScreen({ navigation, route }) {
   const { userId, name, email } = route.params;
   const { t } = useTranslation();
   const dispatch = useDeviceDispatch();
+  const { requestConfirmation } = useFeedback();
   // A 401 can remove the account while this screen is open, and then it takes the password.
   const pinStatus = useDeviceSelector((state) => selectAccount(state, userId)?.pinStatus);
   const [isPinForgotten, setIsPinForgotten] = useState(false);
 
-  if (pinStatus !== 'set' || isPinForgotten) return <PasswordUnlockForm account={{ name, email, pinStatus }} />;
+  // Needs no PIN, so that a person who has left the team can be removed. It reveals nothing and keeps unsent items.
+  async function confirmRemoval() {
+    const isConfirmed = await requestConfirmation({
+      title: t('auth.accounts.removeTitle', { name }),
+      message: t('auth.accounts.removeMessage'),
+      confirmLabel: t('auth.accounts.removeConfirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    navigation.goBack();
+    await dispatch(signOut(userId));
+  }
+
+  const headerActions = [{ icon: 'account-remove-outline', label: t('auth.accounts.remove'), onPress: confirmRemoval }];
+  if (pinStatus !== 'set' || isPinForgotten) {
+    return <PasswordUnlockForm account={{ name, email, pinStatus }} headerActions={headerActions} />;
+  }
   return (
-    <Screen title={name}>
+    <Screen title={name} headerActions={headerActions}>
       <PinEntry prompt={t('auth.pin.enter')} onComplete={(pin) => dispatch(unlockAccount(userId, pin))}>
         <Button variant="text" isCompact label={t('auth.pin.forgot')} onPress={() => setIsPinForgotten(true)} />
       </PinEntry>

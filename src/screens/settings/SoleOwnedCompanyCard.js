@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import useActiveStore from '../../hooks/useActiveStore';
@@ -14,13 +15,15 @@ export default function SoleOwnedCompanyCard({ company }) {
   return (
     <Card>
       <IconParagraph icon="domain" title={company.name} text={t('settings.deleteAccount.handOverText')} />
-      {isActiveCompany && (
+      {isActiveCompany ? (
         <Button
           variant="secondary"
           isCompact
           label={t('settings.deleteAccount.handOver')}
           onPress={() => navigation.navigate('Members')}
         />
+      ) : (
+        <AppText variant="caption">{t('settings.deleteAccount.switchStoreHint')}</AppText>
       )}
       <Button
         variant="danger"

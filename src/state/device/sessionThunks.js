@@ -5,7 +5,7 @@ import { clearDownloadedData, deleteAccountData } from './accountData';
 import { deletePin } from './pinThunks';
 import { queueRevocation, sendRevocations } from './revocationThunks';
 import { getTokenKey } from './secureKeys';
-import { accountDataDeleted, accountSignedIn, accountSignedOut, sessionExpired } from './slice';
+import { accountDataDeleted, accountSignedIn, accountSignedOut, phoneLocked, sessionExpired } from './slice';
 
 function removeAccount(userId) {
   return async (dispatch, getState, { adapters, sessions }) => {
@@ -64,6 +64,8 @@ export function restoreSessions() {
 function startSession(path, body) {
   return async (dispatch, getState, { adapters, api, pendingCloses }) => {
     const { token, user } = await api.post(path, body);
+    // Open screens must not outlive the session that they read from.
+    if (getState().activeUserId === user.id) dispatch(phoneLocked());
     await pendingCloses.get(user.id);
     await dispatch(queueRevocation(user.id));
     await dispatch(deletePin(user.id));
