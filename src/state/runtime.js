@@ -35,10 +35,12 @@ function createRuntime(adapters) {
     middleware: (getDefaultMiddleware) => getDefaultMiddleware({ thunk: { extraArgument: services } }),
   });
 
-  deviceStore.subscribe(function applyLanguage() {
+  function applyLanguage() {
     const locale = resolveLocale(deviceStore.getState().preferences.language, system.getLanguageTags());
     if (locale !== i18n.language) i18n.changeLanguage(locale);
-  });
+  }
+  applyLanguage();
+  deviceStore.subscribe(applyLanguage);
 
   deviceStore.subscribe(function saveDeviceState() {
     const state = deviceStore.getState();

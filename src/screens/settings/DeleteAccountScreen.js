@@ -16,7 +16,7 @@ import IconParagraph from './IconParagraph';
 import SoleOwnedCompanyCard from './SoleOwnedCompanyCard';
 
 export default function DeleteAccountScreen() {
-  const { t } = useTranslation(undefined, { keyPrefix: 'settings.deleteAccount' });
+  const { t } = useTranslation();
   const dispatch = useDeviceDispatch();
   const { showToast } = useFeedback();
   const userId = useDeviceSelector((state) => state.activeUserId);
@@ -30,12 +30,12 @@ export default function DeleteAccountScreen() {
       if (error.code === 'last_owner') companies.refresh();
       throw error;
     }
-    showToast(t('done'));
+    showToast(t('settings.deleteAccount.done'));
   }
 
   if (!companies.hasData) {
     return (
-      <Screen title={t('title')}>
+      <Screen title={t('settings.deleteAccount.title')}>
         <LoadingState error={companies.error} onRetry={companies.refresh} />
       </Screen>
     );
@@ -43,9 +43,9 @@ export default function DeleteAccountScreen() {
 
   if (companies.records.length > 0) {
     return (
-      <Screen title={t('title')}>
+      <Screen title={t('settings.deleteAccount.title')}>
         <ScrollContent>
-          <Banner message={t('soleOwner', { count: companies.records.length })} />
+          <Banner message={t('settings.deleteAccount.soleOwner', { count: companies.records.length })} />
           {companies.records.map((company) => (
             <SoleOwnedCompanyCard key={company.id} company={company} />
           ))}
@@ -54,16 +54,33 @@ export default function DeleteAccountScreen() {
     );
   }
 
-  const unsentWarning = unsentCount > 0 ? t('unsent', { count: unsentCount }) : null;
-  const question = { title: t('question'), message: unsentWarning ?? t('irreversible') };
+  const unsentWarning = unsentCount > 0 ? t('settings.deleteAccount.unsent', { count: unsentCount }) : null;
+  const question = {
+    title: t('settings.deleteAccount.question'),
+    message: unsentWarning ?? t('settings.deleteAccount.irreversible'),
+  };
   return (
-    <DeletionForm title={t('title')} submitLabel={t('submit')} question={question} onDelete={submitDeletion}>
+    <DeletionForm
+      title={t('settings.deleteAccount.title')}
+      submitLabel={t('settings.deleteAccount.submit')}
+      question={question}
+      onDelete={submitDeletion}
+    >
       {unsentWarning && <Banner variant="error" message={unsentWarning} />}
       <Card>
-        <IconParagraph icon="delete-outline" color="danger" title={t('removedTitle')} text={t('removedText')} />
+        <IconParagraph
+          icon="delete-outline"
+          color="danger"
+          title={t('settings.deleteAccount.removedTitle')}
+          text={t('settings.deleteAccount.removedText')}
+        />
       </Card>
       <Card>
-        <IconParagraph icon="archive-outline" title={t('keptTitle')} text={t('keptText')} />
+        <IconParagraph
+          icon="archive-outline"
+          title={t('settings.deleteAccount.keptTitle')}
+          text={t('settings.deleteAccount.keptText')}
+        />
       </Card>
     </DeletionForm>
   );

@@ -8,30 +8,42 @@ import IconParagraph from './IconParagraph';
 
 export default function DeleteCompanyScreen({ navigation, route }) {
   const { company } = route.params;
-  const { t } = useTranslation(undefined, { keyPrefix: 'settings.deleteCompany' });
+  const { t } = useTranslation();
   const dispatch = useDispatch();
   const { showToast } = useFeedback();
-  const question = { title: t('question', { name: company.name }), message: t('irreversible') };
+  const question = {
+    title: t('settings.deleteCompany.question', { name: company.name }),
+    message: t('settings.deleteCompany.irreversible'),
+  };
 
   async function submitDeletion(password) {
     await dispatch(deleteCompany(company.id, password));
-    showToast(t('done'));
+    showToast(t('settings.deleteCompany.done'));
     navigation.goBack();
   }
 
   return (
     <DeletionForm
-      title={t('title')}
+      title={t('settings.deleteCompany.title')}
       subtitle={company.name}
-      submitLabel={t('submit')}
+      submitLabel={t('settings.deleteCompany.submit')}
       question={question}
       onDelete={submitDeletion}
     >
       <Card>
-        <IconParagraph icon="delete-outline" color="danger" title={t('removedTitle')} text={t('removedText')} />
+        <IconParagraph
+          icon="delete-outline"
+          color="danger"
+          title={t('settings.deleteCompany.removedTitle')}
+          text={t('settings.deleteCompany.removedText')}
+        />
       </Card>
       <Card>
-        <IconParagraph icon="file-export-outline" title={t('exportTitle')} text={t('exportText')} />
+        <IconParagraph
+          icon="file-export-outline"
+          title={t('settings.deleteCompany.exportTitle')}
+          text={t('settings.deleteCompany.exportText')}
+        />
       </Card>
     </DeletionForm>
   );
