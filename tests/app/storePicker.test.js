@@ -124,3 +124,11 @@ test('"All stores" opens Today in a managed store when the user is staff in the 
 
   expect(await screen.findByRole('tab', { name: 'Today' })).toBeSelected();
 });
+
+test('a user without a store reaches "Sign out"', async () => {
+  await launchWithoutStore(await signUpUser(server.apiUrl));
+
+  await pressControl('Settings');
+
+  expect(await screen.findByText('Sign out')).toBeOnTheScreen();
+});

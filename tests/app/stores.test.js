@@ -142,12 +142,18 @@ async function deleteStoreByName(name) {
   await pressControl('Delete permanently');
 }
 
-test('a deleted store is listed with its history', async () => {
-  await openStores();
-
+test("an owner opens a deleted store's history weeks after the deletion", async () => {
+  const { owner, company, otherStore, clock } = await openStores();
+  await createSchedule(owner, await createTemplate(owner, company.id), otherStore);
+  await server.setTime('2026-03-02T20:00:00Z');
   await deleteStoreByName('Manaus');
+  await screen.findByText('Deleted stores');
+  await server.setTime('2026-04-20T10:00:00Z');
+  clock.setTime('2026-04-20T10:00:00Z');
 
-  expect(await screen.findByText('Deleted on 2026-03-02 · See history')).toBeOnTheScreen();
+  await pressControl('Deleted on 2026-03-02 · See history');
+
+  expect(await screen.findByText('Abertura')).toBeOnTheScreen();
 });
 
 test('deleting the last store shows the empty store picker', async () => {

@@ -2,20 +2,13 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { createStore } from '../../dev/demo/accounts.js';
-import { createSchedule, createTemplate } from '../../dev/demo/checklists.js';
 import { createProduct } from '../../dev/demo/inventory.js';
+import { createScheduledChecklist } from '../support/checklists.js';
 import { listStoreNames } from '../support/members.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { createTeam } from '../support/team.js';
 
 const server = await setUpTestServer();
-
-async function createScheduledTeam() {
-  const team = await createTeam(server);
-  const template = await createTemplate(team.owner, team.company.id);
-  await createSchedule(team.owner, template, team.store, { assigneeId: team.staff.user.id });
-  return team;
-}
 
 async function listRunDates(person, store) {
   const { items } = await person.get(`/runs?store=${store.id}&from=2026-03-01&to=2026-03-31`);
@@ -91,7 +84,7 @@ for (const fields of [
 }
 
 test('closed dates have no runs', async () => {
-  const { manager, store } = await createScheduledTeam();
+  const { manager, store } = await createScheduledChecklist(server);
 
   await manager.put(`/stores/${store.id}`, { closedDates: ['2026-03-02', '2026-03-03'] });
   await advanceToDate('2026-03-04');
@@ -100,7 +93,7 @@ test('closed dates have no runs', async () => {
 });
 
 test("a new time zone moves the due time of today's run", async () => {
-  const { manager, store } = await createScheduledTeam();
+  const { manager, store } = await createScheduledChecklist(server);
 
   await manager.put(`/stores/${store.id}`, { timezone: 'America/Manaus' });
 
@@ -130,7 +123,7 @@ test('a replayed DELETE /stores/:id returns 204', async () => {
 });
 
 test('a deleted store keeps its past runs and gets no new ones', async () => {
-  const { owner, store } = await createScheduledTeam();
+  const { owner, store } = await createScheduledChecklist(server);
   await advanceToDate('2026-03-03');
 
   await owner.delete(`/stores/${store.id}`);
@@ -148,7 +141,7 @@ test("a deleted store's manager cannot read it", async () => {
 });
 
 test("a copied store gets the schedules, with a person's given to their role", async () => {
-  const { owner, company, store } = await createScheduledTeam();
+  const { owner, company, store } = await createScheduledChecklist(server);
 
   const newStore = await createStore(owner, company, { name: 'Moema', copyFromStoreId: store.id });
 
@@ -173,7 +166,7 @@ test('a copied store gets the items that only the source stocks', async () => {
 });
 
 test('a replayed POST /stores copies nothing twice', async () => {
-  const { owner, company, store } = await createScheduledTeam();
+  const { owner, company, store } = await createScheduledChecklist(server);
   const fields = { id: randomUUID(), name: 'Moema', copyFromStoreId: store.id };
 
   await Promise.all([createStore(owner, company, fields), createStore(owner, company, fields)]);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import FormField from '../../components/fields/FormField';
 import FormScreen from '../../components/FormScreen';
+import useFieldErrors from '../../hooks/useFieldErrors';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { acceptInvite } from '../../state/members/thunks';
 import ConnectionNotice from './ConnectionNotice';
@@ -14,16 +15,11 @@ export default function JoinCompanyScreen({ navigation }) {
   const openStore = useOpenStore();
   const form = useSchemaForm(acceptInviteSchema, { code: '' });
 
-  async function joinCompany(fields) {
-    try {
-      const { storeIds } = await dispatch(acceptInvite(fields));
-      if (storeIds.length === 1) await openStore(storeIds[0]);
-      else navigation.goBack();
-    } catch (error) {
-      if (error.code !== 'invalid_code') throw error;
-      form.setError('code', { message: t('errors.invalid_code') });
-    }
-  }
+  const joinCompany = useFieldErrors(form, { invalid_code: 'code', already_member: 'code' }, async (fields) => {
+    const { storeIds } = await dispatch(acceptInvite(fields));
+    if (storeIds.length === 1) await openStore(storeIds[0]);
+    else navigation.goBack();
+  });
 
   return (
     <FormScreen

@@ -12,6 +12,7 @@ import NumberField from '../../components/fields/NumberField';
 import SectionTitle from '../../components/SectionTitle';
 import useAdapters from '../../hooks/useAdapters';
 import useFormatters from '../../hooks/useFormatters';
+import useSystemSettings from '../../hooks/useSystemSettings';
 import readStorePosition from '../../state/stores/readStorePosition';
 import { SIZES, useTheme } from '../../theme';
 import { reportUnexpectedError } from '../../utils/AppError';
@@ -30,6 +31,7 @@ export default function PositionFields({ form }) {
   const dispatch = useDispatch();
   const [coordinatesText, setCoordinatesText] = useState(() => formatCoordinates(form.getValues()));
   const [positionError, setPositionError] = useState(null);
+  const openSettings = useSystemSettings(() => setPositionError(null));
   const [lat, lng, radiusM] = useWatch({ control: form.control, name: ['lat', 'lng', 'radiusM'] });
   const hasPosition = lng !== null;
   const { PinMap } = adapters.map;
@@ -71,7 +73,7 @@ export default function PositionFields({ form }) {
       />
       {positionError && <Banner message={formatError(positionError)} />}
       {positionError?.code === 'position_denied' && (
-        <Button variant="text" isCompact label={t('common.openSettings')} onPress={adapters.system.openSettings} />
+        <Button variant="text" isCompact label={t('common.openSettings')} onPress={openSettings} />
       )}
       <FormField
         form={form}

@@ -29,7 +29,6 @@ export default function StorePickerScreen() {
   const activeStore = useActiveStore();
   const [query, setQuery] = useState('');
   const hasCompany = memberships.length > 0;
-  const managedStores = list.records.filter((store) => isManagerRole(store.role));
 
   function listCompanyItems(membership) {
     const { companyId, companyName, role } = membership;
@@ -37,17 +36,31 @@ export default function StorePickerScreen() {
     const stores = list.records.filter(
       (store) => store.companyId === companyId && matchesSearch(`${store.name} ${companyName}`, query),
     );
-    if (stores.length > 0) return [heading, ...stores];
-    return query ? [] : [heading, { id: membership.id, membership }];
+    if (query) return stores.length > 0 ? [heading, ...stores] : [];
+    if (stores.length === 0) return [heading, { id: membership.id, membership }];
+
+    const hasOverview = isManagerRole(role) && stores.length > 1;
+    return [heading, ...(hasOverview ? [{ id: membership.id, stores }] : []), ...stores];
   }
 
-  async function openAllStores() {
-    if (!managedStores.includes(activeStore)) await dispatch(setActiveStore(managedStores[0].id));
+  // The all-stores dashboard shows the company of the active store.
+  async function openAllStores(stores) {
+    if (!stores.includes(activeStore)) await dispatch(setActiveStore(stores[0].id));
     navigation.popTo('Home', { tab: 'today' });
   }
 
   function renderItem(item) {
     if (item.membership) return <NoStoresState membership={item.membership} />;
+    if (item.stores) {
+      return (
+        <RowCard
+          icon="view-dashboard-outline"
+          title={t('common.allStores')}
+          subtitle={t('stores.picker.allStoresHint', { storeCount: item.stores.length })}
+          onPress={() => openAllStores(item.stores)}
+        />
+      );
+    }
     const isActive = item.id === activeStore?.id;
     return (
       <RowCard
@@ -68,10 +81,10 @@ export default function StorePickerScreen() {
       headerActions={[
         {
           icon: 'account-switch-outline',
-          label: t('stores.picker.switchAccount'),
+          label: t('auth.accounts.title'),
           onPress: () => navigation.navigate('AccountSwitcher'),
         },
-        { icon: 'cog-outline', label: t('stores.picker.settings'), onPress: () => navigation.navigate('Settings') },
+        { icon: 'cog-outline', label: t('settings.title'), onPress: () => navigation.navigate('Settings') },
       ]}
     >
       {!activeStore && <SyncBanners />}
@@ -81,19 +94,7 @@ export default function StorePickerScreen() {
         renderItem={renderItem}
         isSingleColumn={list.records.length === 0}
         header={
-          list.records.length > 1 && (
-            <>
-              <SearchField placeholder={t('stores.search')} value={query} onChange={setQuery} />
-              {managedStores.length > 1 && !query && (
-                <RowCard
-                  icon="view-dashboard-outline"
-                  title={t('common.allStores')}
-                  subtitle={t('stores.picker.allStoresHint', { count: managedStores.length })}
-                  onPress={openAllStores}
-                />
-              )}
-            </>
-          )
+          list.records.length > 1 && <SearchField placeholder={t('stores.search')} value={query} onChange={setQuery} />
         }
         emptyState={
           hasCompany ? (

@@ -1,4 +1,5 @@
 import { matchesSearch, sortByName } from '@prumo/domain/input';
+import { getRecentPeriod } from '@prumo/domain/monitoring';
 import { getLocalDate } from '@prumo/domain/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +17,9 @@ import { COMPANIES_SOURCE, getDeletedStoresSource } from '../../state/stores/sou
 import RowCard from './RowCard';
 import StoreSummaryCard from './StoreSummaryCard';
 import useStoreList from './useStoreList';
+
+// History opens on a deleted store's last days, because its default period can be after the deletion.
+const FINAL_PERIOD_DAY_COUNT = 30;
 
 export default function StoresScreen({ navigation }) {
   const { t } = useTranslation();
@@ -37,12 +41,14 @@ export default function StoresScreen({ navigation }) {
     if (!deletedAt) {
       return <StoreSummaryCard store={store} now={now} onPress={() => navigation.navigate('EditStore', { store })} />;
     }
+    const deletionDate = getLocalDate(deletedAt, timezone);
+    const filter = { period: getRecentPeriod(deletionDate, FINAL_PERIOD_DAY_COUNT) };
     return (
       <RowCard
         icon="history"
         title={name}
-        subtitle={t('stores.deleted.hint', { date: formatDate(getLocalDate(deletedAt, timezone)) })}
-        onPress={() => navigation.navigate('History', { store: { id, name, timezone, companyId } })}
+        subtitle={t('stores.deleted.hint', { date: formatDate(deletionDate) })}
+        onPress={() => navigation.navigate('History', { store: { id, name, timezone, companyId }, filter })}
       />
     );
   }

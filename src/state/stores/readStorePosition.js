@@ -1,8 +1,6 @@
 import { isUsableStoreFix } from '@prumo/domain/stores';
-import { SECOND_MS } from '@prumo/domain/time';
 import AppError from '../../utils/AppError';
-
-const POSITION_TIMEOUT_MS = 15 * SECOND_MS;
+import { LOCATION_TIMEOUT_MS } from '../checklists/locationSlice';
 
 async function waitForUsableFix({ clock, location }, correctedClock) {
   // A fix carries either the device's time or true GPS time, which differ when the device's clock is wrong.
@@ -12,8 +10,8 @@ async function waitForUsableFix({ clock, location }, correctedClock) {
   try {
     return await new Promise((resolve, reject) => {
       timer = clock.setTimeout(
-        () => reject(new AppError('position_timeout', `No usable fix arrived within ${POSITION_TIMEOUT_MS} ms`)),
-        POSITION_TIMEOUT_MS,
+        () => reject(new AppError('position_timeout', `No usable fix arrived within ${LOCATION_TIMEOUT_MS} ms`)),
+        LOCATION_TIMEOUT_MS,
       );
       pendingStop = location
         .watchPosition((fix) => isUsableStoreFix(fix, getNowMs()) && resolve(fix))

@@ -7,7 +7,7 @@ import ChipsField from '../../../components/fields/ChipsField';
 import FormField from '../../../components/fields/FormField';
 import SelectField from '../../../components/fields/SelectField';
 import { selectActiveMembership } from '../../../state/scope/selectors';
-import useCompanyStores from './useCompanyStores';
+import useCompanyStores from '../../checklists/monitoring/useCompanyStores';
 
 /** Edits `role` and `storeIds`, offering only what the user may grant. */
 export default function AccessFields({ form, storesHint }) {

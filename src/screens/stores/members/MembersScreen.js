@@ -6,17 +6,18 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Button from '../../../components/Button';
 import CardList from '../../../components/CardList';
+import ChipRow from '../../../components/ChipRow';
 import EmptyState from '../../../components/EmptyState';
 import SearchField from '../../../components/fields/SearchField';
-import SelectField from '../../../components/fields/SelectField';
 import Screen from '../../../components/Screen';
 import useList from '../../../hooks/useList';
 import useNow from '../../../hooks/useNow';
 import { getMembersSource } from '../../../state/members/sources';
 import { selectActiveMembership } from '../../../state/scope/selectors';
+import StoreFilterChip from '../../checklists/monitoring/StoreFilterChip';
+import useCompanyStores from '../../checklists/monitoring/useCompanyStores';
 import MemberActionsSheet from './MemberActionsSheet';
 import MemberCard from './MemberCard';
-import useCompanyStores from './useCompanyStores';
 
 const SECTIONS = ['invited', ...ALL_ROLES];
 
@@ -70,15 +71,9 @@ export default function MembersScreen({ navigation }) {
           <>
             <SearchField placeholder={t('members.search')} value={query} onChange={setQuery} />
             {stores.length > 1 && (
-              <SelectField
-                label={t('common.store')}
-                options={[
-                  { value: null, label: t('common.allStores') },
-                  ...stores.map((store) => ({ value: store.id, label: store.name })),
-                ]}
-                value={storeId}
-                onChange={setStoreId}
-              />
+              <ChipRow>
+                <StoreFilterChip stores={stores} value={storeId} onChange={setStoreId} />
+              </ChipRow>
             )}
           </>
         }
