@@ -96,7 +96,8 @@ test('deleting an entry with unsaved edits returns to the list without another q
   await pressControl('Aluguel do salão');
   await fillField('Amount', '510');
 
-  await pressControl('Delete entry');
+  await pressControl('Delete');
+  await screen.findByText('Delete this entry?');
   await pressControl('Delete');
 
   expect(await screen.findByText('Nothing to pay')).toBeOnTheScreen();

@@ -9,7 +9,6 @@ import FormField from '../../../components/fields/FormField';
 import NumberField from '../../../components/fields/NumberField';
 import FormScreen from '../../../components/FormScreen';
 import useActiveStore from '../../../hooks/useActiveStore';
-import useAsyncAction from '../../../hooks/useAsyncAction';
 import useFeedback from '../../../hooks/useFeedback';
 import useNewId from '../../../hooks/useNewId';
 import useNow from '../../../hooks/useNow';
@@ -22,7 +21,7 @@ import PaymentField from './PaymentField';
 export default function EntryFormScreen({ navigation, route }) {
   const { entry, kind = entry.kind } = route.params;
   const { t } = useTranslation();
-  const { requestConfirmation, showToast } = useFeedback();
+  const { showToast } = useFeedback();
   const dispatch = useDispatch();
   // The entry stays in the store that the form was opened in, also if the active store changes.
   const [store] = useState(useActiveStore());
@@ -32,7 +31,6 @@ export default function EntryFormScreen({ navigation, route }) {
     entryFieldsSchema,
     entry ?? { kind, description: '', amountCents: null, category: '', dueDate: today, paidAt: null },
   );
-  const [handleDelete, isDeleting] = useAsyncAction(confirmDeletion);
 
   async function submitEntry(fields) {
     await dispatch(saveEntry(store, entry, { ...fields, id: entry?.id ?? newId }));
@@ -40,26 +38,24 @@ export default function EntryFormScreen({ navigation, route }) {
     navigation.goBack();
   }
 
-  async function confirmDeletion() {
-    const question = {
-      title: t('finance.deleteTitle'),
-      message: t('finance.deleteMessage', { description: entry.description }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    };
-    if (!(await requestConfirmation(question))) return;
+  async function submitDeletion() {
     await dispatch(deleteEntry(store, entry));
     navigation.goBack();
   }
+
+  const deletion = entry && {
+    title: t('finance.deleteTitle'),
+    message: t('finance.deleteMessage', { description: entry.description }),
+    onDelete: submitDeletion,
+  };
 
   return (
     <FormScreen
       title={t(`finance.${kind}.${entry ? 'name' : 'newTitle'}`)}
       subtitle={store.name}
-      headerActions={entry ? [{ icon: 'trash-can-outline', label: t('finance.delete'), onPress: handleDelete }] : []}
       form={form}
-      asksBeforeLeaving={!isDeleting}
       onSubmit={submitEntry}
+      deletion={deletion}
     >
       {entry?.isInvoiceCancelled && <Banner variant="error" message={t('finance.invoiceCancelledMessage')} />}
       <FormField form={form} name="description" label={t('finance.description')} />
