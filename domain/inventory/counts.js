@@ -6,6 +6,14 @@ export function getCountWeekStart(instant, timezone) {
   return getWeekStart(getLocalDate(instant, timezone));
 }
 
+/** Returns the submitted count of the week, else its most recently reopened draft, else undefined. */
+export function findWeekCount(counts, weekStart) {
+  const weekCounts = counts
+    .filter((count) => count.weekStart === weekStart)
+    .sort((left, right) => new Date(right.submittedAt ?? 0) - new Date(left.submittedAt ?? 0));
+  return weekCounts.find((count) => count.status === 'submitted') ?? weekCounts[0];
+}
+
 /** A product that was not counted has no `qty` and is not below its minimum. */
 export function isBelowMinStock(product, qty) {
   return typeof qty === 'number' && qty < product.minStock;
@@ -16,10 +24,11 @@ export function mapQuantitiesByProductId(lines) {
 }
 
 /**
- * Builds a count's lines from the text typed for each product, or else its quantity in `savedLines`.
+ * Builds a count's lines from each product's `{id, text}` in `draftRecords`, or else its quantity in `savedLines`.
  * Blank text gives no line. Text that is not a number gives the `qty` `{invalidReason}`.
  */
-export function buildCountLines(products, textsByProductId, savedLines) {
+export function buildCountLines(products, draftRecords, savedLines) {
+  const textsByProductId = new Map(draftRecords.map(({ id, text }) => [id, text]));
   const savedQuantities = mapQuantitiesByProductId(savedLines);
   return products
     .map(({ id }) => ({

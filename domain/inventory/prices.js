@@ -8,6 +8,13 @@ export function getPriceKey({ productId, storeId }) {
   return `${productId}:${storeId}`;
 }
 
+/** Returns the price stored for exactly this `productId` and `storeId`, or null. */
+export function findPriceCents(supplier, { productId, storeId }) {
+  return (
+    supplier.prices.find((price) => price.productId === productId && price.storeId === storeId)?.priceCents ?? null
+  );
+}
+
 /** Returns the price of `supplier` that applies in `storeId`, by product id. The store's own price comes first. */
 export function mapStorePrices(supplier, storeId) {
   const defaultPrices = supplier.prices.filter((price) => price.storeId === null);

@@ -32,15 +32,18 @@ test('isBelowMinStock holds only for a counted quantity under minStock', () => {
 });
 
 test('buildCountLines keeps a zero and omits a blank', () => {
-  const texts = new Map(Object.entries({ rice: '0', beans: ' ' }));
+  const draft = [
+    { id: 'rice', text: '0' },
+    { id: 'beans', text: ' ' },
+  ];
 
-  assert.deepEqual(buildCountLines([{ id: 'rice' }, { id: 'beans' }], texts, []), [{ productId: 'rice', qty: 0 }]);
+  assert.deepEqual(buildCountLines([{ id: 'rice' }, { id: 'beans' }], draft, []), [{ productId: 'rice', qty: 0 }]);
 });
 
 test('buildCountLines uses a saved quantity only for a product without typed text', () => {
   const savedLines = ['rice', 'beans'].map((productId) => ({ productId, qty: 4 }));
 
-  const lines = buildCountLines([{ id: 'rice' }, { id: 'beans' }], new Map([['rice', '']]), savedLines);
+  const lines = buildCountLines([{ id: 'rice' }, { id: 'beans' }], [{ id: 'rice', text: '' }], savedLines);
 
   assert.deepEqual(lines, [{ productId: 'beans', qty: 4 }]);
 });

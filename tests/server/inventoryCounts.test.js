@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import {
   buildCount,
   createProduct,
@@ -8,11 +8,10 @@ import {
   fetchLatestShoppingList,
   submitCount,
 } from '../../dev/demo/inventory.js';
+import { setUpTestServer } from '../support/setUpTestServer.js';
 import { createTeam } from '../support/team.js';
-import { startTestServer } from '../support/testServer.js';
 
-const server = await startTestServer();
-after(() => server.stop());
+const server = await setUpTestServer();
 
 /** Creates a team with one product whose targetStock is 10. */
 async function createFixture() {

@@ -1,14 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { createStore } from '../../dev/demo/accounts.js';
 import { createProduct } from '../../dev/demo/inventory.js';
 import { copyStoreProducts } from '../../server/modules/products/queries.js';
+import { setUpTestServer } from '../support/setUpTestServer.js';
 import { createTeam } from '../support/team.js';
-import { startTestServer } from '../support/testServer.js';
 
-const server = await startTestServer();
-after(() => server.stop());
+const server = await setUpTestServer();
 const { company, store, otherStore, owner, manager, staff } = await createTeam(server);
 
 async function findProduct(reader, { id: storeId }, { id: productId }) {

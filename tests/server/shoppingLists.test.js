@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { HOUR_MS } from '@prumo/domain/time';
 import { createProduct, createSupplier, fetchLatestShoppingList, submitCount } from '../../dev/demo/inventory.js';
+import { setUpTestServer } from '../support/setUpTestServer.js';
 import { createTeam } from '../support/team.js';
-import { startTestServer } from '../support/testServer.js';
 
-const server = await startTestServer();
-after(() => server.stop());
+const server = await setUpTestServer();
 
 /** Creates a team whose store counted 4 of a product with a targetStock of 10. */
 async function createFixture() {
@@ -43,6 +42,14 @@ test("the latest count's list uses the store's own target and omits full and unc
   await submitCount(owner, store, lines, { weekStart: '2026-03-09' });
 
   assert.deepEqual(await fetchLines(), [[21, null, null]]);
+});
+
+test('an open list omits a deleted product', async () => {
+  const { owner, productId, fetchLines } = await createFixture();
+
+  await owner.delete(`/products/${productId}`);
+
+  assert.deepEqual(await fetchLines(), []);
 });
 
 test('a tie goes to the latest price', async () => {

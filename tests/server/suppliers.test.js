@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { HOUR_MS } from '@prumo/domain/time';
 import { createProduct, createSupplier } from '../../dev/demo/inventory.js';
+import { setUpTestServer } from '../support/setUpTestServer.js';
 import { createTeam } from '../support/team.js';
-import { startTestServer } from '../support/testServer.js';
 
-const server = await startTestServer();
-after(() => server.stop());
+const server = await setUpTestServer();
 const { company, store, otherStore, owner, manager } = await createTeam(server);
 const { id: productId } = await createProduct(owner, company);
 

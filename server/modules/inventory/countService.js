@@ -72,8 +72,7 @@ export function updateCount({ pool, clock }, member, countId, { writeId, baseVer
 /** Makes a count a draft again and deletes its shopping list. Throws 409 when that list is ordered. */
 export function reopenCount({ pool }, countId, edit) {
   return runTransaction(pool, async (client) => {
-    const draftFields = { status: 'draft', submittedBy: null, submittedAt: null };
-    const { isApplied } = await updateVersioned(client, 'inventory_counts', countId, { ...edit, ...draftFields });
+    const { isApplied } = await updateVersioned(client, 'inventory_counts', countId, { ...edit, status: 'draft' });
     const count = await findCount(client, countId);
     if (isApplied) {
       if (count.isOrdered) throw new ConflictError('list_already_ordered', `The list of count ${countId} is ordered`);

@@ -7,7 +7,9 @@ const LIST_SQL = `
       'supplierId', supplier_id, 'supplierName', supplier_name, 'isSupplierManual', is_supplier_manual,
       'unitPriceCents', unit_price_cents
     ) ORDER BY product_id)
-    FROM shopping_list_lines WHERE list_id = l.id
+    FROM shopping_list_lines
+    WHERE list_id = l.id
+      AND (l.status = 'ordered' OR EXISTS (SELECT FROM products p WHERE p.id = product_id AND p.deleted_at IS NULL))
   ), '[]') AS lines
   FROM shopping_lists l`;
 

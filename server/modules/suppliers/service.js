@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { convertToStorePrices, getPriceKey } from '@prumo/domain/inventory';
+import { convertToStorePrices, findPriceCents, getPriceKey } from '@prumo/domain/inventory';
 import { runTransaction } from '../../database/pool.js';
 import { insertRow, lockRow } from '../../database/rows.js';
 import { deleteVersioned, insertOnce, updateVersioned } from '../../database/writes.js';
@@ -90,8 +90,7 @@ export function updatePrice({ pool, clock }, member, supplierId, { writeId, base
     if (supplier.deletedAt) throw new NotFoundError(`Supplier ${supplierId} is deleted`);
     if (price.storeId === null) requireUnsharedSupplier(supplier);
     await requireWritablePrices(client, member, [price]);
-    const storedCents =
-      supplier.prices.find((stored) => getPriceKey(stored) === getPriceKey(price))?.priceCents ?? null;
+    const storedCents = findPriceCents(supplier, price);
     if (basePriceCents !== undefined && basePriceCents !== storedCents) {
       throw new ConflictError('stale_edit', `basePriceCents is ${basePriceCents}, but the price is ${storedCents}`);
     }

@@ -1,0 +1,15 @@
+/** Builds the message that orders `group`, from `groupLinesBySupplier`, for `store`. */
+export default function buildOrderText(group, store, { t, formatNumber, formatMoney }) {
+  const itemLines = group.lines.map(({ productName, qty, unit, unitPriceCents }) => {
+    const priceText = unitPriceCents === null ? '' : ` (${formatMoney(unitPriceCents)}/${unit})`;
+    return `• ${productName}: ${formatNumber(qty)} ${unit}${priceText}`;
+  });
+  const paragraphs = [
+    t('shopping.orderHeading', { supplier: group.name, company: store.companyName, store: store.name }),
+    itemLines.join('\n'),
+  ];
+  if (group.lines.every((line) => line.unitPriceCents !== null)) {
+    paragraphs.push(t('shopping.total', { amount: formatMoney(group.totalCents) }));
+  }
+  return paragraphs.join('\n\n');
+}

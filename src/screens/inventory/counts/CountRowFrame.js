@@ -1,0 +1,44 @@
+import { isBelowMinStock } from '@prumo/domain/inventory';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Badge from '../../../components/Badge';
+import Card from '../../../components/Card';
+import FieldFrame from '../../../components/fields/FieldFrame';
+import Fill from '../../../components/Fill';
+import Row from '../../../components/Row';
+import useFormatters from '../../../hooks/useFormatters';
+import { SIZES } from '../../../theme';
+
+/** A product's card in a count. `children` show or edit `qty`, which is null while it is not counted. */
+export default function CountRowFrame({ product, qty, hint, error, children }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const isLow = isBelowMinStock(product, qty);
+  const countedColor = isLow ? 'late' : 'done';
+
+  return (
+    <Card stripe={qty === null ? 'missed' : countedColor} style={styles.card}>
+      <FieldFrame hint={hint} error={error}>
+        <Row gap={SIZES.gap}>
+          <Fill>
+            <AppText variant="heading">{product.name}</AppText>
+          </Fill>
+          <View style={styles.quantity}>{children}</View>
+        </Row>
+        {isLow && (
+          <Badge
+            color="late"
+            icon="alert"
+            label={t('count.belowMin', { min: formatNumber(product.minStock), unit: product.unit })}
+          />
+        )}
+      </FieldFrame>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SIZES.gap },
+  quantity: { width: '44%' },
+});

@@ -1,0 +1,30 @@
+import { computeLineTotalCents } from '@prumo/domain/inventory';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import Fill from '../../../components/Fill';
+import Icon from '../../../components/Icon';
+import Row from '../../../components/Row';
+import useFormatters from '../../../hooks/useFormatters';
+
+export default function ShoppingLineCard({ line, onPress }) {
+  const { t } = useTranslation();
+  const { formatMoney, formatNumber } = useFormatters();
+  const hasPrice = line.unitPriceCents !== null;
+  const priceText = hasPrice ? `× ${formatMoney(line.unitPriceCents)}` : `· ${t('suppliers.noPrice')}`;
+
+  return (
+    <Card onPress={onPress}>
+      <Row>
+        <Fill>
+          <AppText variant="heading">{line.productName}</AppText>
+          <Row isSpread isWrapped>
+            <AppText color="secondaryText">{`${formatNumber(line.qty)} ${line.unit} ${priceText}`}</AppText>
+            {hasPrice && <AppText variant="label">{formatMoney(computeLineTotalCents(line))}</AppText>}
+          </Row>
+        </Fill>
+        {onPress && <Icon name="chevron-right" color="secondaryText" />}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import { computeTotalCents } from '@prumo/domain/inventory';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/AppText';
+import Badge from '../../../components/Badge';
+import Card from '../../../components/Card';
+import Row from '../../../components/Row';
+import UnsentBadge from '../../../components/UnsentBadge';
+import useFormatters from '../../../hooks/useFormatters';
+import useWeekLabel from '../useWeekLabel';
+
+const STATUS_STYLES = {
+  open: { color: 'pending', icon: 'cart-outline' },
+  ordered: { color: 'done', icon: 'check' },
+};
+
+export default function ShoppingListCard({ list, onPress }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const weekLabel = useWeekLabel(list.weekStart);
+  const unpricedCount = list.lines.filter((line) => line.unitPriceCents === null).length;
+  const captionParts = [
+    t('shopping.itemCount', { count: list.lines.length }),
+    unpricedCount > 0 && t('shopping.unpricedCount', { itemCount: unpricedCount }),
+  ];
+
+  return (
+    <Card stripe={STATUS_STYLES[list.status].color} onPress={onPress}>
+      <Row isSpread isWrapped>
+        <AppText variant="heading">{weekLabel}</AppText>
+        <AppText variant="heading">{formatMoney(computeTotalCents(list.lines))}</AppText>
+      </Row>
+      <AppText variant="caption">{captionParts.filter(Boolean).join(' · ')}</AppText>
+      <Row isWrapped>
+        <Badge {...STATUS_STYLES[list.status]} label={t(`shopping.status.${list.status}`)} />
+        <UnsentBadge groupId={list.id} />
+      </Row>
+    </Card>
+  );
+}

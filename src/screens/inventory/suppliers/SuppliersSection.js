@@ -1,0 +1,40 @@
+import { sortByName } from '@prumo/domain/input';
+import { isServingStore } from '@prumo/domain/inventory';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import useActiveStore from '../../../hooks/useActiveStore';
+import useList from '../../../hooks/useList';
+import { getSuppliersSource } from '../../../state/inventory/sources';
+import HomeLayout from '../../home/HomeLayout';
+import SearchableList from '../SearchableList';
+import SupplierCard from './SupplierCard';
+
+export default function SuppliersSection({ toolbar }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const store = useActiveStore();
+  const suppliers = useList(getSuppliersSource(store.companyId));
+
+  function openSupplier(supplier) {
+    if (isServingStore(supplier, store.id)) navigation.navigate('Supplier', { supplierId: supplier.id });
+    else navigation.navigate('SupplierForm', { supplier });
+  }
+
+  return (
+    <HomeLayout
+      toolbar={toolbar}
+      mainAction={<Button icon="plus" label={t('suppliers.add')} onPress={() => navigation.navigate('SupplierForm')} />}
+    >
+      <SearchableList
+        list={suppliers}
+        items={sortByName(
+          suppliers.records.filter((supplier) => isServingStore(supplier, store.id) || !supplier.isUsedOutsideScope),
+        )}
+        renderItem={(supplier) => <SupplierCard supplier={supplier} onPress={() => openSupplier(supplier)} />}
+        emptyState={<EmptyState icon="truck-outline" title={t('suppliers.empty')} message={t('suppliers.emptyHint')} />}
+      />
+    </HomeLayout>
+  );
+}
