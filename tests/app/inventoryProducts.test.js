@@ -68,7 +68,7 @@ test('deleting a product with unsaved changes closes its form', async () => {
   await pressControl('Arroz');
   await fillField('Target stock', '30');
 
-  await pressControls('Delete product', 'Delete');
+  await pressControls('Delete', 'Delete');
 
   expect(await fetchProduct(store, 'Arroz')).toBeUndefined();
 });

@@ -89,7 +89,7 @@ test("a manager's price at a shared supplier changes their store's list", async 
 test('deleting a supplier moves its open lines to the next best price', async () => {
   await openWithList('owner', 'Suppliers', 'Safra', 'Edit supplier');
 
-  await pressControls('Delete supplier', 'Delete', 'Shopping', 'To order');
+  await pressControls('Delete', 'Delete', 'Shopping', 'To order');
 
   expect(await screen.findByText('0.35 kg × R$ 20.00')).toBeOnTheScreen();
 });

@@ -12,7 +12,6 @@ import SwitchField from '../../../components/fields/SwitchField';
 import FormScreen from '../../../components/FormScreen';
 import SectionTitle from '../../../components/SectionTitle';
 import useActiveStore from '../../../hooks/useActiveStore';
-import useFeedback from '../../../hooks/useFeedback';
 import useSchemaForm from '../../../hooks/useSchemaForm';
 import { createProduct, deleteProduct, editProduct } from '../../../state/products/thunks';
 import ShelfLifeField from '../ShelfLifeField';
@@ -32,7 +31,6 @@ const BLANK_SHELF_LIVES = Object.fromEntries(STORAGE_METHODS.map((method) => [me
 export default function ProductFormScreen({ navigation, route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { requestConfirmation } = useFeedback();
   const store = useActiveStore();
   const hasSeveralStores = useCompanyStores().length > 1;
   const product = route.params?.product;
@@ -50,21 +48,25 @@ export default function ProductFormScreen({ navigation, route }) {
     navigation.goBack();
   }
 
-  async function confirmDeletion() {
-    const isConfirmed = await requestConfirmation({
-      title: t('inventory.deleteTitle', { name: product.name }),
-      message: t('products.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    form.reset();
+  async function handleDelete() {
     await dispatch(deleteProduct(store, product));
     navigation.goBack();
   }
 
+  const deletion = {
+    title: t('inventory.deleteTitle', { name: product?.name }),
+    message: t('products.deleteMessage'),
+    onDelete: handleDelete,
+  };
+
   return (
-    <FormScreen form={form} title={product?.name ?? t('products.new')} subtitle={store.name} onSubmit={saveProduct}>
+    <FormScreen
+      form={form}
+      title={product?.name ?? t('products.new')}
+      subtitle={store.name}
+      deletion={product && canEditCompany && deletion}
+      onSubmit={saveProduct}
+    >
       {canEditCompany ? (
         <>
           <FormField
@@ -134,10 +136,6 @@ export default function ProductFormScreen({ navigation, route }) {
           label={t('products.addMethods')}
           onPress={() => setShowsMethods(true)}
         />
-      )}
-
-      {product && canEditCompany && (
-        <Button variant="danger" isCompact label={t('products.delete')} onPress={confirmDeletion} />
       )}
     </FormScreen>
   );

@@ -1,11 +1,9 @@
 import { isServingStore, supplierFormSchema } from '@prumo/domain/inventory';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import Button from '../../../components/Button';
 import FormField from '../../../components/fields/FormField';
 import FormScreen from '../../../components/FormScreen';
 import useActiveStore from '../../../hooks/useActiveStore';
-import useFeedback from '../../../hooks/useFeedback';
 import useFormatters from '../../../hooks/useFormatters';
 import useSchemaForm from '../../../hooks/useSchemaForm';
 import { deleteSupplier, saveSupplier } from '../../../state/inventory/suppliers';
@@ -16,7 +14,6 @@ export default function SupplierFormScreen({ navigation, route }) {
   const supplier = route.params?.supplier;
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { requestConfirmation } = useFeedback();
   const { formatTaxId } = useFormatters();
   const store = useActiveStore();
   const scopeStoreIds = useCompanyStores().map(({ id }) => id);
@@ -34,19 +31,23 @@ export default function SupplierFormScreen({ navigation, route }) {
     else navigation.popToTop();
   }
 
-  async function confirmDeletion() {
-    const question = { title: t('inventory.deleteTitle', { name }), message: t('suppliers.deleteMessage') };
-    if (!(await requestConfirmation({ ...question, confirmLabel: t('common.delete'), isDestructive: true }))) return;
-    form.reset();
+  async function handleDelete() {
     await dispatch(deleteSupplier(supplier));
     navigation.popToTop();
   }
+
+  const deletion = {
+    title: t('inventory.deleteTitle', { name: supplier?.name }),
+    message: t('suppliers.deleteMessage'),
+    onDelete: handleDelete,
+  };
 
   return (
     <FormScreen
       form={form}
       title={t(supplier ? 'suppliers.edit' : 'suppliers.new')}
       subtitle={store.name}
+      deletion={supplier && deletion}
       onSubmit={saveValues}
     >
       <FormField form={form} name="name" label={t('common.name')} autoCapitalize="words" />
@@ -59,7 +60,6 @@ export default function SupplierFormScreen({ navigation, route }) {
         autoCorrect={false}
       />
       <FormField form={form} name="storeIds" component={ServedStoresField} />
-      {supplier && <Button variant="danger" isCompact label={t('suppliers.delete')} onPress={confirmDeletion} />}
     </FormScreen>
   );
 }
