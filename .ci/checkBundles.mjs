@@ -12,7 +12,7 @@ const OWN_MODULE_PATTERN = /^\/(src|domain)\/(?!node_modules\/)/;
 
 // Built-ins that Node and Chromium have, so tests pass with them, and that cannot be relied on in Hermes.
 const UNSUPPORTED_BUILT_IN_PATTERNS = [
-  /\.(toSorted|isWellFormed|toWellFormed|formatToParts|formatRange)\(/,
+  /\.(toSorted|isWellFormed|toWellFormed|formatToParts)\(/,
   /\.(difference|symmetricDifference|isSubsetOf|isSupersetOf|isDisjointFrom)\(/,
   /\.(keys|values|entries)\(\)\s*\.(map|filter|find|some|every|flatMap|reduce|forEach|take|drop|toArray)\(/,
   /\b(Object\.groupBy|Map\.groupBy|Array\.fromAsync|Promise\.try|RegExp\.escape|Iterator\.from)\b/,
