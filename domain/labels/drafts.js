@@ -10,8 +10,15 @@ export function getShelfLifeMinutes(product, storageMethod) {
 }
 
 /** Lists the storage methods for which `product` has a shelf life of its own. */
-export function listStorageMethods(product) {
+function listStorageMethods(product) {
   return STORAGE_METHODS.filter((method) => product.storageShelfLives?.[method]);
+}
+
+/** Lists the values that `storageMethod` can have on a label of `product`, which is undefined for a typed name. */
+export function listStorageChoices(product) {
+  const methods = product ? listStorageMethods(product) : [];
+  if (methods.length === 0) return [...STORAGE_METHODS, null];
+  return findDefaultStorageMethod(product) ? methods : [...methods, null];
 }
 
 /** Returns the method that the general shelf life implies or, without one, the method that expires first. */

@@ -17,12 +17,13 @@ export function computeExpiresAt({ preparedAt, shelfLifeMinutes, manufacturerExp
 }
 
 /** Returns how many copies of `label` are neither used nor discarded. Each copy is on a container of its own. */
-export function countOpenCopies({ copyCount, usedCount, discardedCount }) {
+export function countOpenCopies({ copyCount, usedCount = 0, discardedCount = 0 }) {
   return copyCount - usedCount - discardedCount;
 }
 
+/** Returns the total of open copies in `labels`, which can also be drafts. */
 export function countCopies(labels) {
-  return labels.reduce((total, label) => total + label.copyCount, 0);
+  return labels.reduce((total, label) => total + countOpenCopies(label), 0);
 }
 
 /** Returns `used`, `discarded`, `expired`, `expiring` (within 24 h) or `valid` at the ISO instant `now`. */

@@ -41,6 +41,12 @@ export function getModelDefaults(model) {
   return getLanguageDefaults(LANGUAGES_BY_MODEL[model]);
 }
 
+/** Returns the code page to try after the printer's current one. */
+export function getNextCodePage({ language, codePage }) {
+  const { codePages } = LANGUAGE_OPTIONS[language];
+  return codePages[(codePages.indexOf(codePage) + 1) % codePages.length];
+}
+
 /** Returns the printer `preferredId` if the store still has it, else the default one, else any, else null. */
 export function choosePrinter(printers, preferredId) {
   const preferredPrinter = printers.find((printer) => printer.id === preferredId);

@@ -16,6 +16,7 @@ import { getShelfLifeMinutes, resolveDraft } from './drafts.js';
 /** The limit of labels in one request, and of copies in one new print job. */
 export const MAX_BATCH_LABEL_COUNT = 200;
 
+export const shelfLifeSchema = z.int().positive().max(MAX_SHELF_LIFE_MINUTES);
 const copyCountSchema = z.int().min(1).max(MAX_BATCH_LABEL_COUNT);
 const optionalTextSchema = allowNull(createTextSchema(MAX_NAME_LENGTH).transform((text) => text || null));
 
@@ -63,7 +64,7 @@ export const listLabelsSchema = z.object({ ...pageFields, store: idSchema, statu
 export const listLabelUsageSchema = z.object({ ...pageFields, store: idSchema });
 
 /** Builds the schema of the label form. `product` is undefined for a name that is typed in. */
-export function createDraftSchema({ product, timezone, getNow }) {
+export function createDraftSchema({ product, timezone, getNow, maxCopyCount = MAX_BATCH_LABEL_COUNT }) {
   const isPreparedInPast = (draft) => !draft.preparedAt || new Date(draft.preparedAt) <= getNow();
 
   function isWithinProductShelfLife(draft) {
@@ -80,7 +81,14 @@ export function createDraftSchema({ product, timezone, getNow }) {
     .object({
       ...contentFields,
       id: idSchema,
-      shelfLifeMinutes: z.int().positive().max(MAX_SHELF_LIFE_MINUTES),
+      copyCount: z
+        .int()
+        .min(1)
+        .refine(
+          (copyCount) => copyCount <= maxCopyCount,
+          describeIssue('print_job_full', `must be at most ${maxCopyCount}`),
+        ),
+      shelfLifeMinutes: shelfLifeSchema,
       preparedAt: allowNull(instantSchema),
     })
     .refine(isPreparedInPast, describeIssue('future_preparation', 'must not be in the future', ['preparedAt']))

@@ -1,3 +1,4 @@
+import { FORMER_MEMBER_NAME } from '../../access/index.js';
 import { DEFAULT_LOCALE } from '../../accounts/index.js';
 import { formatInstant } from '../../time/index.js';
 
@@ -8,6 +9,7 @@ const TEXTS_BY_LOCALE = {
     prepared: 'Preparo',
     expiry: 'VALIDADE',
     preparer: 'Resp.',
+    formerMember: 'ex-membro',
     brand: 'Marca',
     lot: 'Lote',
     manufacturerExpiry: 'V.orig.',
@@ -19,6 +21,7 @@ const TEXTS_BY_LOCALE = {
     prepared: 'Prepared',
     expiry: 'EXPIRES',
     preparer: 'By',
+    formerMember: FORMER_MEMBER_NAME,
     brand: 'Brand',
     lot: 'Lot',
     manufacturerExpiry: 'Mfr exp',
@@ -37,6 +40,7 @@ export function listLabelSections(label, { locale, timezone }) {
   const formatDate = (date) => date && formatInstant(date, 'UTC', texts.dateFormat);
   const addCaption = (caption, value) => value && `${caption}: ${value}`;
   const createField = (text, style, maxLineCount = 1) => (text ? { text, style, maxLineCount } : null);
+  const preparerName = label.preparerName === FORMER_MEMBER_NAME ? texts.formerMember : label.preparerName;
   const details = [texts.storageMethods[label.storageMethod], label.quantity].filter(Boolean).join(', ');
 
   const header = [
@@ -52,7 +56,7 @@ export function listLabelSections(label, { locale, timezone }) {
     createField(addCaption(texts.brand, label.brand), 'footer', 2),
     createField(addCaption(texts.lot, label.lot), 'footer', 2),
     createField(addCaption(texts.manufacturerExpiry, formatDate(label.manufacturerExpiryDate)), 'footer'),
-    createField(addCaption(texts.preparer, label.preparerName), 'footer', 2),
+    createField(addCaption(texts.preparer, preparerName), 'footer', 2),
     createField(label.storeName, 'footer', 2),
   ];
   return [header, dates, footer].map((fields) => fields.filter(Boolean));

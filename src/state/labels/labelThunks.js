@@ -7,13 +7,12 @@ import {
   resolveDraft,
 } from '@prumo/domain/labels';
 import AppError from '../../utils/AppError';
-import { selectRecords } from '../lists/slice';
 import { putRecord, removeRecord } from '../lists/sources';
 import { selectQueueItems } from '../queue/slice';
 import { enqueueWrites } from '../queue/thunks';
 import { selectUser } from '../scope/selectors';
 import sendPrintJob from './sendPrintJob';
-import { draftsCleared, printEnded, printStarted, selectDrafts } from './slice';
+import { draftsCleared, printEnded, printStarted, selectCachedLabel, selectDrafts } from './slice';
 import { getOpenLabelsSource, getRecentLabelsSource } from './sources';
 
 function buildWrite(label, request) {
@@ -64,31 +63,39 @@ export function recordDrafts(store) {
   };
 }
 
-function markLabelsPrinted(storeId, labels) {
+function markLabelsPrinted(labels) {
   return (dispatch, getState) => {
-    // A label can be marked as used or discarded while its job runs.
-    const cachedLabels = [getOpenLabelsSource(storeId), getRecentLabelsSource(storeId)].flatMap((source) =>
-      selectRecords(getState(), source),
-    );
+    // A label can be marked as used or discarded while its job runs, so its record is read again.
     const printedLabels = labels
       .filter((label) => !label.printed)
-      .map((label) => ({ ...(cachedLabels.find(({ id }) => id === label.id) ?? label), printed: true }));
+      .map((label) => ({ ...label, ...selectCachedLabel(getState(), label.storeId, label.id), printed: true }));
     return dispatch(saveLabels(printedLabels));
   };
 }
 
-/** Sends recorded `labels` to `printer` as one job, then marks them as printed. A failure leaves them as they were. */
-export function printLabels(labels, { store, printer, locale }) {
+/**
+ * Prints `copyCount` copies, or else the open ones, of each recorded label as one job, and returns how many it sent.
+ * The labels become printed only when the whole job succeeds.
+ */
+export function printLabels({ labels, copyCount, store, printer, locale }) {
   return async (dispatch, getState, { adapters }) => {
     if (!printer) throw new AppError('printer_missing', `Store ${store.id} has no printer`);
 
     const labelIds = labels.map((label) => label.id);
+    const jobLabels = labels.map((label) => ({
+      ...label,
+      storeName: store.name,
+      copyCount: copyCount ?? countOpenCopies(label),
+    }));
+    const job = {
+      bytes: encodeLabelJob(jobLabels, printer, { locale, timezone: store.timezone }),
+      copyCount: countCopies(jobLabels),
+    };
     dispatch(printStarted(labelIds));
     try {
-      const namedLabels = labels.map((label) => ({ ...label, storeName: store.name }));
-      const bytes = encodeLabelJob(namedLabels, printer, { locale, timezone: store.timezone });
-      await sendPrintJob(adapters, printer, { bytes, copyCount: countCopies(labels) });
-      await dispatch(markLabelsPrinted(store.id, labels));
+      await sendPrintJob(adapters, printer, job);
+      await dispatch(markLabelsPrinted(labels));
+      return job.copyCount;
     } finally {
       dispatch(printEnded(labelIds));
     }

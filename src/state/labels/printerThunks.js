@@ -54,6 +54,6 @@ export function printTestLabel({ store, printer, locale }) {
       storeName: store.name,
     });
     const bytes = encodeLabelJob([label], printer, { locale, timezone: store.timezone });
-    return sendPrintJob(adapters, { ...printer, answersStatus: null }, { bytes, copyCount: 1 });
+    return sendPrintJob(adapters, printer, { bytes, copyCount: 1 });
   };
 }

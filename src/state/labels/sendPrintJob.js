@@ -10,6 +10,8 @@ const JOB_TIMEOUT_PER_COPY_MS = 1000;
 // On Android two pending connects block every socket, so all accounts on a phone share one job queue.
 const lastJobsByAdapters = new WeakMap();
 
+export const isPrinterError = (error) => error instanceof AppError && error.code.startsWith('printer_');
+
 async function runJob(connection, printer, { bytes, copyCount }) {
   const createError = (code, problem) => new AppError(code, `Printer ${printer.host}:${printer.port} ${problem}`);
   const jobTimeoutMs = BASE_JOB_TIMEOUT_MS + copyCount * JOB_TIMEOUT_PER_COPY_MS;

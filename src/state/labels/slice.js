@@ -1,4 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { selectRecords } from '../lists/slice';
+import { getOpenLabelsSource, getRecentLabelsSource } from './sources';
 
 const NO_DRAFTS = [];
 
@@ -29,3 +31,9 @@ export default labelsSlice.reducer;
 export const selectDrafts = (state, storeId) => state.labels.draftsByStoreId[storeId] ?? NO_DRAFTS;
 export const selectPrintingLabelIds = (state) => state.labels.printingLabelIds;
 export const selectIsPrinting = (state) => state.labels.printingLabelIds.length > 0;
+
+/** Selects the label `labelId` from the store's open or recent labels, or null. */
+export function selectCachedLabel(state, storeId, labelId) {
+  const findLabel = (source) => selectRecords(state, source).find((label) => label.id === labelId);
+  return findLabel(getOpenLabelsSource(storeId)) ?? findLabel(getRecentLabelsSource(storeId)) ?? null;
+}

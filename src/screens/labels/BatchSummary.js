@@ -1,0 +1,90 @@
+import { resolveDraft } from '@prumo/domain/labels';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import AppText from '../../components/AppText';
+import Fill from '../../components/Fill';
+import IconButton from '../../components/IconButton';
+import Row from '../../components/Row';
+import useActiveStore from '../../hooks/useActiveStore';
+import useFeedback from '../../hooks/useFeedback';
+import useFormatters from '../../hooks/useFormatters';
+import { draftsCleared } from '../../state/labels/slice';
+import { SIZES, useTheme } from '../../theme';
+import DraftPreview from './DraftPreview';
+
+// In a shorter window the preview would leave no room for the products.
+const MIN_PREVIEW_WINDOW_HEIGHT = 700;
+const PREVIEW_SIZE = { maxWidth: 216, maxHeight: 144 };
+
+function useIsKeyboardVisible() {
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
+      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return isVisible;
+}
+
+/** Shows what the next job holds, with a preview of the draft that changed last. */
+export default function BatchSummary({ drafts, now, onOpen }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const dispatch = useDispatch();
+  const { requestConfirmation } = useFeedback();
+  const { formatDateTime } = useFormatters();
+  const store = useActiveStore();
+  const hasPreview = useWindowDimensions().height >= MIN_PREVIEW_WINDOW_HEIGHT;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  if (drafts.length === 0 || isKeyboardVisible) return null;
+
+  const lastDraft = drafts[drafts.length - 1];
+  const { expiresAt } = resolveDraft(lastDraft, now, store.timezone);
+  const lines = drafts.map((draft) => `${draft.copyCount}× ${draft.productName}`).reverse();
+
+  async function clearDrafts() {
+    const question = { title: t('labels.clearTitle'), confirmLabel: t('common.selectNone'), isDestructive: true };
+    if (await requestConfirmation(question)) dispatch(draftsCleared(store.id));
+  }
+
+  return (
+    <View style={{ backgroundColor: colors.surface }}>
+      <Row gap={SIZES.gap} style={[styles.content, hasPreview && styles.withPreview]}>
+        {hasPreview && <DraftPreview draft={lastDraft} now={now} {...PREVIEW_SIZE} />}
+        <Fill style={!hasPreview && styles.inline}>
+          <View style={styles.lines}>
+            <AppText variant="label" numberOfLines={hasPreview ? 5 : 1} maxFontSizeMultiplier={1.2}>
+              {lines.join(hasPreview ? '\n' : ', ')}
+            </AppText>
+            {!hasPreview && (
+              <AppText variant="caption" maxFontSizeMultiplier={1.2}>
+                {t('labels.expiry', { time: formatDateTime(expiresAt, store.timezone) })}
+              </AppText>
+            )}
+          </View>
+          <Row gap={0}>
+            <IconButton icon="pencil-outline" label={t('labels.editDetails')} onPress={() => onOpen(lastDraft)} />
+            <IconButton icon="delete-outline" label={t('common.selectNone')} onPress={clearDrafts} />
+          </Row>
+        </Fill>
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    width: '100%',
+    maxWidth: SIZES.maxFormWidth,
+    alignSelf: 'center',
+    paddingLeft: SIZES.gutter,
+    paddingRight: 8,
+  },
+  withPreview: { paddingVertical: 8 },
+  inline: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  lines: { flexShrink: 1 },
+});

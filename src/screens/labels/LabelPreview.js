@@ -1,0 +1,77 @@
+import { buildLabelLayout, getLanguageDefaults } from '@prumo/domain/labels';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, Text, View } from 'react-native';
+import { useTheme } from '../../theme';
+import QrCode from './QrCode';
+import usePrinter from './usePrinter';
+
+const DEFAULT_PRINTER = getLanguageDefaults('zpl');
+const ROLL_MARGIN_DOTS = 24;
+
+// Font sizes, as multiples of the printer font's width, at which the phone's fonts are no wider than the printer's.
+const PROPORTIONAL_FONT = { sizeRatio: 0.84 };
+const MONOSPACE_FONT = { sizeRatio: 1.64, fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) };
+
+function computeTextStyle(font, scale) {
+  const { sizeRatio, fontFamily } = font.isProportional ? PROPORTIONAL_FONT : MONOSPACE_FONT;
+  const fontSize = font.width * sizeRatio * scale;
+  const lineHeight = fontSize * 1.4;
+  const rowHeight = font.height * scale;
+  return {
+    fontFamily,
+    fontSize,
+    lineHeight,
+    fontWeight: font.isBold ? '700' : '400',
+    marginTop: (rowHeight - lineHeight) / 2,
+    transform: [{ scaleY: (0.92 * rowHeight) / fontSize }],
+  };
+}
+
+/** Draws the layout that the printer in use at `store` receives for `label`. */
+export default function LabelPreview({ label, store, maxWidth = 288, maxHeight = 240 }) {
+  const { i18n } = useTranslation();
+  const { colors } = useTheme();
+  const printer = usePrinter(store.id).printer ?? DEFAULT_PRINTER;
+  const options = { locale: i18n.language, timezone: store.timezone };
+  const { width, height, elements, qrCode } = buildLabelLayout({ ...label, storeName: store.name }, printer, options);
+
+  const margin = printer.heightMm ? 0 : ROLL_MARGIN_DOTS;
+  const [paperWidth, paperHeight] = [width + 2 * margin, height + 2 * margin];
+  const scale = Math.min(maxWidth / paperWidth, maxHeight / paperHeight);
+  const getPosition = ({ x, y }) => ({ position: 'absolute', left: (x + margin) * scale, top: (y + margin) * scale });
+  const paperStyle = {
+    width: paperWidth * scale,
+    height: paperHeight * scale,
+    backgroundColor: colors.paper,
+    borderColor: colors.secondaryText,
+  };
+
+  function renderElement(element, index) {
+    if (element.type === 'rule') {
+      const ruleStyle = { width: element.width * scale, height: 1, backgroundColor: colors.ink };
+      return <View key={index} style={[getPosition(element), ruleStyle]} />;
+    }
+    // The layout has wrapped the text already, so the box is wide enough never to wrap it again.
+    const boxStyle = { width: 2 * paperStyle.width, color: colors.ink };
+    return (
+      <Text
+        key={index}
+        allowFontScaling={false}
+        style={[getPosition(element), boxStyle, computeTextStyle(element.font, scale)]}
+      >
+        {element.text}
+      </Text>
+    );
+  }
+
+  return (
+    <View accessible style={[styles.paper, paperStyle]}>
+      {elements.map(renderElement)}
+      {qrCode && <QrCode data={qrCode.data} size={qrCode.size * scale} style={getPosition(qrCode)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  paper: { alignSelf: 'center', overflow: 'hidden', borderWidth: StyleSheet.hairlineWidth, borderRadius: 8 },
+});

@@ -1,0 +1,43 @@
+import { getLocalDate } from '@prumo/domain/time';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import CardList from '../../components/CardList';
+import EmptyState from '../../components/EmptyState';
+import useActiveStore from '../../hooks/useActiveStore';
+import useFormatters from '../../hooks/useFormatters';
+import useList from '../../hooks/useList';
+import { getRecentLabelsSource } from '../../state/labels/sources';
+import LabelCard from './LabelCard';
+
+/** Every label of the store, newest first, under the date of its preparation. */
+export default function RecentLabelList({ now }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatLongDate } = useFormatters();
+  const store = useActiveStore();
+  const list = useList(getRecentLabelsSource(store.id));
+
+  const labels = [...list.records].sort((left, right) => Date.parse(right.preparedAt) - Date.parse(left.preparedAt));
+  const dates = labels.map((label) => getLocalDate(label.preparedAt, store.timezone));
+  const items = labels.flatMap((label, index) =>
+    dates[index] === dates[index - 1]
+      ? label
+      : [{ id: dates[index], sectionTitle: formatLongDate(dates[index]) }, label],
+  );
+
+  return (
+    <CardList
+      list={list}
+      items={items}
+      renderItem={(label) => <LabelCard label={label} now={now} />}
+      emptyState={
+        <EmptyState
+          icon="label-outline"
+          title={t('labels.empty.recent.title')}
+          actionLabel={t('labels.empty.recent.action')}
+          onAction={() => navigation.setParams({ view: 'print' })}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,106 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { openLabelsTab, printOneLabel } from './support/labels';
+import { setUpServer } from './support/server';
+import { fillField, pressControl } from './support/ui';
+
+const server = setUpServer();
+
+async function fillPrinterForm(modelName = 'Zebra') {
+  const context = await openLabelsTab(server, { role: 'manager', hasPrinter: false });
+  await pressControl('No printer');
+  await pressControl('Add printer');
+  await fillField('Name', 'Confeitaria');
+  await pressControl('Model');
+  await pressControl(modelName);
+  await fillField('IP address', '192,000,002,050');
+  return context;
+}
+
+async function savePrinterForm() {
+  await pressControl('Save');
+  await screen.findByText('In use on this phone');
+}
+
+test("a printer is saved with its model's settings and the result of its test label", async () => {
+  const { listUploaded } = await fillPrinterForm('TSC');
+  await pressControl('Print a test label');
+  await pressControl('It looks right');
+
+  await savePrinterForm();
+
+  expect(await listUploaded('/printers')).toMatchObject([
+    { host: '192.0.2.50', port: 9100, language: 'tspl', codePage: 'windows1252', answersStatus: true, isDefault: true },
+  ]);
+});
+
+test.each([
+  ['It looks right', false],
+  ['Nothing came out, or only codes', null],
+])('without a status reply, "%s" saves answersStatus %s', async (verdict, answersStatus) => {
+  const { phone, listUploaded } = await fillPrinterForm();
+  phone.fakePrinter.setMode('silent');
+  await pressControl('Print a test label');
+
+  await pressControl(verdict);
+  await savePrinterForm();
+
+  expect(await listUploaded('/printers')).toMatchObject([{ answersStatus }]);
+});
+
+test('wrong accents print another test label with the next code page', async () => {
+  const { listJobs } = await fillPrinterForm();
+  await pressControl('Print a test label');
+
+  await pressControl('Wrong accents: try another setting');
+
+  await waitFor(() => expect(listJobs()).toHaveLength(2));
+  expect(listJobs()).toEqual([expect.stringContaining('Feijão, Açaí'), expect.stringContaining('Feijao, Acai')]);
+});
+
+test('P5: a failed first connection offers a retry, and on iOS explains the local network permission', async () => {
+  const { phone } = await fillPrinterForm();
+  phone.adapters.tcpSocket.failNextConnection();
+
+  await pressControl('Print a test label');
+
+  await screen.findByText('Printer not reachable');
+  expect(screen.queryAllByText(/devices on the local network/)).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+  await pressControl('Try again');
+  expect(await screen.findByText('How did the label come out?')).toBeOnTheScreen();
+});
+
+test('a printer that is still queued prints labels', async () => {
+  const { phone } = await fillPrinterForm();
+  phone.adapters.connectivity.setOnline(false);
+  await savePrinterForm();
+  await pressControl('Back');
+
+  await printOneLabel();
+
+  expect(await screen.findByText('1 label sent to Confeitaria')).toBeOnTheScreen();
+});
+
+test('a manager edits a printer', async () => {
+  const { listUploaded } = await openLabelsTab(server, { role: 'manager' });
+  await pressControl('Cozinha · 60 × 40 mm');
+  await pressControl('Edit Cozinha');
+
+  await pressControl('40 × 40 mm');
+  await savePrinterForm();
+
+  expect(await listUploaded('/printers')).toMatchObject([{ widthMm: 40, heightMm: 40, answersStatus: true }]);
+});
+
+test('a manager deletes a printer', async () => {
+  const { listUploaded } = await openLabelsTab(server, { role: 'manager' });
+  await pressControl('Cozinha · 60 × 40 mm');
+  await pressControl('Edit Cozinha');
+
+  await pressControl('Delete');
+  await screen.findByText('Delete Cozinha?');
+  await pressControl('Delete');
+
+  await screen.findByText('No printer in this store');
+  expect(await listUploaded('/printers')).toEqual([]);
+});
