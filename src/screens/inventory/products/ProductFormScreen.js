@@ -15,7 +15,7 @@ import useActiveStore from '../../../hooks/useActiveStore';
 import useSchemaForm from '../../../hooks/useSchemaForm';
 import { createProduct, deleteProduct, editProduct } from '../../../state/products/thunks';
 import ShelfLifeField from '../ShelfLifeField';
-import useCompanyStores from '../../stores/members/useCompanyStores';
+import useCompanyStores from '../../checklists/monitoring/useCompanyStores';
 import UnitField from './UnitField';
 
 const NEW_PRODUCT = {

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import ChipRow from '../../../components/ChipRow';
 import TextField from '../../../components/fields/TextField';
 
@@ -8,7 +7,7 @@ export default function UnitField({ value, onChange, error }) {
   const { t } = useTranslation();
   const options = t('products.suggestedUnits', { returnObjects: true }).map((unit) => ({ value: unit, label: unit }));
   return (
-    <View>
+    <>
       <TextField
         label={t('products.unit')}
         autoCapitalize="none"
@@ -18,6 +17,6 @@ export default function UnitField({ value, onChange, error }) {
         error={error}
       />
       <ChipRow options={options} value={value} onChange={onChange} />
-    </View>
+    </>
   );
 }

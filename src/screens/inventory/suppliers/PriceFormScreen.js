@@ -9,7 +9,7 @@ import useActiveStore from '../../../hooks/useActiveStore';
 import useFormatters from '../../../hooks/useFormatters';
 import useSchemaForm from '../../../hooks/useSchemaForm';
 import { savePrices } from '../../../state/inventory/suppliers';
-import useCompanyStores from '../../stores/members/useCompanyStores';
+import useCompanyStores from '../../checklists/monitoring/useCompanyStores';
 
 export default function PriceFormScreen({ navigation, route }) {
   const { supplier, product } = route.params;

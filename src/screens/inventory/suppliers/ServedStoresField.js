@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import SelectField from '../../../components/fields/SelectField';
 import SwitchField from '../../../components/fields/SwitchField';
 import useActiveStore from '../../../hooks/useActiveStore';
-import useCompanyStores from '../../stores/members/useCompanyStores';
+import useCompanyStores from '../../checklists/monitoring/useCompanyStores';
 
 /** `value` is a list of store ids, or null for all stores, which only an owner can choose. */
 export default function ServedStoresField({ value, onChange, error }) {

@@ -7,7 +7,7 @@ import useActiveStore from '../../../hooks/useActiveStore';
 import useFormatters from '../../../hooks/useFormatters';
 import useSchemaForm from '../../../hooks/useSchemaForm';
 import { deleteSupplier, saveSupplier } from '../../../state/inventory/suppliers';
-import useCompanyStores from '../../stores/members/useCompanyStores';
+import useCompanyStores from '../../checklists/monitoring/useCompanyStores';
 import ServedStoresField from './ServedStoresField';
 
 export default function SupplierFormScreen({ navigation, route }) {
