@@ -22,6 +22,8 @@ export async function startJobs(dependencies) {
   const runner = await run({
     ...createWorkerOptions(dependencies),
     concurrency: JOB_CONCURRENCY,
+    // Only batched job results are retried. Unbatched, a database outage during a job is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: createTaskList(dependencies),
     parsedCronItems: parseCronItems(
       periodicJobs.map((job) => ({ task: job.name, match: job.cron, options: { maxAttempts: 1, jobKey: job.name } })),

@@ -38,6 +38,7 @@ async function serveUntilSignal() {
   logger.info({ host: config.host, port: server.address().port }, 'Listening');
 
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  logger.info('Stopping');
   await Promise.all([once(server.close(), 'close'), jobRunner.stop()]);
   await pool.end();
 }

@@ -12,7 +12,8 @@ function getServerUrl() {
   return process.env.DATABASE_URL ?? `postgres://${process.env.PGUSER ?? userInfo().username}@localhost:5432/postgres`;
 }
 
-async function queryServer(text, values) {
+/** Runs a statement on the maintenance database. */
+export async function queryServer(text, values) {
   const client = new pg.Client(getDatabaseUrl('postgres'));
   try {
     await client.connect();

@@ -15,11 +15,13 @@ export function matchesSearch(text, query) {
     .every((word) => normalizedText.includes(word));
 }
 
-/** Returns a copy of `records` in alphabetical order of `name`, ignoring case and accents. */
+const padNumber = (digits) => digits.padStart(12, '0');
+
+/** Returns a copy of `records` in alphabetical order of `name`, ignoring case and accents, with 2 before 10. */
 export function sortByName(records) {
   // localeCompare on Hermes crosses into Java for each comparison, so compare precomputed keys.
   return records
-    .map((record) => ({ record, sortKey: normalizeText(record.name) }))
+    .map((record) => ({ record, sortKey: normalizeText(record.name).replace(/\d+/g, padNumber) }))
     .sort((left, right) => Number(left.sortKey > right.sortKey) - Number(left.sortKey < right.sortKey))
     .map(({ record }) => record);
 }

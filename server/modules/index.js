@@ -2,6 +2,7 @@ import { accountJobs } from './accounts/jobs.js';
 import { addAccountRoutes } from './accounts/routes.js';
 import { addAuditRoutes } from './audit/routes.js';
 import { addFinanceRoutes } from './finance/routes.js';
+import { healthJobs } from './health/jobs.js';
 import { addHealthRoutes } from './health/routes.js';
 import { addInventoryRoutes } from './inventory/routes.js';
 import { invoiceJobs } from './invoices/jobs.js';
@@ -46,6 +47,7 @@ export const routeRegistrars = [
 ];
 
 export const jobDefinitions = [
+  ...healthJobs,
   ...accountJobs,
   ...mailJobs,
   ...runJobs,

@@ -1,0 +1,241 @@
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import { once } from 'node:events';
+import { readFile, rm, writeFile } from 'node:fs/promises';
+import http from 'node:http';
+import { test } from 'node:test';
+import { promisify } from 'node:util';
+import { getLocalDate } from '@prumo/domain/time';
+import sharp from 'sharp';
+import { DEMO_PASSWORD } from '../../dev/demo/accounts.js';
+import {
+  buildAnswer,
+  createSchedule,
+  createTemplate,
+  finishRun,
+  PHOTO_TASK,
+  uploadPhoto,
+} from '../../dev/demo/checklists.js';
+import { drawKitchenPicture } from '../../dev/fakes/kitchenPicture.js';
+import { createApiClient } from '../../dev/server/apiClient.js';
+import { queryServer } from '../../dev/server/databases.js';
+import { createDeployment, waitUntil } from '../support/productionServer.js';
+import { createTeam } from '../support/team.js';
+
+const JPEG = await sharp(Buffer.from(drawKitchenPicture(1)))
+  .jpeg()
+  .toBuffer();
+const CLIENT_COUNT = 6;
+const RUNS_PER_CLIENT = 10;
+
+function dropConnections(databaseName) {
+  return queryServer(
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+    [databaseName],
+  );
+}
+
+async function startProduction(testContext) {
+  const deployment = await createDeployment(testContext);
+  const server = await deployment.startServer();
+  const team = await createTeam(server);
+  const { owner, staff, company, store } = team;
+  await waitUntil(() => deployment.smtp.emails.length === 2);
+  const template = await createTemplate(owner, company.id, { tasks: [PHOTO_TASK], allowUnscheduled: true });
+
+  async function submitRun() {
+    const now = new Date();
+    const fields = {
+      templateId: template.id,
+      templateVersion: 1,
+      storeId: store.id,
+      date: getLocalDate(now, store.timezone),
+    };
+    const { id } = await staff.post('/runs', { id: crypto.randomUUID(), ...fields });
+    const photoKey = await uploadPhoto(staff, store, JPEG);
+    await finishRun(staff, id, now, { answers: [buildAnswer(template.tasks[0], now, { photoKey })] });
+    return id;
+  }
+
+  /** Submits runs from concurrent clients, and calls `injectFault` once ten are acknowledged. */
+  async function submitRunsWithFault(injectFault) {
+    const runIds = [];
+    const errors = [];
+    async function runClient() {
+      for (let index = 0; index < RUNS_PER_CLIENT; index += 1) {
+        await submitRun().then(
+          (runId) => runIds.push(runId) === 10 && injectFault(),
+          (error) => errors.push(error),
+        );
+      }
+    }
+    await Promise.all(Array.from({ length: CLIENT_COUNT }, runClient));
+    return { runIds, errors };
+  }
+
+  async function assertRunsAreStored({ apiUrl }, runIds) {
+    const reader = createApiClient(apiUrl, owner.token);
+    assert.notEqual(runIds.length, 0);
+    for (const runId of runIds) {
+      const { status, answers } = await reader.get(`/runs/${runId}`);
+      assert.equal(status, 'done');
+      assert.deepEqual(await reader.get(`/media/${answers[0].photoKey}`), JPEG);
+    }
+  }
+
+  const sendInvite = () =>
+    owner.post('/invites', { companyId: company.id, email: 'nova@example.com', role: 'staff', storeIds: [store.id] });
+  return { ...deployment, ...team, server, template, submitRun, submitRunsWithFault, assertRunsAreStored, sendInvite };
+}
+
+test('the server exits and names a missing configuration value', async (testContext) => {
+  const server = (await createDeployment(testContext)).spawnServer({ MAIL_FROM: '' });
+
+  const [exitCode] = await server.exited;
+
+  assert.equal(exitCode, 1);
+  assert.match(server.output, /MAIL_FROM is required/);
+});
+
+test('SIGKILL during uploads loses no acknowledged run or photo', async (testContext) => {
+  const { server, startServer, submitRunsWithFault, assertRunsAreStored } = await startProduction(testContext);
+
+  const { runIds } = await submitRunsWithFault(() => server.child.kill('SIGKILL'));
+
+  await assertRunsAreStored(await startServer(), runIds);
+});
+
+test('dropped database connections give 503 at worst, and the server recovers', async (testContext) => {
+  const { server, databaseName, submitRun, submitRunsWithFault, assertRunsAreStored } =
+    await startProduction(testContext);
+
+  const { runIds, errors } = await submitRunsWithFault(() => dropConnections(databaseName));
+
+  assert.deepEqual(
+    errors.filter((error) => !error.message.includes('returned 503')),
+    [],
+  );
+  await assertRunsAreStored(server, [...runIds, await submitRun()]);
+});
+
+test('a database outage during a job stops neither the server nor its jobs', async (testContext) => {
+  const { server, smtp, databaseName, sendInvite } = await startProduction(testContext);
+  smtp.onEmail = async () => {
+    smtp.onEmail = null;
+    await queryServer(`ALTER DATABASE ${databaseName} ALLOW_CONNECTIONS false`);
+    await dropConnections(databaseName);
+  };
+  await sendInvite();
+  await waitUntil(() => server.output.includes('Failed task'));
+
+  await queryServer(`ALTER DATABASE ${databaseName} ALLOW_CONNECTIONS true`);
+
+  const { code } = await sendInvite();
+  assert.ok(await waitUntil(() => smtp.emails.some(({ text }) => text.includes(code))));
+});
+
+test('an unwritable media directory gives 503 until it is writable again', async (testContext) => {
+  const { server, environment, submitRun, assertRunsAreStored } = await startProduction(testContext);
+  // A file at the directory's path blocks root too, unlike a permission change.
+  await writeFile(environment.MEDIA_DIRECTORY, '');
+  await assert.rejects(submitRun(), /returned 503/);
+
+  await rm(environment.MEDIA_DIRECTORY);
+
+  await assertRunsAreStored(server, [await submitRun()]);
+});
+
+test('an invite made while SMTP is down is delivered when it returns', async (testContext) => {
+  const { smtp, sendInvite } = await startProduction(testContext);
+  smtp.isAvailable = false;
+  const { code } = await sendInvite();
+  await waitUntil(() => smtp.refusedCount > 0);
+
+  smtp.isAvailable = true;
+
+  const email = await waitUntil(() => smtp.emails.find(({ to }) => to.text === 'nova@example.com'));
+  assert.ok(email.text.includes(code));
+});
+
+test('an e-mail job that a killed process left locked is sent by the next process', async (testContext) => {
+  const { server, smtp, sendInvite, queryDatabase, startServer } = await startProduction(testContext);
+  smtp.isAvailable = false;
+  const { code } = await sendInvite();
+  server.child.kill('SIGKILL');
+  await server.exited;
+  await queryDatabase(
+    "UPDATE graphile_worker._private_jobs SET locked_by = 'killed', locked_at = now() - interval '1 hour'",
+  );
+  smtp.isAvailable = true;
+
+  await startServer();
+
+  assert.ok(await waitUntil(() => smtp.emails.some(({ text }) => text.includes(code))));
+});
+
+test('the logs of failures hold no token, password or code', async (testContext) => {
+  const { server, environment, smtp, staff, submitRun, sendInvite } = await startProduction(testContext);
+  await writeFile(environment.MEDIA_DIRECTORY, '');
+  smtp.isAvailable = false;
+
+  await assert.rejects(submitRun());
+  const { code } = await sendInvite();
+  await waitUntil(() => server.output.includes('was not sent') && server.output.includes('Request failed'));
+
+  assert.deepEqual(
+    [staff.token, DEMO_PASSWORD, code].filter((secret) => server.output.includes(secret)),
+    [],
+  );
+});
+
+test('two processes that start after downtime create each run once', async (testContext) => {
+  const { owner, store, template, queryDatabase, startServer } = await startProduction(testContext);
+  await createSchedule(owner, template, store, { startTime: '00:00', dueTime: '00:00' });
+  await queryDatabase(`UPDATE schedules SET saved_at = saved_at - interval '3 days',
+    next_run_at = next_run_at - interval '3 days', next_run_date = next_run_date - 3`);
+
+  await Promise.all([startServer(), startServer()]);
+
+  await waitUntil(async () => (await queryDatabase('SELECT FROM graphile_worker.jobs')).rowCount === 0);
+  assert.equal((await owner.get('/runs?from=2020-01-01')).items.length, 3);
+});
+
+test('two processes that start on an empty database both migrate and serve', async (testContext) => {
+  const { startServer } = await createDeployment(testContext);
+
+  const servers = await Promise.all([startServer(), startServer()]);
+
+  for (const { apiUrl } of servers) assert.deepEqual(await createApiClient(apiUrl).get('/health'), { status: 'ok' });
+});
+
+test('SIGTERM finishes a request in flight and exits with 0', async (testContext) => {
+  const { server, staff } = await startProduction(testContext);
+  const headers = { 'Content-Type': 'application/json', Expect: '100-continue' };
+  const request = http.request(`${server.apiUrl}/auth/login`, { method: 'POST', headers, agent: false });
+  await once(request, 'continue');
+
+  server.child.kill('SIGTERM');
+  await waitUntil(() => server.output.includes('Stopping'));
+  request.end(JSON.stringify({ email: staff.user.email, password: DEMO_PASSWORD }));
+
+  const [response] = await once(request, 'response');
+  assert.equal(response.resume().statusCode, 200);
+  assert.deepEqual(await server.exited, [0, null]);
+});
+
+test('the documented backup restores into an empty server with its photos', async (testContext) => {
+  const source = await startProduction(testContext);
+  const target = await createDeployment(testContext);
+  const runId = await source.submitRun();
+  const manual = await readFile(new URL('../../docs/deployment.md', import.meta.url), 'utf8');
+
+  function runDocumentedCommands(heading, { environment }) {
+    const [, commands] = manual.match(new RegExp(`## ${heading}\n.*?\`\`\`sh\n(.*?)\`\`\``, 's'));
+    const options = { cwd: source.temporaryDirectory, env: { ...process.env, ...environment } };
+    return promisify(execFile)('sh', ['-ec', commands], options);
+  }
+  await runDocumentedCommands('Backup', source);
+  await runDocumentedCommands('Restore', target);
+
+  await source.assertRunsAreStored(await target.startServer(), [runId]);
+});
