@@ -3,7 +3,7 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { I18nextProvider } from 'react-i18next';
 import { Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import FeedbackProvider from '../../../src/components/FeedbackProvider';
+import { FeedbackContext } from '../../../src/hooks/useFeedback';
 import { createI18n } from '../../../src/locales';
 import dateTimePicker from '../../../src/platform/dateTimePicker';
 
@@ -13,7 +13,7 @@ function Providers({ children }) {
   return (
     <I18nextProvider i18n={i18n}>
       <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-        <FeedbackProvider>{children}</FeedbackProvider>
+        <FeedbackContext value={{ showToast: jest.fn() }}>{children}</FeedbackContext>
       </SafeAreaInsetsContext>
     </I18nextProvider>
   );
