@@ -1,8 +1,11 @@
-import { parseCronItems, run } from 'graphile-worker';
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { addJobAdhoc, parseCronItems, run } from 'graphile-worker';
 import { createWorkerOptions } from './database/jobQueue.js';
 import { jobDefinitions } from './modules/index.js';
 
 const JOB_CONCURRENCY = 3;
+const RESTART_DELAY_MS = 2000;
 
 /** Binds each job definition, `{name, cron?, run(dependencies, payload)}`, to `dependencies`. */
 export function createTaskList(dependencies) {
@@ -16,21 +19,48 @@ export function createTaskList(dependencies) {
   );
 }
 
-/** Starts the job workers. Each periodic job also runs once now, to catch up after downtime. */
-export async function startJobs(dependencies) {
+async function startRunner(dependencies) {
   const periodicJobs = jobDefinitions.filter((job) => job.cron);
-  const runner = await run({
-    ...createWorkerOptions(dependencies),
+  const getJobOptions = (job) => ({ maxAttempts: 1, jobKey: job.name });
+  const workerOptions = createWorkerOptions(dependencies);
+  // Each periodic job also runs once now, to catch up after downtime.
+  for (const job of periodicJobs) await addJobAdhoc(workerOptions, job.name, {}, getJobOptions(job));
+
+  return run({
+    ...workerOptions,
     concurrency: JOB_CONCURRENCY,
-    // Only batched job results are retried. Unbatched, a database outage during a job is an unhandled rejection.
+    // A failure to record a job's result ends the runner when results are batched, and the process when they are not.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: createTaskList(dependencies),
     parsedCronItems: parseCronItems(
-      periodicJobs.map((job) => ({ task: job.name, match: job.cron, options: { maxAttempts: 1, jobKey: job.name } })),
+      periodicJobs.map((job) => ({ task: job.name, match: job.cron, options: getJobOptions(job) })),
     ),
   });
-  for (const job of periodicJobs) {
-    await runner.addJob(job.name, {}, { maxAttempts: 1, jobKey: job.name });
+}
+
+/** Runs the job workers until `stop()`, and starts them again whenever a database outage ends them. */
+export function startJobs(dependencies) {
+  const stopController = new AbortController();
+  const stopRequested = once(stopController.signal, 'abort');
+
+  async function runUntilStopped() {
+    while (!stopController.signal.aborted) {
+      try {
+        const runner = await startRunner(dependencies);
+        await Promise.race([runner.promise, stopRequested]);
+        if (stopController.signal.aborted) return await runner.stop();
+      } catch (error) {
+        dependencies.logger.error(`The job runner ended: ${error.message}`);
+      }
+      await sleep(RESTART_DELAY_MS);
+    }
   }
-  return runner;
+
+  const stopped = runUntilStopped();
+  return {
+    stop() {
+      stopController.abort();
+      return stopped;
+    },
+  };
 }

@@ -32,7 +32,7 @@ async function serveUntilSignal() {
   };
 
   await migrateDatabase(dependencies);
-  const jobRunner = await startJobs(dependencies);
+  const jobRunner = startJobs(dependencies);
   const server = createApp(dependencies).set('trust proxy', config.trustProxy).listen(config.port, config.host);
   await once(server, 'listening');
   logger.info({ host: config.host, port: server.address().port }, 'Listening');
