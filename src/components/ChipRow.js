@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { SIZES } from '../theme';
 import Chip from './Chip';
 
@@ -7,8 +8,20 @@ import Chip from './Chip';
  * It expects a parent with the screen's gutter, and scrolls through that gutter to the screen's edge.
  */
 export default function ChipRow({ options = [], value, onChange, children }) {
+  const scrollViewRef = useRef(null);
+  const { width: windowWidth } = useWindowDimensions();
+  const [layoutsByValue, setLayoutsByValue] = useState({});
+  const selectedLayout = layoutsByValue[value];
+
+  useEffect(() => {
+    if (!selectedLayout) return;
+    const centeredOffset = selectedLayout.x + (selectedLayout.width - windowWidth) / 2;
+    scrollViewRef.current.scrollTo({ x: Math.max(0, centeredOffset) });
+  }, [selectedLayout, windowWidth]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -21,6 +34,9 @@ export default function ChipRow({ options = [], value, onChange, children }) {
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setLayoutsByValue((layouts) => ({ ...layouts, [option.value]: layout }))
+          }
         />
       ))}
       {children}

@@ -5,6 +5,8 @@ const UNLOADED_LIST = {
   records: [],
   nextCursor: null,
   fetchedAt: null,
+  // A refresh of a paged list fetches at least this many records, so the user keeps the pages that they scrolled to.
+  minRecordCount: 0,
   isLoaded: false,
   isFetching: false,
   isStale: false,
@@ -28,8 +30,9 @@ const listsSlice = createSlice({
     listLoaded(state, { payload: { listKey, list } }) {
       updateList(state, listKey, { ...list, isLoaded: true });
     },
-    fetchStarted(state, { payload: { listKey } }) {
-      updateList(state, listKey, { isFetching: true, isStale: false });
+    fetchStarted(state, { payload: { listKey, isNextPage } }) {
+      const pagingFields = isNextPage && { minRecordCount: state[listKey].records.length + 1 };
+      updateList(state, listKey, { ...pagingFields, isFetching: true, isStale: false });
     },
     fetchEnded(state, { payload: { listKey, error } }) {
       updateList(state, listKey, { isFetching: false, error });

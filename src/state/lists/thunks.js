@@ -5,7 +5,7 @@ import { fetchEnded, fetchStarted, listLoaded, selectList } from './slice';
 import { getListKey, toDocumentRecord } from './sources';
 
 /** Fetches `source` without caching it. */
-export async function fetchRecords(api, source, startCursor) {
+export async function fetchRecords(api, source, startCursor, minRecordCount = 0) {
   if (source.isDocument) return { records: [toDocumentRecord(await api.get(source.path))], nextCursor: null };
 
   const separator = source.path.includes('?') ? '&' : '?';
@@ -17,7 +17,7 @@ export async function fetchRecords(api, source, startCursor) {
     );
     records.push(...page.items);
     nextCursor = page.nextCursor ?? null;
-  } while (nextCursor && !source.isPaged);
+  } while (nextCursor && (!source.isPaged || records.length < minRecordCount));
   return { records, nextCursor };
 }
 
@@ -55,7 +55,8 @@ function downloadList(source, cursor) {
     const listKey = getListKey(source);
     await database.runTransaction((connection) => deleteAcknowledgedChanges(connection, listKey));
     try {
-      const response = await fetchRecords(api, source, cursor);
+      const minRecordCount = cursor ? 0 : selectList(getState(), source).minRecordCount;
+      const response = await fetchRecords(api, source, cursor, minRecordCount);
       // A response from before a loss of access would put the lost store's data back in the cache.
       if (services.accessLossCount !== accessLossCount) return dispatch(downloadList(source, null));
 
@@ -77,7 +78,7 @@ function fetchList(source, cursor) {
 
     async function runFetch() {
       let error = null;
-      dispatch(fetchStarted({ listKey }));
+      dispatch(fetchStarted({ listKey, isNextPage: Boolean(cursor) }));
       try {
         await dispatch(loadList(source));
         if (source.path) await dispatch(downloadList(source, cursor));
