@@ -1,4 +1,4 @@
-const TARGET_SECTION_COUNT = 4;
+const TARGET_SECTION_COUNT = 5;
 const STEP_MULTIPLIERS = [1, 2, 5, 10];
 
 /** Returns round, evenly spaced ticks with one below the lowest of `values` and one above the highest. */

@@ -44,7 +44,7 @@ test('choosing a store in the header shows only that store', async () => {
   await pressControl('Centro');
 
   expect(await screen.findByText('Abertura')).toBeOnTheScreen();
-  expect(screen.queryByText('Manaus')).toBeNull();
+  expect(screen.queryByText('Manaus')).not.toBeOnTheScreen();
 });
 
 test('an alert resolved offline reaches the server after reconnecting', async () => {
@@ -59,7 +59,7 @@ test('an alert resolved offline reaches the server after reconnecting', async ()
   await screen.findByText('Not sent');
   phone.adapters.connectivity.setOnline(true);
 
-  await waitFor(() => expect(screen.queryByText('9 °C')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('9 °C')).not.toBeOnTheScreen());
   const { items } = await checklist.manager.get('/alerts?status=resolved');
   expect(items[0].resolutionNote).toBe('Termostato trocado');
 });

@@ -9,11 +9,12 @@ export async function listStoreTimezones(client, storeIds) {
 export function countCurrentRuns(client, { storeIds, localDates, now }) {
   return queryRows(
     client,
-    `SELECT s.id AS store_id, s.name, s.timezone, today.date, counts.*,
+    `SELECT s.id AS store_id, s.name, s.timezone, s.company_id, c.name AS company_name, today.date, counts.*,
        (SELECT count(*) FROM alerts WHERE store_id = s.id AND resolved_at IS NULL) AS open_alert_count,
        EXISTS (SELECT FROM schedules WHERE store_id = s.id AND active AND deleted_at IS NULL) AS has_schedules,
        EXISTS (SELECT FROM templates WHERE company_id = s.company_id AND deleted_at IS NULL) AS has_templates
      FROM stores s
+     JOIN companies c ON c.id = s.company_id
      JOIN json_to_recordset($2) AS today (timezone text, date date) USING (timezone)
      CROSS JOIN LATERAL (
        SELECT count(*) AS run_count,

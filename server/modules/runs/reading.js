@@ -64,6 +64,7 @@ export async function listRuns({ pool, clock }, member, storeIds, query) {
     search: query.search && normalizeText(query.search),
     cursorValues: parseCursor(query.cursor, [dateSchema, instantSchema, idSchema]),
     includesTasks: includesAnswers,
+    excludesUpcoming: query.exclude === 'upcoming',
   });
 
   const { items, nextCursor } = buildPage(rows, query.limit, (run) => [run.date, run.startAt, run.id]);

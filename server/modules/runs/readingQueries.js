@@ -47,6 +47,7 @@ const FILTERED_RUNS_SQL = `
       AND ($11::text IS NULL OR (
         SELECT strpos(search_name, $11) > 0 FROM template_versions
         WHERE template_id = r.template_id AND version = r.template_version))
+      AND (NOT $16 OR r.start_at <= $4 OR (SELECT true FROM answers WHERE run_id = r.id LIMIT 1))
       AND ($12::date IS NULL OR (r.date, r.start_at, r.id) < ($12, $13::timestamptz, $14::uuid))
     ORDER BY r.date DESC, r.start_at DESC, r.id DESC LIMIT $15
   ) r
@@ -70,6 +71,7 @@ export function listRunSummaries(client, filter) {
     search,
     ...cursorValues,
     limit + 1,
+    filter.excludesUpcoming,
   ]);
 }
 

@@ -3,7 +3,7 @@ import renderSummary from './renderSummary';
 import renderTable, { renderLines, renderRow } from './renderTable';
 import reportStyles from './reportStyles';
 
-const RECORD_COLUMN_WIDTHS = { task: 25, answer: 15, range: 13, author: 14, time: 11, remarks: 22 };
+const RECORD_COLUMN_WIDTHS = { task: 28, answer: 13, range: 16, author: 14, time: 10, remarks: 19 };
 
 function renderHeader({ store, period, issuerName, issuedAt }, { t, formatters }) {
   const { formatDate, formatDateTime, formatTaxId } = formatters;
@@ -17,27 +17,34 @@ function renderHeader({ store, period, issuerName, issuedAt }, { t, formatters }
 </header>`;
 }
 
-function renderRun(run, thumbnails, { t, formatters }) {
+function renderPhotos(run, thumbnails) {
+  const figures = run.rows
+    .filter((row) => thumbnails.has(row.photoKey))
+    .map((row) => markup`<figure><img alt="" src="${thumbnails.get(row.photoKey)}">${row.taskTitle}</figure>`);
+  return markup`<div>${figures}</div>`;
+}
+
+function renderRun(run, { t, formatters }) {
   const formatInstant = (instant) => instant && formatters.formatRunInstant(instant, run);
   const status = [run.statusText, formatInstant(run.finishedAt)].filter(Boolean).join(': ');
   const rows = run.rows.map((row) => {
-    const photo = thumbnails?.has(row.photoKey) && markup`<img alt="" src="${thumbnails.get(row.photoKey)}">`;
     const cells = [
       row.taskTitle,
-      [row.valueText, photo],
+      row.valueText,
       formatters.formatRange(row),
       row.author,
       formatInstant(row.answeredAt),
       renderLines(
         row.remarks && markup`<b>${row.remarks}</b>`,
         row.isFlagged && row.location,
-        row.isFlagged && `${t('inspection.columns.receivedAt')} ${formatInstant(row.receivedAt)}`,
+        row.isFlagged && formatters.formatReceipt(row.receivedAt, run),
         row.note,
       ),
     ];
     return renderRow(cells, row.hasAlert && 'alert');
   });
-  const title = markup`${run.name} <small>${run.window} · ${run.person} · ${status}</small>`;
+  const caption = [formatters.formatDate(run.date), run.window, run.person, status].join(' · ');
+  const title = markup`${run.name} <small>${caption}</small>`;
   return renderTable({ title, widthsByColumn: RECORD_COLUMN_WIDTHS, rows }, t);
 }
 
@@ -53,7 +60,8 @@ function renderRecords({ runs, thumbnails }, localization) {
     omitsPhotos && markup`<small>${t('inspection.photosOmitted', { shownCount: thumbnails.size, photoCount })}</small>`,
     answeredRuns.map((run, index) => [
       run.date !== answeredRuns[index - 1]?.date && markup`<h3>${formatters.formatFullDate(run.date)}</h3>`,
-      renderRun(run, thumbnails, localization),
+      renderRun(run, localization),
+      thumbnails && renderPhotos(run, thumbnails),
     ]),
   ];
 }

@@ -24,5 +24,6 @@ export default markup`
   .figures b { display: block; font-size: 15pt; }
   .alert { background: ${colors.dangerSurface}; }
   .danger { font-weight: bold; color: ${colors.danger}; }
-  img { display: block; max-width: 100%; max-height: 72pt; margin-top: 2pt; }
+  figure { display: inline-block; width: 118pt; margin: 0 4pt 8pt; font-size: 7.5pt; vertical-align: top; }
+  img { display: block; max-width: 100%; max-height: 84pt; }
 `;

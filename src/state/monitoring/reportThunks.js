@@ -13,7 +13,7 @@ import { getHistorySource } from './sources';
 
 /** Returns the period's described runs, oldest first. Only one page of full responses is in memory at a time. */
 async function fetchDescribedRuns(api, { store, period }, { localization, onProgress, signal }) {
-  const source = getHistorySource({ storeId: store.id }, period);
+  const source = getHistorySource(store.id, period);
   const runs = [];
   let cursor = null;
   do {

@@ -1,7 +1,7 @@
 import { putDocument, putRecord } from '../lists/sources';
 import { loadList } from '../lists/thunks';
 import { enqueueWrites } from '../queue/thunks';
-import { selectStore, selectUser } from '../scope/selectors';
+import { selectUser } from '../scope/selectors';
 import { getAlertsSource, getRunDetailSource } from './sources';
 
 function applyResolution(run, resolution) {
@@ -19,7 +19,6 @@ function applyResolution(run, resolution) {
 /** Queues the resolution of the alert `id`, and shows it in the cached alert lists and run that hold the alert. */
 export default function resolveAlert({ id, runId, storeId, task }, note) {
   return async (dispatch, getState, { clock }) => {
-    const { companyId } = selectStore(getState(), storeId);
     const resolution = {
       id,
       resolvedAt: clock.now().toISOString(),
@@ -28,7 +27,7 @@ export default function resolveAlert({ id, runId, storeId, task }, note) {
     };
 
     const changes = [];
-    for (const source of [getAlertsSource({ storeId }, 'open'), getAlertsSource({ companyId }, 'open')]) {
+    for (const source of [getAlertsSource(storeId, 'open'), getAlertsSource(null, 'open')]) {
       const alert = (await dispatch(loadList(source))).find((record) => record.id === id);
       if (alert) changes.push(putRecord(source, { ...alert, ...resolution }));
     }

@@ -1,7 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ChipRow from '../../../components/ChipRow';
-import useActiveStore from '../../../hooks/useActiveStore';
 import useList from '../../../hooks/useList';
 import { getDashboardSource, LIVE_POLLING } from '../../../state/monitoring/sources';
 import HomeLayout from '../../home/HomeLayout';
@@ -9,7 +8,7 @@ import TaskList from '../run/TaskList';
 import AllStoresOverview from './dashboard/AllStoresOverview';
 import LastUpdateText from './dashboard/LastUpdateText';
 import StoreOverview from './dashboard/StoreOverview';
-import useCompanyStores from './useCompanyStores';
+import useManagedStores from './useManagedStores';
 
 const VIEWS = ['stores', 'tasks', 'history'];
 
@@ -18,10 +17,9 @@ export default function TodayTab() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { storeId, view = 'stores' } = useRoute().params ?? {};
-  const { companyId } = useActiveStore();
-  const store = useCompanyStores().find(({ id }) => id === storeId);
+  const store = useManagedStores().find(({ id }) => id === storeId);
   const showsTasks = view === 'tasks';
-  const dashboard = useList(showsTasks ? null : getDashboardSource({ storeId: store?.id, companyId }), LIVE_POLLING);
+  const dashboard = useList(showsTasks ? null : getDashboardSource(store?.id), LIVE_POLLING);
 
   function selectView(nextView) {
     if (nextView === 'history') navigation.navigate('History', { store });

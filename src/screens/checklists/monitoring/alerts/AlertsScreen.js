@@ -6,20 +6,18 @@ import ChipRow from '../../../../components/ChipRow';
 import EmptyState from '../../../../components/EmptyState';
 import Screen from '../../../../components/Screen';
 import SyncBanners from '../../../../components/SyncBanners';
-import useActiveStore from '../../../../hooks/useActiveStore';
 import useList from '../../../../hooks/useList';
 import { getAlertsSource, LIVE_POLLING } from '../../../../state/monitoring/sources';
 import StoreFilterChip from '../StoreFilterChip';
-import useCompanyStores from '../useCompanyStores';
+import useManagedStores from '../useManagedStores';
 import AlertCard from './AlertCard';
 
 export default function AlertsScreen({ route }) {
   const { t } = useTranslation();
-  const { companyId } = useActiveStore();
-  const stores = useCompanyStores();
+  const stores = useManagedStores();
   const [storeId, setStoreId] = useState(route.params?.storeId ?? null);
   const [status, setStatus] = useState('open');
-  const alerts = useList(getAlertsSource({ storeId, companyId }, status), status === 'open' ? LIVE_POLLING : {});
+  const alerts = useList(getAlertsSource(storeId, status), status === 'open' ? LIVE_POLLING : {});
   const statusOptions = ALERT_STATUSES.map((value) => ({ value, label: t(`alerts.statuses.${value}`) }));
 
   return (

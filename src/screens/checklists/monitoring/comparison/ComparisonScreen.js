@@ -12,7 +12,7 @@ import useList from '../../../../hooks/useList';
 import { getComparisonSource } from '../../../../state/monitoring/sources';
 import DayCountChips from '../DayCountChips';
 import StoreFilterChip from '../StoreFilterChip';
-import useCompanyStores from '../useCompanyStores';
+import useManagedStores from '../useManagedStores';
 import OutcomeCard from './OutcomeCard';
 
 const GROUPINGS = ['stores', 'people'];
@@ -20,11 +20,11 @@ const GROUPINGS = ['stores', 'people'];
 export default function ComparisonScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatPersonName } = useFormatters();
-  const stores = useCompanyStores();
+  const stores = useManagedStores();
   const [grouping, setGrouping] = useState(GROUPINGS[0]);
   const [dayCount, setDayCount] = useState(COMPARISON_DAY_COUNTS[0]);
   const [storeId, setStoreId] = useState(null);
-  const comparison = useList(getComparisonSource({ storeId, companyId: stores[0].companyId }, dayCount));
+  const comparison = useList(getComparisonSource(storeId, dayCount));
   const rows = comparison.document?.[grouping] ?? [];
   const findStore = (id) => stores.find((store) => store.id === id);
 

@@ -4,6 +4,7 @@ import Banner from '../../../../components/Banner';
 import Button from '../../../../components/Button';
 import CardList from '../../../../components/CardList';
 import FigureTiles from '../FigureTiles';
+import { hasSeveralCompanies } from '../useManagedStores';
 import StoreProgressCard from './StoreProgressCard';
 
 const TOTAL_FIELDS = ['doneCount', 'lateCount', 'pendingCount'];
@@ -13,6 +14,7 @@ export default function AllStoresOverview({ dashboard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const stores = dashboard.document?.stores ?? [];
+  const showsCompany = hasSeveralCompanies(stores);
   const sumField = (field) => stores.reduce((total, store) => total + store[field], 0);
   const openAlertCount = sumField('openAlertCount');
 
@@ -49,6 +51,7 @@ export default function AllStoresOverview({ dashboard }) {
         <StoreProgressCard
           store={store}
           title={store.name}
+          subtitle={showsCompany && store.companyName}
           onPress={() => navigation.navigate('StoreRuns', { storeId: store.storeId, storeName: store.name })}
         />
       )}

@@ -6,17 +6,25 @@ import { RUN_STATUS_STYLES } from '../../../../components/RunStatusBadge';
 import useEvidenceFormatters from '../../../../hooks/useEvidenceFormatters';
 import RunSummary from '../RunSummary';
 
-export default function CurrentRunCard({ run }) {
+/** Names the run's date when it is not `today`, as for yesterday's overnight run. */
+export default function CurrentRunCard({ run, today }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatRunPerson, formatRunTime } = useEvidenceFormatters();
+  const { formatDate, formatRunPerson, formatRunTime } = useEvidenceFormatters();
 
   return (
     <Card
       stripe={RUN_STATUS_STYLES[run.status].color}
       onPress={() => navigation.navigate('RunDetail', { runId: run.id })}
     >
-      <RunSummary run={run} captionParts={[formatRunPerson(run), formatRunTime(run)]}>
+      <RunSummary
+        run={run}
+        captionParts={[
+          run.date !== today && t('dashboard.runOfDate', { date: formatDate(run.date) }),
+          formatRunPerson(run),
+          formatRunTime(run),
+        ]}
+      >
         <AppText variant="caption">{t('evidence.answeredCount', { replace: run })}</AppText>
       </RunSummary>
     </Card>

@@ -21,7 +21,7 @@ export default function StoreOverview({ storeId, dashboard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runs = useList(getCurrentRunsSource(storeId), LIVE_POLLING);
-  const alerts = useList(getAlertsSource({ storeId }, 'open'), LIVE_POLLING);
+  const alerts = useList(getAlertsSource(storeId, 'open'), LIVE_POLLING);
   const store = dashboard.document?.stores[0];
 
   const refreshAll = () => Promise.all([dashboard, runs, alerts].map((list) => list.refresh()));
@@ -48,7 +48,7 @@ export default function StoreOverview({ storeId, dashboard }) {
       list={{ ...runs, refresh: refreshAll }}
       items={items}
       header={header}
-      renderItem={(run) => <CurrentRunCard run={run} />}
+      renderItem={(run) => <CurrentRunCard run={run} today={store?.date} />}
     />
   );
 }

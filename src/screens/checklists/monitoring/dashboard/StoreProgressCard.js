@@ -24,7 +24,7 @@ function getStripeColor(store) {
 }
 
 /** The day of one `store` of the dashboard response. */
-export default function StoreProgressCard({ store, title, onPress }) {
+export default function StoreProgressCard({ store, title, subtitle, onPress }) {
   const { t } = useTranslation();
   const { system } = useAdapters();
   const { formatLongDate } = useFormatters();
@@ -40,6 +40,7 @@ export default function StoreProgressCard({ store, title, onPress }) {
         <Row>
           <Fill>
             <AppText variant="heading">{title}</AppText>
+            {subtitle && <AppText variant="caption">{subtitle}</AppText>}
             {localTime !== getLocalTime(now, system.getTimezone()) && (
               <AppText variant="caption">{t('dashboard.localTime', { time: localTime })}</AppText>
             )}

@@ -7,7 +7,7 @@ import StoreOverview from './StoreOverview';
 
 export default function StoreRunsScreen({ route }) {
   const { storeId, storeName } = route.params;
-  const dashboard = useList(getDashboardSource({ storeId }), LIVE_POLLING);
+  const dashboard = useList(getDashboardSource(storeId), LIVE_POLLING);
   return (
     <Screen title={storeName} subtitle={dashboard.fetchedAt && <LastUpdateText fetchedAt={dashboard.fetchedAt} />}>
       <SyncBanners />

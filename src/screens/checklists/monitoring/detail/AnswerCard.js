@@ -20,21 +20,18 @@ function getStripeColor(answer, kind) {
 /** An answer with all that is known about it. `kind` is its kind in `listRunEntries`. */
 export default function AnswerCard({ run, answer, kind }) {
   const { t } = useTranslation();
-  const { formatAnswerLocation, formatPersonName, formatRunInstant } = useEvidenceFormatters();
+  const { formatAnswerAuthor, formatAnswerLocation, formatReceipt } = useEvidenceFormatters();
   const location = formatAnswerLocation(answer);
 
   return (
     <Card stripe={getStripeColor(answer, kind)}>
       <Evidence key={answer.id} answer={answer}>
-        <AppText variant="caption">
-          {t('evidence.answeredBy', {
-            name: formatPersonName(answer.byUserName),
-            time: formatRunInstant(answer.answeredAt, run),
-            receivedTime: formatRunInstant(answer.receivedAt, run),
-          })}
-        </AppText>
-        {location && <AppText variant="caption">{location}</AppText>}
+        <AppText variant="caption">{formatAnswerAuthor(answer, run)}</AppText>
       </Evidence>
+      <View>
+        {location && <AppText variant="caption">{location}</AppText>}
+        <AppText variant="caption">{formatReceipt(answer.receivedAt, run)}</AppText>
+      </View>
       {kind !== 'counted' && (
         <View style={styles.remark}>
           <Badge icon={KIND_ICONS[kind]} label={t(`evidence.kinds.${kind}`)} />

@@ -7,7 +7,8 @@ import RunBadges from '../RunBadges';
 
 export default function RunFacts({ run }) {
   const { t } = useTranslation();
-  const { formatPersonName, formatRunAssignee, formatRunInstant, formatRunWindow } = useEvidenceFormatters();
+  const { formatPersonName, formatReceipt, formatRunAssignee, formatRunInstant, formatRunWindow } =
+    useEvidenceFormatters();
 
   return (
     <Card>
@@ -21,10 +22,10 @@ export default function RunFacts({ run }) {
             {t('evidence.finishedBy', {
               name: formatPersonName(run.finishedByUserName),
               time: formatRunInstant(run.finishedAt, run),
-              receivedTime: formatRunInstant(run.finishReceivedAt, run),
             })}
           </AppText>
         )}
+        {run.finishedAt && <AppText variant="caption">{formatReceipt(run.finishReceivedAt, run)}</AppText>}
       </View>
     </Card>
   );

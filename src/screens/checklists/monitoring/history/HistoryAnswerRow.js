@@ -7,7 +7,7 @@ import { useTheme } from '../../../../theme';
 /** One `entry` of `listRunEntries`, in brief. */
 export default function HistoryAnswerRow({ run, entry }) {
   const { colors } = useTheme();
-  const { formatPersonName, formatRunInstant, listEntryRemarks } = useEvidenceFormatters();
+  const { formatAnswerAuthor, listEntryRemarks } = useEvidenceFormatters();
   const { task, answer } = entry;
   const remarks = listEntryRemarks(entry).join(' · ');
 
@@ -15,9 +15,7 @@ export default function HistoryAnswerRow({ run, entry }) {
     <View style={[styles.row, { borderColor: colors.border }]}>
       {answer ? (
         <Evidence answer={answer}>
-          <AppText variant="caption">
-            {`${formatPersonName(answer.byUserName)} · ${formatRunInstant(answer.answeredAt, run)}`}
-          </AppText>
+          <AppText variant="caption">{formatAnswerAuthor(answer, run)}</AppText>
         </Evidence>
       ) : (
         <AppText variant="heading">{task.title}</AppText>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ChipRow from '../../../../components/ChipRow';
 import SearchField from '../../../../components/fields/SearchField';
+import useActiveStore from '../../../../hooks/useActiveStore';
 import useFormatters from '../../../../hooks/useFormatters';
 import useList from '../../../../hooks/useList';
 import { getMembersSource } from '../../../../state/members/sources';
@@ -19,7 +20,9 @@ const STATUSES = ['done', 'late', 'missed', 'pending'];
 export default function HistoryFilters({ stores, filter, dates, onChange }) {
   const { t } = useTranslation();
   const { formatPersonName } = useFormatters();
-  const members = useList(getMembersSource(stores[0].companyId)).records.filter((member) => member.userId);
+  const activeStore = useActiveStore();
+  const { companyId } = stores.find(({ id }) => id === filter.storeId) ?? activeStore;
+  const members = useList(getMembersSource(companyId)).records.filter((member) => member.userId);
   const bindField = (name) => ({ value: filter[name], onChange: (value) => onChange({ [name]: value }) });
   const bindChip = (name) => ({
     ...bindField(name),

@@ -1,5 +1,4 @@
-import { getRecentPeriod } from '@prumo/domain/monitoring';
-import { getLocalDate } from '@prumo/domain/time';
+import { getLatestLocalDate, getRecentPeriod } from '@prumo/domain/monitoring';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import CardList from '../../../../components/CardList';
@@ -11,7 +10,7 @@ import useEvidenceFormatters from '../../../../hooks/useEvidenceFormatters';
 import useList from '../../../../hooks/useList';
 import useNow from '../../../../hooks/useNow';
 import { getHistorySource } from '../../../../state/monitoring/sources';
-import useCompanyStores from '../useCompanyStores';
+import useManagedStores from '../useManagedStores';
 import HistoryFilters from './HistoryFilters';
 import HistoryRunCard from './HistoryRunCard';
 
@@ -25,7 +24,7 @@ export default function HistoryScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { formatFullDate, formatLongDate } = useEvidenceFormatters();
   const now = useNow();
-  const stores = useCompanyStores(initialStore);
+  const stores = useManagedStores(initialStore);
   const [filter, setFilter] = useState({
     ...EMPTY_FILTER,
     period: DEFAULT_PERIOD,
@@ -35,16 +34,12 @@ export default function HistoryScreen({ navigation, route }) {
   const [expandedRunIds, setExpandedRunIds] = useState({});
 
   const { period, storeId, userId, status, flag } = filter;
-  const { companyId } = stores[0];
   const store = stores.find(({ id }) => id === storeId);
-  const timezones = new Set((store ? [store] : stores).map(({ timezone }) => timezone));
-  const today = [...timezones]
-    .map((timezone) => getLocalDate(now, timezone))
-    .sort()
-    .pop();
+  const today = getLatestLocalDate(now, store ? [store] : stores);
   const dates = period?.dayCount ? getRecentPeriod(today, period.dayCount) : period;
   const search = useDebouncedValue(filter.search.trim(), SEARCH_DEBOUNCE_MS);
-  const runs = useList(getHistorySource({ storeId, companyId }, { ...dates, userId, status, flag, search }));
+  const source = getHistorySource(storeId, { ...dates, userId, status, flag, search });
+  const runs = useList(source);
 
   const formatHeading = (date) => (date.slice(0, 4) === today.slice(0, 4) ? formatLongDate : formatFullDate)(date);
   const items = runs.records.flatMap((run, index) =>
@@ -67,6 +62,7 @@ export default function HistoryScreen({ navigation, route }) {
         onChange={(fields) => setFilter({ ...filter, ...fields })}
       />
       <CardList
+        key={source.path}
         list={runs}
         items={items}
         renderItem={(run) => (

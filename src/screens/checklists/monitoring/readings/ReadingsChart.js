@@ -39,7 +39,14 @@ export default function ReadingsChart({ readings, timezone }) {
     dataPointRadius: outOfRange ? 5 : 3,
     hideDataPoint: !outOfRange && readings.length > MAX_DOT_COUNT,
   }));
-  const limitLine = { color: colors.danger, thickness: 1.5, dashWidth: 6, dashGap: 4, width: plotWidth };
+  const limitLine = {
+    type: 'dashed',
+    color: colors.danger,
+    thickness: 1.5,
+    dashWidth: 6,
+    dashGap: 4,
+    width: plotWidth,
+  };
   const formatReadingDate = (reading) => formatDate(getLocalDate(reading.answeredAt, timezone));
 
   return (
@@ -52,6 +59,7 @@ export default function ReadingsChart({ readings, timezone }) {
           initialSpacing={PLOT_PADDING}
           endSpacing={PLOT_PADDING}
           disableScroll
+          animationDuration={0}
           color={colors.primary}
           maxValue={toHeight(ticks.at(-1))}
           noOfSections={ticks.length - 1}

@@ -22,7 +22,7 @@ import useSchemaForm from '../../../../hooks/useSchemaForm';
 import { sharePeriodReport } from '../../../../state/monitoring/reportThunks';
 import DayCountChips from '../DayCountChips';
 import PeriodFields from '../PeriodFields';
-import useCompanyStores from '../useCompanyStores';
+import useManagedStores, { buildStoreOptions } from '../useManagedStores';
 import ReportProgress from './ReportProgress';
 import useReportSharing from './useReportSharing';
 
@@ -35,7 +35,7 @@ export default function InspectionReportScreen({ route }) {
   const now = useNow();
   const activeStore = useActiveStore();
   const initialStore = route.params?.store ?? activeStore;
-  const stores = useCompanyStores(initialStore);
+  const stores = useManagedStores(initialStore);
   const [shareReport, progress] = useReportSharing(sharePeriodReport);
   const form = useSchemaForm(reportOptionsSchema, {
     ...(route.params?.period ?? getRecentPeriod(getLocalDate(now, initialStore.timezone), DEFAULT_DAY_COUNT)),
@@ -64,7 +64,7 @@ export default function InspectionReportScreen({ route }) {
             name="storeId"
             component={SelectField}
             label={t('common.store')}
-            options={stores.map(({ id, name }) => ({ value: id, label: name }))}
+            options={buildStoreOptions(stores)}
           />
         )}
         <DayCountChips

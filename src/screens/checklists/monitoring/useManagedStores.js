@@ -1,0 +1,22 @@
+import { isManagerRole } from '@prumo/domain/access';
+import { useSelector } from 'react-redux';
+import { selectStores } from '../../../state/scope/selectors';
+
+/** Returns the stores that the user manages, in all their companies, plus `includedStore`, which can be deleted. */
+export default function useManagedStores(includedStore) {
+  const stores = useSelector(selectStores).filter((store) => isManagerRole(store.role));
+  return !includedStore || stores.some((store) => store.id === includedStore.id) ? stores : [...stores, includedStore];
+}
+
+export function hasSeveralCompanies(stores) {
+  return stores.some((store) => store.companyId !== stores[0].companyId);
+}
+
+export function buildStoreOptions(stores) {
+  const showsCompany = hasSeveralCompanies(stores);
+  return stores.map((store) => ({
+    value: store.id,
+    label: store.name,
+    ...(showsCompany && { description: store.companyName }),
+  }));
+}
