@@ -71,6 +71,14 @@ test('staff cannot resolve their own alert', async () => {
   assert.equal((await sendResolution(staff, 'Tudo certo')).status, 403);
 });
 
+test("staff do not receive a manager's resolution with their run", async () => {
+  const { manager, staff, runId, sendResolution } = await setUpAlert();
+
+  await sendResolution(manager, 'Termostato trocado');
+
+  assert.equal((await staff.get(`/runs/${runId}`)).answers[0].alert, null);
+});
+
 test("another store's manager has no access to an alert", async () => {
   const { owner, otherStore, sendResolution } = await setUpAlert();
   const otherManager = await addMember(owner, 'manager', [otherStore]);

@@ -11,8 +11,9 @@ export function addRunStatus(run, now) {
   return { ...run, status: getRunStatus(run, now), finishedLate: isFinishedLate(run) };
 }
 
-function toPublicAnswer({ sequence, alertId, resolvedAt, resolutionNote, resolvedByUserName, ...answer }) {
-  return { ...answer, alert: alertId && { id: alertId, resolvedAt, resolutionNote, resolvedByUserName } };
+function toPublicAnswer({ sequence, alertId, resolvedAt, resolutionNote, resolvedByUserName, ...answer }, isManager) {
+  const alert = isManager && alertId ? { id: alertId, resolvedAt, resolutionNote, resolvedByUserName } : null;
+  return { ...answer, alert };
 }
 
 /** Splits a run's answers into those that count and, for managers, the replaced and the conflicting ones. */
@@ -29,7 +30,7 @@ function groupAnswers(allAnswers, isManager) {
 async function addAnswers(pool, runs, isManager) {
   const answersByRunId = new Map(runs.map((run) => [run.id, []]));
   for (const answer of await listRunAnswers(pool, [...answersByRunId.keys()])) {
-    answersByRunId.get(answer.runId).push(toPublicAnswer(answer));
+    answersByRunId.get(answer.runId).push(toPublicAnswer(answer, isManager));
   }
   return runs.map((run) => ({ ...run, ...groupAnswers(answersByRunId.get(run.id), isManager) }));
 }

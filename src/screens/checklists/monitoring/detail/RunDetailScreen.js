@@ -16,7 +16,7 @@ import UnansweredCard from './UnansweredCard';
 
 export default function RunDetailScreen({ route }) {
   const { t } = useTranslation();
-  const { formatLongDate } = useFormatters();
+  const { formatDate } = useFormatters();
   const detail = useList(getRunDetailSource(route.params.runId), LIVE_POLLING);
   const [shareReport, progress] = useReportSharing(shareRunReport);
   const run = detail.document;
@@ -25,7 +25,7 @@ export default function RunDetailScreen({ route }) {
   return (
     <Screen
       title={run?.name ?? t('evidence.title')}
-      subtitle={run && `${run.storeName} · ${formatLongDate(run.date)}`}
+      subtitle={run && `${formatDate(run.date)} · ${run.storeName}`}
       headerActions={
         run ? [{ icon: 'share-variant-outline', label: t('common.share'), onPress: () => shareReport(run) }] : []
       }

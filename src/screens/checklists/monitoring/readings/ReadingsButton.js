@@ -28,5 +28,5 @@ export default function ReadingsButton({ run, task }) {
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-start', marginTop: -6, marginBottom: -12, paddingHorizontal: 0 },
+  button: { alignSelf: 'flex-start', marginBottom: -12, paddingHorizontal: 0 },
 });
