@@ -26,6 +26,19 @@ async function openRunDetail(checklist) {
   await screen.findByText(/Assigned to Ana Souza/);
 }
 
+// gifted-charts keeps animating for 0.5 s after it unmounts, so this must not be the file's last test.
+test("a reading opens the chart of its task's readings and limits", async () => {
+  const checklist = await createScheduledChecklist(server, { tasks: [{ ...NUMBER_TASK, min: -25, max: -18 }] });
+  await sendAnswers(checklist, { value: -12.5 }, { value: -20 });
+  await openRunDetail(checklist);
+
+  await pressControl('Readings over time');
+
+  expect(await screen.findByLabelText('Chart of 2 readings')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Highest: −12.5')).toBeOnTheScreen();
+  expect(screen.getByText('Dashed: allowed range (−25 to −18 °C)')).toBeOnTheScreen();
+});
+
 test('a store without runs shows "0 runs" and the next step', async () => {
   const { manager, store } = await createTeam(server);
 
@@ -126,16 +139,4 @@ test('a thumbnail opens the full photo without a disk cache', async () => {
     cachePolicy: 'memory',
     source: [{ uri: `${server.apiUrl}/media/${photoKey}` }],
   });
-});
-
-test("a reading opens the chart of its task's readings and limits", async () => {
-  const checklist = await createScheduledChecklist(server, { tasks: [{ ...NUMBER_TASK, min: -25, max: -18 }] });
-  await sendAnswers(checklist, { value: -12.5 }, { value: -20 });
-  await openRunDetail(checklist);
-
-  await pressControl('Readings over time');
-
-  expect(await screen.findByLabelText('Chart of 2 readings')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Highest: −12.5')).toBeOnTheScreen();
-  expect(screen.getByText('Dashed: allowed range (−25 to −18 °C)')).toBeOnTheScreen();
 });
