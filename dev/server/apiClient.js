@@ -3,7 +3,7 @@
  * `get`, `post`, `put` and `delete` return the body and throw on an error status. A FormData body goes as multipart.
  */
 export function createApiClient(apiUrl, token) {
-  async function send(method, path, body) {
+  async function sendRequest(method, path, body) {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(apiUrl + path, {
       method,
@@ -19,7 +19,7 @@ export function createApiClient(apiUrl, token) {
   }
 
   async function sendOrThrow(method, path, body) {
-    const response = await send(method, path, body);
+    const response = await sendRequest(method, path, body);
     if (response.status >= 400) {
       throw new Error(`${method} ${path} returned ${response.status}: ${JSON.stringify(response.body)}`);
     }
@@ -29,7 +29,7 @@ export function createApiClient(apiUrl, token) {
   return {
     apiUrl,
     token,
-    send,
+    send: sendRequest,
     get: (path) => sendOrThrow('GET', path),
     post: (path, body) => sendOrThrow('POST', path, body),
     put: (path, body) => sendOrThrow('PUT', path, body),
