@@ -1,3 +1,5 @@
+import { queryRows } from '../../database/rows.js';
+
 /** Stores one notification per user in `userIds`, unless that user already has it. */
 export async function insertNotifications(client, userIds, { companyId, storeId, type, refId, sendAt, data }) {
   await client.query(
@@ -6,4 +8,57 @@ export async function insertNotifications(client, userIds, { companyId, storeId,
      ON CONFLICT DO NOTHING`,
     [userIds, companyId, storeId, type, refId, sendAt, data],
   );
+}
+
+/**
+ * Stores a task_late for each unfinished run that fell due between `dueAfter` and `now`: for its assignees and the
+ * store's managers, or its owners if it has none. The fixed order keeps concurrent calls from deadlocking.
+ */
+export async function insertLateRunNotifications(client, dueAfter, now) {
+  await client.query(
+    `INSERT INTO notifications (user_id, company_id, store_id, type, ref_id, send_at, data)
+     SELECT scope.user_id, r.company_id, r.store_id, 'task_late', r.id, r.due_at,
+       jsonb_build_object('runId', r.id, 'runName', v.name)
+     FROM runs r
+     JOIN template_versions v ON v.template_id = r.template_id AND v.version = r.template_version
+     JOIN member_scopes scope ON scope.store_id = r.store_id AND NOT scope.is_store_deleted
+     WHERE r.due_at > $1 AND r.due_at < $2
+       AND r.finished_at IS NULL AND r.cancelled_at IS NULL AND r.schedule_id IS NOT NULL
+       AND (scope.user_id = r.assignee_id OR scope.role IN (r.assignee_role, 'manager')
+         OR (scope.role = 'owner'
+           AND NOT EXISTS (SELECT FROM member_scopes WHERE store_id = r.store_id AND role = 'manager')))
+     ORDER BY r.id, scope.user_id
+     ON CONFLICT DO NOTHING`,
+    [dueAfter, now],
+  );
+}
+
+/** Lists what the user's current scope and role admit, newest first. A task_late ends when its run is finished. */
+export function listNotifications(client, userId, { cursorValues, limit }) {
+  return queryRows(
+    client,
+    `SELECT n.id, n.user_id, n.store_id, n.type, n.ref_id, n.send_at, n.data, n.read_at
+     FROM notifications n
+     JOIN member_scopes scope ON scope.user_id = n.user_id AND scope.store_id = n.store_id
+     LEFT JOIN runs r ON n.type = 'task_late' AND r.id = n.ref_id
+     WHERE n.user_id = $1 AND NOT scope.is_store_deleted
+       AND r.finished_at IS NULL AND r.cancelled_at IS NULL
+       AND (scope.role <> 'staff' OR r.assignee_id = $1 OR r.assignee_role = 'staff')
+       AND ($2::timestamptz IS NULL OR (n.send_at, n.id) < ($2, $3::uuid))
+     ORDER BY n.send_at DESC, n.id DESC LIMIT $4`,
+    [userId, ...cursorValues, limit + 1],
+  );
+}
+
+/** Ignores the `ids` that are not the user's or no longer exist, so that a queued request never fails. */
+export async function markNotificationsRead(client, userId, ids, now) {
+  await client.query('UPDATE notifications SET read_at = $3 WHERE user_id = $1 AND id = ANY($2) AND read_at IS NULL', [
+    userId,
+    ids,
+    now,
+  ]);
+}
+
+export async function deleteNotificationsBefore(client, instant) {
+  await client.query('DELETE FROM notifications WHERE send_at < $1', [instant]);
 }

@@ -1,0 +1,61 @@
+import { listScheduledRuns, listTodayRuns } from '../checklists/index.js';
+import { countOpenCopies } from '../labels/index.js';
+import { addDays, addMilliseconds, getInstant, getLocalDate, HOUR_MS, MINUTE_MS } from '../time/index.js';
+
+const TASK_LEAD_TIME_MS = 15 * MINUTE_MS;
+const LABEL_LEAD_TIME_MS = 2 * HOUR_MS;
+const BILL_REMINDER_TIME = '08:00';
+
+/** Lists the user's unfinished scheduled runs of today and of the next `dayCount` days. */
+function listOpenRuns({ store, runs, assignments }, now, dayCount) {
+  if (!assignments) return [];
+  const today = getLocalDate(now, store.timezone);
+  const futureRuns = assignments.schedules.flatMap((schedule) => {
+    const { name } = assignments.templates.find((template) => template.id === schedule.templateId);
+    const scheduledRuns = listScheduledRuns(schedule, store, addDays(today, 1), addDays(today, dayCount));
+    return scheduledRuns.map((run) => ({ ...run, name }));
+  });
+  const todayRuns = listTodayRuns({ storedRuns: runs, assignments, store, now });
+  return [...todayRuns, ...futureRuns].filter((run) => run.scheduleId && !run.finishedAt && !run.cancelledAt);
+}
+
+function listRunReminders({ id, name, startAt, dueAt }) {
+  const fields = { type: 'task_due', refId: id, data: { runId: id, runName: name, dueAt } };
+  const startReminder = { ...fields, variant: 'task_start', sendAt: startAt };
+  const dueReminder = { ...fields, variant: 'task_due', sendAt: addMilliseconds(dueAt, -TASK_LEAD_TIME_MS) };
+  return dueReminder.sendAt > startAt ? [startReminder, dueReminder] : [startReminder];
+}
+
+function listBillReminders({ id, description, amountCents, dueDate }, timezone) {
+  const fields = { type: 'bill_due', refId: id, data: { description, amountCents } };
+  return [
+    { ...fields, variant: 'bill_tomorrow', sendAt: getInstant(addDays(dueDate, -1), BILL_REMINDER_TIME, timezone) },
+    { ...fields, variant: 'bill_today', sendAt: getInstant(dueDate, BILL_REMINDER_TIME, timezone) },
+  ];
+}
+
+function buildLabelReminder({ id, productName, expiresAt }) {
+  const sendAt = addMilliseconds(expiresAt, -LABEL_LEAD_TIME_MS);
+  return { type: 'label_expiry', variant: 'label_expiry', refId: id, sendAt, data: { productName, expiresAt } };
+}
+
+/** Lists the ids of a store's finished runs, paid bills, and labels that were used or discarded. */
+export function listClosedIds({ runs, payables, paidPayables, labels, recentLabels }) {
+  // paidPayables is refreshed only on screen, so it can hold a payment that was undone since.
+  const unpaidIds = new Set(payables.map((entry) => entry.id));
+  return [
+    ...runs.filter((run) => run.finishedAt),
+    ...paidPayables.filter((entry) => !unpaidIds.has(entry.id)),
+    ...[...labels, ...recentLabels].filter((label) => countOpenCopies(label) === 0),
+  ].map((record) => record.id);
+}
+
+/** Lists a store's past and future reminders. Runs are derived for today and the next `runDayCount` days. */
+export function listStoreReminders(storeData, now, runDayCount) {
+  const { store, payables, labels } = storeData;
+  return [
+    ...listOpenRuns(storeData, now, runDayCount).flatMap(listRunReminders),
+    ...payables.flatMap((entry) => listBillReminders(entry, store.timezone)),
+    ...labels.filter((label) => countOpenCopies(label) > 0).map(buildLabelReminder),
+  ].map((reminder) => ({ ...reminder, storeId: store.id }));
+}
