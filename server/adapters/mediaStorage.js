@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { link, mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 async function syncDirectory(directoryPath) {
@@ -21,23 +21,19 @@ export function createMediaStorage(mediaDirectory) {
     return filePath;
   }
 
-  /** Writes `bytes` durably. Returns false, and keeps the stored file, when `key` exists. */
+  /** Writes `bytes` durably and atomically, replacing the file at `key` if there is one. */
   async function saveFile(key, bytes) {
     const filePath = getFilePath(key);
     const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
     await mkdir(path.dirname(filePath), { recursive: true });
     try {
       await writeFile(temporaryPath, bytes, { flush: true });
-      // Unlike rename, link fails on an existing file.
-      await link(temporaryPath, filePath);
-      return true;
+      await rename(temporaryPath, filePath);
     } catch (error) {
-      if (error.code === 'EEXIST') return false;
-      throw error;
-    } finally {
       await rm(temporaryPath, { force: true });
-      await syncDirectory(path.dirname(filePath));
+      throw error;
     }
+    await syncDirectory(path.dirname(filePath));
   }
 
   return {

@@ -35,15 +35,18 @@ export function createPool(databaseUrl, logger) {
 /** Runs `callback(client)` in one transaction and returns its result after the commit. */
 export async function runTransaction(pool, callback) {
   const client = await pool.connect();
+  let hasDatabaseError = false;
   try {
     await client.query('BEGIN');
     const result = await callback(client);
     await client.query('COMMIT');
     return result;
   } catch (error) {
+    hasDatabaseError = error instanceof pg.DatabaseError;
     await client.query('ROLLBACK');
     throw error;
   } finally {
-    client.release();
+    // Closing the connection, as pool.query does, drops prepared statements whose columns a migration has changed.
+    client.release(hasDatabaseError);
   }
 }

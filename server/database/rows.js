@@ -1,28 +1,47 @@
 // `client` is a pool or a transaction's client. Field names are camelCase and column names snake_case.
+import { hash } from 'node:crypto';
 import pg from 'pg';
 
-const toFieldName = (columnName) => columnName.replace(/_(\w)/g, (_match, letter) => letter.toUpperCase());
-const toColumnName = (fieldName) => pg.escapeIdentifier(fieldName.replace(/[A-Z]/g, '_$&').toLowerCase());
+/** Caches `compute` by its argument without eviction, so the arguments must come from the source code. */
+function memoizeByKey(compute) {
+  const results = new Map();
+  return (key) => results.get(key) ?? results.set(key, compute(key)).get(key);
+}
 
-export async function queryRows(client, text, values = []) {
-  const { fields, rows } = await client.query({ text, values, rowMode: 'array' });
+const toFieldName = memoizeByKey((name) => name.replace(/_(\w)/g, (_match, letter) => letter.toUpperCase()));
+const toColumnName = memoizeByKey((name) => pg.escapeIdentifier(name.replace(/[A-Z]/g, '_$&').toLowerCase()));
+
+/**
+ * Returns `text` as a statement that each connection parses and plans once. Use it for frequent lookups and writes
+ * by key, and not where the best plan depends on the values, as it does with optional filters.
+ */
+export const prepareStatement = memoizeByKey((text) => ({ text, name: hash('sha256', text, 'base64url') }));
+
+/** `statement` is SQL text or the result of `prepareStatement`. */
+export async function queryRows(client, statement, values = []) {
+  const { name, text } = typeof statement === 'string' ? { text: statement } : statement;
+  const { fields, rows } = await client.query({ name, text, values, rowMode: 'array' });
   const fieldNames = fields.map((field) => toFieldName(field.name));
-  return rows.map((row) => Object.fromEntries(fieldNames.map((fieldName, index) => [fieldName, row[index]])));
+  return rows.map((columnValues) => {
+    const row = {};
+    fieldNames.forEach((fieldName, index) => (row[fieldName] = columnValues[index]));
+    return row;
+  });
 }
 
 /** Returns the first row, or null. */
-export async function queryRow(client, text, values) {
-  const rows = await queryRows(client, text, values);
+export async function queryRow(client, statement, values) {
+  const rows = await queryRows(client, statement, values);
   return rows[0] ?? null;
 }
 
 export function findRow(client, tableName, id) {
-  return queryRow(client, `SELECT * FROM ${tableName} WHERE id = $1`, [id]);
+  return queryRow(client, prepareStatement(`SELECT * FROM ${tableName} WHERE id = $1`), [id]);
 }
 
 /** Returns the row, or null, and blocks other writers of it until the transaction ends. */
 export function lockRow(client, tableName, id) {
-  return queryRow(client, `SELECT * FROM ${tableName} WHERE id = $1 FOR NO KEY UPDATE`, [id]);
+  return queryRow(client, prepareStatement(`SELECT * FROM ${tableName} WHERE id = $1 FOR NO KEY UPDATE`), [id]);
 }
 
 /**
@@ -32,11 +51,8 @@ export function lockRow(client, tableName, id) {
 export function insertRow(client, tableName, fields) {
   const columnNames = Object.keys(fields).map(toColumnName);
   const placeholders = columnNames.map((_name, index) => `$${index + 1}`);
-  return queryRow(
-    client,
-    `INSERT INTO ${tableName} (${columnNames}) VALUES (${placeholders}) ON CONFLICT DO NOTHING RETURNING *`,
-    Object.values(fields),
-  );
+  const text = `INSERT INTO ${tableName} (${columnNames}) VALUES (${placeholders}) ON CONFLICT DO NOTHING RETURNING *`;
+  return queryRow(client, prepareStatement(text), Object.values(fields));
 }
 
 /** Sets each of `fields` that is not undefined, and returns the row. */

@@ -1,8 +1,8 @@
-import { queryRow } from '../database/rows.js';
+import { prepareStatement, queryRow } from '../database/rows.js';
 import { UnauthorizedError } from './errors.js';
 import { hashSecret } from './secrets.js';
 
-const SESSION_USER_SQL = `
+const SESSION_USER_STATEMENT = prepareStatement(`
   SELECT u.id, u.name, u.email, u.locale, s.token_hash, coalesce((
     SELECT json_agg(json_build_object(
       'id', m.id, 'userId', m.user_id, 'companyId', m.company_id, 'companyName', c.name, 'role', m.role,
@@ -19,12 +19,12 @@ const SESSION_USER_SQL = `
   ), '[]') AS memberships
   FROM sessions s
   JOIN users u ON u.id = s.user_id
-  WHERE s.token_hash = $1`;
+  WHERE s.token_hash = $1`);
 
 /** Returns the bearer token's user with their current memberships, or throws 401. */
 export async function authenticateRequest(request, { pool }) {
   const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
-  const user = token && (await queryRow(pool, SESSION_USER_SQL, [hashSecret(token)]));
+  const user = token && (await queryRow(pool, SESSION_USER_STATEMENT, [hashSecret(token)]));
   if (!user) throw new UnauthorizedError('unauthorized', 'Authorization must be the bearer token of an active session');
   return user;
 }

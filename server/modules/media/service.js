@@ -13,6 +13,9 @@ const THUMBNAIL_EDGE_PX = 240;
 const THUMBNAIL_QUALITY = 60;
 const UNREFERENCED_RETENTION_MS = 30 * DAY_MS;
 
+// No image is processed twice, so the operation cache would only keep uploads in memory.
+sharp.cache(false);
+
 const getPhotoKey = ({ companyId, storeId, id }) => `${companyId}/photos/${storeId}/${id}.jpg`;
 const getThumbnailKey = ({ companyId, storeId, id }) => `${companyId}/thumbnails/${storeId}/${id}.jpg`;
 

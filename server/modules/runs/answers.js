@@ -1,6 +1,6 @@
 import { computeAnswerFlags, computeDistanceM, findAnswerProblem, isOutOfRange } from '@prumo/domain/checklists';
 import { BadRequestError, ConflictError } from '../../http/errors.js';
-import { insertAnswers, lockPhotos } from './submissionQueries.js';
+import { lockPhotos } from './submissionQueries.js';
 
 const EVIDENCE_FIELDS = [
   'taskDefId',
@@ -59,20 +59,20 @@ async function findDuplicatePhotoAnswerIds(client, run, answers) {
   return duplicateIds;
 }
 
-/** Validates, flags and stores new `answers` to `run`, and returns them as stored. */
-export async function storeAnswers(
+/** Validates and flags new `answers` to `run`, and returns the rows to store. */
+export async function buildAnswerRows(
   client,
   answers,
   { run, store, templateVersion, byUserId, isConflicting, sentAt, receivedAt },
 ) {
   const tasks = answers.map((answer) => requireAnsweredTask(templateVersion, answer));
   const duplicatePhotoIds = await findDuplicatePhotoAnswerIds(client, run, answers);
-  const rows = answers.map((answer, index) => {
+  return answers.map((answer, index) => {
     const task = tasks[index];
     const isDuplicatePhoto = duplicatePhotoIds.has(answer.id);
     return {
-      ...answer,
       task,
+      ...answer,
       byUserId,
       isConflicting,
       receivedAt,
@@ -81,9 +81,4 @@ export async function storeAnswers(
       flags: computeAnswerFlags({ answer, task, store, sentAt, receivedAt, isDuplicatePhoto }),
     };
   });
-
-  if (rows.length > 0 && (await insertAnswers(client, run, rows)) < rows.length) {
-    throw new ConflictError('answer_conflict', 'An answer id is already stored under another run');
-  }
-  return rows;
 }

@@ -6,15 +6,15 @@ import {
 } from '@prumo/domain/checklists';
 import { getLocalDate } from '@prumo/domain/time';
 import { runTransaction } from '../../database/pool.js';
-import { findRow, updateRow } from '../../database/rows.js';
+import { findRow } from '../../database/rows.js';
 import { insertOnce } from '../../database/writes.js';
 import { BadRequestError, ConflictError, ForbiddenError } from '../../http/errors.js';
 import { findTemplateVersion } from '../templates/queries.js';
 import { openAlerts } from './alerts.js';
-import { listNewAnswers, storeAnswers } from './answers.js';
+import { buildAnswerRows, listNewAnswers } from './answers.js';
 import { addRunStatus } from './reading.js';
 import { insertRuns } from './schedulingQueries.js';
-import { listStoredAnswers, lockRunWithStore } from './submissionQueries.js';
+import { listStoredAnswers, lockRun, writeSubmission } from './submissionQueries.js';
 
 async function requireTemplateVersion(client, member, templateId, version) {
   const templateVersion = await findTemplateVersion(client, templateId, version);
@@ -28,7 +28,7 @@ async function requireTemplateVersion(client, member, templateId, version) {
 async function resolveAnsweredVersion(
   client,
   member,
-  run,
+  { run, submittedVersion },
   { templateId = run.templateId, templateVersion = run.templateVersion },
 ) {
   if (templateId !== run.templateId) {
@@ -37,17 +37,18 @@ async function resolveAnsweredVersion(
       throw new ForbiddenError(`templateId ${templateId} has never been the template of run ${run.id}`);
     }
   }
-  return requireTemplateVersion(client, member, templateId, templateVersion);
+  return submittedVersion ?? requireTemplateVersion(client, member, templateId, templateVersion);
 }
 
 /** Creates a run that a phone derived. One that the schedule does not call for is cancelled until an answer counts. */
-async function createDerivedRun(client, { scheduleId, date }, now) {
+async function createDerivedRun(client, submission, now) {
+  const { scheduleId, date } = submission;
   const schedule = await findRow(client, 'schedules', scheduleId);
   const store = await findRow(client, 'stores', schedule.storeId);
   const [scheduledRun] = listScheduledRuns(schedule, store, date, date);
   const run = scheduledRun ?? { ...buildScheduledRun(schedule, store, date), cancelledAt: now };
   await insertRuns(client, [run]);
-  return lockRunWithStore(client, run.id);
+  return lockRun(client, run.id, submission);
 }
 
 /** Returns the fields of `run` that its counted answers, and the finish if it is accepted, set. */
@@ -64,9 +65,10 @@ function buildRunProgress({ run, templateVersion, countedAnswers, finish }) {
 
 async function applySubmission(dependencies, client, member, runId, submission) {
   const receivedAt = dependencies.clock.now().toISOString();
-  const { run, store } =
-    (await lockRunWithStore(client, runId)) ?? (await createDerivedRun(client, submission, receivedAt));
-  const templateVersion = await resolveAnsweredVersion(client, member, run, submission);
+  const lockedRun =
+    (await lockRun(client, runId, submission)) ?? (await createDerivedRun(client, submission, receivedAt));
+  const { run, store } = lockedRun;
+  const templateVersion = await resolveAnsweredVersion(client, member, lockedRun, submission);
   const isOpen = !run.finishedAt && run.date <= getLocalDate(receivedAt, store.timezone);
 
   const storedAnswers = await listStoredAnswers(client, run.id);
@@ -79,8 +81,7 @@ async function applySubmission(dependencies, client, member, runId, submission) 
     sentAt: submission.sentAt,
     receivedAt,
   };
-  const newAnswers = await storeAnswers(client, listNewAnswers(submission.answers, storedAnswers), context);
-  await openAlerts(dependencies, client, newAnswers, { run, runName: templateVersion.name, store });
+  const newAnswers = await buildAnswerRows(client, listNewAnswers(submission.answers, storedAnswers), context);
 
   const allAnswers = [...storedAnswers, ...newAnswers];
   const countedAnswers = allAnswers.filter((answer) => !answer.isConflicting);
@@ -92,11 +93,16 @@ async function applySubmission(dependencies, client, member, runId, submission) 
     : null;
   const hasProgress = isOpen && countedAnswers.length > 0;
   const updatedRun = hasProgress
-    ? await updateRow(client, 'runs', run.id, buildRunProgress({ run, templateVersion, countedAnswers, finish }))
+    ? { ...run, ...buildRunProgress({ run, templateVersion, countedAnswers, finish }) }
     : run;
 
+  if ((await writeSubmission(client, updatedRun, newAnswers)) < newAnswers.length) {
+    throw new ConflictError('answer_conflict', 'An answer id is already stored under another run');
+  }
+  await openAlerts(dependencies, client, newAnswers, { run, runName: templateVersion.name, store });
+
   // A previous assignee may deliver answers but not read the run, so the response holds only the sender's own.
-  const answers = allAnswers.filter((answer) => answer.byUserId === member.userId);
+  const answers = allAnswers.filter((answer) => answer.byUserId === member.userId).map(({ task, ...answer }) => answer);
   return { run: { ...addRunStatus(updatedRun, receivedAt), answers }, previousFinishId: run.finishId, unansweredTasks };
 }
 
