@@ -78,6 +78,20 @@ test('a search without results offers to clear the filters', async () => {
   await waitForHeadings(['Tuesday, March 3', 'Monday, March 2']);
 });
 
+test("an owner opens a deleted store's history", async () => {
+  const checklist = await createScheduledChecklist(server);
+  await finishRunAt(checklist, '2026-03-02T07:00', { value: 4 });
+  await checklist.owner.delete(`/stores/${checklist.store.id}`, { name: 'Centro' });
+  await launchSignedInApp(server, checklist.owner, checklist.otherStore);
+
+  await pressControl('More');
+  await screen.findByText('Operations');
+  await pressControl('Stores');
+  await pressControl('Centro');
+
+  expect(await screen.findByText('Centro · Ana Souza · 07:00')).toBeOnTheScreen();
+});
+
 test("the comparison shows each person's late and missed runs", async () => {
   await launchWithHistory();
 

@@ -1,4 +1,4 @@
-import markup from './markup';
+import buildMarkup from './buildMarkup';
 import renderSummary from './renderSummary';
 import renderTable, { renderLines, renderRow } from './renderTable';
 import reportStyles from './reportStyles';
@@ -9,7 +9,7 @@ function renderHeader({ store, period, issuerName, issuedAt }, { t, formatters }
   const { formatDate, formatDateTime, formatTaxId } = formatters;
   const storeParts = [store.companyName, store.name, store.taxId && `CNPJ ${formatTaxId(store.taxId)}`];
   const issue = { name: issuerName, time: formatDateTime(issuedAt, store.timezone) };
-  return markup`<header>
+  return buildMarkup`<header>
 <h1>${t('inspection.title')}</h1>
 <p class="store"><b>${storeParts.filter(Boolean).join(' · ')}</b></p>
 <p class="store">${t('history.dateRange', { from: formatDate(period.from), to: formatDate(period.to) })}</p>
@@ -17,11 +17,14 @@ function renderHeader({ store, period, issuerName, issuedAt }, { t, formatters }
 </header>`;
 }
 
-function renderPhotos(run, thumbnails) {
+function renderPhotos(run, thumbnails, { formatters }) {
   const figures = run.rows
     .filter((row) => thumbnails.has(row.photoKey))
-    .map((row) => markup`<figure><img alt="" src="${thumbnails.get(row.photoKey)}">${row.taskTitle}</figure>`);
-  return markup`<div>${figures}</div>`;
+    .map((row) => {
+      const caption = renderLines(row.taskTitle, formatters.formatDateTime(row.answeredAt, run.timezone));
+      return buildMarkup`<figure><img alt="" src="${thumbnails.get(row.photoKey)}">${caption}</figure>`;
+    });
+  return buildMarkup`<div>${figures}</div>`;
 }
 
 function renderRun(run, { t, formatters }) {
@@ -35,7 +38,7 @@ function renderRun(run, { t, formatters }) {
       row.author,
       formatInstant(row.answeredAt),
       renderLines(
-        row.remarks && markup`<b>${row.remarks}</b>`,
+        row.remarks && buildMarkup`<b>${row.remarks}</b>`,
         row.isFlagged && row.location,
         row.isFlagged && formatters.formatReceipt(row.receivedAt, run),
         row.note,
@@ -44,7 +47,7 @@ function renderRun(run, { t, formatters }) {
     return renderRow(cells, row.hasAlert && 'alert');
   });
   const caption = [formatters.formatDate(run.date), run.window, run.person, status].join(' · ');
-  const title = markup`${run.name} <small>${caption}</small>`;
+  const title = buildMarkup`${run.name} <small>${caption}</small>`;
   return renderTable({ title, widthsByColumn: RECORD_COLUMN_WIDTHS, rows }, t);
 }
 
@@ -56,12 +59,13 @@ function renderRecords({ runs, thumbnails }, localization) {
   const photoCount = new Set(runs.flatMap((run) => run.rows.flatMap((row) => row.photoKey ?? []))).size;
   const omitsPhotos = Boolean(thumbnails) && thumbnails.size < photoCount;
   return [
-    markup`<h2>${t('inspection.records')}</h2>`,
-    omitsPhotos && markup`<small>${t('inspection.photosOmitted', { shownCount: thumbnails.size, photoCount })}</small>`,
+    buildMarkup`<h2>${t('inspection.records')}</h2>`,
+    omitsPhotos &&
+      buildMarkup`<small>${t('inspection.photosOmitted', { shownCount: thumbnails.size, photoCount })}</small>`,
     answeredRuns.map((run, index) => [
-      run.date !== answeredRuns[index - 1]?.date && markup`<h3>${formatters.formatFullDate(run.date)}</h3>`,
+      run.date !== answeredRuns[index - 1]?.date && buildMarkup`<h3>${formatters.formatFullDate(run.date)}</h3>`,
       renderRun(run, localization),
-      thumbnails && renderPhotos(run, thumbnails),
+      thumbnails && renderPhotos(run, thumbnails, localization),
     ]),
   ];
 }
@@ -71,7 +75,7 @@ function renderRecords({ runs, thumbnails }, localization) {
  * with `runs` from `describeRun`, oldest first, and `thumbnails` a Map from photo key to data URI, or null.
  */
 export default function buildInspectionHtml(report, localization) {
-  return markup`<!doctype html>
+  return buildMarkup`<!doctype html>
 <html><head><meta charset="utf-8"><title>${localization.t('inspection.title')} · ${report.store.name}</title>
 <style>${reportStyles}</style></head><body>
 ${renderHeader(report, localization)}

@@ -1,4 +1,4 @@
-import markup from './markup';
+import buildMarkup from './buildMarkup';
 import renderTable, { renderLines, renderRow } from './renderTable';
 
 const ALERT_COLUMN_WIDTHS = { date: 17, task: 21, answer: 16, correctiveAction: 22, resolution: 24 };
@@ -7,21 +7,21 @@ const MISSED_COLUMN_WIDTHS = { date: 17, checklist: 30, window: 17, person: 20, 
 function renderAlerts(alerts, { t, formatters }) {
   const rows = alerts.map(({ run, row }) =>
     renderRow([
-      renderLines(formatters.formatDateTime(row.answeredAt, run.timezone), markup`<small>${row.author}</small>`),
-      renderLines(row.taskTitle, markup`<small>${run.name}</small>`),
-      markup`<p class="danger">${row.valueText}</p><small>${formatters.formatRange(row)}</small>`,
+      renderLines(formatters.formatDateTime(row.answeredAt, run.timezone), buildMarkup`<small>${row.author}</small>`),
+      renderLines(row.taskTitle, buildMarkup`<small>${run.name}</small>`),
+      buildMarkup`<p class="danger">${row.valueText}</p><small>${formatters.formatRange(row)}</small>`,
       row.note,
-      row.resolution ?? markup`<p class="danger">${t('inspection.unresolved')}</p>`,
+      row.resolution ?? buildMarkup`<p class="danger">${t('inspection.unresolved')}</p>`,
     ]),
   );
-  return markup`<h2>${t('inspection.alerts')}</h2>${renderTable({ widthsByColumn: ALERT_COLUMN_WIDTHS, rows }, t)}`;
+  return buildMarkup`<h2>${t('inspection.alerts')}</h2>${renderTable({ widthsByColumn: ALERT_COLUMN_WIDTHS, rows }, t)}`;
 }
 
 function renderMissedRuns(runs, { t, formatters }) {
   const rows = runs.map((run) =>
     renderRow([formatters.formatDate(run.date), run.name, run.window, run.person, run.progress]),
   );
-  return markup`<h2>${t('inspection.missed')}</h2>${renderTable({ widthsByColumn: MISSED_COLUMN_WIDTHS, rows }, t)}`;
+  return buildMarkup`<h2>${t('inspection.missed')}</h2>${renderTable({ widthsByColumn: MISSED_COLUMN_WIDTHS, rows }, t)}`;
 }
 
 /** Renders what an inspector reads first: the totals, each alert with its corrective action, and the missed runs. */
@@ -39,11 +39,11 @@ export default function renderSummary(runs, localization) {
     flagged: entries.filter(({ row }) => row.isFlagged).length,
   };
   const figureCells = Object.entries(figures).map(
-    ([name, value]) => markup`<b>${value}</b>${localization.t(`inspection.figures.${name}`)}`,
+    ([name, value]) => buildMarkup`<b>${value}</b>${localization.t(`inspection.figures.${name}`)}`,
   );
 
   return [
-    markup`<table class="figures">${renderRow(figureCells)}</table>`,
+    buildMarkup`<table class="figures">${renderRow(figureCells)}</table>`,
     alerts.length > 0 && renderAlerts(alerts, localization),
     missedRuns.length > 0 && renderMissedRuns(missedRuns, localization),
   ];

@@ -1,4 +1,4 @@
-import markup from './markup';
+import buildMarkup from './buildMarkup';
 
 /**
  * Renders `rows`, which are `<tr>` markup. `widthsByColumn` maps the keys of `inspection.columns` to percentages.
@@ -6,18 +6,18 @@ import markup from './markup';
  */
 export default function renderTable({ title, widthsByColumn, rows }, t) {
   const columns = Object.keys(widthsByColumn);
-  return markup`<table class="${title && 'run'}">
-${columns.map((column) => markup`<col style="width:${widthsByColumn[column]}%">`)}
-<thead>${title && markup`<tr><th class="title" colspan="${columns.length}">${title}</th></tr>`}
-<tr>${columns.map((column) => markup`<th>${t(`inspection.columns.${column}`)}</th>`)}</tr></thead>
+  return buildMarkup`<table class="${title && 'run'}">
+${columns.map((column) => buildMarkup`<col style="width:${widthsByColumn[column]}%">`)}
+<thead>${title && buildMarkup`<tr><th class="title" colspan="${columns.length}">${title}</th></tr>`}
+<tr>${columns.map((column) => buildMarkup`<th>${t(`inspection.columns.${column}`)}</th>`)}</tr></thead>
 <tbody>${rows}</tbody></table>`;
 }
 
 export function renderRow(cells, className) {
-  return markup`<tr class="${className}">${cells.map((cell) => markup`<td>${cell}</td>`)}</tr>`;
+  return buildMarkup`<tr class="${className}">${cells.map((cell) => buildMarkup`<td>${cell}</td>`)}</tr>`;
 }
 
 /** Renders each of `lines` that is not empty as a paragraph. */
 export function renderLines(...lines) {
-  return lines.filter(Boolean).map((line) => markup`<p>${line}</p>`);
+  return lines.filter(Boolean).map((line) => buildMarkup`<p>${line}</p>`);
 }

@@ -1,9 +1,9 @@
 import { THEMES } from '../../theme';
-import markup from './markup';
+import buildMarkup from './buildMarkup';
 
 const { colors } = THEMES.light;
 
-export default markup`
+export default buildMarkup`
   @page { size: A4; margin: 36pt; @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt sans-serif; } }
   body { margin: 0; font: 8.5pt/1.35 sans-serif; color: ${colors.text}; overflow-wrap: anywhere;
     -webkit-print-color-adjust: exact; print-color-adjust: exact; }

@@ -11,6 +11,9 @@ import { fetchRecords } from '../lists/thunks';
 import { selectStore, selectUser } from '../scope/selectors';
 import { getHistorySource } from './sources';
 
+// A file name is limited to 255 bytes.
+const MAX_STORE_NAME_LENGTH = 60;
+
 /** Returns the period's described runs, oldest first. Only one page of full responses is in memory at a time. */
 async function fetchDescribedRuns(api, { store, period }, { localization, onProgress, signal }) {
   const source = getHistorySource(store.id, period);
@@ -47,7 +50,8 @@ function shareRuns({ format, includesPhotos, ...report }, controls) {
     await new Promise((resolve) => adapters.clock.setTimeout(resolve, 0));
     if (signal.aborted) return;
 
-    const fileName = `${localization.t('inspection.fileName', { store: report.store.name, ...report.period })}.${format}`;
+    const storeName = report.store.name.slice(0, MAX_STORE_NAME_LENGTH);
+    const fileName = `${localization.t('inspection.fileName', { store: storeName, ...report.period })}.${format}`;
     if (format === 'csv') {
       await adapters.sharing.shareFile({
         fileName,

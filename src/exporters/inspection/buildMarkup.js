@@ -16,6 +16,6 @@ function renderValue(value) {
  * A template tag for HTML, whose result has the HTML as `text`. It escapes every value except its own results,
  * joins arrays, and leaves out null, undefined and false.
  */
-export default function markup(strings, ...values) {
+export default function buildMarkup(strings, ...values) {
   return new Markup(strings.map((string, index) => string + renderValue(values[index])).join(''));
 }
