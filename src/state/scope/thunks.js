@@ -19,6 +19,9 @@ export function setActiveStore(storeId) {
 
 function clearCacheOfLostAccess() {
   return async (dispatch, getState, services) => {
+    // After a sign-in the profile is empty until it is fetched, which is not a loss of access.
+    if (!selectDocument(getState(), PROFILE_SOURCE)) return;
+
     const cachedRoles = selectDocument(getState(), CACHED_ROLES_SOURCE) ?? {};
     const roles = Object.fromEntries(
       selectMemberships(getState()).flatMap(({ storeIds, role }) => storeIds.map((storeId) => [storeId, role])),
