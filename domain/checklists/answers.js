@@ -25,12 +25,17 @@ export function findAnswerProblem(task, answer) {
   return isPhotoRequired(task) && !answer.photoKey ? 'photo_required' : null;
 }
 
-/** Returns a Map from task id to the answer that counts: the latest `answeredAt`, and on a tie the later element. */
+// A fast clock can date an answer after its receipt.
+const getCaptureTime = ({ answeredAt, receivedAt = answeredAt }) => (receivedAt < answeredAt ? receivedAt : answeredAt);
+
+/** Returns a Map from task id to the answer that counts: the one captured last, and on a tie the later element. */
 export function getLatestAnswers(answers) {
   const answersByTaskId = new Map();
   for (const answer of answers) {
     const latestAnswer = answersByTaskId.get(answer.taskDefId);
-    if (!latestAnswer || answer.answeredAt >= latestAnswer.answeredAt) answersByTaskId.set(answer.taskDefId, answer);
+    if (!latestAnswer || getCaptureTime(answer) >= getCaptureTime(latestAnswer)) {
+      answersByTaskId.set(answer.taskDefId, answer);
+    }
   }
   return answersByTaskId;
 }

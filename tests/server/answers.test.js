@@ -54,6 +54,16 @@ test('answering again keeps the earlier answer and its open alert visible to man
   assert.equal(previousAnswers[0].alert.resolvedAt, null);
 });
 
+test('answering again replaces an answer that a fast clock dated in the future', async () => {
+  const { sendAnswer, getRun } = await setUpRun();
+  await sendAnswer({ value: 9, answeredAt: '2026-03-02T13:00:00Z' });
+  server.clock.setTime('2026-03-02T10:30:00Z');
+
+  await sendAnswer({ value: 4, answeredAt: '2026-03-02T10:30:00Z' });
+
+  assert.deepEqual(listValues((await getRun()).answers), [4]);
+});
+
 test("an out-of-range reading is e-mailed to the store's manager", async () => {
   const { manager, sendAnswer } = await setUpRun();
   await sendAnswer({ value: 9.5, note: 'Fechei a porta', outOfRange: false });
