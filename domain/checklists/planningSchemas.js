@@ -17,7 +17,7 @@ const MAX_UNIT_LENGTH = 20;
 
 export const readingSchema = z.number().min(-MAX_QUANTITY).max(MAX_QUANTITY);
 
-export const taskSchema = z
+const taskFieldsSchema = z
   .object({
     id: idSchema,
     order: z.int().min(0),
@@ -33,8 +33,13 @@ export const taskSchema = z
   .refine(
     ({ min, max }) => min === null || max === null || min <= max,
     describeIssue('max_below_min', 'must not be less than min', ['max']),
-  )
-  .transform((task) => (task.evidence === 'number' ? task : { ...task, min: null, max: null, unit: null }));
+  );
+
+// Limits are dropped before validation, because the form hides their fields and errors for other evidence types.
+export const taskSchema = z.preprocess(
+  (task) => (task?.evidence === 'number' ? task : { ...task, min: null, max: null, unit: null }),
+  taskFieldsSchema,
+);
 
 export const templateFieldsSchema = z.object({
   name: nameSchema,

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { computeAnswerFlags, computePhotoSize, deriveRunId, isOutOfRange } from '@prumo/domain/checklists';
+import { computeAnswerFlags, computePhotoSize, deriveRunId, isOutOfRange, taskSchema } from '@prumo/domain/checklists';
 
 const NOW = '2026-03-02T10:00:00.000Z';
 const STORE = { lat: -23.55, lng: -46.63, radiusM: 100 };
@@ -57,4 +57,12 @@ test('clock_skew is flagged when sentAt is more than 5 minutes off', () => {
 
 test('an old answer from a phone with the right time has no flag', () => {
   assert.deepEqual(getFlags({ answeredAt: '2026-02-27T10:00:00.000Z' }, { sentAt: NOW }), []);
+});
+
+test('taskSchema ignores invalid limits, which the form hides, once the task is not a reading', () => {
+  const task = { id: crypto.randomUUID(), order: 0, title: 'Freezer', evidence: 'photo', min: -18, max: -25 };
+
+  const { min, max } = taskSchema.parse(task);
+
+  assert.deepEqual([min, max], [null, null]);
 });
