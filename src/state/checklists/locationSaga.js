@@ -2,8 +2,9 @@ import { createAction } from '@reduxjs/toolkit';
 import { buffers, channel } from 'redux-saga';
 import { call, cancel, fork, put, putResolve, race, select, take, takeEvery } from 'redux-saga/effects';
 import { reportUnexpectedError } from '../../utils/AppError';
+import { foregroundChanged } from '../connection/slice';
 import { delayOnClock } from '../effects';
-import { itemsSaved, selectQueueItems } from '../queue/slice';
+import { itemsRemoved, itemsSaved, selectQueueItems } from '../queue/slice';
 import { releaseHeldWrite } from '../queue/thunks';
 import {
   fixReceived,
@@ -27,7 +28,7 @@ const selectIsLocationNeeded = (state) =>
 
 function* waitUntilLocationNeeded(isNeeded) {
   while ((yield select(selectIsLocationNeeded)) !== isNeeded)
-    yield take([runOpened.type, runClosed.type, itemsSaved.type]);
+    yield take([runOpened.type, runClosed.type, itemsSaved.type, itemsRemoved.type]);
 }
 
 /** Starts the watch and returns `{stopWatch}`, or `{status}` with the reason that it cannot start. */
@@ -66,6 +67,8 @@ function* releaseAnswer(services, item) {
   const [location] = yield race([
     call(waitForLocation, services, item.answer.answeredAt),
     delayOnClock(services, LOCATION_TIMEOUT_MS),
+    // In the background no fix arrives and timers stop, so the answer and its run's finish would stay on the phone.
+    take((action) => foregroundChanged.match(action) && !action.payload),
   ]);
   while (true) {
     try {

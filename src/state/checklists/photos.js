@@ -1,4 +1,5 @@
 import { computePhotoSize, PHOTO_QUALITY } from '@prumo/domain/checklists';
+import AppError from '../../utils/AppError';
 
 // Relative to the document directory, which iOS can move on an update.
 export const getPhotoDirectory = (userId) => `photos/${userId}`;
@@ -6,13 +7,19 @@ export const getPhotoPath = (userId, photoKey) => `${getPhotoDirectory(userId)}/
 
 /** Compresses a camera `capture` into the account's photo directory and returns its `photoKey`. */
 export function storeCapturedPhoto(capture) {
-  return async (dispatch, getState, { adapters: { crypto, photoFiles }, userId }) => {
+  return async (dispatch, getState, { adapters: { crashReporter, crypto, photoFiles }, userId }) => {
     const photoKey = crypto.createUuid();
-    await photoFiles.saveJpeg(capture.uri, getPhotoPath(userId, photoKey), {
-      ...computePhotoSize(capture),
-      quality: PHOTO_QUALITY,
-    });
-    await photoFiles.deleteCapture(capture.uri);
+    try {
+      await photoFiles.saveJpeg(capture.uri, getPhotoPath(userId, photoKey), {
+        ...computePhotoSize(capture),
+        quality: PHOTO_QUALITY,
+      });
+    } catch (error) {
+      crashReporter.recordError(error);
+      throw new AppError('storage_failed', `Photo ${photoKey} could not be saved: ${error.message}`);
+    } finally {
+      await photoFiles.deleteCapture(capture.uri);
+    }
     return photoKey;
   };
 }

@@ -1,13 +1,31 @@
-import { answerSchema } from '@prumo/domain/checklists';
+import { answerSchema, buildUnscheduledRun, getLatestAnswers } from '@prumo/domain/checklists';
+import { getLocalDate } from '@prumo/domain/time';
 import { selectRecords } from '../lists/slice';
 import { putRecord } from '../lists/sources';
+import { selectQueueItems } from '../queue/slice';
 import { enqueueWrites } from '../queue/thunks';
+import { selectStore } from '../scope/selectors';
 import { selectAnswerLocation, selectIsLocationOff } from './locationSlice';
 import { getMyRunsSource } from './sources';
 
 /** Returns the stored version of `run`, or `run` itself when the phone derived it and has not stored it yet. */
 function selectCurrentRun(state, run) {
   return selectRecords(state, getMyRunsSource(run.storeId)).find(({ id }) => id === run.id) ?? run;
+}
+
+/** An unscheduled run belongs to the day of its first answer, which can be later than the day it was opened. */
+function moveUnscheduledRun(run, store, answeredAt) {
+  return { ...run, ...buildUnscheduledRun({ ...run, date: getLocalDate(answeredAt, store.timezone) }, store) };
+}
+
+/** Selects the answers that the finish of `run` waits for: all but those that failed and were answered again. */
+function selectAwaitedAnswers(state, run) {
+  const latestAnswers = getLatestAnswers(run.answers);
+  const failedItems = selectQueueItems(state).filter((item) => item.status === 'failed');
+  return run.answers.filter(
+    (answer) =>
+      latestAnswers.get(answer.taskDefId) === answer || !failedItems.some((item) => item.recordId === answer.id),
+  );
 }
 
 function buildRunWrite(run, write) {
@@ -42,18 +60,20 @@ export function saveAnswer(shownRun, fields) {
     const location = selectAnswerLocation(getState(), answeredAt, clock.getOffsetMs());
     const answer = answerSchema.parse({ ...fields, ...location, answeredAt });
     const { photoKey } = answer;
+    const isNewRun = !run.scheduleId && run.answers.length === 0;
     const answeredRun = {
-      ...run,
+      ...(isNewRun ? moveUnscheduledRun(run, selectStore(getState(), run.storeId), answeredAt) : run),
       startedAt: run.startedAt ?? answeredAt,
       answers: [...run.answers, { ...answer, byUserId: userId }],
     };
 
     const writes = [
-      !run.scheduleId && run.answers.length === 0 && buildCreateWrite(run),
-      photoKey && buildRunWrite(run, { kind: 'photo', isFile: true, recordId: photoKey, photoKey }),
+      isNewRun && buildCreateWrite(answeredRun),
+      // With the answer's recordId, the photo is sent before the answer and discarded with it.
+      photoKey && buildRunWrite(run, { kind: 'photo', isFile: true, recordId: answer.id, photoKey }),
       buildProgressWrite(answeredRun, {
         recordId: answer.id,
-        dependsOn: photoKey ? [run.id, photoKey] : [run.id],
+        dependsOn: [run.id],
         isHeld: !location && !selectIsLocationOff(getState()),
         photoKey,
         answer,
@@ -69,7 +89,7 @@ export function finishRun(shownRun) {
     if (run.finishedAt) return;
 
     const finish = { finishId: adapters.crypto.createUuid(), finishedAt: clock.now().toISOString() };
-    const dependsOn = [run.id, ...run.answers.map((answer) => answer.id)];
+    const dependsOn = [run.id, ...selectAwaitedAnswers(getState(), run).map((answer) => answer.id)];
     await dispatch(
       enqueueWrites([buildProgressWrite({ ...run, ...finish }, { recordId: finish.finishId, dependsOn, finish })]),
     );

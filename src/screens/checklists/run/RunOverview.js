@@ -49,7 +49,7 @@ export default function RunOverview({ run, onOpenTask }) {
         {run.tasks.map((task) => (
           <TaskSummaryCard
             key={task.id}
-            task={task}
+            task={answersByTaskId.get(task.id)?.task ?? task}
             answer={answersByTaskId.get(task.id)}
             onPress={run.finishedAt ? undefined : () => onOpenTask(task.id)}
           />

@@ -26,5 +26,14 @@ export default function RunSteps({ run }) {
   }
 
   if (!task) return <RunOverview run={run} onOpenTask={setTaskId} />;
-  return <TaskStep key={task.id} run={run} task={task} onSaved={showNextTask} onShowOverview={() => setTaskId(null)} />;
+  // A template edit can change the evidence type of the task on screen.
+  return (
+    <TaskStep
+      key={`${task.id}/${task.evidence}`}
+      run={run}
+      task={task}
+      onSaved={showNextTask}
+      onShowOverview={() => setTaskId(null)}
+    />
+  );
 }

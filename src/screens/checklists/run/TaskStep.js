@@ -19,6 +19,7 @@ import { saveAnswer } from '../../../state/checklists/runThunks';
 import { selectIsOnline } from '../../../state/connection/slice';
 import AnswerNoteSheet from './AnswerNoteSheet';
 import LocationStatus from './LocationStatus';
+import MissedRunBanner from './MissedRunBanner';
 
 const VALUE_INPUTS = { number: NumberInput, check: CheckInput };
 
@@ -90,6 +91,7 @@ export default function TaskStep({ run, task, onSaved, onShowOverview }) {
       secondaryAction={secondaryAction}
     >
       <ScrollContent>
+        <MissedRunBanner run={run} />
         <ProgressBar label={t('run.progress')} segments={[{ value: answeredCount, color: 'done' }]} total={taskCount} />
         <AppText role="heading" variant="title" isCentered>
           {task.title}

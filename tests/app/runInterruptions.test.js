@@ -1,0 +1,160 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { CHECK_TASK, createTemplate, NUMBER_TASK, PHOTO_TASK } from '../../dev/demo/checklists';
+import { createTeam, TEST_START_TIME } from '../support/team';
+import { answerPhoto, answerReading, finishOpenRun, launchStaffApp, waitForQueueStatuses } from './support/checklists';
+import { setUpServer } from './support/server';
+import { launchSignedInApp, pressControl } from './support/ui';
+
+const server = setUpServer();
+
+function editFirstTask({ manager, template }, fields) {
+  const [firstTask, ...otherTasks] = template.tasks;
+  const tasks = [{ ...firstTask, ...fields }, ...otherTasks];
+  return manager.put(`/templates/${template.id}`, { name: template.name, tasks });
+}
+
+/** Leaves the app in the background until the phone and the server read `instant`. */
+async function resumeAppAt({ adapters: { appState, clock } }, instant) {
+  appState.setForeground(false);
+  await server.setTime(instant);
+  clock.setTime(instant);
+  appState.setForeground(true);
+}
+
+/** Answers a photo task offline, deletes the photo's file and reconnects. */
+async function failPhotoUpload() {
+  const app = await launchStaffApp(server, { tasks: [PHOTO_TASK] });
+  const { connectivity, photoFiles } = app.phone.adapters;
+  connectivity.setOnline(false);
+  await pressControl('Abertura');
+  await answerPhoto();
+  await waitForQueueStatuses(app.phone.session, ['delayed', 'waiting']);
+  await photoFiles.deleteDirectory('photos');
+  connectivity.setOnline(true);
+  await waitForQueueStatuses(app.phone.session, ['failed', 'waiting']);
+  return app;
+}
+
+/** Presses the shutter on a phone that cannot write the compressed photo. */
+async function takePhotoWithFullStorage() {
+  const { phone } = await launchStaffApp(server, { tasks: [PHOTO_TASK] });
+  const { photoFiles, crashReporter } = phone.adapters;
+  jest.spyOn(photoFiles, 'saveJpeg').mockRejectedValue(new Error('ENOSPC (No space left on device)'));
+  jest.spyOn(photoFiles, 'deleteCapture');
+  await pressControl('Abertura');
+  await pressControl('Take photo');
+  await waitFor(() => expect(crashReporter.recordedErrors.splice(0)).toHaveLength(1));
+  return photoFiles;
+}
+
+test('an answer has the true time after a wrong clock is corrected offline', async () => {
+  const { phone, waitForAnswers } = await launchStaffApp(server);
+  phone.adapters.clock.setTime('2026-03-02T13:00:00Z');
+  phone.adapters.appState.setForeground(true);
+  await screen.findByText(/This phone's clock is wrong/);
+  phone.adapters.connectivity.setOnline(false);
+  await waitFor(() => expect(phone.session.services.pendingFetches.size).toBe(0));
+
+  await resumeAppAt(phone, TEST_START_TIME);
+  await pressControl('Abertura');
+  await answerReading('4');
+  phone.adapters.connectivity.setOnline(true);
+
+  expect(await waitForAnswers(1)).toMatchObject([{ answeredAt: expect.stringMatching(/^2026-03-02T10:0/) }]);
+});
+
+test('an answer that awaits its fix uploads when the app goes to the background', async () => {
+  const { phone, waitForAnswers } = await launchStaffApp(server);
+  phone.adapters.location.setPosition(null);
+  await pressControl('Abertura');
+  await answerReading('4');
+  await waitForQueueStatuses(phone.session, ['held']);
+
+  // Android and iOS stop JavaScript timers in the background.
+  phone.adapters.clock.clearAllTimers();
+  phone.adapters.appState.setForeground(false);
+
+  expect(await waitForAnswers(1)).toMatchObject([{ value: 4, lat: null }]);
+});
+
+test('a reading that is edited into a photo task while on screen opens the camera', async () => {
+  const app = await launchStaffApp(server);
+  await pressControl('Abertura');
+  await screen.findByLabelText('Decimal comma');
+
+  await editFirstTask(app, { evidence: 'photo' });
+  app.phone.adapters.appState.setForeground(true);
+
+  expect(await screen.findByLabelText('Take photo')).toBeOnTheScreen();
+});
+
+test("a colleague's reading is shown under the limits that it was answered with", async () => {
+  const app = await launchStaffApp(server, { tasks: [NUMBER_TASK, CHECK_TASK] });
+  const sendAnswer = (templateVersion, fields) =>
+    app.manager.post(`/runs/${app.runId}/answers`, { templateVersion, answers: [app.buildFirstAnswer(fields)] });
+  await sendAnswer(1, { taskDefId: app.template.tasks[1].id, value: true });
+  await editFirstTask(app, { max: 3 });
+  await sendAnswer(2, { value: 4 });
+  app.phone.adapters.appState.setForeground(true);
+  await screen.findByText('In progress');
+
+  await pressControl('Abertura');
+
+  expect(await screen.findByText(/^4\s°C/)).toHaveTextContent(/Out of range/);
+});
+
+test("a run that was left open overnight says that it is not today's", async () => {
+  const { phone } = await launchStaffApp(server);
+  await pressControl('Abertura');
+  await screen.findByLabelText('Decimal comma');
+
+  await resumeAppAt(phone, '2026-03-03T11:00:00Z');
+
+  expect(await screen.findByText(/^This checklist is from .*2026/)).toBeOnTheScreen();
+});
+
+test('an unscheduled run that is opened before midnight belongs to the day of its first answer', async () => {
+  const { manager, staff, company, store } = await createTeam(server);
+  await createTemplate(manager, company.id, { name: 'Recebimento', tasks: [NUMBER_TASK], allowUnscheduled: true });
+  const phone = await launchSignedInApp(server, staff, store);
+  await pressControl('Start another checklist');
+  await pressControl('Recebimento');
+
+  await resumeAppAt(phone, '2026-03-03T03:01:00Z');
+  await answerReading('4');
+  await screen.findByLabelText('Finish');
+
+  await waitForQueueStatuses(phone.session, []);
+  const { items: runs } = await manager.get(`/runs?store=${store.id}&from=2026-03-02`);
+  expect(runs).toMatchObject([{ date: '2026-03-03', status: 'in_progress' }]);
+});
+
+test('a failed photo that was taken again does not hold back the finish', async () => {
+  const { getRun } = await failPhotoUpload();
+
+  await pressControl(PHOTO_TASK.title);
+  await answerPhoto();
+  await finishOpenRun();
+
+  await waitFor(async () => expect((await getRun()).status).toBe('done'));
+});
+
+test('discarding a failed photo also discards its answer', async () => {
+  await failPhotoUpload();
+
+  for (const name of ['Back', '1 unsent · 1 failed', 'Discard', 'Discard permanently']) await pressControl(name);
+
+  expect(await screen.findByText('Everything has been sent')).toBeOnTheScreen();
+});
+
+test('a photo that cannot be stored tells the user to check the free space', async () => {
+  await takePhotoWithFullStorage();
+
+  expect(await screen.findByText(/Check its free space/)).toBeOnTheScreen();
+});
+
+test('a photo that cannot be stored has its full-size capture deleted', async () => {
+  const photoFiles = await takePhotoWithFullStorage();
+
+  expect(photoFiles.deleteCapture).toHaveBeenCalledTimes(1);
+});
