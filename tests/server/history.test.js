@@ -46,6 +46,16 @@ for (const [query, expectedDates] of Object.entries(EXPECTED_DATES_BY_QUERY)) {
   });
 }
 
+test('GET /runs with exclude=upcoming lists an unanswered run only from its start time', async () => {
+  const { manager } = await createScheduledChecklist(server);
+  const countRuns = async () => (await manager.get('/runs?from=2026-03-01&exclude=upcoming')).items.length;
+  assert.equal(await countRuns(), 0);
+
+  server.clock.setTime('2026-03-02T08:00:00-03:00');
+
+  assert.equal(await countRuns(), 1);
+});
+
 test("GET /runs finds a run by the person who answered it in the assignee's place", async () => {
   const { listDates, manager } = await setUpHistory();
 

@@ -29,6 +29,7 @@ const listQuerySchema = z
     search: createTextSchema(MAX_NAME_LENGTH),
     assignee: z.literal('me'),
     include: z.literal('answers'),
+    exclude: z.literal('upcoming'),
   })
   .partial()
   .extend(pageFields);
