@@ -22,6 +22,14 @@ export async function lockTemplate(client, templateId) {
   );
 }
 
+/** Keeps the templates of the store's schedules from being edited or deleted until the transaction ends. */
+export async function lockStoreTemplates(client, storeId) {
+  await client.query(
+    'SELECT FROM templates WHERE id IN (SELECT template_id FROM schedules WHERE store_id = $1) FOR SHARE',
+    [storeId],
+  );
+}
+
 export async function isUserInStore(client, userId, storeId) {
   const { rowCount } = await client.query('SELECT FROM member_scopes WHERE user_id = $1 AND store_id = $2', [
     userId,

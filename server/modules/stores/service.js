@@ -9,6 +9,7 @@ import { insertAuditEvent } from '../audit/queries.js';
 import { findMemberByUser } from '../members/queries.js';
 import { copyStoreProducts } from '../products/queries.js';
 import { syncScheduledRuns } from '../runs/scheduling.js';
+import { lockStoreTemplates } from '../schedules/queries.js';
 import { copyStoreSchedules } from '../schedules/service.js';
 
 export function createCompany({ pool, clock }, user, fields) {
@@ -48,6 +49,12 @@ function insertStoreEvent(client, member, { store, action, now }) {
   return insertAuditEvent(client, member, event);
 }
 
+async function syncStoreRuns(client, storeId, now) {
+  // A template edit locks its template and then that template's runs. Another order here would deadlock with it.
+  await lockStoreTemplates(client, storeId);
+  await syncScheduledRuns(client, storeId, now);
+}
+
 export function updateCompany({ pool, clock }, member, fields) {
   return runTransaction(pool, async (client) => {
     const update = await updateVersioned(client, 'companies', member.companyId, fields);
@@ -85,7 +92,7 @@ export function updateStore({ pool, clock }, member, storeId, fields) {
 
     await insertUpdateEvent(client, member, { subjectType: 'store', update, now });
     if (changedFields.includes('timezone') || changedFields.includes('closedDates')) {
-      await syncScheduledRuns(client, update.row.id, now);
+      await syncStoreRuns(client, update.row.id, now);
     }
     return update.row;
   });
@@ -98,6 +105,6 @@ export function deleteStore({ pool, clock }, member, storeId, { baseVersion }) {
     if (!isApplied) return;
 
     await insertStoreEvent(client, member, { store, action: 'deleted', now });
-    await syncScheduledRuns(client, store.id, now);
+    await syncStoreRuns(client, store.id, now);
   });
 }
