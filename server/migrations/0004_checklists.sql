@@ -124,6 +124,7 @@ CREATE TABLE answers (
   by_user_id uuid NOT NULL REFERENCES users,
   answered_at timestamptz NOT NULL,
   received_at timestamptz NOT NULL,
+  UNIQUE (id, store_id),
   FOREIGN KEY (run_id, store_id) REFERENCES runs (id, store_id) ON DELETE CASCADE,
   -- Deferred, so that deleting a company can cascade to photos and answers in either order.
   FOREIGN KEY (photo_key, store_id) REFERENCES photos (id, store_id) DEFERRABLE INITIALLY DEFERRED
@@ -134,13 +135,14 @@ CREATE INDEX ON answers (photo_key) WHERE photo_key IS NOT NULL;
 
 -- An alert has the id of the answer that opened it.
 CREATE TABLE alerts (
-  id uuid PRIMARY KEY REFERENCES answers ON DELETE CASCADE,
+  id uuid PRIMARY KEY,
   company_id uuid NOT NULL,
   store_id uuid NOT NULL,
   created_at timestamptz NOT NULL,
   resolved_at timestamptz,
   resolved_by_user_id uuid REFERENCES users,
   resolution_note text,
+  FOREIGN KEY (id, store_id) REFERENCES answers (id, store_id) ON DELETE CASCADE,
   FOREIGN KEY (company_id, store_id) REFERENCES stores (company_id, id) ON DELETE CASCADE
 );
 CREATE INDEX ON alerts (store_id, created_at);
