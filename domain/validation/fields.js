@@ -47,7 +47,8 @@ export const storeIdsSchema = z
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH).min(1);
 export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
 export const emailSchema = z.string().trim().toLowerCase().min(1).max(254).pipe(z.email());
-export const dateSchema = z.iso.date().refine(hasSupportedYear, yearIssue);
+// `abort` keeps text that is not a date from later refinements, which compute with it.
+export const dateSchema = z.iso.date({ abort: true }).refine(hasSupportedYear, yearIssue);
 export const monthSchema = z
   .string()
   .regex(/^\d{4}-(0[1-9]|1[0-2])$/)
@@ -55,8 +56,8 @@ export const monthSchema = z
 export const timeOfDaySchema = z.iso.time({ precision: -1 });
 export const instantSchema = z.iso
   .datetime({ offset: true })
-  .refine(hasSupportedYear, yearIssue)
-  .transform((text) => new Date(text).toISOString());
+  .transform((text) => new Date(text).toISOString())
+  .refine(hasSupportedYear, yearIssue);
 export const timezoneSchema = z
   .string()
   .refine(isTimezone, describeIssue('invalid_timezone', 'must be an IANA time zone name'));

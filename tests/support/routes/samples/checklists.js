@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { NUMBER_TASK } from '../../../../dev/demo/checklists.js';
+import { TEST_START_TIME } from '../../team.js';
+import { FIRST_PAGE } from '../requests.js';
+import { JPEG } from '../storeRecords.js';
+
+const TODAY = '2026-03-02';
+const PERIOD = { from: '2026-03-01', to: TODAY };
+
+function buildPlanningSamples({ ids, newIds, edit }) {
+  const taskOptions = { requireLocation: true, requirePhoto: false, allowSkip: false };
+  const task = { id: randomUUID(), order: 0, ...NUMBER_TASK, ...taskOptions };
+  const template = { name: 'Fechamento', allowUnscheduled: true, tasks: [task] };
+  const schedule = { templateId: ids.template, weekdays: [1], startTime: '09:00', dueTime: '11:00', active: true };
+  const assignee = { assigneeId: ids.staffUser, assigneeRole: null };
+  return {
+    'GET /templates': { query: { company: ids.company, ...FIRST_PAGE } },
+    'POST /templates': { body: { id: newIds.template, companyId: ids.company, ...template } },
+    'PUT /templates/:id': { params: { id: ids.template }, body: { ...template, ...edit } },
+    'DELETE /templates/:id': { params: { id: ids.pausedTemplate }, body: edit },
+    'GET /schedules': { query: { store: ids.store, assigneeId: ids.staffUser, ...FIRST_PAGE } },
+    'POST /schedules': { body: { id: newIds.schedule, storeId: ids.store, ...schedule, ...assignee } },
+    'PUT /schedules/:id': { params: { id: ids.schedule }, body: { ...schedule, ...assignee, ...edit } },
+    'DELETE /schedules/:id': { params: { id: ids.schedule }, body: edit },
+    'GET /assignments': { query: { store: ids.store } },
+  };
+}
+
+function buildRunSamples({ ids, newIds }) {
+  const position = { lat: -23.55, lng: -46.63, accuracyM: 12, isMocked: false };
+  const evidence = { value: 8, isSkipped: false, photoKey: ids.photo, note: 'Porta aberta', ...position };
+  const template = { templateId: ids.template, templateVersion: 1 };
+  const submission = {
+    answers: [{ id: newIds.answer, taskDefId: ids.task, answeredAt: TEST_START_TIME, ...evidence }],
+    scheduleId: ids.schedule,
+    date: TODAY,
+    sentAt: TEST_START_TIME,
+    ...template,
+  };
+  const filters = {
+    date: TODAY,
+    ...PERIOD,
+    userId: ids.staffUser,
+    status: 'pending',
+    flag: 'alert',
+    search: 'abertura',
+  };
+  return {
+    'GET /runs': { query: { store: ids.store, date: TODAY, include: 'answers', ...FIRST_PAGE } },
+    'GET /runs (history)': { query: { store: ids.store, ...filters } },
+    'GET /runs (own)': { query: { store: ids.store, assignee: 'me' } },
+    'POST /runs': { body: { id: newIds.run, storeId: ids.store, date: TODAY, ...template } },
+    'GET /runs/:id': { params: { id: ids.run } },
+    'POST /runs/:id/answers': { params: { id: ids.run }, body: submission },
+    'POST /runs/:id/answers (run not created yet)': {
+      params: { id: ids.nextRun },
+      body: { ...submission, date: '2026-03-03' },
+    },
+    'POST /runs/:id/finish': {
+      params: { id: ids.run },
+      body: { finishId: randomUUID(), finishedAt: TEST_START_TIME, ...submission },
+    },
+    'POST /media': { query: { store: ids.store, id: newIds.photo }, file: JPEG },
+    'GET /media/:id': { params: { id: ids.photo } },
+    'GET /media/:id/thumbnail': { params: { id: ids.photo } },
+  };
+}
+
+function buildMonitoringSamples({ ids }) {
+  return {
+    'GET /dashboard': { query: { store: ids.store } },
+    'GET /comparison': { query: { store: ids.store, days: 30 } },
+    'GET /alerts': { query: { store: ids.store, status: 'open', ...FIRST_PAGE } },
+    'POST /alerts/:id/resolve': { params: { id: ids.answer }, body: { note: 'Porta fechada' } },
+    'GET /readings': { query: { store: ids.store, template: ids.template, task: ids.task, ...PERIOD, ...FIRST_PAGE } },
+    'GET /thumbnails': { query: { store: ids.store, photoKeys: ids.photo } },
+  };
+}
+
+export function buildChecklistSamples(context) {
+  return { ...buildPlanningSamples(context), ...buildRunSamples(context), ...buildMonitoringSamples(context) };
+}

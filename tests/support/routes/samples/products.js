@@ -1,0 +1,96 @@
+import { getModelDefaults } from '@prumo/domain/labels';
+import { UNRELATED_TAX_ID } from '../../invoiceTeam.js';
+import { TEST_START_TIME } from '../../team.js';
+import { FIRST_PAGE } from '../requests.js';
+
+const STOCK_FIELDS = { shelfLifeMinutes: 1440, storageShelfLives: { frozen: 43_200 }, minStock: 1, targetStock: 5 };
+const PRODUCT_FIELDS = { name: 'Farofa', unit: 'kg', ...STOCK_FIELDS };
+const LABEL_FIELDS = {
+  productName: 'Farofa',
+  preparedAt: TEST_START_TIME,
+  expiresAt: '2026-03-04T10:00:00.000Z',
+  printed: false,
+  copyCount: 2,
+  storageMethod: 'chilled',
+  quantity: '2 kg',
+  brand: 'Da casa',
+  lot: 'L0302',
+  manufacturerExpiryDate: '2026-04-01',
+};
+const PRINTER_FIELDS = {
+  ...getModelDefaults('zebra'),
+  name: 'Bar',
+  model: 'zebra',
+  host: '192.0.2.51',
+  port: 9100,
+  answersStatus: true,
+  isWifiOnly: false,
+  isDefault: true,
+};
+
+function buildLabelSamples({ ids, newIds, edit }) {
+  const storePage = { store: ids.store, ...FIRST_PAGE };
+  const label = { id: newIds.label, productId: ids.product, ...LABEL_FIELDS };
+  return {
+    'GET /labels': { query: { ...storePage, status: 'open' } },
+    'GET /labels/usage': { query: storePage },
+    'POST /labels': { body: { storeId: ids.store, ...label } },
+    'POST /labels/batch': { body: { storeId: ids.store, labels: [label] } },
+    'GET /labels/:id': { params: { id: ids.label } },
+    'PUT /labels/:id': { params: { id: ids.label }, body: { printed: true } },
+    'POST /labels/:id/outcomes': {
+      params: { id: ids.label },
+      body: { id: newIds.outcome, outcome: 'discarded', copyCount: 1, recordedAt: TEST_START_TIME },
+    },
+    'GET /printers': { query: storePage },
+    'POST /printers': { body: { id: newIds.printer, storeId: ids.store, ...PRINTER_FIELDS } },
+    'PUT /printers/:id': { params: { id: ids.printer }, body: { ...PRINTER_FIELDS, ...edit } },
+    'DELETE /printers/:id': { params: { id: ids.printer }, body: edit },
+  };
+}
+
+function buildInventorySamples({ ids, newIds, edit }) {
+  const storePage = { store: ids.store, ...FIRST_PAGE };
+  const price = { productId: ids.product, storeId: ids.store, priceCents: 800 };
+  const supplier = { name: 'Feira Livre', taxId: UNRELATED_TAX_ID, storeIds: [ids.store], prices: [price] };
+  const line = { productId: ids.product, qty: 2.5 };
+  const count = { status: 'submitted', lines: [line] };
+  const orderLine = { ...line, supplierId: ids.supplier, isSupplierManual: true, unitPriceCents: 850 };
+  return {
+    'GET /suppliers': { query: storePage },
+    'POST /suppliers': { body: { id: newIds.supplier, companyId: ids.company, ...supplier } },
+    'PUT /suppliers/:id': { params: { id: ids.supplier }, body: { ...supplier, ...edit } },
+    'PUT /suppliers/:id/prices': {
+      params: { id: ids.supplier },
+      body: { ...price, basePriceCents: 850, writeId: edit.writeId },
+    },
+    'DELETE /suppliers/:id': { params: { id: ids.supplier }, body: edit },
+    'GET /inventory-counts': { query: storePage },
+    'POST /inventory-counts': {
+      body: { id: newIds.draftCount, storeId: ids.store, weekStart: '2026-03-02', ...count },
+    },
+    'PUT /inventory-counts/:id': { params: { id: ids.draftCount }, body: { ...count, ...edit } },
+    'POST /inventory-counts/:id/reopen': { params: { id: ids.count }, body: edit },
+    'GET /shopping-lists': { query: storePage },
+    'PUT /shopping-lists/:id': {
+      params: { id: ids.shoppingList },
+      body: { status: 'ordered', lines: [orderLine], ...edit },
+    },
+  };
+}
+
+export function buildProductSamples(context) {
+  const { ids, newIds, edit } = context;
+  return {
+    'GET /products': { query: { store: ids.store, ...FIRST_PAGE } },
+    'POST /products': { body: { id: newIds.product, companyId: ids.company, ...PRODUCT_FIELDS } },
+    'PUT /products/:id': { params: { id: ids.product }, body: { ...PRODUCT_FIELDS, ...edit } },
+    'PUT /products/:id/stores/:storeId': {
+      params: { id: ids.product, storeId: ids.store },
+      body: { isStocked: true, ...STOCK_FIELDS, ...edit },
+    },
+    'DELETE /products/:id': { params: { id: ids.product }, body: edit },
+    ...buildLabelSamples(context),
+    ...buildInventorySamples(context),
+  };
+}

@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import { deriveRunId } from '@prumo/domain/checklists';
+import sharp from 'sharp';
+import { addMember, createStore } from '../../../dev/demo/accounts.js';
+import { buildAnswer, createSchedule, createTemplate, NUMBER_TASK, uploadPhoto } from '../../../dev/demo/checklists.js';
+import { createEntry } from '../../../dev/demo/finance.js';
+import { createProduct, createSupplier, fetchLatestShoppingList, submitCount } from '../../../dev/demo/inventory.js';
+import { uploadInvoice } from '../../../dev/demo/invoices.js';
+import { createLabel, createLabelOutcome, createPrinter } from '../../../dev/demo/labels.js';
+import { drawKitchenPicture } from '../../../dev/fakes/kitchenPicture.js';
+import { THREE_INSTALLMENTS } from '../invoiceTeam.js';
+import { createInvite } from '../members.js';
+import { TEST_START_TIME } from '../team.js';
+
+export const JPEG = await sharp(Buffer.from(drawKitchenPicture(1)))
+  .jpeg()
+  .toBuffer();
+
+async function createChecklistRecords({ store, manager, staff }) {
+  const template = await createTemplate(manager, store.companyId, { tasks: [NUMBER_TASK], allowUnscheduled: true });
+  const schedule = await createSchedule(manager, template, store, { assigneeId: staff.user.id });
+  const pausedTemplate = await createTemplate(manager, store.companyId);
+  await createSchedule(manager, pausedTemplate, store, { active: false });
+  const runId = deriveRunId(schedule.id, '2026-03-02');
+  const photoKey = await uploadPhoto(staff, store, JPEG);
+  const outOfRangeAnswer = buildAnswer(template.tasks[0], TEST_START_TIME, { value: 9, photoKey });
+  await staff.post(`/runs/${runId}/answers`, { answers: [outOfRangeAnswer] });
+  return {
+    template: template.id,
+    pausedTemplate: pausedTemplate.id,
+    task: template.tasks[0].id,
+    schedule: schedule.id,
+    run: runId,
+    nextRun: deriveRunId(schedule.id, '2026-03-03'),
+    photo: photoKey,
+    answer: outOfRangeAnswer.id,
+  };
+}
+
+async function createProductRecords({ company, store, manager, staff }) {
+  const { id: productId } = await createProduct(manager, company);
+  const prices = [
+    { productId, priceCents: 900 },
+    { productId, priceCents: 850, storeId: store.id },
+  ];
+  const lines = [{ productId, qty: 1 }];
+  const label = await createLabel(staff, store, { productId, copyCount: 3 });
+  const outcomeId = randomUUID();
+  await createLabelOutcome(staff, label, { id: outcomeId, copyCount: 1 });
+  return {
+    product: productId,
+    label: label.id,
+    outcome: outcomeId,
+    printer: (await createPrinter(manager, store)).id,
+    supplier: (await createSupplier(manager, company, { prices })).id,
+    count: (await submitCount(staff, store, lines, { weekStart: '2026-02-16' })).id,
+    draftCount: (await submitCount(staff, store, lines, { weekStart: '2026-02-23', status: 'draft' })).id,
+    shoppingList: (await fetchLatestShoppingList(manager, store)).id,
+  };
+}
+
+/** Creates a store with a manager, one member of staff and one record of each kind, whose ids are in `ids`. */
+export async function createStoreRecords(owner, company, storeFields) {
+  const store = await createStore(owner, company, storeFields);
+  const manager = await addMember(owner, 'manager', [store], { name: `Gerente ${store.name}` });
+  const staff = await addMember(owner, 'staff', [store], { name: `Equipe ${store.name}` });
+  const team = { company, store, manager, staff };
+  const ids = {
+    company: company.id,
+    store: store.id,
+    managerUser: manager.user.id,
+    staffUser: staff.user.id,
+    staffMember: staff.member.id,
+    invite: (await createInvite(manager, [store])).id,
+    entry: (await createEntry(manager, store, { category: `Aluguel ${store.name}`, paidAt: '2026-03-01' })).id,
+    invoice: (await uploadInvoice(manager, store, { installments: THREE_INSTALLMENTS })).id,
+    ...(await createChecklistRecords(team)),
+    ...(await createProductRecords(team)),
+  };
+  return { ...team, ids };
+}
