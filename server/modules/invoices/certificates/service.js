@@ -3,7 +3,8 @@ import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import { getTaxIdRoot } from '@prumo/domain/invoices';
 import { runTransaction } from '../../../database/pool.js';
-import { BadRequestError } from '../../../http/errors.js';
+import { lockRow } from '../../../database/rows.js';
+import { BadRequestError, NotFoundError } from '../../../http/errors.js';
 import { insertAuditEvent } from '../../audit/queries.js';
 import { clearCertificateProblems } from '../imports/queries.js';
 import { deleteCertificateRow, hasTaxIdRoot, updateAwareness, upsertCertificate } from './queries.js';
@@ -20,11 +21,14 @@ async function readCertificateFile(fileBytes, password) {
   return certificate;
 }
 
+function insertCompanyEvent(client, member, action, createdAt) {
+  return insertAuditEvent(client, member, { subjectType: 'company', subjectId: member.companyId, action, createdAt });
+}
+
 /** Runs `write(client)` and records `action` in the company's audit log, in one transaction. */
 function runAuditedWrite({ pool, clock }, member, action, write) {
   return runTransaction(pool, async (client) => {
-    const event = { subjectType: 'company', subjectId: member.companyId, action, createdAt: clock.now() };
-    await insertAuditEvent(client, member, event);
+    await insertCompanyEvent(client, member, action, clock.now());
     return write(client);
   });
 }
@@ -49,11 +53,16 @@ export async function saveCertificate(dependencies, member, fileBytes, password)
   });
 }
 
-export function setAwareness(dependencies, member, certificateId, { isAwarenessEnabled }) {
-  const action = isAwarenessEnabled ? 'awareness_enabled' : 'awareness_disabled';
-  return runAuditedWrite(dependencies, member, action, (client) =>
-    updateAwareness(client, certificateId, isAwarenessEnabled),
-  );
+export function setAwareness({ pool, clock }, member, certificateId, { isAwarenessEnabled }) {
+  return runTransaction(pool, async (client) => {
+    const certificate = await lockRow(client, 'invoice_certificates', certificateId);
+    if (!certificate) throw new NotFoundError(`Certificate ${certificateId} is deleted`);
+    if (certificate.isAwarenessEnabled !== isAwarenessEnabled) {
+      const action = isAwarenessEnabled ? 'awareness_enabled' : 'awareness_disabled';
+      await insertCompanyEvent(client, member, action, clock.now());
+    }
+    return updateAwareness(client, certificateId, isAwarenessEnabled);
+  });
 }
 
 export function deleteCertificate(dependencies, member, certificateId) {
