@@ -16,6 +16,7 @@ export function createTemplate(manager, companyId, { tasks = [PHOTO_TASK, NUMBER
     id: randomUUID(),
     companyId,
     name: 'Abertura',
+    allowUnscheduled: false,
     tasks: buildTasks(tasks),
     ...fields,
   });

@@ -43,7 +43,7 @@ export const taskSchema = z.preprocess(
 
 export const templateFieldsSchema = z.object({
   name: nameSchema,
-  allowUnscheduled: z.boolean().default(false),
+  allowUnscheduled: z.boolean().optional(),
   tasks: z
     .array(taskSchema)
     .min(1)

@@ -2,7 +2,7 @@ import { runTransaction } from '../../database/pool.js';
 import { deleteVersioned, insertOnce, updateVersioned } from '../../database/writes.js';
 import { ConflictError, ForbiddenError } from '../../http/errors.js';
 import { insertAuditEvent } from '../audit/queries.js';
-import { findTemplate, insertTemplateVersion, updateOpenRunVersions } from './queries.js';
+import { findTemplate, findTemplateVersion, insertTemplateVersion, updateOpenRunVersions } from './queries.js';
 
 function auditTemplate(client, member, { id, name }, action, createdAt) {
   return insertAuditEvent(client, member, {
@@ -22,7 +22,7 @@ export function createTemplate({ pool, clock }, member, { id, companyId, ...cont
   return runTransaction(pool, async (client) => {
     const { row, isApplied } = await insertOnce(client, 'templates', { id, companyId });
     if (isApplied) {
-      await insertTemplateVersion(client, row, content);
+      await insertTemplateVersion(client, row, { allowUnscheduled: true, ...content });
       await auditTemplate(client, member, { id, name: content.name }, 'created', clock.now());
     }
     return findTemplate(client, member, id);
@@ -34,7 +34,8 @@ export function editTemplate({ pool, clock }, member, templateId, { writeId, bas
     const { row, isApplied } = await updateVersioned(client, 'templates', templateId, { writeId, baseVersion });
     if (!isApplied) return findTemplate(client, member, templateId);
 
-    await insertTemplateVersion(client, row, content);
+    const { allowUnscheduled } = await findTemplateVersion(client, templateId, row.version - 1);
+    await insertTemplateVersion(client, row, { allowUnscheduled, ...content });
     const template = await findTemplate(client, member, templateId);
     requireEditable(template);
     await updateOpenRunVersions(client, template, clock.now());
