@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { ADMITTED_CALLERS } from '../support/routes/accessTable.js';
 import { setUpRouteFixture } from '../support/routes/fixture.js';
 import { sendRequest } from '../support/routes/requests.js';
 
@@ -36,6 +37,7 @@ const CONTRACT = {
   'POST /runs/:id/answers': ['answers id taskDefId value answeredAt', 'id answers'],
   'POST /runs/:id/finish': ['finishId finishedAt', 'id status finishedAt'],
   'GET /dashboard': ['', 'stores storeId name date doneCount lateCount pendingCount completionPercent'],
+  'GET /notifications': ['', 'items nextCursor type refId sendAt'],
   'POST /products': ['id companyId name shelfLifeMinutes unit minStock targetStock', 'id name'],
   'POST /labels': [LABEL_FIELDS, LABEL_FIELDS],
   'GET /labels': ['store', `items nextCursor productId ${LABEL_FIELDS}`],
@@ -59,7 +61,8 @@ const pickFields = (value, fieldNames) => value && JSON.parse(JSON.stringify(val
 function sendMinimalRequest(route) {
   const fieldNames = splitNames(CONTRACT[route][0]);
   const { query, body, ...request } = samples[route];
-  return sendRequest(callers.owner, route, {
+  const caller = ADMITTED_CALLERS[route].includes('manager') ? callers.manager : callers.owner;
+  return sendRequest(caller, route, {
     ...request,
     query: pickFields(query, fieldNames),
     body: pickFields(body, fieldNames),

@@ -25,6 +25,8 @@ export const ADMITTED_CALLERS = {
   'POST /companies': SIGNED_IN,
   'GET /stores': SIGNED_IN,
   'POST /invites/accept': SIGNED_IN,
+  'GET /notifications': SIGNED_IN,
+  'POST /notifications/read': SIGNED_IN,
 
   // Runs, answers and photos: staff reach only those that are assigned to them.
   'GET /assignments': STORE_MEMBERS,

@@ -34,6 +34,7 @@ async function createChecklistRecords({ store, manager, staff }) {
     nextRun: deriveRunId(schedule.id, '2026-03-03'),
     photo: photoKey,
     answer: outOfRangeAnswer.id,
+    notification: (await manager.get('/notifications')).items[0].id,
   };
 }
 

@@ -73,6 +73,8 @@ function buildMonitoringSamples({ ids }) {
     'GET /alerts': { query: { store: ids.store, status: 'open', ...FIRST_PAGE } },
     'POST /alerts/:id/resolve': { params: { id: ids.answer }, body: { note: 'Porta fechada' } },
     'GET /readings': { query: { store: ids.store, template: ids.template, task: ids.task, ...PERIOD, ...FIRST_PAGE } },
+    'GET /notifications': { query: FIRST_PAGE },
+    'POST /notifications/read': { body: { ids: [ids.notification] } },
     'GET /thumbnails': { query: { store: ids.store, photoKeys: ids.photo } },
   };
 }
