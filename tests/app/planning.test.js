@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { CHECK_TASK, createSchedule, createTemplate, NUMBER_TASK } from '../../dev/demo/checklists';
+import { saveSchedule } from '../../src/state/checklists/planningThunks';
 import { createTeam } from '../support/team';
 import { waitForQueueStatuses } from './support/checklists';
 import { setUpServer } from './support/server';
@@ -86,6 +87,16 @@ test('deleting a scheduled template explains why it cannot be deleted', async ()
   await pressControl('Delete Abertura');
 
   expect(await screen.findByText(/Pause or delete the schedule first/)).toBeOnTheScreen();
+});
+
+test('a refused schedule does not hold back the deletion of a template', async () => {
+  const { phone, store, expectItems } = await launchOwnerApp('Templates');
+  await phone.session.reduxStore.dispatch(saveSchedule(null, { storeId: store.id, weekdays: [] }, 'Fechamento'));
+  await waitForQueueStatuses(phone.session, ['failed']);
+
+  await pressControls('Delete Abertura', 'Delete');
+
+  await expectItems('/templates', []);
 });
 
 test('one form creates the schedule in several stores', async () => {

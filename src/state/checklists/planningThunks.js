@@ -4,7 +4,7 @@ import { getSchedulesSource, getTemplatesSource } from './sources';
 
 export function selectQueuedScheduleIds(state) {
   return selectQueueItems(state)
-    .filter((item) => item.request?.path.startsWith('/schedules'))
+    .filter((item) => item.status !== 'failed' && item.request?.path.startsWith('/schedules'))
     .map((item) => item.recordId);
 }
 
