@@ -76,6 +76,7 @@ CREATE TABLE runs (
 CREATE INDEX ON runs (store_id, date, start_at, id);
 CREATE INDEX ON runs (company_id, date, start_at, id);
 CREATE INDEX ON runs (template_id, due_at);
+CREATE INDEX ON runs (due_at) WHERE finished_at IS NULL;
 CREATE INDEX ON runs (template_id, store_id) WHERE schedule_id IS NULL;
 
 -- getRunStatus in the domain, for filters and counts. A test checks that the two agree.

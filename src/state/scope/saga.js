@@ -7,13 +7,11 @@ import { selectIsForeground, selectIsOnline, syncRequested } from '../connection
 import { delayOnClock } from '../effects';
 import { listsInvalidated } from '../lists/slice';
 import { clearCachedLists, refreshList } from '../lists/thunks';
-import { selectActiveStore, selectScopeError, selectStores } from './selectors';
+import { selectActiveStore, selectPrefetchedStores, selectScopeError } from './selectors';
 import { refreshScope } from './thunks';
 
 const SYNC_INTERVAL_MS = 5 * MINUTE_MS;
 const CACHE_RETENTION_MS = 30 * DAY_MS;
-// With more stores than this, only the active one is downloaded ahead of use.
-const MAX_PREFETCHED_STORES = 10;
 
 /** Dispatched when the API answers 403, which means that the cached scope may be outdated. */
 export const accessDenied = createAction('scope/accessDenied');
@@ -47,10 +45,7 @@ function* syncOfflineData(services, listOfflineSources) {
   yield* runThunkSafely(services, refreshScope());
   if (yield select(selectScopeError)) return;
 
-  const stores = yield select(selectStores);
-  const activeStore = yield select(selectActiveStore);
-  const prefetchedStores = stores.filter((store) => stores.length <= MAX_PREFETCHED_STORES || store === activeStore);
-  yield* prefetchStores(services, listOfflineSources, prefetchedStores);
+  yield* prefetchStores(services, listOfflineSources, yield select(selectPrefetchedStores));
 
   const expiry = addMilliseconds(services.clock.now(), -CACHE_RETENTION_MS);
   yield* runThunkSafely(

@@ -7,6 +7,7 @@ export const STORES_SOURCE = { path: '/stores' };
 export const ACTIVE_STORE_SOURCE = { key: 'activeStoreId', isDocument: true };
 
 const NO_MEMBERSHIPS = [];
+const MAX_PREFETCHED_STORES = 10;
 
 export const selectUser = (state) => selectDocument(state, PROFILE_SOURCE)?.user ?? null;
 export const selectMemberships = (state) => selectDocument(state, PROFILE_SOURCE)?.memberships ?? NO_MEMBERSHIPS;
@@ -36,6 +37,11 @@ export function selectActiveStore(state) {
   const stores = selectStores(state);
   return stores.length === 1 ? stores[0] : selectStore(state, selectDocument(state, ACTIVE_STORE_SOURCE));
 }
+
+/** Selects the stores that are downloaded ahead of use: all, or above MAX_PREFETCHED_STORES only the active one. */
+export const selectPrefetchedStores = createSelector(selectStores, selectActiveStore, (stores, activeStore) =>
+  stores.filter((store) => stores.length <= MAX_PREFETCHED_STORES || store === activeStore),
+);
 
 /** Selects the membership of the active store's company, or the first one while no store is active, or null. */
 export function selectActiveMembership(state) {
