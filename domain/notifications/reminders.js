@@ -39,6 +39,11 @@ function buildLabelReminder({ id, productName, expiresAt }) {
   return { type: 'label_expiry', variant: 'label_expiry', refId: id, sendAt, data: { productName, expiresAt } };
 }
 
+/** Tells whether all the labels of a label_expiry `subject` have expired by `now`. */
+export function haveLabelsExpired(subject, now) {
+  return addMilliseconds(subject.lastSendAt, LABEL_LEAD_TIME_MS) <= now;
+}
+
 /** Lists the ids of a store's finished runs, paid bills, and labels that were used or discarded. */
 export function listClosedIds({ runs, payables, paidPayables, labels, recentLabels }) {
   // paidPayables is refreshed only on screen, so it can hold a payment that was undone since.

@@ -1,5 +1,6 @@
 import useActiveStore from '../hooks/useActiveStore';
 import HomeScreen from '../screens/home/HomeScreen';
+import NotificationHandler from '../screens/notifications/NotificationHandler';
 import listFeatureRoutes from './listFeatureRoutes';
 import RouteStack from './RouteStack';
 import StoreGuard from './StoreGuard';
@@ -22,5 +23,9 @@ export default function SessionNavigator() {
         }
       : route,
   );
-  return <RouteStack routes={[HOME_ROUTE, ...routes]} />;
+  return (
+    <RouteStack routes={[HOME_ROUTE, ...routes]}>
+      <NotificationHandler />
+    </RouteStack>
+  );
 }

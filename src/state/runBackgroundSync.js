@@ -21,10 +21,11 @@ async function syncSession(session, clock, deadlineMs) {
   }
 }
 
-/** Uploads and refreshes for every signed-in account. Resolves when all are idle, or after SYNC_TIMEOUT_MS. */
+/** Uploads and refreshes for every account until all are idle or SYNC_TIMEOUT_MS ends, then updates notifications. */
 export default async function runBackgroundSync(adapters) {
   const deadlineMs = adapters.clock.now().getTime() + SYNC_TIMEOUT_MS;
   const runtime = getRuntime(adapters);
   await runtime.start();
   await Promise.all([...runtime.sessions.values()].map((session) => syncSession(session, adapters.clock, deadlineMs)));
+  await runtime.notifier.flushChanges();
 }

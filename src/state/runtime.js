@@ -10,6 +10,7 @@ import deviceReducer, {
   startStatusChanged,
 } from './device/slice';
 import subscribeToDeviceEvents from './device/subscribeToDeviceEvents';
+import createNotifier from './notifications/createNotifier';
 
 const DEVICE_STATE_KEY = 'device';
 const runtimesByAdapters = new WeakMap();
@@ -50,6 +51,7 @@ function createRuntime(adapters) {
       .catch(crashReporter.recordError);
   });
 
+  const notifier = createNotifier(services, deviceStore);
   let startPromise = null;
   let unsubscribeFromDevice = null;
   async function restoreDevice() {
@@ -58,6 +60,7 @@ function createRuntime(adapters) {
       await deviceStore.dispatch(restoreSessions());
       deviceStore.dispatch(startStatusChanged('started'));
       unsubscribeFromDevice = subscribeToDeviceEvents(adapters, deviceStore);
+      notifier.start();
     } catch (error) {
       startPromise = null;
       crashReporter.recordError(error);
@@ -68,11 +71,12 @@ function createRuntime(adapters) {
   return {
     ...services,
     deviceStore,
+    notifier,
     /** Opens the session of each signed-in account, once. After a failure it can be called again. */
     start: () => (startPromise ??= restoreDevice()),
     async stop() {
       unsubscribeFromDevice?.();
-      await Promise.all([...sessions.values()].map((session) => session.close()));
+      await Promise.all([notifier.stop(), ...[...sessions.values()].map((session) => session.close())]);
     },
   };
 }

@@ -1,1 +1,7 @@
-export default [];
+import InboxScreen from './InboxScreen';
+import NotificationPreferencesScreen from './NotificationPreferencesScreen';
+
+export default [
+  { name: 'Inbox', component: InboxScreen },
+  { name: 'NotificationPreferences', component: NotificationPreferencesScreen },
+];

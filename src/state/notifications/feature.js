@@ -1,1 +1,4 @@
-export default {};
+import pollNotifications from './saga';
+import notificationsReducer from './slice';
+
+export default { reducers: { notifications: notificationsReducer }, sagas: [pollNotifications] };

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText';
+import Badge from '../../components/Badge';
+import Card from '../../components/Card';
+import Fill from '../../components/Fill';
+import Icon from '../../components/Icon';
+import Row from '../../components/Row';
+import useFormatters from '../../hooks/useFormatters';
+import describeGroup from '../../state/notifications/describeGroup';
+
+const TYPE_STYLES = {
+  task_due: { icon: 'clipboard-clock-outline', color: 'pending' },
+  task_late: { icon: 'clock-alert-outline', color: 'late' },
+  out_of_range: { icon: 'alert-outline', color: 'late' },
+  label_expiry: { icon: 'label-outline', color: 'pending' },
+  bill_due: { icon: 'cash-multiple', color: 'pending' },
+};
+
+export default function InboxCard({ group, onPress }) {
+  const { t, i18n } = useTranslation();
+  const { formatTime } = useFormatters();
+  const { type, store, sendAt, isRead } = group;
+  const { title, body } = describeGroup(i18n, group);
+  const { icon, color } = TYPE_STYLES[type];
+  const textColor = isRead ? 'secondaryText' : 'text';
+
+  return (
+    <Card stripe={isRead ? 'missed' : color} onPress={onPress}>
+      <Row>
+        <Icon name={icon} color={textColor} />
+        <Fill>
+          <AppText variant="heading" color={textColor}>
+            {title}
+          </AppText>
+        </Fill>
+      </Row>
+      <AppText color={textColor}>{body}</AppText>
+      <Row>
+        <Fill>
+          <AppText variant="caption">{`${store.name} · ${formatTime(sendAt, store.timezone)}`}</AppText>
+        </Fill>
+        {!isRead && <Badge label={t('notifications.unreadBadge')} icon="bell-outline" color={color} />}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,73 @@
+import { getGroupSubject } from '@prumo/domain/notifications';
+import { getLocalDate } from '@prumo/domain/time';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import CardList from '../../components/CardList';
+import EmptyState from '../../components/EmptyState';
+import Screen from '../../components/Screen';
+import useFormatters from '../../hooks/useFormatters';
+import useList from '../../hooks/useList';
+import { NOTIFICATIONS_SOURCE } from '../../state/notifications/sources';
+import { markNotificationsRead, requestSubject } from '../../state/notifications/thunks';
+import InboxCard from './InboxCard';
+import PermissionNotice from './PermissionNotice';
+import useInboxGroups from './useInboxGroups';
+
+/** Lists `groups` under a heading per date, in the time zone of each group's store. */
+function addDateHeadings(groups, formatLongDate) {
+  const itemsByDate = new Map();
+  for (const group of groups) {
+    const date = getLocalDate(group.sendAt, group.store.timezone);
+    if (!itemsByDate.has(date)) itemsByDate.set(date, [{ sectionTitle: formatLongDate(date) }]);
+    itemsByDate.get(date).push(group);
+  }
+  return [...itemsByDate.values()].flat();
+}
+
+export default function InboxScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { formatLongDate } = useFormatters();
+  const dispatch = useDispatch();
+  const serverList = useList(NOTIFICATIONS_SOURCE);
+  const groups = useInboxGroups();
+  const unreadGroups = groups?.filter((group) => !group.isRead) ?? [];
+  const hasUnread = unreadGroups.length > 0;
+  const hasData = groups !== null && (groups.length > 0 || serverList.hasData);
+
+  const markAllAction = {
+    icon: 'check-all',
+    label: t('notifications.markAllRead'),
+    onPress: () => dispatch(markNotificationsRead(unreadGroups.flatMap((group) => group.notifications))),
+  };
+  const preferencesAction = {
+    icon: 'cog-outline',
+    label: t('notifications.preferences.title'),
+    onPress: () => navigation.navigate('NotificationPreferences'),
+  };
+
+  return (
+    <Screen
+      title={t('notifications.title')}
+      subtitle={hasUnread ? t('notifications.unread', { count: unreadGroups.length }) : null}
+      headerActions={hasUnread ? [markAllAction, preferencesAction] : [preferencesAction]}
+    >
+      <CardList
+        list={{ ...serverList, hasData, hasNextPage: false }}
+        items={addDateHeadings(groups ?? [], formatLongDate)}
+        header={<PermissionNotice />}
+        renderItem={(group) => (
+          <InboxCard group={group} onPress={() => dispatch(requestSubject(getGroupSubject(group)))} />
+        )}
+        emptyState={
+          <EmptyState
+            icon="bell-check-outline"
+            title={t('notifications.emptyTitle')}
+            message={t('notifications.emptyMessage')}
+            actionLabel={t('notifications.choose')}
+            onAction={preferencesAction.onPress}
+          />
+        }
+      />
+    </Screen>
+  );
+}

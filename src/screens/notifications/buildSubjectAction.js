@@ -1,0 +1,23 @@
+import { isManagerRole } from '@prumo/domain/access';
+import { haveLabelsExpired } from '@prumo/domain/notifications';
+import { CommonActions, StackActions } from '@react-navigation/native';
+
+/** Builds the navigation action that opens a notification's subject while its `store` is active. */
+export default function buildSubjectAction(subject, { store, isOwnRun, now }) {
+  const { type, runId } = subject;
+  if (type === 'bill_due') return StackActions.popTo('Home', { tab: 'finance', view: 'payables' });
+  if (type === 'label_expiry') {
+    return StackActions.popTo('Home', {
+      tab: 'labels',
+      view: haveLabelsExpired(subject, now) ? 'expired' : 'expiring',
+    });
+  }
+
+  const isManager = isManagerRole(store.role);
+  const opensOwnTasks = !isManager || type === 'task_due' || (type === 'task_late' && isOwnRun);
+  if (runId) return CommonActions.navigate(opensOwnTasks ? 'ChecklistRun' : 'RunDetail', { runId });
+  if (opensOwnTasks) return StackActions.popTo('Home', isManager ? { tab: 'today', view: 'tasks' } : { tab: 'tasks' });
+  return type === 'out_of_range'
+    ? CommonActions.navigate('Alerts', { storeId: store.id })
+    : CommonActions.navigate('StoreRuns', { storeId: store.id, storeName: store.name });
+}

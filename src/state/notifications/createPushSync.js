@@ -1,0 +1,87 @@
+// The push log, in preference storage, is what makes a notification show once across restarts. It holds no text.
+//   signedInAtByUserId  When each account was first seen on this phone.
+//   entries             `{id, keys, sendAt, status}` per group given to PushGateway: pending, shown or dismissed.
+import { getGroupSubject, planPushes, REMINDER_RETENTION_MS } from '@prumo/domain/notifications';
+import { addMilliseconds } from '@prumo/domain/time';
+import describeGroup from './describeGroup';
+
+const PUSH_LOG_KEY = 'pushLog';
+const EMPTY_PUSH_LOG = { signedInAtByUserId: {}, entries: [] };
+
+function buildEntry({ id, notifications, sendAt }, status) {
+  return { id, keys: notifications.map((notification) => notification.key), sendAt, status };
+}
+
+/** Keeps an entry shown while one of its notifications is unread, and drops it after REMINDER_RETENTION_MS. */
+function updateFiredEntries(firedEntries, unreadKeys, now) {
+  const oldestSendAt = addMilliseconds(now, -REMINDER_RETENTION_MS);
+  return firedEntries
+    .filter((entry) => entry.sendAt >= oldestSendAt)
+    .map((entry) => ({ ...entry, status: entry.keys.some((key) => unreadKeys.has(key)) ? 'shown' : 'dismissed' }));
+}
+
+const listActiveIds = (entries) => entries.filter((entry) => entry.status !== 'dismissed').map((entry) => entry.id);
+
+/** Returns `syncPushes(accounts)`, which makes PushGateway match the plan for `accounts`. Calls must not overlap. */
+export default function createPushSync({ adapters: { preferenceStorage, pushGateway }, clock, i18n }) {
+  // Empty in a new process, which therefore schedules everything again: Android drops alarms on a force stop.
+  const scheduledJsonById = new Map();
+
+  async function schedulePush(group, sendAt, hidesBills) {
+    const { title, body } = describeGroup(i18n, group, { hidesBills });
+    const push = { id: group.id, title: `${title} · ${group.store.name}`, body, sendAt, data: getGroupSubject(group) };
+    const pushJson = JSON.stringify(push);
+    if (scheduledJsonById.get(push.id) === pushJson) return;
+    await pushGateway.schedule(push);
+    scheduledJsonById.set(push.id, pushJson);
+  }
+
+  async function cancelObsoletePushes(previousEntries, entries) {
+    const scheduledIds = (await pushGateway.listScheduled()).map((push) => push.id);
+    const activeIds = new Set(listActiveIds(entries));
+    for (const id of new Set([...scheduledIds, ...listActiveIds(previousEntries)])) {
+      if (activeIds.has(id)) continue;
+      scheduledJsonById.delete(id);
+      await pushGateway.cancel(id);
+    }
+  }
+
+  return async function syncPushes(accounts) {
+    let savedJson = await preferenceStorage.getItem(PUSH_LOG_KEY);
+    const log = JSON.parse(savedJson) ?? EMPTY_PUSH_LOG;
+    const now = clock.now().toISOString();
+    const signedInAtByUserId = Object.fromEntries(
+      accounts.map(({ userId }) => [userId, log.signedInAtByUserId[userId] ?? now]),
+    );
+    const firedEntries = log.entries.filter((entry) => entry.status !== 'pending' || entry.sendAt <= now);
+    const { immediateGroups, pendingGroups, unreadKeys } = planPushes({
+      accounts: accounts.map((account) => ({ ...account, signedInAt: signedInAtByUserId[account.userId] })),
+      shownKeys: new Set(firedEntries.flatMap((entry) => entry.keys)),
+      now,
+    });
+    const entries = [
+      ...updateFiredEntries(firedEntries, unreadKeys, now),
+      ...pendingGroups.map((group) => buildEntry(group, 'pending')),
+    ];
+
+    async function saveLog() {
+      const logJson = JSON.stringify({ signedInAtByUserId, entries });
+      if (logJson !== savedJson) await preferenceStorage.setItem(PUSH_LOG_KEY, logJson);
+      savedJson = logJson;
+    }
+
+    // Cancelling first keeps the pending count within the limit throughout.
+    await cancelObsoletePushes(log.entries, entries);
+    await saveLog();
+    const isPhoneShared = accounts.length > 1;
+    for (const group of immediateGroups) {
+      await schedulePush(group, null, isPhoneShared);
+      entries.push(buildEntry(group, 'shown'));
+      await saveLog();
+    }
+    for (const group of pendingGroups) {
+      // The system fires by the device's clock, which can be wrong.
+      await schedulePush(group, addMilliseconds(group.sendAt, -clock.getOffsetMs()), isPhoneShared);
+    }
+  };
+}

@@ -1,0 +1,30 @@
+import { getFormatters } from '../../hooks/useFormatters';
+
+const MAX_DETAIL_COUNT = 3;
+
+function describeNotification(i18n, { type, store, sendAt, data }) {
+  const { formatAnswerValue, formatMoney, formatTime } = getFormatters(i18n);
+  const describeDeadline = (name, instant) =>
+    i18n.t(`notifications.details.${type}`, { name, time: formatTime(instant, store.timezone) });
+
+  if (type === 'task_due') return describeDeadline(data.runName, data.dueAt);
+  if (type === 'task_late') return describeDeadline(data.runName, sendAt);
+  if (type === 'label_expiry') return describeDeadline(data.productName, data.expiresAt);
+  if (type === 'bill_due') return `${data.description}: ${formatMoney(data.amountCents)}`;
+
+  const task = { evidence: data.value === false ? 'check' : 'number', unit: data.unit };
+  return `${data.taskTitle}: ${formatAnswerValue(task, data)} (${data.runName})`;
+}
+
+/** Returns the `title` and `body` of a group. With `hidesBills`, bills have neither description nor amount. */
+export default function describeGroup(i18n, { type, variant, notifications }, { hidesBills = false } = {}) {
+  const title = i18n.t(`notifications.titles.${variant}`, { count: notifications.length });
+  if (type === 'bill_due' && hidesBills) return { title, body: i18n.t('notifications.hiddenBills') };
+
+  const lines = notifications
+    .slice(0, MAX_DETAIL_COUNT)
+    .map((notification) => describeNotification(i18n, notification));
+  const omittedCount = notifications.length - lines.length;
+  if (omittedCount > 0) lines.push(i18n.t('notifications.omitted', { omittedCount }));
+  return { title, body: lines.join('\n') };
+}

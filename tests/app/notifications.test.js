@@ -1,0 +1,204 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createEntry } from '../../dev/demo/finance';
+import { createLabel } from '../../dev/demo/labels';
+import runBackgroundSync from '../../src/state/runBackgroundSync';
+import { selectActiveStore } from '../../src/state/scope/selectors';
+import { createScheduledChecklist } from '../support/checklists';
+import { setAccess } from '../support/members';
+import { createTeam } from '../support/team';
+import { openSetting, signInWithPin, typePin } from './support/accounts';
+import { launchStaffApp, waitForQueueStatuses } from './support/checklists';
+import { setBothClocks, waitForPendingTimes, waitForShownTitles } from './support/notifications';
+import { createPhone } from './support/phone';
+import { setUpServer } from './support/server';
+import { fillField, launchApp, launchSignedInApp, pressControl } from './support/ui';
+
+const ALERT_TITLE = 'Reading out of range · Centro';
+const MONDAY_TIMES = ['03-02T11:00', '03-02T12:45', '03-09T11:00', '03-09T12:45'];
+
+const server = setUpServer();
+
+/** Returns a manager's phone with the app closed, after which the staff member sent a reading of 9. */
+async function setUpAlert() {
+  const { manager, staff, runId, buildFirstAnswer } = await createScheduledChecklist(server);
+  const phone = await createPhone(server);
+  await phone.signIn(manager);
+  await phone.kill();
+  await staff.post(`/runs/${runId}/answers`, { answers: [buildFirstAnswer({ value: 9 })] });
+  return { manager, phone };
+}
+
+/** Returns a phone that shows the staff member's Home, and a bill reminder of the manager's account on it. */
+async function setUpSharedPhone() {
+  const { manager, staff, store } = await createTeam(server);
+  await createEntry(manager, store);
+  const phone = await createPhone(server);
+  await signInWithPin(phone, manager, '2580');
+  await signInWithPin(phone, staff, '1379');
+  launchApp(phone);
+  await screen.findByText(/^Ana · /);
+  const [reminder] = await waitForPendingTimes(phone, 'bill_due', ['03-09T11:00', '03-10T11:00']);
+  return { phone, reminder };
+}
+
+test('the background task shows a server notification once, also across restarts', async () => {
+  const { phone } = await setUpAlert();
+
+  await runBackgroundSync(phone.adapters);
+  await phone.kill();
+  await runBackgroundSync(phone.adapters);
+
+  expect(phone.adapters.pushGateway.scheduleCalls).toMatchObject([{ title: ALERT_TITLE, sendAt: null }]);
+});
+
+test('starting the app registers the background task', async () => {
+  const phone = await createPhone(server);
+  const registerSpy = jest.spyOn(phone.adapters.backgroundTask, 'register');
+
+  await phone.startRuntime();
+
+  expect(registerSpy).toHaveBeenCalledTimes(1);
+});
+
+test('a first sign-in lists an old notification as unread without showing it', async () => {
+  const { manager } = await setUpAlert();
+  await server.setTime('2026-03-02T09:00:00-03:00');
+  const newPhone = await createPhone(server);
+
+  await newPhone.signIn(manager);
+  await runBackgroundSync(newPhone.adapters);
+  launchApp(newPhone);
+
+  expect(await screen.findByLabelText('Notifications, 1 unread')).toBeOnTheScreen();
+  expect(newPhone.adapters.pushGateway.scheduleCalls).toEqual([]);
+});
+
+test("task_late replaces the run's reminders on the assignee's phone", async () => {
+  const { phone } = await launchStaffApp(server, { weekdays: [1] });
+  await waitForPendingTimes(phone, 'task_due', MONDAY_TIMES);
+  await phone.kill();
+
+  await setBothClocks(server, phone, '2026-03-02T10:01:00-03:00');
+  await server.runJobs();
+  await runBackgroundSync(phone.adapters);
+
+  await waitForShownTitles(phone, ['Checklist is late · Centro']);
+});
+
+test('a tap that starts the app opens the run and marks the notification as read', async () => {
+  const { manager, phone } = await setUpAlert();
+  await runBackgroundSync(phone.adapters);
+  const [notification] = await waitForShownTitles(phone, [ALERT_TITLE]);
+  await phone.kill();
+
+  phone.adapters.pushGateway.tapNotification(notification);
+  launchApp(phone);
+
+  expect(await screen.findByText('Readings over time')).toBeOnTheScreen();
+  await waitFor(async () => expect((await manager.get('/notifications')).items[0].readAt).not.toBeNull());
+});
+
+test('a tap on a reminder of another store opens the run in that store', async () => {
+  const { owner, staff, store, otherStore } = await createScheduledChecklist(server, { weekdays: [1] });
+  await setAccess(owner, staff.member, 'staff', [store, otherStore]);
+  const phone = await launchSignedInApp(server, staff, otherStore);
+  const [reminder] = await waitForPendingTimes(phone, 'task_due', MONDAY_TIMES);
+  await pressControl('Notifications');
+  await screen.findByText('You are all caught up');
+
+  phone.adapters.pushGateway.tapNotification(reminder);
+
+  expect(await screen.findByText('Geladeira 1')).toBeOnTheScreen();
+  expect(selectActiveStore(phone.session.reduxStore.getState()).name).toBe('Centro');
+});
+
+test('a tap for another store asks before it closes a form with unsaved input', async () => {
+  const { owner, store, otherStore } = await createTeam(server);
+  await createEntry(owner, otherStore);
+  const phone = await launchSignedInApp(server, owner, store);
+  const [reminder] = await waitForPendingTimes(phone, 'bill_due', ['03-09T12:00', '03-10T12:00']);
+  for (const name of ['More', 'Templates', 'New template', 'Blank template']) await pressControl(name);
+  await fillField('Name', 'Fechamento');
+  await screen.findByDisplayValue('Fechamento');
+
+  phone.adapters.pushGateway.tapNotification(reminder);
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  expect(selectActiveStore(phone.session.reduxStore.getState()).name).toBe('Centro');
+});
+
+test('a tap for another account names that account and opens nothing', async () => {
+  const { phone, reminder } = await setUpSharedPhone();
+
+  phone.adapters.pushGateway.tapNotification(reminder);
+
+  expect(await screen.findByText(/^This notification is for Marcos Lima/)).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'Tasks' })).toBeSelected();
+});
+
+test('a tap on a locked phone opens its subject after the recipient unlocks', async () => {
+  const { phone, reminder } = await setUpSharedPhone();
+  await phone.kill();
+
+  phone.adapters.pushGateway.tapNotification(reminder);
+  launchApp(phone);
+  await pressControl('Marcos Lima');
+  await typePin('2580');
+
+  expect(await screen.findByText('Aluguel do salão')).toBeOnTheScreen();
+});
+
+test('a reminder that fired offline is unread in the inbox and opens its run', async () => {
+  const { phone } = await launchStaffApp(server);
+  await phone.kill();
+  phone.adapters.connectivity.setOnline(false);
+  phone.adapters.clock.setTime('2026-03-02T08:05:00-03:00');
+  launchApp(phone);
+
+  await pressControl('Notifications, 1 unread');
+  await pressControl('Abertura: finish by 10:00');
+
+  expect(await screen.findByText('Geladeira 1')).toBeOnTheScreen();
+});
+
+test.each([
+  ['expiring', '2026-03-02T11:00:00.000Z'],
+  ['expired', '2026-03-02T09:00:00.000Z'],
+])('the reminder of an %s label opens the list that holds it', async (_status, expiresAt) => {
+  const { staff, store } = await createTeam(server);
+  await createLabel(staff, store, { expiresAt });
+  await launchSignedInApp(server, staff, store);
+
+  await pressControl('Notifications, 1 unread');
+  await pressControl('Label about to expire');
+
+  expect(await screen.findByText('Molho de tomate')).toBeOnTheScreen();
+});
+
+test('"Mark all as read" dismisses the notification and reaches the server', async () => {
+  const { manager, phone } = await setUpAlert();
+  launchApp(phone);
+  await waitForShownTitles(phone, [ALERT_TITLE]);
+
+  await pressControl('Notifications, 1 unread');
+  await pressControl('Mark all as read');
+
+  await waitForShownTitles(phone, []);
+  await waitForQueueStatuses((await phone.startRuntime()).sessions.get(manager.user.id), []);
+  expect((await manager.get('/notifications')).items[0].readAt).not.toBeNull();
+});
+
+test('a denied permission is explained until the user allows it in the system settings', async () => {
+  const { phone } = await launchStaffApp(server);
+  const { appState, pushGateway, system } = phone.adapters;
+  pushGateway.setPermission('blocked');
+  await openSetting('Notifications');
+  await screen.findByText(/^This phone is blocking/);
+
+  await pressControl('Open settings');
+  pushGateway.setPermission('granted');
+  appState.setForeground(true);
+
+  expect(system.getSettingsOpenCount()).toBe(1);
+  await waitFor(() => expect(screen.queryByText(/^This phone is blocking/)).not.toBeOnTheScreen());
+});
