@@ -44,6 +44,7 @@ function buildRunSamples({ ids, newIds }) {
     status: 'pending',
     flag: 'alert',
     search: 'abertura',
+    exclude: 'upcoming',
   };
   return {
     'GET /runs': { query: { store: ids.store, date: TODAY, include: 'answers', ...FIRST_PAGE } },
