@@ -1,11 +1,13 @@
-import { insertRow, queryRows, updateRow } from '../../database/rows.js';
+import { findRow, insertRow, queryRows } from '../../database/rows.js';
 
-/** Inserts the photo, or renews `uploadedAt` of the one stored under its id, and returns the stored row. */
+/** Inserts the photo, or renews `uploadedAt` when it is a replay, and returns the row stored under its id. */
 export async function upsertPhoto(client, photo) {
-  return (
-    (await insertRow(client, 'photos', photo)) ??
-    updateRow(client, 'photos', photo.id, { uploadedAt: photo.uploadedAt })
-  );
+  const insertedPhoto = await insertRow(client, 'photos', photo);
+  if (insertedPhoto) return insertedPhoto;
+
+  const values = [photo.id, photo.storeId, photo.sha256, photo.uploadedAt];
+  await client.query('UPDATE photos SET uploaded_at = $4 WHERE id = $1 AND store_id = $2 AND sha256 = $3', values);
+  return findRow(client, 'photos', photo.id);
 }
 
 export function listPhotoRuns(client, photoId) {
