@@ -5,38 +5,41 @@
 //   delayed  Waiting for its retry delay.
 //   failed   Rejected with a 4xx. Only the user resends or discards it.
 // After a restart, every item that is not failed is waiting.
-import { createEntityAdapter, createSelector, createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice, original } from '@reduxjs/toolkit';
 import { syncRequested } from '../connection/slice';
 
-const queueAdapter = createEntityAdapter();
+function updateItems(state, shouldUpdate, fields) {
+  return original(state).map((item) => (shouldUpdate(item) ? { ...item, ...fields } : item));
+}
 
+// The state is the items in queue order. Reducers search `original(state)`, because drafting every item is slow.
 const queueSlice = createSlice({
   name: 'queue',
-  initialState: queueAdapter.getInitialState(),
+  initialState: [],
   reducers: {
-    itemsSaved: queueAdapter.setMany,
-    itemsRemoved: queueAdapter.removeMany,
-    itemsUpdated(state, { payload: { itemIds, fields } }) {
-      for (const itemId of itemIds) {
-        if (state.entities[itemId]) Object.assign(state.entities[itemId], fields);
+    itemsSaved(state, { payload: savedItems }) {
+      for (const savedItem of savedItems) {
+        const index = original(state).findIndex((item) => item.id === savedItem.id);
+        if (index === -1) state.push(savedItem);
+        else state[index] = savedItem;
       }
     },
+    itemsRemoved: (state, { payload: itemIds }) => original(state).filter((item) => !itemIds.includes(item.id)),
+    itemsUpdated: (state, { payload: { itemIds, fields } }) =>
+      updateItems(state, (item) => itemIds.includes(item.id), fields),
   },
   // One reducer ends every delay, so that items with the same batchKey become ready together.
   extraReducers: (builder) =>
-    builder.addCase(syncRequested, (state) => {
-      for (const item of Object.values(state.entities)) {
-        if (item.status === 'delayed') item.status = 'waiting';
-      }
-    }),
+    builder.addCase(syncRequested, (state) =>
+      updateItems(state, (item) => item.status === 'delayed', { status: 'waiting' }),
+    ),
 });
 
 export const { itemsSaved, itemsRemoved, itemsUpdated } = queueSlice.actions;
 export default queueSlice.reducer;
 
-export const { selectAll: selectQueueItems, selectById: selectQueueItem } = queueAdapter.getSelectors(
-  (state) => state.queue,
-);
+export const selectQueueItems = (state) => state.queue;
+export const selectQueueItem = (state, itemId) => state.queue.find((item) => item.id === itemId);
 
 /** Selects the set of `groupId`s with unsent items. Users see a group, such as a run and its photos, as one item. */
 export const selectUnsentGroupIds = createSelector(
