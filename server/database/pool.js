@@ -24,6 +24,8 @@ export function createPool(databaseUrl, logger) {
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeParsers(),
+    // Queries over many stores exceed PostgreSQL's JIT threshold, and take longer to compile than to run.
+    options: '-c jit=off',
   });
   // Without these listeners a dropped connection is an uncaught exception.
   const logConnectionError = (error) => logger.warn(`PostgreSQL connection failed: ${error.message}`);

@@ -74,9 +74,9 @@ CREATE TABLE runs (
   FOREIGN KEY (template_id, template_version, company_id) REFERENCES template_versions ON DELETE CASCADE
 );
 CREATE INDEX ON runs (store_id, date, start_at, id);
-CREATE INDEX ON runs (company_id, date, start_at, id);
 CREATE INDEX ON runs (template_id, due_at);
-CREATE INDEX ON runs (due_at) WHERE finished_at IS NULL;
+-- No index refers to a run's progress, so that recording it writes no index entry.
+CREATE INDEX ON runs (due_at);
 CREATE INDEX ON runs (template_id, store_id) WHERE schedule_id IS NULL;
 
 -- getRunStatus in the domain, for filters and counts. A test checks that the two agree.
@@ -132,6 +132,7 @@ CREATE TABLE answers (
 );
 CREATE INDEX ON answers (run_id);
 CREATE INDEX ON answers (by_user_id);
+CREATE INDEX ON answers (store_id, run_id) WHERE flags <> '{}';
 CREATE INDEX ON answers (photo_key) WHERE photo_key IS NOT NULL;
 
 -- An alert has the id of the answer that opened it.

@@ -28,7 +28,15 @@ export function findRunSummary(client, runId) {
   return queryRow(client, buildSummarySql('SELECT * FROM runs WHERE id = $1', true), [runId]);
 }
 
-const FILTERED_RUNS_SQL = `
+/** Outside an OR, the subquery becomes a join that can start from the few flagged answers instead of from every run. */
+function buildFlagSql(flag) {
+  if (!flag) return '$10::text IS NULL';
+  return flag === 'alert'
+    ? `$10 = 'alert' AND r.id IN (SELECT run_id FROM alerts JOIN answers USING (id) WHERE alerts.store_id = scope.store_id)`
+    : `r.id IN (SELECT run_id FROM answers WHERE store_id = scope.store_id AND flags <> '{}' AND flags @> ARRAY[$10])`;
+}
+
+const buildFilteredRunsSql = (flag) => `
   SELECT r.* FROM unnest($1::uuid[]) AS scope (store_id)
   CROSS JOIN LATERAL (
     SELECT r.* FROM runs r
@@ -40,10 +48,7 @@ const FILTERED_RUNS_SQL = `
       AND ($7::uuid IS NULL OR r.assignee_id = $7 OR r.assignee_role = $8)
       AND ($9::uuid IS NULL OR $9 IN (r.assignee_id, r.finished_by_user_id)
         OR (SELECT true FROM answers WHERE run_id = r.id AND by_user_id = $9 LIMIT 1))
-      AND ($10::text IS NULL OR (
-        SELECT true FROM answers a
-        WHERE run_id = r.id AND ($10 = ANY(flags) OR ($10 = 'alert' AND (SELECT true FROM alerts WHERE id = a.id)))
-        LIMIT 1))
+      AND ${buildFlagSql(flag)}
       AND ($11::text IS NULL OR (
         SELECT strpos(search_name, $11) > 0 FROM template_versions
         WHERE template_id = r.template_id AND version = r.template_version))
@@ -57,7 +62,7 @@ const FILTERED_RUNS_SQL = `
 export function listRunSummaries(client, filter) {
   const { storeIds, from, to, now, isCurrentOnly, status, assignee, userId, flag, search, cursorValues, limit } =
     filter;
-  return queryRows(client, buildSummarySql(FILTERED_RUNS_SQL, filter.includesTasks), [
+  return queryRows(client, buildSummarySql(buildFilteredRunsSql(flag), filter.includesTasks), [
     storeIds,
     from,
     to,
