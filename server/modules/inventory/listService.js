@@ -1,6 +1,6 @@
 import { assignSuppliers, buildShoppingLines, computeTotalCents } from '@prumo/domain/inventory';
 import { runTransaction } from '../../database/pool.js';
-import { insertRow, lockRow } from '../../database/rows.js';
+import { findRow, insertRow, lockRow } from '../../database/rows.js';
 import { updateVersioned } from '../../database/writes.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.js';
 import { listStockedProducts } from '../products/queries.js';
@@ -13,7 +13,7 @@ async function createLineResolver(client, { companyId, storeId }, allLines) {
   const productIds = allLines.map((line) => line.productId);
   const products = await requireCompanyProducts(client, companyId, productIds);
   const productFields = new Map(products.map(({ id, name, unit }) => [id, { productName: name, unit }]));
-  const suppliers = await listSuppliers(client, [storeId]);
+  const suppliers = allLines.length > 0 ? await listSuppliers(client, [storeId]) : [];
   return (lines) =>
     assignSuppliers(lines, suppliers, storeId).map((line) => ({ ...line, ...productFields.get(line.productId) }));
 }
@@ -27,6 +27,11 @@ async function resolveLists(client, lists) {
     const lines = list.status === 'open' ? resolveLines(list.lines) : list.lines;
     return { ...list, lines, totalCents: computeTotalCents(lines) };
   });
+}
+
+async function findResolvedList(client, listId) {
+  const [list] = await resolveLists(client, [await findStoredList(client, listId)]);
+  return list;
 }
 
 async function buildStoredLines(client, list, status, requestedLines) {
@@ -60,17 +65,16 @@ export function updateShoppingList({ pool }, { id: listId, countId }, { lines, .
   return runTransaction(pool, async (client) => {
     // Reopening takes the same lock, so a list is never both ordered and deleted.
     await lockRow(client, 'inventory_counts', countId);
-    const storedList = await findStoredList(client, listId);
-    if (!storedList) throw new NotFoundError(`Shopping list ${listId} was deleted by reopening its count`);
+    const list = await findRow(client, 'shopping_lists', listId);
+    if (!list) throw new NotFoundError(`Shopping list ${listId} was deleted by reopening its count`);
 
-    const [list] = await resolveLists(client, [storedList]);
+    // Read before the edit, because only an open list takes the current prices.
+    const keptLines = lines ? null : (await findResolvedList(client, listId)).lines;
     const { isApplied } = await updateVersioned(client, 'shopping_lists', listId, edit);
-    if (!isApplied) return list;
-    if (list.status === 'ordered')
-      throw new ConflictError('list_already_ordered', `Shopping list ${listId} is ordered`);
-
-    await replaceListLines(client, list, lines ? await buildStoredLines(client, list, edit.status, lines) : list.lines);
-    const [updatedList] = await resolveLists(client, [await findStoredList(client, listId)]);
-    return updatedList;
+    if (isApplied) {
+      if (list.status === 'ordered') throw new ConflictError('list_already_ordered', `List ${listId} is ordered`);
+      await replaceListLines(client, list, keptLines ?? (await buildStoredLines(client, list, edit.status, lines)));
+    }
+    return findResolvedList(client, listId);
   });
 }
