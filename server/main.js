@@ -9,6 +9,7 @@ import { createApp } from './app.js';
 import { readConfig } from './config.js';
 import { migrateDatabase } from './database/migrate.js';
 import { createPool } from './database/pool.js';
+import { createServer } from './http/createServer.js';
 import { startJobs } from './jobs.js';
 
 const SEFAZ_ENDPOINTS = {
@@ -33,7 +34,8 @@ async function serveUntilSignal() {
 
   await migrateDatabase(dependencies);
   const jobRunner = startJobs(dependencies);
-  const server = createApp(dependencies).set('trust proxy', config.trustProxy).listen(config.port, config.host);
+  const app = createApp(dependencies).set('trust proxy', config.trustProxy);
+  const server = createServer(app).listen(config.port, config.host);
   await once(server, 'listening');
   logger.info({ host: config.host, port: server.address().port }, 'Listening');
 
