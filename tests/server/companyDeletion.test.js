@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import { test } from 'node:test';
-import { DEMO_PASSWORD } from '../../dev/demo/accounts.js';
+import { DEMO_PASSWORD, signUpUser } from '../../dev/demo/accounts.js';
+import { createInvite } from '../support/members.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { createTeam } from '../support/team.js';
 
@@ -38,6 +39,17 @@ test("a deleted company's members keep their accounts", async () => {
   await sendDeletion(owner, company);
 
   assert.deepEqual(await staff.get('/me'), { user: staff.user, memberships: [] });
+});
+
+test("a deleted company's invite gives no access before its rows are deleted", async () => {
+  const { company, store, owner } = await createTeam(server);
+  const { code } = await createInvite(owner, [store]);
+  const invitee = await signUpUser(server.apiUrl);
+
+  await sendDeletion(owner, company);
+  await invitee.send('POST', '/invites/accept', { code });
+
+  assert.deepEqual((await invitee.get('/me')).memberships, []);
 });
 
 test("deleting a company leaves another company's stores and media", async () => {

@@ -2,10 +2,11 @@ import { FORMER_MEMBER_NAME } from '@prumo/domain/access';
 import { addMilliseconds, DAY_MS } from '@prumo/domain/time';
 import { enqueueJob } from '../../database/jobQueue.js';
 import { runTransaction } from '../../database/pool.js';
-import { updateRow } from '../../database/rows.js';
+import { lockRow, updateRow } from '../../database/rows.js';
 import { leaveCompany } from '../members/access.js';
 import { findOtherOwner } from '../members/queries.js';
 import {
+  deactivateCompany,
   deleteActivityData,
   deleteCompanyRows,
   deleteCorrespondence,
@@ -50,8 +51,16 @@ export async function deleteLateActivityData({ pool, clock }) {
   }
 }
 
-/** Deletes the company's rows at once, and its photos and invoice XML through a retried job. */
-export function deleteCompany({ pool }, companyId) {
+/** Deactivates the company at once. Jobs delete its data, which for a large one outlasts the app's request timeout. */
+export function deleteCompany({ pool, clock }, companyId) {
+  return runTransaction(pool, async (client) => {
+    await lockRow(client, 'companies', companyId);
+    await deactivateCompany(client, companyId, clock.now());
+    await enqueueJob(client, 'delete_company_data', { companyId });
+  });
+}
+
+export function deleteCompanyData({ pool }, { companyId }) {
   return runTransaction(pool, async (client) => {
     await deleteCompanyRows(client, companyId);
     await enqueueJob(client, 'delete_company_media', { companyId });

@@ -60,7 +60,18 @@ export async function deleteActivityData(client, userId) {
   );
 }
 
-/** Deletes the company. Foreign keys cascade to all of its rows. */
+/** Ends all access to the company, and its runs, notifications and invoice imports. */
+export async function deactivateCompany(client, companyId, now) {
+  await client.query("DELETE FROM members WHERE company_id = $1 AND status = 'invited'", [companyId]);
+  await client.query("UPDATE members SET status = 'removed' WHERE company_id = $1", [companyId]);
+  await client.query('DELETE FROM invoice_certificates WHERE company_id = $1', [companyId]);
+  await client.query('UPDATE stores SET deleted_at = $2 WHERE company_id = $1', [companyId, now]);
+}
+
+/** Deletes a deactivated company, and never a new one that reuses its id. Foreign keys cascade to all of its rows. */
 export async function deleteCompanyRows(client, companyId) {
-  await client.query('DELETE FROM companies WHERE id = $1', [companyId]);
+  await client.query(
+    "DELETE FROM companies WHERE id = $1 AND NOT EXISTS (SELECT FROM members WHERE company_id = $1 AND status = 'active')",
+    [companyId],
+  );
 }
