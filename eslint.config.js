@@ -44,7 +44,7 @@ module.exports = defineConfig([
     files: ['*.js', '**/*.config.js', '.ci/**', 'server/**', 'dev/**', 'tests/**', 'bench/**'],
     languageOptions: { globals: globals.node },
   },
-  { files: ['tests/app/**', 'tests/acceptance/**'], languageOptions: { globals: globals.jest } },
+  { files: ['tests/app/**', 'tests/acceptance/**', 'bench/app/**'], languageOptions: { globals: globals.jest } },
   {
     files: ['src/**', 'domain/**'],
     ignores: ['src/*.config.js'],
