@@ -1,13 +1,5 @@
 import { z } from 'zod';
-import {
-  allowNull,
-  describeIssue,
-  editFields,
-  idSchema,
-  MAX_NAME_LENGTH,
-  nameSchema,
-  pageFields,
-} from '../validation/index.js';
+import { allowNull, describeIssue, editFields, idSchema, MAX_NAME_LENGTH, nameSchema } from '../validation/index.js';
 import { DEFAULT_PRINTER_PORT, LANGUAGE_OPTIONS, PRINTER_LANGUAGES, PRINTER_MODELS } from './printerModels.js';
 
 // A Brazilian decimal keypad has a comma instead of a point. Self-test pages pad with zeros (192.168.000.050),
@@ -48,5 +40,3 @@ export const printerSchema = z
 
 export const createPrinterSchema = printerSchema.safeExtend({ id: idSchema, storeId: idSchema });
 export const updatePrinterSchema = printerSchema.safeExtend(editFields);
-export const deletePrinterSchema = z.object(editFields);
-export const listPrintersSchema = z.object({ ...pageFields, store: idSchema });

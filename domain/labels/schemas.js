@@ -9,7 +9,7 @@ import {
   instantSchema,
   MAX_NAME_LENGTH,
   nameSchema,
-  pageFields,
+  storePageSchema,
 } from '../validation/index.js';
 import { getShelfLifeMinutes, resolveDraft } from './drafts.js';
 
@@ -60,8 +60,7 @@ export const createLabelOutcomeSchema = z.object({
   recordedAt: instantSchema.optional(),
 });
 
-export const listLabelsSchema = z.object({ ...pageFields, store: idSchema, status: z.literal('open').optional() });
-export const listLabelUsageSchema = z.object({ ...pageFields, store: idSchema });
+export const listLabelsSchema = storePageSchema.extend({ status: z.literal('open').optional() });
 
 /** Builds the schema of the label form. `product` is undefined for a name that is typed in. */
 export function createDraftSchema({ product, timezone, getNow, maxCopyCount = MAX_BATCH_LABEL_COUNT }) {

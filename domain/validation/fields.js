@@ -82,11 +82,14 @@ export const quantitySchema = z
   );
 export const versionSchema = z.int().positive().max(MAX_POSTGRES_INTEGER);
 
-/** Fields of a queued edit. Spread them into the schema of each versioned PUT and DELETE. */
+/** Fields of a queued edit. The schema of each versioned PUT and DELETE has them. */
 export const editFields = { writeId: idSchema.optional(), baseVersion: versionSchema.optional() };
+export const editSchema = z.object(editFields);
 
 /** Query fields of a paged list. */
 export const pageFields = {
   cursor: z.string().max(2000).optional(),
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(MAX_PAGE_SIZE),
 };
+export const pageSchema = z.object(pageFields);
+export const storePageSchema = pageSchema.extend({ store: idSchema });

@@ -1,3 +1,4 @@
+import { idSchema } from '@prumo/domain/validation';
 import { BadRequestError } from '../http/errors.js';
 
 const CURSOR_SEPARATOR = '_';
@@ -12,6 +13,12 @@ export function parseCursor(cursor, valueSchemas) {
     if (!result.success) throw new BadRequestError('invalid_input', 'cursor must be a nextCursor of this list');
     return result.data;
   });
+}
+
+/** Returns `{afterId, limit}` from the query of a list that is sorted by id. */
+export function parseIdPage({ cursor, limit }) {
+  const [afterId] = parseCursor(cursor, [idSchema]);
+  return { afterId, limit };
 }
 
 /** Builds a list response from `rows`, which were selected with `LIMIT limit + 1`. */

@@ -1,7 +1,6 @@
 import { MANAGER_ROLES } from '@prumo/domain/access';
 import { createEntrySchema, entryQuerySchema, reportQuerySchema, updateEntrySchema } from '@prumo/domain/finance';
-import { editFields, MAX_PAGE_SIZE } from '@prumo/domain/validation';
-import { z } from 'zod';
+import { editSchema, MAX_PAGE_SIZE } from '@prumo/domain/validation';
 import { authorizeRequest } from '../../http/authorize.js';
 import { hasRowRole, hasScopeRole, hasStoreRole, readRequestId } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
@@ -45,7 +44,7 @@ export function addFinanceRoutes(router, dependencies) {
   router.delete(
     '/finance/entries/:id',
     authorizeRequest(canEditEntry),
-    validateBody(z.object(editFields)),
+    validateBody(editSchema),
     async (request, response) => {
       await deleteEntry(dependencies, request.row, request.body);
       response.status(204).end();

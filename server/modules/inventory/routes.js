@@ -1,7 +1,6 @@
 import { ALL_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
 import { createCountSchema, updateCountSchema, updateShoppingListSchema } from '@prumo/domain/inventory';
-import { dateSchema, editFields, idSchema, pageFields } from '@prumo/domain/validation';
-import { z } from 'zod';
+import { dateSchema, editSchema, idSchema, storePageSchema } from '@prumo/domain/validation';
 import { buildPage, parseCursor } from '../../database/pagination.js';
 import { authorizeRequest } from '../../http/authorize.js';
 import { hasRowRole, hasStoreRole } from '../../http/policies.js';
@@ -16,8 +15,6 @@ const canEditCount = hasRowRole(ALL_ROLES, 'inventory_counts');
 const canReopenCount = hasRowRole(MANAGER_ROLES, 'inventory_counts');
 const canListShoppingLists = hasStoreRole(MANAGER_ROLES, 'query.store');
 const canEditShoppingList = hasRowRole(MANAGER_ROLES, 'shopping_lists');
-
-const storePageSchema = z.object({ store: idSchema, ...pageFields });
 
 export function addInventoryRoutes(router, dependencies) {
   router.get(
@@ -53,7 +50,7 @@ export function addInventoryRoutes(router, dependencies) {
   router.post(
     '/inventory-counts/:id/reopen',
     authorizeRequest(canReopenCount),
-    validateBody(z.object(editFields)),
+    validateBody(editSchema),
     async (request, response) => {
       response.json(await reopenCount(dependencies, request.row.id, request.body));
     },

@@ -1,7 +1,6 @@
 import { MANAGER_ROLES } from '@prumo/domain/access';
 import { confirmReviewSchema, createPayablesSchema, moveInvoiceSchema } from '@prumo/domain/invoices';
-import { pageFields } from '@prumo/domain/validation';
-import { z } from 'zod';
+import { pageSchema } from '@prumo/domain/validation';
 import { authorizeRequest } from '../../http/authorize.js';
 import { hasRowRole, hasScopeRole, hasStoreRole } from '../../http/policies.js';
 import { readUploadedFile } from '../../http/upload.js';
@@ -19,14 +18,9 @@ const canManageInvoice = hasRowRole(MANAGER_ROLES, 'invoices');
 export function addInvoiceRoutes(router, dependencies) {
   addCertificateRoutes(router, dependencies);
 
-  router.get(
-    '/invoices',
-    authorizeRequest(canListInvoices),
-    validateQuery(z.object(pageFields)),
-    async (request, response) => {
-      response.json(await getInvoicePage(dependencies, request.storeIds, request.validQuery));
-    },
-  );
+  router.get('/invoices', authorizeRequest(canListInvoices), validateQuery(pageSchema), async (request, response) => {
+    response.json(await getInvoicePage(dependencies, request.storeIds, request.validQuery));
+  });
 
   router.post('/invoices', authorizeRequest(canManageStore), readUploadedFile, async (request, response) => {
     const invoice = await uploadInvoice(dependencies, request.member, request.query.store, request.file.buffer);

@@ -4,9 +4,9 @@ import {
   createLabelOutcomeSchema,
   createLabelSchema,
   listLabelsSchema,
-  listLabelUsageSchema,
   updateLabelSchema,
 } from '@prumo/domain/labels';
+import { storePageSchema } from '@prumo/domain/validation';
 import { authorizeRequest } from '../../http/authorize.js';
 import { hasRowRole, hasStoreRole } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
@@ -45,7 +45,7 @@ export function addLabelRoutes(router, dependencies) {
   router.get(
     '/labels/usage',
     authorizeRequest(canListLabels),
-    validateQuery(listLabelUsageSchema),
+    validateQuery(storePageSchema),
     async (request, response) => {
       response.json(await listLabelUsage(dependencies, request.validQuery));
     },

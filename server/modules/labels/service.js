@@ -1,7 +1,7 @@
 import { capExpiry, computeOutcomeCounts, countOpenCopies, EXPIRED_LISTING_MS } from '@prumo/domain/labels';
 import { addMilliseconds, DAY_MS } from '@prumo/domain/time';
 import { idSchema, instantSchema } from '@prumo/domain/validation';
-import { buildPage, parseCursor } from '../../database/pagination.js';
+import { buildPage, parseCursor, parseIdPage } from '../../database/pagination.js';
 import { runTransaction } from '../../database/pool.js';
 import { findRow, lockRow, updateRow } from '../../database/rows.js';
 import { insertOnce } from '../../database/writes.js';
@@ -99,8 +99,8 @@ export async function listLabels({ pool, clock }, { store: storeId, status, curs
   return buildPage(labels, limit, (label) => [label.expiresAt, label.id]);
 }
 
-export async function listLabelUsage({ pool, clock }, { store: storeId, cursor, limit }) {
-  const [afterId] = parseCursor(cursor, [idSchema]);
+export async function listLabelUsage({ pool, clock }, query) {
+  const page = parseIdPage(query);
   const minPreparedAt = addMilliseconds(clock.now(), -USAGE_WINDOW_MS);
-  return buildPage(await countLabelsByProduct(pool, storeId, { minPreparedAt, afterId, limit }), limit);
+  return buildPage(await countLabelsByProduct(pool, query.store, { minPreparedAt, ...page }), page.limit);
 }

@@ -1,8 +1,7 @@
 import { MANAGER_ROLES } from '@prumo/domain/access';
 import { acceptInviteSchema, createInviteSchema, removeMemberSchema, updateMemberSchema } from '@prumo/domain/members';
-import { idSchema, pageFields } from '@prumo/domain/validation';
-import { z } from 'zod';
-import { buildPage, parseCursor } from '../../database/pagination.js';
+import { pageSchema } from '@prumo/domain/validation';
+import { buildPage, parseIdPage } from '../../database/pagination.js';
 import { authorizeRequest } from '../../http/authorize.js';
 import { hasCompanyRole, hasRowRole, isSignedIn } from '../../http/policies.js';
 import { limitFailedAttempts, limitRequestsPerAddress } from '../../http/rateLimits.js';
@@ -39,16 +38,10 @@ export function addMemberRoutes(router, dependencies) {
     },
   );
 
-  router.get(
-    '/members',
-    authorizeRequest(canListMembers),
-    validateQuery(z.object(pageFields)),
-    async (request, response) => {
-      const { cursor, limit } = request.validQuery;
-      const [afterId] = parseCursor(cursor, [idSchema]);
-      response.json(buildPage(await listMembers(dependencies, request.member, { afterId, limit }), limit));
-    },
-  );
+  router.get('/members', authorizeRequest(canListMembers), validateQuery(pageSchema), async (request, response) => {
+    const page = parseIdPage(request.validQuery);
+    response.json(buildPage(await listMembers(dependencies, request.member, page), page.limit));
+  });
 
   router.post(
     '/invites/:id/resend',

@@ -1,26 +1,18 @@
 import { markReadSchema } from '@prumo/domain/notifications';
-import { idSchema, instantSchema, pageFields } from '@prumo/domain/validation';
-import { z } from 'zod';
+import { idSchema, instantSchema, pageSchema } from '@prumo/domain/validation';
 import { buildPage, parseCursor } from '../../database/pagination.js';
 import { authorizeRequest } from '../../http/authorize.js';
 import { isSignedIn } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
 import { listNotifications, markNotificationsRead } from './queries.js';
 
-const listQuerySchema = z.object(pageFields);
-
 export function addNotificationRoutes(router, { pool, clock }) {
-  router.get(
-    '/notifications',
-    authorizeRequest(isSignedIn),
-    validateQuery(listQuerySchema),
-    async (request, response) => {
-      const { cursor, limit } = request.validQuery;
-      const cursorValues = parseCursor(cursor, [instantSchema, idSchema]);
-      const notifications = await listNotifications(pool, request.user.id, { cursorValues, limit });
-      response.json(buildPage(notifications, limit, ({ sendAt, id }) => [sendAt, id]));
-    },
-  );
+  router.get('/notifications', authorizeRequest(isSignedIn), validateQuery(pageSchema), async (request, response) => {
+    const { cursor, limit } = request.validQuery;
+    const cursorValues = parseCursor(cursor, [instantSchema, idSchema]);
+    const notifications = await listNotifications(pool, request.user.id, { cursorValues, limit });
+    response.json(buildPage(notifications, limit, ({ sendAt, id }) => [sendAt, id]));
+  });
 
   router.post(
     '/notifications/read',

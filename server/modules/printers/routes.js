@@ -1,12 +1,7 @@
 import { ALL_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
-import {
-  createPrinterSchema,
-  deletePrinterSchema,
-  listPrintersSchema,
-  updatePrinterSchema,
-} from '@prumo/domain/labels';
-import { idSchema } from '@prumo/domain/validation';
-import { buildPage, parseCursor } from '../../database/pagination.js';
+import { createPrinterSchema, updatePrinterSchema } from '@prumo/domain/labels';
+import { editSchema, storePageSchema } from '@prumo/domain/validation';
+import { buildPage, parseIdPage } from '../../database/pagination.js';
 import { authorizeRequest } from '../../http/authorize.js';
 import { hasRowRole, hasStoreRole } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
@@ -21,11 +16,10 @@ export function addPrinterRoutes(router, dependencies) {
   router.get(
     '/printers',
     authorizeRequest(canListPrinters),
-    validateQuery(listPrintersSchema),
+    validateQuery(storePageSchema),
     async (request, response) => {
-      const { store: storeId, cursor, limit } = request.validQuery;
-      const [afterId] = parseCursor(cursor, [idSchema]);
-      response.json(buildPage(await listPrinters(dependencies.pool, storeId, { afterId, limit }), limit));
+      const page = parseIdPage(request.validQuery);
+      response.json(buildPage(await listPrinters(dependencies.pool, request.validQuery.store, page), page.limit));
     },
   );
 
@@ -50,7 +44,7 @@ export function addPrinterRoutes(router, dependencies) {
   router.delete(
     '/printers/:id',
     authorizeRequest(canChangePrinter),
-    validateBody(deletePrinterSchema),
+    validateBody(editSchema),
     async (request, response) => {
       await deletePrinter(dependencies, request.row, request.body);
       response.status(204).end();

@@ -1,8 +1,7 @@
 import { ALL_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
 import { createProductSchema, updateProductSchema, updateStoreProductSchema } from '@prumo/domain/products';
-import { editFields, idSchema, pageFields } from '@prumo/domain/validation';
-import { z } from 'zod';
-import { buildPage, parseCursor } from '../../database/pagination.js';
+import { editSchema, storePageSchema } from '@prumo/domain/validation';
+import { buildPage, parseIdPage } from '../../database/pagination.js';
 import { authorizeRequest } from '../../http/authorize.js';
 import { hasCompanyRole, hasRowRole, hasStoreRole, readRequestId } from '../../http/policies.js';
 import { requireWritableStores } from '../../http/scope.js';
@@ -24,11 +23,11 @@ export function addProductRoutes(router, dependencies) {
   router.get(
     '/products',
     authorizeRequest(canListProducts),
-    validateQuery(z.object({ store: idSchema, ...pageFields })),
+    validateQuery(storePageSchema),
     async (request, response) => {
-      const { store: storeId, cursor, limit } = request.validQuery;
-      const [afterId] = parseCursor(cursor, [idSchema]);
-      response.json(buildPage(await listProducts(dependencies, request.member, storeId, { afterId, limit }), limit));
+      const page = parseIdPage(request.validQuery);
+      const products = await listProducts(dependencies, request.member, request.validQuery.store, page);
+      response.json(buildPage(products, page.limit));
     },
   );
 
@@ -62,7 +61,7 @@ export function addProductRoutes(router, dependencies) {
   router.delete(
     '/products/:id',
     authorizeRequest(canManageProduct),
-    validateBody(z.object(editFields)),
+    validateBody(editSchema),
     async (request, response) => {
       await deleteProduct(dependencies, request.member, request.row.id, request.body);
       response.status(204).end();

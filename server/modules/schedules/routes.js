@@ -1,8 +1,8 @@
 import { ALL_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
 import { createScheduleSchema, editScheduleSchema } from '@prumo/domain/checklists';
-import { editFields, idSchema, pageFields } from '@prumo/domain/validation';
+import { editSchema, idSchema, pageFields } from '@prumo/domain/validation';
 import { z } from 'zod';
-import { buildPage, parseCursor } from '../../database/pagination.js';
+import { buildPage, parseIdPage } from '../../database/pagination.js';
 import { authorizeRequest } from '../../http/authorize.js';
 import { hasRowRole, hasScopeRole, hasStoreRole, readRequestId } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
@@ -22,15 +22,10 @@ export function addScheduleRoutes(router, dependencies) {
     authorizeRequest(canListSchedules),
     validateQuery(listQuerySchema),
     async (request, response) => {
-      const { cursor, limit, assigneeId } = request.validQuery;
-      const [afterId] = parseCursor(cursor, [idSchema]);
-      const schedules = await listSchedules(dependencies.pool, {
-        storeIds: request.storeIds,
-        assigneeId,
-        afterId,
-        limit,
-      });
-      response.json(buildPage(schedules.map(toPublicSchedule), limit));
+      const page = parseIdPage(request.validQuery);
+      const filter = { storeIds: request.storeIds, assigneeId: request.validQuery.assigneeId };
+      const schedules = await listSchedules(dependencies.pool, { ...filter, ...page });
+      response.json(buildPage(schedules.map(toPublicSchedule), page.limit));
     },
   );
 
@@ -55,7 +50,7 @@ export function addScheduleRoutes(router, dependencies) {
   router.delete(
     '/schedules/:id',
     authorizeRequest(canChangeSchedule),
-    validateBody(z.object(editFields)),
+    validateBody(editSchema),
     async (request, response) => {
       await deleteSchedule(dependencies, request.member, request.row, request.body);
       response.status(204).end();

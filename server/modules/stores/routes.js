@@ -1,8 +1,7 @@
 import { ALL_ROLES, MANAGER_ROLES, OWNER_ROLES } from '@prumo/domain/access';
 import { createCompanySchema, createStoreSchema, updateCompanySchema, updateStoreSchema } from '@prumo/domain/stores';
-import { editFields, idSchema, pageFields } from '@prumo/domain/validation';
-import { z } from 'zod';
-import { buildPage, parseCursor } from '../../database/pagination.js';
+import { editSchema, pageSchema } from '@prumo/domain/validation';
+import { buildPage, parseIdPage } from '../../database/pagination.js';
 import { authorizeRequest } from '../../http/authorize.js';
 import { hasCompanyRole, hasStoreRole, isSignedIn, readRequestId } from '../../http/policies.js';
 import { listScopeStoreIds, requireStoreAccess } from '../../http/scope.js';
@@ -17,12 +16,7 @@ const canListDeletedStores = hasCompanyRole(OWNER_ROLES, 'query.company');
 // Unlike hasStoreRole, this admits a deleted store, so that a replayed delete succeeds.
 const canDeleteStore = (request) => requireStoreAccess(request.user, readRequestId(request, 'params.id'), OWNER_ROLES);
 
-const validatePage = validateQuery(z.object(pageFields));
-
-function readPage({ validQuery: { cursor, limit } }) {
-  const [afterId] = parseCursor(cursor, [idSchema]);
-  return { afterId, limit };
-}
+const validatePage = validateQuery(pageSchema);
 
 export function addStoreRoutes(router, dependencies) {
   const { pool } = dependencies;
@@ -37,7 +31,7 @@ export function addStoreRoutes(router, dependencies) {
   );
 
   router.get('/companies', authorizeRequest(isSignedIn), validatePage, async (request, response) => {
-    const page = readPage(request);
+    const page = parseIdPage(request.validQuery);
     response.json(buildPage(await listOwnedCompanies(pool, request.user.id, page), page.limit));
   });
 
@@ -60,12 +54,12 @@ export function addStoreRoutes(router, dependencies) {
   );
 
   router.get('/stores', authorizeRequest(isSignedIn), validatePage, async (request, response) => {
-    const page = readPage(request);
+    const page = parseIdPage(request.validQuery);
     response.json(buildPage(await listStores(pool, listScopeStoreIds(request.user, ALL_ROLES), page), page.limit));
   });
 
   router.get('/deleted-stores', authorizeRequest(canListDeletedStores), validatePage, async (request, response) => {
-    const page = readPage(request);
+    const page = parseIdPage(request.validQuery);
     response.json(buildPage(await listStores(pool, request.member.deletedStoreIds, page), page.limit));
   });
 
@@ -81,7 +75,7 @@ export function addStoreRoutes(router, dependencies) {
   router.delete(
     '/stores/:id',
     authorizeRequest(canDeleteStore),
-    validateBody(z.object(editFields)),
+    validateBody(editSchema),
     async (request, response) => {
       await deleteStore(dependencies, request.member, request.params.id, request.body);
       response.status(204).end();

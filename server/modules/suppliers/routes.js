@@ -1,8 +1,7 @@
 import { MANAGER_ROLES } from '@prumo/domain/access';
 import { createSupplierSchema, updatePriceSchema, updateSupplierSchema } from '@prumo/domain/inventory';
-import { editFields, idSchema, pageFields } from '@prumo/domain/validation';
-import { z } from 'zod';
-import { buildPage, parseCursor } from '../../database/pagination.js';
+import { editSchema, pageSchema } from '@prumo/domain/validation';
+import { buildPage, parseIdPage } from '../../database/pagination.js';
 import { authorizeRequest } from '../../http/authorize.js';
 import { hasCompanyRole, hasRowRole, hasScopeRole } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
@@ -13,17 +12,11 @@ const canCreateSupplier = hasCompanyRole(MANAGER_ROLES, 'body.companyId');
 const canManageSupplier = hasRowRole(MANAGER_ROLES, 'suppliers');
 
 export function addSupplierRoutes(router, dependencies) {
-  router.get(
-    '/suppliers',
-    authorizeRequest(canListSuppliers),
-    validateQuery(z.object(pageFields)),
-    async (request, response) => {
-      const { cursor, limit } = request.validQuery;
-      const [afterId] = parseCursor(cursor, [idSchema]);
-      const suppliers = await listScopeSuppliers(dependencies, request.user, request.storeIds, { afterId, limit });
-      response.json(buildPage(suppliers, limit));
-    },
-  );
+  router.get('/suppliers', authorizeRequest(canListSuppliers), validateQuery(pageSchema), async (request, response) => {
+    const page = parseIdPage(request.validQuery);
+    const suppliers = await listScopeSuppliers(dependencies, request.user, request.storeIds, page);
+    response.json(buildPage(suppliers, page.limit));
+  });
 
   router.post(
     '/suppliers',
@@ -55,7 +48,7 @@ export function addSupplierRoutes(router, dependencies) {
   router.delete(
     '/suppliers/:id',
     authorizeRequest(canManageSupplier),
-    validateBody(z.object(editFields)),
+    validateBody(editSchema),
     async (request, response) => {
       await deleteSupplier(dependencies, request.member, request.row.id, request.body);
       response.status(204).end();

@@ -1,8 +1,7 @@
 import { MANAGER_ROLES } from '@prumo/domain/access';
 import { createTemplateSchema, editTemplateSchema } from '@prumo/domain/checklists';
-import { editFields, idSchema, pageFields } from '@prumo/domain/validation';
-import { z } from 'zod';
-import { buildPage, parseCursor } from '../../database/pagination.js';
+import { editSchema, pageSchema } from '@prumo/domain/validation';
+import { buildPage, parseIdPage } from '../../database/pagination.js';
 import { authorizeRequest } from '../../http/authorize.js';
 import { hasCompanyRole, hasRowRole } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
@@ -14,16 +13,10 @@ const canCreateTemplate = hasCompanyRole(MANAGER_ROLES, 'body.companyId');
 const canChangeTemplate = hasRowRole(MANAGER_ROLES, 'templates');
 
 export function addTemplateRoutes(router, dependencies) {
-  router.get(
-    '/templates',
-    authorizeRequest(canListTemplates),
-    validateQuery(z.object(pageFields)),
-    async (request, response) => {
-      const { cursor, limit } = request.validQuery;
-      const [afterId] = parseCursor(cursor, [idSchema]);
-      response.json(buildPage(await listTemplates(dependencies.pool, request.member, { afterId, limit }), limit));
-    },
-  );
+  router.get('/templates', authorizeRequest(canListTemplates), validateQuery(pageSchema), async (request, response) => {
+    const page = parseIdPage(request.validQuery);
+    response.json(buildPage(await listTemplates(dependencies.pool, request.member, page), page.limit));
+  });
 
   router.post(
     '/templates',
@@ -46,7 +39,7 @@ export function addTemplateRoutes(router, dependencies) {
   router.delete(
     '/templates/:id',
     authorizeRequest(canChangeTemplate),
-    validateBody(z.object(editFields)),
+    validateBody(editSchema),
     async (request, response) => {
       await deleteTemplate(dependencies, request.member, request.row.id, request.body);
       response.status(204).end();

@@ -1,8 +1,7 @@
 import { OWNER_ROLES } from '@prumo/domain/access';
 import { updateCertificateSchema, uploadCertificateSchema } from '@prumo/domain/invoices';
-import { idSchema, pageFields } from '@prumo/domain/validation';
-import { z } from 'zod';
-import { buildPage, parseCursor } from '../../../database/pagination.js';
+import { pageSchema } from '@prumo/domain/validation';
+import { buildPage, parseIdPage } from '../../../database/pagination.js';
 import { authorizeRequest } from '../../../http/authorize.js';
 import { hasCompanyRole, hasRowRole } from '../../../http/policies.js';
 import { limitFailedAttempts } from '../../../http/rateLimits.js';
@@ -20,11 +19,10 @@ export function addCertificateRoutes(router, dependencies) {
   router.get(
     '/invoice-certificates',
     authorizeRequest(canManageCertificates),
-    validateQuery(z.object(pageFields)),
+    validateQuery(pageSchema),
     async (request, response) => {
-      const { cursor, limit } = request.validQuery;
-      const [afterId] = parseCursor(cursor, [idSchema]);
-      response.json(buildPage(await listCertificates(pool, request.member.companyId, { afterId, limit }), limit));
+      const page = parseIdPage(request.validQuery);
+      response.json(buildPage(await listCertificates(pool, request.member.companyId, page), page.limit));
     },
   );
 
