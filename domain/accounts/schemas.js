@@ -6,8 +6,8 @@ export const DEFAULT_LOCALE = 'pt-BR';
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
 
-export const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH).normalize();
-export const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH);
+const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH).normalize();
+const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH);
 
 /** An invite or reset code, in any case and with any spaces or hyphens. */
 export const oneTimeCodeSchema = z

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   allowNull,
   dateSchema,
+  hasUniqueIds,
   idSchema,
   instantSchema,
   latitudeSchema,
@@ -32,10 +33,7 @@ export const answerSchema = z
 const answersSchema = z
   .array(answerSchema)
   .max(MAX_ANSWERS_PER_REQUEST)
-  .refine(
-    (answers) => new Set(answers.map((answer) => answer.id)).size === answers.length,
-    'answer ids must be unique',
-  );
+  .refine(hasUniqueIds, 'answer ids must be unique');
 
 const submissionFields = {
   scheduleId: allowNull(idSchema),

@@ -5,15 +5,16 @@ import {
   createTextSchema,
   describeIssue,
   editFields,
+  hasUniqueIds,
   idSchema,
   MAX_QUANTITY,
+  MAX_UNIT_LENGTH,
   nameSchema,
   timeOfDaySchema,
 } from '../validation/index.js';
 
 export const EVIDENCE_TYPES = ['photo', 'number', 'check'];
 export const MAX_TASK_COUNT = 200;
-const MAX_UNIT_LENGTH = 20;
 
 export const readingSchema = z.number().min(-MAX_QUANTITY).max(MAX_QUANTITY);
 
@@ -48,7 +49,7 @@ export const templateFieldsSchema = z.object({
     .array(taskSchema)
     .min(1)
     .max(MAX_TASK_COUNT)
-    .refine((tasks) => new Set(tasks.map((task) => task.id)).size === tasks.length, 'task ids must be unique')
+    .refine(hasUniqueIds, 'task ids must be unique')
     .transform((tasks) => [...tasks].sort((left, right) => left.order - right.order)),
 });
 export const createTemplateSchema = templateFieldsSchema.extend({ id: idSchema, companyId: idSchema });

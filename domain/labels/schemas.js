@@ -5,6 +5,7 @@ import {
   createTextSchema,
   dateSchema,
   describeIssue,
+  hasUniqueIds,
   idSchema,
   instantSchema,
   MAX_NAME_LENGTH,
@@ -32,7 +33,7 @@ const contentFields = {
 };
 
 /** The fields that a phone uploads for one label. */
-export const labelSchema = z
+const labelSchema = z
   .object({
     ...contentFields,
     id: idSchema,
@@ -44,11 +45,7 @@ export const labelSchema = z
 
 export const createLabelBatchSchema = z.object({
   storeId: idSchema,
-  labels: z
-    .array(labelSchema)
-    .min(1)
-    .max(MAX_BATCH_LABEL_COUNT)
-    .refine((labels) => new Set(labels.map((label) => label.id)).size === labels.length, 'must have distinct ids'),
+  labels: z.array(labelSchema).min(1).max(MAX_BATCH_LABEL_COUNT).refine(hasUniqueIds, 'must have distinct ids'),
 });
 export const createLabelSchema = labelSchema.safeExtend({ storeId: idSchema });
 export const updateLabelSchema = z.object({ printed: z.literal(true) });

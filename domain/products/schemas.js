@@ -1,8 +1,13 @@
 import { z } from 'zod';
-import { createTextSchema, editFields, idSchema, nameSchema, quantitySchema } from '../validation/index.js';
+import {
+  createTextSchema,
+  editFields,
+  idSchema,
+  MAX_UNIT_LENGTH,
+  nameSchema,
+  quantitySchema,
+} from '../validation/index.js';
 import { MAX_SHELF_LIFE_MINUTES, STORAGE_METHODS } from './shelfLife.js';
-
-const MAX_UNIT_LENGTH = 20;
 
 // Null, which a blank form field gives, and 0 both mean that no value is set.
 const convertNullToZero = (schema) => schema.nullable().transform((value) => value ?? 0);

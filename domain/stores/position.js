@@ -1,8 +1,6 @@
 import { SECOND_MS } from '../time/index.js';
 import { latitudeSchema, longitudeSchema } from '../validation/index.js';
 
-export const SUGGESTED_RADIUS_M = 150;
-
 const MAX_FIX_AGE_MS = 30 * SECOND_MS;
 // A coarser fix, such as the phone's "approximate location", would put honest answers outside the radius.
 const MAX_FIX_ACCURACY_M = 100;

@@ -36,6 +36,10 @@ export function allowNull(schema) {
   return schema.nullable().default(null);
 }
 
+export function hasUniqueIds(records) {
+  return new Set(records.map((record) => record.id)).size === records.length;
+}
+
 const hasSupportedYear = (text) => text >= '1970' && text < '2200';
 const yearIssue = describeIssue('invalid_date', 'year must be between 1970 and 2199');
 

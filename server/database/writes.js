@@ -20,6 +20,12 @@ export async function insertOnce(client, tableName, fields) {
   return { row: storedRow, isApplied: false };
 }
 
+/** Records `writeId`, which is optional, as applied to `recordId`. Returns `isReplay` true when it already was. */
+export async function recordWrite(client, recordId, writeId) {
+  if (!writeId) return { isReplay: false };
+  return { isReplay: !(await insertRow(client, 'applied_writes', { recordId, writeId })) };
+}
+
 function requireBaseVersion(row, baseVersion) {
   if (baseVersion !== undefined && baseVersion !== row.version) {
     throw new ConflictError('stale_edit', `baseVersion is ${baseVersion}, but the stored version is ${row.version}`, {
@@ -34,7 +40,7 @@ function requireBaseVersion(row, baseVersion) {
  */
 export async function updateVersioned(client, tableName, id, { writeId, baseVersion, ...fields }) {
   const previousRow = await lockRow(client, tableName, id);
-  const isReplay = writeId && !(await insertRow(client, 'applied_writes', { recordId: id, writeId }));
+  const { isReplay } = await recordWrite(client, id, writeId);
   if (isReplay) return { row: previousRow, previousRow, isApplied: false };
 
   if (!previousRow || previousRow.deletedAt) throw new NotFoundError(`${tableName} row ${id} is deleted`);

@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { convertToStorePrices, findPriceCents, getPriceKey } from '@prumo/domain/inventory';
 import { runTransaction } from '../../database/pool.js';
-import { insertRow, lockRow } from '../../database/rows.js';
-import { deleteVersioned, insertOnce, updateVersioned } from '../../database/writes.js';
+import { lockRow } from '../../database/rows.js';
+import { deleteVersioned, insertOnce, recordWrite, updateVersioned } from '../../database/writes.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.js';
 import { requireWritableStores } from '../../http/scope.js';
 import { requireCompanyProducts } from '../products/service.js';
@@ -84,7 +84,7 @@ export function updateSupplier({ pool, clock }, member, supplierId, { prices, ..
 export function updatePrice({ pool, clock }, member, supplierId, { writeId, basePriceCents, ...price }) {
   return runTransaction(pool, async (client) => {
     const supplier = await lockSupplier(client, member, supplierId);
-    const isReplay = writeId && !(await insertRow(client, 'applied_writes', { recordId: supplierId, writeId }));
+    const { isReplay } = await recordWrite(client, supplierId, writeId);
     if (isReplay) return supplier;
 
     if (supplier.deletedAt) throw new NotFoundError(`Supplier ${supplierId} is deleted`);

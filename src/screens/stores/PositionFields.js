@@ -1,4 +1,5 @@
-import { parseCoordinates, SUGGESTED_RADIUS_M } from '@prumo/domain/stores';
+import { DEFAULT_STORE_RADIUS_M } from '@prumo/domain/checklists';
+import { parseCoordinates } from '@prumo/domain/stores';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -40,7 +41,7 @@ export default function PositionFields({ form }) {
     if (text.trim() === '') return NO_POSITION;
     const coordinates = parseCoordinates(text);
     return coordinates
-      ? { ...coordinates, radiusM: form.getValues('radiusM') ?? SUGGESTED_RADIUS_M }
+      ? { ...coordinates, radiusM: form.getValues('radiusM') ?? DEFAULT_STORE_RADIUS_M }
       : INVALID_POSITION;
   }
 
