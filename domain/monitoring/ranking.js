@@ -6,7 +6,7 @@ export function computePercent(count, totalCount) {
   return count === totalCount ? 100 : Math.min(99, Math.round((100 * count) / totalCount));
 }
 
-/** Returns how many things in a dashboard store need a manager now. */
+/** Returns the number of open alerts and late runs in a dashboard store. */
 export function countProblems({ openAlertCount, lateCount }) {
   return openAlertCount + lateCount;
 }

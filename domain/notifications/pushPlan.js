@@ -10,7 +10,7 @@ const RUN_DAY_COUNT = 7;
 const MAX_SERVER_NOTIFICATION_AGE_MS = DAY_MS;
 const SIGN_IN_LOOKBACK_MS = 15 * MINUTE_MS;
 
-/** A reminder is never shown after its time. A server notification is, unless it is too old to be news. */
+/** A reminder is never shown after `sendAt`. A server notification is, up to MAX_SERVER_NOTIFICATION_AGE_MS. */
 function canPush(notification, { signedInAt, preferences }, now) {
   const { type, sendAt } = notification;
   if (isReminder(notification)) return sendAt > now;

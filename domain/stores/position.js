@@ -2,7 +2,7 @@ import { SECOND_MS } from '../time/index.js';
 import { latitudeSchema, longitudeSchema } from '../validation/index.js';
 
 const MAX_FIX_AGE_MS = 30 * SECOND_MS;
-// A coarser fix, such as the phone's "approximate location", would put honest answers outside the radius.
+// A coarser fix, such as "approximate location", would put answers given in the store outside the radius.
 const MAX_FIX_ACCURACY_M = 100;
 
 /** Tells whether `fix` is real, recent and accurate enough to become a store's position. */

@@ -1,6 +1,6 @@
 import { queryRows } from '../../database/rows.js';
 
-const SELECT_LABELS = 'SELECT l.*, u.name AS preparer_name FROM labels l JOIN users u ON u.id = l.by_user_id';
+const LABEL_SQL = 'SELECT l.*, u.name AS preparer_name FROM labels l JOIN users u ON u.id = l.by_user_id';
 
 /** Inserts those of `labels` whose id is new. */
 export async function insertLabels(client, labels, { companyId, storeId, byUserId, createdAt }) {
@@ -27,11 +27,10 @@ export async function markLabelsPrinted(client, storeId, labelIds) {
 
 /** Returns those of `labelIds` that belong to `storeId`, in the order of `labelIds`. */
 export function findLabels(client, storeId, labelIds) {
-  return queryRows(
-    client,
-    `${SELECT_LABELS} WHERE l.store_id = $1 AND l.id = ANY($2) ORDER BY array_position($2, l.id)`,
-    [storeId, labelIds],
-  );
+  return queryRows(client, `${LABEL_SQL} WHERE l.store_id = $1 AND l.id = ANY($2) ORDER BY array_position($2, l.id)`, [
+    storeId,
+    labelIds,
+  ]);
 }
 
 /** Returns those of `productIds` that `companyId` never had. A deleted product still counts as its own. */
@@ -47,7 +46,7 @@ export async function findUnknownProductIds(client, companyId, productIds) {
 export function listRecentLabels(client, storeId, { cursorValues, limit }) {
   return queryRows(
     client,
-    `${SELECT_LABELS}
+    `${LABEL_SQL}
      WHERE l.store_id = $1 AND ($2::timestamptz IS NULL OR (l.prepared_at, l.id) < ($2, $3::uuid))
      ORDER BY l.prepared_at DESC, l.id DESC LIMIT $4`,
     [storeId, ...cursorValues, limit + 1],
@@ -57,7 +56,7 @@ export function listRecentLabels(client, storeId, { cursorValues, limit }) {
 export function listOpenLabels(client, storeId, { minExpiresAt, cursorValues, limit }) {
   return queryRows(
     client,
-    `${SELECT_LABELS}
+    `${LABEL_SQL}
      WHERE l.store_id = $1 AND l.is_open AND l.expires_at >= $2
        AND ($3::timestamptz IS NULL OR (l.expires_at, l.id) > ($3, $4::uuid))
      ORDER BY l.expires_at, l.id LIMIT $5`,

@@ -34,7 +34,7 @@ async function requireKnownProducts(client, companyId, labels) {
   }
 }
 
-/** Throws 409 unless what is on paper is the same in `label` and `storedLabel`. */
+/** Throws 409 unless the printed fields are the same in `label` and `storedLabel`. */
 function requireSameContent({ printed, productId, ...content }, storedLabel) {
   const fieldName = Object.keys(content).find((name) => content[name] !== storedLabel[name]);
   if (fieldName) throw new ConflictError('duplicate', `Label ${content.id} is stored with another ${fieldName}`);

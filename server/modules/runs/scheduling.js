@@ -1,7 +1,7 @@
 import { buildScheduledRun, isScheduledOn, listScheduledRuns } from '@prumo/domain/checklists';
 import { addDays, getInstant, getLocalDate } from '@prumo/domain/time';
 import { lockRow, updateRow } from '../../database/rows.js';
-import { listSchedules } from '../schedules/queries.js';
+import { listSchedules, lockStoreTemplates } from '../schedules/queries.js';
 import { insertRuns, lockDueSchedules, lockOpenRunDates, replaceRuns, updateNextRuns } from './schedulingQueries.js';
 
 /** Creates the runs of each `{schedule, store}` up to the store's today, and records where to continue. */
@@ -45,7 +45,9 @@ export async function syncScheduleRuns(client, schedule, store, now) {
 }
 
 /** Applies a change of the store's time zone or closed dates, or its deletion, to its runs. */
-export async function syncScheduledRuns(client, storeId, now) {
+export async function syncStoreRuns(client, storeId, now) {
+  // A template edit locks its template and then that template's runs. Another order here would deadlock with it.
+  await lockStoreTemplates(client, storeId);
   const store = await lockRow(client, 'stores', storeId);
   for (const { id: scheduleId } of await listSchedules(client, { storeIds: [storeId] })) {
     await createDueRuns(client, now, { scheduleId });

@@ -8,8 +8,7 @@ import { requireWritableStores } from '../../http/scope.js';
 import { insertAuditEvent } from '../audit/queries.js';
 import { findMemberByUser } from '../members/queries.js';
 import { copyStoreProducts } from '../products/queries.js';
-import { syncScheduledRuns } from '../runs/scheduling.js';
-import { lockStoreTemplates } from '../schedules/queries.js';
+import { syncStoreRuns } from '../runs/scheduling.js';
 import { copyStoreSchedules } from '../schedules/service.js';
 
 export function createCompany({ pool, clock }, user, fields) {
@@ -47,12 +46,6 @@ async function insertUpdateEvent(client, member, { subjectType, update, now }) {
 function insertStoreEvent(client, member, { store, action, now }) {
   const event = { subjectType: 'store', subjectId: store.id, action, details: { name: store.name }, createdAt: now };
   return insertAuditEvent(client, member, event);
-}
-
-async function syncStoreRuns(client, storeId, now) {
-  // A template edit locks its template and then that template's runs. Another order here would deadlock with it.
-  await lockStoreTemplates(client, storeId);
-  await syncScheduledRuns(client, storeId, now);
 }
 
 export function updateCompany({ pool, clock }, member, fields) {

@@ -1,6 +1,6 @@
 import { queryRow, queryRows, updateRow } from '../../database/rows.js';
 
-// These rows hold every store's ids and prices. Pass them through `restrictToScope` before responding.
+// These rows hold every store's ids and prices. Pass them through `restrictSupplierToScope` before responding.
 const SUPPLIER_SQL = `
   SELECT s.id, s.company_id, s.name, s.tax_id, s.version, s.deleted_at,
     CASE WHEN NOT s.serves_all_stores THEN ARRAY(

@@ -5,7 +5,7 @@ import { ForbiddenError } from '../../http/errors.js';
  * Returns `supplier` without the ids and prices of stores outside the scope of `member`.
  * Throws 403 when it serves no store in a manager's scope.
  */
-export function restrictToScope(supplier, member) {
+export function restrictSupplierToScope(supplier, member) {
   if (member.role !== 'owner' && listServedStoreIds(supplier, member).length === 0) {
     throw new ForbiddenError(`Supplier ${supplier.id} serves no store in scope`);
   }
@@ -25,7 +25,7 @@ export function listServedStoreIds(supplier, member) {
   return member.storeIds.filter((storeId) => isServingStore(supplier, storeId));
 }
 
-/** Throws 403 when `supplier`, a result of `restrictToScope`, also serves a store out of scope. */
+/** Throws 403 when `supplier`, a result of `restrictSupplierToScope`, also serves a store out of scope. */
 export function requireUnsharedSupplier(supplier) {
   if (supplier.isUsedOutsideScope) {
     throw new ForbiddenError(

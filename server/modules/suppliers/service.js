@@ -7,10 +7,10 @@ import { ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.
 import { requireWritableStores } from '../../http/scope.js';
 import { requireCompanyProducts } from '../products/service.js';
 import { deletePrices, findSupplier, listSuppliers, replaceSupplierStores, upsertPrices } from './queries.js';
-import { listServedStoreIds, requireUnsharedSupplier, restrictToScope } from './scope.js';
+import { listServedStoreIds, requireUnsharedSupplier, restrictSupplierToScope } from './scope.js';
 
 async function readSupplier(client, member, supplierId) {
-  return restrictToScope(await findSupplier(client, supplierId), member);
+  return restrictSupplierToScope(await findSupplier(client, supplierId), member);
 }
 
 async function lockSupplier(client, member, supplierId) {
@@ -48,7 +48,7 @@ async function replacePrices(client, member, supplier, requestedPrices, updatedA
 export async function listScopeSuppliers({ pool }, user, storeIds, page) {
   const findMember = (companyId) => user.memberships.find((membership) => membership.companyId === companyId);
   const suppliers = await listSuppliers(pool, storeIds, page);
-  return suppliers.map((supplier) => restrictToScope(supplier, findMember(supplier.companyId)));
+  return suppliers.map((supplier) => restrictSupplierToScope(supplier, findMember(supplier.companyId)));
 }
 
 export function createSupplier({ pool, clock }, member, body) {

@@ -4,7 +4,7 @@ import { ConflictError, ForbiddenError } from '../../http/errors.js';
 import { insertAuditEvent } from '../audit/queries.js';
 import { findTemplate, findTemplateVersion, insertTemplateVersion, updateOpenRunVersions } from './queries.js';
 
-function auditTemplate(client, member, { id, name }, action, createdAt) {
+function insertTemplateEvent(client, member, { id, name }, action, createdAt) {
   return insertAuditEvent(client, member, {
     subjectType: 'template',
     subjectId: id,
@@ -23,7 +23,7 @@ export function createTemplate({ pool, clock }, member, { id, companyId, ...cont
     const { row, isApplied } = await insertOnce(client, 'templates', { id, companyId });
     if (isApplied) {
       await insertTemplateVersion(client, row, { allowUnscheduled: true, ...content });
-      await auditTemplate(client, member, { id, name: content.name }, 'created', clock.now());
+      await insertTemplateEvent(client, member, { id, name: content.name }, 'created', clock.now());
     }
     return findTemplate(client, member, id);
   });
@@ -39,7 +39,7 @@ export function editTemplate({ pool, clock }, member, templateId, { writeId, bas
     const template = await findTemplate(client, member, templateId);
     requireEditable(template);
     await updateOpenRunVersions(client, template, clock.now());
-    await auditTemplate(client, member, template, 'updated', clock.now());
+    await insertTemplateEvent(client, member, template, 'updated', clock.now());
     return template;
   });
 }
@@ -54,6 +54,6 @@ export function deleteTemplate({ pool, clock }, member, templateId, { baseVersio
     requireEditable(template);
     if (template.isScheduled)
       throw new ConflictError('template_in_use', `Template ${templateId} has an active schedule`);
-    await auditTemplate(client, member, template, 'deleted', deletedAt);
+    await insertTemplateEvent(client, member, template, 'deleted', deletedAt);
   });
 }

@@ -40,7 +40,7 @@ const isInScope = ({ uploader }, storeId) => !uploader || uploader.storeIds.incl
 const createScopeError = () => new ForbiddenError('The invoice belongs to a store that is out of scope');
 
 /** Returns a store with `recipientTaxId`, preferably the origin's own. When none has it, returns the origin's store. */
-async function selectStore(client, origin, recipientTaxId) {
+async function resolveRecipientStore(client, origin, recipientTaxId) {
   if (recipientTaxId === origin.store.taxId) return origin.store;
   const recipientStores = await listStoresByTaxId(client, origin.store.companyId, recipientTaxId);
   if (recipientStores.length === 0) return origin.store;
@@ -114,7 +114,7 @@ export async function saveDocument(dependencies, client, document, origin) {
   if (!isAccessKey(document.accessKey)) throw createFieldError('chNFe');
   const { companyId } = origin.store;
   await lockCompanyDocuments(client, companyId);
-  const store = await selectStore(client, origin, document.recipientTaxId);
+  const store = await resolveRecipientStore(client, origin, document.recipientTaxId);
   const storedInvoice = await lockInvoiceByAccessKey(client, companyId, document.accessKey);
   if (storedInvoice && !isInScope(origin, storedInvoice.storeId)) throw createScopeError();
 

@@ -6,7 +6,7 @@ import { importFeed } from './importFeed.js';
 import { claimDueFeed, insertMissingFeeds } from './queries.js';
 
 // A job claims no further feed after this long, so that a shutdown does not wait for every store.
-const JOB_DURATION_MS = MINUTE_MS;
+const CLAIM_TIMEOUT_MS = MINUTE_MS;
 
 const getNextImportAt = (clock) => addMilliseconds(clock.now(), IMPORT_INTERVAL_MS);
 
@@ -30,7 +30,7 @@ async function importDueFeeds(dependencies) {
   const { pool, clock } = dependencies;
   const startedAt = clock.now();
   await insertMissingFeeds(pool, startedAt);
-  while (clock.now() - startedAt < JOB_DURATION_MS) {
+  while (clock.now() - startedAt < CLAIM_TIMEOUT_MS) {
     const feed = await claimDueFeed(pool, clock.now(), getNextImportAt(clock));
     if (!feed) return;
     await importFeedOrRecordFailure(dependencies, feed);
