@@ -1,13 +1,19 @@
 const HAS_NO_LOCAL_CHANGE = `NOT EXISTS (
   SELECT 1 FROM local_changes c WHERE c.list_key = records.list_key AND c.record_id = records.id)`;
 
-export async function readList(connection, listKey) {
+const NO_LIMIT = -1;
+
+/** Reads the list's first `limit` records. `isPartial` tells that more may be stored. */
+export async function readList(connection, listKey, limit = NO_LIMIT) {
   const [list] = await connection.getAllAsync('SELECT next_cursor, fetched_at FROM lists WHERE key = ?', [listKey]);
-  const rows = await connection.getAllAsync('SELECT data FROM records WHERE list_key = ? ORDER BY sort_index', [
+  const rows = await connection.getAllAsync('SELECT data FROM records WHERE list_key = ? ORDER BY sort_index LIMIT ?', [
     listKey,
+    limit,
   ]);
   return {
-    records: rows.map((row) => JSON.parse(row.data)),
+    // Immer skips a frozen array, and would otherwise visit every field of every record to freeze it.
+    records: Object.freeze(rows.map((row) => JSON.parse(row.data))),
+    isPartial: rows.length === limit,
     nextCursor: list?.next_cursor ?? null,
     fetchedAt: list?.fetched_at ?? null,
   };

@@ -33,7 +33,7 @@ export default function useList(source, { pollIntervalMs = null } = {}) {
     fetchedAt: list.fetchedAt,
     /** False until there is something to show, which can be an empty list. */
     hasData,
-    hasNextPage: list.nextCursor !== null,
+    hasNextPage: list.isPartial || list.nextCursor !== null,
     isLoaded: list.isLoaded,
     isFetching: list.isFetching,
     error: list.error,

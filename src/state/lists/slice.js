@@ -3,6 +3,7 @@ import { getListKey } from './sources';
 
 const UNLOADED_LIST = {
   records: [],
+  isPartial: false,
   nextCursor: null,
   fetchedAt: null,
   // A refresh of a paged list fetches at least this many records, so the user keeps the pages that they scrolled to.

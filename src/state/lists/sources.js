@@ -3,6 +3,7 @@
 //   key         Its cache key; defaults to `path`.
 //   storeId     The store that its data belongs to, if there is one.
 //   isPaged     Fetch one page at a time. Otherwise a refresh fetches every page.
+//   readLimit   Read only this many cached records until the user asks for more. For lists without local writes.
 //   isDocument  The response is one object rather than `{items, nextCursor}`.
 
 const DOCUMENT_ID = 'document';

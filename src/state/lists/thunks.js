@@ -21,9 +21,9 @@ export async function fetchRecords(api, source, startCursor, minRecordCount = 0)
   return { records, nextCursor };
 }
 
-function reloadList(listKey) {
+function reloadList(listKey, limit) {
   return async (dispatch, getState, { database }) => {
-    const list = await database.runTransaction((connection) => readList(connection, listKey));
+    const list = await database.runTransaction((connection) => readList(connection, listKey, limit));
     dispatch(listLoaded({ listKey, list }));
   };
 }
@@ -31,7 +31,7 @@ function reloadList(listKey) {
 /** Reads `source` from SQLite unless it is in state, and returns its records. */
 export function loadList(source) {
   return async (dispatch, getState) => {
-    if (!selectList(getState(), source).isLoaded) await dispatch(reloadList(getListKey(source)));
+    if (!selectList(getState(), source).isLoaded) await dispatch(reloadList(getListKey(source), source.readLimit));
     return selectList(getState(), source).records;
   };
 }
@@ -110,7 +110,8 @@ export function refetchList(source) {
 
 export function loadNextPage(source) {
   return async (dispatch, getState) => {
-    const { nextCursor } = selectList(getState(), source);
-    if (nextCursor) await dispatch(fetchList(source, nextCursor));
+    const { isPartial, nextCursor } = selectList(getState(), source);
+    if (isPartial) await dispatch(reloadList(getListKey(source)));
+    else if (nextCursor) await dispatch(fetchList(source, nextCursor));
   };
 }

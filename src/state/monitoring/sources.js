@@ -38,7 +38,7 @@ export function getRunDetailSource(runId) {
 /** Runs with their answers, newest first. `filter` holds query parameters of `GET /runs`. */
 export function getHistorySource(storeId, filter) {
   const parameters = { from: EARLIEST_DATE, ...filter, include: 'answers', exclude: 'upcoming', limit: PAGE_SIZE };
-  return { ...buildSource('/runs', storeId, parameters), isPaged: true };
+  return { ...buildSource('/runs', storeId, parameters), isPaged: true, readLimit: 2 * PAGE_SIZE };
 }
 
 export function getReadingsSource({ storeId, templateId, taskDefId }, period) {

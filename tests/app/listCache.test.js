@@ -1,0 +1,34 @@
+import { selectRecords } from '../../src/state/lists/slice';
+import { loadList, loadNextPage, refreshList } from '../../src/state/lists/thunks';
+import { createTeam } from '../support/team';
+import { createPhone } from './support/phone';
+import { setUpServer } from './support/server';
+
+const SOURCE = { key: 'limitedStores', path: '/stores', readLimit: 1 };
+
+const server = setUpServer();
+
+/** Caches the two records of SOURCE, restarts in airplane mode, and returns the new session's Redux store. */
+async function restartWithCachedList() {
+  const { owner } = await createTeam(server);
+  const phone = await createPhone(server);
+  await (await phone.signIn(owner)).reduxStore.dispatch(refreshList(SOURCE));
+  await phone.kill();
+  phone.adapters.connectivity.setOnline(false);
+  return (await phone.startRuntime()).sessions.get(owner.user.id).reduxStore;
+}
+
+test('loadList reads at most readLimit cached records', async () => {
+  const { dispatch } = await restartWithCachedList();
+
+  expect(await dispatch(loadList(SOURCE))).toHaveLength(1);
+});
+
+test('loadNextPage reads the remaining cached records without a connection', async () => {
+  const { dispatch, getState } = await restartWithCachedList();
+  await dispatch(loadList(SOURCE));
+
+  await dispatch(loadNextPage(SOURCE));
+
+  expect(selectRecords(getState(), SOURCE)).toHaveLength(2);
+});
