@@ -7,6 +7,7 @@ import useActiveStore from '../../hooks/useActiveStore';
 import useFormatters from '../../hooks/useFormatters';
 import useList from '../../hooks/useList';
 import { getRecentLabelsSource } from '../../state/labels/sources';
+import { buildDateSections } from '../../utils/listSections';
 import LabelCard from './LabelCard';
 
 /** Every label of the store, newest first, under the date of its preparation. */
@@ -18,12 +19,7 @@ export default function RecentLabelList({ now }) {
   const list = useList(getRecentLabelsSource(store.id));
 
   const labels = [...list.records].sort((left, right) => Date.parse(right.preparedAt) - Date.parse(left.preparedAt));
-  const dates = labels.map((label) => getLocalDate(label.preparedAt, store.timezone));
-  const items = labels.flatMap((label, index) =>
-    dates[index] === dates[index - 1]
-      ? label
-      : [{ id: dates[index], sectionTitle: formatLongDate(dates[index]) }, label],
-  );
+  const items = buildDateSections(labels, (label) => getLocalDate(label.preparedAt, store.timezone), formatLongDate);
 
   return (
     <CardList

@@ -9,20 +9,12 @@ import useFormatters from '../../hooks/useFormatters';
 import useList from '../../hooks/useList';
 import { NOTIFICATIONS_SOURCE } from '../../state/notifications/sources';
 import { markNotificationsRead, requestSubject } from '../../state/notifications/thunks';
+import { buildDateSections } from '../../utils/listSections';
 import InboxCard from './InboxCard';
 import PermissionNotice from './PermissionNotice';
 import useInboxGroups from './useInboxGroups';
 
-/** Lists `groups` under a heading per date, in the time zone of each group's store. */
-function addDateHeadings(groups, formatLongDate) {
-  const itemsByDate = new Map();
-  for (const group of groups) {
-    const date = getLocalDate(group.sendAt, group.store.timezone);
-    if (!itemsByDate.has(date)) itemsByDate.set(date, [{ sectionTitle: formatLongDate(date) }]);
-    itemsByDate.get(date).push(group);
-  }
-  return [...itemsByDate.values()].flat();
-}
+const getGroupDate = ({ sendAt, store }) => getLocalDate(sendAt, store.timezone);
 
 export default function InboxScreen({ navigation }) {
   const { t } = useTranslation();
@@ -53,7 +45,7 @@ export default function InboxScreen({ navigation }) {
     >
       <CardList
         list={{ ...serverList, hasData, hasNextPage: false }}
-        items={addDateHeadings(groups ?? [], formatLongDate)}
+        items={buildDateSections(groups ?? [], getGroupDate, formatLongDate)}
         header={<PermissionNotice />}
         renderItem={(group) => (
           <InboxCard group={group} onPress={() => dispatch(requestSubject(getGroupSubject(group)))} />

@@ -14,6 +14,7 @@ import useFormatters from '../../hooks/useFormatters';
 import useList from '../../hooks/useList';
 import useNow from '../../hooks/useNow';
 import { COMPANIES_SOURCE, getDeletedStoresSource } from '../../state/stores/sources';
+import { buildSection } from '../../utils/listSections';
 import RowCard from './RowCard';
 import StoreSummaryCard from './StoreSummaryCard';
 import useStoreList from './useStoreList';
@@ -34,7 +35,7 @@ export default function StoresScreen({ navigation }) {
 
   const isListed = (store) => store.companyId === companyId && matchesSearch(store.name, query);
   const deletedStores = sortByName(deletedList.records.filter(isListed));
-  const deletedItems = deletedStores.length > 0 ? [{ sectionTitle: t('stores.deleted.title') }, ...deletedStores] : [];
+  const deletedItems = buildSection(t('stores.deleted.title'), deletedStores);
 
   function renderStore(store) {
     const { id, name, timezone, deletedAt } = store;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import CardList from '../../../components/CardList';
 import EmptyState from '../../../components/EmptyState';
 import useTodayRuns from '../../../hooks/useTodayRuns';
+import { buildSection } from '../../../utils/listSections';
 import StartRunButton from './StartRunButton';
 import TaskRunCard from './TaskRunCard';
 
@@ -16,7 +17,7 @@ export default function TaskList() {
   const { list, runs, now, unscheduledTemplates } = useTodayRuns();
   const items = Object.entries(STATUSES_BY_GROUP).flatMap(([groupName, statuses]) => {
     const groupRuns = runs.filter((run) => statuses.includes(getRunStatus(run, now)));
-    return groupRuns.length > 0 ? [{ sectionTitle: t(`tasks.groups.${groupName}`) }, ...groupRuns] : [];
+    return buildSection(t(`tasks.groups.${groupName}`), groupRuns);
   });
 
   return (

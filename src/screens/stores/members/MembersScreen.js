@@ -14,6 +14,7 @@ import useList from '../../../hooks/useList';
 import useNow from '../../../hooks/useNow';
 import { getMembersSource } from '../../../state/members/sources';
 import { selectActiveMembership } from '../../../state/scope/selectors';
+import { buildSection } from '../../../utils/listSections';
 import StoreFilterChip from '../../checklists/monitoring/StoreFilterChip';
 import useCompanyStores from '../../checklists/monitoring/useCompanyStores';
 import MemberActionsSheet from './MemberActionsSheet';
@@ -40,7 +41,7 @@ export default function MembersScreen({ navigation }) {
     .filter((member) => matchesSearch(`${member.name} ${member.email}`, query));
   const items = SECTIONS.flatMap((section) => {
     const sectionMembers = members.filter((member) => getSection(member) === section);
-    return sectionMembers.length > 0 ? [{ sectionTitle: t(`members.sections.${section}`) }, ...sectionMembers] : [];
+    return buildSection(t(`members.sections.${section}`), sectionMembers);
   });
 
   return (

@@ -5,6 +5,7 @@ import CardList from '../../../../components/CardList';
 import SectionTitle from '../../../../components/SectionTitle';
 import useList from '../../../../hooks/useList';
 import { getAlertsSource, getCurrentRunsSource, LIVE_POLLING } from '../../../../state/monitoring/sources';
+import { buildSection } from '../../../../utils/listSections';
 import AlertCard from '../alerts/AlertCard';
 import CurrentRunCard from './CurrentRunCard';
 import StoreProgressCard from './StoreProgressCard';
@@ -27,7 +28,7 @@ export default function StoreOverview({ storeId, dashboard }) {
   const refreshAll = () => Promise.all([dashboard, runs, alerts].map((list) => list.refresh()));
   const items = RUN_SECTIONS.flatMap(({ titleKey, statuses }) => {
     const sectionRuns = runs.records.filter((run) => statuses.includes(run.status)).reverse();
-    return sectionRuns.length > 0 ? [{ sectionTitle: t(titleKey) }, ...sectionRuns] : [];
+    return buildSection(t(titleKey), sectionRuns);
   });
 
   const header = (
