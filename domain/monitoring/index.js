@@ -1,6 +1,5 @@
 export * from './periods.js';
 export * from './ranking.js';
-export * from './readingAxis.js';
 export * from './reportPhotos.js';
 export * from './runEntries.js';
 export * from './schemas.js';

@@ -1,6 +1,6 @@
+import { computeChartScale } from '@prumo/domain/charts';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createEntry } from '../../dev/demo/finance';
-import computeChartScale from '../../src/screens/finance/reports/computeChartScale';
 import { createTeam } from '../support/team';
 import { setUpServer } from './support/server';
 import { launchSignedInApp, pressControl } from './support/ui';

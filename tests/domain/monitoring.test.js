@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { computeAxisTicks } from '@prumo/domain/charts';
 import {
-  computeAxisTicks,
   computePercent,
   getRecentPeriod,
   listRunEntries,

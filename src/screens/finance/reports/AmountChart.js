@@ -1,3 +1,4 @@
+import { computeChartScale } from '@prumo/domain/charts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +8,6 @@ import Fill from '../../../components/Fill';
 import Row from '../../../components/Row';
 import useFormatters from '../../../hooks/useFormatters';
 import { useTheme } from '../../../theme';
-import computeChartScale from './computeChartScale';
 
 const PLOT_HEIGHT = 160;
 const AXIS_LABEL_WIDTH = 56;

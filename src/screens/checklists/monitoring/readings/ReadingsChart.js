@@ -1,4 +1,4 @@
-import { computeAxisTicks } from '@prumo/domain/monitoring';
+import { computeAxisTicks } from '@prumo/domain/charts';
 import { getLocalDate } from '@prumo/domain/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
