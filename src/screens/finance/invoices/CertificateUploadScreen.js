@@ -13,7 +13,7 @@ import useActiveStore from '../../../hooks/useActiveStore';
 import useAdapters from '../../../hooks/useAdapters';
 import useAsyncAction from '../../../hooks/useAsyncAction';
 import useFeedback from '../../../hooks/useFeedback';
-import useFormatters from '../../../hooks/useFormatters';
+import useFieldErrors from '../../../hooks/useFieldErrors';
 import useSchemaForm from '../../../hooks/useSchemaForm';
 import { uploadCertificate } from '../../../state/invoices/thunks';
 
@@ -32,7 +32,6 @@ export default function CertificateUploadScreen() {
   const navigation = useNavigation();
   const { documentPicker } = useAdapters();
   const { showToast } = useFeedback();
-  const { formatError } = useFormatters();
   const { companyId, companyName } = useActiveStore();
   const form = useSchemaForm(formSchema, { fileName: null, password: '' });
   // The form clones its values, so the native file handle stays outside it.
@@ -46,17 +45,11 @@ export default function CertificateUploadScreen() {
     form.setValue('fileName', pickedFile.name, { shouldDirty: true, shouldValidate: true });
   });
 
-  async function submitCertificate({ password }) {
-    try {
-      await dispatch(uploadCertificate(companyId, file, password));
-      showToast(t('certificates.saved'));
-      navigation.goBack();
-    } catch (error) {
-      const fieldName = FIELD_NAMES_BY_ERROR_CODE[error.code];
-      if (!fieldName) throw error;
-      form.setError(fieldName, { message: formatError(error) });
-    }
-  }
+  const submitCertificate = useFieldErrors(form, FIELD_NAMES_BY_ERROR_CODE, async ({ password }) => {
+    await dispatch(uploadCertificate(companyId, file, password));
+    showToast(t('certificates.saved'));
+    navigation.goBack();
+  });
 
   return (
     <FormScreen
