@@ -2,7 +2,7 @@ import { userInfo } from 'node:os';
 import pg from 'pg';
 
 /** Returns the URL of `databaseName` on the PostgreSQL server that DATABASE_URL names. */
-export function getDatabaseUrl(databaseName) {
+function getDatabaseUrl(databaseName) {
   const url = new URL(getServerUrl());
   url.pathname = databaseName;
   return url.href;

@@ -5,7 +5,7 @@ export const MAX_REPORT_PHOTO_COUNT = 200;
  * Returns the photo keys that a report embeds: those of alerts, then of flagged answers, then the newest.
  * `rows` are `{photoKey, hasAlert, isFlagged}`, oldest first.
  */
-export function selectReportPhotoKeys(rows, maxCount = MAX_REPORT_PHOTO_COUNT) {
+export function listReportPhotoKeys(rows, maxCount = MAX_REPORT_PHOTO_COUNT) {
   const photoRows = rows
     .filter((row) => row.photoKey)
     .reverse()

@@ -1,5 +1,5 @@
 // Append only: a phone at user_version N has applied the first N entries.
-export const MIGRATIONS = [
+const MIGRATIONS = [
   `
   CREATE TABLE lists (
     key TEXT PRIMARY KEY,

@@ -6,6 +6,7 @@ import planningRoutes from '../screens/checklists/planning/routes';
 import runRoutes from '../screens/checklists/run/routes';
 import invoiceRoutes from '../screens/finance/invoices/routes';
 import financeRoutes from '../screens/finance/routes';
+import homeRoutes from '../screens/home/routes';
 import inventoryRoutes from '../screens/inventory/routes';
 import labelRoutes from '../screens/labels/routes';
 import notificationRoutes from '../screens/notifications/routes';
@@ -13,6 +14,7 @@ import settingsRoutes from '../screens/settings/routes';
 import storeRoutes from '../screens/stores/routes';
 
 const FEATURE_ROUTES = [
+  ...homeRoutes,
   ...runRoutes,
   ...planningRoutes,
   ...monitoringRoutes,

@@ -6,7 +6,7 @@ import {
   getRecentPeriod,
   listRunEntries,
   periodSchema,
-  selectReportPhotoKeys,
+  listReportPhotoKeys,
 } from '@prumo/domain/monitoring';
 
 const buildAnswer = (id, taskDefId) => ({ id, taskDefId, task: { id: taskDefId } });
@@ -56,7 +56,7 @@ test("listRunEntries keeps an answer whose task is not in the run's template ver
   assert.deepEqual(listEntryNames({ tasks: [{ id: 'fridge' }], answers }), ['counted a2', 'counted a1']);
 });
 
-test('selectReportPhotoKeys prefers alerts, then flagged answers, then the newest', () => {
+test('listReportPhotoKeys prefers alerts, then flagged answers, then the newest', () => {
   const rows = [
     { photoKey: 'alert', hasAlert: true, isFlagged: false },
     { photoKey: 'flagged', hasAlert: false, isFlagged: true },
@@ -65,5 +65,5 @@ test('selectReportPhotoKeys prefers alerts, then flagged answers, then the newes
     { photoKey: null, hasAlert: true, isFlagged: false },
   ];
 
-  assert.deepEqual(selectReportPhotoKeys(rows, 3), ['alert', 'flagged', 'newer']);
+  assert.deepEqual(listReportPhotoKeys(rows, 3), ['alert', 'flagged', 'newer']);
 });

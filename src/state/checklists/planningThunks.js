@@ -8,7 +8,7 @@ export function selectQueuedScheduleIds(state) {
     .map((item) => item.recordId);
 }
 
-function describeTemplateWrite({ companyId, name }) {
+function buildTemplateWriteOptions({ companyId, name }) {
   return {
     collectionPath: '/templates',
     source: getTemplatesSource(companyId),
@@ -16,7 +16,7 @@ function describeTemplateWrite({ companyId, name }) {
   };
 }
 
-function describeScheduleWrite(storeId, templateName) {
+function buildScheduleWriteOptions(storeId, templateName) {
   return {
     collectionPath: '/schedules',
     source: getSchedulesSource(storeId),
@@ -26,7 +26,7 @@ function describeScheduleWrite(storeId, templateName) {
 
 export function saveTemplate(previousTemplate, fields) {
   return saveRecord({
-    ...describeTemplateWrite(fields),
+    ...buildTemplateWriteOptions(fields),
     previousRecord: previousTemplate,
     fields,
     localFields: { isEditable: true },
@@ -38,7 +38,7 @@ export function deleteTemplate(template) {
   return (dispatch, getState) =>
     dispatch(
       deleteRecord({
-        ...describeTemplateWrite(template),
+        ...buildTemplateWriteOptions(template),
         record: template,
         dependsOn: selectQueuedScheduleIds(getState()),
       }),
@@ -47,7 +47,7 @@ export function deleteTemplate(template) {
 
 export function saveSchedule(previousSchedule, fields, templateName) {
   return saveRecord({
-    ...describeScheduleWrite(fields.storeId, templateName),
+    ...buildScheduleWriteOptions(fields.storeId, templateName),
     previousRecord: previousSchedule,
     fields,
     dependsOn: [fields.templateId],
@@ -55,5 +55,5 @@ export function saveSchedule(previousSchedule, fields, templateName) {
 }
 
 export function deleteSchedule(schedule, templateName) {
-  return deleteRecord({ ...describeScheduleWrite(schedule.storeId, templateName), record: schedule });
+  return deleteRecord({ ...buildScheduleWriteOptions(schedule.storeId, templateName), record: schedule });
 }

@@ -1,6 +1,6 @@
 // Unlike the other thunks of this directory, these are dispatched to a session's Redux store.
 import { enqueueWrites } from '../queue/thunks';
-import { refreshScope } from '../scope/thunks';
+import { sendScopeWrite } from '../scope/thunks';
 
 /** Queues `locale` as the language of the user's e-mails. `languageName` names the item while it is unsent. */
 export function saveLocale(locale, languageName) {
@@ -21,8 +21,5 @@ export function changePassword(passwords) {
 }
 
 export function deleteCompany(companyId, password) {
-  return async (dispatch, getState, { api }) => {
-    await api.delete(`/companies/${companyId}`, { password });
-    await dispatch(refreshScope());
-  };
+  return sendScopeWrite('DELETE', `/companies/${companyId}`, { password });
 }

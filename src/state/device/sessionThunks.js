@@ -23,7 +23,7 @@ function removeAccount(userId) {
 }
 
 /** Ends the account's session on this phone, or joins the close in progress. Its unsent items stay. */
-export function closeSession(userId) {
+function closeSession(userId) {
   return (dispatch, getState, { pendingCloses }) => {
     if (!pendingCloses.has(userId)) {
       const closePromise = dispatch(removeAccount(userId)).finally(() => pendingCloses.delete(userId));

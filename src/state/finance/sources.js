@@ -1,6 +1,7 @@
 import { ENTRY_KINDS } from '@prumo/domain/finance';
 import { addDays, getLocalDate } from '@prumo/domain/time';
 import buildPath from '../../utils/buildPath';
+import getScopeParameters from '../scope/getScopeParameters';
 
 export const ENTRIES_PATH = '/finance/entries';
 
@@ -42,11 +43,6 @@ export function listEntrySources(store, now) {
 /** The categories that the store uses, most used first, as `{id, kind, name}`. `id` is `<kind>:<category key>`. */
 export function getCategoriesSource(storeId) {
   return { path: buildPath('/finance/categories', { store: storeId }), storeId };
-}
-
-/** Returns the query parameters for `storeId`, or for the company's stores in scope when it is null. */
-export function getScopeParameters({ storeId, companyId }) {
-  return storeId ? { store: storeId } : { company: companyId };
 }
 
 function getReportSource(pathname, filter) {

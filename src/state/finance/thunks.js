@@ -3,7 +3,8 @@ import buildPath from '../../utils/buildPath';
 import { putRecord, removeRecord } from '../lists/sources';
 import { fetchRecords, loadList } from '../lists/thunks';
 import { deleteRecord, saveRecord } from '../queue/recordWrites';
-import { ENTRIES_PATH, getCategoriesSource, getEntriesSource, getScopeParameters, listEntrySources } from './sources';
+import getScopeParameters from '../scope/getScopeParameters';
+import { ENTRIES_PATH, getCategoriesSource, getEntriesSource, listEntrySources } from './sources';
 
 function getSourceOfEntry({ storeId, kind, paidAt }) {
   return getEntriesSource(storeId, { kind, isPaid: Boolean(paidAt) });

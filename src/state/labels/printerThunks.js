@@ -7,7 +7,7 @@ import { selectUser } from '../scope/selectors';
 import sendPrintJob from './sendPrintJob';
 import { getPreferredPrinterSource, getPrintersSource } from './sources';
 
-function describeWrite(storeId, name) {
+function buildWriteOptions(storeId, name) {
   return {
     collectionPath: '/printers',
     source: getPrintersSource(storeId),
@@ -18,7 +18,7 @@ function describeWrite(storeId, name) {
 /** Creates a printer, or edits `previousPrinter`. */
 export function savePrinter(storeId, fields, previousPrinter) {
   return async (dispatch) => {
-    const write = describeWrite(storeId, fields.name);
+    const write = buildWriteOptions(storeId, fields.name);
     const printers = await dispatch(loadList(write.source));
     const replacedDefaults = printers.filter(
       (printer) => fields.isDefault && printer.isDefault && printer.id !== previousPrinter?.id,
@@ -37,7 +37,7 @@ export function savePrinter(storeId, fields, previousPrinter) {
 }
 
 export function deletePrinter(printer) {
-  return deleteRecord({ ...describeWrite(printer.storeId, printer.name), record: printer });
+  return deleteRecord({ ...buildWriteOptions(printer.storeId, printer.name), record: printer });
 }
 
 /** Makes this phone print on `printer`. Choosing the default one follows the store's default again. */

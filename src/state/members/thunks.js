@@ -1,6 +1,6 @@
 import { listsInvalidated } from '../lists/slice';
 import { refetchList } from '../lists/thunks';
-import { sendScopeWrite } from '../stores/thunks';
+import { sendScopeWrite } from '../scope/thunks';
 import { getMembersSource } from './sources';
 
 function sendMemberWrite(companyId, method, path, body) {

@@ -1,7 +1,7 @@
 // `localization` is `{t, formatters}`, with the formatters of `useEvidenceFormatters`.
 // `onProgress({stage, doneCount, totalCount})` reports the stages records, photos and file.
 // Once `signal` is aborted, no further request is made and nothing is shared.
-import { countPeriodDays, MAX_THUMBNAILS_PER_REQUEST, selectReportPhotoKeys } from '@prumo/domain/monitoring';
+import { countPeriodDays, MAX_THUMBNAILS_PER_REQUEST, listReportPhotoKeys } from '@prumo/domain/monitoring';
 import buildInspectionCsv from '../../exporters/inspection/buildInspectionCsv';
 import buildInspectionHtml from '../../exporters/inspection/buildInspectionHtml';
 import describeRun from '../../exporters/inspection/describeRun';
@@ -30,7 +30,7 @@ async function fetchDescribedRuns(api, { store, period }, { localization, onProg
 }
 
 async function fetchThumbnails(api, { store, runs }, { onProgress, signal }) {
-  const photoKeys = selectReportPhotoKeys(runs.flatMap((run) => run.rows));
+  const photoKeys = listReportPhotoKeys(runs.flatMap((run) => run.rows));
   const thumbnails = new Map();
   for (let index = 0; index < photoKeys.length && !signal.aborted; index += MAX_THUMBNAILS_PER_REQUEST) {
     onProgress({ stage: 'photos', doneCount: index, totalCount: photoKeys.length });

@@ -48,3 +48,12 @@ export function refreshScope() {
     if (onlyStore && !secondStore) await dispatch(setActiveStore(onlyStore.id));
   };
 }
+
+/** Sends a write that needs a connection and can change the user's scope, and returns its response. */
+export function sendScopeWrite(method, path, body) {
+  return async (dispatch, getState, { api }) => {
+    const response = await api.sendJson(method, path, body);
+    await dispatch(refreshScope());
+    return response;
+  };
+}

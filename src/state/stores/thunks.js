@@ -1,16 +1,7 @@
 import { saveRecord } from '../queue/recordWrites';
 import { STORES_SOURCE } from '../scope/selectors';
-import { refreshScope } from '../scope/thunks';
+import { sendScopeWrite } from '../scope/thunks';
 import { COMPANIES_SOURCE } from './sources';
-
-/** Sends a write that needs a connection and can change the user's scope, and returns its response. */
-export function sendScopeWrite(method, path, body) {
-  return async (dispatch, getState, { api }) => {
-    const response = await api.sendJson(method, path, body);
-    await dispatch(refreshScope());
-    return response;
-  };
-}
 
 export const createCompany = (fields) => sendScopeWrite('POST', '/companies', fields);
 export const createStore = (fields) => sendScopeWrite('POST', '/stores', fields);

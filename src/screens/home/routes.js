@@ -1,0 +1,3 @@
+import UnsentItemsScreen from './UnsentItemsScreen';
+
+export default [{ name: 'UnsentItems', component: UnsentItemsScreen }];
