@@ -37,7 +37,6 @@ export function createMediaStorage(mediaDirectory) {
   }
 
   return {
-    getFilePath,
     saveFile,
     readFile: (key) => readFile(getFilePath(key)),
     deleteFile: (key) => rm(getFilePath(key), { force: true }),

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
+import path from 'node:path';
 import { test } from 'node:test';
 import { DEMO_PASSWORD, signUpUser } from '../../dev/demo/accounts.js';
 import { createInvite } from '../support/members.js';
@@ -10,7 +11,7 @@ const server = await setUpTestServer();
 
 const sendDeletion = (person, company, password = DEMO_PASSWORD) =>
   person.send('DELETE', `/companies/${company.id}`, { password });
-const hasMedia = (company) => existsSync(server.mediaStorage.getFilePath(company.id));
+const hasMedia = (company) => existsSync(path.join(server.mediaDirectory, company.id));
 
 async function createTeamWithMedia() {
   const team = await createTeam(server);

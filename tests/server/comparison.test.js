@@ -9,8 +9,7 @@ const server = await setUpTestServer();
 /** March 2 is on time with an alert, 3 on time, 4 late with an alert, 5 to 8 missed, and 9 is not due yet. */
 async function setUpEightDays(scheduleFields) {
   const checklist = await createScheduledChecklist(server, scheduleFields);
-  server.clock.setTime('2026-03-09T09:00:00-03:00');
-  await server.runJobs();
+  await server.runJobsAt('2026-03-09T09:00:00-03:00');
   await finishRunAt(checklist, '2026-03-02T09:00', { value: 9 });
   await finishRunAt(checklist, '2026-03-03T10:00', { value: 4 });
   await finishRunAt(checklist, '2026-03-04T10:01', { value: 9 });

@@ -6,7 +6,6 @@ import http from 'node:http';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
 import { getLocalDate } from '@prumo/domain/time';
-import sharp from 'sharp';
 import { DEMO_PASSWORD } from '../../dev/demo/accounts.js';
 import {
   buildAnswer,
@@ -16,15 +15,12 @@ import {
   PHOTO_TASK,
   uploadPhoto,
 } from '../../dev/demo/checklists.js';
-import { drawKitchenPicture } from '../../dev/fakes/kitchenPicture.js';
 import { createApiClient } from '../../dev/server/apiClient.js';
 import { queryServer } from '../../dev/server/databases.js';
+import { JPEG } from '../support/photos.js';
 import { createDeployment, waitUntil } from '../support/productionServer.js';
 import { createTeam } from '../support/team.js';
 
-const JPEG = await sharp(Buffer.from(drawKitchenPicture(1)))
-  .jpeg()
-  .toBuffer();
 const CLIENT_COUNT = 6;
 const RUNS_PER_CLIENT = 10;
 

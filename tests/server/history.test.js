@@ -2,22 +2,18 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
 import { NUMBER_TASK, uploadPhoto } from '../../dev/demo/checklists.js';
-import { drawKitchenPicture } from '../../dev/fakes/kitchenPicture.js';
 import { createScheduledChecklist } from '../support/checklists.js';
+import { JPEG } from '../support/photos.js';
 import { finishRunAt } from '../support/runHistory.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { createTeam } from '../support/team.js';
 
 const server = await setUpTestServer();
-const photoBytes = await sharp(Buffer.from(drawKitchenPicture(1)))
-  .jpeg()
-  .toBuffer();
 
 async function setUpHistory() {
   const checklist = await createScheduledChecklist(server, { tasks: [{ ...NUMBER_TASK, allowSkip: true }] });
   const { manager, store, template } = checklist;
-  server.clock.setTime('2026-03-06T09:00:00-03:00');
-  await server.runJobs();
+  await server.runJobsAt('2026-03-06T09:00:00-03:00');
   await finishRunAt(checklist, '2026-03-02T09:00', { value: -1.5 });
   await finishRunAt(checklist, '2026-03-03T11:00', { value: 4, lat: -23.55, lng: -46.63, isMocked: true });
   await finishRunAt({ ...checklist, staff: manager }, '2026-03-04T09:00', { isSkipped: true, note: 'Desligada' });
@@ -88,7 +84,7 @@ test('GET /readings returns 400 for an impossible date', async () => {
 
 test('GET /thumbnails returns a JPEG data URI of 240 px', async () => {
   const { manager, store } = await createTeam(server);
-  const photoKey = await uploadPhoto(manager, store, photoBytes);
+  const photoKey = await uploadPhoto(manager, store, JPEG);
 
   const { items } = await manager.get(`/thumbnails?store=${store.id}&photoKeys=${photoKey}`);
 
@@ -98,7 +94,7 @@ test('GET /thumbnails returns a JPEG data URI of 240 px', async () => {
 
 test("GET /thumbnails returns 403 for another store's photo", async () => {
   const { owner, manager, store, otherStore } = await createTeam(server);
-  const photoKey = await uploadPhoto(owner, otherStore, photoBytes);
+  const photoKey = await uploadPhoto(owner, otherStore, JPEG);
 
   assert.equal((await manager.send('GET', `/thumbnails?store=${store.id}&photoKeys=${photoKey}`)).status, 403);
 });

@@ -3,17 +3,12 @@ import { test } from 'node:test';
 import sharp from 'sharp';
 import { addMember } from '../../dev/demo/accounts.js';
 import { buildAnswer, PHOTO_TASK, uploadPhoto } from '../../dev/demo/checklists.js';
-import { drawKitchenPicture } from '../../dev/fakes/kitchenPicture.js';
 import { createScheduledChecklist } from '../support/checklists.js';
+import { JPEG, renderPicture } from '../support/photos.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { TEST_START_TIME } from '../support/team.js';
 
 const server = await setUpTestServer();
-const renderPicture = (seed, format) =>
-  sharp(Buffer.from(drawKitchenPicture(seed)))
-    .toFormat(format)
-    .toBuffer();
-const JPEG = await renderPicture(1, 'jpeg');
 
 async function setUpPhotoRun() {
   const checklist = await createScheduledChecklist(server, { tasks: [PHOTO_TASK, PHOTO_TASK] });
@@ -92,8 +87,7 @@ test('after 30 days only unreferenced photos are removed', async () => {
   await answerTask(0, photoKey);
   const unreferencedKey = await uploadPhoto(staff, store, JPEG);
 
-  server.clock.setTime('2026-04-02T10:00:00Z');
-  await server.runJobs();
+  await server.runJobsAt('2026-04-02T10:00:00Z');
 
   assert.equal((await staff.send('GET', `/media/${photoKey}`)).status, 200);
   assert.equal((await staff.send('GET', `/media/${unreferencedKey}`)).status, 404);

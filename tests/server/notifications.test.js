@@ -14,11 +14,6 @@ const server = await setUpTestServer();
 const listNotifications = async (person) => (await person.get('/notifications')).items;
 const listTypes = async (person) => (await listNotifications(person)).map((notification) => notification.type);
 
-function runJobsAt(instant) {
-  server.clock.setTime(instant);
-  return server.runJobs();
-}
-
 function sendReading({ staff, runId, buildFirstAnswer }, value) {
   return staff.post(`/runs/${runId}/answers`, { answers: [buildFirstAnswer({ value })] });
 }
@@ -28,7 +23,7 @@ test('a late run notifies its assignee and the manager, and no one else', async 
   const otherStaff = await addMember(owner, 'staff', [store]);
   const otherManager = await addMember(owner, 'manager', [otherStore]);
 
-  await runJobsAt(LATE_TIME);
+  await server.runJobsAt(LATE_TIME);
 
   const types = await Promise.all([staff, manager, owner, otherStaff, otherManager].map(listTypes));
   assert.deepEqual(types, [['task_late'], ['task_late'], [], [], []]);
@@ -38,7 +33,7 @@ test("a late run of a role notifies that role in the run's store only", async ()
   const { owner, staff, otherStore } = await createScheduledChecklist(server, { assigneeRole: 'staff' });
   const otherStaff = await addMember(owner, 'staff', [otherStore]);
 
-  await runJobsAt(LATE_TIME);
+  await server.runJobsAt(LATE_TIME);
 
   assert.deepEqual(await Promise.all([staff, otherStaff].map(listTypes)), [['task_late'], []]);
 });
@@ -47,7 +42,7 @@ test('a late run notifies the owner of a store without a manager', async () => {
   const { owner, template, otherStore } = await createScheduledChecklist(server);
   await createSchedule(owner, template, otherStore);
 
-  await runJobsAt('2026-03-02T10:01:00-04:00');
+  await server.runJobsAt('2026-03-02T10:01:00-04:00');
 
   const fields = (await listNotifications(owner)).map(({ storeId, sendAt }) => [storeId, sendAt]);
   assert.deepEqual(fields, [[otherStore.id, '2026-03-02T14:00:00.000Z']]);
@@ -56,7 +51,7 @@ test('a late run notifies the owner of a store without a manager', async () => {
 test('a run creates no task_late before its due time', async () => {
   const { staff } = await createScheduledChecklist(server);
 
-  await runJobsAt('2026-03-02T09:59:00-03:00');
+  await server.runJobsAt('2026-03-02T09:59:00-03:00');
 
   assert.deepEqual(await listTypes(staff), []);
 });
@@ -74,7 +69,7 @@ test('concurrent job runs create each notification once', async () => {
 test('finishing a late run cancels its task_late', async () => {
   const checklist = await createScheduledChecklist(server);
   await sendReading(checklist, 4);
-  await runJobsAt(LATE_TIME);
+  await server.runJobsAt(LATE_TIME);
 
   await finishRun(checklist.staff, checklist.runId, LATE_TIME);
 
@@ -95,7 +90,7 @@ test("GET /notifications omits a manager's notifications after a demotion", asyn
   const checklist = await createScheduledChecklist(server);
   const { owner, manager, store } = checklist;
   await sendReading(checklist, 9);
-  await runJobsAt(LATE_TIME);
+  await server.runJobsAt(LATE_TIME);
   assert.deepEqual(await listTypes(manager), ['task_late', 'out_of_range']);
 
   await setAccess(owner, manager.member, 'staff', [store]);
@@ -116,7 +111,7 @@ test('GET /notifications pages from the newest', async () => {
 
 test("POST /notifications/read ignores another user's notification", async () => {
   const { manager, staff } = await createScheduledChecklist(server);
-  await runJobsAt(LATE_TIME);
+  await server.runJobsAt(LATE_TIME);
   const listBoth = async () => [...(await listNotifications(staff)), ...(await listNotifications(manager))];
 
   await staff.post('/notifications/read', { ids: (await listBoth()).map(({ id }) => id) });
@@ -137,7 +132,7 @@ test('a notification is deleted after 30 days', async () => {
   const checklist = await createScheduledChecklist(server, { weekdays: [1] });
   await sendReading(checklist, 9);
 
-  await runJobsAt('2026-04-02T07:00:00-03:00');
+  await server.runJobsAt('2026-04-02T07:00:00-03:00');
 
   const { rowCount } = await server.pool.query('SELECT FROM notifications WHERE store_id = $1', [checklist.store.id]);
   assert.equal(rowCount, 0);

@@ -12,11 +12,6 @@ async function listRuns(person, store, query = '') {
   return items.map((run) => `${run.date} ${run.status}`);
 }
 
-async function runJobsAt(instant) {
-  server.clock.setTime(instant);
-  await server.runJobs();
-}
-
 test("saving a schedule creates today's run when its due time is ahead", async () => {
   const { staff, store } = await createScheduledChecklist(server);
 
@@ -35,7 +30,7 @@ test("runs are created at 00:00 in each store's own time zone", async () => {
   const { owner, store, otherStore, template } = await createScheduledChecklist(server);
   await createSchedule(owner, template, otherStore);
 
-  await runJobsAt('2026-03-03T00:30:00-03:00');
+  await server.runJobsAt('2026-03-03T00:30:00-03:00');
 
   assert.deepEqual(await listRuns(owner, store), ['2026-03-03 pending']);
   assert.deepEqual(await listRuns(owner, otherStore), ['2026-03-02 late']);
@@ -44,7 +39,7 @@ test("runs are created at 00:00 in each store's own time zone", async () => {
 test('the job catches up on the scheduled weekdays after downtime', async () => {
   const { manager, store } = await createScheduledChecklist(server, { weekdays: [1, 3, 4] });
 
-  await runJobsAt('2026-03-05T07:00:00-03:00');
+  await server.runJobsAt('2026-03-05T07:00:00-03:00');
 
   assert.deepEqual(await listRuns(manager, store, '&from=2026-03-01'), [
     '2026-03-05 pending',
@@ -65,7 +60,7 @@ for (const [instant, expectedRuns] of [
       dueTime: '02:00',
     });
 
-    await runJobsAt(instant);
+    await server.runJobsAt(instant);
 
     assert.deepEqual(await listRuns(staff, store), expectedRuns);
   });

@@ -16,8 +16,7 @@ async function listRunDates(person, store) {
 }
 
 async function advanceToDate(date) {
-  server.clock.setTime(`${date}T10:00:00Z`);
-  await server.runJobs();
+  await server.runJobsAt(`${date}T10:00:00Z`);
 }
 
 test('an owner edits the company', async () => {

@@ -35,6 +35,10 @@ export async function startTestServer(overrides = {}) {
     fakePrinter,
     anonymous: createApiClient(apiUrl),
     runJobs: () => runAllJobs(dependencies),
+    runJobsAt(instant) {
+      dependencies.clock.setTime(instant);
+      return runAllJobs(dependencies);
+    },
     async stop() {
       httpServer.close();
       httpServer.closeAllConnections();

@@ -1,20 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { deriveRunId } from '@prumo/domain/checklists';
-import sharp from 'sharp';
 import { addMember, createStore } from '../../../dev/demo/accounts.js';
 import { buildAnswer, createSchedule, createTemplate, NUMBER_TASK, uploadPhoto } from '../../../dev/demo/checklists.js';
 import { createEntry } from '../../../dev/demo/finance.js';
 import { createProduct, createSupplier, fetchLatestShoppingList, submitCount } from '../../../dev/demo/inventory.js';
 import { uploadInvoice } from '../../../dev/demo/invoices.js';
 import { createLabel, createLabelOutcome, createPrinter } from '../../../dev/demo/labels.js';
-import { drawKitchenPicture } from '../../../dev/fakes/kitchenPicture.js';
 import { THREE_INSTALLMENTS } from '../invoiceTeam.js';
 import { createInvite } from '../members.js';
+import { JPEG } from '../photos.js';
 import { TEST_START_TIME } from '../team.js';
-
-export const JPEG = await sharp(Buffer.from(drawKitchenPicture(1)))
-  .jpeg()
-  .toBuffer();
 
 async function createChecklistRecords({ store, manager, staff }) {
   const template = await createTemplate(manager, store.companyId, { tasks: [NUMBER_TASK], allowUnscheduled: true });

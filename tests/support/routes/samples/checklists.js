@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { NUMBER_TASK } from '../../../../dev/demo/checklists.js';
+import { JPEG } from '../../photos.js';
 import { TEST_START_TIME } from '../../team.js';
 import { FIRST_PAGE } from '../requests.js';
-import { JPEG } from '../storeRecords.js';
 
 const TODAY = '2026-03-02';
 const PERIOD = { from: '2026-03-01', to: TODAY };

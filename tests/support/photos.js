@@ -1,0 +1,10 @@
+import sharp from 'sharp';
+import { drawKitchenPicture } from '../../dev/fakes/kitchenPicture.js';
+
+/** Returns the bytes of a picture in `format`. Each `seed` gives different bytes. */
+export function renderPicture(seed, format) {
+  const picture = sharp(Buffer.from(drawKitchenPicture(seed)));
+  return picture.toFormat(format).toBuffer();
+}
+
+export const JPEG = await renderPicture(1, 'jpeg');
