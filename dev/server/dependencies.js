@@ -34,5 +34,7 @@ export async function runAllJobs(dependencies) {
   for (const job of jobDefinitions.filter((definition) => definition.cron)) {
     await job.run(dependencies, {});
   }
-  await runOnce({ ...createWorkerOptions(dependencies), taskList: createTaskList(dependencies) });
+  // Unless results are batched, runOnce can return before the row of its last job is deleted.
+  const preset = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
+  await runOnce({ ...createWorkerOptions(dependencies), preset, taskList: createTaskList(dependencies) });
 }
