@@ -3,7 +3,17 @@ import { createInstance } from 'i18next';
 import englishBundles from './en';
 import portugueseBundles from './pt-BR';
 
-const BUNDLES_BY_LOCALE = { 'pt-BR': portugueseBundles, en: englishBundles };
+/** Gives each `_other` key a default `_zero` form: the plural rule of Portuguese would select "0 item". */
+function addZeroForms(bundle) {
+  const entries = Object.entries(bundle).flatMap(([key, value]) => {
+    if (typeof value !== 'string') return [[key, addZeroForms(value)]];
+    const zeroKey = key.replace(/_other$/, '_zero');
+    return zeroKey in bundle ? [] : [[zeroKey, value]];
+  });
+  return { ...bundle, ...Object.fromEntries(entries) };
+}
+
+const BUNDLES_BY_LOCALE = { 'pt-BR': portugueseBundles.map(addZeroForms), en: englishBundles };
 const LOCALES_BY_LANGUAGE = { pt: 'pt-BR', en: 'en' };
 
 /** Returns `preference`, or for `'system'` the first supported language in `languageTags`, or Portuguese. */
