@@ -34,12 +34,15 @@ export default function CardList({
 }) {
   const { t } = useTranslation();
   const isTablet = useWindowDimensions().width >= SIZES.tabletWidth;
+  const columnCount = isTablet && !isSingleColumn ? 2 : 1;
   const [handleRefresh, isRefreshing] = useAsyncAction(list.refresh);
 
   return (
     <FlashList
+      // FlashList keeps the row heights of the old grid when a rotation changes numColumns.
+      key={columnCount}
       data={list.hasData ? items : []}
-      numColumns={isTablet && !isSingleColumn ? 2 : 1}
+      numColumns={columnCount}
       keyExtractor={getItemKey}
       getItemType={getItemType}
       overrideItemLayout={spanSectionTitles}

@@ -12,7 +12,7 @@ import ScreenFrame from './ScreenFrame';
  * A stack screen. `children` is usually a ScrollContent or a CardList. A store-bound screen names the store in
  * `subtitle`. `headerActions` is a list of `{icon, label, onPress}`; `mainAction` and `secondaryAction` are Buttons.
  */
-export default function Screen({ title, subtitle, headerActions = [], ...frameProps }) {
+export default function Screen({ title, subtitle, headerLineCount = 2, headerActions = [], ...frameProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const route = useRoute();
@@ -24,11 +24,17 @@ export default function Screen({ title, subtitle, headerActions = [], ...framePr
         <IconButton icon="arrow-left" color="onHeader" label={t('common.back')} onPress={navigation.goBack} />
       )}
       <Fill>
-        <AppText role="heading" variant="title" color="onHeader" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+        <AppText
+          role="heading"
+          variant="title"
+          color="onHeader"
+          numberOfLines={headerLineCount}
+          maxFontSizeMultiplier={1.4}
+        >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="onHeader" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <AppText variant="caption" color="onHeader" numberOfLines={headerLineCount} maxFontSizeMultiplier={1.4}>
             {subtitle}
           </AppText>
         ) : null}

@@ -2,24 +2,23 @@ import { isOutOfRange } from '@prumo/domain/checklists';
 import { parseDecimal } from '@prumo/domain/input';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText';
 import Badge from '../components/Badge';
 import Card from '../components/Card';
 import IconButton from '../components/IconButton';
 import Row from '../components/Row';
 import useFormatters from '../hooks/useFormatters';
+import useIsCompactHeight from '../hooks/useIsCompactHeight';
 import { SIZES } from '../theme';
 import Keypad from './Keypad';
 import { applyKey, BACKSPACE_KEY } from './keypadText';
-
-const MAX_COMPACT_HEIGHT = 700;
 
 /** A reading with its allowed range and the keypad. `onChange` receives the number, or null while there is none. */
 export default function NumberInput({ task, value, onChange }) {
   const { t } = useTranslation();
   const { formatRange } = useFormatters();
-  const isCompact = useWindowDimensions().height < MAX_COMPACT_HEIGHT;
+  const isCompact = useIsCompactHeight();
   const [text, setText] = useState(String(value ?? '').replace('.', ','));
   const isOutside = isOutOfRange(task, value);
   const range = formatRange(task);

@@ -1,7 +1,7 @@
 import { resolveDraft } from '@prumo/domain/labels';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import AppText from '../../components/AppText';
 import Fill from '../../components/Fill';
@@ -10,12 +10,11 @@ import Row from '../../components/Row';
 import useActiveStore from '../../hooks/useActiveStore';
 import useFeedback from '../../hooks/useFeedback';
 import useFormatters from '../../hooks/useFormatters';
+import useIsCompactHeight from '../../hooks/useIsCompactHeight';
 import { draftsCleared } from '../../state/labels/slice';
 import { SIZES, useTheme } from '../../theme';
 import DraftPreview from './DraftPreview';
 
-// In a shorter window the preview would leave no room for the products.
-const MIN_PREVIEW_WINDOW_HEIGHT = 700;
 const PREVIEW_SIZE = { maxWidth: 216, maxHeight: 144 };
 
 function useIsKeyboardVisible() {
@@ -38,7 +37,8 @@ export default function BatchSummary({ drafts, now, onOpen }) {
   const { requestConfirmation } = useFeedback();
   const { formatDateTime } = useFormatters();
   const store = useActiveStore();
-  const hasPreview = useWindowDimensions().height >= MIN_PREVIEW_WINDOW_HEIGHT;
+  // In a compact window the preview would leave no room for the products.
+  const hasPreview = !useIsCompactHeight();
   const isKeyboardVisible = useIsKeyboardVisible();
   if (drafts.length === 0 || isKeyboardVisible) return null;
 
@@ -68,7 +68,7 @@ export default function BatchSummary({ drafts, now, onOpen }) {
           </View>
           <Row gap={0}>
             <IconButton icon="pencil-outline" label={t('labels.editDetails')} onPress={() => onOpen(lastDraft)} />
-            <IconButton icon="delete-outline" label={t('common.selectNone')} onPress={clearDrafts} />
+            <IconButton icon="trash-can-outline" label={t('common.selectNone')} onPress={clearDrafts} />
           </Row>
         </Fill>
       </Row>

@@ -13,6 +13,7 @@ import { PREFERENCES_SOURCE } from '../../state/notifications/sources';
 import { saveTypePreference } from '../../state/notifications/thunks';
 import { selectMemberships } from '../../state/scope/selectors';
 import PermissionNotice from './PermissionNotice';
+import { SIZES } from '../../theme';
 
 export default function NotificationPreferencesScreen() {
   const { t } = useTranslation();
@@ -26,7 +27,7 @@ export default function NotificationPreferencesScreen() {
       {preferences.hasData ? (
         <ScrollContent>
           <PermissionNotice />
-          <Card>
+          <Card style={{ gap: SIZES.gutter }}>
             {listNotificationTypes(roles).map((type) => (
               <SwitchField
                 key={type}

@@ -14,6 +14,7 @@ import NumberInput from '../../../forms/NumberInput';
 import PhotoInput from '../../../forms/PhotoInput';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useDiscardGuard from '../../../hooks/useDiscardGuard';
+import useIsCompactHeight from '../../../hooks/useIsCompactHeight';
 import useNewId from '../../../hooks/useNewId';
 import { saveAnswer } from '../../../state/checklists/runThunks';
 import { selectIsOnline } from '../../../state/connection/slice';
@@ -29,6 +30,7 @@ export default function TaskStep({ run, task, onSaved, onShowOverview }) {
   const dispatch = useDispatch();
   const store = useActiveStore();
   const isOnline = useSelector(selectIsOnline);
+  const isCompact = useIsCompactHeight();
   const answerId = useNewId();
   const ValueInput = VALUE_INPUTS[task.evidence];
   const [value, setValue] = useState(null);
@@ -86,6 +88,7 @@ export default function TaskStep({ run, task, onSaved, onShowOverview }) {
     <Screen
       title={run.name}
       subtitle={`${t('run.taskPosition', { position: run.tasks.indexOf(task) + 1, taskCount })} · ${store.name}`}
+      headerLineCount={1}
       headerActions={[{ icon: 'format-list-checks', label: t('run.allTasks'), onPress: showOverview }]}
       mainAction={mainAction}
       secondaryAction={secondaryAction}
@@ -93,7 +96,7 @@ export default function TaskStep({ run, task, onSaved, onShowOverview }) {
       <ScrollContent>
         <MissedRunBanner run={run} />
         <ProgressBar label={t('run.progress')} segments={[{ value: answeredCount, color: 'done' }]} total={taskCount} />
-        <AppText role="heading" variant="title" isCentered>
+        <AppText role="heading" variant={isCompact ? 'heading' : 'title'} isCentered>
           {task.title}
         </AppText>
         {isPhotoStage ? (

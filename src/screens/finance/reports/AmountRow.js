@@ -1,5 +1,4 @@
 import AppText from '../../../components/AppText';
-import Fill from '../../../components/Fill';
 import Row from '../../../components/Row';
 import useFormatters from '../../../hooks/useFormatters';
 
@@ -7,10 +6,8 @@ import useFormatters from '../../../hooks/useFormatters';
 export default function AmountRow({ label, amountCents, variant = 'body' }) {
   const { formatMoney } = useFormatters();
   return (
-    <Row accessible aria-label={`${label}: ${formatMoney(amountCents)}`}>
-      <Fill>
-        <AppText variant={variant}>{label}</AppText>
-      </Fill>
+    <Row isSpread isWrapped accessible aria-label={`${label}: ${formatMoney(amountCents)}`}>
+      <AppText variant={variant}>{label}</AppText>
       <AppText variant={variant} color={amountCents < 0 ? 'danger' : undefined}>
         {formatMoney(amountCents)}
       </AppText>
