@@ -4,7 +4,8 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-export default function Chip({ label, icon, isSelected = false, ...touchableProps }) {
+/** `opensSheet` marks a chip that opens a list of options instead of selecting itself. */
+export default function Chip({ label, icon, isSelected = false, opensSheet = false, ...touchableProps }) {
   const { colors } = useTheme();
   const contentColor = isSelected ? 'onPrimary' : 'primary';
   return (
@@ -14,6 +15,7 @@ export default function Chip({ label, icon, isSelected = false, ...touchableProp
         <AppText variant="label" color={contentColor} numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
+        {opensSheet && <Icon name="chevron-down" color={contentColor} size={16} />}
       </View>
     </Touchable>
   );

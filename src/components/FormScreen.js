@@ -9,7 +9,8 @@ import ScrollContent from './ScrollContent';
 
 /**
  * A screen for a form from `useSchemaForm`. `onSubmit` receives the parsed values, saves them and navigates away.
- * `deletion`, `{title, message, onDelete}`, adds a delete button with that confirmation.
+ * `deletion`, `{title, message, onDelete}`, adds a delete button with that confirmation. With `refusalMessage`, the
+ * button shows that message instead.
  * Leaving in any other way with unsaved changes asks first.
  */
 export default function FormScreen({
@@ -37,12 +38,14 @@ export default function FormScreen({
   }
 
   function submitForm() {
-    return runWithoutGuard(form.handleSubmit(onSubmit, () => showToast(t('validation.checkFields'))));
+    return runWithoutGuard(form.handleSubmit(onSubmit, () => showToast(t('validation.checkFields'), 'warning')));
   }
 
   async function confirmDeletion() {
-    const { title, message, onDelete } = deletion;
-    if (await requestConfirmation({ title, message, confirmLabel: t('common.delete'), isDestructive: true })) {
+    const { title, message, refusalMessage, onDelete } = deletion;
+    if (refusalMessage) {
+      showToast(refusalMessage, 'warning');
+    } else if (await requestConfirmation({ title, message, confirmLabel: t('common.delete'), isDestructive: true })) {
       await runWithoutGuard(onDelete);
     }
   }

@@ -26,14 +26,14 @@ test('acceptance 2: after the day roll, the assignee of a daily schedule sees on
   await server.setTime('2026-03-02T15:00:00-03:00');
   const { manager, staff, store } = await createTeam(server);
   const managerPhone = await launchSignedInApp(server, manager, store);
-  for (const name of ['More', 'Templates', 'New template', 'Blank template']) await pressControl(name);
+  for (const name of ['More', 'Templates', 'Add template', 'Blank template']) await pressControl(name);
   await fillField('Name', 'Abertura');
   await addTask('Bancadas', 'Photo');
   await addTask('Geladeira', 'Number');
   await pressControl('Save');
   await screen.findByText('2 tasks');
   await waitFor(() => expect(screen.queryByLabelText('Save')).toBeNull());
-  for (const name of ['Back', 'Schedules', 'New schedule', 'Template', 'Abertura', 'Who does it', 'Ana Souza', 'Save'])
+  for (const name of ['Back', 'Schedules', 'Add schedule', 'Template', 'Abertura', 'Who does it', 'Ana Souza', 'Save'])
     await pressControl(name);
   await screen.findByText('Every day · 08:00 to 10:00');
   await waitForQueueStatuses(managerPhone.session, []);

@@ -180,7 +180,7 @@ test('an unscheduled run that is completed offline reaches the server', async ()
   const { manager, staff, company, store } = await createTeam(server);
   await createTemplate(manager, company.id, { name: 'Recebimento', tasks: [NUMBER_TASK], allowUnscheduled: true });
   const phone = await launchSignedInApp(server, staff, store);
-  await pressControl('Start another checklist');
+  await pressControl('Start a checklist on demand');
   phone.adapters.connectivity.setOnline(false);
   await pressControl('Recebimento');
   await answerReading('4');

@@ -33,7 +33,7 @@ test('the cash flow follows the chosen month and stores', async () => {
 
   await pressControl('Previous month');
   await screen.findByLabelText('Net: −R$ 500.00');
-  await pressControl('Stores');
+  await pressControl('Store');
   await pressControl('All stores');
 
   expect(await screen.findByLabelText('Net: −R$ 300.00')).toBeOnTheScreen();

@@ -15,7 +15,6 @@ function sendAnswers({ staff, runId, buildFirstAnswer }, ...answerFields) {
 
 async function openStoreRuns({ manager, store }) {
   const phone = await launchSignedInApp(server, manager, store);
-  await pressControl('Centro');
   await screen.findByText('Abertura');
   return phone;
 }
@@ -46,6 +45,18 @@ test('a store without runs shows "0 runs" and the next step', async () => {
 
   expect(await screen.findByText('0 runs')).toBeOnTheScreen();
   expect(screen.getByLabelText('Create the first checklist')).toBeOnTheScreen();
+});
+
+test('Today keeps the chosen store across a visit to another tab', async () => {
+  const { owner, otherStore } = await createScheduledChecklist(server);
+  await launchSignedInApp(server, owner, otherStore);
+  await pressControl('More');
+  await pressControl('Switch store');
+  await pressControl('Centro');
+
+  await pressControl('Today');
+
+  expect(await screen.findByText('Abertura')).toBeOnTheScreen();
 });
 
 test('choosing a store in the header shows only that store', async () => {

@@ -117,7 +117,7 @@ test('a tap for another store asks before it closes a form with unsaved input', 
   await createEntry(owner, otherStore);
   const phone = await launchSignedInApp(server, owner, store);
   const [reminder] = await waitForPendingTimes(phone, 'bill_due', ['03-09T12:00', '03-10T12:00']);
-  for (const name of ['More', 'Templates', 'New template', 'Blank template']) await pressControl(name);
+  for (const name of ['More', 'Templates', 'Add template', 'Blank template']) await pressControl(name);
   await fillField('Name', 'Fechamento');
   await screen.findByDisplayValue('Fechamento');
 

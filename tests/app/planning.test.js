@@ -34,7 +34,7 @@ async function renameTemplate(name, newName) {
 test('a starter template is saved with its limits', async () => {
   const { owner, company, phone } = await launchOwnerApp('Templates');
 
-  await pressControls('New template', 'Temperaturas da manhã', 'Save');
+  await pressControls('Add template', 'Temperaturas da manhã', 'Save');
 
   await screen.findByText('6 tasks');
   await waitForQueueStatuses(phone.session, []);
@@ -84,7 +84,7 @@ test('deleting a scheduled template explains why it cannot be deleted', async ()
   phone.adapters.appState.setForeground(true);
   await screen.findByText('2 tasks · scheduled');
 
-  await pressControl('Delete Abertura');
+  await pressControls('Abertura', 'Delete');
 
   expect(await screen.findByText(/Pause or delete the schedule first/)).toBeOnTheScreen();
 });
@@ -94,15 +94,23 @@ test('a refused schedule does not hold back the deletion of a template', async (
   await phone.session.reduxStore.dispatch(saveSchedule(null, { storeId: store.id, weekdays: [] }, 'Fechamento'));
   await waitForQueueStatuses(phone.session, ['failed']);
 
-  await pressControls('Delete Abertura', 'Delete');
+  await pressControls('Abertura', 'Delete', 'Delete');
 
   await expectItems('/templates', []);
+});
+
+test("a template's calendar button schedules that template", async () => {
+  await launchOwnerApp('Templates');
+
+  await pressControls('Schedule Abertura', 'Save');
+
+  expect(await screen.findByText(/^2 tasks · scheduled/)).toBeOnTheScreen();
 });
 
 test('one form creates the schedule in several stores', async () => {
   const { expectItems } = await launchOwnerApp('Schedules');
 
-  await pressControls('New schedule', 'Template', 'Abertura', 'Stores', 'Manaus', 'Done');
+  await pressControls('Add schedule', 'Template', 'Abertura', 'Stores', 'Manaus', 'Done');
   await pickDateTime('Due time', '11:30');
   await pressControl('Save');
 

@@ -117,7 +117,7 @@ test('an unscheduled run that is opened before midnight belongs to the day of it
   const { manager, staff, company, store } = await createTeam(server);
   await createTemplate(manager, company.id, { name: 'Recebimento', tasks: [NUMBER_TASK], allowUnscheduled: true });
   const phone = await launchSignedInApp(server, staff, store);
-  await pressControl('Start another checklist');
+  await pressControl('Start a checklist on demand');
   await pressControl('Recebimento');
 
   await resumeAppAt(phone, '2026-03-03T03:01:00Z');

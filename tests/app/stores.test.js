@@ -63,11 +63,11 @@ test('closed dates are saved', async () => {
   await waitFor(async () => expect((await findStore('Centro')).closedDates).toEqual(['2026-12-24', '2026-12-25']));
 });
 
-test('"Use my position" sets the position with the suggested radius', async () => {
+test('"Use my location" sets the position with the suggested radius', async () => {
   const { findStore } = await openStores();
   await pressControl('Centro');
 
-  await pressControl('Use my position');
+  await pressControl('Use my location');
   await screen.findByDisplayValue('-23.550300, -46.633900');
   await pressControl('Save');
 
@@ -76,11 +76,11 @@ test('"Use my position" sets the position with the suggested radius', async () =
   );
 });
 
-test('"Use my position" stops after 15 s without a fix', async () => {
+test('"Use my location" stops after 15 s without a fix', async () => {
   const { location, clock } = await openStores();
   location.setPosition(null);
   await pressControl('Centro');
-  await pressControl('Use my position');
+  await pressControl('Use my location');
   await waitFor(() => expect(location.getWatcherCount()).toBe(1));
 
   clock.advanceTime(15_000);
@@ -94,7 +94,7 @@ test('a denied location permission links to system settings', async () => {
   location.setPermission('blocked');
   await pressControl('Centro');
 
-  await pressControl('Use my position');
+  await pressControl('Use my location');
   await pressControl('Open settings');
 
   expect(system.getSettingsOpenCount()).toBe(1);

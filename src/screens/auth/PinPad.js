@@ -34,7 +34,7 @@ export default function PinPad({ onDigit, onErase }) {
       <Row>
         <Fill />
         {renderDigit('0')}
-        <Touchable aria-label={t('auth.pin.erase')} onPress={onErase} style={styles.key}>
+        <Touchable aria-label={t('keypad.backspace')} onPress={onErase} style={styles.key}>
           <Icon name="backspace-outline" color="primary" size={26} />
         </Touchable>
       </Row>

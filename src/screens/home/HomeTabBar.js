@@ -13,8 +13,11 @@ export default function HomeTabBar() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const { role } = useActiveStore();
-  const activeTab = getActiveTab(role, useRoute().params?.tab);
+  const { id: activeStoreId, role } = useActiveStore();
+  const { params } = useRoute();
+  const activeTab = getActiveTab(role, params?.tab);
+  // Today goes on showing one store, rather than all, after a visit to another tab.
+  const storeId = params?.storeId ? activeStoreId : undefined;
 
   return (
     <Row role="tablist" gap={0} style={styles.bar}>
@@ -28,7 +31,7 @@ export default function HomeTabBar() {
             role="tab"
             aria-label={label}
             aria-selected={isActive}
-            onPress={() => navigation.replaceParams({ tab: tab.name })}
+            onPress={() => navigation.replaceParams({ tab: tab.name, storeId })}
             style={[styles.tab, isActive && { backgroundColor: colors.done }]}
           >
             <Icon name={tab.icon} color={color} />

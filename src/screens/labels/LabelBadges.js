@@ -9,7 +9,7 @@ export const STATUS_STYLES = {
   expiring: { color: 'pending', icon: 'clock-outline' },
   expired: { color: 'late', icon: 'alert' },
   used: { color: 'missed', icon: 'silverware-fork-knife' },
-  discarded: { color: 'missed', icon: 'delete-outline' },
+  discarded: { color: 'missed', icon: 'trash-can-outline' },
 };
 
 export default function LabelBadges({ label, now }) {

@@ -30,8 +30,8 @@ export default function LabelScannerScreen({ navigation }) {
   }
 
   const torchAction = {
-    icon: isTorchOn ? 'flashlight-off' : 'flashlight',
-    label: t(isTorchOn ? 'labels.scanner.torchOff' : 'labels.scanner.torchOn'),
+    icon: isTorchOn ? 'flashlight' : 'flashlight-off',
+    label: t(isTorchOn ? 'camera.torchOff' : 'camera.torchOn'),
     onPress: () => setIsTorchOn(!isTorchOn),
   };
 

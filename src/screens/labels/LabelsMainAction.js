@@ -53,7 +53,7 @@ export default function LabelsMainAction({ view, unprintedLabels, onPrint }) {
   const idleLabel = count > 0 ? t('labels.printCount', { count }) : t('labels.printLabels');
   return (
     <Button
-      icon="printer"
+      icon="printer-outline"
       label={isPrinting ? t('labels.printing') : idleLabel}
       disabled={isPrinting || count === 0}
       onPress={view === 'print' ? printDrafts : () => onPrint(unprintedLabels)}

@@ -69,7 +69,7 @@ export default function DeleteAccountScreen() {
       {unsentWarning && <Banner variant="error" message={unsentWarning} />}
       <Card>
         <IconParagraph
-          icon="delete-outline"
+          icon="trash-can-outline"
           color="danger"
           title={t('settings.deleteAccount.removedTitle')}
           text={t('settings.deleteAccount.removedText')}

@@ -32,7 +32,7 @@ export default function DeleteCompanyScreen({ navigation, route }) {
     >
       <Card>
         <IconParagraph
-          icon="delete-outline"
+          icon="trash-can-outline"
           color="danger"
           title={t('settings.deleteCompany.removedTitle')}
           text={t('settings.deleteCompany.removedText')}

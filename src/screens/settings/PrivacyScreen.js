@@ -9,7 +9,7 @@ const ICONS_BY_TOPIC = {
   location: 'map-marker-outline',
   evidence: 'camera-outline',
   crashes: 'bug-outline',
-  deletion: 'delete-outline',
+  deletion: 'trash-can-outline',
 };
 
 export default function PrivacyScreen() {

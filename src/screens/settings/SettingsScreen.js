@@ -64,7 +64,7 @@ export default function SettingsScreen({ navigation }) {
           />
           <ListRow icon="logout" trailingIcon={null} title={t('auth.signOut.action')} onPress={confirmSignOut} />
           <ListRow
-            icon="delete-outline"
+            icon="trash-can-outline"
             color="danger"
             title={t('settings.deleteAccount.title')}
             onPress={() => navigation.navigate('DeleteAccount')}

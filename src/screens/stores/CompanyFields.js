@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import FormField from '../../components/fields/FormField';
-import TaxIdField from './TaxIdField';
+import TaxIdField from '../../components/fields/TaxIdField';
 
 export default function CompanyFields({ form }) {
   const { t } = useTranslation();

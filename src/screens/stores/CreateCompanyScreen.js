@@ -15,7 +15,7 @@ export default function CreateCompanyScreen({ navigation }) {
 
   async function saveCompany(fields) {
     const company = await dispatch(createCompany(fields));
-    navigation.replace('CreateStore', { companyId: company.id, companyName: company.name });
+    navigation.replace('CreateStore', { companyId: company.id, companyName: company.name, taxId: company.taxId });
   }
 
   return (

@@ -5,6 +5,7 @@ import FormField from '../../components/fields/FormField';
 import SelectField from '../../components/fields/SelectField';
 import FormScreen from '../../components/FormScreen';
 import useAdapters from '../../hooks/useAdapters';
+import useFormatters from '../../hooks/useFormatters';
 import useNewId from '../../hooks/useNewId';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { selectStores } from '../../state/scope/selectors';
@@ -14,9 +15,11 @@ import PositionFields from './PositionFields';
 import StoreFields from './StoreFields';
 import useOpenStore from './useOpenStore';
 
+/** A new company passes its `taxId`, which is normally also the CNPJ of its first store. */
 export default function CreateStoreScreen({ navigation, route }) {
-  const { companyId, companyName } = route.params;
+  const { companyId, companyName, taxId } = route.params;
   const { t } = useTranslation();
+  const { formatTaxId } = useFormatters();
   const { system } = useAdapters();
   const dispatch = useDispatch();
   const openStore = useOpenStore();
@@ -26,7 +29,7 @@ export default function CreateStoreScreen({ navigation, route }) {
     id,
     companyId,
     name: '',
-    taxId: null,
+    taxId: taxId ? formatTaxId(taxId) : null,
     timezone: getDefaultTimezone(system.getTimezone()),
     lat: null,
     lng: null,

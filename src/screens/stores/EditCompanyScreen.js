@@ -13,6 +13,11 @@ export default function EditCompanyScreen({ navigation, route }) {
   const { formatTaxId } = useFormatters();
   const dispatch = useDispatch();
   const form = useSchemaForm(updateCompanySchema, { name: company.name, taxId: formatTaxId(company.taxId) });
+  const deleteAction = {
+    icon: 'trash-can-outline',
+    label: t('settings.deleteCompany.title'),
+    onPress: () => navigation.navigate('DeleteCompany', { company }),
+  };
 
   async function saveCompany(fields) {
     await dispatch(updateCompany(company, fields));
@@ -20,7 +25,13 @@ export default function EditCompanyScreen({ navigation, route }) {
   }
 
   return (
-    <FormScreen title={t('stores.company.editTitle')} subtitle={company.name} form={form} onSubmit={saveCompany}>
+    <FormScreen
+      title={t('stores.company.editTitle')}
+      subtitle={company.name}
+      headerActions={[deleteAction]}
+      form={form}
+      onSubmit={saveCompany}
+    >
       <CompanyFields form={form} />
     </FormScreen>
   );

@@ -2,7 +2,6 @@ import { updateStoreSchema } from '@prumo/domain/stores';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import Button from '../../components/Button';
 import FormField from '../../components/fields/FormField';
 import FormScreen from '../../components/FormScreen';
 import useFeedback from '../../hooks/useFeedback';
@@ -23,6 +22,11 @@ export default function EditStoreScreen({ navigation, route }) {
   const form = useSchemaForm(updateStoreSchema, { ...store, taxId: store.taxId && formatTaxId(store.taxId) });
   const [isDeleting, setIsDeleting] = useState(false);
   const isOwner = store.role === 'owner';
+  const deleteAction = {
+    icon: 'trash-can-outline',
+    label: t('stores.delete.title'),
+    onPress: () => setIsDeleting(true),
+  };
 
   async function saveStore(fields) {
     await dispatch(updateStore(store, fields));
@@ -40,6 +44,7 @@ export default function EditStoreScreen({ navigation, route }) {
     <FormScreen
       title={t('stores.form.editTitle')}
       subtitle={store.name}
+      headerActions={isOwner ? [deleteAction] : []}
       form={form}
       asksBeforeLeaving={!isDeleting}
       onSubmit={saveStore}
@@ -47,15 +52,6 @@ export default function EditStoreScreen({ navigation, route }) {
       <StoreFields form={form} isTaxIdLocked={!isOwner} />
       <FormField form={form} name="closedDates" component={ClosedDatesField} timezone={store.timezone} />
       <PositionFields form={form} />
-      {isOwner && (
-        <Button
-          variant="danger"
-          isCompact
-          icon="trash-can-outline"
-          label={t('stores.delete.title')}
-          onPress={() => setIsDeleting(true)}
-        />
-      )}
       {isDeleting && (
         <DeleteStoreSheet store={store} onConfirm={confirmDeletion} onClose={() => setIsDeleting(false)} />
       )}

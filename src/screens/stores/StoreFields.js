@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import FormField from '../../components/fields/FormField';
 import SelectField from '../../components/fields/SelectField';
+import TaxIdField from '../../components/fields/TaxIdField';
 import describeTimezone from './describeTimezone';
-import TaxIdField from './TaxIdField';
 
 export default function StoreFields({ form, isTaxIdLocked = false }) {
   const { t } = useTranslation();

@@ -9,7 +9,12 @@ export default function FilterChip({ label, anyLabel, options, value, onChange }
 
   return (
     <>
-      <Chip label={selectedOption?.label ?? label} isSelected={value !== null} onPress={() => setIsOpen(true)} />
+      <Chip
+        opensSheet
+        label={selectedOption?.label ?? label}
+        isSelected={value !== null}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <OptionSheet
           title={label}

@@ -8,16 +8,16 @@ import TaskList from '../run/TaskList';
 import AllStoresOverview from './dashboard/AllStoresOverview';
 import LastUpdateText from './dashboard/LastUpdateText';
 import StoreOverview from './dashboard/StoreOverview';
-import useManagedStores from './useManagedStores';
+import useManagedStores, { findShownStore } from './useManagedStores';
 
 const VIEWS = ['stores', 'tasks', 'history'];
 
-/** Shows the store in the route parameter `storeId`, or all stores without it, or My tasks for `view: 'tasks'`. */
+/** Shows the user's only store or the route parameter `storeId`, or else all stores. `view: 'tasks'` shows My tasks. */
 export default function TodayTab() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { storeId, view = 'stores' } = useRoute().params ?? {};
-  const store = useManagedStores().find(({ id }) => id === storeId);
+  const store = findShownStore(useManagedStores(), storeId);
   const showsTasks = view === 'tasks';
   const dashboard = useList(showsTasks ? null : getDashboardSource(store?.id), LIVE_POLLING);
 

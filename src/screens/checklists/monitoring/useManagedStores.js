@@ -8,6 +8,11 @@ export default function useManagedStores(includedStore) {
   return !includedStore || stores.some((store) => store.id === includedStore.id) ? stores : [...stores, includedStore];
 }
 
+/** Returns the only one of `stores`, or the one with `storeId`. Undefined stands for all stores. */
+export function findShownStore(stores, storeId) {
+  return stores.length === 1 ? stores[0] : stores.find(({ id }) => id === storeId);
+}
+
 export function hasSeveralCompanies(stores) {
   return stores.some((store) => store.companyId !== stores[0].companyId);
 }

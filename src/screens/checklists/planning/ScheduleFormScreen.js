@@ -20,7 +20,6 @@ import AssigneeField from './AssigneeField';
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 const NEW_SCHEDULE = {
-  templateId: null,
   assigneeId: null,
   assigneeRole: 'staff',
   weekdays: WEEKDAYS,
@@ -31,17 +30,22 @@ const NEW_SCHEDULE = {
 
 const toOption = ({ id, name }) => ({ value: id, label: name });
 
-/** Route parameter: `schedule` to edit. Without it, the form creates one schedule in each chosen store. */
+/** Edits the route parameter `schedule`, or creates a schedule in each chosen store, optionally of `templateId`. */
 export default function ScheduleFormScreen({ route, navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { schedule } = route.params;
+  const { schedule, templateId: initialTemplateId = null } = route.params;
   const activeStore = useActiveStore();
   const stores = useSelector(selectStores).filter(
     ({ companyId, role }) => companyId === activeStore.companyId && isManagerRole(role),
   );
   const { records: templates } = useList(getTemplatesSource(activeStore.companyId));
-  const form = useSchemaForm(multiStoreScheduleSchema, { ...NEW_SCHEDULE, ...schedule, storeIds: [activeStore.id] });
+  const form = useSchemaForm(multiStoreScheduleSchema, {
+    ...NEW_SCHEDULE,
+    templateId: initialTemplateId,
+    ...schedule,
+    storeIds: [activeStore.id],
+  });
   const { field: storesField, fieldState: storesState } = useController({ control: form.control, name: 'storeIds' });
   const [templateId, startTime, dueTime] = useWatch({
     control: form.control,

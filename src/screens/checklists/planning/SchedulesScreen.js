@@ -57,7 +57,7 @@ export default function SchedulesScreen({ navigation }) {
   const mainAction = needsTemplate ? (
     <Button label={t('schedules.createTemplate')} onPress={() => navigation.navigate('Templates')} />
   ) : (
-    <Button icon="plus" label={t('schedules.new')} onPress={() => navigation.navigate('ScheduleForm', {})} />
+    <Button icon="plus" label={t('schedules.add')} onPress={() => navigation.navigate('ScheduleForm', {})} />
   );
 
   return (

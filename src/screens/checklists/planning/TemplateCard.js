@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
@@ -8,36 +7,19 @@ import IconButton from '../../../components/IconButton';
 import Touchable from '../../../components/Touchable';
 import UnsentBadge from '../../../components/UnsentBadge';
 import useFeedback from '../../../hooks/useFeedback';
-import { deleteTemplate, selectQueuedScheduleIds } from '../../../state/checklists/planningThunks';
 import { SIZES } from '../../../theme';
+import useIsTemplateScheduled from './useIsTemplateScheduled';
 
-/** `schedules` are the active store's, with this phone's unsent changes. */
-export default function TemplateCard({ template, schedules, onEdit, onDuplicate }) {
+export default function TemplateCard({ template, onEdit, onSchedule, onDuplicate }) {
   const { t } = useTranslation();
-  const { requestConfirmation, showToast } = useFeedback();
-  const dispatch = useDispatch();
-  // While schedule changes are unsent, the server's isScheduled may be outdated.
-  const hasUnsentSchedules = useSelector((state) => selectQueuedScheduleIds(state).length > 0);
-  const isScheduled =
-    (template.isScheduled && !hasUnsentSchedules) ||
-    schedules.some(({ active, templateId }) => active && templateId === template.id);
+  const { showToast } = useFeedback();
+  const isScheduled = useIsTemplateScheduled(template);
   const { name, isEditable } = template;
   const details = [
     t('templates.taskCount', { count: template.tasks.length }),
     isScheduled && t('templates.scheduled'),
     template.allowUnscheduled && t('templates.onDemand'),
   ];
-
-  async function confirmDelete() {
-    if (isScheduled) return showToast(t('errors.template_in_use'), 'warning');
-    const question = {
-      title: t('templates.deleteTitle', { name }),
-      message: t('templates.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    };
-    if (await requestConfirmation(question)) await dispatch(deleteTemplate(template));
-  }
 
   return (
     <Card style={styles.card}>
@@ -51,15 +33,8 @@ export default function TemplateCard({ template, schedules, onEdit, onDuplicate 
         {!isEditable && <Badge icon="lock-outline" label={t('templates.shared')} />}
         <UnsentBadge groupId={template.id} />
       </Touchable>
+      <IconButton icon="calendar-clock-outline" label={t('templates.schedule', { name })} onPress={onSchedule} />
       <IconButton icon="content-copy" label={t('templates.duplicate', { name })} onPress={onDuplicate} />
-      {isEditable && (
-        <IconButton
-          icon="trash-can-outline"
-          color="secondaryText"
-          label={t('templates.delete', { name })}
-          onPress={confirmDelete}
-        />
-      )}
     </Card>
   );
 }

@@ -6,8 +6,9 @@ import SwitchField from '../../../components/fields/SwitchField';
 import FormScreen from '../../../components/FormScreen';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useSchemaForm from '../../../hooks/useSchemaForm';
-import { saveTemplate } from '../../../state/checklists/planningThunks';
+import { deleteTemplate, saveTemplate } from '../../../state/checklists/planningThunks';
 import TaskListField from './TaskListField';
+import useIsTemplateScheduled from './useIsTemplateScheduled';
 
 /** Route parameters: `template` to edit, or `draft` with the first values of a new one. */
 export default function TemplateFormScreen({ route, navigation }) {
@@ -16,9 +17,15 @@ export default function TemplateFormScreen({ route, navigation }) {
   const { companyId, companyName } = useActiveStore();
   const { template, draft } = route.params;
   const form = useSchemaForm(templateFieldsSchema, template ?? draft);
+  const isScheduled = useIsTemplateScheduled(template ?? draft);
 
   async function saveFields(fields) {
     await dispatch(saveTemplate(template, { ...fields, companyId }));
+    navigation.goBack();
+  }
+
+  async function removeTemplate() {
+    await dispatch(deleteTemplate(template));
     navigation.goBack();
   }
 
@@ -28,6 +35,14 @@ export default function TemplateFormScreen({ route, navigation }) {
       subtitle={companyName}
       form={form}
       onSubmit={saveFields}
+      deletion={
+        template && {
+          title: t('templates.deleteTitle', { name: template.name }),
+          message: t('templates.deleteMessage'),
+          refusalMessage: isScheduled ? t('errors.template_in_use') : null,
+          onDelete: removeTemplate,
+        }
+      }
     >
       <FormField form={form} name="name" label={t('common.name')} />
       <FormField form={form} name="tasks" component={TaskListField} />

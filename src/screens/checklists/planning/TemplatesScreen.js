@@ -23,7 +23,8 @@ export default function TemplatesScreen({ navigation }) {
   const { crypto } = useAdapters();
   const store = useActiveStore();
   const list = useList(getTemplatesSource(store.companyId));
-  const { records: schedules } = useList(getSchedulesSource(store.id));
+  // The cards and the form read the schedules through useIsTemplateScheduled.
+  useList(getSchedulesSource(store.id));
   const [query, setQuery] = useState('');
   const [isChoosingStarter, setIsChoosingStarter] = useState(false);
 
@@ -37,7 +38,7 @@ export default function TemplatesScreen({ navigation }) {
     <Screen
       title={t('templates.title')}
       subtitle={store.companyName}
-      mainAction={<Button icon="plus" label={t('templates.new')} onPress={() => setIsChoosingStarter(true)} />}
+      mainAction={<Button icon="plus" label={t('templates.add')} onPress={() => setIsChoosingStarter(true)} />}
     >
       <CardList
         list={list}
@@ -50,8 +51,8 @@ export default function TemplatesScreen({ navigation }) {
         renderItem={(template) => (
           <TemplateCard
             template={template}
-            schedules={schedules}
             onEdit={() => navigation.navigate('TemplateForm', { template })}
+            onSchedule={() => navigation.navigate('ScheduleForm', { templateId: template.id })}
             onDuplicate={() => openDraft({ ...template, name: t('templates.copyName', { name: template.name }) })}
           />
         )}

@@ -21,6 +21,7 @@ export default function CertificatesScreen() {
       subtitle={companyName}
       mainAction={
         <Button
+          icon="plus"
           label={t(certificates.records.length > 0 ? 'certificates.addOrReplace' : 'certificates.add')}
           onPress={() => navigation.navigate('CertificateUpload')}
         />

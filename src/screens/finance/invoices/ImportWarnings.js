@@ -4,14 +4,19 @@ import { useTranslation } from 'react-i18next';
 import Banner from '../../../components/Banner';
 import useFormatters from '../../../hooks/useFormatters';
 
-const CERTIFICATE_PROBLEMS = ['no_certificate', 'certificate_expired', 'certificate_rejected'];
-
 export default function ImportWarnings({ status, store }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatTime } = useFormatters();
   const { problem, nextImportAt, missingDocumentCount, unreadableDocumentCount } = status;
-  const openCertificates = store.role === 'owner' ? () => navigation.navigate('Certificates') : undefined;
+  const isOwner = store.role === 'owner';
+  const openCertificates = () => navigation.navigate('Certificates');
+  const actionsByProblem = {
+    no_tax_id: () => navigation.navigate('EditStore', { store }),
+    no_certificate: openCertificates,
+    certificate_expired: openCertificates,
+    certificate_rejected: openCertificates,
+  };
 
   return (
     <>
@@ -21,7 +26,7 @@ export default function ImportWarnings({ status, store }) {
             context: store.role,
             time: nextImportAt && formatTime(nextImportAt, store.timezone),
           })}
-          onPress={CERTIFICATE_PROBLEMS.includes(problem) ? openCertificates : undefined}
+          onPress={isOwner ? actionsByProblem[problem] : undefined}
         />
       )}
       {status.isCertificateExpiring && (
@@ -29,7 +34,7 @@ export default function ImportWarnings({ status, store }) {
           message={t('invoices.certificateExpiring', {
             date: formatDate(getLocalDate(status.certificateExpiresAt, store.timezone)),
           })}
-          onPress={openCertificates}
+          onPress={isOwner ? openCertificates : undefined}
         />
       )}
       {missingDocumentCount > 0 && (

@@ -32,11 +32,11 @@ export default function ReportFilter({ filter, onChange }) {
       </Fill>
       <IconButton icon="chevron-right" label={t('finance.nextMonth')} onPress={() => shiftMonth(1)} />
       {storeOptions.length > 1 && (
-        <Chip icon="store-outline" label={t('finance.stores')} onPress={() => setIsStoreSheetOpen(true)} />
+        <Chip opensSheet label={t('common.store')} onPress={() => setIsStoreSheetOpen(true)} />
       )}
       {isStoreSheetOpen && (
         <OptionSheet
-          title={t('finance.stores')}
+          title={t('common.store')}
           options={[{ value: null, label: t('common.allStores') }, ...storeOptions]}
           value={filter.storeId}
           onChange={(storeId) => onChange({ ...filter, storeId })}

@@ -62,7 +62,7 @@ export default function ProductFormScreen({ navigation, route }) {
   return (
     <FormScreen
       form={form}
-      title={product?.name ?? t('products.new')}
+      title={t(product ? 'products.edit' : 'products.new')}
       subtitle={store.name}
       deletion={product && canEditCompany && deletion}
       onSubmit={saveProduct}

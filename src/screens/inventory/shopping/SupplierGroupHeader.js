@@ -30,7 +30,7 @@ export default function SupplierGroupHeader({ group }) {
         <Button
           variant="secondary"
           isCompact
-          icon="share-variant"
+          icon="share-variant-outline"
           label={t('shopping.send')}
           aria-label={t('shopping.sendTo', { name: group.name })}
           onPress={() => sharing.shareText(buildOrderText(group, store, { t, ...formatters }))}

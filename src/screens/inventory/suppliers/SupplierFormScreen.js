@@ -2,6 +2,7 @@ import { isServingStore, supplierFormSchema } from '@prumo/domain/inventory';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import FormField from '../../../components/fields/FormField';
+import TaxIdField from '../../../components/fields/TaxIdField';
 import FormScreen from '../../../components/FormScreen';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useFormatters from '../../../hooks/useFormatters';
@@ -51,14 +52,7 @@ export default function SupplierFormScreen({ navigation, route }) {
       onSubmit={saveValues}
     >
       <FormField form={form} name="name" label={t('common.name')} autoCapitalize="words" />
-      <FormField
-        form={form}
-        name="taxId"
-        isOptional
-        label={t('suppliers.taxId')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <FormField form={form} name="taxId" component={TaxIdField} isOptional label={t('suppliers.taxId')} />
       <FormField form={form} name="storeIds" component={ServedStoresField} />
     </FormScreen>
   );

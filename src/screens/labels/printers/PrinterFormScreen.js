@@ -54,7 +54,7 @@ export default function PrinterFormScreen({ navigation, route }) {
 
   return (
     <FormScreen
-      title={t(printer ? 'printers.edit' : 'printers.add')}
+      title={t(printer ? 'printers.edit' : 'printers.new')}
       subtitle={store.name}
       deletion={deletion}
       form={form}

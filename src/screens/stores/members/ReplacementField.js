@@ -29,7 +29,7 @@ export default function ReplacementField({ member, value, onChange }) {
       <SelectField
         label={t('members.remove.reassignTo')}
         hint={value && member.storeIds.length > 1 ? t('members.remove.reassignHint') : null}
-        options={[{ value: null, label: t(`members.remove.anyone.${member.role}`) }, ...personOptions]}
+        options={[{ value: null, label: t(`schedules.roles.${member.role}`) }, ...personOptions]}
         value={value}
         onChange={onChange}
       />

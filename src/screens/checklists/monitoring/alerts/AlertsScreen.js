@@ -9,7 +9,7 @@ import SyncBanners from '../../../../components/SyncBanners';
 import useList from '../../../../hooks/useList';
 import { getAlertsSource, LIVE_POLLING } from '../../../../state/monitoring/sources';
 import StoreFilterChip from '../StoreFilterChip';
-import useManagedStores from '../useManagedStores';
+import useManagedStores, { findShownStore } from '../useManagedStores';
 import AlertCard from './AlertCard';
 
 export default function AlertsScreen({ route }) {
@@ -21,7 +21,7 @@ export default function AlertsScreen({ route }) {
   const statusOptions = ALERT_STATUSES.map((value) => ({ value, label: t(`alerts.statuses.${value}`) }));
 
   return (
-    <Screen title={t('alerts.title')} subtitle={stores.find(({ id }) => id === storeId)?.name ?? t('common.allStores')}>
+    <Screen title={t('alerts.title')} subtitle={findShownStore(stores, storeId)?.name ?? t('common.allStores')}>
       <SyncBanners />
       <CardList
         list={alerts}

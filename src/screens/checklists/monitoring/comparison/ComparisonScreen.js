@@ -12,7 +12,7 @@ import useList from '../../../../hooks/useList';
 import { getComparisonSource } from '../../../../state/monitoring/sources';
 import DayCountChips from '../DayCountChips';
 import StoreFilterChip from '../StoreFilterChip';
-import useManagedStores from '../useManagedStores';
+import useManagedStores, { findShownStore } from '../useManagedStores';
 import OutcomeCard from './OutcomeCard';
 
 const GROUPINGS = ['stores', 'people'];
@@ -47,7 +47,7 @@ export default function ComparisonScreen({ navigation }) {
   );
 
   return (
-    <Screen title={t('comparison.title')} subtitle={findStore(storeId)?.name ?? t('common.allStores')}>
+    <Screen title={t('comparison.title')} subtitle={findShownStore(stores, storeId)?.name ?? t('common.allStores')}>
       <SyncBanners />
       <CardList
         list={comparison}

@@ -10,7 +10,7 @@ import useEvidenceFormatters from '../../../../hooks/useEvidenceFormatters';
 import useList from '../../../../hooks/useList';
 import useNow from '../../../../hooks/useNow';
 import { getHistorySource } from '../../../../state/monitoring/sources';
-import useManagedStores from '../useManagedStores';
+import useManagedStores, { findShownStore } from '../useManagedStores';
 import HistoryFilters from './HistoryFilters';
 import HistoryRunCard from './HistoryRunCard';
 
@@ -34,7 +34,7 @@ export default function HistoryScreen({ navigation, route }) {
   const [expandedRunIds, setExpandedRunIds] = useState({});
 
   const { period, storeId, userId, status, flag } = filter;
-  const store = stores.find(({ id }) => id === storeId);
+  const store = findShownStore(stores, storeId);
   const today = getLatestLocalDate(now, store ? [store] : stores);
   const dates = period?.dayCount ? getRecentPeriod(today, period.dayCount) : period;
   const search = useDebouncedValue(filter.search.trim(), SEARCH_DEBOUNCE_MS);

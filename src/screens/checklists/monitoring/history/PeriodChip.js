@@ -23,7 +23,7 @@ export default function PeriodChip({ value, dates, onChange }) {
 
   return (
     <>
-      <Chip icon="calendar-outline" label={formatLabel()} isSelected={value !== null} onPress={() => setIsOpen(true)} />
+      <Chip opensSheet label={formatLabel()} isSelected={value !== null} onPress={() => setIsOpen(true)} />
       {isOpen && <PeriodSheet value={value} dates={dates} onChange={selectPeriod} onClose={() => setIsOpen(false)} />}
     </>
   );

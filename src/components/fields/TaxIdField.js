@@ -1,4 +1,4 @@
-import TextField from '../../components/fields/TextField';
+import TextField from './TextField';
 
 /** A CNPJ can contain letters, so this keeps the full keyboard. */
 export default function TaxIdField(textFieldProps) {
