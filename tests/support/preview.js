@@ -9,6 +9,7 @@ import { DEMO_PASSWORD } from '../../dev/demo/accounts.js';
 
 const DEV_DIRECTORY = fileURLToPath(new URL('../../dev', import.meta.url));
 const PHONE_VIEWPORT = { width: 390, height: 844 };
+const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch'];
 
 /** Bundles the preview into dev/dist. */
 export async function buildPreview() {
@@ -41,6 +42,31 @@ export async function startPreviewBrowser({ apiUrl }) {
       httpServer.close();
     },
   };
+}
+
+/** Locates a control of the top screen or sheet by its exact accessible name, or by a RegExp. */
+export function getControl(page, name) {
+  return CONTROL_ROLES.map((role) => page.getByRole(role, { name, exact: true }))
+    .reduce((union, locator) => union.or(locator))
+    .last();
+}
+
+export async function pressControls(page, ...names) {
+  for (const name of names) await getControl(page, name).click();
+}
+
+export async function fillFields(page, valuesByLabel) {
+  for (const [name, value] of Object.entries(valuesByLabel)) {
+    await page.getByRole('textbox', { name, exact: true }).last().fill(value);
+  }
+}
+
+export function waitForText(page, text) {
+  return page.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor();
+}
+
+export function setOnline(page, isOnline) {
+  return page.evaluate((value) => window.adapters.connectivity.setOnline(value), isOnline);
 }
 
 /** Signs in through the form, in either language. */

@@ -1,0 +1,138 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { CHECK_TASK, createTemplate, NUMBER_TASK, PHOTO_TASK } from '../../dev/demo/checklists.js';
+import { createPrinter } from '../../dev/demo/labels.js';
+import { createScheduledChecklist } from '../support/checklists.js';
+import { createInvite } from '../support/members.js';
+import {
+  buildPreview,
+  fillFields,
+  getControl,
+  pressControls,
+  setOnline,
+  signInOnPage,
+  startPreviewBrowser,
+  waitForText,
+} from '../support/preview.js';
+import { setUpTestServer } from '../support/setUpTestServer.js';
+import { createTeam } from '../support/team.js';
+import { acceptInvite, createCompanyWithStore, inviteStaff, scheduleOpeningChecklist, signUp } from './steps.js';
+
+await buildPreview();
+const server = await setUpTestServer();
+const browser = await startPreviewBrowser(server);
+after(() => browser.stop());
+
+async function openPhone(testContext, pageOptions) {
+  const page = await browser.openPage(pageOptions);
+  testContext.after(() => page.close());
+  return page;
+}
+
+async function openSignedInPhone(testContext, person) {
+  const page = await openPhone(testContext, { hasDevPanel: true });
+  await signInOnPage(page, person.user.email);
+  await waitForText(page, 'More');
+  return page;
+}
+
+function toggleDevPanel(page) {
+  return page.getByText('dev', { exact: true }).click();
+}
+
+async function readInviteCode(recipient) {
+  await server.runJobs();
+  const { text } = server.mailer.sentEmails.findLast((email) => email.to === recipient);
+  return text.match(/^[A-Z0-9-]+$/m)[0];
+}
+
+test("a new company's first checklist, completed offline, reaches the owner with its photo", async (testContext) => {
+  const ownerPage = await openPhone(testContext);
+  await signUp(ownerPage, { name: 'Olívia Prado', email: 'olivia@example.com' });
+  await createCompanyWithStore(ownerPage, 'Centro');
+  await scheduleOpeningChecklist(ownerPage);
+  await inviteStaff(ownerPage, 'ana@example.com');
+
+  const staffPage = await openPhone(testContext);
+  await signUp(staffPage, { name: 'Ana Souza', email: 'ana@example.com' });
+  await acceptInvite(staffPage, await readInviteCode('ana@example.com'));
+  await waitForText(staffPage, 'Abertura');
+  await setOnline(staffPage, false);
+  await pressControls(staffPage, /^Abertura/, 'Take photo', 'Confirm', '4', 'Confirm', 'Finish', 'Finish now');
+  await waitForText(staffPage, 'No connection · 1 unsent');
+  await setOnline(staffPage, true);
+  await pressControls(staffPage, 'Unsent items');
+  await waitForText(staffPage, 'Everything has been sent');
+
+  await pressControls(ownerPage, 'Today');
+  await waitForText(ownerPage, '100%');
+  await pressControls(ownerPage, /^Abertura/);
+  await waitForText(ownerPage, '4 °C');
+  const thumbnail = getControl(ownerPage, 'Open photo: Bancadas').locator('img[src]');
+  assert.ok((await thumbnail.evaluate((image) => image.decode().then(() => image.naturalWidth))) > 0);
+});
+
+test('dragging a task by its handle saves the new order', async (testContext) => {
+  const { manager, company } = await createTeam(server);
+  await createTemplate(manager, company.id, { tasks: [PHOTO_TASK, NUMBER_TASK, CHECK_TASK] });
+  const page = await openSignedInPhone(testContext, manager);
+  await pressControls(page, 'More', 'Templates', /^Abertura/);
+  const getHandle = (task) => page.getByLabel(`Drag to reorder ${task.title}`);
+
+  await getHandle(PHOTO_TASK).dragTo(getHandle(CHECK_TASK), { steps: 20 });
+  const [response] = await Promise.all([
+    page.waitForResponse((candidate) => candidate.request().method() === 'PUT' && /templates/.test(candidate.url())),
+    pressControls(page, 'Save'),
+  ]);
+
+  assert.deepEqual(
+    (await response.json()).tasks.map((task) => task.title),
+    ['Geladeira 1', 'Gás conferido', 'Bancadas higienizadas'],
+  );
+});
+
+test('a typed label reaches the fake printer with its expiry date', async (testContext) => {
+  const { manager, staff, store } = await createTeam(server);
+  await createPrinter(manager, store);
+  const page = await openSignedInPhone(testContext, staff);
+
+  await pressControls(page, 'Labels', 'Type in a product');
+  await fillFields(page, { Product: 'Vinagrete', 'Shelf life': '3' });
+  await pressControls(page, 'Add to the print job', 'Print 1 label');
+  await waitForText(page, '1 label sent to Cozinha');
+
+  assert.match(server.fakePrinter.listJobs().join(), /\^XA.*Vinagrete.*2026-03-05.*\^XZ/s);
+});
+
+test("the dev panel's offline switch disconnects the app", async (testContext) => {
+  const { staff } = await createTeam(server);
+  const page = await openSignedInPhone(testContext, staff);
+
+  await toggleDevPanel(page);
+  await pressControls(page, 'Offline');
+
+  await waitForText(page, /^No connection/);
+});
+
+test("the dev panel's clock makes a run late on the phone and on the server", async (testContext) => {
+  const { staff, runId } = await createScheduledChecklist(server, { startTime: '07:00', dueTime: '07:30' });
+  const page = await openSignedInPhone(testContext, staff);
+  await waitForText(page, '07:00 to 07:30');
+
+  await toggleDevPanel(page);
+  await pressControls(page, '+1 h');
+
+  await waitForText(page, /^Due 07:30 · .* late$/);
+  assert.equal((await staff.get(`/runs/${runId}`)).status, 'late');
+});
+
+test('the dev panel shows sent mail', async (testContext) => {
+  const { owner, store } = await createTeam(server);
+  const { code } = await createInvite(owner, [store], { email: 'bia@example.com' });
+  await server.runJobs();
+  const page = await openPhone(testContext, { hasDevPanel: true });
+
+  await toggleDevPanel(page);
+
+  assert.match(await page.getByText('To: bia@example.com').textContent(), new RegExp(code));
+});
