@@ -6,9 +6,9 @@ import { createScheduledChecklist } from '../support/checklists';
 const server = setUpServer();
 
 test('acceptance 5: the dashboard shows a run that is unfinished at 10:01 as late', async () => {
-  const { manager, store } = await createScheduledChecklist(server);
+  const { owner, store } = await createScheduledChecklist(server);
   await server.setTime('2026-03-02T09:57:00-03:00');
-  const phone = await launchSignedInApp(server, manager, store);
+  const phone = await launchSignedInApp(server, owner, store);
   await screen.findByText('0 done · 0 late · 1 pending');
 
   await server.setTime('2026-03-02T10:01:00-03:00');

@@ -95,7 +95,8 @@ test("an owner opens a deleted store's history", async () => {
 test("the comparison shows each person's late and missed runs", async () => {
   await launchWithHistory();
 
-  await pressControl('Compare stores and people');
+  await pressControl('More');
+  await pressControl('Comparison');
   await pressControl('By person');
 
   expect(await screen.findByRole('button', { name: /Ana Souza/ })).toHaveTextContent(/0 on time · 1 late · 1 missed/);
