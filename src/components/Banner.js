@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: SIZES.controlRadius,
   },
-  message: { flex: 1, fontSize: 15, fontWeight: '500' },
+  message: { flex: 1, minWidth: 0, fontSize: 15, fontWeight: '500' },
 });

@@ -13,7 +13,7 @@ export default function EmptyState({ icon, title, message, actionLabel, onAction
       <View style={[styles.iconCircle, isCompact && styles.compactIconCircle, { backgroundColor: colors.surface }]}>
         <Icon name={icon} color="primary" size={isCompact ? 26 : 36} />
       </View>
-      <AppText variant="heading" isCentered>
+      <AppText variant="heading" isCentered style={styles.title}>
         {title}
       </AppText>
       {message ? (
@@ -39,4 +39,5 @@ const styles = StyleSheet.create({
   compactContainer: { gap: 8, paddingVertical: 8 },
   iconCircle: { width: 72, height: 72, borderRadius: 36, alignItems: 'center', justifyContent: 'center' },
   compactIconCircle: { width: 48, height: 48 },
+  title: { alignSelf: 'stretch' },
 });

@@ -1,5 +1,5 @@
 import { getRunStatus, listUnansweredTasks } from '@prumo/domain/checklists';
-import { HOUR_MS, MINUTE_MS } from '@prumo/domain/time';
+import { getLocalDate, HOUR_MS, MINUTE_MS } from '@prumo/domain/time';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
@@ -13,10 +13,12 @@ import useFormatters from '../../../hooks/useFormatters';
 
 export default function TaskRunCard({ run, now, onPress }) {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
+  const { formatDate, formatTime } = useFormatters();
   const { timezone } = useActiveStore();
   const status = getRunStatus(run, now);
   const answeredCount = run.tasks.length - listUnansweredTasks(run.tasks, run.answers).length;
+  // Yesterday's overnight run is listed beside today's run of the same name.
+  const dateText = run.date !== getLocalDate(now, timezone) && t('dashboard.runOfDate', { date: formatDate(run.date) });
 
   function describeTime() {
     if (run.finishedAt) return t('tasks.finishedAt', { time: formatTime(run.finishedAt, timezone) });
@@ -33,7 +35,7 @@ export default function TaskRunCard({ run, now, onPress }) {
     <Card stripe={RUN_STATUS_STYLES[status].color} onPress={onPress}>
       <View>
         <AppText variant="heading">{run.name}</AppText>
-        <AppText variant="caption">{describeTime()}</AppText>
+        <AppText variant="caption">{[dateText, describeTime()].filter(Boolean).join(' · ')}</AppText>
       </View>
       <Row>
         <Fill>
