@@ -10,6 +10,7 @@ import useNewId from '../../hooks/useNewId';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { selectStores } from '../../state/scope/selectors';
 import { createStore } from '../../state/stores/thunks';
+import buildRecordOptions from '../../utils/buildRecordOptions';
 import ConnectionNotice from './ConnectionNotice';
 import PositionFields from './PositionFields';
 import StoreFields from './StoreFields';
@@ -60,10 +61,7 @@ export default function CreateStoreScreen({ navigation, route }) {
           component={SelectField}
           label={t('stores.form.copyFrom')}
           hint={t('stores.form.copyFromHint')}
-          options={[
-            { value: null, label: t('stores.form.copyNothing') },
-            ...otherStores.map((store) => ({ value: store.id, label: store.name })),
-          ]}
+          options={[{ value: null, label: t('stores.form.copyNothing') }, ...buildRecordOptions(otherStores)]}
         />
       )}
       <PositionFields form={form} />

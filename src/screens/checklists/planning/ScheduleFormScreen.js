@@ -1,9 +1,8 @@
-import { isManagerRole } from '@prumo/domain/access';
 import { multiStoreScheduleSchema } from '@prumo/domain/checklists';
 import { sortByName } from '@prumo/domain/input';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import ChipsField from '../../../components/fields/ChipsField';
 import DateTimeField from '../../../components/fields/DateTimeField';
 import FormField from '../../../components/fields/FormField';
@@ -11,11 +10,12 @@ import SelectField from '../../../components/fields/SelectField';
 import SwitchField from '../../../components/fields/SwitchField';
 import FormScreen from '../../../components/FormScreen';
 import useActiveStore from '../../../hooks/useActiveStore';
+import useCompanyStores from '../../../hooks/useCompanyStores';
 import useList from '../../../hooks/useList';
 import useSchemaForm from '../../../hooks/useSchemaForm';
 import { deleteSchedule, saveSchedule } from '../../../state/checklists/planningThunks';
 import { getTemplatesSource } from '../../../state/checklists/sources';
-import { selectStores } from '../../../state/scope/selectors';
+import buildRecordOptions from '../../../utils/buildRecordOptions';
 import AssigneeField from './AssigneeField';
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
@@ -28,17 +28,13 @@ const NEW_SCHEDULE = {
   active: true,
 };
 
-const toOption = ({ id, name }) => ({ value: id, label: name });
-
 /** Edits the route parameter `schedule`, or creates a schedule in each chosen store, optionally of `templateId`. */
 export default function ScheduleFormScreen({ route, navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { schedule, templateId: initialTemplateId = null } = route.params;
   const activeStore = useActiveStore();
-  const stores = useSelector(selectStores).filter(
-    ({ companyId, role }) => companyId === activeStore.companyId && isManagerRole(role),
-  );
+  const stores = useCompanyStores();
   const { records: templates } = useList(getTemplatesSource(activeStore.companyId));
   const form = useSchemaForm(multiStoreScheduleSchema, {
     ...NEW_SCHEDULE,
@@ -88,13 +84,13 @@ export default function ScheduleFormScreen({ route, navigation }) {
         name="templateId"
         component={SelectField}
         label={t('schedules.template')}
-        options={sortByName(templates).map(toOption)}
+        options={buildRecordOptions(sortByName(templates))}
       />
       {!schedule && stores.length > 1 && (
         <SelectField
           isMultiple
           label={t('schedules.stores')}
-          options={stores.map(toOption)}
+          options={buildRecordOptions(stores)}
           value={storesField.value}
           onChange={changeStores}
           error={storesState.error?.message}

@@ -10,6 +10,7 @@ import OptionSheet from '../../../components/OptionSheet';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useAdapters from '../../../hooks/useAdapters';
 import { selectUser } from '../../../state/scope/selectors';
+import buildRecordOptions from '../../../utils/buildRecordOptions';
 
 /** Opens an unscheduled run of one of `templates`. The run is stored with its first answer. */
 export default function StartRunButton({ templates, now }) {
@@ -40,7 +41,7 @@ export default function StartRunButton({ templates, now }) {
       {isChoosing && (
         <OptionSheet
           title={t('tasks.startUnscheduled')}
-          options={sortByName(templates).map(({ id, name }) => ({ value: id, label: name }))}
+          options={buildRecordOptions(sortByName(templates))}
           onChange={openRun}
           onClose={() => setIsChoosing(false)}
         />

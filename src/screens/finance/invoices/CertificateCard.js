@@ -2,7 +2,7 @@ import { getTaxIdRoot } from '@prumo/domain/invoices';
 import { getLocalDate } from '@prumo/domain/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Button from '../../../components/Button';
@@ -11,11 +11,11 @@ import SwitchField from '../../../components/fields/SwitchField';
 import Row from '../../../components/Row';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useAsyncAction from '../../../hooks/useAsyncAction';
+import useCompanyStores from '../../../hooks/useCompanyStores';
 import useFeedback from '../../../hooks/useFeedback';
 import useFormatters from '../../../hooks/useFormatters';
 import useNow from '../../../hooks/useNow';
 import { deleteCertificate, setAwarenessEnabled } from '../../../state/invoices/thunks';
-import { selectStores } from '../../../state/scope/selectors';
 import { SIZES } from '../../../theme';
 
 const VALID_BADGE = { labelKey: 'certificates.validUntil', color: 'done', icon: 'check' };
@@ -29,8 +29,8 @@ export default function CertificateCard({ certificate }) {
   const { companyId, timezone } = useActiveStore();
   const { labelKey, color, icon } = certificate.expiresAt > useNow() ? VALID_BADGE : EXPIRED_BADGE;
   const expiryDate = formatDate(getLocalDate(certificate.expiresAt, timezone));
-  const storeNames = useSelector(selectStores)
-    .filter((store) => store.companyId === companyId && store.taxId?.startsWith(getTaxIdRoot(certificate.taxId)))
+  const storeNames = useCompanyStores()
+    .filter((store) => store.taxId?.startsWith(getTaxIdRoot(certificate.taxId)))
     .map((store) => store.name);
 
   const [changeAwareness, isChangingAwareness] = useAsyncAction(async (isEnabled) => {

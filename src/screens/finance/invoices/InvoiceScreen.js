@@ -64,7 +64,7 @@ export default function InvoiceScreen() {
         {invoice.installments.length > 0 && (
           <InstallmentList title={t('invoices.installments')} installments={invoice.installments} />
         )}
-        {!invoice.convertedAt && <MoveInvoiceButton invoice={invoice} companyId={store.companyId} />}
+        {!invoice.convertedAt && <MoveInvoiceButton invoice={invoice} />}
       </ScrollContent>
     </Screen>
   );

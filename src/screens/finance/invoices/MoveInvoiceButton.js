@@ -2,22 +2,23 @@ import { canStoreOwnInvoice } from '@prumo/domain/invoices';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import Button from '../../../components/Button';
 import OptionSheet from '../../../components/OptionSheet';
+import useCompanyStores from '../../../hooks/useCompanyStores';
 import useFeedback from '../../../hooks/useFeedback';
 import { moveInvoice } from '../../../state/invoices/thunks';
-import { selectStores } from '../../../state/scope/selectors';
+import buildRecordOptions from '../../../utils/buildRecordOptions';
 
 /** Renders nothing unless another of the user's stores can own `invoice`. */
-export default function MoveInvoiceButton({ invoice, companyId }) {
+export default function MoveInvoiceButton({ invoice }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { showToast } = useFeedback();
   const [isOpen, setIsOpen] = useState(false);
-  const targetStores = useSelector(selectStores).filter(
-    (store) => store.companyId === companyId && store.id !== invoice.storeId && canStoreOwnInvoice(invoice, store),
+  const targetStores = useCompanyStores().filter(
+    (store) => store.id !== invoice.storeId && canStoreOwnInvoice(invoice, store),
   );
 
   async function moveToStore(storeId) {
@@ -34,7 +35,7 @@ export default function MoveInvoiceButton({ invoice, companyId }) {
       {isOpen && (
         <OptionSheet
           title={t('invoices.move')}
-          options={targetStores.map((store) => ({ value: store.id, label: store.name }))}
+          options={buildRecordOptions(targetStores)}
           onChange={moveToStore}
           onClose={() => setIsOpen(false)}
         />

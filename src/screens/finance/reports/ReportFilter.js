@@ -2,24 +2,22 @@ import { addMonths } from '@prumo/domain/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Chip from '../../../components/Chip';
 import Fill from '../../../components/Fill';
 import IconButton from '../../../components/IconButton';
 import OptionSheet from '../../../components/OptionSheet';
 import Row from '../../../components/Row';
+import useCompanyStores from '../../../hooks/useCompanyStores';
 import useFormatters from '../../../hooks/useFormatters';
-import { selectStores } from '../../../state/scope/selectors';
+import buildRecordOptions from '../../../utils/buildRecordOptions';
 
 /** Chooses a report's month and, for a user with several stores in the company, one store or all of them. */
 export default function ReportFilter({ filter, onChange }) {
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
   const [isStoreSheetOpen, setIsStoreSheetOpen] = useState(false);
-  const storeOptions = useSelector(selectStores)
-    .filter((store) => store.companyId === filter.companyId)
-    .map((store) => ({ value: store.id, label: store.name }));
+  const storeOptions = buildRecordOptions(useCompanyStores());
   const shiftMonth = (monthCount) => onChange({ ...filter, month: addMonths(filter.month, monthCount) });
 
   return (

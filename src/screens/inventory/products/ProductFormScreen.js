@@ -12,10 +12,10 @@ import SwitchField from '../../../components/fields/SwitchField';
 import FormScreen from '../../../components/FormScreen';
 import SectionTitle from '../../../components/SectionTitle';
 import useActiveStore from '../../../hooks/useActiveStore';
+import useCompanyStores from '../../../hooks/useCompanyStores';
 import useSchemaForm from '../../../hooks/useSchemaForm';
 import { createProduct, deleteProduct, editProduct } from '../../../state/products/thunks';
 import ShelfLifeField from '../ShelfLifeField';
-import useCompanyStores from '../../checklists/monitoring/useCompanyStores';
 import UnitField from './UnitField';
 
 const NEW_PRODUCT = {

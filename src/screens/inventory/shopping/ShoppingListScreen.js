@@ -10,6 +10,7 @@ import Screen from '../../../components/Screen';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useFeedback from '../../../hooks/useFeedback';
 import { saveShoppingList } from '../../../state/inventory/shoppingLists';
+import buildRecordOptions from '../../../utils/buildRecordOptions';
 import MissingRecordScreen from '../MissingRecordScreen';
 import useStockedProducts from '../useStockedProducts';
 import useWeekLabel from '../useWeekLabel';
@@ -84,7 +85,7 @@ export default function ShoppingListScreen({ navigation, route }) {
       {isPickingProduct && (
         <OptionSheet
           title={t('inventory.addItem')}
-          options={products.map(({ id, name }) => ({ value: id, label: name }))}
+          options={buildRecordOptions(products)}
           onChange={editProductLine}
           onClose={() => setIsPickingProduct(false)}
         />

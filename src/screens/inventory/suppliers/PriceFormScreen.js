@@ -6,10 +6,10 @@ import FormField from '../../../components/fields/FormField';
 import NumberField from '../../../components/fields/NumberField';
 import FormScreen from '../../../components/FormScreen';
 import useActiveStore from '../../../hooks/useActiveStore';
+import useCompanyStores from '../../../hooks/useCompanyStores';
 import useFormatters from '../../../hooks/useFormatters';
 import useSchemaForm from '../../../hooks/useSchemaForm';
 import { savePrices } from '../../../state/inventory/suppliers';
-import useCompanyStores from '../../checklists/monitoring/useCompanyStores';
 
 export default function PriceFormScreen({ navigation, route }) {
   const { supplier, product } = route.params;

@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import SelectField from '../../../components/fields/SelectField';
 import SwitchField from '../../../components/fields/SwitchField';
 import useActiveStore from '../../../hooks/useActiveStore';
-import useCompanyStores from '../../checklists/monitoring/useCompanyStores';
+import useCompanyStores from '../../../hooks/useCompanyStores';
+import buildRecordOptions from '../../../utils/buildRecordOptions';
 
 /** `value` is a list of store ids, or null for all stores, which only an owner can choose. */
 export default function ServedStoresField({ value, onChange, error }) {
   const { t } = useTranslation();
   const store = useActiveStore();
-  const options = useCompanyStores().map(({ id, name }) => ({ value: id, label: name }));
+  const options = buildRecordOptions(useCompanyStores());
 
   return (
     <>

@@ -5,10 +5,10 @@ import FormField from '../../../components/fields/FormField';
 import TaxIdField from '../../../components/fields/TaxIdField';
 import FormScreen from '../../../components/FormScreen';
 import useActiveStore from '../../../hooks/useActiveStore';
+import useCompanyStores from '../../../hooks/useCompanyStores';
 import useFormatters from '../../../hooks/useFormatters';
 import useSchemaForm from '../../../hooks/useSchemaForm';
 import { deleteSupplier, saveSupplier } from '../../../state/inventory/suppliers';
-import useCompanyStores from '../../checklists/monitoring/useCompanyStores';
 import ServedStoresField from './ServedStoresField';
 
 export default function SupplierFormScreen({ navigation, route }) {

@@ -6,8 +6,9 @@ import Banner from '../../../components/Banner';
 import ChipsField from '../../../components/fields/ChipsField';
 import FormField from '../../../components/fields/FormField';
 import SelectField from '../../../components/fields/SelectField';
+import useCompanyStores from '../../../hooks/useCompanyStores';
 import { selectActiveMembership } from '../../../state/scope/selectors';
-import useCompanyStores from '../../checklists/monitoring/useCompanyStores';
+import buildRecordOptions from '../../../utils/buildRecordOptions';
 
 /** Edits `role` and `storeIds`, offering only what the user may grant. */
 export default function AccessFields({ form, storesHint }) {
@@ -36,7 +37,7 @@ export default function AccessFields({ form, storesHint }) {
           isMultiple
           label={t('stores.title')}
           hint={storesHint}
-          options={stores.map((store) => ({ value: store.id, label: store.name }))}
+          options={buildRecordOptions(stores)}
         />
       )}
     </>
