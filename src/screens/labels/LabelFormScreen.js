@@ -16,6 +16,7 @@ import ChipsField from '../../components/fields/ChipsField';
 import DateTimeField from '../../components/fields/DateTimeField';
 import FormField from '../../components/fields/FormField';
 import NumberField from '../../components/fields/NumberField';
+import ShelfLifeField from '../../components/fields/ShelfLifeField';
 import FormScreen from '../../components/FormScreen';
 import SectionTitle from '../../components/SectionTitle';
 import useActiveStore from '../../hooks/useActiveStore';
@@ -25,7 +26,6 @@ import useRuntime from '../../hooks/useRuntime';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { draftChanged, selectDrafts } from '../../state/labels/slice';
 import { getProductsSource } from '../../state/products/sources';
-import ShelfLifeField from '../inventory/ShelfLifeField';
 import DraftPreview from './DraftPreview';
 import PreparedAtField from './PreparedAtField';
 

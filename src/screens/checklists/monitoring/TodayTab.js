@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import ChipRow from '../../../components/ChipRow';
 import useList from '../../../hooks/useList';
 import { getDashboardSource, LIVE_POLLING } from '../../../state/monitoring/sources';
+import { findShownStore } from '../../../utils/storeFilters';
 import HomeLayout from '../../home/HomeLayout';
 import TaskList from '../run/TaskList';
 import AllStoresOverview from './dashboard/AllStoresOverview';
 import LastUpdateText from './dashboard/LastUpdateText';
 import StoreOverview from './dashboard/StoreOverview';
-import useManagedStores, { findShownStore } from './useManagedStores';
+import useManagedStores from './useManagedStores';
 
 const VIEWS = ['stores', 'tasks', 'history'];
 

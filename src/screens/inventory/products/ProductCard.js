@@ -6,7 +6,7 @@ import Card from '../../../components/Card';
 import Row from '../../../components/Row';
 import UnsentBadge from '../../../components/UnsentBadge';
 import useFormatters from '../../../hooks/useFormatters';
-import formatShelfLife from '../formatShelfLife';
+import formatShelfLife from '../../../utils/formatShelfLife';
 
 function describeShelfLives(t, { shelfLifeMinutes, storageShelfLives }) {
   const descriptions = [

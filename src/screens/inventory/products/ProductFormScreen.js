@@ -8,6 +8,7 @@ import Button from '../../../components/Button';
 import ChipsField from '../../../components/fields/ChipsField';
 import FormField from '../../../components/fields/FormField';
 import NumberField from '../../../components/fields/NumberField';
+import ShelfLifeField from '../../../components/fields/ShelfLifeField';
 import SwitchField from '../../../components/fields/SwitchField';
 import FormScreen from '../../../components/FormScreen';
 import SectionTitle from '../../../components/SectionTitle';
@@ -15,7 +16,6 @@ import useActiveStore from '../../../hooks/useActiveStore';
 import useCompanyStores from '../../../hooks/useCompanyStores';
 import useSchemaForm from '../../../hooks/useSchemaForm';
 import { createProduct, deleteProduct, editProduct } from '../../../state/products/thunks';
-import ShelfLifeField from '../ShelfLifeField';
 import UnitField from './UnitField';
 
 const NEW_PRODUCT = {

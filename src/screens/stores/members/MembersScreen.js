@@ -10,13 +10,13 @@ import ChipRow from '../../../components/ChipRow';
 import EmptyState from '../../../components/EmptyState';
 import SearchField from '../../../components/fields/SearchField';
 import Screen from '../../../components/Screen';
+import StoreFilterChip from '../../../components/StoreFilterChip';
 import useCompanyStores from '../../../hooks/useCompanyStores';
 import useList from '../../../hooks/useList';
 import useNow from '../../../hooks/useNow';
 import { getMembersSource } from '../../../state/members/sources';
 import { selectActiveMembership } from '../../../state/scope/selectors';
 import { buildSection } from '../../../utils/listSections';
-import StoreFilterChip from '../../checklists/monitoring/StoreFilterChip';
 import MemberActionsSheet from './MemberActionsSheet';
 import MemberCard from './MemberCard';
 

@@ -5,11 +5,12 @@ import CardList from '../../../../components/CardList';
 import ChipRow from '../../../../components/ChipRow';
 import EmptyState from '../../../../components/EmptyState';
 import Screen from '../../../../components/Screen';
+import StoreFilterChip from '../../../../components/StoreFilterChip';
 import SyncBanners from '../../../../components/SyncBanners';
 import useList from '../../../../hooks/useList';
 import { getAlertsSource, LIVE_POLLING } from '../../../../state/monitoring/sources';
-import StoreFilterChip from '../StoreFilterChip';
-import useManagedStores, { findShownStore } from '../useManagedStores';
+import { findShownStore } from '../../../../utils/storeFilters';
+import useManagedStores from '../useManagedStores';
 import AlertCard from './AlertCard';
 
 export default function AlertsScreen({ route }) {

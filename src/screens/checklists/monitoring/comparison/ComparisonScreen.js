@@ -6,13 +6,14 @@ import CardList from '../../../../components/CardList';
 import ChipRow from '../../../../components/ChipRow';
 import EmptyState from '../../../../components/EmptyState';
 import Screen from '../../../../components/Screen';
+import StoreFilterChip from '../../../../components/StoreFilterChip';
 import SyncBanners from '../../../../components/SyncBanners';
 import useFormatters from '../../../../hooks/useFormatters';
 import useList from '../../../../hooks/useList';
 import { getComparisonSource } from '../../../../state/monitoring/sources';
+import { findShownStore } from '../../../../utils/storeFilters';
 import DayCountChips from '../DayCountChips';
-import StoreFilterChip from '../StoreFilterChip';
-import useManagedStores, { findShownStore } from '../useManagedStores';
+import useManagedStores from '../useManagedStores';
 import OutcomeCard from './OutcomeCard';
 
 const GROUPINGS = ['stores', 'people'];

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import Banner from '../../../../components/Banner';
 import Button from '../../../../components/Button';
 import CardList from '../../../../components/CardList';
+import { hasSeveralCompanies } from '../../../../utils/storeFilters';
 import FigureTiles from '../FigureTiles';
-import { hasSeveralCompanies } from '../useManagedStores';
 import StoreProgressCard from './StoreProgressCard';
 
 const TOTAL_FIELDS = ['doneCount', 'lateCount', 'pendingCount'];

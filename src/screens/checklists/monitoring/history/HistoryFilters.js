@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ChipRow from '../../../../components/ChipRow';
 import SearchField from '../../../../components/fields/SearchField';
+import FilterChip from '../../../../components/FilterChip';
+import StoreFilterChip from '../../../../components/StoreFilterChip';
 import useActiveStore from '../../../../hooks/useActiveStore';
 import useFormatters from '../../../../hooks/useFormatters';
 import useList from '../../../../hooks/useList';
 import { getMembersSource } from '../../../../state/members/sources';
 import { SIZES } from '../../../../theme';
-import FilterChip from '../FilterChip';
-import StoreFilterChip from '../StoreFilterChip';
 import PeriodChip from './PeriodChip';
 
 const STATUSES = ['done', 'late', 'missed', 'pending'];

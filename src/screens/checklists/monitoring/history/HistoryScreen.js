@@ -10,7 +10,8 @@ import useEvidenceFormatters from '../../../../hooks/useEvidenceFormatters';
 import useList from '../../../../hooks/useList';
 import useNow from '../../../../hooks/useNow';
 import { getHistorySource } from '../../../../state/monitoring/sources';
-import useManagedStores, { findShownStore } from '../useManagedStores';
+import { findShownStore } from '../../../../utils/storeFilters';
+import useManagedStores from '../useManagedStores';
 import HistoryFilters from './HistoryFilters';
 import HistoryRunCard from './HistoryRunCard';
 

@@ -20,9 +20,10 @@ import useActiveStore from '../../../../hooks/useActiveStore';
 import useNow from '../../../../hooks/useNow';
 import useSchemaForm from '../../../../hooks/useSchemaForm';
 import { sharePeriodReport } from '../../../../state/monitoring/reportThunks';
+import { buildStoreOptions } from '../../../../utils/storeFilters';
 import DayCountChips from '../DayCountChips';
 import PeriodFields from '../PeriodFields';
-import useManagedStores, { buildStoreOptions } from '../useManagedStores';
+import useManagedStores from '../useManagedStores';
 import ReportProgress from './ReportProgress';
 import useReportSharing from './useReportSharing';
 

@@ -1,9 +1,9 @@
 import { MINUTES_PER_UNIT } from '@prumo/domain/products';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Chip from '../../components/Chip';
-import NumberField from '../../components/fields/NumberField';
-import Row from '../../components/Row';
+import Chip from '../Chip';
+import NumberField from './NumberField';
+import Row from '../Row';
 
 const INPUT_UNITS = ['hours', 'days'];
 

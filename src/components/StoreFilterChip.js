@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import FilterChip from './FilterChip';
-import { buildStoreOptions } from './useManagedStores';
+import { buildStoreOptions } from '../utils/storeFilters';
 
 /** Chooses the id of one of `stores`, or null for all. Renders nothing when there is no choice. */
 export default function StoreFilterChip({ stores, ...filterProps }) {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import Chip from '../../../components/Chip';
-import OptionSheet from '../../../components/OptionSheet';
+import Chip from './Chip';
+import OptionSheet from './OptionSheet';
 
 /** A chip that chooses one of `options`, or null under the name `anyLabel`. It shows the chosen option's label. */
 export default function FilterChip({ label, anyLabel, options, value, onChange }) {
