@@ -1,10 +1,10 @@
-import { isClockSkewed } from '@prumo/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useDeviceSelector } from '../hooks/useDevice';
 import { selectIsOnline } from '../state/connection/slice';
+import { selectIsClockSkewed } from '../state/device/slice';
 import { selectFailedGroupIds, selectUnsentCount } from '../state/queue/slice';
 import { SIZES } from '../theme';
 import Banner from './Banner';
@@ -16,7 +16,7 @@ export default function SyncBanners() {
   const isOnline = useSelector(selectIsOnline);
   const unsentCount = useSelector(selectUnsentCount);
   const failedCount = useSelector((state) => selectFailedGroupIds(state).size);
-  const isClockWrong = useDeviceSelector((state) => isClockSkewed(state.clockOffsetMs));
+  const isClockWrong = useDeviceSelector(selectIsClockSkewed);
   const messageParts = [
     !isOnline && t('sync.offline'),
     unsentCount > 0 && t('sync.unsent', { count: unsentCount }),

@@ -1,5 +1,4 @@
 import { countCopies } from '@prumo/domain/labels';
-import { isClockSkewed } from '@prumo/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -9,6 +8,7 @@ import { useDeviceSelector } from '../../hooks/useDevice';
 import useFeedback from '../../hooks/useFeedback';
 import useFormatters from '../../hooks/useFormatters';
 import useRuntime from '../../hooks/useRuntime';
+import { selectIsClockSkewed } from '../../state/device/slice';
 import { recordDrafts } from '../../state/labels/labelThunks';
 import { selectDrafts, selectIsPrinting } from '../../state/labels/slice';
 
@@ -23,7 +23,7 @@ export default function LabelsMainAction({ view, unprintedLabels, onPrint }) {
   const store = useActiveStore();
   const drafts = useSelector((state) => selectDrafts(state, store.id));
   const isPrinting = useSelector(selectIsPrinting);
-  const isClockWrong = useDeviceSelector((state) => isClockSkewed(state.clockOffsetMs));
+  const isClockWrong = useDeviceSelector(selectIsClockSkewed);
 
   function confirmCurrentTime() {
     return requestConfirmation({

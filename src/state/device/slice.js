@@ -2,11 +2,13 @@
 //   none     It has no PIN, so once it is locked only its password opens it.
 //   set      Its PIN opens it.
 //   blocked  Too many wrong PINs were entered, so only its password opens it.
+import { isClockSkewed } from '@prumo/domain/time';
 import { createSlice } from '@reduxjs/toolkit';
 
 export const selectAccount = (state, userId) => state.accounts.find((account) => account.userId === userId) ?? null;
 export const selectActiveAccount = (state) => selectAccount(state, state.activeUserId);
 export const selectActiveAccountHasPin = (state) => selectActiveAccount(state)?.pinStatus === 'set';
+export const selectIsClockSkewed = (state) => isClockSkewed(state.clockOffsetMs);
 export const selectIsPhoneShared = (state) => state.accounts.length > 1;
 
 /** Selects the number of unsent items that wait for their authors to sign in again. */

@@ -10,6 +10,7 @@ import useEvidenceFormatters from '../../../../hooks/useEvidenceFormatters';
 import useList from '../../../../hooks/useList';
 import useNow from '../../../../hooks/useNow';
 import { getHistorySource } from '../../../../state/monitoring/sources';
+import { buildDateSections } from '../../../../utils/listSections';
 import { findShownStore } from '../../../../utils/storeFilters';
 import useManagedStores from '../useManagedStores';
 import HistoryFilters from './HistoryFilters';
@@ -43,9 +44,7 @@ export default function HistoryScreen({ navigation, route }) {
   const runs = useList(source);
 
   const formatHeading = (date) => (date.slice(0, 4) === today.slice(0, 4) ? formatLongDate : formatFullDate)(date);
-  const items = runs.records.flatMap((run, index) =>
-    run.date === runs.records[index - 1]?.date ? run : [{ sectionTitle: formatHeading(run.date) }, run],
-  );
+  const items = buildDateSections(runs.records, (run) => run.date, formatHeading);
   const openReport = () => navigation.navigate('InspectionReport', { store: store ?? initialStore, period: dates });
   const isFiltered = Boolean(period || userId || status || flag || search);
 
