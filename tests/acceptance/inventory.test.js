@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { openInventory, pressControls } from '../app/support/inventory';
+import { openInventory } from '../app/support/inventory';
 import { setUpServer } from '../app/support/server';
-import { fillField, pressControl } from '../app/support/ui';
+import { fillField, pressControl, pressControls } from '../app/support/ui';
 import { createTeam } from '../support/team';
 
 const server = setUpServer();

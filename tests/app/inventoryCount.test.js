@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createProduct, submitCount } from '../../dev/demo/inventory';
 import { createTeam } from '../support/team';
-import { openInventory, pressControls, waitUntilSynced } from './support/inventory';
+import { openInventory, waitUntilSynced } from './support/inventory';
 import { setUpServer } from './support/server';
-import { fillField, launchApp, pressControl } from './support/ui';
+import { fillField, launchApp, pressControl, pressControls } from './support/ui';
 
 const server = setUpServer();
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createProduct } from '../../dev/demo/inventory';
 import { createTeam } from '../support/team';
-import { pressControls, waitUntilSynced } from './support/inventory';
+import { waitUntilSynced } from './support/inventory';
 import { setUpServer } from './support/server';
-import { fillField, launchSignedInApp, pressControl } from './support/ui';
+import { fillField, launchSignedInApp, pressControl, pressControls } from './support/ui';
 
 const server = setUpServer();
 

@@ -4,13 +4,9 @@ import { saveSchedule } from '../../src/state/checklists/planningThunks';
 import { createTeam } from '../support/team';
 import { waitForQueueStatuses } from './support/checklists';
 import { setUpServer } from './support/server';
-import { fillField, launchSignedInApp, pickDateTime, pressControl } from './support/ui';
+import { fillField, launchSignedInApp, pickDateTime, pressControl, pressControls } from './support/ui';
 
 const server = setUpServer();
-
-async function pressControls(...names) {
-  for (const name of names) await pressControl(name);
-}
 
 async function launchOwnerApp(menuLabel) {
   const team = await createTeam(server);

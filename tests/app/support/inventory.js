@@ -1,10 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { selectUnsentCount } from '../../../src/state/queue/slice';
-import { launchSignedInApp, pressControl } from './ui';
-
-export async function pressControls(...names) {
-  for (const name of names) await pressControl(name);
-}
+import { launchSignedInApp, pressControls } from './ui';
 
 /** Returns a phone that opened the Inventory tab and then pressed each of `controlNames`. */
 export async function openInventory(server, person, store, ...controlNames) {

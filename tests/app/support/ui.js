@@ -30,6 +30,10 @@ export async function pressControl(name) {
   fireEvent.press(control);
 }
 
+export async function pressControls(...names) {
+  for (const name of names) await pressControl(name);
+}
+
 export async function fillField(label, text) {
   fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
 }
