@@ -55,10 +55,10 @@ export default function NumberInput({ task, value, onChange }) {
         </Row>
         {range && (
           <View style={styles.range}>
-            <AppText variant="caption">{t('run.allowedRange', { range })}</AppText>
+            <AppText variant="caption">{t('evidence.allowed', { range })}</AppText>
             {/* The slot keeps its height, so the keys do not move under the finger. */}
             <View style={styles.badgeSlot}>
-              {isOutside && <Badge color="late" icon="alert" label={t('run.outOfRange')} />}
+              {isOutside && <Badge color="late" icon="alert" label={t('evidence.outOfRange')} />}
             </View>
           </View>
         )}

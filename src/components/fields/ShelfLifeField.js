@@ -2,8 +2,8 @@ import { MINUTES_PER_UNIT } from '@prumo/domain/products';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Chip from '../Chip';
-import NumberField from './NumberField';
 import Row from '../Row';
+import NumberField from './NumberField';
 
 const INPUT_UNITS = ['hours', 'days'];
 

@@ -44,7 +44,7 @@ export default function SchedulesScreen({ navigation }) {
         <AppText variant="heading">
           {template?.name ?? (templateList.hasData && t('schedules.deletedTemplate'))}
         </AppText>
-        <AppText variant="caption">{`${days} · ${t('tasks.period', { start: startTime, due: dueTime })}`}</AppText>
+        <AppText variant="caption">{`${days} · ${t('evidence.window', { start: startTime, due: dueTime })}`}</AppText>
         <Row isWrapped>
           <Badge icon={assigneeRole ? 'account-group-outline' : 'account-outline'} label={assigneeName} />
           {!schedule.active && <Badge color="pending" icon="pause" label={t('schedules.paused')} />}

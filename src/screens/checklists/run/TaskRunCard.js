@@ -25,7 +25,7 @@ export default function TaskRunCard({ run, now, onPress }) {
     if (!run.scheduleId) return t('tasks.unscheduled');
 
     const due = formatTime(run.dueAt, timezone);
-    if (status !== 'late') return t('tasks.period', { start: formatTime(run.startAt, timezone), due });
+    if (status !== 'late') return t('evidence.window', { start: formatTime(run.startAt, timezone), due });
     const delayMs = Date.parse(now) - Date.parse(run.dueAt);
     const delay = delayMs < HOUR_MS ? `${Math.ceil(delayMs / MINUTE_MS)} min` : `${Math.floor(delayMs / HOUR_MS)} h`;
     return t('tasks.lateBy', { due, delay });
@@ -44,7 +44,9 @@ export default function TaskRunCard({ run, now, onPress }) {
             <UnsentBadge groupId={run.id} />
           </Row>
         </Fill>
-        <AppText variant="caption">{t('tasks.progress', { answeredCount, taskCount: run.tasks.length })}</AppText>
+        <AppText variant="caption">
+          {t('evidence.answeredCount', { answeredCount, taskCount: run.tasks.length })}
+        </AppText>
       </Row>
     </Card>
   );

@@ -43,7 +43,7 @@ export default function TaskSummaryCard({ task, answer, onPress }) {
   const { t } = useTranslation();
   const { formatAnswerValue } = useFormatters();
   const answerStyle = getAnswerStyle(task, answer);
-  const valueText = answer ? formatAnswerValue(task, answer) : t('run.unanswered');
+  const valueText = answer ? formatAnswerValue(task, answer) : t('evidence.kinds.unanswered');
 
   return (
     <Card stripe={answerStyle.color} onPress={onPress}>
@@ -52,7 +52,7 @@ export default function TaskSummaryCard({ task, answer, onPress }) {
           <AppText variant="heading">{task.title}</AppText>
           <Badge
             {...answerStyle}
-            label={isOutOfRange(task, answer?.value) ? `${valueText} · ${t('run.outOfRange')}` : valueText}
+            label={isOutOfRange(task, answer?.value) ? `${valueText} · ${t('evidence.outOfRange')}` : valueText}
           />
           {answer?.note ? <AppText variant="caption">{answer.note}</AppText> : null}
         </Fill>
