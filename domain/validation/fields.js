@@ -67,6 +67,8 @@ export const timezoneSchema = z
   .refine(isTimezone, describeIssue('invalid_timezone', 'must be an IANA time zone name'));
 export const taxIdSchema = z
   .string()
+  .trim()
+  .min(1)
   .max(MAX_NAME_LENGTH)
   .transform((text) => text.replace(/[\s./-]/g, '').toUpperCase())
   .refine(

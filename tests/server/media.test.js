@@ -73,6 +73,12 @@ test("an answer cannot refer to another store's photo", async () => {
   await assert.rejects(answerTask(0, await uploadPhoto(owner, otherStore, JPEG)), /409.*photo_missing/);
 });
 
+test("staff cannot attach someone else's photo to their answer", async () => {
+  const { manager, store, answerTask } = await setUpPhotoRun();
+
+  await assert.rejects(answerTask(0, await uploadPhoto(manager, store, JPEG)), /409.*photo_missing/);
+});
+
 test('the same bytes on a second task are flagged duplicate_photo', async () => {
   const { staff, store, photoKey, answerTask } = await setUpPhotoRun();
   const firstAnswer = await answerTask(0, photoKey);

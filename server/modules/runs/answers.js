@@ -1,3 +1,4 @@
+import { isManagerRole } from '@prumo/domain/access';
 import { computeAnswerFlags, computeDistanceM, findAnswerProblem, isOutOfRange } from '@prumo/domain/checklists';
 import { BadRequestError, ConflictError } from '../../http/errors.js';
 import { lockPhotos } from './submissionQueries.js';
@@ -38,14 +39,16 @@ function requireAnsweredTask(templateVersion, answer) {
 }
 
 /** Returns the ids of the `answers` whose photo has the bytes of another task's. Throws 409 for a missing photo. */
-async function findDuplicatePhotoAnswerIds(client, run, answers) {
+async function findDuplicatePhotoAnswerIds(client, run, member, answers) {
   const photoAnswers = answers.filter((answer) => answer.photoKey);
   const photoKeys = photoAnswers.map((answer) => answer.photoKey);
-  const photos = photoKeys.length > 0 ? await lockPhotos(client, run.storeId, photoKeys) : [];
+  const storePhotos = photoKeys.length > 0 ? await lockPhotos(client, run.storeId, photoKeys) : [];
+  // Staff can read the photos of their runs, so attaching someone else's would disclose it to them.
+  const photos = storePhotos.filter((photo) => isManagerRole(member.role) || photo.byUserId === member.userId);
   const hashesByKey = new Map(photos.map((photo) => [photo.id, photo.sha256]));
   const missingKeys = photoKeys.filter((photoKey) => !hashesByKey.has(photoKey));
   if (missingKeys.length > 0) {
-    const message = `photoKey ${missingKeys[0]} has not been uploaded to the run's store`;
+    const message = `photoKey ${missingKeys[0]} has not been uploaded to the run's store by the caller`;
     throw new ConflictError('photo_missing', message, { photoKeys: missingKeys });
   }
 
@@ -63,17 +66,17 @@ async function findDuplicatePhotoAnswerIds(client, run, answers) {
 export async function buildAnswerRows(
   client,
   answers,
-  { run, store, templateVersion, byUserId, isConflicting, sentAt, receivedAt },
+  { run, store, templateVersion, member, isConflicting, sentAt, receivedAt },
 ) {
   const tasks = answers.map((answer) => requireAnsweredTask(templateVersion, answer));
-  const duplicatePhotoIds = await findDuplicatePhotoAnswerIds(client, run, answers);
+  const duplicatePhotoIds = await findDuplicatePhotoAnswerIds(client, run, member, answers);
   return answers.map((answer, index) => {
     const task = tasks[index];
     const isDuplicatePhoto = duplicatePhotoIds.has(answer.id);
     return {
       task,
       ...answer,
-      byUserId,
+      byUserId: member.userId,
       isConflicting,
       receivedAt,
       distanceM: computeDistanceM(answer, store),

@@ -76,7 +76,7 @@ async function applySubmission(dependencies, client, member, runId, submission) 
     run,
     store,
     templateVersion,
-    byUserId: member.userId,
+    member,
     isConflicting: !isOpen,
     sentAt: submission.sentAt,
     receivedAt,

@@ -36,7 +36,7 @@ export function listStoredAnswers(client, runId) {
 }
 
 const LOCK_PHOTOS = prepareStatement(`
-  SELECT p.id, p.sha256, ARRAY(
+  SELECT p.id, p.sha256, p.by_user_id, ARRAY(
     SELECT a.run_id || '/' || a.task_def_id FROM photos copy JOIN answers a ON a.photo_key = copy.id
     WHERE copy.company_id = p.company_id AND copy.sha256 = p.sha256 LIMIT 20
   ) AS uses
