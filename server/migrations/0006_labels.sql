@@ -50,7 +50,6 @@ CREATE TABLE labels (
 );
 CREATE INDEX ON labels (store_id, prepared_at, id);
 CREATE INDEX ON labels (store_id, expires_at, id) WHERE is_open;
-CREATE INDEX ON labels (expires_at) WHERE is_open;
 CREATE INDEX ON labels (product_id);
 
 -- Who marked copies of a label as used or discarded, and when. The id makes a replay count nothing twice.
