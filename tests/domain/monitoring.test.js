@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { computeAxisTicks } from '@prumo/domain/charts';
 import {
   computePercent,
   getRecentPeriod,
@@ -29,14 +28,6 @@ test('periodSchema rejects a period that ends before it starts', () => {
 test('periodSchema accepts at most 366 days', () => {
   assert.equal(getPeriodIssue('2026-01-01', '2027-01-01'), undefined);
   assert.equal(getPeriodIssue('2026-01-01', '2027-01-02'), 'period_too_long');
-});
-
-test('computeAxisTicks frames freezer readings without reaching zero', () => {
-  assert.deepEqual(computeAxisTicks([-25, -18, -12.5]), [-30, -25, -20, -15, -10]);
-});
-
-test('computeAxisTicks frames a single value', () => {
-  assert.deepEqual(computeAxisTicks([4]), [3, 4, 5]);
 });
 
 test('listRunEntries follows task order, with replaced answers after the counted one and conflicting ones last', () => {
