@@ -6,8 +6,9 @@ import { buildPage, parseIdPage } from '../../database/pagination.js';
 import { authorizeRequest } from '../../http/authorize.js';
 import { hasRowRole, hasScopeRole, hasStoreRole, readRequestId } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
+import { getAssignments } from './assignments.js';
 import { listSchedules } from './queries.js';
-import { createSchedule, deleteSchedule, editSchedule, getAssignments, toPublicSchedule } from './service.js';
+import { createSchedule, deleteSchedule, editSchedule, toPublicSchedule } from './service.js';
 
 const canListSchedules = hasScopeRole(MANAGER_ROLES);
 const canCreateSchedule = hasStoreRole(MANAGER_ROLES, 'body.storeId');

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { isAssignedTo, scheduleFieldsSchema } from '@prumo/domain/checklists';
+import { scheduleFieldsSchema } from '@prumo/domain/checklists';
 import { runTransaction } from '../../database/pool.js';
 import { findRow, updateRow } from '../../database/rows.js';
 import { deleteVersioned, insertOnce, updateVersioned } from '../../database/writes.js';
@@ -7,8 +7,7 @@ import { BadRequestError, ConflictError, ForbiddenError, NotFoundError } from '.
 import { insertAuditEvent } from '../audit/queries.js';
 import { findMemberByUser } from '../members/queries.js';
 import { createDueRuns, syncScheduleRuns } from '../runs/scheduling.js';
-import { listRunnableTemplates } from '../templates/queries.js';
-import { isUserInStore, listCurrentRuns, listSchedules, lockTemplate } from './queries.js';
+import { isUserInStore, listSchedules, lockTemplate } from './queries.js';
 
 export function toPublicSchedule({ assigneeHistory, templateHistory, nextRunDate, nextRunAt, ...schedule }) {
   return schedule;
@@ -121,22 +120,4 @@ export async function reassignSchedules(client, member, { fromUserId, toUserId, 
     const assignee = await resolveAssignee(client, { companyId, storeId, userId: toUserId, roleUserId: fromUserId });
     await updateSchedule(client, member, id, { templateId, ...assignee }, now);
   }
-}
-
-/** Returns what the phone of `member` needs to derive their runs in `storeId` without a connection. */
-export async function getAssignments({ pool, clock }, member, storeId) {
-  const storeSchedules = await listSchedules(pool, { storeIds: [storeId] });
-  const schedules = storeSchedules.filter((schedule) => schedule.active && isAssignedTo(schedule, member));
-  const templates = await listRunnableTemplates(
-    pool,
-    member.companyId,
-    schedules.map((schedule) => schedule.templateId),
-  );
-  // A schedule that was edited today can have a run that is cancelled or stayed with its previous assignee.
-  const excludedRunIds = (await listCurrentRuns(pool, storeId, clock.now()))
-    .filter(
-      (run) => schedules.some(({ id }) => id === run.scheduleId) && (run.cancelledAt || !isAssignedTo(run, member)),
-    )
-    .map((run) => run.id);
-  return { schedules: schedules.map(toPublicSchedule), templates, excludedRunIds };
 }

@@ -8,7 +8,7 @@ import FormScreen from '../../components/FormScreen';
 import useFeedback from '../../hooks/useFeedback';
 import useFieldErrors from '../../hooks/useFieldErrors';
 import useSchemaForm from '../../hooks/useSchemaForm';
-import { changePassword } from '../../state/device/profileThunks';
+import { changePassword } from '../../state/profile/thunks';
 import NewPasswordField from '../auth/NewPasswordField';
 
 export default function ChangePasswordScreen({ navigation }) {

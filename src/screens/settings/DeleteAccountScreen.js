@@ -9,7 +9,7 @@ import { useDeviceDispatch, useDeviceSelector } from '../../hooks/useDevice';
 import useFeedback from '../../hooks/useFeedback';
 import useList from '../../hooks/useList';
 import { deleteAccount } from '../../state/device/sessionThunks';
-import { SOLE_OWNED_COMPANIES_SOURCE } from '../../state/device/sources';
+import { SOLE_OWNED_COMPANIES_SOURCE } from '../../state/profile/sources';
 import { selectUnsentCount } from '../../state/queue/slice';
 import DeletionForm from './DeletionForm';
 import IconParagraph from './IconParagraph';

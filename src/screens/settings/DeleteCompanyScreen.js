@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import Card from '../../components/Card';
 import useFeedback from '../../hooks/useFeedback';
-import { deleteCompany } from '../../state/device/profileThunks';
+import { deleteCompany } from '../../state/profile/thunks';
 import DeletionForm from './DeletionForm';
 import IconParagraph from './IconParagraph';
 

@@ -4,8 +4,8 @@ import { useDispatch } from 'react-redux';
 import useAdapters from '../../hooks/useAdapters';
 import { useDeviceDispatch, useDeviceSelector } from '../../hooks/useDevice';
 import { resolveLocale } from '../../locales';
-import { saveLocale } from '../../state/device/profileThunks';
 import { preferencesChanged } from '../../state/device/slice';
+import { saveLocale } from '../../state/profile/thunks';
 import { THEMES } from '../../theme';
 import OptionRow from './OptionRow';
 

@@ -1,4 +1,3 @@
-// Unlike the other thunks of this directory, these are dispatched to a session's Redux store.
 import { enqueueWrites } from '../queue/thunks';
 import { sendScopeWrite } from '../scope/thunks';
 
