@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from './AppText';
 import Button from './Button';
-import SearchField from './fields/SearchField';
+import SearchField, { MIN_SEARCHABLE_COUNT } from './fields/SearchField';
 import ListRow from './ListRow';
 import Sheet from './Sheet';
 
-const MIN_SEARCHABLE_COUNT = 9;
 const MAX_VISIBLE_COUNT = 60;
 const SELECTION_ICONS = {
   radio: { true: 'radiobox-marked', false: 'radiobox-blank' },

@@ -6,6 +6,9 @@ import { loadNextPage, refreshList } from '../state/lists/thunks';
 import useInterval from './useInterval';
 import useIsVisible from './useIsVisible';
 
+/** The options of a list that other phones change while it is on screen. */
+export const LIVE_POLLING = { pollIntervalMs: 30_000 };
+
 /**
  * Returns the cached records of `source` at once, and refreshes them on focus, on reconnect, after uploads and every
  * `pollIntervalMs`. For a source with `isDocument`, `document` holds the response. A null `source` is an empty list.

@@ -1,9 +1,5 @@
 // Without a `storeId`, a source covers every store that the user manages.
-import { SECOND_MS } from '@prumo/domain/time';
 import buildPath from '../../utils/buildPath';
-
-/** The `useList` options of a screen that follows the kitchen live. */
-export const LIVE_POLLING = { pollIntervalMs: 30 * SECOND_MS };
 
 const PAGE_SIZE = 30;
 // Without `from`, GET /runs returns only a store's runs of today.

@@ -1,8 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ChipRow from '../../../components/ChipRow';
-import useList from '../../../hooks/useList';
-import { getDashboardSource, LIVE_POLLING } from '../../../state/monitoring/sources';
+import useList, { LIVE_POLLING } from '../../../hooks/useList';
+import { getDashboardSource } from '../../../state/monitoring/sources';
 import { findShownStore } from '../../../utils/storeFilters';
 import HomeLayout from '../../home/HomeLayout';
 import TaskList from '../run/TaskList';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
 import CardList from '../../../components/CardList';
 import EmptyState from '../../../components/EmptyState';
-import SearchField from '../../../components/fields/SearchField';
+import SearchField, { MIN_SEARCHABLE_COUNT } from '../../../components/fields/SearchField';
 import ListRow from '../../../components/ListRow';
 import Screen from '../../../components/Screen';
 import SectionTitle from '../../../components/SectionTitle';
@@ -15,8 +15,6 @@ import useAdapters from '../../../hooks/useAdapters';
 import useList from '../../../hooks/useList';
 import { getSchedulesSource, getTemplatesSource } from '../../../state/checklists/sources';
 import TemplateCard from './TemplateCard';
-
-const MIN_SEARCHABLE_COUNT = 9;
 
 export default function TemplatesScreen({ navigation }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import Screen from '../../../../components/Screen';
 import SyncBanners from '../../../../components/SyncBanners';
-import useList from '../../../../hooks/useList';
-import { getDashboardSource, LIVE_POLLING } from '../../../../state/monitoring/sources';
+import useList, { LIVE_POLLING } from '../../../../hooks/useList';
+import { getDashboardSource } from '../../../../state/monitoring/sources';
 import LastUpdateText from './LastUpdateText';
 import StoreOverview from './StoreOverview';
 
