@@ -1,19 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
 import Logo from '../../components/Logo';
 import Row from '../../components/Row';
+import useIsCompactHeight from '../../hooks/useIsCompactHeight';
 import { SIZES } from '../../theme';
-
-// On a shorter screen, the full header and the keyboard would leave no room for the form.
-const MIN_HEIGHT_FOR_FULL_HEADER = 700;
 
 export default function BrandHeader({ hasBackButton }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isFull = useWindowDimensions().height >= MIN_HEIGHT_FOR_FULL_HEADER;
+  // On a short screen, the full header and the keyboard would leave no room for the form.
+  const isFull = !useIsCompactHeight();
 
   return (
     <View style={[styles.header, isFull && styles.fullHeader]}>
