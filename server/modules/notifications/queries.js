@@ -35,15 +35,17 @@ export async function insertLateRunNotifications(client, dueAfter, now) {
 
 /** Lists what the user's current scope and role admit, newest first. A task_late ends when its run is finished. */
 export function listNotifications(client, userId, { cursorValues, limit }) {
+  // With scope as a join, PostgreSQL sorts all of the user's notifications instead of reading one page in index order.
   return queryRows(
     client,
-    `SELECT n.id, n.user_id, n.store_id, n.type, n.ref_id, n.send_at, n.data, n.read_at
+    `WITH scope AS (SELECT store_id, role FROM member_scopes WHERE user_id = $1 AND NOT is_store_deleted)
+     SELECT n.id, n.user_id, n.store_id, n.type, n.ref_id, n.send_at, n.data, n.read_at
      FROM notifications n
-     JOIN member_scopes scope ON scope.user_id = n.user_id AND scope.store_id = n.store_id
      LEFT JOIN runs r ON n.type = 'task_late' AND r.id = n.ref_id
-     WHERE n.user_id = $1 AND NOT scope.is_store_deleted
-       AND r.finished_at IS NULL AND r.cancelled_at IS NULL
-       AND (scope.role <> 'staff' OR r.assignee_id = $1 OR r.assignee_role = 'staff')
+     WHERE n.user_id = $1
+       AND (n.type <> 'task_late' OR (r.finished_at IS NULL AND r.cancelled_at IS NULL))
+       AND (n.store_id IN (SELECT store_id FROM scope WHERE role <> 'staff')
+         OR (n.store_id IN (SELECT store_id FROM scope) AND (r.assignee_id = $1 OR r.assignee_role = 'staff')))
        AND ($2::timestamptz IS NULL OR (n.send_at, n.id) < ($2, $3::uuid))
      ORDER BY n.send_at DESC, n.id DESC LIMIT $4`,
     [userId, ...cursorValues, limit + 1],
