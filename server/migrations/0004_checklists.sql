@@ -68,12 +68,16 @@ CREATE TABLE runs (
   finish_received_at timestamptz,
   finished_by_user_id uuid REFERENCES users,
   cancelled_at timestamptz,
+  has_alert boolean NOT NULL DEFAULT false,
   UNIQUE (id, store_id),
   FOREIGN KEY (company_id, store_id) REFERENCES stores (company_id, id) ON DELETE CASCADE,
   FOREIGN KEY (store_id, schedule_id) REFERENCES schedules (store_id, id) ON DELETE CASCADE,
   FOREIGN KEY (template_id, template_version, company_id) REFERENCES template_versions ON DELETE CASCADE
 );
 CREATE INDEX ON runs (store_id, date, start_at, id);
+-- History's alert and status filters select few runs.
+CREATE INDEX ON runs (store_id, date, start_at, id) WHERE has_alert;
+CREATE INDEX ON runs (store_id, date, start_at, id) WHERE finished_at IS NULL OR finished_at > due_at;
 CREATE INDEX ON runs (template_id, due_at);
 -- No index refers to a run's progress, so that recording it writes no index entry.
 CREATE INDEX ON runs (due_at);

@@ -20,17 +20,22 @@ export function listInvoiceEntries(client, invoiceId) {
 export function listEntries(client, storeIds, filters, { cursorDate, cursorId, limit }) {
   const { kind, isPaid, dueFrom, dueTo, paidFrom, paidTo } = filters;
   const [sortColumn, comparison, direction] = isPaid ? ['e.paid_at', '<', 'DESC'] : ['e.due_date', '>', 'ASC'];
+  // One page per store is read in index order, which `store_id = ANY(…)` would prevent.
+  const pageSql = `ORDER BY ${sortColumn} ${direction}, e.id ${direction} LIMIT $10`;
   return queryRows(
     client,
-    `${ENTRY_SQL}
-     WHERE e.store_id = ANY($1) AND e.deleted_at IS NULL
-       AND ($2::text IS NULL OR e.kind = $2)
-       AND ($3::boolean IS NULL OR (e.paid_at IS NOT NULL) = $3)
-       AND ($4::date IS NULL OR e.due_date >= $4) AND ($5::date IS NULL OR e.due_date <= $5)
-       AND ($6::date IS NULL OR e.paid_at >= $6) AND ($7::date IS NULL OR e.paid_at <= $7)
-       AND ($8::date IS NULL OR (${sortColumn}, e.id) ${comparison} ($8, $9::uuid))
-     ORDER BY ${sortColumn} ${direction}, e.id ${direction}
-     LIMIT $10`,
+    `SELECT e.* FROM unnest($1::uuid[]) AS scope (store_id)
+     CROSS JOIN LATERAL (
+       ${ENTRY_SQL}
+       WHERE e.store_id = scope.store_id AND e.deleted_at IS NULL
+         AND ($2::text IS NULL OR e.kind = $2)
+         AND ($3::boolean IS NULL OR (e.paid_at IS NOT NULL) = $3)
+         AND ($4::date IS NULL OR e.due_date >= $4) AND ($5::date IS NULL OR e.due_date <= $5)
+         AND ($6::date IS NULL OR e.paid_at >= $6) AND ($7::date IS NULL OR e.paid_at <= $7)
+         AND ($8::date IS NULL OR (${sortColumn}, e.id) ${comparison} ($8, $9::uuid))
+       ${pageSql}
+     ) e
+     ${pageSql}`,
     [storeIds, kind, isPaid, dueFrom, dueTo, paidFrom, paidTo, cursorDate, cursorId, limit + 1],
   );
 }

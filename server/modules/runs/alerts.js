@@ -1,5 +1,5 @@
 import { isAlertValue } from '@prumo/domain/checklists';
-import { insertRow } from '../../database/rows.js';
+import { insertRow, updateRow } from '../../database/rows.js';
 import { enqueueEmail } from '../mail/service.js';
 import { listResponsibleUsers } from '../members/queries.js';
 import { insertNotifications } from '../notifications/queries.js';
@@ -10,7 +10,7 @@ export async function openAlerts(dependencies, client, answers, { run, runName, 
   const alertAnswers = answers.filter(({ task, value }) => isAlertValue(task, value));
   if (alertAnswers.length === 0) return;
 
-  const { companyId, storeId } = run;
+  const { companyId, storeId } = await updateRow(client, 'runs', run.id, { hasAlert: true });
   const recipients = await listResponsibleUsers(client, storeId);
   const recipientIds = recipients.map((user) => user.id);
   for (const { id, task, value, receivedAt } of alertAnswers) {

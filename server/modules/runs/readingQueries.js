@@ -32,7 +32,7 @@ export function findRunSummary(client, runId) {
 function buildFlagSql(flag) {
   if (!flag) return '$10::text IS NULL';
   return flag === 'alert'
-    ? `$10 = 'alert' AND r.id IN (SELECT run_id FROM alerts JOIN answers USING (id) WHERE alerts.store_id = scope.store_id)`
+    ? "$10 = 'alert' AND r.has_alert"
     : `r.id IN (SELECT run_id FROM answers WHERE store_id = scope.store_id AND flags <> '{}' AND flags @> ARRAY[$10])`;
 }
 
@@ -43,6 +43,8 @@ const buildFilteredRunsSql = (flag) => `
     WHERE r.store_id = scope.store_id AND r.date BETWEEN $2 AND $3
       AND (r.cancelled_at IS NULL OR (SELECT true FROM answers WHERE run_id = r.id LIMIT 1))
       AND (NOT $5 OR r.missed_at > $4)
+      -- Implied by the next condition, and stated so that PostgreSQL can use the partial index.
+      AND ($6::text IS NULL OR $6 = 'done' OR r.finished_at IS NULL OR r.finished_at > r.due_at)
       AND ($6::text IS NULL OR run_status(r, $4) = $6 OR ($6 = 'late' AND r.finished_at > r.due_at)
         OR ($6 = 'pending' AND run_status(r, $4) = 'in_progress'))
       AND ($7::uuid IS NULL OR r.assignee_id = $7 OR r.assignee_role = $8)

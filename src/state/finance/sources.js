@@ -7,12 +7,15 @@ export const ENTRIES_PATH = '/finance/entries';
 
 const UPCOMING_DAY_COUNT = 14;
 
+// Unpaid entries use the largest page, so that more of them can be settled offline.
+const PAID_PAGE_SIZE = 50;
+
 // A source of entries has `matchesEntry(entry)`, which applies the filters of its path to a local write.
 
 /** The store's paid or unpaid entries of one `kind`. */
 export function getEntriesSource(storeId, { kind, isPaid }) {
   return {
-    path: buildPath(ENTRIES_PATH, { store: storeId, kind, isPaid }),
+    path: buildPath(ENTRIES_PATH, { store: storeId, kind, isPaid, limit: isPaid ? PAID_PAGE_SIZE : null }),
     storeId,
     isPaged: true,
     matchesEntry: (entry) => entry.kind === kind && Boolean(entry.paidAt) === isPaid,
