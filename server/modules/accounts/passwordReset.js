@@ -1,4 +1,3 @@
-import argon2 from '@node-rs/argon2';
 import { addMilliseconds, MINUTE_MS } from '@prumo/domain/time';
 import { enqueueJob } from '../../database/jobQueue.js';
 import { runTransaction } from '../../database/pool.js';
@@ -6,6 +5,7 @@ import { insertRow, lockRow, updateRow } from '../../database/rows.js';
 import { BadRequestError } from '../../http/errors.js';
 import { createOneTimeCode, hashSecret } from '../../http/secrets.js';
 import { enqueueEmail } from '../mail/service.js';
+import { hashPassword } from './passwordHash.js';
 import { deleteCredentials, findUserByEmail, listValidResets } from './queries.js';
 import { buildResetEmail } from './resetEmail.js';
 import { createSession } from './service.js';
@@ -37,7 +37,7 @@ export function issueResetCode(dependencies, { userId }) {
 
 /** Sets the password, ends all of the user's sessions and returns a new one. */
 export async function resetPassword({ pool, clock }, { email, code, password }) {
-  const passwordHash = await argon2.hash(password);
+  const passwordHash = await hashPassword(password);
   return runTransaction(pool, async (client) => {
     // An unknown address runs the same queries, with a null id.
     const userId = (await findUserByEmail(client, email))?.id ?? null;

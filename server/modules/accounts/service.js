@@ -4,10 +4,11 @@ import { runTransaction } from '../../database/pool.js';
 import { findRow, insertRow, lockRow, updateRow } from '../../database/rows.js';
 import { BadRequestError, ConflictError, UnauthorizedError } from '../../http/errors.js';
 import { createSessionToken, hashSecret } from '../../http/secrets.js';
+import { hashPassword } from './passwordHash.js';
 import { deleteCredentials, findUserByEmail } from './queries.js';
 
 // Verified for an unknown e-mail address, so that the response time does not reveal which addresses are registered.
-const UNKNOWN_USER_PASSWORD_HASH = await argon2.hash(randomUUID());
+const UNKNOWN_USER_PASSWORD_HASH = await hashPassword(randomUUID());
 
 export function toPublicUser({ id, name, email, locale }) {
   return { id, name, email, locale };
@@ -20,7 +21,7 @@ export async function createSession(client, user, createdAt) {
 }
 
 export async function signUpUser({ pool, clock }, { password, ...profile }) {
-  const passwordHash = await argon2.hash(password);
+  const passwordHash = await hashPassword(password);
   return runTransaction(pool, async (client) => {
     const createdAt = clock.now();
     const user = await insertRow(client, 'users', { id: randomUUID(), ...profile, passwordHash, createdAt });
@@ -60,7 +61,7 @@ export async function verifyPassword(pool, userId, password) {
 
 /** Sets the password and ends every session but the one with `keptTokenHash`. */
 export async function changePassword({ pool }, verifiedUser, { newPassword, keptTokenHash }) {
-  const passwordHash = await argon2.hash(newPassword);
+  const passwordHash = await hashPassword(newPassword);
   await runVerifiedTransaction(pool, verifiedUser, async (client) => {
     await updateRow(client, 'users', verifiedUser.id, { passwordHash });
     await deleteCredentials(client, verifiedUser.id, keptTokenHash);
