@@ -26,4 +26,10 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['android', 'ios'].map(createProject), testTimeout: 120_000 };
+module.exports = {
+  projects: ['android', 'ios'].map(createProject),
+  testTimeout: 120_000,
+  // Each worker has a server with 10 connections, and PostgreSQL allows 100 by default.
+  maxWorkers: 3,
+  workerIdleMemoryLimit: '2GB',
+};
