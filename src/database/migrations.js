@@ -1,5 +1,5 @@
 // Append only: a phone at user_version N has applied the first N entries.
-const MIGRATIONS = [
+export const MIGRATIONS = [
   `
   CREATE TABLE lists (
     key TEXT PRIMARY KEY,
