@@ -1,5 +1,7 @@
 import { registerRootComponent } from 'expo';
 import App from '../../src/App';
+import { preferencesChanged } from '../../src/state/device/slice';
+import getRuntime from '../../src/state/runtime';
 import createPreviewAdapters from './createPreviewAdapters';
 import DevPanel from './DevPanel';
 
@@ -8,6 +10,8 @@ const parameters = new URLSearchParams(window.location.search);
 createPreviewAdapters(parameters.get('api') ?? process.env.EXPO_PUBLIC_API_URL).then((adapters) => {
   // Browser tests control the fakes through this global.
   window.adapters = adapters;
+  // The gallery changes the language without leaving the open screen.
+  window.setLanguage = (language) => getRuntime(adapters).deviceStore.dispatch(preferencesChanged({ language }));
   registerRootComponent(function Preview() {
     return (
       <>

@@ -1,0 +1,16 @@
+// A scene is `{name, dataset, login?, openScreen(page, {server, team})}`. `dataset` is a key of LOADERS_BY_DATASET and
+// `login` one of DEMO_LOGINS. `openScreen` taps its way to the screen on an English 390×844 phone. The scenes of a
+// dataset share its database.
+import accounts from './accounts.js';
+import checklists from './checklists.js';
+import finance from './finance.js';
+import inventory from './inventory.js';
+import labels from './labels.js';
+import monitoring from './monitoring.js';
+import stores from './stores.js';
+
+const SCENES_BY_AREA = { accounts, stores, checklists, monitoring, labels, inventory, finance };
+
+export const SCENES = Object.entries(SCENES_BY_AREA).flatMap(([area, scenes]) =>
+  scenes.map((scene) => ({ ...scene, path: `${area}/${scene.name}.${scene.dataset}` })),
+);
