@@ -14,8 +14,14 @@ const ROW_GAP_PX = 10;
 const OPEN_DELAY_MS = 1500;
 const RENDER_DELAY_MS = 250;
 
+function scrollToEnd() {
+  for (const element of document.querySelectorAll('div')) {
+    if (getComputedStyle(element).overflowY === 'auto') element.scrollTop = element.scrollHeight;
+  }
+}
+
 /** Returns the open screen in each language and theme at one size, with its layout problems. */
-async function captureRow(page, { viewport, scale }) {
+async function captureRow(page, { viewport, scale }, isScrolled) {
   const images = [];
   const problems = [];
   await page.setViewportSize(viewport);
@@ -24,6 +30,10 @@ async function captureRow(page, { viewport, scale }) {
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(RENDER_DELAY_MS);
+      if (isScrolled) {
+        await page.evaluate(scrollToEnd);
+        await page.waitForTimeout(RENDER_DELAY_MS);
+      }
       const screenshot = sharp(await page.screenshot());
       images.push(await screenshot.resize(viewport.width * scale).toBuffer());
     }
@@ -34,13 +44,13 @@ async function captureRow(page, { viewport, scale }) {
 }
 
 /** Returns one PNG of the open screen, with a row per size and a column per language and theme. */
-export async function captureVariants(page) {
+export async function captureVariants(page, { isScrolled }) {
   await page.waitForTimeout(OPEN_DELAY_MS);
   const layers = [];
   const problems = [];
   let top = 0;
   for (const size of SIZES) {
-    const row = await captureRow(page, size);
+    const row = await captureRow(page, size, isScrolled);
     layers.push(...row.images.map((input, index) => ({ input, left: index * COLUMN_WIDTH_PX, top })));
     problems.push(...row.problems);
     top += size.viewport.height * size.scale + ROW_GAP_PX;

@@ -12,18 +12,27 @@ const OUTPUT_DIRECTORY_URL = new URL('../../.data/gallery/', import.meta.url);
 // Late on a Thursday afternoon, the demo has done, late and pending checklists.
 const GALLERY_TIME = '2026-03-19T17:20:00-03:00';
 
-async function captureScene(scene, { browser, server, team }) {
-  const page = await browser.openPage({ timezoneId: 'America/Sao_Paulo' });
-  if (scene.login) await signInOnPage(page, DEMO_LOGINS[scene.login].email);
-  await scene.openScreen(page, { server, team });
-  const { image, problems } = await captureVariants(page);
-  await page.close();
-
+async function saveImage(scene, image, problems) {
   const fileUrl = new URL(`${scene.path}.png`, OUTPUT_DIRECTORY_URL);
   await mkdir(new URL('.', fileUrl), { recursive: true });
   await writeFile(fileUrl, image);
   console.log([`.data/gallery/${scene.path}.png`, ...problems].join('\n  '));
   if (problems.length > 0) process.exitCode = 1;
+}
+
+/** The image of a scene that fails shows the screen on which it stopped. */
+async function captureScene(scene, { browser, server, team }) {
+  const page = await browser.openPage({ timezoneId: 'America/Sao_Paulo' });
+  try {
+    if (scene.login) await signInOnPage(page, DEMO_LOGINS[scene.login].email);
+    await scene.openScreen(page, { server, team });
+    const { image, problems } = await captureVariants(page, scene);
+    await saveImage(scene, image, problems);
+  } catch (error) {
+    await saveImage(scene, await page.screenshot(), [`scene failed: ${error.message}`]);
+  } finally {
+    await page.close();
+  }
 }
 
 async function captureDataset(loadDataset, scenes) {
@@ -34,10 +43,7 @@ async function captureDataset(loadDataset, scenes) {
     const team = await loadDataset(server);
     for (const scene of scenes) {
       server.clock.setTime(GALLERY_TIME);
-      await captureScene(scene, { browser, server, team }).catch((error) => {
-        console.error(`Scene ${scene.path} failed: ${error.message}`);
-        process.exitCode = 1;
-      });
+      await captureScene(scene, { browser, server, team });
     }
   } finally {
     await browser.stop();

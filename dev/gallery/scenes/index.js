@@ -1,6 +1,6 @@
-// A scene is `{name, dataset, login?, openScreen(page, {server, team})}`. `dataset` is a key of LOADERS_BY_DATASET and
-// `login` one of DEMO_LOGINS. `openScreen` taps its way to the screen on an English 390×844 phone. The scenes of a
-// dataset share its database.
+// A scene is `{name, dataset, login?, isScrolled?, openScreen(page, {server, team})}`. `dataset` is one or several keys
+// of LOADERS_BY_DATASET and `login` a key of DEMO_LOGINS. `openScreen` taps its way to the screen on an English 390×844
+// phone, and `isScrolled` captures the screen's end. The scenes of a dataset share its database.
 import accounts from './accounts.js';
 import checklists from './checklists.js';
 import finance from './finance.js';
@@ -12,5 +12,7 @@ import stores from './stores.js';
 const SCENES_BY_AREA = { accounts, stores, checklists, monitoring, labels, inventory, finance };
 
 export const SCENES = Object.entries(SCENES_BY_AREA).flatMap(([area, scenes]) =>
-  scenes.map((scene) => ({ ...scene, path: `${area}/${scene.name}.${scene.dataset}` })),
+  scenes.flatMap((scene) =>
+    [scene.dataset].flat().map((dataset) => ({ ...scene, dataset, path: `${area}/${scene.name}.${dataset}` })),
+  ),
 );
