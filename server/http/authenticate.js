@@ -3,7 +3,7 @@ import { UnauthorizedError } from './errors.js';
 import { hashSecret } from './secrets.js';
 
 const SESSION_USER_STATEMENT = prepareStatement(`
-  SELECT u.id, u.name, u.email, u.locale, s.token_hash, coalesce((
+  SELECT u.id, u.name, u.email, u.locale, u.deleted_at, s.token_hash, coalesce((
     SELECT json_agg(json_build_object(
       'id', m.id, 'userId', m.user_id, 'companyId', m.company_id, 'companyName', c.name, 'role', m.role,
       'storeIds', coalesce(scope.store_ids, '{}'), 'deletedStoreIds', coalesce(scope.deleted_store_ids, '{}')
@@ -26,5 +26,7 @@ export async function authenticateRequest(request, { pool }) {
   const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
   const user = token && (await queryRow(pool, SESSION_USER_STATEMENT, [hashSecret(token)]));
   if (!user) throw new UnauthorizedError('unauthorized', 'Authorization must be the bearer token of an active session');
+  // The phone erases the account's files on this code, whereas after a revoked session it keeps the unsent items.
+  if (user.deletedAt) throw new UnauthorizedError('account_deleted', `User ${user.id} is deleted`, { userId: user.id });
   return user;
 }

@@ -15,8 +15,8 @@ export class BadRequestError extends HttpError {
 }
 
 export class UnauthorizedError extends HttpError {
-  constructor(code, message) {
-    super(401, code, message);
+  constructor(code, message, details) {
+    super(401, code, message, details);
   }
 }
 
