@@ -22,6 +22,9 @@ function buildTrigger(sendAt) {
   return { type: Notifications.SchedulableTriggerInputTypes.DATE, date: new Date(sendAt), channelId: CHANNEL_ID };
 }
 
+// iOS stores a notification's data as a property list, which has no null.
+const omitNullFields = (data) => Object.fromEntries(Object.entries(data).filter(([, value]) => value !== null));
+
 export default {
   async register({ channelName }) {
     // Android shows the permission prompt only once a channel exists.
@@ -33,7 +36,7 @@ export default {
   },
 
   async schedule({ id, title, body, sendAt, data }) {
-    const content = { title, body, data, sound: true };
+    const content = { title, body, data: omitNullFields(data), sound: true };
     await Notifications.scheduleNotificationAsync({ identifier: id, content, trigger: buildTrigger(sendAt) });
   },
 

@@ -6,6 +6,8 @@ import { deleteIfExists } from './fileSystem';
 
 // In points. Only iOS reads `margins`; Android takes them from the HTML's @page rule.
 const A4_PAGE = { width: 595, height: 842, margins: { top: 36, right: 36, bottom: 36, left: 36 } };
+// Android otherwise scales the PDF's text by the phone's font size setting.
+const TEXT_ZOOM_PERCENT = 100;
 
 /** Deletes the previous export, which the receiving app could still read after the share sheet closed. */
 function prepareExportFile(fileName) {
@@ -29,7 +31,7 @@ export default {
   },
 
   async sharePdf({ fileName, html }) {
-    const { uri } = await printToFileAsync({ html, ...A4_PAGE });
+    const { uri } = await printToFileAsync({ html, textZoom: TEXT_ZOOM_PERCENT, ...A4_PAGE });
     const file = prepareExportFile(fileName);
     await new File(uri).move(file);
     await shareAsync(file.uri, { mimeType: 'application/pdf' });

@@ -1,8 +1,12 @@
 import { CameraView } from 'expo-camera';
 import { useImperativeHandle, useRef } from 'react';
+import { Platform } from 'react-native';
 
 const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
 const CAPTURE_QUALITY = 0.9;
+// Android otherwise decodes and rotates the sensor's full resolution, at 4 bytes a pixel, and fails when memory is low.
+// It falls back to the nearest supported size. iOS accepts only the names of its presets.
+const PICTURE_SIZE = Platform.select({ android: '2048x1536' });
 
 export default function Viewfinder({ ref, style, isTorchOn = false, onReady, onError, onQrCode }) {
   const cameraRef = useRef(null);
@@ -21,6 +25,7 @@ export default function Viewfinder({ ref, style, isTorchOn = false, onReady, onE
       ref={cameraRef}
       style={style}
       facing="back"
+      pictureSize={PICTURE_SIZE}
       enableTorch={isTorchOn}
       barcodeScannerSettings={SCANNER_SETTINGS}
       onBarcodeScanned={onQrCode ? ({ data }) => onQrCode(data) : undefined}

@@ -2,6 +2,7 @@ import nativeModules from './nativeModules';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 import camera from '../../../src/platform/camera';
 
 const { getCameraPermissionsAsync, requestCameraPermissionsAsync } = nativeModules.camera;
@@ -35,6 +36,12 @@ test('E13: takePhoto returns the size of the photo after its rotation is applied
   render(<camera.Viewfinder ref={ref} />);
 
   expect(await ref.current.takePhoto()).toEqual({ uri: 'file:///capture.jpg', width: 3000, height: 4000 });
+});
+
+test("Viewfinder limits Android's picture size and leaves the iOS preset alone", () => {
+  render(<camera.Viewfinder />);
+
+  expect(screen.root.props.pictureSize).toBe(Platform.select({ android: '2048x1536', ios: undefined }));
 });
 
 test('Viewfinder passes the text of a scanned code to onQrCode', () => {

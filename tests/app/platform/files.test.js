@@ -125,6 +125,15 @@ describe('sharing', () => {
 
     expect([getSharedFile().name, await getSharedFile().text()]).toEqual(['report.pdf', '%PDF']);
   });
+
+  test("sharePdf overrides the phone's font scale", async () => {
+    const { printToFileAsync } = nativeModules.print;
+    printToFileAsync.mockResolvedValue({ uri: writeCacheFile('7D4E.pdf', '%PDF') });
+
+    await sharing.sharePdf({ fileName: 'report.pdf', html: '<p>Centro</p>' });
+
+    expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ textZoom: 100 }));
+  });
 });
 
 describe('documentPicker', () => {

@@ -44,6 +44,13 @@ test.each([null, '2020-01-01T00:00:00.000Z'])('schedule shows a notification at 
   );
 });
 
+test('schedule omits the null fields of data', async () => {
+  await pushGateway.schedule({ ...REMINDER, sendAt: null, data: { type: 'bill_due', runId: null } });
+
+  const [, content] = notificationScheduler.scheduleNotificationAsync.mock.lastCall;
+  expect(content.data).toStrictEqual({ type: 'bill_due' });
+});
+
 test('cancel removes a notification whether it is pending or shown', async () => {
   await pushGateway.cancel('task-1');
 
