@@ -42,6 +42,14 @@ test('the same answer id with different evidence returns 409', async () => {
   await assert.rejects(sendAnswer({ id, value: 4 }), /409.*answer_conflict/);
 });
 
+test('an answer id that is stored under another run returns 409', async () => {
+  const id = crypto.randomUUID();
+  await (await setUpRun()).sendAnswer({ id, value: 4 });
+  const { sendAnswer } = await setUpRun();
+
+  await assert.rejects(sendAnswer({ id, value: 4 }), /409.*answer_conflict/);
+});
+
 test('answering again keeps the earlier answer and its open alert visible to managers', async () => {
   const { sendAnswer, getRun } = await setUpRun();
   await sendAnswer({ value: 9 });

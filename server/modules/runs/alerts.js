@@ -5,9 +5,11 @@ import { listResponsibleUsers } from '../members/queries.js';
 import { insertNotifications } from '../notifications/queries.js';
 import { buildAlertEmail } from './alertEmail.js';
 
+export const isAlertAnswer = ({ task, value }) => isAlertValue(task, value);
+
 /** Opens an alert and a notification for each out-of-range or non-conforming answer, with one e-mail for them all. */
-export async function openAlerts(dependencies, client, answers, { run, runName, store }) {
-  const alertAnswers = answers.filter(({ task, value }) => isAlertValue(task, value));
+export async function openAlerts(dependencies, client, { run, runName, store, newAnswers }) {
+  const alertAnswers = newAnswers.filter(isAlertAnswer);
   if (alertAnswers.length === 0) return;
 
   const { companyId, storeId } = await updateRow(client, 'runs', run.id, { hasAlert: true });

@@ -1,7 +1,10 @@
 import { isManagerRole } from '@prumo/domain/access';
 import { computeAnswerFlags, computeDistanceM, findAnswerProblem, isOutOfRange } from '@prumo/domain/checklists';
 import { BadRequestError, ConflictError } from '../../http/errors.js';
-import { lockPhotos } from './submissionQueries.js';
+import { listPhotos } from './submissionQueries.js';
+
+const UNIQUE_VIOLATION_CODE = '23505';
+const PHOTO_CONSTRAINT_NAME = 'answers_photo_key_store_id_fkey';
 
 const EVIDENCE_FIELDS = [
   'taskDefId',
@@ -42,7 +45,7 @@ function requireAnsweredTask(templateVersion, answer) {
 async function findDuplicatePhotoAnswerIds(client, run, member, answers) {
   const photoAnswers = answers.filter((answer) => answer.photoKey);
   const photoKeys = photoAnswers.map((answer) => answer.photoKey);
-  const storePhotos = photoKeys.length > 0 ? await lockPhotos(client, run.storeId, photoKeys) : [];
+  const storePhotos = photoKeys.length > 0 ? await listPhotos(client, run.storeId, photoKeys) : [];
   // Staff can read the photos of their runs, so attaching someone else's would disclose it to them.
   const photos = storePhotos.filter((photo) => isManagerRole(member.role) || photo.byUserId === member.userId);
   const hashesByKey = new Map(photos.map((photo) => [photo.id, photo.sha256]));
@@ -84,4 +87,16 @@ export async function buildAnswerRows(
       flags: computeAnswerFlags({ answer, task, store, sentAt, receivedAt, isDuplicatePhoto }),
     };
   });
+}
+
+/** Returns the 409 for a constraint that storing `answers` violated, or else `error` itself. */
+export function translateAnswerError(error, answers) {
+  if (error.table === 'answers' && error.code === UNIQUE_VIOLATION_CODE) {
+    return new ConflictError('answer_conflict', 'An answer id is already stored under another run');
+  }
+  if (error.constraint === PHOTO_CONSTRAINT_NAME) {
+    const photoKeys = answers.flatMap((answer) => answer.photoKey ?? []);
+    return new ConflictError('photo_missing', 'The cleanup job removed a photo during the request', { photoKeys });
+  }
+  return error;
 }

@@ -5,7 +5,7 @@ import { findRow } from '../../database/rows.js';
 import { ForbiddenError, NotFoundError } from '../../http/errors.js';
 import { authorizeStore, hasRowRole, hasScopeRole, readRequestId } from '../../http/policies.js';
 import { parseInput } from '../../http/validate.js';
-import { findRunAssignment } from './submissionQueries.js';
+import { findRunSnapshot } from './submissionQueries.js';
 
 const HISTORY_PARAMETERS = ['from', 'to', 'userId', 'flag'];
 
@@ -31,10 +31,16 @@ async function findDerivingSchedule(pool, request, runId) {
   return deriveRunId(scheduleId, date) === runId ? findRow(pool, 'schedules', scheduleId) : null;
 }
 
-/** Admits the store's managers, the run's assignees, and previous assignees who are still in the store. */
+/**
+ * Admits the store's managers, the run's assignees, and previous assignees who are still in the store.
+ * Sets `request.target`, so that the submission need not read the run again.
+ */
 export async function canAnswerRun(request, { pool }) {
   const runId = readRequestId(request, 'params.id');
-  const assignment = (await findRunAssignment(pool, runId)) ?? (await findDerivingSchedule(pool, request, runId));
+  const snapshot = await findRunSnapshot(pool, runId);
+  const assignment = snapshot
+    ? { ...snapshot.run, assigneeHistory: snapshot.assigneeHistory }
+    : await findDerivingSchedule(pool, request, runId);
   if (!assignment) throw new NotFoundError(`Run ${runId} does not exist`);
 
   const member = authorizeStore(request, assignment.storeId, ALL_ROLES);
@@ -42,5 +48,6 @@ export async function canAnswerRun(request, { pool }) {
   if (!isManagerRole(member.role) && !isAssignedTo(assignment, member) && !wasAssigned) {
     throw new ForbiddenError(`Run ${runId} is assigned to someone else`);
   }
+  request.target = { runId, snapshot };
   return member;
 }

@@ -11,9 +11,10 @@ import { z } from 'zod';
 import { authorizeRequest } from '../../http/authorize.js';
 import { hasStoreRole } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
+import { createUnscheduledRun } from './creation.js';
 import { canAnswerRun, canListRuns, canReadRun } from './policies.js';
 import { getRun, listRuns } from './reading.js';
-import { createUnscheduledRun, finishRun, submitAnswers } from './submission.js';
+import { finishRun, submitAnswers } from './submission.js';
 
 const canStartRun = hasStoreRole(ALL_ROLES, 'body.storeId');
 
@@ -52,7 +53,7 @@ export function addRunRoutes(router, dependencies) {
     authorizeRequest(canAnswerRun),
     validateBody(submitAnswersSchema),
     async (request, response) => {
-      response.json(await submitAnswers(dependencies, request.member, request.params.id, request.body));
+      response.json(await submitAnswers(dependencies, request.member, request.target, request.body));
     },
   );
 
@@ -61,7 +62,7 @@ export function addRunRoutes(router, dependencies) {
     authorizeRequest(canAnswerRun),
     validateBody(finishRunSchema),
     async (request, response) => {
-      response.json(await finishRun(dependencies, request.member, request.params.id, request.body));
+      response.json(await finishRun(dependencies, request.member, request.target, request.body));
     },
   );
 }

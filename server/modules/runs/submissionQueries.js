@@ -1,51 +1,50 @@
 import { prepareStatement, queryRow, queryRows } from '../../database/rows.js';
 
-const FIND_ASSIGNMENT = prepareStatement(`
-  SELECT r.store_id, r.assignee_id, r.assignee_role, s.assignee_history
-  FROM runs r LEFT JOIN schedules s ON s.id = r.schedule_id WHERE r.id = $1`);
-
-export function findRunAssignment(client, runId) {
-  return queryRow(client, FIND_ASSIGNMENT, [runId]);
-}
-
-const LOCK_RUN = prepareStatement(`
-  SELECT r.*,
-    json_build_object('name', s.name, 'timezone', s.timezone, 'lat', s.lat, 'lng', s.lng, 'radiusM', s.radius_m) AS store,
+// xmin is the id of the transaction that last wrote the row.
+const FIND_SNAPSHOT = prepareStatement(`
+  SELECT r.*, r.xmin AS revision, (SELECT assignee_history FROM schedules WHERE id = r.schedule_id),
+    (SELECT json_build_object('name', name, 'timezone', timezone, 'lat', lat, 'lng', lng, 'radiusM', radius_m)
+     FROM stores WHERE id = r.store_id) AS store,
     (SELECT json_build_object('templateId', template_id, 'version', version, 'name', name, 'tasks', tasks)
-     FROM template_versions WHERE template_id = $2 AND version = $3 AND company_id = r.company_id) AS submitted_version
-  FROM runs r JOIN stores s ON s.id = r.store_id WHERE r.id = $1 FOR NO KEY UPDATE OF r`);
+     FROM template_versions WHERE template_id = r.template_id AND version = r.template_version) AS current_version,
+    (SELECT coalesce(json_agg(answer), '[]') FROM (
+       SELECT id, task_def_id AS "taskDefId", value, is_skipped AS "isSkipped", photo_key AS "photoKey", note, lat, lng,
+         accuracy_m AS "accuracyM", distance_m AS "distanceM", out_of_range AS "outOfRange", flags,
+         is_conflicting AS "isConflicting", by_user_id AS "byUserId", answered_at AS "answeredAt",
+         received_at AS "receivedAt"
+       FROM answers WHERE run_id = r.id
+     ) answer) AS answers
+  FROM runs r WHERE r.id = $1`);
 
 /**
- * Locks the run, which serializes its submissions, and returns `{run, store, submittedVersion}`, or null.
- * `submittedVersion` is null unless `templateId` and `templateVersion` name a version of the run's company.
+ * Returns what a submission to the run depends on, or null when the run does not exist. `currentVersion` is the run's
+ * template version. `revision` changes with each write of the run, and each submission writes it.
  */
-export async function lockRun(client, runId, { templateId, templateVersion }) {
-  const row = await queryRow(client, LOCK_RUN, [runId, templateId, templateVersion]);
+export async function findRunSnapshot(client, runId) {
+  const row = await queryRow(client, FIND_SNAPSHOT, [runId]);
   if (!row) return null;
-  const { store, submittedVersion, ...run } = row;
-  return { run, store, submittedVersion };
+
+  const { revision, assigneeHistory, store, currentVersion, answers, ...run } = row;
+  const storedAnswers = answers.map((answer) => ({
+    ...answer,
+    answeredAt: new Date(answer.answeredAt).toISOString(),
+    receivedAt: new Date(answer.receivedAt).toISOString(),
+  }));
+  return { run, revision, assigneeHistory, store, currentVersion, storedAnswers };
 }
 
-const LIST_ANSWERS = prepareStatement(`
-  SELECT id, task_def_id, value, is_skipped, photo_key, note, lat, lng, accuracy_m, distance_m, out_of_range, flags,
-    is_conflicting, by_user_id, answered_at, received_at
-  FROM answers WHERE run_id = $1`);
-
-export function listStoredAnswers(client, runId) {
-  return queryRows(client, LIST_ANSWERS, [runId]);
-}
-
-const LOCK_PHOTOS = prepareStatement(`
+// With an array parameter instead of JSON, PostgreSQL would plan this statement again on each execution.
+const LIST_PHOTOS = prepareStatement(`
   SELECT p.id, p.sha256, p.by_user_id, ARRAY(
     SELECT a.run_id || '/' || a.task_def_id FROM photos copy JOIN answers a ON a.photo_key = copy.id
     WHERE copy.company_id = p.company_id AND copy.sha256 = p.sha256 LIMIT 20
   ) AS uses
-  FROM unnest($2::uuid[]) AS input (id)
-  CROSS JOIN LATERAL (SELECT * FROM photos WHERE id = input.id AND store_id = $1 FOR KEY SHARE) p`);
+  FROM json_array_elements_text($2) AS input (id)
+  CROSS JOIN LATERAL (SELECT * FROM photos WHERE id = input.id::uuid AND store_id = $1 LIMIT 1) p`);
 
 /** Returns the store's photos among `photoKeys`, each with the `runId/taskDefId` of the answers that have its bytes. */
-export function lockPhotos(client, storeId, photoKeys) {
-  return queryRows(client, LOCK_PHOTOS, [storeId, photoKeys]);
+export function listPhotos(client, storeId, photoKeys) {
+  return queryRows(client, LIST_PHOTOS, [storeId, JSON.stringify(photoKeys)]);
 }
 
 const WRITE_SUBMISSION = prepareStatement(`
@@ -53,24 +52,27 @@ const WRITE_SUBMISSION = prepareStatement(`
     UPDATE runs SET template_id = "templateId", template_version = "templateVersion", started_at = "startedAt",
       cancelled_at = "cancelledAt", finish_id = "finishId", finished_at = "finishedAt",
       finish_received_at = "finishReceivedAt", finished_by_user_id = "finishedByUserId"
-    FROM json_to_record($3) AS input (
+    FROM json_to_record($4) AS input (
       "templateId" uuid, "templateVersion" integer, "startedAt" timestamptz, "cancelledAt" timestamptz,
       "finishId" uuid, "finishedAt" timestamptz, "finishReceivedAt" timestamptz, "finishedByUserId" uuid)
-    WHERE runs.id = $2
+    WHERE runs.id = $2 AND runs.xmin = $3
+    RETURNING runs.id
   ), inserted_answers AS (
     INSERT INTO answers (store_id, run_id, id, task_def_id, task, value, is_skipped, photo_key, note, lat, lng,
       accuracy_m, distance_m, out_of_range, flags, is_conflicting, by_user_id, answered_at, received_at)
-    SELECT $1, $2, * FROM json_to_recordset($4) AS input (
+    SELECT $1, $2, * FROM json_to_recordset($5) AS input (
       id uuid, "taskDefId" uuid, task jsonb, value jsonb, "isSkipped" boolean, "photoKey" uuid, note text,
       lat float8, lng float8, "accuracyM" float8, "distanceM" integer, "outOfRange" boolean, flags text[],
       "isConflicting" boolean, "byUserId" uuid, "answeredAt" timestamptz, "receivedAt" timestamptz)
-    ON CONFLICT DO NOTHING RETURNING id
+    WHERE EXISTS (SELECT FROM updated_run)
   )
-  SELECT count(*) AS inserted_count FROM inserted_answers`);
+  SELECT FROM updated_run`);
 
-/** Stores the progress of `run` and inserts `answers` in order. Returns how many had a new id; the rest are skipped. */
-export async function writeSubmission(client, run, answers) {
-  const values = [run.storeId, run.id, JSON.stringify(run), JSON.stringify(answers)];
-  const { insertedCount } = await queryRow(client, WRITE_SUBMISSION, values);
-  return insertedCount;
+/**
+ * Stores the progress of `run` and inserts `newAnswers` in order, in one statement. Returns false, with nothing
+ * written, when the stored run no longer has `revision`.
+ */
+export async function writeSubmission(client, { run, revision, newAnswers }) {
+  const values = [run.storeId, run.id, revision, JSON.stringify(run), JSON.stringify(newAnswers)];
+  return (await queryRow(client, WRITE_SUBMISSION, values)) !== null;
 }

@@ -1,0 +1,34 @@
+// The runs that a phone creates. scheduling.js creates the others.
+import { buildScheduledRun, buildUnscheduledRun, listScheduledRuns } from '@prumo/domain/checklists';
+import { runTransaction } from '../../database/pool.js';
+import { findRow } from '../../database/rows.js';
+import { insertOnce } from '../../database/writes.js';
+import { ConflictError, ForbiddenError } from '../../http/errors.js';
+import { addRunStatus } from './reading.js';
+import { insertRuns } from './schedulingQueries.js';
+import { requireTemplateVersion } from './submissionPlan.js';
+
+/** Creates a run that a phone derived. One that the schedule does not call for is cancelled until an answer counts. */
+export async function createDerivedRun(client, { scheduleId, date, receivedAt }) {
+  const schedule = await findRow(client, 'schedules', scheduleId);
+  const store = await findRow(client, 'stores', schedule.storeId);
+  const [scheduledRun] = listScheduledRuns(schedule, store, date, date);
+  await insertRuns(client, [scheduledRun ?? { ...buildScheduledRun(schedule, store, date), cancelledAt: receivedAt }]);
+}
+
+export function createUnscheduledRun({ pool, clock }, member, { id, templateId, templateVersion, storeId, date }) {
+  return runTransaction(pool, async (client) => {
+    const { allowUnscheduled } = await requireTemplateVersion(client, member, templateId, templateVersion);
+    if (!allowUnscheduled) {
+      throw new ConflictError(
+        'unscheduled_not_allowed',
+        `Version ${templateVersion} of template ${templateId} needs a schedule`,
+      );
+    }
+    const store = await findRow(client, 'stores', storeId);
+    const run = buildUnscheduledRun({ id, templateId, assigneeId: member.userId, date }, store);
+    const { row } = await insertOnce(client, 'runs', { ...run, companyId: member.companyId, templateVersion });
+    if (row.assigneeId !== member.userId) throw new ForbiddenError(`id ${id} belongs to someone else's run`);
+    return addRunStatus(row, clock.now().toISOString());
+  });
+}

@@ -1,0 +1,72 @@
+import { listUnansweredTasks } from '@prumo/domain/checklists';
+import { getLocalDate } from '@prumo/domain/time';
+import { findRow } from '../../database/rows.js';
+import { BadRequestError, ForbiddenError } from '../../http/errors.js';
+import { findTemplateVersion } from '../templates/queries.js';
+import { buildAnswerRows, listNewAnswers } from './answers.js';
+
+export async function requireTemplateVersion(client, member, templateId, version) {
+  const templateVersion = await findTemplateVersion(client, templateId, version);
+  if (!templateVersion) throw new BadRequestError('invalid_input', `Template ${templateId} has no version ${version}`);
+  if (templateVersion.companyId !== member.companyId) {
+    throw new ForbiddenError(`Template ${templateId} is out of scope`);
+  }
+  return templateVersion;
+}
+
+/** Returns the template version that the phone answered, which can predate an edit of the template or the schedule. */
+async function resolveAnsweredVersion(client, member, { run, currentVersion }, submission) {
+  const { templateId = run.templateId, templateVersion = run.templateVersion } = submission;
+  if (templateId === run.templateId && templateVersion === run.templateVersion) return currentVersion;
+
+  if (templateId !== run.templateId) {
+    const schedule = await findRow(client, 'schedules', run.scheduleId);
+    if (!schedule?.templateHistory.includes(templateId)) {
+      throw new ForbiddenError(`templateId ${templateId} has never been the template of run ${run.id}`);
+    }
+  }
+  return requireTemplateVersion(client, member, templateId, templateVersion);
+}
+
+/** Returns the fields of `run` that its counted answers, and the finish if it is accepted, set. */
+function buildRunProgress({ run, templateVersion, countedAnswers, finish }) {
+  const [startedAt] = countedAnswers.map((answer) => answer.answeredAt).sort();
+  const adoptsVersion = Boolean(finish) || !run.startedAt;
+  return {
+    startedAt,
+    cancelledAt: null,
+    ...(adoptsVersion && { templateId: templateVersion.templateId, templateVersion: templateVersion.version }),
+    ...finish,
+  };
+}
+
+/** Validates `submission` against `snapshot`, and returns the `run` and `newAnswers` to store. Writes nothing. */
+export async function planSubmission(client, member, snapshot, submission) {
+  const { run, revision, store, storedAnswers } = snapshot;
+  const { finishId, finishedAt, sentAt, receivedAt } = submission;
+  const templateVersion = await resolveAnsweredVersion(client, member, snapshot, submission);
+  const isOpen = !run.finishedAt && run.date <= getLocalDate(receivedAt, store.timezone);
+
+  const context = { run, store, templateVersion, member, isConflicting: !isOpen, sentAt, receivedAt };
+  const newAnswers = await buildAnswerRows(client, listNewAnswers(submission.answers, storedAnswers), context);
+
+  const allAnswers = [...storedAnswers, ...newAnswers];
+  const countedAnswers = allAnswers.filter((answer) => !answer.isConflicting);
+  const unansweredTasks = isOpen ? listUnansweredTasks(templateVersion.tasks, countedAnswers) : [];
+  const isFinishAccepted = Boolean(finishId) && unansweredTasks.length === 0;
+  const finish = isFinishAccepted
+    ? { finishId, finishedAt, finishReceivedAt: receivedAt, finishedByUserId: member.userId }
+    : null;
+  const hasProgress = isOpen && countedAnswers.length > 0;
+
+  return {
+    run: hasProgress ? { ...run, ...buildRunProgress({ run, templateVersion, countedAnswers, finish }) } : run,
+    runName: templateVersion.name,
+    revision,
+    store,
+    newAnswers,
+    allAnswers,
+    unansweredTasks,
+    previousFinishId: run.finishId,
+  };
+}
