@@ -1,6 +1,6 @@
 // The push log, in preference storage, is what makes a notification show once across restarts. It holds no text.
 //   signedInAtByUserId  When each account was first seen on this phone.
-//   entries             `{id, keys, sendAt, status}` per group given to PushGateway: pending, shown or dismissed.
+//   entries             One per group given to PushGateway. Its `status` is pending, shown or dismissed.
 import { getGroupSubject, planPushes, REMINDER_RETENTION_MS } from '@prumo/domain/notifications';
 import { addMilliseconds } from '@prumo/domain/time';
 import describeGroup from './describeGroup';
@@ -8,16 +8,28 @@ import describeGroup from './describeGroup';
 const PUSH_LOG_KEY = 'pushLog';
 const EMPTY_PUSH_LOG = { signedInAtByUserId: {}, entries: [] };
 
-function buildEntry({ id, notifications, sendAt }, status) {
-  return { id, keys: notifications.map((notification) => notification.key), sendAt, status };
+/** Anyone who holds the phone reads its notifications, so a shared one shows no bill and no store that a user lacks. */
+function needsRedaction({ type, storeId }, accounts) {
+  const isStoreCommon = accounts.every(({ stores }) => stores.some((store) => store.id === storeId));
+  return accounts.length > 1 && (type === 'bill_due' || !isStoreCommon);
 }
 
-/** Keeps an entry shown while one of its notifications is unread, and drops it after REMINDER_RETENTION_MS. */
-function updateFiredEntries(firedEntries, unreadKeys, now) {
+function buildEntry({ id, type, store, notifications, sendAt }, status, accounts) {
+  const entry = { id, type, storeId: store.id, keys: notifications.map(({ key }) => key), sendAt, status };
+  return { ...entry, isRedacted: needsRedaction(entry, accounts) };
+}
+
+/**
+ * Keeps an entry shown while one of its notifications is unread and all of `accounts` may read its text.
+ * Drops it after REMINDER_RETENTION_MS.
+ */
+function updateFiredEntries(firedEntries, { accounts, unreadKeys, now }) {
   const oldestSendAt = addMilliseconds(now, -REMINDER_RETENTION_MS);
+  const canStayShown = (entry) =>
+    entry.keys.some((key) => unreadKeys.has(key)) && (entry.isRedacted || !needsRedaction(entry, accounts));
   return firedEntries
     .filter((entry) => entry.sendAt >= oldestSendAt)
-    .map((entry) => ({ ...entry, status: entry.keys.some((key) => unreadKeys.has(key)) ? 'shown' : 'dismissed' }));
+    .map((entry) => ({ ...entry, status: canStayShown(entry) ? 'shown' : 'dismissed' }));
 }
 
 const listActiveIds = (entries) => entries.filter((entry) => entry.status !== 'dismissed').map((entry) => entry.id);
@@ -27,9 +39,11 @@ export default function createPushSync({ adapters: { preferenceStorage, pushGate
   // Empty in a new process, which therefore schedules everything again: Android drops alarms on a force stop.
   const scheduledJsonById = new Map();
 
-  async function schedulePush(group, sendAt, hidesBills) {
-    const { title, body } = describeGroup(i18n, group, { hidesBills });
-    const push = { id: group.id, title: `${title} · ${group.store.name}`, body, sendAt, data: getGroupSubject(group) };
+  async function schedulePush(group, sendAt, accounts) {
+    const isRedacted = needsRedaction({ type: group.type, storeId: group.store.id }, accounts);
+    const text = describeGroup(i18n, group, { isRedacted });
+    const title = isRedacted ? text.title : `${text.title} · ${group.store.name}`;
+    const push = { id: group.id, title, body: text.body, sendAt, data: getGroupSubject(group) };
     const pushJson = JSON.stringify(push);
     if (scheduledJsonById.get(push.id) === pushJson) return;
     await pushGateway.schedule(push);
@@ -60,8 +74,8 @@ export default function createPushSync({ adapters: { preferenceStorage, pushGate
       now,
     });
     const entries = [
-      ...updateFiredEntries(firedEntries, unreadKeys, now),
-      ...pendingGroups.map((group) => buildEntry(group, 'pending')),
+      ...updateFiredEntries(firedEntries, { accounts, unreadKeys, now }),
+      ...pendingGroups.map((group) => buildEntry(group, 'pending', accounts)),
     ];
 
     async function saveLog() {
@@ -73,15 +87,14 @@ export default function createPushSync({ adapters: { preferenceStorage, pushGate
     // Cancelling first keeps the pending count within the limit throughout.
     await cancelObsoletePushes(log.entries, entries);
     await saveLog();
-    const isPhoneShared = accounts.length > 1;
     for (const group of immediateGroups) {
-      await schedulePush(group, null, isPhoneShared);
-      entries.push(buildEntry(group, 'shown'));
+      await schedulePush(group, null, accounts);
+      entries.push(buildEntry(group, 'shown', accounts));
       await saveLog();
     }
     for (const group of pendingGroups) {
       // The system fires by the device's clock, which can be wrong.
-      await schedulePush(group, addMilliseconds(group.sendAt, -clock.getOffsetMs()), isPhoneShared);
+      await schedulePush(group, addMilliseconds(group.sendAt, -clock.getOffsetMs()), accounts);
     }
   };
 }

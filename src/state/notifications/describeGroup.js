@@ -16,10 +16,10 @@ function describeNotification(i18n, { type, store, sendAt, data }) {
   return `${data.taskTitle}: ${formatAnswerValue(task, data)} (${data.runName})`;
 }
 
-/** Returns the `title` and `body` of a group. With `hidesBills`, bills have neither description nor amount. */
-export default function describeGroup(i18n, { type, variant, notifications }, { hidesBills = false } = {}) {
+/** Returns the `title` and `body` of a group. With `isRedacted`, the body has no details. */
+export default function describeGroup(i18n, { variant, notifications }, { isRedacted = false } = {}) {
   const title = i18n.t(`notifications.titles.${variant}`, { count: notifications.length });
-  if (type === 'bill_due' && hidesBills) return { title, body: i18n.t('notifications.hiddenBills') };
+  if (isRedacted) return { title, body: i18n.t('notifications.hiddenBills') };
 
   const lines = notifications
     .slice(0, MAX_DETAIL_COUNT)
