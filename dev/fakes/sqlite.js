@@ -5,6 +5,7 @@
 export function createFakeSqlite(SQL, storage) {
   const databasesByName = new Map();
   const openConnections = new Set();
+  let isDiskFull = false;
 
   function getDatabase(name) {
     if (!databasesByName.has(name)) databasesByName.set(name, new SQL.Database(storage?.get(`sqlite/${name}`)));
@@ -20,9 +21,16 @@ export function createFakeSqlite(SQL, storage) {
       if (!state.isValid) throw new Error("Call to function 'NativeDatabase.prepareAsync' has been rejected");
     }
 
+    function requireDiskSpace(sql) {
+      const createsWalIndex = sql.includes('journal_mode = WAL') && !sql.includes('locking_mode = EXCLUSIVE');
+      const writesPages = sql === 'COMMIT' && state.hasChanges;
+      if (isDiskFull && (createsWalIndex || writesPages)) throw new Error('database or disk is full');
+    }
+
     return {
       async execAsync(sql) {
         requireValidConnection();
+        requireDiskSpace(sql);
         database.exec(sql);
         state.isInTransaction = sql === 'BEGIN';
         if (sql === 'COMMIT' && state.hasChanges) storage?.set(`sqlite/${name}`, database.export());
@@ -50,11 +58,14 @@ export function createFakeSqlite(SQL, storage) {
     openDatabase,
     async deleteDatabase(name) {
       if ([...openConnections].some((state) => state.name === name)) throw new Error(`Database ${name} is open`);
-      databasesByName.delete(name);
+      if (!databasesByName.delete(name)) throw new Error(`Database ${name} not found`);
       storage?.delete(`sqlite/${name}`);
     },
 
     listDatabaseNames: () => [...databasesByName.keys()],
+    setDiskFull(value) {
+      isDiskFull = value;
+    },
     /** Makes every open connection reject, as after Android recreates the activity. */
     invalidateConnections() {
       for (const state of openConnections) state.isValid = false;

@@ -5,7 +5,7 @@ const UPLOAD_TIMEOUT_MS = 120_000;
 
 /**
  * Builds the HTTP client. A failed call rejects with an AppError whose `status` is null unless this API answered.
- * `onResult(status)` is called after each call, with null when the API was not reached.
+ * `onResult({method, status, error})` is called after each call, with a null `status` when the API was not reached.
  */
 export default function createApiClient({ adapters, clock, token, onResult }) {
   const { config, http } = adapters;
@@ -13,7 +13,8 @@ export default function createApiClient({ adapters, clock, token, onResult }) {
 
   async function fetchResult(path, init) {
     const sentAt = adapters.clock.now();
-    const response = await http.fetch(config.apiUrl + path, init);
+    // Following a 301 or 302 turns a POST into a GET, whose success would acknowledge a write that was not stored.
+    const response = await http.fetch(config.apiUrl + path, { ...init, redirect: 'error' });
     const serverTime = response.headers.get('X-Server-Time');
     // A captive portal or a proxy answers without this header, with any status.
     if (!serverTime) throw new Error(`status ${response.status} without X-Server-Time`);
@@ -39,7 +40,7 @@ export default function createApiClient({ adapters, clock, token, onResult }) {
 
   async function sendRequest(path, init, timeoutMs = REQUEST_TIMEOUT_MS) {
     const { status, body, error } = await fetchWithTimeout(path, init, timeoutMs);
-    onResult?.(status);
+    onResult?.({ method: init.method, status, error });
     if (error) throw new AppError(error.code, error.message, { status, details: error.details });
     return body;
   }

@@ -17,10 +17,12 @@ export default function createDatabase({ sqlite, crashReporter }, userId) {
     return result;
   }
 
-  async function openConnection() {
+  async function openConnection(lockingMode) {
     connection = await sqlite.openDatabase(getDatabaseName(userId));
     // With synchronous = FULL a commit survives the battery running out.
-    await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;');
+    await connection.execAsync(
+      `PRAGMA locking_mode = ${lockingMode}; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;`,
+    );
     await migrateDatabase(connection);
   }
 
@@ -30,10 +32,21 @@ export default function createDatabase({ sqlite, crashReporter }, userId) {
     await closingConnection?.closeAsync().catch(crashReporter.recordError);
   }
 
+  async function ensureConnection() {
+    try {
+      if (!connection) await openConnection('NORMAL');
+    } catch {
+      // On a full disk SQLite cannot create the WAL index file, which only EXCLUSIVE does without. It is not the
+      // default, because a handle that Android invalidated would keep its lock.
+      await closeConnection();
+      await openConnection('EXCLUSIVE');
+    }
+  }
+
   async function executeTransaction(callback) {
     if (isClosed) throw new AppError('unauthorized', 'The database is closed because its account signed out');
     try {
-      if (!connection) await openConnection();
+      await ensureConnection();
       await connection.execAsync('BEGIN');
       const result = await callback(connection);
       await connection.execAsync('COMMIT');

@@ -2,7 +2,12 @@ import { configureStore } from '@reduxjs/toolkit';
 import createSagaMiddleware from 'redux-saga';
 import createApiClient from '../api/createApiClient';
 import createDatabase from '../database/createDatabase';
-import connectionReducer, { foregroundChanged, onlineChanged, syncRequested } from './connection/slice';
+import connectionReducer, {
+  foregroundChanged,
+  onlineChanged,
+  serverRecovered,
+  syncRequested,
+} from './connection/slice';
 import { featureReducers, featureSagas, listOfflineSources, uploaders } from './features';
 import listsReducer from './lists/slice';
 import runUploadQueue from './queue/saga';
@@ -30,9 +35,19 @@ function subscribeToDevice({ adapters: { connectivity, appState }, clock }, disp
  * Sessions share no state, so one account's data cannot appear under another.
  */
 export default async function createSession({ adapters, clock, userId, token, onUnauthorized }) {
-  function handleResult(status) {
+  let hasLastReadFailed = false;
+
+  // Only reads detect an outage, so an upload that fails for a reason of its own keeps its retry delay.
+  function detectRecovery(readStatus) {
+    const hadFailed = hasLastReadFailed;
+    hasLastReadFailed = readStatus === null || readStatus === 503;
+    if (hadFailed && !hasLastReadFailed) reduxStore.dispatch(serverRecovered());
+  }
+
+  function handleResult({ method, status, error }) {
     reduxStore.dispatch(onlineChanged(status !== null));
-    if (status === 401) onUnauthorized();
+    if (method === 'GET') detectRecovery(status);
+    if (status === 401) onUnauthorized(error);
     if (status === 403) reduxStore.dispatch(accessDenied());
   }
 
@@ -43,6 +58,7 @@ export default async function createSession({ adapters, clock, userId, token, on
     api: createApiClient({ adapters, clock, token, onResult: handleResult }),
     database: createDatabase(adapters, userId),
     pendingFetches: new Map(),
+    acknowledgedItemIds: new Set(),
     accessLossCount: 0,
   };
   const sagaMiddleware = createSagaMiddleware({ onError: (error) => adapters.crashReporter.recordError(error) });

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { finishRun, NUMBER_TASK, PHOTO_TASK } from '../../dev/demo/checklists';
 import { TEST_START_TIME } from '../support/team';
 import { answerPhoto, answerReading, finishOpenRun, launchStaffApp, waitForQueueStatuses } from './support/checklists';
+import { failRequestsTo } from './support/network';
 import { setUpServer } from './support/server';
 import { pressControl } from './support/ui';
 
@@ -17,9 +18,6 @@ async function completeRunOffline(tasks) {
   const listPhotoFiles = () => app.phone.adapters.photoFiles.listFiles(`photos/${app.staff.user.id}`);
   return { ...app, ...app.phone.adapters, listPhotoFiles };
 }
-
-const failRequestsTo = (urlPattern) => (url, init, sendRequest) =>
-  urlPattern.test(url) ? Promise.reject(new TypeError('Network request failed')) : sendRequest();
 
 test('E2: a photo uploads after the cache directory is cleared', async () => {
   const { connectivity, photoFiles, manager, waitForAnswers } = await completeRunOffline([PHOTO_TASK]);

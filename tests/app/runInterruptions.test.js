@@ -3,7 +3,7 @@ import { CHECK_TASK, createTemplate, NUMBER_TASK, PHOTO_TASK } from '../../dev/d
 import { createTeam, TEST_START_TIME } from '../support/team';
 import { answerPhoto, answerReading, finishOpenRun, launchStaffApp, waitForQueueStatuses } from './support/checklists';
 import { setUpServer } from './support/server';
-import { launchSignedInApp, pressControl } from './support/ui';
+import { launchSignedInApp, pressControl, pressControls } from './support/ui';
 
 const server = setUpServer();
 
@@ -32,6 +32,25 @@ async function failPhotoUpload() {
   await photoFiles.deleteDirectory('photos');
   connectivity.setOnline(true);
   await waitForQueueStatuses(app.phone.session, ['failed', 'waiting']);
+  return app;
+}
+
+/** Finishes a run of a photo and a reading offline, and discards it once after its first photo has failed. */
+async function discardPhotoAfterFinish(beforeFinish) {
+  const app = await launchStaffApp(server, { tasks: [PHOTO_TASK, NUMBER_TASK] });
+  const { connectivity, photoFiles } = app.phone.adapters;
+  connectivity.setOnline(false);
+  await pressControl('Abertura');
+  await answerPhoto();
+  await answerReading('4');
+  await screen.findByLabelText('Finish');
+  await photoFiles.deleteDirectory('photos');
+  await beforeFinish?.();
+  await finishOpenRun();
+  connectivity.setOnline(true);
+  await waitForQueueStatuses(app.phone.session, ['failed', 'waiting', 'waiting']);
+  connectivity.setOnline(false);
+  await pressControls(/1 unsent · 1 failed/, 'Discard', 'Discard permanently');
   return app;
 }
 
@@ -145,6 +164,26 @@ test('discarding a failed photo also discards its answer', async () => {
   for (const name of ['Back', '1 unsent · 1 failed', 'Discard', 'Discard permanently']) await pressControl(name);
 
   expect(await screen.findByText('Everything has been sent')).toBeOnTheScreen();
+});
+
+test('one discard of a photo that failed after Finish reopens the run with only that task unanswered', async () => {
+  const { phone, getRun } = await discardPhotoAfterFinish();
+  await screen.findByText('Everything has been sent');
+
+  await pressControls('Back', 'Abertura');
+  await answerPhoto();
+  await finishOpenRun();
+  phone.adapters.connectivity.setOnline(true);
+
+  await waitFor(async () => expect((await getRun()).status).toBe('done'));
+});
+
+test('discarding a failed photo that was taken again keeps the finish', async () => {
+  const { phone, getRun } = await discardPhotoAfterFinish(() => pressControl(PHOTO_TASK.title).then(answerPhoto));
+
+  phone.adapters.connectivity.setOnline(true);
+
+  await waitFor(async () => expect((await getRun()).status).toBe('done'));
 });
 
 test('a photo that cannot be stored tells the user to check the free space', async () => {

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { waitFor } from '@testing-library/react-native';
 import { selectRecords } from '../../src/state/lists/slice';
 import { refetchList } from '../../src/state/lists/thunks';
@@ -7,6 +9,7 @@ import { selectQueueItems } from '../../src/state/queue/slice';
 import { discardItem } from '../../src/state/queue/thunks';
 import { STORES_SOURCE } from '../../src/state/scope/selectors';
 import { createTeam } from '../support/team';
+import { failRequestsTo } from './support/network';
 import { createPhone } from './support/phone';
 import { setUpServer } from './support/server';
 
@@ -55,6 +58,48 @@ test('a write saved offline uploads on reconnect', async () => {
 
   await waitForStatuses([]);
   expect(await listServerNames()).toContain('Pinheiros');
+});
+
+test('the first refresh that succeeds after an outage ends the retry delay', async () => {
+  const { phone, reduxStore, saveStore, waitForStatuses } = await setUpQueue();
+  phone.adapters.http.setInterceptor(failRequestsTo(/./));
+  await saveStore();
+  await reduxStore.dispatch(refetchList(STORES_SOURCE));
+  await waitForStatuses(['delayed']);
+  phone.adapters.clock.clearAllTimers();
+  phone.adapters.http.setInterceptor(null);
+
+  await reduxStore.dispatch(refetchList(STORES_SOURCE));
+
+  await waitForStatuses([]);
+});
+
+test('an item that fails while refreshes succeed keeps its retry delay', async () => {
+  const { phone, reduxStore, saveStore, waitForStatuses } = await setUpQueue();
+  const failUpload = jest.fn().mockRejectedValue(new TypeError('Network request failed'));
+  phone.adapters.http.setInterceptor((url, init, sendRequest) =>
+    init.method === 'GET' ? sendRequest() : failUpload(),
+  );
+  await saveStore();
+  await waitForStatuses(['delayed']);
+  phone.adapters.clock.clearAllTimers();
+
+  await reduxStore.dispatch(refetchList(STORES_SOURCE));
+
+  expect(failUpload).toHaveBeenCalledTimes(1);
+});
+
+test('a write that a proxy redirects with 301 stays queued', async () => {
+  const { phone, saveStore, waitForStatuses } = await setUpQueue();
+  const proxy = createServer((request, response) => {
+    response.writeHead(301, { Location: server.apiUrl + '/health', Connection: 'close' }).end();
+  });
+  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+  phone.adapters.config.apiUrl = `http://127.0.0.1:${proxy.address().port}`;
+
+  await saveStore();
+
+  await waitForStatuses(['delayed']).finally(() => proxy.close());
 });
 
 test('a write saved offline uploads after an app restart', async () => {

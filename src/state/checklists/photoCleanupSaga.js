@@ -1,5 +1,6 @@
-import { call, debounce, select, takeEvery } from 'redux-saga/effects';
+import { call, debounce, putResolve, select, takeEvery } from 'redux-saga/effects';
 import { itemsRemoved, itemsSaved, selectQueueItems } from '../queue/slice';
+import { storeAcknowledgements } from '../queue/thunks';
 import { getPhotoDirectory, getPhotoPath } from './photos';
 
 const CLEANUP_DEBOUNCE_MS = 1000;
@@ -20,6 +21,8 @@ export default function* runPhotoCleanup({ adapters: { photoFiles, crashReporter
     for (const path of unqueuedPaths) {
       candidatePaths.delete(path);
       yield photoFiles.deleteFile(path).catch(crashReporter.recordError);
+      // On a full disk, the space of this file is what lets the acknowledgements be stored.
+      yield putResolve(storeAcknowledgements());
     }
   }
 

@@ -1,7 +1,12 @@
-import { createAction, createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice, isAnyOf } from '@reduxjs/toolkit';
 
 /** Dispatched on start, sign-in, foreground, reconnect and "send now". Ends retry delays and refreshes data. */
 export const syncRequested = createAction('connection/syncRequested');
+
+/** Dispatched when the API answers a read after an outage, which NetInfo may not have reported. Ends retry delays. */
+export const serverRecovered = createAction('connection/serverRecovered');
+
+export const isRetryTrigger = isAnyOf(syncRequested, serverRecovered);
 
 const connectionSlice = createSlice({
   name: 'connection',
@@ -16,7 +21,7 @@ const connectionSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(syncRequested, (state) => {
+    builder.addMatcher(isRetryTrigger, (state) => {
       state.syncCount += 1;
     }),
 });

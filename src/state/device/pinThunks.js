@@ -6,8 +6,14 @@ import { accountUnlocked, pinStatusChanged } from './slice';
 
 const computePinHash = (adapters, salt, pin) => adapters.crypto.computeSha256(`${salt}:${pin}`);
 const readPinRecord = async (adapters, userId) => JSON.parse(await adapters.secureStorage.getItem(getPinKey(userId)));
-const writePinRecord = (adapters, userId, record) =>
-  adapters.secureStorage.setItem(getPinKey(userId), JSON.stringify(record));
+
+async function writePinRecord(adapters, userId, record) {
+  try {
+    await adapters.secureStorage.setItem(getPinKey(userId), JSON.stringify(record));
+  } catch (error) {
+    throw new AppError('storage_failed', `The PIN record could not be saved: ${error.message}`);
+  }
+}
 
 export function savePin(userId, pin) {
   return async (dispatch, getState, { adapters }) => {

@@ -1,9 +1,10 @@
 import { buffers } from 'redux-saga';
 import { actionChannel, call, debounce, fork, put, putResolve, race, select, take } from 'redux-saga/effects';
 import { reportUnexpectedError, serializeError } from '../../utils/AppError';
-import { selectSyncCount, syncRequested } from '../connection/slice';
+import { isRetryTrigger, selectSyncCount } from '../connection/slice';
 import { delayOnClock } from '../effects';
 import { listsInvalidated } from '../lists/slice';
+import listCorrectedItems from './corrections';
 import { computeRetryDelayMs, findNextBatches } from './scheduling';
 import { itemsRemoved, itemsSaved, itemsUpdated, selectQueueItems } from './slice';
 import { acknowledgeItems, markItemsFailed } from './thunks';
@@ -49,10 +50,7 @@ function* sendBatchOrScheduleRetry(services, uploaders, batch) {
     }
     const failureCount = batch[0].failureCount + 1;
     yield updateBatch(batch, { status: 'delayed', failureCount, error: serializeError(error) });
-    const [hasElapsed] = yield race([
-      delayOnClock(services, computeRetryDelayMs(failureCount)),
-      take(syncRequested.type),
-    ]);
+    const [hasElapsed] = yield race([delayOnClock(services, computeRetryDelayMs(failureCount)), take(isRetryTrigger)]);
     if (hasElapsed) yield updateBatch(batch, { status: 'waiting' });
   }
 }
@@ -66,6 +64,7 @@ export default function* runUploadQueue(services, uploaders) {
   yield debounce(REFRESH_DEBOUNCE_MS, itemsRemoved.type, invalidateLists);
   const queueChanges = yield actionChannel([itemsSaved.type, itemsUpdated.type, itemsRemoved.type], buffers.sliding(1));
   while (true) {
+    for (const item of listCorrectedItems(yield select(selectQueueItems))) yield put(itemsSaved([item]));
     for (const batch of findNextBatches(yield select(selectQueueItems))) {
       yield updateBatch(batch, { status: 'sending' });
       yield fork(sendBatchOrScheduleRetry, services, uploaders, batch);

@@ -3,10 +3,10 @@
 //   waiting  Ready to send once the items that it depends on are acknowledged.
 //   sending  In flight.
 //   delayed  Waiting for its retry delay.
-//   failed   Rejected with a 4xx. Only the user resends or discards it.
+//   failed   Rejected with a 4xx. Only the user resends, corrects or discards it.
 // After a restart, every item that is not failed is waiting.
 import { createSelector, createSlice, original } from '@reduxjs/toolkit';
-import { syncRequested } from '../connection/slice';
+import { isRetryTrigger } from '../connection/slice';
 
 function updateItems(state, shouldUpdate, fields) {
   return original(state).map((item) => (shouldUpdate(item) ? { ...item, ...fields } : item));
@@ -30,7 +30,7 @@ const queueSlice = createSlice({
   },
   // One reducer ends every delay, so that items with the same batchKey become ready together.
   extraReducers: (builder) =>
-    builder.addCase(syncRequested, (state) =>
+    builder.addMatcher(isRetryTrigger, (state) =>
       updateItems(state, (item) => item.status === 'delayed', { status: 'waiting' }),
     ),
 });

@@ -7,6 +7,8 @@ import {
   readUndoChanges,
   writeQueueItem,
 } from '../../database/queueQueries';
+import { reportUnexpectedError } from '../../utils/AppError';
+import planAnswerDiscard from '../checklists/planAnswerDiscard';
 import { listsInvalidated, recordsChanged } from '../lists/slice';
 import { itemsRemoved, itemsSaved, selectQueueItem, selectQueueItems } from './slice';
 
@@ -76,43 +78,72 @@ export function resendItems(items) {
   return updateItems(items, { status: 'waiting', error: null, failureCount: 0 });
 }
 
-/** Removes acknowledged items from the queue and saves the record `changes` that their response gave. */
+/** Deletes the rows of `acknowledgedItemIds` and saves `changes`. After a failure the ids stay for the next call. */
+export function storeAcknowledgements(changes = []) {
+  return async (dispatch, getState, { acknowledgedItemIds, adapters, database }) => {
+    const itemIds = [...acknowledgedItemIds];
+    if (itemIds.length === 0) return;
+    try {
+      await database.runTransaction(async (connection) => {
+        await deleteQueueItems(connection, itemIds);
+        for (const change of changes) await writeRecord(connection, change);
+      });
+      itemIds.forEach((itemId) => acknowledgedItemIds.delete(itemId));
+      dispatch(recordsChanged(changes));
+    } catch (error) {
+      reportUnexpectedError(adapters, error);
+    }
+  };
+}
+
+/**
+ * Removes acknowledged items from the queue and saves the record `changes` that their response gave.
+ * They leave the state on a full disk too, because only a queue that advances frees the space of its photos.
+ */
 export function acknowledgeItems(itemIds, changes) {
-  return async (dispatch, getState, { database }) => {
-    await database.runTransaction(async (connection) => {
-      await deleteQueueItems(connection, itemIds);
-      for (const change of changes) await writeRecord(connection, change);
-    });
-    dispatch(recordsChanged(changes));
+  return async (dispatch, getState, { acknowledgedItemIds }) => {
+    itemIds.forEach((itemId) => acknowledgedItemIds.add(itemId));
+    await dispatch(storeAcknowledgements(changes));
     dispatch(itemsRemoved(itemIds));
   };
 }
 
-/** Removes `failedItem` and the later edits of its record, which build on it, and undoes their record changes. */
-export function discardItem(failedItem) {
-  return async (dispatch, getState, services) => {
-    const recordItems = selectQueueItems(getState()).filter((item) => item.recordId === failedItem.recordId);
+/** Deletes `items`, undoes their record changes, latest first, and then saves `finalChanges`. */
+function undoItems(items, finalChanges) {
+  return async (dispatch, getState, { database }) => {
     const undoChanges = [];
-    await services.database.runTransaction(async (connection) => {
-      for (const item of [...recordItems].reverse()) {
+    await database.runTransaction(async (connection) => {
+      for (const item of [...items].reverse()) {
         const changes = await readUndoChanges(connection, item.id);
         for (const change of changes) await writeRecord(connection, change);
         await deleteQueueItems(connection, [item.id]);
         undoChanges.push(...changes);
       }
+      for (const change of finalChanges) await writeRecord(connection, change);
     });
-    dispatch(recordsChanged(undoChanges));
-    dispatch(itemsRemoved(recordItems.map((item) => item.id)));
+    dispatch(recordsChanged([...undoChanges, ...finalChanges]));
+    dispatch(itemsRemoved(items.map((item) => item.id)));
+  };
+}
+
+/** Removes `failedItem`, the later edits of its record, which build on it, and a finish that needs its answer. */
+export function discardItem(failedItem) {
+  return async (dispatch, getState) => {
+    const recordItems = selectQueueItems(getState()).filter((item) => item.recordId === failedItem.recordId);
+    const answerItem = recordItems.find((item) => item.answer);
+    const { finishItems = [], changes = [] } = answerItem ? await dispatch(planAnswerDiscard(answerItem)) : {};
+    await dispatch(undoItems([...recordItems, ...finishItems], changes));
     dispatch(listsInvalidated());
   };
 }
 
 export function restoreQueue() {
-  return async (dispatch, getState, { database }) => {
-    const items = await database.runTransaction(async (connection) => {
-      await deleteAcknowledgedChanges(connection, null);
-      return readQueueItems(connection);
-    });
+  return async (dispatch, getState, { adapters, database }) => {
+    // A full disk must not prevent the start.
+    await database
+      .runTransaction((connection) => deleteAcknowledgedChanges(connection, null))
+      .catch((error) => reportUnexpectedError(adapters, error));
+    const items = await database.runTransaction(readQueueItems);
     dispatch(itemsSaved(items.map((item) => (item.status === 'failed' ? item : { ...item, status: 'waiting' }))));
   };
 }

@@ -42,8 +42,11 @@ export async function finishOpenRun() {
   await screen.findByText(/^Finished at \d\d:\d\d$/);
 }
 
+/** Waits until the session's queue items have `expectedStatuses`, and returns them. */
 export function waitForQueueStatuses({ reduxStore }, expectedStatuses) {
-  return waitFor(() =>
-    expect(selectQueueItems(reduxStore.getState()).map((item) => item.status)).toEqual(expectedStatuses),
-  );
+  return waitFor(() => {
+    const items = selectQueueItems(reduxStore.getState());
+    expect(items.map((item) => item.status)).toEqual(expectedStatuses);
+    return items;
+  });
 }

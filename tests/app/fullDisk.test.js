@@ -1,0 +1,94 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { PHOTO_TASK } from '../../dev/demo/checklists';
+import { unlockAccount } from '../../src/state/device/pinThunks';
+import { selectQueueItems } from '../../src/state/queue/slice';
+import { createTeam } from '../support/team';
+import { signInWithPin } from './support/accounts';
+import { answerPhoto, answerReading, finishOpenRun, launchStaffApp } from './support/checklists';
+import { createPhone } from './support/phone';
+import { setUpServer } from './support/server';
+import { launchApp, pressControl } from './support/ui';
+
+const server = setUpServer();
+
+function fillDisk({ adapters: { crashReporter, sqlite } }) {
+  const { recordError } = crashReporter;
+  crashReporter.recordError = (error) => error.message.includes('disk is full') || recordError(error);
+  sqlite.setDiskFull(true);
+}
+
+/** Finishes a run with a photo offline, closes the app and fills the disk. */
+async function setUpUnsentRun() {
+  const app = await launchStaffApp(server, { tasks: [PHOTO_TASK] });
+  app.phone.adapters.connectivity.setOnline(false);
+  await pressControl('Abertura');
+  await answerPhoto();
+  await finishOpenRun();
+  await app.phone.kill();
+  fillDisk(app.phone);
+  return app;
+}
+
+async function uploadUntilPhotoIsDeleted(phone) {
+  phone.adapters.connectivity.setOnline(true);
+  await phone.startRuntime();
+  await waitFor(async () => expect(await phone.adapters.photoFiles.listFiles('photos')).toEqual([]));
+}
+
+test('the app starts on a full disk', async () => {
+  const { phone } = await setUpUnsentRun();
+
+  launchApp(phone);
+
+  expect(await screen.findByText('Abertura')).toBeOnTheScreen();
+});
+
+test('a run uploads and frees its photo while no commit succeeds', async () => {
+  const { phone, getRun } = await setUpUnsentRun();
+
+  await uploadUntilPhotoIsDeleted(phone);
+
+  expect(await getRun()).toMatchObject({ status: 'done', answers: [{ photoKey: expect.any(String) }] });
+});
+
+test('items uploaded on a full disk leave the stored queue once their photo has freed space', async () => {
+  const { phone, staff } = await setUpUnsentRun();
+  const { connectivity, photoFiles, sqlite } = phone.adapters;
+  const { deleteFile } = photoFiles;
+  photoFiles.deleteFile = (path) => deleteFile(path).then(() => sqlite.setDiskFull(false));
+  await uploadUntilPhotoIsDeleted(phone);
+  await phone.kill();
+  connectivity.setOnline(false);
+
+  const { sessions } = await phone.startRuntime();
+
+  expect(selectQueueItems(sessions.get(staff.user.id).reduxStore.getState())).toEqual([]);
+});
+
+test.each([
+  ['reading', undefined, () => answerReading('4'), { value: 4 }],
+  ['photo', [PHOTO_TASK], answerPhoto, { photoKey: expect.any(String) }],
+])('a %s that cannot be saved shows the error and is kept for a retry', async (kind, tasks, answerTask, expected) => {
+  const { phone, waitForAnswers } = await launchStaffApp(server, { tasks });
+  await pressControl('Abertura');
+  fillDisk(phone);
+  await answerTask();
+  await screen.findByText(/Check its free space/);
+  phone.adapters.sqlite.setDiskFull(false);
+
+  await pressControl('Confirm');
+
+  expect(await waitForAnswers(1)).toMatchObject([expected]);
+});
+
+test('an unlock whose attempt cannot be counted fails with storage_failed', async () => {
+  const { staff } = await createTeam(server);
+  const phone = await createPhone(server);
+  await signInWithPin(phone, staff, '1379');
+  const { deviceStore } = await phone.startRuntime();
+  jest.spyOn(phone.adapters.secureStorage, 'setItem').mockRejectedValue(new Error('ENOSPC'));
+
+  const result = deviceStore.dispatch(unlockAccount(staff.user.id, '1379'));
+
+  await expect(result).rejects.toMatchObject({ code: 'storage_failed' });
+});
