@@ -16,14 +16,13 @@ import { restoreQueue } from './queue/thunks';
 import runScopeSync, { accessDenied } from './scope/saga';
 import { loadScope } from './scope/thunks';
 
-function subscribeToDevice({ adapters: { connectivity, appState }, clock }, dispatch) {
+function subscribeToDevice({ connectivity, appState }, dispatch) {
   return [
     connectivity.subscribe((isConnected) => {
       dispatch(onlineChanged(isConnected));
       if (isConnected) dispatch(syncRequested());
     }),
     appState.subscribe((isForeground) => {
-      clock.recordForegroundChange(isForeground);
       dispatch(foregroundChanged(isForeground));
       if (isForeground) dispatch(syncRequested());
     }),
@@ -79,7 +78,7 @@ export default async function createSession({ adapters, clock, userId, token, on
     sagaMiddleware.run(runScopeSync, services, listOfflineSources),
     ...featureSagas.map((saga) => sagaMiddleware.run(saga, services)),
   ];
-  const unsubscribers = subscribeToDevice(services, reduxStore.dispatch);
+  const unsubscribers = subscribeToDevice(adapters, reduxStore.dispatch);
   reduxStore.dispatch(syncRequested());
 
   return {

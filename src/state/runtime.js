@@ -4,6 +4,7 @@ import createCorrectedClock from '../api/createCorrectedClock';
 import { createI18n, resolveLocale } from '../locales';
 import { restoreSessions } from './device/sessionThunks';
 import deviceReducer, {
+  clockChecked,
   clockOffsetMeasured,
   deviceRestored,
   selectSavedState,
@@ -22,6 +23,8 @@ function createRuntime(adapters) {
   const clock = createCorrectedClock(adapters.clock, {
     getOffsetMs: () => deviceStore.getState().clockOffsetMs,
     setOffsetMs: (offsetMs) => deviceStore.dispatch(clockOffsetMeasured(offsetMs)),
+    getCheckedAtMs: () => deviceStore.getState().clockCheckedAtMs,
+    setCheckedAtMs: (checkedAtMs) => deviceStore.dispatch(clockChecked(checkedAtMs)),
   });
   const services = {
     adapters,
@@ -57,9 +60,10 @@ function createRuntime(adapters) {
   async function restoreDevice() {
     try {
       deviceStore.dispatch(deviceRestored(JSON.parse(await preferenceStorage.getItem(DEVICE_STATE_KEY))));
+      clock.detectCorrection();
       await deviceStore.dispatch(restoreSessions());
       deviceStore.dispatch(startStatusChanged('started'));
-      unsubscribeFromDevice = subscribeToDeviceEvents(adapters, deviceStore);
+      unsubscribeFromDevice = subscribeToDeviceEvents(services, deviceStore);
       notifier.start();
     } catch (error) {
       startPromise = null;

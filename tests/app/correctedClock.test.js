@@ -4,10 +4,12 @@ const toInstant = (time) => `2026-03-02T${time}.000Z`;
 
 /** Returns a corrected clock whose device reads `deviceTime` while the server reads 10:00:00. */
 function createMeasuredClock(deviceTime) {
-  const device = { time: deviceTime, offsetMs: 0, now: () => new Date(toInstant(device.time)) };
+  const device = { time: deviceTime, offsetMs: 0, checkedAtMs: null, now: () => new Date(toInstant(device.time)) };
   const clock = createCorrectedClock(device, {
     getOffsetMs: () => device.offsetMs,
     setOffsetMs: (offsetMs) => Object.assign(device, { offsetMs }),
+    getCheckedAtMs: () => device.checkedAtMs,
+    setCheckedAtMs: (checkedAtMs) => Object.assign(device, { checkedAtMs }),
   });
   clock.recordServerTime(toInstant('10:00:00'), device.now());
   return { clock, device };
@@ -31,10 +33,10 @@ test.each([
   ['a slow clock that stays wrong', '07:00:00', '07:01:00', '10:01:00'],
 ])('%s in the background gives the true time without a response', (title, deviceTime, returnTime, expectedTime) => {
   const { clock, device } = createMeasuredClock(deviceTime);
-  clock.recordForegroundChange(false);
+  clock.recordDeviceTime();
   device.time = returnTime;
 
-  clock.recordForegroundChange(true);
+  clock.detectCorrection();
 
   expect(clock.now().toISOString()).toBe(toInstant(expectedTime));
 });

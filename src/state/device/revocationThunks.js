@@ -1,5 +1,6 @@
 import createApiClient from '../../api/createApiClient';
 import { reportUnexpectedError } from '../../utils/AppError';
+import { eraseAccount, isAccountDeletedError } from './removalThunks';
 import { getRevocationKey, getTokenKey } from './secureKeys';
 import { revocationCompleted, revocationQueued } from './slice';
 
@@ -23,6 +24,7 @@ function sendRevocation(revocationId) {
     } catch (error) {
       // A 401 means that the session has already ended.
       if (error.status !== 401) throw error;
+      if (isAccountDeletedError(error)) await dispatch(eraseAccount(error.details.userId));
     }
     await adapters.secureStorage.removeItem(getRevocationKey(revocationId));
     dispatch(revocationCompleted(revocationId));

@@ -1,46 +1,19 @@
-import { reportUnexpectedError } from '../../utils/AppError';
 import createSession from '../createSession';
-import { selectUnsentCount } from '../queue/slice';
-import { clearDownloadedData, deleteAccountData } from './accountData';
 import { deletePin } from './pinThunks';
+import { closeSession, eraseAccount, isAccountDeletedError } from './removalThunks';
 import { queueRevocation, sendRevocations } from './revocationThunks';
 import { getTokenKey } from './secureKeys';
-import { accountDataDeleted, accountSignedIn, accountSignedOut, phoneLocked, sessionExpired } from './slice';
-
-function removeAccount(userId) {
-  return async (dispatch, getState, { adapters, sessions }) => {
-    const session = sessions.get(userId);
-    dispatch(accountSignedOut({ userId, unsentCount: session ? selectUnsentCount(session.reduxStore.getState()) : 0 }));
-    sessions.delete(userId);
-    await Promise.all([
-      adapters.secureStorage.removeItem(getTokenKey(userId)),
-      dispatch(deletePin(userId)),
-      session?.close(),
-    ]);
-    // A full disk must not fail a sign-out or an account deletion.
-    await clearDownloadedData(adapters, userId).catch((error) => reportUnexpectedError(adapters, error));
-  };
-}
-
-/** Ends the account's session on this phone, or joins the close in progress. Its unsent items stay. */
-function closeSession(userId) {
-  return (dispatch, getState, { pendingCloses }) => {
-    if (!pendingCloses.has(userId)) {
-      const closePromise = dispatch(removeAccount(userId)).finally(() => pendingCloses.delete(userId));
-      pendingCloses.set(userId, closePromise);
-    }
-    return pendingCloses.get(userId);
-  };
-}
+import { accountSignedIn, phoneLocked, sessionExpired } from './slice';
 
 function openSession(userId, token) {
   return async (dispatch, getState, { adapters, clock, sessions }) => {
     let session = null;
-    function handleUnauthorized() {
+    function handleUnauthorized(error) {
       // A late 401 for a replaced token must not end the newer session.
       if (sessions.get(userId) !== session) return;
-      dispatch(sessionExpired(userId));
-      dispatch(closeSession(userId)).catch(adapters.crashReporter.recordError);
+      const isDeleted = isAccountDeletedError(error);
+      if (!isDeleted) dispatch(sessionExpired(userId));
+      dispatch(isDeleted ? eraseAccount(userId) : closeSession(userId)).catch(adapters.crashReporter.recordError);
     }
 
     const previousSession = sessions.get(userId);
@@ -53,6 +26,9 @@ function openSession(userId, token) {
 
 export function restoreSessions() {
   return async (dispatch, getState, { adapters }) => {
+    for (const userId of getState().deletedUserIds) {
+      await dispatch(eraseAccount(userId)).catch(adapters.crashReporter.recordError);
+    }
     for (const { userId } of getState().accounts) {
       const token = await adapters.secureStorage.getItem(getTokenKey(userId));
       await dispatch(token ? openSession(userId, token) : closeSession(userId));
@@ -95,10 +71,13 @@ export function signOut(userId) {
 
 /** Deletes the account on the server, then its session, SQLite file and photos on this phone. */
 export function deleteAccount(userId, password) {
-  return async (dispatch, getState, { adapters, sessions }) => {
-    await sessions.get(userId).services.api.delete('/me', { password });
-    await dispatch(closeSession(userId));
-    await deleteAccountData(adapters, userId);
-    dispatch(accountDataDeleted(userId));
+  return async (dispatch, getState, { sessions }) => {
+    try {
+      await sessions.get(userId).services.api.delete('/me', { password });
+    } catch (error) {
+      // An earlier request can have succeeded without its response arriving.
+      if (!isAccountDeletedError(error)) throw error;
+    }
+    await dispatch(eraseAccount(userId));
   };
 }

@@ -33,9 +33,12 @@ const deviceSlice = createSlice({
     signedOutUnsentCounts: {},
     /** Ids of the tokens in secure storage whose server sessions have yet to be revoked. */
     revocationIds: [],
+    /** User ids of deleted accounts whose files have yet to be erased. */
+    deletedUserIds: [],
     /** `'system'` follows the phone. */
     preferences: { language: 'system', theme: 'system' },
     clockOffsetMs: 0,
+    clockCheckedAtMs: null,
   },
   reducers: {
     deviceRestored(state, { payload }) {
@@ -57,7 +60,11 @@ const deviceSlice = createSlice({
       if (state.activeUserId === userId) state.activeUserId = null;
       if (unsentCount > 0) state.signedOutUnsentCounts[userId] = unsentCount;
     },
+    accountDeleted(state, { payload: userId }) {
+      if (!state.deletedUserIds.includes(userId)) state.deletedUserIds.push(userId);
+    },
     accountDataDeleted(state, { payload: userId }) {
+      state.deletedUserIds = state.deletedUserIds.filter((id) => id !== userId);
       delete state.signedOutUnsentCounts[userId];
       state.hasSessionExpired = false;
     },
@@ -88,6 +95,9 @@ const deviceSlice = createSlice({
     preferencesChanged(state, { payload }) {
       Object.assign(state.preferences, payload);
     },
+    clockChecked(state, { payload }) {
+      state.clockCheckedAtMs = payload;
+    },
     clockOffsetMeasured(state, { payload }) {
       state.clockOffsetMs = payload;
     },
@@ -99,6 +109,7 @@ export const {
   startStatusChanged,
   accountSignedIn,
   accountSignedOut,
+  accountDeleted,
   accountDataDeleted,
   sessionExpired,
   accountUnlocked,
@@ -108,6 +119,7 @@ export const {
   revocationQueued,
   revocationCompleted,
   preferencesChanged,
+  clockChecked,
   clockOffsetMeasured,
 } = deviceSlice.actions;
 export default deviceSlice.reducer;

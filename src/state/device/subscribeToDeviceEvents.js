@@ -2,8 +2,12 @@ import { BACKGROUND_LOCK_DELAY_MS } from '@prumo/domain/accounts';
 import { sendRevocations } from './revocationThunks';
 import { phoneLocked, selectActiveAccountHasPin } from './slice';
 
-/** Retries queued revocations and locks an account that was left open. Returns the unsubscribe function. */
-export default function subscribeToDeviceEvents({ appState, clock, connectivity }, { dispatch, getState }) {
+/**
+ * Retries queued revocations, checks the clock and locks an account that was left open.
+ * Returns the unsubscribe function.
+ */
+export default function subscribeToDeviceEvents({ adapters, clock: correctedClock }, { dispatch, getState }) {
+  const { appState, clock, connectivity } = adapters;
   let backgroundStartedAt = null;
 
   function lockAfterBackground(isForeground) {
@@ -18,6 +22,9 @@ export default function subscribeToDeviceEvents({ appState, clock, connectivity 
   }
 
   const unsubscribers = [
+    appState.subscribe((isForeground) =>
+      isForeground ? correctedClock.detectCorrection() : correctedClock.recordDeviceTime(),
+    ),
     appState.subscribe(lockAfterBackground),
     appState.subscribe((isForeground) => isForeground && dispatch(sendRevocations())),
     connectivity.subscribe((isConnected) => isConnected && dispatch(sendRevocations())),
