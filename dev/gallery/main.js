@@ -53,7 +53,10 @@ async function captureDataset(loadDataset, scenes) {
 
 const pathPattern = new RegExp(process.argv[2] ?? '');
 await buildPreview();
-for (const [dataset, loadDataset] of Object.entries(LOADERS_BY_DATASET)) {
-  const scenes = SCENES.filter((scene) => scene.dataset === dataset && pathPattern.test(scene.path));
-  if (scenes.length > 0) await captureDataset(loadDataset, scenes);
-}
+// A scene mostly waits, and each dataset has its own server and browser.
+await Promise.all(
+  Object.entries(LOADERS_BY_DATASET).map(async ([dataset, loadDataset]) => {
+    const scenes = SCENES.filter((scene) => scene.dataset === dataset && pathPattern.test(scene.path));
+    if (scenes.length > 0) await captureDataset(loadDataset, scenes);
+  }),
+);
