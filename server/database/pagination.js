@@ -26,3 +26,15 @@ export function buildPage(rows, limit, getSortValues = (row) => [row.id]) {
   const items = rows.slice(0, limit);
   return { items, nextCursor: rows.length > limit ? getSortValues(items.at(-1)).join(CURSOR_SEPARATOR) : null };
 }
+
+/**
+ * Builds the query for one page across the stores in $1. `storeRowsSql` selects the rows of `scope.store_id`, and
+ * `pageSql` is ORDER BY and LIMIT on its output columns. It reads one page per store in index order, whereas
+ * `store_id = ANY($1)` would sort all of the stores' rows.
+ */
+export function buildScopePageSql(storeRowsSql, pageSql) {
+  return `
+    SELECT store_page.* FROM unnest($1::uuid[]) AS scope (store_id)
+    CROSS JOIN LATERAL (${storeRowsSql} ${pageSql}) store_page
+    ${pageSql}`;
+}

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMember, createCompany, DEMO_PASSWORD, signUpUser } from '../../dev/demo/accounts.js';
+import { queryRows } from '../../server/database/rows.js';
 import { createScheduledChecklist } from '../support/checklists.js';
 import { listTablesContaining } from '../support/databaseScan.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
@@ -8,10 +9,16 @@ import { createTeam } from '../support/team.js';
 
 const server = await setUpTestServer();
 
+const ERASED_POSITION = { lat: null, lng: null, accuracyM: null, distanceM: null };
+
 const sendDeletion = (person, password = DEMO_PASSWORD) => person.send('DELETE', '/me', { password });
+
+const readStoredPositions = ({ user }) =>
+  queryRows(server.pool, 'SELECT lat, lng, accuracy_m, distance_m FROM answers WHERE by_user_id = $1', [user.id]);
 
 async function createAnsweredRun() {
   const checklist = await createScheduledChecklist(server);
+  await checklist.owner.put(`/stores/${checklist.store.id}`, { lat: -23.551, lng: -46.63, radiusM: 200 });
   const answer = checklist.buildFirstAnswer({ value: 4, lat: -23.55, lng: -46.63, accuracyM: 12 });
   await checklist.staff.post(`/runs/${checklist.runId}/answers`, { answers: [answer] });
   return { ...checklist, getAnswer: async () => (await checklist.manager.get(`/runs/${checklist.runId}`)).answers[0] };
@@ -45,31 +52,43 @@ test("a deleted account's e-mail address signs up again with no membership", asy
   assert.deepEqual((await newAccount.get('/me')).memberships, []);
 });
 
-test('a reading stays, by "former member" and without coordinates', async () => {
+test('a reading stays, by "former member" and without coordinates, before any job runs', async () => {
   const { staff, getAnswer } = await createAnsweredRun();
 
   await sendDeletion(staff);
 
-  const { value, byUserName, lat, lng, accuracyM } = await getAnswer();
-  assert.deepEqual([value, byUserName, lat, lng, accuracyM], [4, 'former member', null, null, null]);
+  const { value, byUserName, lat, lng, accuracyM, distanceM } = await getAnswer();
+  assert.deepEqual([value, byUserName], [4, 'former member']);
+  assert.deepEqual({ lat, lng, accuracyM, distanceM }, ERASED_POSITION);
+});
+
+test('the coordinates of a deleted account are erased also when no job runs for a week', async () => {
+  const { staff } = await createAnsweredRun();
+  await sendDeletion(staff);
+
+  await server.runJobsAt('2026-03-09T10:00:00Z');
+
+  assert.deepEqual(await readStoredPositions(staff), [ERASED_POSITION]);
 });
 
 test("DELETE /me keeps the coordinates of a colleague's answer", async () => {
   const { owner, store, getAnswer } = await createAnsweredRun();
 
   await sendDeletion(await addMember(owner, 'staff', [store]));
+  await server.runJobs();
 
   assert.equal((await getAnswer()).lat, -23.55);
 });
 
 test('a job removes coordinates that were committed just after the deletion', async () => {
-  const { staff, getAnswer } = await createAnsweredRun();
+  const { staff } = await createAnsweredRun();
   await sendDeletion(staff);
+  await server.runJobs();
   await server.pool.query('UPDATE answers SET lat = -23.55, lng = -46.63 WHERE by_user_id = $1', [staff.user.id]);
 
   await server.runJobs();
 
-  assert.equal((await getAnswer()).lat, null);
+  assert.deepEqual(await readStoredPositions(staff), [ERASED_POSITION]);
 });
 
 test("a deleted account's schedules pass to its role", async () => {
@@ -89,6 +108,7 @@ test("DELETE /me removes the user's notifications", async () => {
   assert.equal(await countNotifications(), 1);
 
   await sendDeletion(manager);
+  await server.runJobs();
 
   assert.equal(await countNotifications(), 0);
 });

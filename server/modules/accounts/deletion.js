@@ -25,7 +25,10 @@ export async function listSoleOwnedCompanies({ pool }, user) {
     .map(({ companyId, companyName }) => ({ id: companyId, name: companyName }));
 }
 
-/** Removes the user's personal data. Their row stays, as FORMER_MEMBER_NAME, because evidence refers to it. */
+/**
+ * Removes the user's personal data. Their row stays, as FORMER_MEMBER_NAME, because evidence refers to it.
+ * Their activity data grows with every answer, so a job deletes it; `listRunAnswers` hides it from the commit on.
+ */
 export function deleteAccount({ pool, clock }, verifiedUser) {
   return runVerifiedTransaction(pool, verifiedUser, async (client) => {
     const now = clock.now();
@@ -34,7 +37,7 @@ export function deleteAccount({ pool, clock }, verifiedUser) {
     }
     await deleteCredentials(client, verifiedUser.id);
     await deleteCorrespondence(client, verifiedUser);
-    await deleteActivityData(client, verifiedUser.id);
+    await enqueueJob(client, 'delete_activity_data', { userId: verifiedUser.id });
     await updateRow(client, 'users', verifiedUser.id, {
       name: FORMER_MEMBER_NAME,
       email: null,

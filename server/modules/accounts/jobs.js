@@ -1,10 +1,11 @@
 import { deleteExpiredRateLimits } from '../../http/rateLimits.js';
 import { deleteCompanyData, deleteCompanyMedia, deleteLateActivityData } from './deletion.js';
 import { issueResetCode } from './passwordReset.js';
-import { deleteExpiredResets } from './queries.js';
+import { deleteActivityData, deleteExpiredResets } from './queries.js';
 
 export const accountJobs = [
   { name: 'issue_reset_code', run: issueResetCode },
+  { name: 'delete_activity_data', run: ({ pool }, { userId }) => deleteActivityData(pool, userId) },
   { name: 'delete_company_data', run: deleteCompanyData },
   { name: 'delete_company_media', run: deleteCompanyMedia },
   { name: 'delete_expired_rate_limits', cron: '17 * * * *', run: deleteExpiredRateLimits },

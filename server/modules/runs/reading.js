@@ -11,11 +11,6 @@ export function addRunStatus(run, now) {
   return { ...run, status: getRunStatus(run, now), finishedLate: isFinishedLate(run) };
 }
 
-function toPublicAnswer({ sequence, alertId, resolvedAt, resolutionNote, resolvedByUserName, ...answer }, isManager) {
-  const alert = isManager && alertId ? { id: alertId, resolvedAt, resolutionNote, resolvedByUserName } : null;
-  return { ...answer, alert };
-}
-
 /** Splits a run's answers into those that count and, for managers, the replaced and the conflicting ones. */
 function groupAnswers(allAnswers, isManager) {
   const countedAnswers = allAnswers.filter((answer) => !answer.isConflicting);
@@ -29,8 +24,8 @@ function groupAnswers(allAnswers, isManager) {
 
 async function addAnswers(pool, runs, isManager) {
   const answersByRunId = new Map(runs.map((run) => [run.id, []]));
-  for (const answer of await listRunAnswers(pool, [...answersByRunId.keys()])) {
-    answersByRunId.get(answer.runId).push(toPublicAnswer(answer, isManager));
+  for (const answer of await listRunAnswers(pool, [...answersByRunId.keys()], { includesAlerts: isManager })) {
+    answersByRunId.get(answer.runId).push(answer);
   }
   return runs.map((run) => ({ ...run, ...groupAnswers(answersByRunId.get(run.id), isManager) }));
 }

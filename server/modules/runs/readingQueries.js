@@ -1,3 +1,4 @@
+import { buildScopePageSql } from '../../database/pagination.js';
 import { queryRow, queryRows } from '../../database/rows.js';
 
 /** Builds the query for the summaries of the runs that `runsSql` selects. */
@@ -36,9 +37,8 @@ function buildFlagSql(flag) {
     : `r.id IN (SELECT run_id FROM answers WHERE store_id = scope.store_id AND flags <> '{}' AND flags @> ARRAY[$10])`;
 }
 
-const buildFilteredRunsSql = (flag) => `
-  SELECT r.* FROM unnest($1::uuid[]) AS scope (store_id)
-  CROSS JOIN LATERAL (
+function buildFilteredRunsSql(flag) {
+  const storeRunsSql = `
     SELECT r.* FROM runs r
     WHERE r.store_id = scope.store_id AND r.date BETWEEN $2 AND $3
       AND (r.cancelled_at IS NULL OR (SELECT true FROM answers WHERE run_id = r.id LIMIT 1))
@@ -55,10 +55,9 @@ const buildFilteredRunsSql = (flag) => `
         SELECT strpos(search_name, $11) > 0 FROM template_versions
         WHERE template_id = r.template_id AND version = r.template_version))
       AND (NOT $16 OR r.start_at <= $4 OR (SELECT true FROM answers WHERE run_id = r.id LIMIT 1))
-      AND ($12::date IS NULL OR (r.date, r.start_at, r.id) < ($12, $13::timestamptz, $14::uuid))
-    ORDER BY r.date DESC, r.start_at DESC, r.id DESC LIMIT $15
-  ) r
-  ORDER BY r.date DESC, r.start_at DESC, r.id DESC LIMIT $15`;
+      AND ($12::date IS NULL OR (r.date, r.start_at, r.id) < ($12, $13::timestamptz, $14::uuid))`;
+  return buildScopePageSql(storeRunsSql, 'ORDER BY date DESC, start_at DESC, id DESC LIMIT $15');
+}
 
 /** Lists run summaries, newest first. `assignee` is a member; `cursorValues` is a run's date, startAt and id. */
 export function listRunSummaries(client, filter) {
@@ -82,17 +81,28 @@ export function listRunSummaries(client, filter) {
   ]);
 }
 
-export function listRunAnswers(client, runIds) {
+// A job erases the positions of a deleted account, and may not have run yet.
+const POSITION_COLUMNS = ['lat', 'lng', 'accuracy_m', 'distance_m'].map(
+  (name) => `CASE WHEN author.deleted_at IS NULL THEN a.${name} END AS ${name}`,
+);
+
+/** Lists the answers of `runIds`, oldest first. Without `includesAlerts`, each `alert` is null. */
+export function listRunAnswers(client, runIds, { includesAlerts }) {
   return queryRows(
     client,
-    `SELECT a.*, author.name AS by_user_name, alerts.id AS alert_id, alerts.resolved_at, alerts.resolution_note,
-       resolver.name AS resolved_by_user_name
+    `SELECT a.id, a.store_id, a.run_id, a.task_def_id, a.task, a.value, a.is_skipped, a.photo_key, a.note,
+       ${POSITION_COLUMNS}, a.out_of_range, a.flags, a.is_conflicting, a.by_user_id, a.answered_at, a.received_at,
+       author.name AS by_user_name, (
+         SELECT json_build_object(
+           'id', alerts.id, 'resolutionNote', resolution_note, 'resolvedByUserName', resolver.name,
+           'resolvedAt', to_char(resolved_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
+         FROM alerts LEFT JOIN users resolver ON resolver.id = alerts.resolved_by_user_id
+         WHERE $2 AND alerts.id = a.id
+       ) AS alert
      FROM answers a
      JOIN users author ON author.id = a.by_user_id
-     LEFT JOIN alerts ON alerts.id = a.id
-     LEFT JOIN users resolver ON resolver.id = alerts.resolved_by_user_id
      WHERE a.run_id = ANY($1)
      ORDER BY a.answered_at, a.sequence`,
-    [runIds],
+    [runIds, includesAlerts],
   );
 }
