@@ -24,32 +24,35 @@ export function buildShoppingLines(products, countLines) {
 }
 
 /**
- * Gives each line the supplier with the best current price in `storeId`, or none. A line with `isSupplierManual`
- * keeps its supplier while that supplier serves the store.
+ * Returns a function that gives a line's supplier fields: the supplier with the best current price in `storeId`, or
+ * none. A line with `isSupplierManual` keeps its supplier while that supplier serves the store.
  */
-export function assignSuppliers(lines, suppliers, storeId) {
+export function createSupplierSelector(suppliers, storeId) {
   const storeSuppliers = suppliers
     .filter((supplier) => isServingStore(supplier, storeId))
     .map((supplier) => ({ ...supplier, pricesByProductId: mapStorePrices(supplier, storeId) }));
 
   function findBestSupplier(productId) {
-    const prices = storeSuppliers
-      .filter((supplier) => supplier.pricesByProductId.has(productId))
-      .map((supplier) => ({ ...supplier.pricesByProductId.get(productId), supplier }));
-    return findBestPrice(prices)?.supplier;
+    const prices = storeSuppliers.map((supplier) => supplier.pricesByProductId.get(productId));
+    const bestPrice = findBestPrice(prices.filter(Boolean));
+    return bestPrice && storeSuppliers[prices.indexOf(bestPrice)];
   }
 
-  return lines.map((line) => {
+  return (line) => {
     const manualSupplier = storeSuppliers.find(({ id }) => line.isSupplierManual && id === line.supplierId);
     const supplier = manualSupplier ?? findBestSupplier(line.productId);
     return {
-      ...line,
       isSupplierManual: Boolean(manualSupplier),
       supplierId: supplier?.id ?? null,
       supplierName: supplier?.name ?? null,
       unitPriceCents: supplier?.pricesByProductId.get(line.productId)?.priceCents ?? null,
     };
-  });
+  };
+}
+
+export function assignSuppliers(lines, suppliers, storeId) {
+  const selectSupplier = createSupplierSelector(suppliers, storeId);
+  return lines.map((line) => ({ ...line, ...selectSupplier(line) }));
 }
 
 /** Returns `qty` times `unitPriceCents`, rounded once, half up. A line without a price counts as 0. */

@@ -1,3 +1,4 @@
+import { buildScopePageSql } from '../../database/pagination.js';
 import { queryRow, queryRows } from '../../database/rows.js';
 
 const ENTRY_SQL = `
@@ -16,26 +17,32 @@ export function listInvoiceEntries(client, invoiceId) {
   ]);
 }
 
+/** Inserts a payable of `invoice` for each `{description, amountCents, dueDate}` of `payables`. */
+export async function insertPayables(client, invoice, { category, categoryKey }, payables) {
+  await client.query(
+    `INSERT INTO finance_entries
+       (id, kind, company_id, store_id, invoice_id, category, category_key, description, amount_cents, due_date)
+     SELECT gen_random_uuid(), 'payable', $1, $2, $3, $4, $5, *
+     FROM json_to_recordset($6) AS payable (description text, "amountCents" bigint, "dueDate" date)`,
+    [invoice.companyId, invoice.storeId, invoice.id, category, categoryKey, JSON.stringify(payables)],
+  );
+}
+
 /** Lists entries by latest `paid_at` when `isPaid` is true, otherwise by earliest `due_date`. */
 export function listEntries(client, storeIds, filters, { cursorDate, cursorId, limit }) {
   const { kind, isPaid, dueFrom, dueTo, paidFrom, paidTo } = filters;
-  const [sortColumn, comparison, direction] = isPaid ? ['e.paid_at', '<', 'DESC'] : ['e.due_date', '>', 'ASC'];
-  // One page per store is read in index order, which `store_id = ANY(…)` would prevent.
-  const pageSql = `ORDER BY ${sortColumn} ${direction}, e.id ${direction} LIMIT $10`;
+  const [sortColumn, comparison, direction] = isPaid ? ['paid_at', '<', 'DESC'] : ['due_date', '>', 'ASC'];
+  const storeEntriesSql = `
+    ${ENTRY_SQL}
+    WHERE e.store_id = scope.store_id AND e.deleted_at IS NULL
+      AND ($2::text IS NULL OR e.kind = $2)
+      AND ($3::boolean IS NULL OR (e.paid_at IS NOT NULL) = $3)
+      AND ($4::date IS NULL OR e.due_date >= $4) AND ($5::date IS NULL OR e.due_date <= $5)
+      AND ($6::date IS NULL OR e.paid_at >= $6) AND ($7::date IS NULL OR e.paid_at <= $7)
+      AND ($8::date IS NULL OR (e.${sortColumn}, e.id) ${comparison} ($8, $9::uuid))`;
   return queryRows(
     client,
-    `SELECT e.* FROM unnest($1::uuid[]) AS scope (store_id)
-     CROSS JOIN LATERAL (
-       ${ENTRY_SQL}
-       WHERE e.store_id = scope.store_id AND e.deleted_at IS NULL
-         AND ($2::text IS NULL OR e.kind = $2)
-         AND ($3::boolean IS NULL OR (e.paid_at IS NOT NULL) = $3)
-         AND ($4::date IS NULL OR e.due_date >= $4) AND ($5::date IS NULL OR e.due_date <= $5)
-         AND ($6::date IS NULL OR e.paid_at >= $6) AND ($7::date IS NULL OR e.paid_at <= $7)
-         AND ($8::date IS NULL OR (${sortColumn}, e.id) ${comparison} ($8, $9::uuid))
-       ${pageSql}
-     ) e
-     ${pageSql}`,
+    buildScopePageSql(storeEntriesSql, `ORDER BY ${sortColumn} ${direction}, id ${direction} LIMIT $10`),
     [storeIds, kind, isPaid, dueFrom, dueTo, paidFrom, paidTo, cursorDate, cursorId, limit + 1],
   );
 }
@@ -45,7 +52,7 @@ export async function findCategorySpelling(client, storeId, categoryKey, exclude
   const row = await queryRow(
     client,
     `SELECT category FROM finance_entries
-     WHERE store_id = $1 AND category_key = $2 AND id <> $3 AND deleted_at IS NULL
+     WHERE store_id = $1 AND category_key = $2 AND id IS DISTINCT FROM $3 AND deleted_at IS NULL
      LIMIT 1`,
     [storeId, categoryKey, excludedEntryId],
   );

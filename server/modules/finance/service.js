@@ -24,22 +24,16 @@ function serializeEntry({ timezone, ...entry }, now) {
 }
 
 /** Returns an entry's category fields, in the spelling that its store already uses. */
-async function normalizeCategory(client, { id, storeId, category }) {
+export async function normalizeCategory(client, { id, storeId, category }) {
   const categoryKey = getCategoryKey(category);
   return { categoryKey, category: (await findCategorySpelling(client, storeId, categoryKey, id)) ?? category };
 }
 
-/**
- * Inserts an entry in the transaction of `client`, and returns it as the API does, with its status at `now`.
- * `fields` is `{id, companyId, storeId, kind, category, description, amountCents, dueDate, paidAt?, invoiceId?}`.
- */
-export async function insertEntry(client, fields, now) {
-  await insertOnce(client, 'finance_entries', { ...fields, ...(await normalizeCategory(client, fields)) });
-  return serializeEntry(await findEntry(client, fields.id), now);
-}
-
 export function createEntry({ pool, clock }, { companyId }, fields) {
-  return runTransaction(pool, (client) => insertEntry(client, { ...fields, companyId }, clock.now()));
+  return runTransaction(pool, async (client) => {
+    await insertOnce(client, 'finance_entries', { ...fields, companyId, ...(await normalizeCategory(client, fields)) });
+    return serializeEntry(await findEntry(client, fields.id), clock.now());
+  });
 }
 
 export function updateEntry({ pool, clock }, { id, storeId }, fields) {

@@ -5,9 +5,8 @@ import { lockRow, updateRow } from '../../database/rows.js';
 import { insertOnce, updateVersioned } from '../../database/writes.js';
 import { ConflictError } from '../../http/errors.js';
 import { requireCompanyProducts } from '../products/service.js';
-import { findCount, replaceCountLines } from './countQueries.js';
-import { deleteListOfCount } from './listQueries.js';
 import { createShoppingList } from './listService.js';
+import { deleteListOfCount, findCount, replaceLines } from './queries.js';
 
 const UNIQUE_VIOLATION_SQLSTATE = '23505';
 
@@ -28,7 +27,7 @@ async function markSubmitted(client, count, submittedBy, submittedAt) {
 async function writeCount(client, member, count, { status, lines }, now) {
   const productIds = lines.map((line) => line.productId);
   await requireCompanyProducts(client, count.companyId, productIds);
-  await replaceCountLines(client, count, lines);
+  await replaceLines(client, 'inventory_counts', count.id, lines);
   if (status === 'submitted') {
     await markSubmitted(client, count, member.userId, now);
     await createShoppingList(client, count, lines);

@@ -1,80 +1,83 @@
-import { assignSuppliers, buildShoppingLines, computeTotalCents } from '@prumo/domain/inventory';
+import { buildShoppingLines, computeTotalCents, createSupplierSelector } from '@prumo/domain/inventory';
 import { runTransaction } from '../../database/pool.js';
-import { findRow, insertRow, lockRow } from '../../database/rows.js';
+import { insertRow, lockRow } from '../../database/rows.js';
 import { updateVersioned } from '../../database/writes.js';
-import { ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.js';
-import { listStockedProducts } from '../products/queries.js';
+import { ConflictError, ForbiddenError } from '../../http/errors.js';
+import { listProductNames, listStockTargets } from '../products/queries.js';
 import { requireCompanyProducts } from '../products/service.js';
 import { listSupplierNames, listSuppliers } from '../suppliers/queries.js';
-import { findStoredList, listStoredLists, replaceListLines } from './listQueries.js';
+import { listStoredLists, replaceLines } from './queries.js';
 
-/** Returns a function that adds the current product names, suppliers and prices to any of `allLines`. */
-async function createLineResolver(client, { companyId, storeId }, allLines) {
-  const productIds = allLines.map((line) => line.productId);
-  const products = await requireCompanyProducts(client, companyId, productIds);
-  const productFields = new Map(products.map(({ id, name, unit }) => [id, { productName: name, unit }]));
-  const suppliers = allLines.length > 0 ? await listSuppliers(client, [storeId]) : [];
-  return (lines) =>
-    assignSuppliers(lines, suppliers, storeId).map((line) => ({ ...line, ...productFields.get(line.productId) }));
+const isOpen = (list) => list.status === 'open';
+
+/** Reads the current products, suppliers and prices for the lists of one store. */
+async function readCatalog(client, { companyId, storeId }) {
+  const products = await listProductNames(client, companyId);
+  return {
+    productsById: new Map(products.map((product) => [product.id, product])),
+    selectSupplier: createSupplierSelector(await listSuppliers(client, [storeId]), storeId),
+  };
 }
 
-/** Completes the stored `lists` of one store for a response. */
-async function resolveLists(client, lists) {
-  if (lists.length === 0) return [];
-  const openLines = lists.filter((list) => list.status === 'open').flatMap((list) => list.lines);
-  const resolveLines = await createLineResolver(client, lists[0], openLines);
-  return lists.map((list) => {
-    const lines = list.status === 'open' ? resolveLines(list.lines) : list.lines;
-    return { ...list, lines, totalCents: computeTotalCents(lines) };
-  });
+function resolveLine(line, catalog) {
+  const { name, unit } = catalog.productsById.get(line.productId);
+  return { productId: line.productId, productName: name, unit, qty: line.qty, ...catalog.selectSupplier(line) };
 }
 
-async function findResolvedList(client, listId) {
-  const [list] = await resolveLists(client, [await findStoredList(client, listId)]);
-  return list;
+function resolveOpenLines(list, catalog) {
+  return list.lines
+    .filter((line) => !catalog.productsById.get(line.productId).deletedAt)
+    .map((line) => resolveLine(line, catalog));
 }
 
-async function buildStoredLines(client, list, status, requestedLines) {
+/** Only an open `list` needs the `catalog`. */
+function toPublicList(list, catalog) {
+  const lines = isOpen(list) ? resolveOpenLines(list, catalog) : list.lines;
+  return { ...list, lines, totalCents: computeTotalCents(lines) };
+}
+
+async function resolveRequestedLines(client, list, requestedLines, catalog) {
   const supplierNames = new Map((await listSupplierNames(client, list.storeId)).map(({ id, name }) => [id, name]));
   if (requestedLines.some(({ supplierId }) => supplierId !== null && !supplierNames.has(supplierId))) {
     throw new ForbiddenError(`Each supplierId must be a supplier of store ${list.storeId}`);
   }
 
-  const lines = requestedLines
-    .filter((line) => line.qty > 0)
-    .map((line) => ({ isSupplierManual: line.supplierId !== null, ...line }));
-  const resolveLines = await createLineResolver(client, list, lines);
-  return resolveLines(lines).map((resolvedLine, index) => {
-    const { supplierId, unitPriceCents } = lines[index];
-    if (status === 'open' || unitPriceCents === undefined) return resolvedLine;
+  const lines = requestedLines.filter((line) => line.qty > 0);
+  const productIds = lines.map((line) => line.productId);
+  await requireCompanyProducts(client, list.companyId, productIds);
+  return lines.map((line) => {
+    const { supplierId, unitPriceCents } = line;
+    const resolvedLine = resolveLine({ isSupplierManual: supplierId !== null, ...line }, catalog);
+    if (isOpen(list) || unitPriceCents === undefined) return resolvedLine;
     // An order can upload days after it was placed, so it keeps the supplier and price that the phone showed.
-    return { ...resolvedLine, supplierId, supplierName: supplierNames.get(supplierId), unitPriceCents };
+    return { ...resolvedLine, supplierId, supplierName: supplierNames.get(supplierId) ?? null, unitPriceCents };
   });
 }
 
 export async function createShoppingList(client, { id: countId, companyId, storeId, weekStart }, countLines) {
   const list = await insertRow(client, 'shopping_lists', { companyId, storeId, countId, weekStart });
-  await replaceListLines(client, list, buildShoppingLines(await listStockedProducts(client, storeId), countLines));
+  const lines = buildShoppingLines(await listStockTargets(client, storeId), countLines);
+  await replaceLines(client, 'shopping_lists', list.id, lines);
 }
 
 export async function listShoppingLists({ pool }, storeId, page) {
-  return resolveLists(pool, await listStoredLists(pool, storeId, page));
+  const lists = await listStoredLists(pool, storeId, page);
+  const catalog = lists.some(isOpen) ? await readCatalog(pool, lists[0]) : null;
+  return lists.map((list) => toPublicList(list, catalog));
 }
 
-export function updateShoppingList({ pool }, { id: listId, countId }, { lines, ...edit }) {
+export function updateShoppingList({ pool }, { id: listId, countId }, { lines: requestedLines, ...edit }) {
   return runTransaction(pool, async (client) => {
     // Reopening takes the same lock, so a list is never both ordered and deleted.
     await lockRow(client, 'inventory_counts', countId);
-    const list = await findRow(client, 'shopping_lists', listId);
-    if (!list) throw new NotFoundError(`Shopping list ${listId} was deleted by reopening its count`);
+    const { row: list, previousRow, isApplied } = await updateVersioned(client, 'shopping_lists', listId, edit);
+    const catalog = await readCatalog(client, list);
+    if (!isApplied) return toPublicList(list, catalog);
+    if (!isOpen(previousRow)) throw new ConflictError('list_already_ordered', `List ${listId} is ordered`);
 
-    // Read before the edit, because only an open list takes the current prices.
-    const keptLines = lines ? null : (await findResolvedList(client, listId)).lines;
-    const { isApplied } = await updateVersioned(client, 'shopping_lists', listId, edit);
-    if (isApplied) {
-      if (list.status === 'ordered') throw new ConflictError('list_already_ordered', `List ${listId} is ordered`);
-      await replaceListLines(client, list, keptLines ?? (await buildStoredLines(client, list, edit.status, lines)));
-    }
-    return findResolvedList(client, listId);
+    const lines = requestedLines
+      ? await resolveRequestedLines(client, list, requestedLines, catalog)
+      : resolveOpenLines(previousRow, catalog);
+    return toPublicList({ ...list, lines: await replaceLines(client, 'shopping_lists', listId, lines) }, catalog);
   });
 }

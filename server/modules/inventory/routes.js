@@ -5,9 +5,9 @@ import { buildPage, parseCursor } from '../../database/pagination.js';
 import { authorizeRequest } from '../../http/authorize.js';
 import { hasRowRole, hasStoreRole } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
-import { listCounts } from './countQueries.js';
 import { createCount, reopenCount, updateCount } from './countService.js';
 import { listShoppingLists, updateShoppingList } from './listService.js';
+import { listCounts } from './queries.js';
 
 const canListCounts = hasStoreRole(ALL_ROLES, 'query.store');
 const canCreateCount = hasStoreRole(ALL_ROLES, 'body.storeId');

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   buildPayableDescription,
   hasPayableAmounts,
@@ -11,7 +10,8 @@ import { runTransaction } from '../../database/pool.js';
 import { lockRow, updateRow } from '../../database/rows.js';
 import { BadRequestError, ConflictError } from '../../http/errors.js';
 import { requireWritableStores } from '../../http/scope.js';
-import { getInvoiceEntries, insertEntry } from '../finance/service.js';
+import { insertPayables } from '../finance/queries.js';
+import { getInvoiceEntries, normalizeCategory } from '../finance/service.js';
 
 function requireConvertible(invoice, dueDate) {
   const { id, status, reviewReasons } = invoice;
@@ -27,14 +27,13 @@ function requireConvertible(invoice, dueDate) {
   }
 }
 
-async function insertPayables(client, invoice, { category, dueDate }, now) {
-  const { id: invoiceId, companyId, storeId } = invoice;
-  const installments = listPayableInstallments(invoice, dueDate);
-  for (const [index, installment] of installments.entries()) {
-    const description = buildPayableDescription(invoice, index + 1, installments.length);
-    const fields = { id: randomUUID(), companyId, storeId, invoiceId, kind: 'payable', category, description };
-    await insertEntry(client, { ...fields, ...installment }, now);
-  }
+async function createPayables(client, invoice, { category, dueDate }) {
+  const payables = listPayableInstallments(invoice, dueDate).map((installment, index, installments) => ({
+    ...installment,
+    description: buildPayableDescription(invoice, index + 1, installments.length),
+  }));
+  const categoryFields = await normalizeCategory(client, { storeId: invoice.storeId, category });
+  await insertPayables(client, invoice, categoryFields, payables);
 }
 
 /** Creates one payable per instalment, unless the invoice is already converted, and returns its payables. */
@@ -46,7 +45,7 @@ export function convertInvoice({ pool, clock }, member, invoiceId, fields) {
     requireWritableStores(member, [invoice.storeId]);
     if (!invoice.convertedAt) {
       requireConvertible(invoice, fields.dueDate);
-      await insertPayables(client, invoice, fields, now);
+      await createPayables(client, invoice, fields);
       await updateRow(client, 'invoices', invoiceId, { convertedAt: now });
     }
     return getInvoiceEntries(client, invoiceId, now);

@@ -1,3 +1,4 @@
+import { buildScopePageSql } from '../../database/pagination.js';
 import { queryRow, queryRows } from '../../database/rows.js';
 
 const INVOICE_SQL = `
@@ -13,12 +14,11 @@ export function findInvoice(client, id) {
 
 /** Lists invoices by latest `issued_at`. */
 export function listInvoices(client, storeIds, { cursorIssuedAt, cursorId, limit }) {
-  return queryRows(
-    client,
-    `${INVOICE_SQL}
-     WHERE i.store_id = ANY($1) AND ($2::timestamptz IS NULL OR (i.issued_at, i.id) < ($2, $3::uuid))
-     ORDER BY i.issued_at DESC, i.id DESC
-     LIMIT $4`,
-    [storeIds, cursorIssuedAt, cursorId, limit + 1],
+  const pageSql = buildScopePageSql(
+    `SELECT id, issued_at FROM invoices
+     WHERE store_id = scope.store_id AND ($2::timestamptz IS NULL OR (issued_at, id) < ($2, $3::uuid))`,
+    'ORDER BY issued_at DESC, id DESC LIMIT $4',
   );
+  const invoicesSql = `${INVOICE_SQL} JOIN (${pageSql}) page USING (id) ORDER BY page.issued_at DESC, page.id DESC`;
+  return queryRows(client, invoicesSql, [storeIds, cursorIssuedAt, cursorId, limit + 1]);
 }

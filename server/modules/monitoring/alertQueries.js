@@ -1,32 +1,35 @@
+import { buildScopePageSql } from '../../database/pagination.js';
 import { queryRow, queryRows } from '../../database/rows.js';
 
-/** Builds the query that adds their answer, run and store to the alerts that `alertsSql` selects. */
-function buildAlertSql(alertsSql) {
-  return `
-    SELECT alerts.*, a.run_id, a.task, a.value, a.note, a.answered_at, v.name AS run_name, s.name AS store_name,
-      s.timezone, author.name AS by_user_name, resolver.name AS resolved_by_user_name
-    FROM (${alertsSql}) alerts
-    JOIN answers a ON a.id = alerts.id
-    JOIN runs r ON r.id = a.run_id
-    JOIN template_versions v ON v.template_id = r.template_id AND v.version = r.template_version
-    JOIN stores s ON s.id = alerts.store_id
-    JOIN users author ON author.id = a.by_user_id
-    LEFT JOIN users resolver ON resolver.id = alerts.resolved_by_user_id
-    ORDER BY alerts.created_at DESC, alerts.id DESC`;
-}
+// The names are subqueries because, as joins, they would take longer to plan than the query takes to run.
+const ALERT_SQL = `
+  SELECT alerts.*, a.run_id, a.task, a.value, a.note, a.answered_at, s.name AS store_name, s.timezone,
+    (SELECT v.name FROM runs r
+     JOIN template_versions v ON v.template_id = r.template_id AND v.version = r.template_version
+     WHERE r.id = a.run_id) AS run_name,
+    (SELECT name FROM users WHERE id = a.by_user_id) AS by_user_name,
+    (SELECT name FROM users WHERE id = alerts.resolved_by_user_id) AS resolved_by_user_name
+  FROM alerts
+  JOIN answers a ON a.id = alerts.id
+  JOIN stores s ON s.id = alerts.store_id`;
 
 export function findAlert(client, alertId) {
-  return queryRow(client, buildAlertSql('SELECT * FROM alerts WHERE id = $1'), [alertId]);
+  return queryRow(client, `${ALERT_SQL} WHERE alerts.id = $1`, [alertId]);
 }
 
 /** Lists alerts, newest first. `cursorValues` is an alert's createdAt and id. */
 export function listStoreAlerts(client, { storeIds, isOpen, cursorValues, limit }) {
-  const alertsSql = `
-    SELECT * FROM alerts
-    WHERE store_id = ANY($1) AND resolved_at IS ${isOpen ? 'NULL' : 'NOT NULL'}
-      AND ($2::timestamptz IS NULL OR (created_at, id) < ($2, $3::uuid))
-    ORDER BY created_at DESC, id DESC LIMIT $4`;
-  return queryRows(client, buildAlertSql(alertsSql), [storeIds, ...cursorValues, limit + 1]);
+  const pageSql = buildScopePageSql(
+    `SELECT id, created_at FROM alerts
+     WHERE store_id = scope.store_id AND resolved_at IS ${isOpen ? 'NULL' : 'NOT NULL'}
+       AND ($2::timestamptz IS NULL OR (created_at, id) < ($2, $3::uuid))`,
+    'ORDER BY created_at DESC, id DESC LIMIT $4',
+  );
+  return queryRows(
+    client,
+    `${ALERT_SQL} JOIN (${pageSql}) page ON page.id = alerts.id ORDER BY page.created_at DESC, page.id DESC`,
+    [storeIds, ...cursorValues, limit + 1],
+  );
 }
 
 export async function resolveOpenAlert(client, alertId, { userId, note, resolvedAt }) {

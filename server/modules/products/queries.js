@@ -10,20 +10,27 @@ export function listStoreProducts(client, storeId, { includeUnstocked, afterId, 
   );
 }
 
-export function listStockedProducts(client, storeId) {
-  return queryRows(client, 'SELECT * FROM store_products WHERE store_id = $1 AND is_stocked', [storeId]);
+/** Lists the `id` and `targetStock` of each product that the store stocks. */
+export function listStockTargets(client, storeId) {
+  return queryRows(client, 'SELECT id, target_stock FROM store_products WHERE store_id = $1 AND is_stocked', [storeId]);
 }
 
 export function findStoreProduct(client, storeId, productId) {
   return queryRow(client, 'SELECT * FROM store_products WHERE store_id = $1 AND id = $2', [storeId, productId]);
 }
 
-/** Lists those of `productIds` that belong to `companyId`, deleted ones included. */
-export function listCompanyProducts(client, companyId, productIds) {
-  return queryRows(client, 'SELECT id, name, unit FROM products WHERE company_id = $1 AND id = ANY($2)', [
-    companyId,
-    productIds,
-  ]);
+/** Lists the `id`, `name` and `unit` of each of the company's products, deleted ones included. */
+export function listProductNames(client, companyId) {
+  return queryRows(client, 'SELECT id, name, unit, deleted_at FROM products WHERE company_id = $1', [companyId]);
+}
+
+/** Tells whether each of `productIds` is a product, deleted or not, of `companyId`. */
+export async function areCompanyProducts(client, companyId, productIds) {
+  const { rowCount } = await client.query(
+    'SELECT unnest($2::uuid[]) EXCEPT SELECT id FROM products WHERE company_id = $1',
+    [companyId, productIds],
+  );
+  return rowCount === 0;
 }
 
 /** Returns the set of `productIds` that a store outside the scope of `member` stocks. */

@@ -6,20 +6,18 @@ import { lockRow } from '../../database/rows.js';
 import { deleteVersioned, insertOnce, updateVersioned } from '../../database/writes.js';
 import { ForbiddenError, NotFoundError } from '../../http/errors.js';
 import {
+  areCompanyProducts,
   ensureOverrides,
   findIdsUsedOutsideScope,
   findStoreProduct,
-  listCompanyProducts,
   listStoreProducts,
 } from './queries.js';
 
-/** Returns the products of `productIds`, or throws 403 unless each belongs to `companyId`. */
+/** Throws 403 unless each of `productIds` belongs to `companyId`. */
 export async function requireCompanyProducts(client, companyId, productIds) {
-  const products = await listCompanyProducts(client, companyId, productIds);
-  if (products.length !== new Set(productIds).size) {
+  if (!(await areCompanyProducts(client, companyId, productIds))) {
     throw new ForbiddenError(`Each productId must be a product of company ${companyId}`);
   }
-  return products;
 }
 
 async function isUsedOutsideScope(client, member, productId) {
