@@ -156,13 +156,31 @@ test("an owner opens a deleted store's history weeks after the deletion", async 
   expect(await screen.findByText('Abertura')).toBeOnTheScreen();
 });
 
-test('deleting the last store shows the empty store picker', async () => {
-  const { owner, otherStore } = await openStores();
+async function openLastStoreHistory() {
+  const team = await openStores();
+  const { owner, company, store, otherStore } = team;
+  await createSchedule(owner, await createTemplate(owner, company.id), store);
+  await server.setTime('2026-03-03T20:00:00Z');
   await owner.delete(`/stores/${otherStore.id}`);
-
   await deleteStoreByName('Centro');
+  await screen.findByText('No active stores');
+  await pressControl('Centro');
+  return team;
+}
 
-  expect(await screen.findByText('No stores yet')).toBeOnTheScreen();
+test("an owner opens the history of the company's last store after deleting it", async () => {
+  await openLastStoreHistory();
+
+  expect(await screen.findByText('Monday, March 2')).toBeOnTheScreen();
+});
+
+test("an owner exports the inspection report of the company's last store after deleting it", async () => {
+  const { sharing } = await openLastStoreHistory();
+
+  await pressControl('Inspection report');
+  await pressControl('Create and share');
+
+  await waitFor(() => expect(sharing.sharedItems[0].html).toContain('Abertura'));
 });
 
 test('the audit log describes changes in plain words', async () => {

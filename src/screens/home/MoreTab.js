@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
+import MenuCard from '../../components/MenuCard';
 import ScrollContent from '../../components/ScrollContent';
 import SectionTitle from '../../components/SectionTitle';
 import useActiveStore from '../../hooks/useActiveStore';
@@ -29,7 +28,7 @@ export default function MoreTab() {
           .map((section) => (
             <Fragment key={section.name}>
               <SectionTitle>{t(`home.menu.${section.name}`)}</SectionTitle>
-              <Card style={styles.menu}>
+              <MenuCard>
                 {section.routes.map(({ name, menu }) => (
                   <ListRow
                     key={name}
@@ -38,14 +37,10 @@ export default function MoreTab() {
                     onPress={() => navigation.navigate(name)}
                   />
                 ))}
-              </Card>
+              </MenuCard>
             </Fragment>
           ))}
       </ScrollContent>
     </HomeLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  menu: { gap: 0, paddingVertical: 6 },
-});

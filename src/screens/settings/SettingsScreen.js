@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
+import MenuCard from '../../components/MenuCard';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import SectionTitle from '../../components/SectionTitle';
@@ -27,17 +27,17 @@ export default function SettingsScreen({ navigation }) {
         </Card>
 
         <SectionTitle>{t('settings.sections.preferences')}</SectionTitle>
-        <Card style={styles.menu}>
+        <MenuCard>
           <ListRow
             icon="bell-outline"
             title={t('settings.notifications')}
             onPress={() => navigation.navigate('NotificationPreferences')}
           />
           <PreferenceRows />
-        </Card>
+        </MenuCard>
 
         <SectionTitle>{t('settings.sections.security')}</SectionTitle>
-        <Card style={styles.menu}>
+        <MenuCard>
           <ListRow
             icon="key-outline"
             title={t('settings.password.title')}
@@ -53,10 +53,10 @@ export default function SettingsScreen({ navigation }) {
             title={t('settings.privacy.title')}
             onPress={() => navigation.navigate('Privacy')}
           />
-        </Card>
+        </MenuCard>
 
         <SectionTitle>{t('home.menu.account')}</SectionTitle>
-        <Card style={styles.menu}>
+        <MenuCard>
           <ListRow
             icon="account-switch-outline"
             title={t('auth.accounts.title')}
@@ -69,7 +69,7 @@ export default function SettingsScreen({ navigation }) {
             title={t('settings.deleteAccount.title')}
             onPress={() => navigation.navigate('DeleteAccount')}
           />
-        </Card>
+        </MenuCard>
 
         <AppText variant="caption" isCentered>
           {t('settings.version', { version: config.appVersion })}
@@ -78,7 +78,3 @@ export default function SettingsScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  menu: { gap: 0, paddingVertical: 6 },
-});

@@ -1,21 +1,33 @@
+import { sortByName } from '@prumo/domain/input';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
+import SectionTitle from '../../components/SectionTitle';
+import useList from '../../hooks/useList';
+import { getDeletedStoresSource } from '../../state/stores/sources';
+import DeletedStoreCard from './DeletedStoreCard';
 
-/** Stands in for the stores of a company where `membership` has none. Only an owner can create one. */
+/** Replaces the stores of a company where `membership` has none. An owner can create one or open a deleted one. */
 export default function NoStoresState({ membership }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { companyId, companyName, role } = membership;
   const isOwner = role === 'owner';
+  const deletedStores = useList(isOwner ? getDeletedStoresSource(companyId) : null).records;
 
   return (
-    <EmptyState
-      icon="storefront-outline"
-      title={t('stores.picker.emptyTitle')}
-      message={t(isOwner ? 'stores.picker.emptyOwnerMessage' : 'stores.picker.emptyMemberMessage')}
-      actionLabel={t('stores.create')}
-      onAction={isOwner ? () => navigation.navigate('CreateStore', { companyId, companyName }) : undefined}
-    />
+    <>
+      <EmptyState
+        icon="storefront-outline"
+        title={t(deletedStores.length > 0 ? 'stores.picker.allDeletedTitle' : 'stores.picker.emptyTitle')}
+        message={t(isOwner ? 'stores.picker.emptyOwnerMessage' : 'stores.picker.emptyMemberMessage')}
+        actionLabel={t('stores.create')}
+        onAction={isOwner ? () => navigation.navigate('CreateStore', { companyId, companyName }) : undefined}
+      />
+      {deletedStores.length > 0 && <SectionTitle>{t('stores.deleted.title')}</SectionTitle>}
+      {sortByName(deletedStores).map((store) => (
+        <DeletedStoreCard key={store.id} store={store} />
+      ))}
+    </>
   );
 }

@@ -1,16 +1,11 @@
-import { StyleSheet } from 'react-native';
-import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
+import MenuCard from '../../components/MenuCard';
 
 /** A ListRow on a card of its own. */
 export default function RowCard(listRowProps) {
   return (
-    <Card style={styles.card}>
+    <MenuCard>
       <ListRow {...listRowProps} />
-    </Card>
+    </MenuCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingVertical: 6 },
-});

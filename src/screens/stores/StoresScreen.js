@@ -1,6 +1,4 @@
 import { matchesSearch, sortByName } from '@prumo/domain/input';
-import { getRecentPeriod } from '@prumo/domain/monitoring';
-import { getLocalDate } from '@prumo/domain/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
@@ -15,16 +13,14 @@ import useList from '../../hooks/useList';
 import useNow from '../../hooks/useNow';
 import { COMPANIES_SOURCE, getDeletedStoresSource } from '../../state/stores/sources';
 import { buildSection } from '../../utils/listSections';
+import DeletedStoreCard from './DeletedStoreCard';
 import RowCard from './RowCard';
 import StoreSummaryCard from './StoreSummaryCard';
 import useStoreList from './useStoreList';
 
-// History opens on a deleted store's last days, because its default period can be after the deletion.
-const FINAL_PERIOD_DAY_COUNT = 30;
-
 export default function StoresScreen({ navigation }) {
   const { t } = useTranslation();
-  const { formatDate, formatTaxId } = useFormatters();
+  const { formatTaxId } = useFormatters();
   const { companyId, companyName, role } = useActiveStore();
   const isOwner = role === 'owner';
   const now = useNow();
@@ -38,20 +34,8 @@ export default function StoresScreen({ navigation }) {
   const deletedItems = buildSection(t('stores.deleted.title'), deletedStores);
 
   function renderStore(store) {
-    const { id, name, timezone, deletedAt } = store;
-    if (!deletedAt) {
-      return <StoreSummaryCard store={store} now={now} onPress={() => navigation.navigate('EditStore', { store })} />;
-    }
-    const deletionDate = getLocalDate(deletedAt, timezone);
-    const filter = { period: getRecentPeriod(deletionDate, FINAL_PERIOD_DAY_COUNT) };
-    return (
-      <RowCard
-        icon="history"
-        title={name}
-        subtitle={t('stores.deleted.hint', { date: formatDate(deletionDate) })}
-        onPress={() => navigation.navigate('History', { store: { id, name, timezone, companyId }, filter })}
-      />
-    );
+    if (store.deletedAt) return <DeletedStoreCard store={store} />;
+    return <StoreSummaryCard store={store} now={now} onPress={() => navigation.navigate('EditStore', { store })} />;
   }
 
   return (

@@ -25,4 +25,7 @@ export default [
   { name: 'RunDetail', component: RunDetailScreen },
   { name: 'Readings', component: ReadingsScreen },
   { name: 'ResolveAlert', component: ResolveAlertScreen },
+  // An owner also opens a deleted store while no store is active.
+  { name: 'DeletedStoreHistory', component: HistoryScreen },
+  { name: 'DeletedStoreReport', component: InspectionReportScreen },
 ];

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
+import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
@@ -36,6 +37,7 @@ export default function RemoveMemberScreen({ navigation, route }) {
       <ScrollContent>
         <ConnectionNotice />
         <AppText>{t(messageKey, { name: member.name, companyName: actor.companyName })}</AppText>
+        <Banner icon="cloud-upload-outline" message={t('members.remove.unsentWarning')} />
         <ReplacementField member={member} value={reassignToUserId} onChange={setReassignToUserId} />
       </ScrollContent>
     </Screen>

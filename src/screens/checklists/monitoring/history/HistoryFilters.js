@@ -21,7 +21,7 @@ export default function HistoryFilters({ stores, filter, dates, onChange }) {
   const { t } = useTranslation();
   const { formatPersonName } = useFormatters();
   const activeStore = useActiveStore();
-  const { companyId } = stores.find(({ id }) => id === filter.storeId) ?? activeStore;
+  const { companyId } = stores.find(({ id }) => id === filter.storeId) ?? activeStore ?? stores[0];
   const members = useList(getMembersSource(companyId)).records.filter((member) => member.userId);
   const bindField = (name) => ({ value: filter[name], onChange: (value) => onChange({ [name]: value }) });
   const bindChip = (name) => ({

@@ -45,7 +45,8 @@ export default function HistoryScreen({ navigation, route }) {
 
   const formatHeading = (date) => (date.slice(0, 4) === today.slice(0, 4) ? formatLongDate : formatFullDate)(date);
   const items = buildDateSections(runs.records, (run) => run.date, formatHeading);
-  const openReport = () => navigation.navigate('InspectionReport', { store: store ?? initialStore, period: dates });
+  const reportRouteName = initialStore?.deletedAt ? 'DeletedStoreReport' : 'InspectionReport';
+  const openReport = () => navigation.navigate(reportRouteName, { store: store ?? initialStore, period: dates });
   const isFiltered = Boolean(period || userId || status || flag || search);
 
   return (

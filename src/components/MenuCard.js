@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+import Card from './Card';
+
+/** A card of ListRows. */
+export default function MenuCard({ children }) {
+  return <Card style={styles.card}>{children}</Card>;
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 6 },
+});
