@@ -29,6 +29,7 @@ export default function Button({
     backgroundColor: colors[background],
     borderColor: colors[border] ?? 'transparent',
     minHeight: isCompact || variant === 'text' ? SIZES.touchTarget : SIZES.mainAction,
+    paddingHorizontal: isCompact ? 14 : 8,
   };
 
   return (
@@ -54,7 +55,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
-    paddingHorizontal: 14,
     paddingVertical: 6,
     borderWidth: 1.5,
     borderRadius: SIZES.controlRadius,

@@ -5,6 +5,7 @@ import useAsyncAction from '../hooks/useAsyncAction';
 import { SIZES } from '../theme';
 import AppText from './AppText';
 import Button from './Button';
+import { CardGridContext } from './Card';
 import LoadingState from './LoadingState';
 import SectionTitle from './SectionTitle';
 
@@ -34,7 +35,8 @@ export default function CardList({
 }) {
   const { t } = useTranslation();
   const isTablet = useWindowDimensions().width >= SIZES.tabletWidth;
-  const columnCount = isTablet && !isSingleColumn ? 2 : 1;
+  const isGrid = isTablet && !isSingleColumn;
+  const columnCount = isGrid ? 2 : 1;
   const [handleRefresh, isRefreshing] = useAsyncAction(list.refresh);
 
   return (
@@ -47,8 +49,10 @@ export default function CardList({
       getItemType={getItemType}
       overrideItemLayout={spanSectionTitles}
       renderItem={({ item }) => (
-        <View style={styles.cell}>
-          {item.sectionTitle ? <SectionTitle>{item.sectionTitle}</SectionTitle> : renderItem(item)}
+        <View style={[styles.cell, isGrid && styles.gridCell]}>
+          <CardGridContext value={isGrid}>
+            {item.sectionTitle ? <SectionTitle>{item.sectionTitle}</SectionTitle> : renderItem(item)}
+          </CardGridContext>
         </View>
       )}
       ListHeaderComponent={header ? <View style={styles.cell}>{header}</View> : null}
@@ -77,4 +81,5 @@ export default function CardList({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SIZES.gutter - CELL_PADDING, paddingVertical: CELL_PADDING },
   cell: { padding: CELL_PADDING, gap: SIZES.gap },
+  gridCell: { flexGrow: 1 },
 });

@@ -1,6 +1,7 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import useIsCompactHeight from '../hooks/useIsCompactHeight';
 import { SIZES } from '../theme';
 import AppText from './AppText';
 import Fill from './Fill';
@@ -17,9 +18,17 @@ export default function Screen({ title, subtitle, headerLineCount = 2, headerAct
   const navigation = useNavigation();
   const route = useRoute();
   const isFirstRoute = useNavigationState((state) => state.routes[0].key === route.key);
+  const subtitleLineCount = useIsCompactHeight() ? 1 : headerLineCount;
 
   const header = (
-    <Row gap={0} style={[styles.header, isFirstRoute && styles.withoutBackButton]}>
+    <Row
+      gap={0}
+      style={[
+        styles.header,
+        isFirstRoute && styles.withoutBackButton,
+        headerActions.length === 0 && styles.withoutActions,
+      ]}
+    >
       {!isFirstRoute && (
         <IconButton icon="arrow-left" color="onHeader" label={t('common.back')} onPress={navigation.goBack} />
       )}
@@ -34,7 +43,7 @@ export default function Screen({ title, subtitle, headerLineCount = 2, headerAct
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="onHeader" numberOfLines={headerLineCount} maxFontSizeMultiplier={1.4}>
+          <AppText variant="caption" color="onHeader" numberOfLines={subtitleLineCount} maxFontSizeMultiplier={1.4}>
             {subtitle}
           </AppText>
         ) : null}
@@ -50,4 +59,5 @@ export default function Screen({ title, subtitle, headerLineCount = 2, headerAct
 const styles = StyleSheet.create({
   header: { minHeight: SIZES.touchTarget, paddingHorizontal: 6 },
   withoutBackButton: { paddingLeft: SIZES.gutter },
+  withoutActions: { paddingRight: SIZES.gutter },
 });

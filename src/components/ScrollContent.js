@@ -2,8 +2,14 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SIZES } from '../theme';
 
 /** The scrolling body of a form or detail screen: one centred column with the screen's gutter. */
-export default function ScrollContent(scrollViewProps) {
-  return <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content} {...scrollViewProps} />;
+export default function ScrollContent({ contentContainerStyle, ...scrollViewProps }) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+      {...scrollViewProps}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

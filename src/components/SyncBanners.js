@@ -17,9 +17,10 @@ export default function SyncBanners() {
   const unsentCount = useSelector(selectUnsentCount);
   const failedCount = useSelector((state) => selectFailedGroupIds(state).size);
   const isClockWrong = useDeviceSelector(selectIsClockSkewed);
+  const waitingCount = unsentCount - failedCount;
   const messageParts = [
     !isOnline && t('sync.offline'),
-    unsentCount > 0 && t('sync.unsent', { count: unsentCount }),
+    waitingCount > 0 && t('sync.unsent', { count: waitingCount }),
     failedCount > 0 && t('sync.failed', { count: failedCount }),
   ].filter(Boolean);
 

@@ -1,11 +1,10 @@
 import { useEffect } from 'react';
 import { Provider } from 'react-redux';
-import LoadingState from '../components/LoadingState';
-import ScreenFrame from '../components/ScreenFrame';
 import useAdapters from '../hooks/useAdapters';
 import { useDeviceSelector } from '../hooks/useDevice';
 import useRuntime from '../hooks/useRuntime';
 import { lockedRoutes, requiredPinRoutes, signedOutRoutes } from '../screens/auth/routes';
+import StorageFailureScreen from '../screens/failure/StorageFailureScreen';
 import { selectActiveAccountHasPin, selectIsPhoneShared } from '../state/device/slice';
 import RouteStack from './RouteStack';
 import SessionNavigator from './SessionNavigator';
@@ -24,13 +23,7 @@ export default function RootNavigator() {
   }, [runtime, system, crashReporter]);
 
   if (startStatus === 'starting') return null;
-  if (startStatus === 'failed') {
-    return (
-      <ScreenFrame>
-        <LoadingState error={{ code: 'storage_failed' }} onRetry={runtime.start} />
-      </ScreenFrame>
-    );
-  }
+  if (startStatus === 'failed') return <StorageFailureScreen onRetry={runtime.start} />;
   if (!hasAccounts) return <RouteStack key="signedOut" routes={signedOutRoutes} />;
   if (!session) return <RouteStack key="locked" routes={lockedRoutes} />;
   return (

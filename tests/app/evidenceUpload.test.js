@@ -58,7 +58,7 @@ test('E8: a refused finish stays on the phone with its reason', async () => {
   await finishRun(manager, runId, TEST_START_TIME, { answers: [buildFirstAnswer({ value: 3 })] });
 
   connectivity.setOnline(true);
-  await pressControl('1 unsent · 1 failed');
+  await pressControl('1 failed to send');
 
   expect(await screen.findByText(/Someone else finished this checklist first/)).toBeOnTheScreen();
 });
@@ -68,7 +68,7 @@ test('discarding a refused item empties the unsent-items screen', async () => {
   await finishRun(manager, runId, TEST_START_TIME, { answers: [buildFirstAnswer({ value: 3 })] });
   connectivity.setOnline(true);
 
-  for (const name of ['1 unsent · 1 failed', 'Discard', 'Discard permanently']) await pressControl(name);
+  for (const name of ['1 failed to send', 'Discard', 'Discard permanently']) await pressControl(name);
 
   expect(await screen.findByText('Everything has been sent')).toBeOnTheScreen();
 });

@@ -50,7 +50,7 @@ async function discardPhotoAfterFinish(beforeFinish) {
   connectivity.setOnline(true);
   await waitForQueueStatuses(app.phone.session, ['failed', 'waiting', 'waiting']);
   connectivity.setOnline(false);
-  await pressControls(/1 unsent · 1 failed/, 'Discard', 'Discard permanently');
+  await pressControls(/1 failed to send/, 'Discard', 'Discard permanently');
   return app;
 }
 
@@ -161,7 +161,7 @@ test('a failed photo that was taken again does not hold back the finish', async 
 test('discarding a failed photo also discards its answer', async () => {
   await failPhotoUpload();
 
-  for (const name of ['Back', '1 unsent · 1 failed', 'Discard', 'Discard permanently']) await pressControl(name);
+  for (const name of ['Back', '1 failed to send', 'Discard', 'Discard permanently']) await pressControl(name);
 
   expect(await screen.findByText('Everything has been sent')).toBeOnTheScreen();
 });

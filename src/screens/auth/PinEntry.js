@@ -71,7 +71,7 @@ export default function PinEntry({ prompt, hint, onComplete, children }) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: 8, padding: SIZES.gutter },
+  content: { flexGrow: 1, justifyContent: 'center', gap: 8 },
   status: { alignItems: 'center', gap: SIZES.gutter },
   dot: { width: 18, height: 18, borderWidth: 2, borderRadius: 9 },
   hint: { minHeight: 40, maxWidth: 380 },

@@ -37,5 +37,5 @@ export default function FailureLayout({ icon, title, message, mainAction }) {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SIZES.gutter, paddingVertical: 4 },
-  content: { flexGrow: 1, justifyContent: 'center', padding: SIZES.gutter },
+  content: { flexGrow: 1, justifyContent: 'center' },
 });
