@@ -1,6 +1,9 @@
 import { readFile } from 'node:fs/promises';
+import { createInvite } from '../../tests/support/members.js';
 import { addMember, createCompany, createStore, signUpUser } from '../demo/accounts.js';
 import { DEMO_LOGINS, loadDemoData } from '../demo/index.js';
+
+export const LONG_EMAIL = 'beatriz.albuquerque.vasconcelos@grupotemperogastronomia.example';
 
 /** One store with an owner, a manager and a staff member, and no records. */
 async function loadEmptyCompany({ apiUrl }) {
@@ -15,9 +18,11 @@ async function loadEmptyCompany({ apiUrl }) {
 /** The demo data with long names and large amounts. Each name still starts with its demo value. */
 async function loadLongNames(server) {
   const team = await loadDemoData(server);
+  await createInvite(team.owner, team.stores, { email: LONG_EMAIL });
   await server.runJobs();
   await server.pool.query(await readFile(new URL('longNames.sql', import.meta.url), 'utf8'));
   return team;
 }
 
 export const LOADERS_BY_DATASET = { empty: loadEmptyCompany, long: loadLongNames };
+export const ALL_DATASETS = Object.keys(LOADERS_BY_DATASET);

@@ -1,6 +1,126 @@
-import { pressControls, waitForText } from '../../../tests/support/preview.js';
+import { MAX_PIN_FAILURE_COUNT } from '@prumo/domain/accounts';
+import { signInOnPage, waitForText } from '../../../tests/support/preview.js';
+import { DEMO_PASSWORD } from '../../demo/accounts.js';
+import { DEMO_LOGINS } from '../../demo/index.js';
+import { ALL_DATASETS, LONG_EMAIL } from '../datasets.js';
+import { buildScenes, chainSteps, createFillStep, goOffline, openHome, openMoreTab } from '../steps.js';
+
+const waitForSignIn = (page) => waitForText(page, 'Sign in');
+const enterPin = chainSteps(...'1234');
+const enterWrongPin = chainSteps(...'0000');
+const openSettings = chainSteps(openMoreTab, 'Settings');
+const openPinSetup = chainSteps(openMoreTab, 'Switch account', 'Add account');
+const addAccount = chainSteps(openPinSetup, enterPin, enterPin);
+const signInAsStaff = (page) => signInOnPage(page, DEMO_LOGINS.staff.email);
+const openSharedSwitcher = chainSteps(addAccount, signInAsStaff, enterPin, enterPin, 'Switch account');
+const openUnlock = chainSteps(openSharedSwitcher, /^Olívia/);
+const openAccountDeletion = chainSteps(openSettings, 'Delete my account and data');
+const denyNotifications = (page) => page.evaluate(() => window.adapters.pushGateway.setPermission('blocked'));
+const skewClock = (page) => page.evaluate(() => window.adapters.clock.setTime('2026-03-19T12:00:00Z'));
+
+/** Queues an edit of a store that the server refuses as stale, then an edit of the company while offline. */
+const queueUnsentItems = chainSteps(
+  openMoreTab,
+  'Stores',
+  /^Manaus/,
+  (page, { team }) => team.owner.put(`/stores/${team.stores[2].id}`, { closedDates: [] }),
+  'Save',
+  (page) => waitForText(page, 'Failed to send'),
+  goOffline,
+  'Company details',
+  'Save',
+  'Back',
+);
+
+/** Restarts the app with adapters that `breakAdapters`, which runs in the page, has changed. */
+function createBrokenStartStep(breakAdapters) {
+  return async (page) => {
+    await page.addInitScript(`Object.defineProperty(window, 'adapters', { set: ${breakAdapters} })`);
+    await page.reload();
+    await page.waitForFunction(() => window.setLanguage);
+  };
+}
+
+function failStoreRequests(page) {
+  return page.evaluate(() =>
+    window.adapters.http.setInterceptor((url, init, sendRequest) =>
+      url.includes('/stores') ? Promise.reject(new TypeError('Network request failed')) : sendRequest(),
+    ),
+  );
+}
+
+// The settings screen throws when it converts this value to text.
+const breakAppVersion = (page) => page.evaluate(() => (window.adapters.config.appVersion = Object.create(null)));
 
 export default [
-  { name: 'sign-in', dataset: 'empty', openScreen: (page) => waitForText(page, 'Sign in') },
-  { name: 'more', dataset: 'long', login: 'owner', openScreen: (page) => pressControls(page, /^Centro/, 'More') },
+  ...buildScenes(
+    { dataset: 'empty' },
+    {
+      'sign-in': [waitForSignIn],
+      'sign-in-offline': [createFillStep({ 'E-mail': LONG_EMAIL, Password: DEMO_PASSWORD }), goOffline, 'Sign in'],
+      'sign-up': ['Create account'],
+      'sign-up-errors': [
+        'Create account',
+        createFillStep({ Name: ' ', 'E-mail': 'ana', Password: '1' }),
+        'Create account',
+      ],
+      privacy: ['Create account', 'How Prumo uses your data'],
+      'forgot-password': ['I forgot my password'],
+      'reset-password': [createFillStep({ 'E-mail': LONG_EMAIL }), 'I forgot my password', 'Send code'],
+      'missing-api-url': [createBrokenStartStep((adapters) => (adapters.config.apiUrl = null))],
+      'storage-failure': [createBrokenStartStep((adapters) => (adapters.preferenceStorage.getItem = null))],
+      'first-load-failure': [waitForSignIn, failStoreRequests, signInAsStaff],
+    },
+  ),
+  ...buildScenes(
+    { dataset: 'empty', login: 'owner' },
+    {
+      crash: [openMoreTab, breakAppVersion, 'Settings'],
+      language: [openSettings, 'Language'],
+      theme: [openSettings, 'Theme'],
+      'change-password': [openSettings, 'Change password'],
+      'discard-confirmation': [openSettings, 'Change password', createFillStep({ 'New password': '1' }), 'Back'],
+      'notification-preferences': [openSettings, 'Notifications'],
+      'notifications-denied': [openMoreTab, denyNotifications, 'Notifications'],
+      'sign-in-second-account': [addAccount],
+    },
+  ),
+  ...buildScenes({ dataset: 'empty', login: 'staff' }, { 'more-staff': ['More'], 'unsent-items': ['Unsent items'] }),
+  ...buildScenes(
+    { dataset: ALL_DATASETS, login: 'owner' },
+    {
+      more: [openMoreTab],
+      inbox: [openHome, /^Notifications/],
+      settings: [openSettings],
+      'account-switcher': [openMoreTab, 'Switch account'],
+      'add-account': [openPinSetup],
+      lock: [openSharedSwitcher, 'Lock'],
+      unlock: [openUnlock, enterWrongPin],
+      'delete-account-sole-owner': [openAccountDeletion],
+      'delete-company': [openAccountDeletion, 'Delete company'],
+    },
+  ),
+  ...buildScenes(
+    { dataset: 'long', login: 'owner' },
+    {
+      'required-pin': [addAccount, signInAsStaff],
+      'account-switcher-shared': [openSharedSwitcher],
+      'unlock-blocked': [openUnlock, ...Array(MAX_PIN_FAILURE_COUNT).fill(enterWrongPin)],
+      'remove-account-confirmation': [openUnlock, 'Remove from this phone'],
+      'current-pin': [openSettings, 'Create PIN', enterPin, enterPin, 'Change PIN'],
+      'change-pin': [openSettings, 'Create PIN', enterPin, enterPin, 'Change PIN', enterPin],
+      'delete-company-confirmation': [
+        openAccountDeletion,
+        'Delete company',
+        createFillStep({ Password: DEMO_PASSWORD }),
+        'Delete company and data',
+      ],
+      'sync-banners': [skewClock, queueUnsentItems],
+      'unsent-items': [queueUnsentItems, 'Unsent items'],
+      'sign-out-confirmation': [queueUnsentItems, 'Settings', 'Sign out'],
+      'sign-in-unsent': [queueUnsentItems, 'Settings', 'Sign out', 'Sign out anyway'],
+    },
+  ),
+  { name: 'settings-end', dataset: 'empty', login: 'owner', isScrolled: true, openScreen: openSettings },
+  { name: 'delete-account', dataset: 'empty', login: 'manager', openScreen: openAccountDeletion },
 ];

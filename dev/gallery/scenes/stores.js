@@ -1,1 +1,80 @@
-export default [];
+import { createCompany, createStore } from '../../demo/accounts.js';
+import { ALL_DATASETS, LONG_EMAIL } from '../datasets.js';
+import {
+  buildScenes,
+  chainSteps,
+  createFillStep,
+  createNewUserStep,
+  goOffline,
+  openHome,
+  openMoreTab,
+} from '../steps.js';
+
+const openStores = chainSteps(openMoreTab, 'Stores');
+const openStoreForm = chainSteps(openStores, /^Centro/);
+const openMembers = chainSteps(openMoreTab, 'Members');
+const openInviteActions = chainSteps(openMembers, new RegExp(`^${LONG_EMAIL}`));
+const openStaffActions = chainSteps(openMembers, createFillStep({ 'Search by name or e-mail': 'Ana S' }), /^Ana/);
+const denyLocation = (page) => page.evaluate(() => window.adapters.location.setPermission('blocked'));
+
+async function createDeletedStore(owner) {
+  const store = await createStore(owner, await createCompany(owner));
+  await owner.delete(`/stores/${store.id}`);
+}
+
+export default [
+  ...buildScenes(
+    { dataset: 'empty' },
+    {
+      welcome: [createNewUserStep()],
+      'join-company': [createNewUserStep(), 'Enter invite code', goOffline],
+      'create-company': [createNewUserStep(), 'Create company'],
+      'picker-no-stores': [createNewUserStep(createCompany)],
+      'picker-deleted-store': [createNewUserStep(createDeletedStore)],
+    },
+  ),
+  ...buildScenes(
+    { dataset: ALL_DATASETS, login: 'owner' },
+    {
+      picker: [openHome, 'Switch store'],
+      stores: [openStores],
+      'create-store': [openStores, 'Create store'],
+      'edit-store': [openStoreForm],
+      'delete-store': [openStoreForm, 'Delete store'],
+      'edit-company': [openStores, 'Company details'],
+      members: [openMembers],
+      'invite-member': [openMembers, 'Invite member'],
+      'member-actions': [openStaffActions],
+      'edit-member': [openStaffActions, 'Change role or stores'],
+      'remove-member': [openStaffActions, 'Remove member'],
+      'audit-log': [openMoreTab, 'Audit log'],
+    },
+  ),
+  ...buildScenes(
+    { dataset: 'empty', login: 'owner' },
+    {
+      timezones: [openStoreForm, 'Time zone'],
+      'invite-owner': [openMembers, 'Invite member', 'Owner'],
+      'members-no-results': [openMembers, createFillStep({ 'Search by name or e-mail': 'Zeca' })],
+      'audit-log-no-events': [openMoreTab, 'Audit log', 'Company'],
+    },
+  ),
+  ...buildScenes(
+    { dataset: 'long', login: 'owner' },
+    {
+      'invite-actions': [openInviteActions],
+      'invite-code': [openInviteActions, 'Resend invite'],
+      'revoke-confirmation': [openInviteActions, 'Revoke invite'],
+      'invite-stores': [openMembers, 'Invite member', 'Stores'],
+      'store-filter': [openMembers, 'Store'],
+      replacements: [openStaffActions, 'Remove member', 'Who takes over'],
+    },
+  ),
+  ...buildScenes(
+    { dataset: 'empty', login: 'manager', isScrolled: true },
+    {
+      'store-position': [openStoreForm, 'Add a date', 'Done', 'Close the next day too', 'Use my location'],
+      'store-position-denied': [openStoreForm, denyLocation, 'Use my location'],
+    },
+  ),
+];
