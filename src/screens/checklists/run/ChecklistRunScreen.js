@@ -6,7 +6,7 @@ import Screen from '../../../components/Screen';
 import useTodayRuns from '../../../hooks/useTodayRuns';
 import RunSteps from './RunSteps';
 
-/** Route parameters: `runId`, and `newRun` for an unscheduled run that is not stored yet. */
+/** Route parameters: `runId`, and `newRun` for a run that is not on the user's list: unscheduled, or someone else's. */
 export default function ChecklistRunScreen({ route }) {
   const { t } = useTranslation();
   const { runId, newRun } = route.params;

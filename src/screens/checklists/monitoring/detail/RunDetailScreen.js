@@ -1,8 +1,10 @@
 import { listRunEntries } from '@prumo/domain/monitoring';
 import { useTranslation } from 'react-i18next';
+import Button from '../../../../components/Button';
 import CardList from '../../../../components/CardList';
 import Screen from '../../../../components/Screen';
 import SyncBanners from '../../../../components/SyncBanners';
+import useActiveStore from '../../../../hooks/useActiveStore';
 import useFormatters from '../../../../hooks/useFormatters';
 import useList, { LIVE_POLLING } from '../../../../hooks/useList';
 import { shareRunReport } from '../../../../state/monitoring/reportThunks';
@@ -14,9 +16,15 @@ import RunFacts from './RunFacts';
 import RunMap from './RunMap';
 import UnansweredCard from './UnansweredCard';
 
-export default function RunDetailScreen({ route }) {
+/** A manager can take over a scheduled run that is still open. ChecklistRun works in the active store only. */
+function canAnswerRun(run, activeStore) {
+  return Boolean(run?.scheduleId) && run.storeId === activeStore?.id && !['done', 'missed'].includes(run.status);
+}
+
+export default function RunDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const activeStore = useActiveStore();
   const detail = useList(getRunDetailSource(route.params.runId), LIVE_POLLING);
   const [shareReport, progress] = useReportSharing(shareRunReport);
   const run = detail.document;
@@ -28,6 +36,14 @@ export default function RunDetailScreen({ route }) {
       subtitle={run && `${formatDate(run.date)} · ${run.storeName}`}
       headerActions={
         run ? [{ icon: 'share-variant-outline', label: t('common.share'), onPress: () => shareReport(run) }] : []
+      }
+      mainAction={
+        canAnswerRun(run, activeStore) && (
+          <Button
+            label={t('evidence.answerRun')}
+            onPress={() => navigation.navigate('ChecklistRun', { runId: run.id, newRun: run })}
+          />
+        )
       }
     >
       <SyncBanners />

@@ -1,0 +1,52 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { CHECK_TASK, NUMBER_TASK } from '../../dev/demo/checklists';
+import { getMyRunsSource } from '../../src/state/checklists/sources';
+import { refetchList } from '../../src/state/lists/thunks';
+import { createScheduledChecklist } from '../support/checklists';
+import { answerReading, waitForQueueStatuses } from './support/checklists';
+import { setUpServer } from './support/server';
+import { launchSignedInApp, pressControls } from './support/ui';
+
+const server = setUpServer();
+
+test("a manager's answers to a staff member's run survive a refresh of My tasks", async () => {
+  const { manager, store, runId } = await createScheduledChecklist(server, { tasks: [NUMBER_TASK, CHECK_TASK] });
+  const { session } = await launchSignedInApp(server, manager, store);
+  await pressControls('Abertura', 'Do this checklist');
+  await answerReading('4');
+  await screen.findByText(CHECK_TASK.title);
+  await waitForQueueStatuses(session, []);
+
+  await act(() => session.reduxStore.dispatch(refetchList(getMyRunsSource(store.id))));
+  await pressControls('Conforms', 'Confirm', 'Finish', 'Finish now');
+
+  const managerAnswer = { byUserId: manager.user.id };
+  await waitFor(async () =>
+    expect(await manager.get(`/runs/${runId}`)).toMatchObject({
+      status: 'done',
+      answers: [managerAnswer, managerAnswer],
+    }),
+  );
+});
+
+test('a run that the manager has finished is no longer offered', async () => {
+  const { manager, staff, store, runId, buildFirstAnswer } = await createScheduledChecklist(server);
+  await staff.post(`/runs/${runId}/answers`, { answers: [buildFirstAnswer({ value: 4 })] });
+  await launchSignedInApp(server, manager, store);
+
+  await pressControls('Abertura', 'Do this checklist', 'Finish', 'Finish now');
+
+  await screen.findByText(/Finished by Marcos Lima/);
+  expect(screen.queryByText('Do this checklist')).not.toBeOnTheScreen();
+});
+
+test('a run outside the active store is not offered', async () => {
+  const { owner, otherStore } = await createScheduledChecklist(server);
+  await launchSignedInApp(server, owner, otherStore);
+  await screen.findByText(/1 pending/);
+
+  await pressControls('Centro', 'Abertura');
+
+  await screen.findByText(/Assigned to Ana Souza/);
+  expect(screen.queryByText('Do this checklist')).not.toBeOnTheScreen();
+});
