@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMember, createCompany, DEMO_PASSWORD, signUpUser } from '../../dev/demo/accounts.js';
+import { createApiClient } from '../../dev/server/apiClient.js';
 import { queryRows } from '../../server/database/rows.js';
 import { createScheduledChecklist } from '../support/checklists.js';
 import { listTablesContaining } from '../support/databaseScan.js';
@@ -41,6 +42,33 @@ test('after DELETE /me neither the token nor the password works', async () => {
   const credentials = { email: person.user.email, password: DEMO_PASSWORD };
   assert.equal((await person.send('GET', '/me')).status, 401);
   assert.equal((await server.anonymous.send('POST', '/auth/login', credentials)).status, 401);
+});
+
+async function signInAgain({ user }) {
+  const { token } = await server.anonymous.post('/auth/login', { email: user.email, password: DEMO_PASSWORD });
+  return createApiClient(server.apiUrl, token);
+}
+
+test('after DELETE /me each session of the account gets account_deleted with its userId', async () => {
+  const person = await signUpUser(server.apiUrl);
+  const sessions = [person, await signInAgain(person)];
+
+  await sendDeletion(person);
+
+  for (const session of sessions) {
+    const { code, details } = (await session.send('GET', '/me')).body.error;
+    assert.deepEqual([code, details], ['account_deleted', { userId: person.user.id }]);
+  }
+});
+
+test('a session that ended before DELETE /me gets unauthorized', async () => {
+  const person = await signUpUser(server.apiUrl);
+  const endedSession = await signInAgain(person);
+  await endedSession.post('/auth/logout');
+
+  await sendDeletion(person);
+
+  assert.equal((await endedSession.send('GET', '/me')).body.error.code, 'unauthorized');
 });
 
 test("a deleted account's e-mail address signs up again with no membership", async () => {

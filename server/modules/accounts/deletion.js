@@ -10,7 +10,7 @@ import {
   deleteActivityData,
   deleteCompanyRows,
   deleteCorrespondence,
-  deleteCredentials,
+  deleteResets,
   listActiveMemberships,
   listUsersDeletedSince,
 } from './queries.js';
@@ -35,7 +35,8 @@ export function deleteAccount({ pool, clock }, verifiedUser) {
     for (const membership of await listActiveMemberships(client, verifiedUser.id)) {
       await leaveCompany(client, membership, now);
     }
-    await deleteCredentials(client, verifiedUser.id);
+    // The sessions stay, so that each of the user's phones gets `account_deleted` and erases its files.
+    await deleteResets(client, verifiedUser.id);
     await deleteCorrespondence(client, verifiedUser);
     await enqueueJob(client, 'delete_activity_data', { userId: verifiedUser.id });
     await updateRow(client, 'users', verifiedUser.id, {

@@ -12,9 +12,13 @@ export async function deleteSession(client, tokenHash) {
   await client.query('DELETE FROM sessions WHERE token_hash = $1', [tokenHash]);
 }
 
+export async function deleteResets(client, userId) {
+  await client.query('DELETE FROM password_resets WHERE user_id = $1', [userId]);
+}
+
 /** Deletes the user's reset codes and their sessions, except the one with `keptTokenHash`. */
 export async function deleteCredentials(client, userId, keptTokenHash = null) {
-  await client.query('DELETE FROM password_resets WHERE user_id = $1', [userId]);
+  await deleteResets(client, userId);
   await client.query('DELETE FROM sessions WHERE user_id = $1 AND token_hash IS DISTINCT FROM $2', [
     userId,
     keptTokenHash,
