@@ -5,7 +5,7 @@ import { listSchedules, lockStoreTemplates } from '../schedules/queries.js';
 import { insertRuns, lockDueSchedules, lockOpenRunDates, replaceRuns, updateNextRuns } from './schedulingQueries.js';
 
 /** Creates the runs of each `{schedule, store}` up to the store's today, and records where to continue. */
-async function createRunsThroughToday(client, entries, now) {
+export async function createRunsThroughToday(client, entries, now) {
   const runs = [];
   const nextRuns = [];
   for (const { schedule, store } of entries) {

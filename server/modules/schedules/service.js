@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { scheduleFieldsSchema } from '@prumo/domain/checklists';
 import { runTransaction } from '../../database/pool.js';
-import { findRow, updateRow } from '../../database/rows.js';
+import { findRow, insertRow, updateRow } from '../../database/rows.js';
 import { deleteVersioned, insertOnce, updateVersioned } from '../../database/writes.js';
 import { BadRequestError, ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.js';
 import { insertAuditEvent } from '../audit/queries.js';
 import { findMemberByUser } from '../members/queries.js';
-import { createDueRuns, syncScheduleRuns } from '../runs/scheduling.js';
+import { createDueRuns, createRunsThroughToday, syncScheduleRuns } from '../runs/scheduling.js';
 import { isUserInStore, listSchedules, lockTemplate } from './queries.js';
 
 export function toPublicSchedule({ assigneeHistory, templateHistory, nextRunDate, nextRunAt, ...schedule }) {
@@ -27,34 +27,25 @@ async function requireUsableReferences(client, { active, assigneeId, storeId }, 
   }
 }
 
-/** Brings the histories, today's run and the audit log in line with a schedule that was just written. */
-async function applyScheduleChange(client, member, { schedule, template, action, now }) {
-  const assigneeHistory = [...new Set([...schedule.assigneeHistory, schedule.assigneeId ?? schedule.assigneeRole])];
-  const templateHistory = [...new Set([...schedule.templateHistory, schedule.templateId])];
-  await updateRow(client, 'schedules', schedule.id, { assigneeHistory, templateHistory });
-  await syncScheduleRuns(client, schedule, await findRow(client, 'stores', schedule.storeId), now);
-  const details = { name: template.name, storeId: schedule.storeId };
-  await insertAuditEvent(client, member, {
-    subjectType: 'schedule',
-    subjectId: schedule.id,
-    action,
-    details,
-    createdAt: now,
-  });
+/** Returns a schedule's histories with its current assignee and template. */
+function extendHistories({ assigneeHistory = [], templateHistory = [], assigneeId, assigneeRole, templateId }) {
+  return {
+    assigneeHistory: [...new Set([...assigneeHistory, assigneeId ?? assigneeRole])],
+    templateHistory: [...new Set([...templateHistory, templateId])],
+  };
 }
 
-async function insertSchedule(client, member, fields, now) {
-  const template = await requireTemplate(client, member, fields.templateId);
-  const { row: schedule, isApplied } = await insertOnce(client, 'schedules', {
-    ...fields,
-    companyId: member.companyId,
-    savedAt: now,
-  });
-  if (isApplied) {
-    await requireUsableReferences(client, schedule, template);
-    await applyScheduleChange(client, member, { schedule, template, action: 'created', now });
-  }
-  return toPublicSchedule(schedule);
+function insertScheduleEvent(client, member, { schedule, template, action, now }) {
+  const details = { name: template.name, storeId: schedule.storeId };
+  const event = { subjectType: 'schedule', subjectId: schedule.id, action, details, createdAt: now };
+  return insertAuditEvent(client, member, event);
+}
+
+/** Brings the histories, today's run and the audit log in line with a schedule that was just written. */
+async function applyScheduleChange(client, member, { schedule, template, action, now }) {
+  await updateRow(client, 'schedules', schedule.id, extendHistories(schedule));
+  await syncScheduleRuns(client, schedule, await findRow(client, 'stores', schedule.storeId), now);
+  await insertScheduleEvent(client, member, { schedule, template, action, now });
 }
 
 async function updateSchedule(client, member, scheduleId, fields, now) {
@@ -73,7 +64,20 @@ async function updateSchedule(client, member, scheduleId, fields, now) {
 }
 
 export function createSchedule({ pool, clock }, member, fields) {
-  return runTransaction(pool, (client) => insertSchedule(client, member, fields, clock.now()));
+  return runTransaction(pool, async (client) => {
+    const now = clock.now();
+    const template = await requireTemplate(client, member, fields.templateId);
+    const { row: schedule, isApplied } = await insertOnce(client, 'schedules', {
+      ...fields,
+      companyId: member.companyId,
+      savedAt: now,
+    });
+    if (isApplied) {
+      await requireUsableReferences(client, schedule, template);
+      await applyScheduleChange(client, member, { schedule, template, action: 'created', now });
+    }
+    return toPublicSchedule(schedule);
+  });
 }
 
 export function editSchedule({ pool, clock }, member, scheduleId, fields) {
@@ -100,17 +104,26 @@ async function resolveAssignee(client, { companyId, storeId, userId, roleUserId 
   return { assigneeId: null, assigneeRole: role };
 }
 
-/** Copies the active schedules of a store. One that is assigned to a person outside `toStoreId` goes to their role. */
-export async function copyStoreSchedules(client, member, { fromStoreId, toStoreId, now }) {
-  const schedules = await listSchedules(client, { storeIds: [fromStoreId] });
-  for (const schedule of schedules.filter(({ active }) => active)) {
-    const { companyId, assigneeId } = schedule;
-    const assignee =
-      assigneeId &&
-      (await resolveAssignee(client, { companyId, storeId: toStoreId, userId: assigneeId, roleUserId: assigneeId }));
-    const fields = { ...scheduleFieldsSchema.parse(schedule), ...assignee, id: randomUUID(), storeId: toStoreId };
-    await insertSchedule(client, member, fields, now);
+async function copySchedule(client, member, sourceSchedule, { storeId, now }) {
+  const { companyId, assigneeId, templateId } = sourceSchedule;
+  const template = await lockTemplate(client, templateId);
+  const assignee =
+    assigneeId && (await resolveAssignee(client, { companyId, storeId, userId: assigneeId, roleUserId: assigneeId }));
+  const fields = { ...scheduleFieldsSchema.parse(sourceSchedule), ...assignee, id: randomUUID(), companyId, storeId };
+  const schedule = await insertRow(client, 'schedules', { ...fields, ...extendHistories(fields), savedAt: now });
+  await requireUsableReferences(client, schedule, template);
+  await insertScheduleEvent(client, member, { schedule, template, action: 'created', now });
+  return schedule;
+}
+
+/** Copies a store's active schedules to the new `store`. One assigned to a person outside it goes to their role. */
+export async function copyStoreSchedules(client, member, { fromStoreId, store, now }) {
+  const sourceSchedules = await listSchedules(client, { storeIds: [fromStoreId] });
+  const entries = [];
+  for (const sourceSchedule of sourceSchedules.filter(({ active }) => active)) {
+    entries.push({ schedule: await copySchedule(client, member, sourceSchedule, { storeId: store.id, now }), store });
   }
+  await createRunsThroughToday(client, entries, now);
 }
 
 /** Gives the schedules of `fromUserId` in `storeIds` to `toUserId`, or to the former's role where that is not possible. */

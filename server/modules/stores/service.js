@@ -67,7 +67,7 @@ export function createStore({ pool, clock }, member, { copyFromStoreId, ...field
     await insertStoreEvent(client, member, { store, action: 'created', now });
     if (copyFromStoreId) {
       await copyStoreProducts(client, { fromStoreId: copyFromStoreId, toStoreId: store.id });
-      await copyStoreSchedules(client, member, { fromStoreId: copyFromStoreId, toStoreId: store.id, now });
+      await copyStoreSchedules(client, member, { fromStoreId: copyFromStoreId, store, now });
     }
     return store;
   });
