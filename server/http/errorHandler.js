@@ -1,4 +1,5 @@
-import { HttpError, PayloadTooLargeError } from './errors.js';
+import { findRow } from '../database/rows.js';
+import { ForbiddenError, HttpError, PayloadTooLargeError } from './errors.js';
 
 // Connection failure, transaction rollback, insufficient resources and operator intervention.
 const TRANSIENT_SQLSTATE = /^(08|40|53|57)\w{3}$/;
@@ -17,8 +18,22 @@ function toHttpError(error) {
   return new HttpError(500, 'internal_error', 'Internal server error');
 }
 
+/**
+ * A request that was authorized before its company's deletion can find any of its rows missing. Checking for that
+ * after a failure spares every other request a lock on the company.
+ */
+async function detectDeletedCompany(error, request, response, next) {
+  if (!request.user || toHttpError(error).status !== 500) return next(error);
+
+  const { pool } = request.app.locals.dependencies;
+  for (const { companyId } of request.member ? [request.member] : request.user.memberships) {
+    if (!(await findRow(pool, 'companies', companyId))) throw new ForbiddenError(`Company ${companyId} is deleted`);
+  }
+  next(error);
+}
+
 export function createErrorHandler(logger) {
-  return function handleError(error, request, response, next) {
+  function sendErrorResponse(error, request, response, next) {
     if (response.headersSent) return next(error);
 
     const { status, code, message, details } = toHttpError(error);
@@ -28,5 +43,6 @@ export function createErrorHandler(logger) {
     }
     if (details.retryAfterSeconds) response.set('Retry-After', String(details.retryAfterSeconds));
     response.status(status).json({ error: { code, message, details } });
-  };
+  }
+  return [detectDeletedCompany, sendErrorResponse];
 }

@@ -2,6 +2,7 @@ import { MANAGER_ROLES } from '@prumo/domain/access';
 import { confirmReviewSchema, createPayablesSchema, moveInvoiceSchema } from '@prumo/domain/invoices';
 import { pageSchema } from '@prumo/domain/validation';
 import { authorizeRequest } from '../../http/authorize.js';
+import { NotFoundError } from '../../http/errors.js';
 import { hasRowRole, hasScopeRole, hasStoreRole } from '../../http/policies.js';
 import { readUploadedFile } from '../../http/upload.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
@@ -32,7 +33,9 @@ export function addInvoiceRoutes(router, dependencies) {
   });
 
   router.get('/invoices/:id', authorizeRequest(canManageInvoice), async (request, response) => {
-    response.json(await findInvoice(dependencies.pool, request.row.id));
+    const invoice = await findInvoice(dependencies.pool, request.row.id);
+    if (!invoice) throw new NotFoundError(`invoices has no row with id ${request.row.id}`);
+    response.json(invoice);
   });
 
   router.get('/invoices/:id/xml', authorizeRequest(canManageInvoice), async (request, response) => {

@@ -5,7 +5,7 @@ import { buildPage, parseCursor, parseIdPage } from '../../database/pagination.j
 import { runTransaction } from '../../database/pool.js';
 import { findRow, lockRow, updateRow } from '../../database/rows.js';
 import { insertOnce } from '../../database/writes.js';
-import { BadRequestError, ConflictError, ForbiddenError } from '../../http/errors.js';
+import { BadRequestError, ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.js';
 import {
   countLabelsByProduct,
   findLabels,
@@ -61,6 +61,7 @@ export function saveLabels({ pool, clock }, { companyId, userId }, storeId, labe
 
 export async function readLabel(client, { storeId, id }) {
   const [label] = await findLabels(client, storeId, [id]);
+  if (!label) throw new NotFoundError(`labels has no row with id ${id}`);
   return label;
 }
 
