@@ -20,10 +20,12 @@ export async function insertOnce(client, tableName, fields) {
   return { row: storedRow, isApplied: false };
 }
 
-/** Records `writeId`, which is optional, as applied to `recordId`. Returns `isReplay` true when it already was. */
-export async function recordWrite(client, recordId, writeId) {
+/** Records `writeId`, which is optional, as applied to `row`. Returns `isReplay` true when it already was. */
+export async function recordWrite(client, row, writeId) {
   if (!writeId) return { isReplay: false };
-  return { isReplay: !(await insertRow(client, 'applied_writes', { recordId, writeId })) };
+  // A company's own row has no companyId.
+  const fields = { companyId: row.companyId ?? row.id, recordId: row.id, writeId };
+  return { isReplay: !(await insertRow(client, 'applied_writes', fields)) };
 }
 
 function requireBaseVersion(row, baseVersion) {
@@ -40,10 +42,11 @@ function requireBaseVersion(row, baseVersion) {
  */
 export async function updateVersioned(client, tableName, id, { writeId, baseVersion, ...fields }) {
   const previousRow = await lockRow(client, tableName, id);
-  const { isReplay } = await recordWrite(client, id, writeId);
+  if (!previousRow) throw new NotFoundError(`${tableName} has no row with id ${id}`);
+  const { isReplay } = await recordWrite(client, previousRow, writeId);
   if (isReplay) return { row: previousRow, previousRow, isApplied: false };
 
-  if (!previousRow || previousRow.deletedAt) throw new NotFoundError(`${tableName} row ${id} is deleted`);
+  if (previousRow.deletedAt) throw new NotFoundError(`${tableName} row ${id} is deleted`);
   requireBaseVersion(previousRow, baseVersion);
   const row = await updateRow(client, tableName, id, { ...fields, version: previousRow.version + 1 });
   return { row, previousRow, isApplied: true };

@@ -1,5 +1,6 @@
 // These tests use the demo data because it has rows from every feature.
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { test } from 'node:test';
 import { createCompany, DEMO_PASSWORD, signUpUser } from '../../dev/demo/accounts.js';
@@ -36,6 +37,7 @@ test("after account deletions, no table of any schema holds those people's names
 
 test('after a company deletion, no row or media file of the company is left', async (context) => {
   const { server, owner, company, stores } = await startDemoServer(context);
+  await owner.put(`/stores/${stores[0].id}`, { name: 'Lapa', writeId: randomUUID() });
 
   await owner.delete(`/companies/${company.id}`);
   await server.runJobs();

@@ -84,7 +84,7 @@ export function updateSupplier({ pool, clock }, member, supplierId, { prices, ..
 export function updatePrice({ pool, clock }, member, supplierId, { writeId, basePriceCents, ...price }) {
   return runTransaction(pool, async (client) => {
     const supplier = await lockSupplier(client, member, supplierId);
-    const { isReplay } = await recordWrite(client, supplierId, writeId);
+    const { isReplay } = await recordWrite(client, supplier, writeId);
     if (isReplay) return supplier;
 
     if (supplier.deletedAt) throw new NotFoundError(`Supplier ${supplierId} is deleted`);
