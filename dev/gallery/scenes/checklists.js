@@ -1,1 +1,94 @@
-export default [];
+import { DAY_MS, HOUR_MS } from '@prumo/domain/time';
+import { waitForText } from '../../../tests/support/preview.js';
+import { buildScenes, chainSteps, createFillStep, goOffline, openMoreTab } from '../steps.js';
+
+const waitForTask = (position) => (page) => waitForText(page, new RegExp(`^Task ${position} of`));
+const advanceClock = (durationMs) => (page) => page.evaluate((ms) => window.adapters.clock.advanceTime(ms), durationMs);
+const denyPermission = (adapterName) => (page) =>
+  page.evaluate((name) => window.adapters[name].setPermission('blocked'), adapterName);
+
+const READINGS_RUN = /^Temperaturas da tarde/;
+const CLOSING_RUN = /^Fechamento da cozinha.*Pending/;
+const openPhotoTask = chainSteps(CLOSING_RUN, 'All tasks', /^Fogão/);
+const openOptionalTask = chainSteps(READINGS_RUN, 'All tasks', /^Balcão quente/);
+const openTemplates = chainSteps(openMoreTab, 'Templates');
+const openSchedules = chainSteps(openMoreTab, 'Schedules');
+const openBlankTemplate = chainSteps(openTemplates, 'Add template', 'Blank template');
+
+const answerFirstTask = chainSteps(
+  chainSteps(READINGS_RUN, goOffline, '9', 'Add photo', 'Take photo', 'Confirm'),
+  createFillStep({ 'What did you do about it?': 'Porta mal fechada. Passei os frios para a outra geladeira.' }),
+  'Save answer',
+  waitForTask(2),
+);
+const answerAllTasks = chainSteps(
+  answerFirstTask,
+  chainSteps('3', 'Confirm', waitForTask(3)),
+  chainSteps('2', '0', 'Change sign', 'Confirm', waitForTask(4)),
+  chainSteps('1', 'Confirm', waitForTask(5)),
+  chainSteps('6', '5', 'Confirm', waitForTask(6)),
+  chainSteps('Not applicable', createFillStep({ 'Why does it not apply?': 'Balcão em manutenção.' }), 'Save answer'),
+);
+
+export default [
+  ...buildScenes({ dataset: ['empty', 'long'], login: 'staff' }, { 'my-tasks': [] }),
+  ...buildScenes(
+    { dataset: 'long', login: 'staff' },
+    {
+      'my-tasks-overnight': [answerFirstTask, advanceClock(7.5 * HOUR_MS), 'Back'],
+      'on-demand-sheet': ['Start a checklist on demand'],
+      'step-number': [READINGS_RUN],
+      'step-out-of-range': [openOptionalTask, '5', '2', 'Decimal comma', '5'],
+      'step-number-photo': [READINGS_RUN, '9', 'Add photo'],
+      'step-check-early': [CLOSING_RUN, 'Does not conform'],
+      'step-photo-taken': ['Start a checklist on demand', /^Recebimento/, 'Take photo'],
+      'step-camera-denied': [denyPermission('camera'), openPhotoTask],
+      'step-location-denied': [denyPermission('location'), READINGS_RUN],
+      'step-missed-run': [READINGS_RUN, goOffline, advanceClock(DAY_MS)],
+      'corrective-action-sheet': [openOptionalTask, goOffline, '9', 'Confirm'],
+      'skip-reason-sheet': [openOptionalTask, 'Not applicable'],
+      'overview-unanswered': [CLOSING_RUN, 'All tasks'],
+      'overview-answered': [answerAllTasks],
+      'finish-confirmation': [answerAllTasks, 'Finish'],
+      'overview-finished': [/^Temperaturas da manhã/],
+    },
+  ),
+  ...buildScenes(
+    { dataset: ['empty', 'long'], login: 'manager' },
+    { templates: [openTemplates], schedules: [openSchedules] },
+  ),
+  ...buildScenes(
+    { dataset: 'long', login: 'manager' },
+    {
+      'template-form': [openTemplates, /^Recebimento/],
+      'task-sheet': [openTemplates, /^Recebimento/, /^Temperatura dos congelados/],
+      'template-deletion': [openTemplates, /^Recebimento/, 'Delete'],
+      'schedule-form': [openSchedules, /^Abertura/],
+      'schedule-form-errors': [openSchedules, 'Add schedule', 'Save'],
+      'schedule-stores-sheet': [openSchedules, 'Add schedule', 'Stores'],
+      'assignee-sheet': [openSchedules, /^Abertura/, 'Who does it'],
+    },
+  ),
+  ...buildScenes(
+    { dataset: 'long', login: 'owner' },
+    {
+      'schedule-form-vacant-role': [/^Manaus/, 'More', 'Schedules', 'Add schedule', 'Who does it', 'Any manager'],
+    },
+  ),
+  ...buildScenes(
+    { dataset: 'empty', login: 'owner' },
+    {
+      'starter-sheet': [openTemplates, 'Add template'],
+      'first-template': [openTemplates, 'Add template', 'Limpeza semanal', goOffline, 'Save'],
+      'template-form-errors': [openBlankTemplate, 'Save'],
+      'task-sheet': [openBlankTemplate, 'Add task'],
+      'task-sheet-errors': [
+        openBlankTemplate,
+        'Add task',
+        'Number',
+        createFillStep({ Minimum: '1.234', Maximum: 'x' }),
+        'Done',
+      ],
+    },
+  ),
+];

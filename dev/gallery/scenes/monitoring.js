@@ -1,1 +1,59 @@
-export default [];
+import { buildScenes, chainSteps, goOffline, openHome, openMoreTab } from '../steps.js';
+
+const openAlerts = chainSteps(openMoreTab, 'Alerts');
+const openHistory = chainSteps(openMoreTab, 'History');
+const openComparison = chainSteps(openMoreTab, 'Comparison');
+const openAlertRun = chainSteps(openHome, /^Geladeira de carnes/);
+const expandFlaggedRun = chainSteps(openHistory, 'Flags', 'Away from the store', /^Fechamento/);
+const openFirstChart = (page) => page.getByLabel('Readings over time').first().click();
+const blockPhotos = (page) => page.route('**/media/**', (route) => route.abort());
+const stallPhotos = (page) => page.route('**/media/**', () => {});
+
+export default [
+  ...buildScenes(
+    { dataset: ['empty', 'long'], login: 'owner' },
+    {
+      dashboard: [openHome],
+      alerts: [openAlerts],
+      history: [openHistory],
+      comparison: [openComparison],
+      'inspection-report': [openMoreTab, 'Inspection report'],
+      'my-tasks': [openHome, 'My tasks'],
+    },
+  ),
+  ...buildScenes(
+    { dataset: 'long', login: 'owner' },
+    {
+      'dashboard-all-stores': ['All stores'],
+      'store-runs': ['All stores', /^Pinheiros.*done/],
+      'run-detail': [openAlertRun],
+      'run-detail-unanswered': [openHome, /^Temperaturas da tarde/],
+      'photo-viewer': [openAlertRun, /^Open photo/],
+      'photo-viewer-failed': [blockPhotos, openAlertRun, /^Open photo/],
+      readings: [openAlertRun, openFirstChart],
+      'alerts-resolved': [openAlerts, 'Resolved'],
+      'resolve-alert': [openAlertRun, 'Resolve'],
+      'history-expanded': [expandFlaggedRun, goOffline],
+      'history-period-sheet': [openHistory, '7 days'],
+      'history-store-sheet': [openHistory, 'Store'],
+      'history-person-sheet': [openHistory, 'Person'],
+      'history-status-sheet': [openHistory, 'Status'],
+      'history-flag-sheet': [openHistory, 'Flags'],
+      'comparison-people': [openComparison, 'By person'],
+      'inspection-report-progress': [
+        stallPhotos,
+        openMoreTab,
+        'Inspection report',
+        'Include photo thumbnails',
+        'Create and share',
+      ],
+    },
+  ),
+  ...buildScenes(
+    { dataset: 'long', login: 'owner', isScrolled: true },
+    {
+      'run-detail-flagged': [expandFlaggedRun, 'See details and map'],
+      'history-expanded-end': [expandFlaggedRun],
+    },
+  ),
+];
