@@ -95,7 +95,23 @@ test('a refused schedule does not hold back the deletion of a template', async (
   await expectItems('/templates', []);
 });
 
-test("a template's calendar button schedules that template", async () => {
+test('a template that is neither scheduled nor on demand is marked "Not scheduled yet"', async () => {
+  await launchOwnerApp('Templates');
+
+  expect(await screen.findByText('Not scheduled yet')).toBeOnTheScreen();
+});
+
+test('the schedule form warns once a chosen store has nobody in the chosen role', async () => {
+  await launchOwnerApp('Schedules');
+  await pressControls('Add schedule', 'Who does it', 'Ana Souza', 'Who does it', 'Anyone on staff');
+  expect(screen.queryByText(/nobody in this role/)).not.toBeOnTheScreen();
+
+  await pressControls('Stores', 'Manaus', 'Done');
+
+  expect(await screen.findByText(/nobody in this role/)).toBeOnTheScreen();
+});
+
+test("a template's Schedule button schedules that template", async () => {
   await launchOwnerApp('Templates');
 
   await pressControls('Schedule Abertura', 'Save');

@@ -10,13 +10,15 @@ import { getMembersSource } from '../../../state/members/sources';
 /** Sets the form's `assigneeRole`, or its `assigneeId` to a person who works in all of `storeIds`. */
 export default function AssigneeField({ form, storeIds }) {
   const { t } = useTranslation();
-  const { records: members } = useList(getMembersSource(useActiveStore().companyId));
+  const { records: members, hasData } = useList(getMembersSource(useActiveStore().companyId));
   const { field: idField, fieldState } = useController({ control: form.control, name: 'assigneeId' });
   const { field: roleField } = useController({ control: form.control, name: 'assigneeRole' });
 
-  const people = members.filter(
-    (member) => member.status === 'active' && storeIds.every((storeId) => member.storeIds.includes(storeId)),
-  );
+  const activeMembers = members.filter((member) => member.status === 'active');
+  const people = activeMembers.filter((member) => storeIds.every((storeId) => member.storeIds.includes(storeId)));
+  const hasMemberWithRole = (storeId) =>
+    activeMembers.some((member) => member.role === roleField.value && member.storeIds.includes(storeId));
+  const isRoleVacant = hasData && roleField.value !== null && !storeIds.every(hasMemberWithRole);
   const options = [
     ...[...ALL_ROLES].reverse().map((role) => ({ value: role, label: t(`schedules.roles.${role}`) })),
     ...sortByName(people).map((member) => ({
@@ -35,6 +37,7 @@ export default function AssigneeField({ form, storeIds }) {
   return (
     <SelectField
       label={t('schedules.assignee')}
+      hint={isRoleVacant && t('schedules.vacantRole')}
       options={options}
       value={idField.value ?? roleField.value}
       onChange={changeAssignee}

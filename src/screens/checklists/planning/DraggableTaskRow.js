@@ -19,8 +19,7 @@ export default function DraggableTaskRow({ task, index, rowCount, rowShift, onDr
   const [rowHeight, setRowHeight] = useState(SIZES.mainAction);
   const [dragDistance, setDragDistance] = useState(0);
   const details = [
-    t(`evidence.${task.evidence}`),
-    formatRange(task),
+    formatRange(task) ?? t(`evidence.${task.evidence}`),
     task.requirePhoto && t('templates.withPhoto'),
     task.requireLocation && t('templates.withLocation'),
   ];

@@ -5,10 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import ChipsField from '../../../components/fields/ChipsField';
 import DateTimeField from '../../../components/fields/DateTimeField';
+import FieldFrame from '../../../components/fields/FieldFrame';
 import FormField from '../../../components/fields/FormField';
 import SelectField from '../../../components/fields/SelectField';
 import SwitchField from '../../../components/fields/SwitchField';
+import Fill from '../../../components/Fill';
 import FormScreen from '../../../components/FormScreen';
+import Row from '../../../components/Row';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useCompanyStores from '../../../hooks/useCompanyStores';
 import useList from '../../../hooks/useList';
@@ -105,15 +108,15 @@ export default function ScheduleFormScreen({ route, navigation }) {
         label={t('schedules.weekdays')}
         options={WEEKDAYS.map((value) => ({ value, label: t(`calendar.shortWeekdays.${value}`) }))}
       />
-      <FormField form={form} name="startTime" component={DateTimeField} mode="time" label={t('schedules.startTime')} />
-      <FormField
-        form={form}
-        name="dueTime"
-        component={DateTimeField}
-        mode="time"
-        label={t('schedules.dueTime')}
-        hint={t(dueTime <= startTime ? 'schedules.dueNextDay' : 'schedules.storeTime')}
-      />
+      <FieldFrame hint={t(dueTime <= startTime ? 'schedules.dueNextDay' : 'schedules.storeTime')}>
+        <Row>
+          {['startTime', 'dueTime'].map((name) => (
+            <Fill key={name}>
+              <FormField form={form} name={name} component={DateTimeField} mode="time" label={t(`schedules.${name}`)} />
+            </Fill>
+          ))}
+        </Row>
+      </FieldFrame>
       <FormField
         form={form}
         name="active"

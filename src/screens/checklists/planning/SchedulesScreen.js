@@ -5,7 +5,6 @@ import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import CardList from '../../../components/CardList';
 import EmptyState from '../../../components/EmptyState';
-import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import UnsentBadge from '../../../components/UnsentBadge';
 import useActiveStore from '../../../hooks/useActiveStore';
@@ -13,6 +12,7 @@ import useFormatters from '../../../hooks/useFormatters';
 import useList from '../../../hooks/useList';
 import { getSchedulesSource, getTemplatesSource } from '../../../state/checklists/sources';
 import { getMembersSource } from '../../../state/members/sources';
+import FactList from '../FactList';
 
 const WEEKDAY_COUNT = 7;
 
@@ -44,12 +44,15 @@ export default function SchedulesScreen({ navigation }) {
         <AppText variant="heading">
           {template?.name ?? (templateList.hasData && t('schedules.deletedTemplate'))}
         </AppText>
-        <AppText variant="caption">{`${days} · ${t('evidence.window', { start: startTime, due: dueTime })}`}</AppText>
-        <Row isWrapped>
-          <Badge icon={assigneeRole ? 'account-group-outline' : 'account-outline'} label={assigneeName} />
-          {!schedule.active && <Badge color="pending" icon="pause" label={t('schedules.paused')} />}
-          <UnsentBadge groupId={schedule.id} />
-        </Row>
+        <FactList
+          isMultiline
+          facts={{
+            time: `${days} · ${t('evidence.window', { start: startTime, due: dueTime })}`,
+            person: assigneeName,
+          }}
+        />
+        {!schedule.active && <Badge icon="pause" label={t('schedules.paused')} />}
+        <UnsentBadge groupId={schedule.id} />
       </Card>
     );
   }

@@ -41,7 +41,7 @@ export default function TaskListField({ value: tasks, onChange, error }) {
   }
 
   return (
-    <FieldFrame label={t('templates.tasks')} error={error}>
+    <FieldFrame label={t('templates.tasks')} error={error && tasks.length === 0 ? t('templates.needsTask') : error}>
       <View>
         {tasks.map((task, index) => (
           <DraggableTaskRow

@@ -31,6 +31,9 @@ export default function TaskSheet({ task, taskCount, onSave, onDelete, onClose }
         name="title"
         label={t('templates.taskTitle')}
         placeholder={t('templates.taskTitleExample')}
+        multiline
+        submitBehavior="blurAndSubmit"
+        returnKeyType="done"
       />
       <FormField
         form={form}
@@ -41,12 +44,18 @@ export default function TaskSheet({ task, taskCount, onSave, onDelete, onClose }
       />
       {evidence === 'number' && (
         <Row style={styles.limits}>
-          <Fill>
-            <FormField form={form} name="min" component={NumberField} isSigned label={t('templates.min')} />
-          </Fill>
-          <Fill>
-            <FormField form={form} name="max" component={NumberField} isSigned label={t('templates.max')} />
-          </Fill>
+          {['min', 'max'].map((name) => (
+            <Fill key={name}>
+              <FormField
+                form={form}
+                name={name}
+                component={NumberField}
+                isSigned
+                label={t(`templates.${name}`)}
+                placeholder={t('templates.noLimit')}
+              />
+            </Fill>
+          ))}
           <Fill>
             <FormField form={form} name="unit" isOptional label={t('templates.unit')} autoCapitalize="none" />
           </Fill>

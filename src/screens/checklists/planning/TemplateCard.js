@@ -2,24 +2,37 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
+import Button from '../../../components/Button';
 import Card from '../../../components/Card';
-import IconButton from '../../../components/IconButton';
+import Row from '../../../components/Row';
 import Touchable from '../../../components/Touchable';
 import UnsentBadge from '../../../components/UnsentBadge';
 import useFeedback from '../../../hooks/useFeedback';
-import { SIZES } from '../../../theme';
+import { SIZES, useTheme } from '../../../theme';
 import useIsTemplateScheduled from './useIsTemplateScheduled';
 
 export default function TemplateCard({ template, onEdit, onSchedule, onDuplicate }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { showToast } = useFeedback();
   const isScheduled = useIsTemplateScheduled(template);
-  const { name, isEditable } = template;
+  const { name, isEditable, allowUnscheduled } = template;
   const details = [
     t('templates.taskCount', { count: template.tasks.length }),
     isScheduled && t('templates.scheduled'),
-    template.allowUnscheduled && t('templates.onDemand'),
+    allowUnscheduled && t('templates.onDemand'),
   ];
+
+  const renderAction = (action, icon, onPress) => (
+    <Button
+      variant="text"
+      isCompact
+      icon={icon}
+      label={t(`templates.${action}`)}
+      aria-label={`${t(`templates.${action}`)} ${name}`}
+      onPress={onPress}
+    />
+  );
 
   return (
     <Card style={styles.card}>
@@ -30,16 +43,22 @@ export default function TemplateCard({ template, onEdit, onSchedule, onDuplicate
       >
         <AppText variant="heading">{name}</AppText>
         <AppText variant="caption">{details.filter(Boolean).join(' · ')}</AppText>
+        {!isScheduled && !allowUnscheduled && (
+          <Badge color="pending" icon="calendar-alert" label={t('templates.notScheduled')} />
+        )}
         {!isEditable && <Badge icon="lock-outline" label={t('templates.shared')} />}
         <UnsentBadge groupId={template.id} />
       </Touchable>
-      <IconButton icon="calendar-clock-outline" label={t('templates.schedule', { name })} onPress={onSchedule} />
-      <IconButton icon="content-copy" label={t('templates.duplicate', { name })} onPress={onDuplicate} />
+      <Row gap={0} isWrapped style={[styles.actions, { borderColor: colors.border }]}>
+        {renderAction('schedule', 'calendar-clock-outline', onSchedule)}
+        {renderAction('duplicate', 'content-copy', onDuplicate)}
+      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0, paddingRight: 4 },
-  content: { flex: 1, gap: 4, padding: SIZES.gutter, paddingRight: 0 },
+  card: { gap: 0, padding: 0 },
+  content: { flexGrow: 1, gap: 6, padding: SIZES.gutter, paddingBottom: SIZES.gap },
+  actions: { borderTopWidth: StyleSheet.hairlineWidth },
 });

@@ -37,14 +37,14 @@ export default function TemplateFormScreen({ route, navigation }) {
       onSubmit={saveFields}
       deletion={
         template && {
-          title: t('templates.deleteTitle', { name: template.name }),
+          title: t('templates.deleteTitle'),
           message: t('templates.deleteMessage'),
           refusalMessage: isScheduled ? t('errors.template_in_use') : null,
           onDelete: removeTemplate,
         }
       }
     >
-      <FormField form={form} name="name" label={t('common.name')} />
+      <FormField form={form} name="name" label={t('common.name')} placeholder={t('templates.nameExample')} />
       <FormField form={form} name="tasks" component={TaskListField} />
       <FormField
         form={form}
