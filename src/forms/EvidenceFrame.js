@@ -4,16 +4,15 @@ import Fill from '../components/Fill';
 import Row from '../components/Row';
 import { SIZES } from '../theme';
 import PhotoThumbnail from './PhotoThumbnail';
+import TaskTitle from './TaskTitle';
 
 /** What every read-only answer has around its value: the task's title, the photo and the note. */
 export default function EvidenceFrame({ answer, children }) {
   return (
     <>
+      <TaskTitle task={answer.task} />
       <Row gap={SIZES.gap} style={styles.row}>
-        <Fill style={styles.text}>
-          <AppText variant="heading">{answer.task.title}</AppText>
-          {children}
-        </Fill>
+        <Fill style={styles.text}>{children}</Fill>
         {answer.photoKey ? <PhotoThumbnail photoKey={answer.photoKey} title={answer.task.title} /> : null}
       </Row>
       {answer.note ? <AppText>{`“${answer.note}”`}</AppText> : null}
@@ -23,5 +22,5 @@ export default function EvidenceFrame({ answer, children }) {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  text: { gap: 2 },
+  text: { gap: 4 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText';
 import Row from '../components/Row';
 import Touchable from '../components/Touchable';
+import useIsCompactHeight from '../hooks/useIsCompactHeight';
 import { SIZES, useTheme } from '../theme';
 import { DECIMAL_KEY, SIGN_KEY } from './keypadText';
 
@@ -14,15 +15,16 @@ const KEY_ROWS = [
 ];
 
 /** The app's own keypad, because system keypads may lack a minus sign or a comma. */
-export default function Keypad({ isCompact, onKeyPress }) {
+export default function Keypad({ onKeyPress, style }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isCompact = useIsCompactHeight();
   const keyLabels = { [SIGN_KEY]: t('keypad.sign'), [DECIMAL_KEY]: t('keypad.decimal') };
-  const keyStyle = { backgroundColor: colors.surface, height: isCompact ? SIZES.touchTarget : 60 };
-  const gap = isCompact ? 6 : 8;
+  const keyStyle = { backgroundColor: colors.surface, height: isCompact ? SIZES.touchTarget : SIZES.mainAction };
+  const gap = isCompact ? 4 : 8;
 
   return (
-    <View style={{ gap }}>
+    <View style={[{ gap }, style]}>
       {KEY_ROWS.map((keys) => (
         <Row key={keys[0]} gap={gap}>
           {keys.map((key) => (

@@ -4,18 +4,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText';
-import Badge from '../components/Badge';
 import Card from '../components/Card';
 import IconButton from '../components/IconButton';
 import Row from '../components/Row';
 import useFormatters from '../hooks/useFormatters';
 import useIsCompactHeight from '../hooks/useIsCompactHeight';
 import { SIZES } from '../theme';
-import Keypad from './Keypad';
+import InputFrame from './InputFrame';
 import { applyKey, BACKSPACE_KEY } from './keypadText';
+import OutOfRangeBadge from './OutOfRangeBadge';
 
 /** A reading with its allowed range and the keypad. `onChange` receives the number, or null while there is none. */
-export default function NumberInput({ task, value, onChange }) {
+export default function NumberInput({ task, value, onChange, ...frameProps }) {
   const { t } = useTranslation();
   const { formatRange } = useFormatters();
   const isCompact = useIsCompactHeight();
@@ -31,8 +31,8 @@ export default function NumberInput({ task, value, onChange }) {
   }
 
   return (
-    <>
-      <Card style={styles.card}>
+    <InputFrame task={task} onKeyPress={handleKeyPress} {...frameProps}>
+      <Card style={[styles.card, isCompact && styles.compactCard]}>
         <Row gap={0} style={styles.readingRow}>
           <AppText
             aria-live="polite"
@@ -55,24 +55,26 @@ export default function NumberInput({ task, value, onChange }) {
         </Row>
         {range && (
           <View style={styles.range}>
-            <AppText variant="caption">{t('evidence.allowed', { range })}</AppText>
-            {/* The slot keeps its height, so the keys do not move under the finger. */}
-            <View style={styles.badgeSlot}>
-              {isOutside && <Badge color="late" icon="alert" label={t('evidence.outOfRange')} />}
-            </View>
+            {isOutside ? (
+              <OutOfRangeBadge task={task} />
+            ) : (
+              <AppText variant="caption" isCentered>
+                {t('evidence.allowed', { range })}
+              </AppText>
+            )}
           </View>
         )}
       </Card>
-      <Keypad isCompact={isCompact} onKeyPress={handleKeyPress} />
-    </>
+    </InputFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: 8 },
+  card: { gap: 0, paddingHorizontal: 8, paddingVertical: SIZES.gap },
+  compactCard: { paddingTop: 0, paddingBottom: 6 },
   readingRow: { paddingLeft: SIZES.touchTarget },
   reading: { flex: 1, fontSize: 52, fontWeight: '700' },
   compactReading: { fontSize: 38 },
-  range: { alignItems: 'center', gap: 4 },
-  badgeSlot: { minHeight: 26 },
+  // The badge and the caption have the same height, so the reading does not move while it is typed.
+  range: { alignSelf: 'center', justifyContent: 'center', maxWidth: '100%', minHeight: 26 },
 });

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import Button from '../components/Button';
 import CameraGate from '../components/CameraGate';
@@ -11,8 +11,8 @@ import useIsVisible from '../hooks/useIsVisible';
 import useSessionServices from '../hooks/useSessionServices';
 import { getPhotoPath, storeCapturedPhoto } from '../state/checklists/photos';
 import { SIZES, useTheme } from '../theme';
-
-const WINDOW_HEIGHT_SHARE = 0.44;
+import AnswerBadge from './AnswerBadge';
+import InputFrame from './InputFrame';
 
 function CameraPanel({ onError, onPhotoSaved }) {
   const { t } = useTranslation();
@@ -56,55 +56,70 @@ function CameraPanel({ onError, onPhotoSaved }) {
   );
 }
 
-/** The in-app camera, then the preview of the photo whose key is `value`, with a retake button. */
-export default function PhotoInput({ value: photoKey, onChange }) {
+function PhotoPreview({ photoKey, onRetake }) {
+  const { t } = useTranslation();
+  const { adapters, userId } = useSessionServices();
+  const uri = adapters.photoFiles.getUri(getPhotoPath(userId, photoKey));
+  return (
+    <>
+      <Image
+        source={{ uri }}
+        alt={t('camera.preview')}
+        cachePolicy="none"
+        contentFit="contain"
+        style={StyleSheet.absoluteFill}
+      />
+      <Button
+        isCompact
+        icon="camera-retake-outline"
+        label={t('camera.retake')}
+        onPress={onRetake}
+        style={styles.retake}
+      />
+    </>
+  );
+}
+
+/** The in-app camera, then the photo of `photoKey`. `value` is the reading or check that the photo proves, or null. */
+export default function PhotoInput({ task, value, photoKey, onChange, ...frameProps }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { adapters, userId } = useSessionServices();
   const isVisible = useIsVisible();
-  const frameStyle = [
-    styles.frame,
-    { height: useWindowDimensions().height * WINDOW_HEIGHT_SHARE, backgroundColor: colors.ink },
-  ];
+  const frameStyle = [styles.frame, { backgroundColor: colors.ink }];
 
-  if (photoKey) {
-    const uri = adapters.photoFiles.getUri(getPhotoPath(userId, photoKey));
-    return (
-      <View style={frameStyle}>
-        <Image
-          source={{ uri }}
-          alt={t('camera.preview')}
-          cachePolicy="none"
-          contentFit="contain"
-          style={StyleSheet.absoluteFill}
-        />
-        <Button
-          isCompact
-          icon="camera-retake-outline"
-          label={t('camera.retake')}
-          onPress={() => onChange(null)}
-          style={styles.retake}
-        />
-      </View>
-    );
-  }
   return (
-    <CameraGate explanation={t('camera.evidenceExplanation')}>
-      {(onError) => (
-        <View style={frameStyle}>{isVisible && <CameraPanel onError={onError} onPhotoSaved={onChange} />}</View>
+    <InputFrame task={task} {...frameProps}>
+      {value !== null && (
+        <View style={styles.value}>
+          <AnswerBadge task={task} answer={{ value }} />
+        </View>
       )}
-    </CameraGate>
+      {photoKey ? (
+        <View style={frameStyle}>
+          <PhotoPreview photoKey={photoKey} onRetake={() => onChange(null)} />
+        </View>
+      ) : (
+        <CameraGate explanation={t('camera.evidenceExplanation')}>
+          {(onError) => (
+            <View style={frameStyle}>{isVisible && <CameraPanel onError={onError} onPhotoSaved={onChange} />}</View>
+          )}
+        </CameraGate>
+      )}
+    </InputFrame>
   );
 }
 
 const styles = StyleSheet.create({
   frame: {
+    flexGrow: 1,
+    minHeight: 200,
     alignItems: 'center',
     justifyContent: 'flex-end',
     padding: SIZES.gap,
     borderRadius: SIZES.cardRadius,
     overflow: 'hidden',
   },
+  value: { alignSelf: 'center' },
   torch: { position: 'absolute', top: SIZES.gap, right: SIZES.gap, borderRadius: SIZES.touchTarget / 2 },
   shutter: { width: 76, height: 76, borderWidth: 5, borderRadius: 38 },
   retake: { position: 'absolute', top: SIZES.gap, right: SIZES.gap },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -6,7 +6,6 @@ import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
 import { selectIsOnline } from '../state/connection/slice';
 import { SIZES, useTheme } from '../theme';
-import PhotoViewer from './PhotoViewer';
 import StoredPhoto from './StoredPhoto';
 
 /** A stored photo's thumbnail, which opens it full screen. */
@@ -14,21 +13,18 @@ export default function PhotoThumbnail({ photoKey, title }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isOnline = useSelector(selectIsOnline);
-  const [isOpen, setIsOpen] = useState(false);
+  const navigation = useNavigation();
 
   return (
-    <>
-      <Touchable
-        aria-label={t('evidence.openPhoto', { title })}
-        onPress={() => setIsOpen(true)}
-        style={[styles.frame, { backgroundColor: colors.surface }]}
-      >
-        <Icon name={isOnline ? 'image-outline' : 'cloud-off-outline'} color="secondaryText" />
-        {/* The key makes a load that failed offline start again on reconnection. */}
-        <StoredPhoto key={isOnline} path={`/media/${photoKey}/thumbnail`} style={StyleSheet.absoluteFill} />
-      </Touchable>
-      {isOpen && <PhotoViewer photoKey={photoKey} title={title} onClose={() => setIsOpen(false)} />}
-    </>
+    <Touchable
+      aria-label={t('evidence.openPhoto', { title })}
+      onPress={() => navigation.navigate('Photo', { photoKey, title })}
+      style={[styles.frame, { backgroundColor: colors.surface }]}
+    >
+      <Icon name={isOnline ? 'image-outline' : 'cloud-off-outline'} color="secondaryText" />
+      {/* The key makes a load that failed offline start again on reconnection. */}
+      <StoredPhoto key={isOnline} path={`/media/${photoKey}/thumbnail`} style={StyleSheet.absoluteFill} />
+    </Touchable>
   );
 }
 

@@ -35,8 +35,6 @@ export default function createEvidenceFormatters(t, formatters) {
     formatCoordinates,
     formatRunWindow,
     formatFullDate: (date) => t('history.dateWithYear', { date: formatLongDate(date), year: date.slice(0, 4) }),
-    formatAnswerAuthor: ({ byUserName, answeredAt }, run) =>
-      `${formatPersonName(byUserName)} · ${formatRunInstant(answeredAt, run)}`,
     formatReceipt: (receivedAt, run) => t('evidence.received', { time: formatRunInstant(receivedAt, run) }),
     formatRunTime: (run) => (run.finishedAt ? formatRunInstant(run.finishedAt, run) : formatRunWindow(run)),
     /** Names whoever finished the run, or else its assignee or role. */

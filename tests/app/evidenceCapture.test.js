@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { CHECK_TASK, createTemplate, NUMBER_TASK, PHOTO_TASK } from '../../dev/demo/checklists';
 import { createTeam } from '../support/team';
 import {
@@ -14,6 +15,8 @@ import { fillField, launchApp, launchSignedInApp, pressControl } from './support
 
 const server = setUpServer();
 const LOCATED_TASK = { ...NUMBER_TASK, requireLocation: true };
+
+const emitKeyboardEvent = (eventName) => act(() => DeviceEventEmitter.emit(eventName, {}));
 
 async function openRun(tasks, configureAdapters) {
   const app = await launchStaffApp(server, { tasks });
@@ -69,6 +72,35 @@ test('E13: a reading with requirePhoto uploads a 1200×1600 JPEG beside it', asy
   const [{ value, photoKey }] = await waitForAnswers(1);
   const metadata = await globalThis.nodeHost.sharp(await manager.get(`/media/${photoKey}`)).metadata();
   expect({ value, ...metadata }).toMatchObject({ value: 4, format: 'jpeg', width: 1200, height: 1600 });
+});
+
+test('the camera of a reading with requirePhoto shows the reading', async () => {
+  await openRun([{ ...NUMBER_TASK, requirePhoto: true }]);
+
+  await typeReading('9');
+  await pressControl('Add photo');
+
+  expect(await screen.findByText('9 °C · Out of range')).toBeOnTheScreen();
+});
+
+test('the system keyboard replaces the keypad', async () => {
+  await openRun([NUMBER_TASK]);
+  await screen.findByLabelText('Decimal comma');
+
+  emitKeyboardEvent('keyboardDidShow');
+
+  expect(screen.queryByLabelText('Decimal comma')).not.toBeOnTheScreen();
+});
+
+test('a reading can be continued after the system keyboard closes', async () => {
+  const { waitForAnswers } = await openRun([NUMBER_TASK]);
+  await typeReading('4,');
+  emitKeyboardEvent('keyboardDidShow');
+
+  emitKeyboardEvent('keyboardDidHide');
+  await answerReading('5');
+
+  expect(await waitForAnswers(1)).toMatchObject([{ value: 4.5 }]);
 });
 
 test('a double tap on Confirm saves one answer', async () => {

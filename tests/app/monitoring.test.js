@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { CHECK_TASK, NUMBER_TASK, PHOTO_TASK, uploadPhoto } from '../../dev/demo/checklists';
 import { drawKitchenPicture } from '../../dev/fakes/kitchenPicture';
 import { createScheduledChecklist } from '../support/checklists';
@@ -8,6 +9,11 @@ import { fillField, launchSignedInApp, pressControl } from './support/ui';
 
 const server = setUpServer();
 const POSITION = { lat: -23.56, lng: -46.63, accuracyM: 12 };
+const DEFAULT_WINDOW = Dimensions.get('window');
+
+const setWindowSize = (width, height) => act(() => Dimensions.set({ window: { ...DEFAULT_WINDOW, width, height } }));
+
+beforeEach(() => Dimensions.set({ window: DEFAULT_WINDOW }));
 
 function sendAnswers({ staff, runId, buildFirstAnswer }, ...answerFields) {
   return staff.post(`/runs/${runId}/answers`, { answers: answerFields.map(buildFirstAnswer) });
@@ -15,7 +21,7 @@ function sendAnswers({ staff, runId, buildFirstAnswer }, ...answerFields) {
 
 async function openStoreRuns({ manager, store }) {
   const phone = await launchSignedInApp(server, manager, store);
-  await screen.findByText('Abertura');
+  await screen.findAllByText('Abertura');
   return phone;
 }
 
@@ -35,7 +41,7 @@ test("a reading opens the chart of its task's readings and limits", async () => 
 
   expect(await screen.findByLabelText('Chart of 2 readings')).toBeOnTheScreen();
   expect(screen.getByLabelText('Highest: −12.5')).toBeOnTheScreen();
-  expect(screen.getByText('Dashed: allowed range (−25 to −18 °C)')).toBeOnTheScreen();
+  expect(screen.getByText('Dashed: limits (−25 to −18 °C)')).toBeOnTheScreen();
 });
 
 test('a store without runs shows "0 runs" and the next step', async () => {
@@ -45,6 +51,25 @@ test('a store without runs shows "0 runs" and the next step', async () => {
 
   expect(await screen.findByText('0 runs')).toBeOnTheScreen();
   expect(screen.getByLabelText('Create the first checklist')).toBeOnTheScreen();
+});
+
+test("a manager's empty My tasks leads to the schedules", async () => {
+  const { manager, store } = await createTeam(server);
+  await launchSignedInApp(server, manager, store);
+
+  await pressControl('My tasks');
+  await pressControl('Schedule a checklist');
+
+  expect(await screen.findByText('Nothing scheduled in this store')).toBeOnTheScreen();
+});
+
+test('the comparison of stores without runs shows its empty state', async () => {
+  const { owner, store } = await createTeam(server);
+  await launchSignedInApp(server, owner, store);
+
+  await pressControl('Compare stores and people');
+
+  expect(await screen.findByText('Nothing to compare yet')).toBeOnTheScreen();
 });
 
 test('Today keeps the chosen store across a visit to another tab', async () => {
@@ -134,7 +159,7 @@ test('run detail shows coordinates in a build without a map', async () => {
   expect(await screen.findByText('Geladeira 1: -23.56000, -46.63000')).toBeOnTheScreen();
 });
 
-test('a thumbnail opens the full photo without a disk cache', async () => {
+async function openPhoto() {
   const checklist = await createScheduledChecklist(server, { tasks: [PHOTO_TASK] });
   const bytes = await globalThis.nodeHost
     .sharp(Buffer.from(drawKitchenPicture(1)))
@@ -143,11 +168,24 @@ test('a thumbnail opens the full photo without a disk cache', async () => {
   const photoKey = await uploadPhoto(checklist.staff, checklist.store, bytes);
   await sendAnswers(checklist, { photoKey });
   await openRunDetail(checklist);
-
   await pressControl('Open photo: Bancadas higienizadas');
+  return photoKey;
+}
+
+test('a thumbnail opens the full photo without a disk cache', async () => {
+  const photoKey = await openPhoto();
 
   expect((await screen.findByLabelText('Photo: Bancadas higienizadas')).props).toMatchObject({
     cachePolicy: 'memory',
     source: [{ uri: `${server.apiUrl}/media/${photoKey}` }],
   });
+});
+
+test('an open photo stays open when the phone is rotated', async () => {
+  setWindowSize(390, 844);
+  await openPhoto();
+
+  setWindowSize(844, 390);
+
+  expect(await screen.findByLabelText('Photo: Bancadas higienizadas')).toBeOnTheScreen();
 });

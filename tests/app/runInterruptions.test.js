@@ -132,6 +132,23 @@ test("a run that was left open overnight says that it is not today's", async () 
   expect(await screen.findByText(/^This checklist is from .*2026/)).toBeOnTheScreen();
 });
 
+test('a run that is opened before its start time says when it starts', async () => {
+  await launchStaffApp(server, { startTime: '15:00', dueTime: '17:00' });
+
+  await pressControl('Abertura');
+
+  expect(await screen.findByText('This checklist starts at 15:00.')).toBeOnTheScreen();
+});
+
+test('a run that has started shows no warning about its start time', async () => {
+  await launchStaffApp(server, { startTime: '06:00' });
+
+  await pressControl('Abertura');
+
+  await screen.findByLabelText('Decimal comma');
+  expect(screen.queryByText(/^This checklist/)).not.toBeOnTheScreen();
+});
+
 test('an unscheduled run that is opened before midnight belongs to the day of its first answer', async () => {
   const { manager, staff, company, store } = await createTeam(server);
   await createTemplate(manager, company.id, { name: 'Recebimento', tasks: [NUMBER_TASK], allowUnscheduled: true });

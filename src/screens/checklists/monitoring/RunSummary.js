@@ -1,17 +1,15 @@
-import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Fill from '../../../components/Fill';
 import Row from '../../../components/Row';
+import FactList from '../FactList';
 import RunBadges from './RunBadges';
 
-/** The name, caption and badges of a run's card. `children` follows the badges. */
-export default function RunSummary({ run, captionParts, children }) {
+/** The name, `facts` and badges of a run's card. `children` follows the badges. */
+export default function RunSummary({ run, facts, children }) {
   return (
     <>
-      <View>
-        <AppText variant="heading">{run.name}</AppText>
-        <AppText variant="caption">{captionParts.filter(Boolean).join(' · ')}</AppText>
-      </View>
+      <AppText variant="heading">{run.name}</AppText>
+      <FactList facts={facts} />
       <Row>
         <Fill>
           <RunBadges run={run} />

@@ -3,6 +3,7 @@ import AlertsScreen from './alerts/AlertsScreen';
 import ResolveAlertScreen from './alerts/ResolveAlertScreen';
 import ComparisonScreen from './comparison/ComparisonScreen';
 import StoreRunsScreen from './dashboard/StoreRunsScreen';
+import PhotoScreen from './detail/PhotoScreen';
 import RunDetailScreen from './detail/RunDetailScreen';
 import HistoryScreen from './history/HistoryScreen';
 import ReadingsScreen from './readings/ReadingsScreen';
@@ -23,6 +24,7 @@ export default [
   { name: 'StoreRuns', component: StoreRunsScreen, roles: MANAGER_ROLES },
   // A notification opens a run of any store, so these do not depend on the role in the active one.
   { name: 'RunDetail', component: RunDetailScreen },
+  { name: 'Photo', component: PhotoScreen },
   { name: 'Readings', component: ReadingsScreen },
   { name: 'ResolveAlert', component: ResolveAlertScreen },
   // An owner also opens a deleted store while no store is active.

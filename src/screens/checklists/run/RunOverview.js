@@ -10,6 +10,7 @@ import useActiveStore from '../../../hooks/useActiveStore';
 import useFeedback from '../../../hooks/useFeedback';
 import useFormatters from '../../../hooks/useFormatters';
 import { finishRun } from '../../../state/checklists/runThunks';
+import RunTimeBanner from './RunTimeBanner';
 import TaskSummaryCard from './TaskSummaryCard';
 
 /** All tasks of `run` with their answers. Until the finish, tapping one answers it again. */
@@ -37,8 +38,9 @@ export default function RunOverview({ run, onOpenTask }) {
   );
 
   return (
-    <Screen title={run.name} subtitle={store.name} mainAction={!run.finishedAt && mainAction}>
+    <Screen title={run.name} subtitle={store.name} headerLineCount={1} mainAction={!run.finishedAt && mainAction}>
       <ScrollContent>
+        <RunTimeBanner run={run} />
         {run.finishedAt && (
           <Banner
             variant="info"

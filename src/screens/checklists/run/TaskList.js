@@ -1,11 +1,15 @@
+import { isManagerRole } from '@prumo/domain/access';
 import { getRunStatus } from '@prumo/domain/checklists';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button';
 import CardList from '../../../components/CardList';
 import EmptyState from '../../../components/EmptyState';
+import useActiveStore from '../../../hooks/useActiveStore';
 import useTodayRuns from '../../../hooks/useTodayRuns';
 import { buildSection } from '../../../utils/listSections';
-import StartRunButton from './StartRunButton';
+import StartRunSheet from './StartRunSheet';
 import TaskRunCard from './TaskRunCard';
 
 const STATUSES_BY_GROUP = { late: ['late'], pending: ['pending', 'in_progress'], done: ['done'] };
@@ -15,22 +19,45 @@ export default function TaskList() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { list, runs, now, unscheduledTemplates } = useTodayRuns();
+  const canSchedule = isManagerRole(useActiveStore().role);
+  const [isChoosingTemplate, setIsChoosingTemplate] = useState(false);
   const items = Object.entries(STATUSES_BY_GROUP).flatMap(([groupName, statuses]) => {
     const groupRuns = runs.filter((run) => statuses.includes(getRunStatus(run, now)));
     return buildSection(t(`tasks.groups.${groupName}`), groupRuns);
   });
 
-  return (
-    <CardList
-      list={list}
-      items={items}
-      renderItem={(run) => (
-        <TaskRunCard run={run} now={now} onPress={() => navigation.navigate('ChecklistRun', { runId: run.id })} />
-      )}
-      emptyState={
-        <EmptyState icon="clipboard-check-outline" title={t('tasks.emptyTitle')} message={t('tasks.emptyMessage')} />
-      }
-      footer={unscheduledTemplates.length > 0 && <StartRunButton templates={unscheduledTemplates} now={now} />}
+  const emptyState = (
+    <EmptyState
+      icon="clipboard-check-outline"
+      title={t('tasks.emptyTitle')}
+      message={t(canSchedule ? 'tasks.emptyMessage' : 'tasks.emptyStaffMessage')}
+      actionLabel={t('dashboard.scheduleChecklist')}
+      onAction={canSchedule ? () => navigation.navigate('Schedules') : null}
     />
+  );
+  const startButton = (
+    <Button
+      variant="secondary"
+      icon="plus"
+      label={t('tasks.startUnscheduled')}
+      onPress={() => setIsChoosingTemplate(true)}
+    />
+  );
+
+  return (
+    <>
+      <CardList
+        list={list}
+        items={items}
+        renderItem={(run) => (
+          <TaskRunCard run={run} now={now} onPress={() => navigation.navigate('ChecklistRun', { runId: run.id })} />
+        )}
+        emptyState={emptyState}
+        footer={unscheduledTemplates.length > 0 && startButton}
+      />
+      {isChoosingTemplate && (
+        <StartRunSheet templates={unscheduledTemplates} now={now} onClose={() => setIsChoosingTemplate(false)} />
+      )}
+    </>
   );
 }

@@ -3,6 +3,7 @@ import { getLocalDate, HOUR_MS, MINUTE_MS } from '@prumo/domain/time';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
+import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import Fill from '../../../components/Fill';
 import Row from '../../../components/Row';
@@ -13,12 +14,12 @@ import useFormatters from '../../../hooks/useFormatters';
 
 export default function TaskRunCard({ run, now, onPress }) {
   const { t } = useTranslation();
-  const { formatDate, formatTime } = useFormatters();
+  const { formatTime } = useFormatters();
   const { timezone } = useActiveStore();
   const status = getRunStatus(run, now);
   const answeredCount = run.tasks.length - listUnansweredTasks(run.tasks, run.answers).length;
   // Yesterday's overnight run is listed beside today's run of the same name.
-  const dateText = run.date !== getLocalDate(now, timezone) && t('dashboard.runOfDate', { date: formatDate(run.date) });
+  const isFromYesterday = run.date !== getLocalDate(now, timezone);
 
   function describeTime() {
     if (run.finishedAt) return t('tasks.finishedAt', { time: formatTime(run.finishedAt, timezone) });
@@ -35,12 +36,13 @@ export default function TaskRunCard({ run, now, onPress }) {
     <Card stripe={RUN_STATUS_STYLES[status].color} onPress={onPress}>
       <View>
         <AppText variant="heading">{run.name}</AppText>
-        <AppText variant="caption">{[dateText, describeTime()].filter(Boolean).join(' · ')}</AppText>
+        <AppText variant="caption">{describeTime()}</AppText>
       </View>
       <Row>
         <Fill>
           <Row isWrapped>
             <RunStatusBadge status={status} />
+            {isFromYesterday && <Badge icon="calendar-arrow-left" label={t('tasks.fromYesterday')} />}
             <UnsentBadge groupId={run.id} />
           </Row>
         </Fill>

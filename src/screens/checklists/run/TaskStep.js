@@ -3,24 +3,21 @@ import { MAX_NOTE_LENGTH } from '@prumo/domain/validation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import TextField from '../../../components/fields/TextField';
 import ProgressBar from '../../../components/ProgressBar';
 import Screen from '../../../components/Screen';
-import ScrollContent from '../../../components/ScrollContent';
 import CheckInput from '../../../forms/CheckInput';
 import NumberInput from '../../../forms/NumberInput';
 import PhotoInput from '../../../forms/PhotoInput';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useDiscardGuard from '../../../hooks/useDiscardGuard';
-import useIsCompactHeight from '../../../hooks/useIsCompactHeight';
 import useNewId from '../../../hooks/useNewId';
 import { saveAnswer } from '../../../state/checklists/runThunks';
 import { selectIsOnline } from '../../../state/connection/slice';
 import AnswerNoteSheet from './AnswerNoteSheet';
 import LocationStatus from './LocationStatus';
-import MissedRunBanner from './MissedRunBanner';
+import RunTimeBanner from './RunTimeBanner';
 
 const VALUE_INPUTS = { number: NumberInput, check: CheckInput };
 
@@ -30,7 +27,6 @@ export default function TaskStep({ run, task, onSaved, onShowOverview }) {
   const dispatch = useDispatch();
   const store = useActiveStore();
   const isOnline = useSelector(selectIsOnline);
-  const isCompact = useIsCompactHeight();
   const answerId = useNewId();
   const ValueInput = VALUE_INPUTS[task.evidence];
   const [value, setValue] = useState(null);
@@ -83,6 +79,26 @@ export default function TaskStep({ run, task, onSaved, onShowOverview }) {
         <Button variant="secondary" label={t('answer.notApplicable')} onPress={() => setNoteKind('skipReason')} />
       )
     );
+  const inputProps = {
+    task,
+    value,
+    header: (
+      <ProgressBar label={t('run.progress')} segments={[{ value: answeredCount, color: 'done' }]} total={taskCount} />
+    ),
+    footer: (
+      <>
+        <RunTimeBanner run={run} />
+        <LocationStatus />
+        <TextField
+          icon="note-edit-outline"
+          placeholder={t(isAlert ? 'run.correctiveAction.label' : 'run.note')}
+          maxLength={MAX_NOTE_LENGTH}
+          value={note}
+          onChange={setNote}
+        />
+      </>
+    ),
+  };
 
   return (
     <Screen
@@ -93,26 +109,11 @@ export default function TaskStep({ run, task, onSaved, onShowOverview }) {
       mainAction={mainAction}
       secondaryAction={secondaryAction}
     >
-      <ScrollContent>
-        <MissedRunBanner run={run} />
-        <ProgressBar label={t('run.progress')} segments={[{ value: answeredCount, color: 'done' }]} total={taskCount} />
-        <AppText role="heading" variant={isCompact ? 'heading' : 'title'} isCentered>
-          {task.title}
-        </AppText>
-        {isPhotoStage ? (
-          <PhotoInput value={photoKey} onChange={setPhotoKey} />
-        ) : (
-          <ValueInput task={task} value={value} onChange={setValue} />
-        )}
-        <TextField
-          icon="note-edit-outline"
-          placeholder={t(isAlert ? 'run.correctiveAction.label' : 'run.note')}
-          maxLength={MAX_NOTE_LENGTH}
-          value={note}
-          onChange={setNote}
-        />
-        <LocationStatus />
-      </ScrollContent>
+      {isPhotoStage ? (
+        <PhotoInput {...inputProps} photoKey={photoKey} onChange={setPhotoKey} />
+      ) : (
+        <ValueInput {...inputProps} onChange={setValue} />
+      )}
       {noteKind && (
         <AnswerNoteSheet
           kind={noteKind}

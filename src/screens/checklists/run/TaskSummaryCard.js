@@ -1,15 +1,14 @@
-import { isAlertValue, isOutOfRange } from '@prumo/domain/checklists';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
-import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import Fill from '../../../components/Fill';
 import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
-import useFormatters from '../../../hooks/useFormatters';
+import AnswerBadge, { getAnswerStyle } from '../../../forms/AnswerBadge';
+import TaskTitle from '../../../forms/TaskTitle';
 import useSessionServices from '../../../hooks/useSessionServices';
 import { getPhotoPath } from '../../../state/checklists/photos';
 import { selectQueueItems } from '../../../state/queue/slice';
@@ -33,27 +32,13 @@ function AnswerThumbnail({ photoKey }) {
   );
 }
 
-function getAnswerStyle(task, answer) {
-  if (!answer) return { color: 'pending', icon: 'clock-outline' };
-  if (answer.isSkipped) return { color: 'missed', icon: 'minus-circle-outline' };
-  return isAlertValue(task, answer.value) ? { color: 'late', icon: 'alert' } : { color: 'done', icon: 'check' };
-}
-
 export default function TaskSummaryCard({ task, answer, onPress }) {
-  const { t } = useTranslation();
-  const { formatAnswerValue } = useFormatters();
-  const answerStyle = getAnswerStyle(task, answer);
-  const valueText = answer ? formatAnswerValue(task, answer) : t('evidence.kinds.unanswered');
-
   return (
-    <Card stripe={answerStyle.color} onPress={onPress}>
+    <Card stripe={getAnswerStyle(task, answer).color} onPress={onPress}>
+      <TaskTitle task={task} />
       <Row>
         <Fill style={styles.texts}>
-          <AppText variant="heading">{task.title}</AppText>
-          <Badge
-            {...answerStyle}
-            label={isOutOfRange(task, answer?.value) ? `${valueText} · ${t('evidence.outOfRange')}` : valueText}
-          />
+          <AnswerBadge task={task} answer={answer} />
           {answer?.note ? <AppText variant="caption">{answer.note}</AppText> : null}
         </Fill>
         {answer?.photoKey && <AnswerThumbnail photoKey={answer.photoKey} />}

@@ -18,11 +18,12 @@ export default function AlertsScreen({ route }) {
   const stores = useManagedStores();
   const [storeId, setStoreId] = useState(route.params?.storeId ?? null);
   const [status, setStatus] = useState('open');
+  const store = findShownStore(stores, storeId);
   const alerts = useList(getAlertsSource(storeId, status), status === 'open' ? LIVE_POLLING : {});
   const statusOptions = ALERT_STATUSES.map((value) => ({ value, label: t(`alerts.statuses.${value}`) }));
 
   return (
-    <Screen title={t('alerts.title')} subtitle={findShownStore(stores, storeId)?.name ?? t('common.allStores')}>
+    <Screen title={t('alerts.title')} subtitle={store?.name ?? t('common.allStores')}>
       <SyncBanners />
       <CardList
         list={alerts}
@@ -31,7 +32,7 @@ export default function AlertsScreen({ route }) {
             <StoreFilterChip stores={stores} value={storeId} onChange={setStoreId} />
           </ChipRow>
         }
-        renderItem={(alert) => <AlertCard alert={alert} />}
+        renderItem={(alert) => <AlertCard alert={alert} showsStore={!store} />}
         emptyState={
           <EmptyState
             icon="check-decagram-outline"

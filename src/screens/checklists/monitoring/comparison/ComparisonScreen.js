@@ -26,7 +26,8 @@ export default function ComparisonScreen({ navigation }) {
   const [dayCount, setDayCount] = useState(COMPARISON_DAY_COUNTS[0]);
   const [storeId, setStoreId] = useState(null);
   const comparison = useList(getComparisonSource(storeId, dayCount));
-  const rows = comparison.document?.[grouping] ?? [];
+  const allRows = comparison.document?.[grouping] ?? [];
+  const rows = allRows.some((row) => row.runCount > 0 || row.alertCount > 0) ? allRows : [];
   const findStore = (id) => stores.find((store) => store.id === id);
 
   function openHistory(row) {

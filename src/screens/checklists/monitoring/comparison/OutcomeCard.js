@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../../components/AppText';
 import Badge from '../../../../components/Badge';
 import Card from '../../../../components/Card';
-import Fill from '../../../../components/Fill';
 import ProgressBar from '../../../../components/ProgressBar';
 import Row from '../../../../components/Row';
 
@@ -19,16 +18,14 @@ export default function OutcomeCard({ title, outcomes, onPress }) {
 
   return (
     <Card onPress={onPress}>
-      <Row>
-        <Fill>
-          <AppText variant="heading">{title}</AppText>
-        </Fill>
+      <Row isSpread isWrapped>
+        <AppText variant="heading">{title}</AppText>
         {runCount > 0 && <AppText variant="heading">{percentText}</AppText>}
       </Row>
       {runCount > 0 && <ProgressBar segments={segments} total={runCount} label={percentText} />}
       <AppText variant="caption">
         {runCount > 0
-          ? segments.map(({ labelKey, value }) => t(labelKey, { count: value })).join(' · ')
+          ? segments.map(({ labelKey, value }) => t(labelKey, { count: value }).replaceAll(' ', '\u00a0')).join(' · ')
           : t('comparison.noRuns')}
       </AppText>
       {alertCount > 0 && (

@@ -19,11 +19,11 @@ export default function CurrentRunCard({ run, today }) {
     >
       <RunSummary
         run={run}
-        captionParts={[
-          run.date !== today && t('dashboard.runOfDate', { date: formatDate(run.date) }),
-          formatRunPerson(run),
-          formatRunTime(run),
-        ]}
+        facts={{
+          date: run.date !== today && formatDate(run.date),
+          person: formatRunPerson(run),
+          time: formatRunTime(run),
+        }}
       >
         <AppText variant="caption">{t('evidence.answeredCount', { replace: run })}</AppText>
       </RunSummary>

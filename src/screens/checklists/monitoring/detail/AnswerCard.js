@@ -5,6 +5,7 @@ import Badge from '../../../../components/Badge';
 import Card from '../../../../components/Card';
 import Evidence from '../../../../forms/Evidence';
 import useEvidenceFormatters from '../../../../hooks/useEvidenceFormatters';
+import FactList from '../../FactList';
 import AlertStatus from '../alerts/AlertStatus';
 import FlagBadge from '../FlagBadge';
 import ReadingsButton from '../readings/ReadingsButton';
@@ -20,18 +21,20 @@ function getStripeColor(answer, kind) {
 /** An answer with all that is known about it. `kind` is its kind in `listRunEntries`. */
 export default function AnswerCard({ run, answer, kind }) {
   const { t } = useTranslation();
-  const { formatAnswerAuthor, formatAnswerLocation, formatReceipt } = useEvidenceFormatters();
-  const location = formatAnswerLocation(answer);
+  const { formatAnswerLocation, formatPersonName, formatReceipt, formatRunInstant } = useEvidenceFormatters();
 
   return (
     <Card stripe={getStripeColor(answer, kind)}>
-      <Evidence key={answer.id} answer={answer}>
-        <AppText variant="caption">{formatAnswerAuthor(answer, run)}</AppText>
+      <Evidence answer={answer}>
+        <FactList
+          isMultiline
+          facts={{ person: formatPersonName(answer.byUserName), time: formatRunInstant(answer.answeredAt, run) }}
+        />
       </Evidence>
-      <View>
-        {location && <AppText variant="caption">{location}</AppText>}
-        <AppText variant="caption">{formatReceipt(answer.receivedAt, run)}</AppText>
-      </View>
+      <FactList
+        isMultiline
+        facts={{ location: formatAnswerLocation(answer), receipt: formatReceipt(answer.receivedAt, run) }}
+      />
       {kind !== 'counted' && (
         <View style={styles.remark}>
           <Badge icon={KIND_ICONS[kind]} label={t(`evidence.kinds.${kind}`)} />

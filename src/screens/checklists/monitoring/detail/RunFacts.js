@@ -1,32 +1,29 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import AppText from '../../../../components/AppText';
 import Card from '../../../../components/Card';
 import useEvidenceFormatters from '../../../../hooks/useEvidenceFormatters';
+import FactList from '../../FactList';
 import RunBadges from '../RunBadges';
 
 export default function RunFacts({ run }) {
   const { t } = useTranslation();
   const { formatPersonName, formatReceipt, formatRunAssignee, formatRunInstant, formatRunWindow } =
     useEvidenceFormatters();
+  const facts = {
+    person: t('evidence.assignedTo', { name: formatRunAssignee(run) }),
+    time: formatRunWindow(run),
+    finish:
+      run.finishedAt &&
+      t('evidence.finishedBy', {
+        name: formatPersonName(run.finishedByUserName),
+        time: formatRunInstant(run.finishedAt, run),
+      }),
+    receipt: run.finishedAt && formatReceipt(run.finishReceivedAt, run),
+  };
 
   return (
     <Card>
       <RunBadges run={run} />
-      <View>
-        <AppText variant="caption">
-          {`${t('evidence.assignedTo', { name: formatRunAssignee(run) })} · ${formatRunWindow(run)}`}
-        </AppText>
-        {run.finishedAt && (
-          <AppText variant="caption">
-            {t('evidence.finishedBy', {
-              name: formatPersonName(run.finishedByUserName),
-              time: formatRunInstant(run.finishedAt, run),
-            })}
-          </AppText>
-        )}
-        {run.finishedAt && <AppText variant="caption">{formatReceipt(run.finishReceivedAt, run)}</AppText>}
-      </View>
+      <FactList isMultiline facts={facts} />
     </Card>
   );
 }

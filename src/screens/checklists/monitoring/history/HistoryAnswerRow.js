@@ -1,13 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../../components/AppText';
 import Evidence from '../../../../forms/Evidence';
+import TaskTitle from '../../../../forms/TaskTitle';
 import useEvidenceFormatters from '../../../../hooks/useEvidenceFormatters';
-import { useTheme } from '../../../../theme';
+import { SIZES, useTheme } from '../../../../theme';
+import FactList from '../../FactList';
 
 /** One `entry` of `listRunEntries`, in brief. */
 export default function HistoryAnswerRow({ run, entry }) {
   const { colors } = useTheme();
-  const { formatAnswerAuthor, listEntryRemarks } = useEvidenceFormatters();
+  const { formatPersonName, formatRunInstant, listEntryRemarks } = useEvidenceFormatters();
   const { task, answer } = entry;
   const remarks = listEntryRemarks(entry).join(' · ');
 
@@ -15,10 +17,12 @@ export default function HistoryAnswerRow({ run, entry }) {
     <View style={[styles.row, { borderColor: colors.border }]}>
       {answer ? (
         <Evidence answer={answer}>
-          <AppText variant="caption">{formatAnswerAuthor(answer, run)}</AppText>
+          <FactList
+            facts={{ person: formatPersonName(answer.byUserName), time: formatRunInstant(answer.answeredAt, run) }}
+          />
         </Evidence>
       ) : (
-        <AppText variant="heading">{task.title}</AppText>
+        <TaskTitle task={task} />
       )}
       {remarks ? (
         <AppText variant="label" color={answer?.alert ? 'danger' : 'secondaryText'}>
@@ -30,5 +34,5 @@ export default function HistoryAnswerRow({ run, entry }) {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 4, paddingTop: 8, borderTopWidth: 1 },
+  row: { gap: 6, marginTop: 4, paddingTop: SIZES.gap, borderTopWidth: 1 },
 });

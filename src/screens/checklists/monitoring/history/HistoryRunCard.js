@@ -12,7 +12,7 @@ import { SIZES } from '../../../../theme';
 import RunSummary from '../RunSummary';
 import HistoryAnswerRow from './HistoryAnswerRow';
 
-export default function HistoryRunCard({ run, isExpanded, onToggle }) {
+export default function HistoryRunCard({ run, showsStore, isExpanded, onToggle }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatRunPerson, formatRunTime } = useEvidenceFormatters();
@@ -20,7 +20,10 @@ export default function HistoryRunCard({ run, isExpanded, onToggle }) {
   return (
     <Card stripe={RUN_STATUS_STYLES[run.status].color}>
       <Touchable aria-expanded={isExpanded} hitSlop={SIZES.gap} onPress={onToggle} style={styles.summary}>
-        <RunSummary run={run} captionParts={[run.storeName, formatRunPerson(run), formatRunTime(run)]}>
+        <RunSummary
+          run={run}
+          facts={{ store: showsStore && run.storeName, person: formatRunPerson(run), time: formatRunTime(run) }}
+        >
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="secondaryText" />
         </RunSummary>
       </Touchable>

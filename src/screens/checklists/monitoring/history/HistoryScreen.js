@@ -69,6 +69,7 @@ export default function HistoryScreen({ navigation, route }) {
         renderItem={(run) => (
           <HistoryRunCard
             run={run}
+            showsStore={!store}
             isExpanded={Boolean(expandedRunIds[run.id])}
             onToggle={() => setExpandedRunIds((runIds) => ({ ...runIds, [run.id]: !runIds[run.id] }))}
           />
