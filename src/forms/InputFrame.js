@@ -1,13 +1,11 @@
 import { useRef } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText';
+import ScrollContent from '../components/ScrollContent';
 import useIsCompactHeight from '../hooks/useIsCompactHeight';
 import useIsKeyboardVisible from '../hooks/useIsKeyboardVisible';
 import { SIZES } from '../theme';
 import Keypad from './Keypad';
-
-// In a lower window, such as a phone in landscape, a fixed keypad would cover the reading.
-const MIN_FIXED_KEYPAD_WINDOW_HEIGHT = 500;
 
 /**
  * The layout of every editable answer: `header`, the task's title, the input in `children`, and `footer`.
@@ -16,7 +14,6 @@ const MIN_FIXED_KEYPAD_WINDOW_HEIGHT = 500;
 export default function InputFrame({ task, header, footer, onKeyPress, children }) {
   const isCompact = useIsCompactHeight();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const isKeypadFixed = useWindowDimensions().height >= MIN_FIXED_KEYPAD_WINDOW_HEIGHT;
   const scrollViewRef = useRef(null);
   const viewportHeightRef = useRef(0);
   const inputBottomRef = useRef(0);
@@ -32,16 +29,15 @@ export default function InputFrame({ task, header, footer, onKeyPress, children 
   }
 
   // A very long title or a large font pushes the input out of the viewport.
-  function handleFixedKeyPress(key) {
+  function handleKeyPress(key) {
     scrollViewRef.current.scrollTo({ y: Math.max(0, inputBottomRef.current - viewportHeightRef.current) });
     onKeyPress(key);
   }
 
   return (
-    <View style={styles.frame}>
-      <ScrollView
+    <>
+      <ScrollContent
         ref={scrollViewRef}
-        keyboardShouldPersistTaps="handled"
         onLayout={handleViewportLayout}
         contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
       >
@@ -52,21 +48,16 @@ export default function InputFrame({ task, header, footer, onKeyPress, children 
           </AppText>
           {children}
         </View>
-        {onKeyPress && !isKeypadFixed && <Keypad onKeyPress={onKeyPress} />}
         {footer}
-      </ScrollView>
-      {onKeyPress && isKeypadFixed && !isKeyboardVisible && (
-        <Keypad onKeyPress={handleFixedKeyPress} style={styles.fixedKeypad} />
-      )}
-    </View>
+      </ScrollContent>
+      {onKeyPress && !isKeyboardVisible && <Keypad onKeyPress={handleKeyPress} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, width: '100%', maxWidth: SIZES.maxFormWidth, alignSelf: 'center' },
-  content: { flexGrow: 1, gap: SIZES.gap, paddingHorizontal: SIZES.gutter, paddingTop: SIZES.gap, paddingBottom: 8 },
-  compactContent: { gap: 6, paddingTop: 8 },
+  content: { flexGrow: 1 },
+  compactContent: { gap: 6, paddingVertical: 8 },
   input: { flexGrow: 1, justifyContent: 'center', gap: SIZES.gap },
   compactInput: { gap: 6 },
-  fixedKeypad: { paddingHorizontal: SIZES.gutter, paddingTop: 4, paddingBottom: 8 },
 });
