@@ -3,15 +3,16 @@ import renderSummary from './renderSummary';
 import renderTable, { renderLines, renderRow } from './renderTable';
 import reportStyles from './reportStyles';
 
-const RECORD_COLUMN_WIDTHS = { task: 28, answer: 13, range: 16, author: 14, time: 10, remarks: 19 };
+const RECORD_COLUMN_WIDTHS = { task: 34, answer: 14, range: 16, author: 26, time: 10 };
 
 function renderHeader({ store, period, issuerName, issuedAt }, { t, formatters }) {
   const { formatDate, formatDateTime, formatTaxId } = formatters;
-  const storeParts = [store.companyName, store.name, store.taxId && `CNPJ ${formatTaxId(store.taxId)}`];
+  const companyParts = [store.companyName, store.taxId && `CNPJ ${formatTaxId(store.taxId)}`];
   const issue = { name: issuerName, time: formatDateTime(issuedAt, store.timezone) };
   return buildMarkup`<header>
 <h1>${t('inspection.title')}</h1>
-<p class="store"><b>${storeParts.filter(Boolean).join(' · ')}</b></p>
+<p class="store"><b>${store.name}</b></p>
+<p class="store">${companyParts.filter(Boolean).join(' · ')}</p>
 <p class="store">${t('history.dateRange', { from: formatDate(period.from), to: formatDate(period.to) })}</p>
 <small>${t('inspection.issuedBy', issue)}</small>
 </header>`;
@@ -27,6 +28,18 @@ function renderPhotos(run, thumbnails, { formatters }) {
   return buildMarkup`<div>${figures}</div>`;
 }
 
+/** Renders the remarks of `row` across the table, because few rows have any and they can be long. */
+function renderRemarks(row, run, formatters) {
+  const lines = renderLines(
+    row.remarks && buildMarkup`<b>${row.remarks}</b>`,
+    row.isFlagged && [row.location, formatters.formatReceipt(row.receivedAt, run)].filter(Boolean).join(' · '),
+    row.note,
+  );
+  if (lines.length === 0) return null;
+  const columnCount = Object.keys(RECORD_COLUMN_WIDTHS).length;
+  return buildMarkup`<tr class="remarks ${row.hasAlert && 'alert'}"><td colspan="${columnCount}">${lines}</td></tr>`;
+}
+
 function renderRun(run, { t, formatters }) {
   const formatInstant = (instant) => instant && formatters.formatRunInstant(instant, run);
   const status = [run.statusText, formatInstant(run.finishedAt)].filter(Boolean).join(': ');
@@ -37,17 +50,11 @@ function renderRun(run, { t, formatters }) {
       formatters.formatRange(row),
       row.author,
       formatInstant(row.answeredAt),
-      renderLines(
-        row.remarks && buildMarkup`<b>${row.remarks}</b>`,
-        row.isFlagged && row.location,
-        row.isFlagged && formatters.formatReceipt(row.receivedAt, run),
-        row.note,
-      ),
     ];
-    return renderRow(cells, row.hasAlert && 'alert');
+    return [renderRow(cells, row.hasAlert && 'alert'), renderRemarks(row, run, formatters)];
   });
   const caption = [formatters.formatDate(run.date), run.window, run.person, status].join(' · ');
-  const title = buildMarkup`${run.name} <small>${caption}</small>`;
+  const title = buildMarkup`<p>${run.name}</p><small>${caption}</small>`;
   return renderTable({ title, widthsByColumn: RECORD_COLUMN_WIDTHS, rows }, t);
 }
 
