@@ -19,15 +19,16 @@ export function encodeLabelJob(labels, printer, { locale, timezone }) {
   return convertToBytes(commands.join(''));
 }
 
-/** Returns the bytes that ask a printer for its status, or null when `language` has no such query. */
-export function encodeStatusQuery(language) {
-  const { statusQuery } = LANGUAGES[language];
+/** Returns the bytes that ask `printer` for its status, or null when its language has no such query. */
+export function encodeStatusQuery(printer) {
+  const statusQuery = LANGUAGES[printer.language].getStatusQuery?.(printer);
   return statusQuery ? convertToBytes(statusQuery) : null;
 }
 
 /** Returns `ready`, `paper_out`, `cover_open`, `ribbon_out`, `paused` or `fault`, or null for an incomplete reply. */
-export function parseStatusReply(language, replyBytes) {
-  return LANGUAGES[language].parseStatus(Array.from(replyBytes, (byte) => String.fromCharCode(byte)).join(''));
+export function parseStatusReply(printer, replyBytes) {
+  const reply = Array.from(replyBytes, (byte) => String.fromCharCode(byte)).join('');
+  return LANGUAGES[printer.language].parseStatus(reply, printer);
 }
 
 /** Builds a label that shows whether a printer's accents and edges come out right. */

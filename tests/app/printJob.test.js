@@ -68,6 +68,16 @@ test.each(STATUS_LANGUAGES)('an untested %s printer reports its open cover', asy
   expect(await sendJob({ language, answersStatus: null })).toMatchObject({ code: 'printer_cover_open' });
 });
 
+test('a Bematech is ready once its paper sensor has replied', async () => {
+  expect(await sendJob({ language: 'escpos', model: 'bematech' })).toEqual({ hasAnsweredStatus: true });
+});
+
+test('a Bematech reports missing paper', async () => {
+  fakePrinter.setMode('paper_out');
+
+  expect(await sendJob({ language: 'escpos', model: 'bematech' })).toMatchObject({ code: 'printer_paper_out' });
+});
+
 test('no reply from a printer with answersStatus means not ready', async () => {
   fakePrinter.setMode('silent');
 

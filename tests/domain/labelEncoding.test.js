@@ -1,10 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { encodeLabelJob, LANGUAGE_OPTIONS, PRINTER_LANGUAGES } from '@prumo/domain/labels';
+import { encodeLabelJob, encodeStatusQuery, LANGUAGE_OPTIONS, PRINTER_LANGUAGES } from '@prumo/domain/labels';
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
 import { convertToPrintable, encodeText } from '../../domain/labels/codePages.js';
-import { encodeLabel, LABEL, listPrinters, parseEscPos, PRINT_OPTIONS, TEXT_FIELD_NAMES } from '../support/labels.js';
+import {
+  buildFullLabel,
+  encodeLabel,
+  LABEL,
+  listPrinters,
+  parseEscPos,
+  PRINT_OPTIONS,
+  TEXT_FIELD_NAMES,
+} from '../support/labels.js';
 
 const ACCENTED_LABEL = { ...LABEL, productName: 'Feijão Açaí 4 °C' };
 
@@ -79,6 +87,16 @@ test('ESC/POS ends with a QR code of the label id and a cut', () => {
 
 test('a Bematech job switches to ESC/POS and back', () => {
   assert.match(encodeLabel(LABEL, 'escpos', { model: 'bematech' }).toString('hex'), /^1df92001.*1df91f31$/);
+});
+
+test('the Bematech status query has no STX, which clears the print buffer in ESC/Bema', () => {
+  assert.deepEqual([...encodeStatusQuery({ language: 'escpos', model: 'bematech' })], [0x10, 0x04, 0x04]);
+});
+
+test('a label on an 80 mm roll fits the 42 columns of the narrowest printer', () => {
+  const { text } = parseEscPos(encodeLabel(buildFullLabel('Molho de tomate '.repeat(9)), 'escpos', { widthMm: 80 }));
+
+  assert.equal(Math.max(...text.split('\n').map((line) => line.length)), 42);
 });
 
 for (const [language, pattern, expectedMatches] of [

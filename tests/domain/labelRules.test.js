@@ -147,6 +147,6 @@ for (const [language, reply, expectedStatus] of [
   ['tspl', '', null],
 ]) {
   test(`${language} status reply ${JSON.stringify(reply)} is ${expectedStatus ?? 'incomplete'}`, () => {
-    assert.equal(parseStatusReply(language, Buffer.from(reply, 'latin1')), expectedStatus);
+    assert.equal(parseStatusReply({ language }, Buffer.from(reply, 'latin1')), expectedStatus);
   });
 }

@@ -5,13 +5,24 @@ const INITIALIZE = '\x1b@';
 const DISABLE_CHINESE_MODE = '\x1c.';
 const FEED_AND_CUT = '\n\n\n\n\x1dV';
 const CODE_PAGE_NUMBERS = { ascii: 0, cp850: 2, cp860: 3, windows1252: 16 };
-const DEFAULT_DIALECT = { prefix: '', suffix: '', cutMode: '\x01', qrModuleSize: 4, codePages: CODE_PAGE_NUMBERS };
+// Parameters of DLE EOT, the status query. Each gets a reply of one byte.
+const OFFLINE_CAUSE = '\x02';
+const PAPER_SENSOR = '\x04';
+
+const DEFAULT_DIALECT = {
+  prefix: '',
+  suffix: '',
+  cutMode: '\x01',
+  qrModuleSize: 4,
+  codePages: CODE_PAGE_NUMBERS,
+  statusTypes: [OFFLINE_CAUSE, PAPER_SENSOR],
+};
 
 const DIALECTS_BY_MODEL = {
   elgin_receipt: { cutMode: '\x30', codePages: { ...CODE_PAGE_NUMBERS, cp860: 4, windows1252: 1 } },
   // Switches from ESC/Bema to ESC/POS and back without saving, because a point-of-sale system may share the printer.
-  // Its QR commands are proprietary.
-  bematech: { prefix: '\x1d\xf9\x20\x01', suffix: '\x1d\xf9\x1f\x31', qrModuleSize: 0 },
+  // Its QR commands are proprietary. In ESC/Bema, the byte of OFFLINE_CAUSE is STX, which clears the print buffer.
+  bematech: { prefix: '\x1d\xf9\x20\x01', suffix: '\x1d\xf9\x1f\x31', qrModuleSize: 0, statusTypes: [PAPER_SENSOR] },
 };
 
 const FONTS = {
@@ -44,10 +55,18 @@ function encodeLabel(layout, printer, copyCount) {
   return prefix + setup + copy.repeat(copyCount) + suffix;
 }
 
-/** Reads the replies to DLE EOT 2 (offline cause) and DLE EOT 4 (paper sensor). */
-function parseStatus(reply) {
-  const bytes = Array.from(reply, (character) => character.charCodeAt(0));
-  const [offlineCause, paperSensor] = bytes.filter((byte) => (byte & 0x93) === 0x12);
+function getStatusQuery(printer) {
+  const { statusTypes } = getDialect(printer);
+  return statusTypes.map((statusType) => `\x10\x04${statusType}`).join('');
+}
+
+function parseStatus(reply, printer) {
+  const { statusTypes } = getDialect(printer);
+  const statusBytes = Array.from(reply, (character) => character.charCodeAt(0)).filter(
+    (byte) => (byte & 0x93) === 0x12,
+  );
+  const offlineCause = statusBytes[statusTypes.indexOf(OFFLINE_CAUSE)];
+  const paperSensor = statusBytes[statusTypes.indexOf(PAPER_SENSOR)];
   if (offlineCause & 0x04) return 'cover_open';
   if (offlineCause & 0x20 || paperSensor & 0x60) return 'paper_out';
   if (paperSensor === undefined) return null;
@@ -58,6 +77,6 @@ export const escpos = {
   getMedia: (printer) => ({ ...getRollMedia(printer), qrModuleSize: getDialect(printer).qrModuleSize }),
   getFonts: () => FONTS,
   encodeLabel,
-  statusQuery: '\x10\x04\x02\x10\x04\x04',
+  getStatusQuery,
   parseStatus,
 };

@@ -4,7 +4,8 @@
 //   removeCommands(text)                     Optional. Removes command syntax that the language cannot escape.
 //   emphasizeText(text)                      Optional. Marks the expiry where all fonts are alike.
 //   encodeLabel(layout, printer, copyCount)  The commands that print `layout`.
-//   statusQuery, parseStatus(reply)          Optional. `parseStatus` returns null until `reply` is complete.
+//   getStatusQuery(printer)                  Optional. The command that asks for the status.
+//   parseStatus(reply, printer)              With `getStatusQuery`. Returns null until `reply` is complete.
 import { escpos } from './escpos.js';
 import { text } from './text.js';
 import { tspl } from './tspl.js';

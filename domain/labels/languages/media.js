@@ -1,7 +1,10 @@
 const MM_PER_INCH = 25.4;
 const DIE_CUT_MARGIN_MM = 1.75;
 
-/** Font A of receipt printers: 48 columns on 80 mm paper and 32 on 58 mm. */
+// By paper width in mm. Most 80 mm printers fit 48 columns, but the Bematech MP-4200 TH and the Epson TM-T88 fit 42.
+const ROLL_COLUMN_COUNTS = { 80: 42, 58: 32 };
+
+/** Font A of receipt printers. */
 export const ROLL_FONT = { width: 12, height: 24 };
 
 export function convertToDots(lengthMm, dpi) {
@@ -18,7 +21,7 @@ export function getDieCutMedia({ widthMm, heightMm, dpi }) {
 }
 
 export function getRollMedia({ widthMm }) {
-  return { width: (widthMm >= 80 ? 48 : 32) * ROLL_FONT.width, height: null, margin: 0, qrModuleSize: 0 };
+  return { width: ROLL_COLUMN_COUNTS[widthMm] * ROLL_FONT.width, height: null, margin: 0, qrModuleSize: 0 };
 }
 
 /** Returns the lines of `layout` for a printer that cannot draw, with each rule as a line of dashes. */

@@ -67,6 +67,6 @@ export const tspl = {
   // `~!` starts an immediate command.
   removeCommands: (text) => text.replaceAll('~!', '~ !'),
   encodeLabel,
-  statusQuery: '\x1b!?',
+  getStatusQuery: () => '\x1b!?',
   parseStatus,
 };

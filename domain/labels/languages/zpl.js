@@ -65,4 +65,4 @@ function parseStatus(reply) {
   return isPaused ? 'paused' : 'ready';
 }
 
-export const zpl = { getMedia: getDieCutMedia, getFonts, encodeLabel, statusQuery: '~HS', parseStatus };
+export const zpl = { getMedia: getDieCutMedia, getFonts, encodeLabel, getStatusQuery: () => '~HS', parseStatus };

@@ -15,9 +15,9 @@ export const isPrinterError = (error) => error instanceof AppError && error.code
 async function runJob(connection, printer, { bytes, copyCount }) {
   const createError = (code, problem) => new AppError(code, `Printer ${printer.host}:${printer.port} ${problem}`);
   const jobTimeoutMs = BASE_JOB_TIMEOUT_MS + copyCount * JOB_TIMEOUT_PER_COPY_MS;
-  const statusQuery = printer.answersStatus === false ? null : encodeStatusQuery(printer.language);
+  const statusQuery = printer.answersStatus === false ? null : encodeStatusQuery(printer);
   const queryStatus = (timeoutMs) =>
-    connection.sendQuery(statusQuery, (replyBytes) => parseStatusReply(printer.language, replyBytes), timeoutMs);
+    connection.sendQuery(statusQuery, (replyBytes) => parseStatusReply(printer, replyBytes), timeoutMs);
 
   if (!(await connection.waitForConnect())) throw createError('printer_unreachable', 'did not accept a connection');
 
