@@ -34,7 +34,7 @@ async function submitAfterColleague() {
   return fixture;
 }
 
-test('I1: 4,5 and 1.234,56 typed in a count are stored as 4.5 and 1234.56', async () => {
+test('4,5 and 1.234,56 typed in a count are stored as 4.5 and 1234.56', async () => {
   const { fetchQuantities } = await startCount();
 
   await fillField('Arroz (kg)', '4,5');

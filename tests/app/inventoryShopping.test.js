@@ -19,7 +19,7 @@ async function openWithList(role, ...controlNames) {
   return { ...team, phone: await openInventory(server, team[role], store, ...controlNames) };
 }
 
-test('I2: 0.35 kg at R$ 17.15 per kg shows a total of R$ 6.00', async () => {
+test('0.35 kg at R$ 17.15 per kg shows a total of R$ 6.00', async () => {
   await openWithList('manager', 'Shopping', 'To order');
 
   expect(await screen.findByText('0.35 kg × R$ 17.15')).toBeOnTheScreen();

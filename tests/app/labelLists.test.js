@@ -24,6 +24,14 @@ test('all unprinted labels print as one job and become printed', async () => {
   expect(await listUploaded('/labels')).toMatchObject([{ printed: true }, { printed: true }]);
 });
 
+test('an empty unprinted list offers the scanner instead of a disabled button', async () => {
+  await openLabelsTab(server);
+
+  await pressControl('Unprinted');
+
+  expect(await screen.findByRole('button', { name: 'Scan a label' })).toBeOnTheScreen();
+});
+
 test('a reprint keeps the original dates and preparer', async () => {
   const { listJobs } = await openLabelsTab(server, { labelFields: [{ productName: 'Farofa', copyCount: 2 }] });
   await pressControl('Recent');
@@ -43,7 +51,7 @@ test('a label discarded offline leaves the expired list and uploads later', asyn
   phone.adapters.connectivity.setOnline(false);
   await pressControl('Farofa');
 
-  await pressControl('Discarded');
+  await pressControl('Discard');
   await pressControl('Confirm');
 
   await screen.findByText('Nothing expired');
@@ -55,7 +63,7 @@ test('scanning one of three containers marks only that one as used', async () =>
   const { phone, labels, listUploaded } = await openLabelsTab(server, { labelFields: [{ copyCount: 3 }] });
   await scanQrCode(phone, labels[0].id);
 
-  await pressControl('Used');
+  await pressControl('Mark used');
   await pressControl('Confirm');
 
   await screen.findByText('Molho de tomate: 1 used');

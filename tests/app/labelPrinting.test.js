@@ -56,7 +56,7 @@ test("choosing a storage method applies that method's shelf life", async () => {
   expect(await screen.findByText(/^2026-04-01 07:0/)).toBeOnTheScreen();
 });
 
-test("P6: with a manufacturer's expiry of tomorrow, a 3-day label expires tomorrow", async () => {
+test("with a manufacturer's expiry of tomorrow, a 3-day label expires tomorrow", async () => {
   await openLabelsTab(server);
   await pressControl('Molho de tomate');
 
@@ -103,7 +103,7 @@ test('a label is still unprinted after the app is killed offline while it connec
   expect(await screen.findByText('Unprinted 1')).toBeOnTheScreen();
 });
 
-test('P1: a printer without paper says so, and the label stays unprinted without a resend', async () => {
+test('a printer without paper says so, and the label stays unprinted without a resend', async () => {
   const { phone, listUploaded } = await openLabelsTab(server);
   phone.fakePrinter.setMode('paper_out');
 
@@ -145,6 +145,15 @@ test('without a printer the label is kept as unprinted', async () => {
   expect(await listUploaded('/labels')).toMatchObject([{ printed: false }]);
 });
 
+test('staff are not sent to the printers that they cannot add', async () => {
+  await openLabelsTab(server, { hasPrinter: false });
+
+  await printOneLabel();
+
+  await screen.findByText('No printer in this store');
+  expect(screen.queryByText('Open printers')).toBeNull();
+});
+
 test('a wrong phone clock asks to confirm the corrected time before printing', async () => {
   const { phone } = await openLabelsTab(server);
   phone.adapters.clock.setTime('2026-03-09T10:00:00Z');
@@ -163,7 +172,7 @@ test("staff print on a printer other than the store's default", async () => {
   await pressControl('Cozinha · 60 × 40 mm');
   await pressControl('Use on this phone');
   await pressControl('Back');
-  await screen.findByText('Bar · 80 mm roll');
+  await screen.findByLabelText('Bar · 80 mm roll');
 
   await printOneLabel();
 

@@ -55,7 +55,7 @@ test.each([...STATUS_LANGUAGES, 'text'])('40 labels in %s arrive whole over one 
   await waitForWholeJob(language);
 });
 
-test.each(STATUS_LANGUAGES)('P1: a %s printer without paper gets no job', async (language) => {
+test.each(STATUS_LANGUAGES)('a %s printer without paper gets no job', async (language) => {
   fakePrinter.setMode('paper_out');
 
   expect(await sendJob({ language })).toMatchObject({ code: 'printer_paper_out' });
@@ -105,14 +105,14 @@ test('a printer without answersStatus gets no status query', async () => {
   expect(fakePrinter.getQueryCount()).toBe(0);
 });
 
-test('P3: every byte reaches a slow printer when the socket closes right after the write', async () => {
+test('every byte reaches a slow printer when the socket closes right after the write', async () => {
   fakePrinter.setMode('slow');
 
   expect(await sendJob({ answersStatus: false })).toEqual({ hasAnsweredStatus: false });
   await waitForWholeJob();
 });
 
-test('P3: the socket fake drops a write that end() overtakes', async () => {
+test('the socket fake drops a write that end() overtakes', async () => {
   const socket = adapters.tcpSocket.createConnection({}, () =>
     socket.write('first', undefined, () => {
       socket.write('second');
@@ -125,7 +125,7 @@ test('P3: the socket fake drops a write that end() overtakes', async () => {
   await waitFor(() => expect(fakePrinter.listJobs().map(String)).toEqual(['first']));
 });
 
-test('P4: twenty attempts at an unreachable printer use one socket at a time', async () => {
+test('twenty attempts at an unreachable printer use one socket at a time', async () => {
   fakePrinter.setMode('unreachable');
   const timer = setInterval(() => adapters.clock.advanceTime(5000), 5);
 

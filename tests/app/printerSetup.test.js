@@ -58,7 +58,7 @@ test('wrong accents print another test label with the next code page', async () 
   expect(listJobs()).toEqual([expect.stringContaining('Feijão, Açaí'), expect.stringContaining('Feijao, Acai')]);
 });
 
-test('P5: a failed first connection offers a retry, and on iOS explains the local network permission', async () => {
+test('a failed first connection offers a retry, and on iOS explains the local network permission', async () => {
   const { phone } = await fillPrinterForm();
   phone.adapters.tcpSocket.failNextConnection();
 

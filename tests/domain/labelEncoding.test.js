@@ -19,7 +19,7 @@ const ACCENTED_LABEL = { ...LABEL, productName: 'Feijão Açaí 4 °C' };
 for (const [language, { codePages }] of Object.entries(LANGUAGE_OPTIONS)) {
   for (const codePage of codePages) {
     const expectedText = codePage === 'ascii' ? 'Feijao Acai 4 C' : 'Feijão Açaí 4 °C';
-    test(`P2: ${language} in ${codePage} prints "${expectedText}"`, () => {
+    test(`${language} in ${codePage} prints "${expectedText}"`, () => {
       assert.ok(iconv.decode(encodeLabel(ACCENTED_LABEL, language, { codePage }), codePage).includes(expectedText));
     });
   }
@@ -33,7 +33,7 @@ for (const [language, printerFields, expectedCommand] of [
   ['escpos', { codePage: 'windows1252' }, '\x1bt\x10'],
   ['escpos', { codePage: 'cp860', model: 'elgin_receipt' }, '\x1bt\x04'],
 ]) {
-  test(`P2: ${language} with ${JSON.stringify(printerFields)} selects its code page`, () => {
+  test(`${language} with ${JSON.stringify(printerFields)} selects its code page`, () => {
     assert.ok(encodeLabel(LABEL, language, printerFields).includes(expectedCommand));
   });
 }

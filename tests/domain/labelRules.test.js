@@ -33,7 +33,7 @@ test('computeExpiresAt adds shelfLifeMinutes to preparedAt', () => {
   assert.equal(computeExpiresAt(THREE_DAYS, TIMEZONE), '2026-03-04T13:00:00.000Z');
 });
 
-test("P6: a manufacturer's expiry of tomorrow ends the label tomorrow, in the store's time zone", () => {
+test("a manufacturer's expiry of tomorrow ends the label tomorrow, in the store's time zone", () => {
   const label = { ...THREE_DAYS, manufacturerExpiryDate: '2026-03-02' };
 
   assert.equal(computeExpiresAt(label, 'America/Manaus'), '2026-03-03T03:59:00.000Z');

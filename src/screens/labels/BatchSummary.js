@@ -16,6 +16,7 @@ import { SIZES, useTheme } from '../../theme';
 import DraftPreview from './DraftPreview';
 
 const PREVIEW_SIZE = { maxWidth: 216, maxHeight: 144 };
+const MAX_LISTED_DRAFT_COUNT = 4;
 
 function useIsKeyboardVisible() {
   const [isVisible, setIsVisible] = useState(false);
@@ -44,22 +45,32 @@ export default function BatchSummary({ drafts, now, onOpen }) {
 
   const lastDraft = drafts[drafts.length - 1];
   const { expiresAt } = resolveDraft(lastDraft, now, store.timezone);
-  const lines = drafts.map((draft) => `${draft.copyCount}× ${draft.productName}`).reverse();
+  const listedDrafts = hasPreview ? drafts.slice(-MAX_LISTED_DRAFT_COUNT).reverse() : [lastDraft];
+  const unlistedCount = drafts.length - listedDrafts.length;
 
   async function clearDrafts() {
     const question = { title: t('labels.clearTitle'), confirmLabel: t('common.selectNone'), isDestructive: true };
     if (await requestConfirmation(question)) dispatch(draftsCleared(store.id));
   }
 
+  const renderDraftLine = (draft, index) => (
+    <Row key={draft.id} gap={4}>
+      <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.shrinking}>
+        {`${draft.copyCount}× ${draft.productName}`}
+      </AppText>
+      {unlistedCount > 0 && index === listedDrafts.length - 1 && (
+        <AppText variant="caption" maxFontSizeMultiplier={1.2}>{`+${unlistedCount}`}</AppText>
+      )}
+    </Row>
+  );
+
   return (
     <View style={{ backgroundColor: colors.surface }}>
       <Row gap={SIZES.gap} style={[styles.content, hasPreview && styles.withPreview]}>
         {hasPreview && <DraftPreview draft={lastDraft} now={now} {...PREVIEW_SIZE} />}
         <Fill style={!hasPreview && styles.inline}>
-          <View style={styles.lines}>
-            <AppText variant="label" numberOfLines={hasPreview ? 5 : 1} maxFontSizeMultiplier={1.2}>
-              {lines.join(hasPreview ? '\n' : ', ')}
-            </AppText>
+          <View style={styles.shrinking}>
+            {listedDrafts.map(renderDraftLine)}
             {!hasPreview && (
               <AppText variant="caption" maxFontSizeMultiplier={1.2}>
                 {t('labels.expiry', { time: formatDateTime(expiresAt, store.timezone) })}
@@ -86,5 +97,5 @@ const styles = StyleSheet.create({
   },
   withPreview: { paddingVertical: 8 },
   inline: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  lines: { flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
 });

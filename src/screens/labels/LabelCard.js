@@ -35,7 +35,7 @@ export default function LabelCard({ label, now, action }) {
           {label.productName}
         </AppText>
         <AppText>{expiry}</AppText>
-        <AppText variant="caption" style={styles.details}>
+        <AppText variant="caption" numberOfLines={1} style={styles.details}>
           {details.filter(Boolean).join(' · ')}
         </AppText>
         <LabelBadges label={label} now={now} />
@@ -46,7 +46,7 @@ export default function LabelCard({ label, now, action }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
+  card: { flexDirection: 'row', alignItems: 'center', paddingRight: 10 },
   content: { flex: 1, gap: 2 },
   details: { marginBottom: 6 },
 });

@@ -51,13 +51,12 @@ export default function LabelPreview({ label, store, maxWidth = 288, maxHeight =
       const ruleStyle = { width: element.width * scale, height: 1, backgroundColor: colors.ink };
       return <View key={index} style={[getPosition(element), ruleStyle]} />;
     }
-    // The layout has wrapped the text already, so the box is wide enough never to wrap it again.
-    const boxStyle = { width: 2 * paperStyle.width, color: colors.ink };
     return (
       <Text
         key={index}
         allowFontScaling={false}
-        style={[getPosition(element), boxStyle, computeTextStyle(element.font, scale)]}
+        numberOfLines={1}
+        style={[getPosition(element), { right: 0, color: colors.ink }, computeTextStyle(element.font, scale)]}
       >
         {element.text}
       </Text>

@@ -1,7 +1,7 @@
 import { parseLabelQrCode } from '@prumo/domain/labels';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Banner from '../../components/Banner';
 import CameraGate from '../../components/CameraGate';
 import Fill from '../../components/Fill';
@@ -50,6 +50,7 @@ export default function LabelScannerScreen({ navigation }) {
                     onError={onError}
                   />
                 )}
+                <View style={[styles.reticle, { borderColor: colors.paper, outlineColor: colors.backdrop }]} />
               </Fill>
               {isCodeUnknown ? (
                 <Banner message={t('labels.scanner.unknownCode')} />
@@ -66,5 +67,6 @@ export default function LabelScannerScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   content: { gap: SIZES.gap, padding: SIZES.gutter },
-  frame: { overflow: 'hidden', borderRadius: SIZES.cardRadius },
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: SIZES.cardRadius },
+  reticle: { width: 200, height: 200, borderWidth: 3, outlineWidth: 2, borderRadius: SIZES.cardRadius },
 });

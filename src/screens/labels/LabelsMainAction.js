@@ -12,7 +12,7 @@ import { selectIsClockSkewed } from '../../state/device/slice';
 import { recordDrafts } from '../../state/labels/labelThunks';
 import { selectDrafts, selectIsPrinting } from '../../state/labels/slice';
 
-/** Prints the drafts or the unprinted labels in their views, and opens the scanner in the others. */
+/** Prints the drafts or the unprinted labels in their views, and otherwise opens the scanner. */
 export default function LabelsMainAction({ view, unprintedLabels, onPrint }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -38,7 +38,8 @@ export default function LabelsMainAction({ view, unprintedLabels, onPrint }) {
     await onPrint(await dispatch(recordDrafts(store)));
   }
 
-  if (view !== 'print' && view !== 'unprinted') {
+  const isPrintAction = view === 'print' || (view === 'unprinted' && unprintedLabels.length > 0);
+  if (!isPrintAction) {
     return (
       <Button
         key="scan"

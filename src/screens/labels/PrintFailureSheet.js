@@ -1,3 +1,4 @@
+import { isManagerRole } from '@prumo/domain/access';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -5,6 +6,7 @@ import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Sheet from '../../components/Sheet';
+import useActiveStore from '../../hooks/useActiveStore';
 import useAdapters from '../../hooks/useAdapters';
 import useFormatters from '../../hooks/useFormatters';
 
@@ -14,6 +16,7 @@ export default function PrintFailureSheet({ error, printer, isListedAsUnprinted,
   const navigation = useNavigation();
   const { system } = useAdapters();
   const { formatError } = useFormatters();
+  const canAddPrinter = isManagerRole(useActiveStore().role);
   // iOS fails connections while it asks for local network permission, and after a refusal.
   const mayLackPermission = Platform.OS === 'ios' && error.code === 'printer_unreachable';
   const retryLabel = t(error.code === 'printer_interrupted' ? 'labels.failure.printAgain' : 'common.retry');
@@ -31,7 +34,7 @@ export default function PrintFailureSheet({ error, printer, isListedAsUnprinted,
       )}
     </>
   ) : (
-    <Button label={t('labels.failure.openPrinters')} onPress={openPrinters} />
+    canAddPrinter && <Button label={t('labels.failure.openPrinters')} onPress={openPrinters} />
   );
 
   return (

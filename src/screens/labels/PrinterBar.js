@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import Fill from '../../components/Fill';
+import Icon from '../../components/Icon';
 import Row from '../../components/Row';
+import Touchable from '../../components/Touchable';
 import useActiveStore from '../../hooks/useActiveStore';
 import { SIZES } from '../../theme';
 import formatMediaSize from './printers/formatMediaSize';
@@ -13,32 +17,38 @@ export default function PrinterBar() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { printer, printerList } = usePrinter(useActiveStore().id);
-  const missingLabel = t(printerList.hasData ? 'labels.noPrinter' : 'printers.title');
+  const title = printer?.name ?? t(printerList.hasData ? 'labels.noPrinter' : 'printers.title');
+  const mediaSize = printer && formatMediaSize(t, printer);
 
   return (
-    <Row isSpread style={styles.bar}>
-      <Button
-        variant="text"
-        isCompact
-        icon={printer ? 'printer-outline' : 'printer-off-outline'}
-        label={printer ? `${printer.name} · ${formatMediaSize(t, printer)}` : missingLabel}
+    <Row style={styles.bar}>
+      <Touchable
+        aria-label={printer ? `${title} · ${mediaSize}` : title}
         onPress={() => navigation.navigate('Printers')}
-        style={[styles.button, styles.printerButton]}
-      />
+        style={styles.printerButton}
+      >
+        <Icon name={printer ? 'printer-outline' : 'printer-off-outline'} color="primary" size={20} />
+        <Fill>
+          <AppText variant="label" color="primary" numberOfLines={1}>
+            {title}
+          </AppText>
+          {printer && <AppText variant="caption">{mediaSize}</AppText>}
+        </Fill>
+      </Touchable>
       <Button
         variant="text"
         isCompact
         icon="qrcode-scan"
         label={t('labels.scanner.open')}
         onPress={() => navigation.navigate('LabelScanner')}
-        style={styles.button}
+        style={styles.scanButton}
       />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { marginVertical: -SIZES.gap / 2 },
-  button: { paddingHorizontal: 2 },
-  printerButton: { flexShrink: 1 },
+  bar: { marginVertical: -SIZES.gap / 2, paddingHorizontal: 2 },
+  printerButton: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: SIZES.touchTarget },
+  scanButton: { paddingHorizontal: 0 },
 });

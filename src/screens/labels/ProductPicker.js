@@ -55,6 +55,7 @@ export default function ProductPicker({ now }) {
   const productDrafts = emptyDrafts.map((emptyDraft) => drafts.find(({ id }) => id === emptyDraft.id) ?? emptyDraft);
   const allDrafts = [...typedDrafts, ...productDrafts];
   const typedName = query.trim();
+  const isSearchable = allDrafts.length > 0 || query !== '';
 
   function openForm(draft) {
     setQuery('');
@@ -85,7 +86,9 @@ export default function ProductPicker({ now }) {
         items={typedName ? allDrafts.filter((draft) => matchesSearch(draft.productName, query)) : allDrafts}
         header={
           <>
-            <SearchField placeholder={t('labels.search')} value={query} onChange={setQuery} selectTextOnFocus />
+            {isSearchable && (
+              <SearchField placeholder={t('labels.search')} value={query} onChange={setQuery} selectTextOnFocus />
+            )}
             <PrinterBar />
           </>
         }

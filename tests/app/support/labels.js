@@ -21,7 +21,7 @@ export async function openLabelsTab(
 
   const phone = await launchSignedInApp(server, team[role], store);
   await pressControl('Labels');
-  await screen.findByText(hasPrinter ? 'Cozinha · 60 × 40 mm' : 'No printer');
+  await screen.findByLabelText(hasPrinter ? 'Cozinha · 60 × 40 mm' : 'No printer');
   await screen.findByText('Molho de tomate');
 
   const waitForUploads = () => waitFor(() => expect(selectUnsentCount(phone.session.reduxStore.getState())).toBe(0));

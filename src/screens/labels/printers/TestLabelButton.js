@@ -37,7 +37,7 @@ export default function TestLabelButton({ form, onChange }) {
     closeSheet();
     return form.handleSubmit(
       (printer) => sendTestLabel({ ...printer, answersStatus: shouldQueryStatus ? null : false }),
-      () => showToast(t('validation.checkFields')),
+      () => showToast(t('validation.checkFields'), 'warning'),
     )();
   }
 
