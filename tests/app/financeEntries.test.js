@@ -52,6 +52,17 @@ test('another spelling of a category offers the existing one instead of a new on
   expect(screen.queryByText(/^Create/)).not.toBeOnTheScreen();
 });
 
+test('a category that the store uses in Portuguese is not suggested again in English', async () => {
+  await openPayables();
+  await pressControl('Add payable');
+
+  await pressControl('Category');
+
+  await screen.findByLabelText('Aluguel');
+  expect(screen.getByLabelText('Payroll')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Rent')).not.toBeOnTheScreen();
+});
+
 test('an amount of 0 shows an error beside the field', async () => {
   await openPayables();
   await pressControl('Aluguel do salão');

@@ -29,6 +29,17 @@ test('the cash flow follows the chosen month and stores', async () => {
   expect(await screen.findByLabelText('Net: −R$ 300.00')).toBeOnTheScreen();
 });
 
+test('a month without entries offers no export', async () => {
+  const { manager, store } = await createTeam(server);
+  await launchSignedInApp(server, manager, store);
+  await pressControl('Finance');
+
+  await pressControl('Income statement');
+
+  await screen.findByText('Nothing due this month');
+  expect(screen.queryByText('Export month (CSV)')).not.toBeOnTheScreen();
+});
+
 test('the chart of a month with only payments extends below zero', async () => {
   const { manager, store } = await createTeam(server);
   await createEntry(manager, store, { amountCents: 480_000, paidAt: '2026-03-01' });

@@ -1,3 +1,4 @@
+import { LOCALES } from '@prumo/domain/accounts';
 import { findCategory, mergeCategories } from '@prumo/domain/finance';
 import { matchesSearch } from '@prumo/domain/input';
 import { useState } from 'react';
@@ -11,16 +12,23 @@ import useActiveStore from '../../hooks/useActiveStore';
 import useList from '../../hooks/useList';
 import { getCategoriesSource } from '../../state/finance/sources';
 
+/** Omits a suggestion that is in use in any language, because its translation would split the income statement. */
+function listSuggestions(t, kind, usedCategories) {
+  const getSuggestions = (lng) => t(`finance.suggestedCategories.${kind}`, { lng, returnObjects: true });
+  const isUsed = (key) => LOCALES.some((locale) => findCategory(usedCategories, getSuggestions(locale)[key]));
+  return Object.entries(getSuggestions())
+    .filter(([key]) => !isUsed(key))
+    .map(([, category]) => category);
+}
+
 /** Chooses a category for an entry of `kind`: one that the active store uses, a suggested one, or a new one. */
 export default function CategoryField({ kind = 'payable', value, onChange, ...fieldProps }) {
   const { t } = useTranslation();
   const { records } = useList(getCategoriesSource(useActiveStore().id));
   const [isOpen, setIsOpen] = useState(false);
   const [query, setQuery] = useState('');
-  const categories = mergeCategories(
-    records.filter((category) => category.kind === kind).map((category) => category.name),
-    Object.values(t(`finance.suggestedCategories.${kind}`, { returnObjects: true })),
-  );
+  const usedCategories = records.filter((category) => category.kind === kind).map((category) => category.name);
+  const categories = mergeCategories(usedCategories, listSuggestions(t, kind, usedCategories));
   const typedCategory = query.trim();
 
   function closeSheet() {

@@ -5,22 +5,25 @@ import { useTranslation } from 'react-i18next';
 import ChipRow from '../../components/ChipRow';
 import useActiveStore from '../../hooks/useActiveStore';
 import useRuntime from '../../hooks/useRuntime';
-import { fetchDueEntries, fetchPaidEntries } from '../../state/finance/thunks';
 import HomeLayout from '../home/HomeLayout';
 import AddEntryButton from './entries/AddEntryButton';
 import EntryList from './entries/EntryList';
 import InvoiceList from './invoices/InvoiceList';
-import CashFlow from './reports/CashFlow';
+import UploadXmlButton from './invoices/UploadXmlButton';
 import ExportButton from './reports/ExportButton';
-import IncomeStatement from './reports/IncomeStatement';
+import ReportView from './reports/ReportView';
+import useReport from './reports/useReport';
 import useScopeName from './reports/useScopeName';
+
+const VIEW_NAMES = ['payables', 'receivables', 'incomeStatement', 'cashFlow', 'invoices'];
 
 /** Shows the view named by the route parameter `view`. Both reports share one month and store filter. */
 export default function FinanceTab() {
   const { t } = useTranslation();
   const { clock } = useRuntime();
   const navigation = useNavigation();
-  const requestedViewName = useRoute().params?.view;
+  const { params } = useRoute();
+  const viewName = VIEW_NAMES.includes(params?.view) ? params.view : VIEW_NAMES[0];
   const store = useActiveStore();
   const [filter, setFilter] = useState(() => ({
     month: getMonth(getLocalDate(clock.now(), store.timezone)),
@@ -28,37 +31,28 @@ export default function FinanceTab() {
     companyId: store.companyId,
   }));
   const scopeName = useScopeName(filter);
+  const report = useReport(viewName, filter);
 
-  const views = {
-    payables: {
-      children: <EntryList key="payable" kind="payable" />,
-      mainAction: <AddEntryButton kind="payable" />,
-    },
-    receivables: {
-      children: <EntryList key="receivable" kind="receivable" />,
-      mainAction: <AddEntryButton kind="receivable" />,
-    },
-    incomeStatement: {
-      title: scopeName,
-      children: <IncomeStatement filter={filter} onFilterChange={setFilter} />,
-      mainAction: <ExportButton reportName="incomeStatement" filter={filter} fetchEntries={fetchDueEntries} />,
-    },
-    cashFlow: {
-      title: scopeName,
-      children: <CashFlow filter={filter} onFilterChange={setFilter} />,
-      mainAction: <ExportButton reportName="cashFlow" filter={filter} fetchEntries={fetchPaidEntries} />,
-    },
-    invoices: { children: <InvoiceList /> },
-  };
-  const viewNames = Object.keys(views);
-  const viewName = viewNames.includes(requestedViewName) ? requestedViewName : 'payables';
+  function getLayoutProps() {
+    if (report) {
+      return {
+        title: scopeName,
+        children: <ReportView key={viewName} report={report} onFilterChange={setFilter} />,
+        mainAction: !report.isEmpty && <ExportButton report={report} />,
+      };
+    }
+    if (viewName === 'invoices') return { children: <InvoiceList />, mainAction: <UploadXmlButton store={store} /> };
+
+    const kind = viewName === 'payables' ? 'payable' : 'receivable';
+    return { children: <EntryList key={kind} kind={kind} />, mainAction: <AddEntryButton kind={kind} /> };
+  }
 
   const toolbar = (
     <ChipRow
-      options={viewNames.map((value) => ({ value, label: t(`finance.views.${value}`) }))}
+      options={VIEW_NAMES.map((value) => ({ value, label: t(`finance.views.${value}`) }))}
       value={viewName}
       onChange={(view) => navigation.setParams({ view })}
     />
   );
-  return <HomeLayout toolbar={toolbar} {...views[viewName]} />;
+  return <HomeLayout toolbar={toolbar} {...getLayoutProps()} />;
 }

@@ -59,7 +59,7 @@ export default function EntryCard({ entry, today, onMarkAsPaid, onUndoPayment })
           <UnsentBadge groupId={entry.id} />
         </Row>
       </Touchable>
-      <Row isWrapped isSpread>
+      <Row isWrapped>
         <AppText variant="title">{formatMoney(entry.amountCents)}</AppText>
         <Button
           key={entry.id}
@@ -68,6 +68,7 @@ export default function EntryCard({ entry, today, onMarkAsPaid, onUndoPayment })
           label={t(paidAt ? 'finance.undo' : `finance.${kind}.markPaid`)}
           accessibilityHint={entry.description}
           onPress={() => (paidAt ? onUndoPayment(entry) : onMarkAsPaid(entry))}
+          style={styles.button}
         />
       </Row>
     </Card>
@@ -77,4 +78,5 @@ export default function EntryCard({ entry, today, onMarkAsPaid, onUndoPayment })
 const styles = StyleSheet.create({
   card: { paddingVertical: 12 },
   details: { gap: 8 },
+  button: { marginLeft: 'auto', paddingHorizontal: 10 },
 });

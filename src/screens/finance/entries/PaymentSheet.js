@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import DateTimeField from '../../../components/fields/DateTimeField';
@@ -18,7 +19,10 @@ export default function PaymentSheet({ entry, today, onConfirm, onClose }) {
       onClose={onClose}
       footer={<Button label={t('common.confirm')} onPress={() => onConfirm(paidAt)} />}
     >
-      <AppText>{`${entry.description} · ${formatMoney(entry.amountCents)}`}</AppText>
+      <View>
+        <AppText>{entry.description}</AppText>
+        <AppText variant="title">{formatMoney(entry.amountCents)}</AppText>
+      </View>
       <DateTimeField label={t(`finance.${entry.kind}.paidDate`)} value={paidAt} onChange={setPaidAt} />
     </Sheet>
   );

@@ -55,9 +55,9 @@ export default function CertificateCard({ certificate }) {
 
   return (
     <Card stripe={color} style={styles.card}>
-      <AppText variant="heading">{formatTaxId(certificate.taxId)}</AppText>
+      <AppText variant="heading">{`CNPJ ${formatTaxId(certificate.taxId)}`}</AppText>
       <AppText variant="caption" numberOfLines={3}>
-        {storeNames.length > 0 ? storeNames.join(', ') : t('certificates.noStores')}
+        {storeNames.length > 0 ? storeNames.join(' · ') : t('certificates.noStores')}
       </AppText>
       <Row>
         <Badge label={t(labelKey, { date: expiryDate })} color={color} icon={icon} />

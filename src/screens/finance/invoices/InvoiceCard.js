@@ -2,9 +2,9 @@ import { getInvoiceNumber } from '@prumo/domain/invoices';
 import { getLocalDate } from '@prumo/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
-import Fill from '../../../components/Fill';
 import Row from '../../../components/Row';
 import useFormatters from '../../../hooks/useFormatters';
 import getInvoiceBadge from './getInvoiceBadge';
@@ -22,12 +22,16 @@ export default function InvoiceCard({ invoice, timezone }) {
         {invoice.issuerName}
       </AppText>
       <AppText variant="caption">{`${title} · ${formatDate(getLocalDate(invoice.issuedAt, timezone))}`}</AppText>
-      <Row>
-        <Fill>
-          <InvoiceBadges invoice={invoice} />
-        </Fill>
-        <AppText variant="heading">{formatMoney(invoice.totalCents)}</AppText>
+      <Row isWrapped>
+        <InvoiceBadges invoice={invoice} />
+        <AppText variant="heading" style={styles.amount}>
+          {formatMoney(invoice.totalCents)}
+        </AppText>
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  amount: { marginLeft: 'auto' },
+});

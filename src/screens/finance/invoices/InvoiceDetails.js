@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
+import Row from '../../../components/Row';
 import useFormatters from '../../../hooks/useFormatters';
 import { SIZES } from '../../../theme';
 import InvoiceBadges from './InvoiceBadges';
@@ -26,7 +27,9 @@ export default function InvoiceDetails({ invoice, timezone }) {
         <AppText variant="heading">{invoice.issuerName}</AppText>
         <AppText variant="display">{formatMoney(invoice.totalCents)}</AppText>
       </View>
-      <InvoiceBadges invoice={invoice} />
+      <Row isWrapped>
+        <InvoiceBadges invoice={invoice} />
+      </Row>
       {Object.entries(valuesByField)
         .filter(([, value]) => value !== null)
         .map(([fieldName, value]) => (

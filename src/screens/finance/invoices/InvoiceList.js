@@ -16,7 +16,7 @@ export default function InvoiceList() {
   return (
     <CardList
       list={{ ...invoices, refresh: () => Promise.all([invoices.refresh(), importStatus.refresh()]) }}
-      header={<ImportStatus status={importStatus.document} store={store} />}
+      header={importStatus.document && <ImportStatus status={importStatus.document} store={store} />}
       renderItem={(invoice) => <InvoiceCard invoice={invoice} timezone={store.timezone} />}
       emptyState={
         <EmptyState

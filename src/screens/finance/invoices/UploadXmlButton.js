@@ -22,13 +22,7 @@ export default function UploadXmlButton({ store }) {
 
   return (
     <>
-      <Button
-        variant="secondary"
-        isCompact
-        icon="upload"
-        label={t('invoices.uploadXml')}
-        onPress={pickAndUploadFiles}
-      />
+      <Button variant="secondary" icon="upload" label={t('invoices.uploadXml')} onPress={pickAndUploadFiles} />
       {results && <UploadResultSheet results={results} onClose={() => setResults(null)} />}
     </>
   );

@@ -2,14 +2,11 @@ import { computeWeeklyTotals } from '@prumo/domain/finance';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
-import EmptyState from '../../../components/EmptyState';
 import SectionTitle from '../../../components/SectionTitle';
 import useFormatters from '../../../hooks/useFormatters';
-import useList from '../../../hooks/useList';
-import { getCashFlowSource } from '../../../state/finance/sources';
+import AmountRow from '../AmountRow';
 import AmountChart from './AmountChart';
-import AmountRow from './AmountRow';
-import ReportLayout from './ReportLayout';
+import ResultCard from './ResultCard';
 
 function buildWeekBar({ firstDay, lastDay, netCents }) {
   return {
@@ -19,54 +16,34 @@ function buildWeekBar({ firstDay, lastDay, netCents }) {
   };
 }
 
-export default function CashFlow({ filter, onFilterChange }) {
+export default function CashFlow({ month, receivedCents, paidCents, netCents, dailyTotals }) {
   const { t } = useTranslation();
   const { formatLongDate } = useFormatters();
-  const list = useList(getCashFlowSource(filter));
-
-  function renderCashFlow({ receivedCents, paidCents, netCents, dailyTotals }) {
-    return (
-      <>
-        <Card>
-          <AmountRow label={t('finance.cashFlow.received')} amountCents={receivedCents} />
-          <AmountRow label={t('finance.cashFlow.paid')} amountCents={paidCents} />
-          <AmountRow label={t('finance.cashFlow.net')} amountCents={netCents} variant="title" />
-          <AppText variant="caption">{t('finance.cashFlow.basis')}</AppText>
-        </Card>
-        <Card>
-          <AppText variant="heading">{t('finance.cashFlow.byWeek')}</AppText>
-          <AmountChart bars={computeWeeklyTotals(filter.month, dailyTotals).map(buildWeekBar)} />
-        </Card>
-        <SectionTitle>{t('finance.cashFlow.byDay')}</SectionTitle>
-        {dailyTotals.map((dailyTotal) => (
-          <Card key={dailyTotal.date}>
-            <AmountRow label={formatLongDate(dailyTotal.date)} amountCents={dailyTotal.netCents} variant="label" />
-            <AmountRow
-              label={t('finance.cashFlow.received')}
-              amountCents={dailyTotal.receivedCents}
-              variant="caption"
-            />
-            <AmountRow label={t('finance.cashFlow.paid')} amountCents={dailyTotal.paidCents} variant="caption" />
-          </Card>
-        ))}
-      </>
-    );
-  }
+  const receivedLabel = t('finance.cashFlow.received');
+  const paidLabel = t('finance.cashFlow.paid');
 
   return (
-    <ReportLayout
-      list={list}
-      filter={filter}
-      onFilterChange={onFilterChange}
-      isEmpty={list.document?.dailyTotals.length === 0}
-      emptyState={
-        <EmptyState
-          icon="swap-vertical"
-          title={t('finance.cashFlow.emptyTitle')}
-          message={t('finance.cashFlow.emptyMessage')}
-        />
-      }
-      renderReport={renderCashFlow}
-    />
+    <>
+      <ResultCard
+        inflow={{ label: receivedLabel, amountCents: receivedCents }}
+        outflow={{ label: paidLabel, amountCents: paidCents }}
+        result={{ label: t('finance.cashFlow.net'), amountCents: netCents }}
+        caption={t('finance.cashFlow.basis')}
+      />
+      <Card>
+        <AppText variant="heading">{t('finance.cashFlow.byWeek')}</AppText>
+        <AmountChart bars={computeWeeklyTotals(month, dailyTotals).map(buildWeekBar)} />
+      </Card>
+      <SectionTitle>{t('finance.cashFlow.byDay')}</SectionTitle>
+      {dailyTotals.map((day) => (
+        <Card key={day.date}>
+          <AmountRow label={formatLongDate(day.date)} amountCents={day.netCents} variant="label" />
+          {day.receivedCents > 0 && (
+            <AmountRow label={receivedLabel} amountCents={day.receivedCents} variant="caption" />
+          )}
+          {day.paidCents > 0 && <AmountRow label={paidLabel} amountCents={day.paidCents} variant="caption" />}
+        </Card>
+      ))}
+    </>
   );
 }

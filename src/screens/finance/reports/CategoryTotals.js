@@ -1,8 +1,9 @@
-import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Card from '../../../components/Card';
 import ProgressBar from '../../../components/ProgressBar';
 import SectionTitle from '../../../components/SectionTitle';
-import AmountRow from './AmountRow';
+import { SIZES } from '../../../theme';
+import AmountRow from '../AmountRow';
 
 /** The categories of one `kind` in an income statement, each with its share of `amountCents`. */
 export default function CategoryTotals({ kind, label, amountCents, color, categoryTotals }) {
@@ -12,18 +13,23 @@ export default function CategoryTotals({ kind, label, amountCents, color, catego
   return (
     <>
       <SectionTitle>{label}</SectionTitle>
-      <Card>
+      <Card style={styles.card}>
         {kindTotals.map(({ category, totalCents }) => (
-          <Fragment key={category}>
+          <View key={category} style={styles.category}>
             <AmountRow label={category} amountCents={totalCents} />
             <ProgressBar
               label={category}
               segments={[{ value: Math.ceil((100 * totalCents) / amountCents), color }]}
               total={100}
             />
-          </Fragment>
+          </View>
         ))}
       </Card>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: SIZES.gutter },
+  category: { gap: 4 },
+});

@@ -8,8 +8,9 @@ import useFeedback from '../../../hooks/useFeedback';
 import useFormatters from '../../../hooks/useFormatters';
 import useScopeName from './useScopeName';
 
-/** Shares the entries that the thunk `fetchEntries(filter)` returns as a CSV file. */
-export default function ExportButton({ reportName, filter, fetchEntries }) {
+/** Shares the entries behind a `report` from `useReport` as a CSV file. */
+export default function ExportButton({ report }) {
+  const { name, filter, fetchEntries } = report;
   const { t } = useTranslation();
   const { sharing } = useAdapters();
   const { showToast } = useFeedback();
@@ -19,9 +20,9 @@ export default function ExportButton({ reportName, filter, fetchEntries }) {
 
   async function shareCsv() {
     const entries = await dispatch(fetchEntries(filter));
-    if (entries.length === 0) return showToast(t('finance.nothingToExport'));
+    if (entries.length === 0) return showToast(t('finance.nothingToExport'), 'warning');
 
-    const title = normalizeText(`${t(`finance.views.${reportName}`)} ${scopeName} ${filter.month}`);
+    const title = normalizeText(`${t(`finance.views.${name}`)} ${scopeName} ${filter.month}`);
     return sharing.shareFile({
       fileName: `${title.replace(/\W+/g, '-')}.csv`,
       mimeType: 'text/csv',

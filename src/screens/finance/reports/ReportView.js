@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Banner from '../../../components/Banner';
 import CardList from '../../../components/CardList';
+import EmptyState from '../../../components/EmptyState';
 import { selectHasUnsentEntries } from '../../../state/finance/selectors';
 import { SIZES } from '../../../theme';
 import ReportFilter from './ReportFilter';
 
-/** A report's filter above `renderReport(list.document)`, with the states and pull to refresh of a CardList. */
-export default function ReportLayout({ list, filter, onFilterChange, isEmpty, emptyState, renderReport }) {
+/** The filter and content of a `report` from `useReport`, with the states and pull to refresh of a CardList. */
+export default function ReportView({ report, onFilterChange }) {
+  const { name, icon, Content, filter, list, isEmpty } = report;
   const { t } = useTranslation();
   const hasUnsentEntries = useSelector((state) => selectHasUnsentEntries(state, filter));
 
@@ -23,8 +25,14 @@ export default function ReportLayout({ list, filter, onFilterChange, isEmpty, em
           {hasUnsentEntries && <Banner variant="info" message={t('finance.unsentNotIncluded')} />}
         </View>
       }
-      renderItem={(record) => <View style={styles.column}>{renderReport(record.document)}</View>}
-      emptyState={emptyState}
+      renderItem={(record) => (
+        <View style={styles.column}>
+          <Content {...record.document} month={filter.month} />
+        </View>
+      )}
+      emptyState={
+        <EmptyState icon={icon} title={t(`finance.${name}.emptyTitle`)} message={t(`finance.${name}.emptyMessage`)} />
+      }
     />
   );
 }
