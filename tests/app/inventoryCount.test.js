@@ -17,7 +17,7 @@ async function startCount(role = 'staff') {
   const phone = await openInventory(server, team[role], store, 'Start count');
 
   async function fetchQuantities() {
-    await screen.findByText(/^Submitted by/);
+    await screen.findByText(/^Submitted on/);
     await waitUntilSynced(phone);
     const [{ lines }] = (await owner.get(`/inventory-counts?store=${store.id}`)).items;
     return products.map(({ id }) => lines.find((line) => line.productId === id)?.qty);

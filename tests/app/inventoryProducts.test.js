@@ -24,6 +24,37 @@ async function openProducts(role) {
   return { ...team, phone, fetchProduct };
 }
 
+/** Signs the owner in to a store that does not use Frango, which another store's manager created. */
+async function openStoreWithoutProducts() {
+  const { owner, manager, company, otherStore } = await createTeam(server);
+  await createProduct(manager, company, { name: 'Frango' });
+  await launchSignedInApp(server, owner, otherStore);
+}
+
+test('a product that the store does not use is not offered for labels', async () => {
+  await openStoreWithoutProducts();
+
+  await pressControl('Labels');
+
+  expect(await screen.findByText('No products yet')).toBeOnTheScreen();
+});
+
+test("adding a store's first item offers the products that other stores use", async () => {
+  await openStoreWithoutProducts();
+
+  await pressControls('Inventory', 'Add item');
+
+  expect(await screen.findByText('Frango')).toBeOnTheScreen();
+});
+
+test('the form of a shared product names it, although a manager has no name field', async () => {
+  await openProducts('manager');
+
+  await pressControl('Arroz');
+
+  expect(await screen.findByRole('heading', { name: 'Arroz' })).toBeOnTheScreen();
+});
+
 test('shelf lives typed in hours and days are stored in minutes', async () => {
   const { store, fetchProduct } = await openProducts('manager');
 

@@ -7,7 +7,7 @@ import CountsSection from './counts/CountsSection';
 import ShoppingSection from './shopping/ShoppingSection';
 import SuppliersSection from './suppliers/SuppliersSection';
 
-const SECTION_COMPONENTS = { counts: CountsSection, shopping: ShoppingSection, suppliers: SuppliersSection };
+const SECTION_NAMES = ['counts', 'shopping', 'suppliers'];
 
 export default function InventoryTab() {
   const { t } = useTranslation();
@@ -15,7 +15,9 @@ export default function InventoryTab() {
   const [sectionName, setSectionName] = useState('counts');
   if (!isManagerRole(store.role)) return <CountsSection />;
 
-  const Section = SECTION_COMPONENTS[sectionName];
-  const options = Object.keys(SECTION_COMPONENTS).map((value) => ({ value, label: t(`inventory.sections.${value}`) }));
-  return <Section toolbar={<ChipRow options={options} value={sectionName} onChange={setSectionName} />} />;
+  const options = SECTION_NAMES.map((value) => ({ value, label: t(`inventory.sections.${value}`) }));
+  const toolbar = <ChipRow options={options} value={sectionName} onChange={setSectionName} />;
+  if (sectionName === 'counts') return <CountsSection toolbar={toolbar} />;
+  if (sectionName === 'suppliers') return <SuppliersSection toolbar={toolbar} />;
+  return <ShoppingSection toolbar={toolbar} onOpenCounts={() => setSectionName('counts')} />;
 }

@@ -21,7 +21,7 @@ import useAdapters from '../../hooks/useAdapters';
 import useList from '../../hooks/useList';
 import { draftChanged, selectDrafts } from '../../state/labels/slice';
 import { getLabelUsageSource } from '../../state/labels/sources';
-import { getProductsSource } from '../../state/products/sources';
+import useStockedProducts from '../inventory/useStockedProducts';
 import BatchSummary from './BatchSummary';
 import DraftCard from './DraftCard';
 import PrinterBar from './PrinterBar';
@@ -33,7 +33,7 @@ export default function ProductPicker({ now }) {
   const dispatch = useDispatch();
   const { crypto } = useAdapters();
   const store = useActiveStore();
-  const productList = useList(getProductsSource(store.id));
+  const productList = useStockedProducts(store.id);
   const usageList = useList(getLabelUsageSource(store.id));
   const drafts = useSelector((state) => selectDrafts(state, store.id));
   const [query, setQuery] = useState('');

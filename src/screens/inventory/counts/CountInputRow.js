@@ -2,6 +2,7 @@ import { parseCountedQuantity } from '@prumo/domain/inventory';
 import { quantitySchema } from '@prumo/domain/validation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import TextField from '../../../components/fields/TextField';
@@ -43,13 +44,19 @@ export default function CountInputRow({ product, savedQty, draftSource }) {
       hint={!isUnitInline && `${t('products.unit')}: ${product.unit}`}
       error={issue && translateIssue(t, issue, qty)}
     >
-      <TextField
-        aria-label={`${product.name} (${product.unit})`}
-        keyboardType="decimal-pad"
-        value={text}
-        onChange={saveText}
-        suffix={isUnitInline && <AppText variant="caption">{product.unit}</AppText>}
-      />
+      <View style={styles.input}>
+        <TextField
+          aria-label={`${product.name} (${product.unit})`}
+          keyboardType="decimal-pad"
+          value={text}
+          onChange={saveText}
+          suffix={isUnitInline && <AppText variant="caption">{product.unit}</AppText>}
+        />
+      </View>
     </CountRowFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  input: { width: '44%' },
+});

@@ -1,6 +1,6 @@
 import { isBelowMinStock } from '@prumo/domain/inventory';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
@@ -15,16 +15,16 @@ export default function CountRowFrame({ product, qty, hint, error, children }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const isLow = isBelowMinStock(product, qty);
-  const countedColor = isLow ? 'late' : 'done';
+  const progressColor = qty === null ? 'missed' : 'done';
 
   return (
-    <Card stripe={qty === null ? 'missed' : countedColor} style={styles.card}>
+    <Card stripe={isLow || error ? 'late' : progressColor} style={styles.card}>
       <FieldFrame hint={hint} error={error}>
         <Row gap={SIZES.gap}>
           <Fill>
             <AppText variant="heading">{product.name}</AppText>
           </Fill>
-          <View style={styles.quantity}>{children}</View>
+          {children}
         </Row>
         {isLow && (
           <Badge
@@ -40,5 +40,4 @@ export default function CountRowFrame({ product, qty, hint, error, children }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SIZES.gap },
-  quantity: { width: '44%' },
 });

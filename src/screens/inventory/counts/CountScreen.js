@@ -41,7 +41,7 @@ export default function CountScreen({ route }) {
   }
 
   return (
-    <Screen title={t('count.title')} subtitle={`${store.name} · ${weekLabel}`} mainAction={renderMainAction()}>
+    <Screen title={t('count.title')} subtitle={`${weekLabel} · ${store.name}`} mainAction={renderMainAction()}>
       <SearchableList
         list={productList}
         header={<CountNotice count={count} failedItem={failedItem} draftSource={draftSource} />}

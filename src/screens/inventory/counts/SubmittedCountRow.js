@@ -29,5 +29,5 @@ export default function SubmittedCountRow({ product, savedQty, draftSource }) {
 }
 
 const styles = StyleSheet.create({
-  quantity: { textAlign: 'right' },
+  quantity: { maxWidth: '44%', textAlign: 'right' },
 });

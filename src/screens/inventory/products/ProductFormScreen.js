@@ -62,7 +62,7 @@ export default function ProductFormScreen({ navigation, route }) {
   return (
     <FormScreen
       form={form}
-      title={t(product ? 'products.edit' : 'products.new')}
+      title={product?.name ?? t('products.new')}
       subtitle={store.name}
       deletion={product && canEditCompany && deletion}
       onSubmit={saveProduct}
@@ -78,7 +78,7 @@ export default function ProductFormScreen({ navigation, route }) {
           <FormField form={form} name="unit" component={UnitField} />
         </>
       ) : (
-        <Banner variant="info" message={t('products.sharedNotice', { store: store.name })} />
+        <Banner variant="info" message={t('products.sharedNotice')} />
       )}
       {product && (
         <FormField

@@ -1,5 +1,6 @@
 import { computeLineTotalCents } from '@prumo/domain/inventory';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Fill from '../../../components/Fill';
@@ -18,9 +19,13 @@ export default function ShoppingLineCard({ line, onPress }) {
       <Row>
         <Fill>
           <AppText variant="heading">{line.productName}</AppText>
-          <Row isSpread isWrapped>
+          <Row isWrapped style={styles.amounts}>
             <AppText color="secondaryText">{`${formatNumber(line.qty)} ${line.unit} ${priceText}`}</AppText>
-            {hasPrice && <AppText variant="label">{formatMoney(computeLineTotalCents(line))}</AppText>}
+            {hasPrice && (
+              <AppText variant="label" style={styles.total}>
+                {formatMoney(computeLineTotalCents(line))}
+              </AppText>
+            )}
           </Row>
         </Fill>
         {onPress && <Icon name="chevron-right" color="secondaryText" />}
@@ -28,3 +33,8 @@ export default function ShoppingLineCard({ line, onPress }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  amounts: { marginTop: 4, rowGap: 0 },
+  total: { marginLeft: 'auto' },
+});

@@ -42,7 +42,7 @@ export default function ShoppingLineScreen({ navigation, route }) {
   }
 
   return (
-    <FormScreen form={form} title={line.productName} subtitle={`${store.name} · ${weekLabel}`} onSubmit={saveLine}>
+    <FormScreen form={form} title={line.productName} subtitle={store.name} onSubmit={saveLine}>
       <FormField
         form={form}
         name="qty"

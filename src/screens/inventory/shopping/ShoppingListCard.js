@@ -1,5 +1,6 @@
 import { computeTotalCents } from '@prumo/domain/inventory';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
@@ -25,15 +26,19 @@ export default function ShoppingListCard({ list, onPress }) {
 
   return (
     <Card stripe={STATUS_STYLES[list.status].color} onPress={onPress}>
-      <Row isSpread isWrapped>
-        <AppText variant="heading">{weekLabel}</AppText>
-        <AppText variant="heading">{formatMoney(computeTotalCents(list.lines))}</AppText>
-      </Row>
+      <AppText variant="heading">{weekLabel}</AppText>
       <AppText variant="caption">{captionParts.filter(Boolean).join(' · ')}</AppText>
       <Row isWrapped>
         <Badge {...STATUS_STYLES[list.status]} label={t(`shopping.status.${list.status}`)} />
         <UnsentBadge groupId={list.id} />
+        <AppText variant="heading" style={styles.total}>
+          {formatMoney(computeTotalCents(list.lines))}
+        </AppText>
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  total: { marginLeft: 'auto' },
+});

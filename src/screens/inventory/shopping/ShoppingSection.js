@@ -10,7 +10,7 @@ import HomeLayout from '../../home/HomeLayout';
 import ShoppingListCard from './ShoppingListCard';
 import useShoppingLists from './useShoppingLists';
 
-export default function ShoppingSection({ toolbar }) {
+export default function ShoppingSection({ toolbar, onOpenCounts }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const store = useActiveStore();
@@ -25,7 +25,15 @@ export default function ShoppingSection({ toolbar }) {
         renderItem={(list) => (
           <ShoppingListCard list={list} onPress={() => navigation.navigate('ShoppingList', { listId: list.id })} />
         )}
-        emptyState={<EmptyState icon="cart-outline" title={t('shopping.empty')} message={t('shopping.emptyHint')} />}
+        emptyState={
+          <EmptyState
+            icon="cart-outline"
+            title={t('shopping.empty')}
+            message={t('shopping.emptyHint')}
+            actionLabel={t('shopping.openCounts')}
+            onAction={onOpenCounts}
+          />
+        }
       />
     </HomeLayout>
   );

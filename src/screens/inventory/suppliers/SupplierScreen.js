@@ -36,7 +36,7 @@ export default function SupplierScreen({ navigation, route }) {
       <SearchableList
         list={{ ...products, refresh: () => Promise.all([products.refresh(), suppliers.refresh()]) }}
         items={[...pricedProducts, ...unpricedProducts]}
-        header={<AppText variant="caption">{t('suppliers.pricesHint')}</AppText>}
+        header={products.records.length > 0 && <AppText variant="caption">{t('suppliers.pricesHint')}</AppText>}
         renderItem={(product) => (
           <PriceCard
             product={product}
