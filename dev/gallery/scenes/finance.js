@@ -1,1 +1,75 @@
-export default [];
+import { pressControls } from '../../../tests/support/preview.js';
+import { buildInvoiceFields, buildInvoiceXml } from '../../fakes/invoiceXml.js';
+import { buildScenes, openHome, openMoreTab } from '../steps.js';
+import switchToPortuguese from './switchToPortuguese.js';
+
+const OPEN_FINANCE = [openHome, 'Finance'];
+const OPEN_INVOICES = [...OPEN_FINANCE, 'Invoices'];
+const OPEN_CERTIFICATES = [openMoreTab, 'NF-e certificate'];
+
+const UNKNOWN_RECIPIENT_INVOICE = buildInvoiceFields({
+  number: 123456789,
+  recipientTaxId: '98765432000198',
+  issuedAt: '2026-03-19T09:30:00-03:00',
+  total: '12345678.90',
+  installments: [['2026-04-19', '12345678.90']],
+});
+
+/** Uploads a PDF and one invoice, which the server stores once however many scenes upload it. */
+async function uploadFiles(page) {
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressControls(page, 'Upload XML')]);
+  const xmlBytes = Buffer.from(buildInvoiceXml(UNKNOWN_RECIPIENT_INVOICE));
+  await fileChooser.setFiles([
+    { name: `${UNKNOWN_RECIPIENT_INVOICE.accessKey}-procNFe.xml`, mimeType: 'text/xml', buffer: xmlBytes },
+    { name: 'DANFE.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF') },
+  ]);
+}
+
+const UPLOAD_INVOICE = [...OPEN_INVOICES, uploadFiles, 'Done'];
+const OPEN_UPLOADED_INVOICE = [...UPLOAD_INVOICE, /NF-e 123456789/];
+
+export default [
+  ...buildScenes(
+    { dataset: ['empty', 'long'], login: 'owner' },
+    {
+      payables: OPEN_FINANCE,
+      'payables-paid': [...OPEN_FINANCE, 'Paid'],
+      receivables: [...OPEN_FINANCE, 'Receivables'],
+      'receivables-received': [...OPEN_FINANCE, 'Receivables', 'Received'],
+      'income-statement': [...OPEN_FINANCE, 'Income statement'],
+      'cash-flow': [...OPEN_FINANCE, 'Cash flow'],
+      certificates: OPEN_CERTIFICATES,
+    },
+  ),
+  ...buildScenes(
+    { dataset: 'empty', login: 'owner' },
+    { 'entry-form': [...OPEN_FINANCE, 'Add payable'], invoices: OPEN_INVOICES },
+  ),
+  ...buildScenes(
+    { dataset: 'long', login: 'owner' },
+    {
+      payment: [...OPEN_FINANCE, 'Mark paid'],
+      'payment-undoing': [...OPEN_FINANCE, 'Paid', switchToPortuguese, 'Desfazer'],
+      'entry-form': [...OPEN_FINANCE, /^Conserto/, 'Already paid'],
+      categories: [...OPEN_FINANCE, /^Conserto/, 'Category'],
+      'report-stores': [...OPEN_FINANCE, 'Cash flow', 'Store'],
+      'report-all-stores': [...OPEN_FINANCE, 'Cash flow', 'Previous month', 'Store', 'All stores'],
+      'upload-result': [...OPEN_INVOICES, uploadFiles],
+      invoices: UPLOAD_INVOICE,
+      invoice: [...OPEN_INVOICES, /NF-e 1201/],
+      'invoice-summary': [...OPEN_INVOICES, /NF-e 88412/],
+      'invoice-cancelled': [...OPEN_INVOICES, /NF-e 30977/],
+      'invoice-review': OPEN_UPLOADED_INVOICE,
+      'invoice-confirmation': [...OPEN_UPLOADED_INVOICE, switchToPortuguese, 'Confirmar nota'],
+      'invoice-move': [...OPEN_UPLOADED_INVOICE, 'Move to another store'],
+      conversion: [...OPEN_INVOICES, /NF-e 1201/, 'Turn into payable'],
+      'conversion-summary': [...OPEN_INVOICES, /NF-e 88412/, 'Turn into payable'],
+      'certificate-awareness': [...OPEN_CERTIFICATES, switchToPortuguese, 'Receber notas completas'],
+      'certificate-form': [...OPEN_CERTIFICATES, 'Add or replace'],
+    },
+  ),
+  ...buildScenes(
+    { dataset: 'long', login: 'owner', isScrolled: true },
+    { 'income-statement-end': [...OPEN_FINANCE, 'Income statement'], 'cash-flow-end': [...OPEN_FINANCE, 'Cash flow'] },
+  ),
+];

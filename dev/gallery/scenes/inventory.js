@@ -1,1 +1,99 @@
-export default [];
+import { randomUUID } from 'node:crypto';
+import { pressControls } from '../../../tests/support/preview.js';
+import { createSupplier, submitCount } from '../../demo/inventory.js';
+import { buildScenes, createFillStep, goOffline, openHome, openMoreTab } from '../steps.js';
+import switchToPortuguese from './switchToPortuguese.js';
+
+const OPEN_INVENTORY = [openHome, 'Inventory'];
+const OPEN_PRODUCTS = [openMoreTab, 'Products'];
+const OPEN_SUBMITTED_COUNT = [...OPEN_INVENTORY, /Submitted on/];
+const OPEN_SHOPPING_LIST = [...OPEN_INVENTORY, 'Shopping', /To order/];
+const OPEN_SHOPPING_LINE = [...OPEN_SHOPPING_LIST, /^Cebola/];
+const OPEN_SUPPLIERS = [...OPEN_INVENTORY, 'Suppliers'];
+const OPEN_SUPPLIER = [...OPEN_SUPPLIERS, /^Frigorífico/];
+const LIMIT_SERVED_STORES = [...OPEN_SUPPLIER, 'Edit supplier', 'Serves all stores'];
+
+const createQuantityStep = (name, text) => (page) => page.getByRole('textbox', { name }).fill(text);
+const START_COUNT = [
+  'Inventory',
+  'Start count',
+  createQuantityStep(/^Alface/, '4'),
+  createQuantityStep(/^Arroz/, '1250,75'),
+];
+
+async function submitFullStockInManaus(_page, { team: { owner, stores } }) {
+  const store = stores.find(({ name }) => name === 'Manaus');
+  const { items: products } = await owner.get(`/products?store=${store.id}`);
+  const lines = products.map(({ id, targetStock }) => ({ productId: id, qty: targetStock }));
+  await submitCount(owner, store, lines, { weekStart: '2026-03-16' });
+}
+
+async function openDeletedSupplier(page, { team: { owner, company } }) {
+  const { id, name, version } = await createSupplier(owner, company);
+  await pressControls(page, 'Inventory', 'Suppliers', new RegExp(`^${name}`));
+  await owner.delete(`/suppliers/${id}`, { writeId: randomUUID(), baseVersion: version });
+  await page.evaluate(() => window.adapters.appState.setForeground(true));
+}
+
+export default [
+  ...buildScenes(
+    { dataset: ['empty', 'long'], login: 'owner' },
+    {
+      counts: OPEN_INVENTORY,
+      products: OPEN_PRODUCTS,
+      shopping: [...OPEN_INVENTORY, 'Shopping'],
+      suppliers: OPEN_SUPPLIERS,
+    },
+  ),
+  ...buildScenes({ dataset: 'empty', login: 'staff' }, { 'counts-staff': ['Inventory'] }),
+  ...buildScenes(
+    { dataset: 'empty', login: 'owner' },
+    {
+      'product-form': ['Inventory', 'Add item'],
+      'supplier-form': [...OPEN_SUPPLIERS, 'Add supplier'],
+      supplier: [...OPEN_SUPPLIERS, 'Add supplier', goOffline, createFillStep({ Name: 'Boa Safra' }), 'Save'],
+      'supplier-deleted': [openDeletedSupplier],
+    },
+  ),
+  ...buildScenes(
+    { dataset: 'long', login: 'staff' },
+    {
+      count: [...START_COUNT, createQuantityStep(/^Alho/, '1.234')],
+      'count-confirmation': [...START_COUNT, switchToPortuguese, 'Concluir contagem'],
+    },
+  ),
+  ...buildScenes(
+    { dataset: 'long', login: 'manager' },
+    {
+      'count-submitted': OPEN_SUBMITTED_COUNT,
+      'count-reopening': [...OPEN_SUBMITTED_COUNT, switchToPortuguese, 'Reabrir contagem'],
+      'product-form-shared': [...OPEN_PRODUCTS, /^Alface/],
+      'shopping-list': OPEN_SHOPPING_LIST,
+      'shopping-list-ordered': [...OPEN_INVENTORY, 'Shopping', /Ordered/],
+      'shopping-confirmation': [...OPEN_SHOPPING_LIST, switchToPortuguese, 'Marcar pedido como feito'],
+      'shopping-products': [...OPEN_SHOPPING_LIST, 'Add item'],
+      'shopping-line': OPEN_SHOPPING_LINE,
+      'shopping-line-suppliers': [...OPEN_SHOPPING_LINE, 'Supplier'],
+      'price-form-shared': [...OPEN_SUPPLIER, /^Picanha/],
+    },
+  ),
+  ...buildScenes(
+    { dataset: 'long', login: 'owner' },
+    {
+      'product-form': [...OPEN_PRODUCTS, /^Alface/],
+      'product-deletion': [...OPEN_PRODUCTS, /^Alface/, switchToPortuguese, 'Excluir'],
+      'shopping-list-without-lines': [submitFullStockInManaus, /^Manaus/, 'Inventory', 'Shopping', /No items/],
+      supplier: OPEN_SUPPLIER,
+      'supplier-form': LIMIT_SERVED_STORES,
+      'supplier-stores': [...LIMIT_SERVED_STORES, 'Stores served'],
+      'price-form': [...OPEN_SUPPLIER, /^Picanha/],
+    },
+  ),
+  ...buildScenes(
+    { dataset: 'long', login: 'owner', isScrolled: true },
+    {
+      'product-form-end': [...OPEN_PRODUCTS, /^Alface/, 'Shelf life by storage method'],
+      'shopping-list-end': OPEN_SHOPPING_LIST,
+    },
+  ),
+];

@@ -1,1 +1,101 @@
-export default [];
+import { SAMPLE_LABEL_ID } from '@prumo/domain/labels';
+import { getControl, waitForText } from '../../../tests/support/preview.js';
+import { buildScenes, createFillStep, goOffline, openMoreTab } from '../steps.js';
+import switchToPortuguese from './switchToPortuguese.js';
+
+const CHOOSE_BATCH = ['Leite', 'Frango', 'Feijão cozido', 'Pão', 'Molho', 'Molho'].map(
+  (productName) => new RegExp(`^One more: ${productName}`),
+);
+const OPEN_EXPIRED_LABEL = ['Labels', /^Expired/, /^Vinagrete/];
+const EDIT_PRINTER = [openMoreTab, 'Printers', /^Edit Cozinha/];
+
+function createPrinterModeStep(mode) {
+  return (_page, { server }) => server.fakePrinter.setMode(mode);
+}
+
+const waitForSheet = (page) => getControl(page, 'Close').waitFor();
+const denyCamera = (page) => page.evaluate(() => window.adapters.camera.setPermission('denied'));
+const PRINT_OFFLINE = ['Labels', /^One more: Molho/, goOffline, 'Print 1 label', waitForSheet];
+
+async function scanTestLabel(page) {
+  await waitForText(page, /^Point the camera/);
+  await page.evaluate((text) => window.adapters.camera.showQrCode(text), SAMPLE_LABEL_ID);
+}
+
+async function setWrongClock(page) {
+  await page.evaluate(() => {
+    window.adapters.clock.setTime('2026-03-18T10:00:00Z');
+    window.adapters.appState.setForeground(true);
+  });
+  await waitForText(page, /automatic date and time/);
+}
+
+export default [
+  ...buildScenes(
+    { dataset: ['empty', 'long'], login: 'staff' },
+    {
+      picker: ['Labels'],
+      expiring: ['Labels', /^Expiring/],
+      unprinted: ['Labels', /^Unprinted/],
+      expired: ['Labels', /^Expired/],
+      recent: ['Labels', 'Recent'],
+    },
+  ),
+  ...buildScenes(
+    { dataset: 'empty', login: 'staff' },
+    {
+      form: ['Labels', 'Type in a product'],
+      'detail-not-found': ['Labels', 'Scan', scanTestLabel],
+      'scanner-denied': ['Labels', denyCamera, 'Scan'],
+      failure: [
+        'Labels',
+        'Type in a product',
+        goOffline,
+        createFillStep({ Product: 'Caldo de legumes', 'Shelf life': '2' }),
+        'Add to the print job',
+        'Print 1 label',
+      ],
+    },
+  ),
+  ...buildScenes(
+    { dataset: 'empty', login: 'manager' },
+    {
+      'picker-manager': ['Labels'],
+      printers: [openMoreTab, 'Printers'],
+      'printer-form': [openMoreTab, 'Printers', 'Add printer'],
+    },
+  ),
+  ...buildScenes(
+    { dataset: 'long', login: 'staff' },
+    {
+      'picker-search': [
+        'Labels',
+        createFillStep({ 'Search or type a product': 'Escondidinho de carne-seca com queijo' }),
+      ],
+      batch: ['Labels', ...CHOOSE_BATCH],
+      'batch-roll-offline': ['Labels', /^Cozinha/, 'Use on this phone', 'Back', goOffline, /^One more: Molho/],
+      'batch-clearing': ['Labels', ...CHOOSE_BATCH, switchToPortuguese, 'Desmarcar tudo'],
+      'clock-wrong': ['Labels', /^One more: Molho/, setWrongClock, switchToPortuguese, 'Imprimir 1 etiqueta'],
+      form: ['Labels', /^Feijão cozido/],
+      detail: ['Labels', /^Expiring/, /^Molho de tomate/],
+      'detail-expired': OPEN_EXPIRED_LABEL,
+      'detail-confirmation': [...OPEN_EXPIRED_LABEL, switchToPortuguese, 'Descartar'],
+      scanner: ['Labels', 'Scan'],
+      failure: [createPrinterModeStep('unreachable'), ...PRINT_OFFLINE],
+      'failure-not-ready': [createPrinterModeStep('silent'), ...PRINT_OFFLINE],
+    },
+  ),
+  ...buildScenes(
+    { dataset: 'long', login: 'manager' },
+    {
+      printers: [openMoreTab, 'Printers'],
+      'printer-form': [...EDIT_PRINTER, 'Advanced settings'],
+      'printer-models': [...EDIT_PRINTER, 'Model'],
+      'printer-test': [createPrinterModeStep('ready'), ...EDIT_PRINTER, 'Print a test label'],
+    },
+  ),
+  ...buildScenes(
+    { dataset: 'long', login: 'staff', isScrolled: true },
+    { 'picker-end': ['Labels'], 'form-end': ['Labels', /^Feijão cozido/] },
+  ),
+];
