@@ -36,5 +36,5 @@ export default function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SIZES.gap, minHeight: SIZES.touchTarget, paddingVertical: 4 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SIZES.gap, minHeight: SIZES.touchTarget, paddingVertical: 8 },
 });

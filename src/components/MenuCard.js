@@ -7,5 +7,5 @@ export default function MenuCard({ children }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: 6 },
+  card: { justifyContent: 'center', gap: 0, paddingVertical: 4 },
 });

@@ -24,8 +24,8 @@ export default function Sheet({ title, onClose, footer, children }) {
         <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
         <View aria-modal style={[styles.sheet, { backgroundColor: colors.card, paddingBottom: insets.bottom }]}>
           <Row style={styles.header}>
-            <Fill>
-              <AppText role="heading" variant="title">
+            <Fill style={styles.title}>
+              <AppText role="heading" variant="title" numberOfLines={4} maxFontSizeMultiplier={1.4}>
                 {title}
               </AppText>
             </Fill>
@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: 24,
     borderTopRightRadius: 24,
   },
-  header: { paddingTop: SIZES.gap, paddingLeft: SIZES.gutter, paddingRight: 6 },
+  header: { alignItems: 'flex-start', paddingTop: 8, paddingLeft: SIZES.gutter, paddingRight: 6 },
+  title: { paddingTop: SIZES.gap },
   footer: { gap: 8, paddingHorizontal: SIZES.gutter, paddingBottom: SIZES.gap },
 });

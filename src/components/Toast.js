@@ -18,5 +18,12 @@ export default function Toast() {
 }
 
 const styles = StyleSheet.create({
-  toast: { position: 'absolute', left: SIZES.gutter, right: SIZES.gutter, pointerEvents: 'none' },
+  toast: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SIZES.maxFormWidth,
+    paddingHorizontal: SIZES.gutter,
+    pointerEvents: 'none',
+  },
 });

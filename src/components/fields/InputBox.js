@@ -6,7 +6,7 @@ import Row from '../Row';
 /** The bordered box that text and picker fields share. */
 export default function InputBox({ icon, hasError, isFocused, children }) {
   const { colors } = useTheme();
-  const borderColor = (hasError && colors.danger) || (isFocused && colors.primary) || colors.border;
+  const borderColor = (hasError && colors.danger) || (isFocused && colors.primary) || colors.fieldBorder;
   return (
     <Row style={[styles.box, { backgroundColor: colors.card, borderColor }]}>
       {icon && <Icon name={icon} color="secondaryText" size={20} />}

@@ -6,8 +6,21 @@ import Touchable from '../Touchable';
 import FieldFrame from './FieldFrame';
 import InputBox from './InputBox';
 
-/** A field that shows `valueText`, or else `placeholder`, and opens a picker. */
-export default function PickerButton({ label, hint, error, icon, valueText, placeholder, disabled, onPress }) {
+/**
+ * A field that shows `valueText`, or else `placeholder`, and opens a picker.
+ * `valueCount` is the number of values in `valueText`, which can be truncated.
+ */
+export default function PickerButton({
+  label,
+  hint,
+  error,
+  icon,
+  valueText,
+  valueCount,
+  placeholder,
+  disabled,
+  onPress,
+}) {
   function handlePress() {
     Keyboard.dismiss();
     onPress();
@@ -22,6 +35,7 @@ export default function PickerButton({ label, hint, error, icon, valueText, plac
               {valueText || placeholder}
             </AppText>
           </Fill>
+          {valueCount > 1 && <AppText variant="label" color="primary">{`(${valueCount})`}</AppText>}
           {!icon && <Icon name="chevron-down" color="secondaryText" />}
         </InputBox>
       </Touchable>

@@ -17,6 +17,7 @@ export default function SelectField({ options, value, isMultiple = false, onChan
       <PickerButton
         placeholder={t('common.choose')}
         valueText={selectedLabels.join(', ')}
+        valueCount={selectedLabels.length}
         onPress={() => setIsOpen(true)}
         {...fieldProps}
       />

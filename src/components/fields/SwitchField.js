@@ -1,17 +1,16 @@
-import { StyleSheet, Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch } from 'react-native';
 import { SIZES, useTheme } from '../../theme';
 import AppText from '../AppText';
-import Fill from '../Fill';
 import Row from '../Row';
 
 export default function SwitchField({ label, hint, value, onChange, disabled }) {
   const { colors } = useTheme();
   return (
-    <Row gap={SIZES.gap} style={styles.row}>
-      <Fill>
+    <Row gap={SIZES.gap}>
+      <Pressable accessible={false} disabled={disabled} onPress={() => onChange(!value)} style={styles.label}>
         <AppText>{label}</AppText>
         {hint ? <AppText variant="caption">{hint}</AppText> : null}
-      </Fill>
+      </Pressable>
       <Switch
         aria-label={label}
         value={Boolean(value)}
@@ -26,5 +25,5 @@ export default function SwitchField({ label, hint, value, onChange, disabled }) 
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: SIZES.touchTarget },
+  label: { flex: 1, justifyContent: 'center', minHeight: SIZES.touchTarget },
 });
