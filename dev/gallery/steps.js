@@ -28,6 +28,9 @@ export function createNewUserStep(prepareUser) {
   };
 }
 
+/** A confirmation, a toast or a field error keeps the language that it opened in, and Portuguese is the longer one. */
+export const switchToPortuguese = (page) => page.evaluate(() => window.setLanguage('pt-BR'));
+
 export const goOffline = (page) => setOnline(page, false);
 
 /** Takes an owner or a manager past the store picker, which a company with one store does not show. */

@@ -43,3 +43,16 @@ test('a build without an API address replaces the splash screen with the name of
   expect(await screen.findByText(/built with EXPO_PUBLIC_API_URL/)).toBeOnTheScreen();
   await waitFor(() => expect(phone.adapters.system.isSplashVisible()).toBe(false));
 });
+
+test('"Try again" opens the app after its storage failed at start', async () => {
+  RouteStack.mockImplementation(jest.requireActual('../../src/navigation/RouteStack').default);
+  const phone = await createPhone(server);
+  jest.spyOn(phone.adapters.preferenceStorage, 'getItem').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  launchApp(phone);
+  await screen.findByText(/Do not uninstall the app or clear its data/);
+  phone.adapters.crashReporter.recordedErrors.splice(0);
+
+  await pressControl('Try again');
+
+  expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+});

@@ -4,7 +4,7 @@ import { createSchedule, createTemplate } from '../../dev/demo/checklists';
 import { createInvite, listMembers } from '../support/members';
 import { createTeam } from '../support/team';
 import { setUpServer } from './support/server';
-import { fillField, launchSignedInApp, pressControl } from './support/ui';
+import { fillField, launchSignedInApp, pressControl, pressControls } from './support/ui';
 
 const CODE_PATTERN = /[A-Z\d]{5}-[A-Z\d]{5}/;
 
@@ -33,6 +33,15 @@ test('a manager invites staff and shares a working code', async () => {
   await pressControl('Send invite');
 
   expect(await acceptSharedCode(phone)).toMatchObject({ role: 'staff', storeIds: [store.id] });
+});
+
+test('the stores field shows how many stores are selected', async () => {
+  const { owner, store } = await createTeam(server);
+  await openMembers(owner, store);
+
+  await pressControls('Invite member', 'Stores', 'Manaus', 'Done');
+
+  expect(await screen.findByText('(2)')).toBeOnTheScreen();
 });
 
 test("inviting a member's e-mail address shows that they have joined", async () => {
@@ -66,7 +75,7 @@ test('an invite is revoked after a confirmation', async () => {
   await pressControl('Revoke invite');
   await pressControl('Revoke');
 
-  await waitFor(() => expect(screen.queryByText('Invites')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Invites')).not.toBeOnTheScreen());
   expect(await listMembers(owner, company)).toHaveLength(3);
 });
 
@@ -82,7 +91,7 @@ test("an owner changes a member's role and stores", async () => {
   await pressControl('Done');
   await pressControl('Save');
 
-  expect(await screen.findByText('Manager · Centro, Manaus')).toBeOnTheScreen();
+  expect(await screen.findByText('Manager · 2 stores: Centro, Manaus')).toBeOnTheScreen();
 });
 
 test('removing a member gives their schedules to the chosen person', async () => {

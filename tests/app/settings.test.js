@@ -107,3 +107,11 @@ test("the phone's only account can remove its PIN", async () => {
 
   expect(await screen.findByText('Centro')).toBeOnTheScreen();
 });
+
+test('the password form warns that it needs a connection while offline', async () => {
+  const { phone } = await launchSetting('Change password');
+
+  phone.adapters.connectivity.setOnline(false);
+
+  expect(await screen.findByText('You are offline. This step needs a connection.')).toBeOnTheScreen();
+});

@@ -56,7 +56,7 @@ test('the empty state does not offer "Create store" to a manager', async () => {
   await launchWithoutStore(manager);
 
   await screen.findByText('No stores yet');
-  expect(screen.queryByLabelText('Create store')).toBeNull();
+  expect(screen.queryByLabelText('Create store')).not.toBeOnTheScreen();
 });
 
 test('two taps switch the store while offline', async () => {
@@ -92,7 +92,7 @@ test('the search ignores case and accents', async () => {
 
   await fillField('Search stores', 'SAO joao');
 
-  await waitFor(() => expect(screen.queryByLabelText('Manaus')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Manaus')).not.toBeOnTheScreen());
   expect(screen.getByLabelText('São João')).toBeOnTheScreen();
 });
 

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createSchedule, createTemplate } from '../../dev/demo/checklists';
 import { createTeam } from '../support/team';
 import { setUpServer } from './support/server';
-import { fillField, launchSignedInApp, pickDateTime, pressControl } from './support/ui';
+import { fillField, launchSignedInApp, pickDateTime, pressControl, pressControls } from './support/ui';
 
 const server = setUpServer();
 
@@ -40,6 +40,16 @@ test("an edit made after a colleague's shows as failed", async () => {
   await pressControl('Save');
 
   expect(await screen.findByText('Failed to send')).toBeOnTheScreen();
+});
+
+test('an unsent edit that waits for a connection does not ask the user to try again', async () => {
+  const { connectivity } = await openStores();
+  connectivity.setOnline(false);
+
+  await pressControls('Centro', 'Save', 'No connection · 1 unsent');
+
+  await screen.findByText('Will try again');
+  expect(screen.queryByText(/Could not reach the server/)).not.toBeOnTheScreen();
 });
 
 test('an owner renames the company', async () => {

@@ -3,9 +3,18 @@ import { signInOnPage, waitForText } from '../../../tests/support/preview.js';
 import { DEMO_PASSWORD } from '../../demo/accounts.js';
 import { DEMO_LOGINS } from '../../demo/index.js';
 import { ALL_DATASETS, LONG_EMAIL } from '../datasets.js';
-import { buildScenes, chainSteps, createFillStep, goOffline, openHome, openMoreTab } from '../steps.js';
+import {
+  buildScenes,
+  chainSteps,
+  createFillStep,
+  goOffline,
+  openHome,
+  openMoreTab,
+  switchToPortuguese,
+} from '../steps.js';
 
 const waitForSignIn = (page) => waitForText(page, 'Sign in');
+const enterPassword = createFillStep({ Password: DEMO_PASSWORD });
 const enterPin = chainSteps(...'1234');
 const enterWrongPin = chainSteps(...'0000');
 const openSettings = chainSteps(openMoreTab, 'Settings');
@@ -57,12 +66,18 @@ export default [
     { dataset: 'empty' },
     {
       'sign-in': [waitForSignIn],
-      'sign-in-offline': [createFillStep({ 'E-mail': LONG_EMAIL, Password: DEMO_PASSWORD }), goOffline, 'Sign in'],
+      'sign-in-offline': [
+        createFillStep({ 'E-mail': LONG_EMAIL, Password: DEMO_PASSWORD }),
+        goOffline,
+        switchToPortuguese,
+        'Entrar',
+      ],
       'sign-up': ['Create account'],
       'sign-up-errors': [
         'Create account',
         createFillStep({ Name: ' ', 'E-mail': 'ana', Password: '1' }),
-        'Create account',
+        switchToPortuguese,
+        'Criar conta',
       ],
       privacy: ['Create account', 'How Prumo uses your data'],
       'forgot-password': ['I forgot my password'],
@@ -79,7 +94,13 @@ export default [
       language: [openSettings, 'Language'],
       theme: [openSettings, 'Theme'],
       'change-password': [openSettings, 'Change password'],
-      'discard-confirmation': [openSettings, 'Change password', createFillStep({ 'New password': '1' }), 'Back'],
+      'discard-confirmation': [
+        openSettings,
+        'Change password',
+        createFillStep({ 'New password': '1' }),
+        switchToPortuguese,
+        'Voltar',
+      ],
       'notification-preferences': [openSettings, 'Notifications'],
       'notifications-denied': [openMoreTab, denyNotifications, 'Notifications'],
       'sign-in-second-account': [addAccount],
@@ -106,21 +127,29 @@ export default [
       'required-pin': [addAccount, signInAsStaff],
       'account-switcher-shared': [openSharedSwitcher],
       'unlock-blocked': [openUnlock, ...Array(MAX_PIN_FAILURE_COUNT).fill(enterWrongPin)],
-      'remove-account-confirmation': [openUnlock, 'Remove from this phone'],
+      'remove-account-confirmation': [openUnlock, switchToPortuguese, 'Remover deste celular'],
       'current-pin': [openSettings, 'Create PIN', enterPin, enterPin, 'Change PIN'],
       'change-pin': [openSettings, 'Create PIN', enterPin, enterPin, 'Change PIN', enterPin],
       'delete-company-confirmation': [
         openAccountDeletion,
         'Delete company',
-        createFillStep({ Password: DEMO_PASSWORD }),
-        'Delete company and data',
+        enterPassword,
+        switchToPortuguese,
+        'Excluir empresa e dados',
       ],
       'sync-banners': [skewClock, queueUnsentItems],
       'unsent-items': [queueUnsentItems, 'Unsent items'],
-      'sign-out-confirmation': [queueUnsentItems, 'Settings', 'Sign out'],
+      'sign-out-confirmation': [queueUnsentItems, 'Settings', switchToPortuguese, 'Sair'],
+      'discard-item-confirmation': [queueUnsentItems, 'Unsent items', switchToPortuguese, 'Descartar'],
       'sign-in-unsent': [queueUnsentItems, 'Settings', 'Sign out', 'Sign out anyway'],
     },
   ),
   { name: 'settings-end', dataset: 'empty', login: 'owner', isScrolled: true, openScreen: openSettings },
-  { name: 'delete-account', dataset: 'empty', login: 'manager', openScreen: openAccountDeletion },
+  ...buildScenes(
+    { dataset: 'empty', login: 'manager' },
+    {
+      'delete-account': [openAccountDeletion],
+      'delete-account-confirmation': [openAccountDeletion, enterPassword, switchToPortuguese, 'Excluir minha conta'],
+    },
+  ),
 ];

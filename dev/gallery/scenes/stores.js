@@ -8,6 +8,7 @@ import {
   goOffline,
   openHome,
   openMoreTab,
+  switchToPortuguese,
 } from '../steps.js';
 
 const openStores = chainSteps(openMoreTab, 'Stores');
@@ -31,6 +32,14 @@ export default [
       'create-company': [createNewUserStep(), 'Create company'],
       'picker-no-stores': [createNewUserStep(createCompany)],
       'picker-deleted-store': [createNewUserStep(createDeletedStore)],
+      'deleted-store-history': [createNewUserStep(createDeletedStore), 'Centro'],
+      'stores-with-deleted': [
+        createNewUserStep(createDeletedStore),
+        'Create store',
+        createFillStep({ 'Store name': 'Moema' }),
+        'Create store',
+        openStores,
+      ],
     },
   ),
   ...buildScenes(
@@ -54,6 +63,14 @@ export default [
     { dataset: 'empty', login: 'owner' },
     {
       timezones: [openStoreForm, 'Time zone'],
+      'demotion-confirmation': [
+        openMembers,
+        /^Olívia/,
+        'Change role or stores',
+        'Manager',
+        switchToPortuguese,
+        'Salvar',
+      ],
       'invite-owner': [openMembers, 'Invite member', 'Owner'],
       'members-no-results': [openMembers, createFillStep({ 'Search by name or e-mail': 'Zeca' })],
       'audit-log-no-events': [openMoreTab, 'Audit log', 'Company'],
@@ -64,7 +81,9 @@ export default [
     {
       'invite-actions': [openInviteActions],
       'invite-code': [openInviteActions, 'Resend invite'],
-      'revoke-confirmation': [openInviteActions, 'Revoke invite'],
+      'revoke-confirmation': [openInviteActions, switchToPortuguese, 'Revogar convite'],
+      'edit-invite': [openInviteActions, 'Change role or stores'],
+      'copy-source': [openStores, 'Create store', 'Copy schedules and items from'],
       'invite-stores': [openMembers, 'Invite member', 'Stores'],
       'store-filter': [openMembers, 'Store'],
       replacements: [openStaffActions, 'Remove member', 'Who takes over'],

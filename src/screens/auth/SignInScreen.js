@@ -32,6 +32,9 @@ export default function SignInScreen({ navigation }) {
   return (
     <ScreenFrame
       header={<BrandHeader hasBackButton={hasAccounts} />}
+      secondaryAction={
+        <Button variant="secondary" label={t('auth.signUp')} onPress={() => navigation.navigate('SignUp')} />
+      }
       mainAction={<Button label={t('auth.signIn')} disabled={isSubmitting} onPress={submitForm} />}
     >
       <ScrollContent>
@@ -62,13 +65,6 @@ export default function SignInScreen({ navigation }) {
           isCompact
           label={t('auth.forgotPassword')}
           onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
-        />
-        <Button
-          variant="secondary"
-          isCompact
-          icon="account-plus-outline"
-          label={t('auth.signUp')}
-          onPress={() => navigation.navigate('SignUp')}
         />
       </ScrollContent>
     </ScreenFrame>

@@ -2,18 +2,13 @@ import { signUpSchema } from '@prumo/domain/accounts';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import Card from '../../components/Card';
 import EmailField from '../../components/fields/EmailField';
 import FormField from '../../components/fields/FormField';
-import Fill from '../../components/Fill';
 import FormScreen from '../../components/FormScreen';
-import Logo from '../../components/Logo';
-import Row from '../../components/Row';
 import { useDeviceDispatch } from '../../hooks/useDevice';
 import useFieldErrors from '../../hooks/useFieldErrors';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { signUp } from '../../state/device/sessionThunks';
-import { SIZES } from '../../theme';
 import NewPasswordField from './NewPasswordField';
 
 export default function SignUpScreen({ navigation }) {
@@ -24,14 +19,7 @@ export default function SignUpScreen({ navigation }) {
 
   return (
     <FormScreen title={t('auth.signUpTitle')} form={form} submitLabel={t('auth.signUp')} onSubmit={submitProfile}>
-      <Card>
-        <Row gap={SIZES.gap}>
-          <Logo size={48} />
-          <Fill>
-            <AppText variant="caption">{t('auth.signUpIntro')}</AppText>
-          </Fill>
-        </Row>
-      </Card>
+      <AppText>{t('auth.signUpIntro')}</AppText>
       <FormField
         form={form}
         name="name"

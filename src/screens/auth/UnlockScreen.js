@@ -22,8 +22,8 @@ export default function UnlockScreen({ navigation, route }) {
   // Needs no PIN, so that a person who has left the team can be removed. It reveals nothing and keeps unsent items.
   async function confirmRemoval() {
     const isConfirmed = await requestConfirmation({
-      title: t('auth.accounts.removeTitle', { name }),
-      message: t('auth.accounts.removeMessage'),
+      title: t('auth.accounts.removeTitle'),
+      message: t('auth.accounts.removeMessage', { name }),
       confirmLabel: t('auth.accounts.removeConfirm'),
       isDestructive: true,
     });
@@ -32,7 +32,7 @@ export default function UnlockScreen({ navigation, route }) {
     await dispatch(signOut(userId));
   }
 
-  const headerActions = [{ icon: 'account-remove-outline', label: t('auth.accounts.remove'), onPress: confirmRemoval }];
+  const headerActions = [{ icon: 'cellphone-remove', label: t('auth.accounts.remove'), onPress: confirmRemoval }];
   if (pinStatus !== 'set' || isPinForgotten) {
     return <PasswordUnlockForm account={{ name, email, pinStatus }} headerActions={headerActions} />;
   }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import LoadingState from '../../components/LoadingState';
 import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
 import useActiveStore from '../../hooks/useActiveStore';
 import { selectIsScopeKnown, selectScopeError } from '../../state/scope/selectors';
 import { refreshScope } from '../../state/scope/thunks';
@@ -39,7 +40,9 @@ export default function HomeScreen({ route, navigation }) {
           { icon: 'cog-outline', label: t('settings.title'), onPress: () => navigation.navigate('Settings') },
         ]}
       >
-        <LoadingState error={scopeError} onRetry={() => dispatch(refreshScope())} />
+        <ScrollContent>
+          <LoadingState error={scopeError} onRetry={() => dispatch(refreshScope())} />
+        </ScrollContent>
       </Screen>
     );
   }

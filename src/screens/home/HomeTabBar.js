@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     minHeight: SIZES.mainAction,
     borderRadius: SIZES.controlRadius,
   },
-  label: { fontSize: 12.5 },
+  label: { fontSize: 12 },
 });

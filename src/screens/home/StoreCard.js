@@ -13,6 +13,7 @@ import Touchable from '../../components/Touchable';
 import useActiveStore from '../../hooks/useActiveStore';
 import { useDeviceSelector } from '../../hooks/useDevice';
 import useFormatters from '../../hooks/useFormatters';
+import useIsCompactHeight from '../../hooks/useIsCompactHeight';
 import useNow from '../../hooks/useNow';
 import { selectIsOnline } from '../../state/connection/slice';
 import { selectIsPhoneShared } from '../../state/device/slice';
@@ -34,6 +35,7 @@ export default function StoreCard({ title, subtitle }) {
   const { colors } = useTheme();
   const { formatLongDate } = useFormatters();
   const { width } = useWindowDimensions();
+  const isCompact = useIsCompactHeight();
   const navigation = useNavigation();
   const store = useActiveStore();
   const syncIcon = useSelector(selectSyncIcon);
@@ -47,7 +49,7 @@ export default function StoreCard({ title, subtitle }) {
         aria-label={t('home.switchStore')}
         aria-valuetext={store.name}
         onPress={() => navigation.navigate('StorePicker')}
-        style={styles.storeButton}
+        style={[styles.storeButton, isCompact && styles.compactStoreButton]}
       >
         {width >= MIN_WIDTH_WITH_LOGO && <Logo />}
         <Fill>
@@ -92,5 +94,6 @@ export default function StoreCard({ title, subtitle }) {
 const styles = StyleSheet.create({
   card: { marginHorizontal: SIZES.gutter, marginBottom: 4, borderWidth: 1, borderRadius: 18 },
   storeButton: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 64, paddingLeft: SIZES.gap },
+  compactStoreButton: { minHeight: 52 },
   title: { flexShrink: 1 },
 });

@@ -32,14 +32,14 @@ export default function UnsentGroupCard({ items }) {
 
   const status = Object.keys(STATUS_STYLES).find((name) => items.some((item) => item.status === name));
   const failedItems = items.filter((item) => item.status === 'failed');
-  const reasons = new Set(
-    items.filter((item) => item.status === status && item.error).map((item) => formatError(item.error)),
-  );
+  const errors = items.filter((item) => item.status === status && item.error).map((item) => item.error);
+  // The message of a network error asks the user to try again, which the queue does by itself.
+  const reasons = new Set(errors.filter((error) => error.code !== 'network').map((error) => formatError(error)));
   const answerCount = items.filter((item) => item.answer).length;
   const photoCount = items.filter((item) => item.answer?.photoKey).length;
   const details = [
     summary.name && t(summary.labelKey),
-    store?.name,
+    store?.name !== summary.name && store?.name,
     formatDateTime(createdAt, store?.timezone ?? system.getTimezone()),
     answerCount > 0 && t('unsent.answerCount', { count: answerCount }),
     photoCount > 0 && t('unsent.photoCount', { count: photoCount }),

@@ -26,7 +26,7 @@ export default function UnsentItemsScreen() {
     >
       <CardList
         list={{ records: groups, hasData: true, refresh: requestSync }}
-        header={!isOnline && <Banner icon="cloud-off-outline" message={t('unsent.offline')} />}
+        header={!isOnline && hasWaitingItems && <Banner icon="cloud-off-outline" message={t('unsent.offline')} />}
         renderItem={(group) => <UnsentGroupCard key={group.id} items={group.items} />}
         emptyState={
           <EmptyState icon="cloud-check-outline" title={t('unsent.emptyTitle')} message={t('unsent.emptyMessage')} />

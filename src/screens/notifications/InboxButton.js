@@ -36,8 +36,8 @@ export default function InboxButton() {
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    top: 4,
-    right: 5,
+    top: 2,
+    right: 3,
     minWidth: 18,
     paddingHorizontal: 4,
     borderRadius: 11,

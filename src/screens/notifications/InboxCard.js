@@ -37,7 +37,10 @@ export default function InboxCard({ group, onPress }) {
       <AppText color={textColor}>{body}</AppText>
       <Row>
         <Fill>
-          <AppText variant="caption">{`${store.name} · ${formatTime(sendAt, store.timezone)}`}</AppText>
+          <AppText
+            variant="caption"
+            numberOfLines={2}
+          >{`${formatTime(sendAt, store.timezone)} · ${store.name}`}</AppText>
         </Fill>
         {!isRead && <Badge label={t('notifications.unreadBadge')} icon="bell-outline" color={color} />}
       </Row>

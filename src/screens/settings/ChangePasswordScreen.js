@@ -10,6 +10,7 @@ import useFieldErrors from '../../hooks/useFieldErrors';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { changePassword } from '../../state/profile/thunks';
 import NewPasswordField from '../auth/NewPasswordField';
+import ConnectionNotice from '../stores/ConnectionNotice';
 
 export default function ChangePasswordScreen({ navigation }) {
   const { t } = useTranslation();
@@ -25,6 +26,7 @@ export default function ChangePasswordScreen({ navigation }) {
 
   return (
     <FormScreen title={t('settings.password.title')} form={form} onSubmit={submitPasswords}>
+      <ConnectionNotice />
       <FormField
         form={form}
         name="currentPassword"

@@ -8,6 +8,7 @@ import ScrollContent from '../../components/ScrollContent';
 import useFeedback from '../../hooks/useFeedback';
 import useFieldErrors from '../../hooks/useFieldErrors';
 import useSchemaForm from '../../hooks/useSchemaForm';
+import ConnectionNotice from '../stores/ConnectionNotice';
 
 /** A screen that reads the password, asks `question`, then calls `onDelete(password)`. `children` give the effects. */
 export default function DeletionForm({ submitLabel, question, onDelete, children, ...screenProps }) {
@@ -26,6 +27,7 @@ export default function DeletionForm({ submitLabel, question, onDelete, children
       {...screenProps}
     >
       <ScrollContent>
+        <ConnectionNotice />
         <FormField
           form={form}
           name="password"

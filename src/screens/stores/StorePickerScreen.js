@@ -67,6 +67,7 @@ export default function StorePickerScreen() {
         icon="storefront-outline"
         title={item.name}
         subtitle={isActive ? t('stores.picker.activeStore') : undefined}
+        color={isActive ? 'primary' : undefined}
         trailingIcon={isActive ? 'check' : undefined}
         aria-selected={isActive}
         onPress={() => openStore(item.id)}

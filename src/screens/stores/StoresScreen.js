@@ -29,6 +29,7 @@ export default function StoresScreen({ navigation }) {
   const company = useList(isOwner ? COMPANIES_SOURCE : null).records.find(({ id }) => id === companyId);
   const [query, setQuery] = useState('');
 
+  const isSearchable = query !== '' || list.records.length + deletedList.records.length > 1;
   const isListed = (store) => store.companyId === companyId && matchesSearch(store.name, query);
   const deletedStores = sortByName(deletedList.records.filter(isListed));
   const deletedItems = buildSection(t('stores.deleted.title'), deletedStores);
@@ -59,7 +60,7 @@ export default function StoresScreen({ navigation }) {
         renderItem={renderStore}
         header={
           <>
-            <SearchField placeholder={t('stores.search')} value={query} onChange={setQuery} />
+            {isSearchable && <SearchField placeholder={t('stores.search')} value={query} onChange={setQuery} />}
             {company && !query && (
               <RowCard
                 icon="domain"

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Fill from '../../../components/Fill';
@@ -27,9 +28,9 @@ export default function AuditEventCard({ event, timezone }) {
 
   return (
     <Card>
-      <Row gap={SIZES.gap}>
+      <Row gap={SIZES.gap} style={styles.row}>
         <Icon name={SUBJECT_ICONS[event.subjectType]} color="primary" />
-        <Fill>
+        <Fill style={styles.text}>
           <AppText>{sentence}</AppText>
           {[...listEventDetails(t, event), formatDateTime(event.createdAt, timezone)].map((line) => (
             <AppText key={line} variant="caption">
@@ -41,3 +42,8 @@ export default function AuditEventCard({ event, timezone }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  text: { gap: 4 },
+});

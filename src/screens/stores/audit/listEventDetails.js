@@ -1,4 +1,4 @@
-import formatStoreNames from '../formatStoreNames';
+import formatStoreNames from './formatStoreNames';
 
 function describeRole(t, { role, previousRole }) {
   if (role === previousRole) return null;

@@ -38,8 +38,8 @@ export default function InviteCodeScreen({ navigation, route }) {
         </Card>
         <EmptyState
           icon="email-fast-outline"
-          title={t('members.code.sent', { email: invite.email })}
-          message={t('members.code.hint')}
+          title={t('members.code.sent')}
+          message={t('members.code.hint', { email: invite.email })}
         />
       </ScrollContent>
     </Screen>

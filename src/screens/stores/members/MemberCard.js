@@ -5,15 +5,19 @@ import Card from '../../../components/Card';
 import Fill from '../../../components/Fill';
 import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
-import formatStoreNames from '../formatStoreNames';
+
+function describeScope(t, member, stores) {
+  if (member.role === 'owner') return t('common.allStores');
+  const names = stores.filter((store) => member.storeIds.includes(store.id)).map((store) => store.name);
+  if (names.length > 1) return t('members.storeList', { storeCount: names.length, names: names.join(', ') });
+  return names[0] ?? t('members.noStores');
+}
 
 export default function MemberCard({ member, stores, now, isSelf, onPress }) {
   const { t } = useTranslation();
   const isInvite = member.status === 'invited';
   const isExpired = isInvite && member.inviteExpiresAt <= now;
   const inviteColor = isExpired ? 'late' : 'pending';
-  const storeNames = stores.filter((store) => member.storeIds.includes(store.id)).map((store) => store.name);
-  const scopeText = member.role === 'owner' ? t('common.allStores') : formatStoreNames(t, storeNames);
 
   return (
     <Card stripe={isInvite ? inviteColor : undefined} onPress={onPress}>
@@ -21,7 +25,10 @@ export default function MemberCard({ member, stores, now, isSelf, onPress }) {
         <Fill>
           <AppText variant="heading">{isSelf ? t('members.self', { name: member.name }) : member.name}</AppText>
           {!isInvite && <AppText variant="caption">{member.email}</AppText>}
-          <AppText variant="caption">{`${t(`roles.${member.role}`)} · ${scopeText || t('members.noStores')}`}</AppText>
+          <AppText
+            variant="caption"
+            numberOfLines={2}
+          >{`${t(`roles.${member.role}`)} · ${describeScope(t, member, stores)}`}</AppText>
         </Fill>
         {onPress && <Icon name="dots-vertical" color="secondaryText" />}
       </Row>

@@ -25,7 +25,11 @@ export default function ReplacementField({ member, value, onChange }) {
   );
   return (
     <>
-      <Banner icon="calendar-clock" message={t('members.remove.schedules', { count: schedules.length })} />
+      <Banner
+        variant="info"
+        icon="calendar-clock"
+        message={t('members.remove.schedules', { count: schedules.length })}
+      />
       <SelectField
         label={t('members.remove.reassignTo')}
         hint={value && member.storeIds.length > 1 ? t('members.remove.reassignHint') : null}
