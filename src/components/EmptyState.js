@@ -13,11 +13,11 @@ export default function EmptyState({ icon, title, message, actionLabel, onAction
       <View style={[styles.iconCircle, isCompact && styles.compactIconCircle, { backgroundColor: colors.surface }]}>
         <Icon name={icon} color="primary" size={isCompact ? 26 : 36} />
       </View>
-      <AppText variant="heading" isCentered style={styles.title}>
+      <AppText variant="heading" isCentered style={styles.text}>
         {title}
       </AppText>
       {message ? (
-        <AppText color="secondaryText" isCentered>
+        <AppText color="secondaryText" isCentered style={styles.text}>
           {message}
         </AppText>
       ) : null}
@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
   compactContainer: { gap: 8, paddingVertical: 8 },
   iconCircle: { width: 72, height: 72, borderRadius: 36, alignItems: 'center', justifyContent: 'center' },
   compactIconCircle: { width: 48, height: 48 },
-  title: { alignSelf: 'stretch' },
+  text: { alignSelf: 'stretch' },
 });

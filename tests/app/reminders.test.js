@@ -125,6 +125,16 @@ test('turning a type off in Settings cancels its reminders', async () => {
   await waitForPendingTimes(phone, 'bill_due', []);
 });
 
+test("pressing the text beside a type's switch also turns it off", async () => {
+  const { phone } = await setUpBillReminders();
+  launchApp(phone);
+
+  await openSetting('Notifications');
+  fireEvent.press(await screen.findByText('Bills to pay'));
+
+  await waitForPendingTimes(phone, 'bill_due', []);
+});
+
 test('a language change translates the pending reminders', async () => {
   const { deviceStore, waitForText } = await setUpBillReminders();
 
