@@ -126,7 +126,7 @@ function readSummary(summary) {
 function readEvent(event, isRegistered) {
   const isCancellation = isRegistered && event.getText('tpEvento') === CANCELLATION_EVENT_TYPE;
   return {
-    kind: isCancellation ? 'cancellation' : 'otherEvent',
+    ...(isCancellation ? { kind: 'cancellation', status: 'cancelled' } : { kind: 'otherEvent' }),
     accessKey: event.getText('chNFe')?.toUpperCase(),
     recipientTaxId: null,
   };

@@ -1,3 +1,4 @@
+import { isInvoiceVoid } from '@prumo/domain/invoices';
 import { queryRow, queryRows } from '../../../database/rows.js';
 
 /** Serializes a company's document writes, so that an invoice and its cancellation cannot miss each other. */
@@ -21,20 +22,30 @@ export function listStoresByTaxId(client, companyId, taxId) {
   );
 }
 
-export async function hasCancellation(client, { companyId, accessKey, storeId }) {
+/** An uploaded cancellation applies only in the uploader's stores, and not to an invoice that SEFAZ has delivered. */
+export async function hasCancellation(client, { companyId, accessKey, storeId, isDelivered }) {
   const { rowCount } = await client.query(
     `SELECT FROM invoice_cancellations c
      WHERE c.company_id = $1 AND c.access_key = $2 AND (
        c.uploaded_by_user_id IS NULL
-       OR EXISTS (SELECT FROM member_scopes WHERE user_id = c.uploaded_by_user_id AND store_id = $3)
+       OR (NOT $4 AND EXISTS (SELECT FROM member_scopes WHERE user_id = c.uploaded_by_user_id AND store_id = $3))
      )`,
-    [companyId, accessKey, storeId],
+    [companyId, accessKey, storeId, isDelivered],
   );
   return rowCount > 0;
 }
 
-/** Sets `status`, cancelled or denied, and marks the invoice's payables. */
-export async function voidInvoice(client, invoiceId, status) {
+/** Sets `status`, and marks the invoice's payables while that is cancelled or denied. */
+export async function setInvoiceStatus(client, invoiceId, status) {
   await client.query('UPDATE invoices SET status = $2 WHERE id = $1', [invoiceId, status]);
-  await client.query('UPDATE finance_entries SET is_invoice_cancelled = true WHERE invoice_id = $1', [invoiceId]);
+  await client.query('UPDATE finance_entries SET is_invoice_cancelled = $2 WHERE invoice_id = $1', [
+    invoiceId,
+    isInvoiceVoid({ status }),
+  ]);
+}
+
+/** Makes the invoice unconverted. Its payables stay in their store as ordinary entries. */
+export async function detachPayables(client, invoiceId) {
+  await client.query('UPDATE invoices SET converted_at = NULL WHERE id = $1', [invoiceId]);
+  await client.query('UPDATE finance_entries SET invoice_id = NULL WHERE invoice_id = $1', [invoiceId]);
 }

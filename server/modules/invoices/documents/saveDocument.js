@@ -14,27 +14,15 @@ import { findRow, insertRow, updateRow } from '../../../database/rows.js';
 import { ForbiddenError } from '../../../http/errors.js';
 import { saveDocumentFile } from './files.js';
 import { createFieldError } from './parseDocument.js';
+import { getDocumentPriority, isFirstDelivery, requireMatchingUpload, shouldReplaceDocument } from './precedence.js';
 import {
+  detachPayables,
   hasCancellation,
   listStoresByTaxId,
   lockCompanyDocuments,
   lockInvoiceByAccessKey,
-  voidInvoice,
+  setInvoiceStatus,
 } from './queries.js';
-
-const DOCUMENT_PRIORITIES = {
-  uploadedSummary: 1,
-  deliveredSummary: 2,
-  uploadedInvoiceWithoutProtocol: 3,
-  uploadedInvoice: 4,
-  deliveredInvoice: 5,
-};
-
-function getDocumentPriority({ kind, hasProtocol }, { uploader }) {
-  if (kind === 'summary') return uploader ? DOCUMENT_PRIORITIES.uploadedSummary : DOCUMENT_PRIORITIES.deliveredSummary;
-  if (!uploader) return DOCUMENT_PRIORITIES.deliveredInvoice;
-  return hasProtocol ? DOCUMENT_PRIORITIES.uploadedInvoice : DOCUMENT_PRIORITIES.uploadedInvoiceWithoutProtocol;
-}
 
 const isInScope = ({ uploader }, storeId) => !uploader || uploader.storeIds.includes(storeId);
 const createScopeError = () => new ForbiddenError('The invoice belongs to a store that is out of scope');
@@ -50,7 +38,7 @@ async function resolveRecipientStore(client, origin, recipientTaxId) {
   return store;
 }
 
-async function saveInvoiceContent({ mediaStorage }, document, documentPriority, store) {
+async function saveInvoiceContent({ mediaStorage }, document, origin, store) {
   const { issuerTaxId, issuerName, recipientTaxId, issuedAt, authorizedAt, totalCents, itemCount } = document;
   return {
     issuerTaxId,
@@ -59,7 +47,8 @@ async function saveInvoiceContent({ mediaStorage }, document, documentPriority, 
     issuedAt,
     totalCents,
     itemCount,
-    documentPriority,
+    documentPriority: getDocumentPriority(document, origin),
+    isDelivered: !origin.uploader,
     installments: JSON.stringify(document.installments),
     reviewReasons: listReviewReasons(document, store),
     awarenessDeadline:
@@ -68,24 +57,37 @@ async function saveInvoiceContent({ mediaStorage }, document, documentPriority, 
   };
 }
 
-async function upsertInvoice(dependencies, client, { document, documentPriority, store, storedInvoice }) {
-  if (!storedInvoice) {
-    return insertRow(client, 'invoices', {
-      ...(await saveInvoiceContent(dependencies, document, documentPriority, store)),
-      id: randomUUID(),
-      companyId: store.companyId,
-      storeId: store.id,
-      accessKey: document.accessKey,
-      status: document.status,
-      createdAt: dependencies.clock.now(),
-    });
-  }
-  if (documentPriority <= storedInvoice.documentPriority) return storedInvoice;
-
-  return updateRow(client, 'invoices', storedInvoice.id, {
-    ...(await saveInvoiceContent(dependencies, document, documentPriority, store)),
-    status: isInvoiceVoid(storedInvoice) ? storedInvoice.status : document.status,
+async function insertInvoice(dependencies, client, { document, origin, store }) {
+  return insertRow(client, 'invoices', {
+    ...(await saveInvoiceContent(dependencies, document, origin, store)),
+    id: randomUUID(),
+    companyId: store.companyId,
+    storeId: store.id,
+    accessKey: document.accessKey,
+    status: document.status,
+    createdAt: dependencies.clock.now(),
   });
+}
+
+/** Returns the fields that SEFAZ's summary sets also when the invoice's XML is an upload. */
+function getDeliveredFields({ isDelivered, issuerName, issuedAt, awarenessDeadline }) {
+  return isDelivered ? { isDelivered, issuerName, issuedAt, awarenessDeadline } : {};
+}
+
+async function mergeDocument(dependencies, client, invoice, { document, origin, store }) {
+  const isReplacement = shouldReplaceDocument(document, origin, invoice);
+  if (!isReplacement && !isFirstDelivery(origin, invoice)) return invoice;
+
+  const content = await saveInvoiceContent(dependencies, document, origin, store);
+  const status = isInvoiceVoid(invoice) && !isFirstDelivery(origin, invoice) ? invoice.status : document.status;
+  const fields = isReplacement ? { ...content, ...getDeliveredFields(invoice), status } : getDeliveredFields(content);
+  return updateRow(client, 'invoices', invoice.id, fields);
+}
+
+/** Tells whether an upload put `invoice` in a store other than the recipient that SEFAZ's `document` names. */
+async function isMisassigned(client, invoice, { recipientTaxId }) {
+  const currentStore = await findRow(client, 'stores', invoice.storeId);
+  return invoice.recipientTaxId !== recipientTaxId && currentStore.taxId !== recipientTaxId;
 }
 
 /** Moves an unconverted invoice to `store` if that store is its recipient and its current store is not. */
@@ -94,6 +96,14 @@ async function reassignInvoice(client, invoice, store) {
   const currentStore = await findRow(client, 'stores', invoice.storeId);
   const recipientStore = isInvoiceRecipient(invoice, currentStore) ? currentStore : store;
   return updateRow(client, 'invoices', invoice.id, buildStoreAssignment(invoice, recipientStore));
+}
+
+async function updateInvoice(dependencies, client, invoice, { document, origin, store }) {
+  if (isFirstDelivery(origin, invoice) && (await isMisassigned(client, invoice, document))) {
+    await detachPayables(client, invoice.id);
+  }
+  const mergedInvoice = await mergeDocument(dependencies, client, invoice, { document, origin, store });
+  return reassignInvoice(client, mergedInvoice, store);
 }
 
 async function insertCancellation({ mediaStorage }, client, { accessKey, xmlBytes }, { store, uploader }) {
@@ -117,17 +127,18 @@ export async function saveDocument(dependencies, client, document, origin) {
   const store = await resolveRecipientStore(client, origin, document.recipientTaxId);
   const storedInvoice = await lockInvoiceByAccessKey(client, companyId, document.accessKey);
   if (storedInvoice && !isInScope(origin, storedInvoice.storeId)) throw createScopeError();
+  if (storedInvoice?.isDelivered && origin.uploader) requireMatchingUpload(document, storedInvoice);
 
   if (document.kind === 'cancellation') {
     await insertCancellation(dependencies, client, document, origin);
-    if (storedInvoice) await voidInvoice(client, storedInvoice.id, 'cancelled');
+    if (storedInvoice) await setInvoiceStatus(client, storedInvoice.id, 'cancelled');
     return { invoiceId: storedInvoice?.id ?? null, isNew: false };
   }
 
-  const documentPriority = getDocumentPriority(document, origin);
-  const savedInvoice = await upsertInvoice(dependencies, client, { document, documentPriority, store, storedInvoice });
-  const invoice = storedInvoice ? await reassignInvoice(client, savedInvoice, store) : savedInvoice;
-  if (isInvoiceVoid(document)) await voidInvoice(client, invoice.id, document.status);
-  if (await hasCancellation(client, invoice)) await voidInvoice(client, invoice.id, 'cancelled');
+  const invoice = storedInvoice
+    ? await updateInvoice(dependencies, client, storedInvoice, { document, origin, store })
+    : await insertInvoice(dependencies, client, { document, origin, store });
+  const status = isInvoiceVoid(document) ? document.status : invoice.status;
+  await setInvoiceStatus(client, invoice.id, (await hasCancellation(client, invoice)) ? 'cancelled' : status);
   return { invoiceId: invoice.id, isNew: !storedInvoice };
 }

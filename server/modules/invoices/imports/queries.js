@@ -46,7 +46,7 @@ export async function listAwarenessAccessKeys(client, { companyId, taxId }, now,
   const invoices = await queryRows(
     client,
     `SELECT access_key FROM invoices
-     WHERE company_id = $1 AND recipient_tax_id = $2 AND status = 'summary' AND awareness_deadline > $3
+     WHERE company_id = $1 AND recipient_tax_id = $2 AND status IN ('summary', 'complete') AND awareness_deadline > $3
      ORDER BY awareness_deadline
      LIMIT $4`,
     [companyId, taxId, now, limit],

@@ -1,0 +1,47 @@
+// Which of an invoice's documents counts. The signature of an upload is not verified, so SEFAZ's documents prevail.
+import { isInvoiceVoid } from '@prumo/domain/invoices';
+import { ConflictError } from '../../../http/errors.js';
+
+// Stored in invoices.document_priority.
+const DOCUMENT_PRIORITIES = {
+  uploadedSummary: 1,
+  deliveredSummary: 2,
+  uploadedInvoiceWithoutProtocol: 3,
+  uploadedInvoice: 4,
+  deliveredInvoice: 5,
+};
+
+export function getDocumentPriority({ kind, hasProtocol }, { uploader }) {
+  if (kind === 'summary') return uploader ? DOCUMENT_PRIORITIES.uploadedSummary : DOCUMENT_PRIORITIES.deliveredSummary;
+  if (!uploader) return DOCUMENT_PRIORITIES.deliveredInvoice;
+  return hasProtocol ? DOCUMENT_PRIORITIES.uploadedInvoice : DOCUMENT_PRIORITIES.uploadedInvoiceWithoutProtocol;
+}
+
+/** Tells whether SEFAZ is delivering a document for an invoice that so far has only uploads. */
+export const isFirstDelivery = (origin, invoice) => !origin.uploader && !invoice.isDelivered;
+
+function hasMatchingValues(document, invoice) {
+  return (
+    ['issuerTaxId', 'recipientTaxId', 'totalCents'].every((name) => document[name] === invoice[name]) &&
+    document.isInbound === invoice.reviewReasons.includes('inbound')
+  );
+}
+
+/** Tells whether `uploaded` is cancelled or denied and `delivered` is not the same. */
+const hasUnconfirmedStatus = (uploaded, delivered) => isInvoiceVoid(uploaded) && uploaded.status !== delivered.status;
+
+/** Uploaded XML adds instalments to SEFAZ's summary, so it has the higher priority, but only while the two agree. */
+export function shouldReplaceDocument(document, origin, invoice) {
+  const isContradicted = hasUnconfirmedStatus(invoice, document) || !hasMatchingValues(document, invoice);
+  if (isFirstDelivery(origin, invoice) && isContradicted) return true;
+  return getDocumentPriority(document, origin) > invoice.documentPriority;
+}
+
+/** Throws 409 when the uploaded `document` would void or change `deliveredInvoice`. */
+export function requireMatchingUpload(document, deliveredInvoice) {
+  const hasOtherValues = document.kind === 'invoice' && !hasMatchingValues(document, deliveredInvoice);
+  if (hasUnconfirmedStatus(document, deliveredInvoice) || hasOtherValues) {
+    const message = `The file contradicts what SEFAZ delivered for accessKey ${document.accessKey}`;
+    throw new ConflictError('invoice_contradicts_sefaz', message);
+  }
+}

@@ -1,0 +1,133 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createStore } from '../../dev/demo/accounts.js';
+import { uploadXml } from '../../dev/demo/invoices.js';
+import { buildEventXml, buildInvoiceFields, buildInvoiceXml, buildSummaryXml } from '../../dev/fakes/invoiceXml.js';
+import { BRANCH_TAX_ID, listPayables, THREE_INSTALLMENTS, UNRELATED_TAX_ID } from '../support/invoiceTeam.js';
+import { setUpInvoiceImport } from '../support/setUpInvoiceImport.js';
+
+const { owner, createImportingStore, runImport } = await setUpInvoiceImport();
+
+const fields = buildInvoiceFields({ installments: THREE_INSTALLMENTS });
+const buildAlteredXml = (overrides) => buildInvoiceXml({ ...fields, ...overrides });
+
+const DELIVERED_XML = { summary: buildSummaryXml(fields), complete: buildInvoiceXml(fields) };
+const ALTERED_XML = {
+  'another total': buildAlteredXml({ total: '1900.00' }),
+  'another issuer': buildAlteredXml({ issuerTaxId: UNRELATED_TAX_ID }),
+  'another recipient': buildAlteredXml({ recipientTaxId: UNRELATED_TAX_ID }),
+  'another direction': buildAlteredXml({ direction: 0 }),
+  'a denial protocol': buildAlteredXml({ protocolCode: 110 }),
+  'a cancelled situation': buildSummaryXml({ ...fields, situation: 3 }),
+  'a cancellation event': buildEventXml(fields),
+};
+
+async function createFixture() {
+  const importingStore = await createImportingStore();
+  return {
+    ...importingStore,
+    getInvoice: async () => (await importingStore.getInvoices())[0],
+    async deliverXml(xml) {
+      importingStore.account.publishDocuments([xml]);
+      await runImport({ afterMinutes: 61 });
+    },
+  };
+}
+
+const convertInvoice = ({ id }) => owner.post(`/invoices/${id}/payables`, { category: 'Alimentos' });
+
+function assertDeliveredValues({ status, totalCents, issuerTaxId, recipientTaxId, reviewReasons }, expectedStatus) {
+  assert.deepEqual(
+    [status, totalCents, issuerTaxId, recipientTaxId, reviewReasons],
+    [expectedStatus, 90000, '45723174000110', '11222333000181', []],
+  );
+}
+
+for (const [status, deliveredXml] of Object.entries(DELIVERED_XML)) {
+  for (const [alteration, alteredXml] of Object.entries(ALTERED_XML)) {
+    test(`SEFAZ's ${status} invoice prevails over an earlier upload with ${alteration}`, async () => {
+      const { store, deliverXml, getInvoice } = await createFixture();
+      await uploadXml(owner, store, alteredXml);
+
+      await deliverXml(deliveredXml);
+
+      assertDeliveredValues(await getInvoice(), status);
+    });
+
+    test(`an upload with ${alteration} is refused after SEFAZ's ${status} invoice`, async () => {
+      const { store, deliverXml } = await createFixture();
+      await deliverXml(deliveredXml);
+
+      await assert.rejects(uploadXml(owner, store, alteredXml), /409.*invoice_contradicts_sefaz/);
+    });
+  }
+}
+
+for (const sources of [
+  ['upload', 'summary'],
+  ['summary', 'upload'],
+]) {
+  test(`the order ${sources.join(', ')} gives the upload's instalments with SEFAZ's issuer name`, async () => {
+    const { store, deliverXml, getInvoice } = await createFixture();
+
+    for (const source of sources) {
+      if (source === 'summary') await deliverXml(DELIVERED_XML.summary);
+      else await uploadXml(owner, store, buildAlteredXml({ issuerName: 'Outro Nome' }));
+    }
+
+    const { status, installments, issuerName } = await getInvoice();
+    assert.deepEqual([status, installments.length, issuerName], ['complete', 3, 'Laticínios Serra Azul Ltda']);
+  });
+}
+
+test("an altered upload is refused after a matching one has replaced SEFAZ's summary", async () => {
+  const { store, deliverXml } = await createFixture();
+  await deliverXml(DELIVERED_XML.summary);
+  await uploadXml(owner, store, buildAlteredXml({ protocolCode: 0 }));
+
+  await assert.rejects(uploadXml(owner, store, ALTERED_XML['another total']), /invoice_contradicts_sefaz/);
+});
+
+test("an upload does not keep the awareness event from releasing SEFAZ's XML", async () => {
+  const { store, account, certificate, deliverXml, getInvoice } = await createFixture();
+  await owner.put(`/invoice-certificates/${certificate.id}`, { isAwarenessEnabled: true });
+  account.setFullXml(fields.accessKey, DELIVERED_XML.complete);
+  await uploadXml(owner, store, buildAlteredXml({ installments: [['2026-03-03', '900.00']] }));
+
+  await deliverXml(DELIVERED_XML.summary);
+  await runImport({ afterMinutes: 61 });
+
+  assert.equal((await getInvoice()).installments.length, 3);
+});
+
+test("SEFAZ's cancellation of an upload stays when its summary arrives", async () => {
+  const { store, deliverXml, getInvoice } = await createFixture();
+  await uploadXml(owner, store, DELIVERED_XML.complete);
+  await deliverXml(buildEventXml(fields));
+
+  await deliverXml(DELIVERED_XML.summary);
+
+  assert.equal((await getInvoice()).status, 'cancelled');
+});
+
+test("SEFAZ's invoice clears the mark that an uploaded cancellation put on its payables", async () => {
+  const { store, deliverXml } = await createFixture();
+  await convertInvoice(await uploadXml(owner, store, DELIVERED_XML.complete));
+  await uploadXml(owner, store, buildEventXml(fields));
+
+  await deliverXml(DELIVERED_XML.complete);
+
+  assert.equal((await listPayables(owner, store))[0].isInvoiceCancelled, false);
+});
+
+test('an invoice that was converted under an altered recipient reaches its real store unconverted', async () => {
+  const { company, deliverXml, getInvoice } = await createFixture();
+  const branch = await createStore(owner, company, { name: 'Pinheiros', taxId: BRANCH_TAX_ID });
+  await convertInvoice(await uploadXml(owner, branch, buildAlteredXml({ recipientTaxId: BRANCH_TAX_ID })));
+
+  await deliverXml(DELIVERED_XML.complete);
+
+  const { convertedAt, linkedEntryId } = await getInvoice();
+  assert.deepEqual([convertedAt, linkedEntryId], [null, null]);
+  assert.equal((await listPayables(owner, branch)).length, 3);
+});
