@@ -5,8 +5,8 @@ import { createWorkerOptions } from './jobQueue.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 
-/** Applies pending migrations. Processes that start together wait for each other. */
-export async function migrateDatabase({ pool, logger }) {
+/** Applies pending migrations, at most `count` of them. Processes that start together wait for each other. */
+export async function migrateDatabase({ pool, logger }, { count = Infinity } = {}) {
   const client = await pool.connect();
   try {
     await client.query("SELECT pg_advisory_lock(hashtext('prumo_migrations'))");
@@ -15,6 +15,7 @@ export async function migrateDatabase({ pool, logger }) {
       dbClient: client,
       dir: MIGRATIONS_DIRECTORY,
       direction: 'up',
+      count,
       migrationsTable: 'migrations',
       singleTransaction: true,
       noLock: true,

@@ -19,3 +19,15 @@ export async function listTablesContaining({ pool, cipher }, texts) {
   }
   return tableNames;
 }
+
+/** Lists the tables that the migrations create, as `{name, columnList}`. The list omits generated columns. */
+export function listDataTables(pool) {
+  return queryRows(
+    pool,
+    `SELECT table_name AS name, string_agg(quote_ident(column_name), ', ') AS column_list
+     FROM information_schema.tables JOIN information_schema.columns USING (table_schema, table_name)
+     WHERE table_schema = 'public' AND table_type = 'BASE TABLE' AND is_generated = 'NEVER'
+       AND table_name <> 'migrations'
+     GROUP BY table_name ORDER BY table_name`,
+  );
+}

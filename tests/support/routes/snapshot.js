@@ -1,11 +1,5 @@
 import { queryRows } from '../../../server/database/rows.js';
-
-const TABLES_SQL = `
-  SELECT table_name AS name, string_agg(quote_ident(column_name), ', ') AS column_list
-  FROM information_schema.tables JOIN information_schema.columns USING (table_schema, table_name)
-  WHERE table_schema = 'public' AND table_type = 'BASE TABLE' AND is_generated = 'NEVER'
-    AND table_name NOT IN ('migrations', 'rate_limits')
-  GROUP BY table_name ORDER BY table_name`;
+import { listDataTables } from '../databaseScan.js';
 
 /** Foreign keys are checked at the end of a statement, so within one statement the order of tables is free. */
 function combineStatements([mainStatement, ...statements]) {
@@ -31,7 +25,7 @@ function buildRestoreProcedure(tables) {
 
 /** Copies every table, so that each request of a test can start from the same rows. */
 export async function createSnapshot(pool) {
-  const tables = await queryRows(pool, TABLES_SQL);
+  const tables = (await listDataTables(pool)).filter(({ name }) => name !== 'rate_limits');
   const copySql = tables.map(({ name }) => `CREATE TABLE snapshot.${name} AS TABLE ${name}`).join(';');
 
   async function aggregateTables(aggregateSql) {
