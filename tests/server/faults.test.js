@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
 import { once } from 'node:events';
-import { readFile, rm, writeFile } from 'node:fs/promises';
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import http from 'node:http';
+import path from 'node:path';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
 import { getLocalDate } from '@prumo/domain/time';
@@ -91,6 +92,21 @@ test('the server exits and names a missing configuration value', async (testCont
 
   assert.equal(exitCode, 1);
   assert.match(server.output, /MAIL_FROM is required/);
+});
+
+test('the production server loads no module from dev/, tests/ or bench/', async (testContext) => {
+  const { spawnServer, temporaryDirectory } = await createDeployment(testContext);
+  const rootUrl = new URL('../../', import.meta.url).href;
+
+  // The missing value ends the process after its imports, and V8's coverage report lists each loaded script.
+  await spawnServer({ MAIL_FROM: '', NODE_V8_COVERAGE: temporaryDirectory }).exited;
+
+  const [reportName] = await readdir(temporaryDirectory);
+  const { result: scripts } = JSON.parse(await readFile(path.join(temporaryDirectory, reportName)));
+  const directoryNames = scripts
+    .filter(({ url }) => url.startsWith(rootUrl))
+    .map(({ url }) => url.slice(rootUrl.length).split('/')[0]);
+  assert.deepEqual(new Set(directoryNames), new Set(['server', 'domain', 'node_modules']));
 });
 
 test('SIGKILL during uploads loses no acknowledged run or photo', async (testContext) => {
@@ -184,6 +200,21 @@ test('the logs of failures hold no token, password or code', async (testContext)
   );
 });
 
+test('the logs of requests that fail with a password or code in their body hold neither', async (testContext) => {
+  const { server, staff, queryDatabase } = await startProduction(testContext);
+  const body = { email: staff.user.email, password: DEMO_PASSWORD, code: 'K7QMX2WD' };
+  await queryDatabase('DROP TABLE sessions, password_resets');
+
+  await assert.rejects(staff.post('/auth/login', body), /returned 500/);
+  await assert.rejects(staff.post('/auth/password-reset/confirm', body), /returned 500/);
+  await waitUntil(() => server.output.includes('/auth/password-reset/confirm'));
+
+  assert.deepEqual(
+    [body.password, body.code].filter((secret) => server.output.includes(secret)),
+    [],
+  );
+});
+
 test('two processes that start after downtime create each run once', async (testContext) => {
   const { owner, store, template, queryDatabase, startServer } = await startProduction(testContext);
   await createSchedule(owner, template, store, { startTime: '00:00', dueTime: '00:00' });
@@ -194,6 +225,18 @@ test('two processes that start after downtime create each run once', async (test
 
   await waitUntil(async () => (await queryDatabase('SELECT FROM graphile_worker.jobs')).rowCount === 0);
   assert.equal((await owner.get('/runs?from=2020-01-01')).items.length, 3);
+});
+
+test('two processes notify a manager of a late run once', async (testContext) => {
+  const { owner, manager, store, template, queryDatabase, startServer } = await startProduction(testContext);
+  await createSchedule(owner, template, store, { startTime: '00:00', dueTime: '00:00' });
+  await queryDatabase("UPDATE runs SET due_at = now() - interval '1 minute'");
+
+  await Promise.all([startServer(), startServer()]);
+
+  await waitUntil(async () => (await queryDatabase('SELECT FROM notifications')).rowCount > 0);
+  await waitUntil(async () => (await queryDatabase('SELECT FROM graphile_worker.jobs')).rowCount === 0);
+  assert.equal((await manager.get('/notifications')).items.length, 1);
 });
 
 test('two processes that start on an empty database both migrate and serve', async (testContext) => {
