@@ -20,8 +20,10 @@ async function readCatalog(client, { companyId, storeId }) {
 }
 
 function resolveLine(line, catalog) {
-  const { name, unit } = catalog.productsById.get(line.productId);
-  return { productId: line.productId, productName: name, unit, qty: line.qty, ...catalog.selectSupplier(line) };
+  const { productId, qty } = line;
+  const { name: productName, unit } = catalog.productsById.get(productId);
+  const { supplierId, supplierName, isSupplierManual, unitPriceCents } = catalog.selectSupplier(line);
+  return { productId, productName, unit, qty, supplierId, supplierName, isSupplierManual, unitPriceCents };
 }
 
 function resolveOpenLines(list, catalog) {
