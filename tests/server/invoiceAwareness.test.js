@@ -49,6 +49,16 @@ test('signed awareness events release the full XML to the next import', async ()
   assert.deepEqual(statuses, ['complete', 'complete']);
 });
 
+test('no awareness event is sent once SEFAZ has delivered the full XML', async () => {
+  const { account, setAwareness } = await createStoreWithSummaries();
+  account.publishDocuments([buildInvoiceXml(buildInvoiceFields())]);
+  await setAwareness(true);
+
+  await runImport();
+
+  assert.equal(countEventRequests(), 0);
+});
+
 test('an event that SEFAZ reports as a duplicate is not sent again', async () => {
   const { account, setAwareness } = await createStoreWithSummaries([]);
   const fields = buildInvoiceFields();

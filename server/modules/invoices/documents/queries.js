@@ -47,5 +47,8 @@ export async function setInvoiceStatus(client, invoiceId, status) {
 /** Makes the invoice unconverted. Its payables stay in their store as ordinary entries. */
 export async function detachPayables(client, invoiceId) {
   await client.query('UPDATE invoices SET converted_at = NULL WHERE id = $1', [invoiceId]);
-  await client.query('UPDATE finance_entries SET invoice_id = NULL WHERE invoice_id = $1', [invoiceId]);
+  await client.query(
+    'UPDATE finance_entries SET invoice_id = NULL, is_invoice_cancelled = false WHERE invoice_id = $1',
+    [invoiceId],
+  );
 }

@@ -79,9 +79,13 @@ async function mergeDocument(dependencies, client, invoice, { document, origin, 
   if (!isReplacement && !isFirstDelivery(origin, invoice)) return invoice;
 
   const content = await saveInvoiceContent(dependencies, document, origin, store);
-  const status = isInvoiceVoid(invoice) && !isFirstDelivery(origin, invoice) ? invoice.status : document.status;
-  const fields = isReplacement ? { ...content, ...getDeliveredFields(invoice), status } : getDeliveredFields(content);
-  return updateRow(client, 'invoices', invoice.id, fields);
+  if (!isReplacement) return updateRow(client, 'invoices', invoice.id, getDeliveredFields(content));
+
+  return updateRow(client, 'invoices', invoice.id, {
+    ...content,
+    ...(origin.uploader && getDeliveredFields(invoice)),
+    status: isInvoiceVoid(invoice) && !isFirstDelivery(origin, invoice) ? invoice.status : document.status,
+  });
 }
 
 /** Tells whether an upload put `invoice` in a store other than the recipient that SEFAZ's `document` names. */
