@@ -84,6 +84,17 @@ test('switching the store keeps the tab', async () => {
   expect(screen.getByRole('tab', { name: 'More' })).toBeSelected();
 });
 
+test('an owner adds another store from the picker', async () => {
+  const { owner } = await createTeam(server);
+  await launchWithoutStore(owner);
+
+  await pressControl('Create store');
+  await fillField('Store name', 'Moema');
+  await pressControl('Create store');
+
+  expect(await screen.findByLabelText('Moema')).toBeOnTheScreen();
+});
+
 test('the search ignores case and accents', async () => {
   const { owner, company } = await createTeam(server);
   await createStore(owner, company, { name: 'São João' });

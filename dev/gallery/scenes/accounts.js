@@ -144,7 +144,13 @@ export default [
       'sign-in-unsent': [queueUnsentItems, 'Settings', 'Sign out', 'Sign out anyway'],
     },
   ),
-  { name: 'settings-end', dataset: 'empty', login: 'owner', isScrolled: true, openScreen: openSettings },
+  ...buildScenes(
+    { dataset: 'long', login: 'owner', isScrolled: true },
+    {
+      'settings-end': [openSettings],
+      'inbox-read-end': [openHome, /^Notifications, /, goOffline, 'Mark all as read'],
+    },
+  ),
   ...buildScenes(
     { dataset: 'empty', login: 'manager' },
     {

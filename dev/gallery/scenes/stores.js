@@ -1,4 +1,5 @@
-import { createCompany, createStore } from '../../demo/accounts.js';
+import { createInvite } from '../../../tests/support/members.js';
+import { createCompany, createStore, signUpUser } from '../../demo/accounts.js';
 import { ALL_DATASETS, LONG_EMAIL } from '../datasets.js';
 import {
   buildScenes,
@@ -15,11 +16,18 @@ const openStores = chainSteps(openMoreTab, 'Stores');
 const openStoreForm = chainSteps(openStores, /^Centro/);
 const openMembers = chainSteps(openMoreTab, 'Members');
 const openInviteActions = chainSteps(openMembers, new RegExp(`^${LONG_EMAIL}`));
-const openStaffActions = chainSteps(openMembers, createFillStep({ 'Search by name or e-mail': 'Ana S' }), /^Ana/);
+const openStaffActions = chainSteps(openMembers, createFillStep({ 'Search by name or e-mail': 'Souza' }), /^Ana/);
 const denyLocation = (page) => page.evaluate(() => window.adapters.location.setPermission('blocked'));
 
 async function createDeletedStore(owner) {
   const store = await createStore(owner, await createCompany(owner));
+  await owner.delete(`/stores/${store.id}`);
+}
+
+async function joinCompanyWithoutStores(person) {
+  const owner = await signUpUser(person.apiUrl);
+  const store = await createStore(owner, await createCompany(owner));
+  await person.post('/invites/accept', { code: (await createInvite(owner, [store])).code });
   await owner.delete(`/stores/${store.id}`);
 }
 
@@ -30,6 +38,7 @@ export default [
       welcome: [createNewUserStep()],
       'join-company': [createNewUserStep(), 'Enter invite code', goOffline],
       'create-company': [createNewUserStep(), 'Create company'],
+      'picker-unassigned': [createNewUserStep(joinCompanyWithoutStores)],
       'picker-no-stores': [createNewUserStep(createCompany)],
       'picker-deleted-store': [createNewUserStep(createDeletedStore)],
       'deleted-store-history': [createNewUserStep(createDeletedStore), 'Centro'],
@@ -95,5 +104,9 @@ export default [
       'store-position': [openStoreForm, 'Add a date', 'Done', 'Close the next day too', 'Use my location'],
       'store-position-denied': [openStoreForm, denyLocation, 'Use my location'],
     },
+  ),
+  ...buildScenes(
+    { dataset: 'long', login: 'owner', isScrolled: true },
+    { 'audit-log-end': [openMoreTab, 'Audit log'] },
   ),
 ];

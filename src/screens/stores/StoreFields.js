@@ -6,6 +6,8 @@ import SelectField from '../../components/fields/SelectField';
 import TaxIdField from '../../components/fields/TaxIdField';
 import describeTimezone from './describeTimezone';
 
+const LOCKED_FIELD_PROPS = { readOnly: true, icon: 'lock-outline', placeholder: '—' };
+
 export default function StoreFields({ form, isTaxIdLocked = false }) {
   const { t } = useTranslation();
   const initialTimezone = form.formState.defaultValues.timezone;
@@ -22,8 +24,7 @@ export default function StoreFields({ form, isTaxIdLocked = false }) {
         name="taxId"
         component={TaxIdField}
         isOptional
-        readOnly={isTaxIdLocked}
-        icon={isTaxIdLocked ? 'lock-outline' : undefined}
+        {...(isTaxIdLocked && LOCKED_FIELD_PROPS)}
         hint={t(isTaxIdLocked ? 'stores.form.taxIdLockedHint' : 'stores.form.taxIdHint')}
       />
       <FormField

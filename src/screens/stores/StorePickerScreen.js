@@ -40,7 +40,9 @@ export default function StorePickerScreen() {
     if (stores.length === 0) return [heading, { id: membership.id, membership }];
 
     const hasOverview = isManagerRole(role) && stores.length > 1;
-    return [heading, ...(hasOverview ? [{ id: membership.id, stores }] : []), ...stores];
+    const overviewItem = hasOverview && { id: membership.id, stores };
+    const creationItem = role === 'owner' && { id: `${companyId}/new`, newStore: { companyId, companyName } };
+    return [heading, overviewItem, ...stores, creationItem].filter(Boolean);
   }
 
   // The all-stores dashboard shows the company of the active store.
@@ -51,6 +53,15 @@ export default function StorePickerScreen() {
 
   function renderItem(item) {
     if (item.membership) return <NoStoresState membership={item.membership} />;
+    if (item.newStore) {
+      return (
+        <RowCard
+          icon="plus"
+          title={t('stores.create')}
+          onPress={() => navigation.navigate('CreateStore', item.newStore)}
+        />
+      );
+    }
     if (item.stores) {
       return (
         <RowCard
