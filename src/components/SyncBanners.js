@@ -41,5 +41,5 @@ export default function SyncBanners() {
 }
 
 const styles = StyleSheet.create({
-  banners: { gap: 8, paddingHorizontal: SIZES.gutter, paddingTop: SIZES.gap },
+  banners: { gap: 8, paddingHorizontal: SIZES.gutter, paddingTop: 8 },
 });

@@ -18,5 +18,5 @@ export default function HomeLayout({ title, subtitle, toolbar, children, ...fram
 }
 
 const styles = StyleSheet.create({
-  toolbar: { gap: SIZES.gap, paddingHorizontal: SIZES.gutter, paddingTop: SIZES.gap, paddingBottom: 2 },
+  toolbar: { gap: SIZES.gap, paddingHorizontal: SIZES.gutter, paddingTop: 8, paddingBottom: 6 },
 });
