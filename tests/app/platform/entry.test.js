@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { digestStringAsync } from 'expo-crypto';
 import { createFakeAppAdapters } from '../../../dev/fakes/appAdapters';
 import createAdapters from '../../../src/platform/createAdapters';
+import getRuntime from '../../../src/state/runtime';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -31,6 +32,7 @@ test('the production entry replaces the splash screen with sign-in', async () =>
 
   expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
   await waitFor(() => expect(nativeModules.splashScreen.hide).toHaveBeenCalled());
+  await getRuntime(Root().props.adapters).stop();
 });
 
 test('each fake adapter has a real one', () => {
