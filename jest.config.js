@@ -14,6 +14,20 @@ const TRANSFORMED_PACKAGES = [
   'uuid',
 ];
 
+// These files in tests/app render nothing and load no real adapter, so the iOS preset would run the same code again.
+const PLATFORM_INDEPENDENT_TESTS = [
+  'backgroundSync',
+  'clockRestart',
+  'evidenceFaults',
+  'listCache',
+  'lostDeletionResponse',
+  'notificationPrivacy',
+  'refusedWrites',
+  'storedFormat',
+  'upcomingPayables',
+  'uploadQueue',
+];
+
 function createProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
@@ -27,7 +41,13 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: ['android', 'ios'].map(createProject),
+  projects: [
+    createProject('android'),
+    {
+      ...createProject('ios'),
+      testPathIgnorePatterns: PLATFORM_INDEPENDENT_TESTS.map((name) => `/app/${name}.test.js`),
+    },
+  ],
   testTimeout: 120_000,
   // Each worker has a server with 10 connections, and PostgreSQL allows 100 by default.
   maxWorkers: 3,

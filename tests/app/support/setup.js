@@ -11,6 +11,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // @react-navigation/stack reads the deprecated InteractionManager, which would print a warning in every test file.
 jest.mock('react-native/Libraries/Utilities/warnOnce');
 
+// The preset's jest.fn retains a record of each call, and React calls it for every fiber.
+performance.now = Date.now;
+
+// React captures a stack for each element, so Jest's limit of 100 frames slows every render.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 20_000 });
 
 // The app updates itself from real sockets and timers, at moments that no act() call can enclose.
