@@ -20,8 +20,10 @@ export default function createApiClient({ adapters, clock, token, onResult }) {
     if (!serverTime) throw new Error(`status ${response.status} without X-Server-Time`);
 
     clock.recordServerTime(serverTime, sentAt);
-    if (!response.ok) return { status: response.status, error: (await response.json()).error };
-    return { status: response.status, body: response.status === 204 ? null : await response.json() };
+    const body = response.status === 204 ? null : await response.json();
+    if (response.ok) return { status: response.status, body };
+    if (!body.error?.code) throw new Error(`status ${response.status} without error.code`);
+    return { status: response.status, error: body.error };
   }
 
   async function fetchWithTimeout(path, init, timeoutMs) {

@@ -36,15 +36,18 @@ export async function deleteAcknowledgedChanges(connection, listKey) {
   );
 }
 
-/** Returns the record changes that undo queue item `itemId`, for the records that no later queue item changed. */
-export async function readUndoChanges(connection, itemId) {
+/**
+ * Returns the record changes that undo `item`, except for other records that a later queue item changed. Its own record
+ * is always restored: with the discarded version number, the next edit could overwrite a colleague's.
+ */
+export async function readUndoChanges(connection, item) {
   const rows = await connection.getAllAsync(
     `SELECT list_key, record_id, previous_data, (SELECT store_id FROM lists WHERE key = list_key) AS store_id
      FROM local_changes c
-     WHERE queue_item_id = ? AND NOT EXISTS (
+     WHERE queue_item_id = ? AND (record_id = ? OR NOT EXISTS (
        SELECT 1 FROM local_changes later JOIN upload_queue q ON q.id = later.queue_item_id
-       WHERE later.list_key = c.list_key AND later.record_id = c.record_id AND later.rowid > c.rowid)`,
-    [itemId],
+       WHERE later.list_key = c.list_key AND later.record_id = c.record_id AND later.rowid > c.rowid))`,
+    [item.id, item.recordId],
   );
   return rows.map((row) => ({
     listKey: row.list_key,

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { PHOTO_TASK } from '../../dev/demo/checklists';
 import { unlockAccount } from '../../src/state/device/pinThunks';
+import { signOut } from '../../src/state/device/sessionThunks';
 import { selectQueueItems } from '../../src/state/queue/slice';
 import { createTeam } from '../support/team';
 import { signInWithPin } from './support/accounts';
@@ -11,9 +12,10 @@ import { launchApp, pressControl } from './support/ui';
 
 const server = setUpServer();
 
-function fillDisk({ adapters: { crashReporter, sqlite } }) {
+function fillDisk({ adapters: { crashReporter, secureStorage, sqlite } }) {
   const { recordError } = crashReporter;
   crashReporter.recordError = (error) => error.message.includes('disk is full') || recordError(error);
+  jest.spyOn(secureStorage, 'setItem').mockRejectedValue(new Error('disk is full'));
   sqlite.setDiskFull(true);
 }
 
@@ -86,9 +88,21 @@ test('an unlock whose attempt cannot be counted fails with storage_failed', asyn
   const phone = await createPhone(server);
   await signInWithPin(phone, staff, '1379');
   const { deviceStore } = await phone.startRuntime();
-  jest.spyOn(phone.adapters.secureStorage, 'setItem').mockRejectedValue(new Error('ENOSPC'));
+  fillDisk(phone);
 
   const result = deviceStore.dispatch(unlockAccount(staff.user.id, '1379'));
 
   await expect(result).rejects.toMatchObject({ code: 'storage_failed' });
+});
+
+test('a sign-out succeeds although its revocation cannot be stored', async () => {
+  const { staff } = await createTeam(server);
+  const phone = await createPhone(server);
+  await phone.signIn(staff);
+  const { deviceStore } = await phone.startRuntime();
+  fillDisk(phone);
+
+  await deviceStore.dispatch(signOut(staff.user.id));
+
+  expect(deviceStore.getState().accounts).toEqual([]);
 });

@@ -1,7 +1,13 @@
 import { createSchedule, createTemplate } from '../../dev/demo/checklists';
+import { createProduct, createSupplier } from '../../dev/demo/inventory';
 import { deleteSchedule, saveSchedule, saveTemplate } from '../../src/state/checklists/planningThunks';
+import { getSuppliersSource } from '../../src/state/inventory/sources';
+import { savePrices, saveSupplier } from '../../src/state/inventory/suppliers';
+import { loadList, refetchList } from '../../src/state/lists/thunks';
+import { discardItem } from '../../src/state/queue/thunks';
 import { createTeam } from '../support/team';
 import { waitForQueueStatuses } from './support/checklists';
+import { waitUntilSynced } from './support/inventory';
 import { createPhone } from './support/phone';
 import { setUpServer } from './support/server';
 
@@ -110,4 +116,24 @@ test("a correction fails as stale and keeps a colleague's edit", async () => {
   const [failedItem] = await waitForQueueStatuses(session, ['failed', 'waiting']);
   expect(failedItem.error.code).toBe('stale_edit');
   expect(await listStoredSchedules()).toMatchObject([{ dueTime: '12:00' }]);
+});
+
+test("discarding a stale edit restores the record's version although a price of it is queued", async () => {
+  const { owner, company } = await createTeam(server);
+  const supplier = await createSupplier(owner, company);
+  const product = await createProduct(owner, company);
+  const phone = await createPhone(server);
+  const session = await phone.signIn(owner);
+  const { dispatch } = session.reduxStore;
+  await dispatch(refetchList(getSuppliersSource(company.id)));
+  await waitUntilSynced({ session });
+  await owner.put(`/suppliers/${supplier.id}`, { name: 'Colleague' });
+  const staleSupplier = await dispatch(saveSupplier(supplier, { companyId: company.id, name: 'Stale' }));
+  await dispatch(savePrices(staleSupplier, product, [{ storeId: null, priceCents: 100, basePriceCents: null }]));
+  const [failedItem] = await waitForQueueStatuses(session, ['failed', 'waiting']);
+  phone.adapters.connectivity.setOnline(false);
+
+  await dispatch(discardItem(failedItem));
+
+  expect(await dispatch(loadList(getSuppliersSource(company.id)))).toMatchObject([{ version: 1 }]);
 });

@@ -203,6 +203,22 @@ test('discarding a failed photo that was taken again keeps the finish', async ()
   await waitFor(async () => expect((await getRun()).status).toBe('done'));
 });
 
+test('one discard removes a finished unscheduled run whose creation was refused', async () => {
+  const { manager, staff, company, store } = await createTeam(server);
+  await createTemplate(manager, company.id, { name: 'Recebimento', tasks: [NUMBER_TASK], allowUnscheduled: true });
+  const phone = await launchSignedInApp(server, staff, store);
+  phone.adapters.http.setInterceptor((url, init, sendRequest) =>
+    url.endsWith('/runs') ? fetch(url, { ...init, body: '{}' }) : sendRequest(),
+  );
+  await pressControls('Start a checklist on demand', 'Recebimento');
+  await answerReading('4');
+  await finishOpenRun();
+
+  await pressControls(/1 failed to send/, 'Discard', 'Discard permanently');
+
+  expect(await screen.findByText('Everything has been sent')).toBeOnTheScreen();
+});
+
 test('a photo that cannot be stored tells the user to check the free space', async () => {
   await takePhotoWithFullStorage();
 

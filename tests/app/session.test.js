@@ -39,3 +39,20 @@ test('a 401 signs the user out', async () => {
 
   expect(await screen.findByLabelText('Sign in')).toBeOnTheScreen();
 });
+
+test("one account's unreadable database signs out only that account", async () => {
+  const { manager, staff } = await createTeam(server);
+  const phone = await createPhone(server);
+  await phone.signIn(manager);
+  await phone.signIn(staff);
+  await phone.kill();
+  const { crashReporter, sqlite } = phone.adapters;
+  const { openDatabase } = sqlite;
+  sqlite.openDatabase = (name) =>
+    name.includes(manager.user.id) ? Promise.reject(new Error('file is not a database')) : openDatabase(name);
+
+  const { deviceStore } = await phone.startRuntime();
+
+  crashReporter.recordedErrors.splice(0);
+  expect(deviceStore.getState()).toMatchObject({ startStatus: 'started', accounts: [{ userId: staff.user.id }] });
+});

@@ -102,6 +102,16 @@ test('a write that a proxy redirects with 301 stays queued', async () => {
   await waitForStatuses(['delayed']).finally(() => proxy.close());
 });
 
+test("a write stays queued when a proxy replaces the body of the API's 503", async () => {
+  const { phone, saveStore, waitForStatuses } = await setUpQueue();
+  const responseOptions = { status: 503, headers: { 'X-Server-Time': await server.getTime() } };
+  phone.adapters.http.setInterceptor(() => globalThis.nodeHost.Response.json({ message: 'Busy' }, responseOptions));
+
+  await saveStore();
+
+  await waitForStatuses(['delayed']);
+});
+
 test('a write saved offline uploads after an app restart', async () => {
   const { phone, saveStore, listServerNames } = await setUpQueue();
   phone.adapters.connectivity.setOnline(false);

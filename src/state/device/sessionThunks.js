@@ -24,14 +24,27 @@ function openSession(userId, token) {
   };
 }
 
-export function restoreSessions() {
+function restoreSession(userId) {
   return async (dispatch, getState, { adapters }) => {
-    for (const userId of getState().deletedUserIds) {
-      await dispatch(eraseAccount(userId)).catch(adapters.crashReporter.recordError);
-    }
+    const token = await adapters.secureStorage.getItem(getTokenKey(userId));
+    await dispatch(token ? openSession(userId, token) : closeSession(userId));
+  };
+}
+
+/** Opens each account's session, and rejects if all fail. One that fails alone is signed out and keeps its files. */
+export function restoreSessions() {
+  return async (dispatch, getState, { adapters: { crashReporter }, sessions }) => {
+    for (const userId of getState().deletedUserIds)
+      await dispatch(eraseAccount(userId)).catch(crashReporter.recordError);
+
+    const errorsByUserId = new Map();
     for (const { userId } of getState().accounts) {
-      const token = await adapters.secureStorage.getItem(getTokenKey(userId));
-      await dispatch(token ? openSession(userId, token) : closeSession(userId));
+      await dispatch(restoreSession(userId)).catch((error) => errorsByUserId.set(userId, error));
+    }
+    for (const [userId, error] of errorsByUserId) {
+      if (sessions.size === 0) throw error;
+      crashReporter.recordError(error);
+      await dispatch(closeSession(userId));
     }
   };
 }
@@ -62,8 +75,9 @@ export function requestPasswordReset(email) {
 
 /** Signs out at once, offline too. The server's session is revoked when the API can be reached. */
 export function signOut(userId) {
-  return async (dispatch) => {
-    await dispatch(queueRevocation(userId));
+  return async (dispatch, getState, { adapters }) => {
+    // A full disk must not leave the account open on a shared phone.
+    await dispatch(queueRevocation(userId)).catch(adapters.crashReporter.recordError);
     await dispatch(closeSession(userId));
     dispatch(sendRevocations());
   };

@@ -114,7 +114,7 @@ function undoItems(items, finalChanges) {
     const undoChanges = [];
     await database.runTransaction(async (connection) => {
       for (const item of [...items].reverse()) {
-        const changes = await readUndoChanges(connection, item.id);
+        const changes = await readUndoChanges(connection, item);
         for (const change of changes) await writeRecord(connection, change);
         await deleteQueueItems(connection, [item.id]);
         undoChanges.push(...changes);
@@ -126,11 +126,11 @@ function undoItems(items, finalChanges) {
   };
 }
 
-/** Removes `failedItem`, the later edits of its record, which build on it, and a finish that needs its answer. */
-export function discardItem(failedItem) {
+/** Removes a failed item with what builds on it: later writes to its record or group, and a finish that needs it. */
+export function discardItem({ recordId }) {
   return async (dispatch, getState) => {
-    const recordItems = selectQueueItems(getState()).filter((item) => item.recordId === failedItem.recordId);
-    const answerItem = recordItems.find((item) => item.answer);
+    const recordItems = selectQueueItems(getState()).filter((item) => [item.recordId, item.groupId].includes(recordId));
+    const answerItem = recordItems.find((item) => item.answer?.id === recordId);
     const { finishItems = [], changes = [] } = answerItem ? await dispatch(planAnswerDiscard(answerItem)) : {};
     await dispatch(undoItems([...recordItems, ...finishItems], changes));
     dispatch(listsInvalidated());
