@@ -28,7 +28,7 @@ export default function InputFrame({ task, header, footer, onKeyPress, children 
     inputBottomRef.current = layout.y + layout.height;
   }
 
-  // A very long title or a large font pushes the input out of the viewport.
+  // A warning, a long title or a large font can push the input out of the viewport.
   function handleKeyPress(key) {
     scrollViewRef.current.scrollTo({ y: Math.max(0, inputBottomRef.current - viewportHeightRef.current) });
     onKeyPress(key);

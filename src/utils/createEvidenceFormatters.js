@@ -46,11 +46,7 @@ export default function createEvidenceFormatters(t, formatters) {
         answer?.alert && formatAlertReason(answer),
         ...(answer?.flags ?? []).map((flag) => t(`evidence.flags.${flag}`)),
       ].filter(Boolean),
-    formatResolution: ({ resolvedByUserName, resolvedAt }, timezone) =>
-      t('alerts.resolvedBy', {
-        name: formatPersonName(resolvedByUserName),
-        time: formatDateTime(resolvedAt, timezone),
-      }),
+    formatResolver: ({ resolvedByUserName }) => t('alerts.resolvedBy', { name: formatPersonName(resolvedByUserName) }),
     /** Returns the distance from the store, the coordinates when the store has no position, or null without a fix. */
     formatAnswerLocation(answer) {
       if (answer.lat === null) return null;

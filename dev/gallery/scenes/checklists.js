@@ -47,6 +47,13 @@ export default [
       'step-missed-run': [READINGS_RUN, goOffline, advanceClock(DAY_MS)],
       'corrective-action-sheet': [openOptionalTask, goOffline, '9', 'Confirm'],
       'skip-reason-sheet': [openOptionalTask, 'Not applicable'],
+      'run-gone': [
+        /^Notifications/,
+        (page) => waitForText(page, /^Checklist is late/),
+        goOffline,
+        advanceClock(DAY_MS),
+        /^Checklist is late/,
+      ],
       'overview-unanswered': [CLOSING_RUN, 'All tasks'],
       'overview-answered': [answerAllTasks],
       'finish-confirmation': [answerAllTasks, 'Finish'],

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@prumo/domain/time';
 import { buildScenes, chainSteps, goOffline, openHome, openMoreTab } from '../steps.js';
 
 const openAlerts = chainSteps(openMoreTab, 'Alerts');
@@ -5,9 +6,11 @@ const openHistory = chainSteps(openMoreTab, 'History');
 const openComparison = chainSteps(openMoreTab, 'Comparison');
 const openAlertRun = chainSteps(openHome, /^Geladeira de carnes/);
 const expandFlaggedRun = chainSteps(openHistory, 'Flags', 'Away from the store', /^Fechamento/);
-const openFirstChart = (page) => page.getByLabel('Readings over time').first().click();
+const pressFirst = (name) => (page) => page.getByRole('button', { name }).first().click();
+const openReadings = chainSteps(openAlertRun, pressFirst('Readings over time'));
+const advanceServerClock = (_page, { server }) => server.clock.advanceTime(10 * DAY_MS);
 const blockPhotos = (page) => page.route('**/media/**', (route) => route.abort());
-const stallPhotos = (page) => page.route('**/media/**', () => {});
+const stallPhotos = (page) => page.route(/\/thumbnails\?/, () => {});
 
 export default [
   ...buildScenes(
@@ -30,10 +33,11 @@ export default [
       'run-detail-unanswered': [openHome, /^Temperaturas da tarde/],
       'photo-viewer': [openAlertRun, /^Open photo/],
       'photo-viewer-failed': [blockPhotos, openAlertRun, /^Open photo/],
-      readings: [openAlertRun, openFirstChart],
+      readings: [openReadings],
+      'readings-empty': [advanceServerClock, openReadings, '7 days'],
       'alerts-resolved': [openAlerts, 'Resolved'],
       'resolve-alert': [openAlertRun, 'Resolve'],
-      'history-expanded': [expandFlaggedRun, goOffline],
+      'history-expanded': [openHistory, pressFirst(/^Temperaturas da tarde/), goOffline],
       'history-period-sheet': [openHistory, '7 days'],
       'history-store-sheet': [openHistory, 'Store'],
       'history-person-sheet': [openHistory, 'Person'],

@@ -1,5 +1,9 @@
 import { listRunEntries } from '@prumo/domain/monitoring';
 
+function describeResolution(alert, run, { formatDateTime, formatResolver }) {
+  return `${alert.resolutionNote} (${formatResolver(alert)} · ${formatDateTime(alert.resolvedAt, run.timezone)})`;
+}
+
 function describeAnswer(answer, run, formatters) {
   const { task, alert } = answer;
   return {
@@ -13,7 +17,7 @@ function describeAnswer(answer, run, formatters) {
     photoKey: answer.photoKey,
     isFlagged: answer.flags.length > 0,
     hasAlert: Boolean(alert),
-    resolution: alert?.resolvedAt && `${alert.resolutionNote} (${formatters.formatResolution(alert, run.timezone)})`,
+    resolution: alert?.resolvedAt && describeResolution(alert, run, formatters),
   };
 }
 

@@ -11,6 +11,7 @@ const ICONS_BY_KIND = {
   time: 'clock-outline',
   location: 'map-marker-outline',
   finish: 'check-all',
+  finishTime: 'clock-check-outline',
   receipt: 'cloud-check-outline',
 };
 

@@ -20,6 +20,7 @@ export default function TaskList() {
   const navigation = useNavigation();
   const { list, runs, now, unscheduledTemplates } = useTodayRuns();
   const canSchedule = isManagerRole(useActiveStore().role);
+  const canStartRun = unscheduledTemplates.length > 0;
   const [isChoosingTemplate, setIsChoosingTemplate] = useState(false);
   const items = Object.entries(STATUSES_BY_GROUP).flatMap(([groupName, statuses]) => {
     const groupRuns = runs.filter((run) => statuses.includes(getRunStatus(run, now)));
@@ -32,7 +33,7 @@ export default function TaskList() {
       title={t('tasks.emptyTitle')}
       message={t(canSchedule ? 'tasks.emptyMessage' : 'tasks.emptyStaffMessage')}
       actionLabel={t('dashboard.scheduleChecklist')}
-      onAction={canSchedule ? () => navigation.navigate('Schedules') : null}
+      onAction={canSchedule && !canStartRun ? () => navigation.navigate('Schedules') : null}
     />
   );
   const startButton = (
@@ -53,7 +54,7 @@ export default function TaskList() {
           <TaskRunCard run={run} now={now} onPress={() => navigation.navigate('ChecklistRun', { runId: run.id })} />
         )}
         emptyState={emptyState}
-        footer={unscheduledTemplates.length > 0 && startButton}
+        footer={canStartRun && startButton}
       />
       {isChoosingTemplate && (
         <StartRunSheet templates={unscheduledTemplates} now={now} onClose={() => setIsChoosingTemplate(false)} />

@@ -13,6 +13,7 @@ import PhotoInput from '../../../forms/PhotoInput';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useDiscardGuard from '../../../hooks/useDiscardGuard';
 import useNewId from '../../../hooks/useNewId';
+import { selectIsLocationOff } from '../../../state/checklists/locationSlice';
 import { saveAnswer } from '../../../state/checklists/runThunks';
 import { selectIsOnline } from '../../../state/connection/slice';
 import AnswerNoteSheet from './AnswerNoteSheet';
@@ -27,6 +28,7 @@ export default function TaskStep({ run, task, onSaved, onShowOverview }) {
   const dispatch = useDispatch();
   const store = useActiveStore();
   const isOnline = useSelector(selectIsOnline);
+  const isLocationOff = useSelector(selectIsLocationOff);
   const answerId = useNewId();
   const ValueInput = VALUE_INPUTS[task.evidence];
   const [value, setValue] = useState(null);
@@ -83,12 +85,15 @@ export default function TaskStep({ run, task, onSaved, onShowOverview }) {
     task,
     value,
     header: (
-      <ProgressBar label={t('run.progress')} segments={[{ value: answeredCount, color: 'done' }]} total={taskCount} />
+      <>
+        <ProgressBar label={t('run.progress')} segments={[{ value: answeredCount, color: 'done' }]} total={taskCount} />
+        <RunTimeBanner run={run} />
+        {isLocationOff && <LocationStatus />}
+      </>
     ),
     footer: (
       <>
-        <RunTimeBanner run={run} />
-        <LocationStatus />
+        {!isLocationOff && <LocationStatus />}
         <TextField
           icon="note-edit-outline"
           placeholder={t(isAlert ? 'run.correctiveAction.label' : 'run.note')}

@@ -11,19 +11,23 @@ import UnsentBadge from '../../../../components/UnsentBadge';
 import useEvidenceFormatters from '../../../../hooks/useEvidenceFormatters';
 import { selectStore } from '../../../../state/scope/selectors';
 import { SIZES, useTheme } from '../../../../theme';
+import FactList from '../../FactList';
 
 /** Shows how the alert of `answer` was resolved, or that it is open, with a Resolve button for the store's managers. */
 export default function AlertStatus({ answer, resolution, storeName, timezone }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const { formatAlertReason, formatResolution } = useEvidenceFormatters();
+  const { formatAlertReason, formatDateTime, formatResolver } = useEvidenceFormatters();
   const canResolve = useSelector((state) => isManagerRole(selectStore(state, answer.storeId)?.role));
 
   if (resolution.resolvedAt) {
     return (
       <View style={[styles.resolution, { backgroundColor: colors.surface }]}>
-        <AppText variant="caption">{formatResolution(resolution, timezone)}</AppText>
+        <FactList
+          isMultiline
+          facts={{ finish: formatResolver(resolution), finishTime: formatDateTime(resolution.resolvedAt, timezone) }}
+        />
         <AppText>{resolution.resolutionNote}</AppText>
         <UnsentBadge groupId={answer.id} />
       </View>

@@ -11,12 +11,8 @@ export default function RunFacts({ run }) {
   const facts = {
     person: t('evidence.assignedTo', { name: formatRunAssignee(run) }),
     time: formatRunWindow(run),
-    finish:
-      run.finishedAt &&
-      t('evidence.finishedBy', {
-        name: formatPersonName(run.finishedByUserName),
-        time: formatRunInstant(run.finishedAt, run),
-      }),
+    finish: run.finishedAt && t('evidence.finishedBy', { name: formatPersonName(run.finishedByUserName) }),
+    finishTime: run.finishedAt && formatRunInstant(run.finishedAt, run),
     receipt: run.finishedAt && formatReceipt(run.finishReceivedAt, run),
   };
 

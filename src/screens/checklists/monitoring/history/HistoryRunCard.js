@@ -18,7 +18,7 @@ export default function HistoryRunCard({ run, showsStore, isExpanded, onToggle }
   const { formatRunPerson, formatRunTime } = useEvidenceFormatters();
 
   return (
-    <Card stripe={RUN_STATUS_STYLES[run.status].color}>
+    <Card stripe={RUN_STATUS_STYLES[run.status].color} style={styles.card}>
       <Touchable aria-expanded={isExpanded} hitSlop={SIZES.gap} onPress={onToggle} style={styles.summary}>
         <RunSummary
           run={run}
@@ -45,5 +45,7 @@ export default function HistoryRunCard({ run, showsStore, isExpanded, onToggle }
 }
 
 const styles = StyleSheet.create({
+  // On a tablet, a collapsed card does not stretch to the height of an expanded one in its row.
+  card: { flexGrow: 0 },
   summary: { gap: 8 },
 });
