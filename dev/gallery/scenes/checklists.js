@@ -2,13 +2,20 @@ import { DAY_MS, HOUR_MS } from '@prumo/domain/time';
 import { waitForText } from '../../../tests/support/preview.js';
 import { buildScenes, chainSteps, createFillStep, goOffline, openMoreTab } from '../steps.js';
 
+const READINGS_RUN = /^Temperaturas da tarde/;
+const CLOSING_RUN = /^Fechamento da cozinha.*Pending/;
+
 const waitForTask = (position) => (page) => waitForText(page, new RegExp(`^Task ${position} of`));
 const advanceClock = (durationMs) => (page) => page.evaluate((ms) => window.adapters.clock.advanceTime(ms), durationMs);
 const denyPermission = (adapterName) => (page) =>
   page.evaluate((name) => window.adapters[name].setPermission('blocked'), adapterName);
 
-const READINGS_RUN = /^Temperaturas da tarde/;
-const CLOSING_RUN = /^Fechamento da cozinha.*Pending/;
+async function restartOnNextDay(page, { server }) {
+  await waitForText(page, READINGS_RUN);
+  server.clock.advanceTime(DAY_MS);
+  await page.reload({ waitUntil: 'networkidle' });
+}
+
 const openPhotoTask = chainSteps(CLOSING_RUN, 'All tasks', /^Fogão/);
 const openOptionalTask = chainSteps(READINGS_RUN, 'All tasks', /^Balcão quente/);
 const openTemplates = chainSteps(openMoreTab, 'Templates');
@@ -47,13 +54,7 @@ export default [
       'step-missed-run': [READINGS_RUN, goOffline, advanceClock(DAY_MS)],
       'corrective-action-sheet': [openOptionalTask, goOffline, '9', 'Confirm'],
       'skip-reason-sheet': [openOptionalTask, 'Not applicable'],
-      'run-gone': [
-        /^Notifications/,
-        (page) => waitForText(page, /^Checklist is late/),
-        goOffline,
-        advanceClock(DAY_MS),
-        /^Checklist is late/,
-      ],
+      'run-unavailable': [restartOnNextDay, /^Notifications/, /^Checklist is late/],
       'overview-unanswered': [CLOSING_RUN, 'All tasks'],
       'overview-answered': [answerAllTasks],
       'finish-confirmation': [answerAllTasks, 'Finish'],

@@ -23,9 +23,9 @@ function renderPhotos(run, thumbnails, { formatters }) {
     .filter((row) => thumbnails.has(row.photoKey))
     .map((row) => {
       const caption = renderLines(row.taskTitle, formatters.formatDateTime(row.answeredAt, run.timezone));
-      return buildMarkup`<figure><img alt="" src="${thumbnails.get(row.photoKey)}">${caption}</figure>`;
+      return buildMarkup`<figure><img alt="" src="${thumbnails.get(row.photoKey)}"><figcaption>${caption}</figcaption></figure>`;
     });
-  return buildMarkup`<div>${figures}</div>`;
+  return figures.length > 0 && buildMarkup`<div class="photos">${figures}</div>`;
 }
 
 /** Renders the remarks of `row` across the table, because few rows have any and they can be long. */
@@ -33,7 +33,7 @@ function renderRemarks(row, run, formatters) {
   const lines = renderLines(
     row.remarks && buildMarkup`<b>${row.remarks}</b>`,
     row.isFlagged && [row.location, formatters.formatReceipt(row.receivedAt, run)].filter(Boolean).join(' · '),
-    row.note,
+    row.note && buildMarkup`<em>${row.note}</em>`,
   );
   if (lines.length === 0) return null;
   const columnCount = Object.keys(RECORD_COLUMN_WIDTHS).length;

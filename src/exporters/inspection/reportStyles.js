@@ -22,10 +22,11 @@ export default buildMarkup`
   .figures { margin-top: 8pt; }
   .figures td { padding: 5pt 2pt; border: 0.5pt solid ${colors.border}; text-align: center; }
   .figures b { display: block; font-size: 15pt; }
-  .remarks { break-before: avoid; }
+  .remarks, .photos { break-before: avoid; }
   .remarks td { padding: 0 4pt 3pt 14pt; border-top-style: hidden; }
   .alert { background: ${colors.dangerSurface}; }
   .danger { font-weight: bold; color: ${colors.danger}; }
-  figure { display: inline-block; width: 118pt; margin: 0 4pt 8pt; font-size: 7.5pt; vertical-align: top; }
-  img { display: block; max-width: 100%; max-height: 84pt; }
+  figure { display: inline-flex; align-items: flex-start; width: 250pt; margin: 0 4pt 8pt;
+    font-size: 7.5pt; vertical-align: top; }
+  img { max-width: 118pt; max-height: 84pt; margin-right: 6pt; }
 `;

@@ -19,7 +19,8 @@ export default function DraggableTaskRow({ task, index, rowCount, rowShift, onDr
   const [rowHeight, setRowHeight] = useState(SIZES.mainAction);
   const [dragDistance, setDragDistance] = useState(0);
   const details = [
-    formatRange(task) ?? t(`evidence.${task.evidence}`),
+    t(`evidence.${task.evidence}`),
+    formatRange(task),
     task.requirePhoto && t('templates.withPhoto'),
     task.requireLocation && t('templates.withLocation'),
   ];

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import EmptyState from '../../../components/EmptyState';
 import LoadingState from '../../../components/LoadingState';
 import Screen from '../../../components/Screen';
+import ScrollContent from '../../../components/ScrollContent';
 import useTodayRuns from '../../../hooks/useTodayRuns';
 import RunSteps from './RunSteps';
 
@@ -21,7 +22,13 @@ export default function ChecklistRunScreen({ route }) {
   return (
     <Screen title={t('run.title')}>
       {list.hasData ? (
-        <EmptyState icon="clipboard-off-outline" title={t('run.goneTitle')} message={t('run.goneMessage')} />
+        <ScrollContent>
+          <EmptyState
+            icon="clipboard-off-outline"
+            title={t('run.unavailableTitle')}
+            message={t('run.unavailableMessage')}
+          />
+        </ScrollContent>
       ) : (
         <LoadingState error={list.error} onRetry={list.refresh} />
       )}

@@ -33,7 +33,7 @@ export default function StoreOverview({ storeId, dashboard }) {
 
   const header = (
     <>
-      {store && <StoreProgressCard store={store} title={t('dashboard.todaysChecklists')} />}
+      {store && <StoreProgressCard store={store} title={t('dashboard.summaryTitle')} />}
       {alerts.records.length > 0 && <SectionTitle>{t('alerts.title')}</SectionTitle>}
       {alerts.records.slice(0, MAX_VISIBLE_ALERT_COUNT).map((alert) => (
         <AlertCard key={alert.id} alert={alert} />
