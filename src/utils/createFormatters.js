@@ -46,7 +46,10 @@ export default function createFormatters(t, locale) {
         day: Number(date.slice(8)),
         month: getMonthName(date),
       }),
-    formatMonth: (month) => t('calendar.month', { month: getMonthName(month), year: month.slice(0, 4) }),
+    formatMonth(month) {
+      const text = t('calendar.month', { month: getMonthName(month), year: month.slice(0, 4) });
+      return text[0].toUpperCase() + text.slice(1);
+    },
     formatMoney: (amountCents) =>
       `${amountCents < 0 ? '−' : ''}R$\u00a0${moneyFormat.format(Math.abs(amountCents) / 100)}`,
     /** Formats `value` as editable text that parses back to it. */

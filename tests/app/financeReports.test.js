@@ -40,6 +40,16 @@ test('a month without entries offers no export', async () => {
   expect(screen.queryByText('Export month (CSV)')).not.toBeOnTheScreen();
 });
 
+test('the Portuguese month heading starts with a capital', async () => {
+  const { manager, store } = await createTeam(server);
+  await launchSignedInApp(server, manager, store, { languageTags: ['pt-BR'] });
+  await pressControl('Finanças');
+
+  await pressControl('Fluxo de caixa');
+
+  expect(await screen.findByText('Março de 2026')).toBeOnTheScreen();
+});
+
 test('the chart of a month with only payments extends below zero', async () => {
   const { manager, store } = await createTeam(server);
   await createEntry(manager, store, { amountCents: 480_000, paidAt: '2026-03-01' });

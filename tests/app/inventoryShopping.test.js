@@ -26,6 +26,16 @@ test('0.35 kg at R$ 17.15 per kg shows a total of R$ 6.00', async () => {
   expect(screen.getByText('Total: R$ 6.00')).toBeOnTheScreen();
 });
 
+test('a list without lines is not shown as an order to place', async () => {
+  const { owner, company, store } = await createTeam(server);
+  const product = await createProduct(owner, company, { targetStock: 10 });
+  await submitCount(owner, store, [{ productId: product.id, qty: 10 }]);
+
+  await openInventory(server, owner, store, 'Shopping');
+
+  expect(await screen.findByText('Nothing to order')).toBeOnTheScreen();
+});
+
 test("a supplier's order goes to the share sheet as text", async () => {
   const { phone } = await openWithList('manager', 'Shopping', 'To order');
 

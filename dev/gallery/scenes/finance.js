@@ -25,6 +25,8 @@ async function uploadFiles(page) {
   ]);
 }
 
+const scrollToChart = (page) => page.getByText('Net by week').evaluate((element) => element.scrollIntoView());
+
 const UPLOAD_INVOICE = [...OPEN_INVOICES, uploadFiles, 'Done'];
 const OPEN_UPLOADED_INVOICE = [...UPLOAD_INVOICE, /NF-e 123456789/];
 
@@ -51,7 +53,9 @@ export default [
       payment: [...OPEN_FINANCE, 'Mark paid'],
       'payment-undoing': [...OPEN_FINANCE, 'Paid', switchToPortuguese, 'Desfazer'],
       'entry-form': [...OPEN_FINANCE, /^Conserto/, 'Already paid'],
+      'entry-deletion': [...OPEN_FINANCE, /^Conserto/, switchToPortuguese, 'Excluir'],
       categories: [...OPEN_FINANCE, /^Conserto/, 'Category'],
+      'cash-flow-chart': [...OPEN_FINANCE, 'Cash flow', scrollToChart],
       'report-stores': [...OPEN_FINANCE, 'Cash flow', 'Store'],
       'report-all-stores': [...OPEN_FINANCE, 'Cash flow', 'Previous month', 'Store', 'All stores'],
       'upload-result': [...OPEN_INVOICES, uploadFiles],
@@ -65,6 +69,7 @@ export default [
       conversion: [...OPEN_INVOICES, /NF-e 1201/, 'Turn into payable'],
       'conversion-summary': [...OPEN_INVOICES, /NF-e 88412/, 'Turn into payable'],
       'certificate-awareness': [...OPEN_CERTIFICATES, switchToPortuguese, 'Receber notas completas'],
+      'certificate-deletion': [...OPEN_CERTIFICATES, switchToPortuguese, 'Excluir certificado'],
       'certificate-form': [...OPEN_CERTIFICATES, 'Add or replace'],
     },
   ),

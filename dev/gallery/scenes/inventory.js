@@ -85,6 +85,7 @@ export default [
       'shopping-list-without-lines': [submitFullStockInManaus, /^Manaus/, 'Inventory', 'Shopping', /No items/],
       supplier: OPEN_SUPPLIER,
       'supplier-form': LIMIT_SERVED_STORES,
+      'supplier-deletion': [...OPEN_SUPPLIER, 'Edit supplier', switchToPortuguese, 'Excluir'],
       'supplier-stores': [...LIMIT_SERVED_STORES, 'Stores served'],
       'price-form': [...OPEN_SUPPLIER, /^Picanha/],
     },

@@ -90,6 +90,7 @@ export default [
     {
       printers: [openMoreTab, 'Printers'],
       'printer-form': [...EDIT_PRINTER, 'Advanced settings'],
+      'printer-deletion': [...EDIT_PRINTER, switchToPortuguese, 'Excluir'],
       'printer-models': [...EDIT_PRINTER, 'Model'],
       'printer-test': [createPrinterModeStep('ready'), ...EDIT_PRINTER, 'Print a test label'],
     },

@@ -1,7 +1,6 @@
 import { resolveDraft } from '@prumo/domain/labels';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import AppText from '../../components/AppText';
 import Fill from '../../components/Fill';
@@ -11,24 +10,13 @@ import useActiveStore from '../../hooks/useActiveStore';
 import useFeedback from '../../hooks/useFeedback';
 import useFormatters from '../../hooks/useFormatters';
 import useIsCompactHeight from '../../hooks/useIsCompactHeight';
+import useIsKeyboardVisible from '../../hooks/useIsKeyboardVisible';
 import { draftsCleared } from '../../state/labels/slice';
 import { SIZES, useTheme } from '../../theme';
 import DraftPreview from './DraftPreview';
 
 const PREVIEW_SIZE = { maxWidth: 216, maxHeight: 144 };
 const MAX_LISTED_DRAFT_COUNT = 4;
-
-function useIsKeyboardVisible() {
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
-      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
-  return isVisible;
-}
 
 /** Shows what the next job holds, with a preview of the draft that changed last. */
 export default function BatchSummary({ drafts, now, onOpen }) {

@@ -29,6 +29,8 @@ export default function LabelScannerScreen({ navigation }) {
     if (labelId) navigation.navigate('LabelDetail', { labelId, isScanned: true });
   }
 
+  // The shadow's spread dims the whole picture around the reticle.
+  const reticleColors = { borderColor: colors.paper, boxShadow: `0 0 0 1000px ${colors.backdrop}` };
   const torchAction = {
     icon: isTorchOn ? 'flashlight' : 'flashlight-off',
     label: t(isTorchOn ? 'camera.torchOff' : 'camera.torchOn'),
@@ -50,7 +52,7 @@ export default function LabelScannerScreen({ navigation }) {
                     onError={onError}
                   />
                 )}
-                <View style={[styles.reticle, { borderColor: colors.paper, outlineColor: colors.backdrop }]} />
+                <View style={[styles.reticle, reticleColors]} />
               </Fill>
               {isCodeUnknown ? (
                 <Banner message={t('labels.scanner.unknownCode')} />
@@ -68,5 +70,5 @@ export default function LabelScannerScreen({ navigation }) {
 const styles = StyleSheet.create({
   content: { gap: SIZES.gap, padding: SIZES.gutter },
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: SIZES.cardRadius },
-  reticle: { width: 200, height: 200, borderWidth: 3, outlineWidth: 2, borderRadius: SIZES.cardRadius },
+  reticle: { width: 200, height: 200, borderWidth: 3, borderRadius: SIZES.cardRadius },
 });

@@ -12,12 +12,14 @@ import useWeekLabel from '../useWeekLabel';
 const STATUS_STYLES = {
   open: { color: 'pending', icon: 'cart-outline' },
   ordered: { color: 'done', icon: 'check' },
+  empty: { color: 'done', icon: 'cart-check' },
 };
 
 export default function ShoppingListCard({ list, onPress }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const weekLabel = useWeekLabel(list.weekStart);
+  const status = list.lines.length === 0 ? 'empty' : list.status;
   const unpricedCount = list.lines.filter((line) => line.unitPriceCents === null).length;
   const captionParts = [
     t('shopping.itemCount', { count: list.lines.length }),
@@ -25,11 +27,11 @@ export default function ShoppingListCard({ list, onPress }) {
   ];
 
   return (
-    <Card stripe={STATUS_STYLES[list.status].color} onPress={onPress}>
+    <Card stripe={STATUS_STYLES[status].color} onPress={onPress}>
       <AppText variant="heading">{weekLabel}</AppText>
       <AppText variant="caption">{captionParts.filter(Boolean).join(' · ')}</AppText>
       <Row isWrapped>
-        <Badge {...STATUS_STYLES[list.status]} label={t(`shopping.status.${list.status}`)} />
+        <Badge {...STATUS_STYLES[status]} label={t(`shopping.status.${status}`)} />
         <UnsentBadge groupId={list.id} />
         <AppText variant="heading" style={styles.total}>
           {formatMoney(computeTotalCents(list.lines))}

@@ -37,7 +37,9 @@ export default function ShoppingListScreen({ navigation, route }) {
   const list = lists.records.find(({ id }) => id === listId);
   const weekLabel = useWeekLabel(list?.weekStart);
   const [isPickingProduct, setIsPickingProduct] = useState(false);
-  if (!list) return <MissingRecordScreen title={t('shopping.title')} list={lists} />;
+  if (!list) {
+    return <MissingRecordScreen title={t('shopping.title')} deletedMessage={t('shopping.deleted')} list={lists} />;
+  }
 
   const isOpen = list.status === 'open';
   const editLine = (line) => navigation.navigate('ShoppingLine', { list, line });

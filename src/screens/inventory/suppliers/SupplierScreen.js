@@ -19,7 +19,11 @@ export default function SupplierScreen({ navigation, route }) {
   const suppliers = useList(getSuppliersSource(store.companyId));
   const products = useStockedProducts(store.id);
   const supplier = suppliers.records.find(({ id }) => id === route.params.supplierId);
-  if (!supplier) return <MissingRecordScreen title={t('suppliers.supplier')} list={suppliers} />;
+  if (!supplier) {
+    return (
+      <MissingRecordScreen title={t('suppliers.supplier')} deletedMessage={t('suppliers.deleted')} list={suppliers} />
+    );
+  }
 
   const prices = mapStorePrices(supplier, store.id);
   const pricedProducts = products.records.filter(({ id }) => prices.has(id));
