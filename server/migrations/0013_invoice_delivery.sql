@@ -1,5 +1,7 @@
 -- SEFAZ has delivered the invoice's summary or XML, so no upload may contradict it.
 ALTER TABLE invoices ADD is_delivered boolean NOT NULL DEFAULT false;
+-- vNF of the full XML, whose total_cents can be vNFTot instead. Null means total_cents.
+ALTER TABLE invoices ADD base_total_cents bigint;
 
 -- These are the priorities of a delivered summary and a delivered invoice.
 UPDATE invoices SET is_delivered = true WHERE document_priority IN (2, 5);

@@ -94,6 +94,7 @@ function readInvoice(root) {
     issuedAt:
       readOptionalField(invoice, 'ide/dEmi', noonInstantSchema) ?? readField(invoice, 'ide/dhEmi', instantSchema),
     totalCents,
+    baseTotalCents,
     installments: readInstallments(invoice),
     itemCount: invoice.listElements('det').length,
     purpose: PURPOSES_BY_CODE[readField(invoice, 'ide/finNFe', codeSchema) ?? 1] ?? 'adjustment',
@@ -116,6 +117,7 @@ function readSummary(summary) {
     issuedAt: readField(summary, 'dhEmi', instantSchema),
     authorizedAt: readOptionalField(summary, 'dhRecbto', instantSchema),
     totalCents: readField(summary, 'vNF', centsSchema),
+    baseTotalCents: null,
     installments: [],
     itemCount: null,
     isInbound: readField(summary, 'tpNF', codeSchema) === 0,
@@ -126,7 +128,7 @@ function readSummary(summary) {
 function readEvent(event, isRegistered) {
   const isCancellation = isRegistered && event.getText('tpEvento') === CANCELLATION_EVENT_TYPE;
   return {
-    ...(isCancellation ? { kind: 'cancellation', status: 'cancelled' } : { kind: 'otherEvent' }),
+    kind: isCancellation ? 'cancellation' : 'otherEvent',
     accessKey: event.getText('chNFe')?.toUpperCase(),
     recipientTaxId: null,
   };

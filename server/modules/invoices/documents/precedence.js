@@ -1,5 +1,4 @@
 // Which of an invoice's documents counts. The signature of an upload is not verified, so SEFAZ's documents prevail.
-import { isInvoiceVoid } from '@prumo/domain/invoices';
 import { ConflictError } from '../../../http/errors.js';
 
 // Stored in invoices.document_priority.
@@ -20,27 +19,27 @@ export function getDocumentPriority({ kind, hasProtocol }, { uploader }) {
 /** Tells whether SEFAZ is delivering a document for an invoice that so far has only uploads. */
 export const isFirstDelivery = (origin, invoice) => !origin.uploader && !invoice.isDelivered;
 
+/** Returns vNF, which is the only total that a summary has. */
+const getBaseTotalCents = ({ baseTotalCents, totalCents }) => baseTotalCents ?? totalCents;
+
 function hasMatchingValues(document, invoice) {
   return (
-    ['issuerTaxId', 'recipientTaxId', 'totalCents'].every((name) => document[name] === invoice[name]) &&
+    document.issuerTaxId === invoice.issuerTaxId &&
+    document.recipientTaxId === invoice.recipientTaxId &&
+    getBaseTotalCents(document) === getBaseTotalCents(invoice) &&
     document.isInbound === invoice.reviewReasons.includes('inbound')
   );
 }
 
-/** Tells whether `uploaded` is cancelled or denied and `delivered` is not the same. */
-const hasUnconfirmedStatus = (uploaded, delivered) => isInvoiceVoid(uploaded) && uploaded.status !== delivered.status;
-
 /** Uploaded XML adds instalments to SEFAZ's summary, so it has the higher priority, but only while the two agree. */
 export function shouldReplaceDocument(document, origin, invoice) {
-  const isContradicted = hasUnconfirmedStatus(invoice, document) || !hasMatchingValues(document, invoice);
-  if (isFirstDelivery(origin, invoice) && isContradicted) return true;
+  if (isFirstDelivery(origin, invoice) && !hasMatchingValues(document, invoice)) return true;
   return getDocumentPriority(document, origin) > invoice.documentPriority;
 }
 
-/** Throws 409 when the uploaded `document` would void or change `deliveredInvoice`. */
+/** Throws 409 when the uploaded `document` would change `deliveredInvoice`. */
 export function requireMatchingUpload(document, deliveredInvoice) {
-  const hasOtherValues = document.kind === 'invoice' && !hasMatchingValues(document, deliveredInvoice);
-  if (hasUnconfirmedStatus(document, deliveredInvoice) || hasOtherValues) {
+  if (document.kind === 'invoice' && !hasMatchingValues(document, deliveredInvoice)) {
     const message = `The file contradicts what SEFAZ delivered for accessKey ${document.accessKey}`;
     throw new ConflictError('invoice_contradicts_sefaz', message);
   }

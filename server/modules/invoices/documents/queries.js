@@ -1,4 +1,3 @@
-import { isInvoiceVoid } from '@prumo/domain/invoices';
 import { queryRow, queryRows } from '../../../database/rows.js';
 
 /** Serializes a company's document writes, so that an invoice and its cancellation cannot miss each other. */
@@ -22,26 +21,22 @@ export function listStoresByTaxId(client, companyId, taxId) {
   );
 }
 
-/** An uploaded cancellation applies only in the uploader's stores, and not to an invoice that SEFAZ has delivered. */
-export async function hasCancellation(client, { companyId, accessKey, storeId, isDelivered }) {
+export async function hasCancellation(client, { companyId, accessKey, storeId }) {
   const { rowCount } = await client.query(
     `SELECT FROM invoice_cancellations c
      WHERE c.company_id = $1 AND c.access_key = $2 AND (
        c.uploaded_by_user_id IS NULL
-       OR (NOT $4 AND EXISTS (SELECT FROM member_scopes WHERE user_id = c.uploaded_by_user_id AND store_id = $3))
+       OR EXISTS (SELECT FROM member_scopes WHERE user_id = c.uploaded_by_user_id AND store_id = $3)
      )`,
-    [companyId, accessKey, storeId, isDelivered],
+    [companyId, accessKey, storeId],
   );
   return rowCount > 0;
 }
 
-/** Sets `status`, and marks the invoice's payables while that is cancelled or denied. */
-export async function setInvoiceStatus(client, invoiceId, status) {
+/** Sets `status`, cancelled or denied, and marks the invoice's payables. */
+export async function voidInvoice(client, invoiceId, status) {
   await client.query('UPDATE invoices SET status = $2 WHERE id = $1', [invoiceId, status]);
-  await client.query('UPDATE finance_entries SET is_invoice_cancelled = $2 WHERE invoice_id = $1', [
-    invoiceId,
-    isInvoiceVoid({ status }),
-  ]);
+  await client.query('UPDATE finance_entries SET is_invoice_cancelled = true WHERE invoice_id = $1', [invoiceId]);
 }
 
 /** Makes the invoice unconverted. Its payables stay in their store as ordinary entries. */

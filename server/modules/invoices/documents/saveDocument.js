@@ -21,7 +21,7 @@ import {
   listStoresByTaxId,
   lockCompanyDocuments,
   lockInvoiceByAccessKey,
-  setInvoiceStatus,
+  voidInvoice,
 } from './queries.js';
 
 const isInScope = ({ uploader }, storeId) => !uploader || uploader.storeIds.includes(storeId);
@@ -46,6 +46,7 @@ async function saveInvoiceContent({ mediaStorage }, document, origin, store) {
     recipientTaxId,
     issuedAt,
     totalCents,
+    baseTotalCents: document.baseTotalCents,
     itemCount,
     documentPriority: getDocumentPriority(document, origin),
     isDelivered: !origin.uploader,
@@ -84,7 +85,7 @@ async function mergeDocument(dependencies, client, invoice, { document, origin, 
   return updateRow(client, 'invoices', invoice.id, {
     ...content,
     ...(origin.uploader && getDeliveredFields(invoice)),
-    status: isInvoiceVoid(invoice) && !isFirstDelivery(origin, invoice) ? invoice.status : document.status,
+    status: isInvoiceVoid(invoice) ? invoice.status : document.status,
   });
 }
 
@@ -135,14 +136,14 @@ export async function saveDocument(dependencies, client, document, origin) {
 
   if (document.kind === 'cancellation') {
     await insertCancellation(dependencies, client, document, origin);
-    if (storedInvoice) await setInvoiceStatus(client, storedInvoice.id, 'cancelled');
+    if (storedInvoice) await voidInvoice(client, storedInvoice.id, 'cancelled');
     return { invoiceId: storedInvoice?.id ?? null, isNew: false };
   }
 
   const invoice = storedInvoice
     ? await updateInvoice(dependencies, client, storedInvoice, { document, origin, store })
     : await insertInvoice(dependencies, client, { document, origin, store });
-  const status = isInvoiceVoid(document) ? document.status : invoice.status;
-  await setInvoiceStatus(client, invoice.id, (await hasCancellation(client, invoice)) ? 'cancelled' : status);
+  if (isInvoiceVoid(document)) await voidInvoice(client, invoice.id, document.status);
+  if (await hasCancellation(client, invoice)) await voidInvoice(client, invoice.id, 'cancelled');
   return { invoiceId: invoice.id, isNew: !storedInvoice };
 }
