@@ -4,8 +4,9 @@ export default function buildOrderText(group, store, { t, formatNumber, formatMo
     const priceText = unitPriceCents === null ? '' : ` (${formatMoney(unitPriceCents)}/${unit})`;
     return `• ${productName}: ${formatNumber(qty)} ${unit}${priceText}`;
   });
+  const headingKey = group.supplierId === null ? 'shopping.unassignedHeading' : 'shopping.orderHeading';
   const paragraphs = [
-    t('shopping.orderHeading', { supplier: group.name, company: store.companyName, store: store.name }),
+    t(headingKey, { supplier: group.name, company: store.companyName, store: store.name }),
     itemLines.join('\n'),
   ];
   if (group.lines.every((line) => line.unitPriceCents !== null)) {

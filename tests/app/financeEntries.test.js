@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createEntry } from '../../dev/demo/finance';
 import { createTeam } from '../support/team';
 import { setUpServer } from './support/server';
@@ -61,6 +61,16 @@ test('a category that the store uses in Portuguese is not suggested again in Eng
   await screen.findByLabelText('Aluguel');
   expect(screen.getByLabelText('Payroll')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Rent')).not.toBeOnTheScreen();
+});
+
+test('saving an entry as paid names the filter that now lists it', async () => {
+  await openPayables();
+  await pressControl('Aluguel do salão');
+  fireEvent(await screen.findByLabelText('Already paid'), 'valueChange', true);
+
+  await pressControl('Save');
+
+  expect(await screen.findByText('Saved under “Paid”')).toBeOnTheScreen();
 });
 
 test('an amount of 0 shows an error beside the field', async () => {

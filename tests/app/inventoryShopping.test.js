@@ -48,6 +48,19 @@ test("a supplier's order goes to the share sheet as text", async () => {
   ]);
 });
 
+test('items without a supplier go to the share sheet as a shopping list', async () => {
+  const { owner, company, store } = await createTeam(server);
+  const product = await createProduct(owner, company, { name: 'Sal', targetStock: 10 });
+  await submitCount(owner, store, [{ productId: product.id, qty: 4 }]);
+  const phone = await openInventory(server, owner, store, 'Shopping', 'To order');
+
+  await pressControl('Send the unassigned items');
+
+  expect(phone.adapters.sharing.sharedItems).toEqual([
+    { text: 'Shopping list for Grupo Tempero (Centro):\n\n• Sal: 6 kg' },
+  ]);
+});
+
 test('a list edited and ordered offline uploads its quantity and supplier', async () => {
   const { phone, owner, store } = await openWithList('manager', 'Shopping', 'To order', 'Alho');
   await waitUntilSynced(phone);

@@ -34,7 +34,9 @@ export default function EntryFormScreen({ navigation, route }) {
 
   async function submitEntry(fields) {
     await dispatch(saveEntry(store, entry, { ...fields, id: entry?.id ?? newId }));
-    showToast(t('finance.entrySaved'));
+    // The list behind the form may show the other filter, where the entry would seem lost.
+    const filterLabel = t(`finance.${kind}.filters.${fields.paidAt ? 'paid' : 'unpaid'}`);
+    showToast(t('finance.entrySaved', { filterLabel }));
     navigation.goBack();
   }
 

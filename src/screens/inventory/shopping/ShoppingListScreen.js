@@ -61,7 +61,7 @@ export default function ShoppingListScreen({ navigation, route }) {
   }
 
   function renderItem({ group, line }) {
-    if (group) return <SupplierGroupHeader group={group} />;
+    if (group) return <SupplierGroupHeader group={group} isEditable={isOpen} />;
     return <ShoppingLineCard line={line} onPress={isOpen ? () => editLine(line) : undefined} />;
   }
 

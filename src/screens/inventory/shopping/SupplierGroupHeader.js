@@ -9,7 +9,7 @@ import useActiveStore from '../../../hooks/useActiveStore';
 import useAdapters from '../../../hooks/useAdapters';
 import useFormatters from '../../../hooks/useFormatters';
 
-export default function SupplierGroupHeader({ group }) {
+export default function SupplierGroupHeader({ group, isEditable }) {
   const { t } = useTranslation();
   const { sharing } = useAdapters();
   const formatters = useFormatters();
@@ -20,22 +20,21 @@ export default function SupplierGroupHeader({ group }) {
     <Row>
       <Fill>
         <SectionTitle>{isAssigned ? group.name : t('shopping.unassigned')}</SectionTitle>
-        <AppText variant="caption">
-          {isAssigned
-            ? t('shopping.total', { amount: formatters.formatMoney(group.totalCents) })
-            : t('shopping.unassignedHint')}
-        </AppText>
+        {isAssigned && (
+          <AppText variant="caption">
+            {t('shopping.total', { amount: formatters.formatMoney(group.totalCents) })}
+          </AppText>
+        )}
+        {!isAssigned && isEditable && <AppText variant="caption">{t('shopping.unassignedHint')}</AppText>}
       </Fill>
-      {isAssigned && (
-        <Button
-          variant="secondary"
-          isCompact
-          icon="share-variant-outline"
-          label={t('shopping.send')}
-          aria-label={t('shopping.sendTo', { name: group.name })}
-          onPress={() => sharing.shareText(buildOrderText(group, store, { t, ...formatters }))}
-        />
-      )}
+      <Button
+        variant="secondary"
+        isCompact
+        icon="share-variant-outline"
+        label={t('shopping.send')}
+        aria-label={isAssigned ? t('shopping.sendTo', { name: group.name }) : t('shopping.sendUnassigned')}
+        onPress={() => sharing.shareText(buildOrderText(group, store, { t, ...formatters }))}
+      />
     </Row>
   );
 }
