@@ -51,5 +51,6 @@ module.exports = {
   testTimeout: 120_000,
   // Each worker has a server with 10 connections, and PostgreSQL allows 100 by default.
   maxWorkers: 3,
-  workerIdleMemoryLimit: '2GB',
+  // Jest gives a worker 500 ms to exit, and releasing its memory takes about 200 ms per GB.
+  workerIdleMemoryLimit: '800MB',
 };
