@@ -19,7 +19,8 @@ const server = setUpServer();
 async function setUpQueue() {
   const { owner, company } = await createTeam(server);
   const phone = await createPhone(server);
-  const { reduxStore } = await phone.signIn(owner);
+  const { reduxStore, services } = await phone.signIn(owner);
+  await waitFor(() => expect(services.pendingFetches.size).toBe(0));
   const defaultFields = { companyId: company.id, name: 'Pinheiros', timezone: 'America/Sao_Paulo' };
 
   return {

@@ -62,7 +62,8 @@ function* invalidateLists() {
 /** Uploads the queue. `uploaders[kind](services, batch)` sends one batch and may return record changes to save. */
 export default function* runUploadQueue(services, uploaders) {
   yield debounce(REFRESH_DEBOUNCE_MS, itemsRemoved.type, invalidateLists);
-  const queueChanges = yield actionChannel([itemsSaved.type, itemsUpdated.type, itemsRemoved.type], buffers.sliding(1));
+  const changePatterns = [itemsSaved.type, itemsUpdated.type, itemsRemoved.type, isRetryTrigger];
+  const queueChanges = yield actionChannel(changePatterns, buffers.sliding(1));
   while (true) {
     for (const item of listCorrectedItems(yield select(selectQueueItems))) yield put(itemsSaved([item]));
     for (const batch of findNextBatches(yield select(selectQueueItems))) {
