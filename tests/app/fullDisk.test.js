@@ -67,6 +67,16 @@ test('items uploaded on a full disk leave the stored queue once their photo has 
   expect(selectQueueItems(sessions.get(staff.user.id).reduxStore.getState())).toEqual([]);
 });
 
+test('an uploaded and deleted photo does not fail when a restart on a full disk replays its item', async () => {
+  const { phone, staff } = await setUpUnsentRun();
+  await uploadUntilPhotoIsDeleted(phone);
+  await phone.kill();
+
+  const { sessions } = await phone.startRuntime();
+
+  await waitFor(() => expect(selectQueueItems(sessions.get(staff.user.id).reduxStore.getState())).toEqual([]));
+});
+
 test.each([
   ['reading', undefined, () => answerReading('4'), { value: 4 }],
   ['photo', [PHOTO_TASK], answerPhoto, { photoKey: expect.any(String) }],

@@ -31,7 +31,7 @@ async function failPhotoUpload() {
   await waitForQueueStatuses(app.phone.session, ['delayed', 'waiting']);
   await photoFiles.deleteDirectory('photos');
   connectivity.setOnline(true);
-  await waitForQueueStatuses(app.phone.session, ['failed', 'waiting']);
+  await waitForQueueStatuses(app.phone.session, ['failed']);
   return app;
 }
 
@@ -48,7 +48,7 @@ async function discardPhotoAfterFinish(beforeFinish) {
   await beforeFinish?.();
   await finishOpenRun();
   connectivity.setOnline(true);
-  await waitForQueueStatuses(app.phone.session, ['failed', 'waiting', 'waiting']);
+  await waitForQueueStatuses(app.phone.session, ['failed', 'waiting']);
   connectivity.setOnline(false);
   await pressControls(/1 failed to send/, 'Discard', 'Discard permanently');
   return app;

@@ -1,10 +1,9 @@
-import AppError from '../../utils/AppError';
 import { getPhotoPath } from './photos';
 
 export async function uploadPhoto({ adapters, api, userId }, [{ photoKey, storeId }]) {
   const uploadPart = await adapters.photoFiles.getUploadPart(getPhotoPath(userId, photoKey));
-  // A 4xx status makes the queue show the item as failed rather than retry it forever.
-  if (!uploadPart) throw new AppError('photo_missing', `The file of photo ${photoKey} is missing`, { status: 410 });
+  // The file can be gone because it was already uploaded. Otherwise the server refuses its answer with photo_missing.
+  if (!uploadPart) return;
   await api.uploadFile(`/media?store=${storeId}&id=${photoKey}`, uploadPart);
 }
 
