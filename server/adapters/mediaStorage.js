@@ -11,6 +11,17 @@ async function syncDirectory(directoryPath) {
   }
 }
 
+/** Writes and syncs a file. Its directory nearly always exists, so it is created only on demand. */
+async function createFile(filePath, bytes) {
+  try {
+    await writeFile(filePath, bytes, { flush: true });
+  } catch (error) {
+    if (error.code !== 'ENOENT') throw error;
+    await mkdir(path.dirname(filePath), { recursive: true });
+    await writeFile(filePath, bytes, { flush: true });
+  }
+}
+
 /** Stores photos and invoice XML under `mediaDirectory`. A key is a relative path. */
 export function createMediaStorage(mediaDirectory) {
   const rootDirectory = path.resolve(mediaDirectory);
@@ -25,9 +36,8 @@ export function createMediaStorage(mediaDirectory) {
   async function saveFile(key, bytes) {
     const filePath = getFilePath(key);
     const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
-    await mkdir(path.dirname(filePath), { recursive: true });
     try {
-      await writeFile(temporaryPath, bytes, { flush: true });
+      await createFile(temporaryPath, bytes);
       await rename(temporaryPath, filePath);
     } catch (error) {
       await rm(temporaryPath, { force: true });

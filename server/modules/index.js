@@ -24,8 +24,10 @@ import { addStoreRoutes } from './stores/routes.js';
 import { addSupplierRoutes } from './suppliers/routes.js';
 import { addTemplateRoutes } from './templates/routes.js';
 
-/** Each is called with `(router, dependencies)`. */
+/** Each is called with `(router, dependencies)`. Express tries routes in order, so the busiest come first. */
 export const routeRegistrars = [
+  addRunRoutes,
+  addMediaRoutes,
   addHealthRoutes,
   addAccountRoutes,
   addStoreRoutes,
@@ -33,8 +35,6 @@ export const routeRegistrars = [
   addAuditRoutes,
   addTemplateRoutes,
   addScheduleRoutes,
-  addRunRoutes,
-  addMediaRoutes,
   addMonitoringRoutes,
   addProductRoutes,
   addLabelRoutes,

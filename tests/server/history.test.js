@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import sharp from 'sharp';
 import { NUMBER_TASK, uploadPhoto } from '../../dev/demo/checklists.js';
 import { createScheduledChecklist } from '../support/checklists.js';
-import { JPEG } from '../support/photos.js';
+import { JPEG, UNDECODABLE_JPEG } from '../support/photos.js';
 import { finishRunAt } from '../support/runHistory.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { createTeam } from '../support/team.js';
@@ -90,6 +90,19 @@ test('GET /thumbnails returns a JPEG data URI of 240 px', async () => {
 
   const { format, width, height } = await sharp(Buffer.from(items[0].dataUri.split(',')[1], 'base64')).metadata();
   assert.deepEqual([format, width, height], ['jpeg', 180, 240]);
+});
+
+test('GET /thumbnails omits a photo that cannot be decoded', async () => {
+  const { manager, store } = await createTeam(server);
+  const undecodableKey = await uploadPhoto(manager, store, UNDECODABLE_JPEG);
+  const photoKey = await uploadPhoto(manager, store, JPEG);
+
+  const { items } = await manager.get(`/thumbnails?store=${store.id}&photoKeys=${undecodableKey},${photoKey}`);
+
+  assert.deepEqual(
+    items.map((item) => item.photoKey),
+    [photoKey],
+  );
 });
 
 test("GET /thumbnails returns 403 for another store's photo", async () => {

@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { addMember } from '../../dev/demo/accounts.js';
 import { buildAnswer, PHOTO_TASK, uploadPhoto } from '../../dev/demo/checklists.js';
 import { createScheduledChecklist } from '../support/checklists.js';
-import { JPEG, renderPicture } from '../support/photos.js';
+import { JPEG, renderPicture, UNDECODABLE_JPEG } from '../support/photos.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { TEST_START_TIME } from '../support/team.js';
 
@@ -18,6 +18,12 @@ async function setUpPhotoRun() {
     return (await staff.post(`/runs/${runId}/answers`, { answers: [answer] })).answers.at(-1);
   }
   return { ...checklist, answerTask, photoKey: await uploadPhoto(staff, store, JPEG) };
+}
+
+function renderBlankJpeg(edgePx) {
+  return sharp({ create: { width: edgePx, height: edgePx, channels: 3, background: 'white' } })
+    .jpeg()
+    .toBuffer();
 }
 
 test('concurrent replays of an upload all succeed', async () => {
@@ -41,6 +47,7 @@ for (const [description, bytes, expectedError] of [
   ['a PNG', await renderPicture(1, 'png'), /400.*invalid_photo/],
   ['a truncated JPEG', JPEG.subarray(0, 2000), /400.*invalid_photo/],
   ['text between JPEG markers', Buffer.from('\xff\xd8\xff<html>\xff\xd9', 'latin1'), /400.*invalid_photo/],
+  ['a JPEG of over 50 megapixels', await renderBlankJpeg(7100), /400.*invalid_photo.*7100×7100/],
   ['an empty file', Buffer.alloc(0), /400.*invalid_photo/],
   ['a file over 5 MB', Buffer.alloc(6 * 1024 * 1024), /413.*too_large/],
 ]) {
@@ -57,6 +64,13 @@ test('a thumbnail is 240 px on its long edge', async () => {
   const { width, height } = await sharp(await manager.get(`/media/${photoKey}/thumbnail`)).metadata();
 
   assert.deepEqual([width, height], [180, 240]);
+});
+
+test('the thumbnail of a photo that cannot be decoded returns 404', async () => {
+  const { staff, store } = await setUpPhotoRun();
+  const photoKey = await uploadPhoto(staff, store, UNDECODABLE_JPEG);
+
+  assert.equal((await staff.send('GET', `/media/${photoKey}/thumbnail`)).status, 404);
 });
 
 test("staff cannot read the photo of a colleague's run", async () => {

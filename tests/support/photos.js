@@ -8,3 +8,6 @@ export function renderPicture(seed, format) {
 }
 
 export const JPEG = await renderPicture(1, 'jpeg');
+
+/** Has valid markers and a valid frame header, but its first quantization table has become a comment. */
+export const UNDECODABLE_JPEG = Buffer.from(JPEG.toString('latin1').replace('\xff\xdb', '\xff\xfe'), 'latin1');

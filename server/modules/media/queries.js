@@ -1,11 +1,14 @@
-import { findRow, insertRow, queryRows } from '../../database/rows.js';
+import { findRow, prepareStatement, queryRow, queryRows } from '../../database/rows.js';
+
+const INSERT_PHOTO = prepareStatement(`
+  INSERT INTO photos (id, store_id, sha256, uploaded_at, company_id, by_user_id) VALUES ($1, $2, $3, $4, $5, $6)
+  ON CONFLICT DO NOTHING RETURNING id`);
 
 /** Inserts the photo, or renews `uploadedAt` when it is a replay, and returns the row stored under its id. */
 export async function upsertPhoto(client, photo) {
-  const insertedPhoto = await insertRow(client, 'photos', photo);
-  if (insertedPhoto) return insertedPhoto;
-
   const values = [photo.id, photo.storeId, photo.sha256, photo.uploadedAt];
+  if (await queryRow(client, INSERT_PHOTO, [...values, photo.companyId, photo.byUserId])) return photo;
+
   await client.query('UPDATE photos SET uploaded_at = $4 WHERE id = $1 AND store_id = $2 AND sha256 = $3', values);
   return findRow(client, 'photos', photo.id);
 }

@@ -3,7 +3,7 @@ import { isAssignedTo } from '@prumo/domain/checklists';
 import { idSchema } from '@prumo/domain/validation';
 import { z } from 'zod';
 import { authorizeRequest } from '../../http/authorize.js';
-import { ForbiddenError } from '../../http/errors.js';
+import { ForbiddenError, NotFoundError } from '../../http/errors.js';
 import { hasRowRole, hasStoreRole } from '../../http/policies.js';
 import { readUploadedFile } from '../../http/upload.js';
 import { validateQuery } from '../../http/validate.js';
@@ -46,6 +46,7 @@ export function addMediaRoutes(router, dependencies) {
 
   router.get('/media/:id/thumbnail', authorizeRequest(canReadPhoto), async (request, response) => {
     const bytes = await readThumbnail(dependencies, request.row);
+    if (!bytes) throw new NotFoundError(`Photo ${request.row.id} cannot be decoded, so it has no thumbnail`);
     response.type('jpeg').send(bytes);
   });
 }

@@ -1,40 +1,20 @@
-import { createHash } from 'node:crypto';
+import { subtle } from 'node:crypto';
 import { addMilliseconds, DAY_MS } from '@prumo/domain/time';
-import sharp from 'sharp';
 import { runTransaction } from '../../database/pool.js';
-import { BadRequestError, ConflictError, ForbiddenError } from '../../http/errors.js';
+import { ConflictError, ForbiddenError } from '../../http/errors.js';
+import { renderThumbnail, requireJpeg } from './jpeg.js';
 import { deleteUnreferencedPhotos, upsertPhoto } from './queries.js';
 
-const JPEG_START_MARKER = Buffer.from([0xff, 0xd8]);
-const JPEG_SCAN_MARKER = Buffer.from([0xff, 0xda]);
-const JPEG_END_MARKER = Buffer.from([0xff, 0xd9]);
-const MAX_PHOTO_PIXELS = 50_000_000;
-const THUMBNAIL_EDGE_PX = 240;
-const THUMBNAIL_QUALITY = 60;
 const UNREFERENCED_RETENTION_MS = 30 * DAY_MS;
-
-// No image is processed twice, so the operation cache would only keep uploads in memory.
-sharp.cache(false);
 
 const getPhotoKey = ({ companyId, storeId, id }) => `${companyId}/photos/${storeId}/${id}.jpg`;
 const getThumbnailKey = ({ companyId, storeId, id }) => `${companyId}/thumbnails/${storeId}/${id}.jpg`;
 
-async function requireJpeg(bytes) {
-  // A truncated file has no end marker after its last scan.
-  const isComplete =
-    bytes.indexOf(JPEG_START_MARKER) === 0 && bytes.lastIndexOf(JPEG_END_MARKER) > bytes.lastIndexOf(JPEG_SCAN_MARKER);
-  if (!isComplete) throw new BadRequestError('invalid_photo', 'file must be a complete JPEG image');
-  try {
-    await sharp(bytes, { limitInputPixels: MAX_PHOTO_PIXELS }).metadata();
-  } catch (error) {
-    throw new BadRequestError('invalid_photo', `file is not a readable JPEG image: ${error.message}`);
-  }
-}
-
 /** Stores a photo durably. A replay succeeds, and different bytes under a stored id get 409. */
 export async function savePhoto({ pool, clock, mediaStorage }, member, { id, storeId, bytes }) {
-  await requireJpeg(bytes);
-  const sha256 = createHash('sha256').update(bytes).digest('hex');
+  requireJpeg(bytes);
+  // Unlike createHash, subtle.digest runs outside the main thread.
+  const sha256 = Buffer.from(await subtle.digest('SHA-256', bytes)).toString('hex');
   // The row comes first: it decides which bytes own the id, and its renewed uploadedAt keeps the cleanup job away.
   const photo = await upsertPhoto(pool, {
     id,
@@ -54,18 +34,18 @@ export function readPhoto({ mediaStorage }, photo) {
   return mediaStorage.readFile(getPhotoKey(photo));
 }
 
-/** Returns the photo's thumbnail, which is rendered and stored on first use. */
-export async function readThumbnail({ mediaStorage }, photo) {
+/** Returns the photo's thumbnail, which is rendered and stored on first use, or null when it cannot be decoded. */
+export async function readThumbnail({ mediaStorage, logger }, photo) {
   try {
     return await mediaStorage.readFile(getThumbnailKey(photo));
   } catch (error) {
     if (error.code !== 'ENOENT') throw error;
   }
-  const thumbnail = await sharp(await mediaStorage.readFile(getPhotoKey(photo)), { failOn: 'none', autoOrient: true })
-    .resize(THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: THUMBNAIL_QUALITY })
-    .toBuffer();
-  await mediaStorage.saveFile(getThumbnailKey(photo), thumbnail);
+  const thumbnail = await renderThumbnail(await mediaStorage.readFile(getPhotoKey(photo))).catch((error) => {
+    logger.warn(`Photo ${photo.id} cannot be decoded: ${error.message}`);
+    return null;
+  });
+  if (thumbnail) await mediaStorage.saveFile(getThumbnailKey(photo), thumbnail);
   return thumbnail;
 }
 

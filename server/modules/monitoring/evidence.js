@@ -19,7 +19,7 @@ export async function listThumbnails(dependencies, { store: storeId, photoKeys }
   // One at a time, so that a report does not occupy every image thread.
   for (const photo of photos) {
     const bytes = await readThumbnail(dependencies, photo);
-    items.push({ photoKey: photo.id, dataUri: `data:image/jpeg;base64,${bytes.toString('base64')}` });
+    if (bytes) items.push({ photoKey: photo.id, dataUri: `data:image/jpeg;base64,${bytes.toString('base64')}` });
   }
   return { items, nextCursor: null };
 }
