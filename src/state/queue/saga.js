@@ -6,10 +6,11 @@ import { delayOnClock } from '../effects';
 import { listsInvalidated } from '../lists/slice';
 import listCorrectedItems from './corrections';
 import { computeRetryDelayMs, findNextBatches } from './scheduling';
-import { itemsRemoved, itemsSaved, itemsUpdated, selectQueueItems } from './slice';
+import { itemsRemoved, itemsSaved, itemsUpdated, selectQueueItem, selectQueueItems } from './slice';
 import { acknowledgeItems, markItemsFailed } from './thunks';
 
 const REFRESH_DEBOUNCE_MS = 300;
+const SLOW_FILE_DURATION_MS = 2000;
 
 /** The uploader of kind `request`. */
 export async function sendQueuedRequest({ api }, [{ request }]) {
@@ -55,6 +56,12 @@ function* sendBatchOrScheduleRetry(services, uploaders, batch) {
   }
 }
 
+function* detectSlowFile(services, batch) {
+  yield delayOnClock(services, SLOW_FILE_DURATION_MS);
+  const item = yield select(selectQueueItem, batch[0].id);
+  if (item?.status === 'sending') yield updateBatch(batch, { isSlow: true });
+}
+
 function* invalidateLists() {
   yield put(listsInvalidated());
 }
@@ -69,6 +76,7 @@ export default function* runUploadQueue(services, uploaders) {
     for (const batch of findNextBatches(yield select(selectQueueItems))) {
       yield updateBatch(batch, { status: 'sending' });
       yield fork(sendBatchOrScheduleRetry, services, uploaders, batch);
+      if (batch[0].isFile) yield fork(detectSlowFile, services, batch);
     }
     yield take(queueChanges);
   }

@@ -11,6 +11,12 @@ export function computeRetryDelayMs(failureCount) {
 
 const getBatchKey = (item) => item.batchKey ?? item.id;
 
+/** Returns the groups whose writes wait for their files, so that they need one request. A slow file ends the wait. */
+function listAwaitedGroupIds(items) {
+  const fileItems = items.filter((item) => item.isFile && (item.status === 'waiting' || item.status === 'sending'));
+  return fileItems.some((item) => item.isSlow) ? [] : fileItems.map((item) => item.groupId);
+}
+
 /**
  * Returns the batches of `items`, in queue order, that can be sent now. An item waits for each earlier item whose
  * `recordId` is its own or is in its `dependsOn`, unless that item is in the same batch.
@@ -19,6 +25,7 @@ export function findNextBatches(items) {
   const sendingItems = items.filter((item) => item.status === 'sending');
   const fileRequestKeys = new Set(sendingItems.filter((item) => item.isFile).map(getBatchKey));
   const jsonRequestKeys = new Set(sendingItems.filter((item) => !item.isFile).map(getBatchKey));
+  const awaitedGroupIds = new Set(listAwaitedGroupIds(items));
   const batchesByKey = new Map();
   // For each record with an earlier item: the key of the new batch that holds it, or null.
   const batchKeysByRecordId = new Map();
@@ -39,7 +46,9 @@ export function findNextBatches(items) {
     const batchKey = getBatchKey(item);
     const isBlockedBy = (recordId) =>
       batchKeysByRecordId.has(recordId) && batchKeysByRecordId.get(recordId) !== batchKey;
-    const isReady = item.status === 'waiting' && !isBlockedBy(item.recordId) && !item.dependsOn.some(isBlockedBy);
+    const awaitsFiles = Boolean(item.batchKey) && awaitedGroupIds.has(item.groupId);
+    const isReady =
+      item.status === 'waiting' && !awaitsFiles && !isBlockedBy(item.recordId) && !item.dependsOn.some(isBlockedBy);
     batchKeysByRecordId.set(item.recordId, isReady && addToBatch(item, batchKey) ? batchKey : null);
   }
   return [...batchesByKey.values()];
