@@ -1,6 +1,6 @@
 import { MAX_PIN_FAILURE_COUNT } from '@prumo/domain/accounts';
 import { signInOnPage, waitForText } from '../../../tests/support/preview.js';
-import { DEMO_PASSWORD } from '../../demo/accounts.js';
+import { DEMO_PASSWORD, signUpUser } from '../../demo/accounts.js';
 import { DEMO_LOGINS } from '../../demo/index.js';
 import { ALL_DATASETS, LONG_EMAIL } from '../datasets.js';
 import {
@@ -58,6 +58,15 @@ function failStoreRequests(page) {
   );
 }
 
+/** Signs in as a new user, deletes their session on the server and restarts the app. */
+async function expireSession(page, { server }) {
+  const { user } = await signUpUser(server.apiUrl);
+  await signInOnPage(page, user.email);
+  await waitForText(page, 'Welcome to Prumo');
+  await server.pool.query('DELETE FROM sessions WHERE user_id = $1', [user.id]);
+  await page.reload();
+}
+
 // The settings screen throws when it converts this value to text.
 const breakAppVersion = (page) => page.evaluate(() => (window.adapters.config.appVersion = Object.create(null)));
 
@@ -72,6 +81,7 @@ export default [
         switchToPortuguese,
         'Entrar',
       ],
+      'sign-in-expired': [expireSession, waitForSignIn],
       'sign-up': ['Create account'],
       'sign-up-errors': [
         'Create account',
@@ -103,6 +113,7 @@ export default [
       ],
       'notification-preferences': [openSettings, 'Notifications'],
       'notifications-denied': [openMoreTab, denyNotifications, 'Notifications'],
+      'repeat-pin': [openPinSetup, enterPin],
       'sign-in-second-account': [addAccount],
     },
   ),

@@ -31,6 +31,12 @@ async function joinCompanyWithoutStores(person) {
   await owner.delete(`/stores/${store.id}`);
 }
 
+async function expireInvites(page, { server }) {
+  const timeAfterExpiry = '2026-04-01T12:00:00Z';
+  server.clock.setTime(timeAfterExpiry);
+  await page.evaluate((time) => window.adapters.clock.setTime(time), timeAfterExpiry);
+}
+
 export default [
   ...buildScenes(
     { dataset: 'empty' },
@@ -88,6 +94,12 @@ export default [
   ...buildScenes(
     { dataset: 'long', login: 'owner' },
     {
+      'invite-expired': [
+        openMoreTab,
+        expireInvites,
+        'Members',
+        createFillStep({ 'Search by name or e-mail': 'beatriz' }),
+      ],
       'invite-actions': [openInviteActions],
       'invite-code': [openInviteActions, 'Resend invite'],
       'revoke-confirmation': [openInviteActions, switchToPortuguese, 'Revogar convite'],
