@@ -112,6 +112,7 @@ test('a member who is removed while on a store screen returns to the store picke
   phone.adapters.appState.setForeground(true);
 
   expect(await screen.findByText('Welcome to Prumo')).toBeOnTheScreen();
+  expect(screen.getByText(/your access has ended/)).toBeOnTheScreen();
 });
 
 async function switchStore(name) {
