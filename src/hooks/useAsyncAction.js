@@ -24,7 +24,8 @@ export default function useAsyncAction(action) {
       }
     } catch (error) {
       reportUnexpectedError(adapters, error);
-      showToast(formatError(error), 'error');
+      // SignedOutBanners already reports an expired session.
+      if (error.code !== 'unauthorized') showToast(formatError(error), 'error');
     } finally {
       isRunningRef.current = false;
       setIsRunning(false);
