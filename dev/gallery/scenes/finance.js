@@ -1,7 +1,6 @@
 import { pressControls } from '../../../tests/support/preview.js';
 import { buildInvoiceFields, buildInvoiceXml } from '../../fakes/invoiceXml.js';
-import { buildScenes, openHome, openMoreTab } from '../steps.js';
-import switchToPortuguese from './switchToPortuguese.js';
+import { buildScenes, openHome, openMoreTab, switchToPortuguese } from '../steps.js';
 
 const OPEN_FINANCE = [openHome, 'Finance'];
 const OPEN_INVOICES = [...OPEN_FINANCE, 'Invoices'];

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { pressControls } from '../../../tests/support/preview.js';
-import { createSupplier, submitCount } from '../../demo/inventory.js';
-import { buildScenes, createFillStep, goOffline, openHome, openMoreTab } from '../steps.js';
-import switchToPortuguese from './switchToPortuguese.js';
+import { pressControls, setOnline, waitForText } from '../../../tests/support/preview.js';
+import { createSupplier, fetchLatestShoppingList, submitCount } from '../../demo/inventory.js';
+import { buildScenes, createFillStep, goOffline, openHome, openMoreTab, switchToPortuguese } from '../steps.js';
 
 const OPEN_INVENTORY = [openHome, 'Inventory'];
 const OPEN_PRODUCTS = [openMoreTab, 'Products'];
@@ -21,18 +20,32 @@ const START_COUNT = [
   createQuantityStep(/^Arroz/, '1250,75'),
 ];
 
-async function submitFullStockInManaus(_page, { team: { owner, stores } }) {
-  const store = stores.find(({ name }) => name === 'Manaus');
-  const { items: products } = await owner.get(`/products?store=${store.id}`);
-  const lines = products.map(({ id, targetStock }) => ({ productId: id, qty: targetStock }));
-  await submitCount(owner, store, lines, { weekStart: '2026-03-16' });
+const goOnline = (page) => setOnline(page, true);
+const refreshLists = (page) => page.evaluate(() => window.adapters.appState.setForeground(true));
+
+function createFullStockCountStep(storeName) {
+  return async (_page, { team: { owner, stores } }) => {
+    const store = stores.find(({ name }) => name === storeName);
+    const { items: products } = await owner.get(`/products?store=${store.id}`);
+    const lines = products.map(({ id, targetStock }) => ({ productId: id, qty: targetStock }));
+    await submitCount(owner, store, lines, { weekStart: '2026-03-16' });
+  };
 }
 
 async function openDeletedSupplier(page, { team: { owner, company } }) {
   const { id, name, version } = await createSupplier(owner, company);
   await pressControls(page, 'Inventory', 'Suppliers', new RegExp(`^${name}`));
   await owner.delete(`/suppliers/${id}`, { writeId: randomUUID(), baseVersion: version });
-  await page.evaluate(() => window.adapters.appState.setForeground(true));
+  await refreshLists(page);
+}
+
+/** Reopening a count deletes its shopping list. */
+async function openDeletedShoppingList(page, { team: { owner, stores } }) {
+  const store = stores.find(({ name }) => name === 'Pinheiros');
+  const { countId } = await fetchLatestShoppingList(owner, store);
+  await pressControls(page, /^Pinheiros/, 'Inventory', 'Shopping', /To order/);
+  await owner.post(`/inventory-counts/${countId}/reopen`, { writeId: randomUUID(), baseVersion: 1 });
+  await refreshLists(page);
 }
 
 export default [
@@ -82,7 +95,14 @@ export default [
     {
       'product-form': [...OPEN_PRODUCTS, /^Alface/],
       'product-deletion': [...OPEN_PRODUCTS, /^Alface/, switchToPortuguese, 'Excluir'],
-      'shopping-list-without-lines': [submitFullStockInManaus, /^Manaus/, 'Inventory', 'Shopping', /No items/],
+      'shopping-list-without-lines': [
+        createFullStockCountStep('Manaus'),
+        /^Manaus/,
+        'Inventory',
+        'Shopping',
+        /No items/,
+      ],
+      'shopping-list-deleted': [openDeletedShoppingList],
       supplier: OPEN_SUPPLIER,
       'supplier-form': LIMIT_SERVED_STORES,
       'supplier-deletion': [...OPEN_SUPPLIER, 'Edit supplier', switchToPortuguese, 'Excluir'],
@@ -95,6 +115,21 @@ export default [
     {
       'product-form-end': [...OPEN_PRODUCTS, /^Alface/, 'Shelf life by storage method'],
       'shopping-list-end': OPEN_SHOPPING_LIST,
+    },
+  ),
+  // Last, because it submits the count that earlier scenes start.
+  ...buildScenes(
+    { dataset: 'long', login: 'staff' },
+    {
+      'count-conflict': [
+        ...START_COUNT,
+        goOffline,
+        'Submit count',
+        'Submit',
+        createFullStockCountStep('Centro'),
+        goOnline,
+        (page) => waitForText(page, /^Someone else submitted/),
+      ],
     },
   ),
 ];

@@ -1,7 +1,7 @@
 import { SAMPLE_LABEL_ID } from '@prumo/domain/labels';
 import { getControl, waitForText } from '../../../tests/support/preview.js';
-import { buildScenes, createFillStep, goOffline, openMoreTab } from '../steps.js';
-import switchToPortuguese from './switchToPortuguese.js';
+import { createPrinter } from '../../demo/labels.js';
+import { buildScenes, createFillStep, goOffline, openMoreTab, switchToPortuguese } from '../steps.js';
 
 const CHOOSE_BATCH = ['Leite', 'Frango', 'Feijão cozido', 'Pão', 'Molho', 'Molho'].map(
   (productName) => new RegExp(`^One more: ${productName}`),
@@ -16,6 +16,12 @@ function createPrinterModeStep(mode) {
 const waitForSheet = (page) => getControl(page, 'Close').waitFor();
 const denyCamera = (page) => page.evaluate(() => window.adapters.camera.setPermission('denied'));
 const PRINT_OFFLINE = ['Labels', /^One more: Molho/, goOffline, 'Print 1 label', waitForSheet];
+const PRINT_TEST_LABEL = [createPrinterModeStep('ready'), ...EDIT_PRINTER, 'Print a test label'];
+
+function addSmallestLabelPrinterInManaus(_page, { team: { owner, stores } }) {
+  const store = stores.find(({ name }) => name === 'Manaus');
+  return createPrinter(owner, store, { name: 'Confeitaria', widthMm: 40, heightMm: 40, isDefault: true });
+}
 
 async function scanTestLabel(page) {
   await waitForText(page, /^Point the camera/);
@@ -92,8 +98,20 @@ export default [
       'printer-form': [...EDIT_PRINTER, 'Advanced settings'],
       'printer-deletion': [...EDIT_PRINTER, switchToPortuguese, 'Excluir'],
       'printer-models': [...EDIT_PRINTER, 'Model'],
-      'printer-test': [createPrinterModeStep('ready'), ...EDIT_PRINTER, 'Print a test label'],
+      'printer-test': PRINT_TEST_LABEL,
     },
+  ),
+  ...buildScenes(
+    { dataset: 'long', login: 'manager', isScrolled: true },
+    {
+      'printer-test-correct': [...PRINT_TEST_LABEL, 'It looks right'],
+      'printer-test-wrong-size': [...PRINT_TEST_LABEL, 'Cut off or too small'],
+      'printer-test-no-label': [...PRINT_TEST_LABEL, 'Nothing came out, or only codes'],
+    },
+  ),
+  ...buildScenes(
+    { dataset: 'long', login: 'owner' },
+    { 'form-smallest-label': [addSmallestLabelPrinterInManaus, /^Manaus/, 'Labels', /^Feijão cozido/] },
   ),
   ...buildScenes(
     { dataset: 'long', login: 'staff', isScrolled: true },
