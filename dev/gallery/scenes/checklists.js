@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@prumo/domain/time';
 import { waitForText } from '../../../tests/support/preview.js';
-import { buildScenes, chainSteps, createFillStep, goOffline, openMoreTab } from '../steps.js';
+import { buildScenes, chainSteps, createFillStep, goOffline, openMoreTab, switchToPortuguese } from '../steps.js';
 
 const READINGS_RUN = /^Temperaturas da tarde/;
 const CLOSING_RUN = /^Fechamento da cozinha.*Pending/;
@@ -9,6 +9,14 @@ const waitForTask = (position) => (page) => waitForText(page, new RegExp(`^Task 
 const advanceClock = (durationMs) => (page) => page.evaluate((ms) => window.adapters.clock.advanceTime(ms), durationMs);
 const denyPermission = (adapterName) => (page) =>
   page.evaluate((name) => window.adapters[name].setPermission('blocked'), adapterName);
+
+const failAdapterMethod = (adapterName, methodName) => (page) =>
+  page.evaluate(
+    ([adapter, method]) => {
+      window.adapters[adapter][method] = () => Promise.reject(new Error(`${adapter}.${method} is unavailable`));
+    },
+    [adapterName, methodName],
+  );
 
 async function restartOnNextDay(page, { server }) {
   await waitForText(page, READINGS_RUN);
@@ -50,6 +58,8 @@ export default [
       'step-check-early': [CLOSING_RUN, 'Does not conform'],
       'step-photo-taken': ['Start a checklist on demand', /^Recebimento/, 'Take photo'],
       'step-camera-denied': [denyPermission('camera'), openPhotoTask],
+      'step-camera-failed': [failAdapterMethod('camera', 'requestPermission'), openPhotoTask],
+      'step-location-off': [failAdapterMethod('location', 'watchPosition'), READINGS_RUN],
       'step-location-denied': [denyPermission('location'), READINGS_RUN],
       'step-missed-run': [READINGS_RUN, goOffline, advanceClock(DAY_MS)],
       'corrective-action-sheet': [openOptionalTask, goOffline, '9', 'Confirm'],
@@ -73,6 +83,9 @@ export default [
       'template-deletion': [openTemplates, /^Recebimento/, 'Delete'],
       'schedule-form': [openSchedules, /^Abertura/],
       'schedule-form-errors': [openSchedules, 'Add schedule', 'Save'],
+      'schedule-paused': [openSchedules, /^Temperaturas da manhã/, /^Active/, goOffline, 'Save'],
+      'schedule-deletion': [openSchedules, /^Abertura/, switchToPortuguese, 'Excluir'],
+      'schedule-template-sheet': [openSchedules, /^Abertura/, 'Template'],
       'schedule-stores-sheet': [openSchedules, 'Add schedule', 'Stores'],
       'assignee-sheet': [openSchedules, /^Abertura/, 'Who does it'],
     },

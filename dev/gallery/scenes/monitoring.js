@@ -1,5 +1,8 @@
 import { DAY_MS } from '@prumo/domain/time';
+import { buildAnswer } from '../../demo/checklists.js';
 import { buildScenes, chainSteps, goOffline, openHome, openMoreTab } from '../steps.js';
+
+const FINISHED_RUN = /^Temperaturas da manhã/;
 
 const openAlerts = chainSteps(openMoreTab, 'Alerts');
 const openHistory = chainSteps(openMoreTab, 'History');
@@ -11,6 +14,15 @@ const openReadings = chainSteps(openAlertRun, pressFirst('Readings over time'));
 const advanceServerClock = (_page, { server }) => server.clock.advanceTime(10 * DAY_MS);
 const blockPhotos = (page) => page.route('**/media/**', (route) => route.abort());
 const stallPhotos = (page) => page.route(/\/thumbnails\?/, () => {});
+const removeMap = (page) => page.evaluate(() => Object.assign(window.adapters.map, { PinMap: null }));
+
+/** Answers a task of a run that is already finished. */
+async function sendConflictingAnswer(_page, { server, team: { manager, stores } }) {
+  const { items: runs } = await manager.get(`/runs?store=${stores[0].id}`);
+  const run = await manager.get(`/runs/${runs.find(({ name }) => FINISHED_RUN.test(name)).id}`);
+  const answer = buildAnswer(run.tasks[1], server.clock.now().toISOString(), { value: 4 });
+  await manager.post(`/runs/${run.id}/answers`, { answers: [answer] });
+}
 
 export default [
   ...buildScenes(
@@ -31,6 +43,7 @@ export default [
       'store-runs': ['All stores', /^Pinheiros.*done/],
       'run-detail': [openAlertRun],
       'run-detail-unanswered': [openHome, /^Temperaturas da tarde/],
+      'run-detail-without-map': [removeMap, openAlertRun],
       'photo-viewer': [openAlertRun, /^Open photo/],
       'photo-viewer-failed': [blockPhotos, openAlertRun, /^Open photo/],
       readings: [openReadings],
@@ -58,6 +71,7 @@ export default [
     {
       'run-detail-flagged': [expandFlaggedRun, 'See details and map'],
       'history-expanded-end': [expandFlaggedRun],
+      'run-detail-conflicting': [sendConflictingAnswer, openHome, FINISHED_RUN],
     },
   ),
 ];

@@ -48,6 +48,7 @@ export default [
       'picker-no-stores': [createNewUserStep(createCompany)],
       'picker-deleted-store': [createNewUserStep(createDeletedStore)],
       'deleted-store-history': [createNewUserStep(createDeletedStore), 'Centro'],
+      'deleted-store-report': [createNewUserStep(createDeletedStore), 'Centro', 'Inspection report'],
       'stores-with-deleted': [
         createNewUserStep(createDeletedStore),
         'Create store',
