@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../../components/AppText';
 import Card from '../../../../components/Card';
+import Fill from '../../../../components/Fill';
+import Row from '../../../../components/Row';
 import useAdapters from '../../../../hooks/useAdapters';
 import useEvidenceFormatters from '../../../../hooks/useEvidenceFormatters';
 import { SIZES, useTheme } from '../../../../theme';
@@ -23,7 +25,16 @@ export default function RunMap({ answers, storePosition }) {
       <Card>
         <AppText variant="label">{t('evidence.locations')}</AppText>
         {pins.map((pin) => (
-          <AppText key={pin.id} variant="caption" selectable>{`${pin.title}: ${formatCoordinates(pin)}`}</AppText>
+          <Row key={pin.id}>
+            <Fill>
+              <AppText variant="caption" numberOfLines={1}>
+                {pin.title}
+              </AppText>
+            </Fill>
+            <AppText variant="caption" color="text" selectable>
+              {formatCoordinates(pin)}
+            </AppText>
+          </Row>
         ))}
       </Card>
     );
