@@ -24,6 +24,20 @@ async function uploadFiles(page) {
   ]);
 }
 
+function createCertificateExpiryStep(expiresAt) {
+  return (_page, { server }) => server.pool.query('UPDATE invoice_certificates SET expires_at = $1', [expiresAt]);
+}
+
+function addImportProblems(_page, { server }) {
+  return server.pool.query(`
+    UPDATE invoice_feeds
+    SET problem = 'blocked', cursor = '{"lastNsu": 20, "missingRanges": [{"firstNsu": 7, "lastNsu": 18}]}';
+    INSERT INTO unreadable_documents (company_id, feed_id, media_key, error_message, created_at)
+    SELECT company_id, id, 'unreadable.xml.gz', 'Invalid XML', last_imported_at FROM invoice_feeds;
+  `);
+}
+
+const expireCertificate = createCertificateExpiryStep('2026-03-10T12:00:00Z');
 const scrollToChart = (page) => page.getByText('Net by week').evaluate((element) => element.scrollIntoView());
 
 const UPLOAD_INVOICE = [...OPEN_INVOICES, uploadFiles, 'Done'];
@@ -75,5 +89,14 @@ export default [
   ...buildScenes(
     { dataset: 'long', login: 'owner', isScrolled: true },
     { 'income-statement-end': [...OPEN_FINANCE, 'Income statement'], 'cash-flow-end': [...OPEN_FINANCE, 'Cash flow'] },
+  ),
+  // Last, because they change the certificate and the import state that earlier scenes show.
+  ...buildScenes(
+    { dataset: 'long', login: 'owner' },
+    {
+      'certificate-expired': [expireCertificate, ...OPEN_CERTIFICATES],
+      'invoices-certificate-expired': [expireCertificate, ...OPEN_INVOICES],
+      'invoices-warnings': [createCertificateExpiryStep('2026-03-30T12:00:00Z'), addImportProblems, ...OPEN_INVOICES],
+    },
   ),
 ];
