@@ -8,6 +8,9 @@ import { JPEG, renderPicture, UNDECODABLE_JPEG } from '../support/photos.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { TEST_START_TIME } from '../support/team.js';
 
+// These precede the first test, because node:test runs `after` hooks as soon as the tests declared so far have ended.
+const PNG = await renderPicture(1, 'png');
+const OVERSIZE_JPEG = await sharp(JPEG).resize(7100, 7100, { kernel: 'nearest' }).toBuffer();
 const server = await setUpTestServer();
 
 async function setUpPhotoRun() {
@@ -18,12 +21,6 @@ async function setUpPhotoRun() {
     return (await staff.post(`/runs/${runId}/answers`, { answers: [answer] })).answers.at(-1);
   }
   return { ...checklist, answerTask, photoKey: await uploadPhoto(staff, store, JPEG) };
-}
-
-function renderBlankJpeg(edgePx) {
-  return sharp({ create: { width: edgePx, height: edgePx, channels: 3, background: 'white' } })
-    .jpeg()
-    .toBuffer();
 }
 
 test('concurrent replays of an upload all succeed', async () => {
@@ -44,10 +41,10 @@ test('a stored photo is never replaced', async () => {
 });
 
 for (const [description, bytes, expectedError] of [
-  ['a PNG', await renderPicture(1, 'png'), /400.*invalid_photo/],
+  ['a PNG', PNG, /400.*invalid_photo/],
   ['a truncated JPEG', JPEG.subarray(0, 2000), /400.*invalid_photo/],
   ['text between JPEG markers', Buffer.from('\xff\xd8\xff<html>\xff\xd9', 'latin1'), /400.*invalid_photo/],
-  ['a JPEG of over 50 megapixels', await renderBlankJpeg(7100), /400.*invalid_photo.*7100×7100/],
+  ['a JPEG of over 50 megapixels', OVERSIZE_JPEG, /400.*invalid_photo.*7100×7100/],
   ['an empty file', Buffer.alloc(0), /400.*invalid_photo/],
   ['a file over 5 MB', Buffer.alloc(6 * 1024 * 1024), /413.*too_large/],
 ]) {
