@@ -2,6 +2,8 @@
 import { hash } from 'node:crypto';
 import pg from 'pg';
 
+export const UNIQUE_VIOLATION_SQLSTATE = '23505';
+
 /** Caches `compute` by its argument without eviction, so the arguments must come from the source code. */
 function memoizeByKey(compute) {
   const results = new Map();

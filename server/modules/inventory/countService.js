@@ -1,14 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import { mapQuantitiesByProductId } from '@prumo/domain/inventory';
 import { runTransaction } from '../../database/pool.js';
-import { lockRow, updateRow } from '../../database/rows.js';
+import { lockRow, UNIQUE_VIOLATION_SQLSTATE, updateRow } from '../../database/rows.js';
 import { insertOnce, updateVersioned } from '../../database/writes.js';
 import { ConflictError } from '../../http/errors.js';
 import { requireCompanyProducts } from '../products/service.js';
 import { createShoppingList } from './listService.js';
 import { deleteListOfCount, findCount, replaceLines } from './queries.js';
-
-const UNIQUE_VIOLATION_SQLSTATE = '23505';
 
 function createAlreadySubmittedError({ weekStart }) {
   return new ConflictError('count_already_submitted', `The store has a submitted count for weekStart ${weekStart}`);

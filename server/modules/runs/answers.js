@@ -1,9 +1,9 @@
 import { isManagerRole } from '@prumo/domain/access';
 import { computeAnswerFlags, computeDistanceM, findAnswerProblem, isOutOfRange } from '@prumo/domain/checklists';
+import { UNIQUE_VIOLATION_SQLSTATE } from '../../database/rows.js';
 import { BadRequestError, ConflictError } from '../../http/errors.js';
 import { listPhotos } from './submissionQueries.js';
 
-const UNIQUE_VIOLATION_CODE = '23505';
 const PHOTO_CONSTRAINT_NAME = 'answers_photo_key_store_id_fkey';
 
 const EVIDENCE_FIELDS = [
@@ -91,7 +91,7 @@ export async function buildAnswerRows(
 
 /** Returns the 409 for a constraint that storing `answers` violated, or else `error` itself. */
 export function translateAnswerError(error, answers) {
-  if (error.table === 'answers' && error.code === UNIQUE_VIOLATION_CODE) {
+  if (error.table === 'answers' && error.code === UNIQUE_VIOLATION_SQLSTATE) {
     return new ConflictError('answer_conflict', 'An answer id is already stored under another run');
   }
   if (error.constraint === PHOTO_CONSTRAINT_NAME) {
