@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ALL_ROLES } from '../access/index.js';
+import { KITCHEN_ROLES } from '../access/index.js';
 import {
   allowNull,
   createTextSchema,
@@ -59,7 +59,7 @@ export const scheduleFieldsSchema = z
   .object({
     templateId: idSchema,
     assigneeId: allowNull(idSchema),
-    assigneeRole: allowNull(z.enum(ALL_ROLES)),
+    assigneeRole: allowNull(z.enum(KITCHEN_ROLES)),
     weekdays: z
       .array(z.int().min(0).max(6))
       .min(1)

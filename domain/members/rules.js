@@ -1,7 +1,7 @@
 // `actor` is the membership that makes a change: `{role, storeIds}`, with every store in its scope.
-import { ALL_ROLES } from '../access/index.js';
+import { KITCHEN_ROLES } from '../access/index.js';
 
-const GRANTABLE_ROLES = { owner: ALL_ROLES, manager: ['staff'], staff: [] };
+const GRANTABLE_ROLES = { owner: KITCHEN_ROLES, manager: ['staff'], staff: [] };
 
 export function listGrantableRoles(actor) {
   return GRANTABLE_ROLES[actor.role];

@@ -5,9 +5,6 @@ import { ForbiddenError, NotFoundError } from './errors.js';
 import { listScopeStoreIds, requireCompanyAccess, requireStoreAccess, requireWritableStores } from './scope.js';
 import { parseInput } from './validate.js';
 
-export const isAnyone = () => null;
-export const isSignedIn = () => null;
-
 /** Returns the id at `idPath`, such as `query.store` or `body.companyId`, or throws 400. */
 export function readRequestId(request, idPath) {
   const [source, fieldName] = idPath.split('.');
@@ -15,31 +12,33 @@ export function readRequestId(request, idPath) {
 }
 
 /** Returns the membership that admits `request` to `storeId`. A deleted store admits reads only. */
-export function authorizeStore(request, storeId, roles) {
+export function requireStoreRequestAccess(request, storeId, roles) {
   const member = requireStoreAccess(request.user, storeId, roles);
   if (request.method !== 'GET') requireWritableStores(member, [storeId]);
   return member;
 }
 
 /** Admits `roles` of the company whose id is at `idPath`. */
-export function hasCompanyRole(roles, idPath) {
+export function requireCompanyRole(roles, idPath) {
   return (request) => requireCompanyAccess(request.user, readRequestId(request, idPath), roles);
 }
 
 /** Admits `roles` of the store whose id is at `idPath`. */
-export function hasStoreRole(roles, idPath) {
-  return (request) => authorizeStore(request, readRequestId(request, idPath), roles);
+export function requireStoreRole(roles, idPath) {
+  return (request) => requireStoreRequestAccess(request, readRequestId(request, idPath), roles);
 }
 
 /** Admits `roles` of the store of row `:id`, or of its company if it has no store. Sets `request.row`. */
-export function hasRowRole(roles, tableName) {
+export function requireRowRole(roles, tableName) {
   return async (request, { pool }) => {
     const id = readRequestId(request, 'params.id');
     request.row = await findRow(pool, tableName, id);
     if (!request.row) throw new NotFoundError(`${tableName} has no row with id ${id}`);
 
     const { storeId, companyId } = request.row;
-    return storeId ? authorizeStore(request, storeId, roles) : requireCompanyAccess(request.user, companyId, roles);
+    return storeId
+      ? requireStoreRequestAccess(request, storeId, roles)
+      : requireCompanyAccess(request.user, companyId, roles);
   };
 }
 
@@ -47,7 +46,7 @@ export function hasRowRole(roles, tableName) {
  * Admits `roles` to a read over several stores, and sets `request.storeIds`: the store in `?store`,
  * else the stores in scope of `?company`, else all stores where the user has one of `roles`.
  */
-export function hasScopeRole(roles, scopeOptions) {
+export function requireScopeRole(roles, scopeOptions) {
   return (request) => {
     if (request.query.store !== undefined) {
       request.storeIds = [readRequestId(request, 'query.store')];

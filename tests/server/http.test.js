@@ -12,7 +12,8 @@ after(() => server.stop());
 test('every route starts with an authorization policy', () => {
   const routes = createApp(server.dependencies).router.stack.flatMap((layer) => layer.route ?? []);
 
-  const unprotectedPaths = routes.filter((route) => !route.stack[0].handle.policy).map((route) => route.path);
+  const hasPolicy = (route) => ['enforcePolicy', 'allowAnonymous'].includes(route.stack[0].name);
+  const unprotectedPaths = routes.filter((route) => !hasPolicy(route)).map((route) => route.path);
 
   assert.ok(routes.length > 0);
   assert.deepEqual(unprotectedPaths, []);

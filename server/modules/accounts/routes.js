@@ -8,8 +8,8 @@ import {
   signUpSchema,
   updateProfileSchema,
 } from '@prumo/domain/accounts';
-import { authorizeRequest } from '../../http/authorize.js';
-import { hasCompanyRole, isAnyone, isSignedIn } from '../../http/policies.js';
+import { allowAnonymous, authorizeRequest, requireSession } from '../../http/authorize.js';
+import { requireCompanyRole } from '../../http/policies.js';
 import { limitFailedAttempts, limitRequestsPerAddress } from '../../http/rateLimits.js';
 import { validateBody } from '../../http/validate.js';
 import { deleteAccount, deleteCompany, listSoleOwnedCompanies } from './deletion.js';
@@ -17,7 +17,7 @@ import { requestPasswordReset, resetPassword } from './passwordReset.js';
 import { deleteSession } from './queries.js';
 import { changePassword, signInUser, signUpUser, toPublicUser, updateProfile, verifyPassword } from './service.js';
 
-const canDeleteCompany = hasCompanyRole(OWNER_ROLES, 'params.id');
+const requireCompanyDeleteAccess = requireCompanyRole(OWNER_ROLES, 'params.id');
 
 // Sign-in and password confirmations share one limit, so that a second route gives no extra guesses.
 const getPasswordLimitKey = (email, ip) => ['password', email, ip];
@@ -31,7 +31,7 @@ function addAuthRoutes(router, dependencies) {
 
   router.post(
     '/auth/signup',
-    authorizeRequest(isAnyone),
+    allowAnonymous,
     validateBody(signUpSchema),
     limitRequestsPerAddress,
     async (request, response) => {
@@ -39,19 +39,19 @@ function addAuthRoutes(router, dependencies) {
     },
   );
 
-  router.post('/auth/login', authorizeRequest(isAnyone), validateBody(signInSchema), async (request, response) => {
+  router.post('/auth/login', allowAnonymous, validateBody(signInSchema), async (request, response) => {
     const limitKey = getPasswordLimitKey(request.body.email, request.ip);
     response.json(await limitFailedAttempts(pool, limitKey, () => signInUser(dependencies, request.body)));
   });
 
-  router.post('/auth/logout', authorizeRequest(isSignedIn), async (request, response) => {
+  router.post('/auth/logout', requireSession, async (request, response) => {
     await deleteSession(pool, request.user.tokenHash);
     response.status(204).end();
   });
 
   router.post(
     '/auth/password-reset',
-    authorizeRequest(isAnyone),
+    allowAnonymous,
     validateBody(requestPasswordResetSchema),
     limitRequestsPerAddress,
     async (request, response) => {
@@ -62,7 +62,7 @@ function addAuthRoutes(router, dependencies) {
 
   router.post(
     '/auth/password-reset/confirm',
-    authorizeRequest(isAnyone),
+    allowAnonymous,
     validateBody(resetPasswordSchema),
     async (request, response) => {
       const limitKey = ['reset', request.body.email, request.ip];
@@ -72,42 +72,37 @@ function addAuthRoutes(router, dependencies) {
 }
 
 function addProfileRoutes(router, dependencies) {
-  router.get('/me', authorizeRequest(isSignedIn), (request, response) => {
+  router.get('/me', requireSession, (request, response) => {
     response.json({ user: toPublicUser(request.user), memberships: request.user.memberships });
   });
 
-  router.put('/me', authorizeRequest(isSignedIn), validateBody(updateProfileSchema), async (request, response) => {
+  router.put('/me', requireSession, validateBody(updateProfileSchema), async (request, response) => {
     response.json(await updateProfile(dependencies, request.user.id, request.body));
   });
 
-  router.put(
-    '/me/password',
-    authorizeRequest(isSignedIn),
-    validateBody(changePasswordSchema),
-    async (request, response) => {
-      const { currentPassword, newPassword } = request.body;
-      const verifiedUser = await confirmPassword(dependencies.pool, request, currentPassword);
-      await changePassword(dependencies, verifiedUser, { newPassword, keptTokenHash: request.user.tokenHash });
-      response.status(204).end();
-    },
-  );
+  router.put('/me/password', requireSession, validateBody(changePasswordSchema), async (request, response) => {
+    const { currentPassword, newPassword } = request.body;
+    const verifiedUser = await confirmPassword(dependencies.pool, request, currentPassword);
+    await changePassword(dependencies, verifiedUser, { newPassword, keptTokenHash: request.user.tokenHash });
+    response.status(204).end();
+  });
 }
 
 function addDeletionRoutes(router, dependencies) {
   const { pool } = dependencies;
 
-  router.get('/me/sole-owned-companies', authorizeRequest(isSignedIn), async (request, response) => {
+  router.get('/me/sole-owned-companies', requireSession, async (request, response) => {
     response.json({ items: await listSoleOwnedCompanies(dependencies, request.user), nextCursor: null });
   });
 
-  router.delete('/me', authorizeRequest(isSignedIn), validateBody(confirmPasswordSchema), async (request, response) => {
+  router.delete('/me', requireSession, validateBody(confirmPasswordSchema), async (request, response) => {
     await deleteAccount(dependencies, await confirmPassword(pool, request, request.body.password));
     response.status(204).end();
   });
 
   router.delete(
     '/companies/:id',
-    authorizeRequest(canDeleteCompany),
+    authorizeRequest(requireCompanyDeleteAccess),
     validateBody(confirmPasswordSchema.partial()),
     async (request, response) => {
       // The owner's token authorizes the call. The app adds the password because a shared phone can be left unlocked.

@@ -4,18 +4,18 @@ import { pageFields } from '@prumo/domain/validation';
 import { z } from 'zod';
 import { buildPage, parseCursor } from '../../database/pagination.js';
 import { authorizeRequest } from '../../http/authorize.js';
-import { hasCompanyRole } from '../../http/policies.js';
+import { requireCompanyRole } from '../../http/policies.js';
 import { validateQuery } from '../../http/validate.js';
 import { listAuditEvents } from './queries.js';
 
-const canReadAuditLog = hasCompanyRole(OWNER_ROLES, 'query.company');
+const requireAuditLogReadAccess = requireCompanyRole(OWNER_ROLES, 'query.company');
 const auditQuerySchema = z.object({ ...pageFields, subjectType: z.enum(AUDIT_SUBJECT_TYPES).optional() });
 const eventIdSchema = z.coerce.number().int().positive();
 
 export function addAuditRoutes(router, { pool }) {
   router.get(
     '/audit-events',
-    authorizeRequest(canReadAuditLog),
+    authorizeRequest(requireAuditLogReadAccess),
     validateQuery(auditQuerySchema),
     async (request, response) => {
       const { subjectType, cursor, limit } = request.validQuery;

@@ -2,21 +2,21 @@ import { MANAGER_ROLES } from '@prumo/domain/access';
 import { createEntrySchema, entryQuerySchema, reportQuerySchema, updateEntrySchema } from '@prumo/domain/finance';
 import { editSchema, MAX_PAGE_SIZE } from '@prumo/domain/validation';
 import { authorizeRequest } from '../../http/authorize.js';
-import { hasRowRole, hasScopeRole, hasStoreRole, readRequestId } from '../../http/policies.js';
+import { requireRowRole, requireScopeRole, requireStoreRole, readRequestId } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
 import { listCategories } from './queries.js';
 import { createEntry, deleteEntry, getCashFlow, getEntryPage, getIncomeStatement, updateEntry } from './service.js';
 
 // Deleted stores are included, so that deleting one does not change the company's past results.
-const canReadFinance = hasScopeRole(MANAGER_ROLES, { includeDeleted: true });
-const canListCategories = hasStoreRole(MANAGER_ROLES, 'query.store');
-const canCreateEntry = hasStoreRole(MANAGER_ROLES, 'body.storeId');
-const canEditEntry = hasRowRole(MANAGER_ROLES, 'finance_entries');
+const requireFinanceReadAccess = requireScopeRole(MANAGER_ROLES, { includeDeleted: true });
+const requireCategoryListAccess = requireStoreRole(MANAGER_ROLES, 'query.store');
+const requireEntryCreateAccess = requireStoreRole(MANAGER_ROLES, 'body.storeId');
+const requireEntryEditAccess = requireRowRole(MANAGER_ROLES, 'finance_entries');
 
 export function addFinanceRoutes(router, dependencies) {
   router.get(
     '/finance/entries',
-    authorizeRequest(canReadFinance),
+    authorizeRequest(requireFinanceReadAccess),
     validateQuery(entryQuerySchema),
     async (request, response) => {
       response.json(await getEntryPage(dependencies, request.storeIds, request.validQuery));
@@ -25,7 +25,7 @@ export function addFinanceRoutes(router, dependencies) {
 
   router.post(
     '/finance/entries',
-    authorizeRequest(canCreateEntry),
+    authorizeRequest(requireEntryCreateAccess),
     validateBody(createEntrySchema),
     async (request, response) => {
       response.status(201).json(await createEntry(dependencies, request.member, request.body));
@@ -34,7 +34,7 @@ export function addFinanceRoutes(router, dependencies) {
 
   router.put(
     '/finance/entries/:id',
-    authorizeRequest(canEditEntry),
+    authorizeRequest(requireEntryEditAccess),
     validateBody(updateEntrySchema),
     async (request, response) => {
       response.json(await updateEntry(dependencies, request.row, request.body));
@@ -43,7 +43,7 @@ export function addFinanceRoutes(router, dependencies) {
 
   router.delete(
     '/finance/entries/:id',
-    authorizeRequest(canEditEntry),
+    authorizeRequest(requireEntryEditAccess),
     validateBody(editSchema),
     async (request, response) => {
       await deleteEntry(dependencies, request.row, request.body);
@@ -51,14 +51,14 @@ export function addFinanceRoutes(router, dependencies) {
     },
   );
 
-  router.get('/finance/categories', authorizeRequest(canListCategories), async (request, response) => {
+  router.get('/finance/categories', authorizeRequest(requireCategoryListAccess), async (request, response) => {
     const items = await listCategories(dependencies.pool, readRequestId(request, 'query.store'), MAX_PAGE_SIZE);
     response.json({ items, nextCursor: null });
   });
 
   router.get(
     '/finance/income-statement',
-    authorizeRequest(canReadFinance),
+    authorizeRequest(requireFinanceReadAccess),
     validateQuery(reportQuerySchema),
     async (request, response) => {
       response.json(await getIncomeStatement(dependencies, request.storeIds, request.validQuery.month));
@@ -67,7 +67,7 @@ export function addFinanceRoutes(router, dependencies) {
 
   router.get(
     '/finance/cash-flow',
-    authorizeRequest(canReadFinance),
+    authorizeRequest(requireFinanceReadAccess),
     validateQuery(reportQuerySchema),
     async (request, response) => {
       response.json(await getCashFlow(dependencies, request.storeIds, request.validQuery.month));

@@ -1,8 +1,7 @@
-import { authorizeRequest } from '../../http/authorize.js';
-import { isAnyone } from '../../http/policies.js';
+import { allowAnonymous } from '../../http/authorize.js';
 
 export function addHealthRoutes(router, { pool }) {
-  router.get('/health', authorizeRequest(isAnyone), async (request, response) => {
+  router.get('/health', allowAnonymous, async (request, response) => {
     await pool.query('SELECT 1');
     response.json({ status: 'ok' });
   });

@@ -1,25 +1,25 @@
-import { ALL_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
+import { KITCHEN_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
 import { createCountSchema, updateCountSchema, updateShoppingListSchema } from '@prumo/domain/inventory';
 import { dateSchema, editSchema, idSchema, storePageSchema } from '@prumo/domain/validation';
 import { buildPage, parseCursor } from '../../database/pagination.js';
 import { authorizeRequest } from '../../http/authorize.js';
-import { hasRowRole, hasStoreRole } from '../../http/policies.js';
+import { requireRowRole, requireStoreRole } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
 import { createCount, reopenCount, updateCount } from './countService.js';
 import { listShoppingLists, updateShoppingList } from './listService.js';
 import { listCounts } from './queries.js';
 
-const canListCounts = hasStoreRole(ALL_ROLES, 'query.store');
-const canCreateCount = hasStoreRole(ALL_ROLES, 'body.storeId');
-const canEditCount = hasRowRole(ALL_ROLES, 'inventory_counts');
-const canReopenCount = hasRowRole(MANAGER_ROLES, 'inventory_counts');
-const canListShoppingLists = hasStoreRole(MANAGER_ROLES, 'query.store');
-const canEditShoppingList = hasRowRole(MANAGER_ROLES, 'shopping_lists');
+const requireCountListAccess = requireStoreRole(KITCHEN_ROLES, 'query.store');
+const requireCountCreateAccess = requireStoreRole(KITCHEN_ROLES, 'body.storeId');
+const requireCountEditAccess = requireRowRole(KITCHEN_ROLES, 'inventory_counts');
+const requireCountReopenAccess = requireRowRole(MANAGER_ROLES, 'inventory_counts');
+const requireShoppingListListAccess = requireStoreRole(MANAGER_ROLES, 'query.store');
+const requireShoppingListEditAccess = requireRowRole(MANAGER_ROLES, 'shopping_lists');
 
 export function addInventoryRoutes(router, dependencies) {
   router.get(
     '/inventory-counts',
-    authorizeRequest(canListCounts),
+    authorizeRequest(requireCountListAccess),
     validateQuery(storePageSchema),
     async (request, response) => {
       const { store: storeId, cursor, limit } = request.validQuery;
@@ -31,7 +31,7 @@ export function addInventoryRoutes(router, dependencies) {
 
   router.post(
     '/inventory-counts',
-    authorizeRequest(canCreateCount),
+    authorizeRequest(requireCountCreateAccess),
     validateBody(createCountSchema),
     async (request, response) => {
       response.status(201).json(await createCount(dependencies, request.member, request.body));
@@ -40,7 +40,7 @@ export function addInventoryRoutes(router, dependencies) {
 
   router.put(
     '/inventory-counts/:id',
-    authorizeRequest(canEditCount),
+    authorizeRequest(requireCountEditAccess),
     validateBody(updateCountSchema),
     async (request, response) => {
       response.json(await updateCount(dependencies, request.member, request.row.id, request.body));
@@ -49,7 +49,7 @@ export function addInventoryRoutes(router, dependencies) {
 
   router.post(
     '/inventory-counts/:id/reopen',
-    authorizeRequest(canReopenCount),
+    authorizeRequest(requireCountReopenAccess),
     validateBody(editSchema),
     async (request, response) => {
       response.json(await reopenCount(dependencies, request.row.id, request.body));
@@ -58,7 +58,7 @@ export function addInventoryRoutes(router, dependencies) {
 
   router.get(
     '/shopping-lists',
-    authorizeRequest(canListShoppingLists),
+    authorizeRequest(requireShoppingListListAccess),
     validateQuery(storePageSchema),
     async (request, response) => {
       const { store: storeId, cursor, limit } = request.validQuery;
@@ -70,7 +70,7 @@ export function addInventoryRoutes(router, dependencies) {
 
   router.put(
     '/shopping-lists/:id',
-    authorizeRequest(canEditShoppingList),
+    authorizeRequest(requireShoppingListEditAccess),
     validateBody(updateShoppingListSchema),
     async (request, response) => {
       response.json(await updateShoppingList(dependencies, request.row, request.body));

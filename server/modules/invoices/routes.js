@@ -3,7 +3,7 @@ import { confirmReviewSchema, createPayablesSchema, moveInvoiceSchema } from '@p
 import { pageSchema } from '@prumo/domain/validation';
 import { authorizeRequest } from '../../http/authorize.js';
 import { NotFoundError } from '../../http/errors.js';
-import { hasRowRole, hasScopeRole, hasStoreRole } from '../../http/policies.js';
+import { requireRowRole, requireScopeRole, requireStoreRole } from '../../http/policies.js';
 import { readUploadedFile } from '../../http/upload.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
 import { addCertificateRoutes } from './certificates/routes.js';
@@ -12,40 +12,45 @@ import { convertInvoice } from './payables.js';
 import { findInvoice } from './queries.js';
 import { confirmReview, getInvoicePage, moveInvoice, uploadInvoice } from './service.js';
 
-const canListInvoices = hasScopeRole(MANAGER_ROLES);
-const canManageStore = hasStoreRole(MANAGER_ROLES, 'query.store');
-const canManageInvoice = hasRowRole(MANAGER_ROLES, 'invoices');
+const requireInvoiceListAccess = requireScopeRole(MANAGER_ROLES);
+const requireStoreInvoiceAccess = requireStoreRole(MANAGER_ROLES, 'query.store');
+const requireInvoiceManageAccess = requireRowRole(MANAGER_ROLES, 'invoices');
 
 export function addInvoiceRoutes(router, dependencies) {
   addCertificateRoutes(router, dependencies);
 
-  router.get('/invoices', authorizeRequest(canListInvoices), validateQuery(pageSchema), async (request, response) => {
-    response.json(await getInvoicePage(dependencies, request.storeIds, request.validQuery));
-  });
+  router.get(
+    '/invoices',
+    authorizeRequest(requireInvoiceListAccess),
+    validateQuery(pageSchema),
+    async (request, response) => {
+      response.json(await getInvoicePage(dependencies, request.storeIds, request.validQuery));
+    },
+  );
 
-  router.post('/invoices', authorizeRequest(canManageStore), readUploadedFile, async (request, response) => {
+  router.post('/invoices', authorizeRequest(requireStoreInvoiceAccess), readUploadedFile, async (request, response) => {
     const invoice = await uploadInvoice(dependencies, request.member, request.query.store, request.file.buffer);
     response.status(invoice.isNew ? 201 : 200).json(invoice);
   });
 
-  router.get('/invoices/import-status', authorizeRequest(canManageStore), async (request, response) => {
+  router.get('/invoices/import-status', authorizeRequest(requireStoreInvoiceAccess), async (request, response) => {
     response.json(await getImportStatus(dependencies, request.query.store));
   });
 
-  router.get('/invoices/:id', authorizeRequest(canManageInvoice), async (request, response) => {
+  router.get('/invoices/:id', authorizeRequest(requireInvoiceManageAccess), async (request, response) => {
     const invoice = await findInvoice(dependencies.pool, request.row.id);
     if (!invoice) throw new NotFoundError(`invoices has no row with id ${request.row.id}`);
     response.json(invoice);
   });
 
-  router.get('/invoices/:id/xml', authorizeRequest(canManageInvoice), async (request, response) => {
+  router.get('/invoices/:id/xml', authorizeRequest(requireInvoiceManageAccess), async (request, response) => {
     const xmlBytes = await dependencies.mediaStorage.readFile(request.row.xmlKey);
     response.attachment(`${request.row.accessKey}.xml`).send(xmlBytes);
   });
 
   router.post(
     '/invoices/:id/confirm',
-    authorizeRequest(canManageInvoice),
+    authorizeRequest(requireInvoiceManageAccess),
     validateBody(confirmReviewSchema),
     async (request, response) => {
       response.json(await confirmReview(dependencies, request.row.id, request.body));
@@ -54,7 +59,7 @@ export function addInvoiceRoutes(router, dependencies) {
 
   router.post(
     '/invoices/:id/move',
-    authorizeRequest(canManageInvoice),
+    authorizeRequest(requireInvoiceManageAccess),
     validateBody(moveInvoiceSchema),
     async (request, response) => {
       response.json(await moveInvoice(dependencies, request.member, request.row.id, request.body));
@@ -63,7 +68,7 @@ export function addInvoiceRoutes(router, dependencies) {
 
   router.post(
     '/invoices/:id/payables',
-    authorizeRequest(canManageInvoice),
+    authorizeRequest(requireInvoiceManageAccess),
     validateBody(createPayablesSchema),
     async (request, response) => {
       const items = await convertInvoice(dependencies, request.member, request.row.id, request.body);

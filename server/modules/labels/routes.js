@@ -1,4 +1,4 @@
-import { ALL_ROLES } from '@prumo/domain/access';
+import { KITCHEN_ROLES } from '@prumo/domain/access';
 import {
   createLabelBatchSchema,
   createLabelOutcomeSchema,
@@ -8,18 +8,18 @@ import {
 } from '@prumo/domain/labels';
 import { storePageSchema } from '@prumo/domain/validation';
 import { authorizeRequest } from '../../http/authorize.js';
-import { hasRowRole, hasStoreRole } from '../../http/policies.js';
+import { requireRowRole, requireStoreRole } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
 import { listLabels, listLabelUsage, markLabelPrinted, readLabel, saveLabelOutcome, saveLabels } from './service.js';
 
-const canCreateLabels = hasStoreRole(ALL_ROLES, 'body.storeId');
-const canListLabels = hasStoreRole(ALL_ROLES, 'query.store');
-const canAccessLabel = hasRowRole(ALL_ROLES, 'labels');
+const requireLabelCreateAccess = requireStoreRole(KITCHEN_ROLES, 'body.storeId');
+const requireLabelListAccess = requireStoreRole(KITCHEN_ROLES, 'query.store');
+const requireLabelAccess = requireRowRole(KITCHEN_ROLES, 'labels');
 
 export function addLabelRoutes(router, dependencies) {
   router.post(
     '/labels',
-    authorizeRequest(canCreateLabels),
+    authorizeRequest(requireLabelCreateAccess),
     validateBody(createLabelSchema),
     async (request, response) => {
       const { storeId, ...fields } = request.body;
@@ -30,7 +30,7 @@ export function addLabelRoutes(router, dependencies) {
 
   router.post(
     '/labels/batch',
-    authorizeRequest(canCreateLabels),
+    authorizeRequest(requireLabelCreateAccess),
     validateBody(createLabelBatchSchema),
     async (request, response) => {
       const { storeId, labels } = request.body;
@@ -38,26 +38,31 @@ export function addLabelRoutes(router, dependencies) {
     },
   );
 
-  router.get('/labels', authorizeRequest(canListLabels), validateQuery(listLabelsSchema), async (request, response) => {
-    response.json(await listLabels(dependencies, request.validQuery));
-  });
+  router.get(
+    '/labels',
+    authorizeRequest(requireLabelListAccess),
+    validateQuery(listLabelsSchema),
+    async (request, response) => {
+      response.json(await listLabels(dependencies, request.validQuery));
+    },
+  );
 
   router.get(
     '/labels/usage',
-    authorizeRequest(canListLabels),
+    authorizeRequest(requireLabelListAccess),
     validateQuery(storePageSchema),
     async (request, response) => {
       response.json(await listLabelUsage(dependencies, request.validQuery));
     },
   );
 
-  router.get('/labels/:id', authorizeRequest(canAccessLabel), async (request, response) => {
+  router.get('/labels/:id', authorizeRequest(requireLabelAccess), async (request, response) => {
     response.json(await readLabel(dependencies.pool, request.row));
   });
 
   router.put(
     '/labels/:id',
-    authorizeRequest(canAccessLabel),
+    authorizeRequest(requireLabelAccess),
     validateBody(updateLabelSchema),
     async (request, response) => {
       response.json(await markLabelPrinted(dependencies, request.row));
@@ -66,7 +71,7 @@ export function addLabelRoutes(router, dependencies) {
 
   router.post(
     '/labels/:id/outcomes',
-    authorizeRequest(canAccessLabel),
+    authorizeRequest(requireLabelAccess),
     validateBody(createLabelOutcomeSchema),
     async (request, response) => {
       response.status(201).json(await saveLabelOutcome(dependencies, request.member, request.row.id, request.body));

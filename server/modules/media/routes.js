@@ -1,21 +1,21 @@
-import { ALL_ROLES, isManagerRole } from '@prumo/domain/access';
+import { KITCHEN_ROLES, isManagerRole } from '@prumo/domain/access';
 import { isAssignedTo } from '@prumo/domain/checklists';
 import { idSchema } from '@prumo/domain/validation';
 import { z } from 'zod';
 import { authorizeRequest } from '../../http/authorize.js';
 import { ForbiddenError, NotFoundError } from '../../http/errors.js';
-import { hasRowRole, hasStoreRole } from '../../http/policies.js';
+import { requireRowRole, requireStoreRole } from '../../http/policies.js';
 import { readUploadedFile } from '../../http/upload.js';
 import { validateQuery } from '../../http/validate.js';
 import { listPhotoRuns } from './queries.js';
 import { readPhoto, readThumbnail, savePhoto } from './service.js';
 
-const canUploadPhoto = hasStoreRole(ALL_ROLES, 'query.store');
+const requirePhotoUploadAccess = requireStoreRole(KITCHEN_ROLES, 'query.store');
 const uploadQuerySchema = z.object({ store: idSchema, id: idSchema });
 
 /** Admits the store's managers, the uploader, and the assignees of a run that the photo answers. */
-async function canReadPhoto(request, dependencies) {
-  const member = await hasRowRole(ALL_ROLES, 'photos')(request, dependencies);
+async function requirePhotoReadAccess(request, dependencies) {
+  const member = await requireRowRole(KITCHEN_ROLES, 'photos')(request, dependencies);
   if (isManagerRole(member.role) || request.row.byUserId === member.userId) return member;
 
   const runs = await listPhotoRuns(dependencies.pool, request.row.id);
@@ -28,7 +28,7 @@ async function canReadPhoto(request, dependencies) {
 export function addMediaRoutes(router, dependencies) {
   router.post(
     '/media',
-    authorizeRequest(canUploadPhoto),
+    authorizeRequest(requirePhotoUploadAccess),
     validateQuery(uploadQuerySchema),
     readUploadedFile,
     async (request, response) => {
@@ -39,12 +39,12 @@ export function addMediaRoutes(router, dependencies) {
     },
   );
 
-  router.get('/media/:id', authorizeRequest(canReadPhoto), async (request, response) => {
+  router.get('/media/:id', authorizeRequest(requirePhotoReadAccess), async (request, response) => {
     const bytes = await readPhoto(dependencies, request.row);
     response.type('jpeg').send(bytes);
   });
 
-  router.get('/media/:id/thumbnail', authorizeRequest(canReadPhoto), async (request, response) => {
+  router.get('/media/:id/thumbnail', authorizeRequest(requirePhotoReadAccess), async (request, response) => {
     const bytes = await readThumbnail(dependencies, request.row);
     if (!bytes) throw new NotFoundError(`Photo ${request.row.id} cannot be decoded, so it has no thumbnail`);
     response.type('jpeg').send(bytes);

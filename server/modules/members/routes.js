@@ -2,22 +2,22 @@ import { MANAGER_ROLES } from '@prumo/domain/access';
 import { acceptInviteSchema, createInviteSchema, removeMemberSchema, updateMemberSchema } from '@prumo/domain/members';
 import { pageSchema } from '@prumo/domain/validation';
 import { buildPage, parseIdPage } from '../../database/pagination.js';
-import { authorizeRequest } from '../../http/authorize.js';
-import { hasCompanyRole, hasRowRole, isSignedIn } from '../../http/policies.js';
+import { authorizeRequest, requireSession } from '../../http/authorize.js';
+import { requireCompanyRole, requireRowRole } from '../../http/policies.js';
 import { limitFailedAttempts, limitRequestsPerAddress } from '../../http/rateLimits.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
 import { acceptInvite, createInvite, resendInvite, revokeInvite } from './invites.js';
 import { listMembers, removeMember, updateMember } from './service.js';
 
-const canInvite = hasCompanyRole(MANAGER_ROLES, 'body.companyId');
-const canListMembers = hasCompanyRole(MANAGER_ROLES, 'query.company');
+const requireInviteAccess = requireCompanyRole(MANAGER_ROLES, 'body.companyId');
+const requireMemberListAccess = requireCompanyRole(MANAGER_ROLES, 'query.company');
 // The service limits a manager to the staff of their stores, under the company's lock.
-const canChangeMembers = hasRowRole(MANAGER_ROLES, 'members');
+const requireMemberChangeAccess = requireRowRole(MANAGER_ROLES, 'members');
 
 export function addMemberRoutes(router, dependencies) {
   router.post(
     '/invites',
-    authorizeRequest(canInvite),
+    authorizeRequest(requireInviteAccess),
     validateBody(createInviteSchema),
     limitRequestsPerAddress,
     async (request, response) => {
@@ -25,27 +25,27 @@ export function addMemberRoutes(router, dependencies) {
     },
   );
 
-  router.post(
-    '/invites/accept',
-    authorizeRequest(isSignedIn),
-    validateBody(acceptInviteSchema),
+  router.post('/invites/accept', requireSession, validateBody(acceptInviteSchema), async (request, response) => {
+    const { user, body, ip } = request;
+    const member = await limitFailedAttempts(dependencies.pool, ['invite', user.id, ip], () =>
+      acceptInvite(dependencies, user, body.code),
+    );
+    response.json(member);
+  });
+
+  router.get(
+    '/members',
+    authorizeRequest(requireMemberListAccess),
+    validateQuery(pageSchema),
     async (request, response) => {
-      const { user, body, ip } = request;
-      const member = await limitFailedAttempts(dependencies.pool, ['invite', user.id, ip], () =>
-        acceptInvite(dependencies, user, body.code),
-      );
-      response.json(member);
+      const page = parseIdPage(request.validQuery);
+      response.json(buildPage(await listMembers(dependencies, request.member, page), page.limit));
     },
   );
 
-  router.get('/members', authorizeRequest(canListMembers), validateQuery(pageSchema), async (request, response) => {
-    const page = parseIdPage(request.validQuery);
-    response.json(buildPage(await listMembers(dependencies, request.member, page), page.limit));
-  });
-
   router.post(
     '/invites/:id/resend',
-    authorizeRequest(canChangeMembers),
+    authorizeRequest(requireMemberChangeAccess),
     limitRequestsPerAddress,
     async (request, response) => {
       response.json(await resendInvite(dependencies, request.member, request.row.id));
@@ -54,7 +54,7 @@ export function addMemberRoutes(router, dependencies) {
 
   router.put(
     '/members/:id',
-    authorizeRequest(canChangeMembers),
+    authorizeRequest(requireMemberChangeAccess),
     validateBody(updateMemberSchema),
     async (request, response) => {
       response.json(await updateMember(dependencies, request.member, request.row.id, request.body));
@@ -63,7 +63,7 @@ export function addMemberRoutes(router, dependencies) {
 
   router.delete(
     '/members/:id',
-    authorizeRequest(canChangeMembers),
+    authorizeRequest(requireMemberChangeAccess),
     validateBody(removeMemberSchema),
     async (request, response) => {
       await removeMember(dependencies, request.member, request.row.id, request.body);
@@ -71,7 +71,7 @@ export function addMemberRoutes(router, dependencies) {
     },
   );
 
-  router.delete('/invites/:id', authorizeRequest(canChangeMembers), async (request, response) => {
+  router.delete('/invites/:id', authorizeRequest(requireMemberChangeAccess), async (request, response) => {
     await revokeInvite(dependencies, request.member, request.row.id);
     response.status(204).end();
   });

@@ -9,15 +9,15 @@ import {
 import { idSchema, pageFields } from '@prumo/domain/validation';
 import { z } from 'zod';
 import { authorizeRequest } from '../../http/authorize.js';
-import { hasRowRole, hasScopeRole, hasStoreRole } from '../../http/policies.js';
+import { requireRowRole, requireScopeRole, requireStoreRole } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
 import { listAlerts, resolveAlert } from './alerts.js';
 import { listReadings, listThumbnails } from './evidence.js';
 import { getComparison, getDashboard } from './statistics.js';
 
-const canMonitorStores = hasScopeRole(MANAGER_ROLES);
-const canMonitorStore = hasStoreRole(MANAGER_ROLES, 'query.store');
-const canResolveAlert = hasRowRole(MANAGER_ROLES, 'alerts');
+const requireMonitoringAccess = requireScopeRole(MANAGER_ROLES);
+const requireStoreMonitoringAccess = requireStoreRole(MANAGER_ROLES, 'query.store');
+const requireAlertResolveAccess = requireRowRole(MANAGER_ROLES, 'alerts');
 
 const comparisonQuerySchema = z.object({
   days: z.coerce.number().pipe(z.literal(COMPARISON_DAY_COUNTS)).default(COMPARISON_DAY_COUNTS[0]),
@@ -38,13 +38,13 @@ const thumbnailsQuerySchema = z.object({
 });
 
 export function addMonitoringRoutes(router, dependencies) {
-  router.get('/dashboard', authorizeRequest(canMonitorStores), async (request, response) => {
+  router.get('/dashboard', authorizeRequest(requireMonitoringAccess), async (request, response) => {
     response.json(await getDashboard(dependencies, request.storeIds));
   });
 
   router.get(
     '/comparison',
-    authorizeRequest(canMonitorStores),
+    authorizeRequest(requireMonitoringAccess),
     validateQuery(comparisonQuerySchema),
     async (request, response) => {
       response.json(await getComparison(dependencies, request.storeIds, request.validQuery.days));
@@ -53,7 +53,7 @@ export function addMonitoringRoutes(router, dependencies) {
 
   router.get(
     '/alerts',
-    authorizeRequest(canMonitorStores),
+    authorizeRequest(requireMonitoringAccess),
     validateQuery(alertsQuerySchema),
     async (request, response) => {
       response.json(await listAlerts(dependencies, request.storeIds, request.validQuery));
@@ -62,7 +62,7 @@ export function addMonitoringRoutes(router, dependencies) {
 
   router.post(
     '/alerts/:id/resolve',
-    authorizeRequest(canResolveAlert),
+    authorizeRequest(requireAlertResolveAccess),
     validateBody(resolveAlertSchema),
     async (request, response) => {
       response.json(await resolveAlert(dependencies, request.member, request.row.id, request.body));
@@ -71,7 +71,7 @@ export function addMonitoringRoutes(router, dependencies) {
 
   router.get(
     '/readings',
-    authorizeRequest(canMonitorStore),
+    authorizeRequest(requireStoreMonitoringAccess),
     validateQuery(readingsQuerySchema),
     async (request, response) => {
       response.json(await listReadings(dependencies, request.validQuery));
@@ -80,7 +80,7 @@ export function addMonitoringRoutes(router, dependencies) {
 
   router.get(
     '/thumbnails',
-    authorizeRequest(canMonitorStore),
+    authorizeRequest(requireStoreMonitoringAccess),
     validateQuery(thumbnailsQuerySchema),
     async (request, response) => {
       response.json(await listThumbnails(dependencies, request.validQuery));

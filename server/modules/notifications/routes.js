@@ -1,26 +1,20 @@
 import { markReadSchema } from '@prumo/domain/notifications';
 import { idSchema, instantSchema, pageSchema } from '@prumo/domain/validation';
 import { buildPage, parseCursor } from '../../database/pagination.js';
-import { authorizeRequest } from '../../http/authorize.js';
-import { isSignedIn } from '../../http/policies.js';
+import { requireSession } from '../../http/authorize.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
 import { listNotifications, markNotificationsRead } from './queries.js';
 
 export function addNotificationRoutes(router, { pool, clock }) {
-  router.get('/notifications', authorizeRequest(isSignedIn), validateQuery(pageSchema), async (request, response) => {
+  router.get('/notifications', requireSession, validateQuery(pageSchema), async (request, response) => {
     const { cursor, limit } = request.validQuery;
     const cursorValues = parseCursor(cursor, [instantSchema, idSchema]);
     const notifications = await listNotifications(pool, request.user.id, { cursorValues, limit });
     response.json(buildPage(notifications, limit, ({ sendAt, id }) => [sendAt, id]));
   });
 
-  router.post(
-    '/notifications/read',
-    authorizeRequest(isSignedIn),
-    validateBody(markReadSchema),
-    async (request, response) => {
-      await markNotificationsRead(pool, request.user.id, request.body.ids, clock.now());
-      response.status(204).end();
-    },
-  );
+  router.post('/notifications/read', requireSession, validateBody(markReadSchema), async (request, response) => {
+    await markNotificationsRead(pool, request.user.id, request.body.ids, clock.now());
+    response.status(204).end();
+  });
 }

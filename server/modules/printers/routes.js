@@ -1,21 +1,21 @@
-import { ALL_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
+import { KITCHEN_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
 import { createPrinterSchema, updatePrinterSchema } from '@prumo/domain/labels';
 import { editSchema, storePageSchema } from '@prumo/domain/validation';
 import { buildPage, parseIdPage } from '../../database/pagination.js';
 import { authorizeRequest } from '../../http/authorize.js';
-import { hasRowRole, hasStoreRole } from '../../http/policies.js';
+import { requireRowRole, requireStoreRole } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
 import { listPrinters } from './queries.js';
 import { createPrinter, deletePrinter, updatePrinter } from './service.js';
 
-const canListPrinters = hasStoreRole(ALL_ROLES, 'query.store');
-const canCreatePrinter = hasStoreRole(MANAGER_ROLES, 'body.storeId');
-const canChangePrinter = hasRowRole(MANAGER_ROLES, 'printers');
+const requirePrinterListAccess = requireStoreRole(KITCHEN_ROLES, 'query.store');
+const requirePrinterCreateAccess = requireStoreRole(MANAGER_ROLES, 'body.storeId');
+const requirePrinterChangeAccess = requireRowRole(MANAGER_ROLES, 'printers');
 
 export function addPrinterRoutes(router, dependencies) {
   router.get(
     '/printers',
-    authorizeRequest(canListPrinters),
+    authorizeRequest(requirePrinterListAccess),
     validateQuery(storePageSchema),
     async (request, response) => {
       const page = parseIdPage(request.validQuery);
@@ -25,7 +25,7 @@ export function addPrinterRoutes(router, dependencies) {
 
   router.post(
     '/printers',
-    authorizeRequest(canCreatePrinter),
+    authorizeRequest(requirePrinterCreateAccess),
     validateBody(createPrinterSchema),
     async (request, response) => {
       response.status(201).json(await createPrinter(dependencies, request.member, request.body));
@@ -34,7 +34,7 @@ export function addPrinterRoutes(router, dependencies) {
 
   router.put(
     '/printers/:id',
-    authorizeRequest(canChangePrinter),
+    authorizeRequest(requirePrinterChangeAccess),
     validateBody(updatePrinterSchema),
     async (request, response) => {
       response.json(await updatePrinter(dependencies, request.row, request.body));
@@ -43,7 +43,7 @@ export function addPrinterRoutes(router, dependencies) {
 
   router.delete(
     '/printers/:id',
-    authorizeRequest(canChangePrinter),
+    authorizeRequest(requirePrinterChangeAccess),
     validateBody(editSchema),
     async (request, response) => {
       await deletePrinter(dependencies, request.row, request.body);

@@ -1,19 +1,19 @@
-import { ALL_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
+import { KITCHEN_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
 import { createProductSchema, updateProductSchema, updateStoreProductSchema } from '@prumo/domain/products';
 import { editSchema, storePageSchema } from '@prumo/domain/validation';
 import { buildPage, parseIdPage } from '../../database/pagination.js';
 import { authorizeRequest } from '../../http/authorize.js';
-import { hasCompanyRole, hasRowRole, hasStoreRole, readRequestId } from '../../http/policies.js';
+import { requireCompanyRole, requireRowRole, requireStoreRole, readRequestId } from '../../http/policies.js';
 import { requireWritableStores } from '../../http/scope.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
 import { createProduct, deleteProduct, listProducts, updateProduct, updateStoreProduct } from './service.js';
 
-const canListProducts = hasStoreRole(ALL_ROLES, 'query.store');
-const canCreateProduct = hasCompanyRole(MANAGER_ROLES, 'body.companyId');
-const canManageProduct = hasRowRole(MANAGER_ROLES, 'products');
+const requireProductListAccess = requireStoreRole(KITCHEN_ROLES, 'query.store');
+const requireProductCreateAccess = requireCompanyRole(MANAGER_ROLES, 'body.companyId');
+const requireProductManageAccess = requireRowRole(MANAGER_ROLES, 'products');
 
-async function canManageStoreProduct(request, dependencies) {
-  const member = await canManageProduct(request, dependencies);
+async function requireStoreProductManageAccess(request, dependencies) {
+  const member = await requireProductManageAccess(request, dependencies);
   request.storeId = readRequestId(request, 'params.storeId');
   requireWritableStores(member, [request.storeId]);
   return member;
@@ -22,7 +22,7 @@ async function canManageStoreProduct(request, dependencies) {
 export function addProductRoutes(router, dependencies) {
   router.get(
     '/products',
-    authorizeRequest(canListProducts),
+    authorizeRequest(requireProductListAccess),
     validateQuery(storePageSchema),
     async (request, response) => {
       const page = parseIdPage(request.validQuery);
@@ -33,7 +33,7 @@ export function addProductRoutes(router, dependencies) {
 
   router.post(
     '/products',
-    authorizeRequest(canCreateProduct),
+    authorizeRequest(requireProductCreateAccess),
     validateBody(createProductSchema),
     async (request, response) => {
       response.status(201).json(await createProduct(dependencies, request.member, request.body));
@@ -42,7 +42,7 @@ export function addProductRoutes(router, dependencies) {
 
   router.put(
     '/products/:id',
-    authorizeRequest(canManageProduct),
+    authorizeRequest(requireProductManageAccess),
     validateBody(updateProductSchema),
     async (request, response) => {
       response.json(await updateProduct(dependencies, request.member, request.row.id, request.body));
@@ -51,7 +51,7 @@ export function addProductRoutes(router, dependencies) {
 
   router.put(
     '/products/:id/stores/:storeId',
-    authorizeRequest(canManageStoreProduct),
+    authorizeRequest(requireStoreProductManageAccess),
     validateBody(updateStoreProductSchema),
     async (request, response) => {
       response.json(await updateStoreProduct(dependencies, request.storeId, request.row.id, request.body));
@@ -60,7 +60,7 @@ export function addProductRoutes(router, dependencies) {
 
   router.delete(
     '/products/:id',
-    authorizeRequest(canManageProduct),
+    authorizeRequest(requireProductManageAccess),
     validateBody(editSchema),
     async (request, response) => {
       await deleteProduct(dependencies, request.member, request.row.id, request.body);

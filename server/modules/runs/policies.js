@@ -1,22 +1,22 @@
-import { ALL_ROLES, isManagerRole, MANAGER_ROLES } from '@prumo/domain/access';
+import { KITCHEN_ROLES, isManagerRole, MANAGER_ROLES } from '@prumo/domain/access';
 import { deriveRunId, isAssignedTo } from '@prumo/domain/checklists';
 import { dateSchema } from '@prumo/domain/validation';
 import { findRow } from '../../database/rows.js';
 import { ForbiddenError, NotFoundError } from '../../http/errors.js';
-import { authorizeStore, hasRowRole, hasScopeRole, readRequestId } from '../../http/policies.js';
+import { requireStoreRequestAccess, requireRowRole, requireScopeRole, readRequestId } from '../../http/policies.js';
 import { parseInput } from '../../http/validate.js';
 import { findRunSnapshot } from './submissionQueries.js';
 
 const HISTORY_PARAMETERS = ['from', 'to', 'userId', 'flag'];
 
 /** Staff can list one day of one store. History and several stores need a manager. */
-export function canListRuns(request) {
+export function requireRunListAccess(request) {
   const isHistory = request.query.store === undefined || HISTORY_PARAMETERS.some((name) => name in request.query);
-  return hasScopeRole(isHistory ? MANAGER_ROLES : ALL_ROLES, { includeDeleted: true })(request);
+  return requireScopeRole(isHistory ? MANAGER_ROLES : KITCHEN_ROLES, { includeDeleted: true })(request);
 }
 
-export async function canReadRun(request, dependencies) {
-  const member = await hasRowRole(ALL_ROLES, 'runs')(request, dependencies);
+export async function requireRunReadAccess(request, dependencies) {
+  const member = await requireRowRole(KITCHEN_ROLES, 'runs')(request, dependencies);
   if (!isManagerRole(member.role) && !isAssignedTo(request.row, member)) {
     throw new ForbiddenError(`Run ${request.row.id} is assigned to someone else`);
   }
@@ -35,7 +35,7 @@ async function findDerivingSchedule(pool, request, runId) {
  * Admits the store's managers, the run's assignees, and previous assignees who are still in the store.
  * Sets `request.target`, so that the submission need not read the run again.
  */
-export async function canAnswerRun(request, { pool }) {
+export async function requireRunAnswerAccess(request, { pool }) {
   const runId = readRequestId(request, 'params.id');
   const snapshot = await findRunSnapshot(pool, runId);
   const assignment = snapshot
@@ -43,7 +43,7 @@ export async function canAnswerRun(request, { pool }) {
     : await findDerivingSchedule(pool, request, runId);
   if (!assignment) throw new NotFoundError(`Run ${runId} does not exist`);
 
-  const member = authorizeStore(request, assignment.storeId, ALL_ROLES);
+  const member = requireStoreRequestAccess(request, assignment.storeId, KITCHEN_ROLES);
   const wasAssigned = [member.userId, member.role].some((assignee) => assignment.assigneeHistory?.includes(assignee));
   if (!isManagerRole(member.role) && !isAssignedTo(assignment, member) && !wasAssigned) {
     throw new ForbiddenError(`Run ${runId} is assigned to someone else`);

@@ -1,4 +1,4 @@
-import { ALL_ROLES } from '@prumo/domain/access';
+import { KITCHEN_ROLES } from '@prumo/domain/access';
 import {
   ANSWER_FLAGS,
   createRunSchema,
@@ -9,14 +9,14 @@ import {
 import { createTextSchema, dateSchema, idSchema, MAX_NAME_LENGTH, pageFields } from '@prumo/domain/validation';
 import { z } from 'zod';
 import { authorizeRequest } from '../../http/authorize.js';
-import { hasStoreRole } from '../../http/policies.js';
+import { requireStoreRole } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
 import { createUnscheduledRun } from './creation.js';
-import { canAnswerRun, canListRuns, canReadRun } from './policies.js';
+import { requireRunAnswerAccess, requireRunListAccess, requireRunReadAccess } from './policies.js';
 import { getRun, listRuns } from './reading.js';
 import { finishRun, submitAnswers } from './submission.js';
 
-const canStartRun = hasStoreRole(ALL_ROLES, 'body.storeId');
+const requireRunStartAccess = requireStoreRole(KITCHEN_ROLES, 'body.storeId');
 
 const listQuerySchema = z
   .object({
@@ -36,21 +36,31 @@ const listQuerySchema = z
   .extend(pageFields);
 
 export function addRunRoutes(router, dependencies) {
-  router.get('/runs', authorizeRequest(canListRuns), validateQuery(listQuerySchema), async (request, response) => {
-    response.json(await listRuns(dependencies, request.member, request.storeIds, request.validQuery));
-  });
+  router.get(
+    '/runs',
+    authorizeRequest(requireRunListAccess),
+    validateQuery(listQuerySchema),
+    async (request, response) => {
+      response.json(await listRuns(dependencies, request.member, request.storeIds, request.validQuery));
+    },
+  );
 
-  router.post('/runs', authorizeRequest(canStartRun), validateBody(createRunSchema), async (request, response) => {
-    response.status(201).json(await createUnscheduledRun(dependencies, request.member, request.body));
-  });
+  router.post(
+    '/runs',
+    authorizeRequest(requireRunStartAccess),
+    validateBody(createRunSchema),
+    async (request, response) => {
+      response.status(201).json(await createUnscheduledRun(dependencies, request.member, request.body));
+    },
+  );
 
-  router.get('/runs/:id', authorizeRequest(canReadRun), async (request, response) => {
+  router.get('/runs/:id', authorizeRequest(requireRunReadAccess), async (request, response) => {
     response.json(await getRun(dependencies, request.member, request.params.id));
   });
 
   router.post(
     '/runs/:id/answers',
-    authorizeRequest(canAnswerRun),
+    authorizeRequest(requireRunAnswerAccess),
     validateBody(submitAnswersSchema),
     async (request, response) => {
       response.json(await submitAnswers(dependencies, request.member, request.target, request.body));
@@ -59,7 +69,7 @@ export function addRunRoutes(router, dependencies) {
 
   router.post(
     '/runs/:id/finish',
-    authorizeRequest(canAnswerRun),
+    authorizeRequest(requireRunAnswerAccess),
     validateBody(finishRunSchema),
     async (request, response) => {
       response.json(await finishRun(dependencies, request.member, request.target, request.body));

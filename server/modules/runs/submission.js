@@ -1,4 +1,4 @@
-// `target` is `{runId, snapshot}`, from canAnswerRun. `snapshot` is null for a run that only the phone has derived.
+// `target` is `{runId, snapshot}`, from requireRunAnswerAccess. `snapshot` is null for a run that only the phone has derived.
 import { runTransaction } from '../../database/pool.js';
 import { lockRow } from '../../database/rows.js';
 import { ConflictError, NotFoundError } from '../../http/errors.js';

@@ -1,26 +1,26 @@
-import { ALL_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
+import { KITCHEN_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
 import { createScheduleSchema, editScheduleSchema } from '@prumo/domain/checklists';
 import { editSchema, idSchema, pageFields } from '@prumo/domain/validation';
 import { z } from 'zod';
 import { buildPage, parseIdPage } from '../../database/pagination.js';
 import { authorizeRequest } from '../../http/authorize.js';
-import { hasRowRole, hasScopeRole, hasStoreRole, readRequestId } from '../../http/policies.js';
+import { requireRowRole, requireScopeRole, requireStoreRole, readRequestId } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
 import { getAssignments } from './assignments.js';
 import { listSchedules } from './queries.js';
 import { createSchedule, deleteSchedule, editSchedule, toPublicSchedule } from './service.js';
 
-const canListSchedules = hasScopeRole(MANAGER_ROLES);
-const canCreateSchedule = hasStoreRole(MANAGER_ROLES, 'body.storeId');
-const canChangeSchedule = hasRowRole(MANAGER_ROLES, 'schedules');
-const canReadAssignments = hasStoreRole(ALL_ROLES, 'query.store');
+const requireScheduleListAccess = requireScopeRole(MANAGER_ROLES);
+const requireScheduleCreateAccess = requireStoreRole(MANAGER_ROLES, 'body.storeId');
+const requireScheduleChangeAccess = requireRowRole(MANAGER_ROLES, 'schedules');
+const requireAssignmentReadAccess = requireStoreRole(KITCHEN_ROLES, 'query.store');
 
 const listQuerySchema = z.object({ ...pageFields, assigneeId: idSchema.optional() });
 
 export function addScheduleRoutes(router, dependencies) {
   router.get(
     '/schedules',
-    authorizeRequest(canListSchedules),
+    authorizeRequest(requireScheduleListAccess),
     validateQuery(listQuerySchema),
     async (request, response) => {
       const page = parseIdPage(request.validQuery);
@@ -32,7 +32,7 @@ export function addScheduleRoutes(router, dependencies) {
 
   router.post(
     '/schedules',
-    authorizeRequest(canCreateSchedule),
+    authorizeRequest(requireScheduleCreateAccess),
     validateBody(createScheduleSchema),
     async (request, response) => {
       response.status(201).json(await createSchedule(dependencies, request.member, request.body));
@@ -41,7 +41,7 @@ export function addScheduleRoutes(router, dependencies) {
 
   router.put(
     '/schedules/:id',
-    authorizeRequest(canChangeSchedule),
+    authorizeRequest(requireScheduleChangeAccess),
     validateBody(editScheduleSchema),
     async (request, response) => {
       response.json(await editSchedule(dependencies, request.member, request.row.id, request.body));
@@ -50,7 +50,7 @@ export function addScheduleRoutes(router, dependencies) {
 
   router.delete(
     '/schedules/:id',
-    authorizeRequest(canChangeSchedule),
+    authorizeRequest(requireScheduleChangeAccess),
     validateBody(editSchema),
     async (request, response) => {
       await deleteSchedule(dependencies, request.member, request.row, request.body);
@@ -58,7 +58,7 @@ export function addScheduleRoutes(router, dependencies) {
     },
   );
 
-  router.get('/assignments', authorizeRequest(canReadAssignments), async (request, response) => {
+  router.get('/assignments', authorizeRequest(requireAssignmentReadAccess), async (request, response) => {
     response.json(await getAssignments(dependencies, request.member, readRequestId(request, 'query.store')));
   });
 }

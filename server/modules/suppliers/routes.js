@@ -3,24 +3,29 @@ import { createSupplierSchema, updatePriceSchema, updateSupplierSchema } from '@
 import { editSchema, pageSchema } from '@prumo/domain/validation';
 import { buildPage, parseIdPage } from '../../database/pagination.js';
 import { authorizeRequest } from '../../http/authorize.js';
-import { hasCompanyRole, hasRowRole, hasScopeRole } from '../../http/policies.js';
+import { requireCompanyRole, requireRowRole, requireScopeRole } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
 import { createSupplier, deleteSupplier, listScopeSuppliers, updatePrice, updateSupplier } from './service.js';
 
-const canListSuppliers = hasScopeRole(MANAGER_ROLES);
-const canCreateSupplier = hasCompanyRole(MANAGER_ROLES, 'body.companyId');
-const canManageSupplier = hasRowRole(MANAGER_ROLES, 'suppliers');
+const requireSupplierListAccess = requireScopeRole(MANAGER_ROLES);
+const requireSupplierCreateAccess = requireCompanyRole(MANAGER_ROLES, 'body.companyId');
+const requireSupplierManageAccess = requireRowRole(MANAGER_ROLES, 'suppliers');
 
 export function addSupplierRoutes(router, dependencies) {
-  router.get('/suppliers', authorizeRequest(canListSuppliers), validateQuery(pageSchema), async (request, response) => {
-    const page = parseIdPage(request.validQuery);
-    const suppliers = await listScopeSuppliers(dependencies, request.user, request.storeIds, page);
-    response.json(buildPage(suppliers, page.limit));
-  });
+  router.get(
+    '/suppliers',
+    authorizeRequest(requireSupplierListAccess),
+    validateQuery(pageSchema),
+    async (request, response) => {
+      const page = parseIdPage(request.validQuery);
+      const suppliers = await listScopeSuppliers(dependencies, request.user, request.storeIds, page);
+      response.json(buildPage(suppliers, page.limit));
+    },
+  );
 
   router.post(
     '/suppliers',
-    authorizeRequest(canCreateSupplier),
+    authorizeRequest(requireSupplierCreateAccess),
     validateBody(createSupplierSchema),
     async (request, response) => {
       response.status(201).json(await createSupplier(dependencies, request.member, request.body));
@@ -29,7 +34,7 @@ export function addSupplierRoutes(router, dependencies) {
 
   router.put(
     '/suppliers/:id',
-    authorizeRequest(canManageSupplier),
+    authorizeRequest(requireSupplierManageAccess),
     validateBody(updateSupplierSchema),
     async (request, response) => {
       response.json(await updateSupplier(dependencies, request.member, request.row.id, request.body));
@@ -38,7 +43,7 @@ export function addSupplierRoutes(router, dependencies) {
 
   router.put(
     '/suppliers/:id/prices',
-    authorizeRequest(canManageSupplier),
+    authorizeRequest(requireSupplierManageAccess),
     validateBody(updatePriceSchema),
     async (request, response) => {
       response.json(await updatePrice(dependencies, request.member, request.row.id, request.body));
@@ -47,7 +52,7 @@ export function addSupplierRoutes(router, dependencies) {
 
   router.delete(
     '/suppliers/:id',
-    authorizeRequest(canManageSupplier),
+    authorizeRequest(requireSupplierManageAccess),
     validateBody(editSchema),
     async (request, response) => {
       await deleteSupplier(dependencies, request.member, request.row.id, request.body);

@@ -3,24 +3,29 @@ import { createTemplateSchema, editTemplateSchema } from '@prumo/domain/checklis
 import { editSchema, pageSchema } from '@prumo/domain/validation';
 import { buildPage, parseIdPage } from '../../database/pagination.js';
 import { authorizeRequest } from '../../http/authorize.js';
-import { hasCompanyRole, hasRowRole } from '../../http/policies.js';
+import { requireCompanyRole, requireRowRole } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
 import { listTemplates } from './queries.js';
 import { createTemplate, deleteTemplate, editTemplate } from './service.js';
 
-const canListTemplates = hasCompanyRole(MANAGER_ROLES, 'query.company');
-const canCreateTemplate = hasCompanyRole(MANAGER_ROLES, 'body.companyId');
-const canChangeTemplate = hasRowRole(MANAGER_ROLES, 'templates');
+const requireTemplateListAccess = requireCompanyRole(MANAGER_ROLES, 'query.company');
+const requireTemplateCreateAccess = requireCompanyRole(MANAGER_ROLES, 'body.companyId');
+const requireTemplateChangeAccess = requireRowRole(MANAGER_ROLES, 'templates');
 
 export function addTemplateRoutes(router, dependencies) {
-  router.get('/templates', authorizeRequest(canListTemplates), validateQuery(pageSchema), async (request, response) => {
-    const page = parseIdPage(request.validQuery);
-    response.json(buildPage(await listTemplates(dependencies.pool, request.member, page), page.limit));
-  });
+  router.get(
+    '/templates',
+    authorizeRequest(requireTemplateListAccess),
+    validateQuery(pageSchema),
+    async (request, response) => {
+      const page = parseIdPage(request.validQuery);
+      response.json(buildPage(await listTemplates(dependencies.pool, request.member, page), page.limit));
+    },
+  );
 
   router.post(
     '/templates',
-    authorizeRequest(canCreateTemplate),
+    authorizeRequest(requireTemplateCreateAccess),
     validateBody(createTemplateSchema),
     async (request, response) => {
       response.status(201).json(await createTemplate(dependencies, request.member, request.body));
@@ -29,7 +34,7 @@ export function addTemplateRoutes(router, dependencies) {
 
   router.put(
     '/templates/:id',
-    authorizeRequest(canChangeTemplate),
+    authorizeRequest(requireTemplateChangeAccess),
     validateBody(editTemplateSchema),
     async (request, response) => {
       response.json(await editTemplate(dependencies, request.member, request.row.id, request.body));
@@ -38,7 +43,7 @@ export function addTemplateRoutes(router, dependencies) {
 
   router.delete(
     '/templates/:id',
-    authorizeRequest(canChangeTemplate),
+    authorizeRequest(requireTemplateChangeAccess),
     validateBody(editSchema),
     async (request, response) => {
       await deleteTemplate(dependencies, request.member, request.row.id, request.body);

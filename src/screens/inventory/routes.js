@@ -1,4 +1,4 @@
-import { ALL_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
+import { KITCHEN_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
 import CountScreen from './counts/CountScreen';
 import ProductFormScreen from './products/ProductFormScreen';
 import ProductsScreen from './products/ProductsScreen';
@@ -16,7 +16,7 @@ export default [
     menu: { section: 'operations', icon: 'food-variant', labelKey: 'products.title' },
   },
   { name: 'ProductForm', component: ProductFormScreen, roles: MANAGER_ROLES },
-  { name: 'InventoryCount', component: CountScreen, roles: ALL_ROLES },
+  { name: 'InventoryCount', component: CountScreen, roles: KITCHEN_ROLES },
   { name: 'ShoppingList', component: ShoppingListScreen, roles: MANAGER_ROLES },
   { name: 'ShoppingLine', component: ShoppingLineScreen, roles: MANAGER_ROLES },
   { name: 'Supplier', component: SupplierScreen, roles: MANAGER_ROLES },

@@ -1,4 +1,4 @@
-import { ALL_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
+import { KITCHEN_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
 import LabelDetailScreen from './LabelDetailScreen';
 import LabelFormScreen from './LabelFormScreen';
 import LabelScannerScreen from './LabelScannerScreen';
@@ -6,13 +6,13 @@ import PrinterFormScreen from './printers/PrinterFormScreen';
 import PrintersScreen from './printers/PrintersScreen';
 
 export default [
-  { name: 'LabelForm', component: LabelFormScreen, roles: ALL_ROLES },
-  { name: 'LabelDetail', component: LabelDetailScreen, roles: ALL_ROLES },
-  { name: 'LabelScanner', component: LabelScannerScreen, roles: ALL_ROLES },
+  { name: 'LabelForm', component: LabelFormScreen, roles: KITCHEN_ROLES },
+  { name: 'LabelDetail', component: LabelDetailScreen, roles: KITCHEN_ROLES },
+  { name: 'LabelScanner', component: LabelScannerScreen, roles: KITCHEN_ROLES },
   {
     name: 'Printers',
     component: PrintersScreen,
-    roles: ALL_ROLES,
+    roles: KITCHEN_ROLES,
     menu: { section: 'operations', icon: 'printer-outline', labelKey: 'printers.title' },
   },
   { name: 'PrinterForm', component: PrinterFormScreen, roles: MANAGER_ROLES },

@@ -3,22 +3,22 @@ import { updateCertificateSchema, uploadCertificateSchema } from '@prumo/domain/
 import { pageSchema } from '@prumo/domain/validation';
 import { buildPage, parseIdPage } from '../../../database/pagination.js';
 import { authorizeRequest } from '../../../http/authorize.js';
-import { hasCompanyRole, hasRowRole } from '../../../http/policies.js';
+import { requireCompanyRole, requireRowRole } from '../../../http/policies.js';
 import { limitFailedAttempts } from '../../../http/rateLimits.js';
 import { readUploadedFile } from '../../../http/upload.js';
 import { validateBody, validateQuery } from '../../../http/validate.js';
 import { listCertificates } from './queries.js';
 import { deleteCertificate, saveCertificate, setAwareness } from './service.js';
 
-const canManageCertificates = hasCompanyRole(OWNER_ROLES, 'query.company');
-const canChangeCertificate = hasRowRole(OWNER_ROLES, 'invoice_certificates');
+const requireCertificateManageAccess = requireCompanyRole(OWNER_ROLES, 'query.company');
+const requireCertificateChangeAccess = requireRowRole(OWNER_ROLES, 'invoice_certificates');
 
 export function addCertificateRoutes(router, dependencies) {
   const { pool } = dependencies;
 
   router.get(
     '/invoice-certificates',
-    authorizeRequest(canManageCertificates),
+    authorizeRequest(requireCertificateManageAccess),
     validateQuery(pageSchema),
     async (request, response) => {
       const page = parseIdPage(request.validQuery);
@@ -28,7 +28,7 @@ export function addCertificateRoutes(router, dependencies) {
 
   router.post(
     '/invoice-certificates',
-    authorizeRequest(canManageCertificates),
+    authorizeRequest(requireCertificateManageAccess),
     readUploadedFile,
     validateBody(uploadCertificateSchema),
     async ({ member, file, body }, response) => {
@@ -41,15 +41,19 @@ export function addCertificateRoutes(router, dependencies) {
 
   router.put(
     '/invoice-certificates/:id',
-    authorizeRequest(canChangeCertificate),
+    authorizeRequest(requireCertificateChangeAccess),
     validateBody(updateCertificateSchema),
     async ({ member, row, body }, response) => {
       response.json(await setAwareness(dependencies, member, row.id, body));
     },
   );
 
-  router.delete('/invoice-certificates/:id', authorizeRequest(canChangeCertificate), async (request, response) => {
-    await deleteCertificate(dependencies, request.member, request.row.id);
-    response.status(204).end();
-  });
+  router.delete(
+    '/invoice-certificates/:id',
+    authorizeRequest(requireCertificateChangeAccess),
+    async (request, response) => {
+      await deleteCertificate(dependencies, request.member, request.row.id);
+      response.status(204).end();
+    },
+  );
 }

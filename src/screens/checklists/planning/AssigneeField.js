@@ -1,4 +1,4 @@
-import { ALL_ROLES } from '@prumo/domain/access';
+import { KITCHEN_ROLES } from '@prumo/domain/access';
 import { sortByName } from '@prumo/domain/input';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +20,7 @@ export default function AssigneeField({ form, storeIds }) {
     activeMembers.some((member) => member.role === roleField.value && member.storeIds.includes(storeId));
   const isRoleVacant = hasData && roleField.value !== null && !storeIds.every(hasMemberWithRole);
   const options = [
-    ...[...ALL_ROLES].reverse().map((role) => ({ value: role, label: t(`schedules.roles.${role}`) })),
+    ...[...KITCHEN_ROLES].reverse().map((role) => ({ value: role, label: t(`schedules.roles.${role}`) })),
     ...sortByName(people).map((member) => ({
       value: member.userId,
       label: member.name,
@@ -29,7 +29,7 @@ export default function AssigneeField({ form, storeIds }) {
   ];
 
   function changeAssignee(value) {
-    const isRole = ALL_ROLES.includes(value);
+    const isRole = KITCHEN_ROLES.includes(value);
     roleField.onChange(isRole ? value : null);
     idField.onChange(isRole ? null : value);
   }

@@ -1,4 +1,4 @@
-import { ALL_ROLES } from '@prumo/domain/access';
+import { KITCHEN_ROLES } from '@prumo/domain/access';
 import ChecklistRunScreen from './ChecklistRunScreen';
 
-export default [{ name: 'ChecklistRun', component: ChecklistRunScreen, roles: ALL_ROLES }];
+export default [{ name: 'ChecklistRun', component: ChecklistRunScreen, roles: KITCHEN_ROLES }];

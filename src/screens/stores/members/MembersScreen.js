@@ -1,4 +1,4 @@
-import { ALL_ROLES } from '@prumo/domain/access';
+import { KITCHEN_ROLES } from '@prumo/domain/access';
 import { matchesSearch, sortByName } from '@prumo/domain/input';
 import { canManageMember } from '@prumo/domain/members';
 import { useState } from 'react';
@@ -20,7 +20,7 @@ import { buildSection } from '../../../utils/listSections';
 import MemberActionsSheet from './MemberActionsSheet';
 import MemberCard from './MemberCard';
 
-const SECTIONS = ['invited', ...ALL_ROLES];
+const SECTIONS = ['invited', ...KITCHEN_ROLES];
 
 // Removed members have no section, so they are not listed.
 const getSection = (member) => (member.status === 'active' ? member.role : member.status);
