@@ -1,4 +1,4 @@
-import { MANAGER_ROLES } from '@prumo/domain/access';
+import { FINANCE_READ_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
 import { createEntrySchema, entryQuerySchema, reportQuerySchema, updateEntrySchema } from '@prumo/domain/finance';
 import { editSchema, MAX_PAGE_SIZE } from '@prumo/domain/validation';
 import { authorizeRequest } from '../../http/authorize.js';
@@ -8,8 +8,8 @@ import { listCategories } from './queries.js';
 import { createEntry, deleteEntry, getCashFlow, getEntryPage, getIncomeStatement, updateEntry } from './service.js';
 
 // Deleted stores are included, so that deleting one does not change the company's past results.
-const requireFinanceReadAccess = requireScopeRole(MANAGER_ROLES, { includeDeleted: true });
-const requireCategoryListAccess = requireStoreRole(MANAGER_ROLES, 'query.store');
+const requireFinanceReadAccess = requireScopeRole(FINANCE_READ_ROLES, { includeDeleted: true });
+const requireCategoryListAccess = requireStoreRole(FINANCE_READ_ROLES, 'query.store');
 const requireEntryCreateAccess = requireStoreRole(MANAGER_ROLES, 'body.storeId');
 const requireEntryEditAccess = requireRowRole(MANAGER_ROLES, 'finance_entries');
 

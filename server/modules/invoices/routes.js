@@ -1,4 +1,4 @@
-import { MANAGER_ROLES } from '@prumo/domain/access';
+import { FINANCE_READ_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
 import { confirmReviewSchema, createPayablesSchema, moveInvoiceSchema } from '@prumo/domain/invoices';
 import { pageSchema } from '@prumo/domain/validation';
 import { authorizeRequest } from '../../http/authorize.js';
@@ -12,8 +12,10 @@ import { convertInvoice } from './payables.js';
 import { findInvoice } from './queries.js';
 import { confirmReview, getInvoicePage, moveInvoice, uploadInvoice } from './service.js';
 
-const requireInvoiceListAccess = requireScopeRole(MANAGER_ROLES);
-const requireStoreInvoiceAccess = requireStoreRole(MANAGER_ROLES, 'query.store');
+const requireInvoiceListAccess = requireScopeRole(FINANCE_READ_ROLES);
+const requireInvoiceReadAccess = requireRowRole(FINANCE_READ_ROLES, 'invoices');
+const requireImportStatusAccess = requireStoreRole(FINANCE_READ_ROLES, 'query.store');
+const requireInvoiceUploadAccess = requireStoreRole(MANAGER_ROLES, 'query.store');
 const requireInvoiceManageAccess = requireRowRole(MANAGER_ROLES, 'invoices');
 
 export function addInvoiceRoutes(router, dependencies) {
@@ -28,22 +30,27 @@ export function addInvoiceRoutes(router, dependencies) {
     },
   );
 
-  router.post('/invoices', authorizeRequest(requireStoreInvoiceAccess), readUploadedFile, async (request, response) => {
-    const invoice = await uploadInvoice(dependencies, request.member, request.query.store, request.file.buffer);
-    response.status(invoice.isNew ? 201 : 200).json(invoice);
-  });
+  router.post(
+    '/invoices',
+    authorizeRequest(requireInvoiceUploadAccess),
+    readUploadedFile,
+    async (request, response) => {
+      const invoice = await uploadInvoice(dependencies, request.member, request.query.store, request.file.buffer);
+      response.status(invoice.isNew ? 201 : 200).json(invoice);
+    },
+  );
 
-  router.get('/invoices/import-status', authorizeRequest(requireStoreInvoiceAccess), async (request, response) => {
+  router.get('/invoices/import-status', authorizeRequest(requireImportStatusAccess), async (request, response) => {
     response.json(await getImportStatus(dependencies, request.query.store));
   });
 
-  router.get('/invoices/:id', authorizeRequest(requireInvoiceManageAccess), async (request, response) => {
+  router.get('/invoices/:id', authorizeRequest(requireInvoiceReadAccess), async (request, response) => {
     const invoice = await findInvoice(dependencies.pool, request.row.id);
     if (!invoice) throw new NotFoundError(`invoices has no row with id ${request.row.id}`);
     response.json(invoice);
   });
 
-  router.get('/invoices/:id/xml', authorizeRequest(requireInvoiceManageAccess), async (request, response) => {
+  router.get('/invoices/:id/xml', authorizeRequest(requireInvoiceReadAccess), async (request, response) => {
     const xmlBytes = await dependencies.mediaStorage.readFile(request.row.xmlKey);
     response.attachment(`${request.row.accessKey}.xml`).send(xmlBytes);
   });

@@ -1,4 +1,4 @@
-import { KITCHEN_ROLES } from '@prumo/domain/access';
+import { CHECKLIST_ROLES, KITCHEN_ROLES } from '@prumo/domain/access';
 import {
   createLabelBatchSchema,
   createLabelOutcomeSchema,
@@ -13,8 +13,9 @@ import { validateBody, validateQuery } from '../../http/validate.js';
 import { listLabels, listLabelUsage, markLabelPrinted, readLabel, saveLabelOutcome, saveLabels } from './service.js';
 
 const requireLabelCreateAccess = requireStoreRole(KITCHEN_ROLES, 'body.storeId');
-const requireLabelListAccess = requireStoreRole(KITCHEN_ROLES, 'query.store');
-const requireLabelAccess = requireRowRole(KITCHEN_ROLES, 'labels');
+const requireLabelListAccess = requireStoreRole(CHECKLIST_ROLES, 'query.store');
+const requireLabelReadAccess = requireRowRole(CHECKLIST_ROLES, 'labels');
+const requireLabelEditAccess = requireRowRole(KITCHEN_ROLES, 'labels');
 
 export function addLabelRoutes(router, dependencies) {
   router.post(
@@ -56,13 +57,13 @@ export function addLabelRoutes(router, dependencies) {
     },
   );
 
-  router.get('/labels/:id', authorizeRequest(requireLabelAccess), async (request, response) => {
+  router.get('/labels/:id', authorizeRequest(requireLabelReadAccess), async (request, response) => {
     response.json(await readLabel(dependencies.pool, request.row));
   });
 
   router.put(
     '/labels/:id',
-    authorizeRequest(requireLabelAccess),
+    authorizeRequest(requireLabelEditAccess),
     validateBody(updateLabelSchema),
     async (request, response) => {
       response.json(await markLabelPrinted(dependencies, request.row));
@@ -71,7 +72,7 @@ export function addLabelRoutes(router, dependencies) {
 
   router.post(
     '/labels/:id/outcomes',
-    authorizeRequest(requireLabelAccess),
+    authorizeRequest(requireLabelEditAccess),
     validateBody(createLabelOutcomeSchema),
     async (request, response) => {
       response.status(201).json(await saveLabelOutcome(dependencies, request.member, request.row.id, request.body));

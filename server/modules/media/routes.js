@@ -1,4 +1,4 @@
-import { KITCHEN_ROLES, isManagerRole } from '@prumo/domain/access';
+import { CHECKLIST_ROLES, isMonitoringRole } from '@prumo/domain/access';
 import { isAssignedTo } from '@prumo/domain/checklists';
 import { idSchema } from '@prumo/domain/validation';
 import { z } from 'zod';
@@ -10,13 +10,13 @@ import { validateQuery } from '../../http/validate.js';
 import { listPhotoRuns } from './queries.js';
 import { readPhoto, readThumbnail, savePhoto } from './service.js';
 
-const requirePhotoUploadAccess = requireStoreRole(KITCHEN_ROLES, 'query.store');
+const requirePhotoUploadAccess = requireStoreRole(CHECKLIST_ROLES, 'query.store');
 const uploadQuerySchema = z.object({ store: idSchema, id: idSchema });
 
-/** Admits the store's managers, the uploader, and the assignees of a run that the photo answers. */
+/** Admits the store's managers and auditors, the uploader, and the assignees of a run that the photo answers. */
 async function requirePhotoReadAccess(request, dependencies) {
-  const member = await requireRowRole(KITCHEN_ROLES, 'photos')(request, dependencies);
-  if (isManagerRole(member.role) || request.row.byUserId === member.userId) return member;
+  const member = await requireRowRole(CHECKLIST_ROLES, 'photos')(request, dependencies);
+  if (isMonitoringRole(member.role) || request.row.byUserId === member.userId) return member;
 
   const runs = await listPhotoRuns(dependencies.pool, request.row.id);
   if (!runs.some((run) => isAssignedTo(run, member))) {

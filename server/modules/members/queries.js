@@ -94,7 +94,7 @@ export async function listResponsibleUsers(client, storeId) {
     client,
     `SELECT u.id, u.email, u.locale, scope.role
      FROM member_scopes scope JOIN users u ON u.id = scope.user_id
-     WHERE scope.store_id = $1 AND scope.role <> 'staff'`,
+     WHERE scope.store_id = $1 AND scope.role IN ('owner', 'manager')`,
     [storeId],
   );
   const managers = users.filter((user) => user.role === 'manager');

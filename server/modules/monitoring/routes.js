@@ -1,4 +1,4 @@
-import { MANAGER_ROLES } from '@prumo/domain/access';
+import { MANAGER_ROLES, MONITORING_ROLES } from '@prumo/domain/access';
 import {
   ALERT_STATUSES,
   COMPARISON_DAY_COUNTS,
@@ -15,8 +15,8 @@ import { listAlerts, resolveAlert } from './alerts.js';
 import { listReadings, listThumbnails } from './evidence.js';
 import { getComparison, getDashboard } from './statistics.js';
 
-const requireMonitoringAccess = requireScopeRole(MANAGER_ROLES);
-const requireStoreMonitoringAccess = requireStoreRole(MANAGER_ROLES, 'query.store');
+const requireMonitoringAccess = requireScopeRole(MONITORING_ROLES);
+const requireStoreMonitoringAccess = requireStoreRole(MONITORING_ROLES, 'query.store');
 const requireAlertResolveAccess = requireRowRole(MANAGER_ROLES, 'alerts');
 
 const comparisonQuerySchema = z.object({

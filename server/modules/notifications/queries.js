@@ -44,8 +44,9 @@ export function listNotifications(client, userId, { cursorValues, limit }) {
      LEFT JOIN runs r ON n.type = 'task_late' AND r.id = n.ref_id
      WHERE n.user_id = $1
        AND (n.type <> 'task_late' OR (r.finished_at IS NULL AND r.cancelled_at IS NULL))
-       AND (n.store_id IN (SELECT store_id FROM scope WHERE role <> 'staff')
-         OR (n.store_id IN (SELECT store_id FROM scope) AND (r.assignee_id = $1 OR r.assignee_role = 'staff')))
+       AND (n.store_id IN (SELECT store_id FROM scope WHERE role IN ('owner', 'manager'))
+         OR (n.store_id IN (SELECT store_id FROM scope WHERE role <> 'accountant') AND r.assignee_id = $1)
+         OR (n.store_id, r.assignee_role) IN (SELECT store_id, role FROM scope))
        AND ($2::timestamptz IS NULL OR (n.send_at, n.id) < ($2, $3::uuid))
      ORDER BY n.send_at DESC, n.id DESC LIMIT $4`,
     [userId, ...cursorValues, limit + 1],

@@ -1,4 +1,4 @@
-import { KITCHEN_ROLES, isManagerRole, MANAGER_ROLES } from '@prumo/domain/access';
+import { CHECKLIST_ROLES, isManagerRole, isMonitoringRole, MONITORING_ROLES } from '@prumo/domain/access';
 import { deriveRunId, isAssignedTo } from '@prumo/domain/checklists';
 import { dateSchema } from '@prumo/domain/validation';
 import { findRow } from '../../database/rows.js';
@@ -9,15 +9,15 @@ import { findRunSnapshot } from './submissionQueries.js';
 
 const HISTORY_PARAMETERS = ['from', 'to', 'userId', 'flag'];
 
-/** Staff can list one day of one store. History and several stores need a manager. */
+/** Staff can list one day of one store. History and several stores need a manager or an auditor. */
 export function requireRunListAccess(request) {
   const isHistory = request.query.store === undefined || HISTORY_PARAMETERS.some((name) => name in request.query);
-  return requireScopeRole(isHistory ? MANAGER_ROLES : KITCHEN_ROLES, { includeDeleted: true })(request);
+  return requireScopeRole(isHistory ? MONITORING_ROLES : CHECKLIST_ROLES, { includeDeleted: true })(request);
 }
 
 export async function requireRunReadAccess(request, dependencies) {
-  const member = await requireRowRole(KITCHEN_ROLES, 'runs')(request, dependencies);
-  if (!isManagerRole(member.role) && !isAssignedTo(request.row, member)) {
+  const member = await requireRowRole(CHECKLIST_ROLES, 'runs')(request, dependencies);
+  if (!isMonitoringRole(member.role) && !isAssignedTo(request.row, member)) {
     throw new ForbiddenError(`Run ${request.row.id} is assigned to someone else`);
   }
   return member;
@@ -43,7 +43,7 @@ export async function requireRunAnswerAccess(request, { pool }) {
     : await findDerivingSchedule(pool, request, runId);
   if (!assignment) throw new NotFoundError(`Run ${runId} does not exist`);
 
-  const member = requireStoreRequestAccess(request, assignment.storeId, KITCHEN_ROLES);
+  const member = requireStoreRequestAccess(request, assignment.storeId, CHECKLIST_ROLES);
   const wasAssigned = [member.userId, member.role].some((assignee) => assignment.assigneeHistory?.includes(assignee));
   if (!isManagerRole(member.role) && !isAssignedTo(assignment, member) && !wasAssigned) {
     throw new ForbiddenError(`Run ${runId} is assigned to someone else`);

@@ -1,4 +1,4 @@
-import { isManagerRole } from '@prumo/domain/access';
+import { isMonitoringRole } from '@prumo/domain/access';
 import { getLatestAnswers, getRunStatus, isFinishedLate } from '@prumo/domain/checklists';
 import { normalizeText } from '@prumo/domain/input';
 import { addDays, getLocalDate } from '@prumo/domain/time';
@@ -11,28 +11,28 @@ export function addRunStatus(run, now) {
   return { ...run, status: getRunStatus(run, now), finishedLate: isFinishedLate(run) };
 }
 
-/** Splits a run's answers into those that count and, for managers, the replaced and the conflicting ones. */
-function groupAnswers(allAnswers, isManager) {
+/** Splits a run's answers into those that count and, for managers and auditors, the replaced and the conflicting ones. */
+function groupAnswers(allAnswers, isMonitoring) {
   const countedAnswers = allAnswers.filter((answer) => !answer.isConflicting);
   const answers = [...getLatestAnswers(countedAnswers).values()];
   return {
     answers,
-    previousAnswers: isManager ? countedAnswers.filter((answer) => !answers.includes(answer)) : [],
-    conflictingAnswers: isManager ? allAnswers.filter((answer) => answer.isConflicting) : [],
+    previousAnswers: isMonitoring ? countedAnswers.filter((answer) => !answers.includes(answer)) : [],
+    conflictingAnswers: isMonitoring ? allAnswers.filter((answer) => answer.isConflicting) : [],
   };
 }
 
-async function addAnswers(pool, runs, isManager) {
+async function addAnswers(pool, runs, isMonitoring) {
   const answersByRunId = new Map(runs.map((run) => [run.id, []]));
-  for (const answer of await listRunAnswers(pool, [...answersByRunId.keys()], { includesAlerts: isManager })) {
+  for (const answer of await listRunAnswers(pool, [...answersByRunId.keys()], { includesAlerts: isMonitoring })) {
     answersByRunId.get(answer.runId).push(answer);
   }
-  return runs.map((run) => ({ ...run, ...groupAnswers(answersByRunId.get(run.id), isManager) }));
+  return runs.map((run) => ({ ...run, ...groupAnswers(answersByRunId.get(run.id), isMonitoring) }));
 }
 
 export async function getRun({ pool, clock }, member, runId) {
   const summary = addRunStatus(await findRunSummary(pool, runId), clock.now().toISOString());
-  const [run] = await addAnswers(pool, [summary], isManagerRole(member.role));
+  const [run] = await addAnswers(pool, [summary], isMonitoringRole(member.role));
   const { lat, lng, radiusM } = await findRow(pool, 'stores', run.storeId);
   return { ...run, storePosition: lat === null ? null : { lat, lng, radiusM } };
 }
@@ -46,17 +46,17 @@ async function resolvePeriod(pool, { store, date, from, to, userId, flag }, now)
   return { from: addDays(today, -1), to: today, isCurrentOnly: true };
 }
 
-/** Lists the runs of `storeIds`. `member` is null when they span companies, which only managers can ask for. */
+/** Lists the runs of `storeIds`. `member` is null when they span companies, which staff cannot ask for. */
 export async function listRuns({ pool, clock }, member, storeIds, query) {
   const now = clock.now().toISOString();
-  const isManager = !member || isManagerRole(member.role);
+  const isMonitoring = !member || isMonitoringRole(member.role);
   const includesAnswers = query.include === 'answers';
   const rows = await listRunSummaries(pool, {
     ...query,
     ...(await resolvePeriod(pool, query, now)),
     storeIds,
     now,
-    assignee: !isManager || query.assignee === 'me' ? member : null,
+    assignee: !isMonitoring || query.assignee === 'me' ? member : null,
     search: query.search && normalizeText(query.search),
     cursorValues: parseCursor(query.cursor, [dateSchema, instantSchema, idSchema]),
     includesTasks: includesAnswers,
@@ -65,5 +65,5 @@ export async function listRuns({ pool, clock }, member, storeIds, query) {
 
   const { items, nextCursor } = buildPage(rows, query.limit, (run) => [run.date, run.startAt, run.id]);
   const runs = items.map((run) => addRunStatus(run, now));
-  return { items: includesAnswers ? await addAnswers(pool, runs, isManager) : runs, nextCursor };
+  return { items: includesAnswers ? await addAnswers(pool, runs, isMonitoring) : runs, nextCursor };
 }

@@ -1,4 +1,4 @@
-import { KITCHEN_ROLES } from '@prumo/domain/access';
+import { CHECKLIST_ROLES } from '@prumo/domain/access';
 import {
   ANSWER_FLAGS,
   createRunSchema,
@@ -16,7 +16,7 @@ import { requireRunAnswerAccess, requireRunListAccess, requireRunReadAccess } fr
 import { getRun, listRuns } from './reading.js';
 import { finishRun, submitAnswers } from './submission.js';
 
-const requireRunStartAccess = requireStoreRole(KITCHEN_ROLES, 'body.storeId');
+const requireRunStartAccess = requireStoreRole(CHECKLIST_ROLES, 'body.storeId');
 
 const listQuerySchema = z
   .object({

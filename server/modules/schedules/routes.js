@@ -1,4 +1,4 @@
-import { KITCHEN_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
+import { CHECKLIST_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
 import { createScheduleSchema, editScheduleSchema } from '@prumo/domain/checklists';
 import { editSchema, idSchema, pageFields } from '@prumo/domain/validation';
 import { z } from 'zod';
@@ -13,7 +13,7 @@ import { createSchedule, deleteSchedule, editSchedule, toPublicSchedule } from '
 const requireScheduleListAccess = requireScopeRole(MANAGER_ROLES);
 const requireScheduleCreateAccess = requireStoreRole(MANAGER_ROLES, 'body.storeId');
 const requireScheduleChangeAccess = requireRowRole(MANAGER_ROLES, 'schedules');
-const requireAssignmentReadAccess = requireStoreRole(KITCHEN_ROLES, 'query.store');
+const requireAssignmentReadAccess = requireStoreRole(CHECKLIST_ROLES, 'query.store');
 
 const listQuerySchema = z.object({ ...pageFields, assigneeId: idSchema.optional() });
 
