@@ -2,7 +2,7 @@ import { userInfo } from 'node:os';
 import pg from 'pg';
 
 /** Returns the URL of `databaseName` on the PostgreSQL server that DATABASE_URL names. */
-function getDatabaseUrl(databaseName) {
+export function getDatabaseUrl(databaseName) {
   const url = new URL(getServerUrl());
   url.pathname = databaseName;
   return url.href;
@@ -12,8 +12,8 @@ function getServerUrl() {
   return process.env.DATABASE_URL ?? `postgres://${process.env.PGUSER ?? userInfo().username}@localhost:5432/postgres`;
 }
 
-/** Runs a statement on the maintenance database. */
-export async function queryServer(text, values) {
+/** Returns a client that is connected to the maintenance database. */
+export async function connectToServer() {
   const client = new pg.Client(getDatabaseUrl('postgres'));
   try {
     await client.connect();
@@ -23,6 +23,12 @@ export async function queryServer(text, values) {
         'Start it, or set DATABASE_URL=postgres://user:password@host:port',
     );
   }
+  return client;
+}
+
+/** Runs a statement on the maintenance database. */
+export async function queryServer(text, values) {
+  const client = await connectToServer();
   try {
     return await client.query(text, values);
   } finally {

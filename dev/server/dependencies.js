@@ -2,22 +2,20 @@ import { runOnce } from 'graphile-worker';
 import { createCipher } from '../../server/adapters/cipher.js';
 import { createMediaStorage } from '../../server/adapters/mediaStorage.js';
 import { createWorkerOptions } from '../../server/database/jobQueue.js';
-import { migrateDatabase } from '../../server/database/migrate.js';
 import { createPool } from '../../server/database/pool.js';
 import { createTaskList } from '../../server/jobs.js';
 import { jobDefinitions } from '../../server/modules/index.js';
 import { createFakeClock } from '../fakes/clock.js';
 import { createFakeInvoiceSource } from '../fakes/invoiceSource.js';
 import { createFakeMailer } from '../fakes/mailer.js';
-import { ensureDatabase } from './databases.js';
 
 const DEVELOPMENT_ENCRYPTION_KEY = '0'.repeat(64);
 
-/** Builds server dependencies on a migrated database, with a fake for the clock and for each external service. */
-export async function createDevDependencies({ databaseName, mediaDirectory, logger }) {
+/** Builds server dependencies with a fake for the clock and for each external service. */
+export function createDevDependencies({ databaseUrl, mediaDirectory, logger }) {
   const clock = createFakeClock();
-  const dependencies = {
-    pool: createPool(await ensureDatabase(databaseName), logger),
+  return {
+    pool: createPool(databaseUrl, logger),
     logger,
     clock,
     cipher: createCipher(DEVELOPMENT_ENCRYPTION_KEY),
@@ -25,8 +23,6 @@ export async function createDevDependencies({ databaseName, mediaDirectory, logg
     mailer: createFakeMailer(),
     mediaStorage: createMediaStorage(mediaDirectory),
   };
-  await migrateDatabase(dependencies);
-  return dependencies;
 }
 
 /** Runs each periodic job once at the fake clock's time, then each queued job. */

@@ -4,20 +4,21 @@ import { rm } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import concurrently from 'concurrently';
 import pino from 'pino';
+import { migrateDatabase } from '../../server/database/migrate.js';
 import { startJobs } from '../../server/jobs.js';
 import { DEMO_PASSWORD } from '../demo/accounts.js';
 import { DEMO_LOGINS, loadDemoData } from '../demo/index.js';
 import { startFakePrinterServer } from '../fakes/printerServer.js';
-import { dropDatabase } from './databases.js';
+import { dropDatabase, ensureDatabase } from './databases.js';
 import { createDevDependencies } from './dependencies.js';
 import { createDevApp } from './devApp.js';
 import { attachPrinterBridge } from './printerBridge.js';
 
-const DATABASE_NAME = 'prumo_dev';
-const MEDIA_DIRECTORY = '.data/media';
-const API_PORT = 3000;
-const BUNDLER_PORT = 8081;
-const PREVIEW_PORT = 8082;
+const DATABASE_NAME = process.env.DEV_DATABASE ?? 'prumo_dev';
+const MEDIA_DIRECTORY = process.env.DEV_DATABASE ? `.data/media-${encodeURIComponent(DATABASE_NAME)}` : '.data/media';
+const API_PORT = Number(process.env.DEV_API_PORT ?? 3000);
+const BUNDLER_PORT = Number(process.env.DEV_BUNDLER_PORT ?? 8081);
+const PREVIEW_PORT = Number(process.env.DEV_PREVIEW_PORT ?? 8082);
 const apiHost = process.env.DEV_HOST ?? '127.0.0.1';
 const apiUrl = `http://${apiHost}:${API_PORT}`;
 
@@ -29,11 +30,12 @@ async function startApi() {
   }
 
   const logger = pino({ level: 'warn' });
-  const dependencies = await createDevDependencies({
-    databaseName: DATABASE_NAME,
+  const dependencies = createDevDependencies({
+    databaseUrl: await ensureDatabase(DATABASE_NAME),
     mediaDirectory: MEDIA_DIRECTORY,
     logger,
   });
+  await migrateDatabase(dependencies);
   const fakePrinter = await startFakePrinterServer();
   const httpServer = createDevApp(dependencies, fakePrinter).listen(API_PORT, apiHost);
   await once(httpServer, 'listening');

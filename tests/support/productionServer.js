@@ -1,5 +1,4 @@
 import { spawn } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -10,6 +9,7 @@ import { simpleParser } from 'mailparser';
 import pg from 'pg';
 import { SMTPServer } from 'smtp-server';
 import { dropDatabase, ensureDatabase } from '../../dev/server/databases.js';
+import { generateDatabaseName } from './testDatabase.js';
 
 const MAIN_PATH = fileURLToPath(new URL('../../server/main.js', import.meta.url));
 const POLL_INTERVAL_MS = 50;
@@ -49,7 +49,7 @@ async function startSmtpServer() {
 
 /** Prepares an empty database, a media directory and a loopback SMTP server for the production entry point. */
 export async function createDeployment(testContext) {
-  const databaseName = `prumo_test_${randomUUID().replaceAll('-', '')}`;
+  const databaseName = generateDatabaseName();
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'prumo-deployment-'));
   const smtp = await startSmtpServer();
   const environment = {

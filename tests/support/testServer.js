@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -10,18 +9,25 @@ import { dropDatabase } from '../../dev/server/databases.js';
 import { createDevDependencies, runAllJobs } from '../../dev/server/dependencies.js';
 import { createDevApp } from '../../dev/server/devApp.js';
 import { attachPrinterBridge } from '../../dev/server/printerBridge.js';
+import { trackPendingRequests } from './pendingRequests.js';
 import { TEST_START_TIME } from './team.js';
+import { createMigratedDatabase, generateDatabaseName } from './testDatabase.js';
 
-/** Starts the API on a loopback port with a database of its own. `overrides` replaces dependencies. */
-export async function startTestServer(overrides = {}) {
-  const databaseName = `prumo_test_${randomUUID().replaceAll('-', '')}`;
+/**
+ * Starts the API on a loopback port with a database of its own. `overrides` replaces dependencies.
+ * `createDatabase(databaseName)` returns the URL of a migrated database.
+ */
+export async function startTestServer(overrides = {}, createDatabase = createMigratedDatabase) {
+  const databaseName = generateDatabaseName();
+  const databaseUrl = await createDatabase(databaseName);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'prumo-media-'));
   const logger = pino({ level: 'error' }, process.stderr);
-  const dependencies = { ...(await createDevDependencies({ databaseName, mediaDirectory, logger })), ...overrides };
+  const dependencies = { ...createDevDependencies({ databaseUrl, mediaDirectory, logger }), ...overrides };
   dependencies.clock.setTime(TEST_START_TIME);
 
   const fakePrinter = await startFakePrinterServer();
   const httpServer = createDevApp(dependencies, fakePrinter).listen(0, '127.0.0.1');
+  const waitForPendingRequests = trackPendingRequests(httpServer);
   await once(httpServer, 'listening');
   attachPrinterBridge(httpServer, fakePrinter);
   const apiUrl = `http://127.0.0.1:${httpServer.address().port}`;
@@ -43,6 +49,7 @@ export async function startTestServer(overrides = {}) {
       httpServer.close();
       httpServer.closeAllConnections();
       await fakePrinter.stop();
+      await waitForPendingRequests();
       await dependencies.pool.end();
       await dropDatabase(databaseName);
       await rm(mediaDirectory, { recursive: true, force: true });
