@@ -41,6 +41,10 @@ export function findRow(client, tableName, id) {
   return queryRow(client, prepareStatement(`SELECT * FROM ${tableName} WHERE id = $1`), [id]);
 }
 
+export function findRows(client, tableName, ids) {
+  return queryRows(client, `SELECT * FROM ${tableName} WHERE id = ANY($1)`, [ids]);
+}
+
 /** Returns the row, or null, and blocks other writers of it until the transaction ends. */
 export function lockRow(client, tableName, id) {
   return queryRow(client, prepareStatement(`SELECT * FROM ${tableName} WHERE id = $1 FOR NO KEY UPDATE`), [id]);

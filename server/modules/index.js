@@ -22,10 +22,13 @@ import { addRunRoutes } from './runs/routes.js';
 import { addScheduleRoutes } from './schedules/routes.js';
 import { addStoreRoutes } from './stores/routes.js';
 import { addSupplierRoutes } from './suppliers/routes.js';
+import { syncJobs } from './sync/jobs.js';
+import { addSyncRoutes } from './sync/routes.js';
 import { addTemplateRoutes } from './templates/routes.js';
 
 /** Each is called with `(router, dependencies)`. Express tries routes in order, so the busiest come first. */
 export const routeRegistrars = [
+  addSyncRoutes,
   addRunRoutes,
   addMediaRoutes,
   addHealthRoutes,
@@ -54,4 +57,5 @@ export const jobDefinitions = [
   ...mediaJobs,
   ...invoiceJobs,
   ...notificationJobs,
+  ...syncJobs,
 ];

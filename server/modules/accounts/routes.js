@@ -15,7 +15,7 @@ import { validateBody } from '../../http/validate.js';
 import { deleteAccount, deleteCompany, listSoleOwnedCompanies } from './deletion.js';
 import { requestPasswordReset, resetPassword } from './passwordReset.js';
 import { deleteSession } from './queries.js';
-import { changePassword, signInUser, signUpUser, toPublicUser, updateProfile, verifyPassword } from './service.js';
+import { buildProfile, changePassword, signInUser, signUpUser, updateProfile, verifyPassword } from './service.js';
 
 const requireCompanyDeleteAccess = requireCompanyRole(OWNER_ROLES, 'params.id');
 
@@ -73,7 +73,7 @@ function addAuthRoutes(router, dependencies) {
 
 function addProfileRoutes(router, dependencies) {
   router.get('/me', requireSession, (request, response) => {
-    response.json({ user: toPublicUser(request.user), memberships: request.user.memberships });
+    response.json(buildProfile(request.user));
   });
 
   router.put('/me', requireSession, validateBody(updateProfileSchema), async (request, response) => {

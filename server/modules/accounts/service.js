@@ -14,6 +14,11 @@ export function toPublicUser({ id, name, email, locale }) {
   return { id, name, email, locale };
 }
 
+/** Builds the body of `GET /me`, which is also the `profile` record. */
+export function buildProfile(user) {
+  return { user: toPublicUser(user), memberships: user.memberships };
+}
+
 export async function createSession(client, user, createdAt) {
   const token = createSessionToken();
   await insertRow(client, 'sessions', { tokenHash: hashSecret(token), userId: user.id, createdAt });

@@ -17,20 +17,32 @@ export function findMember(client, memberId) {
   return queryRow(client, `${MEMBER_SQL} WHERE m.id = $1`, [memberId]);
 }
 
+export function findMembers(client, memberIds) {
+  return queryRows(client, `${MEMBER_SQL} WHERE m.id = ANY($1)`, [memberIds]);
+}
+
 export function findMemberByUser(client, companyId, userId) {
   return queryRow(client, `${MEMBER_SQL} WHERE m.company_id = $1 AND m.user_id = $2`, [companyId, userId]);
 }
 
-/** Lists all members for an owner. A manager gets the owners who have joined and the members of their stores. */
+/**
+ * Builds the condition that a viewer, given as SQL parameters, can see member `m`. An owner sees all members, and a
+ * manager the owners who have joined and the members of their stores.
+ */
+export function buildIsMemberVisibleSql({ companyId, role, storeIds }) {
+  return `m.company_id = ${companyId} AND (
+    ${role} = 'owner' OR (m.role = 'owner' AND m.status <> 'invited')
+    OR EXISTS (SELECT FROM member_stores WHERE member_id = m.id AND store_id = ANY(${storeIds})))`;
+}
+
 export function listVisibleMembers(client, viewer, { afterId, limit }) {
   return queryRows(
     client,
     `${MEMBER_SQL}
-     WHERE m.company_id = $1 AND ($4::uuid IS NULL OR m.id > $4) AND (
-       $2 OR (m.role = 'owner' AND m.status <> 'invited')
-       OR EXISTS (SELECT FROM member_stores WHERE member_id = m.id AND store_id = ANY($3)))
+     WHERE ${buildIsMemberVisibleSql({ companyId: '$1', role: '$2', storeIds: '$3' })}
+       AND ($4::uuid IS NULL OR m.id > $4)
      ORDER BY m.id LIMIT $5`,
-    [viewer.companyId, viewer.role === 'owner', viewer.storeIds, afterId, limit + 1],
+    [viewer.companyId, viewer.role, viewer.storeIds, afterId, limit + 1],
   );
 }
 

@@ -17,6 +17,10 @@ export function findAlert(client, alertId) {
   return queryRow(client, `${ALERT_SQL} WHERE alerts.id = $1`, [alertId]);
 }
 
+export function findAlerts(client, alertIds) {
+  return queryRows(client, `${ALERT_SQL} WHERE alerts.id = ANY($1)`, [alertIds]);
+}
+
 /** Lists alerts, newest first. `cursorValues` is an alert's createdAt and id. */
 export function listStoreAlerts(client, { storeIds, isOpen, cursorValues, limit }) {
   const pageSql = buildScopePageSql(

@@ -33,21 +33,30 @@ export async function insertLateRunNotifications(client, dueAfter, now) {
   );
 }
 
-/** Lists what the user's current scope and role admit, newest first. A task_late ends when its run is finished. */
-export function listNotifications(client, userId, { cursorValues, limit }) {
+/** Selects, as `n`, what the user's current scope and role admit. A task_late ends when its run is finished. */
+export function buildNotificationsSql(userIdSql) {
   // With scope as a join, PostgreSQL sorts all of the user's notifications instead of reading one page in index order.
+  return `
+    WITH scope AS (SELECT store_id, role FROM member_scopes WHERE user_id = ${userIdSql} AND NOT is_store_deleted)
+    SELECT n.id, n.user_id, n.store_id, n.type, n.ref_id, n.send_at, n.data, n.read_at
+    FROM notifications n
+    LEFT JOIN runs r ON n.type = 'task_late' AND r.id = n.ref_id
+    WHERE n.user_id = ${userIdSql}
+      AND (n.type <> 'task_late' OR (r.finished_at IS NULL AND r.cancelled_at IS NULL))
+      AND (n.store_id IN (SELECT store_id FROM scope WHERE role IN ('owner', 'manager'))
+        OR (n.store_id IN (SELECT store_id FROM scope WHERE role <> 'accountant') AND r.assignee_id = ${userIdSql})
+        OR (n.store_id, r.assignee_role) IN (SELECT store_id, role FROM scope))`;
+}
+
+export function findNotifications(client, userId, ids) {
+  return queryRows(client, `${buildNotificationsSql('$1')} AND n.id = ANY($2)`, [userId, ids]);
+}
+
+/** Lists the user's notifications, newest first. */
+export function listNotifications(client, userId, { cursorValues, limit }) {
   return queryRows(
     client,
-    `WITH scope AS (SELECT store_id, role FROM member_scopes WHERE user_id = $1 AND NOT is_store_deleted)
-     SELECT n.id, n.user_id, n.store_id, n.type, n.ref_id, n.send_at, n.data, n.read_at
-     FROM notifications n
-     LEFT JOIN runs r ON n.type = 'task_late' AND r.id = n.ref_id
-     WHERE n.user_id = $1
-       AND (n.type <> 'task_late' OR (r.finished_at IS NULL AND r.cancelled_at IS NULL))
-       AND (n.store_id IN (SELECT store_id FROM scope WHERE role IN ('owner', 'manager'))
-         OR (n.store_id IN (SELECT store_id FROM scope WHERE role <> 'accountant') AND r.assignee_id = $1)
-         OR (n.store_id, r.assignee_role) IN (SELECT store_id, role FROM scope))
-       AND ($2::timestamptz IS NULL OR (n.send_at, n.id) < ($2, $3::uuid))
+    `${buildNotificationsSql('$1')} AND ($2::timestamptz IS NULL OR (n.send_at, n.id) < ($2, $3::uuid))
      ORDER BY n.send_at DESC, n.id DESC LIMIT $4`,
     [userId, ...cursorValues, limit + 1],
   );

@@ -86,13 +86,24 @@ const POSITION_COLUMNS = ['lat', 'lng', 'accuracy_m', 'distance_m'].map(
   (name) => `CASE WHEN author.deleted_at IS NULL THEN a.${name} END AS ${name}`,
 );
 
+const ANSWER_COLUMNS = `
+  a.id, a.sequence, a.store_id, a.run_id, a.task_def_id, a.task, a.value, a.is_skipped, a.photo_key, a.note,
+  ${POSITION_COLUMNS}, a.out_of_range, a.flags, a.is_conflicting, a.by_user_id, a.answered_at, a.received_at,
+  author.name AS by_user_name`;
+
+export function findAnswers(client, answerIds) {
+  return queryRows(
+    client,
+    `SELECT ${ANSWER_COLUMNS} FROM answers a JOIN users author ON author.id = a.by_user_id WHERE a.id = ANY($1)`,
+    [answerIds],
+  );
+}
+
 /** Lists the answers of `runIds`, oldest first. Without `includesAlerts`, each `alert` is null. */
 export function listRunAnswers(client, runIds, { includesAlerts }) {
   return queryRows(
     client,
-    `SELECT a.id, a.store_id, a.run_id, a.task_def_id, a.task, a.value, a.is_skipped, a.photo_key, a.note,
-       ${POSITION_COLUMNS}, a.out_of_range, a.flags, a.is_conflicting, a.by_user_id, a.answered_at, a.received_at,
-       author.name AS by_user_name, (
+    `SELECT ${ANSWER_COLUMNS}, (
          SELECT json_build_object(
            'id', alerts.id, 'resolutionNote', resolution_note, 'resolvedByUserName', resolver.name,
            'resolvedAt', to_char(resolved_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))

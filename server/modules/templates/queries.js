@@ -22,6 +22,10 @@ export function findTemplate(client, viewer, templateId) {
   return queryRow(client, `${TEMPLATE_SQL} AND t.id = $3`, [viewer.companyId, viewer.storeIds, templateId]);
 }
 
+export function findTemplates(client, viewer, templateIds) {
+  return queryRows(client, `${TEMPLATE_SQL} AND t.id = ANY($3)`, [viewer.companyId, viewer.storeIds, templateIds]);
+}
+
 export function listTemplates(client, viewer, { afterId, limit }) {
   return queryRows(
     client,

@@ -24,6 +24,7 @@ export const ADMITTED_CALLERS = {
   'GET /companies': SIGNED_IN,
   'POST /companies': SIGNED_IN,
   'GET /stores': SIGNED_IN,
+  'GET /sync': SIGNED_IN,
   'POST /invites/accept': SIGNED_IN,
   'GET /notifications': SIGNED_IN,
   'POST /notifications/read': SIGNED_IN,

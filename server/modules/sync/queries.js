@@ -1,0 +1,87 @@
+// A section is one record type for one membership: `{recordType, member, storeIds}`.
+import { prepareStatement, queryRow, queryRows } from '../../database/rows.js';
+
+export const RESET_TYPE = 'reset';
+
+// Transaction ids are not comparable across a restore, which changes the start time or the table's OID.
+const READ_DATABASE_STATE = prepareStatement(`
+  SELECT pg_current_snapshot()::text AS snapshot,
+    concat_ws('/', extract(epoch FROM pg_postmaster_start_time()), 'sync.changes'::regclass::oid,
+      (SELECT count(*) FROM migrations)) AS generation`);
+
+/** Returns the transaction's `snapshot`, and a `generation` that changes with each restart, restore and migration. */
+export function readDatabaseState(client) {
+  return queryRow(client, READ_DATABASE_STATE);
+}
+
+// The upper bound excludes restored rows whose ids this cluster has not reached.
+function buildCommittedSinceSql(snapshotSql) {
+  return `change_xid >= pg_snapshot_xmin(${snapshotSql}) AND change_xid < pg_snapshot_xmax(pg_current_snapshot())
+    AND NOT pg_visible_in_snapshot(change_xid, ${snapshotSql})`;
+}
+
+/** Lists the record types with a change in the scope of `memberships` since `snapshot`, as `{companyId, type}`. */
+export function listChangedTypes(client, memberships, snapshot) {
+  const companyIds = memberships.map((member) => member.companyId);
+  const storeIds = memberships.flatMap((member) => [...member.storeIds, ...member.deletedStoreIds]);
+  return queryRows(
+    client,
+    `SELECT DISTINCT company_id, record_type AS type FROM sync.changes
+     WHERE company_id = ANY($1) AND (store_id IS NULL OR store_id = ANY($2))
+       AND ${buildCommittedSinceSql('$3::pg_snapshot')}`,
+    [companyIds, storeIds, snapshot],
+  );
+}
+
+/** The SQL parameters that a record type's `buildIdsSql` receives. `date` is today's date in UTC. */
+const SCOPE = {
+  companyId: '$1::uuid',
+  userId: '$2::uuid',
+  role: '$3::text',
+  storeIds: '$4::uuid[]',
+  date: '$5::date',
+};
+
+/** Runs `idsSql` with the parameters of SCOPE, followed by `values`. The CTE declares those that it does not use. */
+async function queryIds(client, { member, storeIds }, date, idsSql, values) {
+  const text = `WITH scope_parameters AS (SELECT ${Object.values(SCOPE)}) ${idsSql}`;
+  const rows = await queryRows(client, text, [member.companyId, member.userId, member.role, storeIds, date, ...values]);
+  return rows.map((row) => row.id);
+}
+
+/** Lists one page of the ids in the section's working set on `date`. */
+export function listWorkingSetIds(client, section, date, { afterId, limit }) {
+  const idsSql = `
+    SELECT id FROM (${section.recordType.buildIdsSql(SCOPE, section.member)}) working_set
+    WHERE id > $6 OR $6 IS NULL ORDER BY id LIMIT $7`;
+  return queryIds(client, section, date, idsSql, [afterId, limit]);
+}
+
+/** Returns those of `ids` that are in the section's working set on `date`. */
+export function filterWorkingSetIds(client, section, date, ids) {
+  const idsSql = `SELECT id FROM (${section.recordType.buildIdsSql(SCOPE, section.member)}) working_set WHERE id = ANY($6)`;
+  return queryIds(client, section, date, idsSql, [ids]);
+}
+
+/** Lists one page of the section's ids that changed after `since.snapshot`, or aged out after `since.date`. */
+export function listChangedIds(client, section, date, { since, afterId, limit }) {
+  const { recordType, member } = section;
+  const idsSql = `
+    SELECT id FROM (
+      SELECT record_id AS id FROM sync.changes
+      WHERE company_id = ${SCOPE.companyId} AND record_type = $8
+        AND (store_id IS NULL OR store_id = ANY(${SCOPE.storeIds})) AND ${buildCommittedSinceSql('$9::pg_snapshot')}
+      UNION
+      SELECT id::text FROM (
+        (${recordType.buildIdsSql({ ...SCOPE, date: '$10::date' }, member)})
+        EXCEPT (${recordType.buildIdsSql(SCOPE, member)})
+      ) aged_out WHERE $10::date <> ${SCOPE.date}
+    ) changed
+    WHERE id > $6 OR $6 IS NULL ORDER BY id LIMIT $7`;
+  return queryIds(client, section, date, idsSql, [afterId, limit, recordType.type, since.snapshot, since.date]);
+}
+
+/** The database's clock sets `changed_at`, so the same clock measures its age. */
+export async function deleteChangesOlderThan(client, dayCount) {
+  await client.query('DELETE FROM sync.changes WHERE changed_at < now() - make_interval(days => $1)', [dayCount]);
+}
