@@ -32,9 +32,10 @@ export function createFakeSqlite(SQL, storage) {
         requireValidConnection();
         requireDiskSpace(sql);
         database.exec(sql);
-        state.isInTransaction = sql === 'BEGIN';
-        if (sql === 'COMMIT' && state.hasChanges) storage?.set(`sqlite/${name}`, database.export());
-        state.hasChanges = false;
+        if (sql === 'BEGIN') state.isInTransaction = true;
+        if (sql !== 'COMMIT') return;
+        if (state.hasChanges) storage?.set(`sqlite/${name}`, database.export());
+        Object.assign(state, { isInTransaction: false, hasChanges: false });
       },
       async runAsync(sql, parameters) {
         requireValidConnection();

@@ -44,3 +44,14 @@ export function listUnansweredTasks(tasks, answers) {
   const answeredTaskIds = new Set(answers.map((answer) => answer.taskDefId));
   return tasks.filter((task) => !answeredTaskIds.has(task.id));
 }
+
+/** Splits a run's answers, oldest first, into those that count, the replaced ones and the conflicting ones. */
+export function groupAnswers(allAnswers) {
+  const acceptedAnswers = allAnswers.filter((answer) => !answer.isConflicting);
+  const answers = [...getLatestAnswers(acceptedAnswers).values()];
+  return {
+    answers,
+    previousAnswers: acceptedAnswers.filter((answer) => !answers.includes(answer)),
+    conflictingAnswers: allAnswers.filter((answer) => answer.isConflicting),
+  };
+}

@@ -74,6 +74,10 @@ export function isFinishedLate(run) {
   return Boolean(run.finishedAt) && run.finishedAt > run.dueAt;
 }
 
+export function addRunStatus(run, now) {
+  return { ...run, status: getRunStatus(run, now), finishedLate: isFinishedLate(run) };
+}
+
 /** Tells whether a run or schedule is assigned to `member` or to their role. */
 export function isAssignedTo({ assigneeId, assigneeRole }, member) {
   return assigneeId === member.userId || assigneeRole === member.role;

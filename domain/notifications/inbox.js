@@ -1,8 +1,7 @@
 // An `account` holds one signed-in user's cached data:
 //   userId, stores         The stores in scope, each with the user's `role`.
-//   storeData              Per store kept current: `{store, runs, assignments, payables, paidPayables, labels,
-//                          recentLabels}`.
-//   serverNotifications    The items of GET /notifications.
+//   storeData              Per synced store: `{store, runs, plan, entries, labels}`.
+//   serverNotifications    The records of type notification.
 //   readReminders          `{id}` per reminder that was read, where `id` is its key.
 //   preferences            `{id, isEnabled, changedAt}` per type that was changed, where `id` is the type.
 import { addMilliseconds, DAY_MS } from '../time/index.js';
@@ -45,7 +44,7 @@ export function listAccountNotifications(account, now, runDayCount = 0) {
   const readKeys = new Set(account.readReminders.map((reminder) => reminder.id));
   const oldestSendAt = addMilliseconds(now, -REMINDER_RETENTION_MS);
   const reminders = account.storeData
-    .flatMap((storeData) => listStoreReminders(storeData, now, runDayCount))
+    .flatMap((storeData) => listStoreReminders(storeData, { userId: account.userId, now, dayCount: runDayCount }))
     .filter((reminder) => reminder.sendAt >= oldestSendAt);
 
   const notifications = [...reminders, ...listServerNotifications(account)].flatMap((notification) => {

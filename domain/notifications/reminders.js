@@ -1,4 +1,4 @@
-import { listScheduledRuns, listTodayRuns } from '../checklists/index.js';
+import { isAssignedTo, listScheduledRuns, listTodayRuns } from '../checklists/index.js';
 import { countOpenCopies } from '../labels/index.js';
 import { addDays, addMilliseconds, getInstant, getLocalDate, HOUR_MS, MINUTE_MS } from '../time/index.js';
 
@@ -7,16 +7,17 @@ const LABEL_LEAD_TIME_MS = 2 * HOUR_MS;
 const BILL_REMINDER_TIME = '08:00';
 
 /** Lists the user's unfinished scheduled runs of today and of the next `dayCount` days. */
-function listOpenRuns({ store, runs, assignments }, now, dayCount) {
-  if (!assignments) return [];
+function listOpenRuns({ store, runs, plan }, { userId, now, dayCount }) {
+  const isOwn = (assignment) => isAssignedTo(assignment, { userId, role: store.role });
+  const schedules = plan.schedules.filter(isOwn);
   const today = getLocalDate(now, store.timezone);
-  const futureRuns = assignments.schedules.flatMap((schedule) => {
-    const { name } = assignments.templates.find((template) => template.id === schedule.templateId);
+  const futureRuns = schedules.flatMap((schedule) => {
+    const { name } = plan.templates.find((template) => template.id === schedule.templateId);
     const scheduledRuns = listScheduledRuns(schedule, store, addDays(today, 1), addDays(today, dayCount));
     return scheduledRuns.map((run) => ({ ...run, name }));
   });
-  const todayRuns = listTodayRuns({ storedRuns: runs, assignments, store, now });
-  return [...todayRuns, ...futureRuns].filter((run) => run.scheduleId && !run.finishedAt && !run.cancelledAt);
+  const todayRuns = listTodayRuns({ storedRuns: runs, plan: { ...plan, schedules }, store, now }).filter(isOwn);
+  return [...todayRuns, ...futureRuns].filter((run) => run.scheduleId && !run.finishedAt);
 }
 
 function listRunReminders({ id, name, startAt, dueAt }) {
@@ -45,22 +46,21 @@ export function haveLabelsExpired(subject, now) {
 }
 
 /** Lists the ids of a store's finished runs, paid bills, and labels that were used or discarded. */
-export function listClosedIds({ runs, payables, paidPayables, labels, recentLabels }) {
-  // paidPayables is refreshed only on screen, so it can hold a payment that was undone since.
-  const unpaidIds = new Set(payables.map((entry) => entry.id));
+export function listClosedIds({ runs, entries, labels }) {
   return [
     ...runs.filter((run) => run.finishedAt),
-    ...paidPayables.filter((entry) => !unpaidIds.has(entry.id)),
-    ...[...labels, ...recentLabels].filter((label) => countOpenCopies(label) === 0),
+    ...entries.filter((entry) => entry.paidAt),
+    ...labels.filter((label) => countOpenCopies(label) === 0),
   ].map((record) => record.id);
 }
 
-/** Lists a store's past and future reminders. Runs are derived for today and the next `runDayCount` days. */
-export function listStoreReminders(storeData, now, runDayCount) {
-  const { store, payables, labels } = storeData;
+/** Lists a store's past and future reminders for `userId`. Runs are derived for today and the next `dayCount` days. */
+export function listStoreReminders(storeData, { userId, now, dayCount }) {
+  const { store, entries, labels } = storeData;
+  const unpaidBills = entries.filter((entry) => entry.kind === 'payable' && !entry.paidAt);
   return [
-    ...listOpenRuns(storeData, now, runDayCount).flatMap(listRunReminders),
-    ...payables.flatMap((entry) => listBillReminders(entry, store.timezone)),
+    ...listOpenRuns(storeData, { userId, now, dayCount }).flatMap(listRunReminders),
+    ...unpaidBills.flatMap((entry) => listBillReminders(entry, store.timezone)),
     ...labels.filter((label) => countOpenCopies(label) > 0).map(buildLabelReminder),
   ].map((reminder) => ({ ...reminder, storeId: store.id }));
 }

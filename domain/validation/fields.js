@@ -89,7 +89,11 @@ export const quantitySchema = z
 export const versionSchema = z.int().positive().max(MAX_POSTGRES_INTEGER);
 
 /** Fields of a queued edit. The schema of each versioned PUT and DELETE has them. */
-export const editFields = { writeId: idSchema.optional(), baseVersion: versionSchema.optional() };
+export const editFields = {
+  writeId: idSchema.optional(),
+  baseVersion: versionSchema.optional(),
+  baseWriteIds: z.array(idSchema).optional(),
+};
 export const editSchema = z.object(editFields);
 
 /** Query fields of a paged list. */

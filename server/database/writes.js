@@ -1,6 +1,6 @@
 // The replay and conflict rules of queued writes. Call these inside a transaction.
 import { ConflictError, ForbiddenError, NotFoundError } from '../http/errors.js';
-import { findRow, insertRow, lockRow, updateRow } from './rows.js';
+import { findRow, insertRow, lockRow, queryRow, updateRow } from './rows.js';
 
 /**
  * Inserts a row with a client-generated id. A replay returns the stored row with `isApplied` false.
@@ -20,16 +20,26 @@ export async function insertOnce(client, tableName, fields) {
   return { row: storedRow, isApplied: false };
 }
 
-/** Records `writeId`, which is optional, as applied to `row`. Returns `isReplay` true when it already was. */
-export async function recordWrite(client, row, writeId) {
+/**
+ * Records `writeId`, which is optional, as applied to `row`, where it produced `version`.
+ * Returns `isReplay` true when it already was.
+ */
+export async function recordWrite(client, row, writeId, version = null) {
   if (!writeId) return { isReplay: false };
   // A company's own row has no companyId.
-  const fields = { companyId: row.companyId ?? row.id, recordId: row.id, writeId };
+  const fields = { companyId: row.companyId ?? row.id, recordId: row.id, writeId, version };
   return { isReplay: !(await insertRow(client, 'applied_writes', fields)) };
 }
 
-function requireBaseVersion(row, baseVersion) {
-  if (baseVersion !== undefined && baseVersion !== row.version) {
+/** Throws 409 unless the client has seen `row`: its version is `baseVersion`, or one of `baseWriteIds` produced it. */
+async function requireCurrentBase(client, row, { baseVersion, baseWriteIds = [] }) {
+  if (baseVersion === undefined || baseVersion === row.version) return;
+  const ownWrite = await queryRow(
+    client,
+    'SELECT FROM applied_writes WHERE record_id = $1 AND write_id = ANY($2) AND version = $3',
+    [row.id, baseWriteIds, row.version],
+  );
+  if (!ownWrite) {
     throw new ConflictError('stale_edit', `baseVersion is ${baseVersion}, but the stored version is ${row.version}`, {
       version: row.version,
     });
@@ -40,23 +50,23 @@ function requireBaseVersion(row, baseVersion) {
  * Applies `fields` and increments `version`. A replayed `writeId` returns the stored row with `isApplied` false.
  * Throws 409 when `baseVersion` is stale and 404 when the row is deleted.
  */
-export async function updateVersioned(client, tableName, id, { writeId, baseVersion, ...fields }) {
+export async function updateVersioned(client, tableName, id, { writeId, baseVersion, baseWriteIds, ...fields }) {
   const previousRow = await lockRow(client, tableName, id);
   if (!previousRow) throw new NotFoundError(`${tableName} has no row with id ${id}`);
-  const { isReplay } = await recordWrite(client, previousRow, writeId);
+  const { isReplay } = await recordWrite(client, previousRow, writeId, previousRow.version + 1);
   if (isReplay) return { row: previousRow, previousRow, isApplied: false };
 
   if (previousRow.deletedAt) throw new NotFoundError(`${tableName} row ${id} is deleted`);
-  requireBaseVersion(previousRow, baseVersion);
+  await requireCurrentBase(client, previousRow, { baseVersion, baseWriteIds });
   const row = await updateRow(client, tableName, id, { ...fields, version: previousRow.version + 1 });
   return { row, previousRow, isApplied: true };
 }
 
 /** Sets `deletedAt`. Deleting a deleted row succeeds with `isApplied` false. Throws 409 when `baseVersion` is stale. */
-export async function deleteVersioned(client, tableName, id, { baseVersion, deletedAt }) {
+export async function deleteVersioned(client, tableName, id, { baseVersion, baseWriteIds, deletedAt }) {
   const previousRow = await lockRow(client, tableName, id);
   if (previousRow.deletedAt) return { row: previousRow, isApplied: false };
 
-  requireBaseVersion(previousRow, baseVersion);
+  await requireCurrentBase(client, previousRow, { baseVersion, baseWriteIds });
   return { row: await updateRow(client, tableName, id, { deletedAt }), isApplied: true };
 }

@@ -5,9 +5,9 @@ const UPLOAD_TIMEOUT_MS = 120_000;
 
 /**
  * Builds the HTTP client. A failed call rejects with an AppError whose `status` is null unless this API answered.
- * `onResult({method, status, error})` is called after each call, with a null `status` when the API was not reached.
+ * `onRequest(method)` is called before each call, and the function that it returns with the call's `{status, error}`.
  */
-export default function createApiClient({ adapters, clock, token, onResult }) {
+export default function createApiClient({ adapters, correctedClock, token, onRequest }) {
   const { config, http } = adapters;
   const authorizationHeaders = token ? { Authorization: `Bearer ${token}` } : {};
 
@@ -19,7 +19,7 @@ export default function createApiClient({ adapters, clock, token, onResult }) {
     // A captive portal or a proxy answers without this header, with any status.
     if (!serverTime) throw new Error(`status ${response.status} without X-Server-Time`);
 
-    clock.recordServerTime(serverTime, sentAt);
+    correctedClock.recordServerTime(serverTime, sentAt);
     const body = response.status === 204 ? null : await response.json();
     if (response.ok) return { status: response.status, body };
     if (!body.error?.code) throw new Error(`status ${response.status} without error.code`);
@@ -41,8 +41,9 @@ export default function createApiClient({ adapters, clock, token, onResult }) {
   }
 
   async function sendRequest(path, init, timeoutMs = REQUEST_TIMEOUT_MS) {
+    const handleResult = onRequest?.(init.method);
     const { status, body, error } = await fetchWithTimeout(path, init, timeoutMs);
-    onResult?.({ method: init.method, status, error });
+    handleResult?.({ status, error });
     if (error) throw new AppError(error.code, error.message, { status, details: error.details });
     return body;
   }

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import useAsyncAction from '../hooks/useAsyncAction';
 import { SIZES } from '../theme';
-import AppText from './AppText';
 import Button from './Button';
 import { CardGridContext } from './Card';
 import LoadingState from './LoadingState';
+import SavedDataNotice from './SavedDataNotice';
 import SectionTitle from './SectionTitle';
 
 const CELL_PADDING = SIZES.gap / 2;
@@ -21,7 +21,8 @@ function spanSectionTitles(layout, item, _index, columnCount) {
 
 /**
  * A virtualized list with loading, error, empty and stale states, pull to refresh and paging.
- * `list` is the result of `useList`. `items` defaults to its records; an item `{sectionTitle}` is a heading.
+ * `list` is the result of `useSyncedList` or `useList`.
+ * `items` defaults to its records; an item `{sectionTitle}` is a heading.
  * Rows are recycled, so a row with local state needs a `key`.
  */
 export default function CardList({
@@ -60,11 +61,7 @@ export default function CardList({
       ListFooterComponent={
         <View style={styles.cell}>
           {list.hasNextPage && <Button variant="text" label={t('common.loadMore')} onPress={list.loadNextPage} />}
-          {list.hasData && list.error && (
-            <AppText variant="caption" isCentered>
-              {t('common.showingSavedData')}
-            </AppText>
-          )}
+          {list.error && list.fetchedAt && <SavedDataNotice fetchedAt={list.fetchedAt} />}
           {footer}
         </View>
       }

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { useDeviceSelector } from '../hooks/useDevice';
 import { selectIsOnline } from '../state/connection/slice';
 import { selectIsClockSkewed } from '../state/device/slice';
-import { selectFailedGroupIds, selectUnsentCount } from '../state/queue/slice';
+import { selectFailedGroupIds, selectUnsentCount } from '../state/queue/selectors';
 import { SIZES } from '../theme';
 import Banner from './Banner';
 

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { selectFailedGroupIds, selectUnsentGroupIds } from '../state/queue/slice';
+import { selectFailedGroupIds, selectIsGroupUnsent } from '../state/queue/selectors';
 import Badge from './Badge';
 
 /** Shows that the record or run `groupId` has waiting or failed uploads. Renders nothing once they are sent. */
 export default function UnsentBadge({ groupId }) {
   const { t } = useTranslation();
-  const isUnsent = useSelector((state) => selectUnsentGroupIds(state).has(groupId));
+  const isUnsent = useSelector((state) => selectIsGroupUnsent(state, groupId));
   const hasFailed = useSelector((state) => selectFailedGroupIds(state).has(groupId));
 
   if (hasFailed) return <Badge color="late" icon="cloud-alert" label={t('sync.failedBadge')} />;

@@ -23,7 +23,7 @@ export default function createDatabase({ sqlite, crashReporter }, userId) {
     await connection.execAsync(
       `PRAGMA locking_mode = ${lockingMode}; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;`,
     );
-    await migrateDatabase(connection);
+    await migrateDatabase(connection, userId);
   }
 
   async function closeConnection() {

@@ -1,6 +1,6 @@
-// Append only: a phone at user_version N has applied the first N entries.
-export const MIGRATIONS = [
-  `
+import convertVersion1Data from './upgrade/convertVersion1Data';
+
+const VERSION_1_SQL = `
   CREATE TABLE lists (
     key TEXT PRIMARY KEY,
     store_id TEXT,
@@ -31,13 +31,33 @@ export const MIGRATIONS = [
     previous_data TEXT,
     PRIMARY KEY (queue_item_id, list_key, record_id)
   );
-  CREATE INDEX local_changes_by_record ON local_changes (list_key, record_id);
-  `,
-];
+  CREATE INDEX local_changes_by_record ON local_changes (list_key, record_id);`;
 
-export async function migrateDatabase(connection) {
+const VERSION_2_SQL = `
+  ALTER TABLE records RENAME TO list_items;
+  ALTER TABLE lists DROP COLUMN store_id;
+
+  CREATE TABLE records (type TEXT NOT NULL, id TEXT NOT NULL, data TEXT NOT NULL, PRIMARY KEY (type, id));
+  CREATE TABLE local_records (type TEXT NOT NULL, id TEXT NOT NULL, data TEXT NOT NULL, PRIMARY KEY (type, id));
+  CREATE TABLE sync_checkpoint (id INTEGER PRIMARY KEY CHECK (id = 1), data TEXT NOT NULL);
+  CREATE TABLE operations (position INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, data TEXT NOT NULL);`;
+
+async function migrateToVersion2(connection, userId) {
+  await connection.execAsync(VERSION_2_SQL);
+  await convertVersion1Data(connection, userId);
+  await connection.execAsync('DROP TABLE upload_queue; DROP TABLE local_changes;');
+}
+
+// Append only: a device at user_version N has applied the first N entries.
+export const MIGRATIONS = [(connection) => connection.execAsync(VERSION_1_SQL), migrateToVersion2];
+
+/** Applies each pending migration in a transaction. After a failure, closing the connection rolls it back. */
+export async function migrateDatabase(connection, userId) {
   const [{ user_version: appliedCount }] = await connection.getAllAsync('PRAGMA user_version', []);
   for (let index = appliedCount; index < MIGRATIONS.length; index += 1) {
-    await connection.execAsync(`BEGIN; ${MIGRATIONS[index]} PRAGMA user_version = ${index + 1}; COMMIT;`);
+    await connection.execAsync('BEGIN');
+    await MIGRATIONS[index](connection, userId);
+    await connection.execAsync(`PRAGMA user_version = ${index + 1}`);
+    await connection.execAsync('COMMIT');
   }
 }

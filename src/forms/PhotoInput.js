@@ -9,7 +9,7 @@ import IconButton from '../components/IconButton';
 import useAdapters from '../hooks/useAdapters';
 import useIsVisible from '../hooks/useIsVisible';
 import useSessionServices from '../hooks/useSessionServices';
-import { getPhotoPath, storeCapturedPhoto } from '../state/checklists/photos';
+import { getPhotoPath, storeCapturedPhoto } from '../state/photos/files';
 import { SIZES, useTheme } from '../theme';
 import AnswerBadge from './AnswerBadge';
 import InputFrame from './InputFrame';

@@ -23,7 +23,7 @@ export default function PhotoThumbnail({ photoKey, title }) {
     >
       <Icon name={isOnline ? 'image-outline' : 'cloud-off-outline'} color="secondaryText" />
       {/* The key makes a load that failed offline start again on reconnection. */}
-      <StoredPhoto key={isOnline} path={`/media/${photoKey}/thumbnail`} style={StyleSheet.absoluteFill} />
+      <StoredPhoto key={isOnline} photoKey={photoKey} isThumbnail style={StyleSheet.absoluteFill} />
     </Touchable>
   );
 }

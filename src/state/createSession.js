@@ -2,24 +2,37 @@ import { configureStore } from '@reduxjs/toolkit';
 import createSagaMiddleware from 'redux-saga';
 import createApiClient from '../api/createApiClient';
 import createDatabase from '../database/createDatabase';
-import connectionReducer, {
-  foregroundChanged,
-  onlineChanged,
-  serverRecovered,
-  syncRequested,
-} from './connection/slice';
-import { featureReducers, featureSagas, listOfflineSources, uploaders } from './features';
+import { reportUnexpectedError } from '../utils/AppError';
+import observeRequest from './connection/observeRequest';
+import connectionReducer, { connectivityChanged, foregroundChanged, syncRequested } from './connection/slice';
+import createSingleFlight from './createSingleFlight';
+import { definitionsByType, featureReducers, featureSagas, startRecordTypes } from './features';
 import listsReducer from './lists/slice';
+import { deleteExpiredLists } from './lists/thunks';
+import runPhotoCleanup from './photos/cleanupSaga';
 import runUploadQueue from './queue/saga';
 import queueReducer from './queue/slice';
-import { restoreQueue } from './queue/thunks';
-import runScopeSync, { accessDenied } from './scope/saga';
-import { loadScope } from './scope/thunks';
+import { loadOperations } from './queue/thunks';
+import recordsReducer from './records/slice';
+import { loadStartRecords } from './records/thunks';
+import runSync from './sync/saga';
+import syncReducer from './sync/slice';
+import { loadCheckpoint } from './sync/thunks';
+
+const REDUCERS = {
+  connection: connectionReducer,
+  records: recordsReducer,
+  queue: queueReducer,
+  sync: syncReducer,
+  lists: listsReducer,
+  ...featureReducers,
+};
+const SAGAS = [runUploadQueue, runSync, runPhotoCleanup, ...featureSagas];
 
 function subscribeToDevice({ connectivity, appState }, dispatch) {
   return [
     connectivity.subscribe((isConnected) => {
-      dispatch(onlineChanged(isConnected));
+      dispatch(connectivityChanged(isConnected));
       if (isConnected) dispatch(syncRequested());
     }),
     appState.subscribe((isForeground) => {
@@ -31,39 +44,25 @@ function subscribeToDevice({ connectivity, appState }, dispatch) {
 
 /**
  * Opens one account's SQLite file, Redux store and sagas, without waiting for the network.
- * Sessions share no state, so one account's data cannot appear under another.
+ * `deviceServices` has `adapters`, `correctedClock`, `isAccountActive()` and `listPeerStores()`, which returns the Redux
+ * stores of the other accounts. Only queue/peerThunks.js reads those.
  */
-export default async function createSession({ adapters, clock, userId, token, onUnauthorized }) {
-  let hasLastReadFailed = false;
-
-  // Only reads detect an outage, so an upload that fails for a reason of its own keeps its retry delay.
-  function detectRecovery(readStatus) {
-    const hadFailed = hasLastReadFailed;
-    hasLastReadFailed = readStatus === null || readStatus === 503;
-    if (hadFailed && !hasLastReadFailed) reduxStore.dispatch(serverRecovered());
-  }
-
-  function handleResult({ method, status, error }) {
-    reduxStore.dispatch(onlineChanged(status !== null));
-    if (method === 'GET') detectRecovery(status);
-    if (status === 401) onUnauthorized(error);
-    if (status === 403) reduxStore.dispatch(accessDenied());
-  }
-
+export default async function createSession({ userId, token, onUnauthorized, ...deviceServices }) {
+  const { adapters, correctedClock } = deviceServices;
+  const onRequest = (method) => reduxStore.dispatch(observeRequest(method, onUnauthorized));
   const services = {
-    adapters,
-    clock,
+    ...deviceServices,
     userId,
-    api: createApiClient({ adapters, clock, token, onResult: handleResult }),
+    definitionsByType,
+    startRecordTypes,
+    api: createApiClient({ adapters, correctedClock, token, onRequest }),
     database: createDatabase(adapters, userId),
-    pendingFetches: new Map(),
-    acknowledgedItemIds: new Set(),
-    accessLossCount: 0,
+    singleFlight: createSingleFlight(),
   };
   const sagaMiddleware = createSagaMiddleware({ onError: (error) => adapters.crashReporter.recordError(error) });
   const reduxStore = configureStore({
-    reducer: { connection: connectionReducer, lists: listsReducer, queue: queueReducer, ...featureReducers },
-    // The development checks walk the whole state on each action, which is too slow with long lists.
+    reducer: REDUCERS,
+    // The development checks walk the whole state on each action, which is too slow with many records.
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },
@@ -71,15 +70,13 @@ export default async function createSession({ adapters, clock, userId, token, on
         serializableCheck: false,
       }).concat(sagaMiddleware),
   });
+  const { dispatch } = reduxStore;
 
-  await Promise.all([reduxStore.dispatch(restoreQueue()), reduxStore.dispatch(loadScope())]);
-  const sagaTasks = [
-    sagaMiddleware.run(runUploadQueue, services, uploaders),
-    sagaMiddleware.run(runScopeSync, services, listOfflineSources),
-    ...featureSagas.map((saga) => sagaMiddleware.run(saga, services)),
-  ];
-  const unsubscribers = subscribeToDevice(adapters, reduxStore.dispatch);
-  reduxStore.dispatch(syncRequested());
+  await Promise.all([dispatch(loadOperations()), dispatch(loadStartRecords()), dispatch(loadCheckpoint())]);
+  const sagaTasks = SAGAS.map((saga) => sagaMiddleware.run(saga, services));
+  const unsubscribers = subscribeToDevice(adapters, dispatch);
+  dispatch(syncRequested());
+  dispatch(deleteExpiredLists()).catch((error) => reportUnexpectedError(adapters, error));
 
   return {
     reduxStore,

@@ -1,5 +1,5 @@
 import { syncRequested } from './connection/slice';
-import { selectQueueItems } from './queue/slice';
+import { selectOperations } from './queue/selectors';
 import getRuntime from './runtime';
 
 const SYNC_TIMEOUT_MS = 25_000;
@@ -7,8 +7,8 @@ const SYNC_TIMEOUT_MS = 25_000;
 const IDLE_INTERVAL_MS = 1000;
 
 function hasRequestInFlight({ reduxStore, services }) {
-  const isSending = selectQueueItems(reduxStore.getState()).some((item) => item.status === 'sending');
-  return isSending || services.pendingFetches.size > 0;
+  const isSending = selectOperations(reduxStore.getState()).some(({ status }) => status === 'sending');
+  return isSending || !services.singleFlight.isIdle();
 }
 
 async function syncSession(session, clock, deadlineMs) {

@@ -20,7 +20,7 @@ function createRuntime(adapters) {
   const { preferenceStorage, crashReporter, system } = adapters;
   const sessions = new Map();
   const i18n = createI18n();
-  const clock = createCorrectedClock(adapters.clock, {
+  const correctedClock = createCorrectedClock(adapters.clock, {
     getOffsetMs: () => deviceStore.getState().clockOffsetMs,
     setOffsetMs: (offsetMs) => deviceStore.dispatch(clockOffsetMeasured(offsetMs)),
     getCheckedAtMs: () => deviceStore.getState().clockCheckedAtMs,
@@ -28,11 +28,11 @@ function createRuntime(adapters) {
   });
   const services = {
     adapters,
-    clock,
+    correctedClock,
     i18n,
     sessions,
     pendingCloses: new Map(),
-    api: createApiClient({ adapters, clock }),
+    anonymousApi: createApiClient({ adapters, correctedClock }),
   };
   const deviceStore = configureStore({
     reducer: deviceReducer,
@@ -60,7 +60,7 @@ function createRuntime(adapters) {
   async function restoreDevice() {
     try {
       deviceStore.dispatch(deviceRestored(JSON.parse(await preferenceStorage.getItem(DEVICE_STATE_KEY))));
-      clock.detectCorrection();
+      correctedClock.detectCorrection();
       await deviceStore.dispatch(restoreSessions());
       deviceStore.dispatch(startStatusChanged('started'));
       unsubscribeFromDevice = subscribeToDeviceEvents(services, deviceStore);

@@ -25,7 +25,8 @@ export default function createEvidenceFormatters(t, formatters) {
     return t('evidence.window', { start: formatTime(startAt, timezone), due: formatTime(dueAt, timezone) });
   }
 
-  const formatRunAssignee = (run) => formatPersonName(run.assigneeName) ?? t(`roles.${run.assigneeRole}`);
+  const formatRunAssignee = (run) =>
+    formatPersonName(run.assigneeName) ?? (run.assigneeRole && t(`roles.${run.assigneeRole}`));
   const formatAlertReason = ({ value }) => t(value === false ? 'evidence.nonConforming' : 'evidence.outOfRange');
 
   return {

@@ -36,6 +36,7 @@ export default function createFormatters(t, locale) {
     formatRange,
     formatAnswerValue,
     formatDate,
+    formatBoolean: (value) => t(value ? 'common.yes' : 'common.no'),
     formatTime: getLocalTime,
     formatDateTime: (instant, timezone) =>
       `${formatDate(getLocalDate(instant, timezone))} ${getLocalTime(instant, timezone)}`,

@@ -1,14 +1,9 @@
 import { DAY_MS } from '@prumo/domain/time';
 import { screen, waitFor } from '@testing-library/react-native';
 import { NUMBER_TASK, PHOTO_TASK } from '../../dev/demo/checklists';
-import {
-  answerPhoto,
-  answerReading,
-  finishOpenRun,
-  launchStaffApp,
-  waitForQueueStatuses,
-} from '../app/support/checklists';
+import { answerPhoto, answerReading, finishOpenRun, launchStaffApp } from '../app/support/checklists';
 import { setUpServer } from '../app/support/server';
+import { waitUntilSynced } from '../app/support/sync';
 import { fillField, launchApp, launchSignedInApp, pressControl } from '../app/support/ui';
 import { createTeam } from '../support/team';
 
@@ -36,7 +31,7 @@ test('acceptance 2: after the day roll, the assignee of a daily schedule sees on
   for (const name of ['Back', 'Schedules', 'Add schedule', 'Template', 'Abertura', 'Who does it', 'Ana Souza', 'Save'])
     await pressControl(name);
   await screen.findByText('Every day · 08:00 to 10:00');
-  await waitForQueueStatuses(managerPhone.session, []);
+  await waitUntilSynced(managerPhone.session);
   await managerPhone.kill();
 
   await server.setTime('2026-03-03T00:00:30-03:00');
@@ -61,8 +56,8 @@ test("acceptance 3: a run completed in airplane mode reaches the manager's dashb
   const managerPhone = await launchSignedInApp(server, manager, store);
   await screen.findByText('0%');
   phone.adapters.connectivity.setOnline(true);
-  await waitForQueueStatuses(phone.session, []);
-  managerPhone.adapters.clock.advanceTime(30_000);
+  await waitUntilSynced(phone.session);
+  managerPhone.adapters.clock.advanceTime(10_000);
 
   expect(await screen.findByText('100%')).toBeOnTheScreen();
 });

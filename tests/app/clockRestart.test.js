@@ -21,7 +21,7 @@ test.each([
   await phone.kill();
   phone.adapters.clock.setTime(`${startTime}Z`);
 
-  const { clock } = await phone.startRuntime();
+  const { correctedClock } = await phone.startRuntime();
 
-  expect(clock.now().toISOString().slice(0, 13)).toBe(expectedHour);
+  expect(correctedClock.now().toISOString().slice(0, 13)).toBe(expectedHour);
 });

@@ -2,15 +2,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { CHECK_TASK, createTemplate, NUMBER_TASK, PHOTO_TASK } from '../../dev/demo/checklists';
 import { createTeam } from '../support/team';
-import {
-  answerPhoto,
-  answerReading,
-  finishOpenRun,
-  launchStaffApp,
-  typeReading,
-  waitForQueueStatuses,
-} from './support/checklists';
+import { answerPhoto, answerReading, finishOpenRun, launchStaffApp, typeReading } from './support/checklists';
+import { failRequestsTo } from './support/network';
 import { setUpServer } from './support/server';
+import { waitUntilSynced } from './support/sync';
 import { fillField, launchApp, launchSignedInApp, pressControl } from './support/ui';
 
 const server = setUpServer();
@@ -104,20 +99,22 @@ test('a reading can be continued after the system keyboard closes', async () => 
 });
 
 test('a double tap on Confirm saves one answer', async () => {
-  const { phone } = await openRun([NUMBER_TASK], ({ connectivity }) => connectivity.setOnline(false));
+  const { phone, getRun } = await openRun([NUMBER_TASK]);
   await typeReading('4');
 
   fireEvent.press(screen.getByLabelText('Confirm'));
   fireEvent.press(screen.getByLabelText('Confirm'));
 
   await screen.findByLabelText('Finish');
-  await waitForQueueStatuses(phone.session, ['delayed']);
+  await waitUntilSynced(phone.session);
+  expect(await getRun()).toMatchObject({ answers: [{ value: 4 }], previousAnswers: [] });
 });
 
 test('E3: a rejected SQLite write keeps the input, and saving again reconnects', async () => {
   const { phone, waitForAnswers } = await openRun([NUMBER_TASK]);
   await typeReading('4');
-  await waitFor(() => expect(phone.session.services.pendingFetches.size).toBe(0));
+  phone.adapters.http.setInterceptor(failRequestsTo(/\/sync/));
+  await waitUntilSynced(phone.session);
   phone.adapters.sqlite.invalidateConnections();
 
   await pressControl('Confirm');
@@ -153,7 +150,7 @@ test('a denied camera shows an explanation that opens system settings', async ()
 test('E4: without a fix the answer is saved at once and flagged no_location after 15 s', async () => {
   const { phone, waitForAnswers } = await openRun([LOCATED_TASK], ({ location }) => location.setPosition(null));
   await answerReading('4');
-  await waitForQueueStatuses(phone.session, ['held']);
+  await screen.findByLabelText('Finish');
 
   phone.adapters.clock.advanceTime(15_000);
 
@@ -163,7 +160,7 @@ test('E4: without a fix the answer is saved at once and flagged no_location afte
 test('a fix that arrives after the answer is attached to it', async () => {
   const { phone, waitForAnswers } = await openRun([LOCATED_TASK], ({ location }) => location.setPosition(null));
   await answerReading('4');
-  await waitForQueueStatuses(phone.session, ['held']);
+  await screen.findByLabelText('Finish');
 
   phone.adapters.location.setPosition({ lat: -3.1, lng: -60 });
 
@@ -192,7 +189,7 @@ test('E14: a fix that is five minutes old is not used', async () => {
     location.setPosition({ timestampMs: clock.now().getTime() - 300_000 }),
   );
   await answerReading('4');
-  await waitForQueueStatuses(phone.session, ['held']);
+  await screen.findByLabelText('Finish');
 
   phone.adapters.clock.advanceTime(15_000);
 
@@ -220,6 +217,6 @@ test('an unscheduled run that is completed offline reaches the server', async ()
 
   phone.adapters.connectivity.setOnline(true);
 
-  await waitForQueueStatuses(phone.session, []);
+  await waitUntilSynced(phone.session);
   expect((await manager.get(`/runs?store=${store.id}`)).items).toMatchObject([{ name: 'Recebimento', status: 'done' }]);
 });

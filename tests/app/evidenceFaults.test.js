@@ -1,17 +1,15 @@
 // FAULT_ANSWER_COUNT and FAULT_SEED scale this test. The seed fixes the faults drawn, not the order of concurrent requests.
-import { listTodayRuns } from '@prumo/domain/checklists';
 import { MINUTE_MS } from '@prumo/domain/time';
 import { waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { addMember, createStore } from '../../dev/demo/accounts';
 import { createSchedule, createTemplate, NUMBER_TASK, PHOTO_TASK } from '../../dev/demo/checklists';
-import { getPhotoPath, storeCapturedPhoto } from '../../src/state/checklists/photos';
+import { getPhotoPath, storeCapturedPhoto } from '../../src/state/photos/files';
 import { finishRun, saveAnswer } from '../../src/state/checklists/runThunks';
-import { getAssignmentsSource, getMyRunsSource } from '../../src/state/checklists/sources';
+import { selectStoreRuns } from '../../src/state/checklists/selectors';
 import { syncRequested } from '../../src/state/connection/slice';
-import { loadList } from '../../src/state/lists/thunks';
-import { selectQueueItems } from '../../src/state/queue/slice';
-import { createTeam, TEST_START_TIME } from '../support/team';
+import { selectUnsentOperations } from '../../src/state/queue/selectors';
+import { createTeam } from '../support/team';
 import { createPhone } from './support/phone';
 import { setUpServer } from './support/server';
 
@@ -49,7 +47,7 @@ async function completeRunsWithFaults(person, store) {
   const savedAnswers = [];
   let session = await phone.signIn(person);
   const dispatchAction = (action) => session.reduxStore.dispatch(action);
-  const listQueueItems = () => selectQueueItems(session.reduxStore.getState());
+  const listOperations = () => selectUnsentOperations(session.reduxStore.getState());
   camera.setPhotoSize({ width: 60, height: 80 });
   http.setInterceptor(injectUploadFault);
 
@@ -64,11 +62,9 @@ async function completeRunsWithFaults(person, store) {
       await waitFor(() => expect(sessions.size).toBe(0));
       session = await phone.signIn(person);
     }
-    await dispatchAction(loadList(getMyRunsSource(store.id)));
   }
 
-  const assignments = await person.get(getAssignmentsSource(store.id).path);
-  for (const run of listTodayRuns({ storedRuns: [], assignments, store, now: TEST_START_TIME })) {
+  for (const run of selectStoreRuns(session.reduxStore.getState(), store.id)) {
     for (const task of run.tasks) {
       await injectAppFault();
       const photoKey =
@@ -83,12 +79,12 @@ async function completeRunsWithFaults(person, store) {
 
   await waitFor(
     () => {
-      if (listQueueItems().some((item) => item.status === 'delayed')) dispatchAction(syncRequested());
-      expect(listQueueItems().filter((item) => item.status !== 'failed').length).toBe(0);
+      if (listOperations().some((operation) => operation.status === 'delayed')) dispatchAction(syncRequested());
+      expect(listOperations().filter((operation) => operation.status !== 'failed').length).toBe(0);
     },
     { timeout: TIMEOUT_MS },
   );
-  const failureCodes = listQueueItems().map((item) => item.error.code);
+  const failureCodes = listOperations().map((operation) => operation.error.code);
   await phone.kill();
   return { savedAnswers, failureCodes };
 }

@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { finishRun, NUMBER_TASK, PHOTO_TASK } from '../../dev/demo/checklists';
 import { TEST_START_TIME } from '../support/team';
-import { answerPhoto, answerReading, finishOpenRun, launchStaffApp, waitForQueueStatuses } from './support/checklists';
+import { answerPhoto, answerReading, finishOpenRun, launchStaffApp } from './support/checklists';
 import { failRequestsTo } from './support/network';
 import { setUpServer } from './support/server';
+import { waitForRetryDelay } from './support/sync';
 import { pressControl } from './support/ui';
 
 const server = setUpServer();
@@ -40,9 +41,9 @@ test('an uploaded photo is removed from the phone', async () => {
 
 test('a photo that the server removed while its answer was queued is uploaded again', async () => {
   const { phone, http, connectivity, manager, waitForAnswers } = await completeRunOffline([PHOTO_TASK]);
-  http.setInterceptor(failRequestsTo(/\/finish$/));
+  http.setInterceptor(failRequestsTo(/\/answers$/));
   connectivity.setOnline(true);
-  await waitForQueueStatuses(phone.session, ['delayed', 'delayed']);
+  await waitForRetryDelay(phone.session);
   await server.setTime('2026-04-05T10:00:00Z');
   await server.runJobs();
 
@@ -79,14 +80,14 @@ test("E9: a captive portal's 200 leaves the run queued", async () => {
 
   connectivity.setOnline(true);
 
-  await waitForQueueStatuses(phone.session, ['delayed', 'delayed']);
+  await waitForRetryDelay(phone.session);
 });
 
 test('E9: the run uploads on the backoff while NetInfo reports offline', async () => {
   const { phone, http, clock, connectivity, waitForAnswers } = await completeRunOffline([NUMBER_TASK]);
   http.setInterceptor(failRequestsTo(/./));
   connectivity.setOnline(true);
-  await waitForQueueStatuses(phone.session, ['delayed', 'delayed']);
+  await waitForRetryDelay(phone.session);
   connectivity.reportConnected(false);
   http.setInterceptor(null);
 

@@ -2,12 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { PHOTO_TASK } from '../../dev/demo/checklists';
 import { unlockAccount } from '../../src/state/device/pinThunks';
 import { signOut } from '../../src/state/device/sessionThunks';
-import { selectQueueItems } from '../../src/state/queue/slice';
+import { selectUnsentOperations } from '../../src/state/queue/selectors';
 import { createTeam } from '../support/team';
 import { signInWithPin } from './support/accounts';
 import { answerPhoto, answerReading, finishOpenRun, launchStaffApp } from './support/checklists';
 import { createPhone } from './support/phone';
 import { setUpServer } from './support/server';
+import { waitUntilSynced } from './support/sync';
 import { launchApp, pressControl } from './support/ui';
 
 const server = setUpServer();
@@ -59,12 +60,13 @@ test('items uploaded on a full disk leave the stored queue once their photo has 
   const { deleteFile } = photoFiles;
   photoFiles.deleteFile = (path) => deleteFile(path).then(() => sqlite.setDiskFull(false));
   await uploadUntilPhotoIsDeleted(phone);
+  await waitUntilSynced((await phone.startRuntime()).sessions.get(staff.user.id));
   await phone.kill();
   connectivity.setOnline(false);
 
   const { sessions } = await phone.startRuntime();
 
-  expect(selectQueueItems(sessions.get(staff.user.id).reduxStore.getState())).toEqual([]);
+  expect(selectUnsentOperations(sessions.get(staff.user.id).reduxStore.getState())).toEqual([]);
 });
 
 test('an uploaded and deleted photo does not fail when a restart on a full disk replays its item', async () => {
@@ -74,7 +76,7 @@ test('an uploaded and deleted photo does not fail when a restart on a full disk 
 
   const { sessions } = await phone.startRuntime();
 
-  await waitFor(() => expect(selectQueueItems(sessions.get(staff.user.id).reduxStore.getState())).toEqual([]));
+  await waitFor(() => expect(selectUnsentOperations(sessions.get(staff.user.id).reduxStore.getState())).toEqual([]));
 });
 
 test.each([

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createProduct, submitCount } from '../../dev/demo/inventory';
 import { createTeam } from '../support/team';
-import { openInventory, waitUntilSynced } from './support/inventory';
+import { openInventory } from './support/inventory';
 import { setUpServer } from './support/server';
+import { waitUntilSynced } from './support/sync';
 import { fillField, launchApp, pressControl, pressControls } from './support/ui';
 
 const server = setUpServer();
@@ -18,7 +19,7 @@ async function startCount(role = 'staff') {
 
   async function fetchQuantities() {
     await screen.findByText(/^Submitted on/);
-    await waitUntilSynced(phone);
+    await waitUntilSynced(phone.session);
     const [{ lines }] = (await owner.get(`/inventory-counts?store=${store.id}`)).items;
     return products.map(({ id }) => lines.find((line) => line.productId === id)?.qty);
   }
@@ -28,7 +29,7 @@ async function startCount(role = 'staff') {
 async function submitAfterColleague() {
   const fixture = await startCount('manager');
   await fillField('Arroz (kg)', '7');
-  await waitUntilSynced(fixture.phone);
+  await waitUntilSynced(fixture.phone.session);
   await submitCount(fixture.staff, fixture.store, [{ productId: fixture.products[0].id, qty: 3 }]);
   await pressControls('Submit count', 'Submit');
   return fixture;

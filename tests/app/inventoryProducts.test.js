@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createProduct } from '../../dev/demo/inventory';
 import { createTeam } from '../support/team';
-import { waitUntilSynced } from './support/inventory';
 import { setUpServer } from './support/server';
+import { waitUntilSynced } from './support/sync';
 import { fillField, launchSignedInApp, pressControl, pressControls } from './support/ui';
 
 const server = setUpServer();
@@ -18,7 +18,7 @@ async function openProducts(role) {
   async function fetchProduct(store, name) {
     await screen.findByLabelText('Add product');
     phone.adapters.connectivity.setOnline(true);
-    await waitUntilSynced(phone);
+    await waitUntilSynced(phone.session);
     return (await team.owner.get(`/products?store=${store.id}`)).items.find((product) => product.name === name);
   }
   return { ...team, phone, fetchProduct };

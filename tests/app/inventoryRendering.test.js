@@ -5,8 +5,9 @@ import CountRowFrame from '../../src/screens/inventory/counts/CountRowFrame';
 import { getCountDraftSource } from '../../src/state/inventory/sources';
 import { selectRecords } from '../../src/state/lists/slice';
 import { createTeam } from '../support/team';
-import { openInventory, waitUntilSynced } from './support/inventory';
+import { openInventory } from './support/inventory';
 import { setUpServer } from './support/server';
+import { waitUntilSynced } from './support/sync';
 import { fillField } from './support/ui';
 
 // Each mock records its renders and runs the real component.
@@ -22,7 +23,7 @@ test('with 1,000 items, typing a quantity re-renders only its row', async () => 
   for (let index = 1000; index < 2000; index += 1) await createProduct(owner, company, { name: `Item ${index}` });
   const phone = await openInventory(server, staff, store, '0 of 1000 items counted');
   await screen.findByLabelText('Item 1010 (kg)');
-  await waitUntilSynced(phone);
+  await waitUntilSynced(phone.session);
   jest.clearAllMocks();
 
   await fillField('Item 1002 (kg)', '4');

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createProduct, createSupplier, fetchLatestShoppingList, submitCount } from '../../dev/demo/inventory';
 import { createTeam } from '../support/team';
-import { openInventory, waitUntilSynced } from './support/inventory';
+import { openInventory } from './support/inventory';
 import { setUpServer } from './support/server';
+import { waitUntilSynced } from './support/sync';
 import { fillField, pressControl, pressControls } from './support/ui';
 
 const server = setUpServer();
@@ -63,14 +64,14 @@ test('items without a supplier go to the share sheet as a shopping list', async 
 
 test('a list edited and ordered offline uploads its quantity and supplier', async () => {
   const { phone, owner, store } = await openWithList('manager', 'Shopping', 'To order', 'Alho');
-  await waitUntilSynced(phone);
+  await waitUntilSynced(phone.session);
   phone.adapters.connectivity.setOnline(false);
 
   await fillField('Quantity to buy', '2');
   await pressControls('Supplier', 'Feira', 'Save', 'Mark as ordered', 'Confirm');
   await screen.findByText('Ordered');
   phone.adapters.connectivity.setOnline(true);
-  await waitUntilSynced(phone);
+  await waitUntilSynced(phone.session);
 
   expect(await fetchLatestShoppingList(owner, store)).toMatchObject({
     status: 'ordered',
@@ -102,7 +103,7 @@ test("a manager's price at a shared supplier changes their store's list", async 
   await fillField('Price for Centro only', 'R$ 12,00');
   await pressControl('Save');
   await screen.findByText(/^This store only/);
-  await waitUntilSynced(phone);
+  await waitUntilSynced(phone.session);
 
   expect((await fetchLatestShoppingList(owner, store)).lines).toMatchObject([
     { supplierName: 'Feira', unitPriceCents: 1200 },

@@ -1,4 +1,4 @@
-import { selectRecords } from '../../src/state/lists/slice';
+import { selectList } from '../../src/state/lists/slice';
 import { loadList, loadNextPage, refreshList } from '../../src/state/lists/thunks';
 import { createTeam } from '../support/team';
 import { createPhone } from './support/phone';
@@ -30,5 +30,5 @@ test('loadNextPage reads the remaining cached records without a connection', asy
 
   await dispatch(loadNextPage(SOURCE));
 
-  expect(selectRecords(getState(), SOURCE)).toHaveLength(2);
+  expect(selectList(getState(), SOURCE).records).toHaveLength(2);
 });

@@ -7,10 +7,11 @@ import { createScheduledChecklist } from '../support/checklists';
 import { setAccess } from '../support/members';
 import { createTeam } from '../support/team';
 import { openSetting, signInWithPin, typePin } from './support/accounts';
-import { launchStaffApp, waitForQueueStatuses } from './support/checklists';
+import { launchStaffApp } from './support/checklists';
 import { setBothClocks, waitForPendingTimes, waitForShownTitles } from './support/notifications';
 import { createPhone } from './support/phone';
 import { setUpServer } from './support/server';
+import { waitUntilSynced } from './support/sync';
 import { fillField, launchApp, launchSignedInApp, pressControl } from './support/ui';
 
 const ALERT_TITLE = 'Reading out of range · Centro';
@@ -184,7 +185,7 @@ test('"Mark all as read" dismisses the notification and reaches the server', asy
   await pressControl('Mark all as read');
 
   await waitForShownTitles(phone, []);
-  await waitForQueueStatuses((await phone.startRuntime()).sessions.get(manager.user.id), []);
+  await waitUntilSynced((await phone.startRuntime()).sessions.get(manager.user.id));
   expect((await manager.get('/notifications')).items[0].readAt).not.toBeNull();
 });
 

@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { CHECK_TASK, createSchedule, createTemplate, NUMBER_TASK } from '../../dev/demo/checklists';
 import { saveSchedule } from '../../src/state/checklists/planningThunks';
 import { createTeam } from '../support/team';
-import { waitForQueueStatuses } from './support/checklists';
 import { setUpServer } from './support/server';
+import { waitForRejections, waitUntilSynced } from './support/sync';
 import { fillField, launchSignedInApp, pickDateTime, pressControl, pressControls } from './support/ui';
 
 const server = setUpServer();
@@ -25,6 +25,7 @@ async function renameTemplate(name, newName) {
   await fillField('Name', newName);
   await pressControl('Save');
   await screen.findByText(newName);
+  await waitFor(() => expect(screen.queryByLabelText('Save')).toBeNull());
 }
 
 test('a starter template is saved with its limits', async () => {
@@ -33,7 +34,7 @@ test('a starter template is saved with its limits', async () => {
   await pressControls('Add template', 'Temperaturas da manhã', 'Save');
 
   await screen.findByText('6 tasks');
-  await waitForQueueStatuses(phone.session, []);
+  await waitUntilSynced(phone.session);
   const tasks = (await owner.get(`/templates?company=${company.id}`)).items.flatMap((template) => template.tasks);
   expect(tasks).toContainEqual(expect.objectContaining({ title: 'Freezer', min: null, max: -18 }));
 });
@@ -70,8 +71,36 @@ test("two offline edits do not overwrite a colleague's edit", async () => {
 
   phone.adapters.connectivity.setOnline(true);
 
-  await waitForQueueStatuses(phone.session, ['failed', 'waiting']);
+  await pressControls('Back', '1 failed to send');
+  await screen.findByText('Yours: Abertura 3');
   await expectItems('/templates', [{ name: 'Do gerente' }]);
+});
+
+/** Renames the template offline while a colleague renames it and deletes a task, and opens the conflict. */
+async function openConflict() {
+  const app = await launchOwnerApp('Templates');
+  const { phone, manager, template } = app;
+  phone.adapters.connectivity.setOnline(false);
+  await renameTemplate('Abertura', 'Da dona');
+  await manager.put(`/templates/${template.id}`, { name: 'Do gerente', tasks: [template.tasks[0]] });
+  phone.adapters.connectivity.setOnline(true);
+  await pressControls('Back', '1 failed to send');
+  return app;
+}
+
+test('a conflict shows the saved value beside the rejected one', async () => {
+  await openConflict();
+
+  expect(await screen.findByText('Saved: Do gerente')).toBeOnTheScreen();
+  expect(screen.getByText('Yours: Da dona')).toBeOnTheScreen();
+});
+
+test('"Use mine" overwrites only the fields that the user changed', async () => {
+  const { expectItems } = await openConflict();
+
+  await pressControl('Use mine');
+
+  await expectItems('/templates', [{ name: 'Da dona', tasks: [{ title: 'Geladeira 1' }] }]);
 });
 
 test('deleting a scheduled template explains why it cannot be deleted', async () => {
@@ -88,7 +117,7 @@ test('deleting a scheduled template explains why it cannot be deleted', async ()
 test('a refused schedule does not hold back the deletion of a template', async () => {
   const { phone, store, expectItems } = await launchOwnerApp('Templates');
   await phone.session.reduxStore.dispatch(saveSchedule(null, { storeId: store.id, weekdays: [] }, 'Fechamento'));
-  await waitForQueueStatuses(phone.session, ['failed']);
+  await waitForRejections(phone.session, ['invalid_input']);
 
   await pressControls('Abertura', 'Delete', 'Delete');
 

@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { CHECK_TASK, createTemplate, NUMBER_TASK, PHOTO_TASK } from '../../dev/demo/checklists';
 import { createTeam, TEST_START_TIME } from '../support/team';
-import { answerPhoto, answerReading, finishOpenRun, launchStaffApp, waitForQueueStatuses } from './support/checklists';
+import { answerPhoto, answerReading, finishOpenRun, launchStaffApp } from './support/checklists';
 import { setUpServer } from './support/server';
+import { waitForRejections, waitForRetryDelay, waitUntilSynced } from './support/sync';
 import { launchSignedInApp, pressControl, pressControls } from './support/ui';
 
 const server = setUpServer();
@@ -28,10 +29,10 @@ async function failPhotoUpload() {
   connectivity.setOnline(false);
   await pressControl('Abertura');
   await answerPhoto();
-  await waitForQueueStatuses(app.phone.session, ['delayed', 'waiting']);
+  await waitForRetryDelay(app.phone.session);
   await photoFiles.deleteDirectory('photos');
   connectivity.setOnline(true);
-  await waitForQueueStatuses(app.phone.session, ['failed']);
+  await waitForRejections(app.phone.session, ['photo_missing']);
   return app;
 }
 
@@ -48,7 +49,7 @@ async function discardPhotoAfterFinish(beforeFinish) {
   await beforeFinish?.();
   await finishOpenRun();
   connectivity.setOnline(true);
-  await waitForQueueStatuses(app.phone.session, ['failed', 'waiting']);
+  await waitForRejections(app.phone.session, beforeFinish ? ['photo_missing'] : ['photo_missing', 'run_incomplete']);
   connectivity.setOnline(false);
   await pressControls(/1 failed to send/, 'Discard', 'Discard permanently');
   return app;
@@ -72,7 +73,7 @@ test('an answer has the true time after a wrong clock is corrected offline', asy
   phone.adapters.appState.setForeground(true);
   await screen.findByText(/This phone's clock is wrong/);
   phone.adapters.connectivity.setOnline(false);
-  await waitFor(() => expect(phone.session.services.pendingFetches.size).toBe(0));
+  await waitUntilSynced(phone.session);
 
   await resumeAppAt(phone, TEST_START_TIME);
   await pressControl('Abertura');
@@ -87,7 +88,7 @@ test('an answer that awaits its fix uploads when the app goes to the background'
   phone.adapters.location.setPosition(null);
   await pressControl('Abertura');
   await answerReading('4');
-  await waitForQueueStatuses(phone.session, ['held']);
+  await screen.findByLabelText('Finish');
 
   // Android and iOS stop JavaScript timers in the background.
   phone.adapters.clock.clearAllTimers();
@@ -160,7 +161,7 @@ test('an unscheduled run that is opened before midnight belongs to the day of it
   await answerReading('4');
   await screen.findByLabelText('Finish');
 
-  await waitForQueueStatuses(phone.session, []);
+  await waitUntilSynced(phone.session);
   const { items: runs } = await manager.get(`/runs?store=${store.id}&from=2026-03-02`);
   expect(runs).toMatchObject([{ date: '2026-03-03', status: 'in_progress' }]);
 });

@@ -2,9 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { DEMO_PASSWORD } from '../../dev/demo/accounts';
 import { createTeam } from '../support/team';
 import { openSetting, signInWithPin, submitSignInForm, typePin } from './support/accounts';
-import { answerReading, launchStaffApp, waitForQueueStatuses } from './support/checklists';
+import { answerReading, launchStaffApp } from './support/checklists';
 import { createPhone } from './support/phone';
 import { setUpServer } from './support/server';
+import { waitForRetryDelay } from './support/sync';
 import { fillField, launchApp, launchSignedInApp, pressControl } from './support/ui';
 
 const MANAGER_PIN = '2580';
@@ -183,7 +184,7 @@ test("a locked account's queue uploads under its own author", async () => {
   );
   await pressControl('Abertura');
   await answerReading('4');
-  await waitForQueueStatuses(phone.session, ['delayed']);
+  await waitForRetryDelay(phone.session);
   await signInWithPin(phone, manager, MANAGER_PIN);
 
   phone.adapters.http.setInterceptor(null);

@@ -1,47 +1,46 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { waitFor } from '@testing-library/react-native';
-import { selectRecords } from '../../src/state/lists/slice';
-import { refetchList } from '../../src/state/lists/thunks';
-import { saveRecord } from '../../src/state/queue/recordWrites';
+import { NUMBER_TASK } from '../../dev/demo/checklists';
+import { templateOperations } from '../../src/state/checklists/planningThunks';
+import { selectTemplates } from '../../src/state/checklists/selectors';
 import { computeRetryDelayMs } from '../../src/state/queue/scheduling';
-import { selectQueueItems } from '../../src/state/queue/slice';
-import { discardItem } from '../../src/state/queue/thunks';
-import { STORES_SOURCE } from '../../src/state/scope/selectors';
+import { selectUnsentCount } from '../../src/state/queue/selectors';
+import { discardOperations } from '../../src/state/queue/thunks';
+import { selectRecord } from '../../src/state/records/selectors';
+import { syncRecords } from '../../src/state/sync/thunks';
 import { createTeam } from '../support/team';
 import { failRequestsTo } from './support/network';
 import { createPhone } from './support/phone';
 import { setUpServer } from './support/server';
+import { waitForRejections, waitForRetryDelay, waitUntilSynced } from './support/sync';
+
+const INVALID_FIELDS = { tasks: [] };
 
 const server = setUpServer();
 
-/** Signs in an owner whose queued writes are store creations, the simplest write that the API has. */
+/** Signs in an owner whose queued writes create templates. */
 async function setUpQueue() {
   const { owner, company } = await createTeam(server);
   const phone = await createPhone(server);
-  const { reduxStore, services } = await phone.signIn(owner);
-  await waitFor(() => expect(services.pendingFetches.size).toBe(0));
-  const defaultFields = { companyId: company.id, name: 'Pinheiros', timezone: 'America/Sao_Paulo' };
+  const session = await phone.signIn(owner);
+  const { dispatch, getState } = session.reduxStore;
+  const tasks = [{ ...NUMBER_TASK, id: phone.adapters.crypto.createUuid(), order: 0 }];
+  const listNames = (templates) => templates.map(({ name }) => name).sort();
 
   return {
-    owner,
     phone,
-    reduxStore,
-    saveStore: (fields, options) =>
-      reduxStore.dispatch(
-        saveRecord({
-          collectionPath: '/stores',
-          source: STORES_SOURCE,
-          fields: { ...defaultFields, ...fields },
-          ...options,
-        }),
+    session,
+    dispatch,
+    saveTemplate: (fields, options) =>
+      dispatch(
+        templateOperations.saveRecord(null, { companyId: company.id, name: 'Abertura', tasks, ...fields }, options),
       ),
-    listLocalNames: () => selectRecords(reduxStore.getState(), STORES_SOURCE).map((store) => store.name),
-    listServerNames: async () => (await owner.get('/stores')).items.map((store) => store.name),
-    waitForStatuses: (expectedStatuses) =>
-      waitFor(() =>
-        expect(selectQueueItems(reduxStore.getState()).map((item) => item.status)).toEqual(expectedStatuses),
-      ),
+    listShownNames: () => listNames(selectTemplates(getState(), company.id)),
+    waitForServerNames: (expectedNames) =>
+      waitFor(async () => {
+        expect(listNames((await owner.get(`/templates?company=${company.id}`)).items)).toEqual(expectedNames);
+      }),
   };
 }
 
@@ -50,124 +49,134 @@ test('retry delays are 5 s, 30 s, 2 min, then 10 min', () => {
 });
 
 test('a write saved offline uploads on reconnect', async () => {
-  const { phone, saveStore, listServerNames, waitForStatuses } = await setUpQueue();
+  const { phone, session, saveTemplate, waitForServerNames } = await setUpQueue();
   phone.adapters.connectivity.setOnline(false);
-  await saveStore();
-  await waitForStatuses(['delayed']);
+  await saveTemplate();
+  await waitForRetryDelay(session);
+  phone.adapters.clock.clearAllTimers();
 
   phone.adapters.connectivity.setOnline(true);
 
-  await waitForStatuses([]);
-  expect(await listServerNames()).toContain('Pinheiros');
+  await waitForServerNames(['Abertura']);
 });
 
-test('the first refresh that succeeds after an outage ends the retry delay', async () => {
-  const { phone, reduxStore, saveStore, waitForStatuses } = await setUpQueue();
+test('the first sync that succeeds after an outage ends the retry delay', async () => {
+  const { phone, session, dispatch, saveTemplate, waitForServerNames } = await setUpQueue();
   phone.adapters.http.setInterceptor(failRequestsTo(/./));
-  await saveStore();
-  await reduxStore.dispatch(refetchList(STORES_SOURCE));
-  await waitForStatuses(['delayed']);
+  await saveTemplate();
+  await dispatch(syncRecords());
+  await waitForRetryDelay(session);
   phone.adapters.clock.clearAllTimers();
   phone.adapters.http.setInterceptor(null);
 
-  await reduxStore.dispatch(refetchList(STORES_SOURCE));
+  await dispatch(syncRecords());
 
-  await waitForStatuses([]);
+  await waitForServerNames(['Abertura']);
 });
 
-test('an item that fails while refreshes succeed keeps its retry delay', async () => {
-  const { phone, reduxStore, saveStore, waitForStatuses } = await setUpQueue();
+test('an operation that fails while syncs succeed keeps its retry delay', async () => {
+  const { phone, session, dispatch, saveTemplate } = await setUpQueue();
   const failUpload = jest.fn().mockRejectedValue(new TypeError('Network request failed'));
   phone.adapters.http.setInterceptor((url, init, sendRequest) =>
     init.method === 'GET' ? sendRequest() : failUpload(),
   );
-  await saveStore();
-  await waitForStatuses(['delayed']);
+  await saveTemplate();
+  await waitForRetryDelay(session);
   phone.adapters.clock.clearAllTimers();
 
-  await reduxStore.dispatch(refetchList(STORES_SOURCE));
+  await dispatch(syncRecords());
 
   expect(failUpload).toHaveBeenCalledTimes(1);
 });
 
 test('a write that a proxy redirects with 301 stays queued', async () => {
-  const { phone, saveStore, waitForStatuses } = await setUpQueue();
+  const { phone, session, saveTemplate } = await setUpQueue();
   const proxy = createServer((request, response) => {
     response.writeHead(301, { Location: server.apiUrl + '/health', Connection: 'close' }).end();
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
   phone.adapters.config.apiUrl = `http://127.0.0.1:${proxy.address().port}`;
 
-  await saveStore();
+  await saveTemplate();
 
-  await waitForStatuses(['delayed']).finally(() => proxy.close());
+  await waitForRetryDelay(session).finally(() => proxy.close());
 });
 
 test("a write stays queued when a proxy replaces the body of the API's 503", async () => {
-  const { phone, saveStore, waitForStatuses } = await setUpQueue();
+  const { phone, session, saveTemplate } = await setUpQueue();
   const responseOptions = { status: 503, headers: { 'X-Server-Time': await server.getTime() } };
   phone.adapters.http.setInterceptor(() => globalThis.nodeHost.Response.json({ message: 'Busy' }, responseOptions));
 
-  await saveStore();
+  await saveTemplate();
 
-  await waitForStatuses(['delayed']);
+  await waitForRetryDelay(session);
 });
 
 test('a write saved offline uploads after an app restart', async () => {
-  const { phone, saveStore, listServerNames } = await setUpQueue();
+  const { phone, saveTemplate, waitForServerNames } = await setUpQueue();
   phone.adapters.connectivity.setOnline(false);
-  await saveStore();
+  await saveTemplate();
   await phone.kill();
   phone.adapters.connectivity.setOnline(true);
 
   await phone.startRuntime();
 
-  await waitFor(async () => expect(await listServerNames()).toContain('Pinheiros'));
+  await waitForServerNames(['Abertura']);
 });
 
-test('a refresh keeps a record whose write failed', async () => {
-  const { reduxStore, saveStore, listLocalNames, waitForStatuses } = await setUpQueue();
-  await saveStore({ timezone: 'Invalid' });
-  await waitForStatuses(['failed']);
+test('a sync keeps a new record whose creation was rejected', async () => {
+  const { session, dispatch, saveTemplate, listShownNames } = await setUpQueue();
+  await saveTemplate(INVALID_FIELDS);
+  await waitForRejections(session, ['invalid_input']);
 
-  await reduxStore.dispatch(refetchList(STORES_SOURCE));
+  await dispatch(syncRecords());
 
-  expect(listLocalNames()).toContain('Pinheiros');
+  expect(listShownNames()).toEqual(['Abertura']);
 });
 
-test('a response that predates an acknowledged write does not remove its record', async () => {
-  const { phone, reduxStore, saveStore, listLocalNames, waitForStatuses } = await setUpQueue();
-  phone.adapters.http.setInterceptor(async (url, init, sendRequest) => {
-    const response = await sendRequest();
-    if (!url.endsWith('/stores')) return response;
-    phone.adapters.http.setInterceptor(null);
-    await saveStore();
-    await waitForStatuses([]);
+test('a full download that predates an acknowledged write does not remove its record', async () => {
+  const { phone, session, dispatch, saveTemplate, listShownNames } = await setUpQueue();
+  phone.adapters.http.setInterceptor(async (url, init) => {
+    phone.adapters.http.setInterceptor(failRequestsTo(/\/sync/));
+    const response = await fetch(`${server.apiUrl}/sync`, init);
+    await saveTemplate();
+    await waitFor(() => expect(selectUnsentCount(session.reduxStore.getState())).toBe(0));
     return response;
   });
 
-  await reduxStore.dispatch(refetchList(STORES_SOURCE));
+  await dispatch(syncRecords());
 
-  expect(listLocalNames()).toContain('Pinheiros');
+  expect(listShownNames()).toEqual(['Abertura']);
 });
 
-test('a failed item blocks its dependents and no other item', async () => {
-  const { saveStore, listServerNames, waitForStatuses } = await setUpQueue();
-  const failedStore = await saveStore({ timezone: 'Invalid' });
+test('an acknowledged write is still shown after a restart before the next sync', async () => {
+  const { phone, session, saveTemplate } = await setUpQueue();
+  phone.adapters.http.setInterceptor(failRequestsTo(/\/sync/));
+  const templateId = await saveTemplate();
+  await waitUntilSynced(session);
+  await phone.kill();
 
-  await saveStore({ name: 'Dependent' }, { dependsOn: [failedStore.id] });
-  await saveStore({ name: 'Unrelated' });
+  const { sessions } = await phone.startRuntime();
 
-  await waitForStatuses(['failed', 'waiting']);
-  expect((await listServerNames()).sort()).toEqual(['Centro', 'Manaus', 'Unrelated']);
+  const state = sessions.get(session.services.userId).reduxStore.getState();
+  expect(selectRecord(state, 'template', templateId)).toMatchObject({ name: 'Abertura' });
 });
 
-test('discarding a failed create removes its record', async () => {
-  const { reduxStore, saveStore, listLocalNames, waitForStatuses } = await setUpQueue();
-  await saveStore({ timezone: 'Invalid' });
-  await waitForStatuses(['failed']);
+test('a rejected creation blocks its dependents and no other operation', async () => {
+  const { saveTemplate, waitForServerNames } = await setUpQueue();
+  const rejectedId = await saveTemplate(INVALID_FIELDS);
 
-  await reduxStore.dispatch(discardItem(selectQueueItems(reduxStore.getState())[0]));
+  await saveTemplate({ name: 'Dependent' }, { dependencyIds: [rejectedId] });
+  await saveTemplate({ name: 'Unrelated' });
 
-  expect(listLocalNames()).not.toContain('Pinheiros');
+  await waitForServerNames(['Unrelated']);
+});
+
+test('discarding a rejected creation removes its record', async () => {
+  const { session, dispatch, saveTemplate, listShownNames } = await setUpQueue();
+  await saveTemplate(INVALID_FIELDS);
+
+  await dispatch(discardOperations(await waitForRejections(session, ['invalid_input'])));
+
+  expect(listShownNames()).toEqual([]);
 });

@@ -27,8 +27,8 @@ export function updatePrinter({ pool }, { id, storeId }, { isDefault, ...fields 
   return runPrinterWrite(pool, { storeId, isDefault }, (client) => updateVersioned(client, 'printers', id, fields));
 }
 
-export function deletePrinter({ pool, clock }, { id, storeId }, { baseVersion }) {
+export function deletePrinter({ pool, clock }, { id, storeId }, edit) {
   return runPrinterWrite(pool, { storeId, isDefault: false }, (client) =>
-    deleteVersioned(client, 'printers', id, { baseVersion, deletedAt: clock.now() }),
+    deleteVersioned(client, 'printers', id, { ...edit, deletedAt: clock.now() }),
   );
 }

@@ -90,12 +90,12 @@ export function updateStoreProduct({ pool }, storeId, productId, { writeId, base
   });
 }
 
-export function deleteProduct({ pool, clock }, member, productId, { baseVersion }) {
+export function deleteProduct({ pool, clock }, member, productId, edit) {
   return runTransaction(pool, async (client) => {
     await lockRow(client, 'products', productId);
     if (await isUsedOutsideScope(client, member, productId)) {
       throw new ForbiddenError(`A store out of scope stocks product ${productId}`);
     }
-    await deleteVersioned(client, 'products', productId, { baseVersion, deletedAt: clock.now() });
+    await deleteVersioned(client, 'products', productId, { ...edit, deletedAt: clock.now() });
   });
 }

@@ -1,10 +1,9 @@
 // The runs that a phone creates. scheduling.js creates the others.
-import { buildScheduledRun, buildUnscheduledRun, listScheduledRuns } from '@prumo/domain/checklists';
+import { addRunStatus, buildScheduledRun, buildUnscheduledRun, listScheduledRuns } from '@prumo/domain/checklists';
 import { runTransaction } from '../../database/pool.js';
 import { findRow } from '../../database/rows.js';
 import { insertOnce } from '../../database/writes.js';
 import { ConflictError, ForbiddenError } from '../../http/errors.js';
-import { addRunStatus } from './reading.js';
 import { insertRuns } from './schedulingQueries.js';
 import { requireTemplateVersion } from './submissionPlan.js';
 

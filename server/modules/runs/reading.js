@@ -1,5 +1,5 @@
 import { isMonitoringRole } from '@prumo/domain/access';
-import { getLatestAnswers, getRunStatus, isFinishedLate } from '@prumo/domain/checklists';
+import { addRunStatus, groupAnswers } from '@prumo/domain/checklists';
 import { normalizeText } from '@prumo/domain/input';
 import { addDays, getLocalDate } from '@prumo/domain/time';
 import { dateSchema, idSchema, instantSchema } from '@prumo/domain/validation';
@@ -7,27 +7,13 @@ import { buildPage, parseCursor } from '../../database/pagination.js';
 import { findRow } from '../../database/rows.js';
 import { findRunSummary, listRunAnswers, listRunSummaries } from './readingQueries.js';
 
-export function addRunStatus(run, now) {
-  return { ...run, status: getRunStatus(run, now), finishedLate: isFinishedLate(run) };
-}
-
-/** Splits a run's answers into those that count and, for managers and auditors, the replaced and the conflicting ones. */
-function groupAnswers(allAnswers, isMonitoring) {
-  const countedAnswers = allAnswers.filter((answer) => !answer.isConflicting);
-  const answers = [...getLatestAnswers(countedAnswers).values()];
-  return {
-    answers,
-    previousAnswers: isMonitoring ? countedAnswers.filter((answer) => !answers.includes(answer)) : [],
-    conflictingAnswers: isMonitoring ? allAnswers.filter((answer) => answer.isConflicting) : [],
-  };
-}
-
 async function addAnswers(pool, runs, isMonitoring) {
   const answersByRunId = new Map(runs.map((run) => [run.id, []]));
   for (const answer of await listRunAnswers(pool, [...answersByRunId.keys()], { includesAlerts: isMonitoring })) {
     answersByRunId.get(answer.runId).push(answer);
   }
-  return runs.map((run) => ({ ...run, ...groupAnswers(answersByRunId.get(run.id), isMonitoring) }));
+  const hiddenGroups = !isMonitoring && { previousAnswers: [], conflictingAnswers: [] };
+  return runs.map((run) => ({ ...run, ...groupAnswers(answersByRunId.get(run.id)), ...hiddenGroups }));
 }
 
 export async function getRun({ pool, clock }, member, runId) {

@@ -1,11 +1,11 @@
 // `target` is `{runId, snapshot}`, from requireRunAnswerAccess. `snapshot` is null for a run that only the phone has derived.
+import { addRunStatus } from '@prumo/domain/checklists';
 import { runTransaction } from '../../database/pool.js';
 import { lockRow } from '../../database/rows.js';
 import { ConflictError, NotFoundError } from '../../http/errors.js';
 import { isAlertAnswer, openAlerts } from './alerts.js';
 import { translateAnswerError } from './answers.js';
 import { createDerivedRun } from './creation.js';
-import { addRunStatus } from './reading.js';
 import { planSubmission } from './submissionPlan.js';
 import { findRunSnapshot, writeSubmission } from './submissionQueries.js';
 

@@ -84,13 +84,13 @@ export function editSchedule({ pool, clock }, member, scheduleId, fields) {
   return runTransaction(pool, (client) => updateSchedule(client, member, scheduleId, fields, clock.now()));
 }
 
-export function deleteSchedule({ pool, clock }, member, { id: scheduleId, templateId }, { baseVersion }) {
+export function deleteSchedule({ pool, clock }, member, { id: scheduleId, templateId }, edit) {
   return runTransaction(pool, async (client) => {
     const now = clock.now();
     const template = await lockTemplate(client, templateId);
     await createDueRuns(client, now, { scheduleId });
     const { row: schedule, isApplied } = await deleteVersioned(client, 'schedules', scheduleId, {
-      baseVersion,
+      ...edit,
       deletedAt: now,
     });
     if (isApplied) await applyScheduleChange(client, member, { schedule, template, action: 'deleted', now });

@@ -91,10 +91,10 @@ export function updateStore({ pool, clock }, member, storeId, fields) {
   });
 }
 
-export function deleteStore({ pool, clock }, member, storeId, { baseVersion }) {
+export function deleteStore({ pool, clock }, member, storeId, edit) {
   return runTransaction(pool, async (client) => {
     const now = clock.now();
-    const { row: store, isApplied } = await deleteVersioned(client, 'stores', storeId, { baseVersion, deletedAt: now });
+    const { row: store, isApplied } = await deleteVersioned(client, 'stores', storeId, { ...edit, deletedAt: now });
     if (!isApplied) return;
 
     await insertStoreEvent(client, member, { store, action: 'deleted', now });

@@ -101,9 +101,9 @@ export function updatePrice({ pool, clock }, member, supplierId, { writeId, base
   });
 }
 
-export function deleteSupplier({ pool, clock }, member, supplierId, { baseVersion }) {
+export function deleteSupplier({ pool, clock }, member, supplierId, edit) {
   return runTransaction(pool, async (client) => {
     requireUnsharedSupplier(await lockSupplier(client, member, supplierId));
-    await deleteVersioned(client, 'suppliers', supplierId, { baseVersion, deletedAt: clock.now() });
+    await deleteVersioned(client, 'suppliers', supplierId, { ...edit, deletedAt: clock.now() });
   });
 }

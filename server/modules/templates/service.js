@@ -29,9 +29,13 @@ export function createTemplate({ pool, clock }, member, { id, companyId, ...cont
   });
 }
 
-export function editTemplate({ pool, clock }, member, templateId, { writeId, baseVersion, ...content }) {
+export function editTemplate({ pool, clock }, member, templateId, { writeId, baseVersion, baseWriteIds, ...content }) {
   return runTransaction(pool, async (client) => {
-    const { row, isApplied } = await updateVersioned(client, 'templates', templateId, { writeId, baseVersion });
+    const { row, isApplied } = await updateVersioned(client, 'templates', templateId, {
+      writeId,
+      baseVersion,
+      baseWriteIds,
+    });
     if (!isApplied) return findTemplate(client, member, templateId);
 
     const { allowUnscheduled } = await findTemplateVersion(client, templateId, row.version - 1);
@@ -44,10 +48,10 @@ export function editTemplate({ pool, clock }, member, templateId, { writeId, bas
   });
 }
 
-export function deleteTemplate({ pool, clock }, member, templateId, { baseVersion }) {
+export function deleteTemplate({ pool, clock }, member, templateId, edit) {
   return runTransaction(pool, async (client) => {
     const deletedAt = clock.now();
-    const { isApplied } = await deleteVersioned(client, 'templates', templateId, { baseVersion, deletedAt });
+    const { isApplied } = await deleteVersioned(client, 'templates', templateId, { ...edit, deletedAt });
     if (!isApplied) return;
 
     const template = await findTemplate(client, member, templateId);

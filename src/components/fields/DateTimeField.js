@@ -13,14 +13,14 @@ export default function DateTimeField({ mode = 'date', value, onChange, ...field
   const { t, i18n } = useTranslation();
   const { colorScheme } = useTheme();
   const { dateTimePicker, system } = useAdapters();
-  const { clock } = useRuntime();
+  const { correctedClock } = useRuntime();
   const { formatDate } = useFormatters();
   const timezone = useActiveStore()?.timezone ?? system.getTimezone();
   const [pickerValue, setPickerValue] = useState(null);
   const isDate = mode === 'date';
 
   function openPicker() {
-    setPickerValue(value || (isDate ? getLocalDate : getLocalTime)(clock.now(), timezone));
+    setPickerValue(value || (isDate ? getLocalDate : getLocalTime)(correctedClock.now(), timezone));
   }
 
   function confirmValue(pickedValue) {

@@ -4,7 +4,7 @@ import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
-import { selectUnsentCount } from '../../state/queue/slice';
+import { selectUnsentCount } from '../../state/queue/selectors';
 import AccountIdentity from './AccountIdentity';
 
 /** `reduxStore` belongs to the session of `account`, which need not be the active one. */

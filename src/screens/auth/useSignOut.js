@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { useDeviceDispatch, useDeviceSelector } from '../../hooks/useDevice';
 import useFeedback from '../../hooks/useFeedback';
 import { signOut } from '../../state/device/sessionThunks';
-import { selectUnsentCount } from '../../state/queue/slice';
+import { selectUnsentCount } from '../../state/queue/selectors';
 
 /** Returns a function that signs the active account out after a confirmation, which warns about unsent items. */
 export default function useSignOut() {

@@ -20,13 +20,13 @@ const VIEW_NAMES = ['payables', 'receivables', 'incomeStatement', 'cashFlow', 'i
 /** Shows the view named by the route parameter `view`. Both reports share one month and store filter. */
 export default function FinanceTab() {
   const { t } = useTranslation();
-  const { clock } = useRuntime();
+  const { correctedClock } = useRuntime();
   const navigation = useNavigation();
   const { params } = useRoute();
   const viewName = VIEW_NAMES.includes(params?.view) ? params.view : VIEW_NAMES[0];
   const store = useActiveStore();
   const [filter, setFilter] = useState(() => ({
-    month: getMonth(getLocalDate(clock.now(), store.timezone)),
+    month: getMonth(getLocalDate(correctedClock.now(), store.timezone)),
     storeId: store.id,
     companyId: store.companyId,
   }));

@@ -4,14 +4,16 @@ import LoadingState from '../../components/LoadingState';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import useActiveStore from '../../hooks/useActiveStore';
-import { selectIsScopeKnown, selectScopeError } from '../../state/scope/selectors';
-import { refreshScope } from '../../state/scope/thunks';
+import RecordsGate from '../../navigation/RecordsGate';
+import { selectCheckpoint, selectSyncError } from '../../state/sync/slice';
+import { syncRecords } from '../../state/sync/thunks';
 import TodayTab from '../checklists/monitoring/TodayTab';
 import TasksTab from '../checklists/run/TasksTab';
 import FinanceTab from '../finance/FinanceTab';
 import InventoryTab from '../inventory/InventoryTab';
 import LabelsTab from '../labels/LabelsTab';
 import StorePickerScreen from '../stores/StorePickerScreen';
+import HomeLayout from './HomeLayout';
 import { getActiveTab } from './homeTabs';
 import MoreTab from './MoreTab';
 
@@ -23,16 +25,17 @@ const TAB_COMPONENTS = {
   finance: FinanceTab,
   more: MoreTab,
 };
+const START_TAB_NAMES = ['tasks', 'today', 'more'];
 
 /** Shows the tab named by the route parameter `tab`, or the store picker while no store is active. */
 export default function HomeScreen({ route, navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const isScopeKnown = useSelector(selectIsScopeKnown);
-  const scopeError = useSelector((state) => (isScopeKnown ? null : selectScopeError(state)));
+  const hasSynced = useSelector((state) => selectCheckpoint(state) !== null);
+  const syncError = useSelector((state) => (hasSynced ? null : selectSyncError(state)));
   const store = useActiveStore();
 
-  if (!isScopeKnown) {
+  if (!hasSynced) {
     return (
       <Screen
         title="Prumo"
@@ -41,13 +44,18 @@ export default function HomeScreen({ route, navigation }) {
         ]}
       >
         <ScrollContent>
-          <LoadingState error={scopeError} onRetry={() => dispatch(refreshScope())} />
+          <LoadingState error={syncError} onRetry={() => dispatch(syncRecords())} />
         </ScrollContent>
       </Screen>
     );
   }
   if (!store) return <StorePickerScreen />;
 
-  const Tab = TAB_COMPONENTS[getActiveTab(store.role, route.params?.tab).name];
-  return <Tab key={store.id} />;
+  const tabName = getActiveTab(store.role, route.params?.tab).name;
+  const Tab = TAB_COMPONENTS[tabName];
+  return (
+    <RecordsGate storeId={store.id} needsStartRecordsOnly={START_TAB_NAMES.includes(tabName)} Frame={HomeLayout}>
+      <Tab key={store.id} />
+    </RecordsGate>
+  );
 }

@@ -17,7 +17,7 @@ import useIsCompactHeight from '../../hooks/useIsCompactHeight';
 import useNow from '../../hooks/useNow';
 import { selectIsOnline } from '../../state/connection/slice';
 import { selectIsPhoneShared } from '../../state/device/slice';
-import { selectUnsentCount } from '../../state/queue/slice';
+import { selectUnsentCount } from '../../state/queue/selectors';
 import { selectUser } from '../../state/scope/selectors';
 import { SIZES, useTheme } from '../../theme';
 import InboxButton from '../notifications/InboxButton';

@@ -1,3 +1,4 @@
+import { groupBy } from '@prumo/domain/collections';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../components/AppText';
@@ -8,10 +9,12 @@ import Row from '../../components/Row';
 import useAdapters from '../../hooks/useAdapters';
 import useFeedback from '../../hooks/useFeedback';
 import useFormatters from '../../hooks/useFormatters';
-import { discardItem, resendItems } from '../../state/queue/thunks';
+import { discardFailedOperations, resendOperations } from '../../state/queue/thunks';
 import { selectStore } from '../../state/scope/selectors';
+import ConflictValues from './ConflictValues';
+import useConflicts from './useConflicts';
 
-// In order of precedence: a group shows the first status that one of its items has.
+// In order of precedence: a group shows the first status that one of its operations has.
 const STATUS_STYLES = {
   failed: { color: 'late', icon: 'cloud-alert' },
   sending: { color: 'done', icon: 'cloud-upload-outline' },
@@ -20,40 +23,48 @@ const STATUS_STYLES = {
   waiting: { color: 'pending', icon: 'clock-outline' },
 };
 
-/** The queue `items` of one record or run. */
-export default function UnsentGroupCard({ items }) {
+/** The unsent `operations` of one record or run. */
+export default function UnsentGroupCard({ operations }) {
   const { t } = useTranslation();
   const { formatDateTime, formatError } = useFormatters();
   const { requestConfirmation } = useFeedback();
   const { system } = useAdapters();
   const dispatch = useDispatch();
-  const { summary, storeId, createdAt } = items.at(-1);
-  const store = useSelector((state) => selectStore(state, storeId));
+  const { summary, createdAt } = operations.at(-1);
+  const store = useSelector((state) => selectStore(state, summary.storeId));
+  const failedOperations = operations.filter((operation) => operation.status === 'failed');
+  const conflicts = useConflicts(failedOperations);
 
-  const status = Object.keys(STATUS_STYLES).find((name) => items.some((item) => item.status === name));
-  const failedItems = items.filter((item) => item.status === 'failed');
-  const errors = items.filter((item) => item.status === status && item.error).map((item) => item.error);
+  const status = Object.keys(STATUS_STYLES).find((name) => operations.some((operation) => operation.status === name));
+  const errors = operations.filter((operation) => operation.status === status).flatMap(({ error }) => error ?? []);
   // The message of a network error asks the user to try again, which the queue does by itself.
   const reasons = new Set(errors.filter((error) => error.code !== 'network').map((error) => formatError(error)));
-  const answerCount = items.filter((item) => item.answer).length;
-  const photoCount = items.filter((item) => item.answer?.photoKey).length;
+  const operationsByCountKey = groupBy(operations, (operation) => operation.summary.countKey);
+  const photoCount = operations.flatMap((operation) => operation.photoKeys).length;
   const details = [
     summary.name && t(summary.labelKey),
     store?.name !== summary.name && store?.name,
     formatDateTime(createdAt, store?.timezone ?? system.getTimezone()),
-    answerCount > 0 && t('unsent.answerCount', { count: answerCount }),
+    ...[...operationsByCountKey].map(([countKey, { length }]) => countKey && t(countKey, { count: length })),
     photoCount > 0 && t('unsent.photoCount', { count: photoCount }),
   ];
 
   async function confirmDiscard() {
-    const question = {
+    const confirmation = {
       title: t('unsent.discardTitle'),
       message: t('unsent.discardMessage'),
       confirmLabel: t('unsent.discardForever'),
       isDestructive: true,
     };
-    if (!(await requestConfirmation(question))) return;
-    for (const item of [...failedItems].reverse()) await dispatch(discardItem(item));
+    if (await requestConfirmation(confirmation)) await dispatch(discardFailedOperations(operations));
+  }
+
+  function resendFailedOperations() {
+    const rebaseOperation = (operation, index) => ({
+      ...operation,
+      payload: conflicts[index]?.payload ?? operation.payload,
+    });
+    return dispatch(resendOperations(failedOperations.map(rebaseOperation)));
   }
 
   return (
@@ -66,13 +77,16 @@ export default function UnsentGroupCard({ items }) {
           {reason}
         </AppText>
       ))}
+      {conflicts.map(
+        (conflict, index) => conflict && <ConflictValues key={failedOperations[index].id} rows={conflict.rows} />,
+      )}
       {status === 'failed' && (
         <Row isWrapped>
           <Button
             variant="secondary"
             isCompact
-            label={t('unsent.resend')}
-            onPress={() => dispatch(resendItems(failedItems))}
+            label={t(conflicts.some(Boolean) ? 'unsent.keepMine' : 'unsent.resend')}
+            onPress={resendFailedOperations}
           />
           <Button variant="danger" isCompact label={t('common.discard')} onPress={confirmDiscard} />
         </Row>

@@ -6,7 +6,7 @@ import CardList from '../../components/CardList';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import { selectIsOnline, syncRequested } from '../../state/connection/slice';
-import { selectUnsentGroups } from '../../state/queue/slice';
+import { selectUnsentGroups } from '../../state/queue/selectors';
 import UnsentGroupCard from './UnsentGroupCard';
 
 export default function UnsentItemsScreen() {
@@ -15,7 +15,7 @@ export default function UnsentItemsScreen() {
   const groups = useSelector(selectUnsentGroups);
   const isOnline = useSelector(selectIsOnline);
   const requestSync = () => dispatch(syncRequested());
-  const hasWaitingItems = groups.some((group) => group.items.some((item) => item.status !== 'failed'));
+  const hasWaitingItems = groups.some((group) => group.operations.some(({ status }) => status !== 'failed'));
 
   return (
     <Screen
@@ -27,7 +27,7 @@ export default function UnsentItemsScreen() {
       <CardList
         list={{ records: groups, hasData: true, refresh: requestSync }}
         header={!isOnline && hasWaitingItems && <Banner icon="cloud-off-outline" message={t('unsent.offline')} />}
-        renderItem={(group) => <UnsentGroupCard key={group.id} items={group.items} />}
+        renderItem={(group) => <UnsentGroupCard key={group.id} operations={group.operations} />}
         emptyState={
           <EmptyState icon="cloud-check-outline" title={t('unsent.emptyTitle')} message={t('unsent.emptyMessage')} />
         }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import EmptyState from '../../components/EmptyState';
 import useActiveStore from '../../hooks/useActiveStore';
-import { selectRecords } from '../../state/lists/slice';
+import { selectRecords } from '../../state/legacy';
 import { getProductsSource } from '../../state/products/sources';
 
 export default function NoItemsState() {

@@ -33,7 +33,7 @@ import PreparedAtField from './PreparedAtField';
 export default function LabelFormScreen({ navigation, route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { clock } = useRuntime();
+  const { correctedClock } = useRuntime();
   const now = useNow();
   const store = useActiveStore();
   const { draft } = route.params;
@@ -41,7 +41,7 @@ export default function LabelFormScreen({ navigation, route }) {
   const otherDrafts = useSelector((state) => selectDrafts(state, store.id)).filter(({ id }) => id !== draft.id);
   const maxCopyCount = MAX_BATCH_LABEL_COUNT - countCopies(otherDrafts);
   const form = useSchemaForm(
-    createDraftSchema({ product, maxCopyCount, timezone: store.timezone, getNow: clock.now }),
+    createDraftSchema({ product, maxCopyCount, timezone: store.timezone, getNow: correctedClock.now }),
     draft,
   );
   const values = useWatch({ control: form.control });

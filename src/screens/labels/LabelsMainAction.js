@@ -19,7 +19,7 @@ export default function LabelsMainAction({ view, unprintedLabels, onPrint }) {
   const dispatch = useDispatch();
   const { requestConfirmation } = useFeedback();
   const { formatDateTime } = useFormatters();
-  const { clock } = useRuntime();
+  const { correctedClock } = useRuntime();
   const store = useActiveStore();
   const drafts = useSelector((state) => selectDrafts(state, store.id));
   const isPrinting = useSelector(selectIsPrinting);
@@ -28,7 +28,7 @@ export default function LabelsMainAction({ view, unprintedLabels, onPrint }) {
   function confirmCurrentTime() {
     return requestConfirmation({
       title: t('labels.clockWrong.title'),
-      message: t('labels.clockWrong.message', { time: formatDateTime(clock.now(), store.timezone) }),
+      message: t('labels.clockWrong.message', { time: formatDateTime(correctedClock.now(), store.timezone) }),
       confirmLabel: t('labels.clockWrong.confirm'),
     });
   }

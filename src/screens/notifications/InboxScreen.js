@@ -6,8 +6,7 @@ import CardList from '../../components/CardList';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import useFormatters from '../../hooks/useFormatters';
-import useList from '../../hooks/useList';
-import { NOTIFICATIONS_SOURCE } from '../../state/notifications/sources';
+import useSyncedList from '../../hooks/useSyncedList';
 import { markNotificationsRead, requestSubject } from '../../state/notifications/thunks';
 import { buildDateSections } from '../../utils/listSections';
 import InboxCard from './InboxCard';
@@ -20,11 +19,10 @@ export default function InboxScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatLongDate } = useFormatters();
   const dispatch = useDispatch();
-  const serverList = useList(NOTIFICATIONS_SOURCE);
   const groups = useInboxGroups();
-  const unreadGroups = groups?.filter((group) => !group.isRead) ?? [];
+  const list = useSyncedList(groups);
+  const unreadGroups = groups.filter((group) => !group.isRead);
   const hasUnread = unreadGroups.length > 0;
-  const hasData = groups !== null && (groups.length > 0 || serverList.hasData);
 
   const markAllAction = {
     icon: 'check-all',
@@ -44,8 +42,8 @@ export default function InboxScreen({ navigation }) {
       headerActions={hasUnread ? [markAllAction, preferencesAction] : [preferencesAction]}
     >
       <CardList
-        list={{ ...serverList, hasData, hasNextPage: false }}
-        items={buildDateSections(groups ?? [], getGroupDate, formatLongDate)}
+        list={list}
+        items={buildDateSections(groups, getGroupDate, formatLongDate)}
         header={<PermissionNotice />}
         renderItem={(group) => (
           <InboxCard group={group} onPress={() => dispatch(requestSubject(getGroupSubject(group)))} />

@@ -8,7 +8,7 @@ import useFeedback from '../../hooks/useFeedback';
 import useFormatters from '../../hooks/useFormatters';
 import useRuntime from '../../hooks/useRuntime';
 import useSessionServices from '../../hooks/useSessionServices';
-import { selectIsOwnRun } from '../../state/notifications/selectors';
+import { selectIsOwnRun } from '../../state/checklists/selectors';
 import { selectPendingTap, tapCleared } from '../../state/notifications/slice';
 import { markSubjectRead } from '../../state/notifications/thunks';
 import { selectStore } from '../../state/scope/selectors';
@@ -24,7 +24,7 @@ export default function NotificationHandler() {
   const { t } = useTranslation();
   const { showToast } = useFeedback();
   const { formatError } = useFormatters();
-  const { adapters, clock, deviceStore, notifier } = useRuntime();
+  const { adapters, correctedClock, deviceStore, notifier } = useRuntime();
   const { userId } = useSessionServices();
   const { dispatch, getState } = useStore();
   const navigation = useNavigation();
@@ -54,8 +54,8 @@ export default function NotificationHandler() {
     if (store.id !== activeStoreId) return switchStore(store.id);
 
     notifier.clearTaps();
-    const isOwnRun = selectIsOwnRun(getState(), subject);
-    navigation.dispatch(buildSubjectAction(subject, { store, isOwnRun, now: clock.now().toISOString() }));
+    const isOwnRun = selectIsOwnRun(getState(), subject.runId);
+    navigation.dispatch(buildSubjectAction(subject, { store, isOwnRun, now: correctedClock.now().toISOString() }));
     return dispatch(markSubjectRead(subject));
   }
 
@@ -66,7 +66,7 @@ export default function NotificationHandler() {
   }
 
   const handleTap = useEffectEvent(({ subject, tappedAt }) => {
-    if (clock.now() - Date.parse(tappedAt) > TAP_TIMEOUT_MS) dispatch(tapCleared());
+    if (correctedClock.now() - Date.parse(tappedAt) > TAP_TIMEOUT_MS) dispatch(tapCleared());
     else if (subject.userIds.includes(userId)) openSubject(subject).catch(handleError);
     else showRecipient(subject);
   });

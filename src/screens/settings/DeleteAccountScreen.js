@@ -10,7 +10,7 @@ import useFeedback from '../../hooks/useFeedback';
 import useList from '../../hooks/useList';
 import { deleteAccount } from '../../state/device/sessionThunks';
 import { SOLE_OWNED_COMPANIES_SOURCE } from '../../state/profile/sources';
-import { selectUnsentCount } from '../../state/queue/slice';
+import { selectUnsentCount } from '../../state/queue/selectors';
 import DeletionForm from './DeletionForm';
 import IconParagraph from './IconParagraph';
 import SoleOwnedCompanyCard from './SoleOwnedCompanyCard';

@@ -1,10 +1,9 @@
-import { sortByName } from '@prumo/domain/input';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import EmptyState from '../../components/EmptyState';
 import SectionTitle from '../../components/SectionTitle';
-import useList from '../../hooks/useList';
-import { getDeletedStoresSource } from '../../state/stores/sources';
+import { selectDeletedStores } from '../../state/stores/selectors';
 import DeletedStoreCard from './DeletedStoreCard';
 
 /** Replaces the stores of a company where `membership` has none. An owner can create one or open a deleted one. */
@@ -13,7 +12,7 @@ export default function NoStoresState({ membership }) {
   const navigation = useNavigation();
   const { companyId, companyName, role } = membership;
   const isOwner = role === 'owner';
-  const deletedStores = useList(isOwner ? getDeletedStoresSource(companyId) : null).records;
+  const deletedStores = useSelector((state) => selectDeletedStores(state, companyId));
 
   return (
     <>
@@ -25,7 +24,7 @@ export default function NoStoresState({ membership }) {
         onAction={isOwner ? () => navigation.navigate('CreateStore', { companyId, companyName }) : undefined}
       />
       {deletedStores.length > 0 && <SectionTitle>{t('stores.deleted.title')}</SectionTitle>}
-      {sortByName(deletedStores).map((store) => (
+      {deletedStores.map((store) => (
         <DeletedStoreCard key={store.id} store={store} />
       ))}
     </>

@@ -1,6 +1,7 @@
-import { matchesSearch, sortByName } from '@prumo/domain/input';
+import { matchesSearch } from '@prumo/domain/input';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import Button from '../../components/Button';
 import CardList from '../../components/CardList';
 import EmptyState from '../../components/EmptyState';
@@ -9,9 +10,9 @@ import Screen from '../../components/Screen';
 import SyncBanners from '../../components/SyncBanners';
 import useActiveStore from '../../hooks/useActiveStore';
 import useFormatters from '../../hooks/useFormatters';
-import useList from '../../hooks/useList';
 import useNow from '../../hooks/useNow';
-import { COMPANIES_SOURCE, getDeletedStoresSource } from '../../state/stores/sources';
+import { selectRecord } from '../../state/records/selectors';
+import { selectDeletedStores } from '../../state/stores/selectors';
 import { buildSection } from '../../utils/listSections';
 import DeletedStoreCard from './DeletedStoreCard';
 import RowCard from './RowCard';
@@ -25,14 +26,13 @@ export default function StoresScreen({ navigation }) {
   const isOwner = role === 'owner';
   const now = useNow();
   const list = useStoreList();
-  const deletedList = useList(isOwner ? getDeletedStoresSource(companyId) : null);
-  const company = useList(isOwner ? COMPANIES_SOURCE : null).records.find(({ id }) => id === companyId);
+  const deletedStores = useSelector((state) => selectDeletedStores(state, companyId));
+  const company = useSelector((state) => selectRecord(state, 'company', companyId));
   const [query, setQuery] = useState('');
 
-  const isSearchable = query !== '' || list.records.length + deletedList.records.length > 1;
+  const isSearchable = query !== '' || list.records.length + deletedStores.length > 1;
   const isListed = (store) => store.companyId === companyId && matchesSearch(store.name, query);
-  const deletedStores = sortByName(deletedList.records.filter(isListed));
-  const deletedItems = buildSection(t('stores.deleted.title'), deletedStores);
+  const deletedItems = buildSection(t('stores.deleted.title'), deletedStores.filter(isListed));
 
   function renderStore(store) {
     if (store.deletedAt) return <DeletedStoreCard store={store} />;

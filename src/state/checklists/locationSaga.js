@@ -4,8 +4,9 @@ import { call, cancel, fork, put, putResolve, race, select, take, takeEvery } fr
 import { reportUnexpectedError } from '../../utils/AppError';
 import { foregroundChanged } from '../connection/slice';
 import { delayOnClock } from '../effects';
-import { itemsRemoved, itemsSaved, selectQueueItems } from '../queue/slice';
-import { releaseHeldWrite } from '../queue/thunks';
+import { selectOperations } from '../queue/selectors';
+import { operationsRemoved, operationsSaved } from '../queue/slice';
+import { releaseOperation } from '../queue/thunks';
 import {
   fixReceived,
   LOCATION_TIMEOUT_MS,
@@ -16,19 +17,20 @@ import {
   selectLocation,
   watchStatusChanged,
 } from './locationSlice';
+import { buildAnswerOperation } from './runOperations';
 
 const RELEASE_RETRY_DELAY_MS = 5000;
 
 /** Restarts the position watch, after the user has changed a system setting. */
 export const locationRetryRequested = createAction('location/retryRequested');
 
-const isHeldAnswer = (item) => item.status === 'held' && Boolean(item.answer);
+const isHeldAnswer = ({ type, status }) => type === buildAnswerOperation.definition.type && status === 'held';
 const selectIsLocationNeeded = (state) =>
-  selectLocation(state).openRunCount > 0 || selectQueueItems(state).some(isHeldAnswer);
+  selectLocation(state).openRunCount > 0 || selectOperations(state).some(isHeldAnswer);
 
 function* waitUntilLocationNeeded(isNeeded) {
   while ((yield select(selectIsLocationNeeded)) !== isNeeded)
-    yield take([runOpened.type, runClosed.type, itemsSaved.type, itemsRemoved.type]);
+    yield take([runOpened.type, runClosed.type, operationsSaved.type, operationsRemoved.type]);
 }
 
 /** Starts the watch and returns `{stopWatch}`, or `{status}` with the reason that it cannot start. */
@@ -54,25 +56,25 @@ function* watchPosition({ adapters }) {
   }
 }
 
-function* waitForLocation({ clock }, answeredAt) {
+function* waitForLocation({ correctedClock }, answeredAt) {
   while (!(yield select(selectIsLocationOff))) {
-    const location = yield select(selectAnswerLocation, answeredAt, clock.getOffsetMs());
+    const location = yield select(selectAnswerLocation, answeredAt, correctedClock.getOffsetMs());
     if (location) return location;
     yield take([fixReceived.type, watchStatusChanged.type]);
   }
   return null;
 }
 
-function* releaseAnswer(services, item) {
+function* releaseAnswer(services, { id, payload }) {
   const [location] = yield race([
-    call(waitForLocation, services, item.answer.answeredAt),
+    call(waitForLocation, services, payload.answer.answeredAt),
     delayOnClock(services, LOCATION_TIMEOUT_MS),
     // In the background no fix arrives and timers stop, so the answer and its run's finish would stay on the phone.
     take((action) => foregroundChanged.match(action) && !action.payload),
   ]);
   while (true) {
     try {
-      return yield putResolve(releaseHeldWrite(item.id, { answer: { ...item.answer, ...location } }));
+      return yield putResolve(releaseOperation(id, { ...payload, answer: { ...payload.answer, ...location } }));
     } catch (error) {
       reportUnexpectedError(services.adapters, error);
       yield delayOnClock(services, RELEASE_RETRY_DELAY_MS);
@@ -80,13 +82,13 @@ function* releaseAnswer(services, item) {
   }
 }
 
-function* releaseHeldAnswers(services, { payload: items }) {
-  for (const item of items.filter(isHeldAnswer)) yield fork(releaseAnswer, services, item);
+function* releaseHeldAnswers(services, { payload: operations }) {
+  for (const operation of operations.filter(isHeldAnswer)) yield fork(releaseAnswer, services, operation);
 }
 
 /** Reads the position only while a run is open or an answer awaits its fix, and completes such answers. */
 export default function* runLocationCapture(services) {
-  yield takeEvery(itemsSaved.type, releaseHeldAnswers, services);
+  yield takeEvery(operationsSaved.type, releaseHeldAnswers, services);
   while (true) {
     yield call(waitUntilLocationNeeded, true);
     const watchTask = yield fork(watchPosition, services);

@@ -1,59 +1,49 @@
-import { deleteRecord, saveRecord } from '../queue/recordWrites';
-import { selectQueueItems } from '../queue/slice';
-import { getSchedulesSource, getTemplatesSource } from './sources';
+import defineRecordOperations from '../queue/defineRecordOperations';
+import { selectStoredRecordsWhere } from '../records/selectors';
 
-export function selectQueuedScheduleIds(state) {
-  return selectQueueItems(state)
-    .filter((item) => item.status !== 'failed' && item.request?.path.startsWith('/schedules'))
-    .map((item) => item.recordId);
-}
+export const templateOperations = defineRecordOperations({
+  recordType: 'template',
+  collectionPath: '/templates',
+  labelKey: 'uploads.template',
+  describeFields: ({ name, tasks, allowUnscheduled }, { t, formatters }) => ({
+    [t('common.name')]: name,
+    [t('templates.tasks')]: tasks.map((task) => [task.title, formatters.formatRange(task)].join(' ').trim()).join('\n'),
+    [t('templates.allowUnscheduled')]: formatters.formatBoolean(allowUnscheduled),
+  }),
+});
 
-function buildTemplateWriteOptions({ companyId, name }) {
-  return {
-    collectionPath: '/templates',
-    source: getTemplatesSource(companyId),
-    summary: { labelKey: 'uploads.template', name },
-  };
-}
-
-function buildScheduleWriteOptions(storeId, templateName) {
-  return {
-    collectionPath: '/schedules',
-    source: getSchedulesSource(storeId),
-    summary: { labelKey: 'uploads.schedule', name: templateName },
-  };
-}
+export const scheduleOperations = defineRecordOperations({
+  recordType: 'schedule',
+  collectionPath: '/schedules',
+  labelKey: 'uploads.schedule',
+  describeFields: (schedule, { getRecord, findRecord, t, formatters }) => ({
+    [t('schedules.template')]: getRecord('template', schedule.templateId)?.name,
+    [t('schedules.assignee')]: schedule.assigneeRole
+      ? t(`schedules.roles.${schedule.assigneeRole}`)
+      : findRecord('member', 'userId', schedule.assigneeId)?.name,
+    [t('schedules.weekdays')]: schedule.weekdays.map((weekday) => t(`calendar.shortWeekdays.${weekday}`)).join(', '),
+    [t('schedules.startTime')]: schedule.startTime,
+    [t('schedules.dueTime')]: schedule.dueTime,
+    [t('schedules.active')]: formatters.formatBoolean(schedule.active),
+  }),
+});
 
 export function saveTemplate(previousTemplate, fields) {
-  return saveRecord({
-    ...buildTemplateWriteOptions(fields),
-    previousRecord: previousTemplate,
-    fields,
-    localFields: { isEditable: true },
-  });
+  return templateOperations.saveRecord(previousTemplate, fields, { localFields: { isEditable: true } });
 }
 
-/** Deletes `template` after the queued schedule changes, one of which may be what stops using it. */
+/** Deletes `template` after the queued changes of its schedules, one of which may be what stops using it. */
 export function deleteTemplate(template) {
-  return (dispatch, getState) =>
-    dispatch(
-      deleteRecord({
-        ...buildTemplateWriteOptions(template),
-        record: template,
-        dependsOn: selectQueuedScheduleIds(getState()),
-      }),
-    );
+  return (dispatch, getState) => {
+    const schedules = selectStoredRecordsWhere(getState(), 'schedule', 'templateId', template.id);
+    return dispatch(templateOperations.deleteRecord(template, { dependencyIds: schedules.map(({ id }) => id) }));
+  };
 }
 
-export function saveSchedule(previousSchedule, fields, templateName) {
-  return saveRecord({
-    ...buildScheduleWriteOptions(fields.storeId, templateName),
-    previousRecord: previousSchedule,
-    fields,
-    dependsOn: [fields.templateId],
-  });
+export function saveSchedule(previousSchedule, fields, name) {
+  return scheduleOperations.saveRecord(previousSchedule, fields, { name, dependencyIds: [fields.templateId] });
 }
 
-export function deleteSchedule(schedule, templateName) {
-  return deleteRecord({ ...buildScheduleWriteOptions(schedule.storeId, templateName), record: schedule });
+export function deleteSchedule(schedule, name) {
+  return scheduleOperations.deleteRecord(schedule, { name });
 }

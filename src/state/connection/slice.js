@@ -11,8 +11,21 @@ export const isRetryTrigger = isAnyOf(syncRequested, serverRecovered);
 const connectionSlice = createSlice({
   name: 'connection',
   // isOnline is for display. It never prevents a request, because NetInfo can be wrong either way.
-  initialState: { isOnline: true, isForeground: true, syncCount: 0 },
+  initialState: {
+    isOnline: true,
+    isForeground: true,
+    syncCount: 0,
+    connectivityEventCount: 0,
+    hasLastReadFailed: false,
+  },
   reducers: {
+    connectivityChanged(state, { payload }) {
+      state.isOnline = payload;
+      state.connectivityEventCount += 1;
+    },
+    readEnded(state, { payload: hasFailed }) {
+      state.hasLastReadFailed = hasFailed;
+    },
     onlineChanged(state, { payload }) {
       state.isOnline = payload;
     },
@@ -26,9 +39,10 @@ const connectionSlice = createSlice({
     }),
 });
 
-export const { onlineChanged, foregroundChanged } = connectionSlice.actions;
+export const { connectivityChanged, readEnded, onlineChanged, foregroundChanged } = connectionSlice.actions;
 export default connectionSlice.reducer;
 
+export const selectConnection = (state) => state.connection;
 export const selectIsOnline = (state) => state.connection.isOnline;
 export const selectIsForeground = (state) => state.connection.isForeground;
 export const selectSyncCount = (state) => state.connection.syncCount;

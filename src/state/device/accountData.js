@@ -1,15 +1,17 @@
 // Operations on the files of an account whose session is closed.
 import createDatabase, { getDatabaseName } from '../../database/createDatabase';
-import { clearLists, readListHeaders } from '../../database/listQueries';
-import { getPhotoDirectory } from '../checklists/photos';
+import { deleteLists } from '../../database/listQueries';
+import { deleteAcknowledgedOperations } from '../../database/operationQueries';
+import { deleteServerRecords } from '../../database/recordQueries';
+import { getPhotoDirectory } from '../photos/files';
 
 /** Deletes what the account downloaded. Its unsent items, their photos and its drafts stay. */
 export async function clearDownloadedData(adapters, userId) {
   const database = createDatabase(adapters, userId);
   await database.runTransaction(async (connection) => {
-    const fetchedHeaders = (await readListHeaders(connection)).filter((header) => header.fetchedAt !== null);
-    const listKeys = fetchedHeaders.map((header) => header.listKey);
-    await clearLists(connection, listKeys);
+    await deleteServerRecords(connection);
+    await deleteLists(connection);
+    await deleteAcknowledgedOperations(connection);
   });
   await database.close();
 }

@@ -1,5 +1,6 @@
 import { reportUnexpectedError } from '../../utils/AppError';
-import { selectUnsentCount } from '../queue/slice';
+import { notifyPeers } from '../queue/peerThunks';
+import { selectUnsentCount } from '../queue/selectors';
 import { clearDownloadedData, deleteAccountData } from './accountData';
 import { deletePin } from './pinThunks';
 import { getTokenKey } from './secureKeys';
@@ -13,6 +14,7 @@ function removeAccount(userId) {
     const session = sessions.get(userId);
     dispatch(accountSignedOut({ userId, unsentCount: session ? selectUnsentCount(session.reduxStore.getState()) : 0 }));
     sessions.delete(userId);
+    session?.reduxStore.dispatch(notifyPeers());
     await Promise.all([
       adapters.secureStorage.removeItem(getTokenKey(userId)),
       dispatch(deletePin(userId)),

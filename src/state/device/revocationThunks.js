@@ -17,10 +17,10 @@ export function queueRevocation(userId) {
 }
 
 function sendRevocation(revocationId) {
-  return async (dispatch, getState, { adapters, clock }) => {
+  return async (dispatch, getState, { adapters, correctedClock }) => {
     const token = await adapters.secureStorage.getItem(getRevocationKey(revocationId));
     try {
-      await createApiClient({ adapters, clock, token }).post('/auth/logout');
+      await createApiClient({ adapters, correctedClock, token }).post('/auth/logout');
     } catch (error) {
       // A 401 means that the session has already ended.
       if (error.status !== 401) throw error;

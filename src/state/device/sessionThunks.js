@@ -1,4 +1,5 @@
 import createSession from '../createSession';
+import { notifyPeers } from '../queue/peerThunks';
 import { deletePin } from './pinThunks';
 import { closeSession, eraseAccount, isAccountDeletedError } from './removalThunks';
 import { queueRevocation, sendRevocations } from './revocationThunks';
@@ -6,7 +7,7 @@ import { getTokenKey } from './secureKeys';
 import { accountSignedIn, phoneLocked, sessionExpired } from './slice';
 
 function openSession(userId, token) {
-  return async (dispatch, getState, { adapters, clock, sessions }) => {
+  return async (dispatch, getState, { adapters, correctedClock, sessions }) => {
     let session = null;
     function handleUnauthorized(error) {
       // A late 401 for a replaced token must not end the newer session.
@@ -19,8 +20,17 @@ function openSession(userId, token) {
     const previousSession = sessions.get(userId);
     sessions.delete(userId);
     await previousSession?.close();
-    session = await createSession({ adapters, clock, userId, token, onUnauthorized: handleUnauthorized });
+    session = await createSession({
+      adapters,
+      correctedClock,
+      userId,
+      token,
+      onUnauthorized: handleUnauthorized,
+      isAccountActive: () => getState().activeUserId === userId,
+      listPeerStores: () => [...sessions].filter(([peerId]) => peerId !== userId).map(([, peer]) => peer.reduxStore),
+    });
     sessions.set(userId, session);
+    session.reduxStore.dispatch(notifyPeers());
   };
 }
 
@@ -51,8 +61,8 @@ export function restoreSessions() {
 
 /** Posts `body` to `path` and opens the session in the response, which replaces the account's earlier token and PIN. */
 function startSession(path, body) {
-  return async (dispatch, getState, { adapters, api, pendingCloses }) => {
-    const { token, user } = await api.post(path, body);
+  return async (dispatch, getState, { adapters, anonymousApi, pendingCloses }) => {
+    const { token, user } = await anonymousApi.post(path, body);
     // Open screens must not outlive the session that they read from.
     if (getState().activeUserId === user.id) dispatch(phoneLocked());
     await pendingCloses.get(user.id);
@@ -70,7 +80,7 @@ export const signUp = (profile) => startSession('/auth/signup', profile);
 export const resetPassword = (fields) => startSession('/auth/password-reset/confirm', fields);
 
 export function requestPasswordReset(email) {
-  return (dispatch, getState, { api }) => api.post('/auth/password-reset', { email });
+  return (dispatch, getState, { anonymousApi }) => anonymousApi.post('/auth/password-reset', { email });
 }
 
 /** Signs out at once, offline too. The server's session is revoked when the API can be reached. */

@@ -6,7 +6,7 @@ import { phoneLocked, selectActiveAccountHasPin } from './slice';
  * Retries queued revocations, checks the clock and locks an account that was left open.
  * Returns the unsubscribe function.
  */
-export default function subscribeToDeviceEvents({ adapters, clock: correctedClock }, { dispatch, getState }) {
+export default function subscribeToDeviceEvents({ adapters, correctedClock }, { dispatch, getState }) {
   const { appState, clock, connectivity } = adapters;
   let backgroundStartedAt = null;
 

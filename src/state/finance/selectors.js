@@ -1,4 +1,4 @@
-import { selectQueueItems } from '../queue/slice';
+import { selectQueueItems } from '../legacy';
 import { selectStore } from '../scope/selectors';
 import { ENTRIES_PATH } from './sources';
 

@@ -1,8 +1,7 @@
 import { createEntrySchema, getCategoryKey, getMonthRange } from '@prumo/domain/finance';
 import buildPath from '../../utils/buildPath';
-import { putRecord, removeRecord } from '../lists/sources';
+import { putRecord, removeRecord, deleteRecord, saveRecord } from '../legacy';
 import { fetchRecords, loadList } from '../lists/thunks';
-import { deleteRecord, saveRecord } from '../queue/recordWrites';
 import getScopeParameters from '../scope/getScopeParameters';
 import { ENTRIES_PATH, getCategoriesSource, getEntriesSource, listEntrySources } from './sources';
 
@@ -19,11 +18,11 @@ function buildCategoryChanges(storeCategories, { storeId, kind, category }) {
 
 /** Creates an entry from `changedFields`, or applies them to `previousEntry`, and moves it to the lists it matches. */
 export function saveEntry(store, previousEntry, changedFields) {
-  return async (dispatch, getState, { clock }) => {
+  return async (dispatch, getState, { correctedClock }) => {
     const storeCategories = await dispatch(loadList(getCategoriesSource(store.id)));
     const fields = createEntrySchema.parse({ ...previousEntry, ...changedFields, storeId: store.id });
     const entry = { ...previousEntry, ...fields, version: (previousEntry?.version ?? 0) + 1 };
-    const entryChanges = listEntrySources(store, clock.now()).map((source) =>
+    const entryChanges = listEntrySources(store, correctedClock.now()).map((source) =>
       source.matchesEntry(entry) ? putRecord(source, entry) : removeRecord(source, entry.id),
     );
     return dispatch(
@@ -40,13 +39,13 @@ export function saveEntry(store, previousEntry, changedFields) {
 }
 
 export function deleteEntry(store, entry) {
-  return (dispatch, getState, { clock }) =>
+  return (dispatch, getState, { correctedClock }) =>
     dispatch(
       deleteRecord({
         collectionPath: ENTRIES_PATH,
         source: getSourceOfEntry(entry),
         record: entry,
-        changes: listEntrySources(store, clock.now()).map((source) => removeRecord(source, entry.id)),
+        changes: listEntrySources(store, correctedClock.now()).map((source) => removeRecord(source, entry.id)),
         summary: { labelKey: 'uploads.entryDeletion', name: entry.description },
       }),
     );

@@ -1,11 +1,16 @@
 import { buildCountLines, mapQuantitiesByProductId, parseCountedQuantity } from '@prumo/domain/inventory';
 import { readList } from '../../database/listQueries';
-import { selectRecords } from '../lists/slice';
-import { getListKey, putRecord, removeRecord } from '../lists/sources';
-import { saveRecord } from '../queue/recordWrites';
-import { sendQueuedRequest } from '../queue/saga';
-import { selectQueueItems } from '../queue/slice';
-import { enqueueWrites, saveLocalChanges } from '../queue/thunks';
+import {
+  selectRecords,
+  getListKey,
+  putRecord,
+  removeRecord,
+  saveRecord,
+  sendQueuedRequest,
+  selectQueueItems,
+  enqueueWrites,
+  saveLocalChanges,
+} from '../legacy';
 import { selectUser } from '../scope/selectors';
 import { getCountDraftSource, getCountsSource, getShoppingListsSource } from './sources';
 
@@ -45,14 +50,14 @@ export function readDraftLines(draftSource, products, savedLines) {
 
 /** Queues a submitted count. `draftCount` is the server's draft of that week, if it has one. */
 export function submitCount({ storeId, weekStart, lines, draftCount, weekLabel }) {
-  return (dispatch, getState, { clock }) =>
+  return (dispatch, getState, { correctedClock }) =>
     dispatch(
       saveRecord({
         collectionPath: COLLECTION_PATH,
         source: getCountsSource(storeId),
         previousRecord: draftCount,
         fields: { storeId, weekStart, status: 'submitted', lines },
-        localFields: { submittedAt: clock.now().toISOString(), submittedByName: selectUser(getState()).name },
+        localFields: { submittedAt: correctedClock.now().toISOString(), submittedByName: selectUser(getState()).name },
         kind: COUNT_UPLOAD_KIND,
         dependsOn: lines.map((line) => line.productId),
         summary: { labelKey: 'uploads.inventoryCount', name: weekLabel },

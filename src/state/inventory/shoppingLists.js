@@ -1,5 +1,5 @@
 import { updateShoppingListSchema } from '@prumo/domain/inventory';
-import { saveRecord } from '../queue/recordWrites';
+import { saveRecord } from '../legacy';
 import { getShoppingListsSource } from './sources';
 
 /** Queues new `lines` or a new `status` for `list`. A line with a `qty` of 0 is removed. */

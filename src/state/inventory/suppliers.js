@@ -1,7 +1,5 @@
 import { getPriceKey } from '@prumo/domain/inventory';
-import { putRecord } from '../lists/sources';
-import { deleteRecord, saveRecord } from '../queue/recordWrites';
-import { enqueueWrites } from '../queue/thunks';
+import { putRecord, deleteRecord, saveRecord, enqueueWrites } from '../legacy';
 import { getSuppliersSource } from './sources';
 
 const COLLECTION_PATH = '/suppliers';
@@ -22,14 +20,14 @@ export function deleteSupplier(supplier) {
 
 /** Queues each `{storeId, priceCents, basePriceCents}` of `edits` that changes a price of `product`. */
 export function savePrices(supplier, product, edits) {
-  return (dispatch, getState, { adapters, clock }) => {
+  return (dispatch, getState, { adapters, correctedClock }) => {
     const changedPrices = edits
       .filter((edit) => edit.priceCents !== edit.basePriceCents)
       .map((edit) => ({ ...edit, productId: product.id }));
     const changedKeys = changedPrices.map(getPriceKey);
     const prices = [
       ...supplier.prices.filter((price) => !changedKeys.includes(getPriceKey(price))),
-      ...changedPrices.map((price) => ({ ...price, updatedAt: clock.now().toISOString() })),
+      ...changedPrices.map((price) => ({ ...price, updatedAt: correctedClock.now().toISOString() })),
     ].filter((price) => price.priceCents !== null);
 
     const path = `${COLLECTION_PATH}/${supplier.id}/prices`;

@@ -1,9 +1,8 @@
 import { MAX_FILE_BYTES } from '@prumo/domain/validation';
 import AppError, { reportUnexpectedError, serializeError } from '../../utils/AppError';
 import buildPath from '../../utils/buildPath';
-import { putRecord, removeRecord } from '../lists/sources';
+import { putRecord, removeRecord, enqueueWrites, saveLocalChanges } from '../legacy';
 import { refetchList } from '../lists/thunks';
-import { enqueueWrites, saveLocalChanges } from '../queue/thunks';
 import { getCertificatesSource, getInvoicesSource } from './sources';
 
 function uploadPickedFile(api, path, { sizeBytes, uploadPart }, textFields) {
@@ -58,12 +57,12 @@ export function confirmInvoiceReview(invoice) {
 }
 
 export function convertInvoice(invoice, fields) {
-  return (dispatch, getState, { clock }) =>
+  return (dispatch, getState, { correctedClock }) =>
     dispatch(
       enqueueInvoiceWrite(invoice, {
         action: 'payables',
         body: fields,
-        changes: [putInvoice({ ...invoice, convertedAt: clock.now().toISOString() })],
+        changes: [putInvoice({ ...invoice, convertedAt: correctedClock.now().toISOString() })],
         labelKey: 'uploads.invoicePayables',
       }),
     );

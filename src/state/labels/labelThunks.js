@@ -7,9 +7,7 @@ import {
   resolveDraft,
 } from '@prumo/domain/labels';
 import AppError from '../../utils/AppError';
-import { putRecord, removeRecord } from '../lists/sources';
-import { selectQueueItems } from '../queue/slice';
-import { enqueueWrites } from '../queue/thunks';
+import { putRecord, removeRecord, selectQueueItems, enqueueWrites } from '../legacy';
 import { selectUser } from '../scope/selectors';
 import sendPrintJob from './sendPrintJob';
 import { draftsCleared, printEnded, printStarted, selectCachedLabel, selectDrafts } from './slice';
@@ -46,8 +44,8 @@ function saveLabels(labels) {
 
 /** Records the drafts of `store` as unprinted labels, and returns those. */
 export function recordDrafts(store) {
-  return async (dispatch, getState, { adapters, clock }) => {
-    const now = clock.now();
+  return async (dispatch, getState, { adapters, correctedClock }) => {
+    const now = correctedClock.now();
     const labels = selectDrafts(getState(), store.id).map((draft) => ({
       ...resolveDraft(draft, now, store.timezone),
       id: adapters.crypto.createUuid(),
@@ -104,8 +102,13 @@ export function printLabels({ labels, copyCount, store, printer, locale }) {
 
 /** Marks `copyCount` copies of `label` with `outcome`: `used` or `discarded`. */
 export function recordLabelOutcome(label, { outcome, copyCount }) {
-  return (dispatch, getState, { adapters, clock }) => {
-    const body = { id: adapters.crypto.createUuid(), outcome, copyCount, recordedAt: clock.now().toISOString() };
+  return (dispatch, getState, { adapters, correctedClock }) => {
+    const body = {
+      id: adapters.crypto.createUuid(),
+      outcome,
+      copyCount,
+      recordedAt: correctedClock.now().toISOString(),
+    };
     const request = { method: 'POST', path: `/labels/${label.id}/outcomes`, body };
     return dispatch(enqueueWrites([buildWrite({ ...label, ...computeOutcomeCounts(label, body) }, request)]));
   };

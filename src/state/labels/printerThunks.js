@@ -1,8 +1,6 @@
 import { createTestLabel, encodeLabelJob } from '@prumo/domain/labels';
-import { putDocument, putRecord } from '../lists/sources';
+import { putDocument, putRecord, deleteRecord, saveRecord, saveLocalChanges } from '../legacy';
 import { loadList } from '../lists/thunks';
-import { deleteRecord, saveRecord } from '../queue/recordWrites';
-import { saveLocalChanges } from '../queue/thunks';
 import { selectUser } from '../scope/selectors';
 import sendPrintJob from './sendPrintJob';
 import { getPreferredPrinterSource, getPrintersSource } from './sources';
@@ -47,9 +45,9 @@ export function setPreferredPrinter({ id, storeId, isDefault }) {
 
 /** Prints a test label on `printer`, which need not be saved. Returns `{hasAnsweredStatus}`. */
 export function printTestLabel({ store, printer, locale }) {
-  return (dispatch, getState, { adapters, clock }) => {
+  return (dispatch, getState, { adapters, correctedClock }) => {
     const label = createTestLabel({
-      now: clock.now().toISOString(),
+      now: correctedClock.now().toISOString(),
       preparerName: selectUser(getState()).name,
       storeName: store.name,
     });

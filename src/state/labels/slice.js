@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { selectRecords } from '../lists/slice';
+import { selectRecords } from '../legacy';
 import { getOpenLabelsSource, getRecentLabelsSource } from './sources';
 
 const NO_DRAFTS = [];

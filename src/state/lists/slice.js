@@ -1,4 +1,6 @@
 import { createSlice, original } from '@reduxjs/toolkit';
+import { syncRequested } from '../connection/slice';
+import { syncCommitted } from '../sync/slice';
 import { getListKey } from './sources';
 
 const UNLOADED_LIST = {
@@ -10,6 +12,7 @@ const UNLOADED_LIST = {
   minRecordCount: 0,
   isLoaded: false,
   isFetching: false,
+  // A stale list on the focused screen refreshes at once.
   isStale: false,
   error: null,
 };
@@ -18,10 +21,8 @@ function updateList(state, listKey, fields) {
   state[listKey] = { ...(original(state)[listKey] ?? UNLOADED_LIST), ...fields };
 }
 
-function applyChange(records, { id, record }) {
-  if (!record) return records.filter((candidate) => candidate.id !== id);
-  if (!records.some((candidate) => candidate.id === id)) return [record, ...records];
-  return records.map((candidate) => (candidate.id === id ? record : candidate));
+function invalidateLists(state, fields) {
+  for (const listKey of Object.keys(state)) updateList(state, listKey, { ...fields, isStale: true });
 }
 
 const listsSlice = createSlice({
@@ -38,24 +39,17 @@ const listsSlice = createSlice({
     fetchEnded(state, { payload: { listKey, error } }) {
       updateList(state, listKey, { isFetching: false, error });
     },
-    recordsChanged(state, { payload: changes }) {
-      for (const listKey of new Set(changes.map((change) => change.listKey))) {
-        const list = original(state)[listKey];
-        if (!list?.isLoaded) continue;
-        const listChanges = changes.filter((change) => change.listKey === listKey);
-        updateList(state, listKey, { records: listChanges.reduce(applyChange, list.records) });
-      }
-    },
-    /** Marks every list as outdated. Those on the focused screen refresh at once. */
-    listsInvalidated(state) {
-      for (const list of Object.values(state)) list.isStale = true;
-    },
   },
+  extraReducers: (builder) =>
+    builder
+      .addCase(syncRequested, (state) => invalidateLists(state))
+      .addCase(syncCommitted, (state, { payload: { hasLostAccess, operationIds } }) => {
+        if (hasLostAccess) invalidateLists(state, { records: [], isPartial: false, nextCursor: null, fetchedAt: null });
+        else if (operationIds.length > 0) invalidateLists(state);
+      }),
 });
 
-export const { listLoaded, fetchStarted, fetchEnded, recordsChanged, listsInvalidated } = listsSlice.actions;
+export const { listLoaded, fetchStarted, fetchEnded } = listsSlice.actions;
 export default listsSlice.reducer;
 
 export const selectList = (state, source) => (source && state.lists[getListKey(source)]) || UNLOADED_LIST;
-export const selectRecords = (state, source) => selectList(state, source).records;
-export const selectDocument = (state, source) => selectRecords(state, source)[0]?.document ?? null;

@@ -1,12 +1,16 @@
-import { clearLists, readList, readListHeaders, writeFetchedRecords } from '../../database/listQueries';
-import { deleteAcknowledgedChanges } from '../../database/queueQueries';
+import { addMilliseconds, DAY_MS } from '@prumo/domain/time';
+import { deleteLists, readList, writeList } from '../../database/listQueries';
 import { reportUnexpectedError, serializeError } from '../../utils/AppError';
+import { selectAccessLossCount } from '../sync/slice';
 import { fetchEnded, fetchStarted, listLoaded, selectList } from './slice';
-import { getListKey, toDocumentRecord } from './sources';
+import { getListKey } from './sources';
+
+const CACHE_RETENTION_MS = 30 * DAY_MS;
 
 /** Fetches `source` without caching it. */
 export async function fetchRecords(api, source, startCursor, minRecordCount = 0) {
-  if (source.isDocument) return { records: [toDocumentRecord(await api.get(source.path))], nextCursor: null };
+  if (source.isDocument)
+    return { records: [{ id: 'document', document: await api.get(source.path) }], nextCursor: null };
 
   const separator = source.path.includes('?') ? '&' : '?';
   const records = [];
@@ -36,82 +40,68 @@ export function loadList(source) {
   };
 }
 
-/** Empties the cached lists for which `shouldClear({listKey, storeId, fetchedAt})` holds. Unsent records stay. */
-export function clearCachedLists(shouldClear) {
-  return async (dispatch, getState, { database }) => {
-    const clearedKeys = await database.runTransaction(async (connection) => {
-      const listKeys = (await readListHeaders(connection)).filter(shouldClear).map((header) => header.listKey);
-      await clearLists(connection, listKeys);
-      return listKeys;
-    });
-    const loadedKeys = clearedKeys.filter((listKey) => getState().lists[listKey]);
-    await Promise.all(loadedKeys.map((listKey) => dispatch(reloadList(listKey))));
+export function deleteExpiredLists() {
+  return (dispatch, getState, { correctedClock, database }) => {
+    const fetchedBefore = addMilliseconds(correctedClock.now(), -CACHE_RETENTION_MS);
+    return database.runTransaction((connection) => deleteLists(connection, { fetchedBefore }));
   };
 }
 
 function downloadList(source, cursor) {
-  return async (dispatch, getState, services) => {
-    const { api, clock, database, accessLossCount } = services;
+  return async (dispatch, getState, { api, correctedClock, database }) => {
     const listKey = getListKey(source);
-    await database.runTransaction((connection) => deleteAcknowledgedChanges(connection, listKey));
+    const accessLossCount = selectAccessLossCount(getState());
     try {
       const minRecordCount = cursor ? 0 : selectList(getState(), source).minRecordCount;
       const response = await fetchRecords(api, source, cursor, minRecordCount);
       // A response from before a loss of access would put the lost store's data back in the cache.
-      if (services.accessLossCount !== accessLossCount) return dispatch(downloadList(source, null));
+      if (selectAccessLossCount(getState()) !== accessLossCount) return dispatch(downloadList(source, null));
 
-      const header = { listKey, storeId: source.storeId ?? null, fetchedAt: clock.now().toISOString() };
-      await database.runTransaction((connection) =>
-        writeFetchedRecords(connection, { ...header, ...response, isNextPage: Boolean(cursor) }),
-      );
+      const list = { ...response, listKey, fetchedAt: correctedClock.now().toISOString(), isNextPage: Boolean(cursor) };
+      await database.runTransaction((connection) => writeList(connection, list));
       await dispatch(reloadList(listKey));
     } catch (error) {
-      if (error.status === 403) await dispatch(clearCachedLists((header) => header.listKey === listKey));
+      if (error.status === 403) {
+        await database.runTransaction((connection) => deleteLists(connection, { listKey }));
+        await dispatch(reloadList(listKey));
+      }
       throw error;
     }
   };
 }
 
 function fetchList(source, cursor) {
-  return (dispatch, getState, { adapters, pendingFetches }) => {
+  return async (dispatch, getState, { adapters }) => {
     const listKey = getListKey(source);
-
-    async function runFetch() {
-      let error = null;
-      dispatch(fetchStarted({ listKey, isNextPage: Boolean(cursor) }));
-      try {
-        await dispatch(loadList(source));
-        if (source.path) await dispatch(downloadList(source, cursor));
-      } catch (caughtError) {
-        reportUnexpectedError(adapters, caughtError);
-        error = serializeError(caughtError);
-      }
-      pendingFetches.delete(listKey);
-      dispatch(fetchEnded({ listKey, error }));
+    let error = null;
+    dispatch(fetchStarted({ listKey, isNextPage: Boolean(cursor) }));
+    try {
+      await dispatch(loadList(source));
+      await dispatch(downloadList(source, cursor));
+    } catch (caughtError) {
+      reportUnexpectedError(adapters, caughtError);
+      error = serializeError(caughtError);
     }
-
-    if (!pendingFetches.has(listKey)) pendingFetches.set(listKey, runFetch());
-    return pendingFetches.get(listKey);
+    dispatch(fetchEnded({ listKey, error }));
   };
 }
 
 /** Loads `source` and updates it from the API, or joins the fetch in flight. A failure becomes the list's `error`. */
-export function refreshList(source) {
-  return fetchList(source, null);
+export function refreshList(source, cursor = null) {
+  return (dispatch, getState, { singleFlight }) =>
+    singleFlight.join(getListKey(source), () => dispatch(fetchList(source, cursor)));
 }
 
 /** Like `refreshList`, but always with a request that starts after this call. Use it after an online write. */
 export function refetchList(source) {
-  return async (dispatch, getState, { pendingFetches }) => {
-    await pendingFetches.get(getListKey(source));
-    await dispatch(refreshList(source));
-  };
+  return (dispatch, getState, { singleFlight }) =>
+    singleFlight.joinNext(getListKey(source), () => dispatch(fetchList(source, null)));
 }
 
 export function loadNextPage(source) {
   return async (dispatch, getState) => {
     const { isPartial, nextCursor } = selectList(getState(), source);
     if (isPartial) await dispatch(reloadList(getListKey(source)));
-    else if (nextCursor) await dispatch(fetchList(source, nextCursor));
+    else if (nextCursor) await dispatch(refreshList(source, nextCursor));
   };
 }

@@ -1,5 +1,3 @@
-export const getMembersSource = (companyId) => ({ path: `/members?company=${companyId}` });
-
 export function getMemberSchedulesSource({ companyId, userId }) {
   return { path: `/schedules?company=${companyId}&assigneeId=${userId}` };
 }

@@ -42,7 +42,7 @@ async function fetchThumbnails(api, { store, runs }, { onProgress, signal }) {
 }
 
 function shareRuns({ format, includesPhotos, ...report }, controls) {
-  return async (dispatch, getState, { adapters, api, clock }) => {
+  return async (dispatch, getState, { adapters, api, correctedClock }) => {
     const { localization, onProgress, signal } = controls;
     const thumbnails = format === 'pdf' && includesPhotos ? await fetchThumbnails(api, report, controls) : null;
     onProgress({ stage: 'file', doneCount: 1, totalCount: 1 });
@@ -60,7 +60,7 @@ function shareRuns({ format, includesPhotos, ...report }, controls) {
       });
       return;
     }
-    const issue = { issuerName: selectUser(getState()).name, issuedAt: clock.now() };
+    const issue = { issuerName: selectUser(getState()).name, issuedAt: correctedClock.now() };
     const html = buildInspectionHtml({ ...report, ...issue, thumbnails }, localization);
     await adapters.sharing.sharePdf({ fileName, html });
   };

@@ -6,7 +6,7 @@ const PAGE_SIZE = 30;
 const EARLIEST_DATE = '1970-01-01';
 
 function buildSource(pathname, storeId, parameters) {
-  return { path: buildPath(pathname, { store: storeId, ...parameters }), storeId };
+  return { path: buildPath(pathname, { store: storeId, ...parameters }) };
 }
 
 export function getDashboardSource(storeId) {
@@ -31,10 +31,15 @@ export function getRunDetailSource(runId) {
   return { path: `/runs/${runId}`, isDocument: true };
 }
 
-/** Runs with their answers, newest first. `filter` holds query parameters of `GET /runs`. */
-export function getHistorySource(storeId, filter) {
-  const parameters = { from: EARLIEST_DATE, ...filter, include: 'answers', exclude: 'upcoming', limit: PAGE_SIZE };
-  return { ...buildSource('/runs', storeId, parameters), isPaged: true, readLimit: 2 * PAGE_SIZE };
+/**
+ * Runs with their answers, newest first. `filter` holds query parameters of `GET /runs`. With `dayCount`, its dates are
+ * the last days, and the key leaves them out so that the cached list outlasts midnight.
+ */
+export function getHistorySource(storeId, filter, dayCount) {
+  const { from = EARLIEST_DATE, to, ...otherFilters } = filter;
+  const parameters = { from, to, ...otherFilters, include: 'answers', exclude: 'upcoming', limit: PAGE_SIZE };
+  const key = dayCount && buildPath('history', { storeId, dayCount, ...otherFilters });
+  return { ...buildSource('/runs', storeId, parameters), key, isPaged: true, readLimit: 2 * PAGE_SIZE };
 }
 
 export function getReadingsSource({ storeId, templateId, taskDefId }, period) {

@@ -35,7 +35,7 @@ function updateFiredEntries(firedEntries, { accounts, unreadKeys, now }) {
 const listActiveIds = (entries) => entries.filter((entry) => entry.status !== 'dismissed').map((entry) => entry.id);
 
 /** Returns `syncPushes(accounts)`, which makes PushGateway match the plan for `accounts`. Calls must not overlap. */
-export default function createPushSync({ adapters: { preferenceStorage, pushGateway }, clock, i18n }) {
+export default function createPushSync({ adapters: { preferenceStorage, pushGateway }, correctedClock, i18n }) {
   // Empty in a new process, which therefore schedules everything again: Android drops alarms on a force stop.
   const scheduledJsonById = new Map();
 
@@ -63,7 +63,7 @@ export default function createPushSync({ adapters: { preferenceStorage, pushGate
   return async function syncPushes(accounts) {
     let savedJson = await preferenceStorage.getItem(PUSH_LOG_KEY);
     const log = JSON.parse(savedJson) ?? EMPTY_PUSH_LOG;
-    const now = clock.now().toISOString();
+    const now = correctedClock.now().toISOString();
     const signedInAtByUserId = Object.fromEntries(
       accounts.map(({ userId }) => [userId, log.signedInAtByUserId[userId] ?? now]),
     );
@@ -94,7 +94,7 @@ export default function createPushSync({ adapters: { preferenceStorage, pushGate
     }
     for (const group of pendingGroups) {
       // The system fires by the device's clock, which can be wrong.
-      await schedulePush(group, addMilliseconds(group.sendAt, -clock.getOffsetMs()), accounts);
+      await schedulePush(group, addMilliseconds(group.sendAt, -correctedClock.getOffsetMs()), accounts);
     }
   };
 }

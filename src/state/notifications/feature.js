@@ -1,4 +1,4 @@
-import pollNotifications from './saga';
 import notificationsReducer from './slice';
+import { buildMarkReadOperation } from './thunks';
 
-export default { reducers: { notifications: notificationsReducer }, sagas: [pollNotifications] };
+export default { operations: [buildMarkReadOperation], reducers: { notifications: notificationsReducer } };

@@ -1,69 +1,40 @@
-import { createSelector } from '@reduxjs/toolkit';
-import { getAssignmentsSource, getMyRunsSource } from '../checklists/sources';
-import { getEntriesSource, getUpcomingPayablesSource } from '../finance/sources';
-import { getOpenLabelsSource, getRecentLabelsSource } from '../labels/sources';
-import { selectList, selectRecords } from '../lists/slice';
-import { getListKey } from '../lists/sources';
-import { selectPrefetchedStores, selectStores } from '../scope/selectors';
-import { NOTIFICATIONS_SOURCE, PREFERENCES_SOURCE, READ_REMINDERS_SOURCE } from './sources';
+import { selectRunPlan } from '../checklists/selectors';
+import { selectAreRecordsLoaded, selectRecords, selectRecordsWhere } from '../records/selectors';
+import { selectStores, selectSyncedStores, selectUser } from '../scope/selectors';
 
-// These sources are only read from the cache, and the key of the payables does not depend on the date.
-const selectStoreSources = createSelector(selectPrefetchedStores, (stores) =>
-  stores.map((store) => ({
-    store,
-    sources: {
-      runs: getMyRunsSource(store.id),
-      assignments: getAssignmentsSource(store.id),
-      payables: getUpcomingPayablesSource(store, new Date(0)),
-      paidPayables: getEntriesSource(store.id, { kind: 'payable', isPaid: true }),
-      labels: getOpenLabelsSource(store.id),
-      recentLabels: getRecentLabelsSource(store.id),
-    },
-  })),
-);
+const INPUT_RECORD_TYPES = [
+  'run',
+  'excludedRun',
+  'schedule',
+  'template',
+  'financeEntry',
+  'label',
+  'notification',
+  'readReminder',
+  'notificationPreference',
+];
 
-export const selectNotificationSources = createSelector(selectStoreSources, (storeSources) => [
-  NOTIFICATIONS_SOURCE,
-  READ_REMINDERS_SOURCE,
-  PREFERENCES_SOURCE,
-  ...storeSources.flatMap(({ sources }) => Object.values(sources)),
-]);
+/** Selects the values whose change can change `selectAccount`. The array is new on each call; compare it shallowly. */
+export function selectAccountInputs(state) {
+  const recordLists = INPUT_RECORD_TYPES.map((type) => selectRecords(state, type));
+  return [selectAreRecordsLoaded(state), selectStores(state), selectSyncedStores(state), ...recordLists];
+}
 
-/**
- * Selects everything that the account's notifications depend on, or null while a list has not been read from SQLite.
- * The object is flat, with each list's records under its key, so that `shallowEqual` detects a change.
- */
-export function selectNotificationInputs(state) {
-  const sources = selectNotificationSources(state);
-  if (!sources.every((source) => selectList(state, source).isLoaded)) return null;
+/** Selects the domain's `account`, or null until its records have been read. It is new on each call. */
+export function selectAccount(state) {
+  if (!selectAreRecordsLoaded(state)) return null;
   return {
+    userId: selectUser(state)?.id,
     stores: selectStores(state),
-    storeSources: selectStoreSources(state),
-    ...Object.fromEntries(sources.map((source) => [getListKey(source), selectRecords(state, source)])),
-  };
-}
-
-/** Builds the domain's `account` from the result of `selectNotificationInputs`. */
-export function buildAccount(userId, inputs) {
-  const getRecords = (source) => inputs[getListKey(source)];
-  return {
-    userId,
-    stores: inputs.stores,
-    storeData: inputs.storeSources.map(({ store, sources }) => ({
+    storeData: selectSyncedStores(state).map((store) => ({
       store,
-      runs: getRecords(sources.runs),
-      assignments: getRecords(sources.assignments)[0]?.document ?? null,
-      payables: getRecords(sources.payables),
-      paidPayables: getRecords(sources.paidPayables),
-      labels: getRecords(sources.labels),
-      recentLabels: getRecords(sources.recentLabels),
+      runs: selectRecordsWhere(state, 'run', 'storeId', store.id),
+      plan: selectRunPlan(state, store.id),
+      entries: selectRecordsWhere(state, 'financeEntry', 'storeId', store.id),
+      labels: selectRecordsWhere(state, 'label', 'storeId', store.id),
     })),
-    serverNotifications: getRecords(NOTIFICATIONS_SOURCE),
-    readReminders: getRecords(READ_REMINDERS_SOURCE),
-    preferences: getRecords(PREFERENCES_SOURCE),
+    serverNotifications: selectRecords(state, 'notification'),
+    readReminders: selectRecords(state, 'readReminder'),
+    preferences: selectRecords(state, 'notificationPreference'),
   };
-}
-
-export function selectIsOwnRun(state, { storeId, runId }) {
-  return selectRecords(state, getMyRunsSource(storeId)).some((run) => run.id === runId);
 }

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@prumo/domain/time';
 import { shallowEqual } from 'react-redux';
 import { selectSyncCount } from '../connection/slice';
-import { selectNotificationInputs } from './selectors';
+import { selectAccountInputs } from './selectors';
 
 /** Calls `onChange` now, and whenever a field of `selectFields(state)` changes. Returns the unsubscribe function. */
 function subscribeToFields(reduxStore, selectFields, onChange) {
@@ -17,13 +17,13 @@ function subscribeToFields(reduxStore, selectFields, onChange) {
 }
 
 /** Calls `onChange` now, and whenever an input of the phone's notifications changes. Returns the unsubscribe function. */
-export default function subscribeToInputs({ clock, i18n, sessions }, deviceStore, onChange) {
+export default function subscribeToInputs({ correctedClock, i18n, sessions }, deviceStore, onChange) {
   const selectDeviceFields = ({ accounts, clockOffsetMs }) => ({ accounts, clockOffsetMs, language: i18n.language });
-  // syncCount and hourIndex advance the window of pending reminders while the phone is offline and no list changes.
+  // syncCount and hourIndex advance the window of pending reminders while the phone is offline and no record changes.
   const selectSessionFields = (state) => ({
-    ...selectNotificationInputs(state),
+    ...selectAccountInputs(state),
     syncCount: selectSyncCount(state),
-    hourIndex: Math.floor(clock.now().getTime() / HOUR_MS),
+    hourIndex: Math.floor(correctedClock.now().getTime() / HOUR_MS),
   });
 
   let sessionUnsubscribers = [];

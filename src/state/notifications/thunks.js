@@ -5,51 +5,47 @@ import {
   REMINDER_RETENTION_MS,
 } from '@prumo/domain/notifications';
 import { addMilliseconds } from '@prumo/domain/time';
-import { selectRecords } from '../lists/slice';
-import { putRecord, removeRecord } from '../lists/sources';
-import { loadList } from '../lists/thunks';
-import { enqueueWrites, saveLocalChanges } from '../queue/thunks';
-import { buildAccount, selectNotificationInputs, selectNotificationSources } from './selectors';
+import defineOperation from '../queue/defineOperation';
+import { enqueueOperations } from '../queue/thunks';
+import { selectRecords } from '../records/selectors';
+import { loadRemainingRecords, saveLocalChanges, saveLocalRecord } from '../records/thunks';
+import { selectAccount } from './selectors';
 import { tapReceived } from './slice';
-import { NOTIFICATIONS_SOURCE, PREFERENCES_SOURCE, READ_REMINDERS_SOURCE } from './sources';
 
-/** Reads the lists that notifications depend on from SQLite, and returns the domain's `account`. */
+export const buildMarkReadOperation = defineOperation({
+  type: 'notification/markRead',
+  describeOperation: () => ({ labelKey: 'uploads.readNotifications' }),
+  getSubjectId: () => 'readNotifications',
+  applyOperation(records, { payload: { ids }, createdAt }) {
+    for (const id of ids) records.update('notification', id, { readAt: createdAt });
+  },
+  buildRequests: ({ payload }) => [{ method: 'POST', path: '/notifications/read', body: payload }],
+});
+
+/** Reads the records that notifications depend on from SQLite, and returns the domain's `account`. */
 export function loadAccount() {
   return async (dispatch, getState, { userId }) => {
-    // The scope can gain a store while the lists load.
-    while (!selectNotificationInputs(getState())) {
-      await Promise.all(selectNotificationSources(getState()).map((source) => dispatch(loadList(source))));
-    }
-    return buildAccount(userId, selectNotificationInputs(getState()));
+    await dispatch(loadRemainingRecords());
+    return { ...selectAccount(getState()), userId };
   };
 }
 
 export function saveTypePreference(type, isEnabled) {
-  return (dispatch, getState, { clock }) => {
-    const preference = { id: type, isEnabled, changedAt: clock.now().toISOString() };
-    return dispatch(saveLocalChanges([putRecord(PREFERENCES_SOURCE, preference)]));
+  return (dispatch, getState, { correctedClock }) => {
+    const preference = { id: type, isEnabled, changedAt: correctedClock.now().toISOString() };
+    return dispatch(saveLocalRecord('notificationPreference', preference));
   };
 }
 
 function markRemindersRead(reminders) {
-  return (dispatch, getState, { clock }) => {
-    const oldestSendAt = addMilliseconds(clock.now(), -REMINDER_RETENTION_MS);
-    const removals = selectRecords(getState(), READ_REMINDERS_SOURCE)
+  return (dispatch, getState, { correctedClock }) => {
+    const type = 'readReminder';
+    const oldestSendAt = addMilliseconds(correctedClock.now(), -REMINDER_RETENTION_MS);
+    const removals = selectRecords(getState(), type)
       .filter(({ sendAt }) => sendAt < oldestSendAt)
-      .map(({ id }) => removeRecord(READ_REMINDERS_SOURCE, id));
-    const additions = reminders.map(({ key, sendAt }) => putRecord(READ_REMINDERS_SOURCE, { id: key, sendAt }));
+      .map(({ id }) => ({ type, id, record: null }));
+    const additions = reminders.map(({ key: id, sendAt }) => ({ type, id, record: { id, sendAt } }));
     return dispatch(saveLocalChanges([...removals, ...additions]));
-  };
-}
-
-function markServerNotificationsRead(ids) {
-  return (dispatch, getState, { clock }) => {
-    const changes = selectRecords(getState(), NOTIFICATIONS_SOURCE)
-      .filter((record) => ids.includes(record.id))
-      .map((record) => putRecord(NOTIFICATIONS_SOURCE, { ...record, readAt: clock.now().toISOString() }));
-    const request = { method: 'POST', path: '/notifications/read', body: { ids } };
-    const summary = { labelKey: 'uploads.readNotifications' };
-    return dispatch(enqueueWrites([{ recordId: 'readNotifications', request, changes, summary }]));
   };
 }
 
@@ -59,18 +55,19 @@ export function markNotificationsRead(notifications) {
     const reminders = unreadNotifications.filter(isReminder);
     const serverIds = unreadNotifications.filter((notification) => !isReminder(notification)).map(({ id }) => id);
     if (reminders.length > 0) await dispatch(markRemindersRead(reminders));
-    if (serverIds.length > 0) await dispatch(markServerNotificationsRead(serverIds));
+    if (serverIds.length > 0) await dispatch(enqueueOperations([buildMarkReadOperation({ ids: serverIds })]));
   };
 }
 
 export function markSubjectRead(subject) {
-  return async (dispatch, getState, { clock }) => {
-    const notifications = listAccountNotifications(await dispatch(loadAccount()), clock.now().toISOString());
+  return async (dispatch, getState, { correctedClock }) => {
+    const notifications = listAccountNotifications(await dispatch(loadAccount()), correctedClock.now().toISOString());
     await dispatch(markNotificationsRead(notifications.filter((candidate) => isAboutSubject(candidate, subject))));
   };
 }
 
 /** Asks this account's screens to open `subject`, now or when the account is unlocked. */
 export function requestSubject(subject) {
-  return (dispatch, getState, { clock }) => dispatch(tapReceived({ subject, tappedAt: clock.now().toISOString() }));
+  return (dispatch, getState, { correctedClock }) =>
+    dispatch(tapReceived({ subject, tappedAt: correctedClock.now().toISOString() }));
 }

@@ -1,7 +1,5 @@
 import { shallowEqual } from 'react-redux';
-import { putRecord } from '../lists/sources';
-import { deleteRecord, saveRecord } from '../queue/recordWrites';
-import { enqueueWrites } from '../queue/thunks';
+import { putRecord, deleteRecord, saveRecord, enqueueWrites } from '../legacy';
 import { getProductsSource } from './sources';
 
 const COLLECTION_PATH = '/products';

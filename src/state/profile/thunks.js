@@ -1,18 +1,20 @@
-import { enqueueWrites } from '../queue/thunks';
-import { sendScopeWrite } from '../scope/thunks';
+import defineOperation from '../queue/defineOperation';
+import { enqueueOperations } from '../queue/thunks';
+import { sendOnlineWrite } from '../sync/thunks';
+
+export const buildSaveLocaleOperation = defineOperation({
+  type: 'profile/saveLocale',
+  describeOperation: ({ languageName }) => ({ labelKey: 'uploads.language', name: languageName }),
+  getSubjectId: () => 'locale',
+  applyOperation(records, { payload: { locale }, userId }) {
+    records.update('profile', userId, { user: { ...records.get('profile', userId)?.user, locale } });
+  },
+  buildRequests: ({ payload: { locale } }) => [{ method: 'PUT', path: '/me', body: { locale } }],
+});
 
 /** Queues `locale` as the language of the user's e-mails. `languageName` names the item while it is unsent. */
 export function saveLocale(locale, languageName) {
-  return (dispatch, getState, { userId }) =>
-    dispatch(
-      enqueueWrites([
-        {
-          recordId: `locale:${userId}`,
-          request: { method: 'PUT', path: '/me', body: { locale } },
-          summary: { labelKey: 'uploads.language', name: languageName },
-        },
-      ]),
-    );
+  return enqueueOperations([buildSaveLocaleOperation({ locale, languageName })]);
 }
 
 export function changePassword(passwords) {
@@ -20,5 +22,5 @@ export function changePassword(passwords) {
 }
 
 export function deleteCompany(companyId, password) {
-  return sendScopeWrite('DELETE', `/companies/${companyId}`, { password });
+  return sendOnlineWrite('DELETE', `/companies/${companyId}`, { password });
 }

@@ -1,51 +1,70 @@
+import { isAnyOf } from '@reduxjs/toolkit';
 import { buffers } from 'redux-saga';
-import { actionChannel, call, debounce, fork, put, putResolve, race, select, take } from 'redux-saga/effects';
+import { actionChannel, call, fork, put, putResolve, race, select, take } from 'redux-saga/effects';
 import { reportUnexpectedError, serializeError } from '../../utils/AppError';
 import { isRetryTrigger, selectSyncCount } from '../connection/slice';
-import { delayOnClock } from '../effects';
-import { listsInvalidated } from '../lists/slice';
-import listCorrectedItems from './corrections';
-import { computeRetryDelayMs, findNextBatches } from './scheduling';
-import { itemsRemoved, itemsSaved, itemsUpdated, selectQueueItem, selectQueueItems } from './slice';
-import { acknowledgeItems, markItemsFailed } from './thunks';
+import { delayOnClock, putSafely } from '../effects';
+import { getPhotoPath } from '../photos/files';
+import { refreshRequested, syncCommitted } from '../sync/slice';
+import { notifyPeers, refreshPeerOperations, shareAcknowledgement } from './peerThunks';
+import { computeRetryDelayMs, findNextBatches, listSupersededOperations } from './scheduling';
+import { selectOperations, selectPeerOperations, selectUnsentOperations } from './selectors';
+import { operationsRemoved, operationsSaved, operationsUpdated, peerOperationsChanged } from './slice';
+import { acknowledgeOperations, discardOperations, markOperationFailed } from './thunks';
 
-const REFRESH_DEBOUNCE_MS = 300;
-const SLOW_FILE_DURATION_MS = 2000;
+const isQueueChange = isAnyOf(operationsSaved, operationsUpdated, operationsRemoved, peerOperationsChanged);
+const updateBatch = (batch, fields) => put(operationsUpdated({ operationIds: batch.map(({ id }) => id), fields }));
 
-/** The uploader of kind `request`. */
-export async function sendQueuedRequest({ api }, [{ request }]) {
-  await api.sendJson(request.method, request.path, request.body);
-}
-
-const getItemIds = (batch) => batch.map((item) => item.id);
-const updateBatch = (batch, fields) => put(itemsUpdated({ itemIds: getItemIds(batch), fields }));
-
-// A 401 ends the session, and the items are sent after the next sign-in.
+// A 401 ends the session, and the operations are sent after the next sign-in.
 const isRejection = (error) => error.status >= 400 && error.status < 500 && error.status !== 401;
 
-function* sendBatch(services, uploaders, batch) {
+async function uploadPhoto({ adapters, api, userId }, { path, photoKey }) {
+  const uploadPart = await adapters.photoFiles.getUploadPart(getPhotoPath(userId, photoKey));
+  // The file can be gone because it was already uploaded. Otherwise the server rejects the request that refers to it.
+  if (uploadPart) await api.uploadFile(path, uploadPart);
+}
+
+function sendJson({ adapters, api }, { method, path, body, includesSentAt }) {
+  return api.sendJson(method, path, includesSentAt ? { ...body, sentAt: adapters.clock.now().toISOString() } : body);
+}
+
+async function sendRequests(services, batch) {
+  const [operation] = batch;
   try {
-    const changes = yield call(uploaders[batch[0].kind], services, batch);
-    yield putResolve(acknowledgeItems(getItemIds(batch), changes ?? []));
+    for (const request of operation.definition.buildRequests(operation, batch)) {
+      await (request.photoKey ? uploadPhoto : sendJson)(services, request);
+    }
+  } catch (error) {
+    if (batch.length > 1 || !operation.definition.isAlreadyApplied(operation.payload, error)) throw error;
+  }
+}
+
+function* sendBatch(services, batch) {
+  try {
+    yield call(sendRequests, services, batch);
+    yield putResolve(shareAcknowledgement(batch));
+    yield putResolve(acknowledgeOperations(batch));
+    if (!batch[0].definition.defersSync) yield put(refreshRequested());
   } catch (error) {
     if (!isRejection(error)) throw error;
     if (batch.length === 1) {
-      yield putResolve(markItemsFailed(batch, serializeError(error)));
+      yield putResolve(markOperationFailed(batch[0], serializeError(error)));
+      yield put(refreshRequested());
     } else {
-      // Sent one by one, only the rejected items fail.
-      yield updateBatch(batch, { status: 'waiting', batchKey: null });
+      // Sent one by one, only the rejected operations fail.
+      yield put(operationsSaved(batch.map((operation) => ({ ...operation, batchKey: operation.id }))));
     }
   }
 }
 
-function* sendBatchOrScheduleRetry(services, uploaders, batch) {
+function* sendBatchOrScheduleRetry(services, batch) {
   const initialSyncCount = yield select(selectSyncCount);
   try {
-    yield call(sendBatch, services, uploaders, batch);
+    yield call(sendBatch, services, batch);
   } catch (error) {
     reportUnexpectedError(services.adapters, error);
     if ((yield select(selectSyncCount)) !== initialSyncCount) {
-      // The phone reconnected while the request was in flight on the old connection.
+      // The device reconnected while the request was in flight on the old connection.
       yield updateBatch(batch, { status: 'waiting' });
       return;
     }
@@ -56,28 +75,18 @@ function* sendBatchOrScheduleRetry(services, uploaders, batch) {
   }
 }
 
-function* detectSlowFile(services, batch) {
-  yield delayOnClock(services, SLOW_FILE_DURATION_MS);
-  const item = yield select(selectQueueItem, batch[0].id);
-  if (item?.status === 'sending') yield updateBatch(batch, { isSlow: true });
-}
-
-function* invalidateLists() {
-  yield put(listsInvalidated());
-}
-
-/** Uploads the queue. `uploaders[kind](services, batch)` sends one batch and may return record changes to save. */
-export default function* runUploadQueue(services, uploaders) {
-  yield debounce(REFRESH_DEBOUNCE_MS, itemsRemoved.type, invalidateLists);
-  const changePatterns = [itemsSaved.type, itemsUpdated.type, itemsRemoved.type, isRetryTrigger];
-  const queueChanges = yield actionChannel(changePatterns, buffers.sliding(1));
+export default function* runUploadQueue(services) {
+  const changes = yield actionChannel([isQueueChange, isRetryTrigger, syncCommitted.match], buffers.sliding(1));
   while (true) {
-    for (const item of listCorrectedItems(yield select(selectQueueItems))) yield put(itemsSaved([item]));
-    for (const batch of findNextBatches(yield select(selectQueueItems))) {
+    yield put(refreshPeerOperations());
+    yield put(notifyPeers());
+    const supersededOperations = listSupersededOperations(yield select(selectOperations));
+    if (supersededOperations.length > 0) yield putSafely(services, discardOperations(supersededOperations));
+
+    for (const batch of findNextBatches(yield select(selectUnsentOperations), yield select(selectPeerOperations))) {
       yield updateBatch(batch, { status: 'sending' });
-      yield fork(sendBatchOrScheduleRetry, services, uploaders, batch);
-      if (batch[0].isFile) yield fork(detectSlowFile, services, batch);
+      yield fork(sendBatchOrScheduleRetry, services, batch);
     }
-    yield take(queueChanges);
+    yield take(changes);
   }
 }

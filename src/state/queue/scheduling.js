@@ -1,55 +1,60 @@
+import { groupBy } from '@prumo/domain/collections';
+import { isApplied } from './selectors';
+
 const RETRY_DELAYS_MS = [5_000, 30_000, 120_000, 600_000];
 const MAX_BATCH_SIZE = 100;
 
-// Files have their own limit, so slow photos never occupy every connection.
-const MAX_FILE_REQUESTS = 2;
-const MAX_JSON_REQUESTS = 3;
+// Each lane has its own limit of batches in flight, so slow photos delay neither other writes nor an alert.
+const LANE_LIMITS = { urgent: 2, json: 3, photo: 2 };
 
 export function computeRetryDelayMs(failureCount) {
   return RETRY_DELAYS_MS[Math.min(failureCount, RETRY_DELAYS_MS.length) - 1];
 }
 
-const getBatchKey = (item) => item.batchKey ?? item.id;
-
-/** Returns the groups whose writes wait for their files, so that they need one request. A slow file ends the wait. */
-function listAwaitedGroupIds(items) {
-  const fileItems = items.filter((item) => item.isFile && (item.status === 'waiting' || item.status === 'sending'));
-  return fileItems.some((item) => item.isSlow) ? [] : fileItems.map((item) => item.groupId);
+/** Lists the failed ones of `operations` that a later operation of their subject has made obsolete. */
+export function listSupersededOperations(operations) {
+  const isSuperseded = (failedOperation, index) =>
+    operations
+      .slice(index + 1)
+      .filter(({ subjectId }) => subjectId === failedOperation.subjectId)
+      .some(({ definition, payload }) => definition.supersedesOperation(payload, failedOperation));
+  return operations.filter((operation, index) => operation.status === 'failed' && isSuperseded(operation, index));
 }
 
-/**
- * Returns the batches of `items`, in queue order, that can be sent now. An item waits for each earlier item whose
- * `recordId` is its own or is in its `dependsOn`, unless that item is in the same batch.
- */
-export function findNextBatches(items) {
-  const sendingItems = items.filter((item) => item.status === 'sending');
-  const fileRequestKeys = new Set(sendingItems.filter((item) => item.isFile).map(getBatchKey));
-  const jsonRequestKeys = new Set(sendingItems.filter((item) => !item.isFile).map(getBatchKey));
-  const awaitedGroupIds = new Set(listAwaitedGroupIds(items));
-  const batchesByKey = new Map();
-  // For each record with an earlier item: the key of the new batch that holds it, or null.
-  const batchKeysByRecordId = new Map();
+/** Lists the waiting ones of `operations` that no earlier operation and none of `peerOperations` holds back. */
+function listReadyOperations(operations, peerOperations) {
+  const peerSubjectIds = new Set(peerOperations.map((operation) => operation.subjectId));
+  const earlierSubjectIds = new Set();
+  const isUnsent = (subjectId) => earlierSubjectIds.has(subjectId) || peerSubjectIds.has(subjectId);
+  const readyOperations = [];
+  for (const operation of operations.filter(isApplied)) {
+    const isBlocked = earlierSubjectIds.has(operation.subjectId) || operation.dependencyIds.some(isUnsent);
+    if (operation.status === 'waiting' && !isBlocked) readyOperations.push(operation);
+    earlierSubjectIds.add(operation.subjectId);
+  }
+  return readyOperations;
+}
 
-  function addToBatch(item, batchKey) {
-    const requestKeys = item.isFile ? fileRequestKeys : jsonRequestKeys;
-    if (!requestKeys.has(batchKey) && requestKeys.size < (item.isFile ? MAX_FILE_REQUESTS : MAX_JSON_REQUESTS)) {
-      requestKeys.add(batchKey);
-      batchesByKey.set(batchKey, []);
-    }
-    const batch = batchesByKey.get(batchKey);
-    if (!batch || batch.length === MAX_BATCH_SIZE) return false;
-    batch.push(item);
-    return true;
+/** Returns the batches of the unsent `operations` that can be sent now, the urgent ones first. */
+export function findNextBatches(operations, peerOperations) {
+  const urgentOperations = operations.filter((operation) => operation.isUrgent);
+  const urgentSubjectIds = new Set(
+    urgentOperations.flatMap(({ subjectId, dependencyIds }) => [subjectId, ...dependencyIds]),
+  );
+  function getLane({ subjectId, photoKeys }) {
+    if (urgentSubjectIds.has(subjectId)) return 'urgent';
+    return photoKeys.length > 0 ? 'photo' : 'json';
   }
 
-  for (const item of items) {
-    const batchKey = getBatchKey(item);
-    const isBlockedBy = (recordId) =>
-      batchKeysByRecordId.has(recordId) && batchKeysByRecordId.get(recordId) !== batchKey;
-    const awaitsFiles = Boolean(item.batchKey) && awaitedGroupIds.has(item.groupId);
-    const isReady =
-      item.status === 'waiting' && !awaitsFiles && !isBlockedBy(item.recordId) && !item.dependsOn.some(isBlockedBy);
-    batchKeysByRecordId.set(item.recordId, isReady && addToBatch(item, batchKey) ? batchKey : null);
-  }
-  return [...batchesByKey.values()];
+  const sendingOperations = operations.filter(({ status }) => status === 'sending');
+  const readyOperations = listReadyOperations(operations, peerOperations);
+  return Object.entries(LANE_LIMITS).flatMap(([lane, limit]) => {
+    const isInLane = (operation) => getLane(operation) === lane;
+    const sendingKeys = new Set(sendingOperations.filter(isInLane).map(({ batchKey }) => batchKey));
+    // What arrives while its batch is in flight waits, and is then sent together.
+    const laneOperations = readyOperations.filter(isInLane).filter(({ batchKey }) => !sendingKeys.has(batchKey));
+    return [...groupBy(laneOperations, ({ batchKey }) => batchKey).values()]
+      .slice(0, Math.max(0, limit - sendingKeys.size))
+      .map((batch) => batch.slice(0, MAX_BATCH_SIZE));
+  });
 }

@@ -1,67 +1,57 @@
-// A queue item's status is one of:
-//   held     Not complete yet, such as an answer that awaits its location fix.
-//   waiting  Ready to send once the items that it depends on are acknowledged.
-//   sending  In flight.
-//   delayed  Waiting for its retry delay.
-//   failed   Rejected with a 4xx. Only the user resends, corrects or discards it.
-// After a restart, every item that is not failed is waiting.
-import { createSelector, createSlice, original } from '@reduxjs/toolkit';
+// An operation is `{id, type, payload, userId, userName, createdAt, sequence, status, error}`. Its status is one of:
+//   held          Not complete yet, such as an answer that awaits its location fix.
+//   waiting       Ready to send once the operations that it depends on are acknowledged.
+//   sending       In flight.
+//   delayed       Waiting for its retry delay.
+//   failed        Rejected with a 4xx. Only the user resends, replaces or discards it.
+//   acknowledged  Stored by the server. The next sync stores its result and deletes it.
+// After a restart, the first four are all waiting.
+import { createAction } from '@reduxjs/toolkit';
 import { isRetryTrigger } from '../connection/slice';
+import { syncCommitted } from '../sync/slice';
 
-function updateItems(state, shouldUpdate, fields) {
-  return original(state).map((item) => (shouldUpdate(item) ? { ...item, ...fields } : item));
+/** Appends operations, or replaces them at their index. */
+export const operationsSaved = createAction('queue/operationsSaved');
+/** Sets `fields` of `operationIds`. */
+export const operationsUpdated = createAction('queue/operationsUpdated');
+export const operationsRemoved = createAction('queue/operationsRemoved');
+export const peerOperationsChanged = createAction('queue/peerOperationsChanged');
+
+// `peerOperations` are the unsent operations of this device's other accounts that this account may see.
+const INITIAL_STATE = { operations: [], peerOperations: [] };
+
+function saveOperations(operations, savedOperations) {
+  return [...new Map([...operations, ...savedOperations].map((operation) => [operation.id, operation])).values()];
 }
 
-// The state is the items in queue order. Reducers search `original(state)`, because drafting every item is slow.
-const queueSlice = createSlice({
-  name: 'queue',
-  initialState: [],
-  reducers: {
-    itemsSaved(state, { payload: savedItems }) {
-      for (const savedItem of savedItems) {
-        const index = original(state).findIndex((item) => item.id === savedItem.id);
-        if (index === -1) state.push(savedItem);
-        else state[index] = savedItem;
-      }
-    },
-    itemsRemoved: (state, { payload: itemIds }) => original(state).filter((item) => !itemIds.includes(item.id)),
-    itemsUpdated: (state, { payload: { itemIds, fields } }) =>
-      updateItems(state, (item) => itemIds.includes(item.id), fields),
-  },
-  // One reducer ends every delay, so that items with the same batchKey become ready together.
-  extraReducers: (builder) =>
-    builder.addMatcher(isRetryTrigger, (state) =>
-      updateItems(state, (item) => item.status === 'delayed', { status: 'waiting' }),
-    ),
-});
+function updateOperations(operations, shouldUpdate, fields) {
+  return operations.map((operation) => (shouldUpdate(operation) ? { ...operation, ...fields } : operation));
+}
 
-export const { itemsSaved, itemsRemoved, itemsUpdated } = queueSlice.actions;
-export default queueSlice.reducer;
+function removeOperations(operations, operationIds) {
+  const removedIds = new Set(operationIds);
+  return removedIds.size > 0 ? operations.filter(({ id }) => !removedIds.has(id)) : operations;
+}
 
-export const selectQueueItems = (state) => state.queue;
-export const selectQueueItem = (state, itemId) => state.queue.find((item) => item.id === itemId);
+function reduceOperations(operations, action) {
+  const { payload } = action;
+  if (operationsSaved.match(action)) return saveOperations(operations, payload);
+  if (operationsRemoved.match(action)) return removeOperations(operations, payload);
+  if (syncCommitted.match(action)) return removeOperations(operations, payload.operationIds);
+  if (operationsUpdated.match(action)) {
+    const updatedIds = new Set(payload.operationIds);
+    return updateOperations(operations, ({ id }) => updatedIds.has(id), payload.fields);
+  }
+  // One action ends every delay, so that operations with the same batchKey become ready together.
+  if (isRetryTrigger(action)) {
+    return updateOperations(operations, ({ status }) => status === 'delayed', { status: 'waiting' });
+  }
+  return operations;
+}
 
-/** Selects the set of `groupId`s with unsent items. Users see a group, such as a run and its photos, as one item. */
-export const selectUnsentGroupIds = createSelector(
-  selectQueueItems,
-  (items) => new Set(items.map((item) => item.groupId)),
-);
-
-export const selectFailedGroupIds = createSelector(
-  selectQueueItems,
-  (items) => new Set(items.filter((item) => item.status === 'failed').map((item) => item.groupId)),
-);
-
-export const selectUnsentCount = (state) => selectUnsentGroupIds(state).size;
-
-/** Selects each group as `{id, items}`, those with a failed item first. */
-export const selectUnsentGroups = createSelector(
-  selectQueueItems,
-  selectFailedGroupIds,
-  selectUnsentGroupIds,
-  (items, failedGroupIds, groupIds) => {
-    const groupsById = new Map([...failedGroupIds, ...groupIds].map((id) => [id, { id, items: [] }]));
-    for (const item of items) groupsById.get(item.groupId).items.push(item);
-    return [...groupsById.values()];
-  },
-);
+// The reducer is plain, because Immer would visit every operation of a long queue.
+export default function reduceQueue(state = INITIAL_STATE, action) {
+  if (peerOperationsChanged.match(action)) return { ...state, peerOperations: action.payload };
+  const operations = reduceOperations(state.operations, action);
+  return operations === state.operations ? state : { ...state, operations };
+}

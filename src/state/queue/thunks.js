@@ -1,149 +1,105 @@
-import { writeRecord } from '../../database/listQueries';
-import {
-  deleteAcknowledgedChanges,
-  deleteQueueItems,
-  insertLocalChange,
-  readQueueItems,
-  readUndoChanges,
-  writeQueueItem,
-} from '../../database/queueQueries';
+import { deleteOperations, readOperations, writeOperations } from '../../database/operationQueries';
+import { writeChanges } from '../../database/recordQueries';
 import { reportUnexpectedError } from '../../utils/AppError';
-import planAnswerDiscard from '../checklists/planAnswerDiscard';
-import { listsInvalidated, recordsChanged } from '../lists/slice';
-import { itemsRemoved, itemsSaved, selectQueueItem, selectQueueItems } from './slice';
+import { localRecordsChanged } from '../records/slice';
+import { selectUser } from '../scope/selectors';
+import { attachDefinition } from './defineOperation';
+import { isApplied, selectOperation, selectOperations, selectPeerOperations } from './selectors';
+import { operationsRemoved, operationsSaved } from './slice';
 
-/** Commits each entry's queue item, if it has one, and its record changes in one transaction, then updates state. */
-function commitEntries(entries) {
-  return async (dispatch, getState, { database }) => {
+/** Commits `storedOperations` and `localChanges` in one transaction, and then shows them. */
+function commitOperations(storedOperations, localChanges = []) {
+  return async (dispatch, getState, { database, definitionsByType }) => {
+    const operations = storedOperations.map((operation) => attachDefinition(definitionsByType, operation));
     await database.runTransaction(async (connection) => {
-      for (const { item, changes } of entries) {
-        if (item) await writeQueueItem(connection, item);
-        for (const change of changes) {
-          if (item) await insertLocalChange(connection, item.id, change);
-          await writeRecord(connection, change);
-        }
-      }
+      await writeOperations(connection, operations);
+      await writeChanges(connection, 'local_records', localChanges);
     });
-    dispatch(recordsChanged(entries.flatMap((entry) => entry.changes)));
-    dispatch(itemsSaved(entries.flatMap((entry) => entry.item ?? [])));
+    dispatch(operationsSaved(operations));
+    dispatch(localRecordsChanged(localChanges));
+    return operations;
   };
 }
 
-/** Saves `writes` in one transaction and returns their queue items. docs/architecture.md lists a write's fields. */
-export function enqueueWrites(writes) {
-  return async (dispatch, getState, { adapters, clock }) => {
-    const entries = writes.map(({ changes = [], isHeld = false, ...write }) => ({
-      changes,
-      item: {
-        id: adapters.crypto.createUuid(),
-        kind: 'request',
-        groupId: write.recordId,
-        dependsOn: [],
-        storeId: null,
-        status: isHeld ? 'held' : 'waiting',
-        failureCount: 0,
-        error: null,
-        createdAt: clock.now().toISOString(),
-        ...write,
-      },
-    }));
-    await dispatch(commitEntries(entries));
-    return entries.map((entry) => entry.item);
-  };
-}
-
-/** Saves record changes that are not uploaded, such as drafts. */
-export function saveLocalChanges(changes) {
-  return commitEntries([{ changes }]);
-}
-
-/** Completes a held item with `fields` and `changes` and lets it upload. Does nothing once the item is not held. */
-export function releaseHeldWrite(itemId, { changes = [], ...fields } = {}) {
-  return async (dispatch, getState) => {
-    const item = selectQueueItem(getState(), itemId);
-    if (item?.status !== 'held') return;
-    await dispatch(commitEntries([{ item: { ...item, ...fields, status: 'waiting' }, changes }]));
-  };
-}
-
-function updateItems(items, fields) {
-  return commitEntries(items.map((item) => ({ item: { ...item, ...fields }, changes: [] })));
-}
-
-export function markItemsFailed(items, error) {
-  return updateItems(items, { status: 'failed', error });
-}
-
-export function resendItems(items) {
-  return updateItems(items, { status: 'waiting', error: null, failureCount: 0 });
-}
-
-/** Deletes the rows of `acknowledgedItemIds` and saves `changes`. After a failure the ids stay for the next call. */
-export function storeAcknowledgements(changes = []) {
-  return async (dispatch, getState, { acknowledgedItemIds, adapters, database }) => {
-    const itemIds = [...acknowledgedItemIds];
-    if (itemIds.length === 0) return;
-    try {
-      await database.runTransaction(async (connection) => {
-        await deleteQueueItems(connection, itemIds);
-        for (const change of changes) await writeRecord(connection, change);
-      });
-      itemIds.forEach((itemId) => acknowledgedItemIds.delete(itemId));
-      dispatch(recordsChanged(changes));
-    } catch (error) {
-      reportUnexpectedError(adapters, error);
-    }
-  };
+/** The device's clock can go back, so a counter orders the operations of its accounts. */
+function selectNextSequence(state) {
+  const operations = [...selectOperations(state), ...selectPeerOperations(state)];
+  return operations.reduce((maxSequence, { sequence }) => Math.max(maxSequence, sequence), 0) + 1;
 }
 
 /**
- * Removes acknowledged items from the queue and saves the record `changes` that their response gave.
- * They leave the state on a full disk too, because only a queue that advances frees the space of its photos.
+ * Queues each `{type, payload, isHeld?}` and saves `localChanges` in one transaction, and returns the operations.
+ * A held operation is not sent until `releaseOperation` or a restart.
  */
-export function acknowledgeItems(itemIds, changes) {
-  return async (dispatch, getState, { acknowledgedItemIds }) => {
-    itemIds.forEach((itemId) => acknowledgedItemIds.add(itemId));
-    await dispatch(storeAcknowledgements(changes));
-    dispatch(itemsRemoved(itemIds));
+export function enqueueOperations(contents, { localChanges } = {}) {
+  return (dispatch, getState, { adapters, correctedClock, userId }) => {
+    const sequence = selectNextSequence(getState());
+    const operations = contents.map(({ type, payload, isHeld }) => ({
+      id: adapters.crypto.createUuid(),
+      type,
+      // The operation must behave the same before and after a restart.
+      payload: JSON.parse(JSON.stringify(payload)),
+      userId,
+      userName: selectUser(getState())?.name ?? null,
+      createdAt: correctedClock.now().toISOString(),
+      sequence,
+      status: isHeld ? 'held' : 'waiting',
+      error: null,
+    }));
+    return dispatch(commitOperations(operations, localChanges));
   };
 }
 
-/** Deletes `items`, undoes their record changes, latest first, and then saves `finalChanges`. */
-function undoItems(items, finalChanges) {
-  return async (dispatch, getState, { database }) => {
-    const undoChanges = [];
-    await database.runTransaction(async (connection) => {
-      for (const item of [...items].reverse()) {
-        const changes = await readUndoChanges(connection, item);
-        for (const change of changes) await writeRecord(connection, change);
-        await deleteQueueItems(connection, [item.id]);
-        undoChanges.push(...changes);
-      }
-      for (const change of finalChanges) await writeRecord(connection, change);
-    });
-    dispatch(recordsChanged([...undoChanges, ...finalChanges]));
-    dispatch(itemsRemoved(items.map((item) => item.id)));
-  };
-}
-
-/** Removes a failed item with what builds on it: later writes to its record or group, and a finish that needs it. */
-export function discardItem({ recordId }) {
+/** Completes a held operation with its final `payload` and lets it upload. Does nothing once it is not held. */
+export function releaseOperation(operationId, payload) {
   return async (dispatch, getState) => {
-    const recordItems = selectQueueItems(getState()).filter((item) => [item.recordId, item.groupId].includes(recordId));
-    const answerItem = recordItems.find((item) => item.answer?.id === recordId);
-    const { finishItems = [], changes = [] } = answerItem ? await dispatch(planAnswerDiscard(answerItem)) : {};
-    await dispatch(undoItems([...recordItems, ...finishItems], changes));
-    dispatch(listsInvalidated());
+    const operation = selectOperation(getState(), operationId);
+    if (operation?.status === 'held') await dispatch(commitOperations([{ ...operation, payload, status: 'waiting' }]));
   };
 }
 
-export function restoreQueue() {
+export function markOperationFailed(operation, error) {
+  return commitOperations([{ ...operation, status: 'failed', error }]);
+}
+
+export function resendOperations(operations) {
+  return commitOperations(operations.map((operation) => ({ ...operation, status: 'waiting', error: null })));
+}
+
+/** On a full disk the acknowledgement stays in memory, because only a queue that advances frees its photos' space. */
+export function acknowledgeOperations(sentOperations) {
   return async (dispatch, getState, { adapters, database }) => {
-    // A full disk must not prevent the start.
+    const operations = sentOperations.map((operation) => ({ ...operation, status: 'acknowledged', error: null }));
     await database
-      .runTransaction((connection) => deleteAcknowledgedChanges(connection, null))
+      .runTransaction((connection) => writeOperations(connection, operations))
       .catch((error) => reportUnexpectedError(adapters, error));
-    const items = await database.runTransaction(readQueueItems);
-    dispatch(itemsSaved(items.map((item) => (item.status === 'failed' ? item : { ...item, status: 'waiting' }))));
+    dispatch(operationsSaved(operations));
+  };
+}
+
+export function discardOperations(operations) {
+  return async (dispatch, getState, { database }) => {
+    const operationIds = operations.map(({ id }) => id);
+    await database.runTransaction((connection) => deleteOperations(connection, operationIds));
+    dispatch(operationsRemoved(operationIds));
+  };
+}
+
+/** Discards the failed ones of a group's `operations`, and those of them that wait for a failed one. */
+export function discardFailedOperations(operations) {
+  const failedOperations = operations.filter(({ status }) => status === 'failed');
+  const blockingIds = failedOperations.filter(isApplied).map(({ subjectId }) => subjectId);
+  const blockedOperations = operations.filter(({ dependencyIds }) =>
+    dependencyIds.some((id) => blockingIds.includes(id)),
+  );
+  return discardOperations([...failedOperations, ...blockedOperations]);
+}
+
+export function loadOperations() {
+  return async (dispatch, getState, { database, definitionsByType }) => {
+    const operations = (await database.runTransaction(readOperations))
+      .map((operation) => (operation.status === 'held' ? { ...operation, status: 'waiting' } : operation))
+      .map((operation) => attachDefinition(definitionsByType, operation));
+    dispatch(operationsSaved(operations));
   };
 }

@@ -1,27 +1,21 @@
 import { sortByName } from '@prumo/domain/input';
 import { createSelector } from '@reduxjs/toolkit';
-import { selectDocument, selectList, selectRecords } from '../lists/slice';
-
-export const PROFILE_SOURCE = { path: '/me', isDocument: true };
-export const STORES_SOURCE = { path: '/stores' };
-export const ACTIVE_STORE_SOURCE = { key: 'activeStoreId', isDocument: true };
+import { selectRecord, selectRecords } from '../records/selectors';
+import { selectCheckpoint } from '../sync/slice';
 
 const NO_MEMBERSHIPS = [];
-const MAX_PREFETCHED_STORES = 10;
+const NO_STORE_IDS = [];
 
-export const selectUser = (state) => selectDocument(state, PROFILE_SOURCE)?.user ?? null;
-export const selectMemberships = (state) => selectDocument(state, PROFILE_SOURCE)?.memberships ?? NO_MEMBERSHIPS;
+export const selectProfile = (state) => selectRecords(state, 'profile')[0] ?? null;
+export const selectUser = (state) => selectProfile(state)?.user ?? null;
+export const selectMemberships = (state) => selectProfile(state)?.memberships ?? NO_MEMBERSHIPS;
 
-/** Tells whether the profile and the stores have been fetched at least once on this phone. */
-export const selectIsScopeKnown = (state) =>
-  [PROFILE_SOURCE, STORES_SOURCE].every((source) => selectList(state, source).fetchedAt !== null);
-
-export const selectScopeError = (state) =>
-  selectList(state, PROFILE_SOURCE).error ?? selectList(state, STORES_SOURCE).error;
+/** Selects the ids of the stores that the user has chosen on this device, the latest first. */
+export const selectRecentStoreIds = (state) => selectRecord(state, 'setting', 'recentStoreIds')?.value ?? NO_STORE_IDS;
 
 /** Selects the stores in scope by name, each with the user's `role` there and its `companyName`. */
 export const selectStores = createSelector(
-  (state) => selectRecords(state, STORES_SOURCE),
+  (state) => selectRecords(state, 'store'),
   selectMemberships,
   (stores, memberships) =>
     sortByName(stores).flatMap((store) => {
@@ -35,12 +29,14 @@ export const selectStore = (state, storeId) => selectStores(state).find((store) 
 /** Selects the chosen store, or the only one, or null. */
 export function selectActiveStore(state) {
   const stores = selectStores(state);
-  return stores.length === 1 ? stores[0] : selectStore(state, selectDocument(state, ACTIVE_STORE_SOURCE));
+  return stores.length === 1 ? stores[0] : selectStore(state, selectRecentStoreIds(state)[0]);
 }
 
-/** Selects the stores that are downloaded ahead of use: all, or above MAX_PREFETCHED_STORES only the active one. */
-export const selectPrefetchedStores = createSelector(selectStores, selectActiveStore, (stores, activeStore) =>
-  stores.filter((store) => stores.length <= MAX_PREFETCHED_STORES || store === activeStore),
+/** Selects the stores whose records the device has. */
+export const selectSyncedStores = createSelector(
+  selectStores,
+  (state) => selectCheckpoint(state)?.storeFilter?.join(),
+  (stores, filterText) => (filterText ? stores.filter((store) => filterText.includes(store.id)) : stores),
 );
 
 /** Selects the membership of the active store's company, or the first one while no store is active, or null. */

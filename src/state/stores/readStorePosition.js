@@ -26,10 +26,10 @@ async function waitForUsableFix({ clock, location }, correctedClock) {
 
 /** Returns a fix of the phone, or throws `position_denied`, `position_unavailable` or `position_timeout`. */
 export default function readStorePosition() {
-  return async (dispatch, getState, { adapters, clock }) => {
+  return async (dispatch, getState, { adapters, correctedClock }) => {
     const permission = await adapters.location.requestPermission();
     if (permission !== 'granted') throw new AppError('position_denied', `The location permission is ${permission}`);
 
-    return waitForUsableFix(adapters, clock);
+    return waitForUsableFix(adapters, correctedClock);
   };
 }

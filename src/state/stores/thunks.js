@@ -1,29 +1,32 @@
-import { saveRecord } from '../queue/recordWrites';
-import { STORES_SOURCE } from '../scope/selectors';
-import { sendScopeWrite } from '../scope/thunks';
-import { COMPANIES_SOURCE } from './sources';
+import defineRecordOperations from '../queue/defineRecordOperations';
+import { sendOnlineWrite } from '../sync/thunks';
 
-export const createCompany = (fields) => sendScopeWrite('POST', '/companies', fields);
-export const createStore = (fields) => sendScopeWrite('POST', '/stores', fields);
-export const deleteStore = (store) => sendScopeWrite('DELETE', `/stores/${store.id}`);
+export const companyOperations = defineRecordOperations({
+  recordType: 'company',
+  collectionPath: '/companies',
+  labelKey: 'uploads.company',
+  describeFields: ({ name, taxId }, { t, formatters }) => ({
+    [t('common.name')]: name,
+    CNPJ: formatters.formatTaxId(taxId),
+  }),
+});
 
-export function updateCompany(company, fields) {
-  return saveRecord({
-    collectionPath: '/companies',
-    source: COMPANIES_SOURCE,
-    previousRecord: company,
-    fields,
-    summary: { labelKey: 'uploads.company', name: fields.name },
-  });
-}
+export const storeOperations = defineRecordOperations({
+  recordType: 'store',
+  collectionPath: '/stores',
+  labelKey: 'uploads.store',
+  describeFields: ({ name, taxId, timezone, closedDates = [], lat, lng, radiusM }, { t, formatters }) => ({
+    [t('common.name')]: name,
+    CNPJ: taxId && formatters.formatTaxId(taxId),
+    [t('stores.form.timezone')]: timezone,
+    [t('stores.closedDates.title')]: closedDates.map(formatters.formatDate).join(', '),
+    [t('stores.position.coordinates')]: lat == null ? null : `${lat}, ${lng}`,
+    [t('stores.position.radius')]: radiusM && formatters.formatNumber(radiusM),
+  }),
+});
 
-export function updateStore(store, fields) {
-  return saveRecord({
-    collectionPath: '/stores',
-    source: STORES_SOURCE,
-    previousRecord: store,
-    fields,
-    storeId: store.id,
-    summary: { labelKey: 'uploads.store', name: fields.name },
-  });
-}
+export const createCompany = (fields) => sendOnlineWrite('POST', '/companies', fields);
+export const updateCompany = companyOperations.saveRecord;
+export const createStore = (fields) => sendOnlineWrite('POST', '/stores', fields);
+export const updateStore = (store, fields) => storeOperations.saveRecord(store, fields, { storeId: store.id });
+export const deleteStore = (store) => sendOnlineWrite('DELETE', `/stores/${store.id}`);

@@ -1,24 +1,26 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { selectQueueItems } from '../../../src/state/queue/slice';
 import { createScheduledChecklist } from '../../support/checklists';
 import { launchSignedInApp, pressControl } from './ui';
 
 const KEY_LABELS = { '-': 'Change sign', ',': 'Decimal comma' };
+
+/** Waits until the server has `answerCount` answers that count in the run `runId`, and returns them. */
+export function waitForRunAnswers({ manager, runId }, answerCount) {
+  return waitFor(async () => {
+    const { answers } = await manager.get(`/runs/${runId}`);
+    expect(answers).toHaveLength(answerCount);
+    return answers;
+  });
+}
 
 /** Schedules a checklist for the staff member and shows My tasks on their phone. */
 export async function launchStaffApp(server, checklistOptions) {
   const checklist = await createScheduledChecklist(server, checklistOptions);
   const phone = await launchSignedInApp(server, checklist.staff, checklist.store);
   await screen.findByText('Abertura');
-  await waitFor(() => expect(phone.session.services.pendingFetches.size).toBe(0));
 
   const getRun = () => checklist.manager.get(`/runs/${checklist.runId}`);
-  const waitForAnswers = (answerCount) =>
-    waitFor(async () => {
-      const { answers } = await getRun();
-      expect(answers).toHaveLength(answerCount);
-      return answers;
-    });
+  const waitForAnswers = (answerCount) => waitForRunAnswers(checklist, answerCount);
   return { ...checklist, phone, getRun, waitForAnswers };
 }
 
@@ -40,13 +42,4 @@ export async function finishOpenRun() {
   await pressControl('Finish');
   await pressControl('Finish now');
   await screen.findByText(/^Finished at \d\d:\d\d$/);
-}
-
-/** Waits until the session's queue items have `expectedStatuses`, and returns them. */
-export function waitForQueueStatuses({ reduxStore }, expectedStatuses) {
-  return waitFor(() => {
-    const items = selectQueueItems(reduxStore.getState());
-    expect(items.map((item) => item.status)).toEqual(expectedStatuses);
-    return items;
-  });
 }

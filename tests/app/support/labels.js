@@ -1,8 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createProduct } from '../../../dev/demo/inventory';
 import { createLabel, createPrinter } from '../../../dev/demo/labels';
-import { selectUnsentCount } from '../../../src/state/queue/slice';
 import { createTeam } from '../../support/team';
+import { waitUntilSynced } from './sync';
 import { launchSignedInApp, pressControl } from './ui';
 
 /**
@@ -24,9 +24,8 @@ export async function openLabelsTab(
   await screen.findByLabelText(hasPrinter ? 'Cozinha · 60 × 40 mm' : 'No printer');
   await screen.findByText('Molho de tomate');
 
-  const waitForUploads = () => waitFor(() => expect(selectUnsentCount(phone.session.reduxStore.getState())).toBe(0));
   async function listUploaded(collectionPath) {
-    await waitForUploads();
+    await waitUntilSynced(phone.session);
     return (await owner.get(`${collectionPath}?store=${store.id}`)).items;
   }
   return { ...team, phone, labels, listUploaded, listJobs: () => phone.fakePrinter.listJobs().map(String) };

@@ -5,7 +5,7 @@ import { createFakeSqlite } from '../../../dev/fakes/sqlite';
 import { createFakeTcpSocket } from '../../../dev/fakes/tcpSocket';
 import { signIn } from '../../../src/state/device/sessionThunks';
 import getRuntime from '../../../src/state/runtime';
-import { refreshScope } from '../../../src/state/scope/thunks';
+import { syncRecords } from '../../../src/state/sync/thunks';
 
 const SAFE_AREA_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -55,7 +55,7 @@ export async function createPhone(server, { languageTags = ['en-US'] } = {}) {
       const { deviceStore, sessions } = await phone.startRuntime();
       await deviceStore.dispatch(signIn({ email: person.user.email, password: DEMO_PASSWORD }));
       const session = sessions.get(person.user.id);
-      await session.reduxStore.dispatch(refreshScope());
+      await session.reduxStore.dispatch(syncRecords());
       return session;
     },
 

@@ -1,14 +1,13 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ChipRow from '../../../components/ChipRow';
-import useList, { LIVE_POLLING } from '../../../hooks/useList';
-import { getDashboardSource } from '../../../state/monitoring/sources';
 import { findShownStore } from '../../../utils/storeFilters';
 import HomeLayout from '../../home/HomeLayout';
 import TaskList from '../run/TaskList';
 import AllStoresOverview from './dashboard/AllStoresOverview';
 import LastUpdateText from './dashboard/LastUpdateText';
 import StoreOverview from './dashboard/StoreOverview';
+import useDashboard from './dashboard/useDashboard';
 import useManagedStores from './useManagedStores';
 
 const VIEWS = ['stores', 'tasks', 'history'];
@@ -18,9 +17,10 @@ export default function TodayTab() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { storeId, view = 'stores' } = useRoute().params ?? {};
-  const store = findShownStore(useManagedStores(), storeId);
+  const stores = useManagedStores();
+  const store = findShownStore(stores, storeId);
   const showsTasks = view === 'tasks';
-  const dashboard = useList(showsTasks ? null : getDashboardSource(store?.id), LIVE_POLLING);
+  const dashboard = useDashboard(store ? [store] : stores);
 
   function selectView(nextView) {
     if (nextView === 'history') navigation.navigate('History', { store });

@@ -2,15 +2,16 @@ import { KITCHEN_ROLES } from '@prumo/domain/access';
 import { sortByName } from '@prumo/domain/input';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import SelectField from '../../../components/fields/SelectField';
 import useActiveStore from '../../../hooks/useActiveStore';
-import useList from '../../../hooks/useList';
-import { getMembersSource } from '../../../state/members/sources';
+import { selectMembers } from '../../../state/members/selectors';
 
 /** Sets the form's `assigneeRole`, or its `assigneeId` to a person who works in all of `storeIds`. */
 export default function AssigneeField({ form, storeIds }) {
   const { t } = useTranslation();
-  const { records: members, hasData } = useList(getMembersSource(useActiveStore().companyId));
+  const { companyId } = useActiveStore();
+  const members = useSelector((state) => selectMembers(state, companyId));
   const { field: idField, fieldState } = useController({ control: form.control, name: 'assigneeId' });
   const { field: roleField } = useController({ control: form.control, name: 'assigneeRole' });
 
@@ -18,7 +19,7 @@ export default function AssigneeField({ form, storeIds }) {
   const people = activeMembers.filter((member) => storeIds.every((storeId) => member.storeIds.includes(storeId)));
   const hasMemberWithRole = (storeId) =>
     activeMembers.some((member) => member.role === roleField.value && member.storeIds.includes(storeId));
-  const isRoleVacant = hasData && roleField.value !== null && !storeIds.every(hasMemberWithRole);
+  const isRoleVacant = roleField.value !== null && !storeIds.every(hasMemberWithRole);
   const options = [
     ...[...KITCHEN_ROLES].reverse().map((role) => ({ value: role, label: t(`schedules.roles.${role}`) })),
     ...sortByName(people).map((member) => ({

@@ -2,7 +2,7 @@ import { multiStoreScheduleSchema } from '@prumo/domain/checklists';
 import { sortByName } from '@prumo/domain/input';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import ChipsField from '../../../components/fields/ChipsField';
 import DateTimeField from '../../../components/fields/DateTimeField';
 import FieldFrame from '../../../components/fields/FieldFrame';
@@ -14,10 +14,9 @@ import FormScreen from '../../../components/FormScreen';
 import Row from '../../../components/Row';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useCompanyStores from '../../../hooks/useCompanyStores';
-import useList from '../../../hooks/useList';
 import useSchemaForm from '../../../hooks/useSchemaForm';
 import { deleteSchedule, saveSchedule } from '../../../state/checklists/planningThunks';
-import { getTemplatesSource } from '../../../state/checklists/sources';
+import { selectTemplates } from '../../../state/checklists/selectors';
 import buildRecordOptions from '../../../utils/buildRecordOptions';
 import AssigneeField from './AssigneeField';
 
@@ -38,7 +37,7 @@ export default function ScheduleFormScreen({ route, navigation }) {
   const { schedule, templateId: initialTemplateId = null } = route.params;
   const activeStore = useActiveStore();
   const stores = useCompanyStores();
-  const { records: templates } = useList(getTemplatesSource(activeStore.companyId));
+  const templates = useSelector((state) => selectTemplates(state, activeStore.companyId));
   const form = useSchemaForm(multiStoreScheduleSchema, {
     ...NEW_SCHEDULE,
     templateId: initialTemplateId,

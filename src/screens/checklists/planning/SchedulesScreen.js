@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Button from '../../../components/Button';
@@ -9,9 +10,9 @@ import Screen from '../../../components/Screen';
 import UnsentBadge from '../../../components/UnsentBadge';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useFormatters from '../../../hooks/useFormatters';
-import useList from '../../../hooks/useList';
-import { getSchedulesSource, getTemplatesSource } from '../../../state/checklists/sources';
-import { getMembersSource } from '../../../state/members/sources';
+import useSyncedList from '../../../hooks/useSyncedList';
+import { selectSchedules, selectTemplates } from '../../../state/checklists/selectors';
+import { selectMembers } from '../../../state/members/selectors';
 import FactList from '../FactList';
 
 const WEEKDAY_COUNT = 7;
@@ -20,14 +21,14 @@ export default function SchedulesScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatPersonName } = useFormatters();
   const store = useActiveStore();
-  const list = useList(getSchedulesSource(store.id));
-  const templateList = useList(getTemplatesSource(store.companyId));
-  const { records: members } = useList(getMembersSource(store.companyId));
-  const needsTemplate = templateList.hasData && templateList.records.length === 0;
+  const list = useSyncedList(useSelector((state) => selectSchedules(state, store.id)));
+  const templates = useSelector((state) => selectTemplates(state, store.companyId));
+  const members = useSelector((state) => selectMembers(state, store.companyId));
+  const needsTemplate = templates.length === 0;
 
   function renderSchedule(schedule) {
     const { weekdays, startTime, dueTime, assigneeId, assigneeRole } = schedule;
-    const template = templateList.records.find(({ id }) => id === schedule.templateId);
+    const template = templates.find(({ id }) => id === schedule.templateId);
     const days =
       weekdays.length === WEEKDAY_COUNT
         ? t('schedules.everyDay')
@@ -41,9 +42,7 @@ export default function SchedulesScreen({ navigation }) {
         stripe={schedule.active ? 'done' : 'missed'}
         onPress={() => navigation.navigate('ScheduleForm', { schedule })}
       >
-        <AppText variant="heading">
-          {template?.name ?? (templateList.hasData && t('schedules.deletedTemplate'))}
-        </AppText>
+        <AppText variant="heading">{template?.name ?? t('schedules.deletedTemplate')}</AppText>
         <FactList
           isMultiline
           facts={{

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Button from '../../../components/Button';
@@ -8,14 +9,14 @@ import Row from '../../../components/Row';
 import Touchable from '../../../components/Touchable';
 import UnsentBadge from '../../../components/UnsentBadge';
 import useFeedback from '../../../hooks/useFeedback';
+import { selectIsTemplateScheduled } from '../../../state/checklists/selectors';
 import { SIZES, useTheme } from '../../../theme';
-import useIsTemplateScheduled from './useIsTemplateScheduled';
 
 export default function TemplateCard({ template, onEdit, onSchedule, onDuplicate }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { showToast } = useFeedback();
-  const isScheduled = useIsTemplateScheduled(template);
+  const isScheduled = useSelector((state) => selectIsTemplateScheduled(state, template));
   const { name, isEditable, allowUnscheduled } = template;
   const details = [
     t('templates.taskCount', { count: template.tasks.length }),

@@ -1,14 +1,14 @@
 import { templateFieldsSchema } from '@prumo/domain/checklists';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import FormField from '../../../components/fields/FormField';
 import SwitchField from '../../../components/fields/SwitchField';
 import FormScreen from '../../../components/FormScreen';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useSchemaForm from '../../../hooks/useSchemaForm';
 import { deleteTemplate, saveTemplate } from '../../../state/checklists/planningThunks';
+import { selectIsTemplateScheduled } from '../../../state/checklists/selectors';
 import TaskListField from './TaskListField';
-import useIsTemplateScheduled from './useIsTemplateScheduled';
 
 /** Route parameters: `template` to edit, or `draft` with the first values of a new one. */
 export default function TemplateFormScreen({ route, navigation }) {
@@ -17,7 +17,7 @@ export default function TemplateFormScreen({ route, navigation }) {
   const { companyId, companyName } = useActiveStore();
   const { template, draft } = route.params;
   const form = useSchemaForm(templateFieldsSchema, template ?? draft);
-  const isScheduled = useIsTemplateScheduled(template ?? draft);
+  const isScheduled = useSelector((state) => selectIsTemplateScheduled(state, template ?? draft));
 
   async function saveFields(fields) {
     await dispatch(saveTemplate(template, { ...fields, companyId }));

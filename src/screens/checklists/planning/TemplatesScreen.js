@@ -2,6 +2,7 @@ import { STARTER_TEMPLATES } from '@prumo/domain/checklists';
 import { matchesSearch, sortByName } from '@prumo/domain/input';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import Button from '../../../components/Button';
 import CardList from '../../../components/CardList';
 import EmptyState from '../../../components/EmptyState';
@@ -12,17 +13,15 @@ import SectionTitle from '../../../components/SectionTitle';
 import Sheet from '../../../components/Sheet';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useAdapters from '../../../hooks/useAdapters';
-import useList from '../../../hooks/useList';
-import { getSchedulesSource, getTemplatesSource } from '../../../state/checklists/sources';
+import useSyncedList from '../../../hooks/useSyncedList';
+import { selectTemplates } from '../../../state/checklists/selectors';
 import TemplateCard from './TemplateCard';
 
 export default function TemplatesScreen({ navigation }) {
   const { t } = useTranslation();
   const { crypto } = useAdapters();
   const store = useActiveStore();
-  const list = useList(getTemplatesSource(store.companyId));
-  // The cards and the form read the schedules through useIsTemplateScheduled.
-  useList(getSchedulesSource(store.id));
+  const list = useSyncedList(useSelector((state) => selectTemplates(state, store.companyId)));
   const [query, setQuery] = useState('');
   const [isChoosingStarter, setIsChoosingStarter] = useState(false);
 

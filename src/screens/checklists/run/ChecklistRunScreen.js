@@ -1,37 +1,36 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import EmptyState from '../../../components/EmptyState';
-import LoadingState from '../../../components/LoadingState';
 import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
 import useTodayRuns from '../../../hooks/useTodayRuns';
+import { selectRun } from '../../../state/checklists/selectors';
 import RunSteps from './RunSteps';
 
 /** Route parameters: `runId`, and `newRun` for a run that is not on the user's list: unscheduled, or someone else's. */
 export default function ChecklistRunScreen({ route }) {
   const { t } = useTranslation();
   const { runId, newRun } = route.params;
-  const { list, runs, storedRuns } = useTodayRuns();
+  const { runs } = useTodayRuns();
+  const storedRun = useSelector((state) => selectRun(state, runId));
   // The run stays open when it leaves today's list, as at midnight or after a reassignment.
   const [run, setRun] = useState(newRun);
   const hasRunId = (candidate) => candidate?.id === runId;
-  const latestRun = storedRuns.find(hasRunId) ?? (hasRunId(run) ? run : runs.find(hasRunId));
+  const openRun = hasRunId(run) ? run : runs.find(hasRunId);
+  const latestRun = storedRun && !storedRun.cancelledAt ? storedRun : openRun;
   if (latestRun !== run) setRun(latestRun);
 
   if (latestRun) return <RunSteps key={runId} run={latestRun} />;
   return (
     <Screen title={t('run.title')}>
-      {list.hasData ? (
-        <ScrollContent>
-          <EmptyState
-            icon="clipboard-off-outline"
-            title={t('run.unavailableTitle')}
-            message={t('run.unavailableMessage')}
-          />
-        </ScrollContent>
-      ) : (
-        <LoadingState error={list.error} onRetry={list.refresh} />
-      )}
+      <ScrollContent>
+        <EmptyState
+          icon="clipboard-off-outline"
+          title={t('run.unavailableTitle')}
+          message={t('run.unavailableMessage')}
+        />
+      </ScrollContent>
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import Button from '../../../components/Button';
 import CardList from '../../../components/CardList';
 import EmptyState from '../../../components/EmptyState';
 import useActiveStore from '../../../hooks/useActiveStore';
+import useSyncedList from '../../../hooks/useSyncedList';
 import useTodayRuns from '../../../hooks/useTodayRuns';
 import { buildSection } from '../../../utils/listSections';
 import StartRunSheet from './StartRunSheet';
@@ -18,7 +19,8 @@ const STATUSES_BY_GROUP = { late: ['late'], pending: ['pending', 'in_progress'],
 export default function TaskList() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { list, runs, now, unscheduledTemplates } = useTodayRuns();
+  const { runs, now, unscheduledTemplates } = useTodayRuns();
+  const list = useSyncedList(runs);
   const canSchedule = isManagerRole(useActiveStore().role);
   const canStartRun = unscheduledTemplates.length > 0;
   const [isChoosingTemplate, setIsChoosingTemplate] = useState(false);

@@ -3,8 +3,8 @@ import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Banner from '../../../components/Banner';
 import useFormatters from '../../../hooks/useFormatters';
-import { selectRecords } from '../../../state/lists/slice';
-import { selectUnsentGroupIds } from '../../../state/queue/slice';
+import { selectRecords } from '../../../state/legacy';
+import { selectUnsentGroupIds } from '../../../state/queue/selectors';
 import SubmissionNote from './SubmissionNote';
 
 /** Explains the state of `count`, which is undefined until the week has one. */

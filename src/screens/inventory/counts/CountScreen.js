@@ -6,7 +6,7 @@ import Button from '../../../components/Button';
 import Screen from '../../../components/Screen';
 import useActiveStore from '../../../hooks/useActiveStore';
 import { selectFailedCountItem } from '../../../state/inventory/counts';
-import { discardItem } from '../../../state/queue/thunks';
+import { discardItem } from '../../../state/legacy';
 import NoItemsState from '../NoItemsState';
 import SearchableList from '../SearchableList';
 import useWeekLabel from '../useWeekLabel';

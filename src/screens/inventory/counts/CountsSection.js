@@ -8,7 +8,7 @@ import Button from '../../../components/Button';
 import CardList from '../../../components/CardList';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useNow from '../../../hooks/useNow';
-import { selectRecords } from '../../../state/lists/slice';
+import { selectRecords } from '../../../state/legacy';
 import HomeLayout from '../../home/HomeLayout';
 import NoItemsState from '../NoItemsState';
 import CountCard from './CountCard';

@@ -1,14 +1,13 @@
 import { createInviteSchema } from '@prumo/domain/members';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import EmailField from '../../../components/fields/EmailField';
 import FormField from '../../../components/fields/FormField';
 import FormScreen from '../../../components/FormScreen';
 import useActiveStore from '../../../hooks/useActiveStore';
-import useList from '../../../hooks/useList';
 import useNewId from '../../../hooks/useNewId';
 import useSchemaForm from '../../../hooks/useSchemaForm';
-import { getMembersSource } from '../../../state/members/sources';
+import { selectMembers } from '../../../state/members/selectors';
 import { createInvite } from '../../../state/members/thunks';
 import ConnectionNotice from '../ConnectionNotice';
 import AccessFields from './AccessFields';
@@ -17,7 +16,7 @@ export default function InviteMemberScreen({ navigation, route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const store = useActiveStore();
-  const members = useList(getMembersSource(store.companyId)).records;
+  const members = useSelector((state) => selectMembers(state, store.companyId));
   const form = useSchemaForm(createInviteSchema, {
     id: useNewId(),
     companyId: store.companyId,

@@ -1,16 +1,18 @@
 import { sortByName } from '@prumo/domain/input';
 import { listReplacementMembers } from '@prumo/domain/members';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import Banner from '../../../components/Banner';
 import SelectField from '../../../components/fields/SelectField';
 import LoadingState from '../../../components/LoadingState';
 import useList from '../../../hooks/useList';
-import { getMemberSchedulesSource, getMembersSource } from '../../../state/members/sources';
+import { selectMembers } from '../../../state/members/selectors';
+import { getMemberSchedulesSource } from '../../../state/members/sources';
 
 /** Chooses the user who takes over the schedules of `member`. A null `value` gives them to the member's role. */
 export default function ReplacementField({ member, value, onChange }) {
   const { t } = useTranslation();
-  const members = useList(getMembersSource(member.companyId)).records;
+  const members = useSelector((state) => selectMembers(state, member.companyId));
   const { records: schedules, hasData, error, refresh } = useList(getMemberSchedulesSource(member));
 
   if (!hasData) return <LoadingState error={error} onRetry={refresh} />;

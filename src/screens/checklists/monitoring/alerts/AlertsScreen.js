@@ -7,11 +7,10 @@ import EmptyState from '../../../../components/EmptyState';
 import Screen from '../../../../components/Screen';
 import StoreFilterChip from '../../../../components/StoreFilterChip';
 import SyncBanners from '../../../../components/SyncBanners';
-import useList, { LIVE_POLLING } from '../../../../hooks/useList';
-import { getAlertsSource } from '../../../../state/monitoring/sources';
 import { findShownStore } from '../../../../utils/storeFilters';
 import useManagedStores from '../useManagedStores';
 import AlertCard from './AlertCard';
+import useAlerts from './useAlerts';
 
 export default function AlertsScreen({ route }) {
   const { t } = useTranslation();
@@ -19,7 +18,7 @@ export default function AlertsScreen({ route }) {
   const [storeId, setStoreId] = useState(route.params?.storeId ?? null);
   const [status, setStatus] = useState('open');
   const store = findShownStore(stores, storeId);
-  const alerts = useList(getAlertsSource(storeId, status), status === 'open' ? LIVE_POLLING : {});
+  const alerts = useAlerts(storeId, status);
   const statusOptions = ALERT_STATUSES.map((value) => ({ value, label: t(`alerts.statuses.${value}`) }));
 
   return (

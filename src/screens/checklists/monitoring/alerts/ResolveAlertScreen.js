@@ -7,7 +7,7 @@ import FormScreen from '../../../../components/FormScreen';
 import Evidence from '../../../../forms/Evidence';
 import useFeedback from '../../../../hooks/useFeedback';
 import useSchemaForm from '../../../../hooks/useSchemaForm';
-import resolveAlert from '../../../../state/monitoring/resolveAlert';
+import { resolveAlert } from '../../../../state/monitoring/alertThunks';
 
 export default function ResolveAlertScreen({ navigation, route }) {
   const { answer, storeName } = route.params;

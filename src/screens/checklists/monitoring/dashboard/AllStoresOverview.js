@@ -9,11 +9,11 @@ import StoreProgressCard from './StoreProgressCard';
 
 const TOTAL_FIELDS = ['doneCount', 'lateCount', 'pendingCount'];
 
-/** `dashboard` is the `useList` result of a dashboard source. */
+/** `dashboard` is the result of `useDashboard`. */
 export default function AllStoresOverview({ dashboard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const stores = dashboard.document?.stores ?? [];
+  const stores = dashboard.records;
   const showsCompany = hasSeveralCompanies(stores);
   const sumField = (field) => stores.reduce((total, store) => total + store[field], 0);
   const openAlertCount = sumField('openAlertCount');

@@ -15,7 +15,7 @@ export default function CurrentRunCard({ run, today }) {
   return (
     <Card
       stripe={RUN_STATUS_STYLES[run.status].color}
-      onPress={() => navigation.navigate('RunDetail', { runId: run.id })}
+      onPress={() => navigation.navigate('RunDetail', { runId: run.id, storeId: run.storeId })}
     >
       <RunSummary
         run={run}

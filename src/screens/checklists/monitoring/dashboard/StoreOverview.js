@@ -1,12 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import Button from '../../../../components/Button';
 import CardList from '../../../../components/CardList';
 import SectionTitle from '../../../../components/SectionTitle';
 import useList, { LIVE_POLLING } from '../../../../hooks/useList';
-import { getAlertsSource, getCurrentRunsSource } from '../../../../state/monitoring/sources';
+import useNow from '../../../../hooks/useNow';
+import useStoreRuns from '../../../../hooks/useStoreRuns';
+import useSyncedList from '../../../../hooks/useSyncedList';
+import { getCurrentRunsSource } from '../../../../state/monitoring/sources';
+import { selectIsStoreSynced } from '../../../../state/sync/slice';
 import { buildSection } from '../../../../utils/listSections';
 import AlertCard from '../alerts/AlertCard';
+import useAlerts from '../alerts/useAlerts';
 import CurrentRunCard from './CurrentRunCard';
 import StoreProgressCard from './StoreProgressCard';
 
@@ -17,17 +23,24 @@ const RUN_SECTIONS = [
   { titleKey: 'dashboard.totals.doneCount', statuses: ['done'] },
 ];
 
-/** One store's progress, open alerts and runs of today. `dashboard` is the `useList` result of its dashboard source. */
+function useCurrentRuns(storeId) {
+  const isSynced = useSelector((state) => selectIsStoreSynced(state, storeId));
+  const syncedList = useSyncedList(useStoreRuns(storeId, useNow()));
+  const cachedList = useList(isSynced ? null : getCurrentRunsSource(storeId), LIVE_POLLING);
+  return isSynced ? syncedList : { ...cachedList, records: [...cachedList.records].reverse() };
+}
+
+/** One store's progress, open alerts and runs of today. `dashboard` is its result of `useDashboard`. */
 export default function StoreOverview({ storeId, dashboard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const runs = useList(getCurrentRunsSource(storeId), LIVE_POLLING);
-  const alerts = useList(getAlertsSource(storeId, 'open'), LIVE_POLLING);
-  const store = dashboard.document?.stores[0];
+  const runs = useCurrentRuns(storeId);
+  const alerts = useAlerts(storeId, 'open');
+  const [store] = dashboard.records;
 
   const refreshAll = () => Promise.all([dashboard, runs, alerts].map((list) => list.refresh()));
   const items = RUN_SECTIONS.flatMap(({ titleKey, statuses }) => {
-    const sectionRuns = runs.records.filter((run) => statuses.includes(run.status)).reverse();
+    const sectionRuns = runs.records.filter((run) => statuses.includes(run.status));
     return buildSection(t(titleKey), sectionRuns);
   });
 

@@ -33,7 +33,10 @@ export default function AnswerCard({ run, answer, kind }) {
       </Evidence>
       <FactList
         isMultiline
-        facts={{ location: formatAnswerLocation(answer), receipt: formatReceipt(answer.receivedAt, run) }}
+        facts={{
+          location: formatAnswerLocation(answer),
+          receipt: answer.receivedAt && formatReceipt(answer.receivedAt, run),
+        }}
       />
       {kind !== 'counted' && (
         <View style={styles.remark}>

@@ -36,7 +36,7 @@ export default function PhotoScreen({ navigation, route }) {
       ) : (
         <ZoomableView>
           <StoredPhoto
-            path={`/media/${photoKey}`}
+            photoKey={photoKey}
             accessible
             accessibilityLabel={t('evidence.photoOf', { title })}
             contentFit="contain"

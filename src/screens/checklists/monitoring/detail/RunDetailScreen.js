@@ -6,15 +6,14 @@ import Screen from '../../../../components/Screen';
 import SyncBanners from '../../../../components/SyncBanners';
 import useActiveStore from '../../../../hooks/useActiveStore';
 import useFormatters from '../../../../hooks/useFormatters';
-import useList, { LIVE_POLLING } from '../../../../hooks/useList';
 import { shareRunReport } from '../../../../state/monitoring/reportThunks';
-import { getRunDetailSource } from '../../../../state/monitoring/sources';
 import ReportProgress from '../report/ReportProgress';
 import useReportSharing from '../report/useReportSharing';
 import AnswerCard from './AnswerCard';
 import RunFacts from './RunFacts';
 import RunMap from './RunMap';
 import UnansweredCard from './UnansweredCard';
+import useRunDetails from './useRunDetails';
 
 /** A manager can take over a scheduled run that is still open. ChecklistRun works in the active store only. */
 function canAnswerRun(run, activeStore) {
@@ -25,9 +24,8 @@ export default function RunDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const activeStore = useActiveStore();
-  const detail = useList(getRunDetailSource(route.params.runId), LIVE_POLLING);
+  const { run, list } = useRunDetails(route.params);
   const [shareReport, progress] = useReportSharing(shareRunReport);
-  const run = detail.document;
   const entries = run ? listRunEntries(run) : [];
 
   return (
@@ -48,7 +46,7 @@ export default function RunDetailScreen({ navigation, route }) {
     >
       <SyncBanners />
       <CardList
-        list={detail}
+        list={list}
         items={entries}
         header={
           run && (

@@ -13,7 +13,7 @@ export default function RunFacts({ run }) {
     time: formatRunWindow(run),
     finish: run.finishedAt && t('evidence.finishedBy', { name: formatPersonName(run.finishedByUserName) }),
     finishTime: run.finishedAt && formatRunInstant(run.finishedAt, run),
-    receipt: run.finishedAt && formatReceipt(run.finishReceivedAt, run),
+    receipt: run.finishReceivedAt && formatReceipt(run.finishReceivedAt, run),
   };
 
   return (

@@ -3,14 +3,14 @@ import { sortByName } from '@prumo/domain/input';
 import { MAX_NAME_LENGTH } from '@prumo/domain/validation';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import ChipRow from '../../../../components/ChipRow';
 import SearchField from '../../../../components/fields/SearchField';
 import FilterChip from '../../../../components/FilterChip';
 import StoreFilterChip from '../../../../components/StoreFilterChip';
 import useActiveStore from '../../../../hooks/useActiveStore';
 import useFormatters from '../../../../hooks/useFormatters';
-import useList from '../../../../hooks/useList';
-import { getMembersSource } from '../../../../state/members/sources';
+import { selectMembers } from '../../../../state/members/selectors';
 import { SIZES } from '../../../../theme';
 import PeriodChip from './PeriodChip';
 
@@ -22,7 +22,7 @@ export default function HistoryFilters({ stores, filter, dates, onChange }) {
   const { formatPersonName } = useFormatters();
   const activeStore = useActiveStore();
   const { companyId } = stores.find(({ id }) => id === filter.storeId) ?? activeStore ?? stores[0];
-  const members = useList(getMembersSource(companyId)).records.filter((member) => member.userId);
+  const members = useSelector((state) => selectMembers(state, companyId)).filter((member) => member.userId);
   const bindField = (name) => ({ value: filter[name], onChange: (value) => onChange({ [name]: value }) });
   const bindChip = (name) => ({
     ...bindField(name),

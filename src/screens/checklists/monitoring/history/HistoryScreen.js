@@ -40,7 +40,7 @@ export default function HistoryScreen({ navigation, route }) {
   const today = getLatestLocalDate(now, store ? [store] : stores);
   const dates = period?.dayCount ? getRecentPeriod(today, period.dayCount) : period;
   const search = useDebouncedValue(filter.search.trim(), SEARCH_DEBOUNCE_MS);
-  const source = getHistorySource(storeId, { ...dates, userId, status, flag, search });
+  const source = getHistorySource(storeId, { ...dates, userId, status, flag, search }, period?.dayCount);
   const runs = useList(source);
 
   const formatHeading = (date) => (date.slice(0, 4) === today.slice(0, 4) ? formatLongDate : formatFullDate)(date);

@@ -21,10 +21,12 @@ const DAY_COUNTS = [7, 30, 90, 180];
 export default function ReadingsScreen({ route }) {
   const { taskTitle, storeName, timezone } = route.params;
   const { t } = useTranslation();
-  const { clock } = useRuntime();
+  const { correctedClock } = useRuntime();
   const { formatNumber } = useFormatters();
   const [dayCount, setDayCount] = useState(30);
-  const list = useList(getReadingsSource(route.params, getRecentPeriod(getLocalDate(clock.now(), timezone), dayCount)));
+  const list = useList(
+    getReadingsSource(route.params, getRecentPeriod(getLocalDate(correctedClock.now(), timezone), dayCount)),
+  );
   const readings = list.records;
   const values = readings.map((reading) => reading.value);
 

@@ -23,3 +23,8 @@ export function storeCapturedPhoto(capture) {
     return photoKey;
   };
 }
+
+/** Builds the request of an operation that uploads `photoKey` to `storeId`. */
+export function buildPhotoRequest(storeId, photoKey) {
+  return { path: `/media?store=${storeId}&id=${photoKey}`, photoKey };
+}

@@ -1,0 +1,65 @@
+import { getLatestAnswers } from '@prumo/domain/checklists';
+import { convertRecordWrite, tagRecords } from './convertRecordWrite';
+
+const OWN_RUNS_KEY = /^\/runs\?.*assignee=me/;
+
+function convertLists({ listRecords, listEntries }) {
+  const stores = listRecords(/^\/stores$/);
+  const assignments = listEntries(/^\/assignments\?/).map(({ listKey, record }) => ({
+    ...record.document,
+    companyId: stores.find((store) => listKey.endsWith(store.id))?.companyId,
+  }));
+  const assignedTemplates = assignments.flatMap(({ companyId, templates }) =>
+    templates.map((template) => ({ ...template, companyId })),
+  );
+  const assignedSchedules = assignments.flatMap(({ schedules }) => schedules);
+  const excludedRuns = assignments.flatMap(({ excludedRunIds }) => excludedRunIds.map((id) => ({ id })));
+  const ownRuns = listRecords(OWN_RUNS_KEY);
+  const runs = ownRuns.map(({ answers, previousAnswers, conflictingAnswers, ...run }) => run);
+  // An answer that was acknowledged after the last refresh has only the fields that the device sent.
+  const answers = ownRuns.flatMap(({ id: runId, storeId, tasks, answers: runAnswers }) =>
+    runAnswers.map((answer) => {
+      const task = tasks.find(({ id }) => id === answer.taskDefId);
+      return { runId, storeId, task, flags: [], ...answer };
+    }),
+  );
+  return {
+    records: [
+      ...tagRecords('template', [...assignedTemplates, ...listRecords(/^\/templates\?/)]),
+      ...tagRecords('schedule', [...assignedSchedules, ...listRecords(/^\/schedules\?store=/)]),
+      ...tagRecords('excludedRun', excludedRuns),
+      ...tagRecords('run', runs),
+      ...tagRecords('answer', answers),
+      ...tagRecords('alert', listRecords(/^\/alerts\?.*status=open/)),
+    ],
+  };
+}
+
+function convertRunItem({ groupId: runId, runFields, request, answer, finish, dependsOn }, lists) {
+  const shownRun = lists.listRecords(OWN_RUNS_KEY).find(({ id }) => id === runId);
+  const { tasks, answers, previousAnswers, conflictingAnswers, startedAt, finishId, finishedAt, ...header } = shownRun;
+  const run = { ...header, ...runFields, ...request?.body };
+  if (request) return { type: 'run/create', payload: { run, tasks } };
+  if (finish) {
+    const countedAnswerIds = [...getLatestAnswers(answers).values()].map(({ id }) => id);
+    return { type: 'run/finish', payload: { run, ...finish, answerIds: dependsOn, countedAnswerIds } };
+  }
+
+  const task = tasks.find(({ id }) => id === answer.taskDefId) ?? { id: answer.taskDefId };
+  return { type: 'run/answer', payload: { run, tasks, task, answer } };
+}
+
+function convertItem(item, lists) {
+  const { kind, request, recordId: id, storeId, summary } = item;
+  // The operation of a photo's answer uploads the photo.
+  if (kind === 'photo') return [];
+  if (kind === 'runProgress' || request.path === '/runs') return [convertRunItem(item, lists)];
+  if (request.path === `/alerts/${id}/resolve`) {
+    return [{ type: 'alert/resolve', payload: { id, storeId, taskTitle: summary.name, note: request.body.note } }];
+  }
+  const template = { recordType: 'template', collectionPath: '/templates', localFields: { isEditable: true } };
+  const schedule = { recordType: 'schedule', collectionPath: '/schedules' };
+  return convertRecordWrite(item, template) ?? convertRecordWrite(item, schedule);
+}
+
+export default { convertLists, convertItem };

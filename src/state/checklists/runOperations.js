@@ -1,0 +1,94 @@
+// A payload's `run` has the run's own fields without `tasks`. With `tasks` beside it, an operation can show a run that
+// the device derived, and keeps the run on the template version that the user is answering.
+import { isMonitoringRole } from '@prumo/domain/access';
+import { computeDistanceM, isAlertValue, isAssignedTo, isOutOfRange } from '@prumo/domain/checklists';
+import { buildPhotoRequest } from '../photos/files';
+import defineOperation from '../queue/defineOperation';
+
+const describeRun = ({ run }) => ({ labelKey: 'uploads.run', name: run.name, storeId: run.storeId, groupId: run.id });
+const isRunVisibleTo = ({ run }, member) => isMonitoringRole(member.role) || isAssignedTo(run, member);
+
+function buildSubmissionRequest(run, action, fields) {
+  const { id, scheduleId, date, templateId, templateVersion } = run;
+  const body = { scheduleId, date, templateId, templateVersion, ...fields };
+  return { method: 'POST', path: `/runs/${id}/${action}`, body, includesSentAt: true };
+}
+
+/** Starts a run without a schedule. The payload is `{run, tasks}`. */
+export const buildCreateRunOperation = defineOperation({
+  type: 'run/create',
+  describeOperation: describeRun,
+  getSubjectId: ({ run }) => run.id,
+  isVisibleTo: isRunVisibleTo,
+  isAppliedWhenFailed: () => true,
+  defersSync: true,
+  applyOperation(records, { payload: { run, tasks }, userName }) {
+    records.insert('run', { ...run, tasks, assigneeName: userName });
+  },
+  buildRequests({ payload }) {
+    const { id, templateId, templateVersion, storeId, date } = payload.run;
+    return [{ method: 'POST', path: '/runs', body: { id, templateId, templateVersion, storeId, date } }];
+  },
+});
+
+/** The payload is `{run, task, answer}`, with `tasks` when this is the run's first answer. */
+export const buildAnswerOperation = defineOperation({
+  type: 'run/answer',
+  describeOperation: (payload) => ({ ...describeRun(payload), countKey: 'unsent.answerCount' }),
+  getSubjectId: ({ answer }) => answer.id,
+  listDependencyIds: ({ run }) => [run.id],
+  isUrgent: ({ task, answer }) => isAlertValue(task, answer.value),
+  // An answer with a photo is sent alone, so that the photo delays no other answer.
+  getBatchKey: ({ run, answer }) => (answer.photoKey ? null : `${run.id}/${run.templateId}/${run.templateVersion}`),
+  listPhotoKeys: ({ answer }) => (answer.photoKey ? [answer.photoKey] : []),
+  isVisibleTo: isRunVisibleTo,
+  defersSync: true,
+
+  applyOperation(records, { payload: { run, tasks, task, answer }, userId, userName }) {
+    const storedRun = records.get('run', run.id);
+    if (!storedRun?.startedAt) {
+      if (tasks) records.put('run', { ...storedRun, ...run, tasks });
+      records.update('run', run.id, { startedAt: answer.answeredAt, cancelledAt: null });
+    }
+    records.insert('answer', {
+      ...answer,
+      runId: run.id,
+      storeId: run.storeId,
+      task,
+      byUserId: userId,
+      byUserName: userName,
+      outOfRange: isOutOfRange(task, answer.value),
+      isConflicting: Boolean(storedRun?.finishedAt),
+      distanceM: computeDistanceM(answer, records.get('store', run.storeId) ?? {}),
+      flags: [],
+    });
+  },
+
+  buildRequests({ payload: { run, answer } }, batch) {
+    const request = buildSubmissionRequest(run, 'answers', { answers: batch.map(({ payload }) => payload.answer) });
+    return answer.photoKey ? [buildPhotoRequest(run.storeId, answer.photoKey), request] : [request];
+  },
+});
+
+/** The payload is `{run, finishId, finishedAt, answerIds, countedAnswerIds}`. Both lists have only unsent answers. */
+export const buildFinishOperation = defineOperation({
+  type: 'run/finish',
+  describeOperation: describeRun,
+  getSubjectId: ({ run }) => `${run.id}/finish`,
+  listDependencyIds: ({ run, answerIds }) => [run.id, ...answerIds],
+  supersedesOperation: () => true,
+  isAlreadyApplied: ({ finishId }, error) =>
+    error.code === 'run_already_finished' && error.details.finishId === finishId,
+  isVisibleTo: isRunVisibleTo,
+
+  applyOperation(records, { payload: { run, finishId, finishedAt, countedAnswerIds }, userId, userName }) {
+    // Without an answer that was rejected, the server does not finish the run either.
+    const hasAnswers = countedAnswerIds.every((answerId) => records.get('answer', answerId));
+    if (!hasAnswers || records.get('run', run.id)?.finishedAt) return;
+    records.update('run', run.id, { finishId, finishedAt, finishedByUserId: userId, finishedByUserName: userName });
+  },
+
+  buildRequests: ({ payload: { run, finishId, finishedAt } }) => [
+    buildSubmissionRequest(run, 'finish', { finishId, finishedAt }),
+  ],
+});

@@ -1,0 +1,3 @@
+import { buildResolveAlertOperation } from './alertThunks';
+
+export default { operations: [buildResolveAlertOperation], startRecordTypes: ['alert'] };

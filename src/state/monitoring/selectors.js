@@ -1,0 +1,31 @@
+import { listTodayRuns } from '@prumo/domain/checklists';
+import { countRunsByStatus } from '@prumo/domain/monitoring';
+import { getLocalDate } from '@prumo/domain/time';
+import { createSelector } from '@reduxjs/toolkit';
+import { selectRunPlan, selectSchedules, selectTemplates } from '../checklists/selectors';
+import { selectRecords, selectRecordsWhere } from '../records/selectors';
+
+/** Selects the alerts of the working set, newest first: every open one, and the resolved ones of recent runs. */
+export const selectAlerts = createSelector(
+  (state) => selectRecords(state, 'alert'),
+  (alerts) => [...alerts].sort((left, right) => right.createdAt.localeCompare(left.createdAt)),
+);
+
+/** Selects the row of GET /dashboard for a synced `store`, with the unsent changes. It is new on each call. */
+export function selectDashboardRow(state, store, now) {
+  const { id: storeId, name, timezone, companyId, companyName } = store;
+  const storedRuns = selectRecordsWhere(state, 'run', 'storeId', storeId);
+  const alerts = selectRecordsWhere(state, 'alert', 'storeId', storeId);
+  return {
+    storeId,
+    name,
+    timezone,
+    companyId,
+    companyName,
+    date: getLocalDate(now, timezone),
+    ...countRunsByStatus(listTodayRuns({ storedRuns, plan: selectRunPlan(state, storeId), store, now }), now),
+    openAlertCount: alerts.filter((alert) => !alert.resolvedAt).length,
+    hasSchedules: selectSchedules(state, storeId).some((schedule) => schedule.active),
+    hasTemplates: selectTemplates(state, companyId).length > 0,
+  };
+}

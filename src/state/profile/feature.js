@@ -1,0 +1,3 @@
+import { buildSaveLocaleOperation } from './thunks';
+
+export default { operations: [buildSaveLocaleOperation], startRecordTypes: ['profile', 'setting'] };

@@ -1,0 +1,75 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+const isFailed = (operation) => operation.status === 'failed';
+const isAcknowledged = (operation) => operation.status === 'acknowledged';
+const getGroupId = (operation) => operation.summary.groupId;
+
+/** Tells whether screens show the result of `operation`. */
+export function isApplied(operation) {
+  return !isFailed(operation) || operation.definition.isAppliedWhenFailed(operation.payload);
+}
+
+/** Tells whether two lists of operations differ at most in the progress of their uploads. */
+export function haveSameEffect(leftOperations, rightOperations) {
+  const isSame = (left, right) => left.payload === right.payload && isFailed(left) === isFailed(right);
+  return (
+    leftOperations.length === rightOperations.length &&
+    leftOperations.every((left, index) => isSame(left, rightOperations[index]))
+  );
+}
+
+export const selectOperations = (state) => state.queue.operations;
+export const selectPeerOperations = (state) => state.queue.peerOperations;
+export const selectOperation = (state, operationId) => selectOperations(state).find(({ id }) => id === operationId);
+
+/** Selects the own and the peer operations whose results screens show, in the order in which they were saved. */
+export const selectAppliedOperations = createSelector(
+  selectOperations,
+  selectPeerOperations,
+  (operations, peerOperations) =>
+    [...peerOperations, ...operations].filter(isApplied).sort((left, right) => left.sequence - right.sequence),
+  { memoizeOptions: { resultEqualityCheck: haveSameEffect } },
+);
+
+export function selectAcknowledgedIds(state) {
+  return selectOperations(state)
+    .filter(isAcknowledged)
+    .map(({ id }) => id);
+}
+
+export const selectUnsentOperations = createSelector(selectOperations, (operations) =>
+  operations.filter((operation) => !isAcknowledged(operation)),
+);
+
+export const selectFailedOperations = createSelector(selectOperations, (operations) => operations.filter(isFailed));
+
+/** Selects the set of `groupId`s with unsent operations. Users see a group, such as a run's answers, as one item. */
+export const selectUnsentGroupIds = createSelector(
+  selectUnsentOperations,
+  (operations) => new Set(operations.map(getGroupId)),
+);
+
+export const selectFailedGroupIds = createSelector(
+  selectFailedOperations,
+  (operations) => new Set(operations.map(getGroupId)),
+);
+
+/** Tells whether this account, or another on this device, has an unsent operation in `groupId`. */
+export function selectIsGroupUnsent(state, groupId) {
+  const isInGroup = (operation) => getGroupId(operation) === groupId;
+  return selectUnsentGroupIds(state).has(groupId) || selectPeerOperations(state).some(isInGroup);
+}
+
+export const selectUnsentCount = (state) => selectUnsentGroupIds(state).size;
+
+/** Selects each group as `{id, operations}`, those with a failed operation first. */
+export const selectUnsentGroups = createSelector(
+  selectUnsentOperations,
+  selectFailedGroupIds,
+  selectUnsentGroupIds,
+  (operations, failedGroupIds, groupIds) => {
+    const groupsById = new Map([...failedGroupIds, ...groupIds].map((id) => [id, { id, operations: [] }]));
+    for (const operation of operations) groupsById.get(getGroupId(operation)).operations.push(operation);
+    return [...groupsById.values()];
+  },
+);

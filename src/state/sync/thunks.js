@@ -1,0 +1,98 @@
+import isDeepEqual from 'fast-deep-equal';
+import { deleteLists } from '../../database/listQueries';
+import { deleteOperations } from '../../database/operationQueries';
+import { deleteServerRecords, readCheckpoint, writeChanges, writeCheckpoint } from '../../database/recordQueries';
+import { reportUnexpectedError, serializeError } from '../../utils/AppError';
+import buildPath from '../../utils/buildPath';
+import { selectAcknowledgedIds } from '../queue/selectors';
+import { selectProfile, selectRecentStoreIds } from '../scope/selectors';
+import { keepOnlyStoreActive } from '../scope/thunks';
+import { computeStoreFilter, isAccessReduced } from './scopeChanges';
+import { checkpointLoaded, pageReceived, selectCheckpoint, selectPages, syncCommitted, syncFailed } from './slice';
+
+export function loadCheckpoint() {
+  return async (dispatch, getState, { database }) => {
+    dispatch(checkpointLoaded(await database.runTransaction(readCheckpoint)));
+  };
+}
+
+/** Selects the profile of the unfinished download, or else the stored one. */
+function selectLatestProfile(state) {
+  const changes = selectPages(state).flatMap((page) => page.changes.find(({ type }) => type === 'profile') ?? []);
+  return changes.at(-1)?.record ?? selectProfile(state);
+}
+
+const selectStoreFilter = (state) => computeStoreFilter(selectLatestProfile(state), selectRecentStoreIds(state));
+
+function fetchNextPage() {
+  return async (dispatch, getState, { api, correctedClock }) => {
+    const { cursor } = selectPages(getState()).at(-1) ?? selectCheckpoint(getState()) ?? {};
+    const request = {
+      sentAt: correctedClock.now().toISOString(),
+      storeFilter: selectStoreFilter(getState()),
+      acknowledgedIds: selectAcknowledgedIds(getState()),
+    };
+    const response = await api.get(buildPath('/sync', { cursor, stores: request.storeFilter?.join(',') }));
+    // Immer skips a frozen object, and would otherwise visit every field of every record to freeze it.
+    const page = Object.freeze({ ...request, ...response });
+    dispatch(pageReceived(page));
+    return page;
+  };
+}
+
+/** Stores the downloaded pages and deletes the operations whose results they hold, in one transaction. */
+function commitPages() {
+  return async (dispatch, getState, { database }) => {
+    const pages = selectPages(getState());
+    // A download holds every write that was acknowledged before its first request, and possibly no later one.
+    const { isReset, sentAt, acknowledgedIds: operationIds } = pages[0];
+    const { cursor, storeFilter } = pages.at(-1);
+    const checkpoint = { cursor, storeFilter, syncedAt: sentAt };
+    const hasLostAccess = isAccessReduced(selectProfile(getState()), selectLatestProfile(getState()));
+
+    await database.runTransaction(async (connection) => {
+      if (isReset) await deleteServerRecords(connection);
+      // Any cached list can hold data of a lost store, such as the history of all stores.
+      if (hasLostAccess) await deleteLists(connection);
+      for (const page of pages) await writeChanges(connection, 'records', page.changes);
+      await deleteOperations(connection, operationIds);
+      await writeCheckpoint(connection, checkpoint);
+    });
+    const changes = pages.flatMap((page) => page.changes);
+    dispatch(syncCommitted({ checkpoint, isReset, changes, operationIds, hasLostAccess }));
+  };
+}
+
+function downloadChanges() {
+  return async (dispatch, getState) => {
+    const isResumed = selectPages(getState()).length > 0;
+    let page;
+    do {
+      page = await dispatch(fetchNextPage());
+    } while (page.hasMore || !isDeepEqual(page.storeFilter, selectStoreFilter(getState())));
+    await dispatch(commitPages());
+    await dispatch(keepOnlyStoreActive());
+    // A download is only as current as its first page.
+    if (isResumed) await dispatch(downloadChanges());
+  };
+}
+
+/** Brings the records up to date with a download that starts after this call. A failure becomes `selectSyncError`. */
+export function syncRecords() {
+  return (dispatch, getState, { adapters, singleFlight }) =>
+    singleFlight.joinNext('sync', () =>
+      dispatch(downloadChanges()).catch((error) => {
+        reportUnexpectedError(adapters, error);
+        dispatch(syncFailed(serializeError(error)));
+      }),
+    );
+}
+
+/** Sends a write that needs a connection, downloads its result, and returns its response. */
+export function sendOnlineWrite(method, path, body) {
+  return async (dispatch, getState, { api }) => {
+    const response = await api.sendJson(method, path, body);
+    await dispatch(syncRecords());
+    return response;
+  };
+}
