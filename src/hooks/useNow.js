@@ -6,10 +6,10 @@ import useRuntime from './useRuntime';
 
 /** Returns the corrected time as an ISO instant, and renders again every `intervalMs` while the screen is visible. */
 export default function useNow(intervalMs = 15_000) {
-  const { clock } = useRuntime();
+  const { correctedClock } = useRuntime();
   const [, forceRender] = useReducer((renderCount) => renderCount + 1, 0);
   // A new offset changes the corrected time, so subscribe to it.
   useDeviceSelector((state) => state.clockOffsetMs);
   useInterval(forceRender, useIsVisible() ? intervalMs : null);
-  return clock.now().toISOString();
+  return correctedClock.now().toISOString();
 }
