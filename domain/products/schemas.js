@@ -3,8 +3,10 @@ import {
   createTextSchema,
   editFields,
   idSchema,
+  MAX_NAME_LENGTH,
   MAX_UNIT_LENGTH,
   nameSchema,
+  pageSchema,
   quantitySchema,
 } from '../validation/index.js';
 import { MAX_SHELF_LIFE_MINUTES, STORAGE_METHODS } from './shelfLife.js';
@@ -20,23 +22,28 @@ const storageShelfLivesSchema = z
 const overridableFields = {
   shelfLifeMinutes: shelfLifeSchema,
   storageShelfLives: storageShelfLivesSchema.optional(),
+  defaultStorageMethod: z.enum(STORAGE_METHODS).nullish(),
   minStock: convertNullToZero(quantitySchema),
   targetStock: convertNullToZero(quantitySchema),
 };
 
-/** The fields for which a store's own value replaces the company's. */
-export const OVERRIDABLE_FIELD_NAMES = Object.keys(overridableFields);
-
-const productSchema = z.object({
+export const productSchema = z.object({
   name: nameSchema,
   unit: createTextSchema(MAX_UNIT_LENGTH).min(1),
+  groupName: createTextSchema(MAX_NAME_LENGTH)
+    .transform((text) => text || null)
+    .nullish(),
   ...overridableFields,
 });
 
 export const createProductSchema = productSchema.extend({ id: idSchema, companyId: idSchema });
-export const updateProductSchema = productSchema.partial().extend(editFields);
+export const updateProductSchema = productSchema.partial().extend({
+  /** With a new `unit`, clears the prices and every store's stock levels, which were in the previous unit. */
+  clearsUnitValues: z.boolean().optional(),
+  ...editFields,
+});
 export const updateStoreProductSchema = z
   .object({ ...overridableFields, isStocked: z.boolean() })
   .partial()
   .extend(editFields);
-export const productFormSchema = productSchema.extend({ isStocked: z.boolean(), isCompanyWide: z.boolean() });
+export const listExtendedOverridesSchema = pageSchema.extend({ company: idSchema });

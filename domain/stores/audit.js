@@ -1,1 +1,1 @@
-export const AUDIT_SUBJECT_TYPES = ['member', 'store', 'template', 'schedule', 'company'];
+export const AUDIT_SUBJECT_TYPES = ['member', 'store', 'template', 'schedule', 'product', 'company'];

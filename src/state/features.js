@@ -10,10 +10,22 @@ import invoices from './invoices/feature';
 import labels from './labels/feature';
 import monitoring from './monitoring/feature';
 import notifications from './notifications/feature';
+import products from './products/feature';
 import profile from './profile/feature';
 import stores from './stores/feature';
 
-const FEATURES = [profile, stores, checklists, monitoring, labels, inventory, finance, invoices, notifications];
+const FEATURES = [
+  profile,
+  stores,
+  checklists,
+  monitoring,
+  products,
+  labels,
+  inventory,
+  finance,
+  invoices,
+  notifications,
+];
 
 export const featureReducers = Object.assign({}, ...FEATURES.map((feature) => feature.reducers));
 export const featureSagas = FEATURES.flatMap((feature) => feature.sagas ?? []);

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { createStore } from '../../dev/demo/accounts.js';
 import { createProduct } from '../../dev/demo/inventory.js';
-import { copyStoreProducts } from '../../server/modules/products/queries.js';
+import { copyStoreProducts } from '../../server/modules/products/overrideQueries.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { createTeam } from '../support/team.js';
 

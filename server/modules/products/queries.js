@@ -1,10 +1,11 @@
-import { queryRow, queryRows } from '../../database/rows.js';
+import { queryRows } from '../../database/rows.js';
 
-export function listStoreProducts(client, storeId, { includeUnstocked, afterId, limit }) {
+/** Lists one page of the company's rows of the store's products. */
+export function listProductsOfStore(client, storeId, { includeUnstocked, afterId, limit }) {
   return queryRows(
     client,
-    `SELECT * FROM store_products
-     WHERE store_id = $1 AND (is_stocked OR $2) AND ($3::uuid IS NULL OR id > $3)
+    `SELECT p.* FROM store_products sp JOIN products p USING (id)
+     WHERE sp.store_id = $1 AND (sp.is_stocked OR $2) AND ($3::uuid IS NULL OR id > $3)
      ORDER BY id LIMIT $4`,
     [storeId, includeUnstocked, afterId, limit + 1],
   );
@@ -13,10 +14,6 @@ export function listStoreProducts(client, storeId, { includeUnstocked, afterId, 
 /** Lists the `id` and `targetStock` of each product that the store stocks. */
 export function listStockTargets(client, storeId) {
   return queryRows(client, 'SELECT id, target_stock FROM store_products WHERE store_id = $1 AND is_stocked', [storeId]);
-}
-
-export function findStoreProduct(client, storeId, productId) {
-  return queryRow(client, 'SELECT * FROM store_products WHERE store_id = $1 AND id = $2', [storeId, productId]);
 }
 
 /** Lists the `id`, `name` and `unit` of each of the company's products, deleted ones included. */
@@ -47,27 +44,6 @@ export async function findIdsUsedOutsideScope(client, member, productIds) {
   return new Set(rows.map((row) => row.id));
 }
 
-/** Returns the override rows of `product` in `storeIds`. Missing rows are created with `isStocked`. */
-export async function ensureOverrides(client, product, storeIds, { isStocked = null } = {}) {
-  await client.query(
-    `INSERT INTO product_overrides (company_id, product_id, store_id, is_stocked)
-     SELECT $1, $2, unnest($3::uuid[]), $4 ON CONFLICT DO NOTHING`,
-    [product.companyId, product.id, storeIds, isStocked],
-  );
-  return queryRows(client, 'SELECT * FROM product_overrides WHERE product_id = $1 AND store_id = ANY($2)', [
-    product.id,
-    storeIds,
-  ]);
-}
-
-/** Gives the new store `toStoreId` the items, targets and shelf lives of `fromStoreId`, in the same company. */
-export async function copyStoreProducts(client, { fromStoreId, toStoreId }) {
-  await client.query(
-    `INSERT INTO product_overrides
-       (company_id, store_id, product_id, is_stocked, shelf_life_minutes, storage_shelf_lives, min_stock, target_stock)
-     SELECT company_id, $2, product_id, is_stocked, shelf_life_minutes, storage_shelf_lives, min_stock, target_stock
-     FROM product_overrides WHERE store_id = $1
-     ON CONFLICT DO NOTHING`,
-    [fromStoreId, toStoreId],
-  );
+export async function deleteProductPrices(client, productId) {
+  await client.query('DELETE FROM supplier_prices WHERE product_id = $1', [productId]);
 }

@@ -1,12 +1,18 @@
-import { KITCHEN_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
-import { createProductSchema, updateProductSchema, updateStoreProductSchema } from '@prumo/domain/products';
+import { KITCHEN_ROLES, MANAGER_ROLES, OWNER_ROLES } from '@prumo/domain/access';
+import {
+  createProductSchema,
+  listExtendedOverridesSchema,
+  updateProductSchema,
+  updateStoreProductSchema,
+} from '@prumo/domain/products';
 import { editSchema, storePageSchema } from '@prumo/domain/validation';
 import { buildPage, parseIdPage } from '../../database/pagination.js';
 import { authorizeRequest } from '../../http/authorize.js';
 import { requireCompanyRole, requireRowRole, requireStoreRole, readRequestId } from '../../http/policies.js';
 import { requireWritableStores } from '../../http/scope.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
-import { createProduct, deleteProduct, listProducts, updateProduct, updateStoreProduct } from './service.js';
+import { listExtendedOverrides, listStoreProducts } from './reading.js';
+import { createProduct, deleteProduct, updateProduct, updateStoreProduct } from './service.js';
 
 const requireProductListAccess = requireStoreRole(KITCHEN_ROLES, 'query.store');
 const requireProductCreateAccess = requireCompanyRole(MANAGER_ROLES, 'body.companyId');
@@ -26,8 +32,17 @@ export function addProductRoutes(router, dependencies) {
     validateQuery(storePageSchema),
     async (request, response) => {
       const page = parseIdPage(request.validQuery);
-      const products = await listProducts(dependencies, request.member, request.validQuery.store, page);
+      const products = await listStoreProducts(dependencies, request.member, request.validQuery.store, page);
       response.json(buildPage(products, page.limit));
+    },
+  );
+
+  router.get(
+    '/products/extended-shelf-lives',
+    authorizeRequest(requireCompanyRole(OWNER_ROLES, 'query.company')),
+    validateQuery(listExtendedOverridesSchema),
+    async (request, response) => {
+      response.json(await listExtendedOverrides(dependencies, request.member, request.validQuery));
     },
   );
 
@@ -54,7 +69,8 @@ export function addProductRoutes(router, dependencies) {
     authorizeRequest(requireStoreProductManageAccess),
     validateBody(updateStoreProductSchema),
     async (request, response) => {
-      response.json(await updateStoreProduct(dependencies, request.storeId, request.row.id, request.body));
+      const ids = { productId: request.row.id, storeId: request.storeId };
+      response.json(await updateStoreProduct(dependencies, request.member, ids, request.body));
     },
   );
 

@@ -1,17 +1,28 @@
 import { isDeepStrictEqual } from 'node:util';
-import { isManagerRole } from '@prumo/domain/access';
-import { OVERRIDABLE_FIELD_NAMES } from '@prumo/domain/products';
+import { pickFields } from '@prumo/domain/collections';
+import {
+  applyCompanyEdit,
+  applyShelfLifeEdit,
+  applyStoreEdit,
+  canExtendCompanyShelfLives,
+  EMPTY_OVERRIDE,
+  listExtendedChoices,
+  listProductChanges,
+  NO_SHELF_LIVES,
+  resolveStoreProduct,
+} from '@prumo/domain/products';
+import { editFields } from '@prumo/domain/validation';
 import { runTransaction } from '../../database/pool.js';
 import { lockRow } from '../../database/rows.js';
 import { deleteVersioned, insertOnce, updateVersioned } from '../../database/writes.js';
-import { ForbiddenError, NotFoundError } from '../../http/errors.js';
-import {
-  areCompanyProducts,
-  ensureOverrides,
-  findIdsUsedOutsideScope,
-  findStoreProduct,
-  listStoreProducts,
-} from './queries.js';
+import { ForbiddenError, HttpError, NotFoundError } from '../../http/errors.js';
+import { insertAuditEvent } from '../audit/queries.js';
+import { ensureOverrideRows, listOverrideRows } from './overrideQueries.js';
+import { areCompanyProducts, deleteProductPrices, findIdsUsedOutsideScope } from './queries.js';
+
+const COMPANY_FIELD_NAMES = ['name', 'unit', 'groupName'];
+
+const getEditBase = (edit) => pickFields(edit, Object.keys(editFields));
 
 /** Throws 403 unless each of `productIds` belongs to `companyId`. */
 export async function requireCompanyProducts(client, companyId, productIds) {
@@ -20,82 +31,133 @@ export async function requireCompanyProducts(client, companyId, productIds) {
   }
 }
 
-async function isUsedOutsideScope(client, member, productId) {
+function requireNoExtension(product, baseProducts) {
+  if (listExtendedChoices(product, baseProducts).length > 0) {
+    throw new HttpError(
+      403,
+      'shelf_life_extended',
+      `Lengthening a shelf life of product ${product.id} requires role owner`,
+    );
+  }
+}
+
+async function isUsedOutsideScope({ client, member }, productId) {
   return (await findIdsUsedOutsideScope(client, member, [productId])).has(productId);
 }
 
-/** A value equal to the company's becomes null, so that the store follows later changes to `product`. */
-function buildOverrideFields(product, values) {
-  return Object.fromEntries(
-    OVERRIDABLE_FIELD_NAMES.map((name) => [name, isDeepStrictEqual(values[name], product[name]) ? null : values[name]]),
+/** Runs `callback(context, product)` in a transaction that holds the lock of the product, and so of its overrides. */
+function runProductWrite({ pool, clock }, member, productId, callback) {
+  return runTransaction(pool, async (client) =>
+    callback({ client, member, now: clock.now() }, await lockRow(client, 'products', productId)),
   );
 }
 
-export async function listProducts({ pool }, member, storeId, page) {
-  const isManager = isManagerRole(member.role);
-  const products = await listStoreProducts(pool, storeId, { ...page, includeUnstocked: isManager });
-  if (!isManager) return products;
-
-  const productIds = products.map((product) => product.id);
-  const sharedIds = await findIdsUsedOutsideScope(pool, member, productIds);
-  return products.map((product) => ({ ...product, isUsedOutsideScope: sharedIds.has(product.id) }));
+function insertProductEvent({ client, member, now }, product, action, details) {
+  const event = { subjectType: 'product', subjectId: product.id, action, createdAt: now };
+  return insertAuditEvent(client, member, { ...event, details: { name: product.name, ...details } });
 }
 
-export function createProduct({ pool }, member, { storageShelfLives = {}, ...fields }) {
+/** Audits the changes of a company's product or, when it has a `storeId`, of that store's values. */
+async function auditChanges(context, previousProduct, product) {
+  const changes = listProductChanges(previousProduct, product);
+  const { storeId } = product;
+  if (changes.length > 0)
+    await insertProductEvent(context, product, storeId ? 'store_updated' : 'updated', { storeId, changes });
+}
+
+export function createProduct({ pool, clock }, member, fields) {
   return runTransaction(pool, async (client) => {
     const isStockedByDefault = member.role === 'owner';
-    const { row, isApplied } = await insertOnce(client, 'products', {
-      ...fields,
-      storageShelfLives,
-      isStockedByDefault,
-    });
-    if (isApplied && !isStockedByDefault) await ensureOverrides(client, row, member.storeIds, { isStocked: true });
+    const shelfLives = applyShelfLifeEdit(NO_SHELF_LIVES, fields);
+    const { row, isApplied } = await insertOnce(client, 'products', { ...fields, ...shelfLives, isStockedByDefault });
+    if (!isApplied) return row;
+
+    if (!isStockedByDefault) await ensureOverrideRows(client, row, member.storeIds, { isStocked: true });
+    const changes = listProductChanges({ ...row, ...NO_SHELF_LIVES }, row);
+    await insertProductEvent({ client, member, now: clock.now() }, row, 'created', { changes });
     return row;
   });
 }
 
-async function updateSharedProduct(client, member, productId, { writeId, baseVersion, name, unit, ...values }) {
-  const { row: product, isApplied } = await updateVersioned(client, 'products', productId, { writeId, baseVersion });
+/** Applies `edit` to one store's `override` of `product`, and returns the store's product. */
+async function saveOverride(context, product, override, edit) {
+  const fields = { ...getEditBase(edit), ...applyStoreEdit(product, override, edit) };
+  const { row } = await updateVersioned(context.client, 'product_overrides', override.id, fields);
+  const [previousProduct, storeProduct] = [override, row].map((values) => resolveStoreProduct(product, values));
+  if (context.member.role !== 'owner') requireNoExtension(storeProduct, [product, previousProduct]);
+  await auditChanges(context, previousProduct, storeProduct);
+  return storeProduct;
+}
+
+async function updateSharedProduct(context, productId, { writeId, baseVersion, baseWriteIds, ...values }) {
+  const { client, member } = context;
+  const editBase = { writeId, baseVersion, baseWriteIds };
+  const { row: product, isApplied } = await updateVersioned(client, 'products', productId, editBase);
   if (isApplied) {
-    if ((name ?? product.name) !== product.name || (unit ?? product.unit) !== product.unit) {
-      throw new ForbiddenError(`A store out of scope stocks product ${productId}, so its name and unit cannot change`);
+    if (COMPANY_FIELD_NAMES.some((name) => values[name] !== undefined && values[name] !== product[name])) {
+      throw new ForbiddenError(
+        `A store out of scope stocks product ${productId}, so its name, unit and groupName are fixed`,
+      );
     }
-    for (const override of await ensureOverrides(client, product, member.storeIds)) {
-      await updateVersioned(client, 'product_overrides', override.id, buildOverrideFields(product, values));
+    for (const override of await ensureOverrideRows(client, product, member.storeIds)) {
+      await saveOverride(context, product, override, values);
     }
   }
-  return { ...product, ...values };
+  return { ...product, ...values, ...applyShelfLifeEdit(product, values) };
+}
+
+/** Removes the stores' values that the company's edit overrules. Their new versions count as results of `writeId`. */
+async function pruneOverrides(context, previousProduct, product, { writeId, clearsUnitValues }) {
+  for (const override of await listOverrideRows(context.client, product.id)) {
+    const prunedOverride = applyCompanyEdit(override, previousProduct, product, { clearsUnitValues });
+    if (isDeepStrictEqual(prunedOverride, override)) continue;
+
+    const fields = pickFields(prunedOverride, Object.keys(EMPTY_OVERRIDE));
+    await updateVersioned(context.client, 'product_overrides', override.id, { ...fields, writeId });
+    await auditChanges(context, resolveStoreProduct(product, override), resolveStoreProduct(product, prunedOverride));
+  }
+}
+
+async function updateCompanyProduct(context, previousProduct, { clearsUnitValues, ...edit }) {
+  const { client, member } = context;
+  const fields = { ...edit, ...applyShelfLifeEdit(previousProduct, edit) };
+  const { row: product, isApplied } = await updateVersioned(client, 'products', previousProduct.id, fields);
+  if (!isApplied) return product;
+
+  if (!canExtendCompanyShelfLives(member.role, product)) requireNoExtension(product, [previousProduct]);
+  await auditChanges(context, previousProduct, product);
+  await pruneOverrides(context, previousProduct, product, { writeId: edit.writeId, clearsUnitValues });
+  if (clearsUnitValues && product.unit !== previousProduct.unit) await deleteProductPrices(client, product.id);
+  return product;
 }
 
 /** Edits the company's values, or those of the stores of `member` when a store outside their scope stocks it. */
-export function updateProduct({ pool }, member, productId, edit) {
-  return runTransaction(pool, async (client) => {
-    await lockRow(client, 'products', productId);
-    if (await isUsedOutsideScope(client, member, productId))
-      return updateSharedProduct(client, member, productId, edit);
-    return (await updateVersioned(client, 'products', productId, edit)).row;
-  });
+export function updateProduct(dependencies, member, productId, edit) {
+  return runProductWrite(dependencies, member, productId, async (context, product) =>
+    (await isUsedOutsideScope(context, productId))
+      ? updateSharedProduct(context, productId, edit)
+      : updateCompanyProduct(context, product, edit),
+  );
 }
 
 /** Edits one store's own values. `baseVersion` is checked against the product's `storeVersion` there. */
-export function updateStoreProduct({ pool }, storeId, productId, { writeId, baseVersion, isStocked, ...values }) {
-  return runTransaction(pool, async (client) => {
-    const product = await lockRow(client, 'products', productId);
+export function updateStoreProduct(dependencies, member, { productId, storeId }, edit) {
+  return runProductWrite(dependencies, member, productId, async (context, product) => {
     if (product.deletedAt) throw new NotFoundError(`Product ${productId} is deleted`);
-
-    const [override] = await ensureOverrides(client, product, [storeId]);
-    const edit = { writeId, baseVersion, isStocked, ...buildOverrideFields(product, values) };
-    await updateVersioned(client, 'product_overrides', override.id, edit);
-    return findStoreProduct(client, storeId, productId);
+    const [override] = await ensureOverrideRows(context.client, product, [storeId]);
+    return saveOverride(context, product, override, edit);
   });
 }
 
-export function deleteProduct({ pool, clock }, member, productId, edit) {
-  return runTransaction(pool, async (client) => {
-    await lockRow(client, 'products', productId);
-    if (await isUsedOutsideScope(client, member, productId)) {
+export function deleteProduct(dependencies, member, productId, edit) {
+  return runProductWrite(dependencies, member, productId, async (context, product) => {
+    if (await isUsedOutsideScope(context, productId)) {
       throw new ForbiddenError(`A store out of scope stocks product ${productId}`);
     }
-    await deleteVersioned(client, 'products', productId, { ...edit, deletedAt: clock.now() });
+    const { isApplied } = await deleteVersioned(context.client, 'products', productId, {
+      ...edit,
+      deletedAt: context.now,
+    });
+    if (isApplied) await insertProductEvent(context, product, 'deleted');
   });
 }

@@ -7,7 +7,7 @@ import { ForbiddenError } from '../../http/errors.js';
 import { requireWritableStores } from '../../http/scope.js';
 import { insertAuditEvent } from '../audit/queries.js';
 import { findMemberByUser } from '../members/queries.js';
-import { copyStoreProducts } from '../products/queries.js';
+import { copyStoreProducts } from '../products/overrideQueries.js';
 import { syncStoreRuns } from '../runs/scheduling.js';
 import { copyStoreSchedules } from '../schedules/service.js';
 

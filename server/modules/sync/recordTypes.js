@@ -1,6 +1,7 @@
 import { memberRecordTypes } from '../members/records.js';
 import { alertRecordTypes } from '../monitoring/records.js';
 import { notificationRecordTypes } from '../notifications/records.js';
+import { productRecordTypes } from '../products/records.js';
 import { runRecordTypes } from '../runs/records.js';
 import { scheduleRecordTypes } from '../schedules/records.js';
 import { storeRecordTypes } from '../stores/records.js';
@@ -24,5 +25,6 @@ export const RECORD_TYPES = [
   ...scheduleRecordTypes,
   ...runRecordTypes,
   ...alertRecordTypes,
+  ...productRecordTypes,
   ...notificationRecordTypes,
 ];

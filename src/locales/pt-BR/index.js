@@ -7,6 +7,7 @@ import labels from './labels.json';
 import monitoring from './monitoring.json';
 import notifications from './notifications.json';
 import planning from './planning.json';
+import products from './products.json';
 import run from './run.json';
 import settings from './settings.json';
 import stores from './stores.json';
@@ -16,6 +17,7 @@ export default [
   auth,
   stores,
   planning,
+  products,
   run,
   monitoring,
   labels,

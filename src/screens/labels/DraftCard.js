@@ -4,7 +4,7 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Touchable from '../../components/Touchable';
 import { SIZES } from '../../theme';
-import formatShelfLife from '../../utils/formatShelfLife';
+import { formatShelfLife } from '../../utils/formatShelfLife';
 import CopyStepper from './CopyStepper';
 
 export default function DraftCard({ draft, maxCopyCount, onChangeCopyCount, onOpen }) {

@@ -1,55 +1,93 @@
-import { shallowEqual } from 'react-redux';
-import { putRecord, deleteRecord, saveRecord, enqueueWrites } from '../legacy';
-import { getProductsSource } from './sources';
+import { pickFields } from '@prumo/domain/collections';
+import {
+  getOverrideId,
+  listExtendedOwnChoices,
+  normalizeShelfLives,
+  planProductEdit,
+  productSchema,
+} from '@prumo/domain/products';
+import isDeepEqual from 'fast-deep-equal';
+import { getEditBase } from '../queue/defineRecordOperations';
+import { enqueueOperations } from '../queue/thunks';
+import { selectMemberships } from '../scope/selectors';
+import { overrideOperations, productOperations } from './operations';
 
-const COLLECTION_PATH = '/products';
+const PRODUCT_FIELD_NAMES = [...Object.keys(productSchema.shape), 'companyId'];
 
-const buildSummary = ({ name }) => ({ labelKey: 'uploads.product', name });
-const hasDefinedValue = (fields) => Object.values(fields).some((value) => value !== undefined);
-
-export function createProduct(store, { name, unit, shelfLifeMinutes, storageShelfLives, minStock, targetStock }) {
-  return saveRecord({
-    collectionPath: COLLECTION_PATH,
-    source: getProductsSource(store.id),
-    fields: { companyId: store.companyId, name, unit, shelfLifeMinutes, storageShelfLives, minStock, targetStock },
-    localFields: { isStocked: true, isUsedOutsideScope: false, storeVersion: 1 },
-    summary: buildSummary({ name }),
-  });
+function selectCompanyStoreIds(state, companyId) {
+  return selectMemberships(state).find((membership) => membership.companyId === companyId).storeIds;
 }
 
-/**
- * Saves the `fields` that differ from `product` as the store's own values and, with `isCompanyWide`, as the company's.
- * `name` and `unit` always belong to the company.
- */
-export function editProduct(store, product, { isCompanyWide, ...fields }) {
-  return (dispatch, getState, { adapters }) => {
-    const changedEntries = Object.entries(fields).filter(([key, value]) => !shallowEqual(value, product[key]));
-    const { name, unit, isStocked, ...values } = Object.fromEntries(changedEntries);
-    const productPath = `${COLLECTION_PATH}/${product.id}`;
-    const edits = [
-      { path: productPath, versionKey: 'version', body: { name, unit, ...(isCompanyWide && values) } },
-      { path: `${productPath}/stores/${store.id}`, versionKey: 'storeVersion', body: { isStocked, ...values } },
-    ].filter((edit) => hasDefinedValue(edit.body));
-
-    const record = { ...product, ...fields };
-    for (const { versionKey } of edits) record[versionKey] += 1;
-
-    const writes = edits.map(({ path, versionKey, body }) => ({
-      recordId: product.id,
-      storeId: store.id,
-      request: {
-        method: 'PUT',
-        path,
-        body: { ...body, writeId: adapters.crypto.createUuid(), baseVersion: product[versionKey] },
-      },
-      changes: [putRecord(getProductsSource(store.id), record)],
-      summary: buildSummary(record),
-    }));
-    return dispatch(enqueueWrites(writes));
+export function createProduct({ companyId, role }, values) {
+  return (dispatch, getState) => {
+    const fields = pickFields({ ...values, ...normalizeShelfLives(values), companyId }, PRODUCT_FIELD_NAMES);
+    const localFields = { isStockedByDefault: role === 'owner', isUsedOutsideScope: false };
+    const storeIds = selectCompanyStoreIds(getState(), companyId);
+    return dispatch(productOperations.saveRecord(null, fields, { localFields, storeIds }));
   };
 }
 
-export function deleteProduct(store, product) {
-  const source = getProductsSource(store.id);
-  return deleteRecord({ collectionPath: COLLECTION_PATH, source, record: product, summary: buildSummary(product) });
+/** `productWriteIds` are the unsent edits of `product`, each of which can produce the override's next version. */
+function buildOverrideOperation(product, previousOverride, override, productWriteIds) {
+  const fields = {
+    ...pickFields(override, ['storageShelfLives', 'defaultStorageMethod', 'shelfLifeMinutes']),
+    // The API has no null for these: the company's value is what makes a store follow it.
+    isStocked: override.isStocked ?? undefined,
+    minStock: override.minStock ?? (previousOverride.minStock === null ? undefined : product.minStock),
+    targetStock: override.targetStock ?? (previousOverride.targetStock === null ? undefined : product.targetStock),
+  };
+  return overrideOperations.buildSaveOperation(previousOverride, fields, {
+    productId: product.id,
+    name: product.name,
+    dependencyIds: [product.id],
+    baseWriteIds: [...productWriteIds, ...getEditBase(previousOverride).baseWriteIds],
+  });
+}
+
+/** Saves the product form's `values`. `subject` is `{product, override}` as they were when the form opened. */
+export function editProduct(subject, values) {
+  return (dispatch, getState, { adapters }) => {
+    const { product, override, inheritedOverride } = planProductEdit(subject, values);
+    const storeIds = selectCompanyStoreIds(getState(), product.companyId);
+    const fields = pickFields(product, PRODUCT_FIELD_NAMES);
+    const writeIds = [...getEditBase(product).baseWriteIds];
+    const operations = [];
+
+    if (!isDeepEqual(fields, pickFields(subject.product, PRODUCT_FIELD_NAMES))) {
+      const clearsUnitValues = values.clearsUnitValues ?? product.clearsUnitValues;
+      const dependencyIds = storeIds.map((storeId) => getOverrideId(product.id, storeId));
+      const body = { ...fields, clearsUnitValues };
+      const id = adapters.crypto.createUuid();
+      operations.push({
+        ...productOperations.buildSaveOperation(subject.product, body, { storeIds, dependencyIds }),
+        id,
+      });
+      writeIds.push(id);
+    }
+    if (!isDeepEqual(override, inheritedOverride)) {
+      operations.push(buildOverrideOperation(product, inheritedOverride, override, writeIds));
+    }
+    return dispatch(enqueueOperations(operations));
+  };
+}
+
+/** Makes the store of `override` follow the company in the shelf lives where its own are longer. */
+export function removeExtendedShelfLives(product, override) {
+  const extendedChoices = listExtendedOwnChoices(product, override);
+  const keptMethods = Object.keys(override.storageShelfLives).filter((method) => !extendedChoices.includes(method));
+  const keptValues = {
+    storageShelfLives: pickFields(override.storageShelfLives, keptMethods),
+    shelfLifeMinutes: extendedChoices.includes(null) ? null : override.shelfLifeMinutes,
+  };
+  const { baseWriteIds } = getEditBase(product);
+  return enqueueOperations([buildOverrideOperation(product, override, { ...override, ...keptValues }, baseWriteIds)]);
+}
+
+/** Deletes `product` after the queued edits of its overrides, which the server would reject afterwards. */
+export function deleteProduct(product) {
+  return (dispatch, getState) => {
+    const storeIds = selectCompanyStoreIds(getState(), product.companyId);
+    const dependencyIds = storeIds.map((storeId) => getOverrideId(product.id, storeId));
+    return dispatch(productOperations.deleteRecord(product, { dependencyIds }));
+  };
 }

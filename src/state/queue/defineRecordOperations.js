@@ -32,7 +32,7 @@ function findConflictingRecord(recordType, { payload, error }, getRecord) {
   return error.code === 'stale_edit' && record?.version >= error.details.version ? record : null;
 }
 
-function defineSave({ recordType, collectionPath, getRecordPath, describeFields }, sharedFields) {
+function defineSave({ recordType, collectionPath, getRecordPath, describeFields, applySideEffects }, sharedFields) {
   return defineOperation({
     ...sharedFields,
     type: `${recordType}/save`,
@@ -43,6 +43,7 @@ function defineSave({ recordType, collectionPath, getRecordPath, describeFields 
       if (status === 'failed' && record) return;
       const pendingEdit = { isNew, changedNames, writeIds: [...baseWriteIds, writeId] };
       records.put(recordType, { ...record, ...fields, ...localFields, id, version: baseVersion, pendingEdit });
+      applySideEffects?.(records, record, payload);
     },
 
     // An edit of an unsent record repeats its creation, in case the server rejected the first values.
@@ -100,6 +101,7 @@ function defineDelete({ recordType, getRecordPath }, sharedFields) {
  * - `collectionPath`: where POST creates it. PUT and DELETE use `<collectionPath>/<id>`, or `getRecordPath(payload)`.
  * - `labelKey`: names the type on the unsent-items screen.
  * - `describeFields(record, context)`: its values as `{[label]: text}`, with the context of `describeConflict`.
+ * - `applySideEffects(records, previousRecord, payload)`, optional: predicts what else a save changes.
  *
  * Both thunks take `options`: `name` and `storeId`, which default to the record's, and `dependencyIds`.
  */

@@ -28,14 +28,14 @@ function selectNextSequence(state) {
 }
 
 /**
- * Queues each `{type, payload, isHeld?}` and saves `localChanges` in one transaction, and returns the operations.
+ * Queues each `{type, payload, isHeld?, id?}` and saves `localChanges` in one transaction, and returns the operations.
  * A held operation is not sent until `releaseOperation` or a restart.
  */
 export function enqueueOperations(contents, { localChanges } = {}) {
   return (dispatch, getState, { adapters, correctedClock, userId }) => {
     const sequence = selectNextSequence(getState());
-    const operations = contents.map(({ type, payload, isHeld }) => ({
-      id: adapters.crypto.createUuid(),
+    const operations = contents.map(({ id = adapters.crypto.createUuid(), type, payload, isHeld }) => ({
+      id,
       type,
       // The operation must behave the same before and after a restart.
       payload: JSON.parse(JSON.stringify(payload)),

@@ -99,6 +99,7 @@ export const ADMITTED_CALLERS = {
   // Company-wide records. The home store uses those in the samples, so the sibling store's manager cannot change them.
   'GET /templates': COMPANY_MANAGERS,
   'POST /templates': COMPANY_MANAGERS,
+  'GET /products/extended-shelf-lives': OWNER,
   'POST /products': COMPANY_MANAGERS,
   'POST /suppliers': STORE_MANAGERS,
   'PUT /templates/:id': STORE_MANAGERS,

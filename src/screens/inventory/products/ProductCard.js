@@ -1,26 +1,19 @@
-import { STORAGE_METHODS } from '@prumo/domain/products';
+import { getOverrideId } from '@prumo/domain/products';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import Row from '../../../components/Row';
 import UnsentBadge from '../../../components/UnsentBadge';
 import useFormatters from '../../../hooks/useFormatters';
-import formatShelfLife from '../../../utils/formatShelfLife';
-
-function describeShelfLives(t, { shelfLifeMinutes, storageShelfLives }) {
-  const descriptions = [
-    [t('shelfLife.label'), shelfLifeMinutes],
-    ...STORAGE_METHODS.map((method) => [t(`storageMethods.${method}`), storageShelfLives[method]]),
-  ]
-    .filter(([, minutes]) => minutes > 0)
-    .map(([label, minutes]) => `${label}: ${formatShelfLife(t, minutes)}`);
-  return descriptions.join(' · ') || t('shelfLife.none');
-}
+import { selectIsGroupUnsent } from '../../../state/queue/selectors';
+import { describeShelfLives } from '../../../utils/formatShelfLife';
 
 export default function ProductCard({ product, onPress }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const isUnsent = useSelector((state) => selectIsGroupUnsent(state, product.id));
   const { name, unit, minStock, targetStock } = product;
 
   return (
@@ -28,8 +21,9 @@ export default function ProductCard({ product, onPress }) {
       <Row isWrapped>
         <AppText variant="heading">{name}</AppText>
         {!product.isStocked && <Badge icon="cancel" label={t('products.notStocked')} />}
-        <UnsentBadge groupId={product.id} />
+        <UnsentBadge groupId={isUnsent ? product.id : getOverrideId(product.id, product.storeId)} />
       </Row>
+      {product.groupName && <AppText variant="caption">{product.groupName}</AppText>}
       <AppText variant="caption">{describeShelfLives(t, product)}</AppText>
       {(minStock > 0 || targetStock > 0) && (
         <AppText variant="caption">

@@ -1,62 +1,85 @@
-import { productFormSchema, STORAGE_METHODS } from '@prumo/domain/products';
+import {
+  createProductFormSchema,
+  hasOwnShelfLives,
+  isSameName,
+  listGroupNames,
+  NO_SHELF_LIVES,
+  resolveStoreProduct,
+  STORAGE_METHODS,
+} from '@prumo/domain/products';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import Banner from '../../../components/Banner';
-import Button from '../../../components/Button';
-import ChipsField from '../../../components/fields/ChipsField';
 import FormField from '../../../components/fields/FormField';
 import NumberField from '../../../components/fields/NumberField';
-import ShelfLifeField from '../../../components/fields/ShelfLifeField';
 import SwitchField from '../../../components/fields/SwitchField';
 import FormScreen from '../../../components/FormScreen';
 import SectionTitle from '../../../components/SectionTitle';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useCompanyStores from '../../../hooks/useCompanyStores';
 import useSchemaForm from '../../../hooks/useSchemaForm';
+import { selectProductRecords, selectStoreProducts } from '../../../state/products/selectors';
 import { createProduct, deleteProduct, editProduct } from '../../../state/products/thunks';
-import UnitField from './UnitField';
+import ShelfLifeFields from './ShelfLifeFields';
+import ShelfLifeScope from './ShelfLifeScope';
+import SuggestionField from './SuggestionField';
+import UnitFields from './UnitFields';
 
 const NEW_PRODUCT = {
+  ...NO_SHELF_LIVES,
   name: '',
   unit: 'kg',
-  shelfLifeMinutes: null,
+  groupName: null,
   minStock: null,
   targetStock: null,
   isStocked: true,
 };
 const BLANK_SHELF_LIVES = Object.fromEntries(STORAGE_METHODS.map((method) => [method, null]));
 
+function buildDefaultValues(subject) {
+  const product = subject ? resolveStoreProduct(subject.product, subject.override) : NEW_PRODUCT;
+  return {
+    ...product,
+    storageShelfLives: { ...BLANK_SHELF_LIVES, ...product.storageShelfLives },
+    isCompanyWide: !subject || !(product.isUsedOutsideScope || hasOwnShelfLives(subject.override)),
+    clearsUnitValues: null,
+  };
+}
+
+/** Edits the product of the route parameter `productId`, or adds a product without it. */
 export default function ProductFormScreen({ navigation, route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const reduxStore = useStore();
   const store = useActiveStore();
   const hasSeveralStores = useCompanyStores().length > 1;
-  const product = route.params?.product;
+  const products = useSelector((state) => selectStoreProducts(state, store.id));
+  // The edit is based on what the user saw, so that a colleague's later change gives a conflict.
+  const [subject] = useState(() => selectProductRecords(reduxStore.getState(), route.params?.productId, store.id));
+  const product = subject?.product;
   const canEditCompany = !product?.isUsedOutsideScope;
-  const [showsMethods, setShowsMethods] = useState(Object.keys(product?.storageShelfLives ?? {}).length > 0);
-  const form = useSchemaForm(productFormSchema, {
-    ...(product ?? NEW_PRODUCT),
-    storageShelfLives: { ...BLANK_SHELF_LIVES, ...product?.storageShelfLives },
-    isCompanyWide: canEditCompany && !hasSeveralStores,
-  });
-  const unit = useWatch({ control: form.control, name: 'unit' });
+  const schema = createProductFormSchema(subject, store.role);
+  const form = useSchemaForm(schema, buildDefaultValues(subject));
+  const [name, unit] = useWatch({ control: form.control, name: ['name', 'unit'] });
+  const duplicate = products.find((other) => other.id !== product?.id && isSameName(other.name, name));
+  const groupNames = listGroupNames(products);
 
-  async function saveProduct(values) {
-    await dispatch(product ? editProduct(store, product, values) : createProduct(store, values));
-    navigation.goBack();
-  }
-
-  async function handleDelete() {
-    await dispatch(deleteProduct(store, product));
+  async function saveProduct(fields) {
+    const groupName = groupNames.find((existingName) => isSameName(existingName, fields.groupName ?? ''));
+    const values = { ...fields, groupName: groupName ?? fields.groupName };
+    await dispatch(subject ? editProduct(subject, values) : createProduct(store, values));
     navigation.goBack();
   }
 
   const deletion = {
     title: t('inventory.deleteTitle', { name: product?.name }),
     message: t('products.deleteMessage'),
-    onDelete: handleDelete,
+    async onDelete() {
+      await dispatch(deleteProduct(product));
+      navigation.goBack();
+    },
   };
 
   return (
@@ -75,7 +98,17 @@ export default function ProductFormScreen({ navigation, route }) {
             label={t('common.name')}
             hint={!product && hasSeveralStores && t('products.newHint')}
           />
-          <FormField form={form} name="unit" component={UnitField} />
+          {duplicate && <Banner message={t('products.duplicateName', { name: duplicate.name })} />}
+          <UnitFields form={form} previousUnit={product?.unit} />
+          <FormField
+            form={form}
+            name="groupName"
+            component={SuggestionField}
+            label={t('products.group')}
+            placeholder={t('products.groupPlaceholder')}
+            suggestions={groupNames}
+            isOptional
+          />
         </>
       ) : (
         <Banner variant="info" message={t('products.sharedNotice')} />
@@ -89,53 +122,24 @@ export default function ProductFormScreen({ navigation, route }) {
           hint={t('products.isStockedHint')}
         />
       )}
-      {product && canEditCompany && hasSeveralStores && (
-        <FormField
-          form={form}
-          name="isCompanyWide"
-          component={ChipsField}
-          label={t('products.applyTo')}
-          hint={t('products.applyToHint')}
-          options={[
-            { value: false, label: t('inventory.thisStoreOnly') },
-            { value: true, label: t('common.allStores') },
-          ]}
-        />
-      )}
 
-      <SectionTitle>{t('home.tabs.inventory')}</SectionTitle>
-      {['minStock', 'targetStock'].map((name) => (
+      <SectionTitle>{t(product && hasSeveralStores ? 'products.storeStock' : 'home.tabs.inventory')}</SectionTitle>
+      {['minStock', 'targetStock'].map((fieldName) => (
         <FormField
-          key={name}
+          key={fieldName}
           form={form}
-          name={name}
+          name={fieldName}
           component={NumberField}
           unit={unit}
-          label={t(`products.${name}`)}
-          hint={t(`products.${name}Hint`)}
+          label={t(`products.${fieldName}`)}
+          hint={t(`products.${fieldName}Hint`)}
         />
       ))}
 
       <SectionTitle>{t('home.tabs.labels')}</SectionTitle>
-      <FormField form={form} name="shelfLifeMinutes" component={ShelfLifeField} hint={t('products.shelfLifeHint')} />
-      {showsMethods ? (
-        STORAGE_METHODS.map((method) => (
-          <FormField
-            key={method}
-            form={form}
-            name={`storageShelfLives.${method}`}
-            component={ShelfLifeField}
-            label={t(`storageMethods.${method}`)}
-          />
-        ))
-      ) : (
-        <Button
-          variant="secondary"
-          isCompact
-          icon="plus"
-          label={t('products.addMethods')}
-          onPress={() => setShowsMethods(true)}
-        />
+      <ShelfLifeFields form={form} companyProduct={product} />
+      {product && canEditCompany && (hasSeveralStores || hasOwnShelfLives(subject.override)) && (
+        <ShelfLifeScope form={form} schema={schema} subject={subject} />
       )}
     </FormScreen>
   );

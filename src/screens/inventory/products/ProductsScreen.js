@@ -1,21 +1,22 @@
-import { sortByName } from '@prumo/domain/input';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import Screen from '../../../components/Screen';
 import useActiveStore from '../../../hooks/useActiveStore';
-import useList from '../../../hooks/useList';
-import { getProductsSource } from '../../../state/products/sources';
+import useSyncedList from '../../../hooks/useSyncedList';
+import { selectStoreProducts } from '../../../state/products/selectors';
 import SearchableList from '../SearchableList';
 import ProductCard from './ProductCard';
+import useExtendedOverrides from './useExtendedOverrides';
 
 export default function ProductsScreen({ navigation }) {
   const { t } = useTranslation();
   const store = useActiveStore();
-  const products = useList(getProductsSource(store.id));
-  const sortedProducts = useMemo(() => sortByName(products.records), [products.records]);
-  const openForm = (product) => navigation.navigate('ProductForm', { product });
+  const products = useSyncedList(useSelector((state) => selectStoreProducts(state, store.id)));
+  const extendedCount = useExtendedOverrides().records.length;
+  const openForm = (product) => navigation.navigate('ProductForm', { productId: product?.id });
 
   return (
     <Screen
@@ -25,7 +26,14 @@ export default function ProductsScreen({ navigation }) {
     >
       <SearchableList
         list={products}
-        items={sortedProducts}
+        header={
+          extendedCount > 0 && (
+            <Banner
+              message={t('products.extended.banner', { count: extendedCount })}
+              onPress={() => navigation.navigate('ExtendedShelfLives')}
+            />
+          )
+        }
         renderItem={(product) => <ProductCard product={product} onPress={() => openForm(product)} />}
         emptyState={<EmptyState icon="food-variant" title={t('products.empty')} message={t('products.emptyHint')} />}
       />

@@ -14,12 +14,14 @@ const SUBJECT_ICONS = {
   store: 'storefront-outline',
   template: 'clipboard-list-outline',
   schedule: 'calendar-clock',
+  product: 'food-variant',
   company: 'domain',
 };
 
 export default function AuditEventCard({ event, timezone }) {
   const { t } = useTranslation();
-  const { formatDateTime, formatPersonName } = useFormatters();
+  const formatters = useFormatters();
+  const { formatDateTime, formatPersonName } = formatters;
   const sentence = t(`audit.events.${event.subjectType}.${event.action}`, {
     author: formatPersonName(event.byUserName),
     subject: event.subjectName ? formatPersonName(event.subjectName) : t('audit.unnamedInvitee'),
@@ -32,7 +34,7 @@ export default function AuditEventCard({ event, timezone }) {
         <Icon name={SUBJECT_ICONS[event.subjectType]} color="primary" />
         <Fill style={styles.text}>
           <AppText>{sentence}</AppText>
-          {[...listEventDetails(t, event), formatDateTime(event.createdAt, timezone)].map((line) => (
+          {[...listEventDetails({ t, formatters }, event), formatDateTime(event.createdAt, timezone)].map((line) => (
             <AppText key={line} variant="caption">
               {line}
             </AppText>

@@ -1,3 +1,4 @@
+import formatProductChange from '../../../utils/formatProductChange';
 import formatStoreNames from './formatStoreNames';
 
 function describeRole(t, { role, previousRole }) {
@@ -7,8 +8,8 @@ function describeRole(t, { role, previousRole }) {
 }
 
 /** Returns the lines that say what an audit event changed. */
-export default function listEventDetails(t, { details, addedStoreNames, removedStoreNames }) {
-  const { changedFields = [], previousName } = details;
+export default function listEventDetails({ t, formatters }, { details, addedStoreNames, removedStoreNames }) {
+  const { changedFields = [], changes = [], previousName } = details;
   // lat and lng share one label.
   const fieldLabels = [...new Set(changedFields.map((fieldName) => t(`audit.fields.${fieldName}`)))];
 
@@ -18,5 +19,6 @@ export default function listEventDetails(t, { details, addedStoreNames, removedS
     removedStoreNames.length > 0 && t('audit.details.removedStores', { names: formatStoreNames(t, removedStoreNames) }),
     fieldLabels.length > 0 && t('audit.details.changedFields', { fields: fieldLabels.join(', ') }),
     changedFields.includes('name') && t('audit.details.previousName', { name: previousName }),
+    ...changes.map((change) => formatProductChange({ t, formatters }, change)),
   ].filter(Boolean);
 }

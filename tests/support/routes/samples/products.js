@@ -3,8 +3,14 @@ import { UNRELATED_TAX_ID } from '../../invoiceTeam.js';
 import { TEST_START_TIME } from '../../team.js';
 import { FIRST_PAGE } from '../requests.js';
 
-const STOCK_FIELDS = { shelfLifeMinutes: 1440, storageShelfLives: { frozen: 43_200 }, minStock: 1, targetStock: 5 };
-const PRODUCT_FIELDS = { name: 'Farofa', unit: 'kg', ...STOCK_FIELDS };
+const STOCK_FIELDS = {
+  shelfLifeMinutes: 1440,
+  storageShelfLives: { chilled: 1440, room: 240 },
+  defaultStorageMethod: 'chilled',
+  minStock: 1,
+  targetStock: 5,
+};
+const PRODUCT_FIELDS = { name: 'Farofa', unit: 'cx', groupName: 'Guarnições', ...STOCK_FIELDS };
 const LABEL_FIELDS = {
   productName: 'Farofa',
   preparedAt: TEST_START_TIME,
@@ -83,8 +89,9 @@ export function buildProductSamples(context) {
   const { ids, newIds, edit } = context;
   return {
     'GET /products': { query: { store: ids.store, ...FIRST_PAGE } },
+    'GET /products/extended-shelf-lives': { query: { company: ids.company, ...FIRST_PAGE } },
     'POST /products': { body: { id: newIds.product, companyId: ids.company, ...PRODUCT_FIELDS } },
-    'PUT /products/:id': { params: { id: ids.product }, body: { ...PRODUCT_FIELDS, ...edit } },
+    'PUT /products/:id': { params: { id: ids.product }, body: { ...PRODUCT_FIELDS, clearsUnitValues: true, ...edit } },
     'PUT /products/:id/stores/:storeId': {
       params: { id: ids.product, storeId: ids.store },
       body: { isStocked: true, ...STOCK_FIELDS, ...edit },

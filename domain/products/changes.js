@@ -1,0 +1,29 @@
+import { getShelfLifeMinutes, STORAGE_METHODS } from './shelfLife.js';
+
+const PLAIN_FIELD_NAMES = ['name', 'unit', 'groupName', 'isStocked', 'minStock', 'targetStock'];
+
+const listChanges = (previousValues, values) =>
+  Object.keys(values)
+    .map((field) => ({ field, from: previousValues[field] ?? null, to: values[field] ?? null }))
+    .filter(({ from, to }) => from !== to);
+
+function flattenShelfLives(product) {
+  return {
+    ...Object.fromEntries(
+      STORAGE_METHODS.map((method) => [`storageShelfLives.${method}`, product.storageShelfLives[method]]),
+    ),
+    shelfLifeMinutes: getShelfLifeMinutes(product, null) || null,
+    defaultStorageMethod: product.defaultStorageMethod,
+  };
+}
+
+/** Lists the differences as `{field, from, to}`. A method's field is `storageShelfLives.<method>`; null is no value. */
+export function listShelfLifeChanges(previousProduct, product) {
+  return listChanges(flattenShelfLives(previousProduct), flattenShelfLives(product));
+}
+
+/** Like `listShelfLifeChanges`, for every field that a user edits. */
+export function listProductChanges(previousProduct, product) {
+  const plainChanges = listChanges(previousProduct, product).filter(({ field }) => PLAIN_FIELD_NAMES.includes(field));
+  return [...plainChanges, ...listShelfLifeChanges(previousProduct, product)];
+}

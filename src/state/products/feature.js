@@ -1,0 +1,3 @@
+import { overrideOperations, productOperations } from './operations';
+
+export default { operations: [...productOperations.operations, overrideOperations.saveOperation] };
