@@ -20,7 +20,7 @@ export default function createApiClient({ adapters, correctedClock, token, onReq
     if (!serverTime) throw new Error(`status ${response.status} without X-Server-Time`);
 
     correctedClock.recordServerTime(serverTime, sentAt);
-    const body = response.status === 204 ? null : await response.json();
+    const body = response.status === 204 ? null : JSON.parse(await response.text());
     if (response.ok) return { status: response.status, body };
     if (!body.error?.code) throw new Error(`status ${response.status} without error.code`);
     return { status: response.status, error: body.error };

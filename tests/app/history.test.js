@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@prumo/domain/time';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createScheduledChecklist } from '../support/checklists';
 import { finishRunAt } from '../support/runHistory';
@@ -12,7 +13,7 @@ async function launchWithHistory() {
   await server.setTime('2026-03-04T09:00:00-03:00');
   await server.runJobs();
   await finishRunAt(checklist, '2026-03-02T10:20', { value: 4 });
-  await launchSignedInApp(server, checklist.manager, checklist.store);
+  return launchSignedInApp(server, checklist.manager, checklist.store);
 }
 
 async function waitForHeadings(expectedHeadings) {
@@ -21,10 +22,22 @@ async function waitForHeadings(expectedHeadings) {
 }
 
 async function openHistory() {
-  await launchWithHistory();
+  const phone = await launchWithHistory();
   await pressControl('History');
   await waitForHeadings(['Tuesday, March 3', 'Monday, March 2']);
+  return phone;
 }
+
+test('History shows its saved runs with their age after midnight passes offline', async () => {
+  const { adapters } = await openHistory();
+  adapters.connectivity.setOnline(false);
+
+  adapters.clock.advanceTime(16 * HOUR_MS);
+  adapters.appState.setForeground(true);
+
+  await screen.findAllByText(/saved on 2026-03-04 09:0/);
+  await waitForHeadings(['Tuesday, March 3', 'Monday, March 2']);
+});
 
 test('History marks a late finish', async () => {
   await openHistory();

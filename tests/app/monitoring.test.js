@@ -5,7 +5,7 @@ import { drawKitchenPicture } from '../../dev/fakes/kitchenPicture';
 import { createScheduledChecklist } from '../support/checklists';
 import { createTeam } from '../support/team';
 import { setUpServer } from './support/server';
-import { fillField, launchSignedInApp, pressControl } from './support/ui';
+import { fillField, launchSignedInApp, pressControl, pressControls } from './support/ui';
 
 const server = setUpServer();
 const POSITION = { lat: -23.56, lng: -46.63, accuracyM: 12 };
@@ -96,21 +96,46 @@ test('choosing a store in the header shows only that store', async () => {
   expect(screen.queryByText('Manaus')).not.toBeOnTheScreen();
 });
 
-test('an alert resolved offline reaches the server after reconnecting', async () => {
+async function resolveAlertOffline() {
   const checklist = await createScheduledChecklist(server);
   await sendAnswers(checklist, { value: 9 });
   const phone = await openStoreRuns(checklist);
-  await pressControl('Resolve');
+  expect(screen.getAllByText('1 open alert')).toHaveLength(2);
   phone.adapters.connectivity.setOnline(false);
 
+  await pressControl('Resolve');
   await fillField('How was it resolved?', 'Termostato trocado');
   await pressControl('Mark as resolved');
-  await screen.findByText('Not sent');
+  await screen.findByText('No connection · 1 unsent');
+  return { ...checklist, phone };
+}
+
+test("an alert resolved offline leaves the counts of Today's store and run", async () => {
+  await resolveAlertOffline();
+
+  expect(screen.queryAllByText('1 open alert')).toEqual([]);
+});
+
+test('an alert resolved offline moves to the resolved alerts', async () => {
+  await resolveAlertOffline();
+
+  await pressControls('More', 'Alerts');
+  await screen.findByText('No open alerts');
+  await pressControl('Resolved');
+
+  expect(await screen.findByText('Termostato trocado')).toBeOnTheScreen();
+});
+
+test('an alert resolved offline reaches the server after reconnecting', async () => {
+  const { phone, manager } = await resolveAlertOffline();
+
   phone.adapters.connectivity.setOnline(true);
 
-  await waitFor(() => expect(screen.queryByText('9 °C')).not.toBeOnTheScreen());
-  const { items } = await checklist.manager.get('/alerts?status=resolved');
-  expect(items[0].resolutionNote).toBe('Termostato trocado');
+  await waitFor(async () => {
+    expect((await manager.get('/alerts?status=resolved')).items).toMatchObject([
+      { resolutionNote: 'Termostato trocado' },
+    ]);
+  });
 });
 
 test('resolving an alert requires a note', async () => {

@@ -99,6 +99,19 @@ test('a tap that starts the app opens the run and marks the notification as read
   await waitFor(async () => expect((await manager.get('/notifications')).items[0].readAt).not.toBeNull());
 });
 
+test("a tap offline opens the alert's run, with Resolve", async () => {
+  const { phone } = await setUpAlert();
+  await runBackgroundSync(phone.adapters);
+  const [notification] = await waitForShownTitles(phone, [ALERT_TITLE]);
+  phone.adapters.connectivity.setOnline(false);
+
+  phone.adapters.pushGateway.tapNotification(notification);
+  launchApp(phone);
+
+  await screen.findByText('Readings over time');
+  expect(screen.getByText('Resolve')).toBeOnTheScreen();
+});
+
 test('a tap on a reminder of another store opens the run in that store', async () => {
   const { owner, staff, store, otherStore } = await createScheduledChecklist(server, { weekdays: [1] });
   await setAccess(owner, staff.member, 'staff', [store, otherStore]);

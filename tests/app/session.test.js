@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { DEMO_PASSWORD } from '../../dev/demo/accounts';
+import { selectIsOnline } from '../../src/state/connection/slice';
+import { syncRecords } from '../../src/state/sync/thunks';
 import { createTeam } from '../support/team';
 import { createPhone } from './support/phone';
 import { setUpServer } from './support/server';
@@ -28,6 +30,18 @@ test('a signed-in app opens from local data while offline', async () => {
 
   expect(await screen.findByText('Centro')).toBeOnTheScreen();
   expect(await screen.findByText('No connection')).toBeOnTheScreen();
+});
+
+test('a response to a request from before the connection was lost leaves the app offline', async () => {
+  const { staff } = await createTeam(server);
+  const phone = await createPhone(server);
+  const { dispatch, getState } = (await phone.signIn(staff)).reduxStore;
+  const { connectivity, http } = phone.adapters;
+  http.setInterceptor((url, init, sendRequest) => sendRequest().finally(() => connectivity.setOnline(false)));
+
+  await dispatch(syncRecords());
+
+  expect(selectIsOnline(getState())).toBe(false);
 });
 
 test('a 401 signs the user out', async () => {

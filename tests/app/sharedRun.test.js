@@ -1,0 +1,83 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { addMember } from '../../dev/demo/accounts';
+import { NUMBER_TASK } from '../../dev/demo/checklists';
+import { watchStatusChanged } from '../../src/state/checklists/locationSlice';
+import { saveAnswer } from '../../src/state/checklists/runThunks';
+import { selectRun } from '../../src/state/checklists/selectors';
+import { selectRecords } from '../../src/state/records/selectors';
+import { createScheduledChecklist } from '../support/checklists';
+import { signInWithPin } from './support/accounts';
+import { answerReading, finishOpenRun } from './support/checklists';
+import { createPhone } from './support/phone';
+import { setUpServer } from './support/server';
+import { waitUntilSynced } from './support/sync';
+import { launchApp, pressControl } from './support/ui';
+
+const server = setUpServer();
+
+/** Signs in Ana and then Bruno on one phone, where Ana answers 2 of 4 tasks offline. */
+async function answerHalfOffline({ assigneeRole = 'staff', colleagueStoreKey = 'store' } = {}) {
+  const checklist = await createScheduledChecklist(server, { tasks: Array(4).fill(NUMBER_TASK), assigneeRole });
+  const colleague = await addMember(checklist.owner, 'staff', [checklist[colleagueStoreKey]], { name: 'Bruno Dias' });
+  const phone = await createPhone(server);
+  const authorSession = await signInWithPin(phone, checklist.staff, '1379');
+  const colleagueSession = await signInWithPin(phone, colleague, '2468');
+  phone.adapters.connectivity.setOnline(false);
+
+  const { dispatch, getState } = authorSession.reduxStore;
+  const run = selectRun(getState(), checklist.runId);
+  dispatch(watchStatusChanged('unavailable'));
+  for (const task of run.tasks.slice(0, 2)) {
+    await dispatch(saveAnswer(run, { id: phone.adapters.crypto.createUuid(), taskDefId: task.id, value: 3 }));
+  }
+  return { ...checklist, phone, colleague, authorSession, colleagueSession };
+}
+
+test("a cook finishes a role checklist with a colleague's unsent answers, and each keeps their authorship", async () => {
+  const { phone, manager, runId } = await answerHalfOffline();
+  launchApp(phone);
+  await screen.findByText('2 of 4');
+
+  await pressControl('Abertura');
+  await answerReading('4');
+  await screen.findByText(/^Task 4 of 4/);
+  await answerReading('4');
+  await finishOpenRun();
+  phone.adapters.connectivity.setOnline(true);
+
+  await waitFor(async () => {
+    const { status, answers } = await manager.get(`/runs/${runId}`);
+    expect([status, ...answers.map((answer) => answer.byUserName)]).toEqual([
+      'done',
+      'Ana Souza',
+      'Ana Souza',
+      'Bruno Dias',
+      'Bruno Dias',
+    ]);
+  });
+});
+
+test.each([
+  ['is assigned to the author alone', { assigneeRole: null }],
+  ["is outside the colleague's stores", { colleagueStoreKey: 'otherStore' }],
+])('a colleague on the same phone gets no unsent answer of a run that %s', async (description, options) => {
+  const { colleagueSession } = await answerHalfOffline(options);
+
+  expect(selectRecords(colleagueSession.reduxStore.getState(), 'answer')).toEqual([]);
+});
+
+test('uploaded answers stay visible to a colleague whose own sync has not succeeded, also after a restart', async () => {
+  const { phone, colleague, authorSession, runId } = await answerHalfOffline();
+  phone.adapters.http.setInterceptor((url, init, sendRequest) =>
+    init.headers.Authorization === authorSession.services.api.getImageSource('').headers.Authorization
+      ? sendRequest()
+      : Promise.reject(new TypeError('Network request failed')),
+  );
+  phone.adapters.connectivity.setOnline(true);
+  await waitUntilSynced(authorSession);
+  await phone.kill();
+
+  const { sessions } = await phone.startRuntime();
+
+  expect(selectRun(sessions.get(colleague.user.id).reduxStore.getState(), runId).answeredCount).toBe(2);
+});
