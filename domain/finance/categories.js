@@ -1,3 +1,4 @@
+import { groupBy } from '../collections/index.js';
 import { normalizeText } from '../input/index.js';
 
 /** Returns the value that all spellings of `category` share, such as `Aluguel` and `aluguel `. */
@@ -11,7 +12,8 @@ export function findCategory(categories, category) {
   return categories.find((candidate) => getCategoryKey(candidate) === categoryKey) ?? null;
 }
 
-/** Returns `storeCategories`, followed by the `suggestedCategories` that the store does not use yet. */
-export function mergeCategories(storeCategories, suggestedCategories) {
-  return [...storeCategories, ...suggestedCategories.filter((category) => !findCategory(storeCategories, category))];
+/** Concatenates `categoryLists`, keeping the first spelling of each category. */
+export function mergeCategories(...categoryLists) {
+  const spellingsByKey = groupBy([...new Set(categoryLists.flat())], getCategoryKey);
+  return [...spellingsByKey.values()].map(([firstSpelling]) => firstSpelling);
 }

@@ -1,7 +1,42 @@
+import { matchesSearch } from '../input/index.js';
+
+/** GET /sync delivers the unpaid entries, and those paid at most this many days before the UTC date. */
+export const SYNCED_PAYMENT_DAY_COUNT = 14;
+
 /** Returns open, paid or overdue. `today` is the date in the time zone of the entry's store. */
 export function getEntryStatus({ dueDate, paidAt }, today) {
   if (paidAt) return 'paid';
   return dueDate < today ? 'overdue' : 'open';
+}
+
+export function isPaymentInFuture({ paidAt }, today) {
+  return paidAt !== null && paidAt > today;
+}
+
+/** Tells whether `entry` is a bill that gets reminders. */
+export function isBillOwed({ kind, paidAt, isInvoiceCancelled }) {
+  return kind === 'payable' && !paidAt && !isInvoiceCancelled;
+}
+
+/** Returns what happened to the invoice of an entry: `cancelled`, its `installmentNotice`, or null. */
+export function getNoticeName({ isInvoiceCancelled, installmentNotice = null }) {
+  return isInvoiceCancelled ? 'cancelled' : installmentNotice;
+}
+
+/** Applies the filters of GET /finance/entries that the app's lists use. */
+export function matchesEntryFilter(entry, { kind, isPaid, search }) {
+  if (entry.kind !== kind || Boolean(entry.paidAt) !== isPaid) return false;
+  return !search || matchesSearch(`${entry.description} ${entry.category}`, search);
+}
+
+/** Returns the totals of GET /finance/entry-totals for `entries`. */
+export function computeEntryTotals(entries) {
+  const sumAmounts = (rows) => rows.reduce((sumCents, entry) => sumCents + entry.amountCents, 0);
+  return {
+    entryCount: entries.length,
+    totalCents: sumAmounts(entries),
+    cancelledCents: sumAmounts(entries.filter((entry) => entry.isInvoiceCancelled)),
+  };
 }
 
 /** Returns `amountCents`, negated for a payable. */

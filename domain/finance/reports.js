@@ -8,12 +8,16 @@ export function getMonthRange(month) {
   return { firstDate: `${month}-01`, lastDate: addDays(`${addMonths(month, 1)}-01`, -1) };
 }
 
-/** Builds an income statement from `categoryTotals`, each `{kind, category, totalCents}`. */
+/**
+ * Builds an income statement from `categoryTotals`, each `{kind, category, totalCents, cancelledCents}`.
+ * `cancelledCents` is the part of a total whose invoices were cancelled.
+ */
 export function buildIncomeStatement(categoryTotals) {
   const listTotals = (kind) => categoryTotals.filter((categoryTotal) => categoryTotal.kind === kind);
   const revenueCents = sumField(listTotals('receivable'), 'totalCents');
   const expenseCents = sumField(listTotals('payable'), 'totalCents');
-  return { revenueCents, expenseCents, netCents: revenueCents - expenseCents, categoryTotals };
+  const cancelledCents = sumField(listTotals('payable'), 'cancelledCents');
+  return { revenueCents, expenseCents, netCents: revenueCents - expenseCents, cancelledCents, categoryTotals };
 }
 
 function sumCashFlow(dailyTotals) {

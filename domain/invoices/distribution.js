@@ -10,8 +10,9 @@ export const AWARENESS_DEADLINE_MS = 10 * DAY_MS;
 const NO_DOCUMENTS = 137;
 const DOCUMENTS_FOUND = 138;
 const BLOCKED = 656;
-// Above the maximum NSU, too old, cancelled, denied.
-const DOCUMENT_UNAVAILABLE_CODES = [589, 632, 653, 654];
+const DOCUMENT_EXPIRED = 632;
+// Above the maximum NSU, cancelled, denied.
+const DOCUMENT_UNAVAILABLE_CODES = [589, 653, 654];
 // Registered (135, 136), already registered (573, 655), or never possible (575, 596, 650).
 const FINAL_AWARENESS_CODES = [135, 136, 573, 655, 575, 596, 650];
 const PROBLEMS_BY_STATUS_CODE = {
@@ -49,6 +50,9 @@ export function getNextMissingNsu({ missingRanges }) {
 
 /** Returns `{cursor, problem}` after the response to a request for the document `getNextMissingNsu(cursor)`. */
 export function applyRecoveryResponse(cursor, { statusCode }) {
+  // SEFAZ keeps documents for 90 days, and every other missing NSU is older than this one.
+  if (statusCode === DOCUMENT_EXPIRED) return { cursor: { ...cursor, missingRanges: [] }, problem: null };
+
   const problem = DOCUMENT_UNAVAILABLE_CODES.includes(statusCode) ? null : getImportProblem(statusCode);
   if (problem) return { cursor, problem };
 

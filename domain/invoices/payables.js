@@ -30,8 +30,17 @@ export function hasPayableAmounts(invoice) {
 }
 
 /** Returns a description that reads the same in both languages, such as `Serra Azul · NF-e 1201 (2/3)`. */
-export function buildPayableDescription(invoice, installmentNumber, installmentCount) {
+function buildPayableDescription(invoice, installmentNumber, installmentCount) {
   const issuerName = [...invoice.issuerName].slice(0, MAX_ISSUER_NAME_LENGTH).join('');
   const suffix = installmentCount > 1 ? ` (${installmentNumber}/${installmentCount})` : '';
   return `${issuerName} · NF-e ${getInvoiceNumber(invoice.accessKey)}${suffix}`;
+}
+
+/** Lists the `{installmentNumber, description, dueDate, amountCents}` of each payable that `invoice` converts to. */
+export function buildPayables(invoice, defaultDueDate) {
+  return listPayableInstallments(invoice, defaultDueDate).map((installment, index, installments) => ({
+    ...installment,
+    installmentNumber: index + 1,
+    description: buildPayableDescription(invoice, index + 1, installments.length),
+  }));
 }

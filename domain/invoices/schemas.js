@@ -1,10 +1,24 @@
 import { z } from 'zod';
 import { categorySchema } from '../finance/index.js';
-import { allowNull, dateSchema, editFields, idSchema, MAX_NAME_LENGTH } from '../validation/index.js';
+import {
+  allowNull,
+  dateSchema,
+  editFields,
+  idSchema,
+  instantSchema,
+  MAX_NAME_LENGTH,
+  pageFields,
+} from '../validation/index.js';
 import { needsDueDate } from './payables.js';
 import { REVIEW_REASONS } from './review.js';
 
-export const createPayablesSchema = z.object({ category: categorySchema, dueDate: allowNull(dateSchema) });
+export const invoiceQuerySchema = z.object({ issuedBefore: instantSchema.optional(), ...pageFields });
+
+export const createPayablesSchema = z.object({
+  category: categorySchema,
+  dueDate: allowNull(dateSchema),
+  writeId: editFields.writeId,
+});
 
 /** Returns `createPayablesSchema`, with `dueDate` required when `invoice` states none. */
 export function getPayablesSchema(invoice) {

@@ -1,10 +1,12 @@
 import { isAssignedTo, listScheduledRuns, listTodayRuns } from '../checklists/index.js';
+import { isBillOwed } from '../finance/index.js';
 import { countOpenCopies } from '../labels/index.js';
 import { addDays, addMilliseconds, getInstant, getLocalDate, HOUR_MS, MINUTE_MS } from '../time/index.js';
 
 const TASK_LEAD_TIME_MS = 15 * MINUTE_MS;
 const LABEL_LEAD_TIME_MS = 2 * HOUR_MS;
 const BILL_REMINDER_TIME = '08:00';
+const BILL_DAY_COUNT = 14;
 
 /** Lists the user's unfinished scheduled runs of today and of the next `dayCount` days. */
 function listOpenRuns({ store, runs, plan }, { userId, now, dayCount }) {
@@ -45,11 +47,11 @@ export function haveLabelsExpired(subject, now) {
   return addMilliseconds(subject.lastSendAt, LABEL_LEAD_TIME_MS) <= now;
 }
 
-/** Lists the ids of a store's finished runs, paid bills, and labels that were used or discarded. */
+/** Lists the ids of a store's finished runs, paid or cancelled bills, and labels that were used or discarded. */
 export function listClosedIds({ runs, entries, labels }) {
   return [
     ...runs.filter((run) => run.finishedAt),
-    ...entries.filter((entry) => entry.paidAt),
+    ...entries.filter((entry) => !isBillOwed(entry)),
     ...labels.filter((label) => countOpenCopies(label) === 0),
   ].map((record) => record.id);
 }
@@ -57,10 +59,11 @@ export function listClosedIds({ runs, entries, labels }) {
 /** Lists a store's past and future reminders for `userId`. Runs are derived for today and the next `dayCount` days. */
 export function listStoreReminders(storeData, { userId, now, dayCount }) {
   const { store, entries, labels } = storeData;
-  const unpaidBills = entries.filter((entry) => entry.kind === 'payable' && !entry.paidAt);
+  const lastDueDate = addDays(getLocalDate(now, store.timezone), BILL_DAY_COUNT);
+  const upcomingBills = entries.filter((entry) => isBillOwed(entry) && entry.dueDate <= lastDueDate);
   return [
     ...listOpenRuns(storeData, { userId, now, dayCount }).flatMap(listRunReminders),
-    ...unpaidBills.flatMap((entry) => listBillReminders(entry, store.timezone)),
+    ...upcomingBills.flatMap((entry) => listBillReminders(entry, store.timezone)),
     ...labels.filter((label) => countOpenCopies(label) > 0).map(buildLabelReminder),
   ].map((reminder) => ({ ...reminder, storeId: store.id }));
 }

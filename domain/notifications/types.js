@@ -2,12 +2,17 @@
 // A reminder is a notification that the phone derives from its cached lists. The others come from the server.
 import { isManagerRole } from '../access/index.js';
 
-const NOTIFICATION_TYPES = ['task_due', 'task_late', 'out_of_range', 'label_expiry', 'bill_due'];
+const BILL_TYPES = ['bill_due', 'bill_changed'];
+const NOTIFICATION_TYPES = ['task_due', 'task_late', 'out_of_range', 'label_expiry', ...BILL_TYPES];
 const REMINDER_TYPES = ['task_due', 'label_expiry', 'bill_due'];
-const MANAGER_TYPES = ['out_of_range', 'bill_due'];
+const MANAGER_TYPES = ['out_of_range', ...BILL_TYPES];
 
 export function isReminder({ type }) {
   return REMINDER_TYPES.includes(type);
+}
+
+export function isAboutBill({ type }) {
+  return BILL_TYPES.includes(type);
 }
 
 /** Lists the types that a user with `roles` can receive. */

@@ -1,4 +1,4 @@
-import { getSignedAmountCents } from '@prumo/domain/finance';
+import { getNoticeName, getSignedAmountCents } from '@prumo/domain/finance';
 import buildCsv from './buildCsv';
 
 const HEADER_KEYS = [
@@ -12,6 +12,14 @@ const HEADER_KEYS = [
   'finance.amountInReais',
 ];
 
+const formatAmount = (amountCents) => (amountCents / 100).toFixed(2).replace('.', ',');
+
+function describeStatus(entry, t) {
+  const statusText = t(`finance.${entry.kind}.status.${entry.status}`);
+  const noticeName = getNoticeName(entry);
+  return noticeName ? `${statusText} (${t(`finance.notices.${noticeName}.label`)})` : statusText;
+}
+
 /** Returns `entries` as CSV text. Payables are negative, so that the amount column sums to the result. */
 export default function buildFinanceCsv(entries, { t, formatDate }) {
   const rows = entries.map((entry) => [
@@ -21,8 +29,8 @@ export default function buildFinanceCsv(entries, { t, formatDate }) {
     entry.description,
     formatDate(entry.dueDate),
     entry.paidAt && formatDate(entry.paidAt),
-    t(`finance.${entry.kind}.status.${entry.status}`),
-    getSignedAmountCents(entry) / 100,
+    describeStatus(entry, t),
+    formatAmount(getSignedAmountCents(entry)),
   ]);
   return buildCsv([HEADER_KEYS.map((key) => t(key)), ...rows]);
 }

@@ -4,7 +4,7 @@ import { createEntry } from '../../dev/demo/finance';
 import { buildLabel, createLabel } from '../../dev/demo/labels';
 import { signOut } from '../../src/state/device/sessionThunks';
 import { preferencesChanged } from '../../src/state/device/slice';
-import { saveEntry } from '../../src/state/finance/thunks';
+import { updateEntry } from '../../src/state/finance/thunks';
 import { recordLabelOutcome } from '../../src/state/labels/labelThunks';
 import runBackgroundSync from '../../src/state/runBackgroundSync';
 import { setAccess } from '../support/members';
@@ -82,9 +82,9 @@ test('using a label cancels its reminder', async () => {
 });
 
 test('paying a bill cancels its reminders', async () => {
-  const { phone, reduxStore, store, entry } = await setUpBillReminders();
+  const { phone, reduxStore, entry } = await setUpBillReminders();
 
-  await reduxStore.dispatch(saveEntry(store, entry, { paidAt: '2026-03-02' }));
+  await reduxStore.dispatch(updateEntry(entry, { paidAt: '2026-03-02' }));
 
   await waitForPendingTimes(phone, 'bill_due', []);
 });

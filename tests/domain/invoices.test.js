@@ -73,11 +73,22 @@ test('applyRecoveryResponse keeps the NSU missing when the request is blocked', 
   assert.deepEqual(result.cursor.missingRanges, [{ firstNsu: 3, lastNsu: 4 }]);
 });
 
-test('applyRecoveryResponse removes an NSU whose document SEFAZ no longer has', () => {
+test('applyRecoveryResponse removes an NSU whose invoice was cancelled', () => {
   const result = applyRecoveryResponse(
     { lastNsu: 4, missingRanges: [{ firstNsu: 3, lastNsu: 4 }] },
-    { statusCode: 632 },
+    { statusCode: 653 },
   );
 
   assert.deepEqual(result.cursor.missingRanges, [{ firstNsu: 3, lastNsu: 3 }]);
+});
+
+test('applyRecoveryResponse drops every missing NSU once the newest is too old', () => {
+  const missingRanges = [
+    { firstNsu: 1, lastNsu: 50_000 },
+    { firstNsu: 55_000, lastNsu: 60_000 },
+  ];
+
+  const { cursor } = applyRecoveryResponse({ lastNsu: 60_000, missingRanges }, { statusCode: 632 });
+
+  assert.deepEqual(cursor, { lastNsu: 60_000, missingRanges: [] });
 });

@@ -102,7 +102,10 @@ test('every sample request has an entry in the access table', () => {
 
 for (const [route, sample] of Object.entries(samples)) {
   const admittedNames = ADMITTED_CALLERS[route] ?? [];
-  const admittedStaffNames = STAFF_CALLER_NAMES.filter((name) => admittedNames.includes(name));
+  // GET /sync covers all of the caller's companies, so it has the amounts of one that they own.
+  const admittedStaffNames = STAFF_CALLER_NAMES.filter(
+    (name) => admittedNames.includes(name) && !(route === 'GET /sync' && name === 'staffAndForeignOwner'),
+  );
   const foreignSubstitutions = listIdSubstitutions(sample, foreign.ids);
   const siblingSubstitutions = listIdSubstitutions(sample, sibling.ids).filter(
     ({ idName }) => !COMPANY_WIDE_ID_NAMES.includes(idName),

@@ -35,6 +35,7 @@ test('POST /finance/entries returns the stored entry', async () => {
     status: 'open',
     invoiceId: null,
     isInvoiceCancelled: false,
+    installmentNotice: null,
     version: 1,
   });
 });

@@ -21,9 +21,10 @@ test('the income statement sums each category by dueDate, paid or not', async ()
     revenueCents: 50,
     expenseCents: 300,
     netCents: -250,
+    cancelledCents: 0,
     categoryTotals: [
-      { kind: 'receivable', category: 'Eventos', totalCents: 50 },
-      { kind: 'payable', category: 'Aluguel', totalCents: 300 },
+      { kind: 'receivable', category: 'Eventos', totalCents: 50, cancelledCents: 0 },
+      { kind: 'payable', category: 'Aluguel', totalCents: 300, cancelledCents: 0 },
     ],
   });
 });
@@ -52,7 +53,13 @@ test('a month whose only entry was deleted has zero totals', async () => {
 
   await owner.delete(`/finance/entries/${id}`);
 
-  assert.deepEqual(await getStatement(owner), { revenueCents: 0, expenseCents: 0, netCents: 0, categoryTotals: [] });
+  assert.deepEqual(await getStatement(owner), {
+    revenueCents: 0,
+    expenseCents: 0,
+    netCents: 0,
+    cancelledCents: 0,
+    categoryTotals: [],
+  });
   assert.deepEqual(await getCashFlow(owner), { receivedCents: 0, paidCents: 0, netCents: 0, dailyTotals: [] });
 });
 
@@ -63,7 +70,7 @@ test('the income statement of all stores merges their spellings of a category', 
 
   const { categoryTotals } = await getStatement(owner, `company=${company.id}`);
 
-  assert.deepEqual(categoryTotals, [{ kind: 'payable', category: 'Aluguel', totalCents: 100_000 }]);
+  assert.deepEqual(categoryTotals, [{ kind: 'payable', category: 'Aluguel', totalCents: 100_000, cancelledCents: 0 }]);
 });
 
 test("a manager's reports of all stores omit the stores outside their scope", async () => {

@@ -1,3 +1,4 @@
+import { X509Certificate } from 'node:crypto';
 import https from 'node:https';
 
 const MAX_RESPONSE_BYTES = 32 * 1024 * 1024;
@@ -21,8 +22,17 @@ async function readResponseBody(response) {
   return Buffer.concat(chunks);
 }
 
+/** Keeps demo and test certificates, which are self-signed, from ever being presented to SEFAZ. */
+function requireIssuedCertificate({ certificatePem }) {
+  const certificate = new X509Certificate(certificatePem);
+  if (certificate.verify(certificate.publicKey)) {
+    throw Object.assign(new Error('The certificate is self-signed'), { isCertificateRejected: true });
+  }
+}
+
 /** Posts a SOAP 1.2 request over mutual TLS and returns the response body. A failure has `isCertificateRejected`. */
 export async function postSoapRequest(url, { action, bodyXml }, { credentials, trustedRootsPem, timeoutMs }) {
+  requireIssuedCertificate(credentials);
   const options = {
     method: 'POST',
     headers: { 'Content-Type': `application/soap+xml; charset=utf-8; action="${action}"` },

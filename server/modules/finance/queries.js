@@ -1,14 +1,34 @@
+import { normalizeText } from '@prumo/domain/input';
 import { buildScopePageSql } from '../../database/pagination.js';
 import { queryRow, queryRows } from '../../database/rows.js';
 
+const COLUMNS_SQL = `
+  e.id, e.store_id, e.kind, e.category, e.description, e.amount_cents, e.due_date, e.paid_at, e.invoice_id,
+  e.is_invoice_cancelled, e.installment_notice, e.version`;
+
 const ENTRY_SQL = `
-  SELECT e.id, e.store_id, s.name AS store_name, s.timezone, e.kind, e.category, e.description, e.amount_cents,
-    e.due_date, e.paid_at, e.invoice_id, e.is_invoice_cancelled, e.version
-  FROM finance_entries e
-  JOIN stores s ON s.id = e.store_id`;
+  SELECT ${COLUMNS_SQL}, s.name AS store_name, s.timezone FROM finance_entries e JOIN stores s ON s.id = e.store_id`;
+
+// $2 to $8 are the values of `listFilterValues`.
+const FILTER_SQL = `
+  e.deleted_at IS NULL
+  AND ($2::text IS NULL OR e.kind = $2)
+  AND ($3::boolean IS NULL OR (e.paid_at IS NOT NULL) = $3)
+  AND ($4::date IS NULL OR e.due_date >= $4) AND ($5::date IS NULL OR e.due_date <= $5)
+  AND ($6::date IS NULL OR e.paid_at >= $6) AND ($7::date IS NULL OR e.paid_at <= $7)
+  AND ($8::text[] IS NULL OR NOT EXISTS (
+    SELECT FROM unnest($8) word WHERE strpos(e.description_key || ' ' || e.category_key, word) = 0))`;
+
+function listFilterValues({ kind, isPaid, dueFrom, dueTo, paidFrom, paidTo, search }) {
+  return [kind, isPaid, dueFrom, dueTo, paidFrom, paidTo, search ? normalizeText(search).split(' ') : null];
+}
 
 export function findEntry(client, id) {
   return queryRow(client, `${ENTRY_SQL} WHERE e.id = $1`, [id]);
+}
+
+export function findEntryRecords(client, ids) {
+  return queryRows(client, `SELECT ${COLUMNS_SQL} FROM finance_entries e WHERE e.id = ANY($1)`, [ids]);
 }
 
 export function listInvoiceEntries(client, invoiceId) {
@@ -17,33 +37,28 @@ export function listInvoiceEntries(client, invoiceId) {
   ]);
 }
 
-/** Inserts a payable of `invoice` for each `{description, amountCents, dueDate}` of `payables`. */
-export async function insertPayables(client, invoice, { category, categoryKey }, payables) {
-  await client.query(
-    `INSERT INTO finance_entries
-       (id, kind, company_id, store_id, invoice_id, category, category_key, description, amount_cents, due_date)
-     SELECT gen_random_uuid(), 'payable', $1, $2, $3, $4, $5, *
-     FROM json_to_recordset($6) AS payable (description text, "amountCents" bigint, "dueDate" date)`,
-    [invoice.companyId, invoice.storeId, invoice.id, category, categoryKey, JSON.stringify(payables)],
+/** Lists entries by latest `paid_at` when `isPaid` is true, otherwise by earliest `due_date`. */
+export function listEntries(client, storeIds, filters, { cursorDate, cursorId, limit }) {
+  const [sortColumn, comparison, direction] = filters.isPaid ? ['paid_at', '<', 'DESC'] : ['due_date', '>', 'ASC'];
+  const storeEntriesSql = `
+    ${ENTRY_SQL}
+    WHERE e.store_id = scope.store_id AND ${FILTER_SQL}
+      AND ($9::date IS NULL OR (e.${sortColumn}, e.id) ${comparison} ($9, $10::uuid))`;
+  return queryRows(
+    client,
+    buildScopePageSql(storeEntriesSql, `ORDER BY ${sortColumn} ${direction}, id ${direction} LIMIT $11`),
+    [storeIds, ...listFilterValues(filters), cursorDate, cursorId, limit + 1],
   );
 }
 
-/** Lists entries by latest `paid_at` when `isPaid` is true, otherwise by earliest `due_date`. */
-export function listEntries(client, storeIds, filters, { cursorDate, cursorId, limit }) {
-  const { kind, isPaid, dueFrom, dueTo, paidFrom, paidTo } = filters;
-  const [sortColumn, comparison, direction] = isPaid ? ['paid_at', '<', 'DESC'] : ['due_date', '>', 'ASC'];
-  const storeEntriesSql = `
-    ${ENTRY_SQL}
-    WHERE e.store_id = scope.store_id AND e.deleted_at IS NULL
-      AND ($2::text IS NULL OR e.kind = $2)
-      AND ($3::boolean IS NULL OR (e.paid_at IS NOT NULL) = $3)
-      AND ($4::date IS NULL OR e.due_date >= $4) AND ($5::date IS NULL OR e.due_date <= $5)
-      AND ($6::date IS NULL OR e.paid_at >= $6) AND ($7::date IS NULL OR e.paid_at <= $7)
-      AND ($8::date IS NULL OR (e.${sortColumn}, e.id) ${comparison} ($8, $9::uuid))`;
-  return queryRows(
+export function sumEntries(client, storeIds, filters) {
+  return queryRow(
     client,
-    buildScopePageSql(storeEntriesSql, `ORDER BY ${sortColumn} ${direction}, id ${direction} LIMIT $10`),
-    [storeIds, kind, isPaid, dueFrom, dueTo, paidFrom, paidTo, cursorDate, cursorId, limit + 1],
+    `SELECT count(*) AS entry_count, coalesce(sum(amount_cents), 0) AS total_cents,
+       coalesce(sum(amount_cents) FILTER (WHERE is_invoice_cancelled), 0) AS cancelled_cents
+     FROM finance_entries e
+     WHERE e.store_id = ANY($1) AND ${FILTER_SQL}`,
+    [storeIds, ...listFilterValues(filters)],
   );
 }
 
@@ -77,7 +92,8 @@ export function listCategories(client, storeId, limit) {
 export function listCategoryTotals(client, storeIds, { firstDate, lastDate }) {
   return queryRows(
     client,
-    `SELECT kind, min(category COLLATE "C") AS category, sum(amount_cents) AS total_cents
+    `SELECT kind, min(category COLLATE "C") AS category, sum(amount_cents) AS total_cents,
+       coalesce(sum(amount_cents) FILTER (WHERE is_invoice_cancelled), 0) AS cancelled_cents
      FROM finance_entries
      WHERE store_id = ANY($1) AND due_date BETWEEN $2 AND $3 AND deleted_at IS NULL
      GROUP BY kind, category_key

@@ -1,17 +1,33 @@
 import { FINANCE_READ_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
-import { createEntrySchema, entryQuerySchema, reportQuerySchema, updateEntrySchema } from '@prumo/domain/finance';
+import {
+  createEntrySchema,
+  entryFilterSchema,
+  entryQuerySchema,
+  reportQuerySchema,
+  updateEntrySchema,
+} from '@prumo/domain/finance';
 import { editSchema, MAX_PAGE_SIZE } from '@prumo/domain/validation';
+import { findRow } from '../../database/rows.js';
 import { authorizeRequest } from '../../http/authorize.js';
-import { requireRowRole, requireScopeRole, requireStoreRole, readRequestId } from '../../http/policies.js';
+import { NotFoundError } from '../../http/errors.js';
+import { requireScopeRole, requireStoreRole, readRequestId } from '../../http/policies.js';
+import { requireStoreAccess } from '../../http/scope.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
-import { listCategories } from './queries.js';
+import { listCategories, sumEntries } from './queries.js';
 import { createEntry, deleteEntry, getCashFlow, getEntryPage, getIncomeStatement, updateEntry } from './service.js';
 
-// Deleted stores are included, so that deleting one does not change the company's past results.
+// Deleted stores are included, so that deleting one neither hides its bills nor changes the company's past results.
 const requireFinanceReadAccess = requireScopeRole(FINANCE_READ_ROLES, { includeDeleted: true });
 const requireCategoryListAccess = requireStoreRole(FINANCE_READ_ROLES, 'query.store');
 const requireEntryCreateAccess = requireStoreRole(MANAGER_ROLES, 'body.storeId');
-const requireEntryEditAccess = requireRowRole(MANAGER_ROLES, 'finance_entries');
+
+/** Unlike other writes, this admits a deleted store, whose bills its owners still settle. Sets `request.row`. */
+async function requireEntryEditAccess(request, { pool }) {
+  const id = readRequestId(request, 'params.id');
+  request.row = await findRow(pool, 'finance_entries', id);
+  if (!request.row) throw new NotFoundError(`finance_entries has no row with id ${id}`);
+  return requireStoreAccess(request.user, request.row.storeId, MANAGER_ROLES);
+}
 
 export function addFinanceRoutes(router, dependencies) {
   router.get(
@@ -20,6 +36,15 @@ export function addFinanceRoutes(router, dependencies) {
     validateQuery(entryQuerySchema),
     async (request, response) => {
       response.json(await getEntryPage(dependencies, request.storeIds, request.validQuery));
+    },
+  );
+
+  router.get(
+    '/finance/entry-totals',
+    authorizeRequest(requireFinanceReadAccess),
+    validateQuery(entryFilterSchema),
+    async (request, response) => {
+      response.json(await sumEntries(dependencies.pool, request.storeIds, request.validQuery));
     },
   );
 

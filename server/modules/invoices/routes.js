@@ -1,18 +1,23 @@
 import { FINANCE_READ_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
-import { confirmReviewSchema, createPayablesSchema, moveInvoiceSchema } from '@prumo/domain/invoices';
-import { pageSchema } from '@prumo/domain/validation';
+import {
+  confirmReviewSchema,
+  createPayablesSchema,
+  invoiceQuerySchema,
+  moveInvoiceSchema,
+} from '@prumo/domain/invoices';
 import { authorizeRequest } from '../../http/authorize.js';
 import { NotFoundError } from '../../http/errors.js';
 import { requireRowRole, requireScopeRole, requireStoreRole } from '../../http/policies.js';
 import { readUploadedFile } from '../../http/upload.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
 import { addCertificateRoutes } from './certificates/routes.js';
+import { requireUndeletedInvoice } from './guards.js';
 import { getImportStatus } from './imports/status.js';
-import { convertInvoice } from './payables.js';
+import { convertInvoice } from './payables/conversion.js';
 import { findInvoice } from './queries.js';
-import { confirmReview, getInvoicePage, moveInvoice, uploadInvoice } from './service.js';
+import { confirmReview, deleteInvoice, getInvoicePage, moveInvoice, uploadInvoice } from './service.js';
 
-const requireInvoiceListAccess = requireScopeRole(FINANCE_READ_ROLES);
+const requireInvoiceListAccess = requireScopeRole(FINANCE_READ_ROLES, { includeDeleted: true });
 const requireInvoiceReadAccess = requireRowRole(FINANCE_READ_ROLES, 'invoices');
 const requireImportStatusAccess = requireStoreRole(FINANCE_READ_ROLES, 'query.store');
 const requireInvoiceUploadAccess = requireStoreRole(MANAGER_ROLES, 'query.store');
@@ -24,7 +29,7 @@ export function addInvoiceRoutes(router, dependencies) {
   router.get(
     '/invoices',
     authorizeRequest(requireInvoiceListAccess),
-    validateQuery(pageSchema),
+    validateQuery(invoiceQuerySchema),
     async (request, response) => {
       response.json(await getInvoicePage(dependencies, request.storeIds, request.validQuery));
     },
@@ -50,9 +55,15 @@ export function addInvoiceRoutes(router, dependencies) {
     response.json(invoice);
   });
 
+  router.delete('/invoices/:id', authorizeRequest(requireInvoiceManageAccess), async (request, response) => {
+    await deleteInvoice(dependencies, request.member, request.row.id);
+    response.status(204).end();
+  });
+
   router.get('/invoices/:id/xml', authorizeRequest(requireInvoiceReadAccess), async (request, response) => {
-    const xmlBytes = await dependencies.mediaStorage.readFile(request.row.xmlKey);
-    response.attachment(`${request.row.accessKey}.xml`).send(xmlBytes);
+    const { xmlKey, accessKey } = requireUndeletedInvoice(request.row);
+    const xmlBytes = await dependencies.mediaStorage.readFile(xmlKey);
+    response.attachment(`${accessKey}.xml`).send(xmlBytes);
   });
 
   router.post(
@@ -60,7 +71,7 @@ export function addInvoiceRoutes(router, dependencies) {
     authorizeRequest(requireInvoiceManageAccess),
     validateBody(confirmReviewSchema),
     async (request, response) => {
-      response.json(await confirmReview(dependencies, request.row.id, request.body));
+      response.json(await confirmReview(dependencies, request.member, request.row.id, request.body));
     },
   );
 

@@ -71,6 +71,14 @@ export async function markNotificationsRead(client, userId, ids, now) {
   ]);
 }
 
+export async function deleteNotifications(client, userIds, { type, refId }) {
+  await client.query('DELETE FROM notifications WHERE user_id = ANY($1) AND type = $2 AND ref_id = $3', [
+    userIds,
+    type,
+    refId,
+  ]);
+}
+
 export async function deleteNotificationsBefore(client, instant) {
   await client.query('DELETE FROM notifications WHERE send_at < $1', [instant]);
 }

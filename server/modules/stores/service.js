@@ -6,6 +6,7 @@ import { deleteVersioned, insertOnce, updateVersioned } from '../../database/wri
 import { ForbiddenError } from '../../http/errors.js';
 import { requireWritableStores } from '../../http/scope.js';
 import { insertAuditEvent } from '../audit/queries.js';
+import { assignUnmatchedInvoices } from '../invoices/service.js';
 import { findMemberByUser } from '../members/queries.js';
 import { copyStoreProducts } from '../products/overrideQueries.js';
 import { syncStoreRuns } from '../runs/scheduling.js';
@@ -65,6 +66,7 @@ export function createStore({ pool, clock }, member, { copyFromStoreId, ...field
     if (!isApplied) return store;
 
     await insertStoreEvent(client, member, { store, action: 'created', now });
+    await assignUnmatchedInvoices(client, store);
     if (copyFromStoreId) {
       await copyStoreProducts(client, { fromStoreId: copyFromStoreId, toStoreId: store.id });
       await copyStoreSchedules(client, member, { fromStoreId: copyFromStoreId, store, now });
@@ -84,6 +86,7 @@ export function updateStore({ pool, clock }, member, storeId, fields) {
     }
 
     await insertUpdateEvent(client, member, { subjectType: 'store', update, now });
+    if (changedFields.includes('taxId')) await assignUnmatchedInvoices(client, update.row);
     if (changedFields.includes('timezone') || changedFields.includes('closedDates')) {
       await syncStoreRuns(client, update.row.id, now);
     }

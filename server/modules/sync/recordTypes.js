@@ -1,3 +1,5 @@
+import { financeRecordTypes } from '../finance/records.js';
+import { invoiceRecordTypes } from '../invoices/records.js';
 import { memberRecordTypes } from '../members/records.js';
 import { alertRecordTypes } from '../monitoring/records.js';
 import { notificationRecordTypes } from '../notifications/records.js';
@@ -27,4 +29,6 @@ export const RECORD_TYPES = [
   ...alertRecordTypes,
   ...productRecordTypes,
   ...notificationRecordTypes,
+  ...financeRecordTypes,
+  ...invoiceRecordTypes,
 ];

@@ -9,8 +9,9 @@ import { writeOperations } from '../operationQueries';
 import { writeChanges, writeCheckpoint } from '../recordQueries';
 import accounts from './accounts';
 import checklists from './checklists';
+import finance from './finance';
 
-const CONVERTERS = [accounts, checklists];
+const CONVERTERS = [accounts, checklists, finance];
 
 /** Returns `{listRecords(keyPattern), listEntries(keyPattern)}` over the lists whose key matches, oldest fetch first. */
 async function readLists(connection) {

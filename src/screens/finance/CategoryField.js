@@ -4,12 +4,13 @@ import { matchesSearch } from '@prumo/domain/input';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 import PickerButton from '../../components/fields/PickerButton';
 import SearchField from '../../components/fields/SearchField';
 import ListRow from '../../components/ListRow';
 import Sheet from '../../components/Sheet';
-import useActiveStore from '../../hooks/useActiveStore';
 import useList from '../../hooks/useList';
+import { selectScopeEntries } from '../../state/finance/selectors';
 import { getCategoriesSource } from '../../state/finance/sources';
 
 /** Omits a suggestion that is in use in any language, because its translation would split the income statement. */
@@ -21,13 +22,23 @@ function listSuggestions(t, kind, usedCategories) {
     .map(([, category]) => category);
 }
 
-/** Chooses a category for an entry of `kind`: one that the active store uses, a suggested one, or a new one. */
-export default function CategoryField({ kind = 'payable', value, onChange, ...fieldProps }) {
+/** Returns the server's categories, followed by those of entries that it had not received when they were fetched. */
+function useStoreCategories(storeId, kind) {
+  const { records } = useList(getCategoriesSource(storeId));
+  const entries = useSelector((state) => selectScopeEntries(state, { storeId }));
+  const hasKind = (record) => record.kind === kind;
+  return mergeCategories(
+    records.filter(hasKind).map((category) => category.name),
+    entries.filter(hasKind).map((entry) => entry.category),
+  );
+}
+
+/** Chooses a category for an entry of `kind`: one that the store uses, a suggested one, or a new one. */
+export default function CategoryField({ storeId, kind = 'payable', value, onChange, ...fieldProps }) {
   const { t } = useTranslation();
-  const { records } = useList(getCategoriesSource(useActiveStore().id));
+  const usedCategories = useStoreCategories(storeId, kind);
   const [isOpen, setIsOpen] = useState(false);
   const [query, setQuery] = useState('');
-  const usedCategories = records.filter((category) => category.kind === kind).map((category) => category.name);
   const categories = mergeCategories(usedCategories, listSuggestions(t, kind, usedCategories));
   const typedCategory = query.trim();
 

@@ -1,12 +1,12 @@
-import { KITCHEN_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
+import { FINANCE_READ_ROLES, KITCHEN_ROLES, MANAGER_ROLES, MEMBER_ROLES } from '@prumo/domain/access';
 
 const HOME_TABS = [
   { name: 'tasks', icon: 'clipboard-check-outline', roles: ['staff'] },
   { name: 'today', icon: 'view-dashboard-outline', roles: MANAGER_ROLES },
   { name: 'labels', icon: 'label-outline', roles: KITCHEN_ROLES },
   { name: 'inventory', icon: 'package-variant-closed', roles: KITCHEN_ROLES },
-  { name: 'finance', icon: 'cash-multiple', roles: MANAGER_ROLES },
-  { name: 'more', icon: 'dots-horizontal', roles: KITCHEN_ROLES },
+  { name: 'finance', icon: 'cash-multiple', roles: FINANCE_READ_ROLES },
+  { name: 'more', icon: 'dots-horizontal', roles: MEMBER_ROLES },
 ];
 
 export function listHomeTabs(role) {

@@ -13,6 +13,7 @@ const TYPE_STYLES = {
   task_late: { icon: 'clock-alert-outline', color: 'late' },
   out_of_range: { icon: 'alert-outline', color: 'late' },
   label_expiry: { icon: 'label-outline', color: 'pending' },
+  bill_changed: { icon: 'calendar-sync-outline', color: 'pending' },
   bill_due: { icon: 'cash-multiple', color: 'pending' },
 };
 

@@ -1,11 +1,11 @@
 import { isManagerRole } from '@prumo/domain/access';
-import { haveLabelsExpired } from '@prumo/domain/notifications';
+import { haveLabelsExpired, isAboutBill } from '@prumo/domain/notifications';
 import { CommonActions, StackActions } from '@react-navigation/native';
 
 /** Builds the navigation action that opens a notification's subject while its `store` is active. */
 export default function buildSubjectAction(subject, { store, isOwnRun, now }) {
   const { type, runId } = subject;
-  if (type === 'bill_due') return StackActions.popTo('Home', { tab: 'finance', view: 'payables' });
+  if (isAboutBill(subject)) return StackActions.popTo('Home', { tab: 'finance', view: 'payables' });
   if (type === 'label_expiry') {
     return StackActions.popTo('Home', {
       tab: 'labels',

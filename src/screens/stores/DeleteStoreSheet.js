@@ -5,6 +5,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import TextField from '../../components/fields/TextField';
 import Sheet from '../../components/Sheet';
+import OpenBillsWarning from '../finance/OpenBillsWarning';
 import ConnectionNotice from './ConnectionNotice';
 
 export default function DeleteStoreSheet({ store, onConfirm, onClose }) {
@@ -21,6 +22,7 @@ export default function DeleteStoreSheet({ store, onConfirm, onClose }) {
       }
     >
       <ConnectionNotice />
+      <OpenBillsWarning store={store} />
       <AppText>{t('stores.delete.message')}</AppText>
       <TextField
         label={t('stores.delete.typeName', { name: store.name })}

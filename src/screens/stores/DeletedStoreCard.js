@@ -2,8 +2,9 @@ import { getRecentPeriod } from '@prumo/domain/monitoring';
 import { getLocalDate } from '@prumo/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import ListRow from '../../components/ListRow';
+import MenuCard from '../../components/MenuCard';
 import useFormatters from '../../hooks/useFormatters';
-import RowCard from './RowCard';
 
 // History opens on the store's last days, because its default period can be after the deletion.
 const FINAL_PERIOD_DAY_COUNT = 30;
@@ -16,11 +17,18 @@ export default function DeletedStoreCard({ store }) {
   const filter = { period: getRecentPeriod(deletionDate, FINAL_PERIOD_DAY_COUNT) };
 
   return (
-    <RowCard
-      icon="history"
-      title={store.name}
-      subtitle={t('stores.deleted.hint', { date: formatDate(deletionDate) })}
-      onPress={() => navigation.navigate('DeletedStoreHistory', { store, filter })}
-    />
+    <MenuCard>
+      <ListRow
+        icon="history"
+        title={store.name}
+        subtitle={t('stores.deleted.hint', { date: formatDate(deletionDate) })}
+        onPress={() => navigation.navigate('DeletedStoreHistory', { store, filter })}
+      />
+      <ListRow
+        icon="cash-multiple"
+        title={t('finance.deletedStore.open')}
+        onPress={() => navigation.navigate('DeletedStoreFinance', { store })}
+      />
+    </MenuCard>
   );
 }

@@ -1,56 +1,42 @@
-import { ENTRY_KINDS } from '@prumo/domain/finance';
-import { addDays, getLocalDate } from '@prumo/domain/time';
+// An entry `filter` is `{storeId, companyId, kind, isPaid, search?}`.
+import { SYNCED_PAYMENT_DAY_COUNT } from '@prumo/domain/finance';
+import { addDays } from '@prumo/domain/time';
 import buildPath from '../../utils/buildPath';
 import getScopeParameters from '../scope/getScopeParameters';
 
 export const ENTRIES_PATH = '/finance/entries';
 
-const UPCOMING_DAY_COUNT = 14;
+const PAGE_SIZE = 50;
 
-// Unpaid entries use the largest page, so that more of them can be settled offline.
-const PAID_PAGE_SIZE = 50;
+function getFilterParameters({ kind, isPaid, search, ...scope }) {
+  return { ...getScopeParameters(scope), kind, isPaid, search };
+}
 
-// A source of entries has `matchesEntry(entry)`, which applies the filters of its path to a local write.
+export function getEntriesSource(filter) {
+  return { path: buildPath(ENTRIES_PATH, { ...getFilterParameters(filter), limit: PAGE_SIZE }), isPaged: true };
+}
 
-/** The store's paid or unpaid entries of one `kind`. */
-export function getEntriesSource(storeId, { kind, isPaid }) {
+/** The entries that were paid too long before `utcDate` to be synced. The key has no date, so it outlives the day. */
+export function getOlderPaymentsSource(filter, utcDate) {
+  const parameters = { ...getFilterParameters(filter), limit: PAGE_SIZE };
   return {
-    path: buildPath(ENTRIES_PATH, { store: storeId, kind, isPaid, limit: isPaid ? PAID_PAGE_SIZE : null }),
-    storeId,
+    key: buildPath('olderPayments', parameters),
+    path: buildPath(ENTRIES_PATH, { ...parameters, paidTo: addDays(utcDate, -SYNCED_PAYMENT_DAY_COUNT - 1) }),
     isPaged: true,
-    matchesEntry: (entry) => entry.kind === kind && Boolean(entry.paidAt) === isPaid,
   };
 }
 
-/** The store's unpaid payables due from its date at `now` through the next 14 days. The key has no date. */
-export function getUpcomingPayablesSource(store, now) {
-  const dueFrom = getLocalDate(now, store.timezone);
-  const dueTo = addDays(dueFrom, UPCOMING_DAY_COUNT);
-  return {
-    key: `upcomingPayables:${store.id}`,
-    path: buildPath(ENTRIES_PATH, { store: store.id, kind: 'payable', isPaid: false, dueFrom, dueTo }),
-    storeId: store.id,
-    matchesEntry: ({ kind, paidAt, dueDate }) =>
-      kind === 'payable' && !paidAt && dueDate >= dueFrom && dueDate <= dueTo,
-  };
+export function getEntryTotalsSource(filter) {
+  return { path: buildPath('/finance/entry-totals', getFilterParameters(filter)), isDocument: true };
 }
 
-/** Lists every source that can hold an entry of `store`. */
-export function listEntrySources(store, now) {
-  return [
-    ...ENTRY_KINDS.flatMap((kind) => [false, true].map((isPaid) => getEntriesSource(store.id, { kind, isPaid }))),
-    getUpcomingPayablesSource(store, now),
-  ];
-}
-
-/** The categories that the store uses, most used first, as `{id, kind, name}`. `id` is `<kind>:<category key>`. */
+/** The categories that the store has ever used, most used first, as `{id, kind, name}`. */
 export function getCategoriesSource(storeId) {
-  return { path: buildPath('/finance/categories', { store: storeId }), storeId };
+  return { path: buildPath('/finance/categories', { store: storeId }) };
 }
 
-function getReportSource(pathname, filter) {
-  const path = buildPath(pathname, { ...getScopeParameters(filter), month: filter.month });
-  return { path, storeId: filter.storeId, isDocument: true };
+function getReportSource(pathname, { month, ...scope }) {
+  return { path: buildPath(pathname, { ...getScopeParameters(scope), month }), isDocument: true };
 }
 
 // A report's `filter` is `{month, storeId, companyId}`.

@@ -1,54 +1,50 @@
-import { createEntrySchema, getCategoryKey, getMonthRange } from '@prumo/domain/finance';
+import { createEntrySchema, getMonthRange, listMonthlyEntries } from '@prumo/domain/finance';
 import buildPath from '../../utils/buildPath';
-import { putRecord, removeRecord, deleteRecord, saveRecord } from '../legacy';
-import { fetchRecords, loadList } from '../lists/thunks';
+import { fetchRecords } from '../lists/thunks';
+import defineRecordOperations from '../queue/defineRecordOperations';
+import { enqueueOperations } from '../queue/thunks';
 import getScopeParameters from '../scope/getScopeParameters';
-import { ENTRIES_PATH, getCategoriesSource, getEntriesSource, listEntrySources } from './sources';
+import { ENTRIES_PATH } from './sources';
 
-function getSourceOfEntry({ storeId, kind, paidAt }) {
-  return getEntriesSource(storeId, { kind, isPaid: Boolean(paidAt) });
-}
+export const entryOperations = defineRecordOperations({
+  recordType: 'financeEntry',
+  collectionPath: ENTRIES_PATH,
+  labelKey: 'uploads.financeEntry',
+  describeFields: (entry, { t, formatters }) => ({
+    [t('finance.description')]: entry.description,
+    [t('finance.amount')]: formatters.formatMoney(entry.amountCents),
+    [t('finance.category')]: entry.category,
+    [t('finance.dueDate')]: formatters.formatDate(entry.dueDate),
+    [t(`finance.${entry.kind}.paidDate`)]: entry.paidAt && formatters.formatDate(entry.paidAt),
+  }),
+});
 
-/** Returns the changes that offer a new category in the next form, before the server lists it. */
-function buildCategoryChanges(storeCategories, { storeId, kind, category }) {
-  const id = `${kind}:${getCategoryKey(category)}`;
-  if (storeCategories.some((storeCategory) => storeCategory.id === id)) return [];
-  return [putRecord(getCategoriesSource(storeId), { id, kind, name: category })];
-}
-
-/** Creates an entry from `changedFields`, or applies them to `previousEntry`, and moves it to the lists it matches. */
-export function saveEntry(store, previousEntry, changedFields) {
-  return async (dispatch, getState, { correctedClock }) => {
-    const storeCategories = await dispatch(loadList(getCategoriesSource(store.id)));
-    const fields = createEntrySchema.parse({ ...previousEntry, ...changedFields, storeId: store.id });
-    const entry = { ...previousEntry, ...fields, version: (previousEntry?.version ?? 0) + 1 };
-    const entryChanges = listEntrySources(store, correctedClock.now()).map((source) =>
-      source.matchesEntry(entry) ? putRecord(source, entry) : removeRecord(source, entry.id),
+/** Creates one entry from `fields` for each of `monthCount` months. */
+export function createEntries(storeId, { monthCount, ...fields }) {
+  return (dispatch, getState, { adapters }) => {
+    const operations = listMonthlyEntries({ ...fields, storeId }, monthCount).map((entry) =>
+      entryOperations.buildSaveOperation(
+        null,
+        { ...entry, id: adapters.crypto.createUuid() },
+        { name: entry.description },
+      ),
     );
-    return dispatch(
-      saveRecord({
-        collectionPath: ENTRIES_PATH,
-        source: getSourceOfEntry(entry),
-        previousRecord: previousEntry,
-        fields,
-        changes: [...entryChanges, ...buildCategoryChanges(storeCategories, entry)],
-        summary: { labelKey: `uploads.${entry.kind}`, name: entry.description },
-      }),
-    );
+    return dispatch(enqueueOperations(operations));
   };
 }
 
-export function deleteEntry(store, entry) {
-  return (dispatch, getState, { correctedClock }) =>
-    dispatch(
-      deleteRecord({
-        collectionPath: ENTRIES_PATH,
-        source: getSourceOfEntry(entry),
-        record: entry,
-        changes: listEntrySources(store, correctedClock.now()).map((source) => removeRecord(source, entry.id)),
-        summary: { labelKey: 'uploads.entryDeletion', name: entry.description },
-      }),
-    );
+/** Applies `changedFields` to `entry`. Pass `dismissesNotice` when the screen has shown its `installmentNotice`. */
+export function updateEntry(entry, changedFields, { dismissesNotice = false } = {}) {
+  const fields = createEntrySchema.parse({ ...entry, ...changedFields });
+  const name = fields.description;
+  if (!dismissesNotice || !entry.installmentNotice) return entryOperations.saveRecord(entry, fields, { name });
+
+  const options = { name, localFields: { installmentNotice: null } };
+  return entryOperations.saveRecord(entry, { ...fields, dismissedNotice: entry.installmentNotice }, options);
+}
+
+export function deleteEntry(entry) {
+  return entryOperations.deleteRecord(entry, { name: entry.description });
 }
 
 function fetchEntries(filter, dateParameters) {

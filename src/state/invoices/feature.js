@@ -1,8 +1,3 @@
-import { isManagerRole } from '@prumo/domain/access';
-import { getImportStatusSource, getInvoicesSource } from './sources';
+import { buildConfirmOperation, buildConvertOperation, buildDeleteOperation, buildMoveOperation } from './operations';
 
-function listOfflineSources(store) {
-  return isManagerRole(store.role) ? [getInvoicesSource(store.id), getImportStatusSource(store.id)] : [];
-}
-
-export default { listOfflineSources };
+export default { operations: [buildConfirmOperation, buildConvertOperation, buildMoveOperation, buildDeleteOperation] };

@@ -1,9 +1,12 @@
 import { MAX_FILE_BYTES } from '@prumo/domain/validation';
 import AppError, { reportUnexpectedError, serializeError } from '../../utils/AppError';
 import buildPath from '../../utils/buildPath';
-import { putRecord, removeRecord, enqueueWrites, saveLocalChanges } from '../legacy';
 import { refetchList } from '../lists/thunks';
-import { getCertificatesSource, getInvoicesSource } from './sources';
+import { enqueueOperations } from '../queue/thunks';
+import { selectStoredRecord } from '../records/selectors';
+import { syncRecords } from '../sync/thunks';
+import { buildConfirmOperation, buildConvertOperation, buildDeleteOperation, buildMoveOperation } from './operations';
+import { getCertificatesSource, getOlderInvoicesSource } from './sources';
 
 function uploadPickedFile(api, path, { sizeBytes, uploadPart }, textFields) {
   if (sizeBytes > MAX_FILE_BYTES) throw new AppError('too_large', `sizeBytes ${sizeBytes} exceeds ${MAX_FILE_BYTES}`);
@@ -12,7 +15,7 @@ function uploadPickedFile(api, path, { sizeBytes, uploadPart }, textFields) {
 
 /** Uploads `files` from the document picker, and returns `{fileName, invoice}` or `{fileName, error}` for each. */
 export function uploadInvoiceFiles(storeId, files) {
-  return async (dispatch, getState, { adapters, api }) => {
+  return async (dispatch, getState, { adapters, api, correctedClock }) => {
     async function uploadFile(file) {
       try {
         return { invoice: await uploadPickedFile(api, buildPath('/invoices', { store: storeId }), file) };
@@ -28,76 +31,57 @@ export function uploadInvoiceFiles(storeId, files) {
       const timeoutResult = results.find((result) => result.error?.code === 'timeout');
       results.push({ ...(timeoutResult ?? (await uploadFile(file))), fileName: file.name });
     }
-    await dispatch(refetchList(getInvoicesSource(storeId)));
+    await Promise.all([
+      dispatch(syncRecords()),
+      dispatch(refetchList(getOlderInvoicesSource(storeId, correctedClock.now()))),
+    ]);
     return results;
   };
 }
 
-function enqueueInvoiceWrite(invoice, { action, body, changes, labelKey }) {
-  return enqueueWrites([
-    {
-      recordId: invoice.id,
-      storeId: invoice.storeId,
-      request: { method: 'POST', path: `/invoices/${invoice.id}/${action}`, body },
-      changes,
-      summary: { labelKey, name: invoice.issuerName },
-    },
-  ]);
+function enqueueInvoiceOperation(buildOperation, invoice, fields) {
+  return (dispatch, getState) => {
+    const { id, storeId, issuerName: name } = invoice;
+    const cachedInvoice = selectStoredRecord(getState(), 'invoice', id) ? null : invoice;
+    return dispatch(enqueueOperations([buildOperation({ id, storeId, name, cachedInvoice, ...fields })]));
+  };
 }
-
-const putInvoice = (invoice) => putRecord(getInvoicesSource(invoice.storeId), invoice);
 
 export function confirmInvoiceReview(invoice) {
-  return enqueueInvoiceWrite(invoice, {
-    action: 'confirm',
-    body: { reviewReasons: invoice.reviewReasons },
-    changes: [putInvoice({ ...invoice, confirmedReasons: invoice.reviewReasons })],
-    labelKey: 'uploads.invoiceReview',
-  });
+  return enqueueInvoiceOperation(buildConfirmOperation, invoice, { reviewReasons: invoice.reviewReasons });
 }
 
-export function convertInvoice(invoice, fields) {
-  return (dispatch, getState, { correctedClock }) =>
-    dispatch(
-      enqueueInvoiceWrite(invoice, {
-        action: 'payables',
-        body: fields,
-        changes: [putInvoice({ ...invoice, convertedAt: correctedClock.now().toISOString() })],
-        labelKey: 'uploads.invoicePayables',
-      }),
-    );
+export function convertInvoice(invoice, { category, dueDate }) {
+  return enqueueInvoiceOperation(buildConvertOperation, invoice, { category, dueDate });
 }
 
-export function moveInvoice(invoice, storeId) {
-  return (dispatch, getState, { adapters }) =>
-    dispatch(
-      enqueueInvoiceWrite(invoice, {
-        action: 'move',
-        body: { storeId, writeId: adapters.crypto.createUuid() },
-        changes: [removeRecord(getInvoicesSource(invoice.storeId), invoice.id), putInvoice({ ...invoice, storeId })],
-        labelKey: 'uploads.invoiceMove',
-      }),
-    );
+export function moveInvoice(invoice, targetStoreId) {
+  return enqueueInvoiceOperation(buildMoveOperation, invoice, { targetStoreId });
+}
+
+export function deleteInvoice(invoice) {
+  return enqueueInvoiceOperation(buildDeleteOperation, invoice);
+}
+
+/** Runs `sendWrite(api)`, which needs a connection, and downloads the company's certificates again. */
+function writeCertificates(companyId, sendWrite) {
+  return async (dispatch, getState, { api }) => {
+    await sendWrite(api);
+    await dispatch(refetchList(getCertificatesSource(companyId)));
+  };
 }
 
 export function uploadCertificate(companyId, file, password) {
-  return async (dispatch, getState, { api }) => {
-    const source = getCertificatesSource(companyId);
-    const certificate = await uploadPickedFile(api, source.path, file, { password });
-    await dispatch(saveLocalChanges([putRecord(source, certificate)]));
-  };
+  const { path } = getCertificatesSource(companyId);
+  return writeCertificates(companyId, (api) => uploadPickedFile(api, path, file, { password }));
 }
 
 export function setAwarenessEnabled(companyId, certificateId, isAwarenessEnabled) {
-  return async (dispatch, getState, { api }) => {
-    const certificate = await api.put(`/invoice-certificates/${certificateId}`, { isAwarenessEnabled });
-    await dispatch(saveLocalChanges([putRecord(getCertificatesSource(companyId), certificate)]));
-  };
+  return writeCertificates(companyId, (api) =>
+    api.put(`/invoice-certificates/${certificateId}`, { isAwarenessEnabled }),
+  );
 }
 
 export function deleteCertificate(companyId, certificateId) {
-  return async (dispatch, getState, { api }) => {
-    await api.delete(`/invoice-certificates/${certificateId}`);
-    await dispatch(saveLocalChanges([removeRecord(getCertificatesSource(companyId), certificateId)]));
-  };
+  return writeCertificates(companyId, (api) => api.delete(`/invoice-certificates/${certificateId}`));
 }

@@ -1,3 +1,4 @@
+import { isAboutBill } from '@prumo/domain/notifications';
 import { getFormatters } from '../../hooks/useFormatters';
 
 const MAX_DETAIL_COUNT = 3;
@@ -10,7 +11,7 @@ function describeNotification(i18n, { type, store, sendAt, data }) {
   if (type === 'task_due') return describeDeadline(data.runName, data.dueAt);
   if (type === 'task_late') return describeDeadline(data.runName, sendAt);
   if (type === 'label_expiry') return describeDeadline(data.productName, data.expiresAt);
-  if (type === 'bill_due') return `${data.description}: ${formatMoney(data.amountCents)}`;
+  if (isAboutBill({ type })) return `${data.description}: ${formatMoney(data.amountCents)}`;
 
   const task = { evidence: data.value === false ? 'check' : 'number', unit: data.unit };
   return `${data.taskTitle}: ${formatAnswerValue(task, data)} (${data.runName})`;

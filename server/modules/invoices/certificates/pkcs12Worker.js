@@ -1,9 +1,9 @@
 // A worker thread, because key derivation is synchronous and the uploaded file chooses its iteration count.
-import { parentPort, workerData } from 'node:worker_threads';
 import forge from 'node-forge';
 
 const { asn1, pkcs12, pki, util } = forge;
 const ICP_BRASIL_CNPJ_OID = '2.16.76.1.3.3';
+const SERIAL_NUMBER_OID = '2.5.4.5';
 const OTHER_NAME_TYPE = 0;
 
 const isPasswordError = (error) => error.message.includes('MAC could not be verified');
@@ -21,15 +21,22 @@ function decryptArchive(fileBytes, password) {
   }
 }
 
-/** ICP-Brasil puts the CNPJ in an alternative name, and after a colon in the common name. */
+/**
+ * An e-CNPJ has its CNPJ in an alternative name, and after a colon in the common name. ICP-Brasil's electronic seal
+ * has it in the subject's serialNumber.
+ */
 function readTaxId(certificate) {
   const taxIdName = certificate
     .getExtension('subjectAltName')
     ?.altNames.find(
       ({ type, value }) => type === OTHER_NAME_TYPE && asn1.derToOid(value[0].value) === ICP_BRASIL_CNPJ_OID,
     );
-  const text = taxIdName?.value[1].value[0].value ?? certificate.subject.getField('CN')?.value;
-  return text?.match(/(?:^|:)([0-9A-Z]{12}\d{2})$/)?.[1] ?? null;
+  const texts = [
+    taxIdName?.value[1].value[0].value,
+    certificate.subject.getField('CN')?.value,
+    certificate.subject.getField({ type: SERIAL_NUMBER_OID })?.value,
+  ];
+  return texts.map((text) => text?.match(/(?:^|:)([0-9A-Z]{12}\d{2})$/)?.[1]).find(Boolean) ?? null;
 }
 
 function readCertificate({ fileBytes, password }) {
@@ -53,8 +60,10 @@ function readCertificate({ fileBytes, password }) {
   };
 }
 
-try {
-  parentPort.postMessage({ certificate: readCertificate(workerData) });
-} catch (error) {
-  parentPort.postMessage({ isPasswordWrong: isPasswordError(error) });
+export default function tryReadCertificate(upload) {
+  try {
+    return { certificate: readCertificate(upload) };
+  } catch (error) {
+    return { isPasswordWrong: isPasswordError(error) };
+  }
 }

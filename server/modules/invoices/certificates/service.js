@@ -1,19 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
 import { getTaxIdRoot } from '@prumo/domain/invoices';
 import { runTransaction } from '../../../database/pool.js';
 import { lockRow } from '../../../database/rows.js';
 import { BadRequestError, NotFoundError } from '../../../http/errors.js';
+import { createWorkerRunner, WorkerTimeoutError } from '../../../workers/createWorkerRunner.js';
 import { insertAuditEvent } from '../../audit/queries.js';
 import { clearCertificateProblems } from '../imports/queries.js';
 import { deleteCertificateRow, hasTaxIdRoot, updateAwareness, upsertCertificate } from './queries.js';
 
-const WORKER_URL = new URL('./pkcs12Worker.js', import.meta.url);
+const runReader = createWorkerRunner(new URL('./pkcs12Worker.js', import.meta.url), { timeoutMs: 20_000 });
 
 async function readCertificateFile(fileBytes, password) {
-  const worker = new Worker(WORKER_URL, { workerData: { fileBytes, password } });
-  const [{ certificate, isPasswordWrong }] = await once(worker, 'message');
+  const { certificate, isPasswordWrong } = await runReader({ fileBytes, password }).catch((error) => {
+    throw error instanceof WorkerTimeoutError ? new BadRequestError('certificate_unreadable', error.message) : error;
+  });
   if (isPasswordWrong) throw new BadRequestError('certificate_password_wrong', 'password does not open the file');
   if (!certificate) {
     throw new BadRequestError('certificate_unreadable', 'file must be PKCS#12 with a certificate and its private key');

@@ -4,7 +4,7 @@ import { dateSchema, instantSchema, nameSchema } from '@prumo/domain/validation'
 import { XmlParseError } from 'libxml2-wasm';
 import { z } from 'zod';
 import { BadRequestError } from '../../../http/errors.js';
-import { readXml } from '../../../xml/readXml.js';
+import { readXml, XmlLimitError } from '../../../xml/readXml.js';
 
 const MAX_INSTALLMENT_COUNT = 120;
 const CANCELLATION_EVENT_TYPE = '110111';
@@ -44,7 +44,7 @@ const centsSchema = z
 // Noon in Brasília falls on the same date in every Brazilian time zone.
 const noonInstantSchema = dateSchema.transform((date) => getInstant(date, '12:00', 'America/Sao_Paulo'));
 
-export function createFieldError(field) {
+function createFieldError(field) {
   return new BadRequestError('invoice_field_invalid', `NF-e field ${field} is missing or invalid`, { field });
 }
 
@@ -57,9 +57,8 @@ function readField(element, path, schema) {
 const readOptionalField = (element, path, schema) => readField(element, path, schema.nullable());
 
 function readInstallments(invoice) {
-  const installments = invoice.listElements('cobr/dup');
-  if (installments.length > MAX_INSTALLMENT_COUNT) throw createFieldError('cobr/dup');
-  return installments.map((installment) => ({
+  if (invoice.countElements('cobr/dup') > MAX_INSTALLMENT_COUNT) throw createFieldError('cobr/dup');
+  return invoice.listElements('cobr/dup').map((installment) => ({
     dueDate: readOptionalField(installment, 'dVenc', dateSchema),
     amountCents: readField(installment, 'vDup', centsSchema),
   }));
@@ -72,10 +71,9 @@ function readProtocolStatus(root, accessKey) {
 }
 
 function readInvoice(root) {
-  const invoices = root.listElements('.//infNFe');
-  if (invoices.length !== 1) throw createFieldError('infNFe');
+  if (root.countElements('.//infNFe') !== 1) throw createFieldError('infNFe');
 
-  const [invoice] = invoices;
+  const [invoice] = root.listElements('.//infNFe');
   const accessKey = readField(invoice, '@Id', accessKeySchema);
   const protocolStatus = readProtocolStatus(root, accessKey);
   const baseTotalCents = readField(invoice, 'total/ICMSTot/vNF', centsSchema);
@@ -96,7 +94,7 @@ function readInvoice(root) {
     totalCents,
     baseTotalCents,
     installments: readInstallments(invoice),
-    itemCount: invoice.listElements('det').length,
+    itemCount: invoice.countElements('det'),
     purpose: PURPOSES_BY_CODE[readField(invoice, 'ide/finNFe', codeSchema) ?? 1] ?? 'adjustment',
     isInbound: readField(invoice, 'ide/tpNF', codeSchema) === 0,
     isTest: readField(invoice, 'ide/tpAmb', codeSchema) === 2,
@@ -129,7 +127,7 @@ function readEvent(event, isRegistered) {
   const isCancellation = isRegistered && event.getText('tpEvento') === CANCELLATION_EVENT_TYPE;
   return {
     kind: isCancellation ? 'cancellation' : 'otherEvent',
-    accessKey: event.getText('chNFe')?.toUpperCase(),
+    accessKey: isCancellation ? readField(event, 'chNFe', accessKeySchema) : null,
     recipientTaxId: null,
   };
 }
@@ -163,8 +161,9 @@ function readDocument(root) {
 /** Parses NF-e XML into a document of `kind` invoice, summary, cancellation or otherEvent, or throws 400. */
 export function parseDocument(xmlBytes) {
   try {
-    return { ...readXml(xmlBytes, readDocument), xmlBytes };
+    return readXml(xmlBytes, readDocument);
   } catch (error) {
+    if (error instanceof XmlLimitError) throw new BadRequestError('invoice_xml_too_complex', error.message);
     if (!(error instanceof XmlParseError)) throw error;
     const [firstMessage] = error.message.split('\n');
     throw new BadRequestError('invoice_xml_malformed', `The file is not acceptable XML: ${firstMessage}`);

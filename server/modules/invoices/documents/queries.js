@@ -6,10 +6,22 @@ export async function lockCompanyDocuments(client, companyId) {
 }
 
 export function lockInvoiceByAccessKey(client, companyId, accessKey) {
-  return queryRow(client, 'SELECT * FROM invoices WHERE company_id = $1 AND access_key = $2 FOR NO KEY UPDATE', [
-    companyId,
-    accessKey,
-  ]);
+  return queryRow(
+    client,
+    'SELECT * FROM invoices WHERE company_id = $1 AND access_key = $2 AND deleted_at IS NULL FOR NO KEY UPDATE',
+    [companyId, accessKey],
+  );
+}
+
+export function lockUnmatchedInvoices(client, { companyId, taxId }) {
+  return queryRows(
+    client,
+    `SELECT * FROM invoices
+     WHERE company_id = $1 AND recipient_tax_id = $2 AND 'unknown_recipient' = ANY (review_reasons)
+       AND deleted_at IS NULL
+     FOR NO KEY UPDATE`,
+    [companyId, taxId],
+  );
 }
 
 /** Lists the company's stores with `taxId`, oldest first. */
@@ -37,13 +49,4 @@ export async function hasCancellation(client, { companyId, accessKey, storeId })
 export async function voidInvoice(client, invoiceId, status) {
   await client.query('UPDATE invoices SET status = $2 WHERE id = $1', [invoiceId, status]);
   await client.query('UPDATE finance_entries SET is_invoice_cancelled = true WHERE invoice_id = $1', [invoiceId]);
-}
-
-/** Makes the invoice unconverted. Its payables stay in their store as ordinary entries. */
-export async function detachPayables(client, invoiceId) {
-  await client.query('UPDATE invoices SET converted_at = NULL WHERE id = $1', [invoiceId]);
-  await client.query(
-    'UPDATE finance_entries SET invoice_id = NULL, is_invoice_cancelled = false WHERE invoice_id = $1',
-    [invoiceId],
-  );
 }

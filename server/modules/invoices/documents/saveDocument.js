@@ -4,7 +4,6 @@ import { randomUUID } from 'node:crypto';
 import {
   AWARENESS_DEADLINE_MS,
   buildStoreAssignment,
-  isAccessKey,
   isInvoiceRecipient,
   isInvoiceVoid,
   listReviewReasons,
@@ -12,11 +11,11 @@ import {
 import { addMilliseconds } from '@prumo/domain/time';
 import { findRow, insertRow, updateRow } from '../../../database/rows.js';
 import { ForbiddenError } from '../../../http/errors.js';
+import { detachPayables, hasPayables } from '../payables/queries.js';
+import { reconcilePayables } from '../payables/reconciliation.js';
 import { saveDocumentFile } from './files.js';
-import { createFieldError } from './parseDocument.js';
 import { getDocumentPriority, isFirstDelivery, requireMatchingUpload, shouldReplaceDocument } from './precedence.js';
 import {
-  detachPayables,
   hasCancellation,
   listStoresByTaxId,
   lockCompanyDocuments,
@@ -95,12 +94,12 @@ async function isMisassigned(client, invoice, { recipientTaxId }) {
   return invoice.recipientTaxId !== recipientTaxId && currentStore.taxId !== recipientTaxId;
 }
 
-/** Moves an unconverted invoice to `store` if that store is its recipient and its current store is not. */
-async function reassignInvoice(client, invoice, store) {
-  if (invoice.convertedAt || !isInvoiceRecipient(invoice, store)) return invoice;
+/** Assigns `invoice` to `store` if that is its recipient, unless its current store is one too or holds its payables. */
+export async function reassignInvoice(client, invoice, store) {
+  if (!isInvoiceRecipient(invoice, store)) return invoice;
   const currentStore = await findRow(client, 'stores', invoice.storeId);
-  const recipientStore = isInvoiceRecipient(invoice, currentStore) ? currentStore : store;
-  return updateRow(client, 'invoices', invoice.id, buildStoreAssignment(invoice, recipientStore));
+  const shouldStay = isInvoiceRecipient(invoice, currentStore) || (await hasPayables(client, invoice.id));
+  return updateRow(client, 'invoices', invoice.id, buildStoreAssignment(invoice, shouldStay ? currentStore : store));
 }
 
 async function updateInvoice(dependencies, client, invoice, { document, origin, store }) {
@@ -108,6 +107,7 @@ async function updateInvoice(dependencies, client, invoice, { document, origin, 
     await detachPayables(client, invoice.id);
   }
   const mergedInvoice = await mergeDocument(dependencies, client, invoice, { document, origin, store });
+  await reconcilePayables(client, mergedInvoice, invoice, dependencies.clock.now());
   return reassignInvoice(client, mergedInvoice, store);
 }
 
@@ -126,7 +126,6 @@ async function insertCancellation({ mediaStorage }, client, { accessKey, xmlByte
  * transaction of `client`. Returns `{invoiceId, isNew}`; `invoiceId` is null for a cancellation that arrives first.
  */
 export async function saveDocument(dependencies, client, document, origin) {
-  if (!isAccessKey(document.accessKey)) throw createFieldError('chNFe');
   const { companyId } = origin.store;
   await lockCompanyDocuments(client, companyId);
   const store = await resolveRecipientStore(client, origin, document.recipientTaxId);

@@ -57,12 +57,27 @@ async function declareAwareness(dependencies, feed) {
   }
 }
 
-/** Runs one import of a claimed feed, and stops at the first rejection. */
-export async function importFeed(dependencies, claimedFeed) {
-  // Recovery goes first, because a batch request can block the CNPJ for another hour.
-  const recoveredFeed = await recoverMissingDocuments(dependencies, { ...claimedFeed, problem: null });
-  if (recoveredFeed.problem) return;
+const setRecoveryDeferred = ({ pool }, feed, isRecoveryDeferred) =>
+  updateRow(pool, 'invoice_feeds', feed.id, { isRecoveryDeferred });
 
-  const feed = await fetchNewDocuments(dependencies, recoveredFeed);
-  if (!feed.problem && feed.isAwarenessEnabled) await declareAwareness(dependencies, feed);
+/**
+ * Runs one import of a claimed feed: new documents, then missing ones, then awareness events. While another consumer
+ * polls hourly, every batch request is blocked, so a recovery that a block prevented goes first in the next import.
+ */
+export async function importFeed(dependencies, claimedFeed) {
+  const { isRecoveryDeferred } = claimedFeed;
+  let feed = { ...claimedFeed, problem: null };
+  if (isRecoveryDeferred) {
+    await setRecoveryDeferred(dependencies, feed, false);
+    feed = await recoverMissingDocuments(dependencies, feed);
+    if (feed.problem === 'blocked') return;
+  }
+
+  const isRecoveryPending = getNextMissingNsu(feed.cursor) !== null;
+  feed = await fetchNewDocuments(dependencies, feed);
+  if (feed.problem === 'blocked' && isRecoveryPending) await setRecoveryDeferred(dependencies, feed, true);
+  if (feed.problem) return;
+
+  if (!isRecoveryDeferred) await recoverMissingDocuments(dependencies, feed);
+  if (feed.isAwarenessEnabled) await declareAwareness(dependencies, feed);
 }

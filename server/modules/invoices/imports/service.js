@@ -1,5 +1,6 @@
 import { IMPORT_INTERVAL_MS } from '@prumo/domain/invoices';
 import { addMilliseconds, MINUTE_MS } from '@prumo/domain/time';
+import pLimit from 'p-limit';
 import { queryRow, updateRow } from '../../../database/rows.js';
 import { listStoresByTaxId } from '../documents/queries.js';
 import { importFeed } from './importFeed.js';
@@ -7,6 +8,9 @@ import { claimDueFeed, insertMissingFeeds } from './queries.js';
 
 // A job claims no further feed after this long, so that a shutdown does not wait for every store.
 const CLAIM_TIMEOUT_MS = MINUTE_MS;
+const FEED_CONCURRENCY = 16;
+// One claim runs at a time, so that the start of a job does not occupy the whole database pool.
+const limitClaims = pLimit(1);
 
 const getNextImportAt = (clock) => addMilliseconds(clock.now(), IMPORT_INTERVAL_MS);
 
@@ -26,15 +30,26 @@ async function importFeedOrRecordFailure(dependencies, feed) {
   }
 }
 
-async function importDueFeeds(dependencies) {
-  const { pool, clock } = dependencies;
-  const startedAt = clock.now();
-  await insertMissingFeeds(pool, startedAt);
-  while (clock.now() - startedAt < CLAIM_TIMEOUT_MS) {
-    const feed = await claimDueFeed(pool, clock.now(), getNextImportAt(clock));
-    if (!feed) return;
+function claimFeedBefore({ pool, clock }, claimDeadlineMs) {
+  return clock.now().getTime() < claimDeadlineMs ? claimDueFeed(pool, clock.now(), getNextImportAt(clock)) : null;
+}
+
+async function importFeedsUntil(dependencies, claimDeadlineMs) {
+  const claimFeed = () => limitClaims(claimFeedBefore, dependencies, claimDeadlineMs);
+  for (let feed = await claimFeed(); feed; feed = await claimFeed()) {
     await importFeedOrRecordFailure(dependencies, feed);
   }
+}
+
+async function importDueFeeds(dependencies) {
+  const startedAt = dependencies.clock.now();
+  await insertMissingFeeds(dependencies.pool, startedAt);
+  const importLoops = Array.from({ length: FEED_CONCURRENCY }, () =>
+    importFeedsUntil(dependencies, startedAt.getTime() + CLAIM_TIMEOUT_MS),
+  );
+  // The job's lock is held until every loop has ended, also when one of them fails.
+  const failure = (await Promise.allSettled(importLoops)).find(({ status }) => status === 'rejected');
+  if (failure) throw failure.reason;
 }
 
 /** Imports each due feed. Returns at once while any process runs an import, so a slow SEFAZ occupies one worker. */

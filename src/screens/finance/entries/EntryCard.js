@@ -1,7 +1,9 @@
 import { getEntryStatus } from '@prumo/domain/finance';
+import { getLocalDate } from '@prumo/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Button from '../../../components/Button';
@@ -11,7 +13,11 @@ import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
 import Touchable from '../../../components/Touchable';
 import UnsentBadge from '../../../components/UnsentBadge';
+import useFeedback from '../../../hooks/useFeedback';
 import useFormatters from '../../../hooks/useFormatters';
+import { updateEntry } from '../../../state/finance/thunks';
+import useStoreRecord from '../useStoreRecord';
+import getEntryNotice from './getEntryNotice';
 
 const STATUS_STYLES = {
   open: { color: 'pending', icon: 'clock-outline' },
@@ -19,57 +25,83 @@ const STATUS_STYLES = {
   paid: { color: 'done', icon: 'check' },
 };
 
-export default function EntryCard({ entry, today, onMarkAsPaid, onUndoPayment }) {
+/** `onMarkAsPaid` receives `{entry, store}`. */
+export default function EntryCard({ entry, now, showsStore, isEditable, onMarkAsPaid }) {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatters();
+  const { requestConfirmation } = useFeedback();
+  const dispatch = useDispatch();
   const navigation = useNavigation();
+  const store = useStoreRecord(entry.storeId);
+  if (!store) return null;
+
   const { kind, dueDate, paidAt } = entry;
+  const today = getLocalDate(now, store.timezone);
   const status = getEntryStatus(entry, today);
+  const notice = getEntryNotice(entry);
 
   function formatStatusDate() {
     if (paidAt) return t('finance.statusDate.paid', { date: formatDate(paidAt) });
     return t(`finance.statusDate.${dueDate === today ? 'today' : status}`, { date: formatDate(dueDate) });
   }
 
+  async function undoPayment() {
+    const question = {
+      title: t(`finance.${kind}.undoTitle`),
+      message: t('finance.undoMessage', { description: entry.description }),
+      confirmLabel: t(`finance.${kind}.undo`),
+    };
+    if (await requestConfirmation(question)) await dispatch(updateEntry(entry, { paidAt: null }));
+  }
+
+  const details = (
+    <View style={styles.details}>
+      <Row>
+        <Fill>
+          <AppText variant="heading" numberOfLines={2}>
+            {entry.description}
+          </AppText>
+          <AppText variant="caption" numberOfLines={1}>
+            {showsStore ? `${store.name} · ${entry.category}` : entry.category}
+          </AppText>
+        </Fill>
+        {isEditable && <Icon name="chevron-right" color="secondaryText" />}
+      </Row>
+      <Row isWrapped>
+        <Badge {...STATUS_STYLES[status]} label={t(`finance.${kind}.status.${status}`)} />
+        <AppText variant="caption">{formatStatusDate()}</AppText>
+        {notice && <Badge color={notice.color} icon={notice.icon} label={t(`finance.notices.${notice.name}.label`)} />}
+        <UnsentBadge groupId={entry.id} />
+      </Row>
+    </View>
+  );
+
   // The button is a sibling of the touchable area, because VoiceOver cannot reach a nested control.
   return (
     <Card stripe={STATUS_STYLES[status].color} style={styles.card}>
-      <Touchable
-        accessibilityHint={t('common.edit')}
-        onPress={() => navigation.navigate('FinanceEntryForm', { entry })}
-        style={styles.details}
-      >
-        <Row>
-          <Fill>
-            <AppText variant="heading" numberOfLines={2}>
-              {entry.description}
-            </AppText>
-            <AppText variant="caption" numberOfLines={1}>
-              {entry.category}
-            </AppText>
-          </Fill>
-          <Icon name="chevron-right" color="secondaryText" />
-        </Row>
-        <Row isWrapped>
-          <Badge {...STATUS_STYLES[status]} label={t(`finance.${kind}.status.${status}`)} />
-          <AppText variant="caption">{formatStatusDate()}</AppText>
-          {entry.isInvoiceCancelled && (
-            <Badge color="late" icon="file-cancel-outline" label={t('finance.invoiceCancelled')} />
-          )}
-          <UnsentBadge groupId={entry.id} />
-        </Row>
-      </Touchable>
+      {isEditable ? (
+        <Touchable
+          accessibilityHint={t('common.edit')}
+          onPress={() => navigation.navigate('FinanceEntryForm', { entry, store })}
+        >
+          {details}
+        </Touchable>
+      ) : (
+        details
+      )}
       <Row isWrapped>
         <AppText variant="title">{formatMoney(entry.amountCents)}</AppText>
-        <Button
-          key={entry.id}
-          isCompact
-          variant={paidAt ? 'text' : 'secondary'}
-          label={t(paidAt ? 'finance.undo' : `finance.${kind}.markPaid`)}
-          accessibilityHint={entry.description}
-          onPress={() => (paidAt ? onUndoPayment(entry) : onMarkAsPaid(entry))}
-          style={styles.button}
-        />
+        {isEditable && (
+          <Button
+            key={entry.id}
+            isCompact
+            variant={paidAt ? 'text' : 'secondary'}
+            label={t(paidAt ? 'finance.undo' : `finance.${kind}.markPaid`)}
+            accessibilityHint={entry.description}
+            onPress={paidAt ? undoPayment : () => onMarkAsPaid({ entry, store })}
+            style={styles.button}
+          />
+        )}
       </Row>
     </Card>
   );

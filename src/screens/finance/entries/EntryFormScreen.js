@@ -1,39 +1,36 @@
-import { entryFieldsSchema } from '@prumo/domain/finance';
+import { getEntryFormSchema } from '@prumo/domain/finance';
 import { getLocalDate } from '@prumo/domain/time';
-import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import Banner from '../../../components/Banner';
 import DateTimeField from '../../../components/fields/DateTimeField';
 import FormField from '../../../components/fields/FormField';
 import NumberField from '../../../components/fields/NumberField';
 import FormScreen from '../../../components/FormScreen';
-import useActiveStore from '../../../hooks/useActiveStore';
 import useFeedback from '../../../hooks/useFeedback';
-import useNewId from '../../../hooks/useNewId';
 import useNow from '../../../hooks/useNow';
 import useSchemaForm from '../../../hooks/useSchemaForm';
-import { deleteEntry, saveEntry } from '../../../state/finance/thunks';
+import { createEntries, deleteEntry, updateEntry } from '../../../state/finance/thunks';
 import CategoryField from '../CategoryField';
+import EntryNoticeBanner from './EntryNoticeBanner';
 import PaymentField from './PaymentField';
+import RepeatField from './RepeatField';
 
-/** Edits the route parameter `entry`, or creates an entry of the route parameter `kind`. */
+/** Route parameters: `store`, and either the `entry` to edit or the `kind` of a new one. */
 export default function EntryFormScreen({ navigation, route }) {
-  const { entry, kind = entry.kind } = route.params;
+  const { store, entry, kind = entry.kind } = route.params;
   const { t } = useTranslation();
   const { showToast } = useFeedback();
   const dispatch = useDispatch();
-  // The entry stays in the store that the form was opened in, also if the active store changes.
-  const [store] = useState(useActiveStore());
   const today = getLocalDate(useNow(), store.timezone);
-  const newId = useNewId();
   const form = useSchemaForm(
-    entryFieldsSchema,
-    entry ?? { kind, description: '', amountCents: null, category: '', dueDate: today, paidAt: null },
+    getEntryFormSchema(today),
+    entry ?? { kind, description: '', amountCents: null, category: '', dueDate: today, paidAt: null, monthCount: 1 },
   );
+  const dueDate = useWatch({ control: form.control, name: 'dueDate' });
 
   async function submitEntry(fields) {
-    await dispatch(saveEntry(store, entry, { ...fields, id: entry?.id ?? newId }));
+    await dispatch(entry ? updateEntry(entry, fields, { dismissesNotice: true }) : createEntries(store.id, fields));
     // The list behind the form may show the other filter, where the entry would seem lost.
     const filterLabel = t(`finance.${kind}.filters.${fields.paidAt ? 'paid' : 'unpaid'}`);
     showToast(t('finance.entrySaved', { filterLabel }));
@@ -41,7 +38,7 @@ export default function EntryFormScreen({ navigation, route }) {
   }
 
   async function submitDeletion() {
-    await dispatch(deleteEntry(store, entry));
+    await dispatch(deleteEntry(entry));
     navigation.goBack();
   }
 
@@ -59,12 +56,13 @@ export default function EntryFormScreen({ navigation, route }) {
       onSubmit={submitEntry}
       deletion={deletion}
     >
-      {entry?.isInvoiceCancelled && <Banner variant="error" message={t('finance.invoiceCancelledMessage')} />}
+      {entry && <EntryNoticeBanner entry={entry} />}
       <FormField form={form} name="description" label={t('finance.description')} />
       <FormField form={form} name="amountCents" component={NumberField} isMoney label={t('finance.amount')} />
-      <FormField form={form} name="category" component={CategoryField} kind={kind} />
+      <FormField form={form} name="category" component={CategoryField} storeId={store.id} kind={kind} />
       <FormField form={form} name="dueDate" component={DateTimeField} label={t('finance.dueDate')} />
       <FormField form={form} name="paidAt" component={PaymentField} kind={kind} today={today} />
+      {!entry && <FormField form={form} name="monthCount" component={RepeatField} dueDate={dueDate} />}
     </FormScreen>
   );
 }

@@ -1,74 +1,100 @@
-import { sortEntries } from '@prumo/domain/finance';
-import { getLocalDate } from '@prumo/domain/time';
-import { useMemo, useState } from 'react';
+import { isManagerRole } from '@prumo/domain/access';
+import { MAX_NAME_LENGTH } from '@prumo/domain/validation';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { StyleSheet } from 'react-native';
 import CardList from '../../../components/CardList';
 import ChipRow from '../../../components/ChipRow';
 import EmptyState from '../../../components/EmptyState';
-import useActiveStore from '../../../hooks/useActiveStore';
-import useFeedback from '../../../hooks/useFeedback';
-import useList from '../../../hooks/useList';
+import SearchField from '../../../components/fields/SearchField';
+import Fill from '../../../components/Fill';
+import IconButton from '../../../components/IconButton';
+import Row from '../../../components/Row';
 import useNow from '../../../hooks/useNow';
-import { getEntriesSource } from '../../../state/finance/sources';
-import { saveEntry } from '../../../state/finance/thunks';
 import EntryCard from './EntryCard';
+import EntryTotals from './EntryTotals';
 import PaymentSheet from './PaymentSheet';
+import useEntryList from './useEntryList';
 
-/** The active store's payables or receivables. */
-export default function EntryList({ kind }) {
+/** The payables or receivables of `store` or, with `listsAllStores`, of the user's stores in its company. */
+export default function EntryList({ kind, store, listsAllStores, scopeChip }) {
   const { t } = useTranslation();
-  const { requestConfirmation, showToast } = useFeedback();
-  const dispatch = useDispatch();
-  const store = useActiveStore();
-  const today = getLocalDate(useNow(), store.timezone);
+  const now = useNow();
   const [filterName, setFilterName] = useState('unpaid');
-  const [entryToPay, setEntryToPay] = useState(null);
-  const isPaid = filterName === 'paid';
-  const list = useList(getEntriesSource(store.id, { kind, isPaid }));
-  const entries = useMemo(() => sortEntries(list.records, { isPaid }), [list.records, isPaid]);
+  const [searchText, setSearchText] = useState(null);
+  const [payment, setPayment] = useState(null);
+  const isSearching = searchText !== null;
+  const search = searchText?.trim() ?? '';
+  const { list, totals } = useEntryList({
+    storeId: listsAllStores ? null : store.id,
+    companyId: store.companyId,
+    kind,
+    isPaid: filterName === 'paid',
+    search,
+  });
 
-  async function markAsPaid(paidAt) {
-    await dispatch(saveEntry(store, entryToPay, { paidAt }));
-    setEntryToPay(null);
-    showToast(t(`finance.${kind}.markedPaid`));
-  }
+  const header = (
+    <>
+      <ChipRow
+        options={['unpaid', 'paid'].map((value) => ({ value, label: t(`finance.${kind}.filters.${value}`) }))}
+        value={filterName}
+        onChange={setFilterName}
+      >
+        {scopeChip}
+      </ChipRow>
+      {(isSearching || list.records.length > 0) && (
+        <Row style={styles.totalsRow}>
+          <Fill>{totals && <EntryTotals {...totals} />}</Fill>
+          <IconButton
+            icon={isSearching ? 'close' : 'magnify'}
+            label={t(isSearching ? 'finance.search.close' : 'finance.search.open')}
+            onPress={() => setSearchText(isSearching ? null : '')}
+          />
+        </Row>
+      )}
+      {isSearching && (
+        <SearchField
+          autoFocus
+          maxLength={MAX_NAME_LENGTH}
+          placeholder={t('finance.search.placeholder')}
+          value={searchText}
+          onChange={setSearchText}
+        />
+      )}
+    </>
+  );
 
-  async function undoPayment(entry) {
-    const question = {
-      title: t(`finance.${kind}.undoTitle`),
-      message: t('finance.undoMessage', { description: entry.description }),
-      confirmLabel: t(`finance.${kind}.undo`),
-    };
-    if (await requestConfirmation(question)) await dispatch(saveEntry(store, entry, { paidAt: null }));
-  }
+  const emptyState = search ? (
+    <EmptyState icon="magnify" title={t('finance.search.emptyTitle')} message={t('finance.search.emptyMessage')} />
+  ) : (
+    <EmptyState
+      icon={kind === 'payable' ? 'cash-minus' : 'cash-plus'}
+      title={t(`finance.${kind}.emptyTitle.${filterName}`)}
+      message={t(`finance.${kind}.emptyMessage.${filterName}`)}
+    />
+  );
 
   return (
     <>
       <CardList
         list={list}
-        items={entries}
-        header={
-          <ChipRow
-            options={['unpaid', 'paid'].map((value) => ({ value, label: t(`finance.${kind}.filters.${value}`) }))}
-            value={filterName}
-            onChange={setFilterName}
-          />
-        }
+        header={header}
         renderItem={(entry) => (
-          <EntryCard entry={entry} today={today} onMarkAsPaid={setEntryToPay} onUndoPayment={undoPayment} />
-        )}
-        emptyState={
-          <EmptyState
-            icon={kind === 'payable' ? 'cash-minus' : 'cash-plus'}
-            title={t(`finance.${kind}.emptyTitle.${filterName}`)}
-            message={t(`finance.${kind}.emptyMessage.${filterName}`)}
+          <EntryCard
+            entry={entry}
+            now={now}
+            showsStore={listsAllStores}
+            isEditable={isManagerRole(store.role)}
+            onMarkAsPaid={setPayment}
           />
-        }
+        )}
+        emptyState={emptyState}
       />
-      {entryToPay && (
-        <PaymentSheet entry={entryToPay} today={today} onConfirm={markAsPaid} onClose={() => setEntryToPay(null)} />
-      )}
+      {payment && <PaymentSheet {...payment} onClose={() => setPayment(null)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  totalsRow: { marginVertical: -8 },
+});

@@ -11,6 +11,9 @@ export default function InvoiceBadges({ invoice }) {
     <>
       <Badge label={t(labelKey)} color={color} icon={icon} />
       {invoice.status === 'summary' && <Badge label={t('invoices.badges.summary')} icon="text-short" />}
+      {invoice.installmentNotice === 'differs' && (
+        <Badge label={t('invoices.badges.differs')} color="late" icon="alert-outline" />
+      )}
       <UnsentBadge groupId={invoice.id} />
     </>
   );

@@ -10,18 +10,18 @@ import useFormatters from '../../../hooks/useFormatters';
 import getInvoiceBadge from './getInvoiceBadge';
 import InvoiceBadges from './InvoiceBadges';
 
-export default function InvoiceCard({ invoice, timezone }) {
+export default function InvoiceCard({ invoice, store }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatMoney } = useFormatters();
   const title = t('invoices.title', { number: getInvoiceNumber(invoice.accessKey) });
 
   return (
-    <Card stripe={getInvoiceBadge(invoice).color} onPress={() => navigation.navigate('Invoice', { invoice })}>
+    <Card stripe={getInvoiceBadge(invoice).color} onPress={() => navigation.navigate('Invoice', { invoice, store })}>
       <AppText variant="heading" numberOfLines={2}>
         {invoice.issuerName}
       </AppText>
-      <AppText variant="caption">{`${title} · ${formatDate(getLocalDate(invoice.issuedAt, timezone))}`}</AppText>
+      <AppText variant="caption">{`${title} · ${formatDate(getLocalDate(invoice.issuedAt, store.timezone))}`}</AppText>
       <Row isWrapped>
         <InvoiceBadges invoice={invoice} />
         <AppText variant="heading" style={styles.amount}>

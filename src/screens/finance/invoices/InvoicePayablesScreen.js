@@ -7,7 +7,6 @@ import AppText from '../../../components/AppText';
 import DateTimeField from '../../../components/fields/DateTimeField';
 import FormField from '../../../components/fields/FormField';
 import FormScreen from '../../../components/FormScreen';
-import useActiveStore from '../../../hooks/useActiveStore';
 import useFeedback from '../../../hooks/useFeedback';
 import useSchemaForm from '../../../hooks/useSchemaForm';
 import { convertInvoice } from '../../../state/invoices/thunks';
@@ -15,12 +14,12 @@ import CategoryField from '../CategoryField';
 import InstallmentList from './InstallmentList';
 import useRouteInvoice from './useRouteInvoice';
 
-export default function InvoicePayablesScreen() {
+export default function InvoicePayablesScreen({ route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { showToast } = useFeedback();
-  const store = useActiveStore();
+  const { store } = route.params;
   const invoice = useRouteInvoice();
   const form = useSchemaForm(getPayablesSchema(invoice), { category: '', dueDate: null });
   const payables = listPayableInstallments(invoice, useWatch({ control: form.control, name: 'dueDate' }));
@@ -41,7 +40,7 @@ export default function InvoicePayablesScreen() {
       onSubmit={createPayables}
     >
       <AppText variant="heading">{invoice.issuerName}</AppText>
-      <FormField form={form} name="category" component={CategoryField} />
+      <FormField form={form} name="category" component={CategoryField} storeId={store.id} />
       {needsDueDate(invoice) && (
         <FormField
           form={form}

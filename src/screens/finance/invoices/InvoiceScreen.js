@@ -1,3 +1,4 @@
+import { isManagerRole } from '@prumo/domain/access';
 import { getInvoiceNumber, hasPayableAmounts, isInvoiceVoid, needsReview } from '@prumo/domain/invoices';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -6,23 +7,25 @@ import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
-import useActiveStore from '../../../hooks/useActiveStore';
 import useFeedback from '../../../hooks/useFeedback';
 import { confirmInvoiceReview } from '../../../state/invoices/thunks';
+import DeleteInvoiceButton from './DeleteInvoiceButton';
 import InstallmentList from './InstallmentList';
 import InvoiceDetails from './InvoiceDetails';
 import MoveInvoiceButton from './MoveInvoiceButton';
 import useRouteInvoice from './useRouteInvoice';
 
-export default function InvoiceScreen() {
+/** Route parameters: `invoice`, and its `store` with the user's `role`. */
+export default function InvoiceScreen({ route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { requestConfirmation } = useFeedback();
-  const store = useActiveStore();
+  const { store } = route.params;
   const invoice = useRouteInvoice();
   const isVoid = isInvoiceVoid(invoice);
   const isOpen = !isVoid && !invoice.convertedAt;
+  const isEditable = isManagerRole(store.role) && !store.deletedAt;
 
   async function confirmReview() {
     const question = {
@@ -36,14 +39,19 @@ export default function InvoiceScreen() {
   function renderMainAction() {
     if (!isVoid && needsReview(invoice)) return <Button label={t('invoices.confirmReview')} onPress={confirmReview} />;
     if (!isOpen || !hasPayableAmounts(invoice)) return null;
-    return <Button label={t('invoices.convert')} onPress={() => navigation.navigate('InvoicePayables', { invoice })} />;
+    return (
+      <Button
+        label={t('invoices.convert')}
+        onPress={() => navigation.navigate('InvoicePayables', { invoice, store })}
+      />
+    );
   }
 
   return (
     <Screen
       title={t('invoices.title', { number: getInvoiceNumber(invoice.accessKey) })}
       subtitle={store.name}
-      mainAction={renderMainAction()}
+      mainAction={isEditable && renderMainAction()}
     >
       <ScrollContent>
         {isVoid && <Banner variant="error" message={t(`invoices.notices.${invoice.status}`)} />}
@@ -52,6 +60,9 @@ export default function InvoiceScreen() {
         {isOpen && !hasPayableAmounts(invoice) && <Banner message={t('errors.invoice_amount_invalid')} />}
         {!isVoid && invoice.convertedAt && needsReview(invoice) && (
           <Banner message={t('invoices.notices.reviewAfterConversion')} />
+        )}
+        {!isVoid && invoice.installmentNotice && (
+          <Banner message={t(`invoices.notices.${invoice.installmentNotice}`)} />
         )}
         {invoice.reviewReasons.map((reason) => (
           <Banner
@@ -64,7 +75,12 @@ export default function InvoiceScreen() {
         {invoice.installments.length > 0 && (
           <InstallmentList title={t('invoices.installments')} installments={invoice.installments} />
         )}
-        {!invoice.convertedAt && <MoveInvoiceButton invoice={invoice} />}
+        {isEditable && !invoice.convertedAt && (
+          <>
+            <MoveInvoiceButton invoice={invoice} />
+            {!invoice.isDelivered && <DeleteInvoiceButton invoice={invoice} />}
+          </>
+        )}
       </ScrollContent>
     </Screen>
   );

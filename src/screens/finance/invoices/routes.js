@@ -1,11 +1,11 @@
-import { MANAGER_ROLES, OWNER_ROLES } from '@prumo/domain/access';
+import { FINANCE_READ_ROLES, MANAGER_ROLES, OWNER_ROLES } from '@prumo/domain/access';
 import CertificatesScreen from './CertificatesScreen';
 import CertificateUploadScreen from './CertificateUploadScreen';
 import InvoicePayablesScreen from './InvoicePayablesScreen';
 import InvoiceScreen from './InvoiceScreen';
 
 export default [
-  { name: 'Invoice', component: InvoiceScreen, roles: MANAGER_ROLES },
+  { name: 'Invoice', component: InvoiceScreen, roles: FINANCE_READ_ROLES },
   { name: 'InvoicePayables', component: InvoicePayablesScreen, roles: MANAGER_ROLES },
   {
     name: 'Certificates',

@@ -1,11 +1,14 @@
 import { useRoute } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { getInvoicesSource } from '../../../state/invoices/sources';
-import { selectRecords } from '../../../state/legacy';
+import useList from '../../../hooks/useList';
+import useNow from '../../../hooks/useNow';
+import { getEarliestSyncedInstant, getInvoiceSource } from '../../../state/invoices/sources';
+import { selectRecord } from '../../../state/records/selectors';
 
-/** Returns the current state of the route's `invoice`, or the parameter itself once a refresh has dropped its page. */
+/** Returns the current state of the route's `invoice`, or the parameter itself when the device has no other. */
 export default function useRouteInvoice() {
   const { invoice } = useRoute().params;
-  const invoices = useSelector((state) => selectRecords(state, getInvoicesSource(invoice.storeId)));
-  return invoices.find(({ id }) => id === invoice.id) ?? invoice;
+  const isSynced = invoice.issuedAt >= getEarliestSyncedInstant(useNow());
+  const { document } = useList(isSynced ? null : getInvoiceSource(invoice.id));
+  return useSelector((state) => selectRecord(state, 'invoice', invoice.id)) ?? document ?? invoice;
 }

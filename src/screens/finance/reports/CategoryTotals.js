@@ -4,6 +4,7 @@ import ProgressBar from '../../../components/ProgressBar';
 import SectionTitle from '../../../components/SectionTitle';
 import { SIZES } from '../../../theme';
 import AmountRow from '../AmountRow';
+import CancelledAmount from '../CancelledAmount';
 
 /** The categories of one `kind` in an income statement, each with its share of `amountCents`. */
 export default function CategoryTotals({ kind, label, amountCents, color, categoryTotals }) {
@@ -14,7 +15,7 @@ export default function CategoryTotals({ kind, label, amountCents, color, catego
     <>
       <SectionTitle>{label}</SectionTitle>
       <Card style={styles.card}>
-        {kindTotals.map(({ category, totalCents }) => (
+        {kindTotals.map(({ category, totalCents, cancelledCents }) => (
           <View key={category} style={styles.category}>
             <AmountRow label={category} amountCents={totalCents} />
             <ProgressBar
@@ -22,6 +23,7 @@ export default function CategoryTotals({ kind, label, amountCents, color, catego
               segments={[{ value: Math.ceil((100 * totalCents) / amountCents), color }]}
               total={100}
             />
+            <CancelledAmount amountCents={cancelledCents} />
           </View>
         ))}
       </Card>

@@ -4,7 +4,7 @@ import AmountChart from './AmountChart';
 import CategoryTotals from './CategoryTotals';
 import ResultCard from './ResultCard';
 
-export default function IncomeStatement({ revenueCents, expenseCents, netCents, categoryTotals }) {
+export default function IncomeStatement({ revenueCents, expenseCents, netCents, cancelledCents, categoryTotals }) {
   const { t } = useTranslation();
   const revenue = { label: t('finance.incomeStatement.revenue'), amountCents: revenueCents, color: 'done' };
   const expenses = { label: t('finance.incomeStatement.expenses'), amountCents: expenseCents, color: 'late' };
@@ -12,7 +12,13 @@ export default function IncomeStatement({ revenueCents, expenseCents, netCents, 
 
   return (
     <>
-      <ResultCard inflow={revenue} outflow={expenses} result={result} caption={t('finance.incomeStatement.basis')} />
+      <ResultCard
+        inflow={revenue}
+        outflow={expenses}
+        result={result}
+        cancelledCents={cancelledCents}
+        caption={t('finance.incomeStatement.basis')}
+      />
       <Card>
         <AmountChart bars={[revenue, expenses, result]} />
       </Card>

@@ -8,16 +8,15 @@ import Fill from '../../../components/Fill';
 import IconButton from '../../../components/IconButton';
 import OptionSheet from '../../../components/OptionSheet';
 import Row from '../../../components/Row';
-import useCompanyStores from '../../../hooks/useCompanyStores';
 import useFormatters from '../../../hooks/useFormatters';
 import buildRecordOptions from '../../../utils/buildRecordOptions';
 
-/** Chooses a report's month and, for a user with several stores in the company, one store or all of them. */
-export default function ReportFilter({ filter, onChange }) {
+/** Chooses a report's month and, where there are several `stores`, one or all of them. */
+export default function ReportFilter({ filter, stores, onChange }) {
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
   const [isStoreSheetOpen, setIsStoreSheetOpen] = useState(false);
-  const storeOptions = buildRecordOptions(useCompanyStores());
+  const storeOptions = buildRecordOptions(stores);
   const shiftMonth = (monthCount) => onChange({ ...filter, month: addMonths(filter.month, monthCount) });
 
   return (

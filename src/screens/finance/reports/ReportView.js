@@ -9,7 +9,7 @@ import { SIZES } from '../../../theme';
 import ReportFilter from './ReportFilter';
 
 /** The filter and content of a `report` from `useReport`, with the states and pull to refresh of a CardList. */
-export default function ReportView({ report, onFilterChange }) {
+export default function ReportView({ report, stores, onFilterChange }) {
   const { name, icon, Content, filter, list, isEmpty } = report;
   const { t } = useTranslation();
   const hasUnsentEntries = useSelector((state) => selectHasUnsentEntries(state, filter));
@@ -21,7 +21,7 @@ export default function ReportView({ report, onFilterChange }) {
       isSingleColumn
       header={
         <View style={styles.column}>
-          <ReportFilter filter={filter} onChange={onFilterChange} />
+          <ReportFilter filter={filter} stores={stores} onChange={onFilterChange} />
           {hasUnsentEntries && <Banner variant="info" message={t('finance.unsentNotIncluded')} />}
         </View>
       }

@@ -1,0 +1,27 @@
+import pLimit from 'p-limit';
+import { Piscina } from 'piscina';
+
+const IDLE_TIMEOUT_MS = 30_000;
+
+export class WorkerTimeoutError extends Error {}
+
+/**
+ * Returns `runTask(input)`, which calls the default export of the module at `workerUrl` on a worker thread, one task
+ * at a time. A task that runs longer than `timeoutMs` is terminated and rejects with WorkerTimeoutError.
+ * The thread starts on demand and ends when idle, which frees its memory.
+ */
+export function createWorkerRunner(workerUrl, { timeoutMs }) {
+  const pool = new Piscina({ filename: workerUrl.href, minThreads: 0, maxThreads: 1, idleTimeout: IDLE_TIMEOUT_MS });
+  // Tasks wait here instead of in the pool, so that waiting does not count towards their timeout.
+  const limitConcurrency = pLimit(1);
+
+  async function runWithTimeout(input) {
+    const signal = AbortSignal.timeout(timeoutMs);
+    try {
+      return await pool.run(input, { signal });
+    } catch (error) {
+      throw signal.aborted ? new WorkerTimeoutError(`The task exceeded timeoutMs ${timeoutMs}`) : error;
+    }
+  }
+  return (input) => limitConcurrency(runWithTimeout, input);
+}
