@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { KITCHEN_ROLES } from '../access/index.js';
+import { CHECKLIST_ROLES } from '../access/index.js';
 import {
   allowNull,
   createTextSchema,
@@ -45,6 +45,11 @@ export const taskSchema = z.preprocess(
 export const templateFieldsSchema = z.object({
   name: nameSchema,
   allowUnscheduled: z.boolean().optional(),
+  unscheduledRoles: z
+    .array(z.enum(CHECKLIST_ROLES))
+    .min(1)
+    .transform((roles) => CHECKLIST_ROLES.filter((role) => roles.includes(role)))
+    .optional(),
   tasks: z
     .array(taskSchema)
     .min(1)
@@ -59,7 +64,7 @@ export const scheduleFieldsSchema = z
   .object({
     templateId: idSchema,
     assigneeId: allowNull(idSchema),
-    assigneeRole: allowNull(z.enum(KITCHEN_ROLES)),
+    assigneeRole: allowNull(z.enum(CHECKLIST_ROLES)),
     weekdays: z
       .array(z.int().min(0).max(6))
       .min(1)

@@ -1,4 +1,5 @@
 import { v5 as createNameBasedUuid } from 'uuid';
+import { KITCHEN_ROLES } from '../access/index.js';
 import { addDays, getInstant, getLocalDate, getWeekday } from '../time/index.js';
 
 export const RUN_STATUSES = ['pending', 'in_progress', 'done', 'late', 'missed'];
@@ -44,6 +45,11 @@ export function buildUnscheduledRun({ id, templateId, assigneeId, date }, store)
     dueAt: endOfDay,
     missedAt: endOfDay,
   };
+}
+
+/** Tells whether a member with `role` can start `template` without a schedule. */
+export function canStartUnscheduled({ allowUnscheduled, unscheduledRoles = KITCHEN_ROLES }, role) {
+  return Boolean(allowUnscheduled) && unscheduledRoles.includes(role);
 }
 
 /** Tells whether `schedule` is active on the weekday of `date` and the store is open that day. */

@@ -1,4 +1,4 @@
-import { isAssignedTo } from '@prumo/domain/checklists';
+import { canStartUnscheduled, isAssignedTo } from '@prumo/domain/checklists';
 import { useSelector } from 'react-redux';
 import { selectRunPlan } from '../state/checklists/selectors';
 import { selectUser } from '../state/scope/selectors';
@@ -15,6 +15,6 @@ export default function useTodayRuns() {
   return {
     now,
     runs: useStoreRuns(store.id, now).filter((run) => isAssignedTo(run, member)),
-    unscheduledTemplates: templates.filter((template) => template.allowUnscheduled),
+    unscheduledTemplates: templates.filter((template) => canStartUnscheduled(template, store.role)),
   };
 }

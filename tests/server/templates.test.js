@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildTasks, CHECK_TASK, createSchedule, createTemplate, finishRun } from '../../dev/demo/checklists.js';
 import { createScheduledChecklist } from '../support/checklists.js';
+import { downloadReplica } from '../support/replica.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 
 const server = await setUpTestServer();
@@ -77,4 +78,22 @@ test('a template with 201 tasks returns 400', async () => {
   const { manager, company } = await createScheduledChecklist(server);
 
   await assert.rejects(createTemplate(manager, company.id, { tasks: Array(201).fill(CHECK_TASK) }), /returned 400/);
+});
+
+test('POST /runs rejects a role that is not among the unscheduledRoles', async () => {
+  const { manager, staff, company, store } = await createScheduledChecklist(server);
+  const audit = await createTemplate(manager, company.id, { allowUnscheduled: true, unscheduledRoles: ['manager'] });
+  const fields = { templateId: audit.id, templateVersion: 1, storeId: store.id, date: '2026-03-02' };
+
+  await manager.post('/runs', { id: crypto.randomUUID(), ...fields });
+
+  await assert.rejects(staff.post('/runs', { id: crypto.randomUUID(), ...fields }), /409.*unscheduled_not_allowed/);
+});
+
+test('staff do not receive a template that only other roles can start', async () => {
+  const { manager, staff, company } = await createScheduledChecklist(server);
+
+  const audit = await createTemplate(manager, company.id, { allowUnscheduled: true, unscheduledRoles: ['auditor'] });
+
+  assert.equal((await downloadReplica(staff)).get('template', audit.id), undefined);
 });

@@ -1,5 +1,11 @@
 // The runs that a phone creates. scheduling.js creates the others.
-import { addRunStatus, buildScheduledRun, buildUnscheduledRun, listScheduledRuns } from '@prumo/domain/checklists';
+import {
+  addRunStatus,
+  buildScheduledRun,
+  buildUnscheduledRun,
+  canStartUnscheduled,
+  listScheduledRuns,
+} from '@prumo/domain/checklists';
 import { runTransaction } from '../../database/pool.js';
 import { findRow } from '../../database/rows.js';
 import { insertOnce } from '../../database/writes.js';
@@ -17,11 +23,11 @@ export async function createDerivedRun(client, { scheduleId, date, receivedAt })
 
 export function createUnscheduledRun({ pool, clock }, member, { id, templateId, templateVersion, storeId, date }) {
   return runTransaction(pool, async (client) => {
-    const { allowUnscheduled } = await requireTemplateVersion(client, member, templateId, templateVersion);
-    if (!allowUnscheduled) {
+    const template = await requireTemplateVersion(client, member, templateId, templateVersion);
+    if (!canStartUnscheduled(template, member.role)) {
       throw new ConflictError(
         'unscheduled_not_allowed',
-        `Version ${templateVersion} of template ${templateId} needs a schedule`,
+        `Version ${templateVersion} of template ${templateId} needs a schedule for role ${member.role}`,
       );
     }
     const store = await findRow(client, 'stores', storeId);

@@ -9,7 +9,7 @@ export async function getAssignments({ pool, clock }, member, storeId) {
   const schedules = storeSchedules.filter((schedule) => schedule.active && isAssignedTo(schedule, member));
   const templates = await listRunnableTemplates(
     pool,
-    member.companyId,
+    member,
     schedules.map((schedule) => schedule.templateId),
   );
   // A schedule that was edited today can have a run that is cancelled or stayed with its previous assignee.

@@ -3,7 +3,7 @@ import { insertRow, queryRow, queryRows } from '../../database/rows.js';
 
 // $1 is the viewer's company and $2 the stores in their scope.
 const TEMPLATE_SQL = `
-  SELECT t.*, t.deleted_at IS NOT NULL AS archived, v.name, v.tasks, v.allow_unscheduled,
+  SELECT t.*, t.deleted_at IS NOT NULL AS archived, v.name, v.tasks, v.allow_unscheduled, v.unscheduled_roles,
     EXISTS (
       SELECT FROM schedules s JOIN stores ON stores.id = s.store_id
       WHERE s.template_id = t.id AND s.active AND s.deleted_at IS NULL AND stores.deleted_at IS NULL
@@ -34,14 +34,15 @@ export function listTemplates(client, viewer, { afterId, limit }) {
   );
 }
 
-/** Lists the templates in `templateIds` and those that anyone in the company can start without a schedule. */
-export function listRunnableTemplates(client, companyId, templateIds) {
+/** Lists the templates in `templateIds` and those that `member` can start without a schedule. */
+export function listRunnableTemplates(client, member, templateIds) {
   return queryRows(
     client,
-    `SELECT t.id, t.version, v.allow_unscheduled, v.name, v.tasks
+    `SELECT t.id, t.version, v.allow_unscheduled AND $3 = ANY(v.unscheduled_roles) AS allow_unscheduled, v.name, v.tasks
      FROM templates t JOIN template_versions v ON v.template_id = t.id AND v.version = t.version
-     WHERE t.company_id = $1 AND t.deleted_at IS NULL AND (v.allow_unscheduled OR t.id = ANY($2))`,
-    [companyId, templateIds],
+     WHERE t.company_id = $1 AND t.deleted_at IS NULL
+       AND (v.allow_unscheduled AND $3 = ANY(v.unscheduled_roles) OR t.id = ANY($2))`,
+    [member.companyId, templateIds, member.role],
   );
 }
 
@@ -52,7 +53,7 @@ export function findTemplateVersion(client, templateId, version) {
   ]);
 }
 
-export function insertTemplateVersion(client, template, { name, tasks, allowUnscheduled }) {
+export function insertTemplateVersion(client, template, { name, tasks, allowUnscheduled, unscheduledRoles }) {
   return insertRow(client, 'template_versions', {
     companyId: template.companyId,
     templateId: template.id,
@@ -60,6 +61,7 @@ export function insertTemplateVersion(client, template, { name, tasks, allowUnsc
     name,
     searchName: normalizeText(name),
     allowUnscheduled,
+    unscheduledRoles,
     tasks: JSON.stringify(tasks),
   });
 }

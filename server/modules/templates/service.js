@@ -1,3 +1,4 @@
+import { KITCHEN_ROLES } from '@prumo/domain/access';
 import { runTransaction } from '../../database/pool.js';
 import { deleteVersioned, insertOnce, updateVersioned } from '../../database/writes.js';
 import { ConflictError, ForbiddenError } from '../../http/errors.js';
@@ -22,7 +23,7 @@ export function createTemplate({ pool, clock }, member, { id, companyId, ...cont
   return runTransaction(pool, async (client) => {
     const { row, isApplied } = await insertOnce(client, 'templates', { id, companyId });
     if (isApplied) {
-      await insertTemplateVersion(client, row, { allowUnscheduled: true, ...content });
+      await insertTemplateVersion(client, row, { allowUnscheduled: true, unscheduledRoles: KITCHEN_ROLES, ...content });
       await insertTemplateEvent(client, member, { id, name: content.name }, 'created', clock.now());
     }
     return findTemplate(client, member, id);
@@ -38,8 +39,8 @@ export function editTemplate({ pool, clock }, member, templateId, { writeId, bas
     });
     if (!isApplied) return findTemplate(client, member, templateId);
 
-    const { allowUnscheduled } = await findTemplateVersion(client, templateId, row.version - 1);
-    await insertTemplateVersion(client, row, { allowUnscheduled, ...content });
+    const previousVersion = await findTemplateVersion(client, templateId, row.version - 1);
+    await insertTemplateVersion(client, row, { ...previousVersion, ...content });
     const template = await findTemplate(client, member, templateId);
     requireEditable(template);
     await updateOpenRunVersions(client, template, clock.now());

@@ -5,10 +5,11 @@ export const templateOperations = defineRecordOperations({
   recordType: 'template',
   collectionPath: '/templates',
   labelKey: 'uploads.template',
-  describeFields: ({ name, tasks, allowUnscheduled }, { t, formatters }) => ({
+  describeFields: ({ name, tasks, allowUnscheduled, unscheduledRoles }, { t, formatters }) => ({
     [t('common.name')]: name,
     [t('templates.tasks')]: tasks.map((task) => [task.title, formatters.formatRange(task)].join(' ').trim()).join('\n'),
     [t('templates.allowUnscheduled')]: formatters.formatBoolean(allowUnscheduled),
+    [t('templates.unscheduledRoles')]: unscheduledRoles?.map((role) => t(`roles.${role}`)).join(', '),
   }),
 });
 

@@ -1,4 +1,4 @@
-import { KITCHEN_ROLES } from '@prumo/domain/access';
+import { CHECKLIST_ROLES } from '@prumo/domain/access';
 import { sortByName } from '@prumo/domain/input';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +21,7 @@ export default function AssigneeField({ form, storeIds }) {
     activeMembers.some((member) => member.role === roleField.value && member.storeIds.includes(storeId));
   const isRoleVacant = roleField.value !== null && !storeIds.every(hasMemberWithRole);
   const options = [
-    ...[...KITCHEN_ROLES].reverse().map((role) => ({ value: role, label: t(`schedules.roles.${role}`) })),
+    ...[...CHECKLIST_ROLES].reverse().map((role) => ({ value: role, label: t(`schedules.roles.${role}`) })),
     ...sortByName(people).map((member) => ({
       value: member.userId,
       label: member.name,
@@ -30,7 +30,7 @@ export default function AssigneeField({ form, storeIds }) {
   ];
 
   function changeAssignee(value) {
-    const isRole = KITCHEN_ROLES.includes(value);
+    const isRole = CHECKLIST_ROLES.includes(value);
     roleField.onChange(isRole ? value : null);
     idField.onChange(isRole ? null : value);
   }

@@ -1,14 +1,15 @@
+import { KITCHEN_ROLES } from '@prumo/domain/access';
 import { templateFieldsSchema } from '@prumo/domain/checklists';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import FormField from '../../../components/fields/FormField';
-import SwitchField from '../../../components/fields/SwitchField';
 import FormScreen from '../../../components/FormScreen';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useSchemaForm from '../../../hooks/useSchemaForm';
 import { deleteTemplate, saveTemplate } from '../../../state/checklists/planningThunks';
 import { selectIsTemplateScheduled } from '../../../state/checklists/selectors';
 import TaskListField from './TaskListField';
+import UnscheduledFields from './UnscheduledFields';
 
 /** Route parameters: `template` to edit, or `draft` with the first values of a new one. */
 export default function TemplateFormScreen({ route, navigation }) {
@@ -16,7 +17,7 @@ export default function TemplateFormScreen({ route, navigation }) {
   const dispatch = useDispatch();
   const { companyId, companyName } = useActiveStore();
   const { template, draft } = route.params;
-  const form = useSchemaForm(templateFieldsSchema, template ?? draft);
+  const form = useSchemaForm(templateFieldsSchema, { unscheduledRoles: KITCHEN_ROLES, ...(template ?? draft) });
   const isScheduled = useSelector((state) => selectIsTemplateScheduled(state, template ?? draft));
 
   async function saveFields(fields) {
@@ -46,13 +47,7 @@ export default function TemplateFormScreen({ route, navigation }) {
     >
       <FormField form={form} name="name" label={t('common.name')} placeholder={t('templates.nameExample')} />
       <FormField form={form} name="tasks" component={TaskListField} />
-      <FormField
-        form={form}
-        name="allowUnscheduled"
-        component={SwitchField}
-        label={t('templates.allowUnscheduled')}
-        hint={t('templates.allowUnscheduledHint')}
-      />
+      <UnscheduledFields form={form} />
     </FormScreen>
   );
 }

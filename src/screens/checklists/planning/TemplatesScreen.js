@@ -1,3 +1,4 @@
+import { KITCHEN_ROLES } from '@prumo/domain/access';
 import { STARTER_TEMPLATES } from '@prumo/domain/checklists';
 import { matchesSearch, sortByName } from '@prumo/domain/input';
 import { useState } from 'react';
@@ -25,10 +26,10 @@ export default function TemplatesScreen({ navigation }) {
   const [query, setQuery] = useState('');
   const [isChoosingStarter, setIsChoosingStarter] = useState(false);
 
-  function openDraft({ name, tasks, allowUnscheduled = false }) {
+  function openDraft({ name, tasks, allowUnscheduled = false, unscheduledRoles = KITCHEN_ROLES }) {
     const draftTasks = tasks.map((task, order) => ({ ...task, id: crypto.createUuid(), order }));
     setIsChoosingStarter(false);
-    navigation.navigate('TemplateForm', { draft: { name, allowUnscheduled, tasks: draftTasks } });
+    navigation.navigate('TemplateForm', { draft: { name, allowUnscheduled, unscheduledRoles, tasks: draftTasks } });
   }
 
   return (
