@@ -3,6 +3,7 @@ import pino from 'pino';
 import { createCipher } from './adapters/cipher.js';
 import { systemClock } from './adapters/clock.js';
 import { createMediaStorage } from './adapters/mediaStorage.js';
+import { createPasswordHasher } from './adapters/passwordHasher.js';
 import { createSefazInvoiceSource } from './adapters/sefaz/invoiceSource.js';
 import { createSmtpMailer } from './adapters/smtpMailer.js';
 import { createApp } from './app.js';
@@ -30,6 +31,7 @@ async function serveUntilSignal() {
     invoiceSource: createSefazInvoiceSource(SEFAZ_ENDPOINTS),
     mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
     mediaStorage: createMediaStorage(config.mediaDirectory),
+    passwordHasher: createPasswordHasher(),
   };
 
   await migrateDatabase(dependencies);

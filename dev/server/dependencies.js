@@ -1,6 +1,7 @@
 import { runOnce } from 'graphile-worker';
 import { createCipher } from '../../server/adapters/cipher.js';
 import { createMediaStorage } from '../../server/adapters/mediaStorage.js';
+import { createPasswordHasher } from '../../server/adapters/passwordHasher.js';
 import { createWorkerOptions } from '../../server/database/jobQueue.js';
 import { createPool } from '../../server/database/pool.js';
 import { createTaskList } from '../../server/jobs.js';
@@ -22,6 +23,7 @@ export function createDevDependencies({ databaseUrl, mediaDirectory, logger }) {
     invoiceSource: createFakeInvoiceSource(clock),
     mailer: createFakeMailer(),
     mediaStorage: createMediaStorage(mediaDirectory),
+    passwordHasher: createPasswordHasher(),
   };
 }
 

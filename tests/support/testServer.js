@@ -9,9 +9,13 @@ import { dropDatabase } from '../../dev/server/databases.js';
 import { createDevDependencies, runAllJobs } from '../../dev/server/dependencies.js';
 import { createDevApp } from '../../dev/server/devApp.js';
 import { attachPrinterBridge } from '../../dev/server/printerBridge.js';
+import { createPasswordHasher } from '../../server/adapters/passwordHasher.js';
 import { trackPendingRequests } from './pendingRequests.js';
 import { TEST_START_TIME } from './team.js';
 import { createMigratedDatabase, generateDatabaseName } from './testDatabase.js';
+
+// Argon2's lowest cost. Most tests sign up three users.
+const passwordHasher = createPasswordHasher({ memoryCost: 8, timeCost: 1 });
 
 /**
  * Starts the API on a loopback port with a database of its own. `overrides` replaces dependencies.
@@ -22,7 +26,11 @@ export async function startTestServer(overrides = {}, createDatabase = createMig
   const databaseUrl = await createDatabase(databaseName);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'prumo-media-'));
   const logger = pino({ level: 'error' }, process.stderr);
-  const dependencies = { ...createDevDependencies({ databaseUrl, mediaDirectory, logger }), ...overrides };
+  const dependencies = {
+    ...createDevDependencies({ databaseUrl, mediaDirectory, logger }),
+    passwordHasher,
+    ...overrides,
+  };
   dependencies.clock.setTime(TEST_START_TIME);
 
   const fakePrinter = await startFakePrinterServer();

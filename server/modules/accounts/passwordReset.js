@@ -5,7 +5,6 @@ import { insertRow, lockRow, updateRow } from '../../database/rows.js';
 import { BadRequestError } from '../../http/errors.js';
 import { createOneTimeCode, hashSecret } from '../../http/secrets.js';
 import { enqueueEmail } from '../mail/service.js';
-import { hashPassword } from './passwordHash.js';
 import { deleteCredentials, findUserByEmail, listValidResets } from './queries.js';
 import { buildResetEmail } from './resetEmail.js';
 import { createSession } from './service.js';
@@ -36,8 +35,8 @@ export function issueResetCode(dependencies, { userId }) {
 }
 
 /** Sets the password, ends all of the user's sessions and returns a new one. */
-export async function resetPassword({ pool, clock }, { email, code, password }) {
-  const passwordHash = await hashPassword(password);
+export async function resetPassword({ pool, clock, passwordHasher }, { email, code, password }) {
+  const passwordHash = await passwordHasher.hashPassword(password);
   return runTransaction(pool, async (client) => {
     // An unknown address runs the same queries, with a null id.
     const userId = (await findUserByEmail(client, email))?.id ?? null;

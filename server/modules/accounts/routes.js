@@ -22,8 +22,10 @@ const requireCompanyDeleteAccess = requireCompanyRole(OWNER_ROLES, 'params.id');
 // Sign-in and password confirmations share one limit, so that a second route gives no extra guesses.
 const getPasswordLimitKey = (email, ip) => ['password', email, ip];
 
-function confirmPassword(pool, { user, ip }, password) {
-  return limitFailedAttempts(pool, getPasswordLimitKey(user.email, ip), () => verifyPassword(pool, user.id, password));
+function confirmPassword(dependencies, { user, ip }, password) {
+  return limitFailedAttempts(dependencies.pool, getPasswordLimitKey(user.email, ip), () =>
+    verifyPassword(dependencies, user.id, password),
+  );
 }
 
 function addAuthRoutes(router, dependencies) {
@@ -82,21 +84,19 @@ function addProfileRoutes(router, dependencies) {
 
   router.put('/me/password', requireSession, validateBody(changePasswordSchema), async (request, response) => {
     const { currentPassword, newPassword } = request.body;
-    const verifiedUser = await confirmPassword(dependencies.pool, request, currentPassword);
+    const verifiedUser = await confirmPassword(dependencies, request, currentPassword);
     await changePassword(dependencies, verifiedUser, { newPassword, keptTokenHash: request.user.tokenHash });
     response.status(204).end();
   });
 }
 
 function addDeletionRoutes(router, dependencies) {
-  const { pool } = dependencies;
-
   router.get('/me/sole-owned-companies', requireSession, async (request, response) => {
     response.json({ items: await listSoleOwnedCompanies(dependencies, request.user), nextCursor: null });
   });
 
   router.delete('/me', requireSession, validateBody(confirmPasswordSchema), async (request, response) => {
-    await deleteAccount(dependencies, await confirmPassword(pool, request, request.body.password));
+    await deleteAccount(dependencies, await confirmPassword(dependencies, request, request.body.password));
     response.status(204).end();
   });
 
@@ -106,7 +106,7 @@ function addDeletionRoutes(router, dependencies) {
     validateBody(confirmPasswordSchema.partial()),
     async (request, response) => {
       // The owner's token authorizes the call. The app adds the password because a shared phone can be left unlocked.
-      if (request.body.password) await confirmPassword(pool, request, request.body.password);
+      if (request.body.password) await confirmPassword(dependencies, request, request.body.password);
       await deleteCompany(dependencies, request.member.companyId);
       response.status(204).end();
     },

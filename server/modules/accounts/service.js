@@ -1,14 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import argon2 from '@node-rs/argon2';
 import { runTransaction } from '../../database/pool.js';
 import { findRow, insertRow, lockRow, updateRow } from '../../database/rows.js';
 import { BadRequestError, ConflictError, UnauthorizedError } from '../../http/errors.js';
 import { createSessionToken, hashSecret } from '../../http/secrets.js';
-import { hashPassword } from './passwordHash.js';
 import { deleteCredentials, findUserByEmail } from './queries.js';
-
-// Verified for an unknown e-mail address, so that the response time does not reveal which addresses are registered.
-const UNKNOWN_USER_PASSWORD_HASH = await hashPassword(randomUUID());
 
 export function toPublicUser({ id, name, email, locale }) {
   return { id, name, email, locale };
@@ -25,8 +20,8 @@ export async function createSession(client, user, createdAt) {
   return { token, user: toPublicUser(user) };
 }
 
-export async function signUpUser({ pool, clock }, { password, ...profile }) {
-  const passwordHash = await hashPassword(password);
+export async function signUpUser({ pool, clock, passwordHasher }, { password, ...profile }) {
+  const passwordHash = await passwordHasher.hashPassword(password);
   return runTransaction(pool, async (client) => {
     const createdAt = clock.now();
     const user = await insertRow(client, 'users', { id: randomUUID(), ...profile, passwordHash, createdAt });
@@ -49,24 +44,24 @@ export function runVerifiedTransaction(pool, verifiedUser, callback) {
   });
 }
 
-export async function signInUser({ pool, clock }, { email, password }) {
+export async function signInUser({ pool, clock, passwordHasher }, { email, password }) {
   const user = await findUserByEmail(pool, email);
-  const isPasswordValid = await argon2.verify(user?.passwordHash ?? UNKNOWN_USER_PASSWORD_HASH, password);
+  const isPasswordValid = await passwordHasher.isPasswordValid(user?.passwordHash, password);
   if (!user || !isPasswordValid) throw new UnauthorizedError('invalid_credentials', 'email or password is incorrect');
   return runVerifiedTransaction(pool, user, (client) => createSession(client, user, clock.now()));
 }
 
 /** Returns the row of a signed-in user if `password` is theirs. Otherwise throws 400, because a 401 signs the app out. */
-export async function verifyPassword(pool, userId, password) {
+export async function verifyPassword({ pool, passwordHasher }, userId, password) {
   const user = await findRow(pool, 'users', userId);
-  const isPasswordValid = await argon2.verify(user.passwordHash ?? UNKNOWN_USER_PASSWORD_HASH, password);
+  const isPasswordValid = await passwordHasher.isPasswordValid(user.passwordHash, password);
   if (!isPasswordValid) throw new BadRequestError('wrong_password', 'password is incorrect');
   return user;
 }
 
 /** Sets the password and ends every session but the one with `keptTokenHash`. */
-export async function changePassword({ pool }, verifiedUser, { newPassword, keptTokenHash }) {
-  const passwordHash = await hashPassword(newPassword);
+export async function changePassword({ pool, passwordHasher }, verifiedUser, { newPassword, keptTokenHash }) {
+  const passwordHash = await passwordHasher.hashPassword(newPassword);
   await runVerifiedTransaction(pool, verifiedUser, async (client) => {
     await updateRow(client, 'users', verifiedUser.id, { passwordHash });
     await deleteCredentials(client, verifiedUser.id, keptTokenHash);

@@ -1,0 +1,18 @@
+import argon2 from '@node-rs/argon2';
+
+// OWASP's 46 MiB Argon2id profile. glibc returns a block of this size to the system, whereas each pool thread would
+// keep the default profile's 19 MiB.
+const ARGON2_OPTIONS = { memoryCost: 47_104, timeCost: 1, parallelism: 1 };
+
+export function createPasswordHasher(argon2Options = ARGON2_OPTIONS) {
+  const hashPassword = (password) => argon2.hash(password, argon2Options);
+
+  /** Takes as long without a `passwordHash`, so that the response time does not reveal which accounts exist. */
+  async function isPasswordValid(passwordHash, password) {
+    if (passwordHash) return argon2.verify(passwordHash, password);
+    await hashPassword(password);
+    return false;
+  }
+
+  return { hashPassword, isPasswordValid };
+}
