@@ -14,6 +14,24 @@ const TRANSFORMED_PACKAGES = [
   'uuid',
 ];
 
+// In Jest's sandbox, each read of a global calls into Node. These become parameters of every module instead.
+const INJECTED_GLOBALS = [
+  'Array',
+  'Boolean',
+  'Error',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Reflect',
+  'Set',
+  'String',
+  'Symbol',
+  'WeakMap',
+  'performance',
+];
+
 const ALL_TESTS = ['<rootDir>/tests/{app,acceptance}/**/*.test.js'];
 // Only these files reach a real adapter or a branch on `Platform`. The others would run the same code again on iOS.
 const IOS_TESTS = ['<rootDir>/tests/app/platform/*.test.js', '<rootDir>/tests/app/printerSetup.test.js'];
@@ -28,6 +46,7 @@ function createProject(platform, testMatch) {
     displayName: platform,
     testEnvironment: '<rootDir>/tests/app/support/environment.js',
     testMatch,
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/app/support/setup.js'],
     transform: { [SCRIPT_PATTERN]: ['<rootDir>/tests/support/babelTransformer.cjs', babelOptions] },
