@@ -23,6 +23,7 @@ export function createFakeNetwork({ fetch, FormData }) {
         listener(isOnline);
         return emitter.subscribe(listener);
       },
+      isOnline: () => isOnline,
       /** Switches airplane mode. */
       setOnline(value) {
         isOnline = value;

@@ -12,7 +12,6 @@ export default function DevPanel({ adapters }) {
   const [emails, setEmails] = useState([]);
 
   const toggles = {
-    Offline: (isOn) => connectivity.setOnline(!isOn),
     'Deny camera': (isOn) => camera.setPermission(isOn ? 'blocked' : 'granted'),
     'Deny location': (isOn) => location.setPermission(isOn ? 'blocked' : 'granted'),
     'Deny notifications': (isOn) => pushGateway.setPermission(isOn ? 'blocked' : 'granted'),
@@ -42,6 +41,14 @@ export default function DevPanel({ adapters }) {
     <details style={styles.panel} onToggle={refreshPanel}>
       <summary style={styles.summary}>dev</summary>
       <div style={styles.content}>
+        <label>
+          <input
+            type="checkbox"
+            defaultChecked={!connectivity.isOnline()}
+            onChange={(event) => connectivity.setOnline(!event.target.checked)}
+          />{' '}
+          Offline
+        </label>
         {Object.entries(toggles).map(([label, setToggle]) => (
           <label key={label}>
             <input type="checkbox" onChange={(event) => setToggle(event.target.checked)} /> {label}

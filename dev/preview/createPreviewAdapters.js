@@ -25,15 +25,43 @@ async function loadStorage() {
   };
 }
 
+/** Returns the result of `fetchValue` and saves it under `key`, or the saved one when the API is unreachable. */
+async function fetchWithFallback(storage, key, fetchValue) {
+  try {
+    storage.set(key, await fetchValue());
+  } catch (error) {
+    if (!storage.has(key)) throw error;
+  }
+  return storage.get(key);
+}
+
+async function fetchSqliteBinary(apiUrl) {
+  const response = await fetch(`${apiUrl}/dev/sqlite/sql-wasm-browser.wasm`);
+  return response.arrayBuffer();
+}
+
+async function fetchClockOffsetMs(apiUrl) {
+  const response = await fetch(`${apiUrl}/dev/clock`);
+  return Date.parse((await response.json()).now) - Date.now();
+}
+
+/** Keeps the fake's airplane mode across reloads of this tab. */
+function persistConnectivity(connectivity) {
+  connectivity.setOnline(sessionStorage.getItem('isOnline') !== 'false');
+  connectivity.subscribe((isOnline) => sessionStorage.setItem('isOnline', isOnline));
+}
+
 export default async function createPreviewAdapters(apiUrl) {
-  const [storage, SQL, serverClock] = await Promise.all([
-    loadStorage(),
-    initSqlJs({ locateFile: (fileName) => `${apiUrl}/dev/sqlite/${fileName}` }),
-    fetch(`${apiUrl}/dev/clock`).then((response) => response.json()),
+  const storage = await loadStorage();
+  const [wasmBinary, clockOffsetMs] = await Promise.all([
+    fetchWithFallback(storage, 'preview/sqliteBinary', () => fetchSqliteBinary(apiUrl)),
+    fetchWithFallback(storage, 'preview/clockOffsetMs', () => fetchClockOffsetMs(apiUrl)),
   ]);
+  const SQL = await initSqlJs({ wasmBinary });
   const host = { fetch: window.fetch.bind(window), FormData, crypto, encodeJpeg };
   const adapters = createFakeAppAdapters({ apiUrl, host, storage, languageTags: navigator.languages });
-  adapters.clock.setTime(serverClock.now);
+  adapters.clock.setTime(Date.now() + clockOffsetMs);
+  persistConnectivity(adapters.connectivity);
 
   return {
     ...adapters,

@@ -114,6 +114,28 @@ test("the dev panel's offline switch disconnects the app", async (testContext) =
   await waitForText(page, /^No connection/);
 });
 
+test('the preview stays offline across a reload', async (testContext) => {
+  const { staff } = await createScheduledChecklist(server);
+  const page = await openSignedInPhone(testContext, staff);
+  await setOnline(page, false);
+
+  await page.reload();
+
+  await toggleDevPanel(page);
+  assert.equal(await page.getByLabel('Offline').isChecked(), true);
+});
+
+test('the preview restarts with its saved data while the API is unreachable', async (testContext) => {
+  const { staff } = await createScheduledChecklist(server);
+  const page = await openSignedInPhone(testContext, staff);
+  await waitForText(page, 'Abertura');
+  await page.route(`${server.apiUrl}/**`, (route) => route.abort());
+
+  await page.reload();
+
+  await waitForText(page, 'Abertura');
+});
+
 test("the dev panel's clock makes a run late on the phone and on the server", async (testContext) => {
   const { staff, runId } = await createScheduledChecklist(server, { startTime: '07:00', dueTime: '07:30' });
   const page = await openSignedInPhone(testContext, staff);
