@@ -12,6 +12,7 @@ const DEVICE_MODULES = [
   '!expo-linear-gradient',
   '!expo-status-bar',
   'react-native-maps',
+  'react-native-permissions',
   'react-native-tcp-socket',
 ];
 
@@ -45,6 +46,12 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   { files: ['tests/app/**', 'tests/acceptance/**', 'bench/app/**'], languageOptions: { globals: globals.jest } },
+  {
+    // These run inside a release's checkout, and import its modules.
+    files: ['tests/releases/recorders/**'],
+    languageOptions: { globals: globals.jest },
+    rules: { 'import/default': 'off', 'import/named': 'off', 'import/namespace': 'off', 'import/no-unresolved': 'off' },
+  },
   {
     files: ['src/**', 'domain/**'],
     ignores: ['src/*.config.js'],

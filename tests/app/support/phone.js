@@ -24,12 +24,12 @@ afterEach(async () => {
 });
 
 /** Returns a phone with a fresh install, fake `adapters` and the server's time. It renders nothing by itself. */
-export async function createPhone(server, { languageTags = ['en-US'] } = {}) {
+export async function createPhone(server, { languageTags = ['en-US'], storage = new Map() } = {}) {
   const host = globalThis.nodeHost;
   const options = {
     apiUrl: server.apiUrl,
     host,
-    storage: new Map(),
+    storage,
     languageTags,
     initialSafeAreaMetrics: SAFE_AREA_METRICS,
   };

@@ -1,0 +1,32 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import pg from 'pg';
+import pino from 'pino';
+import { ensureDatabase } from '../../dev/server/databases.js';
+import { migrateDatabase } from '../../server/database/migrate.js';
+import { createPool } from '../../server/database/pool.js';
+import { startTestServer } from './testServer.js';
+
+async function createUpgradedDatabase(databaseName, databaseSql) {
+  const databaseUrl = await ensureDatabase(databaseName);
+  // The dump clears search_path, so it gets a connection of its own.
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  await client.query(databaseSql).finally(() => client.end());
+
+  const logger = pino({ level: 'error' }, process.stderr);
+  const pool = createPool(databaseUrl, logger);
+  await migrateDatabase({ pool, logger }).finally(() => pool.end());
+  return databaseUrl;
+}
+
+/** Starts the current server on the database and media directory of a release's fixture. */
+export async function startUpgradedServer({ databaseSql, mediaFiles }) {
+  const server = await startTestServer({}, (databaseName) => createUpgradedDatabase(databaseName, databaseSql));
+  for (const [key, base64] of Object.entries(mediaFiles)) {
+    const filePath = path.join(server.mediaDirectory, key);
+    await mkdir(path.dirname(filePath), { recursive: true });
+    await writeFile(filePath, base64, 'base64');
+  }
+  return server;
+}
