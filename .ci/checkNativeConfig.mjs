@@ -4,10 +4,12 @@ import { describe, test } from 'node:test';
 import runPrebuild from './runPrebuild.mjs';
 
 const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
+const APP_DELEGATE_PATH = 'ios/Prumo/AppDelegate.swift';
 const USAGE_KEYS = [
   'NSCameraUsageDescription',
   'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
 ];
 
 const listMatches = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1]).sort();
@@ -45,7 +47,7 @@ describe('without build settings', () => {
     assert.match(manifest, /android:dataExtractionRules="@xml\/secure_store_data_extraction_rules"/);
   });
 
-  test('Info.plist declares only the permissions that the app uses', () => {
+  test('Info.plist declares only the permissions that the app uses or links', () => {
     assert.deepEqual(listUsageKeys(infoPlist), USAGE_KEYS);
   });
 
@@ -64,6 +66,29 @@ describe('without build settings', () => {
   test('Info.plist permits the background task', () => {
     assert.match(infoPlist, /<string>processing<\/string>/);
     assert.match(infoPlist, /<string>com\.expo\.modules\.backgroundtask\.processing<\/string>/);
+  });
+
+  test('Info.plist declares the scene delegate that iOS 27 requires', () => {
+    assert.match(infoPlist, /UIApplicationSceneManifest.*<string>EXExpoAppSceneDelegate</s);
+  });
+
+  test('the iOS app evaluates its bundle at launch, without waiting for a scene', () => {
+    assert.match(
+      project.readFile(APP_DELEGATE_PATH),
+      /initializeReactHost\(.*return super\.application\(application, didFinishLaunching/s,
+    );
+  });
+
+  test('Gradle has 1 GB of metaspace', () => {
+    assert.deepEqual(listMatches(project.readFile('android/gradle.properties'), /^org.*MaxMetaspaceSize=(\w+)/gm), [
+      '1024m',
+    ]);
+  });
+
+  test('only android links react-native-permissions', () => {
+    const isLinked = (platform) => project.listLinkedModules(platform).includes('react-native-permissions');
+
+    assert.deepEqual(['android', 'ios'].filter(isLinked), ['android']);
   });
 
   for (const platform of ['android', 'ios']) {
@@ -87,8 +112,8 @@ describe('with a Google Maps key and Firebase service files', () => {
     assert.match(project.readFile('android/app/build.gradle'), /com\.google\.firebase\.crashlytics/);
   });
 
-  test('the iOS app configures Firebase at launch', () => {
-    assert.match(project.readFile('ios/Prumo/AppDelegate.swift'), /FirebaseApp\.configure\(\)/);
+  test('the iOS app configures Firebase before it evaluates its bundle', () => {
+    assert.match(project.readFile(APP_DELEGATE_PATH), /FirebaseApp\.configure\(\).*initializeReactHost/s);
   });
 
   test('the Podfile installs Firebase without Swift Package Manager, which rejects static frameworks', () => {

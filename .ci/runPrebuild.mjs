@@ -5,7 +5,14 @@ import path from 'node:path';
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, '..');
 const MODULES_DIRECTORY = path.join(ROOT_DIRECTORY, 'node_modules');
-const PROJECT_ENTRIES = ['package.json', 'app.config.js', 'firebase.config.js', 'react-native.config.js', 'assets'];
+const PROJECT_ENTRIES = [
+  'package.json',
+  'app.config.js',
+  'firebase.config.js',
+  'react-native.config.js',
+  'assets',
+  'plugins',
+];
 
 /**
  * Generates the native projects in a temporary copy of src/, which needs no platform SDK.

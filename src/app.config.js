@@ -11,12 +11,15 @@ const PORTUGUESE_PERMISSION_TEXTS = {
   NSCameraUsageDescription: 'O Prumo usa a câmera para fotografar as tarefas e ler o QR code das etiquetas.',
   NSLocationWhenInUseUsageDescription: 'O Prumo registra onde cada tarefa do checklist foi feita.',
   NSLocalNetworkUsageDescription: 'O Prumo usa a rede local para enviar etiquetas à impressora da cozinha.',
+  // Never requested, but expo-location links CoreMotion, and Apple rejects an upload without it (ITMS-90683).
+  NSMotionUsageDescription: 'O Prumo não lê sua atividade física. Este acesso faz parte do módulo de localização.',
 };
 
 const ENGLISH_PERMISSION_TEXTS = {
   NSCameraUsageDescription: 'Prumo uses the camera to photograph tasks and to read the QR code on labels.',
   NSLocationWhenInUseUsageDescription: 'Prumo records where each checklist task was done.',
   NSLocalNetworkUsageDescription: 'Prumo uses the local network to send labels to the kitchen printer.',
+  NSMotionUsageDescription: 'Prumo does not read your physical activity. This access is part of its location module.',
 };
 
 const FIREBASE_PLUGINS = [
@@ -27,7 +30,11 @@ const FIREBASE_PLUGINS = [
 const buildProperties = {
   // From target 37, printing needs the ACCESS_LOCAL_NETWORK permission, declared here and requested at run time.
   android: { targetSdkVersion: 36 },
-  ios: hasFirebase ? { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } : {},
+  ios: {
+    // Without the scene life cycle, an app built with Xcode 27 crashes at launch on iOS 27.
+    enableSceneSupport: true,
+    ...(hasFirebase && { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] }),
+  },
 };
 
 module.exports = {
@@ -71,14 +78,13 @@ module.exports = {
   },
 
   plugins: [
+    './plugins/withBackgroundLaunch',
+    './plugins/withGradleMemory',
     'expo-background-task',
     ['expo-build-properties', buildProperties],
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
     ['expo-localization', { supportedLocales: ['pt-BR', 'en'] }],
-    [
-      'expo-location',
-      { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false, motionUsagePermission: false },
-    ],
+    ['expo-location', { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     // Its backup rules keep files, databases and tokens out of a phone-to-phone transfer, which ignores allowBackup.
     ['expo-secure-store', { configureAndroidBackup: true, faceIDPermission: false }],

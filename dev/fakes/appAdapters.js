@@ -1,6 +1,7 @@
 import { createFakeCamera } from './camera.js';
 import { createFakeClock } from './clock.js';
 import { createEmitter } from './emitter.js';
+import { createFakeExactAlarms } from './exactAlarms.js';
 import FakeDateTimePicker from './FakeDateTimePicker.js';
 import FakePinMap from './FakePinMap.js';
 import { createFakeDocumentPicker, createFakeSharing } from './files.js';
@@ -61,6 +62,7 @@ export function createFakeAppAdapters({ apiUrl, host, storage, languageTags, ini
     map: { PinMap: FakePinMap },
     dateTimePicker: { Picker: FakeDateTimePicker },
     pushGateway: createFakePushGateway(clock),
+    exactAlarms: createFakeExactAlarms(),
     backgroundTask: { register: async () => storage.set('backgroundTask', 'registered') },
     sharing: createFakeSharing(),
     documentPicker: createFakeDocumentPicker(),

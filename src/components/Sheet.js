@@ -9,6 +9,9 @@ import Row from './Row';
 import ScrollContent from './ScrollContent';
 import Toast from './Toast';
 
+// On an iPhone the default is portrait only, which would rotate the screen.
+const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
+
 /** A bottom sheet that is open while mounted. iOS shows one at a time, so close it before a confirmation. */
 export default function Sheet({ title, onClose, footer, children }) {
   const { t } = useTranslation();
@@ -16,7 +19,13 @@ export default function Sheet({ title, onClose, footer, children }) {
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.backdrop, { backgroundColor: colors.backdrop, paddingTop: insets.top + SIZES.gutter }]}

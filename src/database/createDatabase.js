@@ -19,9 +19,9 @@ export default function createDatabase({ sqlite, crashReporter }, userId) {
 
   async function openConnection(lockingMode) {
     connection = await sqlite.openDatabase(getDatabaseName(userId));
-    // With synchronous = FULL a commit survives the battery running out.
+    // With synchronous = FULL a commit survives the battery running out. On iOS only fullfsync reaches storage.
     await connection.execAsync(
-      `PRAGMA locking_mode = ${lockingMode}; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;`,
+      `PRAGMA locking_mode = ${lockingMode}; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA fullfsync = ON;`,
     );
     await migrateDatabase(connection, userId);
   }

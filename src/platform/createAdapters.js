@@ -8,6 +8,7 @@ import createCrashReporter from './crashReporter';
 import cryptoAdapter from './crypto';
 import dateTimePicker from './dateTimePicker';
 import documentPicker from './documentPicker';
+import exactAlarms from './exactAlarms';
 import http from './http';
 import { preferenceStorage, secureStorage } from './keyValueStorage';
 import location from './location';
@@ -41,6 +42,7 @@ export default function createAdapters({ onBackgroundTask }) {
     dateTimePicker,
     tcpSocket,
     pushGateway,
+    exactAlarms,
     backgroundTask: defineBackgroundTask(onBackgroundTask, crashReporter),
     sharing,
     documentPicker,

@@ -202,6 +202,37 @@ test('"Mark all as read" dismisses the notification and reaches the server', asy
   expect((await manager.get('/notifications')).items[0].readAt).not.toBeNull();
 });
 
+test('late reminders are explained until the user allows exact alarms in the system settings', async () => {
+  const { phone } = await launchStaffApp(server);
+  const { appState, exactAlarms } = phone.adapters;
+  exactAlarms.setAllowed(false);
+  await openSetting('Notifications');
+  await screen.findByText(/^This phone may delay reminders/);
+
+  await pressControl('Open settings');
+  exactAlarms.setAllowed(true);
+  appState.setForeground(true);
+
+  await waitFor(() => expect(screen.queryByText(/^This phone may delay reminders/)).not.toBeOnTheScreen());
+  expect(exactAlarms.getSettingsOpenCount()).toBe(1);
+});
+
+test('pending reminders are scheduled again when the user returns from allowing exact alarms', async () => {
+  const { staff } = await createScheduledChecklist(server, { weekdays: [1] });
+  const phone = await createPhone(server);
+  const { appState, connectivity, exactAlarms, pushGateway } = phone.adapters;
+  exactAlarms.setAllowed(false);
+  await phone.signIn(staff);
+  await waitFor(() => expect(pushGateway.scheduleCalls).toHaveLength(MONDAY_TIMES.length));
+  const inexactCalls = pushGateway.scheduleCalls.splice(0);
+  connectivity.setOnline(false);
+
+  exactAlarms.setAllowed(true);
+  appState.setForeground(true);
+
+  await waitFor(() => expect(pushGateway.scheduleCalls).toEqual(inexactCalls));
+});
+
 test('a denied permission is explained until the user allows it in the system settings', async () => {
   const { phone } = await launchStaffApp(server);
   const { appState, pushGateway, system } = phone.adapters;

@@ -25,6 +25,7 @@ const openSharedSwitcher = chainSteps(addAccount, signInAsStaff, enterPin, enter
 const openUnlock = chainSteps(openSharedSwitcher, /^Olívia/);
 const openAccountDeletion = chainSteps(openSettings, 'Delete my account and data');
 const denyNotifications = (page) => page.evaluate(() => window.adapters.pushGateway.setPermission('blocked'));
+const denyExactAlarms = (page) => page.evaluate(() => window.adapters.exactAlarms.setAllowed(false));
 const skewClock = (page) => page.evaluate(() => window.adapters.clock.setTime('2026-03-19T12:00:00Z'));
 
 /** Queues an edit of a store that the server refuses as stale, then an edit of the company while offline. */
@@ -113,6 +114,7 @@ export default [
       ],
       'notification-preferences': [openSettings, 'Notifications'],
       'notifications-denied': [openMoreTab, denyNotifications, 'Notifications'],
+      'exact-alarms-denied': [openMoreTab, denyExactAlarms, 'Notifications'],
       'repeat-pin': [openPinSetup, enterPin],
       'sign-in-second-account': [addAccount],
     },

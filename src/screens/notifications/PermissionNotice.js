@@ -4,8 +4,9 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import useRuntime from '../../hooks/useRuntime';
 import useSystemSettings from '../../hooks/useSystemSettings';
+import ExactAlarmNotice from './ExactAlarmNotice';
 
-/** Explains a denied notification permission and links to the system settings. Renders nothing otherwise. */
+/** Explains a system setting that blocks or delays notifications, and links to it. Renders nothing otherwise. */
 export default function PermissionNotice() {
   const { t } = useTranslation();
   const { adapters, notifier } = useRuntime();
@@ -16,7 +17,8 @@ export default function PermissionNotice() {
   const openSettings = useSystemSettings(checkPermission);
   useEffect(checkPermission, [checkPermission]);
 
-  if (permission === null || permission === 'granted') return null;
+  if (permission === null) return null;
+  if (permission === 'granted') return <ExactAlarmNotice />;
   return (
     <>
       <Banner icon="bell-off-outline" message={t('notifications.permissionDenied')} />

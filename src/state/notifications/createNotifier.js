@@ -64,8 +64,8 @@ export default function createNotifier(services, deviceStore) {
       unsubscribers = [
         subscribeToInputs(services, deviceStore, requestReconciliation),
         pushGateway.subscribeToTaps(handleTap),
-        // Timers do not run in the background.
-        appState.subscribe((isForeground) => !isForeground && flushChanges()),
+        // A system setting can change while the app is in the background, where timers do not run.
+        appState.subscribe((isForeground) => (isForeground ? requestReconciliation() : flushChanges())),
       ];
       backgroundTask.register().catch(crashReporter.recordError);
     },

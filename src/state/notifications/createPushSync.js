@@ -35,9 +35,18 @@ function updateFiredEntries(firedEntries, { accounts, unreadKeys, now }) {
 const listActiveIds = (entries) => entries.filter((entry) => entry.status !== 'dismissed').map((entry) => entry.id);
 
 /** Returns `syncPushes(accounts)`, which makes PushGateway match the plan for `accounts`. Calls must not overlap. */
-export default function createPushSync({ adapters: { preferenceStorage, pushGateway }, correctedClock, i18n }) {
+export default function createPushSync({ adapters, correctedClock, i18n }) {
+  const { exactAlarms, preferenceStorage, pushGateway } = adapters;
   // Empty in a new process, which therefore schedules everything again: Android drops alarms on a force stop.
   const scheduledJsonById = new Map();
+  let wereAlarmsExact = null;
+
+  /** An alarm that was set as inexact stays so after the user allows exact alarms, until it is set again. */
+  async function invalidateOutdatedAlarms() {
+    const areAlarmsExact = await exactAlarms.isAllowed();
+    if (areAlarmsExact !== wereAlarmsExact) scheduledJsonById.clear();
+    wereAlarmsExact = areAlarmsExact;
+  }
 
   async function schedulePush(group, sendAt, accounts) {
     const isRedacted = needsRedaction({ type: group.type, storeId: group.store.id }, accounts);
@@ -61,6 +70,7 @@ export default function createPushSync({ adapters: { preferenceStorage, pushGate
   }
 
   return async function syncPushes(accounts) {
+    await invalidateOutdatedAlarms();
     let savedJson = await preferenceStorage.getItem(PUSH_LOG_KEY);
     const log = JSON.parse(savedJson) ?? EMPTY_PUSH_LOG;
     const now = correctedClock.now().toISOString();

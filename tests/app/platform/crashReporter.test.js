@@ -57,3 +57,14 @@ test("an uncaught error reaches Crashlytics's own handler without its message", 
 
   expect(handleUncaughtError).toHaveBeenCalledWith(new Error('TypeError'), true);
 });
+
+test('a rejection that Hermes reports as unhandled reaches Crashlytics without its message', () => {
+  const enablePromiseRejectionTracker = jest.fn();
+  globalThis.HermesInternal = { enablePromiseRejectionTracker };
+  createCrashReporter({ hasFirebase: true });
+  const [{ allRejections, onUnhandled }] = enablePromiseRejectionTracker.mock.lastCall;
+
+  onUnhandled(1, createHermesError('No account for ana@example.com'));
+
+  expect([allRejections, recordError.mock.lastCall[1].message]).toEqual([true, 'TypeError']);
+});

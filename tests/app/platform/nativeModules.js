@@ -85,5 +85,6 @@ export default {
   materialTimePicker: installReactNativeModule('RNCMaterialTimePicker', []),
   maps: installReactNativeModule('RNMapsAirModule', []),
   netInfo: installReactNativeModule('RNCNetInfo', ['configure', 'getCurrentState']),
+  permissions: installReactNativeModule('RNPermissions', ['canScheduleExactAlarms', 'openSettings']),
   tcpSockets: installReactNativeModule('TcpSockets', ['connect', 'write', 'end', 'destroy']),
 };

@@ -1,4 +1,6 @@
 import nativeModules from './nativeModules';
+import { createFakeSqlite } from '../../../dev/fakes/sqlite';
+import createDatabase from '../../../src/database/createDatabase';
 import { preferenceStorage, secureStorage } from '../../../src/platform/keyValueStorage';
 import sqlite from '../../../src/platform/sqlite';
 
@@ -6,7 +8,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
-test('E3: openDatabase asks for a new native connection', async () => {
+test('openDatabase asks for a new native connection', async () => {
   const { nativeDatabase } = await sqlite.openDatabase('account-1.db');
 
   expect(nativeDatabase).toMatchObject({ path: '/files/SQLite/account-1.db', options: { useNewConnection: true } });
@@ -16,6 +18,17 @@ test('deleteDatabase deletes the file that openDatabase opens', async () => {
   await sqlite.deleteDatabase('account-1.db');
 
   expect(nativeModules.sqlite.deleteDatabaseAsync).toHaveBeenCalledWith('/files/SQLite/account-1.db');
+});
+
+test("an account's database flushes each commit to storage, also on iOS", async () => {
+  const database = createDatabase({ sqlite: createFakeSqlite(globalThis.nodeHost.SQL) }, 'user-1');
+
+  const settings = await database.runTransaction(async (connection) => [
+    ...(await connection.getAllAsync('PRAGMA synchronous', [])),
+    ...(await connection.getAllAsync('PRAGMA fullfsync', [])),
+  ]);
+
+  expect(settings).toEqual([{ synchronous: 2 }, { fullfsync: 1 }]);
 });
 
 test('secureStorage saves a value that a locked iPhone can read and a backup cannot move', async () => {
