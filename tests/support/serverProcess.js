@@ -1,14 +1,31 @@
-// Runs a test server for a Jest test file, and stops it when the parent disconnects.
+// Runs the test servers of one Jest worker. Each message is a command, which gets one reply.
 import { readFixture } from './releases.js';
 import { startTestServer } from './testServer.js';
 
-async function startServer(fixtureName) {
+const serversByApiUrl = new Map();
+
+async function createServer(fixtureName) {
   if (!fixtureName) return startTestServer();
-  // Most processes have no fixture, and skip the time that the migration runner takes to load.
+  // Most processes load no fixture, and skip the time that the migration runner takes to load.
   const { startUpgradedServer } = await import('./upgradedServer.js');
   return startUpgradedServer(readFixture(fixtureName));
 }
 
-const server = await startServer(process.argv[2]);
-process.once('disconnect', () => server.stop());
-process.send({ apiUrl: server.apiUrl });
+const COMMANDS = {
+  async startServer({ fixtureName }) {
+    const server = await createServer(fixtureName);
+    serversByApiUrl.set(server.apiUrl, server);
+    return server.apiUrl;
+  },
+  async stopServer({ apiUrl }) {
+    const server = serversByApiUrl.get(apiUrl);
+    serversByApiUrl.delete(apiUrl);
+    await server?.stop();
+  },
+};
+
+process.on('message', async ({ commandName, parameters }) => {
+  process.send({ result: await COMMANDS[commandName](parameters) });
+});
+// After an interrupted run, this drops the remaining databases.
+process.once('disconnect', () => serversByApiUrl.forEach((server) => server.stop()));

@@ -1,6 +1,7 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const sharp = require('sharp');
 const initSqlJs = require('sql.js');
+const sendServerCommand = require('./sendServerCommand');
 
 async function encodeJpeg(svg, { width, height, quality }) {
   const jpeg = await sharp(Buffer.from(svg))
@@ -14,6 +15,7 @@ async function encodeJpeg(svg, { width, height, quality }) {
 module.exports = class AppEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
-    this.global.nodeHost = { fetch, FormData, Blob, Response, crypto, sharp, encodeJpeg, SQL: await initSqlJs() };
+    const SQL = await initSqlJs();
+    this.global.nodeHost = { fetch, FormData, Blob, Response, crypto, sharp, encodeJpeg, SQL, sendServerCommand };
   }
 };

@@ -1,5 +1,3 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import { createApiClient } from '../../../dev/server/apiClient';
 import { TEST_START_TIME } from '../../support/team';
 
@@ -7,11 +5,10 @@ import { TEST_START_TIME } from '../../support/team';
  * Runs the real server, on a database of its own, for the calling test file. Each test starts at `startTime`.
  * With `fixtureName`, the server starts from the data of that release fixture.
  */
-export function setUpServer({ fixtureName = '', startTime = TEST_START_TIME } = {}) {
-  const { fetch, FormData, Blob } = globalThis.nodeHost;
+export function setUpServer({ fixtureName, startTime = TEST_START_TIME } = {}) {
+  const { fetch, FormData, Blob, sendServerCommand } = globalThis.nodeHost;
   Object.assign(globalThis, { fetch, FormData, Blob });
 
-  let serverProcess;
   const server = {
     apiUrl: null,
     anonymous: null,
@@ -22,17 +19,10 @@ export function setUpServer({ fixtureName = '', startTime = TEST_START_TIME } = 
   };
 
   beforeAll(async () => {
-    serverProcess = fork(require.resolve('../../support/serverProcess.js'), [fixtureName], { execArgv: [] });
-    const [message] = await Promise.race([once(serverProcess, 'message'), once(serverProcess, 'exit')]);
-    if (!message?.apiUrl) throw new Error(`The test server exited with code ${message}`);
-    server.apiUrl = message.apiUrl;
+    server.apiUrl = await sendServerCommand('startServer', { fixtureName });
     server.anonymous = createApiClient(server.apiUrl);
   });
   beforeEach(() => server.setTime(startTime));
-  afterAll(async () => {
-    if (serverProcess.exitCode !== null) return;
-    serverProcess.disconnect();
-    await once(serverProcess, 'exit');
-  });
+  afterAll(() => sendServerCommand('stopServer', { apiUrl: server.apiUrl }));
   return server;
 }

@@ -19,14 +19,26 @@ export async function launchSignedInApp(server, person, store, phoneOptions) {
   return phone;
 }
 
+function getPressableControl(name) {
+  const element = screen.queryAllByLabelText(name).at(-1) ?? screen.queryAllByText(name).at(-1);
+  if (!element) throw new Error(`No control has the label or text ${name}`);
+  expect(element).toBeEnabled();
+  expect(element).not.toBeBusy();
+  return element;
+}
+
+/** Adds the screen's texts to `error`. A `getBy` query would format the whole tree on each poll. */
+function appendScreenTexts(error) {
+  const texts = screen
+    .queryAllByText(/./)
+    .flatMap(({ children }) => children.filter((child) => typeof child === 'string'));
+  const message = `${error.message}\n\nThe screen shows: ${texts.join(' | ')}`;
+  return Object.assign(error, { message, stack: error.stack.replace(error.message, () => message) });
+}
+
 /** Presses the topmost control whose accessibility label, or else text, is `name`, once it is enabled and idle. */
 export async function pressControl(name) {
-  const control = await waitFor(() => {
-    const element = screen.queryAllByLabelText(name).at(-1) ?? screen.getAllByText(name).at(-1);
-    expect(element).toBeEnabled();
-    expect(element).not.toBeBusy();
-    return element;
-  });
+  const control = await waitFor(() => getPressableControl(name), { onTimeout: appendScreenTexts });
   fireEvent.press(control);
 }
 
