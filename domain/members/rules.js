@@ -1,10 +1,10 @@
 // `actor` is the membership that makes a change: `{role, storeIds}`, with every store in its scope.
-import { KITCHEN_ROLES } from '../access/index.js';
+import { MEMBER_ROLES } from '../access/index.js';
 
-const GRANTABLE_ROLES = { owner: KITCHEN_ROLES, manager: ['staff'], staff: [] };
+const GRANTABLE_ROLES = { owner: MEMBER_ROLES, manager: ['staff'] };
 
 export function listGrantableRoles(actor) {
-  return GRANTABLE_ROLES[actor.role];
+  return GRANTABLE_ROLES[actor.role] ?? [];
 }
 
 /** Tells whether `actor` may give someone `role` in all of `storeIds`, and so may hold an invite code for that. */

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { KITCHEN_ROLES } from '../access/index.js';
+import { MEMBER_ROLES } from '../access/index.js';
 import { oneTimeCodeSchema } from '../accounts/index.js';
 import { allowNull, describeIssue, emailSchema, idSchema, storeIdsSchema } from '../validation/index.js';
 
-export const updateMemberSchema = z.object({ role: z.enum(KITCHEN_ROLES), storeIds: storeIdsSchema });
+export const updateMemberSchema = z.object({ role: z.enum(MEMBER_ROLES), storeIds: storeIdsSchema });
 
 export const removeMemberSchema = z.object({ reassignToUserId: allowNull(idSchema) });
 

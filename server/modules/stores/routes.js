@@ -1,4 +1,4 @@
-import { KITCHEN_ROLES, MANAGER_ROLES, OWNER_ROLES } from '@prumo/domain/access';
+import { MANAGER_ROLES, MEMBER_ROLES, OWNER_ROLES } from '@prumo/domain/access';
 import { createCompanySchema, createStoreSchema, updateCompanySchema, updateStoreSchema } from '@prumo/domain/stores';
 import { editSchema, pageSchema } from '@prumo/domain/validation';
 import { buildPage, parseIdPage } from '../../database/pagination.js';
@@ -51,7 +51,7 @@ export function addStoreRoutes(router, dependencies) {
 
   router.get('/stores', requireSession, validatePage, async (request, response) => {
     const page = parseIdPage(request.validQuery);
-    response.json(buildPage(await listStores(pool, listScopeStoreIds(request.user, KITCHEN_ROLES), page), page.limit));
+    response.json(buildPage(await listStores(pool, listScopeStoreIds(request.user, MEMBER_ROLES), page), page.limit));
   });
 
   router.get(
