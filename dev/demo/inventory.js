@@ -8,6 +8,7 @@ const DEMO_SUPPLIERS = [
   { name: 'Frigorífico Serra Azul', categories: ['meat'], taxId: '11444777000161' },
   { name: 'Atacado Bom Preço', categories: ['grocery', 'meat', 'produce'] },
 ];
+const DEMO_PACK_SIZES = { 'Arroz agulhinha': 5, 'Leite integral': 12, 'Óleo de soja': 18 };
 
 export function createProduct(creator, company, fields = {}) {
   const defaults = { name: 'Molho de tomate', unit: 'kg', shelfLifeMinutes: 4320, minStock: 2, targetStock: 10 };
@@ -28,6 +29,12 @@ export function submitCount(submitter, store, lines, fields) {
   return submitter.post('/inventory-counts', buildCount(store, lines, fields));
 }
 
+/** Adds `figures`, each `{productId, qty, unit, countedAt}`, to the store's count of `weekStart`. */
+export function addCountLines(author, store, figures, weekStart = '2026-03-02') {
+  const lines = figures.map((figure) => ({ id: randomUUID(), ...figure }));
+  return author.post('/inventory-counts/lines', { storeId: store.id, weekStart, lines });
+}
+
 export async function fetchLatestShoppingList(reader, store) {
   return (await reader.get(`/shopping-lists?store=${store.id}`)).items[0];
 }
@@ -39,6 +46,7 @@ async function createDemoSuppliers({ owner, company }, ingredients) {
       .map(({ product, priceCents }, index) => ({
         productId: product.id,
         priceCents: priceCents + 30 * ((index + supplierIndex) % 4),
+        packSize: DEMO_PACK_SIZES[product.name],
       }));
     await createSupplier(owner, company, { ...fields, prices });
   }
@@ -53,6 +61,12 @@ async function submitDemoCount({ clock, staffByStoreId }, store, ingredients, su
   }));
   const weekStart = getCountWeekStart(submittedAt, store.timezone);
   await submitCount(staffByStoreId[store.id], store, lines, { weekStart });
+}
+
+async function addDemoLateFigure({ owner, stores, now }, { id: productId, unit }) {
+  const store = stores.find(({ name }) => name === 'Pinheiros');
+  const figure = { productId, unit, qty: 7, countedAt: new Date(now).toISOString() };
+  await addCountLines(owner, store, [figure], getCountWeekStart(now, store.timezone));
 }
 
 /** Leaves this week's count to do in every store but Pinheiros, and each store's latest shopping list open. */
@@ -74,4 +88,5 @@ export async function loadDemoInventory(demo) {
       await submitDemoCount(demo, store, ingredients, submittedAt);
     }
   }
+  await addDemoLateFigure(demo, ingredients[0].product);
 }

@@ -7,14 +7,10 @@ UPDATE labels SET product_name = product_name || ' artesanal pré-cozido ultraco
 UPDATE suppliers SET name = name || ' Comércio e Distribuição de Hortifrutigranjeiros Ltda.';
 UPDATE supplier_prices SET price_cents = price_cents * 101;
 
-UPDATE shopping_lists SET lines = to_json(ARRAY(
-  SELECT line || jsonb_build_object(
-    'productName', (line ->> 'productName') || ' artesanal pré-cozido ultracongelado, embalagem institucional',
-    'supplierName', (line ->> 'supplierName') || ' Comércio e Distribuição de Hortifrutigranjeiros Ltda.',
-    'unitPriceCents', (line ->> 'unitPriceCents')::bigint * 101
-  )
-  FROM jsonb_array_elements(lines::jsonb) line
-));
+UPDATE shopping_lines SET
+  product_name = product_name || ' artesanal pré-cozido ultracongelado, embalagem institucional',
+  supplier_name = supplier_name || ' Comércio e Distribuição de Hortifrutigranjeiros Ltda.',
+  unit_price_cents = unit_price_cents * 101;
 
 UPDATE finance_entries SET
   description = description || ' referente ao contrato de prestação de serviços continuados',

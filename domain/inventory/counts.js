@@ -1,17 +1,26 @@
+// A count line is one figure that one person entered: `{id, productId, qty, unit, countedBy, countedAt, isLate}`.
+// Lines are only ever added. A null `qty` withdraws its author's figure, and a late line arrived after the submission.
+import { v5 as createNameBasedUuid } from 'uuid';
+import { groupBy } from '../collections/index.js';
 import { parseDecimal } from '../input/index.js';
 import { getLocalDate, getWeekStart } from '../time/index.js';
+import { quantitySchema } from '../validation/index.js';
+import { isSameUnit, sumQuantities } from './quantities.js';
+
+const LINE_ID_NAMESPACE = '6f0c1b7e-52d4-4a39-9c58-3e7a1d90b246';
 
 /** Returns the Monday of the week that contains `instant` in `timezone`. */
 export function getCountWeekStart(instant, timezone) {
   return getWeekStart(getLocalDate(instant, timezone));
 }
 
-/** Returns the submitted count of the week, else its most recently reopened draft, else undefined. */
-export function findWeekCount(counts, weekStart) {
-  const weekCounts = counts
-    .filter((count) => count.weekStart === weekStart)
-    .sort((left, right) => new Date(right.submittedAt ?? 0) - new Date(left.submittedAt ?? 0));
-  return weekCounts.find((count) => count.status === 'submitted') ?? weekCounts[0];
+/** Identifies a store's only count of a week, also before the server has created it. */
+export function getCountKey({ storeId, weekStart }) {
+  return `${storeId}:${weekStart}`;
+}
+
+export function deriveLineId(writeId, productId) {
+  return createNameBasedUuid(`${writeId}:${productId}`, LINE_ID_NAMESPACE);
 }
 
 /** A product that was not counted has no `qty` and is not below its minimum. */
@@ -19,27 +28,83 @@ export function isBelowMinStock(product, qty) {
   return typeof qty === 'number' && qty < product.minStock;
 }
 
-export function mapQuantitiesByProductId(lines) {
-  return new Map(lines.map((line) => [line.productId, line.qty]));
+/** Returns the `qty` of `line`, or null without a line in the current unit of `product`. */
+export function getCountedQuantity(product, line) {
+  return line && isSameUnit(line.unit, product.unit) ? line.qty : null;
+}
+
+const isSameFigure = (line, otherLine) => line.qty === otherLine?.qty && isSameUnit(line.unit, otherLine.unit);
+
+/** Lists each author's latest figure and latest late figure among one product's `lines`, newest first. */
+function listStandingLines(lines) {
+  const sortedLines = [...lines].sort(
+    (left, right) => Date.parse(right.countedAt) - Date.parse(left.countedAt) || (left.id < right.id ? 1 : -1),
+  );
+  return [...groupBy(sortedLines, ({ countedBy, isLate }) => `${countedBy}:${isLate}`).values()]
+    .map(([latestLine]) => latestLine)
+    .filter(({ qty }) => qty !== null);
+}
+
+/** Merges one product's `lines` into the `line` that counts, if any, and the `otherLines` that differ from it. */
+export function mergeProductLines(lines) {
+  const standingLines = listStandingLines(lines);
+  const line = standingLines.find(({ isLate }) => !isLate);
+  return { line, otherLines: standingLines.filter((otherLine) => !isSameFigure(otherLine, line)) };
+}
+
+export const groupByProductId = (lines) => groupBy(lines, (line) => line.productId);
+export const mapByProductId = (lines) => new Map(lines.map((line) => [line.productId, line]));
+
+/** Merges all lines of a count into the `lines` that count, at most one per product, and the `otherLines`. */
+export function mergeCountLines(storedLines) {
+  const results = [...groupByProductId(storedLines).values()].map(mergeProductLines);
+  return {
+    lines: results.flatMap(({ line }) => line ?? []),
+    otherLines: results.flatMap(({ otherLines }) => otherLines),
+  };
+}
+
+/** Returns `now`, or a later instant if needed, so that a new figure replaces `seenLines` whatever their clocks said. */
+export function computeCountedAt(now, seenLines) {
+  const minimumTimesMs = seenLines.map(({ countedAt }) => Date.parse(countedAt) + 1);
+  return new Date(Math.max(new Date(now).getTime(), ...minimumTimesMs)).toISOString();
 }
 
 /**
- * Builds a count's lines from each product's `{id, text}` in `draftRecords`, or else its quantity in `savedLines`.
- * Blank text gives no line. Text that is not a number gives the `qty` `{invalidReason}`.
+ * Returns the lines to add to `storedLines` when `countedBy` sends `figures`, each `{productId, qty, unit}`, as their
+ * whole count. Their earlier figures for other products are withdrawn; those of colleagues stay.
  */
-export function buildCountLines(products, draftRecords, savedLines) {
-  const textsByProductId = new Map(draftRecords.map(({ id, text }) => [id, text]));
-  const savedQuantities = mapQuantitiesByProductId(savedLines);
-  return products
-    .map(({ id }) => ({
-      productId: id,
-      qty: textsByProductId.has(id) ? parseCountedQuantity(textsByProductId.get(id)) : savedQuantities.get(id),
-    }))
-    .filter((line) => line.qty != null);
+export function diffCountLines(storedLines, figures, { countedBy, isLate, now }) {
+  const ownLines = storedLines
+    .filter((line) => line.countedBy === countedBy && line.isLate === isLate)
+    .map((line) => ({ ...line, isLate: false }));
+  const ownFigures = mergeCountLines(ownLines).lines;
+  const currentFigures = mapByProductId(isLate ? ownFigures : mergeCountLines(storedLines).lines);
+  const sentFigures = mapByProductId(figures);
+  const storedLinesByProductId = groupByProductId(storedLines);
+  return [
+    ...figures.filter((figure) => !isSameFigure(figure, currentFigures.get(figure.productId))),
+    ...ownFigures.filter(({ productId }) => !sentFigures.has(productId)).map((line) => ({ ...line, qty: null })),
+  ].map(({ productId, qty, unit }) => ({
+    productId,
+    qty,
+    unit,
+    countedAt: computeCountedAt(now, storedLinesByProductId.get(productId) ?? []),
+  }));
 }
 
-/** Returns a number, null for blank `text`, or `{invalidReason}`. */
+/** Parses a quantity or a sum such as `3+2`. Returns a number, null for blank `text`, or `{invalidReason}`. */
 export function parseCountedQuantity(text) {
-  const result = parseDecimal(text);
-  return result.invalidReason ? result : result.value;
+  const terms = text.split('+').map(parseDecimal);
+  const invalidTerm = terms.find((term) => term.invalidReason);
+  if (invalidTerm) return invalidTerm;
+
+  const quantities = terms.flatMap(({ value }) => value ?? []);
+  if (quantities.length === 0) return null;
+  return quantities.find((qty) => qty < 0) ?? sumQuantities(quantities);
+}
+
+/** Returns the validation issue of a result of `parseCountedQuantity`, or undefined. */
+export function findQuantityIssue(qty) {
+  return quantitySchema.nullable().safeParse(qty).error?.issues[0];
 }

@@ -1,26 +1,30 @@
+import { groupBy } from '../collections/index.js';
 import { sortByName } from '../input/index.js';
-import { mapQuantitiesByProductId } from './counts.js';
+import { getCountedQuantity, mapByProductId } from './counts.js';
 import { findBestPrice, isServingStore, mapStorePrices } from './prices.js';
+import { computeLineTotalCents, computeQuantityToBuy, isSameUnit } from './quantities.js';
 
-// Quantities have three decimals, so arithmetic in thousandths is exact.
-const QUANTITY_SCALE = 1000;
-const scaleQuantity = (qty) => Math.round(qty * QUANTITY_SCALE);
-
-export function computeQuantityToBuy(targetStock, countedQty) {
-  return Math.max(0, scaleQuantity(targetStock) - scaleQuantity(countedQty)) / QUANTITY_SCALE;
+export function getShoppingLineId(listId, productId) {
+  return `${listId}:${productId}`;
 }
 
-/** Returns a line for each of the store's `products` that was counted below its target. */
+/** Returns what a user can edit in `line`. A missing line has a `qty` of 0, and a null `supplierId` is automatic. */
+export function getLineChoices(line) {
+  return { qty: line?.qty ?? 0, supplierId: line?.isSupplierManual ? line.supplierId : null };
+}
+
+export function isSameChoice(choices, otherChoices) {
+  return choices.qty === otherChoices.qty && choices.supplierId === otherChoices.supplierId;
+}
+
+/** Returns a line for each of the store's `products` that was counted, in its current unit, below its target. */
 export function buildShoppingLines(products, countLines) {
-  const countedQuantities = mapQuantitiesByProductId(countLines);
-  return products
-    .filter(({ id }) => countedQuantities.has(id))
-    .map(({ id, targetStock }) => ({
-      productId: id,
-      qty: computeQuantityToBuy(targetStock, countedQuantities.get(id)),
-      isSupplierManual: false,
-    }))
-    .filter((line) => line.qty > 0);
+  const countLinesByProductId = mapByProductId(countLines);
+  return products.flatMap((product) => {
+    const countedQty = getCountedQuantity(product, countLinesByProductId.get(product.id));
+    const qty = countedQty === null ? 0 : computeQuantityToBuy(product.targetStock, countedQty);
+    return qty > 0 ? { productId: product.id, qty, unit: product.unit, isSupplierManual: false } : [];
+  });
 }
 
 /**
@@ -41,40 +45,55 @@ export function createSupplierSelector(suppliers, storeId) {
   return (line) => {
     const manualSupplier = storeSuppliers.find(({ id }) => line.isSupplierManual && id === line.supplierId);
     const supplier = manualSupplier ?? findBestSupplier(line.productId);
+    const price = supplier?.pricesByProductId.get(line.productId);
     return {
       isSupplierManual: Boolean(manualSupplier),
       supplierId: supplier?.id ?? null,
       supplierName: supplier?.name ?? null,
-      unitPriceCents: supplier?.pricesByProductId.get(line.productId)?.priceCents ?? null,
+      unitPriceCents: price?.priceCents ?? null,
+      packSize: price?.packSize ?? null,
     };
   };
 }
 
-export function assignSuppliers(lines, suppliers, storeId) {
-  const selectSupplier = createSupplierSelector(suppliers, storeId);
-  return lines.map((line) => ({ ...line, ...selectSupplier(line) }));
+/** Gives `line` its current name, supplier and price. Prices are per current unit, so a line in another has none. */
+export function priceShoppingLine(line, { productsById, selectSupplier }) {
+  const product = productsById.get(line.productId);
+  const pricedLine = { ...line, productName: product.name, ...selectSupplier(line) };
+  return isSameUnit(line.unit, product.unit) ? pricedLine : { ...pricedLine, unitPriceCents: null, packSize: null };
 }
 
-/** Returns `qty` times `unitPriceCents`, rounded once, half up. A line without a price counts as 0. */
-export function computeLineTotalCents({ qty, unitPriceCents }) {
-  return Math.round((scaleQuantity(qty) * (unitPriceCents ?? 0)) / QUANTITY_SCALE);
+/** Returns the ordered ones of `lines` as they are, and the others priced, if the store still stocks their product. */
+export function resolveShoppingLines(lines, catalog) {
+  return lines
+    .filter((line) => line.isOrdered || catalog.productsById.get(line.productId)?.isStocked)
+    .map((line) => (line.isOrdered ? line : priceShoppingLine(line, catalog)));
+}
+
+/** Returns `empty`, `ordered`, or for an open list `open`, `partlySent` or `sent`. */
+export function getListProgress({ status, lines }) {
+  if (lines.length === 0) return 'empty';
+  if (lines.every((line) => line.isOrdered)) return status === 'ordered' ? 'ordered' : 'sent';
+  return lines.some((line) => line.isOrdered) ? 'partlySent' : 'open';
 }
 
 export function computeTotalCents(lines) {
   return lines.reduce((totalCents, line) => totalCents + computeLineTotalCents(line), 0);
 }
 
-/** Returns one `{supplierId, name, lines, totalCents}` per supplier by name, then the unassigned lines. */
+/**
+ * Returns one `{id, supplierId, name, isOrdered, orderedAt, lines, totalCents}` per supplier and order: those still to
+ * order by name, then the unassigned lines, then the ordered ones.
+ */
 export function groupLinesBySupplier(lines) {
   const sortedLines = sortByName(lines.map((line) => ({ name: line.productName, line }))).map(({ line }) => line);
-  const groups = [...new Set(lines.map((line) => line.supplierId))].map((supplierId) => {
-    const groupLines = sortedLines.filter((line) => line.supplierId === supplierId);
-    return {
-      supplierId,
-      name: groupLines[0].supplierName,
-      lines: groupLines,
-      totalCents: computeTotalCents(groupLines),
-    };
+  const groups = [...groupBy(sortedLines, (line) => `${line.supplierId}/${line.orderedAt}`)].map(([id, groupLines]) => {
+    const { supplierId, supplierName: name, isOrdered, orderedAt } = groupLines[0];
+    return { id, supplierId, name, isOrdered, orderedAt, lines: groupLines, totalCents: computeTotalCents(groupLines) };
   });
-  return [...sortByName(groups.filter((group) => group.supplierId)), ...groups.filter((group) => !group.supplierId)];
+  const sortedGroups = [
+    ...sortByName(groups.filter((group) => group.supplierId)),
+    ...groups.filter((group) => !group.supplierId),
+  ];
+  return [...sortedGroups.filter((group) => !group.isOrdered), ...sortedGroups.filter((group) => group.isOrdered)];
 }

@@ -2,6 +2,7 @@ import { idSchema } from '@prumo/domain/validation';
 import { BadRequestError } from '../http/errors.js';
 
 const CURSOR_SEPARATOR = '_';
+const MAX_PAGE_CHILD_COUNT = 10_000;
 
 /** Returns the sort values in `cursor`, parsed with `valueSchemas`, or one null per schema for the first page. */
 export function parseCursor(cursor, valueSchemas) {
@@ -25,6 +26,19 @@ export function parseIdPage({ cursor, limit }) {
 export function buildPage(rows, limit, getSortValues = (row) => [row.id]) {
   const items = rows.slice(0, limit);
   return { items, nextCursor: rows.length > limit ? getSortValues(items.at(-1)).join(CURSOR_SEPARATOR) : null };
+}
+
+/**
+ * Like `buildPage`, for `rows` that each embed `childCount` rows, such as lines. The page ends early at the row that
+ * would exceed MAX_PAGE_CHILD_COUNT, but has at least one.
+ */
+export function buildNestedPage(rows, limit, getSortValues) {
+  let childCount = 0;
+  const fittingRows = rows.filter((row) => {
+    childCount += row.childCount;
+    return childCount <= MAX_PAGE_CHILD_COUNT;
+  });
+  return buildPage(rows, Math.min(limit, Math.max(1, fittingRows.length)), getSortValues);
 }
 
 /**

@@ -31,6 +31,12 @@ export async function recordWrite(client, row, writeId, version = null) {
   return { isReplay: !(await insertRow(client, 'applied_writes', fields)) };
 }
 
+/** Tells whether `writeId`, which is optional, has been recorded for `row`. */
+export async function isWriteApplied(client, row, writeId) {
+  const sql = 'SELECT FROM applied_writes WHERE record_id = $1 AND write_id = $2';
+  return (await queryRow(client, sql, [row.id, writeId])) !== null;
+}
+
 /** Throws 409 unless the client has seen `row`: its version is `baseVersion`, or one of `baseWriteIds` produced it. */
 async function requireCurrentBase(client, row, { baseVersion, baseWriteIds = [] }) {
   if (baseVersion === undefined || baseVersion === row.version) return;

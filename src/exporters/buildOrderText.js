@@ -1,8 +1,13 @@
+import { computeOrderQuantity } from '@prumo/domain/inventory';
+import describePacks from '../utils/describePacks';
+
 /** Builds the message that orders `group`, from `groupLinesBySupplier`, for `store`. */
-export default function buildOrderText(group, store, { t, formatNumber, formatMoney }) {
-  const itemLines = group.lines.map(({ productName, qty, unit, unitPriceCents }) => {
+export default function buildOrderText(group, store, { t, formatReading, formatMoney }) {
+  const itemLines = group.lines.map((line) => {
+    const { productName, unit, packSize, unitPriceCents } = line;
+    const packText = packSize ? `, ${describePacks(line, { t, formatReading })}` : '';
     const priceText = unitPriceCents === null ? '' : ` (${formatMoney(unitPriceCents)}/${unit})`;
-    return `• ${productName}: ${formatNumber(qty)} ${unit}${priceText}`;
+    return `• ${productName}: ${formatReading(computeOrderQuantity(line), unit)}${packText}${priceText}`;
   });
   const headingKey = group.supplierId === null ? 'shopping.unassignedHeading' : 'shopping.orderHeading';
   const paragraphs = [

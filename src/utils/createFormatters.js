@@ -33,6 +33,7 @@ export default function createFormatters(t, locale) {
 
   return {
     formatNumber,
+    formatReading,
     formatRange,
     formatAnswerValue,
     formatDate,

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
-import { createProduct, submitCount } from '../../dev/demo/inventory';
+import { addMilliseconds, MINUTE_MS } from '@prumo/domain/time';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addCountLines, createProduct, submitCount } from '../../dev/demo/inventory';
 import { createTeam } from '../support/team';
 import { openInventory } from './support/inventory';
 import { setUpServer } from './support/server';
@@ -13,7 +14,9 @@ async function startCount(role = 'staff') {
   const team = await createTeam(server);
   const { owner, company, store } = team;
   const products = await Promise.all(
-    ['Arroz', 'Feijão', 'Óleo'].map((name) => createProduct(owner, company, { name })),
+    ['Arroz', 'Feijão', 'Óleo'].map((name) =>
+      createProduct(owner, company, { name, groupName: name === 'Óleo' ? null : 'Grãos' }),
+    ),
   );
   const phone = await openInventory(server, team[role], store, 'Start count');
 
@@ -26,12 +29,19 @@ async function startCount(role = 'staff') {
   return { ...team, products, phone, fetchQuantities };
 }
 
+/** Submits 7 kg of Arroz offline, a minute after a colleague has submitted 3 kg, and reconnects. */
 async function submitAfterColleague() {
   const fixture = await startCount('manager');
+  const { phone, staff, store, products } = fixture;
+  await waitUntilSynced(phone.session);
+  phone.adapters.connectivity.setOnline(false);
+  await submitCount(staff, store, [{ productId: products[0].id, qty: 3 }]);
+  phone.adapters.clock.advanceTime(MINUTE_MS);
   await fillField('Arroz (kg)', '7');
-  await waitUntilSynced(fixture.phone.session);
-  await submitCount(fixture.staff, fixture.store, [{ productId: fixture.products[0].id, qty: 3 }]);
   await pressControls('Submit count', 'Submit');
+  await screen.findByText(/^Saved on this phone/);
+  phone.adapters.connectivity.setOnline(true);
+  await waitUntilSynced(phone.session);
   return fixture;
 }
 
@@ -96,7 +106,7 @@ test('a draft typed offline survives a restart', async () => {
   launchApp(phone);
   await pressControls('Inventory', 'Continue count');
 
-  expect(await screen.findByDisplayValue('4,5')).toBeOnTheScreen();
+  expect(await screen.findByDisplayValue('4.5')).toBeOnTheScreen();
 });
 
 test("last week's draft can be opened after the week changes", async () => {
@@ -121,22 +131,87 @@ test("the Inventory tab shows the draft's progress after going back", async () =
   expect(await screen.findByText('1 of 3 items counted')).toBeOnTheScreen();
 });
 
-test('the second phone to submit sees why it failed and keeps its figures', async () => {
-  await submitAfterColleague();
-
-  expect(await screen.findByText(/^Someone else submitted this week's count first/)).toBeOnTheScreen();
-  await pressControl('View the current count');
+test('the second phone to submit shows both figures', async () => {
+  const { manager } = await submitAfterColleague();
 
   expect(await screen.findByText('3 kg')).toBeOnTheScreen();
-  expect(screen.getByText('You counted 7 kg')).toBeOnTheScreen();
+  expect(screen.getByText(new RegExp(`${manager.user.name} counted 7 kg`))).toBeOnTheScreen();
 });
 
-test('a reopened count can be submitted with the figures that the phone kept', async () => {
+test("the second phone's card reports its late figure and no upload error", async () => {
+  await submitAfterColleague();
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('1 figure arrived later')).toBeOnTheScreen();
+  expect(screen.queryByText('Failed to send')).toBeNull();
+});
+
+test('a reopened count is submitted with the late figure', async () => {
   const { fetchQuantities } = await submitAfterColleague();
 
-  await pressControls('View the current count', 'Reopen count', 'Reopen', 'Submit count', 'Submit');
+  await pressControls('Reopen count', 'Reopen', 'Submit count', 'Submit');
 
   expect(await fetchQuantities()).toEqual([7, undefined, undefined]);
+});
+
+test("after a reopening, a colleague's newer figure counts over the manager's old draft", async () => {
+  const { phone, staff, store, products } = await startCount('manager');
+  await fillField('Arroz (kg)', '19');
+  const countedAt = addMilliseconds(await server.getTime(), MINUTE_MS);
+  await addCountLines(staff, store, [{ productId: products[0].id, qty: 3.5, unit: 'kg', countedAt }]);
+  await staff.post('/inventory-counts/submit', { storeId: store.id, weekStart: '2026-03-02' });
+  await waitUntilSynced(phone.session);
+
+  await screen.findByText(/counted 19 kg/);
+  await pressControls('Reopen count', 'Reopen');
+
+  expect(await screen.findByDisplayValue('3.5')).toBeOnTheScreen();
+  expect(screen.getByText(/counted 19 kg/)).toBeOnTheScreen();
+});
+
+test('a figure reaches the server when its field loses the focus', async () => {
+  const { owner, store } = await startCount();
+  await fillField('Arroz (kg)', '8');
+
+  fireEvent(screen.getByLabelText('Arroz (kg)'), 'blur');
+
+  await waitFor(async () =>
+    expect((await owner.get(`/inventory-counts?store=${store.id}`)).items).toMatchObject([
+      { status: 'draft', lines: [{ qty: 8 }] },
+    ]),
+  );
+});
+
+test('a sum can be typed without a plus key', async () => {
+  const { fetchQuantities } = await startCount();
+  fireEvent(await screen.findByLabelText('Arroz (kg)'), 'focus');
+  await fillField('Arroz (kg)', '3');
+
+  await pressControl('Add more');
+  fireEvent.changeText(await screen.findByDisplayValue('3+'), '3+2');
+  await pressControls('Submit count', 'Submit');
+
+  expect(await fetchQuantities()).toEqual([5, undefined, undefined]);
+});
+
+test('a group filter shows only the products of that group', async () => {
+  await startCount();
+
+  await pressControl('Grãos');
+
+  expect(screen.getByText('Arroz')).toBeOnTheScreen();
+  expect(screen.queryByText('Óleo')).toBeNull();
+});
+
+test('an older count opens in the unit that it was counted in', async () => {
+  const { owner, staff, store, products } = await startCount();
+  await submitCount(staff, store, [{ productId: products[0].id, qty: 3.5 }], { weekStart: '2026-01-05' });
+  await owner.put(`/products/${products[0].id}`, { ...products[0], unit: 'cx' });
+
+  await pressControls('Back', 'All counts', 'Week of 2026-01-05');
+
+  expect(await screen.findByText('3.5 kg')).toBeOnTheScreen();
 });
 
 test('staff without items are told to ask a manager', async () => {

@@ -2,8 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createProduct } from '../../dev/demo/inventory';
 import CardList from '../../src/components/CardList';
 import CountRowFrame from '../../src/screens/inventory/counts/CountRowFrame';
-import { getCountDraftSource } from '../../src/state/inventory/sources';
-import { selectRecords } from '../../src/state/lists/slice';
+import { selectRecords } from '../../src/state/records/selectors';
 import { createTeam } from '../support/team';
 import { openInventory } from './support/inventory';
 import { setUpServer } from './support/server';
@@ -27,8 +26,7 @@ test('with 1,000 items, typing a quantity re-renders only its row', async () => 
   jest.clearAllMocks();
 
   await fillField('Item 1002 (kg)', '4');
-  const draftSource = getCountDraftSource(store.id, '2026-03-02');
-  await waitFor(() => expect(selectRecords(phone.session.reduxStore.getState(), draftSource)).toHaveLength(1));
+  await waitFor(() => expect(selectRecords(phone.session.reduxStore.getState(), 'countDraft')).toHaveLength(1));
 
   const renderedNames = new Set(CountRowFrame.mock.calls.map(([props]) => props.product.name));
   expect([...renderedNames]).toEqual(['Item 1002']);

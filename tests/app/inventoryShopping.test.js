@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createProduct, createSupplier, fetchLatestShoppingList, submitCount } from '../../dev/demo/inventory';
 import { createTeam } from '../support/team';
 import { openInventory } from './support/inventory';
 import { setUpServer } from './support/server';
-import { waitUntilSynced } from './support/sync';
+import { waitForRejections, waitUntilSynced } from './support/sync';
 import { fillField, pressControl, pressControls } from './support/ui';
 
 const server = setUpServer();
@@ -42,6 +42,7 @@ test("a supplier's order goes to the share sheet as text", async () => {
 
   await pressControl('Send order to Safra');
 
+  await waitFor(() => expect(phone.adapters.sharing.sharedItems).toHaveLength(1));
   expect(phone.adapters.sharing.sharedItems[0].text.split('\n\n')).toEqual([
     'Order from Grupo Tempero (Centro) to Safra:',
     '• Alho: 0.35 kg (R$\u00a017.15/kg)',
@@ -57,6 +58,7 @@ test('items without a supplier go to the share sheet as a shopping list', async 
 
   await pressControl('Send the unassigned items');
 
+  await waitFor(() => expect(phone.adapters.sharing.sharedItems).toHaveLength(1));
   expect(phone.adapters.sharing.sharedItems).toEqual([
     { text: 'Shopping list for Grupo Tempero (Centro):\n\n• Sal: 6 kg' },
   ]);
@@ -116,4 +118,78 @@ test('deleting a supplier moves its open lines to the next best price', async ()
   await pressControls('Delete', 'Delete', 'Shopping', 'To order');
 
   expect(await screen.findByText('0.35 kg × R$ 20.00')).toBeOnTheScreen();
+});
+
+test('an order sent offline stays with its supplier when another price drops', async () => {
+  const { phone } = await openWithList('owner', 'Shopping', 'To order');
+  phone.adapters.connectivity.setOnline(false);
+  await pressControl('Send order to Safra');
+  await screen.findByText(/^Sent on/);
+
+  await pressControls('Back', 'Suppliers', 'Feira', 'Alho');
+  await fillField('Standard price', '1,00');
+  await pressControl('Save');
+  await screen.findByText('R$ 1.00/kg');
+  await pressControls('Back', 'Shopping', 'Orders sent');
+
+  expect(await screen.findByText('0.35 kg × R$ 17.15')).toBeOnTheScreen();
+  expect(screen.queryByText('Send')).toBeNull();
+});
+
+test('an order that was not sent after all can be undone', async () => {
+  const { phone, owner, store } = await openWithList('manager', 'Shopping', 'To order', 'Send order to Safra');
+
+  await pressControls('Undo', 'Confirm');
+  await screen.findByText('Send');
+  await waitUntilSynced(phone.session);
+
+  expect((await fetchLatestShoppingList(owner, store)).lines).toMatchObject([{ isOrdered: false }]);
+});
+
+test('with a pack size, the list shows both quantities and the order has whole packs', async () => {
+  const { phone } = await openWithList('owner', 'Suppliers', 'Safra', 'Alho');
+  await fillField('Pack size (optional)', '0,2');
+  await pressControl('Save');
+  await screen.findByText(/^Pack of 0.2 kg/);
+
+  await pressControls('Back', 'Shopping', 'To order', 'Send order to Safra');
+
+  await waitFor(() => expect(phone.adapters.sharing.sharedItems).toHaveLength(1));
+  expect(screen.getByText('2 packs of 0.2 kg · 0.35 kg needed')).toBeOnTheScreen();
+  expect(phone.adapters.sharing.sharedItems[0].text).toContain('Alho: 0.4 kg, 2 packs of 0.2 kg');
+});
+
+test('an edit of a line that a colleague changed shows both quantities', async () => {
+  const { phone, owner, store } = await openWithList('manager', 'Shopping', 'To order', 'Alho');
+  await fillField('Quantity to buy', '2');
+  const { id, lines } = await fetchLatestShoppingList(owner, store);
+  await owner.put(`/shopping-lists/${id}/lines`, { productId: lines[0].productId, qty: 5 });
+
+  await pressControl('Save');
+  await waitForRejections(phone.session, ['stale_edit']);
+  await pressControls('Back', /1\sfailed\sto\ssend/);
+
+  expect(await screen.findByText(/5 kg · Lowest price/)).toBeOnTheScreen();
+  expect(screen.getByText(/2 kg · Lowest price/)).toBeOnTheScreen();
+});
+
+test('the supplier form says when another supplier has the same name', async () => {
+  await openWithList('manager', 'Suppliers', 'Add supplier');
+
+  await fillField('Name', ' SÁFRA');
+
+  expect(await screen.findByText('Another supplier already has this name.')).toBeOnTheScreen();
+});
+
+test("an owner assigns a deleted store's supplier to the remaining store", async () => {
+  const { owner, company, store, otherStore } = await createTeam(server);
+  await createSupplier(owner, company, { name: 'Peixaria', storeIds: [otherStore.id] });
+  await owner.delete(`/stores/${otherStore.id}`);
+  const phone = await openInventory(server, owner, store, 'Suppliers', 'Peixaria');
+
+  await pressControls('Stores served', 'Centro', 'Done', 'Save');
+  await screen.findByText('This store has no items yet');
+  await waitUntilSynced(phone.session);
+
+  expect((await owner.get(`/suppliers?store=${store.id}`)).items).toMatchObject([{ name: 'Peixaria' }]);
 });

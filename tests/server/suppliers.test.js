@@ -141,3 +141,11 @@ test('a price for a product outside the company returns 403', async () => {
 
   assert.equal(response.status, 403);
 });
+
+test('a price that was entered for a former unit returns 409', async () => {
+  const { id } = await createSupplier(owner, company);
+
+  const response = await owner.send('PUT', `/suppliers/${id}/prices`, { ...buildPrice(399), unit: 'cx' });
+
+  assert.equal(response.body.error.code, 'unit_changed');
+});

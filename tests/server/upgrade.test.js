@@ -7,12 +7,13 @@ import { dropDatabase, ensureDatabase } from '../../dev/server/databases.js';
 import { migrateDatabase } from '../../server/database/migrate.js';
 import { createPool } from '../../server/database/pool.js';
 import { queryRow, queryRows } from '../../server/database/rows.js';
+import { listCounts } from '../../server/modules/inventory/countService.js';
 import { listShoppingLists } from '../../server/modules/inventory/listService.js';
 import { listDataTables } from '../support/databaseScan.js';
 
 const FIRST_RELEASE_MIGRATION_COUNT = 9;
 // Later migrations move or delete rows of these tables, so each has tests of its own.
-const REWRITTEN_TABLE_NAMES = ['applied_writes', 'inventory_count_lines', 'shopping_list_lines'];
+const REWRITTEN_TABLE_NAMES = ['applied_writes', 'inventory_counts', 'inventory_count_lines', 'shopping_list_lines'];
 
 const databaseName = `prumo_test_${randomUUID().replaceAll('-', '')}`;
 const logger = pino({ level: 'error' });
@@ -37,7 +38,7 @@ const { companyId, storeId, riceId, oilId, supplierId } = await queryRow(
 );
 
 async function readListLines(status) {
-  const lists = await listShoppingLists({ pool }, storeId, { limit: 10 });
+  const { items: lists } = await listShoppingLists({ pool }, storeId, { limit: 10 });
   return lists.find((list) => list.status === status).lines;
 }
 
@@ -55,16 +56,25 @@ test('an upgrade keeps every value of the tables that it does not rewrite', asyn
 });
 
 test('an upgrade keeps the lines of each count', async () => {
-  const counts = await queryRows(pool, 'SELECT lines FROM inventory_counts ORDER BY week_start');
+  const counts = (await listCounts({ pool }, storeId, { limit: 10 })).items.toReversed();
 
   const quantities = counts.map(({ lines }) => Object.fromEntries(lines.map((line) => [line.productId, line.qty])));
 
   assert.deepEqual(quantities, [{ [riceId]: 4.125, [oilId]: 0 }, { [riceId]: 10 }, {}]);
 });
 
+test("an upgrade keeps a second count of a week as late figures of that week's submitted count", async () => {
+  const { items } = await listCounts({ pool }, storeId, { limit: 10 });
+
+  const { status, otherLines } = items.find((count) => count.weekStart === '2026-02-23');
+
+  assert.deepEqual([status, ...otherLines.map(({ qty, isLate }) => [qty, isLate])], ['submitted', [3.5, true]]);
+});
+
 test("an upgrade keeps an ordered list's names and prices, and its deleted product", async () => {
   const lines = await readListLines('ordered');
 
+  const orderFields = { isOrdered: true, orderedAt: null, orderedBy: null, packSize: null };
   assert.deepEqual(
     new Set(lines),
     new Set([
@@ -73,6 +83,8 @@ test("an upgrade keeps an ordered list's names and prices, and its deleted produ
         productName: 'Arroz "tipo 1"',
         unit: 'kg',
         qty: 8.375,
+        orderQty: 8.375,
+        ...orderFields,
         supplierId,
         supplierName: 'Atacado',
         isSupplierManual: true,
@@ -83,6 +95,8 @@ test("an upgrade keeps an ordered list's names and prices, and its deleted produ
         productName: 'Óleo',
         unit: 'l',
         qty: 3,
+        orderQty: 3,
+        ...orderFields,
         supplierId: null,
         supplierName: null,
         isSupplierManual: false,

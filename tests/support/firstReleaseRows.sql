@@ -51,10 +51,12 @@ INSERT INTO supplier_prices VALUES (get_id('company'), get_id('supplier'), get_i
 INSERT INTO inventory_counts VALUES
   (get_id('old count'), get_id('company'), get_id('store'), '2026-02-16', 'submitted', get_id('user'), now(), 1),
   (get_id('count'), get_id('company'), get_id('store'), '2026-02-23', 'submitted', get_id('user'), now(), 2),
+  (get_id('reopened count'), get_id('company'), get_id('store'), '2026-02-23', 'draft', get_id('user'), now(), 2),
   (get_id('empty count'), get_id('company'), get_id('store'), '2026-03-02', 'draft', NULL, NULL, 1);
 INSERT INTO inventory_count_lines VALUES
   (get_id('company'), get_id('old count'), get_id('rice'), 4.125),
   (get_id('company'), get_id('old count'), get_id('oil'), 0),
+  (get_id('company'), get_id('reopened count'), get_id('rice'), 3.5),
   (get_id('company'), get_id('count'), get_id('rice'), 10);
 INSERT INTO shopping_lists VALUES
   (get_id('old list'), get_id('company'), get_id('store'), get_id('old count'), '2026-02-16', 'ordered', 2),

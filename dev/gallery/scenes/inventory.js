@@ -10,12 +10,15 @@ const OPEN_SHOPPING_LIST = [...OPEN_INVENTORY, 'Shopping', /To order/];
 const OPEN_SHOPPING_LINE = [...OPEN_SHOPPING_LIST, /^Cebola/];
 const OPEN_SUPPLIERS = [...OPEN_INVENTORY, 'Suppliers'];
 const OPEN_SUPPLIER = [...OPEN_SUPPLIERS, /^Frigorífico/];
+const NAME_NEW_SUPPLIER = ['Add supplier', createFillStep({ Name: 'Boa Safra' })];
 const LIMIT_SERVED_STORES = [...OPEN_SUPPLIER, 'Edit supplier', 'Serves all stores'];
 
 const createQuantityStep = (name, text) => (page) => page.getByRole('textbox', { name }).fill(text);
 const START_COUNT = [
   'Inventory',
   'Start count',
+  // Online, these figures would be in the count of each later scene.
+  goOffline,
   createQuantityStep(/^Alface/, '4'),
   createQuantityStep(/^Arroz/, '1250,75'),
 ];
@@ -66,12 +69,22 @@ export default [
       'supplier-form': [...OPEN_SUPPLIERS, 'Add supplier'],
       supplier: [...OPEN_SUPPLIERS, 'Add supplier', goOffline, createFillStep({ Name: 'Boa Safra' }), 'Save'],
       'supplier-deleted': [openDeletedSupplier],
+      'supplier-duplicate': [
+        ...OPEN_SUPPLIERS,
+        goOffline,
+        ...NAME_NEW_SUPPLIER,
+        'Save',
+        (page) => waitForText(page, /no items yet/),
+        'Back',
+        ...NAME_NEW_SUPPLIER,
+      ],
     },
   ),
   ...buildScenes(
     { dataset: 'long', login: 'staff' },
     {
       count: [...START_COUNT, createQuantityStep(/^Alho/, '1.234')],
+      'count-sum': [...START_COUNT, createQuantityStep(/^Alface/, '12+3,5')],
       'count-confirmation': [...START_COUNT, switchToPortuguese, 'Concluir contagem'],
     },
   ),
@@ -79,9 +92,13 @@ export default [
     { dataset: 'long', login: 'manager' },
     {
       'count-submitted': OPEN_SUBMITTED_COUNT,
+      'count-history': [...OPEN_INVENTORY, 'All counts'],
+      'count-past': [...OPEN_INVENTORY, 'All counts', /Submitted on/],
+      'shopping-history': [...OPEN_INVENTORY, 'Shopping', 'All shopping lists'],
       'count-reopening': [...OPEN_SUBMITTED_COUNT, switchToPortuguese, 'Reabrir contagem'],
       'product-form-shared': [...OPEN_PRODUCTS, /^Alface/],
       'shopping-list': OPEN_SHOPPING_LIST,
+      'shopping-list-sent': [...OPEN_SHOPPING_LIST, goOffline, /^Send order to Atacado/],
       'shopping-list-ordered': [...OPEN_INVENTORY, 'Shopping', /Ordered/],
       'shopping-confirmation': [...OPEN_SHOPPING_LIST, switchToPortuguese, 'Marcar pedido como feito'],
       'shopping-products': [...OPEN_SHOPPING_LIST, 'Add item'],
@@ -102,6 +119,8 @@ export default [
         'Shopping',
         /No items/,
       ],
+      'counts-late-figure': [/^Pinheiros/, 'Inventory'],
+      'shopping-list-late-figure': [/^Pinheiros/, 'Inventory', 'Shopping', /To order/],
       'shopping-list-deleted': [openDeletedShoppingList],
       supplier: OPEN_SUPPLIER,
       'supplier-form': LIMIT_SERVED_STORES,
@@ -123,12 +142,11 @@ export default [
     {
       'count-conflict': [
         ...START_COUNT,
-        goOffline,
         'Submit count',
         'Submit',
         createFullStockCountStep('Centro'),
         goOnline,
-        (page) => waitForText(page, /^Someone else submitted/),
+        (page) => waitForText(page, /arrived after the count was submitted/),
       ],
     },
   ),

@@ -1,80 +1,141 @@
-import { isDeepStrictEqual } from 'node:util';
-import { mapQuantitiesByProductId } from '@prumo/domain/inventory';
+import { randomUUID } from 'node:crypto';
+import { groupBy } from '@prumo/domain/collections';
+import { diffCountLines, mapByProductId, mergeCountLines } from '@prumo/domain/inventory';
+import { buildNestedPage } from '../../database/pagination.js';
 import { runTransaction } from '../../database/pool.js';
-import { lockRow, UNIQUE_VIOLATION_SQLSTATE, updateRow } from '../../database/rows.js';
-import { insertOnce, updateVersioned } from '../../database/writes.js';
-import { ConflictError } from '../../http/errors.js';
-import { requireCompanyProducts } from '../products/service.js';
-import { createShoppingList } from './listService.js';
-import { deleteListOfCount, findCount, replaceLines } from './queries.js';
+import { insertRow, lockRow, updateRow } from '../../database/rows.js';
+import { isWriteApplied, recordWrite, updateVersioned } from '../../database/writes.js';
+import { ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.js';
+import { readLineProducts } from './catalog.js';
+import {
+  acceptLateLines,
+  findCount,
+  hasLineInOtherCount,
+  insertCountLines,
+  listCountLines,
+  listStoredCounts,
+  lockCountOfWeek,
+} from './countQueries.js';
+import { clearShoppingList, fillShoppingList } from './listService.js';
+
+const isSubmitted = (count) => count.status === 'submitted';
 
 function createAlreadySubmittedError({ weekStart }) {
   return new ConflictError('count_already_submitted', `The store has a submitted count for weekStart ${weekStart}`);
 }
 
-async function markSubmitted(client, count, submittedBy, submittedAt) {
-  try {
-    await updateRow(client, 'inventory_counts', count.id, { status: 'submitted', submittedBy, submittedAt });
-  } catch (error) {
-    // The unique index on (store_id, week_start) also decides between concurrent submissions.
-    throw error.code === UNIQUE_VIOLATION_SQLSTATE ? createAlreadySubmittedError(count) : error;
-  }
+function toPublicCount({ childCount, ...count }, storedLines = []) {
+  return { ...count, ...mergeCountLines(storedLines) };
 }
 
-/** Stores `lines` in the locked draft `count`. With `status` submitted, also creates its shopping list. */
-async function writeCount(client, member, count, { status, lines }, now) {
-  const productIds = lines.map((line) => line.productId);
-  await requireCompanyProducts(client, count.companyId, productIds);
-  await replaceLines(client, 'inventory_counts', count.id, lines);
-  if (status === 'submitted') {
-    await markSubmitted(client, count, member.userId, now);
-    await createShoppingList(client, count, lines);
-  }
+export async function readCount({ pool }, countId) {
+  return toPublicCount(await findCount(pool, countId), await listCountLines(pool, [countId]));
 }
 
-/** Creates a count. Posting the id of an unedited draft again replaces that draft, and can submit it. */
-export function createCount({ pool, clock }, member, { status, lines, ...fields }) {
-  return runTransaction(pool, async (client) => {
-    await insertOnce(client, 'inventory_counts', { ...fields, companyId: member.companyId });
-    await lockRow(client, 'inventory_counts', fields.id);
-    const count = await findCount(client, fields.id);
-    // The count was edited or reopened after its creation, so this request is a late replay.
-    if (count.version > 1) return count;
+export async function listCounts({ pool }, storeId, query) {
+  const page = buildNestedPage(await listStoredCounts(pool, storeId, query), query.limit, (count) => [count.weekStart]);
+  const countIds = page.items.map(({ id }) => id);
+  const linesByCountId = groupBy(await listCountLines(pool, countIds), (line) => line.countId);
+  return { ...page, items: page.items.map((count) => toPublicCount(count, linesByCountId.get(count.id))) };
+}
 
-    if (count.status === 'submitted') {
-      const isReplay = isDeepStrictEqual(mapQuantitiesByProductId(lines), mapQuantitiesByProductId(count.lines));
-      if (!isReplay) throw createAlreadySubmittedError(count);
-      return count;
-    }
-    await writeCount(client, member, count, { status, lines }, clock.now());
-    return findCount(client, count.id);
+/** Locks the store's count of `weekStart`, which is created as a draft with `id` if there is none. */
+async function ensureCount(client, { companyId }, { id = randomUUID(), storeId, weekStart }) {
+  await insertRow(client, 'inventory_counts', { id, companyId, storeId, weekStart });
+  const count = await lockCountOfWeek(client, { storeId, weekStart });
+  if (!count) throw new ForbiddenError(`id ${id} belongs to another store or week`);
+  return count;
+}
+
+async function markSubmitted(client, member, count, { now, submittedAt = now }) {
+  const submission = { status: 'submitted', submittedBy: member.userId, submittedAt, submissionReceivedAt: now };
+  await updateRow(client, 'inventory_counts', count.id, submission);
+  await fillShoppingList(client, count, mergeCountLines(await listCountLines(client, [count.id])).lines);
+}
+
+/** Merges `lines`, all the figures of `member`, into the locked `count`, and submits a draft if `status` says so. */
+async function mergeWholeCount(client, member, count, { status, lines }, now) {
+  const productsById = await readLineProducts(client, count, lines);
+  const figures = lines.map((line) => ({ ...line, unit: productsById.get(line.productId).unit }));
+  const storedLines = await listCountLines(client, [count.id]);
+  const newLines = diffCountLines(storedLines, figures, { countedBy: member.userId, isLate: isSubmitted(count), now });
+  await insertCountLines(client, count, newLines, { countedBy: member.userId, receivedAt: now });
+  if (status === 'submitted' && !isSubmitted(count)) await markSubmitted(client, member, count, { now });
+}
+
+async function isCreationReplay(client, count, { id, lines }) {
+  // A count that was edited or reopened after its creation makes that creation a late replay.
+  if (count.id === id && count.version > 1) return true;
+  const wasSubmittedWithId = (count.id === id && isSubmitted(count)) || (await isWriteApplied(client, count, id));
+  if (!wasSubmittedWithId) return false;
+  if (count.version > 1) return true;
+
+  const submittedLines = mapByProductId(mergeCountLines(await listCountLines(client, [count.id])).lines);
+  return lines.every(({ productId, qty }) => submittedLines.get(productId)?.qty === qty);
+}
+
+/** Merges `body` into the week's count. Throws 409 if that is submitted, after storing the lines as late. */
+export async function createCount({ pool, clock }, member, body) {
+  const { count, isLate } = await runTransaction(pool, async (client) => {
+    const weekCount = await ensureCount(client, member, body);
+    if (await isCreationReplay(client, weekCount, body)) return { count: weekCount, isLate: false };
+
+    await mergeWholeCount(client, member, weekCount, body, clock.now());
+    if (isSubmitted(body) && !isSubmitted(weekCount)) await recordWrite(client, weekCount, body.id);
+    return { count: weekCount, isLate: isSubmitted(weekCount) };
   });
+  if (isLate) throw createAlreadySubmittedError(count);
+  return readCount({ pool }, count.id);
 }
 
-export function updateCount({ pool, clock }, member, countId, { writeId, baseVersion, ...fields }) {
-  return runTransaction(pool, async (client) => {
-    const count = await lockRow(client, 'inventory_counts', countId);
-    const isSubmitted = count.status === 'submitted';
+/** Like `createCount`, as a versioned edit of `count`. */
+export async function updateCount({ pool, clock }, member, count, { status, lines, ...edit }) {
+  const { isLate } = await runTransaction(pool, async (client) => {
+    const lockedCount = await lockRow(client, 'inventory_counts', count.id);
+    if (await isWriteApplied(client, count, edit.writeId)) return { isLate: false };
+
     // count_already_submitted tells the user more than stale_edit, so a submitted count skips the version check.
-    const edit = isSubmitted ? { writeId } : { writeId, baseVersion };
-    const { isApplied } = await updateVersioned(client, 'inventory_counts', countId, edit);
-    if (isApplied) {
-      if (isSubmitted) throw createAlreadySubmittedError(count);
-      await writeCount(client, member, count, fields, clock.now());
-    }
-    return findCount(client, countId);
+    if (!isSubmitted(lockedCount)) await updateVersioned(client, 'inventory_counts', count.id, edit);
+    await mergeWholeCount(client, member, lockedCount, { status, lines }, clock.now());
+    return { isLate: isSubmitted(lockedCount) };
+  });
+  if (isLate) throw createAlreadySubmittedError(count);
+  return readCount({ pool }, count.id);
+}
+
+export function addCountLines({ pool, clock }, member, { lines, ...week }) {
+  return runTransaction(pool, async (client) => {
+    const count = await ensureCount(client, member, week);
+    await readLineProducts(client, count, lines);
+    if (await hasLineInOtherCount(client, count.id, lines))
+      throw new ForbiddenError('A line id belongs to another count');
+    await insertCountLines(client, count, lines, { countedBy: member.userId, receivedAt: clock.now() });
   });
 }
 
-/** Makes a count a draft again and deletes its shopping list. Throws 409 when that list is ordered. */
-export function reopenCount({ pool }, countId, edit) {
+export function submitCount({ pool, clock }, member, { writeId, submittedAt, ...week }) {
   return runTransaction(pool, async (client) => {
-    const { isApplied } = await updateVersioned(client, 'inventory_counts', countId, { ...edit, status: 'draft' });
-    const count = await findCount(client, countId);
-    if (isApplied) {
-      if (count.isOrdered) throw new ConflictError('list_already_ordered', `The list of count ${countId} is ordered`);
-      await deleteListOfCount(client, countId);
+    const count = await ensureCount(client, member, week);
+    const { isReplay } = await recordWrite(client, count, writeId);
+    if (isReplay) return;
+    if (isSubmitted(count)) throw createAlreadySubmittedError(count);
+    await markSubmitted(client, member, count, { now: clock.now(), submittedAt });
+  });
+}
+
+/** Makes the week's count a draft that includes its late lines. Throws 409 when its shopping list is ordered. */
+export function reopenCount({ pool }, { storeId, weekStart, ...edit }) {
+  return runTransaction(pool, async (client) => {
+    const count = await lockCountOfWeek(client, { storeId, weekStart });
+    if (!count) throw new NotFoundError(`The store has no count for weekStart ${weekStart}`);
+    if (!isSubmitted(count)) {
+      await recordWrite(client, count, edit.writeId);
+      return;
     }
-    return count;
+
+    const { isApplied } = await updateVersioned(client, 'inventory_counts', count.id, { ...edit, status: 'draft' });
+    if (!isApplied) return;
+    await clearShoppingList(client, count.id);
+    await acceptLateLines(client, count.id);
   });
 }

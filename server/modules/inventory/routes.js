@@ -1,18 +1,36 @@
 import { KITCHEN_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
-import { createCountSchema, updateCountSchema, updateShoppingListSchema } from '@prumo/domain/inventory';
-import { dateSchema, editSchema, idSchema, storePageSchema } from '@prumo/domain/validation';
-import { buildPage, parseCursor } from '../../database/pagination.js';
+import {
+  addCountLinesSchema,
+  cancelOrderSchema,
+  createCountSchema,
+  createOrderSchema,
+  reopenCountSchema,
+  submitCountSchema,
+  updateCountSchema,
+  updateShoppingLineSchema,
+  updateShoppingListSchema,
+} from '@prumo/domain/inventory';
+import { dateSchema, editSchema, storePageSchema } from '@prumo/domain/validation';
+import { parseCursor } from '../../database/pagination.js';
 import { authorizeRequest } from '../../http/authorize.js';
 import { requireRowRole, requireStoreRole } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
-import { createCount, reopenCount, updateCount } from './countService.js';
-import { listShoppingLists, updateShoppingList } from './listService.js';
-import { listCounts } from './queries.js';
+import {
+  addCountLines,
+  createCount,
+  listCounts,
+  readCount,
+  reopenCount,
+  submitCount,
+  updateCount,
+} from './countService.js';
+import { cancelOrder, createOrder, listShoppingLists, updateShoppingLine, updateShoppingList } from './listService.js';
 
 const requireCountListAccess = requireStoreRole(KITCHEN_ROLES, 'query.store');
 const requireCountCreateAccess = requireStoreRole(KITCHEN_ROLES, 'body.storeId');
 const requireCountEditAccess = requireRowRole(KITCHEN_ROLES, 'inventory_counts');
 const requireCountReopenAccess = requireRowRole(MANAGER_ROLES, 'inventory_counts');
+const requireWeekReopenAccess = requireStoreRole(MANAGER_ROLES, 'body.storeId');
 const requireShoppingListListAccess = requireStoreRole(MANAGER_ROLES, 'query.store');
 const requireShoppingListEditAccess = requireRowRole(MANAGER_ROLES, 'shopping_lists');
 
@@ -23,9 +41,8 @@ export function addInventoryRoutes(router, dependencies) {
     validateQuery(storePageSchema),
     async (request, response) => {
       const { store: storeId, cursor, limit } = request.validQuery;
-      const [beforeWeekStart, beforeId] = parseCursor(cursor, [dateSchema, idSchema]);
-      const counts = await listCounts(dependencies.pool, storeId, { beforeWeekStart, beforeId, limit });
-      response.json(buildPage(counts, limit, (count) => [count.weekStart, count.id]));
+      const [beforeWeekStart] = parseCursor(cursor, [dateSchema]);
+      response.json(await listCounts(dependencies, storeId, { beforeWeekStart, limit }));
     },
   );
 
@@ -38,12 +55,42 @@ export function addInventoryRoutes(router, dependencies) {
     },
   );
 
+  router.post(
+    '/inventory-counts/lines',
+    authorizeRequest(requireCountCreateAccess),
+    validateBody(addCountLinesSchema),
+    async (request, response) => {
+      await addCountLines(dependencies, request.member, request.body);
+      response.status(204).end();
+    },
+  );
+
+  router.post(
+    '/inventory-counts/submit',
+    authorizeRequest(requireCountCreateAccess),
+    validateBody(submitCountSchema),
+    async (request, response) => {
+      await submitCount(dependencies, request.member, request.body);
+      response.status(204).end();
+    },
+  );
+
+  router.post(
+    '/inventory-counts/reopen',
+    authorizeRequest(requireWeekReopenAccess),
+    validateBody(reopenCountSchema),
+    async (request, response) => {
+      await reopenCount(dependencies, request.body);
+      response.status(204).end();
+    },
+  );
+
   router.put(
     '/inventory-counts/:id',
     authorizeRequest(requireCountEditAccess),
     validateBody(updateCountSchema),
     async (request, response) => {
-      response.json(await updateCount(dependencies, request.member, request.row.id, request.body));
+      response.json(await updateCount(dependencies, request.member, request.row, request.body));
     },
   );
 
@@ -52,7 +99,9 @@ export function addInventoryRoutes(router, dependencies) {
     authorizeRequest(requireCountReopenAccess),
     validateBody(editSchema),
     async (request, response) => {
-      response.json(await reopenCount(dependencies, request.row.id, request.body));
+      const { storeId, weekStart } = request.row;
+      await reopenCount(dependencies, { storeId, weekStart, ...request.body });
+      response.json(await readCount(dependencies, request.row.id));
     },
   );
 
@@ -63,8 +112,7 @@ export function addInventoryRoutes(router, dependencies) {
     async (request, response) => {
       const { store: storeId, cursor, limit } = request.validQuery;
       const [beforeWeekStart] = parseCursor(cursor, [dateSchema]);
-      const lists = await listShoppingLists(dependencies, storeId, { beforeWeekStart, limit });
-      response.json(buildPage(lists, limit, (list) => [list.weekStart]));
+      response.json(await listShoppingLists(dependencies, storeId, { beforeWeekStart, limit }));
     },
   );
 
@@ -73,7 +121,37 @@ export function addInventoryRoutes(router, dependencies) {
     authorizeRequest(requireShoppingListEditAccess),
     validateBody(updateShoppingListSchema),
     async (request, response) => {
-      response.json(await updateShoppingList(dependencies, request.row, request.body));
+      response.json(await updateShoppingList(dependencies, request.member, request.row, request.body));
+    },
+  );
+
+  router.put(
+    '/shopping-lists/:id/lines',
+    authorizeRequest(requireShoppingListEditAccess),
+    validateBody(updateShoppingLineSchema),
+    async (request, response) => {
+      await updateShoppingLine(dependencies, request.row, request.body);
+      response.status(204).end();
+    },
+  );
+
+  router.post(
+    '/shopping-lists/:id/orders',
+    authorizeRequest(requireShoppingListEditAccess),
+    validateBody(createOrderSchema),
+    async (request, response) => {
+      await createOrder(dependencies, request.member, request.row, request.body);
+      response.status(204).end();
+    },
+  );
+
+  router.post(
+    '/shopping-lists/:id/orders/cancel',
+    authorizeRequest(requireShoppingListEditAccess),
+    validateBody(cancelOrderSchema),
+    async (request, response) => {
+      await cancelOrder(dependencies, request.row, request.body);
+      response.status(204).end();
     },
   );
 }

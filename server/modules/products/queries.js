@@ -11,14 +11,11 @@ export function listProductsOfStore(client, storeId, { includeUnstocked, afterId
   );
 }
 
-/** Lists the `id` and `targetStock` of each product that the store stocks. */
+/** Lists the `id`, `unit` and `targetStock` of each product that the store stocks. */
 export function listStockTargets(client, storeId) {
-  return queryRows(client, 'SELECT id, target_stock FROM store_products WHERE store_id = $1 AND is_stocked', [storeId]);
-}
-
-/** Lists the `id`, `name` and `unit` of each of the company's products, deleted ones included. */
-export function listProductNames(client, companyId) {
-  return queryRows(client, 'SELECT id, name, unit, deleted_at FROM products WHERE company_id = $1', [companyId]);
+  return queryRows(client, 'SELECT id, unit, target_stock FROM store_products WHERE store_id = $1 AND is_stocked', [
+    storeId,
+  ]);
 }
 
 /** Tells whether each of `productIds` is a product, deleted or not, of `companyId`. */

@@ -1,48 +1,70 @@
-import { queryRow, queryRows, updateRow } from '../../database/rows.js';
+import { groupBy } from '@prumo/domain/collections';
+import { queryRows, updateRow } from '../../database/rows.js';
 
-// These rows hold every store's ids and prices. Pass them through `restrictSupplierToScope` before responding.
-const SUPPLIER_SQL = `
-  SELECT s.id, s.company_id, s.name, s.tax_id, s.version, s.deleted_at,
-    CASE WHEN NOT s.serves_all_stores THEN ARRAY(
-      SELECT ss.store_id FROM supplier_stores ss
-      JOIN stores ON stores.id = ss.store_id AND stores.deleted_at IS NULL
-      WHERE ss.supplier_id = s.id ORDER BY ss.store_id
-    ) END AS store_ids,
-    (SELECT count(*) FROM stores WHERE company_id = s.company_id AND deleted_at IS NULL) AS company_store_count,
-    coalesce((
-      SELECT json_agg(json_build_object(
-        'productId', sp.product_id, 'storeId', sp.store_id, 'priceCents', sp.price_cents,
-        'updatedAt', to_char(sp.updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
-      ) ORDER BY sp.product_id, sp.store_id NULLS FIRST)
-      FROM supplier_prices sp
-      JOIN products p ON p.id = sp.product_id AND p.deleted_at IS NULL
-      WHERE sp.supplier_id = s.id
-    ), '[]') AS prices
-  FROM suppliers s`;
+// These hold every store's id. Pass the row through `restrictSupplierToScope` before responding.
+const SUPPLIER_COLUMNS_SQL = `
+  s.id, s.company_id, s.name, s.tax_id, s.version, s.deleted_at,
+  CASE WHEN NOT s.serves_all_stores THEN ARRAY(
+    SELECT ss.store_id FROM supplier_stores ss
+    JOIN stores ON stores.id = ss.store_id AND stores.deleted_at IS NULL
+    WHERE ss.supplier_id = s.id ORDER BY ss.store_id
+  ) END AS store_ids,
+  (SELECT count(*) FROM stores WHERE company_id = s.company_id AND deleted_at IS NULL) AS company_store_count`;
 
-// The supplier serves one of the stores in $1.
-const SERVES_STORES_SQL = `
-  s.company_id IN (SELECT company_id FROM stores WHERE id = ANY($1))
-  AND (s.serves_all_stores OR s.id IN (SELECT supplier_id FROM supplier_stores WHERE store_id = ANY($1)))`;
-
-export function findSupplier(client, supplierId) {
-  return queryRow(client, `${SUPPLIER_SQL} WHERE s.id = $1`, [supplierId]);
+/** Builds the condition that the supplier `s` serves one of the stores in `storeIdsSql`, which are of its company. */
+export function buildServesStoresSql(storeIdsSql) {
+  return `(s.serves_all_stores OR s.id IN (SELECT supplier_id FROM supplier_stores WHERE store_id = ANY(${storeIdsSql})))`;
 }
 
-/** Lists the suppliers that serve one of `storeIds`: one page, or all of them without `limit`. */
-export function listSuppliers(client, storeIds, { afterId = null, limit = null } = {}) {
+/** Selects the default prices, and the own prices of the stores in `storeIdsSql`, of products that are not deleted. */
+export function buildPricesSql(storeIdsSql) {
+  return `
+    SELECT sp.* FROM supplier_prices sp JOIN products p ON p.id = sp.product_id AND p.deleted_at IS NULL
+    WHERE sp.store_id IS NULL OR sp.store_id = ANY(${storeIdsSql})`;
+}
+
+export function findSuppliers(client, supplierIds) {
+  return queryRows(client, `SELECT ${SUPPLIER_COLUMNS_SQL} FROM suppliers s WHERE s.id = ANY($1)`, [supplierIds]);
+}
+
+/** Lists one page of the suppliers that serve one of `storeIds`. `childCount` is the number of prices there. */
+export function listSuppliers(client, storeIds, { afterId, limit }) {
   return queryRows(
     client,
-    `${SUPPLIER_SQL}
-     WHERE ${SERVES_STORES_SQL} AND s.deleted_at IS NULL AND ($2::uuid IS NULL OR s.id > $2)
-     ORDER BY s.id LIMIT $3::integer + 1`,
-    [storeIds, afterId, limit],
+    `SELECT ${SUPPLIER_COLUMNS_SQL},
+       (SELECT count(*) FROM (${buildPricesSql('$1')}) prices WHERE supplier_id = s.id) AS child_count
+     FROM suppliers s
+     WHERE s.company_id IN (SELECT company_id FROM stores WHERE id = ANY($1)) AND ${buildServesStoresSql('$1')}
+       AND s.deleted_at IS NULL AND ($2::uuid IS NULL OR s.id > $2)
+     ORDER BY s.id LIMIT $3`,
+    [storeIds, afterId, limit + 1],
   );
 }
 
-/** Lists the `id` and `name` of each supplier of `storeId`, deleted ones included. */
-export function listSupplierNames(client, storeId) {
-  return queryRows(client, `SELECT s.id, s.name FROM suppliers s WHERE ${SERVES_STORES_SQL}`, [[storeId]]);
+/** Lists the suppliers of `storeId`, deleted ones included. Their `storeIds` name only that store. */
+export function listStoreSuppliers(client, { companyId, storeId }) {
+  return queryRows(
+    client,
+    `SELECT s.id, s.name, s.deleted_at, $2::uuid[] AS store_ids FROM suppliers s
+     WHERE s.company_id = $1 AND ${buildServesStoresSql('$2')} ORDER BY s.id`,
+    [companyId, [storeId]],
+  );
+}
+
+/** Adds to each of `suppliers` its default `prices` and those of `storeIds`, optionally for `productIds` only. */
+export async function attachPrices(client, suppliers, { storeIds, productIds = null }) {
+  const prices = await queryRows(
+    client,
+    `SELECT supplier_id, product_id, store_id, price_cents, pack_size, updated_at FROM (${buildPricesSql('$2')}) prices
+     WHERE supplier_id = ANY($1) AND ($3::uuid[] IS NULL OR product_id = ANY($3))
+     ORDER BY product_id, store_id NULLS FIRST`,
+    [suppliers.map(({ id }) => id), storeIds, productIds],
+  );
+  const pricesBySupplierId = groupBy(prices, (price) => price.supplierId);
+  return suppliers.map((supplier) => ({
+    ...supplier,
+    prices: (pricesBySupplierId.get(supplier.id) ?? []).map(({ supplierId, ...price }) => price),
+  }));
 }
 
 /** Makes `supplier` serve `storeIds`, or all stores when it is null. */
@@ -58,11 +80,13 @@ export async function replaceSupplierStores(client, supplier, storeIds) {
 /** Inserts or updates `prices`. An unchanged price keeps its `updatedAt`. */
 export async function upsertPrices(client, supplier, prices, updatedAt) {
   await client.query(
-    `INSERT INTO supplier_prices (company_id, supplier_id, updated_at, product_id, store_id, price_cents)
-     SELECT $1, $2, $3, * FROM json_to_recordset($4) AS price("productId" uuid, "storeId" uuid, "priceCents" bigint)
-     ON CONFLICT (supplier_id, product_id, store_id)
-     DO UPDATE SET price_cents = excluded.price_cents, updated_at = excluded.updated_at
-     WHERE supplier_prices.price_cents <> excluded.price_cents`,
+    `INSERT INTO supplier_prices AS stored
+       (company_id, supplier_id, updated_at, product_id, store_id, price_cents, pack_size)
+     SELECT $1, $2, $3, *
+     FROM json_to_recordset($4) AS price("productId" uuid, "storeId" uuid, "priceCents" bigint, "packSize" numeric)
+     ON CONFLICT (id) DO UPDATE SET price_cents = excluded.price_cents, pack_size = excluded.pack_size,
+       updated_at = CASE WHEN stored.price_cents = excluded.price_cents THEN stored.updated_at ELSE excluded.updated_at END
+     WHERE (stored.price_cents, stored.pack_size) IS DISTINCT FROM (excluded.price_cents, excluded.pack_size)`,
     [supplier.companyId, supplier.id, updatedAt, JSON.stringify(prices)],
   );
 }

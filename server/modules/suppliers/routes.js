@@ -1,7 +1,12 @@
 import { MANAGER_ROLES } from '@prumo/domain/access';
-import { createSupplierSchema, updatePriceSchema, updateSupplierSchema } from '@prumo/domain/inventory';
+import {
+  createSupplierSchema,
+  supplierResponseSchema,
+  updatePriceSchema,
+  updateSupplierSchema,
+} from '@prumo/domain/inventory';
 import { editSchema, pageSchema } from '@prumo/domain/validation';
-import { buildPage, parseIdPage } from '../../database/pagination.js';
+import { parseIdPage } from '../../database/pagination.js';
 import { authorizeRequest } from '../../http/authorize.js';
 import { requireCompanyRole, requireRowRole, requireScopeRole } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
@@ -18,8 +23,7 @@ export function addSupplierRoutes(router, dependencies) {
     validateQuery(pageSchema),
     async (request, response) => {
       const page = parseIdPage(request.validQuery);
-      const suppliers = await listScopeSuppliers(dependencies, request.user, request.storeIds, page);
-      response.json(buildPage(suppliers, page.limit));
+      response.json(await listScopeSuppliers(dependencies, request.user, request.storeIds, page));
     },
   );
 
@@ -35,18 +39,22 @@ export function addSupplierRoutes(router, dependencies) {
   router.put(
     '/suppliers/:id',
     authorizeRequest(requireSupplierManageAccess),
+    validateQuery(supplierResponseSchema),
     validateBody(updateSupplierSchema),
     async (request, response) => {
-      response.json(await updateSupplier(dependencies, request.member, request.row.id, request.body));
+      response.json(
+        await updateSupplier(dependencies, request.member, request.row.id, request.body, request.validQuery),
+      );
     },
   );
 
   router.put(
     '/suppliers/:id/prices',
     authorizeRequest(requireSupplierManageAccess),
+    validateQuery(supplierResponseSchema),
     validateBody(updatePriceSchema),
     async (request, response) => {
-      response.json(await updatePrice(dependencies, request.member, request.row.id, request.body));
+      response.json(await updatePrice(dependencies, request.member, request.row.id, request.body, request.validQuery));
     },
   );
 

@@ -2,7 +2,7 @@ import { isServingStore } from '@prumo/domain/inventory';
 import { ForbiddenError } from '../../http/errors.js';
 
 /**
- * Returns `supplier` without the ids and prices of stores outside the scope of `member`.
+ * Returns `supplier` without the ids of stores outside the scope of `member`.
  * Throws 403 when it serves no store in a manager's scope.
  */
 export function restrictSupplierToScope(supplier, member) {
@@ -10,13 +10,12 @@ export function restrictSupplierToScope(supplier, member) {
     throw new ForbiddenError(`Supplier ${supplier.id} serves no store in scope`);
   }
 
-  const { companyStoreCount, ...fields } = supplier;
+  const { companyStoreCount, childCount, ...fields } = supplier;
   const servedStoreCount = supplier.storeIds?.length ?? companyStoreCount;
   const isInScope = (storeId) => member.storeIds.includes(storeId);
   return {
     ...fields,
     storeIds: supplier.storeIds?.filter(isInScope) ?? null,
-    prices: supplier.prices.filter((price) => price.storeId === null || isInScope(price.storeId)),
     isUsedOutsideScope: servedStoreCount > listServedStoreIds(supplier, member).length,
   };
 }

@@ -1,16 +1,26 @@
 import { isDeepStrictEqual } from 'node:util';
-import { convertToStorePrices, findPriceCents, getPriceKey } from '@prumo/domain/inventory';
+import { convertToStorePrices, fillPackSizes, getPriceId, getPriceKey, isSameUnit } from '@prumo/domain/inventory';
+import { buildNestedPage } from '../../database/pagination.js';
 import { runTransaction } from '../../database/pool.js';
-import { lockRow } from '../../database/rows.js';
+import { findRow, lockRow } from '../../database/rows.js';
 import { deleteVersioned, insertOnce, recordWrite, updateVersioned } from '../../database/writes.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.js';
 import { requireWritableStores } from '../../http/scope.js';
 import { requireCompanyProducts } from '../products/service.js';
-import { deletePrices, findSupplier, listSuppliers, replaceSupplierStores, upsertPrices } from './queries.js';
+import {
+  attachPrices,
+  deletePrices,
+  findSuppliers,
+  listSuppliers,
+  replaceSupplierStores,
+  upsertPrices,
+} from './queries.js';
 import { listServedStoreIds, requireUnsharedSupplier, restrictSupplierToScope } from './scope.js';
 
-async function readSupplier(client, member, supplierId) {
-  return restrictSupplierToScope(await findSupplier(client, supplierId), member);
+async function readSupplier(client, member, supplierId, { includePrices = false } = {}) {
+  const [row] = await findSuppliers(client, [supplierId]);
+  const supplier = restrictSupplierToScope(row, member);
+  return includePrices ? (await attachPrices(client, [supplier], { storeIds: member.storeIds }))[0] : supplier;
 }
 
 async function lockSupplier(client, member, supplierId) {
@@ -34,21 +44,24 @@ async function saveServedStores(client, member, supplier, storeIds) {
 /** Replaces the prices that `member` may change. On a shared supplier those are their stores' own prices. */
 async function replacePrices(client, member, supplier, requestedPrices, updatedAt) {
   await requireWritablePrices(client, member, requestedPrices);
+  const { prices: storedPrices } = await readSupplier(client, member, supplier.id, { includePrices: true });
+  const filledPrices = fillPackSizes(requestedPrices, storedPrices);
   const prices = supplier.isUsedOutsideScope
-    ? convertToStorePrices(requestedPrices, supplier.prices, listServedStoreIds(supplier, member))
-    : requestedPrices;
+    ? convertToStorePrices(filledPrices, storedPrices, listServedStoreIds(supplier, member))
+    : filledPrices;
   const priceKeys = new Set(prices.map(getPriceKey));
-  const removedPrices = supplier.prices
+  const removedPrices = storedPrices
     .filter((price) => price.storeId !== null || !supplier.isUsedOutsideScope)
     .filter((price) => !priceKeys.has(getPriceKey(price)));
   await deletePrices(client, supplier, removedPrices);
   await upsertPrices(client, supplier, prices, updatedAt);
 }
 
-export async function listScopeSuppliers({ pool }, user, storeIds, page) {
+export async function listScopeSuppliers({ pool }, user, storeIds, query) {
   const findMember = (companyId) => user.memberships.find((membership) => membership.companyId === companyId);
-  const suppliers = await listSuppliers(pool, storeIds, page);
-  return suppliers.map((supplier) => restrictSupplierToScope(supplier, findMember(supplier.companyId)));
+  const page = buildNestedPage(await listSuppliers(pool, storeIds, query), query.limit);
+  const suppliers = page.items.map((supplier) => restrictSupplierToScope(supplier, findMember(supplier.companyId)));
+  return { ...page, items: await attachPrices(pool, suppliers, { storeIds }) };
 }
 
 export function createSupplier({ pool, clock }, member, body) {
@@ -61,43 +74,59 @@ export function createSupplier({ pool, clock }, member, body) {
       await requireWritablePrices(client, member, prices);
       await upsertPrices(client, row, prices, clock.now());
     }
-    return readSupplier(client, member, row.id);
+    return readSupplier(client, member, row.id, { includePrices: true });
   });
 }
 
-export function updateSupplier({ pool, clock }, member, supplierId, { prices, ...edit }) {
+export function updateSupplier({ pool, clock }, member, supplierId, { prices, ...edit }, responseOptions) {
   return runTransaction(pool, async (client) => {
     const supplier = await lockSupplier(client, member, supplierId);
-    const { name, taxId, storeIds, writeId, baseVersion } = { ...supplier, ...edit };
-    const { isApplied } = await updateVersioned(client, 'suppliers', supplierId, { name, taxId, writeId, baseVersion });
-    if (!isApplied) return supplier;
-
-    const hasNewStores = !isDeepStrictEqual(storeIds && [...storeIds].sort(), supplier.storeIds);
-    if (hasNewStores || name !== supplier.name || taxId !== supplier.taxId) requireUnsharedSupplier(supplier);
-    if (hasNewStores) await saveServedStores(client, member, supplier, storeIds);
-    if (prices) await replacePrices(client, member, supplier, prices, clock.now());
-    return readSupplier(client, member, supplierId);
+    const { storeIds = supplier.storeIds, ...fields } = edit;
+    const { row, isApplied } = await updateVersioned(client, 'suppliers', supplierId, fields);
+    if (isApplied) {
+      const hasNewStores = !isDeepStrictEqual(storeIds && [...storeIds].sort(), supplier.storeIds);
+      if (hasNewStores || row.name !== supplier.name || row.taxId !== supplier.taxId) requireUnsharedSupplier(supplier);
+      if (hasNewStores) await saveServedStores(client, member, supplier, storeIds);
+      if (prices) await replacePrices(client, member, supplier, prices, clock.now());
+    }
+    return readSupplier(client, member, supplierId, responseOptions);
   });
+}
+
+function requireCurrentValue(name, baseValue, storedValue = null) {
+  if (baseValue !== undefined && baseValue !== storedValue) {
+    throw new ConflictError('stale_edit', `${name} is ${baseValue}, but the stored value is ${storedValue}`);
+  }
+}
+
+function requireCurrentUnit(product, unit) {
+  if (!isSameUnit(unit, product.unit)) {
+    throw new ConflictError('unit_changed', `unit is ${unit}, but the product's is ${product.unit}`, {
+      unit: product.unit,
+    });
+  }
+}
+
+async function writePrice(client, member, supplier, { basePriceCents, basePackSize, unit, ...price }, updatedAt) {
+  if (supplier.deletedAt) throw new NotFoundError(`Supplier ${supplier.id} is deleted`);
+  if (price.storeId === null) requireUnsharedSupplier(supplier);
+  await requireWritablePrices(client, member, [price]);
+  if (unit) requireCurrentUnit(await findRow(client, 'products', price.productId), unit);
+  const storedPrice = await findRow(client, 'supplier_prices', getPriceId({ supplierId: supplier.id, ...price }));
+  requireCurrentValue('basePriceCents', basePriceCents, storedPrice?.priceCents);
+  requireCurrentValue('basePackSize', basePackSize, storedPrice?.packSize);
+
+  if (price.priceCents === null) await deletePrices(client, supplier, [price]);
+  else await upsertPrices(client, supplier, [{ packSize: storedPrice?.packSize, ...price }], updatedAt);
 }
 
 /** Sets one price, or removes it when `priceCents` is null. Only another edit of that same price conflicts with it. */
-export function updatePrice({ pool, clock }, member, supplierId, { writeId, basePriceCents, ...price }) {
+export function updatePrice({ pool, clock }, member, supplierId, { writeId, ...edit }, responseOptions) {
   return runTransaction(pool, async (client) => {
     const supplier = await lockSupplier(client, member, supplierId);
     const { isReplay } = await recordWrite(client, supplier, writeId);
-    if (isReplay) return supplier;
-
-    if (supplier.deletedAt) throw new NotFoundError(`Supplier ${supplierId} is deleted`);
-    if (price.storeId === null) requireUnsharedSupplier(supplier);
-    await requireWritablePrices(client, member, [price]);
-    const storedCents = findPriceCents(supplier, price);
-    if (basePriceCents !== undefined && basePriceCents !== storedCents) {
-      throw new ConflictError('stale_edit', `basePriceCents is ${basePriceCents}, but the price is ${storedCents}`);
-    }
-
-    if (price.priceCents === null) await deletePrices(client, supplier, [price]);
-    else await upsertPrices(client, supplier, [price], clock.now());
-    return readSupplier(client, member, supplierId);
+    if (!isReplay) await writePrice(client, member, supplier, edit, clock.now());
+    return readSupplier(client, member, supplierId, responseOptions);
   });
 }
 

@@ -1,5 +1,6 @@
 import { financeRecordTypes } from '../finance/records.js';
 import { invoiceRecordTypes } from '../invoices/records.js';
+import { inventoryRecordTypes } from '../inventory/records.js';
 import { memberRecordTypes } from '../members/records.js';
 import { alertRecordTypes } from '../monitoring/records.js';
 import { notificationRecordTypes } from '../notifications/records.js';
@@ -7,6 +8,7 @@ import { productRecordTypes } from '../products/records.js';
 import { runRecordTypes } from '../runs/records.js';
 import { scheduleRecordTypes } from '../schedules/records.js';
 import { storeRecordTypes } from '../stores/records.js';
+import { supplierRecordTypes } from '../suppliers/records.js';
 import { templateRecordTypes } from '../templates/records.js';
 
 /**
@@ -28,6 +30,8 @@ export const RECORD_TYPES = [
   ...runRecordTypes,
   ...alertRecordTypes,
   ...productRecordTypes,
+  ...supplierRecordTypes,
+  ...inventoryRecordTypes,
   ...notificationRecordTypes,
   ...financeRecordTypes,
   ...invoiceRecordTypes,

@@ -5,9 +5,25 @@ import FieldFrame from './FieldFrame';
 import InputBox from './InputBox';
 
 /** `suffix` is an element after the text. Other props go to the TextInput. */
-export default function TextField({ label, hint, error, icon, suffix, value, onChange, onBlur, ...inputProps }) {
+export default function TextField({
+  label,
+  hint,
+  error,
+  icon,
+  suffix,
+  value,
+  onChange,
+  onFocus,
+  onBlur,
+  ...inputProps
+}) {
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+
+  function handleFocus() {
+    setIsFocused(true);
+    onFocus?.();
+  }
 
   function handleBlur() {
     setIsFocused(false);
@@ -21,7 +37,7 @@ export default function TextField({ label, hint, error, icon, suffix, value, onC
           aria-label={label ?? inputProps.placeholder}
           value={value ?? ''}
           onChangeText={onChange}
-          onFocus={() => setIsFocused(true)}
+          onFocus={handleFocus}
           onBlur={handleBlur}
           placeholderTextColor={colors.secondaryText}
           keyboardAppearance={colorScheme}

@@ -3,7 +3,8 @@
 //   convertLists(lists, userId)    Returns `{records?, localRecords?}`, each an array of `[type, record]`.
 //   convertItem(item, lists)       Returns the `{type, payload}` of each operation for a queue item, or null when the
 //                                  item belongs to another area. The first operation keeps the item's `writeId`.
-// `lists` is the result of `readLists`. For `convertItem` it still has the unsent writes applied.
+// `lists` is the result of `readLists`. For `convertItem` it still has the unsent writes applied, and a third
+// parameter has the lists without them.
 import { deleteLists } from '../listQueries';
 import { writeOperations } from '../operationQueries';
 import { writeChanges, writeCheckpoint } from '../recordQueries';
@@ -11,7 +12,8 @@ import accounts from './accounts';
 import checklists from './checklists';
 import finance from './finance';
 
-const CONVERTERS = [accounts, checklists, finance];
+const CONVERTERS = [accounts, checklists, inventory, finance];
+import inventory from './inventory';
 
 /** Returns `{listRecords(keyPattern), listEntries(keyPattern)}` over the lists whose key matches, oldest fetch first. */
 async function readLists(connection) {
@@ -36,8 +38,8 @@ async function undoUnsentWrites(connection) {
   }
 }
 
-function convertItem(item, lists) {
-  const contents = CONVERTERS.map((converter) => converter.convertItem(item, lists)).find(Boolean);
+function convertItem(item, lists, storedLists) {
+  const contents = CONVERTERS.map((converter) => converter.convertItem(item, lists, storedLists)).find(Boolean);
   if (!contents) throw new Error(`No converter accepts queue item ${item.id} of kind ${item.kind}`);
 
   const isFailed = item.status === 'failed';
@@ -57,15 +59,16 @@ function buildChanges(typedRecords) {
 
 export default async function convertVersion1Data(connection, userId) {
   const shownLists = await readLists(connection);
+  await undoUnsentWrites(connection);
+  const storedLists = await readLists(connection);
+
   const userName = shownLists.listRecords(/^\/me$/)[0]?.document.user.name ?? null;
   const queueRows = await connection.getAllAsync('SELECT data FROM upload_queue ORDER BY sequence', []);
   const operations = queueRows
-    .flatMap((row) => convertItem(JSON.parse(row.data), shownLists))
+    .flatMap((row) => convertItem(JSON.parse(row.data), shownLists, storedLists))
     .map((operation, sequence) => ({ ...operation, userId, userName, sequence }));
   await writeOperations(connection, operations);
 
-  await undoUnsentWrites(connection);
-  const storedLists = await readLists(connection);
   const results = CONVERTERS.map((converter) => converter.convertLists(storedLists, userId));
   await writeChanges(connection, 'records', buildChanges(results.flatMap((result) => result.records ?? [])));
   await writeChanges(connection, 'local_records', buildChanges(results.flatMap((result) => result.localRecords ?? [])));

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import EmptyState from '../../components/EmptyState';
 import useActiveStore from '../../hooks/useActiveStore';
-import { selectRecords } from '../../state/legacy';
-import { getProductsSource } from '../../state/products/sources';
+import { selectStoreProducts } from '../../state/products/selectors';
 
 export default function NoItemsState() {
   const { t } = useTranslation();
@@ -13,7 +12,7 @@ export default function NoItemsState() {
   const store = useActiveStore();
   const canAddItem = isManagerRole(store.role);
   // A product that only other stores use is turned on in Products; a blank form would duplicate it.
-  const hasCompanyProducts = useSelector((state) => selectRecords(state, getProductsSource(store.id)).length > 0);
+  const hasCompanyProducts = useSelector((state) => selectStoreProducts(state, store.id).length > 0);
 
   return (
     <EmptyState

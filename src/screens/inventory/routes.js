@@ -1,6 +1,9 @@
-import { KITCHEN_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
+import { KITCHEN_ROLES, MANAGER_ROLES, OWNER_ROLES } from '@prumo/domain/access';
+import CountHistoryScreen from './counts/CountHistoryScreen';
 import CountScreen from './counts/CountScreen';
 import productRoutes from './products/routes';
+import PastCountScreen from './counts/PastCountScreen';
+import ShoppingHistoryScreen from './shopping/ShoppingHistoryScreen';
 import ShoppingLineScreen from './shopping/ShoppingLineScreen';
 import ShoppingListScreen from './shopping/ShoppingListScreen';
 import PriceFormScreen from './suppliers/PriceFormScreen';
@@ -10,6 +13,10 @@ import SupplierScreen from './suppliers/SupplierScreen';
 export default [
   ...productRoutes,
   { name: 'InventoryCount', component: CountScreen, roles: KITCHEN_ROLES },
+  { name: 'CountHistory', component: CountHistoryScreen, roles: KITCHEN_ROLES },
+  { name: 'DeletedStoreCounts', component: CountHistoryScreen, roles: OWNER_ROLES },
+  { name: 'PastCount', component: PastCountScreen, roles: KITCHEN_ROLES },
+  { name: 'ShoppingHistory', component: ShoppingHistoryScreen, roles: MANAGER_ROLES },
   { name: 'ShoppingList', component: ShoppingListScreen, roles: MANAGER_ROLES },
   { name: 'ShoppingLine', component: ShoppingLineScreen, roles: MANAGER_ROLES },
   { name: 'Supplier', component: SupplierScreen, roles: MANAGER_ROLES },

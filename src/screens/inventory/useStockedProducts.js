@@ -1,11 +1,8 @@
-import { sortByName } from '@prumo/domain/input';
-import { useMemo } from 'react';
-import useList from '../../hooks/useList';
-import { getProductsSource } from '../../state/products/sources';
+import { useSelector } from 'react-redux';
+import useSyncedList from '../../hooks/useSyncedList';
+import { selectStockedProducts } from '../../state/products/selectors';
 
-/** Like `useList`, for the products that the store stocks, by name. */
+/** Returns the products that the store stocks, by name, as the `list` of a CardList. */
 export default function useStockedProducts(storeId) {
-  const list = useList(getProductsSource(storeId));
-  const records = useMemo(() => sortByName(list.records.filter((product) => product.isStocked)), [list.records]);
-  return { ...list, records };
+  return useSyncedList(useSelector((state) => selectStockedProducts(state, storeId)));
 }

@@ -1,13 +1,18 @@
-import { isManagerRole } from '@prumo/domain/access';
-import { getProductsSource } from '../products/sources';
-import { COUNT_UPLOAD_KIND, uploadCount } from './counts';
-import { getCountsSource, getShoppingListsSource, getSuppliersSource } from './sources';
+import { runDraftCommits } from './countDrafts';
+import { buildAddLinesOperation, buildReopenOperation, buildSubmitOperation } from './countOperations';
+import { buildCancelOrderOperation, buildOrderOperation, buildSaveLineOperation } from './shoppingLists';
+import { buildSavePriceOperation, supplierOperations } from './suppliers';
 
 export default {
-  uploaders: { [COUNT_UPLOAD_KIND]: uploadCount },
-  listOfflineSources: (store) => [
-    getProductsSource(store.id),
-    getCountsSource(store.id),
-    ...(isManagerRole(store.role) ? [getShoppingListsSource(store.id), getSuppliersSource(store.companyId)] : []),
+  operations: [
+    buildAddLinesOperation,
+    buildSubmitOperation,
+    buildReopenOperation,
+    buildSaveLineOperation,
+    buildOrderOperation,
+    buildCancelOrderOperation,
+    ...supplierOperations.operations,
+    buildSavePriceOperation,
   ],
+  sagas: [runDraftCommits],
 };

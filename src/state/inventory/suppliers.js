@@ -1,45 +1,66 @@
-import { getPriceKey } from '@prumo/domain/inventory';
-import { putRecord, deleteRecord, saveRecord, enqueueWrites } from '../legacy';
-import { getSuppliersSource } from './sources';
+import { buildPriceEdits, getPriceId } from '@prumo/domain/inventory';
+import defineOperation from '../queue/defineOperation';
+import defineRecordOperations from '../queue/defineRecordOperations';
+import { enqueueOperations } from '../queue/thunks';
 
-const COLLECTION_PATH = '/suppliers';
+export const supplierOperations = defineRecordOperations({
+  recordType: 'supplier',
+  collectionPath: '/suppliers',
+  getRecordPath: ({ id }) => `/suppliers/${id}?includePrices=false`,
+  labelKey: 'uploads.supplier',
+  describeFields: ({ name, taxId, storeIds }, { getRecord, t, formatters }) => ({
+    [t('common.name')]: name,
+    CNPJ: taxId && formatters.formatTaxId(taxId),
+    [t('suppliers.servedStores')]:
+      storeIds?.map((id) => getRecord('store', id)?.name).join(', ') ?? t('suppliers.servesAll'),
+  }),
+});
 
-function buildWriteOptions({ companyId, name }) {
-  const summary = { labelKey: 'uploads.supplier', name };
-  return { collectionPath: COLLECTION_PATH, source: getSuppliersSource(companyId), summary };
-}
+export const { saveRecord: saveSupplier, deleteRecord: deleteSupplier } = supplierOperations;
 
-export function saveSupplier(previousRecord, fields) {
-  const localFields = { prices: previousRecord?.prices ?? [] };
-  return saveRecord({ ...buildWriteOptions(fields), previousRecord, fields, localFields });
-}
+export const buildSavePriceOperation = defineOperation({
+  type: 'supplierPrice/save',
+  getSubjectId: ({ supplierId, edit }) => getPriceId({ supplierId, ...edit }),
+  listDependencyIds: ({ supplierId, edit }) => [supplierId, edit.productId],
+  describeOperation: ({ name, edit }) => ({ labelKey: 'uploads.supplierPrice', name, storeId: edit.storeId }),
+  buildRequests: ({ id: writeId, payload: { supplierId, edit } }) => [
+    { method: 'PUT', path: `/suppliers/${supplierId}/prices?includePrices=false`, body: { ...edit, writeId } },
+  ],
+  applyOperation(records, { createdAt, payload: { supplierId, edit } }) {
+    const { productId, storeId, priceCents, packSize = null } = edit;
+    const id = getPriceId({ supplierId, productId, storeId });
+    const storedPrice = records.get('supplierPrice', id);
+    const updatedAt = storedPrice?.priceCents === priceCents ? storedPrice.updatedAt : createdAt;
+    if (priceCents === null) records.delete('supplierPrice', id);
+    else records.put('supplierPrice', { id, supplierId, productId, storeId, priceCents, packSize, updatedAt });
+  },
+  supersedesOperation: () => true,
+  describeConflict({ subjectId, payload, error }, { getRecord, t, formatters }) {
+    if (error.code !== 'stale_edit') return null;
+    const { priceCents = null, packSize = null } = getRecord('supplierPrice', subjectId) ?? {};
+    const { edit } = payload;
+    const buildRow = (label, format, ownValue, storedValue) => ({
+      label,
+      ownText: ownValue ? format(ownValue) : null,
+      storedText: storedValue ? format(storedValue) : null,
+    });
+    return {
+      rows: [
+        buildRow(t('uploads.supplierPrice'), formatters.formatMoney, edit.priceCents, priceCents),
+        buildRow(t('suppliers.packSizeName'), formatters.formatNumber, edit.packSize, packSize),
+      ].filter(({ ownText, storedText }) => ownText !== storedText),
+      payload: { ...payload, edit: { ...edit, basePriceCents: priceCents, basePackSize: packSize } },
+    };
+  },
+});
 
-export function deleteSupplier(supplier) {
-  return deleteRecord({ ...buildWriteOptions(supplier), record: supplier });
-}
-
-/** Queues each `{storeId, priceCents, basePriceCents}` of `edits` that changes a price of `product`. */
-export function savePrices(supplier, product, edits) {
-  return (dispatch, getState, { adapters, correctedClock }) => {
-    const changedPrices = edits
-      .filter((edit) => edit.priceCents !== edit.basePriceCents)
-      .map((edit) => ({ ...edit, productId: product.id }));
-    const changedKeys = changedPrices.map(getPriceKey);
-    const prices = [
-      ...supplier.prices.filter((price) => !changedKeys.includes(getPriceKey(price))),
-      ...changedPrices.map((price) => ({ ...price, updatedAt: correctedClock.now().toISOString() })),
-    ].filter((price) => price.priceCents !== null);
-
-    const path = `${COLLECTION_PATH}/${supplier.id}/prices`;
-    const writes = changedPrices.map((price) => ({
-      // Each price is its own record in the queue, so a rejected one does not block the others.
-      recordId: `${supplier.id}:${getPriceKey(price)}`,
-      storeId: price.storeId,
-      request: { method: 'PUT', path, body: { ...price, writeId: adapters.crypto.createUuid() } },
-      changes: [putRecord(getSuppliersSource(supplier.companyId), { ...supplier, prices })],
-      dependsOn: [supplier.id, product.id],
-      summary: { labelKey: 'uploads.supplierPrice', name: `${product.name} · ${supplier.name}` },
-    }));
-    return dispatch(enqueueWrites(writes));
-  };
+/** Queues each price of `product` that the price form's `values` change for `storeId`. */
+export function savePrices({ supplier, product, storeId }, values) {
+  const name = `${product.name} · ${supplier.name}`;
+  const edits = buildPriceEdits(supplier, { productId: product.id, storeId }, values);
+  return enqueueOperations(
+    edits.map((edit) =>
+      buildSavePriceOperation({ supplierId: supplier.id, name, edit: { ...edit, unit: product.unit } }),
+    ),
+  );
 }

@@ -56,6 +56,10 @@ export const ADMITTED_CALLERS = {
   'DELETE /schedules/:id': STORE_MANAGERS,
   'GET /shopping-lists': STORE_MANAGERS,
   'PUT /shopping-lists/:id': STORE_MANAGERS,
+  'PUT /shopping-lists/:id/lines': STORE_MANAGERS,
+  'POST /shopping-lists/:id/orders': STORE_MANAGERS,
+  'POST /shopping-lists/:id/orders/cancel': STORE_MANAGERS,
+  'POST /inventory-counts/reopen': STORE_MANAGERS,
   'POST /inventory-counts/:id/reopen': STORE_MANAGERS,
   'GET /finance/entries': STORE_MANAGERS,
   'GET /finance/entry-totals': STORE_MANAGERS,
@@ -85,6 +89,8 @@ export const ADMITTED_CALLERS = {
   'POST /labels/:id/outcomes': STORE_MEMBERS,
   'GET /inventory-counts': STORE_MEMBERS,
   'POST /inventory-counts': STORE_MEMBERS,
+  'POST /inventory-counts/lines': STORE_MEMBERS,
+  'POST /inventory-counts/submit': STORE_MEMBERS,
   'PUT /inventory-counts/:id': STORE_MEMBERS,
 
   // A store's settings, printers, own items and own prices. Staff read printers and items.

@@ -51,6 +51,7 @@ async function createProductRecords({ company, store, manager, staff }) {
     supplier: (await createSupplier(manager, company, { prices })).id,
     count: (await submitCount(staff, store, lines, { weekStart: '2026-02-16' })).id,
     draftCount: (await submitCount(staff, store, lines, { weekStart: '2026-02-23', status: 'draft' })).id,
+    countLine: (await staff.get(`/inventory-counts?store=${store.id}`)).items[0].lines[0].id,
     shoppingList: (await fetchLatestShoppingList(manager, store)).id,
   };
 }

@@ -1,42 +1,48 @@
-import { buildCountLines, isBelowMinStock, mapQuantitiesByProductId } from '@prumo/domain/inventory';
+import { getCountedQuantity, isBelowMinStock, mapByProductId, mergeCountLines } from '@prumo/domain/inventory';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
-import Card from '../../../components/Card';
 import ProgressBar from '../../../components/ProgressBar';
-import Row from '../../../components/Row';
 import UnsentBadge from '../../../components/UnsentBadge';
-import useWeekLabel from '../useWeekLabel';
-import SubmissionNote from './SubmissionNote';
+import useActiveStore from '../../../hooks/useActiveStore';
+import { selectCountLines } from '../../../state/inventory/selectors';
+import CountCardFrame from './CountCardFrame';
 
-const STATUS_STYLES = {
-  notStarted: { color: 'pending', icon: 'clock-outline' },
-  draft: { color: 'pending', icon: 'pencil-outline' },
-  submitted: { color: 'done', icon: 'check' },
-};
-
-export default function CountCard({ week: { weekStart, count, draftRecords, status }, products, onPress }) {
+/** A count of the working set, with its progress over `products`. */
+export default function CountCard({ count, products, onPress }) {
   const { t } = useTranslation();
-  const weekLabel = useWeekLabel(weekStart);
-  const isSubmitted = status === 'submitted';
-  const lines = buildCountLines(products, isSubmitted ? [] : draftRecords, count?.lines ?? []);
-  const quantities = mapQuantitiesByProductId(lines);
-  const lowStockCount = products.filter((product) => isBelowMinStock(product, quantities.get(product.id))).length;
-  const progressText = t('count.progress', { counted: lines.length, count: products.length });
+  const store = useActiveStore();
+  const isFocused = useIsFocused();
+  // This tab stays mounted under the count screen, and must not merge all lines again for each figure entered there.
+  const countLines = useSelector(
+    (state) => selectCountLines(state, count.id),
+    (previous, next) => previous === next || !isFocused,
+  );
+  const { lines, otherLines } = mergeCountLines(countLines);
+  const linesByProductId = mapByProductId(lines);
+  const getQuantity = (product) => getCountedQuantity(product, linesByProductId.get(product.id));
+  const countedCount = products.filter((product) => getQuantity(product) !== null).length;
+  const lowStockCount = products.filter((product) => isBelowMinStock(product, getQuantity(product))).length;
+  const progressText = t('count.progress', { counted: countedCount, count: products.length });
 
   return (
-    <Card stripe={STATUS_STYLES[status].color} onPress={onPress}>
-      <AppText variant="heading">{weekLabel}</AppText>
-      {isSubmitted && <SubmissionNote count={count} />}
-      <ProgressBar label={progressText} total={products.length} segments={[{ value: lines.length, color: 'done' }]} />
+    <CountCardFrame
+      count={{ ...count, otherLines }}
+      store={store}
+      onPress={onPress}
+      badges={
+        <>
+          {lowStockCount > 0 && (
+            <Badge color="late" icon="alert" label={t('count.lowStockCount', { itemCount: lowStockCount })} />
+          )}
+          <UnsentBadge groupId={count.id} />
+        </>
+      }
+    >
+      <ProgressBar label={progressText} total={products.length} segments={[{ value: countedCount, color: 'done' }]} />
       <AppText variant="caption">{progressText}</AppText>
-      <Row isWrapped>
-        <Badge {...STATUS_STYLES[status]} label={t(`count.status.${status}`)} />
-        {lowStockCount > 0 && (
-          <Badge color="late" icon="alert" label={t('count.lowStockCount', { itemCount: lowStockCount })} />
-        )}
-        <UnsentBadge groupId={count?.id} />
-      </Row>
-    </Card>
+    </CountCardFrame>
   );
 }

@@ -1,38 +1,69 @@
-import { parseCountedQuantity } from '@prumo/domain/inventory';
-import { quantitySchema } from '@prumo/domain/validation';
+import {
+  findQuantityIssue,
+  getCountedQuantity,
+  getCountKey,
+  isBelowMinStock,
+  mergeProductLines,
+  parseCountedQuantity,
+} from '@prumo/domain/inventory';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
 import TextField from '../../../components/fields/TextField';
 import useFeedback from '../../../hooks/useFeedback';
 import useFormatters from '../../../hooks/useFormatters';
-import { saveDraftText, selectDraftText } from '../../../state/inventory/counts';
+import { commitDrafts, saveDraftText, selectDraftText } from '../../../state/inventory/countDrafts';
+import { selectProductLines } from '../../../state/inventory/selectors';
+import { selectUser } from '../../../state/scope/selectors';
 import translateIssue from '../../../utils/translateIssue';
 import CountRowFrame from './CountRowFrame';
+import useLineNotes from './useLineNotes';
 
 const MAX_INLINE_UNIT_LENGTH = 4;
 
-export default function CountInputRow({ product, savedQty, draftSource }) {
+export default function CountInputRow({ week, product }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { showToast } = useFeedback();
-  const { formatError, formatNumberInput } = useFormatters();
-  const draftText = useSelector((state) => selectDraftText(state, draftSource, product.id));
+  const { formatError, formatNumberInput, formatReading } = useFormatters();
+  const userId = useSelector((state) => selectUser(state).id);
+  const productLines = useSelector((state) => selectProductLines(state, getCountKey(week), product.id), shallowEqual);
+  const draftText = useSelector((state) => selectDraftText(state, week, product.id));
   // draftText changes only after the SQLite commit, which is too late for a controlled input.
   const [typedText, setTypedText] = useState(null);
+  const [isFocused, setIsFocused] = useState(false);
+
+  const { line, otherLines } = mergeProductLines(productLines);
+  const savedQty = getCountedQuantity(product, line);
   const text = typedText ?? draftText ?? formatNumberInput(savedQty);
-  const qty = parseCountedQuantity(text);
-  const issue = qty === null ? undefined : quantitySchema.safeParse(qty).error?.issues[0];
+  const parsedQty = parseCountedQuantity(text);
+  const issue = findQuantityIssue(parsedQty);
+  const qty = issue ? null : parsedQty;
   const isUnitInline = product.unit.length <= MAX_INLINE_UNIT_LENGTH;
+
+  const hasFormerUnit = line !== undefined && savedQty === null;
+  const colleagueLine = hasFormerUnit || line?.countedBy === userId ? undefined : line;
+  const lineNotes = useLineNotes(colleagueLine, hasFormerUnit ? [line, ...otherLines] : otherLines);
 
   async function saveText(newText) {
     setTypedText(newText);
     try {
-      await dispatch(saveDraftText(draftSource, product.id, newText));
+      await dispatch(saveDraftText(week, product, newText));
     } catch (error) {
       setTypedText(null);
+      showToast(formatError(error), 'error');
+    }
+  }
+
+  async function commitText() {
+    setIsFocused(false);
+    try {
+      await dispatch(commitDrafts({ productId: product.id }));
+      setTypedText(null);
+    } catch (error) {
       showToast(formatError(error), 'error');
     }
   }
@@ -40,9 +71,27 @@ export default function CountInputRow({ product, savedQty, draftSource }) {
   return (
     <CountRowFrame
       product={product}
-      qty={issue ? null : qty}
-      hint={!isUnitInline && `${t('products.unit')}: ${product.unit}`}
-      error={issue && translateIssue(t, issue, qty)}
+      qty={qty}
+      isLow={isBelowMinStock(product, qty)}
+      notes={[
+        qty !== null && text.includes('+') && `= ${formatReading(qty, product.unit)}`,
+        !isUnitInline && `${t('products.unit')}: ${product.unit}`,
+        ...lineNotes,
+      ].filter(Boolean)}
+      error={issue && translateIssue(t, issue, parsedQty)}
+      // The decimal pad has no plus key.
+      footer={
+        isFocused &&
+        qty !== null && (
+          <Button
+            variant="text"
+            icon="plus"
+            label={t('count.addTerm')}
+            style={styles.addTerm}
+            onPress={() => saveText(text.replace(/\+?$/, '+'))}
+          />
+        )
+      }
     >
       <View style={styles.input}>
         <TextField
@@ -50,6 +99,8 @@ export default function CountInputRow({ product, savedQty, draftSource }) {
           keyboardType="decimal-pad"
           value={text}
           onChange={saveText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={commitText}
           suffix={isUnitInline && <AppText variant="caption">{product.unit}</AppText>}
         />
       </View>
@@ -59,4 +110,5 @@ export default function CountInputRow({ product, savedQty, draftSource }) {
 
 const styles = StyleSheet.create({
   input: { width: '44%' },
+  addTerm: { alignSelf: 'flex-end', marginVertical: -8 },
 });

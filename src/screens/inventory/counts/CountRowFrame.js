@@ -1,4 +1,3 @@
-import { isBelowMinStock } from '@prumo/domain/inventory';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
@@ -11,15 +10,14 @@ import useFormatters from '../../../hooks/useFormatters';
 import { SIZES } from '../../../theme';
 
 /** A product's card in a count. `children` show or edit `qty`, which is null while it is not counted. */
-export default function CountRowFrame({ product, qty, hint, error, children }) {
+export default function CountRowFrame({ product, qty, isLow, notes, error, footer, children }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const isLow = isBelowMinStock(product, qty);
   const progressColor = qty === null ? 'missed' : 'done';
 
   return (
     <Card stripe={isLow || error ? 'late' : progressColor} style={styles.card}>
-      <FieldFrame hint={hint} error={error}>
+      <FieldFrame hint={notes.join('\n')} error={error}>
         <Row gap={SIZES.gap}>
           <Fill>
             <AppText variant="heading">{product.name}</AppText>
@@ -34,6 +32,7 @@ export default function CountRowFrame({ product, qty, hint, error, children }) {
           />
         )}
       </FieldFrame>
+      {footer}
     </Card>
   );
 }

@@ -1,60 +1,40 @@
 import { isManagerRole } from '@prumo/domain/access';
-import { findWeekCount, mapQuantitiesByProductId } from '@prumo/domain/inventory';
+import { getCountKey } from '@prumo/domain/inventory';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
-import Button from '../../../components/Button';
+import { useSelector } from 'react-redux';
 import Screen from '../../../components/Screen';
 import useActiveStore from '../../../hooks/useActiveStore';
-import { selectFailedCountItem } from '../../../state/inventory/counts';
-import { discardItem } from '../../../state/legacy';
-import NoItemsState from '../NoItemsState';
-import SearchableList from '../SearchableList';
+import { selectCount } from '../../../state/inventory/selectors';
+import useStockedProducts from '../useStockedProducts';
 import useWeekLabel from '../useWeekLabel';
-import CountInputRow from './CountInputRow';
-import CountNotice from './CountNotice';
+import CountEditor from './CountEditor';
 import ReopenCountButton from './ReopenCountButton';
 import SubmitCountButton from './SubmitCountButton';
-import SubmittedCountRow from './SubmittedCountRow';
-import useCountData from './useCountData';
-import useDraftSource from './useDraftSource';
+import SubmittedCount from './SubmittedCount';
 
 export default function CountScreen({ route }) {
   const { weekStart } = route.params;
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const store = useActiveStore();
-  const weekLabel = useWeekLabel(weekStart);
-  const { productList, counts } = useCountData(store.id);
-  const draftSource = useDraftSource(store.id, weekStart);
-  const count = findWeekCount(counts, weekStart);
-  const failedItem = useSelector((state) => selectFailedCountItem(state, count?.id));
-  const savedQuantities = mapQuantitiesByProductId(count?.lines ?? []);
-  const isSubmitted = count?.status === 'submitted';
-  const CountRow = isSubmitted ? SubmittedCountRow : CountInputRow;
+  const week = { storeId: store.id, weekStart, weekLabel: useWeekLabel(weekStart) };
+  const productList = useStockedProducts(store.id);
+  const submittedCount = useSelector((state) => {
+    const count = selectCount(state, getCountKey(week));
+    return count?.status === 'submitted' ? count : null;
+  });
 
   function renderMainAction() {
-    if (failedItem)
-      return <Button label={t('count.dismissFailure')} onPress={() => dispatch(discardItem(failedItem))} />;
-    if (!productList.hasData || productList.records.length === 0) return null;
-    if (isSubmitted) return isManagerRole(store.role) && <ReopenCountButton count={count} />;
-    return <SubmitCountButton weekStart={weekStart} products={productList.records} draftCount={count} />;
+    if (submittedCount) return isManagerRole(store.role) && <ReopenCountButton count={submittedCount} />;
+    return productList.records.length > 0 && <SubmitCountButton week={week} products={productList.records} />;
   }
 
   return (
-    <Screen title={t('count.title')} subtitle={`${weekLabel} · ${store.name}`} mainAction={renderMainAction()}>
-      <SearchableList
-        list={productList}
-        header={<CountNotice count={count} failedItem={failedItem} draftSource={draftSource} />}
-        renderItem={(product) => (
-          <CountRow
-            key={product.id}
-            product={product}
-            savedQty={savedQuantities.get(product.id) ?? null}
-            draftSource={draftSource}
-          />
-        )}
-        emptyState={<NoItemsState />}
-      />
+    <Screen title={t('count.title')} subtitle={`${week.weekLabel} · ${store.name}`} mainAction={renderMainAction()}>
+      {submittedCount ? (
+        <SubmittedCount count={submittedCount} />
+      ) : (
+        <CountEditor week={week} productList={productList} />
+      )}
     </Screen>
   );
 }

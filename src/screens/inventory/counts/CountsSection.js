@@ -1,31 +1,23 @@
 import { isManagerRole } from '@prumo/domain/access';
-import { findWeekCount, getCountWeekStart } from '@prumo/domain/inventory';
+import { getCountKey, getCountWeekStart } from '@prumo/domain/inventory';
 import { addDays } from '@prumo/domain/time';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { View } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
 import Button from '../../../components/Button';
 import CardList from '../../../components/CardList';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useNow from '../../../hooks/useNow';
-import { selectRecords } from '../../../state/legacy';
+import { selectCount } from '../../../state/inventory/selectors';
 import HomeLayout from '../../home/HomeLayout';
 import NoItemsState from '../NoItemsState';
+import useStockedProducts from '../useStockedProducts';
 import CountCard from './CountCard';
-import useCountData from './useCountData';
-import useDraftSource from './useDraftSource';
 
-function useWeek(storeId, weekStart, counts) {
-  const draftSource = useDraftSource(storeId, weekStart);
-  const isFocused = useIsFocused();
-  // This tab stays mounted under the count screen, and must not render again on each keystroke there.
-  const draftRecords = useSelector(
-    (state) => selectRecords(state, draftSource),
-    (previous, next) => previous === next || !isFocused,
-  );
-  const count = findWeekCount(counts, weekStart);
-  const status = count?.status ?? (draftRecords.length > 0 ? 'draft' : 'notStarted');
-  return { id: weekStart, weekStart, count, draftRecords, status };
+function useWeekCount(storeId, weekStart) {
+  const id = getCountKey({ storeId, weekStart });
+  return useSelector((state) => selectCount(state, id), shallowEqual) ?? { id, weekStart, status: 'notStarted' };
 }
 
 /** This week's count, and last week's so that a count begun on Sunday can still be finished on Monday. */
@@ -33,33 +25,47 @@ export default function CountsSection({ toolbar }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const store = useActiveStore();
-  const { productList, counts } = useCountData(store.id);
+  const productList = useStockedProducts(store.id);
   const weekStart = getCountWeekStart(useNow(), store.timezone);
-  const currentWeek = useWeek(store.id, weekStart, counts);
-  const previousWeek = useWeek(store.id, addDays(weekStart, -7), counts);
-  const hasProducts = productList.hasData && productList.records.length > 0;
-  const openCount = (week) => navigation.navigate('InventoryCount', { weekStart: week.weekStart });
+  const currentCount = useWeekCount(store.id, weekStart);
+  const previousCount = useWeekCount(store.id, addDays(weekStart, -7));
+  const hasProducts = productList.records.length > 0;
+  const openCount = (count) => navigation.navigate('InventoryCount', { weekStart: count.weekStart });
 
-  const items = [{ sectionTitle: t('count.thisWeek') }, currentWeek];
-  if (previousWeek.status !== 'notStarted') items.push({ sectionTitle: t('count.lastWeek') }, previousWeek);
+  const items = [{ sectionTitle: t('count.thisWeek') }, currentCount];
+  if (previousCount.status !== 'notStarted') items.push({ sectionTitle: t('count.lastWeek') }, previousCount);
 
   return (
     <HomeLayout
       toolbar={toolbar}
       mainAction={
-        hasProducts && <Button label={t(`count.open.${currentWeek.status}`)} onPress={() => openCount(currentWeek)} />
+        hasProducts && <Button label={t(`count.open.${currentCount.status}`)} onPress={() => openCount(currentCount)} />
       }
     >
       <CardList
         list={productList}
         items={hasProducts ? items : []}
         isSingleColumn
-        renderItem={(week) => <CountCard week={week} products={productList.records} onPress={() => openCount(week)} />}
+        renderItem={(count) => (
+          <CountCard count={count} products={productList.records} onPress={() => openCount(count)} />
+        )}
         emptyState={<NoItemsState />}
         footer={
-          hasProducts &&
-          isManagerRole(store.role) && (
-            <Button variant="text" label={t('count.manageProducts')} onPress={() => navigation.navigate('Products')} />
+          hasProducts && (
+            <View>
+              <Button
+                variant="text"
+                label={t('count.history')}
+                onPress={() => navigation.navigate('CountHistory', { store })}
+              />
+              {isManagerRole(store.role) && (
+                <Button
+                  variant="text"
+                  label={t('count.manageProducts')}
+                  onPress={() => navigation.navigate('Products')}
+                />
+              )}
+            </View>
           )
         }
       />

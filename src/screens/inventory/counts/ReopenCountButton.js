@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import useFeedback from '../../../hooks/useFeedback';
-import useList from '../../../hooks/useList';
-import { reopenCount } from '../../../state/inventory/counts';
-import { getShoppingListsSource } from '../../../state/inventory/sources';
+import { reopenCount } from '../../../state/inventory/countOperations';
+import { selectListOfCount } from '../../../state/inventory/selectors';
 import useWeekLabel from '../useWeekLabel';
 
 export default function ReopenCountButton({ count }) {
@@ -13,7 +12,7 @@ export default function ReopenCountButton({ count }) {
   const dispatch = useDispatch();
   const { requestConfirmation } = useFeedback();
   const weekLabel = useWeekLabel(count.weekStart);
-  const shoppingList = useList(getShoppingListsSource(count.storeId)).records.find((list) => list.countId === count.id);
+  const isOrdered = useSelector((state) => selectListOfCount(state, count)?.status === 'ordered');
 
   async function confirmReopening() {
     const question = {
@@ -21,10 +20,10 @@ export default function ReopenCountButton({ count }) {
       message: t('count.reopenMessage'),
       confirmLabel: t('count.reopenConfirm'),
     };
-    if (await requestConfirmation(question)) await dispatch(reopenCount({ count, shoppingList, weekLabel }));
+    if (await requestConfirmation(question)) await dispatch(reopenCount(count, weekLabel));
   }
 
-  if (count.isOrdered || shoppingList?.status === 'ordered') {
+  if (isOrdered) {
     return (
       <AppText variant="caption" isCentered>
         {t('count.cannotReopen')}

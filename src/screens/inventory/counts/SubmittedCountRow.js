@@ -1,28 +1,20 @@
-import { parseCountedQuantity } from '@prumo/domain/inventory';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import useFormatters from '../../../hooks/useFormatters';
-import { selectDraftText } from '../../../state/inventory/counts';
 import CountRowFrame from './CountRowFrame';
+import useLineNotes from './useLineNotes';
 
-/** Shows the submitted quantity, and what this user typed when that differs. */
-export default function SubmittedCountRow({ product, savedQty, draftSource }) {
+/** Shows the submitted `line` of `product` in the unit that it was counted in, and the `otherLines` that differ. */
+export default function SubmittedCountRow({ product, line, otherLines, isLow = false }) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
-  const draftText = useSelector((state) => selectDraftText(state, draftSource, product.id));
-  const hasOwnFigure = Boolean(draftText) && parseCountedQuantity(draftText) !== savedQty;
-  const isCounted = savedQty !== null;
+  const { formatReading } = useFormatters();
+  const notes = useLineNotes(line, otherLines);
 
   return (
-    <CountRowFrame
-      product={product}
-      qty={savedQty}
-      hint={hasOwnFigure && t('count.ownFigure', { quantity: draftText, unit: product.unit })}
-    >
-      <AppText variant={isCounted ? 'heading' : 'caption'} style={styles.quantity}>
-        {isCounted ? `${formatNumber(savedQty)} ${product.unit}` : t('count.notCounted')}
+    <CountRowFrame product={product} qty={line?.qty ?? null} isLow={isLow} notes={notes}>
+      <AppText variant={line ? 'heading' : 'caption'} style={styles.quantity}>
+        {line ? formatReading(line.qty, line.unit) : t('count.notCounted')}
       </AppText>
     </CountRowFrame>
   );

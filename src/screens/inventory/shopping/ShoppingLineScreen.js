@@ -1,7 +1,13 @@
-import { sortByName } from '@prumo/domain/input';
-import { assignSuppliers, mapStorePrices, shoppingLineFormSchema } from '@prumo/domain/inventory';
+import {
+  getLineChoices,
+  isSameUnit,
+  isServingStore,
+  mapStorePrices,
+  shoppingLineFormSchema,
+} from '@prumo/domain/inventory';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import FormField from '../../../components/fields/FormField';
 import NumberField from '../../../components/fields/NumberField';
 import SelectField from '../../../components/fields/SelectField';
@@ -9,45 +15,48 @@ import FormScreen from '../../../components/FormScreen';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useFormatters from '../../../hooks/useFormatters';
 import useSchemaForm from '../../../hooks/useSchemaForm';
-import { saveShoppingList } from '../../../state/inventory/shoppingLists';
+import { selectShoppingLine, selectSuppliers } from '../../../state/inventory/selectors';
+import { saveShoppingLine } from '../../../state/inventory/shoppingLists';
 import useWeekLabel from '../useWeekLabel';
-import useShoppingLists from './useShoppingLists';
 
-/** Edits or adds the route's `line` in its `list`. In the form, a null `supplierId` means the best price. */
+/** Edits the route's `line` of `product`, or adds one. In the form, a null `supplierId` means the best price. */
 export default function ShoppingLineScreen({ navigation, route }) {
-  const { list, line } = route.params;
+  const { list, product, line } = route.params;
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { formatMoney } = useFormatters();
   const store = useActiveStore();
-  const { suppliers } = useShoppingLists(store);
+  const suppliers = useSelector((state) => selectSuppliers(state, store.id));
   const weekLabel = useWeekLabel(list.weekStart);
+  // `line` has the supplier that applies now, which is not the stored one if that supplier is gone.
+  const storedLine = useSelector((state) => selectShoppingLine(state, list.id, product.id));
+  const [base] = useState(getLineChoices(storedLine));
+  // A quantity in a former unit of the product must be entered again.
   const form = useSchemaForm(shoppingLineFormSchema, {
-    qty: line.qty,
-    supplierId: line.isSupplierManual ? line.supplierId : null,
+    ...getLineChoices(line),
+    qty: line && isSameUnit(line.unit, product.unit) ? line.qty : null,
   });
 
-  const supplierOptions = sortByName(suppliers).map((supplier) => {
-    const price = mapStorePrices(supplier, store.id).get(line.productId);
-    const description = price ? `${formatMoney(price.priceCents)}/${line.unit}` : t('suppliers.noPrice');
-    return { value: supplier.id, label: supplier.name, description };
-  });
+  const supplierOptions = suppliers
+    .filter((supplier) => isServingStore(supplier, store.id))
+    .map((supplier) => {
+      const price = mapStorePrices(supplier, store.id).get(product.id);
+      const description = price ? `${formatMoney(price.priceCents)}/${product.unit}` : t('suppliers.noPrice');
+      return { value: supplier.id, label: supplier.name, description };
+    });
 
-  async function saveLine({ qty, supplierId }) {
-    const editedLine = { ...line, qty, supplierId, isSupplierManual: supplierId !== null };
-    const otherLines = list.lines.filter(({ productId }) => productId !== line.productId);
-    const lines = [...otherLines, ...assignSuppliers([editedLine], suppliers, store.id)];
-    await dispatch(saveShoppingList(list, { lines }, weekLabel));
+  async function saveLine(values) {
+    await dispatch(saveShoppingLine(list, product, { choices: values, base, weekLabel }));
     navigation.goBack();
   }
 
   return (
-    <FormScreen form={form} title={line.productName} subtitle={store.name} onSubmit={saveLine}>
+    <FormScreen form={form} title={product.name} subtitle={store.name} onSubmit={saveLine}>
       <FormField
         form={form}
         name="qty"
         component={NumberField}
-        unit={line.unit}
+        unit={product.unit}
         label={t('shopping.quantity')}
         hint={t('shopping.quantityHint')}
       />

@@ -1,4 +1,4 @@
-import { computeTotalCents } from '@prumo/domain/inventory';
+import { computeTotalCents, getListProgress } from '@prumo/domain/inventory';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
@@ -11,6 +11,8 @@ import useWeekLabel from '../useWeekLabel';
 
 const STATUS_STYLES = {
   open: { color: 'pending', icon: 'cart-outline' },
+  partlySent: { color: 'pending', icon: 'cart-arrow-right' },
+  sent: { color: 'done', icon: 'send-check-outline' },
   ordered: { color: 'done', icon: 'check' },
   empty: { color: 'done', icon: 'cart-check' },
 };
@@ -19,7 +21,7 @@ export default function ShoppingListCard({ list, onPress }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const weekLabel = useWeekLabel(list.weekStart);
-  const status = list.lines.length === 0 ? 'empty' : list.status;
+  const status = getListProgress(list);
   const unpricedCount = list.lines.filter((line) => line.unitPriceCents === null).length;
   const captionParts = [
     t('shopping.itemCount', { count: list.lines.length }),

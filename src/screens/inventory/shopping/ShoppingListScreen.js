@@ -1,7 +1,8 @@
-import { groupLinesBySupplier } from '@prumo/domain/inventory';
+import { groupLinesBySupplier, mapByProductId } from '@prumo/domain/inventory';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
+import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import CardList from '../../../components/CardList';
 import EmptyState from '../../../components/EmptyState';
@@ -9,46 +10,48 @@ import OptionSheet from '../../../components/OptionSheet';
 import Screen from '../../../components/Screen';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useFeedback from '../../../hooks/useFeedback';
-import { saveShoppingList } from '../../../state/inventory/shoppingLists';
+import useSyncedList from '../../../hooks/useSyncedList';
+import { orderLines } from '../../../state/inventory/shoppingLists';
 import buildRecordOptions from '../../../utils/buildRecordOptions';
+import LateLinesBanner from '../counts/LateLinesBanner';
 import MissingRecordScreen from '../MissingRecordScreen';
 import useStockedProducts from '../useStockedProducts';
 import useWeekLabel from '../useWeekLabel';
 import ShoppingLineCard from './ShoppingLineCard';
 import ShoppingListCard from './ShoppingListCard';
 import SupplierGroupHeader from './SupplierGroupHeader';
-import useShoppingLists from './useShoppingLists';
+import usePricedList from './usePricedList';
 
 function buildItems(lines) {
   return groupLinesBySupplier(lines).flatMap((group) => [
-    { id: `group/${group.supplierId}`, group },
+    { id: group.id, group },
     ...group.lines.map((line) => ({ id: line.productId, line })),
   ]);
 }
 
 export default function ShoppingListScreen({ navigation, route }) {
-  const { listId } = route.params;
+  const { listId, pastList } = route.params;
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { requestConfirmation } = useFeedback();
   const store = useActiveStore();
-  const lists = useShoppingLists(store);
   const products = useStockedProducts(store.id).records;
-  const list = lists.records.find(({ id }) => id === listId);
+  const currentList = usePricedList(listId);
+  const list = currentList ?? pastList;
+  const itemList = useSyncedList(buildItems(list?.lines ?? []));
   const weekLabel = useWeekLabel(list?.weekStart);
   const [isPickingProduct, setIsPickingProduct] = useState(false);
   if (!list) {
-    return <MissingRecordScreen title={t('shopping.title')} deletedMessage={t('shopping.deleted')} list={lists} />;
+    return <MissingRecordScreen title={t('shopping.title')} deletedMessage={t('shopping.deleted')} />;
   }
 
-  const isOpen = list.status === 'open';
-  const editLine = (line) => navigation.navigate('ShoppingLine', { list, line });
+  const isOpen = currentList?.status === 'open';
+  const openLines = list.lines.filter((line) => !line.isOrdered);
+  const linesByProductId = mapByProductId(list.lines);
 
   function editProductLine(productId) {
-    const { name, unit } = products.find(({ id }) => id === productId);
-    editLine(
-      list.lines.find((line) => line.productId === productId) ?? { productId, productName: name, unit, qty: null },
-    );
+    const product = products.find(({ id }) => id === productId);
+    navigation.navigate('ShoppingLine', { list, product, line: linesByProductId.get(productId) });
   }
 
   async function confirmOrder() {
@@ -57,12 +60,19 @@ export default function ShoppingListScreen({ navigation, route }) {
       message: t('shopping.orderMessage'),
       confirmLabel: t('common.confirm'),
     };
-    if (await requestConfirmation(question)) await dispatch(saveShoppingList(list, { status: 'ordered' }, weekLabel));
+    if (await requestConfirmation(question)) {
+      await dispatch(orderLines(list, openLines, { closesList: true, weekLabel }));
+    }
   }
 
   function renderItem({ group, line }) {
-    if (group) return <SupplierGroupHeader group={group} isEditable={isOpen} />;
-    return <ShoppingLineCard line={line} onPress={isOpen ? () => editLine(line) : undefined} />;
+    if (group) return <SupplierGroupHeader list={list} group={group} isEditable={isOpen} />;
+    return (
+      <ShoppingLineCard
+        line={line}
+        onPress={isOpen && !line.isOrdered ? () => editProductLine(line.productId) : undefined}
+      />
+    );
   }
 
   return (
@@ -77,17 +87,27 @@ export default function ShoppingListScreen({ navigation, route }) {
       }
     >
       <CardList
-        list={{ ...lists, hasNextPage: false }}
-        items={buildItems(list.lines)}
+        list={itemList}
         isSingleColumn
-        header={<ShoppingListCard list={list} />}
+        header={
+          <>
+            <ShoppingListCard list={list} />
+            {isOpen && (
+              <LateLinesBanner
+                week={list}
+                onPress={() => navigation.navigate('InventoryCount', { weekStart: list.weekStart })}
+              />
+            )}
+            {isOpen && openLines.length > 0 && <AppText variant="caption">{t('shopping.sendHint')}</AppText>}
+          </>
+        }
         renderItem={renderItem}
         emptyState={<EmptyState icon="cart-check" title={t('shopping.noLines')} message={t('shopping.noLinesHint')} />}
       />
       {isPickingProduct && (
         <OptionSheet
           title={t('inventory.addItem')}
-          options={buildRecordOptions(products)}
+          options={buildRecordOptions(products.filter(({ id }) => !linesByProductId.get(id)?.isOrdered))}
           onChange={editProductLine}
           onClose={() => setIsPickingProduct(false)}
         />

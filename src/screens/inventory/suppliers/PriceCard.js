@@ -8,12 +8,13 @@ import useFormatters from '../../../hooks/useFormatters';
 
 export default function PriceCard({ product, price, onPress }) {
   const { t } = useTranslation();
-  const { formatDate, formatMoney } = useFormatters();
+  const { formatDate, formatMoney, formatReading } = useFormatters();
   const { timezone } = useActiveStore();
 
   function describePrice() {
     const updateText = t('suppliers.updatedOn', { date: formatDate(getLocalDate(price.updatedAt, timezone)) });
-    return price.storeId ? `${t('inventory.thisStoreOnly')} · ${updateText}` : updateText;
+    const packText = price.packSize && t('suppliers.packOf', { size: formatReading(price.packSize, product.unit) });
+    return [price.storeId && t('inventory.thisStoreOnly'), packText, updateText].filter(Boolean).join(' · ');
   }
 
   return (

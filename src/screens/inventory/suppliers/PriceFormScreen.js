@@ -1,4 +1,4 @@
-import { findPriceCents, priceFormSchema } from '@prumo/domain/inventory';
+import { createPriceFormSchema, findPrice, mapStorePrices } from '@prumo/domain/inventory';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import Banner from '../../../components/Banner';
@@ -18,18 +18,19 @@ export default function PriceFormScreen({ navigation, route }) {
   const { formatMoney } = useFormatters();
   const store = useActiveStore();
   const hasSeveralStores = useCompanyStores().length > 1;
-  const defaultPriceCents = findPriceCents(supplier, { productId: product.id, storeId: null });
-  const storePriceCents = findPriceCents(supplier, { productId: product.id, storeId: store.id });
-  const form = useSchemaForm(priceFormSchema, { defaultPriceCents, storePriceCents });
+  const defaultPriceCents = findPrice(supplier, { productId: product.id, storeId: null })?.priceCents ?? null;
+  const storePriceCents = findPrice(supplier, { productId: product.id, storeId: store.id })?.priceCents ?? null;
+  const packSize = mapStorePrices(supplier, store.id).get(product.id)?.packSize ?? null;
+  const form = useSchemaForm(createPriceFormSchema(supplier, packSize), {
+    defaultPriceCents,
+    storePriceCents,
+    packSize,
+  });
   const fieldProps = { form, component: NumberField, isMoney: true, unit: `R$/${product.unit}` };
   const defaultPriceText = defaultPriceCents === null ? t('suppliers.noDefaultPrice') : formatMoney(defaultPriceCents);
 
   async function saveValues(values) {
-    const edits = [
-      { storeId: null, priceCents: values.defaultPriceCents, basePriceCents: defaultPriceCents },
-      { storeId: store.id, priceCents: values.storePriceCents, basePriceCents: storePriceCents },
-    ];
-    await dispatch(savePrices(supplier, product, edits));
+    await dispatch(savePrices({ supplier, product, storeId: store.id }, values));
     navigation.goBack();
   }
 
@@ -53,6 +54,14 @@ export default function PriceFormScreen({ navigation, route }) {
           hint={t('suppliers.storePriceHint')}
         />
       )}
+      <FormField
+        form={form}
+        name="packSize"
+        component={NumberField}
+        unit={product.unit}
+        label={t('suppliers.packSize')}
+        hint={t('suppliers.packSizeHint')}
+      />
     </FormScreen>
   );
 }

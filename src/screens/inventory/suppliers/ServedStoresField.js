@@ -21,7 +21,7 @@ export default function ServedStoresField({ value, onChange, error }) {
           onChange={(servesAllStores) => onChange(servesAllStores ? null : [store.id])}
         />
       )}
-      {value !== null && options.length > 1 && (
+      {value !== null && (options.length > 1 || store.role === 'owner') && (
         <SelectField
           isMultiple
           label={t('suppliers.servedStores')}

@@ -1,6 +1,10 @@
 import { isServingStore, supplierFormSchema } from '@prumo/domain/inventory';
+import { isSameName } from '@prumo/domain/products';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
+import Banner from '../../../components/Banner';
 import FormField from '../../../components/fields/FormField';
 import TaxIdField from '../../../components/fields/TaxIdField';
 import FormScreen from '../../../components/FormScreen';
@@ -8,6 +12,7 @@ import useActiveStore from '../../../hooks/useActiveStore';
 import useCompanyStores from '../../../hooks/useCompanyStores';
 import useFormatters from '../../../hooks/useFormatters';
 import useSchemaForm from '../../../hooks/useSchemaForm';
+import { selectSuppliers } from '../../../state/inventory/selectors';
 import { deleteSupplier, saveSupplier } from '../../../state/inventory/suppliers';
 import ServedStoresField from './ServedStoresField';
 
@@ -24,11 +29,15 @@ export default function SupplierFormScreen({ navigation, route }) {
     storeIds: store.role === 'owner' ? null : scopeStoreIds,
   };
   const form = useSchemaForm(supplierFormSchema, { name, taxId: taxId && formatTaxId(taxId), storeIds });
+  const typedName = useWatch({ control: form.control, name: 'name' });
+  // Read once, because saving adds this supplier to the list while the form is still on screen.
+  const [suppliers] = useState(useSelector((state) => selectSuppliers(state, store.id)));
+  const hasDuplicateName = suppliers.some((other) => other.id !== supplier?.id && isSameName(other.name, typedName));
 
   async function saveValues(values) {
-    const savedSupplier = await dispatch(saveSupplier(supplier, { ...values, companyId: store.companyId }));
+    const supplierId = await dispatch(saveSupplier(supplier, { ...values, companyId: store.companyId }));
     // popTo replaces this screen when the stack has no Supplier screen, as after creating one.
-    if (isServingStore(savedSupplier, store.id)) navigation.popTo('Supplier', { supplierId: savedSupplier.id });
+    if (isServingStore(values, store.id)) navigation.popTo('Supplier', { supplierId });
     else navigation.popToTop();
   }
 
@@ -52,6 +61,7 @@ export default function SupplierFormScreen({ navigation, route }) {
       onSubmit={saveValues}
     >
       <FormField form={form} name="name" label={t('common.name')} autoCapitalize="words" />
+      {hasDuplicateName && <Banner message={t('suppliers.duplicateName')} />}
       <FormField form={form} name="taxId" component={TaxIdField} isOptional label={t('suppliers.taxId')} />
       <FormField form={form} name="storeIds" component={ServedStoresField} />
     </FormScreen>

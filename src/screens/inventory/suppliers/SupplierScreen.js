@@ -1,11 +1,11 @@
 import { mapStorePrices } from '@prumo/domain/inventory';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Screen from '../../../components/Screen';
 import SyncBanners from '../../../components/SyncBanners';
 import useActiveStore from '../../../hooks/useActiveStore';
-import useList from '../../../hooks/useList';
-import { getSuppliersSource } from '../../../state/inventory/sources';
+import { selectSuppliers } from '../../../state/inventory/selectors';
 import MissingRecordScreen from '../MissingRecordScreen';
 import NoItemsState from '../NoItemsState';
 import SearchableList from '../SearchableList';
@@ -16,13 +16,11 @@ import PriceCard from './PriceCard';
 export default function SupplierScreen({ navigation, route }) {
   const { t } = useTranslation();
   const store = useActiveStore();
-  const suppliers = useList(getSuppliersSource(store.companyId));
+  const suppliers = useSelector((state) => selectSuppliers(state, store.id));
   const products = useStockedProducts(store.id);
-  const supplier = suppliers.records.find(({ id }) => id === route.params.supplierId);
+  const supplier = suppliers.find(({ id }) => id === route.params.supplierId);
   if (!supplier) {
-    return (
-      <MissingRecordScreen title={t('suppliers.supplier')} deletedMessage={t('suppliers.deleted')} list={suppliers} />
-    );
+    return <MissingRecordScreen title={t('suppliers.supplier')} deletedMessage={t('suppliers.deleted')} />;
   }
 
   const prices = mapStorePrices(supplier, store.id);
@@ -38,7 +36,7 @@ export default function SupplierScreen({ navigation, route }) {
     <Screen title={supplier.name} subtitle={store.name} headerActions={supplier.isUsedOutsideScope ? [] : [editAction]}>
       <SyncBanners />
       <SearchableList
-        list={{ ...products, refresh: () => Promise.all([products.refresh(), suppliers.refresh()]) }}
+        list={products}
         items={[...pricedProducts, ...unpricedProducts]}
         header={products.records.length > 0 && <AppText variant="caption">{t('suppliers.pricesHint')}</AppText>}
         renderItem={(product) => (

@@ -1,12 +1,12 @@
-import { sortByName } from '@prumo/domain/input';
 import { isServingStore } from '@prumo/domain/inventory';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import useActiveStore from '../../../hooks/useActiveStore';
-import useList from '../../../hooks/useList';
-import { getSuppliersSource } from '../../../state/inventory/sources';
+import useSyncedList from '../../../hooks/useSyncedList';
+import { selectSuppliers } from '../../../state/inventory/selectors';
 import HomeLayout from '../../home/HomeLayout';
 import SearchableList from '../SearchableList';
 import SupplierCard from './SupplierCard';
@@ -15,7 +15,7 @@ export default function SuppliersSection({ toolbar }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const store = useActiveStore();
-  const suppliers = useList(getSuppliersSource(store.companyId));
+  const suppliers = useSyncedList(useSelector((state) => selectSuppliers(state, store.id)));
 
   function openSupplier(supplier) {
     if (isServingStore(supplier, store.id)) navigation.navigate('Supplier', { supplierId: supplier.id });
@@ -29,8 +29,8 @@ export default function SuppliersSection({ toolbar }) {
     >
       <SearchableList
         list={suppliers}
-        items={sortByName(
-          suppliers.records.filter((supplier) => isServingStore(supplier, store.id) || !supplier.isUsedOutsideScope),
+        items={suppliers.records.filter(
+          (supplier) => isServingStore(supplier, store.id) || !supplier.isUsedOutsideScope,
         )}
         renderItem={(supplier) => <SupplierCard supplier={supplier} onPress={() => openSupplier(supplier)} />}
         emptyState={<EmptyState icon="truck-outline" title={t('suppliers.empty')} message={t('suppliers.emptyHint')} />}

@@ -57,7 +57,7 @@ function buildLabelSamples({ ids, newIds, edit }) {
 
 function buildInventorySamples({ ids, newIds, edit }) {
   const storePage = { store: ids.store, ...FIRST_PAGE };
-  const price = { productId: ids.product, storeId: ids.store, priceCents: 800 };
+  const price = { productId: ids.product, storeId: ids.store, priceCents: 800, packSize: 12 };
   const supplier = { name: 'Feira Livre', taxId: UNRELATED_TAX_ID, storeIds: [ids.store], prices: [price] };
   const line = { productId: ids.product, qty: 2.5 };
   const count = { status: 'submitted', lines: [line] };
@@ -77,6 +77,34 @@ function buildInventorySamples({ ids, newIds, edit }) {
     },
     'PUT /inventory-counts/:id': { params: { id: ids.draftCount }, body: { ...count, ...edit } },
     'POST /inventory-counts/:id/reopen': { params: { id: ids.count }, body: edit },
+    'POST /inventory-counts/lines': {
+      body: {
+        storeId: ids.store,
+        weekStart: '2026-02-23',
+        lines: [{ id: newIds.countLine, ...line, unit: 'kg', countedAt: TEST_START_TIME }],
+      },
+    },
+    'POST /inventory-counts/submit': {
+      body: { storeId: ids.store, weekStart: '2026-02-23', submittedAt: TEST_START_TIME, writeId: edit.writeId },
+    },
+    'POST /inventory-counts/reopen': { body: { storeId: ids.store, weekStart: '2026-02-16', ...edit } },
+    'PUT /shopping-lists/:id/lines': {
+      params: { id: ids.shoppingList },
+      body: { ...line, unit: 'kg', supplierId: ids.supplier, writeId: edit.writeId },
+    },
+    'POST /shopping-lists/:id/orders': {
+      params: { id: ids.shoppingList },
+      body: {
+        lines: [{ ...orderLine, packSize: 2 }],
+        orderedAt: TEST_START_TIME,
+        closesList: true,
+        writeId: edit.writeId,
+      },
+    },
+    'POST /shopping-lists/:id/orders/cancel': {
+      params: { id: ids.shoppingList },
+      body: { productIds: [ids.product], orderedAt: TEST_START_TIME, writeId: edit.writeId },
+    },
     'GET /shopping-lists': { query: storePage },
     'PUT /shopping-lists/:id': {
       params: { id: ids.shoppingList },
