@@ -18,7 +18,15 @@ const SEFAZ_ENDPOINTS = {
   eventUrl: 'https://www.nfe.fazenda.gov.br/NFeRecepcaoEvento4/NFeRecepcaoEvento4.asmx',
 };
 
+// Longer than a query's timeout, and shorter than the 30 s after which orchestrators send SIGKILL.
+const SHUTDOWN_TIMEOUT_MS = 20_000;
+
 const logger = pino();
+
+function exitOnShutdownTimeout() {
+  logger.error(`Requests, jobs or connections were still open after ${SHUTDOWN_TIMEOUT_MS} ms`);
+  process.exit(1);
+}
 
 async function serveUntilSignal() {
   const config = readConfig(process.env);
@@ -35,7 +43,9 @@ async function serveUntilSignal() {
   };
 
   await migrateDatabase(dependencies);
-  const jobRunner = startJobs(dependencies);
+  // Jobs have connections of their own, so that a backlog leaves those of requests free.
+  const jobPool = createPool(config.databaseUrl, logger);
+  const jobRunner = startJobs({ ...dependencies, pool: jobPool });
   const app = createApp(dependencies).set('trust proxy', config.trustProxy);
   const server = createServer(app).listen(config.port, config.host);
   await once(server, 'listening');
@@ -43,12 +53,15 @@ async function serveUntilSignal() {
 
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   logger.info('Stopping');
+  setTimeout(exitOnShutdownTimeout, SHUTDOWN_TIMEOUT_MS).unref();
   await Promise.all([once(server.close(), 'close'), jobRunner.stop()]);
-  await pool.end();
+  await Promise.all([pool.end(), jobPool.end()]);
 }
 
 try {
   await serveUntilSignal();
+  // The socket of a connection that drops its packets never finishes closing.
+  process.exit(0);
 } catch (error) {
   logger.fatal(error);
   process.exit(1);

@@ -2,11 +2,12 @@ import { fileURLToPath } from 'node:url';
 import { runMigrations } from 'graphile-worker';
 import { runner as runSqlMigrations } from 'node-pg-migrate';
 import { createWorkerOptions } from './jobQueue.js';
+import { withoutQueryTimeouts } from './pool.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 
 /** Applies pending migrations, at most `count` of them. Processes that start together wait for each other. */
-export async function migrateDatabase({ pool, logger }, { count = Infinity } = {}) {
+export const migrateDatabase = withoutQueryTimeouts(async ({ pool, logger }, { count = Infinity } = {}) => {
   const client = await pool.connect();
   try {
     await client.query("SELECT pg_advisory_lock(hashtext('prumo_migrations'))");
@@ -25,4 +26,4 @@ export async function migrateDatabase({ pool, logger }, { count = Infinity } = {
     // Closing the connection releases the advisory lock.
     client.release(true);
   }
-}
+});

@@ -1,5 +1,5 @@
 import { idSchema } from '@prumo/domain/validation';
-import { BadRequestError } from '../http/errors.js';
+import { InvalidCursorError } from './errors.js';
 
 const CURSOR_SEPARATOR = '_';
 const MAX_PAGE_CHILD_COUNT = 10_000;
@@ -11,7 +11,7 @@ export function parseCursor(cursor, valueSchemas) {
   const values = cursor.split(CURSOR_SEPARATOR);
   return valueSchemas.map((schema, index) => {
     const result = schema.safeParse(values[index]);
-    if (!result.success) throw new BadRequestError('invalid_input', 'cursor must be a nextCursor of this list');
+    if (!result.success) throw new InvalidCursorError('cursor must be a nextCursor of this list');
     return result.data;
   });
 }

@@ -2,6 +2,29 @@ import pg from 'pg';
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5000;
+const IDLE_CONNECTION_TIMEOUT_MS = 10_000;
+const KEEPALIVE_DELAY_MS = 10_000;
+
+// In milliseconds. With the idle timeout, they replace a connection that drops its packets within 22 s.
+const QUERY_TIMEOUTS = {
+  // The app abandons a request after 10 s.
+  statement_timeout: 10_000,
+  // Enforced by pg, for when PostgreSQL's own timeout error never arrives.
+  query_timeout: 12_000,
+  // Releases the locks of a transaction whose client has become unreachable.
+  idle_in_transaction_session_timeout: 15_000,
+};
+
+const SESSION_OPTIONS = [
+  // Queries over many stores exceed PostgreSQL's JIT threshold, and take longer to compile than to run.
+  '-c jit=off',
+  // Without this, PostgreSQL finishes a query whose connection has been closed.
+  '-c client_connection_check_interval=250ms',
+];
+
+// pg reports timeouts and dropped connections without a code.
+const CONNECTION_FAILURE_MESSAGE = /timeout exceeded|Query read timeout|Connection terminated|not queryable/;
+
 const DATE_ARRAY_OID = 1182;
 const TEXT_ARRAY_OID = 1009;
 
@@ -18,14 +41,17 @@ function createTypeParsers() {
   return types;
 }
 
-export function createPool(databaseUrl, logger) {
+export function createPool(databaseUrl, logger, timeouts = QUERY_TIMEOUTS) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
     types: createTypeParsers(),
-    // Queries over many stores exceed PostgreSQL's JIT threshold, and take longer to compile than to run.
-    options: '-c jit=off',
+    options: SESSION_OPTIONS.join(' '),
+    ...timeouts,
   });
   // Without these listeners a dropped connection is an uncaught exception.
   const logConnectionError = (error) => logger.warn(`PostgreSQL connection failed: ${error.message}`);
@@ -34,21 +60,59 @@ export function createPool(databaseUrl, logger) {
   return pool;
 }
 
+export const isConnectionFailure = (error) => CONNECTION_FAILURE_MESSAGE.test(error.message);
+
+/** Wraps `run(dependencies, …)`, a migration or job whose statements can take minutes, to use a pool of its own. */
+export function withoutQueryTimeouts(run) {
+  return async (dependencies, ...parameters) => {
+    const pool = createPool(dependencies.pool.options.connectionString, dependencies.logger, {});
+    try {
+      return await run({ ...dependencies, pool }, ...parameters);
+    } finally {
+      await pool.end();
+    }
+  };
+}
+
+/** Returns an object with the `query` method of `pool`, whose queries are cancelled when `signal` aborts. */
+export function bindPoolToSignal(pool, signal) {
+  async function query(...parameters) {
+    signal.throwIfAborted();
+    const client = await pool.connect();
+    const closeConnection = () => client.end();
+    signal.addEventListener('abort', closeConnection);
+    try {
+      signal.throwIfAborted();
+      const result = await client.query(...parameters);
+      client.release();
+      return result;
+    } catch (error) {
+      client.release(error);
+      throw error;
+    } finally {
+      signal.removeEventListener('abort', closeConnection);
+    }
+  }
+  return { query };
+}
+
 /** Runs `callback(client)` in one transaction and returns its result after the commit. */
 export async function runTransaction(pool, callback) {
   const client = await pool.connect();
-  let hasDatabaseError = false;
+  let shouldClose = false;
   try {
     await client.query('BEGIN');
     const result = await callback(client);
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    hasDatabaseError = error instanceof pg.DatabaseError;
+    shouldClose = true;
+    if (isConnectionFailure(error)) throw error;
     await client.query('ROLLBACK');
+    // Closing the connection, as pool.query does, drops prepared statements whose columns a migration has changed.
+    shouldClose = error instanceof pg.DatabaseError;
     throw error;
   } finally {
-    // Closing the connection, as pool.query does, drops prepared statements whose columns a migration has changed.
-    client.release(hasDatabaseError);
+    client.release(shouldClose);
   }
 }

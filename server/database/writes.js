@@ -1,5 +1,5 @@
 // The replay and conflict rules of queued writes. Call these inside a transaction.
-import { ConflictError, ForbiddenError, NotFoundError } from '../http/errors.js';
+import { DuplicateRowError, ForeignRowError, RowNotFoundError, StaleVersionError } from './errors.js';
 import { findRow, insertRow, lockRow, queryRow, updateRow } from './rows.js';
 
 /**
@@ -12,10 +12,10 @@ export async function insertOnce(client, tableName, fields) {
 
   const storedRow = await findRow(client, tableName, fields.id);
   if (!storedRow) {
-    throw new ConflictError('duplicate', `${tableName} already has a row with these unique values under another id`);
+    throw new DuplicateRowError(`${tableName} already has a row with these unique values under another id`);
   }
   if (storedRow.companyId !== fields.companyId || storedRow.storeId !== fields.storeId) {
-    throw new ForbiddenError(`id ${fields.id} belongs to another company or store`);
+    throw new ForeignRowError(`id ${fields.id} belongs to another company or store`);
   }
   return { row: storedRow, isApplied: false };
 }
@@ -45,11 +45,7 @@ async function requireCurrentBase(client, row, { baseVersion, baseWriteIds = [] 
     'SELECT FROM applied_writes WHERE record_id = $1 AND write_id = ANY($2) AND version = $3',
     [row.id, baseWriteIds, row.version],
   );
-  if (!ownWrite) {
-    throw new ConflictError('stale_edit', `baseVersion is ${baseVersion}, but the stored version is ${row.version}`, {
-      version: row.version,
-    });
-  }
+  if (!ownWrite) throw new StaleVersionError(baseVersion, row.version);
 }
 
 /**
@@ -58,11 +54,11 @@ async function requireCurrentBase(client, row, { baseVersion, baseWriteIds = [] 
  */
 export async function updateVersioned(client, tableName, id, { writeId, baseVersion, baseWriteIds, ...fields }) {
   const previousRow = await lockRow(client, tableName, id);
-  if (!previousRow) throw new NotFoundError(`${tableName} has no row with id ${id}`);
+  if (!previousRow) throw new RowNotFoundError(`${tableName} has no row with id ${id}`);
   const { isReplay } = await recordWrite(client, previousRow, writeId, previousRow.version + 1);
   if (isReplay) return { row: previousRow, previousRow, isApplied: false };
 
-  if (previousRow.deletedAt) throw new NotFoundError(`${tableName} row ${id} is deleted`);
+  if (previousRow.deletedAt) throw new RowNotFoundError(`${tableName} row ${id} is deleted`);
   await requireCurrentBase(client, previousRow, { baseVersion, baseWriteIds });
   const row = await updateRow(client, tableName, id, { ...fields, version: previousRow.version + 1 });
   return { row, previousRow, isApplied: true };

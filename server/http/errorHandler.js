@@ -1,20 +1,36 @@
+import {
+  DuplicateRowError,
+  ForeignRowError,
+  InvalidCursorError,
+  RowNotFoundError,
+  StaleVersionError,
+} from '../database/errors.js';
+import { isConnectionFailure } from '../database/pool.js';
 import { findRow } from '../database/rows.js';
-import { ForbiddenError, HttpError, PayloadTooLargeError } from './errors.js';
+import { ForbiddenError, HttpError, PayloadTooLargeError, UnavailableError } from './errors.js';
 
 // Connection failure, transaction rollback, insufficient resources and operator intervention.
 const TRANSIENT_SQLSTATE = /^(08|40|53|57)\w{3}$/;
-// pg reports pool timeouts and dropped connections without a code.
-const TRANSIENT_PG_MESSAGE = /timeout exceeded|Connection terminated|not queryable/;
+
+const RESPONSES_BY_ERROR_CLASS = new Map([
+  [InvalidCursorError, { status: 400, code: 'invalid_input' }],
+  [ForeignRowError, { status: 403, code: 'forbidden' }],
+  [RowNotFoundError, { status: 404, code: 'not_found' }],
+  [DuplicateRowError, { status: 409, code: 'duplicate' }],
+  [StaleVersionError, { status: 409, code: 'stale_edit' }],
+]);
 
 function isTransientError(error) {
-  return Boolean(error.syscall) || TRANSIENT_SQLSTATE.test(error.code) || TRANSIENT_PG_MESSAGE.test(error.message);
+  return Boolean(error.syscall) || TRANSIENT_SQLSTATE.test(error.code) || isConnectionFailure(error);
 }
 
 function toHttpError(error) {
   if (error instanceof HttpError) return error;
+  const mapped = RESPONSES_BY_ERROR_CLASS.get(error.constructor);
+  if (mapped) return new HttpError(mapped.status, mapped.code, error.message, error.details);
   if (error.type === 'entity.too.large') return new PayloadTooLargeError(error.limit);
   if (error.status >= 400 && error.status < 500) return new HttpError(error.status, 'invalid_input', error.message);
-  if (isTransientError(error)) return new HttpError(503, 'unavailable', 'The database or media storage is unavailable');
+  if (isTransientError(error)) return new UnavailableError('The database or media storage is unavailable');
   return new HttpError(500, 'internal_error', 'Internal server error');
 }
 

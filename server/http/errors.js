@@ -49,3 +49,10 @@ export class RateLimitError extends HttpError {
     super(429, 'rate_limited', `Too many attempts; retry in ${retryAfterSeconds} s`, { retryAfterSeconds });
   }
 }
+
+/** The device keeps a queued write and retries it. */
+export class UnavailableError extends HttpError {
+  constructor(message) {
+    super(503, 'unavailable', message);
+  }
+}

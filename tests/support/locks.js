@@ -2,7 +2,7 @@ import { runTransaction } from '../../server/database/pool.js';
 import { queryRow } from '../../server/database/rows.js';
 import { waitUntil } from './productionServer.js';
 
-async function countBlockedQueries(pool) {
+export async function countBlockedQueries(pool) {
   const sql = "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
   return (await queryRow(pool, sql)).count;
 }

@@ -5,6 +5,7 @@ import { addDays, getLocalDate } from '@prumo/domain/time';
 import { dateSchema, idSchema, instantSchema } from '@prumo/domain/validation';
 import { buildPage, parseCursor } from '../../database/pagination.js';
 import { findRow } from '../../database/rows.js';
+import { listRunIds } from './historyQueries.js';
 import { findRunSummary, listRunAnswers, listRunSummaries } from './readingQueries.js';
 
 async function addAnswers(pool, runs, isMonitoring) {
@@ -37,7 +38,7 @@ export async function listRuns({ pool, clock }, member, storeIds, query) {
   const now = clock.now().toISOString();
   const isMonitoring = !member || isMonitoringRole(member.role);
   const includesAnswers = query.include === 'answers';
-  const rows = await listRunSummaries(pool, {
+  const runIds = await listRunIds(pool, {
     ...query,
     ...(await resolvePeriod(pool, query, now)),
     storeIds,
@@ -45,9 +46,9 @@ export async function listRuns({ pool, clock }, member, storeIds, query) {
     assignee: !isMonitoring || query.assignee === 'me' ? member : null,
     search: query.search && normalizeText(query.search),
     cursorValues: parseCursor(query.cursor, [dateSchema, instantSchema, idSchema]),
-    includesTasks: includesAnswers,
     excludesUpcoming: query.exclude === 'upcoming',
   });
+  const rows = await listRunSummaries(pool, runIds, { includesTasks: includesAnswers });
 
   const { items, nextCursor } = buildPage(rows, query.limit, (run) => [run.date, run.startAt, run.id]);
   const runs = items.map((run) => addRunStatus(run, now));

@@ -1,4 +1,3 @@
-import { buildScopePageSql } from '../../database/pagination.js';
 import { queryRow, queryRows } from '../../database/rows.js';
 
 /** Builds the query for the summaries of the runs that `runsSql` selects. */
@@ -29,56 +28,9 @@ export function findRunSummary(client, runId) {
   return queryRow(client, buildSummarySql('SELECT * FROM runs WHERE id = $1', true), [runId]);
 }
 
-/** Outside an OR, the subquery becomes a join that can start from the few flagged answers instead of from every run. */
-function buildFlagSql(flag) {
-  if (!flag) return '$10::text IS NULL';
-  return flag === 'alert'
-    ? "$10 = 'alert' AND r.has_alert"
-    : `r.id IN (SELECT run_id FROM answers WHERE store_id = scope.store_id AND flags <> '{}' AND flags @> ARRAY[$10])`;
-}
-
-function buildFilteredRunsSql(flag) {
-  const storeRunsSql = `
-    SELECT r.* FROM runs r
-    WHERE r.store_id = scope.store_id AND r.date BETWEEN $2 AND $3
-      AND (r.cancelled_at IS NULL OR (SELECT true FROM answers WHERE run_id = r.id LIMIT 1))
-      AND (NOT $5 OR r.missed_at > $4)
-      -- Implied by the next condition, and stated so that PostgreSQL can use the partial index.
-      AND ($6::text IS NULL OR $6 = 'done' OR r.finished_at IS NULL OR r.finished_at > r.due_at)
-      AND ($6::text IS NULL OR run_status(r, $4) = $6 OR ($6 = 'late' AND r.finished_at > r.due_at)
-        OR ($6 = 'pending' AND run_status(r, $4) = 'in_progress'))
-      AND ($7::uuid IS NULL OR r.assignee_id = $7 OR r.assignee_role = $8)
-      AND ($9::uuid IS NULL OR $9 IN (r.assignee_id, r.finished_by_user_id)
-        OR (SELECT true FROM answers WHERE run_id = r.id AND by_user_id = $9 LIMIT 1))
-      AND ${buildFlagSql(flag)}
-      AND ($11::text IS NULL OR (
-        SELECT strpos(search_name, $11) > 0 FROM template_versions
-        WHERE template_id = r.template_id AND version = r.template_version))
-      AND (NOT $16 OR r.start_at <= $4 OR (SELECT true FROM answers WHERE run_id = r.id LIMIT 1))
-      AND ($12::date IS NULL OR (r.date, r.start_at, r.id) < ($12, $13::timestamptz, $14::uuid))`;
-  return buildScopePageSql(storeRunsSql, 'ORDER BY date DESC, start_at DESC, id DESC LIMIT $15');
-}
-
-/** Lists run summaries, newest first. `assignee` is a member; `cursorValues` is a run's date, startAt and id. */
-export function listRunSummaries(client, filter) {
-  const { storeIds, from, to, now, isCurrentOnly, status, assignee, userId, flag, search, cursorValues, limit } =
-    filter;
-  return queryRows(client, buildSummarySql(buildFilteredRunsSql(flag), filter.includesTasks), [
-    storeIds,
-    from,
-    to,
-    now,
-    isCurrentOnly,
-    status,
-    assignee?.userId,
-    assignee?.role,
-    userId,
-    flag,
-    search,
-    ...cursorValues,
-    limit + 1,
-    filter.excludesUpcoming,
-  ]);
+/** Lists the summaries of `runIds`, newest first. */
+export function listRunSummaries(client, runIds, { includesTasks }) {
+  return queryRows(client, buildSummarySql('SELECT * FROM runs WHERE id = ANY($1)', includesTasks), [runIds]);
 }
 
 // A job erases the positions of a deleted account, and may not have run yet.

@@ -9,6 +9,7 @@ import {
 import { createTextSchema, dateSchema, idSchema, MAX_NAME_LENGTH, pageFields } from '@prumo/domain/validation';
 import { z } from 'zod';
 import { authorizeRequest } from '../../http/authorize.js';
+import { handleLimitedRead } from '../../http/limitedReads.js';
 import { requireStoreRole } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
 import { createUnscheduledRun } from './creation.js';
@@ -40,9 +41,9 @@ export function addRunRoutes(router, dependencies) {
     '/runs',
     authorizeRequest(requireRunListAccess),
     validateQuery(listQuerySchema),
-    async (request, response) => {
-      response.json(await listRuns(dependencies, request.member, request.storeIds, request.validQuery));
-    },
+    handleLimitedRead((readDependencies, request) =>
+      listRuns(readDependencies, request.member, request.storeIds, request.validQuery),
+    ),
   );
 
   router.post(

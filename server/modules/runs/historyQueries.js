@@ -1,0 +1,112 @@
+// Selects a page of runs. The most selective filter chooses the scans: queries that each read an index newest first
+// and stop after a page of matches. Every scan applies all of the filters, and the page is the newest of their union.
+import { queryRows } from '../../database/rows.js';
+
+const NEWEST_FIRST = 'ORDER BY date DESC, start_at DESC, id DESC';
+const CURRENT_STATUSES = ['pending', 'in_progress'];
+
+// A scalar subquery is evaluated per run, whereas PostgreSQL may hash all rows of an EXISTS.
+const HAS_ANSWER = '(SELECT true FROM answers WHERE run_id = r.id LIMIT 1)';
+const buildTagCondition = (tagSql) => `(SELECT true FROM run_tags WHERE run_id = r.id AND tag = ${tagSql})`;
+
+/** `bind(value)` adds a query parameter and returns its placeholder. */
+function buildConditions(filter, bind) {
+  const { status, assignee, userId, flag, search, now } = filter;
+  const [cursorDate, cursorStartAt, cursorId] = filter.cursorValues;
+  const hasStatus = (name) => `run_status(r, ${bind(now)}) = ${bind(name)}`;
+  return [
+    buildPeriodCondition(filter, bind),
+    `r.cancelled_at IS NULL OR ${HAS_ANSWER}`,
+    filter.isCurrentOnly && `r.missed_at > ${bind(now)}`,
+    filter.excludesUpcoming && `r.start_at <= ${bind(now)} OR ${HAS_ANSWER}`,
+    status === 'late' && `${hasStatus('late')} OR r.finished_at > r.due_at`,
+    status === 'pending' && CURRENT_STATUSES.map(hasStatus).join(' OR '),
+    status && !['late', 'pending'].includes(status) && hasStatus(status),
+    assignee && `r.assignee_id = ${bind(assignee.userId)} OR r.assignee_role = ${bind(assignee.role)}`,
+    userId && `${bind(userId)} IN (r.assignee_id, r.finished_by_user_id) OR ${buildTagCondition(bind(userId))}`,
+    flag && (flag === 'alert' ? 'r.has_alert' : buildTagCondition(bind(flag))),
+    // IS TRUE keeps the subquery a hash lookup. As a join, it could discard the order of the scan.
+    search && '((r.template_id, r.template_version) IN (SELECT * FROM matching_versions)) IS TRUE',
+    search && 'EXISTS (SELECT FROM matching_versions)',
+    cursorId && `(r.date, r.start_at, r.id) < (${bind(cursorDate)}, ${bind(cursorStartAt)}, ${bind(cursorId)})`,
+  ].filter(Boolean);
+}
+
+function buildPeriodCondition({ from, to, cursorValues: [cursorDate] }, bind) {
+  return `date BETWEEN ${bind(from)} AND least(${bind(to)}::date, ${bind(cursorDate)}::date)`;
+}
+
+/** Returns predicates of the partial indexes on a store's runs that together cover the filter. */
+function listIndexPredicates({ status, flag, now }, bind) {
+  const isOpen = () => `r.finished_at IS NULL AND r.missed_at > ${bind(now)}`;
+  if (CURRENT_STATUSES.includes(status)) return [isOpen()];
+  if (!status || flag === 'alert') return ['true'];
+  if (status === 'done') return ['r.finished_at <= r.due_at', 'r.finished_at > r.due_at'];
+  if (status === 'late') return [isOpen(), 'r.finished_at > r.due_at'];
+  return ['r.finished_at IS NULL'];
+}
+
+function buildScans(filter, bind) {
+  const { status, userId, flag, search } = filter;
+  const conditionsSql = `(${buildConditions(filter, bind).join(') AND (')})`;
+  const rowCount = bind(filter.limit + 1);
+  // Indexes that span stores are ordered by date alone, so their scans finish the page's last date.
+  const datePageSql = `ORDER BY date DESC FETCH FIRST ${rowCount} ROWS WITH TIES`;
+
+  const buildStoreScan = (predicate) => `
+    SELECT page.* FROM unnest($1::uuid[]) AS scope (store_id) CROSS JOIN LATERAL (
+      SELECT id, date, start_at FROM runs r WHERE r.store_id = scope.store_id AND ${predicate} AND ${conditionsSql}
+      ${NEWEST_FIRST} LIMIT ${rowCount}) page`;
+
+  const buildUserScan = (columnName) => `
+    SELECT id, date, start_at FROM runs r
+    WHERE ${columnName} = ${bind(userId)} AND store_id = ANY($1) AND ${conditionsSql} ${datePageSql}`;
+
+  /** For each row `key` of `keysSql`, looks up the runs whose id and date `indexSql` selects from an index alone. */
+  const buildLookupScan = (keysSql, indexSql) => `
+    SELECT page.* FROM (${keysSql}) key CROSS JOIN LATERAL (
+      SELECT id, date, start_at
+      FROM (${indexSql} AND store_id = ANY($1) AND ${buildPeriodCondition(filter, bind)} ORDER BY date DESC) entry,
+        LATERAL (SELECT start_at FROM runs r WHERE r.id = entry.id AND ${conditionsSql} LIMIT 1) run
+      ${datePageSql}) page`;
+
+  const buildTagScan = (tag) =>
+    buildLookupScan(
+      'SELECT company_id FROM scope_companies',
+      `SELECT run_id AS id, date FROM run_tags WHERE company_id = key.company_id AND tag = ${bind(tag)}`,
+    );
+
+  const buildTemplateScan = () =>
+    buildLookupScan(
+      'SELECT template_id, array_agg(version) AS versions FROM matching_versions GROUP BY template_id',
+      'SELECT id, date FROM runs WHERE template_id = key.template_id AND template_version = ANY(key.versions)',
+    );
+
+  if (!CURRENT_STATUSES.includes(status)) {
+    if (userId) return [buildUserScan('assignee_id'), buildUserScan('finished_by_user_id'), buildTagScan(userId)];
+    if (flag && flag !== 'alert') return [buildTagScan(flag)];
+    if (search && !flag && filter.storeIds.length > 1) return [buildTemplateScan()];
+  }
+  return listIndexPredicates(filter, bind).map(buildStoreScan);
+}
+
+/**
+ * Returns the ids of up to `limit + 1` runs of `storeIds`, newest first. `assignee` is a member, `search` is normalized
+ * text, and `cursorValues` is a run's date, startAt and id.
+ */
+export async function listRunIds(client, filter) {
+  const values = [filter.storeIds];
+  const bind = (value) => `$${values.push(value)}`;
+  const rows = await queryRows(
+    client,
+    `WITH scope_companies AS (SELECT DISTINCT company_id FROM stores WHERE id = ANY($1)),
+       matching_versions AS (
+         SELECT v.template_id, v.version
+         FROM scope_companies JOIN templates t USING (company_id) JOIN template_versions v ON v.template_id = t.id
+         WHERE strpos(v.search_name, ${bind(filter.search)}) > 0)
+     SELECT id FROM ((${buildScans(filter, bind).join(') UNION (')})) matches
+     ${NEWEST_FIRST} LIMIT ${bind(filter.limit + 1)}`,
+    values,
+  );
+  return rows.map((row) => row.id);
+}
