@@ -4,8 +4,9 @@ import { normalizeText } from '../input/index.js';
 const QUANTITY_SCALE = 1000;
 const scaleQuantity = (qty) => Math.round(qty * QUANTITY_SCALE);
 
+/** A line without a unit is in its product's current one. */
 export function isSameUnit(unit, otherUnit) {
-  return unit === otherUnit || normalizeText(unit) === normalizeText(otherUnit);
+  return !unit || !otherUnit || unit === otherUnit || normalizeText(unit) === normalizeText(otherUnit);
 }
 
 export function sumQuantities(quantities) {

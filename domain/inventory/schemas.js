@@ -44,7 +44,7 @@ const countLineSchema = z.object({
   id: idSchema,
   productId: idSchema,
   qty: quantitySchema.nullable(),
-  unit: nameSchema,
+  unit: nameSchema.optional(),
   countedAt: instantSchema,
 });
 export const addCountLinesSchema = z.object({ ...weekFields, lines: z.array(countLineSchema).max(MAX_LINE_COUNT) });

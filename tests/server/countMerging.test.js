@@ -142,3 +142,11 @@ test('an owner reads the counts of a deleted store', async () => {
 
   assert.deepEqual((await fetchFigures()).lines, ['Tomate 3.5 kg']);
 });
+
+test("a line without a unit gets its product's", async () => {
+  const { store, staff, tomato, fetchFigures } = await createFixture();
+
+  await addCountLines(staff, store, [{ productId: tomato.id, qty: 2, countedAt: '2026-03-02T09:00:00Z' }]);
+
+  assert.deepEqual((await fetchFigures()).lines, ['Tomate 2 kg']);
+});

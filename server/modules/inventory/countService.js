@@ -53,10 +53,15 @@ async function markSubmitted(client, member, count, { now, submittedAt = now }) 
   await fillShoppingList(client, count, mergeCountLines(await listCountLines(client, [count.id])).lines);
 }
 
+/** Gives each of `lines` that has no unit the current one of its product. */
+async function fillUnits(client, count, lines) {
+  const productsById = await readLineProducts(client, count, lines);
+  return lines.map((line) => ({ unit: productsById.get(line.productId).unit, ...line }));
+}
+
 /** Merges `lines`, all the figures of `member`, into the locked `count`, and submits a draft if `status` says so. */
 async function mergeWholeCount(client, member, count, { status, lines }, now) {
-  const productsById = await readLineProducts(client, count, lines);
-  const figures = lines.map((line) => ({ ...line, unit: productsById.get(line.productId).unit }));
+  const figures = await fillUnits(client, count, lines);
   const storedLines = await listCountLines(client, [count.id]);
   const newLines = diffCountLines(storedLines, figures, { countedBy: member.userId, isLate: isSubmitted(count), now });
   await insertCountLines(client, count, newLines, { countedBy: member.userId, receivedAt: now });
@@ -106,10 +111,10 @@ export async function updateCount({ pool, clock }, member, count, { status, line
 export function addCountLines({ pool, clock }, member, { lines, ...week }) {
   return runTransaction(pool, async (client) => {
     const count = await ensureCount(client, member, week);
-    await readLineProducts(client, count, lines);
+    const figures = await fillUnits(client, count, lines);
     if (await hasLineInOtherCount(client, count.id, lines))
       throw new ForbiddenError('A line id belongs to another count');
-    await insertCountLines(client, count, lines, { countedBy: member.userId, receivedAt: clock.now() });
+    await insertCountLines(client, count, figures, { countedBy: member.userId, receivedAt: clock.now() });
   });
 }
 

@@ -11,9 +11,9 @@ import { writeChanges, writeCheckpoint } from '../recordQueries';
 import accounts from './accounts';
 import checklists from './checklists';
 import finance from './finance';
+import inventory from './inventory';
 
 const CONVERTERS = [accounts, checklists, inventory, finance];
-import inventory from './inventory';
 
 /** Returns `{listRecords(keyPattern), listEntries(keyPattern)}` over the lists whose key matches, oldest fetch first. */
 async function readLists(connection) {

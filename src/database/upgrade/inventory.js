@@ -13,6 +13,7 @@ const CONFLICT_CODES = ['count_already_submitted', 'stale_edit'];
 const COUNTS_KEY = /^\/inventory-counts\?/;
 const SHOPPING_LISTS_KEY = /^\/shopping-lists\?/;
 
+// A sign-out cleared the lists and kept the queue and the drafts, so a unit can be unknown.
 function mapProductUnits({ listRecords }) {
   return new Map(listRecords(/^\/products\?/).map(({ id, unit }) => [id, unit]));
 }
@@ -27,18 +28,16 @@ function convertCounts(counts, unitsByProductId) {
   );
   const headers = sortedCounts.map(({ lines, ...count }) => ({ ...count, id: getCountKey(count) }));
   const countLines = counts.flatMap((count) =>
-    count.lines
-      .filter(({ productId }) => unitsByProductId.has(productId))
-      .map((line) => ({
-        ...line,
-        id: deriveLineId(count.id, line.productId),
-        countKey: getCountKey(count),
-        unit: unitsByProductId.get(line.productId),
-        countedBy: count.submittedBy,
-        countedByName: count.submittedByName,
-        countedAt: count.submittedAt ?? getEarliestInstant(count),
-        isLate: false,
-      })),
+    count.lines.map((line) => ({
+      ...line,
+      id: deriveLineId(count.id, line.productId),
+      countKey: getCountKey(count),
+      unit: unitsByProductId.get(line.productId),
+      countedBy: count.submittedBy,
+      countedByName: count.submittedByName,
+      countedAt: count.submittedAt ?? getEarliestInstant(count),
+      isLate: false,
+    })),
   );
   return [...tagRecords('inventoryCount', headers), ...tagRecords('countLine', countLines)];
 }
@@ -69,10 +68,7 @@ function convertDraft({ listKey, record: { id: productId, text } }, unitsByProdu
 
 function convertLists(lists) {
   const unitsByProductId = mapProductUnits(lists);
-  const drafts = lists
-    .listEntries(/^countDraft\//)
-    .filter(({ record }) => unitsByProductId.has(record.id))
-    .map((entry) => convertDraft(entry, unitsByProductId));
+  const drafts = lists.listEntries(/^countDraft\//).map((entry) => convertDraft(entry, unitsByProductId));
   return {
     records: [
       ...convertCounts(lists.listRecords(COUNTS_KEY), unitsByProductId),
@@ -87,15 +83,13 @@ function convertLists(lists) {
 function convertSubmission({ id: itemId, recordId, request, createdAt, error, summary, dependsOn }, lists) {
   const { storeId, weekStart, writeId = recordId } = request.body;
   const unitsByProductId = mapProductUnits(lists);
-  const lines = request.body.lines
-    .filter(({ productId }) => unitsByProductId.has(productId))
-    .map(({ productId, qty }) => ({
-      id: deriveLineId(itemId, productId),
-      productId,
-      qty,
-      unit: unitsByProductId.get(productId),
-      countedAt: createdAt,
-    }));
+  const lines = request.body.lines.map(({ productId, qty }) => ({
+    id: deriveLineId(itemId, productId),
+    productId,
+    qty,
+    unit: unitsByProductId.get(productId),
+    countedAt: createdAt,
+  }));
   const payload = { id: recordId, storeId, weekStart, weekLabel: summary.name, dependencyIds: dependsOn };
   const addLines = { id: `${itemId}/lines`, type: 'inventoryCount/addLines', payload: { ...payload, lines } };
   // The server merges figures with a colleague's, so those that lost to one are sent again, without the submission.
@@ -103,9 +97,11 @@ function convertSubmission({ id: itemId, recordId, request, createdAt, error, su
   return [addLines, { id: writeId, type: 'inventoryCount/submit', payload }];
 }
 
-function convertReopening({ recordId: id, storeId, request, summary, dependsOn: dependencyIds }, lists) {
-  const count = lists.listRecords(COUNTS_KEY).find((record) => record.id === id);
-  // Only a rejected reopening can be of a count that has left the list.
+function convertReopening({ recordId: id, storeId, request, summary, dependsOn: dependencyIds }, lists, storedLists) {
+  const count = [...lists.listRecords(COUNTS_KEY), ...storedLists.listRecords(COUNTS_KEY)].find(
+    (record) => record.id === id,
+  );
+  // Its week is unknown if the count was also unsent at a sign-out. That count stays submitted, with all its figures.
   if (!count) return [];
   const week = { id, storeId, weekStart: count.weekStart, weekLabel: summary.name, dependencyIds };
   const effects = { lateLineIds: [], openLineIds: [], emptiedListIds: dependencyIds };
@@ -119,12 +115,19 @@ function convertListEdit({ id: itemId, recordId: id, storeId, request, summary }
   const list = { id, storeId, weekLabel: summary.name };
   // A queued reopening has removed its list from `lists`.
   const shownLines = mapByProductId(findListLines(lists, id) ?? request.body.lines);
+  const storedLines = mapByProductId(findListLines(storedLists, id) ?? []);
   if (request.body.status === 'ordered') {
-    const lines = request.body.lines.map((line) => ({ ...shownLines.get(line.productId), ...line }));
+    const lines = request.body.lines
+      .map((line) => ({
+        productName: '',
+        ...storedLines.get(line.productId),
+        ...shownLines.get(line.productId),
+        ...line,
+      }))
+      .map((line) => ({ ...line, supplierName: line.supplierName ?? '' }));
     return [{ type: 'shoppingList/order', payload: { ...list, lines, closesList: true } }];
   }
 
-  const storedLines = mapByProductId(findListLines(storedLists, id) ?? []);
   return [...new Map([...storedLines, ...shownLines]).values()].flatMap(({ productId, productName, unit }) => {
     const base = getLineChoices(storedLines.get(productId));
     const choices = getLineChoices(shownLines.get(productId));
@@ -138,7 +141,7 @@ function convertListEdit({ id: itemId, recordId: id, storeId, request, summary }
 function convertItem(item, lists, storedLists) {
   const { path = '', body } = item.request ?? {};
   if (item.kind === 'inventoryCount') return convertSubmission(item, lists);
-  if (path.startsWith('/inventory-counts/')) return convertReopening(item, lists);
+  if (path.startsWith('/inventory-counts/')) return convertReopening(item, lists, storedLists);
   if (path.startsWith('/shopping-lists/')) return convertListEdit(item, lists, storedLists);
 
   const [, supplierId] = path.match(/^\/suppliers\/(.+)\/prices$/) ?? [];
