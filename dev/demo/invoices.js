@@ -1,6 +1,6 @@
 import { addDays, getLocalDate } from '@prumo/domain/time';
 import { CERTIFICATE_PASSWORD, createCompanyCertificate, encodeCertificateFile } from '../fakes/certificates.js';
-import { buildInvoiceFields, buildInvoiceXml } from '../fakes/invoiceXml.js';
+import { buildEventXml, buildInvoiceFields, buildInvoiceXml, buildSummaryXml } from '../fakes/invoiceXml.js';
 import { createFileForm } from '../server/apiClient.js';
 
 export function createCertificateForm(fileBytes, password = CERTIFICATE_PASSWORD) {
@@ -21,6 +21,32 @@ export function uploadXml(person, store, xml) {
 /** Uploads a full invoice, by default addressed to `store`, and returns it. */
 export function uploadInvoice(person, store, fields) {
   return uploadXml(person, store, buildInvoiceXml(buildInvoiceFields({ recipientTaxId: store.taxId, ...fields })));
+}
+
+/** Uploads the summary of an invoice with `fields` and converts it on `dueDate`. Returns its one payable. */
+export async function convertSummary(person, store, fields, dueDate) {
+  const summaryXml = buildSummaryXml(buildInvoiceFields({ recipientTaxId: store.taxId, ...fields }));
+  const { id, reviewReasons } = await uploadXml(person, store, summaryXml);
+  await person.post(`/invoices/${id}/confirm`, { reviewReasons });
+  const { items } = await person.post(`/invoices/${id}/payables`, { category: 'Alimentos', dueDate });
+  return items[0];
+}
+
+/** Adds a bill that its full invoice has split in two, and a bill whose invoice was then cancelled. */
+async function loadChangedBills(manager, store, today) {
+  const supplier = { issuerTaxId: '12345678000276', issuerName: 'Pescados Mar Aberto Ltda' };
+  const splitFields = { ...supplier, number: 741, issuedAt: `${addDays(today, -10)}T08:20:00-03:00`, total: '1640.00' };
+  await convertSummary(manager, store, splitFields, addDays(today, 30));
+  const installments = [3, 17].map((dayCount) => [addDays(today, dayCount), '820.00']);
+  await uploadInvoice(manager, store, { ...splitFields, installments });
+
+  const cancelledFields = { ...splitFields, number: 739, total: '512.00' };
+  await convertSummary(manager, store, cancelledFields, addDays(today, 1));
+  await uploadXml(
+    manager,
+    store,
+    buildEventXml(buildInvoiceFields({ ...cancelledFields, recipientTaxId: store.taxId })),
+  );
 }
 
 /** With the certificate in place, the import job adds the fake source's invoices. */
@@ -44,4 +70,5 @@ export async function loadDemoInvoices({ owner, manager, company, stores: [centr
     total: '96.00',
     purpose: 4,
   });
+  await loadChangedBills(manager, centro, today);
 }

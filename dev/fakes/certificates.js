@@ -7,13 +7,19 @@ const { asn1, md, pkcs12, pki } = forge;
 export const CERTIFICATE_PASSWORD = 'prumo-a1';
 
 /** Returns `{certificatePem, privateKeyPem}`, signed by `issuer`, which is another such pair, or else self-signed. */
-export function createCertificate({ commonName, extensions = [], issuer, expiresAt = '2099-01-01T12:00:00Z' }) {
+export function createCertificate({
+  commonName,
+  subjectAttributes = [],
+  extensions = [],
+  issuer,
+  expiresAt = '2099-01-01T12:00:00Z',
+}) {
   const { publicKey, privateKey } = generateKeyPairSync('rsa', {
     modulusLength: 2048,
     publicKeyEncoding: { type: 'spki', format: 'pem' },
     privateKeyEncoding: { type: 'pkcs1', format: 'pem' },
   });
-  const subject = [{ name: 'commonName', value: commonName }];
+  const subject = [{ name: 'commonName', value: commonName }, ...subjectAttributes];
   const certificate = pki.createCertificate();
   certificate.publicKey = pki.publicKeyFromPem(publicKey);
   certificate.serialNumber = `01${randomBytes(8).toString('hex')}`;

@@ -16,9 +16,10 @@ export function planPayableChanges(invoice, payables) {
   const hasCountChanged = expectedPayables.length !== payables.length;
   const unmodifiedPayables = payables.filter(isUnmodified);
   const modifiedPayables = payables.filter((payable) => !isUnmodified(payable));
+  const isSplitAnew = hasCountChanged || !unmodifiedPayables.every(hasExpectedAmount);
 
   // Splitting the total anew around a payable that cannot change would charge part of it twice, or not at all.
-  if (!hasPayableAmounts(invoice) || (hasCountChanged && !modifiedPayables.every(hasExpectedAmount))) {
+  if (!hasPayableAmounts(invoice) || (isSplitAnew && !modifiedPayables.every(hasExpectedAmount))) {
     return { createdPayables: [], updatedPayables: [], deletedIds: [], flaggedIds: listUndeletedIds(payables) };
   }
   return {

@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createEntry } from '../../dev/demo/finance';
 import { createTeam } from '../support/team';
+import { createPhone } from './support/phone';
 import { setUpServer } from './support/server';
-import { fillField, launchSignedInApp, pickDateTime, pressControl } from './support/ui';
+import { fillField, launchApp, launchSignedInApp, pickDateTime, pressControl, pressControls } from './support/ui';
 
 const server = setUpServer();
 
@@ -135,4 +136,84 @@ test("an edit that would overwrite a colleague's shows as failed", async () => {
 
   expect(await screen.findByText('Failed to send')).toBeOnTheScreen();
   await waitForServerEntries('payable', [{ amountCents: 70_000 }]);
+});
+
+test('a payment date in the future cannot be confirmed', async () => {
+  await openPayables();
+  await pressControl('Mark paid');
+
+  await pickDateTime('Payment date', '2027-03-02');
+
+  expect(await screen.findByText('Choose today or an earlier date.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Confirm')).toBeDisabled();
+});
+
+test('an entry that repeats monthly is saved once per month', async () => {
+  const { waitForServerEntries } = await openPayables();
+  await pressControls('Receivables', 'Add receivable', 'Category', 'Events');
+  await fillField('Description', 'Almoço');
+  await fillField('Amount', '100');
+  await pickDateTime('Due date', '2026-03-31');
+
+  fireEvent(screen.getByLabelText('Repeat monthly'), 'valueChange', true);
+  await fillField('Number of months', '2');
+  await pressControl('Save');
+
+  await waitForServerEntries('receivable', [
+    { description: 'Almoço (1/2)', dueDate: '2026-03-31' },
+    { description: 'Almoço (2/2)', dueDate: '2026-04-30' },
+  ]);
+});
+
+test('offline, a search over all stores shows the total of its matches', async () => {
+  const { owner, store, otherStore } = await createTeam(server);
+  await createEntry(owner, store);
+  await createEntry(owner, otherStore, { amountCents: 20_000 });
+  await createEntry(owner, otherStore, { description: 'Depósito' });
+  const phone = await launchSignedInApp(server, owner, store);
+  act(() => phone.adapters.connectivity.setOnline(false));
+
+  await pressControls('Finance', 'All stores', 'Search');
+  await fillField('Description or category', 'SALAO');
+
+  expect(await screen.findByText('R$ 700.00 in 2 entries')).toBeOnTheScreen();
+});
+
+test('the paid list continues with payments that are too old to be synced', async () => {
+  const { manager, store } = await createTeam(server);
+  await createEntry(manager, store, { description: 'Gás 1', paidAt: '2026-02-15' });
+  await createEntry(manager, store, { description: 'Gás 2', paidAt: '2026-02-16' });
+  await launchSignedInApp(server, manager, store);
+
+  await pressControls('Finance', 'Paid');
+
+  await screen.findByText('R$ 1,000.00 in 2 entries');
+  await waitFor(() =>
+    expect(screen.getAllByText(/^Gás/).map(({ props }) => props.children)).toEqual(['Gás 2', 'Gás 1']),
+  );
+});
+
+test('deleting a store first warns about its unpaid bills', async () => {
+  const { owner, store, otherStore } = await createTeam(server);
+  await createEntry(owner, otherStore);
+  await launchSignedInApp(server, owner, store);
+
+  await pressControls('More', 'Stores', 'Manaus', 'Delete store');
+
+  expect(await screen.findByText(/^This store has 1 unpaid bill of R\$\s500\.00/)).toBeOnTheScreen();
+});
+
+test("an owner settles a bill after deleting the company's last store", async () => {
+  const { owner, store, otherStore } = await createTeam(server);
+  await createEntry(owner, store);
+  await owner.delete(`/stores/${store.id}`);
+  await owner.delete(`/stores/${otherStore.id}`);
+  const phone = await createPhone(server);
+  await phone.signIn(owner);
+  launchApp(phone);
+
+  fireEvent.press((await screen.findAllByLabelText('Bills and invoices'))[0]);
+  await pressControls('Mark paid', 'Confirm');
+
+  await waitFor(async () => expect((await owner.get('/finance/entries')).items).toMatchObject([{ status: 'paid' }]));
 });

@@ -1,8 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addMember } from '../../dev/demo/accounts';
 import { createEntry } from '../../dev/demo/finance';
+import { convertSummary, uploadXml } from '../../dev/demo/invoices';
+import { buildEventXml, buildInvoiceFields } from '../../dev/fakes/invoiceXml';
+import { createInvoiceTeam } from '../support/invoiceTeam';
 import { createTeam } from '../support/team';
 import { setUpServer } from './support/server';
-import { launchSignedInApp, pressControl } from './support/ui';
+import { launchSignedInApp, pressControl, pressControls } from './support/ui';
 
 const server = setUpServer();
 
@@ -106,4 +110,25 @@ test("the cash flow exports the entries paid in the month, in the user's languag
       '\ufeffLoja;Tipo;Categoria;Descrição;Vencimento;Data do pagamento;Situação;Valor (R$)\r\n' +
       'Centro;Conta a pagar;Aluguel;Aluguel do salão;10/02/2026;01/03/2026;Paga;-1234,56',
   });
+});
+
+test("the export marks a cancelled invoice's bill, and gives its amount two decimals", async () => {
+  const { manager, store } = await createInvoiceTeam(server);
+  await convertSummary(manager, store, {}, '2026-03-10');
+  await uploadXml(manager, store, buildEventXml(buildInvoiceFields()));
+  const phone = await launchSignedInApp(server, manager, store);
+
+  await pressControls('Finance', 'Income statement', 'Export month (CSV)');
+
+  expect((await waitForSharedFile(phone)).text).toMatch(/;Open \(Invoice cancelled\);-900,00$/);
+});
+
+test("an accountant's Home lists the payables without a way to change them", async () => {
+  const { owner, store } = await createTeam(server);
+  await createEntry(owner, store);
+
+  await launchSignedInApp(server, await addMember(owner, 'accountant', [store]), store);
+
+  expect(await screen.findByText('Aluguel do salão')).toBeOnTheScreen();
+  expect(screen.queryAllByRole('button', { name: /Aluguel|Mark paid|Add payable/ })).toEqual([]);
 });

@@ -1,11 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createStore } from '../../dev/demo/accounts';
-import { uploadCertificate, uploadInvoice, uploadXml } from '../../dev/demo/invoices';
+import { convertSummary, uploadCertificate, uploadInvoice, uploadXml } from '../../dev/demo/invoices';
 import { CERTIFICATE_PASSWORD, createCompanyCertificate, encodeCertificateFile } from '../../dev/fakes/certificates';
 import { buildEventXml, buildInvoiceFields, buildInvoiceXml } from '../../dev/fakes/invoiceXml';
 import { createInvoiceTeam, listInvoices, listPayables, THREE_INSTALLMENTS } from '../support/invoiceTeam';
+import { waitForPendingTimes } from './support/notifications';
+import { createPhone } from './support/phone';
 import { setUpServer } from './support/server';
-import { fillField, launchSignedInApp, pickDateTime, pressControl } from './support/ui';
+import { waitUntilSynced } from './support/sync';
+import { fillField, launchSignedInApp, pickDateTime, pressControl, pressControls } from './support/ui';
 
 const ISSUER_NAME = 'Laticínios Serra Azul Ltda';
 
@@ -147,4 +150,62 @@ test('an owner turns on the awareness event after a confirmation', async () => {
     const { items } = await owner.get(`/invoice-certificates?company=${company.id}`);
     expect(items).toMatchObject([{ isAwarenessEnabled: true }]);
   });
+});
+
+test('a manager deletes an uploaded invoice', async () => {
+  const { manager, store } = await createInvoiceTeam(server);
+  await uploadInvoice(manager, store);
+  await openInvoices(manager, store);
+
+  await pressControls(ISSUER_NAME, 'Delete invoice', 'Delete');
+
+  expect(await screen.findByText('No invoices yet')).toBeOnTheScreen();
+  await waitFor(async () => expect(await listInvoices(manager, store)).toEqual([]));
+});
+
+test('an invoice that is too old to be synced stays confirmed after the upload', async () => {
+  const { manager, store } = await createInvoiceTeam(server);
+  await uploadInvoice(manager, store, { issuedAt: '2025-10-01T09:30:00-03:00', environment: 2 });
+  const { session } = await openInvoices(manager, store);
+
+  await pressControls(ISSUER_NAME, 'Confirm invoice', 'Confirm');
+  await screen.findByText('Turn into payable');
+  await waitUntilSynced(session);
+
+  expect(await screen.findByText('Turn into payable')).toBeOnTheScreen();
+});
+
+test("the payment sheet warns that the bill's invoice was cancelled", async () => {
+  const { manager, store } = await createInvoiceTeam(server);
+  await convertSummary(manager, store, {}, '2026-03-10');
+  await uploadXml(manager, store, buildEventXml(buildInvoiceFields()));
+  await launchSignedInApp(server, manager, store);
+
+  await pressControls('Finance', 'Mark paid');
+
+  expect(await screen.findByText(/^The supplier cancelled this bill's invoice/)).toBeOnTheScreen();
+});
+
+test('the notification of changed instalments opens the updated payables', async () => {
+  const { manager, store } = await createInvoiceTeam(server);
+  await convertSummary(manager, store, {}, '2026-06-30');
+  await uploadInvoice(manager, store, { installments: THREE_INSTALLMENTS });
+  await launchSignedInApp(server, manager, store);
+
+  await pressControls('Notifications, 1 unread', "Check this invoice's due dates");
+
+  expect(await screen.findAllByText('Updated from invoice')).toHaveLength(3);
+});
+
+test("cancelling an invoice cancels its bill's reminders", async () => {
+  const { manager, store } = await createInvoiceTeam(server);
+  await convertSummary(manager, store, {}, '2026-03-10');
+  const phone = await createPhone(server);
+  const session = await phone.signIn(manager);
+  await waitForPendingTimes(phone, 'bill_due', ['03-09T11:00', '03-10T11:00']);
+
+  await uploadXml(manager, store, buildEventXml(buildInvoiceFields()));
+  await waitUntilSynced(session);
+
+  await waitForPendingTimes(phone, 'bill_due', []);
 });

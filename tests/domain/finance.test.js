@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
   computeWeeklyTotals,
+  getEntryFormSchema,
   getEntryStatus,
   getMonthRange,
+  listMonthlyEntries,
   mergeCategories,
   sortEntries,
 } from '@prumo/domain/finance';
@@ -62,4 +64,39 @@ test('computeWeeklyTotals covers every day of the month once', () => {
     [22, 28, 0],
     [29, 31, 4],
   ]);
+});
+
+test('listMonthlyEntries returns to day 30 after a shorter month', () => {
+  const entries = listMonthlyEntries({ description: 'Aluguel', dueDate: '2026-12-30' }, 4);
+
+  assert.deepEqual(
+    entries.map((entry) => entry.dueDate),
+    ['2026-12-30', '2027-01-30', '2027-02-28', '2027-03-30'],
+  );
+});
+
+test('listMonthlyEntries leaves the later months unpaid', () => {
+  const entries = listMonthlyEntries({ description: 'Aluguel', dueDate: '2026-03-01', paidAt: '2026-03-01' }, 2);
+
+  assert.deepEqual(
+    entries.map((entry) => entry.paidAt),
+    ['2026-03-01', null],
+  );
+});
+
+test('listMonthlyEntries does not number a description beyond the length limit', () => {
+  const [entry] = listMonthlyEntries({ description: 'a'.repeat(198), dueDate: '2026-03-01' }, 2);
+
+  assert.equal(entry.description.length, 198);
+});
+
+test('getEntryFormSchema rejects a paidAt after today', () => {
+  const entry = { kind: 'payable', category: 'Gás', description: 'Gás', amountCents: 100, dueDate: '2026-03-10' };
+
+  const { error } = getEntryFormSchema('2026-03-02').safeParse({ ...entry, paidAt: '2026-03-03' });
+
+  assert.deepEqual(
+    error.issues.map((issue) => issue.path),
+    [['paidAt']],
+  );
 });

@@ -174,6 +174,7 @@ for (const [fieldName, query, expectedDates] of [
 for (const [query, expectedDescription] of [
   ['kind=receivable', 'Evento'],
   ['isPaid=false', 'Evento'],
+  ['search=SALAO+aluguel', 'Aluguel do salão'],
   ['dueFrom=2026-03-10&dueTo=2026-03-10', 'Aluguel do salão'],
   ['paidFrom=2026-03-01&paidTo=2026-03-01', 'Aluguel do salão'],
 ]) {
@@ -214,4 +215,43 @@ test("a create with the id of another store's entry returns 403", async () => {
   const { id } = await createEntry(owner, team.otherStore);
 
   await assert.rejects(createEntry(team.manager, team.store, { id }), /returned 403/);
+});
+
+test("a payment is rejected while its date has not begun in the entry's store", async () => {
+  const manausStore = await createStore(owner, company, { timezone: 'America/Manaus' });
+  server.clock.setTime('2026-03-03T03:30:00Z');
+
+  await assert.doesNotReject(createEntry(owner, store, { paidAt: '2026-03-03' }));
+  await assert.rejects(createEntry(owner, manausStore, { paidAt: '2026-03-03' }), /400.*body\.paidAt/);
+});
+
+test('an edit with a payment date a year ahead leaves the entry unpaid', async () => {
+  const entry = await createEntry(owner, store);
+
+  const response = await sendEdit(entry, { paidAt: '2027-03-02' });
+
+  assert.equal(response.body.error.code, 'payment_date_in_future');
+  assert.equal((await listEntries())[0].paidAt, null);
+});
+
+test("a deletion does not conflict with the same user's earlier edit", async () => {
+  const entry = await createEntry(owner, store);
+  const writeId = randomUUID();
+  await sendEdit(entry, { amountCents: 60_000, writeId, baseVersion: 1 });
+
+  await owner.send('DELETE', `/finance/entries/${entry.id}`, { baseVersion: 1, baseWriteIds: [writeId] });
+
+  assert.deepEqual(await listEntries(), []);
+});
+
+test('GET /finance/entry-totals sums the matching entries of the stores in scope', async () => {
+  const { owner: otherOwner, manager } = otherTeam;
+  for (const targetStore of [otherTeam.store, otherTeam.store, otherTeam.otherStore]) {
+    await createEntry(otherOwner, targetStore);
+  }
+  await createEntry(otherOwner, otherTeam.store, { kind: 'receivable' });
+
+  const totals = await manager.get(`/finance/entry-totals?company=${otherTeam.company.id}&kind=payable`);
+
+  assert.deepEqual(totals, { entryCount: 2, totalCents: 100_000, cancelledCents: 0 });
 });

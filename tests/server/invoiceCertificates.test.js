@@ -22,7 +22,7 @@ async function uploadFile(fileBytes, password) {
   return (await owner.send('POST', `/invoice-certificates?company=${company.id}`, form)).body;
 }
 
-test('F4: an RC2-encrypted .pfx is accepted', async () => {
+test('an RC2-encrypted .pfx is accepted', async () => {
   const body = await uploadFile(encodeRc2Archive(privateKeyPem, [certificatePem], '1234'), '1234');
 
   assert.equal(body.taxId, '11222333000181');
@@ -40,6 +40,17 @@ test('the certificate that matches the private key is chosen from a chain', asyn
   const body = await uploadFile(encodeAesArchive(privateKeyPem, chain, '1234'), '1234');
 
   assert.equal(body.taxId, '11222333000181');
+});
+
+test("the CNPJ of an electronic seal is read from the subject's serialNumber", async () => {
+  const seal = createCertificate({
+    commonName: 'TEMPERO',
+    subjectAttributes: [{ type: '2.5.4.5', value: BRANCH_TAX_ID }],
+  });
+
+  const body = await uploadFile(encodeCertificateFile(seal));
+
+  assert.equal(body.taxId, '11222333000262');
 });
 
 test('the CNPJ is read from the ICP-Brasil alternative name', async () => {

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
+import { EventEmitter, once } from 'node:events';
 import { test } from 'node:test';
 import { createStore } from '../../dev/demo/accounts.js';
 import { uploadInvoice } from '../../dev/demo/invoices.js';
 import { buildEventXml, buildInvoiceFields, buildInvoiceXml, buildSummaryXml } from '../../dev/fakes/invoiceXml.js';
 import { createSefazInvoiceSource } from '../../server/adapters/sefaz/invoiceSource.js';
+import { BRANCH_TAX_ID } from '../support/invoiceTeam.js';
 import { setUpInvoiceImport } from '../support/setUpInvoiceImport.js';
 
 const { server, sefaz, owner, createImportingStore, runImport } = await setUpInvoiceImport();
@@ -133,7 +135,7 @@ async function createBlockedStore(documentCount) {
   return importingStore;
 }
 
-test('F2: cStat 656 with maxNSU zero shows in the status', async () => {
+test('cStat 656 with maxNSU zero shows in the status', async () => {
   const { getStatus } = await createBlockedStore(3);
 
   const { problem, missingDocumentCount } = await getStatus();
@@ -141,7 +143,7 @@ test('F2: cStat 656 with maxNSU zero shows in the status', async () => {
   assert.deepEqual([problem, missingDocumentCount], ['blocked', 3]);
 });
 
-test('F2: no request follows cStat 656 within the hour', async () => {
+test('no request follows cStat 656 within the hour', async () => {
   await createBlockedStore(3);
 
   await runImport({ afterMinutes: 55 });
@@ -149,7 +151,7 @@ test('F2: no request follows cStat 656 within the hour', async () => {
   assert.equal(sefaz.queries.length, 1);
 });
 
-test("F2: the other consumer's documents are recovered within the hourly request limit", async () => {
+test("the other consumer's documents are recovered within the hourly request limit", async () => {
   const { account, getInvoices, getStatus } = await createBlockedStore(25);
   account.publishDocuments([buildInvoiceXml(fields)]);
 
@@ -161,7 +163,7 @@ test("F2: the other consumer's documents are recovered within the hourly request
   assert.deepEqual([problem, missingDocumentCount], [null, 0]);
 });
 
-test('F3: a response without NSU fields leaves the cursor unchanged', async () => {
+test('a response without NSU fields leaves the cursor unchanged', async () => {
   const { account, getStatus } = await createImportingStore();
   account.publishDocuments(buildSummaries(2));
   await runImport();
@@ -173,4 +175,65 @@ test('F3: a response without NSU fields leaves the cursor unchanged', async () =
 
   assert.equal(problem, null);
   assert.deepEqual(listRequestedNsus(), [0, 2, 2]);
+});
+
+test('new documents are requested before missing ones', async () => {
+  await createBlockedStore(2);
+
+  await runImport({ afterMinutes: 61 });
+
+  assert.deepEqual(
+    sefaz.queries.map((query) => query.type),
+    ['distNSU', 'distNSU', 'consNSU', 'consNSU'],
+  );
+});
+
+test('cStat 632 ends the recovery of 60,000 missing documents', async () => {
+  const { getStatus } = await createImportingStore();
+  sefaz.interceptNextRequest(() => ({ statusCode: 656, lastNsu: 60_000, maxNsu: 0 }));
+  await runImport();
+  sefaz.interceptNextRequest(() => ({ statusCode: 137 }));
+  sefaz.interceptNextRequest(() => ({ statusCode: 632 }));
+
+  await runImport({ afterMinutes: 61 });
+
+  assert.equal((await getStatus()).missingDocumentCount, 0);
+});
+
+test('missing documents are recovered although every batch request is blocked', async () => {
+  const { getInvoices } = await createBlockedStore(2);
+  sefaz.interceptNextRequest(() => ({ statusCode: 656 }));
+  await runImport({ afterMinutes: 61 });
+  const blockBatch = ({ type }) => (type === 'distNSU' ? { statusCode: 656 } : null);
+  for (let index = 0; index < 3; index += 1) sefaz.interceptNextRequest(blockBatch);
+
+  await runImport({ afterMinutes: 61 });
+
+  assert.equal((await getInvoices()).length, 2);
+});
+
+test('a CNPJ is polled while SEFAZ has not answered for another', async () => {
+  const { company, getStatus } = await createImportingStore();
+  const branch = await createStore(owner, company, { name: 'Pinheiros', taxId: BRANCH_TAX_ID });
+  const secondRequest = new EventEmitter();
+  sefaz.interceptNextRequest(() => once(secondRequest, 'received').then(() => null));
+  sefaz.interceptNextRequest(() => {
+    secondRequest.emit('received');
+  });
+
+  await runImport();
+
+  const branchStatus = await owner.get(`/invoices/import-status?store=${branch.id}`);
+  assert.deepEqual([(await getStatus()).problem, branchStatus.problem], [null, null]);
+});
+
+test('an invoice that SEFAZ delivered cannot be deleted', async () => {
+  const { account, getInvoices } = await createImportingStore();
+  account.publishDocuments([buildSummaryXml(fields)]);
+  await runImport();
+  const [invoice] = await getInvoices();
+
+  const response = await owner.send('DELETE', `/invoices/${invoice.id}`);
+
+  assert.equal(response.body.error.code, 'invoice_delivered');
 });

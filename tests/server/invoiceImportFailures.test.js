@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
 import { MAX_FILE_BYTES } from '@prumo/domain/validation';
 import { createStore } from '../../dev/demo/accounts.js';
-import { createCompanyCertificate } from '../../dev/fakes/certificates.js';
+import { createCertificate, createCompanyCertificate } from '../../dev/fakes/certificates.js';
 import { buildInvoiceFields, buildInvoiceXml } from '../../dev/fakes/invoiceXml.js';
 import { createSefazInvoiceSource } from '../../server/adapters/sefaz/invoiceSource.js';
 import { BRANCH_TAX_ID, STORE_TAX_ID } from '../support/invoiceTeam.js';
@@ -93,8 +93,17 @@ test('the source sends nothing to a server whose certificate it does not trust',
   assert.deepEqual([sefaz.queries, (await getStatus()).problem], [[], 'unavailable']);
 });
 
+test("a self-signed certificate, such as the demo's, opens no connection", async () => {
+  const { getStatus } = await createImportingStore(createCompanyCertificate(STORE_TAX_ID));
+
+  await runImport();
+
+  assert.deepEqual([sefaz.getConnectionCount(), (await getStatus()).problem], [0, 'certificate_rejected']);
+});
+
 test('a refused TLS handshake is logged without the credentials', async () => {
-  await createImportingStore(createCompanyCertificate(STORE_TAX_ID));
+  const issuer = createCertificate({ commonName: 'Unknown CA' });
+  await createImportingStore(createCompanyCertificate(STORE_TAX_ID, { issuer }));
 
   await runImport();
 

@@ -2,9 +2,16 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { createStore } from '../../dev/demo/accounts.js';
+import { createEntry } from '../../dev/demo/finance.js';
 import { uploadInvoice, uploadXml } from '../../dev/demo/invoices.js';
 import { buildEventXml } from '../../dev/fakes/invoiceXml.js';
-import { createInvoiceTeam, listPayables, THREE_INSTALLMENTS, UNRELATED_TAX_ID } from '../support/invoiceTeam.js';
+import {
+  createInvoiceTeam,
+  listInvoices,
+  listPayables,
+  THREE_INSTALLMENTS,
+  UNRELATED_TAX_ID,
+} from '../support/invoiceTeam.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 
 const server = await setUpTestServer();
@@ -25,11 +32,15 @@ async function createTeamWithInvoice(fields) {
     convertInvoice: (body) => manager.send('POST', `${path}/payables`, { category: 'Insumos', ...body }),
     confirmReasons: (reviewReasons) => manager.post(`${path}/confirm`, { reviewReasons }),
     moveInvoice: (target, writeId) => owner.send('POST', `${path}/move`, { storeId: target.id, writeId }),
+    deleteInvoice: () => manager.send('DELETE', path),
+    async deletePayables() {
+      for (const { id } of await listPayables(manager, store)) await manager.delete(`/finance/entries/${id}`);
+    },
     cancelInvoice: () => uploadXml(manager, store, buildEventXml(invoice)),
   };
 }
 
-test('F1: an invoice with three instalments becomes three payables on their own due dates', async () => {
+test('an invoice with three instalments becomes three payables on their own due dates', async () => {
   const { convertInvoice } = await createTeamWithInvoice();
 
   const { body } = await convertInvoice();
@@ -119,6 +130,17 @@ test('a cancellation marks the payables that the invoice already has', async () 
   assert.deepEqual(flags, [true, true, true]);
 });
 
+test('the income statement states how much of its expenses a cancelled invoice makes up', async () => {
+  const { manager, store, cancelInvoice, convertInvoice } = await createTeamWithInvoice();
+  await createEntry(manager, store);
+  await convertInvoice();
+  await cancelInvoice();
+
+  const { expenseCents, cancelledCents } = await manager.get('/finance/income-statement?month=2026-03');
+
+  assert.deepEqual([expenseCents, cancelledCents], [80_001, 30_001]);
+});
+
 test('a conversion that is replayed after a cancellation succeeds', async () => {
   const { cancelInvoice, convertInvoice } = await createTeamWithInvoice();
   await convertInvoice();
@@ -172,4 +194,70 @@ test('a manager cannot move an invoice to a store that is out of scope', async (
   const { manager, invoice, kiosk } = await createTeamWithInvoice();
 
   assert.equal((await manager.send('POST', `/invoices/${invoice.id}/move`, { storeId: kiosk.id })).status, 403);
+});
+
+test('an invoice whose payables were deleted can be converted again', async () => {
+  const { convertInvoice, deletePayables } = await createTeamWithInvoice();
+  await convertInvoice({ writeId: randomUUID() });
+  await deletePayables();
+
+  assert.equal((await convertInvoice({ writeId: randomUUID() })).body.items.length, 3);
+});
+
+test('a replayed conversion creates nothing after all payables were deleted', async () => {
+  const { convertInvoice, deletePayables } = await createTeamWithInvoice();
+  const writeId = randomUUID();
+  await convertInvoice({ writeId });
+  await deletePayables();
+
+  assert.deepEqual((await convertInvoice({ writeId })).body.items, []);
+});
+
+test('an invoice with an unknown recipient moves to a new store with that CNPJ', async () => {
+  const { owner, company, invoice } = await createTeamWithInvoice({ recipientTaxId: UNRELATED_TAX_ID });
+
+  const newStore = await createStore(owner, company, { name: 'Moema', taxId: UNRELATED_TAX_ID });
+
+  const { storeId, reviewReasons } = await owner.get(`/invoices/${invoice.id}`);
+  assert.deepEqual([storeId, reviewReasons], [newStore.id, []]);
+});
+
+test('a converted invoice stays with its payables when a new store has its CNPJ', async () => {
+  const team = await createTeamWithInvoice({ recipientTaxId: UNRELATED_TAX_ID });
+  await team.confirmReasons(['unknown_recipient']);
+  await team.convertInvoice();
+
+  await createStore(team.owner, team.company, { name: 'Moema', taxId: UNRELATED_TAX_ID });
+
+  const { storeId, reviewReasons } = await team.owner.get(`/invoices/${team.invoice.id}`);
+  assert.deepEqual([storeId, reviewReasons], [team.store.id, []]);
+});
+
+test('a deleted invoice is no longer listed', async () => {
+  const { manager, store, deleteInvoice } = await createTeamWithInvoice();
+
+  await deleteInvoice();
+
+  assert.deepEqual(await listInvoices(manager, store), []);
+});
+
+test('a deleted invoice can be uploaded again', async () => {
+  const { manager, store, deleteInvoice } = await createTeamWithInvoice();
+  await deleteInvoice();
+
+  assert.equal((await uploadInvoice(manager, store)).isNew, true);
+});
+
+test('a deleted invoice cannot be converted', async () => {
+  const { convertInvoice, deleteInvoice } = await createTeamWithInvoice();
+  await deleteInvoice();
+
+  assert.deepEqual(getError(await convertInvoice()), [404, 'not_found']);
+});
+
+test('an invoice with payables cannot be deleted', async () => {
+  const { convertInvoice, deleteInvoice } = await createTeamWithInvoice();
+  await convertInvoice();
+
+  assert.deepEqual(getError(await deleteInvoice()), [409, 'invoice_converted']);
 });

@@ -170,3 +170,10 @@ for (const [role, storeKey] of [
     assert.deepEqual(new Set(responses.map((response) => response.status)), new Set([403]));
   });
 }
+
+test('an NF-e with 600,000 items is rejected as too complex', async () => {
+  const { manager, store } = await createInvoiceTeam(server);
+  const xml = buildInvoiceXml(buildInvoiceFields()).replace('<total>', `${'<det/>'.repeat(600_000)}<total>`);
+
+  await assert.rejects(uploadXml(manager, store, xml), /400.*the limit is 200000/);
+});

@@ -101,6 +101,10 @@ export async function startSefazServer(clock) {
 
   const tlsOptions = { key: privateKeyPem, cert: certificatePem, ca: authority.certificatePem, requestCert: true };
   const httpsServer = https.createServer(tlsOptions, handleRequest).listen(0, HOST);
+  let connectionCount = 0;
+  httpsServer.on('connection', () => {
+    connectionCount += 1;
+  });
   await once(httpsServer, 'listening');
   const origin = `https://${HOST}:${httpsServer.address().port}`;
 
@@ -108,6 +112,7 @@ export async function startSefazServer(clock) {
     authority,
     queries,
     getAccount,
+    getConnectionCount: () => connectionCount,
     sourceOptions: {
       distributionUrl: `${origin}/distribution`,
       eventUrl: `${origin}/events`,
@@ -117,6 +122,7 @@ export async function startSefazServer(clock) {
     interceptNextRequest: (interceptor) => interceptors.push(interceptor),
     resetState() {
       accountsByTaxId.clear();
+      connectionCount = 0;
       queries.length = 0;
       interceptors.length = 0;
     },

@@ -1,6 +1,6 @@
 import { pressControls } from '../../../tests/support/preview.js';
 import { buildInvoiceFields, buildInvoiceXml } from '../../fakes/invoiceXml.js';
-import { buildScenes, openHome, openMoreTab, switchToPortuguese } from '../steps.js';
+import { buildScenes, createFillStep, openHome, openMoreTab, switchToPortuguese } from '../steps.js';
 
 const OPEN_FINANCE = [openHome, 'Finance'];
 const OPEN_INVOICES = [...OPEN_FINANCE, 'Invoices'];
@@ -40,6 +40,16 @@ function addImportProblems(_page, { server }) {
 const expireCertificate = createCertificateExpiryStep('2026-03-10T12:00:00Z');
 const scrollToChart = (page) => page.getByText('Net by week').evaluate((element) => element.scrollIntoView());
 
+const createSqlStep =
+  (sql) =>
+  (_page, { server }) =>
+    server.pool.query(sql);
+const searchPayables = (text) => [...OPEN_FINANCE, 'Search', createFillStep({ 'Description or category': text })];
+const flagPayables = createSqlStep(
+  "UPDATE finance_entries SET installment_notice = 'differs' WHERE description ~ '5531'",
+);
+const makeManagersAccountants = createSqlStep("UPDATE members SET role = 'accountant' WHERE role = 'manager'");
+
 const UPLOAD_INVOICE = [...OPEN_INVOICES, uploadFiles, 'Done'];
 const OPEN_UPLOADED_INVOICE = [...UPLOAD_INVOICE, /NF-e 123456789/];
 
@@ -64,6 +74,13 @@ export default [
     { dataset: 'long', login: 'owner' },
     {
       payment: [...OPEN_FINANCE, 'Mark paid'],
+      'payables-all-stores': [...OPEN_FINANCE, 'All stores'],
+      'payables-search': searchPayables('pescados'),
+      'payables-no-match': searchPayables('helicóptero'),
+      'payment-cancelled-invoice': [...searchPayables('739'), switchToPortuguese, 'Dar baixa'],
+      'entry-differs': [flagPayables, ...searchPayables('5531'), /5531 \(1/],
+      'invoice-updated': [...OPEN_INVOICES, /NF-e 741/],
+      'invoice-deletion': [...OPEN_INVOICES, /NF-e 5602/, 'Delete invoice'],
       'payment-undoing': [...OPEN_FINANCE, 'Paid', switchToPortuguese, 'Desfazer'],
       'entry-form': [...OPEN_FINANCE, /^Conserto/, 'Already paid'],
       'entry-deletion': [...OPEN_FINANCE, /^Conserto/, switchToPortuguese, 'Excluir'],
@@ -88,15 +105,26 @@ export default [
   ),
   ...buildScenes(
     { dataset: 'long', login: 'owner', isScrolled: true },
-    { 'income-statement-end': [...OPEN_FINANCE, 'Income statement'], 'cash-flow-end': [...OPEN_FINANCE, 'Cash flow'] },
+    {
+      'entry-repeat': [...OPEN_FINANCE, 'Add payable', 'Repeat monthly'],
+      'income-statement-end': [...OPEN_FINANCE, 'Income statement'],
+      'cash-flow-end': [...OPEN_FINANCE, 'Cash flow'],
+    },
   ),
-  // Last, because they change the certificate and the import state that earlier scenes show.
+  // Last, because they change the certificate, the import state and the roles that earlier scenes show.
   ...buildScenes(
     { dataset: 'long', login: 'owner' },
     {
       'certificate-expired': [expireCertificate, ...OPEN_CERTIFICATES],
       'invoices-certificate-expired': [expireCertificate, ...OPEN_INVOICES],
       'invoices-warnings': [createCertificateExpiryStep('2026-03-30T12:00:00Z'), addImportProblems, ...OPEN_INVOICES],
+    },
+  ),
+  ...buildScenes(
+    { dataset: 'long', login: 'manager' },
+    {
+      'accountant-home': [makeManagersAccountants, openHome],
+      'accountant-invoice': [makeManagersAccountants, ...OPEN_INVOICES, /NF-e 1201/],
     },
   ),
 ];

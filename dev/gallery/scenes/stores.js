@@ -1,5 +1,6 @@
 import { createInvite } from '../../../tests/support/members.js';
 import { createCompany, createStore, signUpUser } from '../../demo/accounts.js';
+import { createEntry } from '../../demo/finance.js';
 import { ALL_DATASETS, LONG_EMAIL } from '../datasets.js';
 import {
   buildScenes,
@@ -21,6 +22,7 @@ const denyLocation = (page) => page.evaluate(() => window.adapters.location.setP
 
 async function createDeletedStore(owner) {
   const store = await createStore(owner, await createCompany(owner));
+  await createEntry(owner, store);
   await owner.delete(`/stores/${store.id}`);
 }
 
@@ -48,6 +50,7 @@ export default [
       'picker-no-stores': [createNewUserStep(createCompany)],
       'picker-deleted-store': [createNewUserStep(createDeletedStore)],
       'deleted-store-history': [createNewUserStep(createDeletedStore), 'Centro'],
+      'deleted-store-finance': [createNewUserStep(createDeletedStore), 'Bills and invoices'],
       'deleted-store-report': [createNewUserStep(createDeletedStore), 'Centro', 'Inspection report'],
       'stores-with-deleted': [
         createNewUserStep(createDeletedStore),

@@ -99,7 +99,13 @@ export async function reassignInvoice(client, invoice, store) {
   if (!isInvoiceRecipient(invoice, store)) return invoice;
   const currentStore = await findRow(client, 'stores', invoice.storeId);
   const shouldStay = isInvoiceRecipient(invoice, currentStore) || (await hasPayables(client, invoice.id));
-  return updateRow(client, 'invoices', invoice.id, buildStoreAssignment(invoice, shouldStay ? currentStore : store));
+  const assignment = buildStoreAssignment(invoice, store);
+  return updateRow(
+    client,
+    'invoices',
+    invoice.id,
+    shouldStay ? { reviewReasons: assignment.reviewReasons } : assignment,
+  );
 }
 
 async function updateInvoice(dependencies, client, invoice, { document, origin, store }) {

@@ -82,7 +82,9 @@ export default function EntryCard({ entry, now, showsStore, isEditable, onMarkAs
       {isEditable ? (
         <Touchable
           accessibilityHint={t('common.edit')}
-          onPress={() => navigation.navigate('FinanceEntryForm', { entry, store })}
+          onPress={() =>
+            navigation.navigate(store.deletedAt ? 'DeletedStoreEntryForm' : 'FinanceEntryForm', { entry, store })
+          }
         >
           {details}
         </Touchable>

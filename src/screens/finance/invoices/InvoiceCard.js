@@ -17,7 +17,10 @@ export default function InvoiceCard({ invoice, store }) {
   const title = t('invoices.title', { number: getInvoiceNumber(invoice.accessKey) });
 
   return (
-    <Card stripe={getInvoiceBadge(invoice).color} onPress={() => navigation.navigate('Invoice', { invoice, store })}>
+    <Card
+      stripe={getInvoiceBadge(invoice).color}
+      onPress={() => navigation.navigate(store.deletedAt ? 'DeletedStoreInvoice' : 'Invoice', { invoice, store })}
+    >
       <AppText variant="heading" numberOfLines={2}>
         {invoice.issuerName}
       </AppText>
