@@ -66,7 +66,8 @@ function buildUnpaidEntries(today) {
 }
 
 /** Gives each store entries for last month, this month and next, with two of them overdue. */
-export async function loadDemoFinance({ owner, stores, now }) {
+export async function loadDemoFinance({ owner, stores, clock, now }) {
+  clock.setTime(now);
   await Promise.all(
     stores.map(async (store, storeIndex) => {
       const today = getLocalDate(now, store.timezone);

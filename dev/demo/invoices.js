@@ -50,7 +50,8 @@ async function loadChangedBills(manager, store, today) {
 }
 
 /** With the certificate in place, the import job adds the fake source's invoices. */
-export async function loadDemoInvoices({ owner, manager, company, stores: [centro], now }) {
+export async function loadDemoInvoices({ owner, manager, company, stores: [centro], clock, now }) {
+  clock.setTime(now);
   const today = getLocalDate(now, centro.timezone);
   const supplier = { issuerTaxId: '12345678000195', issuerName: 'Embalagens Boa Vista Ltda' };
   await uploadCertificate(owner, company);
