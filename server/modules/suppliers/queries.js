@@ -27,17 +27,17 @@ export function findSuppliers(client, supplierIds) {
   return queryRows(client, `SELECT ${SUPPLIER_COLUMNS_SQL} FROM suppliers s WHERE s.id = ANY($1)`, [supplierIds]);
 }
 
-/** Lists one page of the suppliers that serve one of `storeIds`. `childCount` is the number of prices there. */
-export function listSuppliers(client, storeIds, { afterId, limit }) {
+/** Lists one page of the suppliers that serve one of `storeIds`. `childCount` is the number of its prices in scope. */
+export function listSuppliers(client, { storeIds, scopeStoreIds }, { afterId, limit }) {
   return queryRows(
     client,
     `SELECT ${SUPPLIER_COLUMNS_SQL},
-       (SELECT count(*) FROM (${buildPricesSql('$1')}) prices WHERE supplier_id = s.id) AS child_count
+       (SELECT count(*) FROM (${buildPricesSql('$4')}) prices WHERE supplier_id = s.id) AS child_count
      FROM suppliers s
      WHERE s.company_id IN (SELECT company_id FROM stores WHERE id = ANY($1)) AND ${buildServesStoresSql('$1')}
        AND s.deleted_at IS NULL AND ($2::uuid IS NULL OR s.id > $2)
      ORDER BY s.id LIMIT $3`,
-    [storeIds, afterId, limit + 1],
+    [storeIds, afterId, limit + 1, scopeStoreIds],
   );
 }
 

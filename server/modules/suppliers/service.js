@@ -1,3 +1,4 @@
+import { MANAGER_ROLES } from '@prumo/domain/access';
 import { isDeepStrictEqual } from 'node:util';
 import { convertToStorePrices, fillPackSizes, getPriceId, getPriceKey, isSameUnit } from '@prumo/domain/inventory';
 import { buildNestedPage } from '../../database/pagination.js';
@@ -5,7 +6,7 @@ import { runTransaction } from '../../database/pool.js';
 import { findRow, lockRow } from '../../database/rows.js';
 import { deleteVersioned, insertOnce, recordWrite, updateVersioned } from '../../database/writes.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.js';
-import { requireWritableStores } from '../../http/scope.js';
+import { listScopeStoreIds, requireWritableStores } from '../../http/scope.js';
 import { requireCompanyProducts } from '../products/service.js';
 import {
   attachPrices,
@@ -59,9 +60,10 @@ async function replacePrices(client, member, supplier, requestedPrices, updatedA
 
 export async function listScopeSuppliers({ pool }, user, storeIds, query) {
   const findMember = (companyId) => user.memberships.find((membership) => membership.companyId === companyId);
-  const page = buildNestedPage(await listSuppliers(pool, storeIds, query), query.limit);
+  const scopeStoreIds = listScopeStoreIds(user, MANAGER_ROLES);
+  const page = buildNestedPage(await listSuppliers(pool, { storeIds, scopeStoreIds }, query), query.limit);
   const suppliers = page.items.map((supplier) => restrictSupplierToScope(supplier, findMember(supplier.companyId)));
-  return { ...page, items: await attachPrices(pool, suppliers, { storeIds }) };
+  return { ...page, items: await attachPrices(pool, suppliers, { storeIds: scopeStoreIds }) };
 }
 
 export function createSupplier({ pool, clock }, member, body) {
