@@ -7,9 +7,7 @@ import CardList from '../../../components/CardList';
 import ChipRow from '../../../components/ChipRow';
 import EmptyState from '../../../components/EmptyState';
 import SearchField from '../../../components/fields/SearchField';
-import Fill from '../../../components/Fill';
 import IconButton from '../../../components/IconButton';
-import Row from '../../../components/Row';
 import useNow from '../../../hooks/useNow';
 import EntryCard from './EntryCard';
 import EntryTotals from './EntryTotals';
@@ -33,8 +31,28 @@ export default function EntryList({ kind, store, listsAllStores, scopeChip }) {
     search,
   });
 
+  const searchButton = (
+    <IconButton
+      icon="magnify"
+      label={t('finance.search.open')}
+      onPress={() => setSearchText('')}
+      style={styles.searchButton}
+    />
+  );
+
+  // The search field comes first, so that it stays above the keyboard on a small device.
   const header = (
     <>
+      {isSearching && (
+        <SearchField
+          autoFocus
+          maxLength={MAX_NAME_LENGTH}
+          placeholder={t('finance.search.placeholder')}
+          suffix={<IconButton icon="close" label={t('finance.search.close')} onPress={() => setSearchText(null)} />}
+          value={searchText}
+          onChange={setSearchText}
+        />
+      )}
       <ChipRow
         options={['unpaid', 'paid'].map((value) => ({ value, label: t(`finance.${kind}.filters.${value}`) }))}
         value={filterName}
@@ -42,25 +60,7 @@ export default function EntryList({ kind, store, listsAllStores, scopeChip }) {
       >
         {scopeChip}
       </ChipRow>
-      {(isSearching || list.records.length > 0) && (
-        <Row style={styles.totalsRow}>
-          <Fill>{totals && <EntryTotals {...totals} />}</Fill>
-          <IconButton
-            icon={isSearching ? 'close' : 'magnify'}
-            label={t(isSearching ? 'finance.search.close' : 'finance.search.open')}
-            onPress={() => setSearchText(isSearching ? null : '')}
-          />
-        </Row>
-      )}
-      {isSearching && (
-        <SearchField
-          autoFocus
-          maxLength={MAX_NAME_LENGTH}
-          placeholder={t('finance.search.placeholder')}
-          value={searchText}
-          onChange={setSearchText}
-        />
-      )}
+      {list.records.length > 0 && <EntryTotals totals={totals} action={!isSearching && searchButton} />}
     </>
   );
 
@@ -96,5 +96,5 @@ export default function EntryList({ kind, store, listsAllStores, scopeChip }) {
 }
 
 const styles = StyleSheet.create({
-  totalsRow: { marginVertical: -8 },
+  searchButton: { marginVertical: -10 },
 });

@@ -1,16 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
+import Fill from '../../../components/Fill';
+import Row from '../../../components/Row';
 import useFormatters from '../../../hooks/useFormatters';
 import CancelledAmount from '../CancelledAmount';
 
-export default function EntryTotals({ entryCount, totalCents, cancelledCents }) {
+/** Shows `totals`, unless they are null, with the element `action` beside them. */
+export default function EntryTotals({ totals, action }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   return (
-    <View accessible aria-live="polite">
-      <AppText variant="heading">{t('finance.total', { count: entryCount, amount: formatMoney(totalCents) })}</AppText>
-      <CancelledAmount amountCents={cancelledCents} />
+    <View>
+      <Row>
+        <Fill>
+          {totals && (
+            <AppText aria-live="polite" variant="label">
+              {t('finance.total', { count: totals.entryCount, amount: formatMoney(totals.totalCents) })}
+            </AppText>
+          )}
+        </Fill>
+        {action}
+      </Row>
+      <CancelledAmount amountCents={totals?.cancelledCents} />
     </View>
   );
 }
