@@ -80,7 +80,7 @@ export default [
       'payment-cancelled-invoice': [...searchPayables('739'), switchToPortuguese, 'Dar baixa'],
       'entry-differs': [flagPayables, ...searchPayables('5531'), /5531 \(1/],
       'invoice-updated': [...OPEN_INVOICES, /NF-e 741/],
-      'invoice-deletion': [...OPEN_INVOICES, /NF-e 5602/, 'Delete invoice'],
+      'invoice-deletion': [...OPEN_INVOICES, /NF-e 5602/, switchToPortuguese, 'Excluir nota'],
       'payment-undoing': [...OPEN_FINANCE, 'Paid', switchToPortuguese, 'Desfazer'],
       'entry-form': [...OPEN_FINANCE, /^Conserto/, 'Already paid'],
       'entry-deletion': [...OPEN_FINANCE, /^Conserto/, switchToPortuguese, 'Excluir'],
