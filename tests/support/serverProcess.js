@@ -1,4 +1,5 @@
 // Runs the test servers of one Jest worker. Each message is a command, which gets one reply.
+import { dropBackup, restoreBackup, saveBackup } from './backups.js';
 import { readFixture } from './releases.js';
 import { startTestServer } from './testServer.js';
 
@@ -22,6 +23,10 @@ const COMMANDS = {
     serversByApiUrl.delete(apiUrl);
     await server?.stop();
   },
+  saveBackup: ({ apiUrl }) => saveBackup(serversByApiUrl.get(apiUrl)),
+  restoreBackup: ({ apiUrl }) => restoreBackup(serversByApiUrl.get(apiUrl)),
+  dropBackup: ({ apiUrl }) => dropBackup(serversByApiUrl.get(apiUrl)),
+  queryDatabase: async ({ apiUrl, text, values }) => (await serversByApiUrl.get(apiUrl).pool.query(text, values)).rows,
 };
 
 process.on('message', async ({ commandName, parameters }) => {

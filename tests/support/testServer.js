@@ -47,6 +47,7 @@ export async function startTestServer(overrides = {}, createDatabase = createMig
     mediaDirectory,
     apiUrl,
     fakePrinter,
+    waitForPendingRequests,
     anonymous: createApiClient(apiUrl),
     runJobs: () => runAllJobs(dependencies),
     runJobsAt(instant) {

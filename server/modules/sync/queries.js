@@ -3,11 +3,11 @@ import { prepareStatement, queryRow, queryRows } from '../../database/rows.js';
 
 export const RESET_TYPE = 'reset';
 
-// Transaction ids are not comparable across a restore, which changes the start time or the table's OID.
+// Transaction ids are not comparable across a restore, which changes the start time or an OID.
 const READ_DATABASE_STATE = prepareStatement(`
   SELECT pg_current_snapshot()::text AS snapshot,
     concat_ws('/', extract(epoch FROM pg_postmaster_start_time()), 'sync.changes'::regclass::oid,
-      (SELECT count(*) FROM migrations)) AS generation`);
+      (SELECT oid FROM pg_database WHERE datname = current_database()), (SELECT count(*) FROM migrations)) AS generation`);
 
 /** Returns the transaction's `snapshot`, and a `generation` that changes with each restart, restore and migration. */
 export function readDatabaseState(client) {

@@ -15,6 +15,7 @@ export function setUpServer({ fixtureName, startTime = TEST_START_TIME } = {}) {
     getTime: async () => (await server.anonymous.get('/dev/clock')).now,
     setTime: (now) => server.anonymous.put('/dev/clock', { now }),
     runJobs: () => server.anonymous.post('/dev/jobs'),
+    queryDatabase: (text, values) => sendServerCommand('queryDatabase', { apiUrl: server.apiUrl, text, values }),
     listSentEmails: async () => (await server.anonymous.get('/dev/mail')).items,
   };
 

@@ -1,0 +1,132 @@
+import { KITCHEN_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
+import { attachTemplate, buildUnscheduledRun, listUnansweredTasks } from '@prumo/domain/checklists';
+import { createSchedule, createTemplate, NUMBER_TASK, PHOTO_TASK } from '../../../../dev/demo/checklists';
+import {
+  deleteSchedule,
+  deleteTemplate,
+  saveSchedule,
+  saveTemplate,
+} from '../../../../src/state/checklists/planningThunks';
+import { finishRun, saveAnswer } from '../../../../src/state/checklists/runThunks';
+import { selectRun, selectRunPlan, selectStoreRuns } from '../../../../src/state/checklists/selectors';
+import { resolveAlert } from '../../../../src/state/monitoring/alertThunks';
+import { storeCapturedPhoto } from '../../../../src/state/photos/files';
+import expectDeleted from './expectDeleted';
+
+const SCHEDULE_FIELDS = { assigneeId: null, assigneeRole: 'staff', weekdays: [1], startTime: '06:00', active: true };
+
+async function createData({ owner, company, store, otherStore }) {
+  const template = await createTemplate(owner, company.id, {
+    tasks: [NUMBER_TASK, PHOTO_TASK],
+    allowUnscheduled: true,
+  });
+  for (const scheduleStore of [store, otherStore])
+    await createSchedule(owner, template, scheduleStore, SCHEDULE_FIELDS);
+}
+
+async function addTemplate({ dispatch, store, marker, createId }) {
+  const tasks = [{ ...NUMBER_TASK, id: createId(), order: 0 }];
+  const id = await dispatch(saveTemplate(null, { companyId: store.companyId, name: marker, tasks }));
+  return { storedSql: 'SELECT FROM templates WHERE id = $1', values: [id] };
+}
+
+async function renameTemplate({ dispatch, listRecords, openRecord, marker }) {
+  const template = openRecord(listRecords('template'));
+  if (!template) return undefined;
+  await dispatch(saveTemplate(template, { companyId: template.companyId, name: marker, tasks: template.tasks }));
+  return { previousMarker: template.name };
+}
+
+async function removeTemplate({ dispatch, listRecords, openRecord }) {
+  const template = openRecord(listRecords('template'));
+  if (!template) return undefined;
+  await dispatch(deleteTemplate(template));
+  return expectDeleted('templates', template.id);
+}
+
+async function addOrEditSchedule({ dispatch, store, listRecords, openRecord, drawItem, drawChance, drawInteger }) {
+  const template = drawItem(listRecords('template'));
+  if (!template) return undefined;
+  const schedule = drawChance(40) ? openRecord(listRecords('schedule')) : null;
+  const fields = {
+    ...SCHEDULE_FIELDS,
+    storeId: store.id,
+    templateId: template.id,
+    dueTime: `${12 + drawInteger(10)}:00`,
+  };
+  const id = await dispatch(saveSchedule(schedule, fields, template.name));
+  return { storedSql: 'SELECT FROM schedules WHERE id = $1', values: [id] };
+}
+
+async function removeSchedule({ dispatch, listRecords, openRecord }) {
+  const schedule = openRecord(listRecords('schedule'));
+  if (!schedule) return undefined;
+  await dispatch(deleteSchedule(schedule, 'Abertura'));
+  return expectDeleted('schedules', schedule.id);
+}
+
+async function answerTask({ dispatch, adapters, createId, drawItem, marker }, run, task) {
+  const photoKey =
+    task.evidence === 'photo' ? await dispatch(storeCapturedPhoto(await adapters.camera.takePhoto())) : null;
+  const answer = {
+    id: createId(),
+    taskDefId: task.id,
+    photoKey,
+    value: photoKey ? null : drawItem([4, 9]),
+    note: marker,
+  };
+  await dispatch(saveAnswer(run, answer));
+  return { storedSql: 'SELECT FROM answers WHERE note = $1 AND task_def_id = $2', values: [marker, task.id] };
+}
+
+function drawOpenRun({ getState, store, drawItem }) {
+  return drawItem(selectStoreRuns(getState(), store.id).filter((run) => !run.finishedAt && !run.cancelledAt));
+}
+
+function answerRun(context) {
+  const run = drawOpenRun(context);
+  return run && answerTask(context, run, context.drawItem(run.tasks));
+}
+
+function startUnscheduledRun(context) {
+  const { getState, store, createId, drawItem, listRecords } = context;
+  const template = drawItem(selectRunPlan(getState(), store.id).templates);
+  if (!template) return undefined;
+  const fields = {
+    id: createId(),
+    templateId: template.id,
+    assigneeId: listRecords('profile')[0].user.id,
+    date: '2026-03-02',
+  };
+  return answerTask(context, attachTemplate(buildUnscheduledRun(fields, store), template), template.tasks[0]);
+}
+
+async function completeRun(context) {
+  const run = drawOpenRun(context);
+  if (!run) return undefined;
+  for (const task of listUnansweredTasks(run.tasks, run.answers)) await answerTask(context, run, task);
+  await context.dispatch(finishRun(selectRun(context.getState(), run.id) ?? run));
+  return { storedSql: 'SELECT FROM runs WHERE id = $1 AND finished_at IS NOT NULL', values: [run.id] };
+}
+
+async function resolveOpenAlert({ dispatch, listRecords, drawItem, marker }) {
+  const alert = drawItem(listRecords('alert').filter(({ resolvedAt }) => !resolvedAt));
+  if (!alert) return undefined;
+  await dispatch(resolveAlert(alert, marker));
+  return { storedSql: 'SELECT FROM alerts WHERE resolution_note = $1', values: [marker] };
+}
+
+export default {
+  createData,
+  commands: [
+    { roles: MANAGER_ROLES, run: addTemplate },
+    { roles: MANAGER_ROLES, run: renameTemplate },
+    { roles: MANAGER_ROLES, run: removeTemplate },
+    { roles: MANAGER_ROLES, run: addOrEditSchedule },
+    { roles: MANAGER_ROLES, run: removeSchedule },
+    { roles: KITCHEN_ROLES, run: answerRun },
+    { roles: KITCHEN_ROLES, run: startUnscheduledRun },
+    { roles: KITCHEN_ROLES, run: completeRun },
+    { roles: MANAGER_ROLES, run: resolveOpenAlert },
+  ],
+};

@@ -1,0 +1,5 @@
+// Each area exports `{commands, createData?}`. `createData(team)` stores, through the API, what its commands start from.
+import accounts from './accounts';
+import checklists from './checklists';
+
+export default [accounts, checklists];

@@ -1,0 +1,57 @@
+// What happens to phones and people between writes. Each function takes the world and a drawn account.
+import { syncRequested } from '../../../src/state/connection/slice';
+import { signOut } from '../../../src/state/device/sessionThunks';
+import { selectFailedOperations } from '../../../src/state/queue/selectors';
+import { discardOperations, resendOperations } from '../../../src/state/queue/thunks';
+import { syncRecords } from '../../../src/state/sync/thunks';
+import { getSession, signInAccount } from './createWorld';
+
+function disconnectPhone(world, { phone }) {
+  phone.adapters.connectivity.setOnline(false);
+}
+
+async function syncAccount(world, account) {
+  account.phone.adapters.connectivity.setOnline(true);
+  const { reduxStore } = await getSession(account);
+  reduxStore.dispatch(syncRequested());
+  await reduxStore.dispatch(syncRecords());
+}
+
+async function restartPhone(world, { phone }) {
+  await phone.kill();
+  phone.accounts.forEach((account) => account.openedRecords.clear());
+  await phone.startRuntime();
+}
+
+async function signOutAndIn(world, account) {
+  const { deviceStore } = await account.phone.startRuntime();
+  await deviceStore.dispatch(signOut(account.person.user.id));
+  account.openedRecords.clear();
+  account.phone.adapters.connectivity.setOnline(true);
+  await signInAccount(account);
+}
+
+async function changeScope({ team, accounts, stores, random }) {
+  const account = random.drawItem(accounts.filter(({ person }) => person !== team.owner));
+  const { person, accesses } = account;
+  const storeIds = random.drawItem([[stores[0]], [stores[1]], stores]).map(({ id }) => id);
+  const role = random.drawChance(75) ? accesses[0].role : random.drawItem(['manager', 'staff']);
+  accesses.push({ userId: person.user.id, role, storeIds });
+  await team.owner.put(`/members/${person.member.id}`, { role, storeIds });
+  account.currentAccessIndex = accesses.length - 1;
+}
+
+async function handleFailedOperation({ random }, account) {
+  const { reduxStore } = await getSession(account);
+  const operation = random.drawItem(selectFailedOperations(reduxStore.getState()));
+  if (operation) await reduxStore.dispatch(random.drawItem([discardOperations, resendOperations])([operation]));
+}
+
+export default [
+  ...Array(5).fill(syncAccount),
+  ...Array(2).fill(disconnectPhone),
+  ...Array(2).fill(handleFailedOperation),
+  restartPhone,
+  signOutAndIn,
+  changeScope,
+];

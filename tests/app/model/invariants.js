@@ -1,0 +1,89 @@
+import { waitFor } from '@testing-library/react-native';
+import { syncRequested } from '../../../src/state/connection/slice';
+import { findNextBatches } from '../../../src/state/queue/scheduling';
+import { selectOperations, selectPeerOperations } from '../../../src/state/queue/selectors';
+import { loadRemainingRecords } from '../../../src/state/records/thunks';
+import { syncRecords } from '../../../src/state/sync/thunks';
+import { downloadReplica } from '../../support/replica';
+import { getSession } from './createWorld';
+
+function isQueueIdle(state) {
+  const operations = selectOperations(state);
+  const isSettled = operations.every(({ status }) => status === 'failed' || status === 'waiting');
+  return isSettled && findNextBatches(operations, selectPeerOperations(state)).length === 0;
+}
+
+/** Connects every phone, and waits until each has only failed operations and those that wait for one. */
+export async function waitUntilIdle(world) {
+  world.losesResponses = false;
+  world.phones.forEach((phone) => phone.adapters.connectivity.setOnline(true));
+  const reduxStores = (await Promise.all(world.accounts.map(getSession))).map(({ reduxStore }) => reduxStore);
+  const syncAll = () => Promise.all(reduxStores.map(({ dispatch }) => dispatch(syncRecords())));
+  await waitFor(async () => {
+    reduxStores.forEach(({ dispatch }) => dispatch(syncRequested()));
+    await syncAll();
+    expect(reduxStores.map(({ getState }) => isQueueIdle(getState()))).not.toContain(false);
+  });
+  await syncAll();
+}
+
+/** Restarts each phone offline, so that this compares what SQLite holds. */
+export async function expectPhonesToEqualDownloads({ phones, accounts }) {
+  for (const phone of phones) {
+    phone.adapters.connectivity.setOnline(false);
+    await phone.kill();
+  }
+  for (const account of accounts) {
+    const { dispatch, getState } = (await getSession(account)).reduxStore;
+    await dispatch(loadRemainingRecords());
+    const entries = Object.entries(getState().records.server).flatMap(([type, recordsById]) =>
+      [...recordsById].map(([id, record]) => [`${type}/${id}`, record]),
+    );
+    const { records } = await downloadReplica(account.person);
+    expect(Object.fromEntries(entries)).toEqual(Object.fromEntries(records));
+  }
+}
+
+/** Lists the writes whose every operation was acknowledged, apart from those that the restore may have removed. */
+function listDeliveredWrites({ writes, acknowledgedIds }) {
+  return writes.filter((write) => !write.isRolledBack && write.operations.every(({ id }) => acknowledgedIds.has(id)));
+}
+
+/** An operation leaves the queue only after its acknowledgement, or after it was shown as failed. */
+export async function expectNoWriteToVanish({ accounts, writes, acknowledgedIds, failedIds }) {
+  const sessions = await Promise.all(accounts.map(getSession));
+  const queuedIds = sessions.flatMap(({ reduxStore }) => selectOperations(reduxStore.getState()).map(({ id }) => id));
+  const knownIds = new Set([...acknowledgedIds, ...failedIds, ...queuedIds]);
+  const operations = writes.flatMap((write) => write.operations);
+  expect(operations.filter(({ id }) => !knownIds.has(id)).map(({ type }) => type)).toEqual([]);
+}
+
+export async function expectWritesToBeStoredOnce(world) {
+  for (const { storedSql, values, operations } of listDeliveredWrites(world).filter((write) => write.storedSql)) {
+    const rowCount = (await world.server.queryDatabase(storedSql, values)).length;
+    expect({ type: operations[0].type, storedSql, values, rowCount }).toMatchObject({ rowCount: 1 });
+  }
+}
+
+/** Each stored edit was made on a form that showed the edit stored before it, directly or under the user's own. */
+export async function expectNoEditToOverwriteUnseenEdit(world) {
+  const writesByMarker = new Map(world.writes.map((write) => [write.marker, write]));
+  const listAncestors = (write) => (write ? [write, ...listAncestors(writesByMarker.get(write.previousMarker))] : []);
+  const edits = listDeliveredWrites(world).filter((write) => write.previousMarker);
+  const rows = await world.server.queryDatabase('SELECT record_id, write_id FROM applied_writes ORDER BY version');
+
+  const lastEditsByRecordId = new Map();
+  for (const row of rows) {
+    const edit = edits.find(({ operations }) => operations[0].id === row.write_id);
+    if (!edit) continue;
+    const previousEdit = lastEditsByRecordId.get(row.record_id);
+    const ancestors = listAncestors(edit);
+    if (previousEdit && !ancestors.some((write) => write.isRolledBack)) {
+      expect(ancestors.map(({ marker }) => marker)).toContain(previousEdit.marker);
+    }
+    lastEditsByRecordId.set(row.record_id, edit);
+  }
+  expect(rows.map((row) => row.write_id)).toEqual(
+    expect.arrayContaining(edits.map(({ operations }) => operations[0].id)),
+  );
+}

@@ -1,0 +1,53 @@
+import { accountUnlocked } from '../../../src/state/device/slice';
+import { selectOperations } from '../../../src/state/queue/selectors';
+import { selectRecords } from '../../../src/state/records/selectors';
+import { loadRemainingRecords } from '../../../src/state/records/thunks';
+import { selectStores } from '../../../src/state/scope/selectors';
+import { getSession } from './createWorld';
+
+/**
+ * Lets `account` run `command` in one of its stores, and adds the write to `world.writes`.
+ * A command is `{roles, run(context)}`. `run` dispatches the thunk that a screen would, or nothing if it cannot. It returns
+ *   {storedSql, values}   a query with exactly one row once the server has stored the write, or
+ *   {previousMarker}      for a save that puts `marker` in a text field, the text that the form showed there, or
+ *   nothing               where a later write can legitimately replace the result.
+ */
+export default async function runCommand(world, account, command) {
+  const { random, writes } = world;
+  const { phone, person, openedRecords } = account;
+  (await phone.startRuntime()).deviceStore.dispatch(accountUnlocked(person.user.id));
+  const { dispatch, getState, subscribe } = (await getSession(account)).reduxStore;
+  await dispatch(loadRemainingRecords());
+  const store = random.drawItem(selectStores(getState()).filter(({ role }) => command.roles.includes(role)));
+  if (!store) return;
+
+  /** Returns one of `records`, at times as an earlier command saw it, like a form that was left open. */
+  function openRecord(records) {
+    const record = random.drawItem(records);
+    if (record && (!openedRecords.has(record.id) || random.drawChance(70))) openedRecords.set(record.id, record);
+    return record && openedRecords.get(record.id);
+  }
+
+  const knownIds = new Set(selectOperations(getState()).map(({ id }) => id));
+  const operationsById = new Map();
+  const unsubscribe = subscribe(() => {
+    for (const operation of selectOperations(getState())) {
+      if (!knownIds.has(operation.id) && operation.userId === person.user.id)
+        operationsById.set(operation.id, operation);
+    }
+  });
+  const marker = `Texto ${writes.length}`;
+  const expectation = await command.run({
+    ...random,
+    dispatch,
+    getState,
+    store,
+    marker,
+    openRecord,
+    adapters: phone.adapters,
+    createId: phone.adapters.crypto.createUuid,
+    listRecords: (type) => selectRecords(getState(), type).filter(({ storeId }) => !storeId || storeId === store.id),
+  });
+  unsubscribe();
+  if (operationsById.size > 0) writes.push({ ...expectation, marker, operations: [...operationsById.values()] });
+}

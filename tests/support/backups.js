@@ -1,0 +1,26 @@
+import { dropDatabase, queryServer } from '../../dev/server/databases.js';
+
+const getBackupName = (databaseName) => `${databaseName}_backup`;
+
+async function closeConnections({ pool, waitForPendingRequests }) {
+  await waitForPendingRequests();
+  const clients = await Promise.all(Array.from({ length: pool.totalCount }, () => pool.connect()));
+  for (const client of clients) client.release(true);
+}
+
+/** Copies the database of a test `server` that receives no new request. */
+export async function saveBackup(server) {
+  const { databaseName } = server;
+  await closeConnections(server);
+  await queryServer(`CREATE DATABASE ${getBackupName(databaseName)} TEMPLATE ${databaseName}`);
+}
+
+/** Replaces the database of `server` with the copy that `saveBackup` made. */
+export async function restoreBackup(server) {
+  const { databaseName } = server;
+  await closeConnections(server);
+  await dropDatabase(databaseName);
+  await queryServer(`ALTER DATABASE ${getBackupName(databaseName)} RENAME TO ${databaseName}`);
+}
+
+export const dropBackup = ({ databaseName }) => dropDatabase(getBackupName(databaseName));
