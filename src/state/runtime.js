@@ -36,7 +36,8 @@ function createRuntime(adapters) {
   };
   const deviceStore = configureStore({
     reducer: deviceReducer,
-    middleware: (getDefaultMiddleware) => getDefaultMiddleware({ thunk: { extraArgument: services } }),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false }),
   });
 
   function applyLanguage() {

@@ -17,7 +17,11 @@ test('GET /sync without a cursor is a reset that starts with the profile', async
   const { isReset, changes } = await staff.get('/sync');
 
   assert.equal(isReset, true);
-  assert.deepEqual(changes[0], { type: 'profile', id: staff.user.id, record: await staff.get('/me') });
+  assert.deepEqual(changes[0], {
+    type: 'profile',
+    id: staff.user.id,
+    record: { id: staff.user.id, ...(await staff.get('/me')) },
+  });
 });
 
 test('GET /sync returns no change when nothing has changed', async () => {

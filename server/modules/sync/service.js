@@ -88,7 +88,7 @@ export function getChanges({ pool, clock, cipher }, user, { cursor, stores: stor
     const { isReset, download, sections } = await planDownload(client, allSections, savedDownload, checkpoint);
     const { changes, nextPosition } = await readPage(client, sections, download);
 
-    const profile = buildProfile(user);
+    const profile = { id: user.id, ...buildProfile(user) };
     const profileHash = hashJson(profile);
     if (isReset || profileHash !== state.profileHash)
       changes.unshift({ type: 'profile', id: user.id, record: profile });

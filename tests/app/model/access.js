@@ -3,7 +3,7 @@ const COMMON_TYPES = ['profile', 'store'];
 const STAFF_TYPES = [
   ...COMMON_TYPES,
   ...['template', 'schedule', 'run', 'excludedRun', 'answer', 'notification'],
-  ...['product', 'productOverride'],
+  ...['product', 'productOverride', 'inventoryCount', 'countLine'],
 ];
 const OWNER_ONLY_TYPES = ['company'];
 

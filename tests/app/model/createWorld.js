@@ -28,6 +28,7 @@ function interceptRequests(world, phone, random) {
 }
 
 export async function signInAccount(account) {
+  account.phone.adapters.connectivity.setOnline(true);
   const { services } = await account.phone.signIn(account.person);
   account.authorization = services.api.getImageSource('').headers.Authorization;
 }

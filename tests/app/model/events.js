@@ -27,7 +27,6 @@ async function signOutAndIn(world, account) {
   const { deviceStore } = await account.phone.startRuntime();
   await deviceStore.dispatch(signOut(account.person.user.id));
   account.openedRecords.clear();
-  account.phone.adapters.connectivity.setOnline(true);
   await signInAccount(account);
 }
 
