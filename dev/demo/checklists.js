@@ -37,6 +37,27 @@ export function createSchedule(manager, template, store, fields = {}) {
   });
 }
 
+export const buildWindow = (startTime, dueTime) => ({ id: randomUUID(), startTime, dueTime });
+
+/** Creates a routine of `template`, by default in every store, daily from 08:00 to 10:00, for the role staff. */
+export function createRoutine(manager, template, fields = {}) {
+  return manager.post('/routines', {
+    id: randomUUID(),
+    companyId: template.companyId,
+    templateId: template.id,
+    storeIds: null,
+    assigneeRole: 'staff',
+    weekdays: fields.monthDay ? [] : [0, 1, 2, 3, 4, 5, 6],
+    windows: [buildWindow('08:00', '10:00')],
+    ...fields,
+  });
+}
+
+export function startUnscheduledRun(person, template, store, date) {
+  const fields = { templateId: template.id, templateVersion: template.version, storeId: store.id, date };
+  return person.post('/runs', { id: randomUUID(), ...fields });
+}
+
 export async function uploadPhoto(person, store, bytes, id = randomUUID()) {
   const { photoKey } = await person.post(`/media?store=${store.id}&id=${id}`, createFileForm(bytes, 'photo.jpg'));
   return photoKey;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { CHECKLIST_ROLES } from '../access/index.js';
 import {
   allowNull,
   dateSchema,
@@ -26,6 +27,8 @@ export const answerSchema = z
     lng: allowNull(longitudeSchema),
     accuracyM: allowNull(z.number().min(0)),
     isMocked: z.boolean().default(false),
+    isClockRolledBack: z.boolean().optional(),
+    isClockUnconfirmed: z.boolean().optional(),
     answeredAt: instantSchema,
   })
   .refine(({ lat, lng }) => (lat === null) === (lng === null), 'lat and lng must be given together');
@@ -35,11 +38,16 @@ const answersSchema = z
   .max(MAX_ANSWERS_PER_REQUEST)
   .refine(hasUniqueIds, 'answer ids must be unique');
 
+// Apart from sentAt, these describe the run as the device showed it.
 const submissionFields = {
   scheduleId: allowNull(idSchema),
   date: dateSchema.optional(),
   templateId: idSchema.optional(),
   templateVersion: versionSchema.optional(),
+  startAt: instantSchema.optional(),
+  dueAt: instantSchema.optional(),
+  assigneeId: allowNull(idSchema),
+  assigneeRole: allowNull(z.enum(CHECKLIST_ROLES)),
   sentAt: instantSchema.optional(),
 };
 

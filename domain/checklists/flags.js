@@ -1,6 +1,7 @@
 import { isClockSkewed } from '../time/index.js';
+import { isEarlyForRun } from './runStatus.js';
 
-export const ANSWER_FLAGS = ['no_location', 'outside_store', 'mock_location', 'clock_skew', 'duplicate_photo'];
+export const ANSWER_FLAGS = ['no_location', 'outside_store', 'mock_location', 'clock_skew', 'clock_rollback', 'early_answer', 'duplicate_photo'];
 export const DEFAULT_STORE_RADIUS_M = 150;
 const EARTH_RADIUS_M = 6_371_000;
 
@@ -16,7 +17,7 @@ export function computeDistanceM(from, to) {
 }
 
 /** Returns the flags of `answer`. `sentAt` is the device's uncorrected time for the request, if it sent one. */
-export function computeAnswerFlags({ answer, task, store, sentAt, receivedAt, isDuplicatePhoto }) {
+export function computeAnswerFlags({ answer, task, run, store, sentAt, receivedAt, isDuplicatePhoto }) {
   const distanceM = computeDistanceM(answer, store);
   const getLeadMs = (instant) => Date.parse(instant) - Date.parse(receivedAt);
   const conditions = {
@@ -25,7 +26,9 @@ export function computeAnswerFlags({ answer, task, store, sentAt, receivedAt, is
       distanceM !== null && distanceM - (answer.accuracyM ?? 0) > (store.radiusM ?? DEFAULT_STORE_RADIUS_M),
     mock_location: answer.isMocked,
     clock_skew:
-      isClockSkewed(getLeadMs(sentAt ?? receivedAt)) || isClockSkewed(Math.max(0, getLeadMs(answer.answeredAt))),
+ answer.isClockUnconfirmed ||      isClockSkewed(getLeadMs(sentAt ?? receivedAt)) || isClockSkewed(Math.max(0, getLeadMs(answer.answeredAt))),
+    clock_rollback: answer.isClockRolledBack,
+    early_answer: isEarlyForRun(run, answer.answeredAt) || isEarlyForRun(run, receivedAt),
     duplicate_photo: isDuplicatePhoto,
   };
   return ANSWER_FLAGS.filter((flag) => conditions[flag]);

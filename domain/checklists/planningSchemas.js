@@ -10,7 +10,6 @@ import {
   MAX_QUANTITY,
   MAX_UNIT_LENGTH,
   nameSchema,
-  timeOfDaySchema,
 } from '../validation/index.js';
 
 export const EVIDENCE_TYPES = ['photo', 'number', 'check'];
@@ -59,24 +58,3 @@ export const templateFieldsSchema = z.object({
 });
 export const createTemplateSchema = templateFieldsSchema.extend({ id: idSchema, companyId: idSchema });
 export const editTemplateSchema = templateFieldsSchema.extend(editFields);
-
-export const scheduleFieldsSchema = z
-  .object({
-    templateId: idSchema,
-    assigneeId: allowNull(idSchema),
-    assigneeRole: allowNull(z.enum(CHECKLIST_ROLES)),
-    weekdays: z
-      .array(z.int().min(0).max(6))
-      .min(1)
-      .transform((weekdays) => [...new Set(weekdays)].sort()),
-    startTime: timeOfDaySchema,
-    dueTime: timeOfDaySchema,
-    active: z.boolean().default(true),
-  })
-  .refine(
-    ({ assigneeId, assigneeRole }) => (assigneeId === null) !== (assigneeRole === null),
-    describeIssue('required', 'exactly one of assigneeId and assigneeRole is required', ['assigneeId']),
-  );
-export const createScheduleSchema = scheduleFieldsSchema.safeExtend({ id: idSchema, storeId: idSchema });
-export const editScheduleSchema = scheduleFieldsSchema.safeExtend(editFields);
-export const multiStoreScheduleSchema = scheduleFieldsSchema.safeExtend({ storeIds: z.array(idSchema).min(1) });

@@ -12,3 +12,10 @@ export function groupBy(items, getKey) {
 export function pickFields(record, fieldNames) {
   return Object.fromEntries(fieldNames.map((fieldName) => [fieldName, record[fieldName]]));
 }
+
+/** Lists each of `values` that differs from `previousValues` as `{field, from, to}`. A missing value is null. */
+export function listFieldChanges(previousValues, values) {
+  return Object.keys(values)
+    .map((field) => ({ field, from: previousValues[field] ?? null, to: values[field] ?? null }))
+    .filter(({ from, to }) => JSON.stringify(from) !== JSON.stringify(to));
+}

@@ -1,9 +1,15 @@
 import { getRunStatus } from '../checklists/index.js';
 import { computePercent } from './ranking.js';
 
+/** A store's progress counts today's scheduled runs, and yesterday's overnight ones while they are open. */
+export function isCountedToday(run, today, now) {
+  const countedStatuses = ['pending', 'in_progress', 'late', ...(run.date === today ? ['done'] : [])];
+  return Boolean(run.scheduleId) && countedStatuses.includes(getRunStatus(run, now));
+}
+
 /** Counts a store's runs of today as GET /dashboard does. */
-export function countRunsByStatus(runs, now) {
-  const statuses = runs.filter((run) => !run.cancelledAt).map((run) => getRunStatus(run, now));
+export function countRunsByStatus(runs, today, now) {
+  const statuses = runs.filter((run) => isCountedToday(run, today, now)).map((run) => getRunStatus(run, now));
   const countStatuses = (...names) => statuses.filter((status) => names.includes(status)).length;
   return {
     runCount: statuses.length,

@@ -1,4 +1,4 @@
-import { groupAnswers } from '../checklists/index.js';
+import { groupAnswers, listUnansweredTasks } from '../checklists/index.js';
 
 /** Builds the run that GET /runs/:id returns, without its status, from the records of GET /sync. */
 export function buildRunDetails(run, answerRecords, alerts, store) {
@@ -16,7 +16,7 @@ export function buildRunDetails(run, answerRecords, alerts, store) {
     ...groups,
     storePosition: lat == null ? null : { lat, lng, radiusM },
     taskCount: run.tasks.length,
-    answeredCount: groups.answers.length,
+    answeredCount: run.tasks.length - listUnansweredTasks(run.tasks, groups.answers).length,
     conflictingCount: groups.conflictingAnswers.length,
     alertCount: alerts.length,
     openAlertCount: alerts.filter((alert) => !alert.resolvedAt).length,

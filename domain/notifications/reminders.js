@@ -1,4 +1,4 @@
-import { isAssignedTo, listScheduledRuns, listTodayRuns } from '../checklists/index.js';
+import { isAssignedTo, isRunOutstanding, listScheduledRuns, listTodayRuns } from '../checklists/index.js';
 import { isBillOwed } from '../finance/index.js';
 import { countOpenCopies } from '../labels/index.js';
 import { addDays, addMilliseconds, getInstant, getLocalDate, HOUR_MS, MINUTE_MS } from '../time/index.js';
@@ -19,7 +19,7 @@ function listOpenRuns({ store, runs, plan }, { userId, now, dayCount }) {
     return scheduledRuns.map((run) => ({ ...run, name }));
   });
   const todayRuns = listTodayRuns({ storedRuns: runs, plan: { ...plan, schedules }, store, now }).filter(isOwn);
-  return [...todayRuns, ...futureRuns].filter((run) => run.scheduleId && !run.finishedAt);
+  return [...todayRuns, ...futureRuns].filter((run) => run.scheduleId && isRunOutstanding(run));
 }
 
 function listRunReminders({ id, name, startAt, dueAt }) {
@@ -50,7 +50,7 @@ export function haveLabelsExpired(subject, now) {
 /** Lists the ids of a store's finished runs, paid or cancelled bills, and labels that were used or discarded. */
 export function listClosedIds({ runs, entries, labels }) {
   return [
-    ...runs.filter((run) => run.finishedAt),
+    ...runs.filter((run) => !isRunOutstanding(run)),
     ...entries.filter((entry) => !isBillOwed(entry)),
     ...labels.filter((label) => countOpenCopies(label) === 0),
   ].map((record) => record.id);

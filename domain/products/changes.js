@@ -1,11 +1,7 @@
+import { listFieldChanges } from '../collections/index.js';
 import { getShelfLifeMinutes, STORAGE_METHODS } from './shelfLife.js';
 
 const PLAIN_FIELD_NAMES = ['name', 'unit', 'groupName', 'isStocked', 'minStock', 'targetStock'];
-
-const listChanges = (previousValues, values) =>
-  Object.keys(values)
-    .map((field) => ({ field, from: previousValues[field] ?? null, to: values[field] ?? null }))
-    .filter(({ from, to }) => from !== to);
 
 function flattenShelfLives(product) {
   return {
@@ -19,11 +15,11 @@ function flattenShelfLives(product) {
 
 /** Lists the differences as `{field, from, to}`. A method's field is `storageShelfLives.<method>`; null is no value. */
 export function listShelfLifeChanges(previousProduct, product) {
-  return listChanges(flattenShelfLives(previousProduct), flattenShelfLives(product));
+  return listFieldChanges(flattenShelfLives(previousProduct), flattenShelfLives(product));
 }
 
 /** Like `listShelfLifeChanges`, for every field that a user edits. */
 export function listProductChanges(previousProduct, product) {
-  const plainChanges = listChanges(previousProduct, product).filter(({ field }) => PLAIN_FIELD_NAMES.includes(field));
+  const plainChanges = listFieldChanges(previousProduct, product).filter(({ field }) => PLAIN_FIELD_NAMES.includes(field));
   return [...plainChanges, ...listShelfLifeChanges(previousProduct, product)];
 }

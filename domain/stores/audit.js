@@ -1,1 +1,1 @@
-export const AUDIT_SUBJECT_TYPES = ['member', 'store', 'template', 'schedule', 'product', 'company'];
+export const AUDIT_SUBJECT_TYPES = ['member', 'store', 'template', 'routine', 'schedule', 'run', 'product', 'company'];

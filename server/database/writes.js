@@ -38,7 +38,7 @@ export async function isWriteApplied(client, row, writeId) {
 }
 
 /** Throws 409 unless the client has seen `row`: its version is `baseVersion`, or one of `baseWriteIds` produced it. */
-async function requireCurrentBase(client, row, { baseVersion, baseWriteIds = [] }) {
+export async function requireCurrentBase(client, row, { baseVersion, baseWriteIds = [] }) {
   if (baseVersion === undefined || baseVersion === row.version) return;
   const ownWrite = await queryRow(
     client,
@@ -49,17 +49,26 @@ async function requireCurrentBase(client, row, { baseVersion, baseWriteIds = [] 
 }
 
 /**
- * Applies `fields` and increments `version`. A replayed `writeId` returns the stored row with `isApplied` false.
- * Throws 409 when `baseVersion` is stale and 404 when the row is deleted.
+ * Locks a row for an edit that will increment its `version`, and tells whether `writeId` is a replay. Otherwise throws
+ * 409 when `baseVersion` is stale and 404 when the row is deleted.
  */
+export async function lockVersioned(client, tableName, id, { writeId, baseVersion, baseWriteIds }) {
+  const row = await lockRow(client, tableName, id);
+  if (!row) throw new NotFoundError(`${tableName} has no row with id ${id}`);
+  const { isReplay } = await recordWrite(client, row, writeId, row.version + 1);
+  if (isReplay) return { row, isReplay };
+
+  if (row.deletedAt) throw new NotFoundError(`${tableName} row ${id} is deleted`);
+  await requireCurrentBase(client, row, { baseVersion, baseWriteIds });
+  return { row, isReplay };
+}
+
+/** Applies `fields` under `lockVersioned`. A replay returns the stored row with `isApplied` false. */
 export async function updateVersioned(client, tableName, id, { writeId, baseVersion, baseWriteIds, ...fields }) {
-  const previousRow = await lockRow(client, tableName, id);
-  if (!previousRow) throw new RowNotFoundError(`${tableName} has no row with id ${id}`);
-  const { isReplay } = await recordWrite(client, previousRow, writeId, previousRow.version + 1);
+  const edit = { writeId, baseVersion, baseWriteIds };
+  const { row: previousRow, isReplay } = await lockVersioned(client, tableName, id, edit);
   if (isReplay) return { row: previousRow, previousRow, isApplied: false };
 
-  if (previousRow.deletedAt) throw new RowNotFoundError(`${tableName} row ${id} is deleted`);
-  await requireCurrentBase(client, previousRow, { baseVersion, baseWriteIds });
   const row = await updateRow(client, tableName, id, { ...fields, version: previousRow.version + 1 });
   return { row, previousRow, isApplied: true };
 }

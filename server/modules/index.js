@@ -17,8 +17,9 @@ import { notificationJobs } from './notifications/jobs.js';
 import { addNotificationRoutes } from './notifications/routes.js';
 import { addPrinterRoutes } from './printers/routes.js';
 import { addProductRoutes } from './products/routes.js';
-import { runJobs } from './runs/jobs.js';
+import { addRoutineRoutes } from './routines/routes.js';
 import { addRunRoutes } from './runs/routes.js';
+import { scheduleJobs } from './schedules/jobs.js';
 import { addScheduleRoutes } from './schedules/routes.js';
 import { addStoreRoutes } from './stores/routes.js';
 import { addSupplierRoutes } from './suppliers/routes.js';
@@ -37,6 +38,7 @@ export const routeRegistrars = [
   addMemberRoutes,
   addAuditRoutes,
   addTemplateRoutes,
+  addRoutineRoutes,
   addScheduleRoutes,
   addMonitoringRoutes,
   addProductRoutes,
@@ -53,7 +55,7 @@ export const jobDefinitions = [
   ...healthJobs,
   ...accountJobs,
   ...mailJobs,
-  ...runJobs,
+  ...scheduleJobs,
   ...mediaJobs,
   ...invoiceJobs,
   ...notificationJobs,

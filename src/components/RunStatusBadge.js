@@ -7,6 +7,9 @@ export const RUN_STATUS_STYLES = {
   done: { color: 'done', icon: 'check' },
   late: { color: 'late', icon: 'clock-alert-outline' },
   missed: { color: 'missed', icon: 'close' },
+  excused: { color: 'missed', icon: 'calendar-remove-outline' },
+  cancelled: { color: 'missed', icon: 'cancel' },
+  abandoned: { color: 'missed', icon: 'progress-close' },
 };
 
 export default function RunStatusBadge({ status }) {

@@ -174,7 +174,7 @@ test("E7: a phone a day ahead has its answer kept and flagged, and does not lock
 
   const run = await manager.get(`/runs/${runId}`);
   assert.equal(run.status, 'pending');
-  assert.deepEqual(run.conflictingAnswers[0].flags, ['clock_skew']);
+  assert.deepEqual(run.conflictingAnswers[0].flags, ['clock_skew', 'early_answer']);
 });
 
 test('history filters by person, status, flag and name', async () => {

@@ -24,7 +24,16 @@ test('GET /comparison counts the runs of the last 7 days that are finished or pa
   const { stores } = await manager.get('/comparison?days=7');
 
   assert.deepEqual(stores.map(getFigures), [
-    { runCount: 6, onTimeCount: 1, lateCount: 1, missedCount: 4, alertCount: 1, onTimePercent: 17 },
+    {
+      runCount: 6,
+      onTimeCount: 1,
+      unverifiedCount: 1,
+      earlyCount: 0,
+      lateCount: 1,
+      missedCount: 4,
+      alertCount: 1,
+      onTimePercent: 17,
+    },
   ]);
 });
 
@@ -35,7 +44,16 @@ test("GET /comparison counts a person's assigned runs over 30 days", async () =>
 
   assert.equal(people[0].name, 'Ana Souza');
   assert.deepEqual(people.map(getFigures), [
-    { runCount: 7, onTimeCount: 2, lateCount: 1, missedCount: 4, alertCount: 2, onTimePercent: 29 },
+    {
+      runCount: 7,
+      onTimeCount: 2,
+      unverifiedCount: 2,
+      earlyCount: 0,
+      lateCount: 1,
+      missedCount: 4,
+      alertCount: 2,
+      onTimePercent: 29,
+    },
   ]);
 });
 

@@ -33,5 +33,6 @@ test('every id column that refers to one table has a foreign key', async () => {
     'audit_events.subject_id',
     'notifications.ref_id',
     'runs.finish_id',
+    'schedules.window_id',
   ]);
 });

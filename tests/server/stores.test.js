@@ -82,13 +82,13 @@ for (const fields of [
   });
 }
 
-test('closed dates have no runs', async () => {
+test('a date that is closed in advance has no runs', async () => {
   const { manager, store } = await createScheduledChecklist(server);
 
-  await manager.put(`/stores/${store.id}`, { closedDates: ['2026-03-02', '2026-03-03'] });
+  await manager.put(`/stores/${store.id}`, { closedDates: ['2026-03-03'] });
   await advanceToDate('2026-03-04');
 
-  assert.deepEqual(await listRunDates(manager, store), ['2026-03-04']);
+  assert.deepEqual(await listRunDates(manager, store), ['2026-03-02', '2026-03-04']);
 });
 
 test("a new time zone moves the due time of today's run", async () => {

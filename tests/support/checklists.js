@@ -4,13 +4,14 @@ import { createTeam, TEST_START_TIME } from './team.js';
 
 /**
  * Creates a team with a template that is scheduled daily for `staff`. Call it while the server is at TEST_START_TIME.
- * `runId` is that day's run, and `buildFirstAnswer(fields)` builds an answer to its first task.
+ * `runId` is that day's run, from 07:10 to 10:00: its window has not opened, but an answer is not early.
+ * `buildFirstAnswer(fields)` builds an answer to its first task.
  */
 export async function createScheduledChecklist(server, { tasks = [NUMBER_TASK], ...scheduleFields } = {}) {
   const team = await createTeam(server);
   const template = await createTemplate(team.manager, team.company.id, { tasks });
   const assignee = scheduleFields.assigneeRole ? {} : { assigneeId: team.staff.user.id };
-  const schedule = await createSchedule(team.manager, template, team.store, { ...assignee, ...scheduleFields });
+  const schedule = await createSchedule(team.manager, template, team.store, { startTime: '07:10', ...assignee, ...scheduleFields });
   return {
     ...team,
     template,

@@ -16,6 +16,17 @@ export function insertAuditEvent(client, member, { subjectType, subjectId, actio
   });
 }
 
+/** Records each of `events` as `insertAuditEvent` does, in one statement. */
+export async function insertAuditEvents(client, member, events) {
+  if (events.length === 0) return;
+  await client.query(
+    `INSERT INTO audit_events (company_id, by_user_id, subject_type, subject_id, action, details, created_at)
+     SELECT $1, $2, * FROM json_to_recordset($3)
+       AS input ("subjectType" text, "subjectId" uuid, action text, details jsonb, "createdAt" timestamptz)`,
+    [member.companyId, member.userId, JSON.stringify(events)],
+  );
+}
+
 export async function moveAuditEvents(client, { companyId, fromSubjectId, toSubjectId }) {
   await client.query('UPDATE audit_events SET subject_id = $3 WHERE company_id = $1 AND subject_id = $2', [
     companyId,

@@ -2,7 +2,7 @@
 import { canGrantAccess, subtractStoreIds } from '@prumo/domain/members';
 import { lockRow, updateRow } from '../../database/rows.js';
 import { insertAuditEvent } from '../audit/queries.js';
-import { reassignSchedules } from '../schedules/service.js';
+import { reassignMemberWork } from '../schedules/reassignment.js';
 import { requireOtherOwner } from './guards.js';
 import { deleteInvite, expireInvites, findMember, listInvitesByInviter, saveMemberAccess } from './queries.js';
 
@@ -19,9 +19,9 @@ export async function changeMemberAccess(client, actor, member, { role, storeIds
 
   if (member.status === 'active' && role !== 'owner') {
     await requireOtherOwner(client, member);
-    await reassignSchedules(client, actor, {
-      fromUserId: member.userId,
-      toUserId: reassignToUserId,
+    await reassignMemberWork(client, actor, {
+      leaver: member,
+      replacementId: reassignToUserId,
       storeIds: removedStoreIds,
       now,
     });
@@ -39,9 +39,9 @@ export async function changeMemberAccess(client, actor, member, { role, storeIds
 /** Ends a membership. Its store rows stay, so that those stores' managers can still filter history by the person. */
 async function deactivateMember(client, actor, member, { reassignToUserId = null, now }) {
   await requireOtherOwner(client, member);
-  await reassignSchedules(client, actor, {
-    fromUserId: member.userId,
-    toUserId: reassignToUserId,
+  await reassignMemberWork(client, actor, {
+    leaver: member,
+    replacementId: reassignToUserId,
     storeIds: member.storeIds,
     now,
   });

@@ -99,16 +99,3 @@ export async function expireInvites(client, invites, now) {
 export async function deleteInvite(client, inviteId) {
   await client.query("DELETE FROM members WHERE id = $1 AND status = 'invited'", [inviteId]);
 }
-
-/** Lists the users who are notified about `storeId`: its managers, or the owners when it has none. */
-export async function listResponsibleUsers(client, storeId) {
-  const users = await queryRows(
-    client,
-    `SELECT u.id, u.email, u.locale, scope.role
-     FROM member_scopes scope JOIN users u ON u.id = scope.user_id
-     WHERE scope.store_id = $1 AND scope.role IN ('owner', 'manager')`,
-    [storeId],
-  );
-  const managers = users.filter((user) => user.role === 'manager');
-  return managers.length > 0 ? managers : users;
-}

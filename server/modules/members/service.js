@@ -19,16 +19,18 @@ async function replaceUngrantableCode(dependencies, client, actor, invite) {
 }
 
 /** Sets a member's role and their stores within the caller's scope. Their other stores stay as they are. */
-export function updateMember(dependencies, membership, memberId, { role, storeIds }) {
+export function updateMember(dependencies, membership, memberId, { role, storeIds, reassignToUserId }) {
   return runMemberTransaction(dependencies.pool, membership, async (client, actor) => {
     const member = await requireManageableMember(client, actor, memberId);
     if (member.status === 'removed') throw new NotFoundError(`Member ${memberId} is removed`);
     requireWritableStores(actor, storeIds);
     requireGrantableAccess(actor, { role, storeIds });
+    if (reassignToUserId) await requireReplacement(client, actor, member, reassignToUserId);
 
     const updatedMember = await changeMemberAccess(client, actor, member, {
       role,
       storeIds: [...subtractStoreIds(member.storeIds, actor.storeIds), ...storeIds],
+      reassignToUserId,
       now: dependencies.clock.now(),
     });
     const reissuedInvite =

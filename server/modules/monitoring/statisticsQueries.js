@@ -5,11 +5,12 @@ export async function listStoreTimezones(client, storeIds) {
   return rows.map((row) => row.timezone);
 }
 
-/** Counts each store's runs of today and overnight runs of yesterday. `localDates` has a `date` per `timezone`. */
+/** Counts each store's runs for which `isCountedToday` holds. `localDates` has a `date` per `timezone`. */
 export function countCurrentRuns(client, { storeIds, localDates, now }) {
   return queryRows(
     client,
     `SELECT s.id AS store_id, s.name, s.timezone, s.company_id, c.name AS company_name, today.date, counts.*,
+       today.date = ANY(s.closed_dates) AS is_closed,
        (SELECT count(*) FROM alerts WHERE store_id = s.id AND resolved_at IS NULL) AS open_alert_count,
        EXISTS (SELECT FROM schedules WHERE store_id = s.id AND active AND deleted_at IS NULL) AS has_schedules,
        EXISTS (SELECT FROM templates WHERE company_id = s.company_id AND deleted_at IS NULL) AS has_templates
@@ -23,7 +24,8 @@ export function countCurrentRuns(client, { storeIds, localDates, now }) {
          count(*) FILTER (WHERE run_status(r, $3) IN ('pending', 'in_progress')) AS pending_count
        FROM runs r
        WHERE r.store_id = s.id AND r.date BETWEEN today.date - 1 AND today.date
-         AND r.missed_at > $3 AND r.cancelled_at IS NULL
+         AND r.schedule_id IS NOT NULL
+         AND (run_status(r, $3) IN ('pending', 'in_progress', 'late') OR (r.finished_at IS NOT NULL AND r.date = today.date))
      ) counts
      WHERE s.id = ANY($1)`,
     [storeIds, JSON.stringify(localDates), now],
@@ -31,26 +33,28 @@ export function countCurrentRuns(client, { storeIds, localDates, now }) {
 }
 
 /**
- * Counts the runs that are finished or past due, and their alerts: one row per store and one per user.
- * A run belongs to its assignee, a role's run to whoever finished it, and an alert to the answer's author.
+ * Counts the scheduled runs that are finished or past due, and their alerts: one row per store and one per user.
+ * A run belongs to whoever finished it, or else to its assignee, and an alert to the answer's author.
  */
 export function countOutcomes(client, { storeIds, localPeriods, now }) {
   return queryRows(
     client,
     `SELECT s.id AS store_id, u.id AS user_id, coalesce(s.name, u.name) AS name,
        count(*) FILTER (WHERE outcome <> 'alert') AS run_count,
-       count(*) FILTER (WHERE outcome = 'done') AS on_time_count,
+       count(*) FILTER (WHERE outcome IN ('on_time', 'unverified')) AS on_time_count,
+       count(*) FILTER (WHERE outcome = 'unverified') AS unverified_count,
+       count(*) FILTER (WHERE outcome = 'early') AS early_count,
        count(*) FILTER (WHERE outcome = 'late') AS late_count,
        count(*) FILTER (WHERE outcome = 'missed') AS missed_count,
        count(*) FILTER (WHERE outcome = 'alert') AS alert_count
      FROM stores s
      JOIN json_to_recordset($2) AS period (timezone text, "from" date, "to" date, "startAt" timestamptz) USING (timezone)
      LEFT JOIN LATERAL (
-       SELECT coalesce(r.assignee_id, r.finished_by_user_id) AS user_id,
-         CASE WHEN r.finished_at > r.due_at THEN 'late' ELSE run_status(r, $3) END AS outcome
+       SELECT coalesce(r.finished_by_user_id, r.assignee_id) AS user_id,
+         coalesce(finish_timing(r), run_status(r, $3)) AS outcome
        FROM runs r
        WHERE r.store_id = s.id AND r.date BETWEEN period."from" AND period."to"
-         AND r.cancelled_at IS NULL AND (r.finished_at IS NOT NULL OR r.due_at < $3)
+         AND r.schedule_id IS NOT NULL AND run_status(r, $3) IN ('done', 'late', 'missed')
        UNION ALL
        SELECT a.by_user_id, 'alert'
        FROM alerts JOIN answers a USING (id) JOIN runs r ON r.id = a.run_id

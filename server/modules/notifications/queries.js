@@ -23,7 +23,7 @@ export async function insertLateRunNotifications(client, dueAfter, now) {
      JOIN template_versions v ON v.template_id = r.template_id AND v.version = r.template_version
      JOIN member_scopes scope ON scope.store_id = r.store_id AND NOT scope.is_store_deleted
      WHERE r.due_at > $1 AND r.due_at < $2
-       AND r.finished_at IS NULL AND r.cancelled_at IS NULL AND r.schedule_id IS NOT NULL
+       AND r.finished_at IS NULL AND r.cancelled_at IS NULL AND r.excused_at IS NULL AND r.schedule_id IS NOT NULL
        AND (scope.user_id = r.assignee_id OR scope.role IN (r.assignee_role, 'manager')
          OR (scope.role = 'owner'
            AND NOT EXISTS (SELECT FROM member_scopes WHERE store_id = r.store_id AND role = 'manager')))
@@ -33,7 +33,7 @@ export async function insertLateRunNotifications(client, dueAfter, now) {
   );
 }
 
-/** Selects, as `n`, what the user's current scope and role admit. A task_late ends when its run is finished. */
+/** Selects, as `n`, what the user's current scope and role admit. A task_late ends with its run's finish or excuse. */
 export function buildNotificationsSql(userIdSql) {
   // With scope as a join, PostgreSQL sorts all of the user's notifications instead of reading one page in index order.
   return `
@@ -42,7 +42,7 @@ export function buildNotificationsSql(userIdSql) {
     FROM notifications n
     LEFT JOIN runs r ON n.type = 'task_late' AND r.id = n.ref_id
     WHERE n.user_id = ${userIdSql}
-      AND (n.type <> 'task_late' OR (r.finished_at IS NULL AND r.cancelled_at IS NULL))
+      AND (n.type <> 'task_late' OR (r.finished_at IS NULL AND r.cancelled_at IS NULL AND r.excused_at IS NULL))
       AND (n.store_id IN (SELECT store_id FROM scope WHERE role IN ('owner', 'manager'))
         OR (n.store_id IN (SELECT store_id FROM scope WHERE role <> 'accountant') AND r.assignee_id = ${userIdSql})
         OR (n.store_id, r.assignee_role) IN (SELECT store_id, role FROM scope))`;
@@ -81,4 +81,22 @@ export async function deleteNotifications(client, userIds, { type, refId }) {
 
 export async function deleteNotificationsBefore(client, instant) {
   await client.query('DELETE FROM notifications WHERE send_at < $1', [instant]);
+}
+
+/** Lets an extended run be notified again at its new due time. */
+export async function deleteLateRunNotifications(client, runId) {
+  await client.query("DELETE FROM notifications WHERE ref_id = $1 AND type = 'task_late'", [runId]);
+}
+
+/** Lists the users who are notified about `storeId`: its managers, or the owners when it has none. */
+export async function listResponsibleUsers(client, storeId) {
+  const users = await queryRows(
+    client,
+    `SELECT u.id, u.email, u.locale, scope.role
+     FROM member_scopes scope JOIN users u ON u.id = scope.user_id
+     WHERE scope.store_id = $1 AND scope.role IN ('owner', 'manager')`,
+    [storeId],
+  );
+  const managers = users.filter((user) => user.role === 'manager');
+  return managers.length > 0 ? managers : users;
 }

@@ -1,8 +1,7 @@
 import { isAlertValue } from '@prumo/domain/checklists';
 import { insertRow, updateRow } from '../../database/rows.js';
 import { enqueueEmail } from '../mail/service.js';
-import { listResponsibleUsers } from '../members/queries.js';
-import { insertNotifications } from '../notifications/queries.js';
+import { insertNotifications, listResponsibleUsers } from '../notifications/queries.js';
 import { buildAlertEmail } from './alertEmail.js';
 
 export const isAlertAnswer = ({ task, value }) => isAlertValue(task, value);

@@ -84,7 +84,7 @@ export async function buildAnswerRows(
       receivedAt,
       distanceM: computeDistanceM(answer, store),
       outOfRange: isOutOfRange(task, answer.value),
-      flags: computeAnswerFlags({ answer, task, store, sentAt, receivedAt, isDuplicatePhoto }),
+      flags: computeAnswerFlags({ answer, task, run, store, sentAt, receivedAt, isDuplicatePhoto }),
     };
   });
 }

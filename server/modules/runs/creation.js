@@ -1,24 +1,34 @@
-// The runs that a phone creates. scheduling.js creates the others.
+// The runs that a phone creates. The schedules module creates the others.
 import {
   addRunStatus,
+  applyClosedDates,
   buildScheduledRun,
   buildUnscheduledRun,
   canStartUnscheduled,
   listScheduledRuns,
 } from '@prumo/domain/checklists';
 import { runTransaction } from '../../database/pool.js';
-import { findRow } from '../../database/rows.js';
+import { findRow, lockRow } from '../../database/rows.js';
 import { insertOnce } from '../../database/writes.js';
-import { ConflictError, ForbiddenError } from '../../http/errors.js';
+import { ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.js';
 import { insertRuns } from './schedulingQueries.js';
 import { requireTemplateVersion } from './submissionPlan.js';
+import { findRunSnapshot } from './submissionQueries.js';
 
 /** Creates a run that a phone derived. One that the schedule does not call for is cancelled until an answer counts. */
-export async function createDerivedRun(client, { scheduleId, date, receivedAt }) {
+async function createDerivedRun(client, { scheduleId, date, receivedAt }) {
   const schedule = await findRow(client, 'schedules', scheduleId);
   const store = await findRow(client, 'stores', schedule.storeId);
   const [scheduledRun] = listScheduledRuns(schedule, store, date, date);
-  await insertRuns(client, [scheduledRun ?? { ...buildScheduledRun(schedule, store, date), cancelledAt: receivedAt }]);
+  const run = scheduledRun ?? { ...buildScheduledRun(schedule, store, date), cancelledAt: receivedAt };
+  await insertRuns(client, [applyClosedDates(run, store, receivedAt)]);
+}
+
+/** Locks the run of `target`, after creating it if only a phone has derived it, and returns its snapshot. */
+export async function lockRunSnapshot(client, { runId, snapshot }, request) {
+  if (!snapshot) await createDerivedRun(client, request);
+  if (!(await lockRow(client, 'runs', runId))) throw new NotFoundError(`Run ${runId} was deleted with its company`);
+  return findRunSnapshot(client, runId);
 }
 
 export function createUnscheduledRun({ pool, clock }, member, { id, templateId, templateVersion, storeId, date }) {

@@ -21,6 +21,7 @@ function buildConditions(filter, bind) {
     filter.excludesUpcoming && `r.start_at <= ${bind(now)} OR ${HAS_ANSWER}`,
     status === 'late' && `${hasStatus('late')} OR r.finished_at > r.due_at`,
     status === 'pending' && CURRENT_STATUSES.map(hasStatus).join(' OR '),
+    status === 'pending' && 'r.schedule_id IS NOT NULL',
     status && !['late', 'pending'].includes(status) && hasStatus(status),
     assignee && `r.assignee_id = ${bind(assignee.userId)} OR r.assignee_role = ${bind(assignee.role)}`,
     userId && `${bind(userId)} IN (r.assignee_id, r.finished_by_user_id) OR ${buildTagCondition(bind(userId))}`,

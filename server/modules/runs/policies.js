@@ -39,7 +39,7 @@ export async function requireRunAnswerAccess(request, { pool }) {
   const runId = readRequestId(request, 'params.id');
   const snapshot = await findRunSnapshot(pool, runId);
   const assignment = snapshot
-    ? { ...snapshot.run, assigneeHistory: snapshot.assigneeHistory }
+    ? { ...snapshot.run, assigneeHistory: [snapshot.assigneeHistory, snapshot.run.previousAssignees].flat() }
     : await findDerivingSchedule(pool, request, runId);
   if (!assignment) throw new NotFoundError(`Run ${runId} does not exist`);
 
@@ -49,5 +49,12 @@ export async function requireRunAnswerAccess(request, { pool }) {
     throw new ForbiddenError(`Run ${runId} is assigned to someone else`);
   }
   request.target = { runId, snapshot };
+  return member;
+}
+
+/** Admits the store's managers, and sets `request.target`. */
+export async function requireRunChangeAccess(request, dependencies) {
+  const member = await requireRunAnswerAccess(request, dependencies);
+  if (!isManagerRole(member.role)) throw new ForbiddenError('Requires role owner or manager in the store');
   return member;
 }

@@ -3,7 +3,7 @@ import { queryRow, queryRows } from '../../database/rows.js';
 /** Builds the query for the summaries of the runs that `runsSql` selects. */
 function buildSummarySql(runsSql, includesTasks) {
   return `
-    SELECT r.*, v.name, v.task_count, ${includesTasks ? 'v.tasks,' : ''} s.name AS store_name, s.timezone,
+    SELECT r.*, v.name, v.task_count, ${includesTasks ? 'v.tasks,' : ''} s.name AS store_name,
       assignee.name AS assignee_name, finisher.name AS finished_by_user_name, totals.*
     FROM (${runsSql}) r
     JOIN template_versions v ON v.template_id = r.template_id AND v.version = r.template_version
@@ -11,7 +11,9 @@ function buildSummarySql(runsSql, includesTasks) {
     LEFT JOIN users assignee ON assignee.id = r.assignee_id
     LEFT JOIN users finisher ON finisher.id = r.finished_by_user_id
     CROSS JOIN LATERAL (
-      SELECT count(DISTINCT a.task_def_id) FILTER (WHERE NOT a.is_conflicting) AS answered_count,
+      SELECT count(DISTINCT a.task_def_id) FILTER (
+          WHERE NOT a.is_conflicting AND v.tasks @> jsonb_build_array(jsonb_build_object('id', a.task_def_id))
+        ) AS answered_count,
         count(DISTINCT a.id) FILTER (WHERE a.is_conflicting) AS conflicting_count,
         count(DISTINCT alerts.id) AS alert_count,
         count(DISTINCT alerts.id) FILTER (WHERE alerts.resolved_at IS NULL) AS open_alert_count,

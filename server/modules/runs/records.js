@@ -1,6 +1,6 @@
 import { CHECKLIST_ROLES, isMonitoringRole } from '@prumo/domain/access';
+import { buildIsAssignedSql, buildSchedulesSql } from '../../database/assignmentSql.js';
 import { queryRows } from '../../database/rows.js';
-import { buildIsAssignedSql, buildSchedulesSql } from '../schedules/records.js';
 import { findAnswers } from './readingQueries.js';
 
 // Counted from the UTC date, this covers today and yesterday in every time zone.

@@ -2,8 +2,12 @@ import { CHECKLIST_ROLES } from '@prumo/domain/access';
 import {
   ANSWER_FLAGS,
   createRunSchema,
+  excuseRunSchema,
+  extendRunSchema,
   finishRunSchema,
+  reassignRunSchema,
   RUN_STATUSES,
+  runActionSchema,
   submitAnswersSchema,
 } from '@prumo/domain/checklists';
 import { createTextSchema, dateSchema, idSchema, MAX_NAME_LENGTH, pageFields } from '@prumo/domain/validation';
@@ -12,8 +16,9 @@ import { authorizeRequest } from '../../http/authorize.js';
 import { handleLimitedRead } from '../../http/limitedReads.js';
 import { requireStoreRole } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
+import { cancelRun, closeRun, excuseRun, extendRun, reassignRun } from './actions.js';
 import { createUnscheduledRun } from './creation.js';
-import { requireRunAnswerAccess, requireRunListAccess, requireRunReadAccess } from './policies.js';
+import { requireRunAnswerAccess, requireRunChangeAccess, requireRunListAccess, requireRunReadAccess } from './policies.js';
 import { getRun, listRuns } from './reading.js';
 import { finishRun, submitAnswers } from './submission.js';
 
@@ -76,4 +81,24 @@ export function addRunRoutes(router, dependencies) {
       response.json(await finishRun(dependencies, request.member, request.target, request.body));
     },
   );
+
+  router.post('/runs/:id/excuse', authorizeRequest(requireRunChangeAccess), validateBody(excuseRunSchema), async (request, response) => {
+ response.json(await excuseRun(dependencies, request.member, request.target, request.body));
+});
+
+  router.post('/runs/:id/extend', authorizeRequest(requireRunChangeAccess), validateBody(extendRunSchema), async (request, response) => {
+ response.json(await extendRun(dependencies, request.member, request.target, request.body));
+});
+
+  router.post('/runs/:id/reassign', authorizeRequest(requireRunChangeAccess), validateBody(reassignRunSchema), async (request, response) => {
+ response.json(await reassignRun(dependencies, request.member, request.target, request.body));
+});
+
+  router.post('/runs/:id/close', authorizeRequest(requireRunChangeAccess), validateBody(runActionSchema), async (request, response) => {
+ response.json(await closeRun(dependencies, request.member, request.target, request.body));
+});
+
+  router.post('/runs/:id/cancel', authorizeRequest(requireRunAnswerAccess), validateBody(runActionSchema), async (request, response) => {
+ response.json(await cancelRun(dependencies, request.member, request.target, request.body));
+});
 }

@@ -1,34 +1,32 @@
 // `target` is `{runId, snapshot}`, from requireRunAnswerAccess. `snapshot` is null for a run that only the phone has derived.
 import { addRunStatus } from '@prumo/domain/checklists';
 import { runTransaction } from '../../database/pool.js';
-import { lockRow } from '../../database/rows.js';
-import { ConflictError, NotFoundError } from '../../http/errors.js';
 import { isAlertAnswer, openAlerts } from './alerts.js';
 import { translateAnswerError } from './answers.js';
-import { createDerivedRun } from './creation.js';
+import { lockRunSnapshot } from './creation.js';
+import { createFinishedError, createIncompleteError } from './errors.js';
 import { planSubmission } from './submissionPlan.js';
-import { findRunSnapshot, writeSubmission } from './submissionQueries.js';
+import { markAnswersConflicting, writeSubmission } from './submissionQueries.js';
 
-function commitUnderLock(dependencies, member, { runId, snapshot }, submission) {
+function commitUnderLock(dependencies, member, target, submission) {
   return runTransaction(dependencies.pool, async (client) => {
-    if (!snapshot) await createDerivedRun(client, submission);
-    if (!(await lockRow(client, 'runs', runId))) throw new NotFoundError(`Run ${runId} was deleted with its company`);
-
-    const plan = await planSubmission(client, member, await findRunSnapshot(client, runId), submission);
+    const plan = await planSubmission(client, member, await lockRunSnapshot(client, target, submission), submission);
     await writeSubmission(client, plan);
+    await markAnswersConflicting(client, plan.extraAnswerIds);
     await openAlerts(dependencies, client, plan);
     return plan;
   });
 }
 
 /**
- * Stores the submission and returns its plan. One statement suffices unless the submission creates its run or opens an
- * alert, or the run has changed since its snapshot.
+ * Stores the submission and returns its plan. One statement suffices unless the submission creates its run, opens an
+ * alert or changes stored answers, or the run has changed since its snapshot.
  */
 async function commitSubmission(dependencies, member, target, submission) {
   if (target.snapshot) {
     const plan = await planSubmission(dependencies.pool, member, target.snapshot, submission);
-    if (!plan.newAnswers.some(isAlertAnswer) && (await writeSubmission(dependencies.pool, plan))) return plan;
+    const isSingleStatement = !plan.newAnswers.some(isAlertAnswer) && plan.extraAnswerIds.length === 0;
+    if (isSingleStatement && (await writeSubmission(dependencies.pool, plan))) return plan;
   }
   return commitUnderLock(dependencies, member, target, submission);
 }
@@ -50,19 +48,10 @@ export async function submitAnswers(dependencies, member, target, body) {
   return run;
 }
 
-/** Finishes the run. A refused finish throws after the commit, so the answers that came with it are kept. */
+/** Finishes the run. A rejected finish throws after the commit, so the answers that came with it are kept. */
 export async function finishRun(dependencies, member, target, body) {
   const { run, previousFinishId, unansweredTasks } = await receiveSubmission(dependencies, member, target, body);
-  if (previousFinishId) {
-    throw new ConflictError('run_already_finished', `Run ${run.id} is already finished`, {
-      finishId: previousFinishId,
-    });
-  }
-  if (unansweredTasks.length > 0) {
-    const taskDefIds = unansweredTasks.map((task) => task.id);
-    throw new ConflictError('run_incomplete', `Run ${run.id} has ${taskDefIds.length} unanswered tasks`, {
-      taskDefIds,
-    });
-  }
+  if (previousFinishId) throw createFinishedError(run.id, previousFinishId);
+  if (unansweredTasks.length > 0) throw createIncompleteError(run.id, unansweredTasks);
   return run;
 }

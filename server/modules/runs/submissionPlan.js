@@ -1,9 +1,10 @@
-import { listUnansweredTasks } from '@prumo/domain/checklists';
+import { listUnansweredTasks, resolveFinish } from '@prumo/domain/checklists';
 import { getLocalDate } from '@prumo/domain/time';
 import { findRow } from '../../database/rows.js';
 import { BadRequestError, ForbiddenError } from '../../http/errors.js';
 import { findTemplateVersion } from '../templates/queries.js';
 import { buildAnswerRows, listNewAnswers } from './answers.js';
+import { resolveShownRun } from './shownRun.js';
 
 export async function requireTemplateVersion(client, member, templateId, version) {
   const templateVersion = await findTemplateVersion(client, templateId, version);
@@ -29,42 +30,51 @@ async function resolveAnsweredVersion(client, member, { run, currentVersion }, s
 }
 
 /** Returns the fields of `run` that its counted answers, and the finish if it is accepted, set. */
-function buildRunProgress({ run, templateVersion, countedAnswers, finish }) {
+function buildRunProgress({ run, shownRun, templateVersion, countedAnswers, finish }) {
   const [startedAt] = countedAnswers.map((answer) => answer.answeredAt).sort();
   const adoptsVersion = Boolean(finish) || !run.startedAt;
   return {
+    ...(adoptsVersion && shownRun),
     startedAt,
-    cancelledAt: null,
+    // An answer restores a run that a schedule edit cancelled, but not one that its author did.
+    cancelledAt: run.scheduleId || finish ? null : run.cancelledAt,
     ...(adoptsVersion && { templateId: templateVersion.templateId, templateVersion: templateVersion.version }),
     ...finish,
   };
 }
 
+/** Returns the fields of an accepted finish, which ends an excuse, and the stored answers that it leaves out. */
+function planFinish(member, { finishId, finishedAt, receivedAt }, tasks, answers) {
+  const { extraAnswerIds, ...timing } = resolveFinish({ tasks, answers, userId: member.userId, finishedAt });
+  const receipt = { finishId, finishReceivedAt: receivedAt, finishedByUserId: member.userId };
+  return { finish: { ...receipt, ...timing, excusedAt: null, excuseReason: null }, extraAnswerIds };
+}
+
 /** Validates `submission` against `snapshot`, and returns the `run` and `newAnswers` to store. Writes nothing. */
 export async function planSubmission(client, member, snapshot, submission) {
   const { run, revision, store, storedAnswers } = snapshot;
-  const { finishId, finishedAt, sentAt, receivedAt } = submission;
+  const { finishId, sentAt, receivedAt } = submission;
   const templateVersion = await resolveAnsweredVersion(client, member, snapshot, submission);
+  const shownRun = await resolveShownRun(client, member, snapshot, submission);
   const isOpen = !run.finishedAt && run.date <= getLocalDate(receivedAt, store.timezone);
 
-  const context = { run, store, templateVersion, member, isConflicting: !isOpen, sentAt, receivedAt };
+  const context = { run: shownRun, store, templateVersion, member, isConflicting: !isOpen, sentAt, receivedAt };
   const newAnswers = await buildAnswerRows(client, listNewAnswers(submission.answers, storedAnswers), context);
 
   const allAnswers = [...storedAnswers, ...newAnswers];
   const countedAnswers = allAnswers.filter((answer) => !answer.isConflicting);
   const unansweredTasks = isOpen ? listUnansweredTasks(templateVersion.tasks, countedAnswers) : [];
   const isFinishAccepted = Boolean(finishId) && unansweredTasks.length === 0;
-  const finish = isFinishAccepted
-    ? { finishId, finishedAt, finishReceivedAt: receivedAt, finishedByUserId: member.userId }
-    : null;
+  const { finish, extraAnswerIds = [] } = isFinishAccepted ? planFinish(member, submission, templateVersion.tasks, countedAnswers) : {};
   const hasProgress = isOpen && countedAnswers.length > 0;
 
   return {
-    run: hasProgress ? { ...run, ...buildRunProgress({ run, templateVersion, countedAnswers, finish }) } : run,
+    run: hasProgress ? { ...run, ...buildRunProgress({ run, shownRun, templateVersion, countedAnswers, finish }) } : run,
     runName: templateVersion.name,
     revision,
     store,
     newAnswers,
+    extraAnswerIds,
     allAnswers,
     unansweredTasks,
     previousFinishId: run.finishId,

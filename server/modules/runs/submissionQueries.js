@@ -12,7 +12,7 @@ const FIND_SNAPSHOT = prepareStatement(`
          accuracy_m AS "accuracyM", distance_m AS "distanceM", out_of_range AS "outOfRange", flags,
          is_conflicting AS "isConflicting", by_user_id AS "byUserId", answered_at AS "answeredAt",
          received_at AS "receivedAt"
-       FROM answers WHERE run_id = r.id
+       FROM answers WHERE run_id = r.id ORDER BY sequence
      ) answer) AS answers
   FROM runs r WHERE r.id = $1`);
 
@@ -51,10 +51,15 @@ const WRITE_SUBMISSION = prepareStatement(`
   WITH updated_run AS (
     UPDATE runs SET template_id = "templateId", template_version = "templateVersion", started_at = "startedAt",
       cancelled_at = "cancelledAt", finish_id = "finishId", finished_at = "finishedAt",
-      finish_received_at = "finishReceivedAt", finished_by_user_id = "finishedByUserId"
+      finish_received_at = "finishReceivedAt", finished_by_user_id = "finishedByUserId",
+      has_early_answer = "hasEarlyAnswer", excused_at = "excusedAt", excuse_reason = "excuseReason",
+      assignee_id = "assigneeId", assignee_role = "assigneeRole", timezone = input.timezone, start_at = "startAt",
+      due_at = "dueAt", missed_at = "missedAt", original_due_at = "originalDueAt"
     FROM json_to_record($4) AS input (
       "templateId" uuid, "templateVersion" integer, "startedAt" timestamptz, "cancelledAt" timestamptz,
-      "finishId" uuid, "finishedAt" timestamptz, "finishReceivedAt" timestamptz, "finishedByUserId" uuid)
+      "finishId" uuid, "finishedAt" timestamptz, "finishReceivedAt" timestamptz, "finishedByUserId" uuid,
+      "hasEarlyAnswer" boolean, "excusedAt" timestamptz, "excuseReason" text, "assigneeId" uuid, "assigneeRole" text,
+      timezone text, "startAt" timestamptz, "dueAt" timestamptz, "missedAt" timestamptz, "originalDueAt" timestamptz)
     WHERE runs.id = $2 AND runs.xmin = $3
     RETURNING runs.id
   ), inserted_answers AS (
@@ -75,4 +80,8 @@ const WRITE_SUBMISSION = prepareStatement(`
 export async function writeSubmission(client, { run, revision, newAnswers }) {
   const values = [run.storeId, run.id, revision, JSON.stringify(run), JSON.stringify(newAnswers)];
   return (await queryRow(client, WRITE_SUBMISSION, values)) !== null;
+}
+
+export async function markAnswersConflicting(client, answerIds) {
+  if (answerIds.length > 0) await client.query('UPDATE answers SET is_conflicting = true WHERE id = ANY($1)', [answerIds]);
 }

@@ -1,4 +1,4 @@
-import { queryRow, queryRows } from '../../database/rows.js';
+import { lockRow, queryRow, queryRows } from '../../database/rows.js';
 
 export function listSchedules(client, { storeIds, assigneeId = null, afterId = null, limit = null }) {
   return queryRows(
@@ -11,9 +11,16 @@ export function listSchedules(client, { storeIds, assigneeId = null, afterId = n
   );
 }
 
-/** Returns the template with its name, and keeps it from being edited or deleted until the transaction ends. */
-export async function lockTemplate(client, templateId) {
-  await client.query('SELECT FROM templates WHERE id = $1 FOR SHARE', [templateId]);
+/**
+ * Serializes the company's writes of routines, schedules and stores. Call it before any of them. A template edit locks
+ * its template and then that template's runs, so this locks the templates before any run.
+ */
+export async function lockPlanning(client, companyId) {
+  await lockRow(client, 'companies', companyId);
+  await client.query('SELECT FROM templates WHERE company_id = $1 AND deleted_at IS NULL FOR SHARE', [companyId]);
+}
+
+export function findNamedTemplate(client, templateId) {
   return queryRow(
     client,
     `SELECT t.*, v.name FROM templates t JOIN template_versions v ON v.template_id = t.id AND v.version = t.version
@@ -22,20 +29,54 @@ export async function lockTemplate(client, templateId) {
   );
 }
 
-/** Keeps the templates of the store's schedules from being edited or deleted until the transaction ends. */
-export async function lockStoreTemplates(client, storeId) {
+export function lockSchedules(client, scheduleIds) {
+  return queryRows(client, 'SELECT * FROM schedules WHERE id = ANY($1) FOR NO KEY UPDATE', [scheduleIds]);
+}
+
+const EDITABLE_COLUMNS = `template_id, assignee_id, assignee_role, assignee_history, template_history, window_history,
+  routine_id, window_id, weekdays, month_day, month_interval, start_date, start_time, due_time, active, saved_at,
+  next_run_date, next_run_at, version, deleted_at`;
+
+export async function upsertSchedules(client, schedules) {
   await client.query(
-    'SELECT FROM templates WHERE id IN (SELECT template_id FROM schedules WHERE store_id = $1) FOR SHARE',
-    [storeId],
+    `INSERT INTO schedules (id, company_id, store_id, ${EDITABLE_COLUMNS})
+     SELECT * FROM json_to_recordset($1) AS input (
+       id uuid, "companyId" uuid, "storeId" uuid, "templateId" uuid, "assigneeId" uuid, "assigneeRole" text,
+       "assigneeHistory" text[], "templateHistory" uuid[], "windowHistory" jsonb, "routineId" uuid, "windowId" uuid,
+       weekdays integer[], "monthDay" integer, "monthInterval" integer, "startDate" date, "startTime" text,
+       "dueTime" text, active boolean, "savedAt" timestamptz, "nextRunDate" date, "nextRunAt" timestamptz,
+       version integer, "deletedAt" timestamptz)
+     ON CONFLICT (id) DO UPDATE SET (${EDITABLE_COLUMNS}) = (${EDITABLE_COLUMNS.replace(/\w+/g, 'excluded.$&')})`,
+    [JSON.stringify(schedules)],
   );
 }
 
-export async function isUserInStore(client, userId, storeId) {
-  const { rowCount } = await client.query('SELECT FROM member_scopes WHERE user_id = $1 AND store_id = $2', [
-    userId,
-    storeId,
-  ]);
-  return rowCount > 0;
+const DUE_SCHEDULES_SQL = `
+  FROM schedules s JOIN stores ON stores.id = s.store_id
+  WHERE s.next_run_at <= $1 AND s.active AND s.deleted_at IS NULL AND stores.deleted_at IS NULL`;
+
+export async function listDueCompanyIds(client, now) {
+  const rows = await queryRows(client, `SELECT DISTINCT s.company_id ${DUE_SCHEDULES_SQL}`, [now]);
+  return rows.map((row) => row.companyId);
+}
+
+/** Locks the active schedules whose next day has begun. An edit that holds one creates its runs itself. */
+export function lockDueSchedules(client, companyId, now, limit) {
+  return queryRows(
+    client,
+    `SELECT s.* ${DUE_SCHEDULES_SQL} AND s.company_id = $2
+     ORDER BY s.next_run_at LIMIT $3 FOR NO KEY UPDATE OF s SKIP LOCKED`,
+    [now, companyId, limit],
+  );
+}
+
+export async function updateNextRuns(client, nextRuns) {
+  await client.query(
+    `UPDATE schedules SET next_run_date = "nextRunDate", next_run_at = "nextRunAt"
+     FROM json_to_recordset($1) AS input (id uuid, "nextRunDate" date, "nextRunAt" timestamptz)
+     WHERE schedules.id = input.id`,
+    [JSON.stringify(nextRuns)],
+  );
 }
 
 export function listCurrentRuns(client, storeId, now) {

@@ -1,18 +1,7 @@
-import { CHECKLIST_ROLES, isManagerRole } from '@prumo/domain/access';
+import { CHECKLIST_ROLES } from '@prumo/domain/access';
+import { buildSchedulesSql } from '../../database/assignmentSql.js';
 import { findRows } from '../../database/rows.js';
 import { toPublicSchedule } from './service.js';
-
-/** Builds the SQL form of `isAssignedTo` for the schedule or run with the table alias `alias`. */
-export function buildIsAssignedSql(alias, scope) {
-  return `((${alias}.assignee_id = ${scope.userId} OR ${alias}.assignee_role = ${scope.role}) IS TRUE)`;
-}
-
-/** Selects the schedules in the working set: all for a manager, otherwise the active ones assigned to `member`. */
-export function buildSchedulesSql(scope, member) {
-  return `
-    SELECT * FROM schedules s WHERE s.store_id = ANY(${scope.storeIds}) AND s.deleted_at IS NULL
-    ${isManagerRole(member.role) ? '' : `AND s.active AND ${buildIsAssignedSql('s', scope)}`}`;
-}
 
 export const scheduleRecordTypes = [
   {

@@ -53,7 +53,7 @@ export function addScheduleRoutes(router, dependencies) {
     authorizeRequest(requireScheduleChangeAccess),
     validateBody(editSchema),
     async (request, response) => {
-      await deleteSchedule(dependencies, request.member, request.row, request.body);
+      await deleteSchedule(dependencies, request.member, request.row.id, request.body);
       response.status(204).end();
     },
   );

@@ -1,136 +1,86 @@
-import { randomUUID } from 'node:crypto';
-import { scheduleFieldsSchema } from '@prumo/domain/checklists';
+import { INHERITED_FIELD_NAMES, isSameWindow, standaloneScheduleSchema } from '@prumo/domain/checklists';
+import { listFieldChanges, pickFields } from '@prumo/domain/collections';
 import { runTransaction } from '../../database/pool.js';
-import { findRow, insertRow, updateRow } from '../../database/rows.js';
-import { deleteVersioned, insertOnce, updateVersioned } from '../../database/writes.js';
-import { BadRequestError, ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.js';
-import { insertAuditEvent } from '../audit/queries.js';
-import { findMemberByUser } from '../members/queries.js';
-import { createDueRuns, createRunsThroughToday, syncScheduleRuns } from '../runs/scheduling.js';
-import { isUserInStore, listSchedules, lockTemplate } from './queries.js';
+import { findRow, lockRow } from '../../database/rows.js';
+import { insertOnce, lockVersioned, requireCurrentBase } from '../../database/writes.js';
+import { ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.js';
+import { parseInput } from '../../http/validate.js';
+import { requireAssigneeInStore } from '../runs/actions.js';
+import { insertScheduleEvents } from './events.js';
+import { findNamedTemplate, lockPlanning } from './queries.js';
+import { saveSchedules } from './saving.js';
 
-export function toPublicSchedule({ assigneeHistory, templateHistory, nextRunDate, nextRunAt, ...schedule }) {
+export function toPublicSchedule({ assigneeHistory, templateHistory, windowHistory, nextRunDate, nextRunAt, ...schedule }) {
   return schedule;
 }
 
-async function requireTemplate(client, member, templateId) {
-  const template = await lockTemplate(client, templateId);
+/** Runs `callback(client, now)` in a transaction that holds the planning lock of the member's company. */
+export function runPlanningTransaction({ pool, clock }, member, callback) {
+  return runTransaction(pool, async (client) => {
+    await lockPlanning(client, member.companyId);
+    return callback(client, clock.now().toISOString());
+  });
+}
+
+/** Throws unless a schedule or routine can have `templateId`. A paused one can keep a deleted template. */
+export async function requireUsableTemplate(client, member, { templateId, active }) {
+  const template = await findNamedTemplate(client, templateId);
   if (!template) throw new NotFoundError(`templateId ${templateId} does not exist`);
   if (template.companyId !== member.companyId) throw new ForbiddenError(`templateId ${templateId} is out of scope`);
-  return template;
+  if (active && template.deletedAt) throw new ConflictError('template_deleted', `Template ${templateId} is deleted`);
 }
 
-async function requireUsableReferences(client, { active, assigneeId, storeId }, template) {
-  if (active && template.deletedAt) throw new ConflictError('template_deleted', `Template ${template.id} is deleted`);
-  if (assigneeId && !(await isUserInStore(client, assigneeId, storeId))) {
-    throw new BadRequestError('assignee_not_in_store', `assigneeId ${assigneeId} is not a member of store ${storeId}`);
+/** A store sets the assignee of a routine's schedule, and its times where the routine allows that. */
+async function requireStoreChange(client, previousSchedule, schedule) {
+  const routine = await findRow(client, 'routines', schedule.routineId);
+  const [inheritedChange] = listFieldChanges(previousSchedule, pickFields(schedule, INHERITED_FIELD_NAMES));
+  if (inheritedChange) throw new ForbiddenError(`${inheritedChange.field} is set by routine ${routine.id}`);
+  if (!routine.allowStoreTimes && !isSameWindow(previousSchedule, schedule)) {
+    throw new ForbiddenError(`Routine ${routine.id} does not allow a store's own times`);
   }
 }
 
-/** Returns a schedule's histories with its current assignee and template. */
-function extendHistories({ assigneeHistory = [], templateHistory = [], assigneeId, assigneeRole, templateId }) {
-  return {
-    assigneeHistory: [...new Set([...assigneeHistory, assigneeId ?? assigneeRole])],
-    templateHistory: [...new Set([...templateHistory, templateId])],
-  };
+async function saveSchedule(client, member, { previousSchedule, schedule }, now) {
+  await saveSchedules(client, [schedule], now);
+  await insertScheduleEvents(client, member, [{ previousSchedule, schedule }], now);
+  return toPublicSchedule({ ...schedule, savedAt: now });
 }
 
-function insertScheduleEvent(client, member, { schedule, template, action, now }) {
-  const details = { name: template.name, storeId: schedule.storeId };
-  const event = { subjectType: 'schedule', subjectId: schedule.id, action, details, createdAt: now };
-  return insertAuditEvent(client, member, event);
-}
+export function createSchedule(dependencies, member, fields) {
+  return runPlanningTransaction(dependencies, member, async (client, now) => {
+    if (!(await findRow(client, 'schedules', fields.id))) await requireUsableTemplate(client, member, fields);
+    const row = { ...fields, companyId: member.companyId, savedAt: now };
+    const { row: schedule, isApplied } = await insertOnce(client, 'schedules', row);
+    if (!isApplied) return toPublicSchedule(schedule);
 
-/** Brings the histories, today's run and the audit log in line with a schedule that was just written. */
-async function applyScheduleChange(client, member, { schedule, template, action, now }) {
-  await updateRow(client, 'schedules', schedule.id, extendHistories(schedule));
-  await syncScheduleRuns(client, schedule, await findRow(client, 'stores', schedule.storeId), now);
-  await insertScheduleEvent(client, member, { schedule, template, action, now });
-}
-
-async function updateSchedule(client, member, scheduleId, fields, now) {
-  const template = await requireTemplate(client, member, fields.templateId);
-  // Days that the job has not reached yet belong to the schedule as it was.
-  await createDueRuns(client, now, { scheduleId });
-  const { row: schedule, isApplied } = await updateVersioned(client, 'schedules', scheduleId, {
-    ...fields,
-    savedAt: now,
+    await requireAssigneeInStore(client, schedule.assigneeId, schedule.storeId);
+    return saveSchedule(client, member, { schedule }, now);
   });
-  if (isApplied) {
-    await requireUsableReferences(client, schedule, template);
-    await applyScheduleChange(client, member, { schedule, template, action: 'updated', now });
-  }
-  return toPublicSchedule(schedule);
 }
 
-export function createSchedule({ pool, clock }, member, fields) {
-  return runTransaction(pool, async (client) => {
-    const now = clock.now();
-    const template = await requireTemplate(client, member, fields.templateId);
-    const { row: schedule, isApplied } = await insertOnce(client, 'schedules', {
-      ...fields,
-      companyId: member.companyId,
-      savedAt: now,
-    });
-    if (isApplied) {
-      await requireUsableReferences(client, schedule, template);
-      await applyScheduleChange(client, member, { schedule, template, action: 'created', now });
+export function editSchedule(dependencies, member, scheduleId, { writeId, baseVersion, baseWriteIds, ...fields }) {
+  return runPlanningTransaction(dependencies, member, async (client, now) => {
+    const edit = { writeId, baseVersion, baseWriteIds };
+    const { row: previousSchedule, isReplay } = await lockVersioned(client, 'schedules', scheduleId, edit);
+    if (isReplay) return toPublicSchedule(previousSchedule);
+
+    const schedule = { ...previousSchedule, ...fields, version: previousSchedule.version + 1 };
+    if (schedule.routineId) await requireStoreChange(client, previousSchedule, schedule);
+    else parseInput(standaloneScheduleSchema, fields, 'body');
+    await requireUsableTemplate(client, member, schedule);
+    await requireAssigneeInStore(client, schedule.assigneeId, schedule.storeId);
+    return saveSchedule(client, member, { previousSchedule, schedule }, now);
+  });
+}
+
+export function deleteSchedule(dependencies, member, scheduleId, edit) {
+  return runPlanningTransaction(dependencies, member, async (client, now) => {
+    const previousSchedule = await lockRow(client, 'schedules', scheduleId);
+    if (previousSchedule.deletedAt) return;
+    if (previousSchedule.routineId) {
+      throw new ForbiddenError(`Schedule ${scheduleId} belongs to routine ${previousSchedule.routineId}`);
     }
-    return toPublicSchedule(schedule);
+    await requireCurrentBase(client, previousSchedule, edit);
+    await saveSchedule(client, member, { previousSchedule, schedule: { ...previousSchedule, deletedAt: now } }, now);
   });
-}
-
-export function editSchedule({ pool, clock }, member, scheduleId, fields) {
-  return runTransaction(pool, (client) => updateSchedule(client, member, scheduleId, fields, clock.now()));
-}
-
-export function deleteSchedule({ pool, clock }, member, { id: scheduleId, templateId }, edit) {
-  return runTransaction(pool, async (client) => {
-    const now = clock.now();
-    const template = await lockTemplate(client, templateId);
-    await createDueRuns(client, now, { scheduleId });
-    const { row: schedule, isApplied } = await deleteVersioned(client, 'schedules', scheduleId, {
-      ...edit,
-      deletedAt: now,
-    });
-    if (isApplied) await applyScheduleChange(client, member, { schedule, template, action: 'deleted', now });
-  });
-}
-
-/** Returns the assignee fields for `userId` when they are in the store, and otherwise for the role of `roleUserId`. */
-async function resolveAssignee(client, { companyId, storeId, userId, roleUserId }) {
-  if (userId && (await isUserInStore(client, userId, storeId))) return { assigneeId: userId, assigneeRole: null };
-  const { role } = await findMemberByUser(client, companyId, roleUserId);
-  return { assigneeId: null, assigneeRole: role };
-}
-
-async function copySchedule(client, member, sourceSchedule, { storeId, now }) {
-  const { companyId, assigneeId, templateId } = sourceSchedule;
-  const template = await lockTemplate(client, templateId);
-  const assignee =
-    assigneeId && (await resolveAssignee(client, { companyId, storeId, userId: assigneeId, roleUserId: assigneeId }));
-  const fields = { ...scheduleFieldsSchema.parse(sourceSchedule), ...assignee, id: randomUUID(), companyId, storeId };
-  const schedule = await insertRow(client, 'schedules', { ...fields, ...extendHistories(fields), savedAt: now });
-  await requireUsableReferences(client, schedule, template);
-  await insertScheduleEvent(client, member, { schedule, template, action: 'created', now });
-  return schedule;
-}
-
-/** Copies a store's active schedules to the new `store`. One assigned to a person outside it goes to their role. */
-export async function copyStoreSchedules(client, member, { fromStoreId, store, now }) {
-  const sourceSchedules = await listSchedules(client, { storeIds: [fromStoreId] });
-  const entries = [];
-  for (const sourceSchedule of sourceSchedules.filter(({ active }) => active)) {
-    entries.push({ schedule: await copySchedule(client, member, sourceSchedule, { storeId: store.id, now }), store });
-  }
-  await createRunsThroughToday(client, entries, now);
-}
-
-/** Gives the schedules of `fromUserId` in `storeIds` to `toUserId`, or to the former's role where that is not possible. */
-export async function reassignSchedules(client, member, { fromUserId, toUserId, storeIds, now }) {
-  for (const schedule of await listSchedules(client, { storeIds, assigneeId: fromUserId })) {
-    const { id, companyId, storeId, templateId } = schedule;
-    const assignee = await resolveAssignee(client, { companyId, storeId, userId: toUserId, roleUserId: fromUserId });
-    await updateSchedule(client, member, id, { templateId, ...assignee }, now);
-  }
 }

@@ -9,8 +9,10 @@ import { insertAuditEvent } from '../audit/queries.js';
 import { assignUnmatchedInvoices } from '../invoices/service.js';
 import { findMemberByUser } from '../members/queries.js';
 import { copyStoreProducts } from '../products/overrideQueries.js';
-import { syncStoreRuns } from '../runs/scheduling.js';
-import { copyStoreSchedules } from '../schedules/service.js';
+import { removeRoutineStore } from '../routines/queries.js';
+import { addStoreToRoutines } from '../routines/service.js';
+import { runPlanningTransaction } from '../schedules/service.js';
+import { copyStoreSchedules, syncStoreRuns } from '../schedules/storeChanges.js';
 
 export function createCompany({ pool, clock }, user, fields) {
   return runTransaction(pool, async (client) => {
@@ -57,16 +59,16 @@ export function updateCompany({ pool, clock }, member, fields) {
   });
 }
 
-export function createStore({ pool, clock }, member, { copyFromStoreId, ...fields }) {
+export function createStore(dependencies, member, { copyFromStoreId, ...fields }) {
   if (copyFromStoreId) requireWritableStores(member, [copyFromStoreId]);
 
-  return runTransaction(pool, async (client) => {
-    const now = clock.now();
+  return runPlanningTransaction(dependencies, member, async (client, now) => {
     const { row: store, isApplied } = await insertOnce(client, 'stores', { ...fields, createdAt: now });
     if (!isApplied) return store;
 
     await insertStoreEvent(client, member, { store, action: 'created', now });
     await assignUnmatchedInvoices(client, store);
+    await addStoreToRoutines(client, member, { store, fromStoreId: copyFromStoreId, now });
     if (copyFromStoreId) {
       await copyStoreProducts(client, { fromStoreId: copyFromStoreId, toStoreId: store.id });
       await copyStoreSchedules(client, member, { fromStoreId: copyFromStoreId, store, now });
@@ -75,9 +77,8 @@ export function createStore({ pool, clock }, member, { copyFromStoreId, ...field
   });
 }
 
-export function updateStore({ pool, clock }, member, storeId, fields) {
-  return runTransaction(pool, async (client) => {
-    const now = clock.now();
+export function updateStore(dependencies, member, storeId, fields) {
+  return runPlanningTransaction(dependencies, member, async (client, now) => {
     const update = await updateVersioned(client, 'stores', storeId, fields);
     const changedFields = listChangedFields(update);
     // The CNPJ selects the invoices that a store imports, so with another store's a manager could read those.
@@ -88,19 +89,19 @@ export function updateStore({ pool, clock }, member, storeId, fields) {
     await insertUpdateEvent(client, member, { subjectType: 'store', update, now });
     if (changedFields.includes('taxId')) await assignUnmatchedInvoices(client, update.row);
     if (changedFields.includes('timezone') || changedFields.includes('closedDates')) {
-      await syncStoreRuns(client, update.row.id, now);
+      await syncStoreRuns(client, member, { previousStore: update.previousRow, store: update.row, now });
     }
     return update.row;
   });
 }
 
-export function deleteStore({ pool, clock }, member, storeId, edit) {
-  return runTransaction(pool, async (client) => {
-    const now = clock.now();
+export function deleteStore(dependencies, member, storeId, edit) {
+  return runPlanningTransaction(dependencies, member, async (client, now) => {
     const { row: store, isApplied } = await deleteVersioned(client, 'stores', storeId, { ...edit, deletedAt: now });
     if (!isApplied) return;
 
     await insertStoreEvent(client, member, { store, action: 'deleted', now });
-    await syncStoreRuns(client, store.id, now);
+    await removeRoutineStore(client, store);
+    await syncStoreRuns(client, member, { previousStore: { ...store, deletedAt: null }, store, now });
   });
 }

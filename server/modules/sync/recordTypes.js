@@ -5,6 +5,7 @@ import { memberRecordTypes } from '../members/records.js';
 import { alertRecordTypes } from '../monitoring/records.js';
 import { notificationRecordTypes } from '../notifications/records.js';
 import { productRecordTypes } from '../products/records.js';
+import { routineRecordTypes } from '../routines/records.js';
 import { runRecordTypes } from '../runs/records.js';
 import { scheduleRecordTypes } from '../schedules/records.js';
 import { storeRecordTypes } from '../stores/records.js';
@@ -26,6 +27,7 @@ export const RECORD_TYPES = [
   ...storeRecordTypes,
   ...memberRecordTypes,
   ...templateRecordTypes,
+  ...routineRecordTypes,
   ...scheduleRecordTypes,
   ...runRecordTypes,
   ...alertRecordTypes,

@@ -7,6 +7,8 @@ const TEMPLATE_SQL = `
     EXISTS (
       SELECT FROM schedules s JOIN stores ON stores.id = s.store_id
       WHERE s.template_id = t.id AND s.active AND s.deleted_at IS NULL AND stores.deleted_at IS NULL
+    ) OR EXISTS (
+      SELECT FROM routines WHERE template_id = t.id AND store_ids IS NULL AND active AND deleted_at IS NULL
     ) AS is_scheduled,
     NOT EXISTS (
       SELECT FROM stores

@@ -1,5 +1,5 @@
 import { CHECKLIST_ROLES, isManagerRole } from '@prumo/domain/access';
-import { buildSchedulesSql } from '../schedules/records.js';
+import { buildSchedulesSql } from '../../database/assignmentSql.js';
 import { findTemplates } from './queries.js';
 
 /** A manager gets every template. Others get those of their schedules and those that they can start without one. */

@@ -16,14 +16,16 @@ export function selectDashboardRow(state, store, now) {
   const { id: storeId, name, timezone, companyId, companyName } = store;
   const storedRuns = selectRecordsWhere(state, 'run', 'storeId', storeId);
   const alerts = selectRecordsWhere(state, 'alert', 'storeId', storeId);
+  const date = getLocalDate(now, timezone);
   return {
     storeId,
     name,
     timezone,
     companyId,
     companyName,
-    date: getLocalDate(now, timezone),
-    ...countRunsByStatus(listTodayRuns({ storedRuns, plan: selectRunPlan(state, storeId), store, now }), now),
+    date,
+    isClosed: store.closedDates.includes(date),
+    ...countRunsByStatus(listTodayRuns({ storedRuns, plan: selectRunPlan(state, storeId), store, now }), date, now),
     openAlertCount: alerts.filter((alert) => !alert.resolvedAt).length,
     hasSchedules: selectSchedules(state, storeId).some((schedule) => schedule.active),
     hasTemplates: selectTemplates(state, companyId).length > 0,

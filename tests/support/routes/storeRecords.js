@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { deriveRunId } from '@prumo/domain/checklists';
 import { addMember, createStore } from '../../../dev/demo/accounts.js';
-import { buildAnswer, createSchedule, createTemplate, NUMBER_TASK, uploadPhoto } from '../../../dev/demo/checklists.js';
+import { buildAnswer, buildWindow, createRoutine, createSchedule, createTemplate, NUMBER_TASK, startUnscheduledRun, uploadPhoto } from '../../../dev/demo/checklists.js';
 import { createEntry } from '../../../dev/demo/finance.js';
 import { createProduct, createSupplier, fetchLatestShoppingList, submitCount } from '../../../dev/demo/inventory.js';
 import { uploadInvoice } from '../../../dev/demo/invoices.js';
@@ -16,6 +16,7 @@ async function createChecklistRecords({ store, manager, staff }) {
   const schedule = await createSchedule(manager, template, store, { assigneeId: staff.user.id });
   const pausedTemplate = await createTemplate(manager, store.companyId);
   await createSchedule(manager, pausedTemplate, store, { active: false });
+  const routineFields = { storeIds: [store.id], assigneeRole: 'manager', windows: [buildWindow('14:00', '15:00')] };
   const runId = deriveRunId(schedule.id, '2026-03-02');
   const photoKey = await uploadPhoto(staff, store, JPEG);
   const outOfRangeAnswer = buildAnswer(template.tasks[0], TEST_START_TIME, { value: 9, photoKey });
@@ -25,6 +26,8 @@ async function createChecklistRecords({ store, manager, staff }) {
     pausedTemplate: pausedTemplate.id,
     task: template.tasks[0].id,
     schedule: schedule.id,
+    routine: (await createRoutine(manager, template, routineFields)).id,
+    unscheduledRun: (await startUnscheduledRun(staff, template, store, '2026-03-02')).id,
     run: runId,
     nextRun: deriveRunId(schedule.id, '2026-03-03'),
     photo: photoKey,

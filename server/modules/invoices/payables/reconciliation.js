@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { getInvoiceNumber, isInvoiceVoid, listPayableInstallments, planPayableChanges } from '@prumo/domain/invoices';
-import { listResponsibleUsers } from '../../members/queries.js';
-import { deleteNotifications, insertNotifications } from '../../notifications/queries.js';
+import { deleteNotifications, insertNotifications, listResponsibleUsers } from '../../notifications/queries.js';
 import { deletePayables, flagPayables, insertPayables, lockPayables, updatePayables } from './queries.js';
 
 /** Tells the store's managers that the bills of `invoice` changed. It replaces an earlier notification about them. */

@@ -6,6 +6,8 @@ const FLAG_ICONS = {
   outside_store: 'map-marker-distance',
   mock_location: 'map-marker-alert-outline',
   clock_skew: 'clock-remove-outline',
+  clock_rollback: 'history',
+  early_answer: 'clock-fast',
   duplicate_photo: 'image-multiple-outline',
 };
 

@@ -13,7 +13,9 @@ const SUBJECT_ICONS = {
   member: 'account-outline',
   store: 'storefront-outline',
   template: 'clipboard-list-outline',
+  routine: 'calendar-sync-outline',
   schedule: 'calendar-clock',
+  run: 'clipboard-check-outline',
   product: 'food-variant',
   company: 'domain',
 };

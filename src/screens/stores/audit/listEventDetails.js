@@ -8,7 +8,7 @@ function describeRole(t, { role, previousRole }) {
 }
 
 /** Returns the lines that say what an audit event changed. */
-export default function listEventDetails({ t, formatters }, { details, addedStoreNames, removedStoreNames }) {
+export default function listEventDetails({ t, formatters }, { subjectType, details, addedStoreNames, removedStoreNames }) {
   const { changedFields = [], changes = [], previousName } = details;
   // lat and lng share one label.
   const fieldLabels = [...new Set(changedFields.map((fieldName) => t(`audit.fields.${fieldName}`)))];
@@ -19,6 +19,7 @@ export default function listEventDetails({ t, formatters }, { details, addedStor
     removedStoreNames.length > 0 && t('audit.details.removedStores', { names: formatStoreNames(t, removedStoreNames) }),
     fieldLabels.length > 0 && t('audit.details.changedFields', { fields: fieldLabels.join(', ') }),
     changedFields.includes('name') && t('audit.details.previousName', { name: previousName }),
-    ...changes.map((change) => formatProductChange({ t, formatters }, change)),
+    ...(subjectType === 'product' ? changes.map((change) => formatProductChange({ t, formatters }, change)) : []),
+    changes.find(({ field }) => field === 'excuseReason')?.to,
   ].filter(Boolean);
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { NUMBER_TASK } from '../../../../dev/demo/checklists.js';
+import { buildWindow, NUMBER_TASK } from '../../../../dev/demo/checklists.js';
 import { JPEG } from '../../photos.js';
 import { TEST_START_TIME } from '../../team.js';
 import { FIRST_PAGE } from '../requests.js';
@@ -23,6 +23,41 @@ function buildPlanningSamples({ ids, newIds, edit }) {
     'PUT /schedules/:id': { params: { id: ids.schedule }, body: { ...schedule, ...assignee, ...edit } },
     'DELETE /schedules/:id': { params: { id: ids.schedule }, body: edit },
     'GET /assignments': { query: { store: ids.store } },
+  };
+}
+
+function buildRoutineSamples({ ids, edit }) {
+  const routine = {
+    templateId: ids.template,
+    storeIds: [ids.store],
+    assigneeRole: 'staff',
+    windows: [buildWindow('16:00', '17:00')],
+    startDate: TODAY,
+    active: true,
+    allowStoreTimes: true,
+    adoptSchedules: true,
+  };
+  const weeklyRoutine = { ...routine, weekdays: [1], assigneeId: ids.staffUser };
+  const monthlyRoutine = { ...routine, monthDay: 2, monthInterval: 3, storeIds: null };
+  const identity = { id: randomUUID(), companyId: ids.company };
+  return {
+    'GET /routines': { query: { company: ids.company, ...FIRST_PAGE } },
+    'POST /routines': { body: { ...identity, ...weeklyRoutine } },
+    'POST /routines (every store)': { body: { ...identity, ...monthlyRoutine } },
+    'PUT /routines/:id': { params: { id: ids.routine }, body: { ...weeklyRoutine, ...edit } },
+    'DELETE /routines/:id': { params: { id: ids.routine }, body: edit },
+  };
+}
+
+function buildRunActionSamples({ ids }) {
+  const action = { writeId: randomUUID(), actedAt: TEST_START_TIME };
+  const buildSample = (fields) => ({ params: { id: ids.run }, body: { ...action, ...fields } });
+  return {
+    'POST /runs/:id/excuse': buildSample({ reason: 'Falta de energia' }),
+    'POST /runs/:id/extend': buildSample({ dueAt: '2026-03-02T15:00:00.000Z' }),
+    'POST /runs/:id/reassign': buildSample({ assigneeId: ids.managerUser }),
+    'POST /runs/:id/close': buildSample(),
+    'POST /runs/:id/cancel': { params: { id: ids.unscheduledRun }, body: action },
   };
 }
 
@@ -81,5 +116,5 @@ function buildMonitoringSamples({ ids }) {
 }
 
 export function buildChecklistSamples(context) {
-  return { ...buildPlanningSamples(context), ...buildRunSamples(context), ...buildMonitoringSamples(context) };
+  return { ...buildPlanningSamples(context), ...buildRoutineSamples(context), ...buildRunSamples(context), ...buildRunActionSamples(context), ...buildMonitoringSamples(context) };
 }

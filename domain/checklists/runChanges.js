@@ -1,0 +1,63 @@
+// How edits of schedules and stores, and managers' actions, change a stored run. Each function returns the new run.
+import { addDays, getLocalDate } from '../time/index.js';
+import { getAssignee, getAssigneeKey } from './assignees.js';
+import { buildRunWindow, getEndOfDay, isScheduledOn } from './runs.js';
+
+/**
+ * Applies `schedule`, saved at `now`. Only an unanswered run whose window has not opened changes. It keeps its window
+ * if the new one is already due, and keeps a manager's extension or reassignment. A run that no longer applies is
+ * cancelled rather than deleted, because a device may hold unsent answers for it.
+ */
+export function rescheduleRun(run, schedule, store, now) {
+  const hasOpened = run.startAt <= now && !run.cancelledAt;
+  if (run.startedAt || hasOpened) return run;
+  if (!isScheduledOn(schedule, store, run.date)) return { ...run, cancelledAt: run.cancelledAt ?? now };
+
+  const window = buildRunWindow(schedule, run.date, store.timezone);
+  const isWindowAhead = window.dueAt > now;
+  if (run.cancelledAt && !isWindowAhead) return run;
+  return {
+    ...run,
+    templateId: schedule.templateId,
+    cancelledAt: null,
+    ...(isWindowAhead && !run.originalDueAt && window),
+    ...(!run.previousAssignees && getAssignee(schedule)),
+  };
+}
+
+export function isExcusedByClosure(run) {
+  return Boolean(run.excusedAt) && !run.excuseReason;
+}
+
+/** Excuses a scheduled, unfinished run on a date when `store` is closed. Opening that date withdraws the excuse. */
+export function applyClosedDates(run, store, now) {
+  if (!run.scheduleId || run.finishedAt) return run;
+  const isClosed = store.closedDates.includes(run.date) || (Boolean(store.deletedAt) && run.dueAt > store.deletedAt);
+  if (isClosed) return run.excusedAt ? run : { ...run, excusedAt: now };
+  return isExcusedByClosure(run) ? { ...run, excusedAt: null } : run;
+}
+
+/** Tells whether `dueAt` is after the run's due time, and no later than the day after its date. */
+export function isValidExtension(run, dueAt) {
+  return dueAt > run.dueAt && dueAt < getEndOfDay(addDays(run.date, 1), run.timezone);
+}
+
+export function applyExtension(run, dueAt) {
+  if (dueAt <= run.dueAt) return run;
+  const missedAt = getEndOfDay(getLocalDate(dueAt, run.timezone), run.timezone);
+  return { ...run, dueAt, missedAt, originalDueAt: run.originalDueAt ?? run.dueAt };
+}
+
+/** The run remembers its previous assignees, whose devices may hold unsent answers. */
+export function applyReassignment(run, assignee) {
+  if (getAssigneeKey(assignee) === getAssigneeKey(run)) return run;
+  const previousAssignees = [...new Set([...(run.previousAssignees ?? []), getAssigneeKey(run)])];
+  return { ...run, ...getAssignee(assignee), previousAssignees };
+}
+
+/** Gives `run` the window that a device showed while it was answered. A manager's later due time stays. */
+export function applyShownWindow(run, { timezone = run.timezone, startAt, dueAt, missedAt }) {
+  if (startAt === run.startAt && dueAt === run.dueAt) return run;
+  const shownRun = { ...run, timezone, startAt, dueAt, missedAt, originalDueAt: null };
+  return run.originalDueAt ? applyExtension(shownRun, run.dueAt) : shownRun;
+}

@@ -1,0 +1,43 @@
+import { applyReassignment, getAssigneeKey, isRunOutstanding, isWithinCarryOver, planReassignment } from '@prumo/domain/checklists';
+import { insertAuditEvents } from '../audit/queries.js';
+import { buildRunEvent } from '../runs/events.js';
+import { listAssignableMembers, lockUnfinishedRuns, updateRuns } from '../runs/schedulingQueries.js';
+import { insertScheduleEvents } from './events.js';
+import { listSchedules, lockPlanning } from './queries.js';
+import { listOpenRunDates, saveSchedules } from './saving.js';
+
+async function reassignSchedules(client, actor, { storeId, isReassigned, assignee, now }) {
+  const updates = (await listSchedules(client, { storeIds: [storeId] })).filter(isReassigned).map((previousSchedule) => ({
+    previousSchedule,
+    schedule: { ...previousSchedule, ...assignee, version: previousSchedule.version + 1 },
+  }));
+  const schedules = updates.map(({ schedule }) => schedule);
+  await saveSchedules(client, schedules, now);
+  await insertScheduleEvents(client, actor, updates, now);
+}
+
+async function reassignOpenRuns(client, actor, { storeId, isReassigned, assignee, now }) {
+  const updates = (await lockUnfinishedRuns(client, { storeIds: [storeId], dates: listOpenRunDates(now) }))
+    .filter((run) => isReassigned(run) && isRunOutstanding(run) && isWithinCarryOver(run, now))
+    .map((previousRun) => ({ previousRun, run: applyReassignment(previousRun, assignee) }));
+  const runs = updates.map(({ run }) => run);
+  const events = updates.map((update) => buildRunEvent({ ...update, action: 'reassigned', now }));
+  await updateRuns(client, runs);
+  await insertAuditEvents(client, actor, events);
+}
+
+/**
+ * Hands over the schedules and the scheduled runs still in Tasks of the member `leaver` in `storeIds`, as
+ * `planReassignment` decides. `replacementId` is a user id or null.
+ */
+export async function reassignMemberWork(client, actor, { leaver, replacementId, storeIds, now }) {
+  await lockPlanning(client, leaver.companyId);
+  for (const storeId of storeIds) {
+    const otherMembers = (await listAssignableMembers(client, storeId)).filter(({ userId }) => userId !== leaver.userId);
+    const { assigneeKeys, assignee } = planReassignment(leaver, otherMembers, replacementId);
+    const isReassigned = (assignment) => assigneeKeys.includes(getAssigneeKey(assignment));
+    const reassignment = { storeId, isReassigned, assignee, now: now.toISOString() };
+    await reassignSchedules(client, actor, reassignment);
+    await reassignOpenRuns(client, actor, reassignment);
+  }
+}

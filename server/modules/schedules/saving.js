@@ -1,0 +1,68 @@
+// Every write of a schedule goes through `saveSchedules`, under `lockPlanning`.
+import { getAssigneeKey, isSameWindow, rescheduleRun } from '@prumo/domain/checklists';
+import { listFieldChanges } from '@prumo/domain/collections';
+import { addDays, getLocalDate } from '@prumo/domain/time';
+import { insertRuns, lockUnfinishedRuns, updateRuns } from '../runs/schedulingQueries.js';
+import { lockSchedules, upsertSchedules } from './queries.js';
+import { loadStoresById, planDueRuns } from './runCreation.js';
+
+const MAX_WINDOW_HISTORY_LENGTH = 20;
+
+const indexById = (rows) => new Map(rows.map((row) => [row.id, row]));
+
+/** Lists the dates on which, in any time zone, a run can be upcoming or still listed in Tasks at `now`. */
+export function listOpenRunDates(now) {
+  return [-2, -1, 0, 1].map((dayCount) => addDays(getLocalDate(now, 'UTC'), dayCount));
+}
+
+/** Devices may hold unsent answers under any assignee, template or window that the schedule has had. */
+function extendHistories(schedule, previousSchedule = schedule, timezone) {
+  const { assigneeHistory = [], templateHistory = [], windowHistory = [], startTime, dueTime } = previousSchedule;
+  const isOtherWindow = (window) => window.timezone !== timezone || !isSameWindow(window, previousSchedule);
+  const windows = [...windowHistory.filter(isOtherWindow), { startTime, dueTime, timezone }];
+  return {
+    assigneeHistory: [...new Set([...assigneeHistory, getAssigneeKey(schedule)])],
+    templateHistory: [...new Set([...templateHistory, schedule.templateId])],
+    windowHistory: windows.slice(-MAX_WINDOW_HISTORY_LENGTH),
+  };
+}
+
+async function rescheduleStoredRuns(client, schedules, storesById, now) {
+  const schedulesById = indexById(schedules);
+  const filter = { storeIds: [...storesById.keys()], scheduleIds: [...schedulesById.keys()] };
+  const storedRuns = await lockUnfinishedRuns(client, { ...filter, dates: listOpenRunDates(now) });
+  const changedRuns = storedRuns
+    .map((run) => rescheduleRun(run, schedulesById.get(run.scheduleId), storesById.get(run.storeId), now))
+    .filter((run, index) => listFieldChanges(storedRuns[index], run).length > 0);
+  await updateRuns(client, changedRuns);
+}
+
+/**
+ * Stores new, changed or deleted `schedules` and brings their runs in line, in a fixed number of statements.
+ * `previousStore` is their store before an edit of it in this transaction.
+ */
+export async function saveSchedules(client, schedules, now, previousStore = null) {
+  if (schedules.length === 0) return;
+  const storesById = await loadStoresById(client, schedules);
+  const getPreviousStore = (schedule) => previousStore ?? storesById.get(schedule.storeId);
+  const scheduleIds = schedules.map((schedule) => schedule.id);
+  const previousSchedules = await lockSchedules(client, scheduleIds);
+
+  // Days that the job has not reached yet belong to the schedule as it was.
+  const overdueRuns = previousSchedules.flatMap((schedule) => planDueRuns(schedule, getPreviousStore(schedule), now).runs);
+  await insertRuns(client, overdueRuns);
+
+  const previousById = indexById(previousSchedules);
+  const rows = [];
+  const todayRuns = [];
+  for (const schedule of schedules) {
+    const savedSchedule = { ...schedule, savedAt: now, nextRunDate: null };
+    const { runs, nextRun } = planDueRuns(savedSchedule, storesById.get(schedule.storeId), now);
+    const histories = extendHistories(schedule, previousById.get(schedule.id), getPreviousStore(schedule).timezone);
+    rows.push({ ...savedSchedule, ...nextRun, ...histories });
+    todayRuns.push(...runs);
+  }
+  await upsertSchedules(client, rows);
+  await rescheduleStoredRuns(client, rows, storesById, now);
+  await insertRuns(client, todayRuns);
+}
