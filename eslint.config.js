@@ -19,6 +19,7 @@ const DEVICE_MODULES = [
 const IMPORT_ZONES = [
   { target: './domain', from: ['./src', './server', './dev', './tests', './bench'] },
   { target: './server', from: ['./src', './dev', './tests', './bench'] },
+  { target: './server/database', from: ['./server/http', './server/modules'] },
   { target: './src', from: ['./server', './dev', './tests', './bench'] },
   {
     target: ['./src/screens', './src/components', './src/forms'],

@@ -5,6 +5,11 @@ const requiredText = z.string({ error: 'is required' }).min(1, 'is required');
 const environmentSchema = z.object({
   DATABASE_URL: requiredText,
   MEDIA_DIRECTORY: requiredText,
+  COMPANY_STORAGE_MB: z.coerce
+    .number('must be a number')
+    .int('must be an integer')
+    .positive('must be positive')
+    .optional(),
   SMTP_URL: requiredText.regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://'),
   MAIL_FROM: requiredText,
   ENCRYPTION_KEY: requiredText.regex(/^[0-9a-f]{64}$/i, 'must be 64 hexadecimal digits'),
@@ -24,6 +29,7 @@ export function readConfig(environment) {
   return {
     databaseUrl: data.DATABASE_URL,
     mediaDirectory: data.MEDIA_DIRECTORY,
+    maxCompanyStorageBytes: data.COMPANY_STORAGE_MB ? data.COMPANY_STORAGE_MB * 1e6 : null,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     encryptionKey: data.ENCRYPTION_KEY,

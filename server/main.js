@@ -12,6 +12,7 @@ import { migrateDatabase } from './database/migrate.js';
 import { createPool } from './database/pool.js';
 import { createServer } from './http/createServer.js';
 import { startJobs } from './jobs.js';
+import { prepareMediaStorage } from './modules/media/volume.js';
 
 const SEFAZ_ENDPOINTS = {
   distributionUrl: 'https://www1.nfe.fazenda.gov.br/NFeDistribuicaoDFe/NFeDistribuicaoDFe.asmx',
@@ -39,10 +40,12 @@ async function serveUntilSignal() {
     invoiceSource: createSefazInvoiceSource(SEFAZ_ENDPOINTS),
     mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
     mediaStorage: createMediaStorage(config.mediaDirectory),
+    maxCompanyStorageBytes: config.maxCompanyStorageBytes,
     passwordHasher: createPasswordHasher(),
   };
 
   await migrateDatabase(dependencies);
+  await prepareMediaStorage(dependencies);
   // Jobs have connections of their own, so that a backlog leaves those of requests free.
   const jobPool = createPool(config.databaseUrl, logger);
   const jobRunner = startJobs({ ...dependencies, pool: jobPool });

@@ -6,6 +6,7 @@ import concurrently from 'concurrently';
 import pino from 'pino';
 import { migrateDatabase } from '../../server/database/migrate.js';
 import { startJobs } from '../../server/jobs.js';
+import { prepareMediaStorage } from '../../server/modules/media/volume.js';
 import { DEMO_PASSWORD } from '../demo/accounts.js';
 import { DEMO_LOGINS, loadDemoData } from '../demo/index.js';
 import { startFakePrinterServer } from '../fakes/printerServer.js';
@@ -36,6 +37,7 @@ async function startApi() {
     logger,
   });
   await migrateDatabase(dependencies);
+  await prepareMediaStorage(dependencies);
   const fakePrinter = await startFakePrinterServer();
   const httpServer = createDevApp(dependencies, fakePrinter).listen(API_PORT, apiHost);
   await once(httpServer, 'listening');

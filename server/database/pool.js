@@ -20,6 +20,8 @@ const SESSION_OPTIONS = [
   '-c jit=off',
   // Without this, PostgreSQL finishes a query whose connection has been closed.
   '-c client_connection_check_interval=250ms',
+  // Releases the session locks of an unreachable client after 25 s instead of two hours.
+  '-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=3',
 ];
 
 // pg reports timeouts and dropped connections without a code.
@@ -41,8 +43,21 @@ function createTypeParsers() {
   return types;
 }
 
+export const isConnectionFailure = (error) => CONNECTION_FAILURE_MESSAGE.test(error.message);
+
+/** pg keeps a connection open after `query_timeout`, and graphile-worker would return it to the pool for reuse. */
+class SelfClosingClient extends pg.Client {
+  query(...parameters) {
+    const result = super.query(...parameters);
+    // With a callback there is no promise. Only pool.query passes one, and it closes the connection on any error.
+    result?.catch((error) => isConnectionFailure(error) && this.end());
+    return result;
+  }
+}
+
 export function createPool(databaseUrl, logger, timeouts = QUERY_TIMEOUTS) {
   const pool = new pg.Pool({
+    Client: SelfClosingClient,
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -59,8 +74,6 @@ export function createPool(databaseUrl, logger, timeouts = QUERY_TIMEOUTS) {
   pool.on('connect', (client) => client.on('error', logConnectionError));
   return pool;
 }
-
-export const isConnectionFailure = (error) => CONNECTION_FAILURE_MESSAGE.test(error.message);
 
 /** Wraps `run(dependencies, …)`, a migration or job whose statements can take minutes, to use a pool of its own. */
 export function withoutQueryTimeouts(run) {

@@ -53,7 +53,9 @@ export function createErrorHandler(logger) {
     if (response.headersSent) return next(error);
 
     const { status, code, message, details } = toHttpError(error);
-    if (status >= 500) {
+    if (error instanceof UnavailableError) {
+      logger.warn({ method: request.method, path: request.path }, message);
+    } else if (status >= 500) {
       // Only the stack is logged: a pg error's `detail` can hold the values of a row.
       logger.error({ method: request.method, path: request.path, stack: error.stack }, 'Request failed');
     }

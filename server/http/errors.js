@@ -52,7 +52,7 @@ export class RateLimitError extends HttpError {
 
 /** The device keeps a queued write and retries it. */
 export class UnavailableError extends HttpError {
-  constructor(message) {
-    super(503, 'unavailable', message);
+  constructor(message, code = 'unavailable') {
+    super(503, code, message);
   }
 }

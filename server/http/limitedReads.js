@@ -1,27 +1,7 @@
-import pLimit from 'p-limit';
 import { bindPoolToSignal } from '../database/pool.js';
-import { UnavailableError } from './errors.js';
+import { createCompanyQueues } from './companyQueues.js';
 
-const MAX_RUNNING_READS = 2;
-const MAX_WAITING_READS = 100;
-
-const queuesByCompanyId = new Map();
-
-async function runInCompanyQueue(companyId, read) {
-  if (!queuesByCompanyId.has(companyId))
-    queuesByCompanyId.set(companyId, { limit: pLimit(MAX_RUNNING_READS), size: 0 });
-  const queue = queuesByCompanyId.get(companyId);
-  if (queue.size >= MAX_RUNNING_READS + MAX_WAITING_READS) {
-    throw new UnavailableError(`The company already has ${MAX_WAITING_READS} reads waiting`);
-  }
-  queue.size += 1;
-  try {
-    return await queue.limit(read);
-  } finally {
-    queue.size -= 1;
-    if (queue.size === 0) queuesByCompanyId.delete(companyId);
-  }
-}
+const runInCompanyQueue = createCompanyQueues({ taskName: 'reads', maxRunning: 2, maxWaiting: 100 });
 
 /**
  * Builds the handler of a read whose cost grows with the company, and responds with `read(dependencies, request)`.

@@ -6,10 +6,11 @@ import { useDeviceSelector } from '../hooks/useDevice';
 import { selectIsOnline } from '../state/connection/slice';
 import { selectIsClockSkewed } from '../state/device/slice';
 import { selectFailedGroupIds, selectUnsentCount } from '../state/queue/selectors';
+import { selectFullStorageCompany } from '../state/stores/selectors';
 import { SIZES } from '../theme';
 import Banner from './Banner';
 
-/** Tells the user about a missing connection, unsent items and a wrong device clock. */
+/** Tells the user about a missing connection, unsent items, a wrong device clock and their company's full storage. */
 export default function SyncBanners() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -17,6 +18,7 @@ export default function SyncBanners() {
   const unsentCount = useSelector(selectUnsentCount);
   const failedCount = useSelector((state) => selectFailedGroupIds(state).size);
   const isClockWrong = useDeviceSelector(selectIsClockSkewed);
+  const fullCompany = useSelector(selectFullStorageCompany);
   const waitingCount = unsentCount - failedCount;
   const messageParts = [
     !isOnline && t('sync.offline'),
@@ -24,7 +26,7 @@ export default function SyncBanners() {
     failedCount > 0 && t('sync.failed', { count: failedCount }),
   ].filter(Boolean);
 
-  if (messageParts.length === 0 && !isClockWrong) return null;
+  if (messageParts.length === 0 && !isClockWrong && !fullCompany) return null;
   return (
     <View style={styles.banners}>
       {messageParts.length > 0 && (
@@ -36,6 +38,7 @@ export default function SyncBanners() {
         />
       )}
       {isClockWrong && <Banner icon="clock-alert-outline" message={t('sync.clockWrong')} />}
+      {fullCompany && <Banner variant="error" message={t('sync.storageFull', { name: fullCompany.name })} />}
     </View>
   );
 }

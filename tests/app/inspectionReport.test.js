@@ -96,6 +96,23 @@ test('a report of 180 days holds every reading and thumbnail', async () => {
   expect(html.match(/<img /g)).toHaveLength(45);
 });
 
+test('the PDF says which photo the server cannot show', async () => {
+  const checklist = await createScheduledChecklist(server);
+  await server.setTime('2026-03-02T12:00:00-03:00');
+  const picture = { create: { width: 8, height: 8, channels: 3, background: 'white' } };
+  const bytes = await globalThis.nodeHost.sharp(picture).jpeg().toBuffer();
+  // Turns the first quantization table into a comment.
+  bytes[bytes.indexOf(0xdb)] = 0xfe;
+  const photoKey = await uploadPhoto(checklist.staff, checklist.store, bytes);
+  await finishRunAt(checklist, '2026-03-02T09:00', { value: 3.5, photoKey });
+  const phone = await openReportForm(checklist);
+  fireEvent(screen.getByLabelText('Include photo thumbnails'), 'valueChange', true);
+
+  const { html } = await shareReport(phone);
+
+  expect(getPlainText(html)).toContain('Photo missing or unreadable on the server Geladeira 1 2026-03-02 09:00');
+});
+
 test('a report shows its progress, and shares nothing when a later page fails', async () => {
   const checklist = await createScheduledChecklist(server);
   await server.setTime('2026-05-30T12:00:00-03:00');

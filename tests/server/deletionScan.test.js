@@ -43,5 +43,5 @@ test('after a company deletion, no row or media file of the company is left', as
   await server.runJobs();
 
   assert.deepEqual(await listTablesContaining(server, [company.id, company.name, ...stores.map(({ id }) => id)]), []);
-  assert.deepEqual(await readdir(server.mediaDirectory), []);
+  assert.deepEqual(await readdir(server.mediaDirectory, { recursive: true }), ['staging']);
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
 import { once } from 'node:events';
-import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm } from 'node:fs/promises';
 import http from 'node:http';
 import path from 'node:path';
 import { test } from 'node:test';
@@ -146,15 +146,14 @@ test('a database outage during a job stops neither the server nor its jobs', asy
   assert.ok(await waitUntil(() => smtp.emails.some(({ text }) => text.includes(code))));
 });
 
-test('an unwritable media directory gives 503 until it is writable again', async (testContext) => {
-  const { server, environment, submitRun, assertRunsAreStored } = await startProduction(testContext);
-  // A file at the directory's path blocks root too, unlike a permission change.
-  await writeFile(environment.MEDIA_DIRECTORY, '');
-  await assert.rejects(submitRun(), /returned 503/);
+test('an emptied media directory gives 503 also after a restart', async (testContext) => {
+  const { environment, staff, store, startServer } = await startProduction(testContext);
+  await rm(environment.MEDIA_DIRECTORY, { recursive: true });
+  await mkdir(environment.MEDIA_DIRECTORY);
 
-  await rm(environment.MEDIA_DIRECTORY);
+  const { apiUrl } = await startServer();
 
-  await assertRunsAreStored(server, [await submitRun()]);
+  await assert.rejects(uploadPhoto(createApiClient(apiUrl, staff.token), store, JPEG), /returned 503/);
 });
 
 test('an invite made while SMTP is down is delivered when it returns', async (testContext) => {
@@ -187,7 +186,7 @@ test('an e-mail job that a killed process left locked is sent by the next proces
 
 test('the logs of failures hold no token, password or code', async (testContext) => {
   const { server, environment, smtp, staff, submitRun, sendInvite } = await startProduction(testContext);
-  await writeFile(environment.MEDIA_DIRECTORY, '');
+  await rm(environment.MEDIA_DIRECTORY, { recursive: true });
   smtp.isAvailable = false;
 
   await assert.rejects(submitRun());
@@ -276,5 +275,8 @@ test('the documented backup restores into an empty server with its photos', asyn
   await runDocumentedCommands('Backup', source);
   await runDocumentedCommands('Restore', target);
 
-  await source.assertRunsAreStored(await target.startServer(), [runId]);
+  const server = await target.startServer();
+
+  await source.assertRunsAreStored(server, [runId]);
+  await assert.doesNotReject(uploadPhoto(createApiClient(server.apiUrl, source.staff.token), source.store, JPEG));
 });

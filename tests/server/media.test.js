@@ -10,7 +10,7 @@ import { TEST_START_TIME } from '../support/team.js';
 
 // These precede the first test, because node:test runs `after` hooks as soon as the tests declared so far have ended.
 const PNG = await renderPicture(1, 'png');
-const OVERSIZE_JPEG = await sharp(JPEG).resize(7100, 7100, { kernel: 'nearest' }).toBuffer();
+const OVERSIZE_JPEG = await sharp(JPEG).resize(2100, 2100, { kernel: 'nearest' }).toBuffer();
 const server = await setUpTestServer();
 
 async function setUpPhotoRun() {
@@ -44,7 +44,7 @@ for (const [description, bytes, expectedError] of [
   ['a PNG', PNG, /400.*invalid_photo/],
   ['a truncated JPEG', JPEG.subarray(0, 2000), /400.*invalid_photo/],
   ['text between JPEG markers', Buffer.from('\xff\xd8\xff<html>\xff\xd9', 'latin1'), /400.*invalid_photo/],
-  ['a JPEG of over 50 megapixels', OVERSIZE_JPEG, /400.*invalid_photo.*7100×7100/],
+  ['a JPEG of over 4 megapixels', OVERSIZE_JPEG, /400.*invalid_photo.*2100×2100/],
   ['an empty file', Buffer.alloc(0), /400.*invalid_photo/],
   ['a file over 5 MB', Buffer.alloc(6 * 1024 * 1024), /413.*too_large/],
 ]) {

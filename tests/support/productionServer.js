@@ -85,8 +85,8 @@ export async function createDeployment(testContext) {
     temporaryDirectory,
     smtp,
     spawnServer,
-    async startServer() {
-      const server = spawnServer();
+    async startServer(overrides) {
+      const server = spawnServer(overrides);
       const [, port] = await waitUntil(() => server.output.match(/"port":(\d+)/));
       return Object.assign(server, { apiUrl: `http://127.0.0.1:${port}` });
     },

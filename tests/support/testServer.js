@@ -10,6 +10,7 @@ import { createDevDependencies, runAllJobs } from '../../dev/server/dependencies
 import { createDevApp } from '../../dev/server/devApp.js';
 import { attachPrinterBridge } from '../../dev/server/printerBridge.js';
 import { createPasswordHasher } from '../../server/adapters/passwordHasher.js';
+import { prepareMediaStorage } from '../../server/modules/media/volume.js';
 import { trackPendingRequests } from './pendingRequests.js';
 import { TEST_START_TIME } from './team.js';
 import { createMigratedDatabase, generateDatabaseName } from './testDatabase.js';
@@ -19,12 +20,12 @@ const passwordHasher = createPasswordHasher({ memoryCost: 8, timeCost: 1 });
 
 /**
  * Starts the API on a loopback port with a database of its own. `overrides` replaces dependencies.
- * `createDatabase(databaseName)` returns the URL of a migrated database.
+ * `createData(databaseName, mediaDirectory)` returns the URL of a migrated database.
  */
-export async function startTestServer(overrides = {}, createDatabase = createMigratedDatabase) {
+export async function startTestServer(overrides = {}, createData = createMigratedDatabase) {
   const databaseName = generateDatabaseName();
-  const databaseUrl = await createDatabase(databaseName);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'prumo-media-'));
+  const databaseUrl = await createData(databaseName, mediaDirectory);
   const logger = pino({ level: 'error' }, process.stderr);
   const dependencies = {
     ...createDevDependencies({ databaseUrl, mediaDirectory, logger }),
@@ -32,6 +33,7 @@ export async function startTestServer(overrides = {}, createDatabase = createMig
     ...overrides,
   };
   dependencies.clock.setTime(TEST_START_TIME);
+  await prepareMediaStorage(dependencies);
 
   const fakePrinter = await startFakePrinterServer();
   const httpServer = createDevApp(dependencies, fakePrinter).listen(0, '127.0.0.1');

@@ -20,13 +20,18 @@ async function createUpgradedDatabase(databaseName, databaseSql) {
   return databaseUrl;
 }
 
-/** Starts the current server on the database and media directory of a release's fixture. */
-export async function startUpgradedServer({ databaseSql, mediaFiles }) {
-  const server = await startTestServer({}, (databaseName) => createUpgradedDatabase(databaseName, databaseSql));
+async function writeMediaFiles(mediaDirectory, mediaFiles) {
   for (const [key, base64] of Object.entries(mediaFiles)) {
-    const filePath = path.join(server.mediaDirectory, key);
+    const filePath = path.join(mediaDirectory, key);
     await mkdir(path.dirname(filePath), { recursive: true });
     await writeFile(filePath, base64, 'base64');
   }
-  return server;
+}
+
+/** Starts the current server on the database and media directory of a release's fixture. */
+export function startUpgradedServer({ databaseSql, mediaFiles }) {
+  return startTestServer({}, async (databaseName, mediaDirectory) => {
+    await writeMediaFiles(mediaDirectory, mediaFiles);
+    return createUpgradedDatabase(databaseName, databaseSql);
+  });
 }

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@prumo/domain/time';
+import { createCompany, createStore } from '../../demo/accounts.js';
 import { buildAnswer } from '../../demo/checklists.js';
-import { buildScenes, chainSteps, goOffline, openHome, openMoreTab } from '../steps.js';
+import { buildScenes, chainSteps, createNewUserStep, goOffline, openHome, openMoreTab } from '../steps.js';
 
 const FINISHED_RUN = /^Temperaturas da manhã/;
 
@@ -24,7 +25,16 @@ async function sendConflictingAnswer(_page, { server, team: { manager, stores } 
   await manager.post(`/runs/${run.id}/answers`, { answers: [answer] });
 }
 
+function signInWithFullStorage(page, context) {
+  return createNewUserStep(async (owner) => {
+    const company = await createCompany(owner);
+    await createStore(owner, company);
+    await context.server.pool.query('UPDATE companies SET is_storage_full = true WHERE id = $1', [company.id]);
+  })(page, context);
+}
+
 export default [
+  ...buildScenes({ dataset: 'empty' }, { 'dashboard-storage-full': [signInWithFullStorage] }),
   ...buildScenes(
     { dataset: ['empty', 'long'], login: 'owner' },
     {

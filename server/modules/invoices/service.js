@@ -6,6 +6,7 @@ import { findRow, updateRow } from '../../database/rows.js';
 import { updateVersioned } from '../../database/writes.js';
 import { BadRequestError, ConflictError } from '../../http/errors.js';
 import { requireWritableStores } from '../../http/scope.js';
+import { recordUpload, requireFreeStorage } from '../media/storageCap.js';
 import { parseInWorker } from './documents/parseInWorker.js';
 import { lockCompanyDocuments, lockUnmatchedInvoices } from './documents/queries.js';
 import { reassignInvoice, saveDocument } from './documents/saveDocument.js';
@@ -20,6 +21,7 @@ export async function getInvoicePage({ pool }, storeIds, { issuedBefore, cursor,
 
 /** Returns the invoice that `xmlBytes` created or updated, with `isNew`. An early cancellation has a null `id`. */
 export async function uploadInvoice(dependencies, member, storeId, xmlBytes) {
+  await requireFreeStorage(dependencies, dependencies.pool, member.companyId);
   const document = await parseInWorker(xmlBytes);
   if (document.kind === 'otherEvent') {
     throw new BadRequestError('invoice_event_unsupported', 'The NF-e event is not a registered cancellation (110111)');
@@ -28,6 +30,7 @@ export async function uploadInvoice(dependencies, member, storeId, xmlBytes) {
   return runTransaction(dependencies.pool, async (client) => {
     const origin = { store: await findRow(client, 'stores', storeId), uploader: member };
     const { invoiceId, isNew } = await saveDocument(dependencies, client, document, origin);
+    await recordUpload(dependencies, client, member.companyId, xmlBytes.length);
     if (!invoiceId) return { id: null, accessKey: document.accessKey, status: 'cancelled', isNew };
     return { ...(await findInvoice(client, invoiceId)), isNew };
   });

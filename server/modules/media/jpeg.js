@@ -5,7 +5,9 @@ import { BadRequestError } from '../../http/errors.js';
 const START_MARKER = Buffer.from([0xff, 0xd8]);
 const SCAN_MARKER = Buffer.from([0xff, 0xda]);
 const END_MARKER = Buffer.from([0xff, 0xd9]);
-const MAX_PIXEL_COUNT = 50_000_000;
+// The app sends at most 1600 px on the long edge.
+const MAX_PIXEL_COUNT = 4_000_000;
+const RENDER_TIMEOUT_SECONDS = 2;
 const THUMBNAIL_EDGE_PX = 240;
 const THUMBNAIL_QUALITY = 60;
 
@@ -28,8 +30,11 @@ export function requireJpeg(bytes) {
   }
 }
 
-export function renderThumbnail(bytes) {
-  return sharp(bytes, { failOn: 'none', autoOrient: true })
+export async function renderThumbnail(bytes) {
+  // Earlier releases stored larger photos. A baseline one is decoded in strips, but a progressive one all at once.
+  const { isProgressive } = await sharp(bytes, { failOn: 'none' }).metadata();
+  return sharp(bytes, { failOn: 'none', autoOrient: true, ...(isProgressive && { limitInputPixels: MAX_PIXEL_COUNT }) })
+    .timeout({ seconds: RENDER_TIMEOUT_SECONDS })
     .resize(THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
     .jpeg({ quality: THUMBNAIL_QUALITY })
     .toBuffer();

@@ -4,13 +4,16 @@ const INSERT_PHOTO = prepareStatement(`
   INSERT INTO photos (id, store_id, sha256, uploaded_at, company_id, by_user_id) VALUES ($1, $2, $3, $4, $5, $6)
   ON CONFLICT DO NOTHING RETURNING id`);
 
-/** Inserts the photo, or renews `uploadedAt` when it is a replay, and returns the row stored under its id. */
-export async function upsertPhoto(client, photo) {
-  const values = [photo.id, photo.storeId, photo.sha256, photo.uploadedAt];
-  if (await queryRow(client, INSERT_PHOTO, [...values, photo.companyId, photo.byUserId])) return photo;
+/** Returns false when a photo is already stored under the id. */
+export async function insertPhoto(client, { id, storeId, sha256, uploadedAt, companyId, byUserId }) {
+  return (await queryRow(client, INSERT_PHOTO, [id, storeId, sha256, uploadedAt, companyId, byUserId])) !== null;
+}
 
-  await client.query('UPDATE photos SET uploaded_at = $4 WHERE id = $1 AND store_id = $2 AND sha256 = $3', values);
-  return findRow(client, 'photos', photo.id);
+/** Returns the row stored under the id. If it is the same photo, a renewed `uploadedAt` defers its cleanup. */
+export async function renewPhoto(client, { id, storeId, sha256, uploadedAt }) {
+  const sql = 'UPDATE photos SET uploaded_at = $4 WHERE id = $1 AND store_id = $2 AND sha256 = $3';
+  await client.query(sql, [id, storeId, sha256, uploadedAt]);
+  return findRow(client, 'photos', id);
 }
 
 export function listPhotoRuns(client, photoId) {

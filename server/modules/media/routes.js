@@ -1,3 +1,4 @@
+import { pipeline } from 'node:stream/promises';
 import { CHECKLIST_ROLES, isMonitoringRole } from '@prumo/domain/access';
 import { isAssignedTo } from '@prumo/domain/checklists';
 import { idSchema } from '@prumo/domain/validation';
@@ -8,7 +9,8 @@ import { requireRowRole, requireStoreRole } from '../../http/policies.js';
 import { readUploadedFile } from '../../http/upload.js';
 import { validateQuery } from '../../http/validate.js';
 import { listPhotoRuns } from './queries.js';
-import { readPhoto, readThumbnail, savePhoto } from './service.js';
+import { openPhoto, savePhoto } from './service.js';
+import { readThumbnail } from './thumbnails.js';
 
 const requirePhotoUploadAccess = requireStoreRole(CHECKLIST_ROLES, 'query.store');
 const uploadQuerySchema = z.object({ store: idSchema, id: idSchema });
@@ -23,6 +25,10 @@ async function requirePhotoReadAccess(request, dependencies) {
     throw new ForbiddenError(`Photo ${request.row.id} belongs to someone else's run`);
   }
   return member;
+}
+
+function ignoreDisconnection(error) {
+  if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
 }
 
 export function addMediaRoutes(router, dependencies) {
@@ -40,13 +46,12 @@ export function addMediaRoutes(router, dependencies) {
   );
 
   router.get('/media/:id', authorizeRequest(requirePhotoReadAccess), async (request, response) => {
-    const bytes = await readPhoto(dependencies, request.row);
-    response.type('jpeg').send(bytes);
+    await pipeline(await openPhoto(dependencies, request.row), response.type('jpeg')).catch(ignoreDisconnection);
   });
 
   router.get('/media/:id/thumbnail', authorizeRequest(requirePhotoReadAccess), async (request, response) => {
     const bytes = await readThumbnail(dependencies, request.row);
-    if (!bytes) throw new NotFoundError(`Photo ${request.row.id} cannot be decoded, so it has no thumbnail`);
+    if (!bytes) throw new NotFoundError(`Photo ${request.row.id} is missing or cannot be decoded`);
     response.type('jpeg').send(bytes);
   });
 }

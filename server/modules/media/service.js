@@ -1,52 +1,49 @@
 import { subtle } from 'node:crypto';
 import { addMilliseconds, DAY_MS } from '@prumo/domain/time';
 import { runTransaction } from '../../database/pool.js';
-import { ConflictError, ForbiddenError } from '../../http/errors.js';
-import { renderThumbnail, requireJpeg } from './jpeg.js';
-import { deleteUnreferencedPhotos, upsertPhoto } from './queries.js';
+import { ConflictError, ForbiddenError, NotFoundError, UnavailableError } from '../../http/errors.js';
+import { requireJpeg } from './jpeg.js';
+import { getPhotoKey, getThumbnailKey } from './keys.js';
+import { deleteUnreferencedPhotos, insertPhoto, renewPhoto } from './queries.js';
+import { recordUpload, requireFreeStorage } from './storageCap.js';
 
 const UNREFERENCED_RETENTION_MS = 30 * DAY_MS;
 
-const getPhotoKey = ({ companyId, storeId, id }) => `${companyId}/photos/${storeId}/${id}.jpg`;
-const getThumbnailKey = ({ companyId, storeId, id }) => `${companyId}/thumbnails/${storeId}/${id}.jpg`;
+function requireSamePhoto(storedPhoto, { id, storeId, sha256 }) {
+  if (!storedPhoto) throw new UnavailableError(`The cleanup job removed photo ${id} during the request`);
+  if (storedPhoto.storeId !== storeId) throw new ForbiddenError(`id ${id} belongs to another store`);
+  if (storedPhoto.sha256 !== sha256) {
+    throw new ConflictError('photo_conflict', `Photo ${id} is stored with different bytes`);
+  }
+}
 
 /** Stores a photo durably. A replay succeeds, and different bytes under a stored id get 409. */
-export async function savePhoto({ pool, clock, mediaStorage }, member, { id, storeId, bytes }) {
+export async function savePhoto(dependencies, { companyId, userId }, { id, storeId, bytes }) {
+  const { pool, clock, mediaStorage } = dependencies;
   requireJpeg(bytes);
   // Unlike createHash, subtle.digest runs outside the main thread.
   const sha256 = Buffer.from(await subtle.digest('SHA-256', bytes)).toString('hex');
-  // The row comes first: it decides which bytes own the id, and its renewed uploadedAt keeps the cleanup job away.
-  const photo = await upsertPhoto(pool, {
-    id,
-    storeId,
-    sha256,
-    companyId: member.companyId,
-    byUserId: member.userId,
-    uploadedAt: clock.now(),
-  });
-  if (photo.storeId !== storeId) throw new ForbiddenError(`id ${id} belongs to another store`);
-  if (photo.sha256 !== sha256) throw new ConflictError('photo_conflict', `Photo ${id} is stored with different bytes`);
-  await mediaStorage.saveFile(getPhotoKey(photo), bytes);
+  const photo = { id, storeId, sha256, companyId, byUserId: userId, uploadedAt: clock.now() };
+
+  // The row decides which bytes own the id, and commits only after its file is stored. The slow write comes before
+  // the transaction, so that it holds no database connection.
+  await mediaStorage.stageFile(bytes, (publishFile) =>
+    runTransaction(pool, async (client) => {
+      const isNew = await insertPhoto(client, photo);
+      if (isNew) await requireFreeStorage(dependencies, client, companyId);
+      else requireSamePhoto(await renewPhoto(client, photo), photo);
+      await publishFile(getPhotoKey(photo));
+      if (isNew) await recordUpload(dependencies, client, companyId, bytes.length);
+    }),
+  );
   return { photoKey: id };
 }
 
-export function readPhoto({ mediaStorage }, photo) {
-  return mediaStorage.readFile(getPhotoKey(photo));
-}
-
-/** Returns the photo's thumbnail, which is rendered and stored on first use, or null when it cannot be decoded. */
-export async function readThumbnail({ mediaStorage, logger }, photo) {
-  try {
-    return await mediaStorage.readFile(getThumbnailKey(photo));
-  } catch (error) {
-    if (error.code !== 'ENOENT') throw error;
-  }
-  const thumbnail = await renderThumbnail(await mediaStorage.readFile(getPhotoKey(photo))).catch((error) => {
-    logger.warn(`Photo ${photo.id} cannot be decoded: ${error.message}`);
-    return null;
-  });
-  if (thumbnail) await mediaStorage.saveFile(getThumbnailKey(photo), thumbnail);
-  return thumbnail;
+/** Returns a stream of the photo's file, or throws 404. */
+export async function openPhoto({ mediaStorage }, photo) {
+  const stream = await mediaStorage.openFile(getPhotoKey(photo));
+  if (!stream) throw new NotFoundError(`The file of photo ${photo.id} is missing from the media directory`);
+  return stream;
 }
 
 /** Deletes old photos that no answer refers to. A phone whose answer is still queued uploads its photo again. */

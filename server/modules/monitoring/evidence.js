@@ -1,7 +1,7 @@
 import { idSchema, instantSchema } from '@prumo/domain/validation';
 import { buildPage, parseCursor } from '../../database/pagination.js';
 import { ForbiddenError } from '../../http/errors.js';
-import { readThumbnail } from '../media/service.js';
+import { readThumbnail } from '../media/thumbnails.js';
 import { listStorePhotos, listTaskReadings } from './evidenceQueries.js';
 
 export async function listReadings({ pool }, { store, template, task, from, to, cursor, limit }) {
@@ -16,10 +16,11 @@ export async function listThumbnails(dependencies, { store: storeId, photoKeys }
   if (photos.length < new Set(photoKeys).size) throw new ForbiddenError(`photoKeys must belong to store ${storeId}`);
 
   const items = [];
-  // One at a time, so that a report does not occupy every image thread.
+  const missingPhotoKeys = [];
   for (const photo of photos) {
     const bytes = await readThumbnail(dependencies, photo);
     if (bytes) items.push({ photoKey: photo.id, dataUri: `data:image/jpeg;base64,${bytes.toString('base64')}` });
+    else missingPhotoKeys.push(photo.id);
   }
-  return { items, nextCursor: null };
+  return { items, missingPhotoKeys, nextCursor: null };
 }

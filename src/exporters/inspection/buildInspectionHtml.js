@@ -18,12 +18,16 @@ function renderHeader({ store, period, issuerName, issuedAt }, { t, formatters }
 </header>`;
 }
 
-function renderPhotos(run, thumbnails, { formatters }) {
+function renderPhotos(run, thumbnails, { t, formatters }) {
   const figures = run.rows
     .filter((row) => thumbnails.has(row.photoKey))
     .map((row) => {
+      const dataUri = thumbnails.get(row.photoKey);
+      const picture = dataUri
+        ? buildMarkup`<img alt="" src="${dataUri}">`
+        : buildMarkup`<span class="missing danger">${t('inspection.photoMissing')}</span>`;
       const caption = renderLines(row.taskTitle, formatters.formatDateTime(row.answeredAt, run.timezone));
-      return buildMarkup`<figure><img alt="" src="${thumbnails.get(row.photoKey)}"><figcaption>${caption}</figcaption></figure>`;
+      return buildMarkup`<figure>${picture}<figcaption>${caption}</figcaption></figure>`;
     });
   return figures.length > 0 && buildMarkup`<div class="photos">${figures}</div>`;
 }
@@ -79,7 +83,8 @@ function renderRecords({ runs, thumbnails }, localization) {
 
 /**
  * Returns the HTML of the inspection report. `report` is `{store, period, runs, thumbnails, issuerName, issuedAt}`,
- * with `runs` from `describeRun`, oldest first, and `thumbnails` a Map from photo key to data URI, or null.
+ * with `runs` from `describeRun`, oldest first. `thumbnails` is null for a report without photos, or else a Map from
+ * photo key to data URI, with null for a photo that the server has lost or cannot decode.
  */
 export default function buildInspectionHtml(report, localization) {
   return buildMarkup`<!doctype html>

@@ -28,5 +28,6 @@ export default buildMarkup`
   .danger { font-weight: bold; color: ${colors.danger}; }
   figure { display: inline-flex; align-items: flex-start; width: 250pt; margin: 0 4pt 8pt;
     font-size: 7.5pt; vertical-align: top; }
+  .missing { flex: none; width: 90pt; margin-right: 6pt; padding: 14pt 6pt; border: 0.5pt dashed; text-align: center; }
   img { max-width: 118pt; max-height: 84pt; margin-right: 6pt; }
 `;

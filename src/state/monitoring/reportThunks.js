@@ -35,8 +35,11 @@ async function fetchThumbnails(api, { store, runs }, { onProgress, signal }) {
   for (let index = 0; index < photoKeys.length && !signal.aborted; index += MAX_THUMBNAILS_PER_REQUEST) {
     onProgress({ stage: 'photos', doneCount: index, totalCount: photoKeys.length });
     const batch = photoKeys.slice(index, index + MAX_THUMBNAILS_PER_REQUEST);
-    const { items } = await api.get(buildPath('/thumbnails', { store: store.id, photoKeys: batch.join(',') }));
+    const { items, missingPhotoKeys } = await api.get(
+      buildPath('/thumbnails', { store: store.id, photoKeys: batch.join(',') }),
+    );
     items.forEach(({ photoKey, dataUri }) => thumbnails.set(photoKey, dataUri));
+    missingPhotoKeys.forEach((photoKey) => thumbnails.set(photoKey, null));
   }
   return thumbnails;
 }
