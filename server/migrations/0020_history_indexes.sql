@@ -39,6 +39,7 @@ CREATE TRIGGER insert_run_tags AFTER INSERT ON answers
   REFERENCING NEW TABLE AS new_answers EXECUTE FUNCTION insert_run_tags();
 
 CREATE INDEX ON runs (assignee_id, date) WHERE assignee_id IS NOT NULL;
+CREATE INDEX ON runs (store_id, assignee_role, date, start_at, id) WHERE assignee_role <> 'staff';
 CREATE INDEX ON runs (finished_by_user_id, date) WHERE finished_by_user_id IS NOT NULL;
 CREATE INDEX ON runs (template_id, date) INCLUDE (template_version, store_id, id);
 

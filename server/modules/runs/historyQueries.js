@@ -13,7 +13,8 @@ const buildTagCondition = (tagSql) => `(SELECT true FROM run_tags WHERE run_id =
 function buildConditions(filter, bind) {
   const { status, assignee, userId, flag, search, now } = filter;
   const [cursorDate, cursorStartAt, cursorId] = filter.cursorValues;
-  const hasStatus = (name) => `run_status(r, ${bind(now)}) = ${bind(name)}`;
+  // Without coalesce, PostgreSQL expects so few matches that it sorts all of a store's runs instead of stopping early.
+  const hasStatus = (name) => `coalesce(run_status(r, ${bind(now)}) = ${bind(name)}, false)`;
   return [
     buildPeriodCondition(filter, bind),
     `r.cancelled_at IS NULL OR ${HAS_ANSWER}`,
@@ -48,7 +49,7 @@ function listIndexPredicates({ status, flag, now }, bind) {
 }
 
 function buildScans(filter, bind) {
-  const { status, userId, flag, search } = filter;
+  const { status, assignee, userId, flag, search } = filter;
   const conditionsSql = `(${buildConditions(filter, bind).join(') AND (')})`;
   const rowCount = bind(filter.limit + 1);
   // Indexes that span stores are ordered by date alone, so their scans finish the page's last date.
@@ -59,9 +60,9 @@ function buildScans(filter, bind) {
       SELECT id, date, start_at FROM runs r WHERE r.store_id = scope.store_id AND ${predicate} AND ${conditionsSql}
       ${NEWEST_FIRST} LIMIT ${rowCount}) page`;
 
-  const buildUserScan = (columnName) => `
+  const buildUserScan = (columnName, id) => `
     SELECT id, date, start_at FROM runs r
-    WHERE ${columnName} = ${bind(userId)} AND store_id = ANY($1) AND ${conditionsSql} ${datePageSql}`;
+    WHERE ${columnName} = ${bind(id)} AND store_id = ANY($1) AND ${conditionsSql} ${datePageSql}`;
 
   /** For each row `key` of `keysSql`, looks up the runs whose id and date `indexSql` selects from an index alone. */
   const buildLookupScan = (keysSql, indexSql) => `
@@ -84,9 +85,14 @@ function buildScans(filter, bind) {
     );
 
   if (!CURRENT_STATUSES.includes(status)) {
-    if (userId) return [buildUserScan('assignee_id'), buildUserScan('finished_by_user_id'), buildTagScan(userId)];
+    if (userId) {
+return [buildUserScan('assignee_id', userId), buildUserScan('finished_by_user_id', userId), buildTagScan(userId)];
+}
     if (flag && flag !== 'alert') return [buildTagScan(flag)];
     if (search && !flag && filter.storeIds.length > 1) return [buildTemplateScan()];
+    if (assignee) {
+return [buildUserScan('assignee_id', assignee.userId), buildStoreScan(`r.assignee_role = ${bind(assignee.role)}`)];
+}
   }
   return listIndexPredicates(filter, bind).map(buildStoreScan);
 }
