@@ -38,6 +38,18 @@ async function startRunner(dependencies) {
   });
 }
 
+/** graphile-worker caches the result of its first query, also a failure, after which it would never run a job. */
+function stopIfFirstPollFails(runner, logger) {
+  function stopRunner({ error }) {
+    logger.error(`The job runner could not start: ${error.message}`);
+    runner.stop().catch((stopError) => logger.warn(stopError.message));
+  }
+  runner.events.once('worker:getJob:error', stopRunner);
+  for (const eventName of ['worker:getJob:empty', 'job:start']) {
+    runner.events.once(eventName, () => runner.events.off('worker:getJob:error', stopRunner));
+  }
+}
+
 /** Runs the job workers until `stop()`, and starts them again whenever a database outage ends them. */
 export function startJobs(dependencies) {
   const stopController = new AbortController();
@@ -47,6 +59,7 @@ export function startJobs(dependencies) {
     while (!stopController.signal.aborted) {
       try {
         const runner = await startRunner(dependencies);
+        stopIfFirstPollFails(runner, dependencies.logger);
         await Promise.race([runner.promise, stopRequested]);
         if (stopController.signal.aborted) return await runner.stop();
       } catch (error) {

@@ -9,6 +9,7 @@ import {
 import { idSchema, pageFields } from '@prumo/domain/validation';
 import { z } from 'zod';
 import { authorizeRequest } from '../../http/authorize.js';
+import { handleLimitedRead } from '../../http/limitedReads.js';
 import { requireRowRole, requireScopeRole, requireStoreRole } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
 import { listAlerts, resolveAlert } from './alerts.js';
@@ -46,9 +47,9 @@ export function addMonitoringRoutes(router, dependencies) {
     '/comparison',
     authorizeRequest(requireMonitoringAccess),
     validateQuery(comparisonQuerySchema),
-    async (request, response) => {
-      response.json(await getComparison(dependencies, request.storeIds, request.validQuery.days));
-    },
+    handleLimitedRead((readDependencies, request) =>
+      getComparison(readDependencies, request.storeIds, request.validQuery.days),
+    ),
   );
 
   router.get(

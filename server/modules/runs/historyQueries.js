@@ -86,13 +86,16 @@ function buildScans(filter, bind) {
 
   if (!CURRENT_STATUSES.includes(status)) {
     if (userId) {
-return [buildUserScan('assignee_id', userId), buildUserScan('finished_by_user_id', userId), buildTagScan(userId)];
-}
+      return [buildUserScan('assignee_id', userId), buildUserScan('finished_by_user_id', userId), buildTagScan(userId)];
+    }
     if (flag && flag !== 'alert') return [buildTagScan(flag)];
     if (search && !flag && filter.storeIds.length > 1) return [buildTemplateScan()];
     if (assignee) {
-return [buildUserScan('assignee_id', assignee.userId), buildStoreScan(`r.assignee_role = ${bind(assignee.role)}`)];
-}
+      return [
+        buildUserScan('assignee_id', assignee.userId),
+        buildStoreScan(`r.assignee_role = ${bind(assignee.role)}`),
+      ];
+    }
   }
   return listIndexPredicates(filter, bind).map(buildStoreScan);
 }

@@ -1,8 +1,12 @@
 import { storeIdsSchema } from '@prumo/domain/validation';
 import { z } from 'zod';
 import { requireSession } from '../../http/authorize.js';
+import { createCompanyQueues } from '../../http/companyQueues.js';
 import { validateQuery } from '../../http/validate.js';
 import { getChanges } from './service.js';
+
+// A reset makes all of a company's devices download at once, which must leave database connections for others.
+const runInCompanyQueue = createCompanyQueues({ taskName: 'syncs', maxRunning: 3, maxWaiting: 1000 });
 
 const syncQuerySchema = z.object({
   cursor: z.string().optional(),
@@ -15,6 +19,9 @@ const syncQuerySchema = z.object({
 
 export function addSyncRoutes(router, dependencies) {
   router.get('/sync', requireSession, validateQuery(syncQuerySchema), async (request, response) => {
-    response.json(await getChanges(dependencies, request.user, request.validQuery));
+    const { user, validQuery } = request;
+    await runInCompanyQueue(user.memberships[0]?.companyId ?? user.id, async () => {
+      if (!response.closed) response.json(await getChanges(dependencies, user, validQuery));
+    });
   });
 }
