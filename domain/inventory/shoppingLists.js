@@ -82,8 +82,8 @@ export function computeTotalCents(lines) {
 }
 
 /**
- * Returns one `{id, supplierId, name, isOrdered, orderedAt, lines, totalCents}` per supplier and order: those still to
- * order by name, then the unassigned lines, then the ordered ones.
+ * Returns one `{id, supplierId, name, isOrdered, orderedAt, lines, totalCents}` per supplier and order, by name,
+ * then those of the unassigned lines.
  */
 export function groupLinesBySupplier(lines) {
   const sortedLines = sortByName(lines.map((line) => ({ name: line.productName, line }))).map(({ line }) => line);
@@ -91,9 +91,5 @@ export function groupLinesBySupplier(lines) {
     const { supplierId, supplierName: name, isOrdered, orderedAt } = groupLines[0];
     return { id, supplierId, name, isOrdered, orderedAt, lines: groupLines, totalCents: computeTotalCents(groupLines) };
   });
-  const sortedGroups = [
-    ...sortByName(groups.filter((group) => group.supplierId)),
-    ...groups.filter((group) => !group.supplierId),
-  ];
-  return [...sortedGroups.filter((group) => !group.isOrdered), ...sortedGroups.filter((group) => group.isOrdered)];
+  return [...sortByName(groups.filter((group) => group.supplierId)), ...groups.filter((group) => !group.supplierId)];
 }

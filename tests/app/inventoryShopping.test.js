@@ -130,7 +130,7 @@ test('an order sent offline stays with its supplier when another price drops', a
   await fillField('Standard price', '1,00');
   await pressControl('Save');
   await screen.findByText('R$ 1.00/kg');
-  await pressControls('Back', 'Shopping', 'Orders sent');
+  await pressControls('Back', 'Shopping', 'All ordered');
 
   expect(await screen.findByText('0.35 kg × R$ 17.15')).toBeOnTheScreen();
   expect(screen.queryByText('Send')).toBeNull();

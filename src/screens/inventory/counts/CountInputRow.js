@@ -20,7 +20,6 @@ import { selectProductLines } from '../../../state/inventory/selectors';
 import { selectUser } from '../../../state/scope/selectors';
 import translateIssue from '../../../utils/translateIssue';
 import CountRowFrame from './CountRowFrame';
-import useLineNotes from './useLineNotes';
 
 const MAX_INLINE_UNIT_LENGTH = 4;
 
@@ -46,7 +45,6 @@ export default function CountInputRow({ week, product }) {
 
   const hasFormerUnit = line !== undefined && savedQty === null;
   const colleagueLine = hasFormerUnit || line?.countedBy === userId ? undefined : line;
-  const lineNotes = useLineNotes(colleagueLine, hasFormerUnit ? [line, ...otherLines] : otherLines);
 
   async function saveText(newText) {
     setTypedText(newText);
@@ -73,11 +71,14 @@ export default function CountInputRow({ week, product }) {
       product={product}
       qty={qty}
       isLow={isBelowMinStock(product, qty)}
-      notes={[
+      line={colleagueLine}
+      otherLines={hasFormerUnit ? [line, ...otherLines] : otherLines}
+      hint={[
         qty !== null && text.includes('+') && `= ${formatReading(qty, product.unit)}`,
         !isUnitInline && `${t('products.unit')}: ${product.unit}`,
-        ...lineNotes,
-      ].filter(Boolean)}
+      ]
+        .filter(Boolean)
+        .join(' · ')}
       error={issue && translateIssue(t, issue, parsedQty)}
       // The decimal pad has no plus key.
       footer={

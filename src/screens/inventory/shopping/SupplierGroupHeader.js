@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
@@ -45,7 +45,7 @@ export default function SupplierGroupHeader({ list, group, isEditable }) {
   }
 
   return (
-    <View>
+    <View style={styles.header}>
       <Row>
         <Fill>
           <SectionTitle>{title}</SectionTitle>
@@ -87,3 +87,7 @@ export default function SupplierGroupHeader({ list, group, isEditable }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: 4 },
+});
