@@ -1,5 +1,6 @@
 // Each area exports `{commands, createData?}`. `createData(team)` stores, through the API, what its commands start from.
 import accounts from './accounts';
 import checklists from './checklists';
+import inventory from './inventory';
 
-export default [accounts, checklists];
+export default [accounts, checklists, inventory];
