@@ -1,6 +1,7 @@
 // Each area exports `{commands, createData?}`. `createData(team)` stores, through the API, what its commands start from.
 import accounts from './accounts';
 import checklists from './checklists';
+import finance from './finance';
 import inventory from './inventory';
 
-export default [accounts, checklists, inventory];
+export default [accounts, checklists, finance, inventory];
