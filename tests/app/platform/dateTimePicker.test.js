@@ -1,8 +1,9 @@
 import nativeModules from './nativeModules';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import Sheet from '../../../src/components/Sheet';
 import { FeedbackContext } from '../../../src/hooks/useFeedback';
 import { createI18n } from '../../../src/locales';
 import dateTimePicker from '../../../src/platform/dateTimePicker';
@@ -96,4 +97,10 @@ test('a dismissed picker calls onCancel', async () => {
   picker.cancelSelection();
 
   await waitFor(() => expect(picker.onCancel).toHaveBeenCalledTimes(1));
+});
+
+test('a sheet, which holds the iOS picker, does not rotate a landscape screen', () => {
+  render(<Sheet title="Data" />, { wrapper: Providers });
+
+  expect(screen.UNSAFE_getByType(Modal).props.supportedOrientations).toContain('landscape');
 });

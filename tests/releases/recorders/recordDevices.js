@@ -1,11 +1,13 @@
 // Records the storage of an owner's and a staff member's device with unsent writes, and their server's data.
-// Each of two companies makes the same writes: `waiting` while offline, and `failed` while every write is rejected.
+// Three companies make the same writes: `waiting` while offline, `failed` while every write is rejected, and
+// `signedOut` while offline and before signing out, which clears the downloaded lists.
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { waitFor } from '@testing-library/react-native';
 import { createFakeAppAdapters } from '../../../dev/fakes/appAdapters';
 import { createFakeSqlite } from '../../../dev/fakes/sqlite';
 import { createApiClient } from '../../../dev/server/apiClient';
+import { signOut } from '../../../src/state/device/sessionThunks';
 import { listOfflineSources } from '../../../src/state/features';
 import { loadList, refetchList } from '../../../src/state/lists/thunks';
 import { findNextBatches } from '../../../src/state/queue/scheduling';
@@ -38,7 +40,7 @@ function waitUntilQueueIsIdle(reduxStore) {
 }
 
 /** Returns the device's storage by key, with each SQLite file as base64. */
-async function recordDevice(server, team, role, queueStatus) {
+async function recordDevice(server, team, role, scenario) {
   await server.setTime(WRITTEN_AT);
   const storage = new Map();
   const phone = await createPhone(server);
@@ -55,7 +57,7 @@ async function recordDevice(server, team, role, queueStatus) {
   if (role === 'owner') sources.push(...listOwnerSources(team));
   for (const source of sources) await dispatch(refetchList(source));
 
-  if (queueStatus === 'failed') rejectWrites(adapters);
+  if (scenario === 'failed') rejectWrites(adapters);
   else adapters.connectivity.setOnline(false);
   const device = { adapters, dispatch, readList: (source) => dispatch(loadList(source)) };
   for (const queueWrites of WRITERS_BY_ROLE[role]) await queueWrites(device, team);
@@ -68,20 +70,22 @@ async function recordDevice(server, team, role, queueStatus) {
     expect(selectQueueItems(reduxStore.getState()).at(-1).status).toBe('held');
   }
 
+  if (scenario === 'signedOut') await (await phone.startRuntime()).deviceStore.dispatch(signOut(team[role].user.id));
   await phone.kill();
   const encodeValue = (value) => (typeof value === 'string' ? value : Buffer.from(value).toString('base64'));
   return Object.fromEntries([...storage].map(([key, value]) => [key, encodeValue(value)]));
 }
 
-async function recordCompany(server, queueStatus) {
+async function recordCompany(server, scenario) {
   await server.setTime(TEST_START_TIME);
   const team = await createCompanyData(server);
   return {
     ownerToken: team.owner.token,
+    usersByRole: { staff: team.staff.user, owner: team.owner.user },
     ids: { company: team.company.id, store: team.store.id, branch: team.branch.id, runs: team.runIds },
     storageByRole: {
-      staff: await recordDevice(server, team, 'staff', queueStatus),
-      owner: await recordDevice(server, team, 'owner', queueStatus),
+      staff: await recordDevice(server, team, 'staff', scenario),
+      owner: await recordDevice(server, team, 'owner', scenario),
     },
   };
 }
@@ -93,10 +97,8 @@ test('record', async () => {
     const [server] = await once(serverProcess, 'message');
     server.getTime = () => WRITTEN_AT;
     server.setTime = (now) => createApiClient(server.apiUrl).put('/dev/clock', { now });
-    const companies = {
-      waiting: await recordCompany(server, 'waiting'),
-      failed: await recordCompany(server, 'failed'),
-    };
+    const companies = {};
+    for (const scenario of ['waiting', 'failed', 'signedOut']) companies[scenario] = await recordCompany(server, scenario);
     writeFixture('devices', { ...dumpServer(server), companies });
   } finally {
     serverProcess.disconnect();
