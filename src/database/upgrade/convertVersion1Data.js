@@ -12,6 +12,7 @@ import accounts from './accounts';
 import checklists from './checklists';
 import finance from './finance';
 import inventory from './inventory';
+import linkRecordEdits from './linkRecordEdits';
 
 const CONVERTERS = [accounts, checklists, inventory, finance];
 
@@ -67,7 +68,7 @@ export default async function convertVersion1Data(connection, userId) {
   const operations = queueRows
     .flatMap((row) => convertItem(JSON.parse(row.data), shownLists, storedLists))
     .map((operation, sequence) => ({ ...operation, userId, userName, sequence }));
-  await writeOperations(connection, operations);
+  await writeOperations(connection, linkRecordEdits(operations));
 
   const results = CONVERTERS.map((converter) => converter.convertLists(storedLists, userId));
   await writeChanges(connection, 'records', buildChanges(results.flatMap((result) => result.records ?? [])));
