@@ -12,7 +12,7 @@ import { createEntry } from '../../../dev/demo/finance';
 import { createProduct, createSupplier, submitCount } from '../../../dev/demo/inventory';
 import { uploadInvoice } from '../../../dev/demo/invoices';
 import { createLabel, createPrinter } from '../../../dev/demo/labels';
-import { createInvoiceTeam, THREE_INSTALLMENTS } from '../../support/invoiceTeam';
+import { createInvoiceTeam, THREE_INSTALLMENTS, UNRELATED_TAX_ID } from '../../support/invoiceTeam';
 import { TEST_START_TIME } from '../../support/team';
 
 /** Returns the id of today's run by checklist name. */
@@ -57,7 +57,7 @@ async function createFinance({ owner, store }) {
   for (const description of ['Original', 'Deleted']) await createEntry(owner, store, { description });
   await uploadInvoice(owner, store, { number: 1, issuerName: 'Confirmed', purpose: 4 });
   await uploadInvoice(owner, store, { number: 2, issuerName: 'Converted', installments: THREE_INSTALLMENTS });
-  await uploadInvoice(owner, store, { number: 3, issuerName: 'Moved' });
+  await uploadInvoice(owner, store, { number: 3, issuerName: 'Moved', recipientTaxId: UNRELATED_TAX_ID });
 }
 
 /** Creates a company with the records that the devices then change. */

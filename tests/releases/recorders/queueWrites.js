@@ -86,7 +86,8 @@ async function queueAccountWrites({ dispatch, readList }, { company, store, bran
   await dispatch(updateStore(store, { name: 'Edited', timezone: store.timezone }));
   await dispatch(markNotificationsRead(await readList(NOTIFICATIONS_SOURCE)));
   await owner.put(`/stores/${branch.id}`, { name: 'Edited elsewhere' });
-  await dispatch(updateStore(branch, { name: 'Stale', timezone: branch.timezone }));
+  const staleBranch = await dispatch(updateStore(branch, { name: 'Stale', timezone: branch.timezone }));
+  await dispatch(updateStore(staleBranch, { name: 'Stale twice', timezone: branch.timezone }));
 }
 
 async function queuePlanningWrites({ dispatch, readList }, { company, store }) {

@@ -98,7 +98,8 @@ test('record', async () => {
     server.getTime = () => WRITTEN_AT;
     server.setTime = (now) => createApiClient(server.apiUrl).put('/dev/clock', { now });
     const companies = {};
-    for (const scenario of ['waiting', 'failed', 'signedOut']) companies[scenario] = await recordCompany(server, scenario);
+    for (const scenario of ['waiting', 'failed', 'signedOut'])
+      companies[scenario] = await recordCompany(server, scenario);
     writeFixture('devices', { ...dumpServer(server), companies });
   } finally {
     serverProcess.disconnect();
