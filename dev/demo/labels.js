@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { createProductDraft, getModelDefaults, resolveDraft } from '@prumo/domain/labels';
+import {
+  applyProduct,
+  convertToBatchItems,
+  createProductDraft,
+  getModelDefaults,
+  resolveDraft,
+} from '@prumo/domain/labels';
 import { addMilliseconds, HOUR_MS } from '@prumo/domain/time';
 
 // Per label: product name, hours since preparation, and other fields. One with `outcome` is no longer open.
@@ -12,12 +18,26 @@ const DEMO_LABELS = [
   ['Pão de queijo', 98, { copyCount: 6, outcome: 'used' }],
   ['Molho de tomate', 69, { copyCount: 4, quantity: '2 L' }],
   ['Feijão cozido', 54, { copyCount: 3 }],
-  ['Leite integral', 39, { storageMethod: 'chilled', brand: 'Serra Azul', lot: 'L0412' }],
+  ['Leite integral', 39, { storageMethod: 'chilled', handling: 'opened', brand: 'Serra Azul', lot: 'L0412' }],
   ['Pão de queijo', 26, { copyCount: 6 }],
   ['Vinagrete', 14, { copyCount: 2 }],
   ['Molho de tomate', 3, { copyCount: 4, quantity: '2 L' }],
   ['Frango desfiado', 1, { copyCount: 2, printed: false }],
 ];
+// Per entry: product name, hours since it was discarded, reason and quantity.
+const DEMO_WASTE = [
+  ['Tomate italiano', 150, 'spoiled', 3.5],
+  ['Picanha', 75, 'mistake', 0.8],
+  ['Queijo muçarela', 30, 'expired', 1.2],
+  ['Farofa da casa', 10, 'leftover', 2],
+];
+const DEMO_BATCH = {
+  'Molho de tomate': 12,
+  'Feijão cozido': 10,
+  'Frango desfiado': 8,
+  Vinagrete: 6,
+  'Farofa da casa': 4,
+};
 
 /** Builds the fields of a printer. 192.0.2.0/24 is reserved for documentation, so the host is no real device. */
 export function buildPrinter(store, { model = 'elgin_label', ...fields } = {}) {
@@ -49,17 +69,46 @@ export function createLabelOutcome(person, label, fields = {}) {
   return person.post(`/labels/${label.id}/outcomes`, { id: randomUUID(), outcome: 'used', ...fields });
 }
 
+export function createSavedBatch(person, store, fields = {}) {
+  const items = [{ productName: 'Farofa', shelfLifeMinutes: 1440, copyCount: 2 }];
+  return person.post('/label-batches', {
+    id: randomUUID(),
+    storeId: store.id,
+    name: 'Preparo da manhã',
+    items,
+    ...fields,
+  });
+}
+
+export function createWasteEntry(person, store, fields = {}) {
+  const defaults = { productName: 'Molho de tomate', reason: 'spoiled', quantity: 2, unit: 'kg' };
+  return person.post('/waste', { id: randomUUID(), storeId: store.id, ...defaults, ...fields });
+}
+
 async function loadStoreLabels({ clock, now }, staff, store) {
   const { items: products } = await staff.get(`/products?store=${store.id}`);
+  const findProduct = (productName) => products.find((product) => product.name === productName);
+
   for (const [productName, hourCount, { outcome, ...fields }] of DEMO_LABELS) {
     clock.setTime(addMilliseconds(now, -hourCount * HOUR_MS));
-    const draft = createProductDraft(products.find((product) => product.name === productName));
+    const product = findProduct(productName);
+    const draft = applyProduct(createProductDraft(product), product);
     const label = await createLabel(staff, store, { ...resolveDraft(draft, clock.now(), store.timezone), ...fields });
     if (outcome) {
       clock.advanceTime((outcome === 'used' ? 48 : 73) * HOUR_MS);
-      await createLabelOutcome(staff, label, { outcome });
+      await createLabelOutcome(staff, label, { outcome, reason: 'expired' });
     }
   }
+  for (const [productName, hourCount, reason, quantity] of DEMO_WASTE) {
+    const { id: productId, unit } = findProduct(productName);
+    clock.setTime(addMilliseconds(now, -hourCount * HOUR_MS));
+    await createWasteEntry(staff, store, { productId, productName, reason, quantity, unit });
+  }
+  const drafts = Object.entries(DEMO_BATCH).map(([name, copyCount]) => ({
+    ...createProductDraft(findProduct(name)),
+    copyCount,
+  }));
+  await createSavedBatch(staff, store, { items: convertToBatchItems(drafts) });
 }
 
 export async function loadDemoLabels(demo) {

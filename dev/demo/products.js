@@ -21,9 +21,11 @@ const INGREDIENT_ROWS = [
   ['Azeite de dendê', 'L', 60, 1, 3, 'specialty', 3200],
 ];
 
+const GROUP_NAMES = { produce: 'Hortifrúti', meat: 'Carnes', grocery: 'Mercearia', specialty: 'Mercearia' };
+
 export const DEMO_INGREDIENTS = INGREDIENT_ROWS.map(
   ([name, unit, dayCount, minStock, targetStock, category, priceCents]) => ({
-    fields: { name, unit, shelfLifeMinutes: dayCount * DAY, minStock, targetStock },
+    fields: { name, unit, groupName: GROUP_NAMES[category], shelfLifeMinutes: dayCount * DAY, minStock, targetStock },
     category,
     priceCents,
   }),
@@ -40,6 +42,7 @@ export const DEMO_PREPARATIONS = [
 ].map(([name, unit, shelfLifeMinutes, storageShelfLives]) => ({
   name,
   unit,
+  groupName: 'Preparos',
   shelfLifeMinutes,
   storageShelfLives,
   minStock: 0,

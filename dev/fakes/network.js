@@ -24,6 +24,8 @@ export function createFakeNetwork({ fetch, FormData }) {
         return emitter.subscribe(listener);
       },
       isOnline: () => isOnline,
+      // 192.0.2.0/24 is reserved for documentation.
+      getLocalNetwork: async () => (isOnline ? { ipAddress: '192.0.2.10', subnetMask: '255.255.255.0' } : null),
       /** Switches airplane mode. */
       setOnline(value) {
         isOnline = value;

@@ -6,9 +6,18 @@ const SLOW_READ_DELAY_MS = 400;
 
 /**
  * `silent` prints but ignores status queries. `slow` pauses before each read. `disconnecting` resets the connection
- * when a job starts to arrive. `unreachable` never completes a connection.
+ * when a job starts to arrive. `unreachable` never completes a connection. `paper_ending` becomes `paper_out` during a job.
  */
-export const PRINTER_MODES = ['ready', 'silent', 'slow', 'paper_out', 'cover_open', 'disconnecting', 'unreachable'];
+export const PRINTER_MODES = [
+  'ready',
+  'silent',
+  'slow',
+  'paper_out',
+  'paper_ending',
+  'cover_open',
+  'disconnecting',
+  'unreachable',
+];
 
 const STATUS_QUERY_PATTERN = /~HS|\x10\x04[\x02\x04]|\x1b!\?/g;
 
@@ -52,6 +61,7 @@ export async function startFakePrinterServer() {
     socket.on('data', (chunk) => {
       connection.receivedText += chunk.toString('latin1');
       if (mode === 'disconnecting' && getJobText(connection)) return socket.resetAndDestroy();
+      if (mode === 'paper_ending' && getJobText(connection)) mode = 'paper_out';
 
       const newQueries = (connection.receivedText.match(STATUS_QUERY_PATTERN) ?? []).slice(connection.queryCount);
       connection.queryCount += newQueries.length;

@@ -69,17 +69,24 @@ function openRefusedTransport({ onClose }) {
   return { close: () => clearTimeout(timer) };
 }
 
-/** Builds the `tcpSocket` adapter. Every socket uses `openTransport`, whatever its `host` and `port` are. */
+/** In the fake network, 192.0.2.0/24, only .50 and .51 listen. */
+const isUnusedHost = (host) => /^192\.0\.2\.(?!5[01]$)/.test(host);
+
+/** Builds the `tcpSocket` adapter. Every socket that connects uses `openTransport`, whatever its `host` and `port`. */
 export function createFakeTcpSocket({ openTransport, clock }) {
   const sockets = [];
   let maxLiveSocketCount = 0;
-  let shouldFailNextConnection = false;
+  let isRejecting = false;
 
   return {
+    probeLimits: { timeoutMs: 1000, concurrency: 2 },
     createConnection(options, onConnect) {
-      const dependencies = { clock, openTransport: shouldFailNextConnection ? openRefusedTransport : openTransport };
-      const socket = createSocket(dependencies, options, onConnect);
-      shouldFailNextConnection = false;
+      const isRejected = isRejecting || isUnusedHost(options.host);
+      const socket = createSocket(
+        { clock, openTransport: isRejected ? openRefusedTransport : openTransport },
+        options,
+        onConnect,
+      );
       sockets.push(socket);
       maxLiveSocketCount = Math.max(maxLiveSocketCount, sockets.filter(({ destroyed }) => !destroyed).length);
       return socket;
@@ -88,9 +95,9 @@ export function createFakeTcpSocket({ openTransport, clock }) {
     sockets,
     /** Returns the most sockets that existed at once without `destroy` having been called. */
     getMaxLiveSocketCount: () => maxLiveSocketCount,
-    /** Fails one connection, as iOS does while it asks for local network permission. */
-    failNextConnection() {
-      shouldFailNextConnection = true;
+    /** Fails connections at once, as a busy printer does, or iOS while it asks for local network permission. */
+    setRejecting(value) {
+      isRejecting = value;
     },
   };
 }

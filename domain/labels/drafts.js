@@ -1,32 +1,25 @@
-// A draft is a label that is chosen but not recorded yet. Its `preparedAt` is null for "when it is printed".
-import { sortByName } from '../input/index.js';
-import { STORAGE_METHODS } from '../products/index.js';
+// A draft is a label that is chosen but not recorded yet. Its `preparedAt` is null for "when it is printed", and its
+// `shelfLifeMinutes` is null for "the product's value when it is printed".
+import { pickFields } from '../collections/index.js';
+import { getShelfLifeLimit, getShelfLifeMinutes, listStorageChoices, STORAGE_CHOICES } from '../products/index.js';
 import { MINUTE_MS } from '../time/index.js';
 import { computeExpiresAt } from './expiry.js';
 
-/** Returns the shelf life of `product` under `storageMethod`, which can be null, or 0 when none is set. */
-export function getShelfLifeMinutes(product, storageMethod) {
-  return product.storageShelfLives?.[storageMethod] ?? product.shelfLifeMinutes;
-}
-
-/** Lists the storage methods for which `product` has a shelf life of its own. */
-function listStorageMethods(product) {
-  return STORAGE_METHODS.filter((method) => product.storageShelfLives?.[method]);
-}
+/** What a saved batch keeps of a draft. The other fields differ from day to day. */
+export const BATCH_ITEM_FIELD_NAMES = [
+  'productId',
+  'productName',
+  'storageMethod',
+  'handling',
+  'shelfLifeMinutes',
+  'quantity',
+  'brand',
+  'copyCount',
+];
 
 /** Lists the values that `storageMethod` can have on a label of `product`, which is undefined for a typed name. */
-export function listStorageChoices(product) {
-  const methods = product ? listStorageMethods(product) : [];
-  if (methods.length === 0) return [...STORAGE_METHODS, null];
-  return findDefaultStorageMethod(product) ? methods : [...methods, null];
-}
-
-/** Returns the method that the general shelf life implies or, without one, the method that expires first. */
-function findDefaultStorageMethod(product) {
-  const methods = listStorageMethods(product);
-  const defaultMinutes =
-    product.shelfLifeMinutes || Math.min(...methods.map((method) => getShelfLifeMinutes(product, method)));
-  return methods.find((method) => getShelfLifeMinutes(product, method) === defaultMinutes) ?? null;
+export function listLabelStorageChoices(product) {
+  return product?.shelfLifeMinutes ? listStorageChoices(product) : STORAGE_CHOICES;
 }
 
 export function createDraft(fields) {
@@ -34,6 +27,7 @@ export function createDraft(fields) {
     productId: null,
     shelfLifeMinutes: null,
     storageMethod: null,
+    handling: 'prepared',
     preparedAt: null,
     quantity: null,
     brand: null,
@@ -45,28 +39,47 @@ export function createDraft(fields) {
 }
 
 export function createProductDraft(product) {
-  const storageMethod = findDefaultStorageMethod(product);
-  return createDraft({
-    id: product.id,
-    productId: product.id,
-    productName: product.name,
-    storageMethod,
-    shelfLifeMinutes: getShelfLifeMinutes(product, storageMethod) || null,
-  });
+  return createDraft({ productId: product.id, productName: product.name, storageMethod: product.defaultStorageMethod });
 }
 
-/** Returns the label fields, without an id, that `draft` gives when it is printed at `now`. */
-export function resolveDraft({ id, shelfLifeMinutes, ...fields }, now, timezone) {
+/** Returns `draft` with the current name and shelf life of `product`. A typed shelf life can only be shorter. */
+export function applyProduct(draft, product) {
+  if (!product) return draft;
+  const shelfLifeMinutes = draft.shelfLifeMinutes
+    ? Math.min(draft.shelfLifeMinutes, getShelfLifeLimit(product, draft.storageMethod))
+    : getShelfLifeMinutes(product, draft.storageMethod) || null;
+  return { ...draft, productName: product.name, shelfLifeMinutes };
+}
+
+/** Returns the label fields, without an id, that `draft` gives at `now`. `draft` must have a `shelfLifeMinutes`. */
+export function resolveDraft(draft, now, timezone) {
   // The label shows minutes, so the stored instants have no seconds either.
   const currentMinute = new Date(Math.floor(new Date(now).getTime() / MINUTE_MS) * MINUTE_MS).toISOString();
-  const preparedAt = fields.preparedAt ?? currentMinute;
-  return { ...fields, preparedAt, expiresAt: computeExpiresAt({ ...fields, preparedAt, shelfLifeMinutes }, timezone) };
+  const preparedAt = draft.preparedAt ?? currentMinute;
+  const { id, batchId, shelfLifeMinutes, maxExpiresAt, ...fields } = draft;
+  return { ...fields, preparedAt, expiresAt: computeExpiresAt({ ...draft, preparedAt }, timezone) };
 }
 
-/** Sorts `products` by `usage` (`{id, labelCount}`), then those with a shelf life first, then by name. */
-export function sortProductsByUsage(products, usage) {
-  const labelCounts = new Map(usage.map(({ id, labelCount }) => [id, labelCount]));
-  const hasShelfLife = (product) => product.shelfLifeMinutes > 0 || listStorageMethods(product).length > 0;
-  const getRank = (product) => labelCounts.get(product.id) ?? (hasShelfLife(product) ? 0 : -1);
-  return sortByName(products).sort((left, right) => getRank(right) - getRank(left));
+/**
+ * Returns why `draft` cannot be printed at the ISO instant `now`, or null: `product_removed`, `shelf_life_removed` or
+ * `expired`. `product` is the store's current product, if it has one.
+ */
+export function findDraftProblem(draft, product, now, timezone) {
+  if (draft.productId && !product?.isStocked) return 'product_removed';
+  const currentDraft = applyProduct(draft, product);
+  const hasShelfLife = currentDraft.shelfLifeMinutes && listLabelStorageChoices(product).includes(draft.storageMethod);
+  if (!hasShelfLife) return 'shelf_life_removed';
+  return resolveDraft(currentDraft, now, timezone).expiresAt <= now ? 'expired' : null;
+}
+
+/** Returns `drafts` with `changedDrafts` last, in place of those with their ids. A draft without copies is removed. */
+export function putDrafts(drafts, changedDrafts) {
+  const otherDrafts = drafts.filter((draft) => !changedDrafts.some(({ id }) => id === draft.id));
+  return [...otherDrafts, ...changedDrafts.filter((draft) => draft.copyCount > 0)];
+}
+
+export const convertToBatchItems = (drafts) => drafts.map((draft) => pickFields(draft, BATCH_ITEM_FIELD_NAMES));
+
+export function createBatchDrafts(batch) {
+  return batch.items.map((item, index) => createDraft({ ...item, id: `${batch.id}/${index}`, batchId: batch.id }));
 }

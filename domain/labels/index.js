@@ -1,7 +1,14 @@
+export * from './containers.js';
 export * from './drafts.js';
 export * from './expiry.js';
+export { getPrintedHandling } from './layout/fields.js';
 export * from './layout/layout.js';
+export * from './picker.js';
 export * from './printerModels.js';
 export * from './printerSchemas.js';
 export * from './printJob.js';
+export * from './qrCodes.js';
+export * from './relabelling.js';
 export * from './schemas.js';
+export * from './search.js';
+export * from './subnet.js';

@@ -1,4 +1,6 @@
+import { DEFAULT_LOCALE } from '../accounts/index.js';
 import { addMilliseconds, DAY_MS } from '../time/index.js';
+import { listCopyNumbers, listUnprintedCopyNumbers } from './containers.js';
 import { LANGUAGES } from './languages/index.js';
 import { buildLabelLayout } from './layout/layout.js';
 
@@ -7,16 +9,41 @@ export const SAMPLE_LABEL_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 const convertToBytes = (binaryString) => Uint8Array.from(binaryString, (character) => character.charCodeAt(0));
 
-/** Returns the bytes that make `printer` print `copyCount` copies of each of `labels`. */
+/** Returns the language and time zone of the labels of `store`, whichever device prints them. */
+export const getPrintOptions = (store) => ({ locale: store.labelLocale ?? DEFAULT_LOCALE, timezone: store.timezone });
+
+/** Returns the bytes that make `printer` print the `copyNumbers`, by default all copies, of each of `labels` in order. */
 export function encodeLabelJob(labels, printer, { locale, timezone }) {
-  const commands = labels.map((label) => {
-    if (!Number.isInteger(label.copyCount) || label.copyCount < 1) {
-      throw new RangeError(`copyCount must be a positive integer, received ${label.copyCount}`);
-    }
-    const layout = buildLabelLayout(label, printer, { locale, timezone });
-    return LANGUAGES[printer.language].encodeLabel(layout, printer, label.copyCount);
-  });
+  const commands = labels.flatMap((label) =>
+    (label.copyNumbers ?? listCopyNumbers(label)).map((copyNumber) => {
+      const layout = buildLabelLayout(label, printer, { locale, timezone, copyNumber });
+      return LANGUAGES[printer.language].encodeLabel(layout, printer);
+    }),
+  );
   return convertToBytes(commands.join(''));
+}
+
+export const countJobCopies = (labels) => labels.flatMap((label) => label.copyNumbers).length;
+
+/** Splits a job's `labels`, each with `copyNumbers`, into its first `printedCount` copies and the others. */
+export function splitPrintJob(labels, printedCount) {
+  const printedLabels = [];
+  const missingLabels = [];
+  let remainingCount = printedCount;
+  for (const label of labels) {
+    const { copyNumbers } = label;
+    if (remainingCount > 0) printedLabels.push({ ...label, copyNumbers: copyNumbers.slice(0, remainingCount) });
+    if (remainingCount < copyNumbers.length)
+      missingLabels.push({ ...label, copyNumbers: copyNumbers.slice(remainingCount) });
+    remainingCount = Math.max(0, remainingCount - copyNumbers.length);
+  }
+  return { printedLabels, missingLabels };
+}
+
+/** Returns the `printedCount` of `label` once its `copyNumbers` have been printed. */
+export function computePrintedCount(label) {
+  const missingNumber = listUnprintedCopyNumbers(label).find((copyNumber) => !label.copyNumbers.includes(copyNumber));
+  return missingNumber ? missingNumber - 1 : label.copyCount;
 }
 
 /** Returns the bytes that ask `printer` for its status, or null when its language has no such query. */

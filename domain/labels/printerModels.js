@@ -1,7 +1,13 @@
+/** A die-cut label can have any size within these limits. */
+export const DIE_CUT_LIMITS = { widthMm: { min: 40, max: 104 }, heightMm: { min: 25, max: 100 } };
+
 const DIE_CUT_SIZES = [
   { widthMm: 60, heightMm: 40 },
   { widthMm: 60, heightMm: 60 },
   { widthMm: 40, heightMm: 40 },
+  { widthMm: 40, heightMm: 25 },
+  { widthMm: 50, heightMm: 30 },
+  { widthMm: 100, heightMm: 50 },
 ];
 const ROLL_SIZES = [
   { widthMm: 80, heightMm: null },
@@ -9,7 +15,7 @@ const ROLL_SIZES = [
 ];
 const ROLL_OPTIONS = { sizes: ROLL_SIZES, dpis: [203], codePages: ['cp850', 'cp860', 'windows1252', 'ascii'] };
 
-/** The settings that each printer language supports. The first of each list is the default. */
+/** The settings that each printer language supports, with die-cut presets. The first of each list is the default. */
 export const LANGUAGE_OPTIONS = {
   zpl: { sizes: DIE_CUT_SIZES, dpis: [203, 300], codePages: ['utf8', 'ascii'] },
   escpos: ROLL_OPTIONS,
@@ -36,6 +42,8 @@ export function getLanguageDefaults(language) {
   const { sizes, dpis, codePages } = LANGUAGE_OPTIONS[language];
   return { language, ...sizes[0], dpi: dpis[0], codePage: codePages[0] };
 }
+
+export const isDieCutLanguage = (language) => LANGUAGE_OPTIONS[language].sizes === DIE_CUT_SIZES;
 
 export function getModelDefaults(model) {
   return getLanguageDefaults(LANGUAGES_BY_MODEL[model]);

@@ -1,6 +1,14 @@
 import { z } from 'zod';
+import { LOCALES } from '../accounts/index.js';
 import { allowNull, describeIssue, editFields, idSchema, MAX_NAME_LENGTH, nameSchema } from '../validation/index.js';
-import { DEFAULT_PRINTER_PORT, LANGUAGE_OPTIONS, PRINTER_LANGUAGES, PRINTER_MODELS } from './printerModels.js';
+import {
+  DEFAULT_PRINTER_PORT,
+  DIE_CUT_LIMITS,
+  isDieCutLanguage,
+  LANGUAGE_OPTIONS,
+  PRINTER_LANGUAGES,
+  PRINTER_MODELS,
+} from './printerModels.js';
 
 // A Brazilian decimal keypad has a comma instead of a point. Self-test pages pad with zeros (192.168.000.050),
 // which a socket would read as octal.
@@ -16,8 +24,17 @@ const hostSchema = z
 
 function hasSupportedSettings({ language, widthMm, heightMm, dpi, codePage }) {
   const { sizes, dpis, codePages } = LANGUAGE_OPTIONS[language];
-  const hasSize = sizes.some((size) => size.widthMm === widthMm && size.heightMm === heightMm);
+  const hasSize =
+    isDieCutLanguage(language) || sizes.some((size) => size.widthMm === widthMm && size.heightMm === heightMm);
   return hasSize && dpis.includes(dpi) && codePages.includes(codePage);
+}
+
+function checkDieCutSize(printer, context) {
+  if (!isDieCutLanguage(printer.language)) return;
+  for (const [fieldName, { min, max }] of Object.entries(DIE_CUT_LIMITS)) {
+    const { error } = z.int().min(min).max(max).safeParse(printer[fieldName]);
+    error?.issues.forEach((issue) => context.addIssue({ ...issue, path: [fieldName] }));
+  }
 }
 
 export const printerSchema = z
@@ -36,7 +53,9 @@ export const printerSchema = z
     isWifiOnly: z.boolean().default(false),
     isDefault: z.boolean().default(false),
   })
+  .superRefine(checkDieCutSize)
   .refine(hasSupportedSettings, 'widthMm, heightMm, dpi and codePage must be values that language supports');
 
 export const createPrinterSchema = printerSchema.safeExtend({ id: idSchema, storeId: idSchema });
 export const updatePrinterSchema = printerSchema.safeExtend(editFields);
+export const labelLocaleSchema = z.object({ labelLocale: z.enum(LOCALES) });

@@ -72,25 +72,27 @@ export function planProductEdit(subject, values) {
 
 const getShelfLifePath = (method) => (method ? ['storageShelfLives', method] : ['shelfLifeMinutes']);
 
+/** Lists the extended choices whose own value differs from that of the first of `baseProducts`. */
+function listEditedExtensions(product, baseProducts) {
+  const isEdited = (method) => getShelfLifeMinutes(product, method) !== getShelfLifeMinutes(baseProducts[0], method);
+  return listExtendedChoices(product, baseProducts).filter(isEdited);
+}
+
 /** Lists the issues of an edit that the server would reject, or that would have no effect. */
 function listShelfLifeIssues(subject, role, values) {
   const plan = planProductEdit(subject, values);
   const storeProduct = resolveStoreProduct(plan.product, plan.override);
   const inheritedProduct = resolveStoreProduct(plan.product, plan.inheritedOverride);
-  const extendedChoices = [
-    ...(canExtendCompanyShelfLives(role, subject.product) ? [] : listExtendedChoices(plan.product, [subject.product])),
-    ...(role === 'owner' ? [] : listExtendedChoices(storeProduct, [plan.product, inheritedProduct])),
-  ];
-  const shownProduct = resolveStoreProduct(subject.product, subject.override);
-  const isEdited = (method) => getShelfLifeMinutes(values, method) !== getShelfLifeMinutes(shownProduct, method);
+  const extendedChoices = new Set([
+    ...(canExtendCompanyShelfLives(role, subject.product) ? [] : listEditedExtensions(plan.product, [subject.product])),
+    ...(role === 'owner' ? [] : listEditedExtensions(storeProduct, [inheritedProduct, plan.product])),
+  ]);
   const getVisiblePath = (method) => getShelfLifePath(method ?? values.defaultStorageMethod);
   const blankChoices = listStorageChoices(storeProduct).filter((method) => !getShelfLifeMinutes(values, method));
   return [
-    ...extendedChoices
-      .filter(isEdited)
-      .map((method) =>
-        describeIssue('owner_extends_shelf_life', 'only an owner may lengthen it', getVisiblePath(method)),
-      ),
+    ...[...extendedChoices].map((method) =>
+      describeIssue('owner_extends_shelf_life', 'only an owner may lengthen it', getVisiblePath(method)),
+    ),
     ...blankChoices.map((method) =>
       describeIssue('company_shelf_life_blank', 'a store cannot remove it', getVisiblePath(method)),
     ),

@@ -7,6 +7,7 @@ import { addHealthRoutes } from './health/routes.js';
 import { addInventoryRoutes } from './inventory/routes.js';
 import { invoiceJobs } from './invoices/jobs.js';
 import { addInvoiceRoutes } from './invoices/routes.js';
+import { addLabelBatchRoutes } from './labelBatches/routes.js';
 import { addLabelRoutes } from './labels/routes.js';
 import { mailJobs } from './mail/jobs.js';
 import { mediaJobs } from './media/jobs.js';
@@ -26,6 +27,7 @@ import { addSupplierRoutes } from './suppliers/routes.js';
 import { syncJobs } from './sync/jobs.js';
 import { addSyncRoutes } from './sync/routes.js';
 import { addTemplateRoutes } from './templates/routes.js';
+import { addWasteRoutes } from './waste/routes.js';
 
 /** Each is called with `(router, dependencies)`. Express tries routes in order, so the busiest come first. */
 export const routeRegistrars = [
@@ -43,6 +45,8 @@ export const routeRegistrars = [
   addMonitoringRoutes,
   addProductRoutes,
   addLabelRoutes,
+  addLabelBatchRoutes,
+  addWasteRoutes,
   addPrinterRoutes,
   addInventoryRoutes,
   addSupplierRoutes,

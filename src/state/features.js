@@ -13,6 +13,7 @@ import notifications from './notifications/feature';
 import products from './products/feature';
 import profile from './profile/feature';
 import stores from './stores/feature';
+import waste from './waste/feature';
 
 const FEATURES = [
   profile,
@@ -21,6 +22,7 @@ const FEATURES = [
   monitoring,
   products,
   labels,
+  waste,
   inventory,
   finance,
   invoices,

@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createProduct } from '../../dev/demo/inventory';
+import { discardOperations } from '../../src/state/queue/thunks';
+import { setActiveStore } from '../../src/state/scope/thunks';
 import { createTeam } from '../support/team';
+import { failRequestsTo } from './support/network';
 import { setUpServer } from './support/server';
-import { waitUntilSynced } from './support/sync';
+import { waitForRejections, waitUntilSynced } from './support/sync';
 import { fillField, launchSignedInApp, pressControl, pressControls } from './support/ui';
 
 const server = setUpServer();
@@ -10,7 +13,7 @@ const server = setUpServer();
 /** Opens the product list, which has Arroz with a targetStock of 10, as the team member with `role`. */
 async function openProducts(role) {
   const team = await createTeam(server);
-  await createProduct(team.owner, team.company, { name: 'Arroz', targetStock: 10 });
+  const product = await createProduct(team.owner, team.company, { name: 'Arroz', targetStock: 10 });
   const phone = await launchSignedInApp(server, team[role], team.store);
   await pressControls('More', 'Products');
   await screen.findByText('Arroz');
@@ -21,7 +24,7 @@ async function openProducts(role) {
     await waitUntilSynced(phone.session);
     return (await team.owner.get(`/products?store=${store.id}`)).items.find((product) => product.name === name);
   }
-  return { ...team, phone, fetchProduct };
+  return { ...team, phone, product, fetchProduct };
 }
 
 /** Signs the owner in to a store that does not use Frango, which another store's manager created. */
@@ -84,14 +87,94 @@ test("a manager's two offline edits of a shared product change only their store"
   expect((await fetchProduct(otherStore, 'Arroz')).targetStock).toBe(10);
 });
 
-test("an owner's edit for all stores reaches another store", async () => {
+test("an owner's shelf life reaches another store, and their target does not", async () => {
   const { otherStore, fetchProduct } = await openProducts('owner');
-
-  await pressControls('Arroz', 'All stores');
+  await pressControl('Arroz');
   await fillField('Target stock', '30');
+  await fillField('Shelf life', '2');
+  await screen.findByText(/This changes for all stores:\s+Shelf life: 3 days → 2 days/);
+
   await pressControl('Save');
 
-  expect((await fetchProduct(otherStore, 'Arroz')).targetStock).toBe(30);
+  expect(await fetchProduct(otherStore, 'Arroz')).toMatchObject({ shelfLifeMinutes: 2880, targetStock: 10 });
+});
+
+test("an owner sees a store's longer shelf life and returns it to the company's", async () => {
+  const { store, fetchProduct } = await openProducts('owner');
+  await pressControls('Arroz', 'This store only');
+  await fillField('Shelf life', '5');
+  await pressControls('Save', "1 store value is longer than the company's shelf life");
+  await screen.findByText('Shelf life: 5 days (company: 3 days)');
+
+  await pressControl("Use the company's value");
+
+  await screen.findByText("No store exceeds the company's shelf lives");
+  await pressControl('Back');
+  expect((await fetchProduct(store, 'Arroz')).shelfLifeMinutes).toBe(4320);
+});
+
+test('an offline rename in one store and an edit for all stores from another both apply', async () => {
+  const { phone, store, otherStore, fetchProduct } = await openProducts('owner');
+  phone.adapters.connectivity.setOnline(false);
+  await pressControl('Arroz');
+  await fillField('Name', 'Arroz integral');
+  await pressControl('Save');
+  await screen.findByLabelText('Arroz integral');
+  await pressControl('Back');
+  await phone.session.reduxStore.dispatch(setActiveStore(otherStore.id));
+  await screen.findByText('Manaus');
+
+  await pressControls('More', 'Products', 'Arroz integral');
+  await fillField('Shelf life', '2');
+  await pressControl('Save');
+
+  expect((await fetchProduct(store, 'Arroz integral')).shelfLifeMinutes).toBe(2880);
+});
+
+test("a manager's target survives an owner's stale edits, also after a discard, and the owner sees both", async () => {
+  const { phone, manager, store, product } = await openProducts('owner');
+  await waitUntilSynced(phone.session);
+  phone.adapters.http.setInterceptor(failRequestsTo(/\/sync/));
+  await manager.put(`/products/${product.id}/stores/${store.id}`, { targetStock: 77 });
+  await pressControl('Arroz');
+  await fillField('Name', 'Arroz integral');
+  await fillField('Target stock', '20');
+  await pressControl('Save');
+  await phone.session.reduxStore.dispatch(discardOperations(await waitForRejections(phone.session, ['stale_edit'])));
+  await screen.findByText('Minimum: 2 kg · Target: 10 kg');
+
+  await pressControl('Arroz integral');
+  await fillField('Target stock', '21');
+  await pressControl('Save');
+  await waitForRejections(phone.session, ['stale_edit']);
+  phone.adapters.http.setInterceptor(null);
+  phone.adapters.appState.setForeground(true);
+
+  await screen.findByText('Minimum: 2 kg · Target: 77 kg');
+  await pressControls('Back', /failed\sto\ssend/);
+  expect(await screen.findByText(/77/)).toBeOnTheScreen();
+  expect(screen.getByText(/: 21$/)).toBeOnTheScreen();
+});
+
+test('the form says when another product has the same name, and still saves', async () => {
+  const { store, fetchProduct } = await openProducts('owner');
+  await pressControl('Add product');
+
+  await fillField('Name', 'arróz');
+  await screen.findByText('There is already a product called “Arroz”.');
+  await pressControl('Save');
+
+  expect(await fetchProduct(store, 'arróz')).toBeDefined();
+});
+
+test('a new unit asks about prices and levels, and clears them in every store', async () => {
+  const { otherStore, fetchProduct } = await openProducts('owner');
+  await pressControls('Arroz', 'box', 'Save');
+  await screen.findByText('Choose what happens to the prices and stock levels.');
+
+  await pressControls('Clear them', 'Save');
+
+  expect(await fetchProduct(otherStore, 'Arroz')).toMatchObject({ unit: 'box', minStock: 0, targetStock: 0 });
 });
 
 test('deleting a product with unsaved changes closes its form', async () => {

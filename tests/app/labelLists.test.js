@@ -1,97 +1,281 @@
-import { screen } from '@testing-library/react-native';
-import { createLabel } from '../../dev/demo/labels';
-import { openLabelsTab } from './support/labels';
+import { screen, waitFor } from '@testing-library/react-native';
+import { addMember } from '../../dev/demo/accounts';
+import { createSupplier } from '../../dev/demo/inventory';
+import { createLabel, createLabelOutcome, createWasteEntry } from '../../dev/demo/labels';
+import { accountUnlocked } from '../../src/state/device/slice';
+import { listQrCodes, openLabelsTab, scanQrCode } from './support/labels';
 import { setUpServer } from './support/server';
-import { pressControl } from './support/ui';
+import { waitForRejections, waitUntilSynced } from './support/sync';
+import { fillField, pressControl, pressControls } from './support/ui';
+
+const EXPIRED = { expiresAt: '2026-03-02T09:00:00Z' };
 
 const server = setUpServer();
 
-async function scanQrCode(phone, text) {
-  await pressControl('Scan');
-  await screen.findByText(/Point the camera/);
-  phone.adapters.camera.showQrCode(text);
-}
+describe('lists', () => {
+  test('the unprinted labels that are in date print as one job and become printed', async () => {
+    const labelFields = [{ printed: false, copyCount: 2 }, { printed: false }, { printed: false, ...EXPIRED }];
+    const { listJobs, listUploaded } = await openLabelsTab(server, { labelFields });
 
-test('all unprinted labels print as one job and become printed', async () => {
-  const labelFields = [{ printed: false, copyCount: 2 }, { printed: false }];
-  const { listJobs, listUploaded } = await openLabelsTab(server, { labelFields });
-  await pressControl('Unprinted 2');
+    await pressControls('Unprinted 2', 'Print 3 labels');
 
-  await pressControl('Print 3 labels');
+    await screen.findByText('Everything is printed');
+    expect(listJobs()).toHaveLength(1);
+    expect((await listUploaded('/labels')).filter((label) => label.printed)).toHaveLength(2);
+  });
 
-  await screen.findByText('Everything is printed');
-  expect(listJobs()).toHaveLength(1);
-  expect(await listUploaded('/labels')).toMatchObject([{ printed: true }, { printed: true }]);
+  test('an empty unprinted list offers the scanner instead of a disabled button', async () => {
+    await openLabelsTab(server);
+
+    await pressControl('Unprinted');
+
+    expect(await screen.findByRole('button', { name: 'Scan a label' })).toBeOnTheScreen();
+  });
+
+  test('a reprint of one container keeps its dates, preparer and QR code', async () => {
+    const { labels, listJobs } = await openLabelsTab(server, {
+      labelFields: [{ productName: 'Farofa', copyCount: 2 }],
+    });
+
+    await pressControls('Recent', 'Farofa', '#1', 'Reprint 1 label');
+
+    await screen.findByText('1 label sent to Cozinha');
+    expect(listJobs()).toEqual([expect.stringMatching(/2026-03-01 10:00.*2026-03-04 10:00.*Marcos Lima/s)]);
+    expect(listQrCodes(listJobs()[0])).toEqual([`${labels[0].id}/2`]);
+  });
+
+  test('containers that expired over 7 days ago are listed, and are discarded together offline', async () => {
+    const dates = { preparedAt: '2026-02-01T10:00:00Z', expiresAt: '2026-02-04T10:00:00Z' };
+    const labelFields = [{ ...dates, copyCount: 12 }, dates];
+    const { phone, listUploaded } = await openLabelsTab(server, { labelFields });
+    phone.adapters.connectivity.setOnline(false);
+
+    await pressControls('Expired 2', 'Select all', 'Discard', 'Confirm');
+
+    await screen.findByText('13 discarded');
+    await screen.findByText('Nothing expired');
+    phone.adapters.connectivity.setOnline(true);
+    expect(await listUploaded('/labels')).toMatchObject([{ isOpen: false }, { isOpen: false }]);
+  });
+
+  test('a recall search by lot counts the open containers of every store', async () => {
+    const labelFields = [{ lot: 'L0412', copyCount: 2 }, { lot: 'L9' }];
+    const { owner, otherStore } = await openLabelsTab(server, { role: 'owner', labelFields });
+    await createLabelOutcome(owner, await createLabel(owner, otherStore, { lot: 'L0412', copyCount: 3 }), {
+      copyNumber: 2,
+    });
+    await pressControls('More', 'Search labels');
+
+    await fillField('Product, brand or lot', 'l0412');
+
+    expect(await screen.findByText('4 containers still open')).toBeOnTheScreen();
+    expect(screen.getByText('Manaus · Lot L0412 · Open: #1, #3')).toBeOnTheScreen();
+  });
 });
 
-test('an empty unprinted list offers the scanner instead of a disabled button', async () => {
-  await openLabelsTab(server);
+describe('two phones', () => {
+  test('labels that another phone has just printed are not printed again', async () => {
+    const { manager, labels, listJobs } = await openLabelsTab(server, { labelFields: [{ printed: false }] });
+    await pressControl('Unprinted 1');
+    await screen.findByLabelText('Print 1 label');
+    await manager.put(`/labels/${labels[0].id}`, { printed: true });
 
-  await pressControl('Unprinted');
+    await pressControl('Print 1 label');
 
-  expect(await screen.findByRole('button', { name: 'Scan a label' })).toBeOnTheScreen();
+    await screen.findByText(/^Nothing is left to print/);
+    expect(listJobs()).toEqual([]);
+  });
+
+  test('discarding three containers of which another phone marked two reports one', async () => {
+    const { manager, labels } = await openLabelsTab(server, { labelFields: [{ copyCount: 3, ...EXPIRED }] });
+    await pressControls('Expired 1', 'Molho de tomate', 'Discard');
+    await screen.findByText('Discard 3 containers');
+    await createLabelOutcome(manager, labels[0], { copyCount: 2 });
+
+    await pressControl('Confirm');
+
+    expect(await screen.findByText('1 discarded · 2 were already marked')).toBeOnTheScreen();
+  });
+
+  test('an offline discard of a container that another phone used fails visibly, and the others are stored', async () => {
+    const { phone, manager, labels } = await openLabelsTab(server, { labelFields: [{ copyCount: 3, ...EXPIRED }] });
+    await waitUntilSynced(phone.session);
+    phone.adapters.connectivity.setOnline(false);
+    await createLabelOutcome(manager, labels[0], { copyNumber: 2 });
+    await pressControls('Expired 1', 'Molho de tomate', 'Discard', 'Confirm');
+    await screen.findByText('3 discarded');
+
+    phone.adapters.connectivity.setOnline(true);
+
+    await waitForRejections(phone.session, ['container_closed']);
+    expect(await screen.findByText('1 used')).toBeOnTheScreen();
+    expect(screen.getByText('2 discarded')).toBeOnTheScreen();
+  });
+
+  test("on one offline phone, a second cook prints, scans and marks the first cook's unprinted labels", async () => {
+    const { phone, owner, staff, store, listJobs, listUploaded } = await openLabelsTab(server);
+    const otherCook = await addMember(owner, 'staff', [store], { name: 'Bia Reis' });
+    const otherSession = await phone.signIn(otherCook);
+    const { deviceStore } = await phone.startRuntime();
+    async function openLabelsAs({ user }) {
+      deviceStore.dispatch(accountUnlocked(user.id));
+      await screen.findByText(new RegExp(`^${user.name.split(' ')[0]} · `));
+      await pressControl('Labels');
+    }
+    await screen.findByText(/^Bia · /);
+    phone.adapters.connectivity.setOnline(false);
+    phone.fakePrinter.setMode('paper_out');
+    await openLabelsAs(staff);
+    await pressControl('One more: Molho de tomate');
+    await screen.findByLabelText('Print 1 label');
+    await pressControls('One more: Molho de tomate', 'Print 2 labels', 'Close');
+    phone.fakePrinter.setMode('ready');
+
+    await openLabelsAs(otherCook);
+    await pressControls('Unprinted 1', 'Print 2 labels');
+    await screen.findByText('Everything is printed');
+    await pressControl('Print');
+    await scanQrCode(phone, listQrCodes(listJobs()[0])[1]);
+    await pressControl('Mark used');
+    await screen.findByText('#2 · Used');
+    phone.adapters.connectivity.setOnline(true);
+
+    await waitUntilSynced(otherSession);
+    expect(await listUploaded('/labels')).toMatchObject([
+      { preparerName: 'Ana Souza', printed: true, outcomes: [{ copyNumbers: [2], byUserName: 'Bia Reis' }] },
+    ]);
+  });
 });
 
-test('a reprint keeps the original dates and preparer', async () => {
-  const { listJobs } = await openLabelsTab(server, { labelFields: [{ productName: 'Farofa', copyCount: 2 }] });
-  await pressControl('Recent');
-  await pressControl('Farofa');
-  await pressControl('One fewer: Farofa');
+describe('the scanner', () => {
+  test('marks one container after another as used, with one tap each', async () => {
+    const { phone, labels, listUploaded } = await openLabelsTab(server, { labelFields: [{ copyCount: 3 }] });
 
-  await pressControl('Reprint 1 label');
+    await scanQrCode(phone, `${labels[0].id}/3`);
+    await pressControl('Mark used');
+    await screen.findByText('#3 · Used');
+    phone.adapters.camera.showQrCode(`${labels[0].id}/1`);
+    await pressControl('Mark used');
+    await screen.findByText('#1 · Used');
 
-  await screen.findByText('1 label sent to Cozinha');
-  expect(listJobs()).toEqual([expect.stringMatching(/2026-03-01 10:00.*2026-03-04 10:00.*Marcos Lima.*\^PQ1\^/s)]);
+    expect(await listUploaded('/labels')).toMatchObject([{ outcomes: [{ copyNumbers: [3] }, { copyNumbers: [1] }] }]);
+  });
+
+  test('says that a container was used, and undoes that', async () => {
+    const { phone, manager, labels, listUploaded } = await openLabelsTab(server, { labelFields: [{ copyCount: 2 }] });
+    await createLabelOutcome(manager, labels[0], { copyNumber: 2 });
+    await scanQrCode(phone, `${labels[0].id}/2`);
+    await screen.findByText('#2 · Used');
+
+    await pressControl('Undo');
+
+    await screen.findByLabelText('Mark used');
+    expect(await listUploaded('/labels')).toMatchObject([{ usedCount: 0 }]);
+  });
+
+  test('marks one container for a code without a copy number', async () => {
+    const { phone, labels, listUploaded } = await openLabelsTab(server, { labelFields: [{ copyCount: 3 }] });
+    await scanQrCode(phone, labels[0].id);
+
+    await pressControl('Mark used');
+
+    await screen.findByLabelText('Undo');
+    expect(await listUploaded('/labels')).toMatchObject([{ usedCount: 1, isOpen: true }]);
+  });
+
+  test('gives a frozen container its thawing label offline, and closes the old one', async () => {
+    const productFields = { storageShelfLives: { frozen: 4320, thawing: 1440 } };
+    const labelFields = [{ storageMethod: 'frozen', brand: 'Serra Azul', lot: 'L7' }];
+    const { phone, labels, listJobs, listUploaded } = await openLabelsTab(server, { productFields, labelFields });
+    phone.adapters.connectivity.setOnline(false);
+    await scanQrCode(phone, labels[0].id);
+
+    await pressControls('Thaw', 'Print 1 label');
+
+    await screen.findByText('Relabelled');
+    expect(listJobs()).toEqual([expect.stringMatching(/Thawing since: 2026-03-02.*2026-03-03.*Serra Azul.*L7/s)]);
+    phone.adapters.connectivity.setOnline(true);
+    expect(await listUploaded('/labels')).toMatchObject([
+      { sourceLabelId: labels[0].id, printed: true },
+      { isOpen: false },
+    ]);
+  });
+
+  test('shows no access for a label of a store out of scope', async () => {
+    const { phone, owner, otherStore } = await openLabelsTab(server);
+    const label = await createLabel(owner, otherStore);
+
+    await scanQrCode(phone, label.id);
+
+    expect(await screen.findByText('No access')).toBeOnTheScreen();
+  });
+
+  test("reprints another store's label in its time zone, on the active store's printer, which it names", async () => {
+    const { phone, owner, otherStore, listJobs } = await openLabelsTab(server, { role: 'owner' });
+    await scanQrCode(phone, (await createLabel(owner, otherStore)).id);
+    await pressControl('Open the label');
+    await screen.findByText(/^Prints on Cozinha at Centro/);
+
+    await pressControl('Reprint 1 label');
+
+    await screen.findByText('1 label sent to Cozinha');
+    expect(listJobs()).toEqual([expect.stringMatching(/04\/03\/2026 09:00.*Manaus/s)]);
+  });
+
+  test("says that a code is not a label's", async () => {
+    const { phone } = await openLabelsTab(server);
+
+    await scanQrCode(phone, 'Mesa 12');
+
+    expect(await screen.findByText('This QR code is not from a Prumo label.')).toBeOnTheScreen();
+  });
 });
 
-test('a label discarded offline leaves the expired list and uploads later', async () => {
-  const labelFields = [{ productName: 'Farofa', copyCount: 2, expiresAt: '2026-03-02T09:00:00Z' }];
-  const { phone, listUploaded } = await openLabelsTab(server, { labelFields });
-  await pressControl('Expired 1');
-  phone.adapters.connectivity.setOnline(false);
-  await pressControl('Farofa');
+describe('waste', () => {
+  test("a discard takes a reason, and the label's quantity in the product's unit", async () => {
+    const { phone, labels, listUploaded } = await openLabelsTab(server, { labelFields: [{ quantity: '500 g' }] });
+    await scanQrCode(phone, labels[0].id);
 
-  await pressControl('Discard');
-  await pressControl('Confirm');
+    await pressControls('Discard', 'Spoiled', 'Confirm');
 
-  await screen.findByText('Nothing expired');
-  phone.adapters.connectivity.setOnline(true);
-  expect(await listUploaded('/labels')).toMatchObject([{ discardedCount: 2, isOpen: false }]);
-});
+    await screen.findByText('Discarded · Spoiled');
+    expect(await listUploaded('/waste')).toMatchObject([{ reason: 'spoiled', quantity: 0.5, unit: 'kg' }]);
+  });
 
-test('scanning one of three containers marks only that one as used', async () => {
-  const { phone, labels, listUploaded } = await openLabelsTab(server, { labelFields: [{ copyCount: 3 }] });
-  await scanQrCode(phone, labels[0].id);
+  test('food without a label is discarded offline', async () => {
+    const { phone, product, listUploaded } = await openLabelsTab(server);
+    phone.adapters.connectivity.setOnline(false);
+    await pressControls(
+      'More',
+      'Discards without a label',
+      'Record a discard',
+      'Product',
+      'Molho de tomate',
+      'Leftover',
+    );
+    await fillField('Quantity', '1,5');
 
-  await pressControl('Mark used');
-  await pressControl('Confirm');
+    await pressControl('Save');
 
-  await screen.findByText('Molho de tomate: 1 used');
-  expect(await listUploaded('/labels')).toMatchObject([{ usedCount: 1, isOpen: true }]);
-});
+    await screen.findByText('Leftover · 1.5 kg');
+    phone.adapters.connectivity.setOnline(true);
+    expect(await listUploaded('/waste')).toMatchObject([{ productId: product.id, quantity: 1.5 }]);
+  });
 
-test('scanning a label of a store out of scope shows no access', async () => {
-  const { phone, owner, otherStore } = await openLabelsTab(server);
-  const label = await createLabel(owner, otherStore);
+  test('the report says what has no price, and exports each discard', async () => {
+    const { phone, owner, company, staff, store, product } = await openLabelsTab(server, { role: 'manager' });
+    await createSupplier(owner, company, { prices: [{ productId: product.id, priceCents: 1050 }] });
+    await createWasteEntry(staff, store, { productId: product.id, recordedAt: '2026-03-01T15:00:00Z' });
+    await createWasteEntry(staff, store, { productName: '=Caldo', recordedAt: '2026-03-01T16:00:00Z' });
+    await pressControls('More', 'Waste report');
+    await screen.findByText('Not included: 1 discard without a supplier price.');
 
-  await scanQrCode(phone, label.id);
+    await pressControl('Export CSV');
 
-  expect(await screen.findByText('No access')).toBeOnTheScreen();
-});
-
-test("scanning another store's label shows it in that store's time zone", async () => {
-  const { phone, owner, otherStore } = await openLabelsTab(server, { role: 'owner' });
-  const label = await createLabel(owner, otherStore);
-
-  await scanQrCode(phone, label.id);
-
-  expect(await screen.findByText('2026-03-04 09:00')).toBeOnTheScreen();
-});
-
-test('scanning a code that is not a label says so', async () => {
-  const { phone } = await openLabelsTab(server);
-
-  await scanQrCode(phone, 'Mesa 12');
-
-  expect(await screen.findByText('This QR code is not from a Prumo label.')).toBeOnTheScreen();
+    await waitFor(() => expect(phone.adapters.sharing.sharedItems).toHaveLength(1));
+    expect(phone.adapters.sharing.sharedItems[0].text.split('\r\n').slice(1)).toEqual([
+      '2026-03-01 12:00;Centro;Molho de tomate;Spoiled;;2;kg;21;Ana Souza',
+      `2026-03-01 13:00;Centro;"'=Caldo";Spoiled;;2;kg;;Ana Souza`,
+    ]);
+  });
 });

@@ -4,6 +4,7 @@ import { buildLabel } from '../../dev/demo/labels';
 import { createFakeClock } from '../../dev/fakes/clock';
 import { startFakePrinterServer } from '../../dev/fakes/printerServer';
 import { createFakeTcpSocket } from '../../dev/fakes/tcpSocket';
+import findPrinters from '../../src/state/labels/findPrinters';
 import sendPrintJob from '../../src/state/labels/sendPrintJob';
 
 const STATUS_LANGUAGES = ['zpl', 'escpos', 'tspl'];
@@ -152,4 +153,63 @@ test('the socket is bound to Wi-Fi only for a printer with isWifiOnly', async ()
     { host: '192.0.2.50', port: 9100, connectTimeout: 5000 },
     { host: '192.0.2.50', port: 9100, connectTimeout: 5000, interface: 'wifi' },
   ]);
+});
+
+test('a printer that rejects connections for 2 s gets the job once', async () => {
+  adapters.tcpSocket.setRejecting(true);
+
+  const result = sendJob();
+  await waitFor(() => expect(adapters.tcpSocket.sockets.length).toBeGreaterThan(1));
+  adapters.tcpSocket.setRejecting(false);
+  adapters.clock.advanceTime(2000);
+
+  expect(await result).toEqual({ hasAnsweredStatus: true });
+  await waitForWholeJob();
+});
+
+test.each(STATUS_LANGUAGES)('a %s printer whose paper ends during a job says so', async (language) => {
+  fakePrinter.setMode('paper_ending');
+
+  expect(await sendJob({ language })).toMatchObject({ code: 'printer_paper_ended' });
+});
+
+describe('findPrinters', () => {
+  const NETWORK = { ipAddress: '192.0.2.40', subnetMask: '255.255.255.224' };
+
+  /** Resolves to the last progress. The search is cancelled once `maxCheckedCount` hosts have been checked. */
+  async function searchNetwork(network, maxCheckedCount = Infinity) {
+    const controller = new AbortController();
+    let lastProgress;
+    function onProgress(progress) {
+      lastProgress = progress;
+      if (progress.checkedCount >= maxCheckedCount) controller.abort();
+    }
+    const connectivity = { getLocalNetwork: async () => network };
+    await findPrinters({ ...adapters, connectivity }, { signal: controller.signal, onProgress });
+    return lastProgress;
+  }
+
+  test("lists the hosts of the device's subnet that accept port 9100", async () => {
+    const { hosts, ...counts } = await searchNetwork(NETWORK);
+
+    expect([hosts.sort(), counts]).toEqual([['192.0.2.50', '192.0.2.51'], { hostCount: 29, checkedCount: 29 }]);
+    expect(new Set(adapters.tcpSocket.sockets.map(({ options }) => options.port))).toEqual(new Set([9100]));
+  });
+
+  test('sends no bytes', async () => {
+    await searchNetwork(NETWORK);
+
+    await waitFor(() => expect(fakePrinter.getOpenConnectionCount()).toBe(0));
+    expect([fakePrinter.listJobs(), fakePrinter.getQueryCount()]).toEqual([[], 0]);
+  });
+
+  test('starts no probe after it is cancelled', async () => {
+    await searchNetwork(NETWORK, 5);
+
+    expect(adapters.tcpSocket.sockets).toHaveLength(6);
+  });
+
+  test('rejects without a local network', async () => {
+    await expect(searchNetwork(null)).rejects.toMatchObject({ code: 'no_local_network' });
+  });
 });

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { openLabelsTab, printOneLabel } from './support/labels';
 import { setUpServer } from './support/server';
-import { fillField, pressControl } from './support/ui';
+import { fillField, pressControl, pressControls } from './support/ui';
 
 const server = setUpServer();
 
@@ -60,12 +60,15 @@ test('wrong accents print another test label with the next code page', async () 
 
 test('a failed first connection offers a retry, and on iOS explains the local network permission', async () => {
   const { phone } = await fillPrinterForm();
-  phone.adapters.tcpSocket.failNextConnection();
+  phone.adapters.tcpSocket.setRejecting(true);
 
   await pressControl('Print a test label');
+  await waitFor(() => expect(phone.adapters.tcpSocket.sockets).not.toEqual([]));
+  phone.adapters.clock.advanceTime(5000);
 
   await screen.findByText('Printer not reachable');
   expect(screen.queryAllByText(/devices on the local network/)).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+  phone.adapters.tcpSocket.setRejecting(false);
   await pressControl('Try again');
   expect(await screen.findByText('How did the label come out?')).toBeOnTheScreen();
 });
@@ -103,4 +106,28 @@ test('a manager deletes a printer', async () => {
 
   await screen.findByText('No printer in this store');
   expect(await listUploaded('/printers')).toEqual([]);
+});
+
+test.each([
+  ['IP address', '192.0.2.51'],
+  ['Port', '9101'],
+])('changing the %s makes the printer untested', async (fieldLabel, text) => {
+  await openLabelsTab(server, { role: 'manager' });
+  await pressControls('Cozinha · 60 × 40 mm', 'Edit Cozinha');
+
+  await fillField(fieldLabel, text);
+  await savePrinterForm();
+
+  expect(await screen.findByText('Not tested')).toBeOnTheScreen();
+});
+
+test('a printer is saved with a found address and a typed size', async () => {
+  const { listUploaded } = await fillPrinterForm();
+
+  await pressControls('Find printers', '192.0.2.51', 'Other size');
+  await fillField('Width', '72');
+  await fillField('Height', '34');
+  await savePrinterForm();
+
+  expect(await listUploaded('/printers')).toMatchObject([{ host: '192.0.2.51', widthMm: 72, heightMm: 34 }]);
 });

@@ -5,7 +5,7 @@ import { buildLabel, createLabel } from '../../dev/demo/labels';
 import { signOut } from '../../src/state/device/sessionThunks';
 import { preferencesChanged } from '../../src/state/device/slice';
 import { updateEntry } from '../../src/state/finance/thunks';
-import { recordLabelOutcome } from '../../src/state/labels/labelThunks';
+import { markContainers } from '../../src/state/labels/labelThunks';
 import runBackgroundSync from '../../src/state/runBackgroundSync';
 import { setAccess } from '../support/members';
 import { createTeam, TEST_START_TIME } from '../support/team';
@@ -76,7 +76,7 @@ test('using a label cancels its reminder', async () => {
   const { reduxStore } = await phone.signIn(staff);
   await waitForPendingTimes(phone, 'label_expiry', ['03-04T11:00']);
 
-  await reduxStore.dispatch(recordLabelOutcome(label, { outcome: 'used', copyCount: 1 }));
+  await reduxStore.dispatch(markContainers([{ label, copyNumber: 1 }], 'used'));
 
   await waitForPendingTimes(phone, 'label_expiry', []);
 });

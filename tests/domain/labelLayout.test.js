@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildLabelLayout, encodeLabelJob, PRINTER_LANGUAGES } from '@prumo/domain/labels';
+import { buildLabelLayout, DIE_CUT_LIMITS, encodeLabelJob, PRINTER_LANGUAGES } from '@prumo/domain/labels';
 import fc from 'fast-check';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
@@ -61,8 +61,8 @@ for (const printer of ['zpl', 'tspl', 'escpos'].flatMap(listPrinters)) {
     const largestElements = elements.filter((element) => getArea(element) === Math.max(...elements.map(getArea)));
 
     assert.deepEqual(
-      largestElements.map(({ text }) => text),
-      ['2026-03-04 10:00'],
+      largestElements.map(({ name }) => name),
+      ['expiresAt'],
     );
   });
 }
@@ -79,12 +79,12 @@ for (const printer of ['zpl', 'tspl'].flatMap(listPrinters)) {
 }
 
 for (const printer of listPrinters('zpl')) {
-  test(`${describePrinter(printer)}: the rendered QR code decodes to the label id`, async () => {
-    const images = await renderLabels([LABEL, LONG_LABEL], printer);
+  test(`${describePrinter(printer)}: the rendered QR code decodes to the label id and copy number`, async () => {
+    const images = await renderLabels([LABEL, { ...LONG_LABEL, copyCount: 200, copyNumbers: [200] }], printer);
 
     const codes = images.map(({ data, width, height }) => jsQR(new Uint8ClampedArray(data), width, height)?.data);
 
-    assert.deepEqual(codes, [LABEL.id, LABEL.id]);
+    assert.deepEqual(codes, [LABEL.id, `${LABEL.id}/200`]);
   });
 
   test(`${describePrinter(printer)}: rendered long text stays 1 mm from every edge`, async () => {
@@ -97,17 +97,79 @@ for (const printer of listPrinters('zpl')) {
   });
 }
 
-test('a long product name wraps at spaces and ends with an ellipsis', () => {
+test('a roll prints a long name whole, wrapped at spaces', () => {
   const layout = buildLabelLayout(LONG_LABEL, { language: 'escpos', widthMm: 58 }, PRINT_OPTIONS);
 
-  assert.deepEqual(
-    layout.elements.filter(({ style }) => style === 'title').map(({ text }) => text),
-    ['Escondidinho de carne-seca com', 'purê de mandioca e requeijão', 'Escondidinho de carne-seca co...'],
-  );
+  const lines = layout.elements.filter(({ style }) => style === 'title').map(({ text }) => text);
+
+  assert.equal(lines.join(' '), LONG_LABEL.productName.trim());
 });
 
 test("dates use the store's time zone", () => {
   const layout = buildLabelLayout(LABEL, listPrinters('zpl')[0], { locale: 'pt-BR', timezone: 'America/Manaus' });
 
   assert.equal(layout.elements.find(({ style }) => style === 'expiry').text, '04/03/2026 09:00');
+});
+
+for (const printer of ['zpl', 'tspl']
+  .flatMap(listPrinters)
+  .filter(({ widthMm, heightMm }) => widthMm === 60 && heightMm === 40)) {
+  test(`${describePrinter(printer)}: a name of 66 characters prints whole beside brand, lot and manufacturer's date`, () => {
+    const productName = 'Massa fresca de lasanha com espinafre e ricota defumada SEM GLÚTEN';
+    const label = {
+      ...LABEL,
+      productName,
+      storageMethod: 'chilled',
+      brand: 'Serra Azul',
+      lot: 'L0412',
+      manufacturerExpiryDate: '2026-12-28',
+    };
+
+    const lines = listTextElements(buildLabelLayout(label, printer, PRINT_OPTIONS)).map(({ text }) => text);
+
+    assert.match(lines.join(' '), new RegExp(`^${productName} .*Serra Azul.*L0412.*28/12/2026.*Ana`));
+  });
+}
+
+test('a name that does not fit the smallest text is reported and ends with an ellipsis', () => {
+  const printer = { language: 'zpl', dpi: 203, widthMm: 40, heightMm: 25 };
+
+  const { elements, isNameTruncated } = buildLabelLayout(LONG_LABEL, printer, PRINT_OPTIONS);
+
+  assert.equal(isNameTruncated, true);
+  assert.match(elements.findLast(({ style }) => style === 'title').text, /\.\.\.$/);
+});
+
+for (const [fields, expectedText] of [
+  [{}, 'Prepared: 2026-03-01 10:00'],
+  [{ handling: 'opened' }, 'Opened: 2026-03-01 10:00'],
+  [{ storageMethod: 'thawing' }, 'Thawing since: 2026-03-01 10:00'],
+  [{ storageMethod: 'thawing', handling: 'portioned' }, 'Portioned: 2026-03-01 10:00'],
+]) {
+  test(`a label with ${JSON.stringify(fields)} says "${expectedText}"`, () => {
+    const layout = buildLabelLayout({ ...LABEL, ...fields }, listPrinters('zpl')[0], {
+      ...PRINT_OPTIONS,
+      locale: 'en',
+    });
+
+    assert.equal(layout.elements.find(({ name }) => name === 'preparedAt').text, expectedText);
+  });
+}
+
+test('every die-cut size has a layout for the longest content', () => {
+  const printerArbitrary = fc.record({
+    language: fc.constantFrom('zpl', 'tspl'),
+    dpi: fc.constantFrom(203, 300),
+    widthMm: fc.integer(DIE_CUT_LIMITS.widthMm),
+    heightMm: fc.integer(DIE_CUT_LIMITS.heightMm),
+  });
+  const property = fc.property(printerArbitrary, fc.constantFrom('pt-BR', 'en'), (printer, locale) => {
+    const { elements, height } = buildLabelLayout({ ...WIDE_LABEL, storageMethod: 'thawing' }, printer, {
+      ...PRINT_OPTIONS,
+      locale,
+    });
+    return elements.every((element) => element.y + element.height <= height);
+  });
+
+  fc.assert(property, { seed: 1, numRuns: 200 });
 });

@@ -36,8 +36,8 @@ const OTHER_OUTCOMES = [
   [/ body\.answers\.0\.id$/, ['answer_conflict']],
   [/ body\.answers\.0\.taskDefId$/, ['invalid_answer']],
   [/ body\.answers\.0\.photoKey$/, ['photo_missing']],
-  [/^POST \/labels.*\.productId$/, ['label_product_unknown']],
-  [/outcomes body\.id$/, ['forbidden', 'duplicate']],
+  [/^POST \/(labels|waste).*\.productId$/, ['label_product_unknown']],
+  [/outcomes body\.(outcomes\.0\.)?id$/, ['forbidden', 'duplicate']],
 ];
 
 const getOutcome = (response) => (isSuccess(response) ? 'success' : response.body.error.code);

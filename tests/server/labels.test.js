@@ -61,7 +61,7 @@ test('the same id with another expiresAt returns 409', async () => {
   await assert.rejects(createLabel(staff, store, { id, expiresAt: '2026-03-09T13:00:00Z' }), /409.*expiresAt/);
 });
 
-test('P6: manufacturerExpiryDate caps expiresAt', async () => {
+test('manufacturerExpiryDate caps expiresAt', async () => {
   const { staff, store } = await createTeam(server);
 
   const label = await createLabel(staff, store, { manufacturerExpiryDate: '2026-03-02' });
@@ -147,14 +147,13 @@ test('a label stays open until every copy has an outcome', async () => {
   assert.deepEqual(await listProductNames(staff, store, '&status=open'), ['Farofa']);
 });
 
-test('the open list drops a label 7 days after its expiry', async () => {
+test('the open list keeps a label that expired weeks ago', async () => {
   const { staff, store } = await createTeam(server);
   await createLabel(staff, store);
-  await createLabel(staff, store, { productName: 'Farofa', expiresAt: '2026-03-04T15:00:00Z' });
 
-  server.clock.setTime('2026-03-11T14:00:00Z');
+  server.clock.setTime('2026-03-25T14:00:00Z');
 
-  assert.deepEqual(await listProductNames(staff, store, '&status=open'), ['Farofa']);
+  assert.deepEqual(await listProductNames(staff, store, '&status=open'), ['Molho de tomate']);
 });
 
 test('concurrent replays of an outcome count once', async () => {

@@ -63,6 +63,12 @@ test('a shelfLifeMinutes equal to the thawing value changes the default method i
   assert.deepEqual([product.defaultStorageMethod, product.storageShelfLives.chilled], ['chilled', 2 * DAY]);
 });
 
+test('a new product without a general shelf life gets the method that expires first as its default', async () => {
+  const { product } = await setUpProduct({ shelfLifeMinutes: 0, storageShelfLives: { frozen: 30 * DAY, room: 240 } });
+
+  assert.deepEqual([product.defaultStorageMethod, product.shelfLifeMinutes], ['room', 240]);
+});
+
 for (const [description, edit] of [
   ['lengthen the default', { shelfLifeMinutes: 30 * DAY }],
   ['lengthen a method', { storageShelfLives: { chilled: 3 * DAY, frozen: 91 * DAY } }],

@@ -1,5 +1,5 @@
 import { deserialize } from '@react-thermal-printer/printer';
-import { encodeLabelJob, LANGUAGE_OPTIONS } from '@prumo/domain/labels';
+import { encodeLabelJob, isDieCutLanguage, LANGUAGE_OPTIONS } from '@prumo/domain/labels';
 import iconv from 'iconv-lite';
 
 export const PRINT_OPTIONS = { locale: 'pt-BR', timezone: 'America/Sao_Paulo' };
@@ -22,10 +22,18 @@ export function buildFullLabel(text) {
   return { ...LABEL, ...textFields, storageMethod: 'room', manufacturerExpiryDate: '2026-12-28' };
 }
 
-/** Lists a printer for each size and resolution that `language` supports. */
+// The corners of DIE_CUT_LIMITS that no preset has, and sizes where the QR code or the fonts change.
+const CUSTOM_SIZES = ['104x100', '104x25', '40x100', '47x34', '50x50', '83x81'].map((text) => {
+  const [widthMm, heightMm] = text.split('x').map(Number);
+  return { widthMm, heightMm };
+});
+
+/** Lists a printer for each preset size and resolution of `language`, and for a sample of its other sizes. */
 export function listPrinters(language) {
   const { sizes, dpis } = LANGUAGE_OPTIONS[language];
-  return sizes.flatMap((size) => dpis.map((dpi) => ({ language, dpi, ...size })));
+  return [...sizes, ...(isDieCutLanguage(language) ? CUSTOM_SIZES : [])].flatMap((size) =>
+    dpis.map((dpi) => ({ language, dpi, ...size })),
+  );
 }
 
 export function describePrinter({ language, widthMm, heightMm, dpi }) {

@@ -47,12 +47,12 @@ function encodeQrCode({ moduleSize, data }) {
     .join('');
 }
 
-function encodeLabel(layout, printer, copyCount) {
+function encodeLabel(layout, printer) {
   const { prefix, suffix, cutMode, codePages } = getDialect(printer);
   const setup = `${INITIALIZE}${DISABLE_CHINESE_MODE}\x1bt${encodeBytes(codePages[layout.codePage])}`;
   const lines = listRollLines(layout).map((line) => encodeLine(line, layout.codePage));
-  const copy = lines.join('') + (layout.qrCode ? encodeQrCode(layout.qrCode) : '') + FEED_AND_CUT + cutMode;
-  return prefix + setup + copy.repeat(copyCount) + suffix;
+  const content = lines.join('') + (layout.qrCode ? encodeQrCode(layout.qrCode) : '') + FEED_AND_CUT + cutMode;
+  return prefix + setup + content + suffix;
 }
 
 function getStatusQuery(printer) {

@@ -1,5 +1,11 @@
 const MM_PER_INCH = 25.4;
 const DIE_CUT_MARGIN_MM = 1.75;
+const QR_SIZES = [
+  { minSideMm: 80, moduleMm: 0.75 },
+  { minSideMm: 50, moduleMm: 0.5 },
+  { minSideMm: 35, moduleMm: 0.36 },
+  { minSideMm: 0, moduleMm: 0.25 },
+];
 
 // By paper width in mm. Most 80 mm printers fit 48 columns, but the Bematech MP-4200 TH and the Epson TM-T88 fit 42.
 const ROLL_COLUMN_COUNTS = { 80: 42, 58: 32 };
@@ -16,7 +22,10 @@ export function getDieCutMedia({ widthMm, heightMm, dpi }) {
     width: convertToDots(widthMm, dpi),
     height: convertToDots(heightMm, dpi),
     margin: convertToDots(DIE_CUT_MARGIN_MM, dpi),
-    qrModuleSize: convertToDots(heightMm > 40 ? 0.5 : 0.36, dpi),
+    qrModuleSize: convertToDots(
+      QR_SIZES.find(({ minSideMm }) => Math.min(widthMm, heightMm) >= minSideMm).moduleMm,
+      dpi,
+    ),
   };
 }
 

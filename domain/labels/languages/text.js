@@ -12,9 +12,9 @@ function getMedia(printer) {
   return { ...media, width: media.width - LINE_PREFIX.length * ROLL_FONT.width };
 }
 
-function encodeLabel(layout, _printer, copyCount) {
+function encodeLabel(layout) {
   const lines = listRollLines(layout).map((line) => `${LINE_PREFIX}${encodeText(line.text, layout.codePage)}\r\n`);
-  return (lines.join('') + TEAR_OFF_FEED).repeat(copyCount);
+  return lines.join('') + TEAR_OFF_FEED;
 }
 
 export const text = {

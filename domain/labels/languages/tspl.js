@@ -27,6 +27,20 @@ const FONTS_BY_DPI = {
     footer: [createFont(3), createFont(2)],
   },
 };
+const COMPACT_FONTS_BY_DPI = {
+  203: {
+    title: [createBoldFont(2), createFont(1, 1, 2), createFont(1)],
+    body: [createFont(1)],
+    expiry: [createBoldFont(2, 1, 2)],
+    footer: [createFont(1)],
+  },
+  300: {
+    title: [createBoldFont(3), createBoldFont(2)],
+    body: [createFont(2)],
+    expiry: [createBoldFont(3, 1, 2)],
+    footer: [createFont(2)],
+  },
+};
 
 // Bits of the status byte, most specific first. 0x20 means "printing", which is not a fault.
 const STATUS_MASKS = { cover_open: 0x01, paper_out: 0x04, ribbon_out: 0x08, fault: 0x82, paused: 0x10 };
@@ -41,7 +55,7 @@ function encodeElement({ type, x, y, width, height, text, font }, codePage) {
   );
 }
 
-function encodeLabel({ elements, qrCode, frame, codePage }, { widthMm, heightMm }, copyCount) {
+function encodeLabel({ elements, qrCode, frame, codePage }, { widthMm, heightMm }) {
   const commands = [
     `SIZE ${widthMm} mm,${heightMm} mm`,
     'GAP 2 mm,0 mm',
@@ -51,7 +65,7 @@ function encodeLabel({ elements, qrCode, frame, codePage }, { widthMm, heightMm 
     ...elements.flatMap((element) => encodeElement(element, codePage)),
     `QRCODE ${qrCode.x},${qrCode.y},M,${qrCode.moduleSize},A,0,M2,S7,${quoteText(qrCode.data, codePage)}`,
     frame && `BOX ${frame.x},${frame.y},${frame.x + frame.width},${frame.y + frame.height},${frame.thickness}`,
-    `PRINT ${copyCount}`,
+    'PRINT 1',
   ];
   return `${commands.filter(Boolean).join('\r\n')}\r\n`;
 }
@@ -64,6 +78,7 @@ function parseStatus(reply) {
 export const tspl = {
   getMedia: getDieCutMedia,
   getFonts: ({ dpi }) => FONTS_BY_DPI[dpi],
+  getCompactFonts: ({ dpi }) => COMPACT_FONTS_BY_DPI[dpi],
   // `~!` starts an immediate command.
   removeCommands: (text) => text.replaceAll('~!', '~ !'),
   encodeLabel,

@@ -1,13 +1,19 @@
 import { FORMER_MEMBER_NAME } from '../../access/index.js';
-import { DEFAULT_LOCALE } from '../../accounts/index.js';
 import { formatInstant } from '../../time/index.js';
 
 // What is printed on paper. The captions are shorter than the app's, to fit 40 mm.
 const TEXTS_BY_LOCALE = {
   'pt-BR': {
     dateFormat: 'DD/MM/YYYY',
-    prepared: 'Preparo',
+    handlings: {
+      prepared: 'Preparo',
+      opened: 'Aberto',
+      thawed: 'Descong. desde',
+      frozen: 'Congelado',
+      portioned: 'Fracionado',
+    },
     expiry: 'VALIDADE',
+    shortExpiry: 'VAL',
     preparer: 'Resp.',
     formerMember: 'ex-membro',
     brand: 'Marca',
@@ -18,8 +24,15 @@ const TEXTS_BY_LOCALE = {
   },
   en: {
     dateFormat: 'YYYY-MM-DD',
-    prepared: 'Prepared',
+    handlings: {
+      prepared: 'Prepared',
+      opened: 'Opened',
+      thawed: 'Thawing since',
+      frozen: 'Frozen',
+      portioned: 'Portioned',
+    },
     expiry: 'EXPIRES',
+    shortExpiry: 'EXP',
     preparer: 'By',
     formerMember: FORMER_MEMBER_NAME,
     brand: 'Brand',
@@ -30,34 +43,43 @@ const TEXTS_BY_LOCALE = {
   },
 };
 
+/** Food that goes to thaw is thawing since `preparedAt`, unless it was already thawing when it was portioned. */
+export function getPrintedHandling({ storageMethod, handling = 'prepared' }) {
+  return storageMethod === 'thawing' && handling !== 'portioned' ? 'thawed' : handling;
+}
+
 /**
- * Returns the three sections of `label`, which rules separate. A field is `{text, style, maxLineCount}`.
- * Fields without a value are left out.
+ * Returns the three sections of one copy of `label`, which rules separate. A field is `{name, text, style, lineCounts}`,
+ * where `lineCounts` are the line limits to try in order. Fields without a value are left out.
  */
-export function listLabelSections(label, { locale, timezone }) {
-  const texts = TEXTS_BY_LOCALE[locale] ?? TEXTS_BY_LOCALE[DEFAULT_LOCALE];
+export function listLabelSections(label, { locale, timezone, copyNumber, isExpiryInline }) {
+  const texts = TEXTS_BY_LOCALE[locale];
   const formatDateTime = (instant) => formatInstant(instant, timezone, `${texts.dateFormat} HH:mm`);
   const formatDate = (date) => date && formatInstant(date, 'UTC', texts.dateFormat);
   const addCaption = (caption, value) => value && `${caption}: ${value}`;
-  const createField = (text, style, maxLineCount = 1) => (text ? { text, style, maxLineCount } : null);
+  const createField = (name, text, style, lineCounts = [1]) => (text ? { name, text, style, lineCounts } : null);
+  const title = label.isTest ? addCaption(texts.testTitle, label.productName) : label.productName;
   const preparerName = label.preparerName === FORMER_MEMBER_NAME ? texts.formerMember : label.preparerName;
-  const details = [texts.storageMethods[label.storageMethod], label.quantity].filter(Boolean).join(', ');
+  const details = [label.copyCount > 1 && `#${copyNumber}`, texts.storageMethods[label.storageMethod], label.quantity];
+  const preparedCaption = texts.handlings[getPrintedHandling(label)];
+  const expiry = formatDateTime(label.expiresAt);
+  const manufacturerExpiry = formatDate(label.manufacturerExpiryDate);
 
   const header = [
-    createField(label.isTest ? addCaption(texts.testTitle, label.productName) : label.productName, 'title', 3),
-    createField(details, 'body', 2),
+    createField('productName', title, 'title', [3, Infinity]),
+    createField('details', details.filter(Boolean).join(', '), 'body', [2]),
   ];
   const dates = [
-    createField(addCaption(texts.prepared, formatDateTime(label.preparedAt)), 'body'),
-    createField(texts.expiry, 'footer'),
-    createField(formatDateTime(label.expiresAt), 'expiry'),
+    createField('preparedAt', addCaption(preparedCaption, formatDateTime(label.preparedAt)), 'body', [1, 2]),
+    createField('expiryCaption', !isExpiryInline && texts.expiry, 'footer'),
+    createField('expiresAt', isExpiryInline ? `${texts.shortExpiry} ${expiry}` : expiry, 'expiry'),
   ];
   const footer = [
-    createField(addCaption(texts.brand, label.brand), 'footer', 2),
-    createField(addCaption(texts.lot, label.lot), 'footer', 2),
-    createField(addCaption(texts.manufacturerExpiry, formatDate(label.manufacturerExpiryDate)), 'footer'),
-    createField(addCaption(texts.preparer, preparerName), 'footer', 2),
-    createField(label.storeName, 'footer', 2),
+    createField('brand', addCaption(texts.brand, label.brand), 'footer', [2]),
+    createField('lot', addCaption(texts.lot, label.lot), 'footer', [2]),
+    createField('manufacturerExpiryDate', addCaption(texts.manufacturerExpiry, manufacturerExpiry), 'footer'),
+    createField('preparerName', addCaption(texts.preparer, preparerName), 'footer', [2]),
+    createField('storeName', label.storeName, 'footer', [2]),
   ];
   return [header, dates, footer].map((fields) => fields.filter(Boolean));
 }

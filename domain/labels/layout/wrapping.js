@@ -49,7 +49,7 @@ function wrapText(text, font, maxWidth, maxLineCount) {
     const fittingCount = countFittingCharacters(remainder, font, maxWidth);
     if (fittingCount === remainder.length) return { lines: [...lines, remainder], isIntact };
     if (lines.length + 1 >= maxLineCount) {
-      return { lines: [...lines, truncateText(remainder, font, maxWidth)], isIntact: false };
+      return { lines: [...lines, truncateText(remainder, font, maxWidth)], isIntact: false, isTruncated: true };
     }
 
     const spaceIndex = remainder.lastIndexOf(' ', fittingCount);
@@ -60,11 +60,17 @@ function wrapText(text, font, maxWidth, maxLineCount) {
   }
 }
 
-/** Returns `{font, lines}` for the first of `fonts` in which `text` fits with its words intact, else for the last. */
-export function fitText(text, fonts, { maxWidth, maxHeight, maxLineCount }) {
-  const candidates = fonts.map((font) => ({
-    font,
-    ...wrapText(text, font, maxWidth, Math.min(maxLineCount, Math.floor(maxHeight / font.height))),
-  }));
-  return candidates.find((candidate) => candidate.isIntact) ?? candidates[candidates.length - 1];
+/**
+ * Returns `{font, lines, isTruncated?}` for the first of `lineCounts`, and then of `fonts`, with which `text` fits with
+ * its words intact, else for the last.
+ */
+export function fitText(text, fonts, { maxWidth, maxHeight, lineCounts }) {
+  let candidate;
+  for (const lineCount of lineCounts) {
+    for (const font of fonts) {
+      candidate = { font, ...wrapText(text, font, maxWidth, Math.min(lineCount, Math.floor(maxHeight / font.height))) };
+      if (candidate.isIntact && font.height <= maxHeight) return candidate;
+    }
+  }
+  return candidate;
 }

@@ -1,18 +1,24 @@
-import { CHECKLIST_ROLES, KITCHEN_ROLES } from '@prumo/domain/access';
+import { CHECKLIST_ROLES, KITCHEN_ROLES, MONITORING_ROLES } from '@prumo/domain/access';
 import {
   createLabelBatchSchema,
   createLabelOutcomeSchema,
   createLabelSchema,
+  createOutcomeBatchSchema,
   listLabelsSchema,
+  markLabelsPrintedSchema,
+  searchLabelsSchema,
+  undoOutcomeSchema,
   updateLabelSchema,
 } from '@prumo/domain/labels';
 import { storePageSchema } from '@prumo/domain/validation';
 import { authorizeRequest } from '../../http/authorize.js';
-import { requireRowRole, requireStoreRole } from '../../http/policies.js';
+import { readRequestId, requireRowRole, requireScopeRole, requireStoreRole } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
-import { listLabels, listLabelUsage, markLabelPrinted, readLabel, saveLabelOutcome, saveLabels } from './service.js';
+import { saveOutcomes, undoLabelOutcome } from './outcomes.js';
+import { listLabels, listLabelUsage, readLabel, searchLabels } from './reading.js';
+import { markLabelsPrinted, saveLabels } from './service.js';
 
-const requireLabelCreateAccess = requireStoreRole(KITCHEN_ROLES, 'body.storeId');
+const requireLabelWriteAccess = requireStoreRole(KITCHEN_ROLES, 'body.storeId');
 const requireLabelListAccess = requireStoreRole(CHECKLIST_ROLES, 'query.store');
 const requireLabelReadAccess = requireRowRole(CHECKLIST_ROLES, 'labels');
 const requireLabelEditAccess = requireRowRole(KITCHEN_ROLES, 'labels');
@@ -20,22 +26,40 @@ const requireLabelEditAccess = requireRowRole(KITCHEN_ROLES, 'labels');
 export function addLabelRoutes(router, dependencies) {
   router.post(
     '/labels',
-    authorizeRequest(requireLabelCreateAccess),
+    authorizeRequest(requireLabelWriteAccess),
     validateBody(createLabelSchema),
     async (request, response) => {
       const { storeId, ...fields } = request.body;
-      const [label] = await saveLabels(dependencies, request.member, storeId, [fields]);
+      const [label] = await saveLabels(dependencies, request.member, { storeId, labels: [fields] });
       response.status(201).json(label);
     },
   );
 
   router.post(
     '/labels/batch',
-    authorizeRequest(requireLabelCreateAccess),
+    authorizeRequest(requireLabelWriteAccess),
     validateBody(createLabelBatchSchema),
     async (request, response) => {
-      const { storeId, labels } = request.body;
-      response.status(201).json({ items: await saveLabels(dependencies, request.member, storeId, labels) });
+      response.status(201).json({ items: await saveLabels(dependencies, request.member, request.body) });
+    },
+  );
+
+  router.post(
+    '/labels/printed',
+    authorizeRequest(requireLabelWriteAccess),
+    validateBody(markLabelsPrintedSchema),
+    async (request, response) => {
+      await markLabelsPrinted(dependencies, request.body);
+      response.status(204).end();
+    },
+  );
+
+  router.get(
+    '/labels/search',
+    authorizeRequest(requireScopeRole(MONITORING_ROLES)),
+    validateQuery(searchLabelsSchema),
+    async (request, response) => {
+      response.json(await searchLabels(dependencies, request.storeIds, request.validQuery));
     },
   );
 
@@ -58,7 +82,7 @@ export function addLabelRoutes(router, dependencies) {
   );
 
   router.get('/labels/:id', authorizeRequest(requireLabelReadAccess), async (request, response) => {
-    response.json(await readLabel(dependencies.pool, request.row));
+    response.json(await readLabel(dependencies.pool, request.row.id));
   });
 
   router.put(
@@ -66,7 +90,9 @@ export function addLabelRoutes(router, dependencies) {
     authorizeRequest(requireLabelEditAccess),
     validateBody(updateLabelSchema),
     async (request, response) => {
-      response.json(await markLabelPrinted(dependencies, request.row));
+      const { id, storeId, copyCount } = request.row;
+      await markLabelsPrinted(dependencies, { storeId, labels: [{ id, printedCount: copyCount }] });
+      response.json(await readLabel(dependencies.pool, id));
     },
   );
 
@@ -75,7 +101,29 @@ export function addLabelRoutes(router, dependencies) {
     authorizeRequest(requireLabelEditAccess),
     validateBody(createLabelOutcomeSchema),
     async (request, response) => {
-      response.status(201).json(await saveLabelOutcome(dependencies, request.member, request.row.id, request.body));
+      const { id: labelId, storeId } = request.row;
+      const [label] = await saveOutcomes(dependencies, request.member, storeId, [{ ...request.body, labelId }]);
+      response.status(201).json(label);
+    },
+  );
+
+  router.post(
+    '/labels/outcomes',
+    authorizeRequest(requireLabelWriteAccess),
+    validateBody(createOutcomeBatchSchema),
+    async (request, response) => {
+      const { storeId, outcomes } = request.body;
+      response.status(201).json({ items: await saveOutcomes(dependencies, request.member, storeId, outcomes) });
+    },
+  );
+
+  router.post(
+    '/labels/:id/outcomes/:outcomeId/undo',
+    authorizeRequest(requireLabelEditAccess),
+    validateBody(undoOutcomeSchema),
+    async (request, response) => {
+      const fields = { ...request.body, outcomeId: readRequestId(request, 'params.outcomeId') };
+      response.json(await undoLabelOutcome(dependencies, request.member, request.row, fields));
     },
   );
 }

@@ -1,7 +1,8 @@
 import { KITCHEN_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
-import { createPrinterSchema, updatePrinterSchema } from '@prumo/domain/labels';
+import { createPrinterSchema, labelLocaleSchema, updatePrinterSchema } from '@prumo/domain/labels';
 import { editSchema, storePageSchema } from '@prumo/domain/validation';
 import { buildPage, parseIdPage } from '../../database/pagination.js';
+import { updateRow } from '../../database/rows.js';
 import { authorizeRequest } from '../../http/authorize.js';
 import { requireRowRole, requireStoreRole } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
@@ -38,6 +39,16 @@ export function addPrinterRoutes(router, dependencies) {
     validateBody(updatePrinterSchema),
     async (request, response) => {
       response.json(await updatePrinter(dependencies, request.row, request.body));
+    },
+  );
+
+  // Unversioned, so that it never conflicts with an edit of the store's other settings.
+  router.put(
+    '/stores/:id/label-locale',
+    authorizeRequest(requireStoreRole(MANAGER_ROLES, 'params.id')),
+    validateBody(labelLocaleSchema),
+    async (request, response) => {
+      response.json(await updateRow(dependencies.pool, 'stores', request.params.id, request.body));
     },
   );
 

@@ -18,13 +18,14 @@ export function listStockTargets(client, storeId) {
   ]);
 }
 
-/** Tells whether each of `productIds` is a product, deleted or not, of `companyId`. */
-export async function areCompanyProducts(client, companyId, productIds) {
-  const { rowCount } = await client.query(
-    'SELECT unnest($2::uuid[]) EXCEPT SELECT id FROM products WHERE company_id = $1',
+/** Returns those of `productIds` that `companyId` never had. A deleted product still counts as its own. */
+export async function findUnknownProductIds(client, companyId, productIds) {
+  const rows = await queryRows(
+    client,
+    'SELECT unnest($2::uuid[]) AS id EXCEPT SELECT id FROM products WHERE company_id = $1 AND id = ANY($2)',
     [companyId, productIds],
   );
-  return rowCount === 0;
+  return rows.map((row) => row.id);
 }
 
 /** Returns the set of `productIds` that a store outside the scope of `member` stocks. */

@@ -18,7 +18,7 @@ import { deleteVersioned, insertOnce, updateVersioned } from '../../database/wri
 import { ForbiddenError, HttpError, NotFoundError } from '../../http/errors.js';
 import { insertAuditEvent } from '../audit/queries.js';
 import { ensureOverrideRows, listOverrideRows } from './overrideQueries.js';
-import { areCompanyProducts, deleteProductPrices, findIdsUsedOutsideScope } from './queries.js';
+import { deleteProductPrices, findIdsUsedOutsideScope, findUnknownProductIds } from './queries.js';
 
 const COMPANY_FIELD_NAMES = ['name', 'unit', 'groupName'];
 
@@ -26,7 +26,7 @@ const getEditBase = (edit) => pickFields(edit, Object.keys(editFields));
 
 /** Throws 403 unless each of `productIds` belongs to `companyId`. */
 export async function requireCompanyProducts(client, companyId, productIds) {
-  if (!(await areCompanyProducts(client, companyId, productIds))) {
+  if ((await findUnknownProductIds(client, companyId, productIds)).length > 0) {
     throw new ForbiddenError(`Each productId must be a product of company ${companyId}`);
   }
 }
@@ -81,7 +81,12 @@ export function createProduct({ pool, clock }, member, fields) {
 
 /** Applies `edit` to one store's `override` of `product`, and returns the store's product. */
 async function saveOverride(context, product, override, edit) {
-  const fields = { ...getEditBase(edit), ...applyStoreEdit(product, override, edit) };
+  const values = applyStoreEdit(product, override, edit);
+  // An edit whose values are already stored overwrites nothing, so its stale version is no conflict.
+  const isRedundant = edit.baseVersion < override.version && isDeepStrictEqual({ ...override, ...values }, override);
+  if (isRedundant) return resolveStoreProduct(product, override);
+
+  const fields = { ...getEditBase(edit), ...values };
   const { row } = await updateVersioned(context.client, 'product_overrides', override.id, fields);
   const [previousProduct, storeProduct] = [override, row].map((values) => resolveStoreProduct(product, values));
   if (context.member.role !== 'owner') requireNoExtension(storeProduct, [product, previousProduct]);

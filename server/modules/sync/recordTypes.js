@@ -1,9 +1,12 @@
 import { financeRecordTypes } from '../finance/records.js';
 import { invoiceRecordTypes } from '../invoices/records.js';
 import { inventoryRecordTypes } from '../inventory/records.js';
+import { labelBatchRecordTypes } from '../labelBatches/records.js';
+import { labelRecordTypes } from '../labels/records.js';
 import { memberRecordTypes } from '../members/records.js';
 import { alertRecordTypes } from '../monitoring/records.js';
 import { notificationRecordTypes } from '../notifications/records.js';
+import { printerRecordTypes } from '../printers/records.js';
 import { productRecordTypes } from '../products/records.js';
 import { routineRecordTypes } from '../routines/records.js';
 import { runRecordTypes } from '../runs/records.js';
@@ -11,6 +14,7 @@ import { scheduleRecordTypes } from '../schedules/records.js';
 import { storeRecordTypes } from '../stores/records.js';
 import { supplierRecordTypes } from '../suppliers/records.js';
 import { templateRecordTypes } from '../templates/records.js';
+import { wasteRecordTypes } from '../waste/records.js';
 
 /**
  * The working set, in download order. Each record type has:
@@ -34,6 +38,10 @@ export const RECORD_TYPES = [
   ...productRecordTypes,
   ...supplierRecordTypes,
   ...inventoryRecordTypes,
+  ...printerRecordTypes,
+  ...labelRecordTypes,
+  ...labelBatchRecordTypes,
+  ...wasteRecordTypes,
   ...notificationRecordTypes,
   ...financeRecordTypes,
   ...invoiceRecordTypes,

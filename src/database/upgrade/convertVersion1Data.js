@@ -12,9 +12,11 @@ import accounts from './accounts';
 import checklists from './checklists';
 import finance from './finance';
 import inventory from './inventory';
+import labels from './labels';
 import linkRecordEdits from './linkRecordEdits';
+import products from './products';
 
-const CONVERTERS = [accounts, checklists, inventory, finance];
+const CONVERTERS = [accounts, checklists, products, labels, inventory, finance];
 
 /** Returns `{listRecords(keyPattern), listEntries(keyPattern)}` over the lists whose key matches, oldest fetch first. */
 async function readLists(connection) {

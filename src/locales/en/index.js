@@ -11,6 +11,7 @@ import products from './products.json';
 import run from './run.json';
 import settings from './settings.json';
 import stores from './stores.json';
+import waste from './waste.json';
 
 export default [
   common,
@@ -21,6 +22,7 @@ export default [
   run,
   monitoring,
   labels,
+  waste,
   inventory,
   finance,
   invoices,

@@ -1,4 +1,4 @@
-import { getLabelStatus } from '@prumo/domain/labels';
+import { countOutcomes, getLabelStatus, listUnprintedCopyNumbers } from '@prumo/domain/labels';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../components/Badge';
 import Row from '../../components/Row';
@@ -9,13 +9,14 @@ export const STATUS_STYLES = {
   expiring: { color: 'pending', icon: 'clock-outline' },
   expired: { color: 'late', icon: 'alert' },
   used: { color: 'missed', icon: 'silverware-fork-knife' },
+  relabelled: { color: 'missed', icon: 'label-multiple-outline' },
   discarded: { color: 'missed', icon: 'trash-can-outline' },
 };
 
 export default function LabelBadges({ label, now }) {
   const { t } = useTranslation();
   const status = getLabelStatus(label, now);
-  const outcomeCounts = { used: label.usedCount, discarded: label.discardedCount };
+  const outcomeCounts = countOutcomes(label);
 
   function renderOutcome([outcome, count]) {
     const text =
@@ -27,7 +28,9 @@ export default function LabelBadges({ label, now }) {
     <Row isWrapped>
       {!(status in outcomeCounts) && <Badge label={t(`labels.status.${status}`)} {...STATUS_STYLES[status]} />}
       {Object.entries(outcomeCounts).map(renderOutcome)}
-      {!label.printed && <Badge color="pending" icon="printer-off-outline" label={t('labels.status.unprinted')} />}
+      {listUnprintedCopyNumbers(label).length > 0 && (
+        <Badge color="pending" icon="printer-off-outline" label={t('labels.status.unprinted')} />
+      )}
       <UnsentBadge groupId={label.id} />
     </Row>
   );

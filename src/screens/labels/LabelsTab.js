@@ -1,20 +1,23 @@
-import { groupOpenLabels } from '@prumo/domain/labels';
+import { groupOpenLabels, listUnprintedCopyNumbers } from '@prumo/domain/labels';
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import Button from '../../components/Button';
 import ChipRow from '../../components/ChipRow';
 import useActiveStore from '../../hooks/useActiveStore';
-import useList from '../../hooks/useList';
 import useNow from '../../hooks/useNow';
+import { selectStoreLabels } from '../../state/labels/selectors';
 import { selectPrintingLabelIds } from '../../state/labels/slice';
-import { getOpenLabelsSource } from '../../state/labels/sources';
 import HomeLayout from '../home/HomeLayout';
-import LabelsMainAction from './LabelsMainAction';
-import OpenLabelList from './OpenLabelList';
-import PrintFailureSheet from './PrintFailureSheet';
-import ProductPicker from './ProductPicker';
-import RecentLabelList from './RecentLabelList';
-import usePrintJob from './usePrintJob';
+import ExpiredActions from './lists/ExpiredActions';
+import OpenLabelList from './lists/OpenLabelList';
+import RecentLabelList from './lists/RecentLabelList';
+import PrintDraftsButton from './picker/PrintDraftsButton';
+import ProductPicker from './picker/ProductPicker';
+import PrintButton from './printing/PrintButton';
+import PrintJobSheet from './printing/PrintJobSheet';
+import usePrintJob from './printing/usePrintJob';
 
 const VIEWS = ['print', 'expiring', 'unprinted', 'expired', 'recent'];
 
@@ -27,39 +30,56 @@ export default function LabelsTab() {
   const store = useActiveStore();
   const now = useNow();
   const printJob = usePrintJob(store);
-  const openList = useList(getOpenLabelsSource(store.id));
+  const labels = useSelector((state) => selectStoreLabels(state, store.id));
   const printingLabelIds = useSelector(selectPrintingLabelIds);
-  // A new label counts as unprinted only once its first job has failed.
-  const idleLabels = openList.records.filter((label) => !printingLabelIds.includes(label.id));
-  const labelsByView = groupOpenLabels(view === 'print' ? idleLabels : openList.records, now);
+  const labelsByView = useMemo(() => groupOpenLabels(labels, now), [labels, now]);
+  const [checkedIds, setCheckedIds] = useState(new Set());
+  const checkedLabels = labelsByView.expired.filter((label) => checkedIds.has(label.id));
 
+  // A new label counts as unprinted only once its first job has failed.
+  const countLabels = (value) =>
+    labelsByView[value]?.filter((label) => value !== 'unprinted' || !printingLabelIds.includes(label.id)).length;
   const viewOptions = VIEWS.map((value) => ({
     value,
-    label: [t(`labels.views.${value}`), labelsByView[value]?.length].filter(Boolean).join(' '),
+    label: [t(`labels.views.${value}`), countLabels(value)].filter(Boolean).join(' '),
   }));
+  const viewChips = (
+    <ChipRow options={viewOptions} value={view} onChange={(value) => navigation.setParams({ view: value })} />
+  );
+
+  function renderMainAction() {
+    if (view === 'print') return <PrintDraftsButton printJob={printJob} />;
+    if (view === 'unprinted' && labelsByView.unprinted.length > 0) {
+      const copyCount = labelsByView.unprinted.flatMap(listUnprintedCopyNumbers).length;
+      return <PrintButton copyCount={copyCount} onPress={() => printJob.sendUnprinted(labelsByView.unprinted)} />;
+    }
+    if (view === 'expired' && checkedLabels.length > 0) return <ExpiredActions labels={checkedLabels} />;
+    return (
+      <Button
+        icon="qrcode-scan"
+        label={t('labels.scanner.title')}
+        onPress={() => navigation.navigate('LabelScanner')}
+      />
+    );
+  }
 
   return (
-    <HomeLayout
-      toolbar={
-        <ChipRow options={viewOptions} value={view} onChange={(value) => navigation.setParams({ view: value })} />
-      }
-      mainAction={
-        <LabelsMainAction view={view} unprintedLabels={labelsByView.unprinted} onPrint={printJob.sendLabels} />
-      }
-    >
-      {view === 'print' && <ProductPicker now={now} />}
-      {view === 'recent' && <RecentLabelList now={now} />}
+    <HomeLayout mainAction={renderMainAction()}>
+      {view === 'print' && <ProductPicker header={viewChips} now={now} />}
+      {view === 'recent' && <RecentLabelList header={viewChips} labels={labels} now={now} />}
       {labelsByView[view] && (
         <OpenLabelList
           key={view}
+          header={viewChips}
           view={view}
-          list={openList}
           labelsByView={labelsByView}
           now={now}
-          onPrint={printJob.sendLabels}
+          checkedIds={checkedIds}
+          onChangeChecked={setCheckedIds}
+          onPrint={printJob.sendUnprinted}
         />
       )}
-      {printJob.failure && <PrintFailureSheet {...printJob.failure} />}
+      <PrintJobSheet printJob={printJob} />
     </HomeLayout>
   );
 }

@@ -1,14 +1,22 @@
 import { KITCHEN_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
-import LabelDetailScreen from './LabelDetailScreen';
-import LabelFormScreen from './LabelFormScreen';
-import LabelScannerScreen from './LabelScannerScreen';
+import LabelDetailScreen from './containers/LabelDetailScreen';
+import LabelScannerScreen from './containers/LabelScannerScreen';
+import RelabelScreen from './containers/RelabelScreen';
+import LabelSearchScreen from './lists/LabelSearchScreen';
+import ChosenLabelsScreen from './picker/ChosenLabelsScreen';
+import LabelFormScreen from './picker/LabelFormScreen';
 import PrinterFormScreen from './printers/PrinterFormScreen';
 import PrintersScreen from './printers/PrintersScreen';
+import UnlabelledWasteScreen from './waste/UnlabelledWasteScreen';
+import WasteFormScreen from './waste/WasteFormScreen';
+import WasteReportScreen from './waste/WasteReportScreen';
 
 export default [
   { name: 'LabelForm', component: LabelFormScreen, roles: KITCHEN_ROLES },
+  { name: 'ChosenLabels', component: ChosenLabelsScreen, roles: KITCHEN_ROLES },
   { name: 'LabelDetail', component: LabelDetailScreen, roles: KITCHEN_ROLES },
   { name: 'LabelScanner', component: LabelScannerScreen, roles: KITCHEN_ROLES },
+  { name: 'Relabel', component: RelabelScreen, roles: KITCHEN_ROLES },
   {
     name: 'Printers',
     component: PrintersScreen,
@@ -16,4 +24,23 @@ export default [
     menu: { section: 'operations', icon: 'printer-outline', labelKey: 'printers.title' },
   },
   { name: 'PrinterForm', component: PrinterFormScreen, roles: MANAGER_ROLES },
+  {
+    name: 'LabelSearch',
+    component: LabelSearchScreen,
+    roles: MANAGER_ROLES,
+    menu: { section: 'operations', icon: 'tag-search-outline', labelKey: 'labels.recall.title' },
+  },
+  {
+    name: 'UnlabelledWaste',
+    component: UnlabelledWasteScreen,
+    roles: KITCHEN_ROLES,
+    menu: { section: 'operations', icon: 'trash-can-outline', labelKey: 'waste.unlabelled.title' },
+  },
+  { name: 'WasteForm', component: WasteFormScreen, roles: KITCHEN_ROLES },
+  {
+    name: 'WasteReport',
+    component: WasteReportScreen,
+    roles: MANAGER_ROLES,
+    menu: { section: 'operations', icon: 'chart-bar', labelKey: 'waste.report.title' },
+  },
 ];

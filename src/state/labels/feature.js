@@ -1,16 +1,22 @@
-import { getProductsSource } from '../products/sources';
+import { savedBatchOperations } from './draftThunks';
+import {
+  buildLabelOperation,
+  buildOutcomeOperation,
+  buildPrintedOperation,
+  buildUndoOperation,
+} from './labelOperations';
+import { buildLabelLocaleOperation, printerOperations } from './printerThunks';
 import labelsReducer from './slice';
-import { getLabelUsageSource, getOpenLabelsSource, getPrintersSource, getRecentLabelsSource } from './sources';
-import uploadLabels from './uploadLabels';
 
 export default {
-  reducers: { labels: labelsReducer },
-  uploaders: { labels: uploadLabels },
-  listOfflineSources: ({ id }) => [
-    getPrintersSource(id),
-    getProductsSource(id),
-    getOpenLabelsSource(id),
-    getRecentLabelsSource(id),
-    getLabelUsageSource(id),
+  operations: [
+    ...printerOperations.operations,
+    ...savedBatchOperations.operations,
+    buildLabelLocaleOperation,
+    buildLabelOperation,
+    buildPrintedOperation,
+    buildOutcomeOperation,
+    buildUndoOperation,
   ],
+  reducers: { labels: labelsReducer },
 };

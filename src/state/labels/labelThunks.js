@@ -1,115 +1,109 @@
+// A container is `{label, copyNumber}`. Its `copyNumber` is null when the scanned code has none.
 import {
-  computeOutcomeCounts,
-  countCopies,
-  countOpenCopies,
+  applyProduct,
+  chooseOpenCopies,
   createLabelSchema,
-  encodeLabelJob,
+  findDraftProblem,
+  listRelabelHandlings,
   resolveDraft,
 } from '@prumo/domain/labels';
 import AppError from '../../utils/AppError';
-import { putRecord, removeRecord, selectQueueItems, enqueueWrites } from '../legacy';
-import { selectUser } from '../scope/selectors';
-import sendPrintJob from './sendPrintJob';
-import { draftsCleared, printEnded, printStarted, selectCachedLabel, selectDrafts } from './slice';
-import { getOpenLabelsSource, getRecentLabelsSource } from './sources';
+import { selectStoreProductsById, selectUnsentProductIds } from '../products/selectors';
+import { enqueueOperations } from '../queue/thunks';
+import { syncRecords } from '../sync/thunks';
+import { buildDraftsChange } from './draftThunks';
+import { buildLabelOperation, buildOutcomeOperation, buildUndoOperation, getUndoSubjectId } from './labelOperations';
+import { selectDrafts, selectLabel } from './selectors';
 
-function buildWrite(label, request) {
-  const openSource = getOpenLabelsSource(label.storeId);
-  return {
-    recordId: label.id,
-    storeId: label.storeId,
-    request,
-    changes: [
-      countOpenCopies(label) > 0 ? putRecord(openSource, label) : removeRecord(openSource, label.id),
-      putRecord(getRecentLabelsSource(label.storeId), label),
-    ],
-    summary: { labelKey: 'uploads.label', name: label.productName },
+const REFRESH_TIMEOUT_MS = 1500;
+
+export const identifyLabel = ({ id, storeId, productName }) => ({ labelId: id, storeId, productName });
+
+/** A copy can be closed again only after the server has reopened it. */
+function listUndoSubjectIds(label) {
+  return label.outcomes.filter((outcome) => outcome.undoneAt).map((outcome) => getUndoSubjectId(outcome.id));
+}
+
+/** Downloads what other devices did to the labels, but waits for at most REFRESH_TIMEOUT_MS. */
+export function refreshLabels() {
+  return async (dispatch, getState, { adapters: { clock } }) => {
+    let timer;
+    const timeout = new Promise((resolve) => (timer = clock.setTimeout(resolve, REFRESH_TIMEOUT_MS)));
+    await Promise.race([dispatch(syncRecords()), timeout]);
+    clock.clearTimeout(timer);
   };
 }
 
-function saveLabels(labels) {
-  return (dispatch, getState) => {
-    // A label waits for its product's creation only: a failed edit of the product must not hold it back.
-    const createItems = selectQueueItems(getState()).filter((item) => item.request?.path === '/products');
-    const queuedProductIds = createItems.map((item) => item.recordId);
-    const writes = labels.map((label) => ({
-      ...buildWrite(label, { method: 'POST', path: '/labels', body: createLabelSchema.parse(label) }),
-      kind: 'labels',
-      batchKey: `labels:${label.storeId}`,
-      dependsOn: queuedProductIds.filter((productId) => productId === label.productId),
-    }));
-    return dispatch(enqueueWrites(writes));
+/** Returns the drafts of `store` with their products' current values, or throws an AppError that names an outdated one. */
+export function requirePrintableDrafts(store) {
+  return (dispatch, getState, { correctedClock }) => {
+    const now = correctedClock.now().toISOString();
+    return selectDrafts(getState(), store.id).map((draft) => {
+      const product = selectStoreProductsById(getState(), store.id).get(draft.productId);
+      const problem = findDraftProblem(draft, product, now, store.timezone);
+      const details = { name: draft.productName, problem };
+      if (problem) throw new AppError('draft_outdated', `Draft ${draft.id} has the problem ${problem}`, { details });
+      return applyProduct(draft, product);
+    });
+  };
+}
+
+function recordLabels(store, drafts, { dependencyIds = [], localChanges }) {
+  return async (dispatch, getState, { adapters, correctedClock }) => {
+    const now = correctedClock.now();
+    const operations = drafts.map((draft) => {
+      const ids = { id: adapters.crypto.createUuid(), storeId: store.id };
+      const fields = createLabelSchema.parse({ ...resolveDraft(draft, now, store.timezone), ...ids, printed: false });
+      const productIds = selectUnsentProductIds(getState(), [draft]);
+      return buildLabelOperation({
+        ...identifyLabel(fields),
+        fields,
+        dependencyIds: [...dependencyIds, ...productIds],
+      });
+    });
+    await dispatch(enqueueOperations(operations, { localChanges }));
+    return operations.map(({ payload }) => selectLabel(getState(), payload.labelId));
   };
 }
 
 /** Records the drafts of `store` as unprinted labels, and returns those. */
 export function recordDrafts(store) {
-  return async (dispatch, getState, { adapters, correctedClock }) => {
-    const now = correctedClock.now();
-    const labels = selectDrafts(getState(), store.id).map((draft) => ({
-      ...resolveDraft(draft, now, store.timezone),
-      id: adapters.crypto.createUuid(),
-      storeId: store.id,
-      preparerName: selectUser(getState()).name,
-      printed: false,
-      usedCount: 0,
-      discardedCount: 0,
-    }));
-    await dispatch(saveLabels(labels));
-    dispatch(draftsCleared(store.id));
-    return labels;
+  return (dispatch) => {
+    const drafts = dispatch(requirePrintableDrafts(store));
+    return dispatch(recordLabels(store, drafts, { localChanges: [buildDraftsChange(store.id, [])] }));
   };
 }
 
-function markLabelsPrinted(labels) {
-  return (dispatch, getState) => {
-    // A label can be marked as used or discarded while its job runs, so its record is read again.
-    const printedLabels = labels
-      .filter((label) => !label.printed)
-      .map((label) => ({ ...label, ...selectCachedLabel(getState(), label.storeId, label.id), printed: true }));
-    return dispatch(saveLabels(printedLabels));
+/** Closes `container`, and returns in a list the unprinted label that `draft` gives in its place. */
+export function relabelContainer(store, container, draft) {
+  return (dispatch, getState, { correctedClock }) => {
+    const source = selectLabel(getState(), container.label.id) ?? container.label;
+    const handlings = listRelabelHandlings(source, correctedClock.now().toISOString());
+    if (!handlings.includes(draft.handling) || chooseOpenCopies(source, container).length === 0) {
+      throw new AppError('relabel_forbidden', `The container of label ${source.id} cannot be ${draft.handling}`);
+    }
+    const linkedDraft = { ...draft, sourceLabelId: source.id, sourceCopyNumber: container.copyNumber };
+    return dispatch(recordLabels(store, [linkedDraft], { dependencyIds: [source.id, ...listUndoSubjectIds(source)] }));
   };
 }
 
 /**
- * Prints `copyCount` copies, or else the open ones, of each recorded label as one job, and returns how many it sent.
- * The labels become printed only when the whole job succeeds.
+ * Marks the open ones of `containers` with `outcome`, `used` or `discarded`, and returns the ids of the outcomes.
+ * A discarded container also has `reason`, and can have `quantity` and `unit`.
  */
-export function printLabels({ labels, copyCount, store, printer, locale }) {
+export function markContainers(containers, outcome) {
   return async (dispatch, getState, { adapters }) => {
-    if (!printer) throw new AppError('printer_missing', `Store ${store.id} has no printer`);
-
-    const labelIds = labels.map((label) => label.id);
-    const jobLabels = labels.map((label) => ({
-      ...label,
-      storeName: store.name,
-      copyCount: copyCount ?? countOpenCopies(label),
-    }));
-    const job = {
-      bytes: encodeLabelJob(jobLabels, printer, { locale, timezone: store.timezone }),
-      copyCount: countCopies(jobLabels),
-    };
-    dispatch(printStarted(labelIds));
-    try {
-      await sendPrintJob(adapters, printer, job);
-      await dispatch(markLabelsPrinted(labels));
-      return job.copyCount;
-    } finally {
-      dispatch(printEnded(labelIds));
-    }
+    const operations = containers.flatMap(({ label: shownLabel, ...container }) => {
+      const label = selectLabel(getState(), shownLabel.id) ?? shownLabel;
+      if (chooseOpenCopies(label, container).length === 0) return [];
+      const fields = { ...container, id: adapters.crypto.createUuid(), outcome, copyCount: 1 };
+      return buildOutcomeOperation({ ...identifyLabel(label), fields, dependencyIds: listUndoSubjectIds(label) });
+    });
+    await dispatch(enqueueOperations(operations));
+    return operations.map(({ payload }) => payload.fields.id);
   };
 }
 
-/** Marks `copyCount` copies of `label` with `outcome`: `used` or `discarded`. */
-export function recordLabelOutcome(label, { outcome, copyCount }) {
-  return (dispatch, getState, { adapters, correctedClock }) => {
-    const body = {
-      id: adapters.crypto.createUuid(),
-      outcome,
-      copyCount,
-      recordedAt: correctedClock.now().toISOString(),
-    };
-    const request = { method: 'POST', path: `/labels/${label.id}/outcomes`, body };
-    return dispatch(enqueueWrites([buildWrite({ ...label, ...computeOutcomeCounts(label, body) }, request)]));
-  };
+export function undoLabelOutcome(label, outcomeId) {
+  return enqueueOperations([buildUndoOperation({ ...identifyLabel(label), outcomeId, dependencyIds: [outcomeId] })]);
 }

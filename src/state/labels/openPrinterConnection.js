@@ -1,10 +1,8 @@
-const CONNECT_TIMEOUT_MS = 5000;
-
 /**
  * Starts a connection to `printer`. The methods never reject: a wait that ends because of a timeout, an error or a
  * closed socket resolves to a falsy value. Call one at a time, and `destroySocket` last.
  */
-export default function openPrinterConnection({ tcpSocket, clock }, { host, port, isWifiOnly }) {
+export default function openPrinterConnection({ tcpSocket, clock }, { host, port, isWifiOnly }, connectTimeoutMs) {
   const state = { isConnected: false, isWritten: false, isClosed: false, hasFailed: false, replyBytes: [] };
   let checkPendingWait = null;
 
@@ -27,7 +25,7 @@ export default function openPrinterConnection({ tcpSocket, clock }, { host, port
   }
 
   // On Android `interface` binds the whole process to Wi-Fi until it restarts, so it is a printer's opt-in setting.
-  const options = { host, port, connectTimeout: CONNECT_TIMEOUT_MS, ...(isWifiOnly && { interface: 'wifi' }) };
+  const options = { host, port, connectTimeout: connectTimeoutMs, ...(isWifiOnly && { interface: 'wifi' }) };
   const socket = tcpSocket.createConnection(options, () => updateState({ isConnected: true }));
   socket.on('data', (bytes) => updateState({ replyBytes: state.replyBytes.concat(Array.from(bytes)) }));
   socket.on('error', () => updateState({ isClosed: true, hasFailed: true }));
@@ -41,7 +39,7 @@ export default function openPrinterConnection({ tcpSocket, clock }, { host, port
   }
 
   return {
-    waitForConnect: () => waitUntil(() => state.isConnected, CONNECT_TIMEOUT_MS),
+    waitForConnect: (timeoutMs = connectTimeoutMs) => waitUntil(() => state.isConnected, timeoutMs),
     isClosed: () => state.isClosed,
 
     /** Resolves to true once the operating system has accepted all of `bytes`. */

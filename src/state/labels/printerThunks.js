@@ -1,57 +1,66 @@
-import { createTestLabel, encodeLabelJob } from '@prumo/domain/labels';
-import { putDocument, putRecord, deleteRecord, saveRecord, saveLocalChanges } from '../legacy';
-import { loadList } from '../lists/thunks';
+import { createTestLabel, encodeLabelJob, getPrintOptions } from '@prumo/domain/labels';
+import formatMediaSize from '../../utils/formatMediaSize';
+import defineOperation from '../queue/defineOperation';
+import defineRecordOperations from '../queue/defineRecordOperations';
+import { enqueueOperations } from '../queue/thunks';
 import { selectUser } from '../scope/selectors';
+import { selectPrinters } from './selectors';
 import sendPrintJob from './sendPrintJob';
-import { getPreferredPrinterSource, getPrintersSource } from './sources';
 
-function buildWriteOptions(storeId, name) {
-  return {
-    collectionPath: '/printers',
-    source: getPrintersSource(storeId),
-    summary: { labelKey: 'uploads.printer', name },
-  };
-}
+export const printerOperations = defineRecordOperations({
+  recordType: 'printer',
+  collectionPath: '/printers',
+  labelKey: 'uploads.printer',
+  applySideEffects(records, previousPrinter, { dependencyIds: replacedDefaultIds }) {
+    replacedDefaultIds.forEach((id) => records.update('printer', id, { isDefault: false }));
+  },
+  describeFields: (printer, { t, formatters }) => ({
+    [t('common.name')]: printer.name,
+    [t('printers.model')]: t(`printers.models.${printer.model}.name`),
+    [t('printers.host')]: `${printer.host}:${printer.port}`,
+    [t('printers.size')]: formatMediaSize(t, printer),
+    [t('printers.language')]: t(`printers.languages.${printer.language}`),
+    [t('printers.resolution')]: `${printer.dpi} dpi`,
+    [t('printers.codePage')]: t(`printers.codePages.${printer.codePage}`),
+    [t('printers.wifiOnly')]: formatters.formatBoolean(printer.isWifiOnly),
+  }),
+});
 
 /** Creates a printer, or edits `previousPrinter`. */
 export function savePrinter(storeId, fields, previousPrinter) {
-  return async (dispatch) => {
-    const write = buildWriteOptions(storeId, fields.name);
-    const printers = await dispatch(loadList(write.source));
-    const replacedDefaults = printers.filter(
-      (printer) => fields.isDefault && printer.isDefault && printer.id !== previousPrinter?.id,
-    );
-    return dispatch(
-      saveRecord({
-        ...write,
-        previousRecord: previousPrinter,
-        fields: { ...fields, storeId },
-        changes: replacedDefaults.map((printer) => putRecord(write.source, { ...printer, isDefault: false })),
-        // The last upload with isDefault wins, so this one goes after any that it replaces.
-        dependsOn: replacedDefaults.map((printer) => printer.id),
-      }),
-    );
+  return (dispatch, getState) => {
+    // The last upload with isDefault wins, so this one goes after those of the default that it replaces.
+    const dependencyIds = selectPrinters(getState(), storeId)
+      .filter((printer) => fields.isDefault && printer.isDefault && printer.id !== previousPrinter?.id)
+      .map((printer) => printer.id);
+    return dispatch(printerOperations.saveRecord(previousPrinter, { ...fields, storeId }, { dependencyIds }));
   };
 }
 
-export function deletePrinter(printer) {
-  return deleteRecord({ ...buildWriteOptions(printer.storeId, printer.name), record: printer });
-}
+export const deletePrinter = printerOperations.deleteRecord;
 
-/** Makes this phone print on `printer`. Choosing the default one follows the store's default again. */
-export function setPreferredPrinter({ id, storeId, isDefault }) {
-  return saveLocalChanges([putDocument(getPreferredPrinterSource(storeId), isDefault ? null : id)]);
-}
+export const buildLabelLocaleOperation = defineOperation({
+  type: 'store/saveLabelLocale',
+  describeOperation: ({ id }) => ({ labelKey: 'printers.labelLanguage', storeId: id }),
+  getSubjectId: ({ id }) => `${id}/labelLocale`,
+  applyOperation: (records, { payload: { id, labelLocale } }) => records.update('store', id, { labelLocale }),
+  buildRequests: ({ payload: { id, labelLocale } }) => [
+    { method: 'PUT', path: `/stores/${id}/label-locale`, body: { labelLocale } },
+  ],
+});
+
+export const saveLabelLocale = ({ id }, labelLocale) =>
+  enqueueOperations([buildLabelLocaleOperation({ id, labelLocale })]);
 
 /** Prints a test label on `printer`, which need not be saved. Returns `{hasAnsweredStatus}`. */
-export function printTestLabel({ store, printer, locale }) {
+export function printTestLabel(store, printer) {
   return (dispatch, getState, { adapters, correctedClock }) => {
     const label = createTestLabel({
       now: correctedClock.now().toISOString(),
       preparerName: selectUser(getState()).name,
       storeName: store.name,
     });
-    const bytes = encodeLabelJob([label], printer, { locale, timezone: store.timezone });
+    const bytes = encodeLabelJob([label], printer, getPrintOptions(store));
     return sendPrintJob(adapters, printer, { bytes, copyCount: 1 });
   };
 }

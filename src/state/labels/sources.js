@@ -1,15 +1,15 @@
-const RECENT_PAGE_SIZE = 50;
+import buildPath from '../../utils/buildPath';
 
-/** The store's labels with copies that are neither used nor discarded, until 7 days after they expire. */
-export const getOpenLabelsSource = (storeId) => ({ path: `/labels?store=${storeId}&status=open`, storeId });
-
-export function getRecentLabelsSource(storeId) {
-  return { path: `/labels?store=${storeId}&limit=${RECENT_PAGE_SIZE}`, storeId, isPaged: true };
-}
+const PAGE_SIZE = 50;
 
 export const getLabelSource = (labelId) => ({ path: `/labels/${labelId}`, isDocument: true });
-export const getLabelUsageSource = (storeId) => ({ path: `/labels/usage?store=${storeId}`, storeId });
-export const getPrintersSource = (storeId) => ({ path: `/printers?store=${storeId}`, storeId });
 
-/** The id of the printer that this phone uses instead of the store's default. */
-export const getPreferredPrinterSource = (storeId) => ({ key: `printer:${storeId}`, storeId, isDocument: true });
+export function getRecentLabelsSource(storeId) {
+  return { path: buildPath('/labels', { store: storeId, limit: PAGE_SIZE }), isPaged: true };
+}
+
+/** Open labels are fetched whole, so that their containers can be counted. */
+export function getLabelSearchSource(companyId, { text, isOpenOnly }) {
+  const parameters = { company: companyId, text, ...(isOpenOnly ? { status: 'open' } : { limit: PAGE_SIZE }) };
+  return { path: buildPath('/labels/search', parameters), isPaged: !isOpenOnly };
+}

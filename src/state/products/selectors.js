@@ -36,3 +36,9 @@ export function selectProductRecords(state, productId, storeId) {
   const override = selectRecord(state, 'productOverride', getOverrideId(productId, storeId));
   return product && { product, override: override ?? createOverride(productId, storeId) };
 }
+
+/** Selects the `productId`s of `records` whose creation the server has not confirmed. */
+export function selectUnsentProductIds(state, records) {
+  const isUnsent = (productId) => selectRecord(state, 'product', productId)?.pendingEdit?.isNew;
+  return records.map((record) => record.productId).filter(isUnsent);
+}

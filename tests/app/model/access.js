@@ -4,6 +4,7 @@ const STAFF_TYPES = [
   ...COMMON_TYPES,
   ...['template', 'schedule', 'run', 'excludedRun', 'answer', 'notification'],
   ...['product', 'productOverride', 'inventoryCount', 'countLine'],
+  ...['printer', 'label', 'labelBatch', 'wasteEntry'],
 ];
 const OWNER_ONLY_TYPES = ['company'];
 

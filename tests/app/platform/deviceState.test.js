@@ -22,6 +22,19 @@ describe('connectivity', () => {
     return listener.mock.calls.flat();
   }
 
+  test.each([
+    [
+      { ipAddress: '192.0.2.10', subnet: '255.255.255.0' },
+      { ipAddress: '192.0.2.10', subnetMask: '255.255.255.0' },
+    ],
+    [{ ipAddress: '0.0.0.0', subnet: '0.0.0.0' }, null],
+    [{}, null],
+  ])('getLocalNetwork with the Wi-Fi details %j is %j', async (details, expectedNetwork) => {
+    nativeModules.netInfo.getCurrentState.mockImplementation(async (type) => (type ? { ...WIFI, details } : WIFI));
+
+    expect(await connectivity.getLocalNetwork()).toEqual(expectedNetwork);
+  });
+
   test('reports a disconnection and a reconnection once each', async () => {
     expect(await collectChanges([OFFLINE, WIFI])).toEqual([false, true]);
   });

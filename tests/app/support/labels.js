@@ -6,32 +6,44 @@ import { waitUntilSynced } from './sync';
 import { launchSignedInApp, pressControl } from './ui';
 
 /**
- * Opens the Labels tab as `role` in a store with the product "Molho de tomate" (3 days), the ZPL printer "Cozinha"
- * and a label for each of `labelFields`.
+ * Opens the Labels tab as `role` in a store with English labels, the product "Molho de tomate" (3 days), the ZPL
+ * printer "Cozinha" and a label of the product for each of `labelFields`.
  */
 export async function openLabelsTab(
   server,
-  { role = 'staff', hasPrinter = true, productFields, labelFields = [] } = {},
+  { role = 'staff', hasPrinter = true, labelLocale = 'en', productFields, labelFields = [] } = {},
 ) {
   const team = await createTeam(server);
   const { owner, company, manager, store } = team;
-  await createProduct(owner, company, productFields);
+  const product = await createProduct(owner, company, productFields);
+  if (labelLocale) await manager.put(`/stores/${store.id}/label-locale`, { labelLocale });
   if (hasPrinter) await createPrinter(manager, store);
-  const labels = await Promise.all(labelFields.map((fields) => createLabel(manager, store, fields)));
+  const labels = await Promise.all(
+    labelFields.map((fields) => createLabel(manager, store, { productId: product.id, ...fields })),
+  );
 
   const phone = await launchSignedInApp(server, team[role], store);
   await pressControl('Labels');
   await screen.findByLabelText(hasPrinter ? 'Cozinha · 60 × 40 mm' : 'No printer');
-  await screen.findByText('Molho de tomate');
+  await screen.findByText(product.name);
 
   async function listUploaded(collectionPath) {
     await waitUntilSynced(phone.session);
-    return (await owner.get(`${collectionPath}?store=${store.id}`)).items;
+    return (await owner.get(`${collectionPath}?store=${store.id}&month=2026-03`)).items;
   }
-  return { ...team, phone, labels, listUploaded, listJobs: () => phone.fakePrinter.listJobs().map(String) };
+  return { ...team, phone, product, labels, listUploaded, listJobs: () => phone.fakePrinter.listJobs().map(String) };
 }
 
 export async function printOneLabel(productName = 'Molho de tomate') {
   await pressControl(`One more: ${productName}`);
   await pressControl('Print 1 label');
 }
+
+export async function scanQrCode(phone, text) {
+  await pressControl('Scan');
+  await screen.findByText(/Point the camera/);
+  phone.adapters.camera.showQrCode(text);
+}
+
+/** Lists the text of each QR code in a ZPL job. */
+export const listQrCodes = (job) => [...job.matchAll(/\^FDMA,(.+?)\^FS/g)].map(([, text]) => text);

@@ -5,7 +5,13 @@ import { buildAnswer, buildWindow, createRoutine, createSchedule, createTemplate
 import { createEntry } from '../../../dev/demo/finance.js';
 import { createProduct, createSupplier, fetchLatestShoppingList, submitCount } from '../../../dev/demo/inventory.js';
 import { uploadInvoice } from '../../../dev/demo/invoices.js';
-import { createLabel, createLabelOutcome, createPrinter } from '../../../dev/demo/labels.js';
+import {
+  createLabel,
+  createLabelOutcome,
+  createPrinter,
+  createSavedBatch,
+  createWasteEntry,
+} from '../../../dev/demo/labels.js';
 import { THREE_INSTALLMENTS } from '../invoiceTeam.js';
 import { createInvite } from '../members.js';
 import { JPEG } from '../photos.js';
@@ -43,13 +49,15 @@ async function createProductRecords({ company, store, manager, staff }) {
     { productId, priceCents: 850, storeId: store.id },
   ];
   const lines = [{ productId, qty: 1 }];
-  const label = await createLabel(staff, store, { productId, copyCount: 3 });
+  const label = await createLabel(staff, store, { productId, copyCount: 3, printed: false });
   const outcomeId = randomUUID();
   await createLabelOutcome(staff, label, { id: outcomeId, copyCount: 1 });
   return {
     product: productId,
     label: label.id,
     outcome: outcomeId,
+    labelBatch: (await createSavedBatch(staff, store)).id,
+    wasteEntry: (await createWasteEntry(staff, store, { productId })).id,
     printer: (await createPrinter(manager, store)).id,
     supplier: (await createSupplier(manager, company, { prices })).id,
     count: (await submitCount(staff, store, lines, { weekStart: '2026-02-16' })).id,

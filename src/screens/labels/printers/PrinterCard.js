@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Button from '../../../components/Button';
@@ -8,12 +7,10 @@ import Fill from '../../../components/Fill';
 import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
 import UnsentBadge from '../../../components/UnsentBadge';
-import { setPreferredPrinter } from '../../../state/labels/printerThunks';
-import formatMediaSize from './formatMediaSize';
+import formatMediaSize from '../../../utils/formatMediaSize';
 
-export default function PrinterCard({ printer, isInUse, onEdit }) {
+export default function PrinterCard({ printer, isInUse, onUse, onEdit }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
 
   return (
     <Card stripe={isInUse ? 'done' : 'missed'}>
@@ -35,14 +32,7 @@ export default function PrinterCard({ printer, isInUse, onEdit }) {
         )}
         <UnsentBadge groupId={printer.id} />
       </Row>
-      {!isInUse && (
-        <Button
-          variant="secondary"
-          isCompact
-          label={t('printers.useOnPhone')}
-          onPress={() => dispatch(setPreferredPrinter(printer))}
-        />
-      )}
+      {!isInUse && <Button variant="secondary" isCompact label={t('printers.useOnPhone')} onPress={onUse} />}
     </Card>
   );
 }

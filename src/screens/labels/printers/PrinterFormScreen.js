@@ -1,7 +1,9 @@
 import { DEFAULT_PRINTER_PORT, getModelDefaults, PRINTER_MODELS, printerSchema } from '@prumo/domain/labels';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
+import Button from '../../../components/Button';
 import FormField from '../../../components/fields/FormField';
 import NumberField from '../../../components/fields/NumberField';
 import SelectField from '../../../components/fields/SelectField';
@@ -10,6 +12,8 @@ import FormScreen from '../../../components/FormScreen';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useSchemaForm from '../../../hooks/useSchemaForm';
 import { deletePrinter, savePrinter } from '../../../state/labels/printerThunks';
+import FindPrintersSheet from './FindPrintersSheet';
+import MediaSizeFields from './MediaSizeFields';
 import PrinterSettingsFields from './PrinterSettingsFields';
 import TestLabelButton from './TestLabelButton';
 
@@ -23,6 +27,7 @@ export default function PrinterFormScreen({ navigation, route }) {
   const { printer, isFirstPrinter } = route.params;
   const form = useSchemaForm(printerSchema, printer ?? { ...NEW_PRINTER, isDefault: isFirstPrinter });
   const values = useWatch({ control: form.control });
+  const [isSearching, setIsSearching] = useState(false);
   const modelOptions = PRINTER_MODELS.map((value) => ({
     value,
     label: t(`printers.models.${value}.name`),
@@ -36,6 +41,17 @@ export default function PrinterFormScreen({ navigation, route }) {
 
   function changeModel(model) {
     if (model !== values.model) setFields({ ...getModelDefaults(model), model, answersStatus: null });
+  }
+
+  // A test label says nothing about the printer at another address.
+  function changeAddress(fields) {
+    const isChanged = Object.entries(fields).some(([name, value]) => value !== values[name]);
+    if (isChanged) setFields({ ...fields, answersStatus: null });
+  }
+
+  function chooseFoundHost(host) {
+    changeAddress({ host, port: DEFAULT_PRINTER_PORT });
+    setIsSearching(false);
   }
 
   const deletion = printer && {
@@ -76,15 +92,32 @@ export default function PrinterFormScreen({ navigation, route }) {
         hint={t('printers.hostHint')}
         placeholder="192.168.0.50"
         keyboardType="decimal-pad"
+        onChange={(host) => changeAddress({ host })}
       />
-      <FormField form={form} name="port" component={NumberField} label={t('printers.port')} keyboardType="number-pad" />
+      <Button
+        variant="secondary"
+        isCompact
+        icon="magnify"
+        label={t('printers.find.title')}
+        onPress={() => setIsSearching(true)}
+      />
+      {isSearching && <FindPrintersSheet onChoose={chooseFoundHost} onClose={() => setIsSearching(false)} />}
+      <FormField
+        form={form}
+        name="port"
+        component={NumberField}
+        label={t('printers.port')}
+        keyboardType="number-pad"
+        onChange={(port) => changeAddress({ port })}
+      />
       {!isFirstPrinter && !printer?.isDefault && (
         <FormField form={form} name="isDefault" component={SwitchField} label={t('printers.makeDefault')} />
       )}
       {values.model && (
         <>
+          <MediaSizeFields form={form} onChange={setFields} />
           <PrinterSettingsFields printer={values} onChange={setFields} />
-          <TestLabelButton form={form} onChange={setFields} />
+          <TestLabelButton key={`${values.host}:${values.port}`} form={form} onChange={setFields} />
         </>
       )}
     </FormScreen>

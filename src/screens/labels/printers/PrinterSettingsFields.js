@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import ChipsField from '../../../components/fields/ChipsField';
 import SwitchField from '../../../components/fields/SwitchField';
 import ListRow from '../../../components/ListRow';
-import formatMediaSize from './formatMediaSize';
 
-/** The paper size and, collapsed, the settings that the model has chosen. `onChange` receives the changed fields. */
+/** The settings that the model has chosen, collapsed. `onChange` receives the changed fields. */
 export default function PrinterSettingsFields({ printer, onChange }) {
   const { t } = useTranslation();
   const [isToggledOpen, setIsToggledOpen] = useState(null);
   const isExpanded = isToggledOpen ?? printer.model === 'other';
-  const { sizes, dpis, codePages } = LANGUAGE_OPTIONS[printer.language];
+  const { dpis, codePages } = LANGUAGE_OPTIONS[printer.language];
 
   function changeLanguage(language) {
     if (language !== printer.language) onChange({ ...getLanguageDefaults(language), answersStatus: null });
@@ -19,12 +18,6 @@ export default function PrinterSettingsFields({ printer, onChange }) {
 
   return (
     <>
-      <ChipsField
-        label={t('printers.size')}
-        options={sizes.map((size, index) => ({ value: index, label: formatMediaSize(t, size) }))}
-        value={sizes.findIndex((size) => size.widthMm === printer.widthMm && size.heightMm === printer.heightMm)}
-        onChange={(index) => onChange(sizes[index])}
-      />
       <ListRow
         title={t('printers.advanced')}
         icon="tune"

@@ -6,13 +6,15 @@ import CardList from '../../../components/CardList';
 import EmptyState from '../../../components/EmptyState';
 import Screen from '../../../components/Screen';
 import useActiveStore from '../../../hooks/useActiveStore';
-import usePrinter from '../usePrinter';
+import useSyncedList from '../../../hooks/useSyncedList';
+import usePrinter from '../printing/usePrinter';
+import LabelLanguageField from './LabelLanguageField';
 import PrinterCard from './PrinterCard';
 
 export default function PrintersScreen({ navigation }) {
   const { t } = useTranslation();
   const store = useActiveStore();
-  const { printerList, printer: printerInUse } = usePrinter(store.id);
+  const { printers, printer: printerInUse, preferPrinter } = usePrinter();
   const canEdit = isManagerRole(store.role);
   const openForm = (printer) => navigation.navigate('PrinterForm', { printer, isFirstPrinter: !printerInUse });
 
@@ -23,15 +25,16 @@ export default function PrintersScreen({ navigation }) {
       mainAction={canEdit && <Button icon="plus" label={t('printers.add')} onPress={() => openForm()} />}
     >
       <CardList
-        list={printerList}
-        items={sortByName(printerList.records)}
+        list={useSyncedList(sortByName(printers))}
         renderItem={(printer) => (
           <PrinterCard
             printer={printer}
             isInUse={printer.id === printerInUse?.id}
+            onUse={() => preferPrinter(printer)}
             onEdit={canEdit ? () => openForm(printer) : null}
           />
         )}
+        footer={canEdit && <LabelLanguageField store={store} />}
         emptyState={
           <EmptyState
             icon="printer-outline"

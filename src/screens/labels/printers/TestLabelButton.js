@@ -10,11 +10,11 @@ import useActiveStore from '../../../hooks/useActiveStore';
 import useFeedback from '../../../hooks/useFeedback';
 import { printTestLabel } from '../../../state/labels/printerThunks';
 import { isPrinterError } from '../../../state/labels/sendPrintJob';
-import PrintFailureSheet from '../PrintFailureSheet';
+import PrintFailureSheet from '../printing/PrintFailureSheet';
 
 /** Prints a test label with the settings in `form`, asks how it came out, and passes what it learns to `onChange`. */
 export default function TestLabelButton({ form, onChange }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const dispatch = useDispatch();
   const { showToast } = useFeedback();
   const store = useActiveStore();
@@ -24,7 +24,7 @@ export default function TestLabelButton({ form, onChange }) {
   async function sendTestLabel(printer) {
     setTest({ status: 'sending' });
     try {
-      const { hasAnsweredStatus } = await dispatch(printTestLabel({ store, printer, locale: i18n.language }));
+      const { hasAnsweredStatus } = await dispatch(printTestLabel(store, printer));
       if (hasAnsweredStatus) onChange({ answersStatus: true });
       setTest({ status: 'sent', printer, hasAnsweredStatus });
     } catch (error) {

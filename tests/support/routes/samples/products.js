@@ -23,6 +23,7 @@ const LABEL_FIELDS = {
   lot: 'L0302',
   manufacturerExpiryDate: '2026-04-01',
 };
+const WASTE_FIELDS = { reason: 'spoiled', quantity: 1.5, unit: 'kg', recordedAt: TEST_START_TIME };
 const PRINTER_FIELDS = {
   ...getModelDefaults('zebra'),
   name: 'Bar',
@@ -37,17 +38,40 @@ const PRINTER_FIELDS = {
 function buildLabelSamples({ ids, newIds, edit }) {
   const storePage = { store: ids.store, ...FIRST_PAGE };
   const label = { id: newIds.label, productId: ids.product, ...LABEL_FIELDS };
+  const portionLabel = { ...label, handling: 'portioned', sourceLabelId: ids.label, sourceCopyNumber: 3 };
+  const product = { productId: ids.product, productName: 'Farofa' };
+  const savedBatch = { name: 'Jantar', items: [{ ...product, storageMethod: 'chilled', copyCount: 4 }] };
   return {
     'GET /labels': { query: { ...storePage, status: 'open' } },
     'GET /labels/usage': { query: storePage },
     'POST /labels': { body: { storeId: ids.store, ...label } },
-    'POST /labels/batch': { body: { storeId: ids.store, labels: [label] } },
+    'POST /labels/batch': { body: { storeId: ids.store, labels: [portionLabel] } },
     'GET /labels/:id': { params: { id: ids.label } },
     'PUT /labels/:id': { params: { id: ids.label }, body: { printed: true } },
     'POST /labels/:id/outcomes': {
       params: { id: ids.label },
       body: { id: newIds.outcome, outcome: 'discarded', copyCount: 1, recordedAt: TEST_START_TIME },
     },
+    'POST /labels/:id/outcomes/:outcomeId/undo': {
+      params: { id: ids.label, outcomeId: ids.outcome },
+      body: { undoneAt: TEST_START_TIME },
+    },
+    'POST /labels/outcomes': {
+      body: {
+        storeId: ids.store,
+        outcomes: [{ id: newIds.outcome, labelId: ids.label, outcome: 'discarded', copyNumber: 2, ...WASTE_FIELDS }],
+      },
+    },
+    'POST /labels/printed': { body: { storeId: ids.store, labels: [{ id: ids.label, printedCount: 2 }] } },
+    'GET /labels/search': { query: { ...storePage, text: 'molho', status: 'open' } },
+    'POST /label-batches': { body: { id: newIds.labelBatch, storeId: ids.store, ...savedBatch } },
+    'PUT /label-batches/:id': { params: { id: ids.labelBatch }, body: { ...savedBatch, ...edit } },
+    'DELETE /label-batches/:id': { params: { id: ids.labelBatch }, body: edit },
+    'POST /waste': { body: { id: newIds.wasteEntry, storeId: ids.store, ...product, ...WASTE_FIELDS } },
+    'DELETE /waste/:id': { params: { id: ids.wasteEntry } },
+    'GET /waste': { query: { ...storePage, month: '2026-03' } },
+    'GET /waste/summary': { query: { store: ids.store, month: '2026-03' } },
+    'PUT /stores/:id/label-locale': { params: { id: ids.store }, body: { labelLocale: 'en' } },
     'GET /printers': { query: storePage },
     'POST /printers': { body: { id: newIds.printer, storeId: ids.store, ...PRINTER_FIELDS } },
     'PUT /printers/:id': { params: { id: ids.printer }, body: { ...PRINTER_FIELDS, ...edit } },

@@ -1,0 +1,16 @@
+import { KITCHEN_ROLES } from '@prumo/domain/access';
+import { findLabels } from './queries.js';
+
+const CLOSED_DAY_COUNT = 7;
+
+export const labelRecordTypes = [
+  {
+    type: 'label',
+    roles: KITCHEN_ROLES,
+    buildIdsSql: (scope) => `
+      SELECT id FROM labels WHERE store_id = ANY(${scope.storeIds}) AND is_open
+      UNION ALL
+      SELECT id FROM labels WHERE store_id = ANY(${scope.storeIds}) AND closed_at >= ${scope.date} - ${CLOSED_DAY_COUNT}`,
+    loadRecords: findLabels,
+  },
+];

@@ -1,0 +1,72 @@
+import { countJobCopies, splitPrintJob } from '@prumo/domain/labels';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import useFeedback from '../../../hooks/useFeedback';
+import { refreshLabels } from '../../../state/labels/labelThunks';
+import { listUnprintedCopies, markLabelsPrinted, printLabels } from '../../../state/labels/printThunks';
+import { isPrinterError } from '../../../state/labels/sendPrintJob';
+import usePrinter from './usePrinter';
+
+/**
+ * Prints recorded labels of `store` on the active store's printer. Render a PrintJobSheet with the result.
+ * `onEnd` is called when a job has succeeded, or when the user closes its failure.
+ */
+export default function usePrintJob(store, { onEnd } = {}) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { showToast } = useFeedback();
+  const { printer } = usePrinter();
+  const [failedJob, setFailedJob] = useState(null);
+  const isFocusedRef = useRef(false);
+
+  useFocusEffect(
+    useCallback(() => {
+      isFocusedRef.current = true;
+      return () => {
+        isFocusedRef.current = false;
+      };
+    }, []),
+  );
+
+  function endJob() {
+    setFailedJob(null);
+    if (isFocusedRef.current) onEnd?.();
+  }
+
+  /** Prints the `copyNumbers` of each of `labels`. */
+  async function sendCopies(labels, printerFields) {
+    setFailedJob(null);
+    try {
+      await dispatch(printLabels({ labels, store, printer: printer && { ...printer, ...printerFields } }));
+      showToast(t('labels.sent', { count: countJobCopies(labels), printer: printer.name }));
+      endJob();
+    } catch (error) {
+      // Once the user has left the screen, the button that started the job shows the error as a toast.
+      if (!isPrinterError(error) || !isFocusedRef.current) throw error;
+      setFailedJob({ error, labels });
+    }
+  }
+
+  /** Prints the unprinted copies of `labels`. */
+  function sendLabels(labels) {
+    const jobLabels = dispatch(listUnprintedCopies(labels));
+    return jobLabels.length > 0 ? sendCopies(jobLabels) : showToast(t('labels.alreadyPrinted'));
+  }
+
+  /** Like `sendLabels`, for labels that another device may just have printed. */
+  async function sendUnprinted(labels) {
+    await dispatch(refreshLabels());
+    await sendLabels(labels);
+  }
+
+  /** Records that the first `printedCount` copies of the failed job came out, and prints the others. */
+  async function resumeJob(printedCount) {
+    const { printedLabels, missingLabels } = splitPrintJob(failedJob.labels, printedCount);
+    await dispatch(markLabelsPrinted(printedLabels));
+    return missingLabels.length > 0 ? sendCopies(missingLabels) : endJob();
+  }
+
+  return { printer, failedJob, sendCopies, sendLabels, sendUnprinted, resumeJob, endJob };
+}

@@ -1,0 +1,3 @@
+import { buildCreateWasteOperation, buildDeleteWasteOperation } from './thunks';
+
+export default { operations: [buildCreateWasteOperation, buildDeleteWasteOperation] };
