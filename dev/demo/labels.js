@@ -1,3 +1,4 @@
+import { MINUTES_PER_UNIT } from '@prumo/domain/products';
 import { randomUUID } from 'node:crypto';
 import {
   applyProduct,
@@ -119,4 +120,8 @@ export async function loadDemoLabels(demo) {
   await createPrinter(owner, pinheiros, { model: 'zebra', heightMm: 60 });
   await createPrinter(owner, manaus, { model: 'tsc' });
   for (const store of stores) await loadStoreLabels(demo, staffByStoreId[store.id], store);
+
+  const { items: products } = await owner.get(`/products?store=${manaus.id}`);
+  const sauce = products.find((product) => product.name === 'Molho de tomate');
+  await owner.put(`/products/${sauce.id}/stores/${manaus.id}`, { shelfLifeMinutes: 5 * MINUTES_PER_UNIT.days });
 }

@@ -61,15 +61,16 @@ export function resolveDraft(draft, now, timezone) {
 }
 
 /**
- * Returns why `draft` cannot be printed at the ISO instant `now`, or null: `product_removed`, `shelf_life_removed` or
- * `expired`. `product` is the store's current product, if it has one.
+ * Returns why `draft` cannot be printed at `now`, or null: `product_removed`, `shelf_life_removed` or
+ * `manufacturer_expired`. `product` is the store's current product, if it has one.
  */
 export function findDraftProblem(draft, product, now, timezone) {
   if (draft.productId && !product?.isStocked) return 'product_removed';
   const currentDraft = applyProduct(draft, product);
   const hasShelfLife = currentDraft.shelfLifeMinutes && listLabelStorageChoices(product).includes(draft.storageMethod);
   if (!hasShelfLife) return 'shelf_life_removed';
-  return resolveDraft(currentDraft, now, timezone).expiresAt <= now ? 'expired' : null;
+  const { preparedAt, expiresAt } = resolveDraft(currentDraft, now, timezone);
+  return expiresAt > preparedAt ? null : 'manufacturer_expired';
 }
 
 /** Returns `drafts` with `changedDrafts` last, in place of those with their ids. A draft without copies is removed. */

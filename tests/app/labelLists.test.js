@@ -2,7 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { addMember } from '../../dev/demo/accounts';
 import { createSupplier } from '../../dev/demo/inventory';
 import { createLabel, createLabelOutcome, createWasteEntry } from '../../dev/demo/labels';
+import { savePin } from '../../src/state/device/pinThunks';
 import { accountUnlocked } from '../../src/state/device/slice';
+import { signInWithPin } from './support/accounts';
 import { listQrCodes, openLabelsTab, scanQrCode } from './support/labels';
 import { setUpServer } from './support/server';
 import { waitForRejections, waitUntilSynced } from './support/sync';
@@ -115,8 +117,9 @@ describe('two phones', () => {
   test("on one offline phone, a second cook prints, scans and marks the first cook's unprinted labels", async () => {
     const { phone, owner, staff, store, listJobs, listUploaded } = await openLabelsTab(server);
     const otherCook = await addMember(owner, 'staff', [store], { name: 'Bia Reis' });
-    const otherSession = await phone.signIn(otherCook);
     const { deviceStore } = await phone.startRuntime();
+    await deviceStore.dispatch(savePin(staff.user.id, '1379'));
+    const otherSession = await signInWithPin(phone, otherCook, '2580');
     async function openLabelsAs({ user }) {
       deviceStore.dispatch(accountUnlocked(user.id));
       await screen.findByText(new RegExp(`^${user.name.split(' ')[0]} · `));

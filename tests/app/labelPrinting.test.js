@@ -3,6 +3,7 @@ import { createPrinter } from '../../dev/demo/labels';
 import { createProduct } from '../../src/state/products/thunks';
 import { selectUnsentOperations } from '../../src/state/queue/selectors';
 import { discardOperations } from '../../src/state/queue/thunks';
+import { signInWithPin } from './support/accounts';
 import { listQrCodes, openLabelsTab, printOneLabel } from './support/labels';
 import { setUpServer } from './support/server';
 import { waitUntilSynced } from './support/sync';
@@ -193,7 +194,7 @@ test("the printer chosen on a phone also applies to the phone's other accounts",
   await createPrinter(manager, store, { name: 'Bar', model: 'epson', host: '192.0.2.51' });
   await pressControls('Cozinha · 60 × 40 mm', 'Use on this phone');
 
-  await phone.signIn(manager);
+  await signInWithPin(phone, manager, '2580');
 
   await screen.findByLabelText('Today');
   await pressControl('Labels');

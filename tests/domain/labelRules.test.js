@@ -158,7 +158,7 @@ for (const [draftFields, productFields, expectedProblem] of [
   [{}, {}, null],
   [{}, { isStocked: false }, 'product_removed'],
   [{ storageMethod: 'room', shelfLifeMinutes: 60 }, {}, 'shelf_life_removed'],
-  [{ manufacturerExpiryDate: '2026-03-01' }, {}, 'expired'],
+  [{ manufacturerExpiryDate: '2026-03-01' }, {}, 'manufacturer_expired'],
 ]) {
   test(`a draft with ${JSON.stringify({ ...draftFields, ...productFields })} has the problem ${expectedProblem}`, () => {
     const draft = { ...createProductDraft(PRODUCT), ...draftFields };

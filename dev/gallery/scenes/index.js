@@ -3,13 +3,14 @@
 // phone, and `isScrolled` captures the screen's end. The scenes of a dataset share its database.
 import accounts from './accounts.js';
 import checklists from './checklists.js';
+import containers from './containers.js';
 import finance from './finance.js';
 import inventory from './inventory.js';
 import labels from './labels.js';
 import monitoring from './monitoring.js';
 import stores from './stores.js';
 
-const SCENES_BY_AREA = { accounts, stores, checklists, monitoring, labels, inventory, finance };
+const SCENES_BY_AREA = { accounts, stores, checklists, monitoring, labels, containers, inventory, finance };
 
 export const SCENES = Object.entries(SCENES_BY_AREA).flatMap(([area, scenes]) =>
   scenes.flatMap((scene) =>

@@ -111,6 +111,8 @@ export default [
     { dataset: 'long', login: 'owner' },
     {
       'product-form': [...OPEN_PRODUCTS, /^Alface/],
+      'product-unit-change': [...OPEN_PRODUCTS, /^Alface/, 'box'],
+      'products-extended': [...OPEN_PRODUCTS, /longer than the company/],
       'product-deletion': [...OPEN_PRODUCTS, /^Alface/, switchToPortuguese, 'Excluir'],
       'shopping-list-without-lines': [
         createFullStockCountStep('Manaus'),
@@ -132,7 +134,12 @@ export default [
   ...buildScenes(
     { dataset: 'long', login: 'owner', isScrolled: true },
     {
-      'product-form-end': [...OPEN_PRODUCTS, /^Alface/, 'Shelf life by storage method'],
+      'product-form-end': [
+        ...OPEN_PRODUCTS,
+        /^Alface/,
+        'Shelf life by storage method',
+        createFillStep({ Frozen: '20' }),
+      ],
       'shopping-list-end': OPEN_SHOPPING_LIST,
     },
   ),

@@ -1,4 +1,3 @@
-import { SAMPLE_LABEL_ID } from '@prumo/domain/labels';
 import { getControl, waitForText } from '../../../tests/support/preview.js';
 import { createPrinter } from '../../demo/labels.js';
 import { buildScenes, createFillStep, goOffline, openMoreTab, switchToPortuguese } from '../steps.js';
@@ -6,7 +5,6 @@ import { buildScenes, createFillStep, goOffline, openMoreTab, switchToPortuguese
 const CHOOSE_BATCH = ['Leite', 'Frango', 'Feijão cozido', 'Pão', 'Molho', 'Molho'].map(
   (productName) => new RegExp(`^One more: ${productName}`),
 );
-const OPEN_EXPIRED_LABEL = ['Labels', /^Expired/, /^Vinagrete/];
 const EDIT_PRINTER = [openMoreTab, 'Printers', /^Edit Cozinha/];
 
 function createPrinterModeStep(mode) {
@@ -14,18 +12,12 @@ function createPrinterModeStep(mode) {
 }
 
 const waitForSheet = (page) => getControl(page, 'Close').waitFor();
-const denyCamera = (page) => page.evaluate(() => window.adapters.camera.setPermission('denied'));
 const PRINT_OFFLINE = ['Labels', /^One more: Molho/, goOffline, 'Print 1 label', waitForSheet];
 const PRINT_TEST_LABEL = [createPrinterModeStep('ready'), ...EDIT_PRINTER, 'Print a test label'];
 
 function addSmallestLabelPrinterInManaus(_page, { team: { owner, stores } }) {
   const store = stores.find(({ name }) => name === 'Manaus');
-  return createPrinter(owner, store, { name: 'Confeitaria', widthMm: 40, heightMm: 40, isDefault: true });
-}
-
-async function scanTestLabel(page) {
-  await waitForText(page, /^Point the camera/);
-  await page.evaluate((text) => window.adapters.camera.showQrCode(text), SAMPLE_LABEL_ID);
+  return createPrinter(owner, store, { name: 'Confeitaria', widthMm: 40, heightMm: 25, isDefault: true });
 }
 
 async function setWrongClock(page) {
@@ -51,8 +43,6 @@ export default [
     { dataset: 'empty', login: 'staff' },
     {
       form: ['Labels', 'Type in a product'],
-      'detail-not-found': ['Labels', 'Scan', scanTestLabel],
-      'scanner-denied': ['Labels', denyCamera, 'Scan'],
       failure: [
         'Labels',
         'Type in a product',
@@ -80,13 +70,20 @@ export default [
       ],
       batch: ['Labels', ...CHOOSE_BATCH],
       'batch-roll-offline': ['Labels', /^Cozinha/, 'Use on this phone', 'Back', goOffline, /^One more: Molho/],
-      'batch-clearing': ['Labels', ...CHOOSE_BATCH, switchToPortuguese, 'Desmarcar tudo'],
+      'batch-clearing': ['Labels', ...CHOOSE_BATCH, 'Chosen labels', switchToPortuguese, 'Desmarcar tudo'],
+      chosen: ['Labels', 'Preparo da manhã', 'Chosen labels'],
+      'batch-saving': ['Labels', 'Preparo da manhã', 'Chosen labels', 'Save as a batch'],
+      'form-other-method': ['Labels', /^One more: Molho/, /^Molho de tomate/, 'Frozen'],
+      'paper-ended': [
+        createPrinterModeStep('paper_ending'),
+        'Labels',
+        'Preparo da manhã',
+        goOffline,
+        'Print 40 labels',
+        createFillStep({ 'How many of the 40 came out?': '14' }),
+      ],
       'clock-wrong': ['Labels', /^One more: Molho/, setWrongClock, switchToPortuguese, 'Imprimir 1 etiqueta'],
       form: ['Labels', /^Feijão cozido/],
-      detail: ['Labels', /^Expiring/, /^Molho de tomate/],
-      'detail-expired': OPEN_EXPIRED_LABEL,
-      'detail-confirmation': [...OPEN_EXPIRED_LABEL, switchToPortuguese, 'Descartar'],
-      scanner: ['Labels', 'Scan'],
       failure: [createPrinterModeStep('unreachable'), ...PRINT_OFFLINE],
       'failure-not-ready': [createPrinterModeStep('silent'), ...PRINT_OFFLINE],
     },
@@ -97,6 +94,12 @@ export default [
       printers: [openMoreTab, 'Printers'],
       'printer-form': [...EDIT_PRINTER, 'Advanced settings'],
       'printer-deletion': [...EDIT_PRINTER, switchToPortuguese, 'Excluir'],
+      'printer-search': [
+        createPrinterModeStep('ready'),
+        ...EDIT_PRINTER,
+        'Find printers',
+        (page) => waitForText(page, /^253 of 253/),
+      ],
       'printer-models': [...EDIT_PRINTER, 'Model'],
       'printer-test': PRINT_TEST_LABEL,
     },
@@ -104,6 +107,7 @@ export default [
   ...buildScenes(
     { dataset: 'long', login: 'manager', isScrolled: true },
     {
+      'printer-custom-size': [...EDIT_PRINTER, 'Other size'],
       'printer-test-correct': [...PRINT_TEST_LABEL, 'It looks right'],
       'printer-test-wrong-size': [...PRINT_TEST_LABEL, 'Cut off or too small'],
       'printer-test-no-label': [...PRINT_TEST_LABEL, 'Nothing came out, or only codes'],
@@ -115,6 +119,6 @@ export default [
   ),
   ...buildScenes(
     { dataset: 'long', login: 'staff', isScrolled: true },
-    { 'picker-end': ['Labels'], 'form-end': ['Labels', /^Feijão cozido/] },
+    { 'picker-end': ['Labels'], 'batch-end': ['Labels', 'Preparo da manhã'], 'form-end': ['Labels', /^Feijão cozido/] },
   ),
 ];

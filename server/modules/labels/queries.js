@@ -48,7 +48,10 @@ export async function insertLabels(client, labels, { companyId, storeId, byUserI
 
 /** Locks those of `labelIds` that belong to `storeId`, in id order. */
 export async function lockLabels(client, storeId, labelIds) {
-  await client.query('SELECT FROM labels WHERE store_id = $1 AND id = ANY($2) ORDER BY id FOR NO KEY UPDATE', [storeId, labelIds]);
+  await client.query('SELECT FROM labels WHERE store_id = $1 AND id = ANY($2) ORDER BY id FOR NO KEY UPDATE', [
+    storeId,
+    labelIds,
+  ]);
 }
 
 /** Raises the `printedCount` of each of `labels`, at most to its `copyCount`. */

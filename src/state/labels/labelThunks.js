@@ -37,7 +37,7 @@ export function refreshLabels() {
 /** Returns the drafts of `store` with their products' current values, or throws an AppError that names an outdated one. */
 export function requirePrintableDrafts(store) {
   return (dispatch, getState, { correctedClock }) => {
-    const now = correctedClock.now().toISOString();
+    const now = correctedClock.now();
     return selectDrafts(getState(), store.id).map((draft) => {
       const product = selectStoreProductsById(getState(), store.id).get(draft.productId);
       const problem = findDraftProblem(draft, product, now, store.timezone);

@@ -1,6 +1,3 @@
-/** The company's products with the store's own values applied. */
-export const getProductsSource = (storeId) => ({ path: `/products?store=${storeId}`, storeId });
-
 /** The overrides, in all of the company's stores, with a shelf life that is longer than the company's. */
 export const getExtendedOverridesSource = (companyId) => ({
   path: `/products/extended-shelf-lives?company=${companyId}`,

@@ -1,4 +1,4 @@
-import { countJobCopies, splitPrintJob } from '@prumo/domain/labels';
+import { countJobCopies, listCopyNumbers, splitPrintJob } from '@prumo/domain/labels';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,16 +49,14 @@ export default function usePrintJob(store, { onEnd } = {}) {
     }
   }
 
-  /** Prints the unprinted copies of `labels`. */
-  function sendLabels(labels) {
-    const jobLabels = dispatch(listUnprintedCopies(labels));
-    return jobLabels.length > 0 ? sendCopies(jobLabels) : showToast(t('labels.alreadyPrinted'));
-  }
+  /** Prints every copy of the new `labels`. */
+  const sendLabels = (labels) => sendCopies(labels.map((label) => ({ ...label, copyNumbers: listCopyNumbers(label) })));
 
-  /** Like `sendLabels`, for labels that another device may just have printed. */
+  /** Prints what is still unprinted of `labels`, which another device may just have printed. */
   async function sendUnprinted(labels) {
     await dispatch(refreshLabels());
-    await sendLabels(labels);
+    const jobLabels = dispatch(listUnprintedCopies(labels));
+    return jobLabels.length > 0 ? sendCopies(jobLabels) : showToast(t('labels.alreadyPrinted'));
   }
 
   /** Records that the first `printedCount` copies of the failed job came out, and prints the others. */

@@ -30,7 +30,8 @@ export default function WasteReportScreen() {
   const { companyId, timezone } = useActiveStore();
   const now = useNow();
   const [filter, setFilter] = useState({ companyId, storeId: null, month: getMonth(getLocalDate(now, timezone)) });
-  const scopeName = findShownStore(useCompanyStores(), filter.storeId)?.name ?? t('common.allStores');
+  const stores = useCompanyStores();
+  const scopeName = findShownStore(stores, filter.storeId)?.name ?? t('common.allStores');
   const { document: summary, error, fetchedAt, refresh } = useList(getWasteSummarySource(filter));
   const hasWaste = summary?.discardCount > 0;
 
@@ -48,7 +49,7 @@ export default function WasteReportScreen() {
       mainAction={hasWaste && <Button icon="file-export-outline" label={t('waste.report.export')} onPress={shareCsv} />}
     >
       <ScrollContent>
-        <ReportFilter filter={filter} onChange={setFilter} />
+        <ReportFilter filter={filter} stores={stores} onChange={setFilter} />
         {!summary && <LoadingState error={error} onRetry={refresh} />}
         {summary && error && <SavedDataNotice fetchedAt={fetchedAt} />}
         {hasWaste && <WasteSummary summary={summary} />}
