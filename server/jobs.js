@@ -7,10 +7,10 @@ import { jobDefinitions } from './modules/index.js';
 const JOB_CONCURRENCY = 3;
 const RESTART_DELAY_MS = 2000;
 
-/** Binds each job definition, `{name, cron?, run(dependencies, payload)}`, to `dependencies`. */
-export function createTaskList(dependencies) {
+/** Binds each job definition, `{name, cron?, runnerName?, run(dependencies, payload)}`, to `dependencies`. */
+export function createTaskList(dependencies, jobs = jobDefinitions) {
   return Object.fromEntries(
-    jobDefinitions.map((job) => [
+    jobs.map((job) => [
       job.name,
       async (payload) => {
         await job.run(dependencies, payload);
@@ -19,8 +19,8 @@ export function createTaskList(dependencies) {
   );
 }
 
-async function startRunner(dependencies) {
-  const periodicJobs = jobDefinitions.filter((job) => job.cron);
+async function startRunner(dependencies, jobs) {
+  const periodicJobs = jobs.filter((job) => job.cron);
   const getJobOptions = (job) => ({ maxAttempts: 1, jobKey: job.name });
   const workerOptions = createWorkerOptions(dependencies);
   // Each periodic job also runs once now, to catch up after downtime.
@@ -31,7 +31,7 @@ async function startRunner(dependencies) {
     concurrency: JOB_CONCURRENCY,
     // A failure to record a job's result ends the runner when results are batched, and the process when they are not.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-    taskList: createTaskList(dependencies),
+    taskList: createTaskList(dependencies, jobs),
     parsedCronItems: parseCronItems(
       periodicJobs.map((job) => ({ task: job.name, match: job.cron, options: getJobOptions(job) })),
     ),
@@ -55,10 +55,11 @@ export function startJobs(dependencies) {
   const stopController = new AbortController();
   const stopRequested = once(stopController.signal, 'abort');
 
-  async function runUntilStopped() {
+  async function runUntilStopped(runnerName) {
+    const jobs = jobDefinitions.filter((job) => job.runnerName === runnerName);
     while (!stopController.signal.aborted) {
       try {
-        const runner = await startRunner(dependencies);
+        const runner = await startRunner(dependencies, jobs);
         stopIfFirstPollFails(runner, dependencies.logger);
         await Promise.race([runner.promise, stopRequested]);
         if (stopController.signal.aborted) return await runner.stop();
@@ -69,7 +70,9 @@ export function startJobs(dependencies) {
     }
   }
 
-  const stopped = runUntilStopped();
+  // Jobs with the same `runnerName` share workers, and so do those without one.
+  const runnerNames = new Set(jobDefinitions.map((job) => job.runnerName));
+  const stopped = Promise.all([...runnerNames].map(runUntilStopped));
   return {
     stop() {
       stopController.abort();

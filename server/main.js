@@ -42,6 +42,7 @@ async function serveUntilSignal() {
     mediaStorage: createMediaStorage(config.mediaDirectory),
     maxCompanyStorageBytes: config.maxCompanyStorageBytes,
     passwordHasher: createPasswordHasher(),
+    isCompanyCreationAllowed: config.isCompanyCreationAllowed,
   };
 
   await migrateDatabase(dependencies);
@@ -66,6 +67,7 @@ try {
   // The socket of a connection that drops its packets never finishes closing.
   process.exit(0);
 } catch (error) {
-  logger.fatal(error);
+  // An error's other properties can quote a configured URL with its password.
+  logger.fatal({ code: error.code, stack: error.stack }, error.message);
   process.exit(1);
 }

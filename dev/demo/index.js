@@ -6,6 +6,7 @@ import { loadDemoFinance } from './finance.js';
 import { loadDemoInventory } from './inventory.js';
 import { loadDemoInvoices } from './invoices.js';
 import { loadDemoLabels } from './labels.js';
+import { loadDemoPeople } from './people.js';
 
 const HISTORY_DAY_COUNT = 14;
 
@@ -15,6 +16,8 @@ export const DEMO_LOGINS = {
   staff: { name: 'Ana Souza', email: 'staff@prumo.example' },
   pinheirosStaff: { name: 'Bruno Tavares', email: 'pinheiros@prumo.example' },
   manausStaff: { name: 'Iara Nogueira', email: 'manaus@prumo.example' },
+  auditor: { name: 'Teresa Campos', email: 'auditor@prumo.example' },
+  accountant: { name: 'Sérgio Matos', email: 'accountant@prumo.example' },
 };
 
 async function createDemoTeam(apiUrl) {
@@ -30,6 +33,8 @@ async function createDemoTeam(apiUrl) {
     owner,
     stores: [centro, pinheiros, manaus],
     manager: await addMember(owner, 'manager', [centro, pinheiros], DEMO_LOGINS.manager),
+    auditor: await addMember(owner, 'auditor', [centro, pinheiros, manaus], DEMO_LOGINS.auditor),
+    accountant: await addMember(owner, 'accountant', [centro, pinheiros, manaus], DEMO_LOGINS.accountant),
     staffByStoreId: {
       [centro.id]: await addMember(owner, 'staff', [centro], DEMO_LOGINS.staff),
       [pinheiros.id]: await addMember(owner, 'staff', [pinheiros], DEMO_LOGINS.pinheirosStaff),
@@ -52,6 +57,7 @@ export async function loadDemoData({ apiUrl, clock }) {
     loadDemoLabels,
     loadDemoFinance,
     loadDemoInvoices,
+    loadDemoPeople,
   ]) {
     clock.setTime(startedAt);
     await loadFeatureData(demo);

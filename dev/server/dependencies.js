@@ -24,6 +24,7 @@ export function createDevDependencies({ databaseUrl, mediaDirectory, logger }) {
     mailer: createFakeMailer(),
     mediaStorage: createMediaStorage(mediaDirectory),
     passwordHasher: createPasswordHasher(),
+    isCompanyCreationAllowed: true,
   };
 }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { emailSchema, nameSchema } from '../validation/index.js';
+import { describeIssue, emailSchema, idSchema, nameSchema } from '../validation/index.js';
+import { ONE_TIME_CODE_LENGTH } from './codes.js';
 
 export const LOCALES = ['pt-BR', 'en'];
 export const DEFAULT_LOCALE = 'pt-BR';
@@ -9,7 +10,7 @@ const MAX_PASSWORD_LENGTH = 200;
 const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH).normalize();
 const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH);
 
-/** An invite or reset code, in any case and with any spaces or hyphens. */
+/** A one-time code, in any case and with any spaces or hyphens. */
 export const oneTimeCodeSchema = z
   .string()
   .trim()
@@ -26,7 +27,24 @@ export const signUpSchema = z.object({
 
 export const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
 
-export const updateProfileSchema = z.object({ locale: z.enum(LOCALES) });
+export const signInWithCodeSchema = z.object({ code: oneTimeCodeSchema, attemptId: idSchema.optional() });
+
+/** A kitchen shares one limit of failed codes, so its form sends none of the wrong length. */
+export const signInCodeFormSchema = z.object({
+  code: oneTimeCodeSchema.refine(
+    (code) => code.length === ONE_TIME_CODE_LENGTH,
+    describeIssue('code_length', `must have ${ONE_TIME_CODE_LENGTH} characters`),
+  ),
+});
+
+export const changeNameSchema = z.object({ name: nameSchema });
+
+export const updateProfileSchema = changeNameSchema.extend({ locale: z.enum(LOCALES) }).partial();
+
+/** `password` is the current one, or the first one of an account that signs in by code. */
+export const changeEmailSchema = z.object({ email: emailSchema, password: newPasswordSchema });
+
+export const confirmEmailSchema = z.object({ code: oneTimeCodeSchema });
 
 export const requestPasswordResetSchema = z.object({ email: emailSchema });
 

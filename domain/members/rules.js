@@ -18,13 +18,31 @@ export function canManageMember(actor, member) {
   return listGrantableRoles(actor).includes(member.role) && (actor.role === 'owner' || hasSharedStore);
 }
 
+/** A sign-in code opens the account, so its issuer must manage all of the member's stores. */
+export function canIssueSignInCode(actor, member) {
+  const signsInByCode = member.status === 'active' && member.email === null;
+  return (
+    signsInByCode && !member.hasStoresOutOfScope && canManageMember(actor, member) && canGrantAccess(actor, member)
+  );
+}
+
+/** Tells whether `actor` may end the access of `member` on a device. */
+export function canRevokeDevice(actor, member) {
+  return actor.id === member.id || canManageMember(actor, member);
+}
+
+export function hasRequiredStores({ role, storeIds }) {
+  return role === 'owner' || storeIds.length > 0;
+}
+
 export function subtractStoreIds(storeIds, excludedStoreIds) {
   return storeIds.filter((storeId) => !excludedStoreIds.includes(storeId));
 }
 
 /** Returns `member` with only the stores that are in the scope of `actor`. */
 export function restrictToScope(actor, member) {
-  return { ...member, storeIds: member.storeIds.filter((storeId) => actor.storeIds.includes(storeId)) };
+  const storeIds = member.storeIds.filter((storeId) => actor.storeIds.includes(storeId));
+  return { ...member, storeIds, hasStoresOutOfScope: storeIds.length < member.storeIds.length };
 }
 
 /** Lists the `members` who can take over at least one of the `schedules` of `leavingMember`. */

@@ -6,9 +6,21 @@ export function createWorkerOptions({ pool, logger }) {
   return { pgPool: pool, noHandleSignals: true, logger: new Logger(() => logMessage) };
 }
 
-/** Queues the job `jobName`. Inside a transaction, the job exists only if the transaction commits. */
-export async function enqueueJob(client, jobName, payload, { priority = 0 } = {}) {
-  await client.query('SELECT graphile_worker.add_job($1, $2, priority => $3)', [jobName, payload, priority]);
+/**
+ * Queues `jobName` once for each `{payload, priority?}` of `jobs`. A larger priority runs later.
+ * Inside a transaction, the jobs exist only if the transaction commits.
+ */
+export async function enqueueJobs(client, jobName, jobs) {
+  const specs = jobs.map((job) => ({ identifier: jobName, ...job }));
+  await client.query(
+    `SELECT count(*) FROM graphile_worker.add_jobs(ARRAY(
+       SELECT json_populate_recordset(NULL::graphile_worker.job_spec, $1)))`,
+    [JSON.stringify(specs)],
+  );
+}
+
+export function enqueueJob(client, jobName, payload, options) {
+  return enqueueJobs(client, jobName, [{ payload, ...options }]);
 }
 
 /** Frees the jobs of a process that was killed, which graphile-worker would keep locked for four hours. */

@@ -6,8 +6,7 @@ import {
   StaleVersionError,
 } from '../database/errors.js';
 import { isConnectionFailure } from '../database/pool.js';
-import { findRow } from '../database/rows.js';
-import { ForbiddenError, HttpError, PayloadTooLargeError, UnavailableError } from './errors.js';
+import { HttpError, PayloadTooLargeError, UnavailableError } from './errors.js';
 
 // Connection failure, transaction rollback, insufficient resources and operator intervention.
 const TRANSIENT_SQLSTATE = /^(08|40|53|57)\w{3}$/;
@@ -34,22 +33,8 @@ function toHttpError(error) {
   return new HttpError(500, 'internal_error', 'Internal server error');
 }
 
-/**
- * A request that was authorized before its company's deletion can find any of its rows missing. Checking for that
- * after a failure spares every other request a lock on the company.
- */
-async function detectDeletedCompany(error, request, response, next) {
-  if (!request.user || toHttpError(error).status !== 500) return next(error);
-
-  const { pool } = request.app.locals.dependencies;
-  for (const { companyId } of request.member ? [request.member] : request.user.memberships) {
-    if (!(await findRow(pool, 'companies', companyId))) throw new ForbiddenError(`Company ${companyId} is deleted`);
-  }
-  next(error);
-}
-
 export function createErrorHandler(logger) {
-  function sendErrorResponse(error, request, response, next) {
+  return function sendErrorResponse(error, request, response, next) {
     if (response.headersSent) return next(error);
 
     const { status, code, message, details } = toHttpError(error);
@@ -61,6 +46,5 @@ export function createErrorHandler(logger) {
     }
     if (details.retryAfterSeconds) response.set('Retry-After', String(details.retryAfterSeconds));
     response.status(status).json({ error: { code, message, details } });
-  }
-  return [detectDeletedCompany, sendErrorResponse];
+  };
 }

@@ -44,6 +44,13 @@ export class PayloadTooLargeError extends HttpError {
   }
 }
 
+/** No code was e-mailed, and the earlier ones are still valid. */
+export class CodeLimitError extends HttpError {
+  constructor(codeCount, details) {
+    super(429, 'code_limit_reached', `${codeCount} codes were already requested for this address`, details);
+  }
+}
+
 export class RateLimitError extends HttpError {
   constructor(retryAfterSeconds) {
     super(429, 'rate_limited', `Too many attempts; retry in ${retryAfterSeconds} s`, { retryAfterSeconds });

@@ -2,13 +2,22 @@ import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { RateLimitError } from './errors.js';
 import { hashSecret } from './secrets.js';
 
+// A limit allows `points` per key in `duration` seconds.
 const FAILED_ATTEMPT_LIMIT = { keyPrefix: 'attempt', points: 10, duration: 15 * 60 };
 const ADDRESS_LIMIT = { keyPrefix: 'address', points: 100, duration: 60 * 60 };
 
-function createLimiter(pool, limit) {
+const MAX_PENDING_ATTEMPTS = 64;
+const MAX_PENDING_ATTEMPTS_PER_ADDRESS = 16;
+
+/** The IP address of each attempt in progress in this process. */
+const pendingAttemptAddresses = [];
+
+function createLimiter(client, { keyPrefix, points, duration }) {
   return new RateLimiterPostgres({
-    ...limit,
-    storeClient: pool,
+    keyPrefix,
+    points,
+    duration,
+    storeClient: client,
     storeType: 'pool',
     tableName: 'rate_limits',
     tableCreated: true,
@@ -19,31 +28,68 @@ function createLimiter(pool, limit) {
 // Keys are hashed so that the table holds no e-mail or IP address.
 const buildLimitKey = (keyParts) => hashSecret(keyParts.join('\n')).toString('hex');
 
-async function consumePoint(limiter, key) {
+async function consumeKey(limiter, key, pointCount) {
   try {
-    await limiter.consume(key);
+    await limiter.consume(key, pointCount);
+    return null;
   } catch (rejection) {
-    throw rejection instanceof RateLimiterRes
-      ? new RateLimitError(Math.ceil(rejection.msBeforeNext / 1000))
-      : rejection;
+    if (!(rejection instanceof RateLimiterRes)) throw rejection;
+    return { retryAfterSeconds: Math.ceil(rejection.msBeforeNext / 1000) };
   }
 }
 
-/** Runs `attempt`, a password or code check. After 10 failures for `keyParts` in 15 minutes, throws 429 instead. */
-export async function limitFailedAttempts(pool, keyParts, attempt) {
-  const limiter = createLimiter(pool, FAILED_ATTEMPT_LIMIT);
-  const key = buildLimitKey(keyParts);
-  // The point is taken first so that concurrent guesses count too.
-  await consumePoint(limiter, key);
-  const result = await attempt();
-  await limiter.reward(key);
-  return result;
+/** Counts `pointCount` uses of `limit` for `keyParts`. Returns null within the limit, else `{retryAfterSeconds}`. */
+export function consumeLimit(client, limit, keyParts, pointCount = 1) {
+  return consumeKey(createLimiter(client, limit), buildLimitKey(keyParts), pointCount);
+}
+
+/** Like `consumeLimit`, but throws 429 beyond the limit. */
+export async function requireWithinLimit(client, limit, keyParts, pointCount) {
+  const excess = await consumeLimit(client, limit, keyParts, pointCount);
+  if (excess) throw new RateLimitError(excess.retryAfterSeconds);
+}
+
+export function clearLimit(client, limit, keyParts) {
+  return createLimiter(client, limit).delete(buildLimitKey(keyParts));
+}
+
+/** Passwords are hashed one at a time, so this bounds the wait of a sign-in, and one IP address's share of it. */
+async function limitPendingAttempts(ip, attempt) {
+  const addressCount = pendingAttemptAddresses.filter((address) => address === ip).length;
+  if (addressCount >= MAX_PENDING_ATTEMPTS_PER_ADDRESS || pendingAttemptAddresses.length >= MAX_PENDING_ATTEMPTS) {
+    throw new RateLimitError(1);
+  }
+  pendingAttemptAddresses.push(ip);
+  try {
+    return await attempt();
+  } finally {
+    pendingAttemptAddresses.splice(pendingAttemptAddresses.indexOf(ip), 1);
+  }
+}
+
+/** Runs `attempt`, a password or code check. After 10 failures for `keyParts` from `ip` in 15 minutes, throws 429. */
+export function limitFailedAttempts(pool, { keyParts, ip }, attempt) {
+  return limitPendingAttempts(ip, async () => {
+    const limiter = createLimiter(pool, FAILED_ATTEMPT_LIMIT);
+    const key = `${buildLimitKey(keyParts)}:${buildLimitKey([...keyParts, ip])}`;
+    // The point is taken first so that concurrent guesses count too.
+    const excess = await consumeKey(limiter, key, 1);
+    if (excess) throw new RateLimitError(excess.retryAfterSeconds);
+    const result = await attempt();
+    await limiter.reward(key);
+    return result;
+  });
+}
+
+/** Forgets the failed attempts for `keyParts` from every IP address. */
+export async function clearFailedAttempts(client, keyParts) {
+  const keyPrefix = createLimiter(client, FAILED_ATTEMPT_LIMIT).getKey(buildLimitKey(keyParts));
+  await client.query('DELETE FROM rate_limits WHERE starts_with(key, $1)', [keyPrefix]);
 }
 
 /** Middleware that allows an IP address 100 requests an hour on the route. */
 export async function limitRequestsPerAddress(request, response, next) {
-  const limiter = createLimiter(request.app.locals.dependencies.pool, ADDRESS_LIMIT);
-  await consumePoint(limiter, buildLimitKey([request.route.path, request.ip]));
+  await requireWithinLimit(request.app.locals.dependencies.pool, ADDRESS_LIMIT, [request.route.path, request.ip]);
   next();
 }
 

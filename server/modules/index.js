@@ -1,6 +1,7 @@
 import { accountJobs } from './accounts/jobs.js';
 import { addAccountRoutes } from './accounts/routes.js';
 import { addAuditRoutes } from './audit/routes.js';
+import { addDeviceRoutes } from './devices/routes.js';
 import { addFinanceRoutes } from './finance/routes.js';
 import { healthJobs } from './health/jobs.js';
 import { addHealthRoutes } from './health/routes.js';
@@ -38,6 +39,7 @@ export const routeRegistrars = [
   addAccountRoutes,
   addStoreRoutes,
   addMemberRoutes,
+  addDeviceRoutes,
   addAuditRoutes,
   addTemplateRoutes,
   addRoutineRoutes,

@@ -8,16 +8,19 @@ import { listRoutes } from '../support/routes/routeTable.js';
 const { snapshot, callers, samples, newIds, home, sibling, foreign } = await setUpRouteFixture();
 
 const COMPANY_WIDE_ID_NAMES = ['company', 'certificate', 'template', 'pausedTemplate', 'task', 'product'];
-const STAFF_CALLER_NAMES = ['staff', 'unassignedStaff', 'siblingStaff', 'staffAndForeignOwner'];
-const MANAGED_STORES = {
+const CALLER_NAMES_WITHOUT_PRICES = ['staff', 'unassignedStaff', 'siblingStaff', 'staffAndForeignOwner', 'auditor'];
+// The stores in which a caller can read more than their own work.
+const MONITORED_STORES = {
   owner: [home, sibling],
   manager: [home],
+  auditor: [home],
+  accountant: [home],
   siblingManager: [sibling],
   foreignOwner: [foreign],
   staffAndForeignOwner: [foreign],
 };
 const STORES_IN_SCOPE = {
-  ...MANAGED_STORES,
+  ...MONITORED_STORES,
   staff: [home],
   unassignedStaff: [home],
   siblingStaff: [sibling],
@@ -28,6 +31,7 @@ const STORES_IN_SCOPE = {
 const OTHER_OUTCOMES = [
   [/^GET .* query\.(assigneeId|userId|template|task)$/, ['success']],
   [/^POST \/notifications\/read/, ['success']],
+  [/^DELETE \/devices\/:id params/, ['forbidden', 'success']],
   [/created yet\) (params\.id|body\.scheduleId)$/, ['not_found']],
   // A stored run names its own schedule, so the request's is not read.
   [/ body\.scheduleId$/, ['success']],
@@ -103,7 +107,7 @@ test('every sample request has an entry in the access table', () => {
 for (const [route, sample] of Object.entries(samples)) {
   const admittedNames = ADMITTED_CALLERS[route] ?? [];
   // GET /sync covers all of the caller's companies, so it has the amounts of one that they own.
-  const admittedStaffNames = STAFF_CALLER_NAMES.filter(
+  const admittedNamesWithoutPrices = CALLER_NAMES_WITHOUT_PRICES.filter(
     (name) => admittedNames.includes(name) && !(route === 'GET /sync' && name === 'staffAndForeignOwner'),
   );
   const foreignSubstitutions = listIdSubstitutions(sample, foreign.ids);
@@ -121,9 +125,9 @@ for (const [route, sample] of Object.entries(samples)) {
     }
   });
 
-  if (admittedStaffNames.length > 0) {
-    test(`${route} returns no price or amount to staff`, async () => {
-      for (const callerName of admittedStaffNames) {
+  if (admittedNamesWithoutPrices.length > 0) {
+    test(`${route} returns no price or amount to staff or auditors`, async () => {
+      for (const callerName of admittedNamesWithoutPrices) {
         const response = await sendCheckedRequest(callerName, route, sample);
 
         // One of these callers owns the foreign company, and syncs its prices.
@@ -144,14 +148,15 @@ for (const [route, sample] of Object.entries(samples)) {
   }
 
   if (route.startsWith('GET') && sample.query?.store) {
-    test(`${route} without a store returns only stores that the caller manages`, async () => {
+    test(`${route} without a store returns only stores that the caller monitors`, async () => {
       for (const company of [undefined, home.ids.company]) {
         for (const callerName of Object.keys(callers)) {
           const request = { query: { ...sample.query, store: undefined, company } };
-          const response = await sendCheckedRequest(callerName, route, request, MANAGED_STORES[callerName] ?? []);
+          const response = await sendCheckedRequest(callerName, route, request, MONITORED_STORES[callerName] ?? []);
 
-          const isManager = MANAGED_STORES[callerName]?.some(({ ids }) => !company || ids.company === company);
-          const expectedStatuses = isManager ? [200, 400] : [400, 401, 403];
+          const isRoleAdmitted = !['auditor', 'accountant'].includes(callerName) || admittedNames.includes(callerName);
+          const hasStores = MONITORED_STORES[callerName]?.some(({ ids }) => !company || ids.company === company);
+          const expectedStatuses = isRoleAdmitted && hasStores ? [200, 400] : [400, 401, 403];
           assert.ok(expectedStatuses.includes(response.status), `${callerName} received ${response.status}`);
         }
       }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DEMO_PASSWORD, signUpUser } from '../../dev/demo/accounts.js';
+import { createCompany, DEMO_PASSWORD, signUpUnconfirmedUser, signUpUser } from '../../dev/demo/accounts.js';
 import { createApiClient } from '../../dev/server/apiClient.js';
 import { listTablesContaining } from '../support/databaseScan.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
@@ -13,11 +13,20 @@ const sendSignUp = (fields) =>
 const sendConcurrently = (requestCount, sendRequest) => Promise.all(Array.from({ length: requestCount }, sendRequest));
 
 test('POST /auth/signup returns a session of a user with no membership', async () => {
-  const person = await signUpUser(server.apiUrl, { name: ' Ana Souza ', email: ' Ana@Example.com ' });
+  const person = await signUpUnconfirmedUser(server.apiUrl, { name: ' Ana Souza ', email: ' Ana@Example.com ' });
 
   assert.deepEqual(await person.get('/me'), {
-    user: { id: person.user.id, name: 'Ana Souza', email: 'ana@example.com', locale: 'pt-BR' },
+    user: {
+      id: person.user.id,
+      name: 'Ana Souza',
+      email: 'ana@example.com',
+      locale: 'pt-BR',
+      isEmailConfirmed: false,
+      unconfirmedEmail: 'ana@example.com',
+    },
     memberships: [],
+    restorableCompanies: [],
+    hasRevokedMembership: false,
   });
 });
 
@@ -86,6 +95,38 @@ test('PUT /me changes the locale and no other field', async () => {
   await person.put('/me', { locale: 'en', email: 'other@example.com' });
 
   assert.deepEqual((await person.get('/me')).user, { ...person.user, locale: 'en' });
+});
+
+test("PUT /me changes the name, and the user's company audits it", async () => {
+  const person = await signUpUser(server.apiUrl);
+  const company = await createCompany(person);
+
+  await person.put('/me', { name: 'Olívia Prado Lima' });
+
+  const [{ action, byUserName }] = (await person.get(`/audit-events?company=${company.id}`)).items;
+  assert.deepEqual([action, byUserName], ['renamed', 'Olívia Prado Lima']);
+});
+
+test('POST /companies returns 403 when the operator has closed company creation', async (context) => {
+  const person = await signUpUser(server.apiUrl);
+  server.dependencies.isCompanyCreationAllowed = false;
+  context.after(() => (server.dependencies.isCompanyCreationAllowed = true));
+
+  await assert.rejects(createCompany(person), /403.*company_creation_closed/);
+});
+
+test('of 64 parallel logins with different addresses, 48 get 429 while 16 are being checked', async (context) => {
+  let finishChecks;
+  const checkResult = new Promise((resolve) => (finishChecks = resolve));
+  context.mock.method(server.passwordHasher, 'isPasswordValid', () => checkResult);
+  const statuses = [];
+
+  await sendConcurrently(64, async (_value, index) => {
+    statuses.push((await sendLogin(`cook${index}@example.com`, 'wrong-password')).status);
+    if (statuses.length === 48) finishChecks(false);
+  });
+
+  assert.deepEqual(statuses, [...Array(48).fill(429), ...Array(16).fill(401)]);
 });
 
 test('after 10 failed logins the right password gets 429 with Retry-After', async () => {

@@ -1,16 +1,12 @@
 import assert from 'node:assert/strict';
 import { mock, test } from 'node:test';
-import { deleteCompany, deleteCompanyData } from '../../server/modules/accounts/deletion.js';
+import { deleteCompany } from '../../server/modules/accounts/companyDeletion.js';
 import { setUpRouteFixture } from '../support/routes/fixture.js';
 import { sendRequest } from '../support/routes/requests.js';
 
 const { server, snapshot, callers, samples, home } = await setUpRouteFixture();
 
-async function deleteHomeCompany() {
-  await deleteCompany(server, home.company.id);
-  await deleteCompanyData(server, { companyId: home.company.id });
-}
-
+const deleteHomeCompany = () => deleteCompany(server, { companyId: home.company.id, userId: callers.owner.user.id });
 const deleteHomeStore = () => callers.owner.delete(`/stores/${home.store.id}`);
 
 /**
@@ -47,8 +43,8 @@ async function listFailedResponses(runDeletion) {
   return descriptions;
 }
 
-test('a write whose company is deleted after its authorization returns 403', async () => {
-  const response = await sendDuringDeletion('POST /finance/entries', deleteHomeCompany, FIRST_AUTHENTICATED_CONNECTION);
+test('a member change whose company is deleted after its authorization returns 403', async () => {
+  const response = await sendDuringDeletion('POST /invites', deleteHomeCompany, FIRST_AUTHENTICATED_CONNECTION);
 
   assert.deepEqual([response.status, response.body.error.code], [403, 'forbidden']);
 });

@@ -35,12 +35,12 @@ test("after account deletions, no table of any schema holds those people's names
   assert.deepEqual(await listTablesContaining(server, personalTexts), []);
 });
 
-test('after a company deletion, no row or media file of the company is left', async (context) => {
+test('7 days after a company deletion, no row or media file of the company is left', async (context) => {
   const { server, owner, company, stores } = await startDemoServer(context);
   await owner.put(`/stores/${stores[0].id}`, { name: 'Lapa', writeId: randomUUID() });
 
-  await owner.delete(`/companies/${company.id}`);
-  await server.runJobs();
+  await owner.delete(`/companies/${company.id}`, { password: DEMO_PASSWORD });
+  await server.runJobsAt('2026-03-09T11:00:00Z');
 
   assert.deepEqual(await listTablesContaining(server, [company.id, company.name, ...stores.map(({ id }) => id)]), []);
   assert.deepEqual(await readdir(server.mediaDirectory, { recursive: true }), ['staging']);

@@ -18,6 +18,7 @@ import {
 } from '../../dev/demo/checklists.js';
 import { createApiClient } from '../../dev/server/apiClient.js';
 import { queryServer } from '../../dev/server/databases.js';
+import { listConfirmationCodes } from '../support/emailedCodes.js';
 import { JPEG } from '../support/photos.js';
 import { createDeployment, waitUntil } from '../support/productionServer.js';
 import { createTeam } from '../support/team.js';
@@ -37,7 +38,9 @@ async function startProduction(testContext) {
   const server = await deployment.startServer();
   const team = await createTeam(server);
   const { owner, staff, company, store } = team;
-  await waitUntil(() => deployment.smtp.emails.length === 2);
+  await waitUntil(() => deployment.smtp.emails.length === 3);
+  const sentEmails = deployment.smtp.emails.map((email) => ({ ...email, to: email.to.text }));
+  await owner.post('/me/email/confirm', { code: listConfirmationCodes(sentEmails, owner.user.email)[0] });
   const template = await createTemplate(owner, company.id, { tasks: [PHOTO_TASK], allowUnscheduled: true });
 
   async function submitRun() {
@@ -107,6 +110,22 @@ test('the production server loads no module from dev/, tests/ or bench/', async 
     .filter(({ url }) => url.startsWith(rootUrl))
     .map(({ url }) => url.slice(rootUrl.length).split('/')[0]);
   assert.deepEqual(new Set(directoryNames), new Set(['server', 'domain', 'node_modules']));
+});
+
+test("behind a loopback proxy, one client's wrong passwords do not block another client", async (testContext) => {
+  const { server, staff } = await startProduction(testContext);
+  async function sendLogin(clientAddress, password) {
+    const headers = { 'Content-Type': 'application/json', 'X-Forwarded-For': clientAddress };
+    const body = JSON.stringify({ email: staff.user.email, password });
+    return (await fetch(`${server.apiUrl}/auth/login`, { method: 'POST', headers, body })).status;
+  }
+
+  for (let index = 0; index < 10; index += 1) await sendLogin('192.0.2.1', 'wrong-password');
+
+  assert.deepEqual(
+    [await sendLogin('192.0.2.1', DEMO_PASSWORD), await sendLogin('192.0.2.2', DEMO_PASSWORD)],
+    [429, 200],
+  );
 });
 
 test('SIGKILL during uploads loses no acknowledged run or photo', async (testContext) => {
@@ -202,7 +221,7 @@ test('the logs of failures hold no token, password or code', async (testContext)
 test('the logs of requests that fail with a password or code in their body hold neither', async (testContext) => {
   const { server, staff, queryDatabase } = await startProduction(testContext);
   const body = { email: staff.user.email, password: DEMO_PASSWORD, code: 'K7QMX2WD' };
-  await queryDatabase('DROP TABLE sessions, password_resets');
+  await queryDatabase('DROP TABLE sessions, password_resets CASCADE');
 
   await assert.rejects(staff.post('/auth/login', body), /returned 500/);
   await assert.rejects(staff.post('/auth/password-reset/confirm', body), /returned 500/);

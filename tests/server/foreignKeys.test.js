@@ -12,7 +12,7 @@ test("every foreign key to a company's record includes company_id or store_id", 
   const constraintNames = await listNames(`
     SELECT conname AS name FROM pg_constraint
     WHERE contype = 'f' AND connamespace = 'public'::regnamespace
-      AND confrelid NOT IN ('users'::regclass, 'companies'::regclass)
+      AND confrelid NOT IN ('users'::regclass, 'sessions'::regclass, 'companies'::regclass)
       AND NOT EXISTS (
         SELECT FROM pg_attribute WHERE attrelid = confrelid AND attnum = ANY(confkey) AND attname IN ('company_id', 'store_id'))`);
 

@@ -218,3 +218,75 @@ test("a removed member returns with only the new invite's access", async () => {
 
   assert.deepEqual({ id, role, storeIds }, { id: manager.member.id, role: 'staff', storeIds: [otherStore.id] });
 });
+
+test('accepting the same code again returns the same member, also concurrently', async () => {
+  const { owner, store } = await createTeam(server);
+  const { id, code } = await createInvite(owner, [store]);
+  const person = await signUpUser(server.apiUrl);
+  const acceptCode = async () => (await person.post('/invites/accept', { code })).id;
+
+  const memberIds = [...(await Promise.all([acceptCode(), acceptCode()])), await acceptCode()];
+
+  assert.deepEqual(memberIds, [id, id, id]);
+});
+
+test('a removed member does not return with the code that they joined with', async () => {
+  const { owner, store } = await createTeam(server);
+  const { id, code } = await createInvite(owner, [store]);
+  const person = await signUpUser(server.apiUrl);
+  await person.post('/invites/accept', { code });
+
+  await owner.delete(`/members/${id}`);
+
+  await assert.rejects(person.post('/invites/accept', { code }), /invalid_code/);
+});
+
+test('an invite whose only store is deleted can be neither accepted nor resent', async () => {
+  const { owner, store } = await createTeam(server);
+  const invite = await createInvite(owner, [store]);
+
+  await owner.delete(`/stores/${store.id}`);
+
+  assert.equal((await acceptAsNewUser(invite)).body.error.code, 'invite_stores_deleted');
+  await assert.rejects(owner.post(`/invites/${invite.id}/resend`), /invite_stores_deleted/);
+});
+
+test('an invite with a deleted store gives its other stores', async () => {
+  const { owner, store, otherStore } = await createTeam(server);
+  const invite = await createInvite(owner, [store, otherStore]);
+
+  await owner.delete(`/stores/${store.id}`);
+
+  assert.deepEqual((await acceptAsNewUser(invite)).body.storeIds, [otherStore.id]);
+});
+
+test('the 101st invite from one IP address is e-mailed', async () => {
+  const { owner, store } = await createTeam(server);
+  for (let index = 0; index < 100; index += 1)
+    await createInvite(owner, [store], { email: `cook${index}@example.com` });
+
+  assert.equal((await createInvite(owner, [store])).emailStatus, 'queued');
+});
+
+test('a company that has issued 25,000 codes in a day gets 429, and another company does not', async () => {
+  const { owner, store } = await createTeam(server);
+  await server.pool.query("UPDATE rate_limits SET points = 25000 WHERE starts_with(key, 'company_codes')");
+  const otherTeam = await createTeam(server);
+
+  assert.equal((await owner.send('POST', '/invites', buildInvite([store]))).status, 429);
+  assert.equal((await otherTeam.owner.send('POST', '/invites', buildInvite([otherTeam.store]))).status, 201);
+});
+
+test("a sender's sixth invite to one address in a day is not e-mailed, and the response says so", async () => {
+  const { owner, store } = await createTeam(server);
+  const { id, email } = await createInvite(owner, [store], { email: 'often@example.com' });
+  for (let index = 0; index < 4; index += 1) await owner.post(`/invites/${id}/resend`);
+
+  const { emailStatus } = await owner.post(`/invites/${id}/resend`);
+  await server.runJobs();
+
+  assert.deepEqual(
+    [emailStatus, server.mailer.sentEmails.filter(({ to }) => to === email).length],
+    ['recipient_limit', 5],
+  );
+});

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMember } from '../../dev/demo/accounts.js';
 import { createSchedule, createTemplate } from '../../dev/demo/checklists.js';
+import { createScheduledChecklist } from '../support/checklists.js';
 import { createInvite, listMembers, listStoreNames, setAccess } from '../support/members.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { createTeam } from '../support/team.js';
@@ -172,7 +173,7 @@ test('the schedules of a store that a member loses go to their role', async () =
 
 const OWNERSHIP_LOSSES = [
   ['removed', (actor, member) => actor.send('DELETE', `/members/${member.id}`)],
-  ['demoted', (actor, member) => setAccess(actor, member, 'manager', [])],
+  ['demoted', (actor, { id, storeIds }) => actor.send('PUT', `/members/${id}`, { role: 'manager', storeIds })],
 ];
 
 async function countOwners(people) {
@@ -210,3 +211,22 @@ for (const [description, endOwnership] of OWNERSHIP_LOSSES) {
     assert.equal(await countOwners([secondOwner, thirdOwner]), 1);
   });
 }
+
+test('PUT /members/:id without a store returns 400, and the member keeps their schedules', async () => {
+  const { owner, manager, staff, store } = await createScheduledChecklist(server);
+
+  for (const actor of [owner, manager]) {
+    assert.equal((await setAccess(actor, staff.member, 'staff', [])).body.error.code, 'store_required');
+  }
+
+  assert.equal((await owner.get(`/schedules?store=${store.id}`)).items[0].assigneeId, staff.user.id);
+});
+
+test('the schedules of a member who becomes an accountant go to their previous role', async () => {
+  const { owner, staff, store } = await createScheduledChecklist(server);
+
+  await setAccess(owner, staff.member, 'accountant', [store]);
+
+  const [{ assigneeId, assigneeRole }] = (await owner.get(`/schedules?store=${store.id}`)).items;
+  assert.deepEqual([assigneeId, assigneeRole], [null, 'staff']);
+});

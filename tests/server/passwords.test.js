@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { DEMO_PASSWORD, signUpUser } from '../../dev/demo/accounts.js';
 import { createApiClient } from '../../dev/server/apiClient.js';
 import { listTablesContaining } from '../support/databaseScan.js';
-import { listResetCodes } from '../support/resetCodes.js';
+import { listResetCodes } from '../support/emailedCodes.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 
 const NEW_PASSWORD = 'new-password';
@@ -116,6 +116,26 @@ test('one address receives at most 5 reset codes in an hour', async () => {
   await server.runJobs();
 
   assert.equal(listResetCodes(server.mailer.sentEmails, email).length, 5);
+});
+
+test('a sixth reset request gets 429, for a registered and an unknown address alike', async () => {
+  const { user } = await signUpUser(server.apiUrl);
+
+  for (const email of [user.email, 'unknown@example.com']) {
+    await Promise.all(Array.from({ length: 5 }, () => sendResetRequest(email)));
+
+    const { status, body } = await sendResetRequest(email);
+    assert.deepEqual([status, body.error.code], [429, 'code_limit_reached']);
+  }
+});
+
+test('a reset clears the block of 10 wrong passwords', async () => {
+  const { person, email, code } = await signUpWithResetCode();
+  await Promise.all(Array.from({ length: 10 }, () => sendLogin(person, 'wrong-password')));
+
+  await sendReset(email, code);
+
+  assert.equal((await sendLogin(person, NEW_PASSWORD)).status, 200);
 });
 
 test('after 10 wrong codes the right code gets 429', async () => {

@@ -7,7 +7,7 @@ import { isSuccess, sendRequest } from '../support/routes/requests.js';
 
 const { snapshot, callers, samples } = await setUpRouteFixture();
 
-const OBSERVER_NAMES = ['manager', 'siblingManager', 'staff'];
+const OBSERVER_NAMES = ['manager', 'siblingManager', 'staff', 'auditor', 'accountant'];
 
 for (const [route, request] of Object.entries(samples).filter(([name]) => !name.startsWith('GET'))) {
   test(`after ${route}, the synced records equal a full download`, async () => {
@@ -23,3 +23,24 @@ for (const [route, request] of Object.entries(samples).filter(([name]) => !name.
     }
   });
 }
+
+async function listSyncedTypes(person) {
+  const { records } = await downloadReplica(person);
+  return [...new Set([...records.keys()].map((key) => key.split('/')[0]))].sort();
+}
+
+test('an auditor receives only checklists, alerts and labels', async () => {
+  assert.deepEqual(await listSyncedTypes(callers.auditor), [
+    'alert',
+    'answer',
+    'profile',
+    'run',
+    'schedule',
+    'store',
+    'template',
+  ]);
+});
+
+test('an accountant receives only finance and invoices', async () => {
+  assert.deepEqual(await listSyncedTypes(callers.accountant), ['financeEntry', 'invoice', 'profile', 'store']);
+});

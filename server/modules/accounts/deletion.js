@@ -1,20 +1,18 @@
 import { FORMER_MEMBER_NAME } from '@prumo/domain/access';
 import { addMilliseconds, DAY_MS } from '@prumo/domain/time';
 import { enqueueJob } from '../../database/jobQueue.js';
-import { runTransaction } from '../../database/pool.js';
-import { lockRow, updateRow } from '../../database/rows.js';
+import { updateRow } from '../../database/rows.js';
+import { deleteUserEmails } from '../mail/queries.js';
 import { leaveCompany } from '../members/access.js';
 import { findOtherOwner } from '../members/queries.js';
+import { runVerifiedTransaction } from './passwords.js';
 import {
-  deactivateCompany,
   deleteActivityData,
-  deleteCompanyRows,
-  deleteCorrespondence,
   deleteResets,
+  deleteUserInvites,
   listActiveMemberships,
   listUsersDeletedSince,
 } from './queries.js';
-import { runVerifiedTransaction } from './service.js';
 
 /** Lists the companies for which deleting the user's account would fail with `last_owner`. */
 export async function listSoleOwnedCompanies({ pool }, user) {
@@ -37,11 +35,13 @@ export function deleteAccount({ pool, clock }, verifiedUser) {
     }
     // The sessions stay, so that each of the user's phones gets `account_deleted` and erases its files.
     await deleteResets(client, verifiedUser.id);
-    await deleteCorrespondence(client, verifiedUser);
+    await deleteUserInvites(client, verifiedUser);
+    await deleteUserEmails(client, verifiedUser);
     await enqueueJob(client, 'delete_activity_data', { userId: verifiedUser.id });
     await updateRow(client, 'users', verifiedUser.id, {
       name: FORMER_MEMBER_NAME,
       email: null,
+      unconfirmedEmail: null,
       passwordHash: null,
       deletedAt: now,
     });
@@ -53,24 +53,4 @@ export async function deleteLateActivityData({ pool, clock }) {
   for (const user of await listUsersDeletedSince(pool, addMilliseconds(clock.now(), -DAY_MS))) {
     await deleteActivityData(pool, user.id);
   }
-}
-
-/** Deactivates the company at once. Jobs delete its data, which for a large one outlasts the app's request timeout. */
-export function deleteCompany({ pool, clock }, companyId) {
-  return runTransaction(pool, async (client) => {
-    await lockRow(client, 'companies', companyId);
-    await deactivateCompany(client, companyId, clock.now());
-    await enqueueJob(client, 'delete_company_data', { companyId });
-  });
-}
-
-export function deleteCompanyData({ pool }, { companyId }) {
-  return runTransaction(pool, async (client) => {
-    await deleteCompanyRows(client, companyId);
-    await enqueueJob(client, 'delete_company_media', { companyId });
-  });
-}
-
-export function deleteCompanyMedia({ mediaStorage }, { companyId }) {
-  return mediaStorage.deleteDirectory(companyId);
 }

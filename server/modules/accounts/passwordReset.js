@@ -2,39 +2,42 @@ import { addMilliseconds, MINUTE_MS } from '@prumo/domain/time';
 import { enqueueJob } from '../../database/jobQueue.js';
 import { runTransaction } from '../../database/pool.js';
 import { insertRow, lockRow, updateRow } from '../../database/rows.js';
-import { BadRequestError } from '../../http/errors.js';
+import { BadRequestError, CodeLimitError } from '../../http/errors.js';
+import { clearLimit, consumeLimit } from '../../http/rateLimits.js';
 import { createOneTimeCode, hashSecret } from '../../http/secrets.js';
-import { enqueueEmail } from '../mail/service.js';
+import { enqueueEmails } from '../mail/service.js';
+import { clearPasswordFailures } from './passwords.js';
 import { deleteCredentials, findUserByEmail, listValidResets } from './queries.js';
 import { buildResetEmail } from './resetEmail.js';
-import { createSession } from './service.js';
+import { createSession } from './sessions.js';
 
 const RESET_VALID_MINUTE_COUNT = 60;
-// Limits the e-mails that one address receives. A new code leaves earlier ones valid, so a stranger cannot cancel one.
-const MAX_VALID_RESET_COUNT = 5;
+// Limits the e-mails that one address receives. A stranger who reaches it leaves the holder that many valid codes.
+const RESET_REQUEST_LIMIT = { keyPrefix: 'reset', points: 5, duration: RESET_VALID_MINUTE_COUNT * 60 };
 
-/** Queues a job for an unknown address too, so that the response time does not reveal which ones are registered. */
+/** Treats an unknown address alike, so that neither the response nor its time reveals which ones are registered. */
 export async function requestPasswordReset({ pool }, { email }) {
+  const excess = await consumeLimit(pool, RESET_REQUEST_LIMIT, [email]);
+  if (excess) throw new CodeLimitError(RESET_REQUEST_LIMIT.points, excess);
+
   const user = await findUserByEmail(pool, email);
   await enqueueJob(pool, 'issue_reset_code', { userId: user?.id ?? null });
 }
 
 export function issueResetCode(dependencies, { userId }) {
   return runTransaction(dependencies.pool, async (client) => {
-    const now = dependencies.clock.now();
     const user = await lockRow(client, 'users', userId);
     if (!user || user.deletedAt) return;
-    if ((await listValidResets(client, userId, now)).length >= MAX_VALID_RESET_COUNT) return;
 
     const code = createOneTimeCode();
-    const expiresAt = addMilliseconds(now, RESET_VALID_MINUTE_COUNT * MINUTE_MS);
+    const expiresAt = addMilliseconds(dependencies.clock.now(), RESET_VALID_MINUTE_COUNT * MINUTE_MS);
     await insertRow(client, 'password_resets', { codeHash: hashSecret(code), userId, expiresAt });
     const message = buildResetEmail(user.locale, { code, validMinuteCount: RESET_VALID_MINUTE_COUNT });
-    await enqueueEmail(dependencies, client, { to: user.email, ...message });
+    await enqueueEmails(dependencies, client, { kind: 'code' }, [{ to: user.email, userId, ...message }]);
   });
 }
 
-/** Sets the password, ends all of the user's sessions and returns a new one. */
+/** Sets the password, lifts the address's limits, ends all of the user's sessions and returns a new one. */
 export async function resetPassword({ pool, clock, passwordHasher }, { email, code, password }) {
   const passwordHash = await passwordHasher.hashPassword(password);
   return runTransaction(pool, async (client) => {
@@ -48,6 +51,8 @@ export async function resetPassword({ pool, clock, passwordHasher }, { email, co
 
     const user = await updateRow(client, 'users', userId, { passwordHash });
     await deleteCredentials(client, userId);
+    await clearPasswordFailures(client, email);
+    await clearLimit(client, RESET_REQUEST_LIMIT, [email]);
     return createSession(client, user, clock.now());
   });
 }

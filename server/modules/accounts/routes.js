@@ -1,6 +1,8 @@
 import { OWNER_ROLES } from '@prumo/domain/access';
 import {
+  changeEmailSchema,
   changePasswordSchema,
+  confirmEmailSchema,
   confirmPasswordSchema,
   requestPasswordResetSchema,
   resetPasswordSchema,
@@ -12,21 +14,16 @@ import { allowAnonymous, authorizeRequest, requireSession } from '../../http/aut
 import { requireCompanyRole } from '../../http/policies.js';
 import { limitFailedAttempts, limitRequestsPerAddress } from '../../http/rateLimits.js';
 import { validateBody } from '../../http/validate.js';
-import { deleteAccount, deleteCompany, listSoleOwnedCompanies } from './deletion.js';
+import { changeEmail, confirmEmail, resendConfirmationCode, signUpUser } from './addresses.js';
+import { deleteCompany, restoreCompany } from './companyDeletion.js';
+import { deleteAccount, listSoleOwnedCompanies } from './deletion.js';
 import { requestPasswordReset, resetPassword } from './passwordReset.js';
+import { changePassword, signInUser, verifyUser } from './passwords.js';
+import { requireCompanyRestoreAccess, requireEmailAccount } from './policies.js';
+import { buildProfile, updateProfile } from './profile.js';
 import { deleteSession } from './queries.js';
-import { buildProfile, changePassword, signInUser, signUpUser, updateProfile, verifyPassword } from './service.js';
 
 const requireCompanyDeleteAccess = requireCompanyRole(OWNER_ROLES, 'params.id');
-
-// Sign-in and password confirmations share one limit, so that a second route gives no extra guesses.
-const getPasswordLimitKey = (email, ip) => ['password', email, ip];
-
-function confirmPassword(dependencies, { user, ip }, password) {
-  return limitFailedAttempts(dependencies.pool, getPasswordLimitKey(user.email, ip), () =>
-    verifyPassword(dependencies, user.id, password),
-  );
-}
 
 function addAuthRoutes(router, dependencies) {
   const { pool } = dependencies;
@@ -42,12 +39,11 @@ function addAuthRoutes(router, dependencies) {
   );
 
   router.post('/auth/login', allowAnonymous, validateBody(signInSchema), async (request, response) => {
-    const limitKey = getPasswordLimitKey(request.body.email, request.ip);
-    response.json(await limitFailedAttempts(pool, limitKey, () => signInUser(dependencies, request.body)));
+    response.json(await signInUser(dependencies, request.body, request.ip));
   });
 
   router.post('/auth/logout', requireSession, async (request, response) => {
-    await deleteSession(pool, request.user.tokenHash);
+    await deleteSession(pool, request.user.session.id);
     response.status(204).end();
   });
 
@@ -66,9 +62,9 @@ function addAuthRoutes(router, dependencies) {
     '/auth/password-reset/confirm',
     allowAnonymous,
     validateBody(resetPasswordSchema),
-    async (request, response) => {
-      const limitKey = ['reset', request.body.email, request.ip];
-      response.json(await limitFailedAttempts(pool, limitKey, () => resetPassword(dependencies, request.body)));
+    async ({ body, ip }, response) => {
+      const limitKey = { keyParts: ['reset', body.email], ip };
+      response.json(await limitFailedAttempts(pool, limitKey, () => resetPassword(dependencies, body)));
     },
   );
 }
@@ -82,11 +78,43 @@ function addProfileRoutes(router, dependencies) {
     response.json(await updateProfile(dependencies, request.user.id, request.body));
   });
 
-  router.put('/me/password', requireSession, validateBody(changePasswordSchema), async (request, response) => {
-    const { currentPassword, newPassword } = request.body;
-    const verifiedUser = await confirmPassword(dependencies, request, currentPassword);
-    await changePassword(dependencies, verifiedUser, { newPassword, keptTokenHash: request.user.tokenHash });
+  router.put(
+    '/me/password',
+    authorizeRequest(requireEmailAccount),
+    validateBody(changePasswordSchema),
+    async (request, response) => {
+      const { currentPassword, newPassword } = request.body;
+      const verifiedUser = await verifyUser(dependencies, request, currentPassword);
+      await changePassword(dependencies, verifiedUser, { newPassword, keptSessionId: request.user.session.id });
+      response.status(204).end();
+    },
+  );
+}
+
+function addEmailRoutes(router, dependencies) {
+  router.put(
+    '/me/email',
+    requireSession,
+    validateBody(changeEmailSchema),
+    limitRequestsPerAddress,
+    async (request, response) => {
+      const { user, body } = request;
+      const verifiedUser = await verifyUser(dependencies, request, body.password);
+      response.json(await changeEmail(dependencies, verifiedUser, { ...body, keptSessionId: user.session.id }));
+    },
+  );
+
+  router.post('/me/email/code', requireSession, limitRequestsPerAddress, async (request, response) => {
+    await resendConfirmationCode(dependencies, request.user.id);
     response.status(204).end();
+  });
+
+  router.post('/me/email/confirm', requireSession, validateBody(confirmEmailSchema), async (request, response) => {
+    const { user, body, ip } = request;
+    const confirmedUser = await limitFailedAttempts(dependencies.pool, { keyParts: ['email', user.id], ip }, () =>
+      confirmEmail(dependencies, user.id, body.code),
+    );
+    response.json(confirmedUser);
   });
 }
 
@@ -95,26 +123,30 @@ function addDeletionRoutes(router, dependencies) {
     response.json({ items: await listSoleOwnedCompanies(dependencies, request.user), nextCursor: null });
   });
 
-  router.delete('/me', requireSession, validateBody(confirmPasswordSchema), async (request, response) => {
-    await deleteAccount(dependencies, await confirmPassword(dependencies, request, request.body.password));
+  router.delete('/me', requireSession, validateBody(confirmPasswordSchema.partial()), async (request, response) => {
+    await deleteAccount(dependencies, await verifyUser(dependencies, request, request.body.password));
     response.status(204).end();
   });
 
   router.delete(
     '/companies/:id',
     authorizeRequest(requireCompanyDeleteAccess),
-    validateBody(confirmPasswordSchema.partial()),
+    validateBody(confirmPasswordSchema),
     async (request, response) => {
-      // The owner's token authorizes the call. The app adds the password because a shared phone can be left unlocked.
-      if (request.body.password) await confirmPassword(dependencies, request, request.body.password);
-      await deleteCompany(dependencies, request.member.companyId);
+      await verifyUser(dependencies, request, request.body.password);
+      await deleteCompany(dependencies, request.member);
       response.status(204).end();
     },
   );
+
+  router.post('/companies/:id/restore', authorizeRequest(requireCompanyRestoreAccess), async (request, response) => {
+    response.json(await restoreCompany(dependencies, request.member));
+  });
 }
 
 export function addAccountRoutes(router, dependencies) {
   addAuthRoutes(router, dependencies);
   addProfileRoutes(router, dependencies);
+  addEmailRoutes(router, dependencies);
   addDeletionRoutes(router, dependencies);
 }

@@ -21,7 +21,8 @@ export async function insertAuditEvents(client, member, events) {
   if (events.length === 0) return;
   await client.query(
     `INSERT INTO audit_events (company_id, by_user_id, subject_type, subject_id, action, details, created_at)
-     SELECT $1, $2, * FROM json_to_recordset($3)
+     SELECT $1, $2, "subjectType", "subjectId", action, coalesce(details, '{}'), "createdAt"
+     FROM json_to_recordset($3)
        AS input ("subjectType" text, "subjectId" uuid, action text, details jsonb, "createdAt" timestamptz)`,
     [member.companyId, member.userId, JSON.stringify(events)],
   );

@@ -1,21 +1,46 @@
 import { randomUUID } from 'node:crypto';
-import { enqueueJob } from '../../database/jobQueue.js';
-import { findRow, insertRow } from '../../database/rows.js';
+import { enqueueJobs } from '../../database/jobQueue.js';
+import { findRow } from '../../database/rows.js';
+import { countCompanyEmails, deleteEmail, insertEmails } from './queries.js';
 
-/** Queues an e-mail in the transaction of `client`. The send_email job delivers it, with retries. */
-export async function enqueueEmail({ cipher }, client, { to, subject, text }) {
-  const email = await insertRow(client, 'outgoing_emails', {
+// A larger priority runs later. Within a kind, an e-mail's priority grows with its company's backlog, so one
+// company's first e-mail does not wait for another's six hundredth.
+const MAX_COUNTED_BACKLOG = 100;
+const BASE_PRIORITIES = { code: 0, notice: 1, invite: 2 + MAX_COUNTED_BACKLOG };
+
+/**
+ * Queues `emails`, each `{to, userId?, subject, text}`, in the transaction of `client`. The send_email job delivers
+ * them, with retries. `kind` is a key of BASE_PRIORITIES, and `companyId` the company that causes them.
+ */
+export async function enqueueEmails({ cipher }, client, { kind, companyId = null }, emails) {
+  if (emails.length === 0) return;
+
+  const backlogCount = await countCompanyEmails(client, companyId, MAX_COUNTED_BACKLOG);
+  const rows = emails.map(({ to, userId = null, subject, text }) => ({
     id: randomUUID(),
+    userId,
     recipient: to,
     encryptedMessage: cipher.encrypt(JSON.stringify({ subject, text })),
-  });
-  // A larger priority runs later, so a mail backlog does not delay other jobs.
-  await enqueueJob(client, 'send_email', { emailId: email.id }, { priority: 1 });
+  }));
+  await insertEmails(client, companyId, rows);
+  const jobs = rows.map((row, index) => ({
+    payload: { emailId: row.id },
+    priority: BASE_PRIORITIES[kind] + Math.min(backlogCount + index, MAX_COUNTED_BACKLOG),
+  }));
+  await enqueueJobs(client, 'send_email', jobs);
+}
+
+/** Queues `buildMessage(locale)`, which returns `{subject, text}`, for each of `users` who has a confirmed address. */
+export function enqueueNotices(dependencies, client, { companyId, users }, buildMessage) {
+  const emails = users
+    .filter((user) => user.email)
+    .map((user) => ({ to: user.email, userId: user.id, ...buildMessage(user.locale) }));
+  return enqueueEmails(dependencies, client, { kind: 'notice', companyId }, emails);
 }
 
 export async function sendQueuedEmail({ pool, cipher, mailer }, { emailId }) {
   const email = await findRow(pool, 'outgoing_emails', emailId);
-  // Account deletion removes the recipient's queued e-mails.
+  // Deleting an account or a company removes its queued e-mails.
   if (!email) return;
 
   try {
@@ -24,5 +49,5 @@ export async function sendQueuedEmail({ pool, cipher, mailer }, { emailId }) {
     // The job queue stores and logs this message, and an SMTP reply can quote the recipient.
     throw new Error(`E-mail ${emailId} was not sent: ${error.message.replace(/\S+@\S+/g, '<address>')}`);
   }
-  await pool.query('DELETE FROM outgoing_emails WHERE id = $1', [emailId]);
+  await deleteEmail(pool, emailId);
 }

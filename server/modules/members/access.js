@@ -1,7 +1,9 @@
 // The effects of a change of access. Except for `leaveCompany`, call these under the company's row lock.
+import { CHECKLIST_ROLES } from '@prumo/domain/access';
 import { canGrantAccess, subtractStoreIds } from '@prumo/domain/members';
 import { lockRow, updateRow } from '../../database/rows.js';
 import { insertAuditEvent } from '../audit/queries.js';
+import { revokeMemberSessions } from '../devices/queries.js';
 import { reassignMemberWork } from '../schedules/reassignment.js';
 import { requireOtherOwner } from './guards.js';
 import { deleteInvite, expireInvites, findMember, listInvitesByInviter, saveMemberAccess } from './queries.js';
@@ -22,7 +24,7 @@ export async function changeMemberAccess(client, actor, member, { role, storeIds
     await reassignMemberWork(client, actor, {
       leaver: member,
       replacementId: reassignToUserId,
-      storeIds: removedStoreIds,
+      storeIds: CHECKLIST_ROLES.includes(role) ? removedStoreIds : member.storeIds,
       now,
     });
     // An inviter knows the codes of their invites, and could use one to regain the lost access.
@@ -47,6 +49,7 @@ async function deactivateMember(client, actor, member, { reassignToUserId = null
   });
   await expireInvites(client, await listInvitesByInviter(client, member), now);
   await updateRow(client, 'members', member.id, { status: 'removed' });
+  await revokeMemberSessions(client, member);
   const action = actor.id === member.id ? 'left' : 'removed';
   await insertMemberEvent(client, actor, member, { action, details: { role: member.role }, now });
 }

@@ -1,39 +1,80 @@
 import { randomUUID } from 'node:crypto';
-import { canGrantAccess, subtractStoreIds } from '@prumo/domain/members';
-import { addMilliseconds, DAY_MS } from '@prumo/domain/time';
+import { canGrantAccess, hasRequiredStores, subtractStoreIds } from '@prumo/domain/members';
+import { DAY_MS } from '@prumo/domain/time';
 import { runTransaction } from '../../database/pool.js';
-import { findRow, insertRow, lockRow, updateRow } from '../../database/rows.js';
+import { findRow, lockRow, updateRow } from '../../database/rows.js';
 import { BadRequestError, ConflictError, HttpError } from '../../http/errors.js';
+import { consumeLimit } from '../../http/rateLimits.js';
 import { requireWritableStores } from '../../http/scope.js';
-import { createOneTimeCode, hashSecret } from '../../http/secrets.js';
+import { hashSecret } from '../../http/secrets.js';
 import { moveAuditEvents } from '../audit/queries.js';
-import { enqueueEmail } from '../mail/service.js';
+import { deleteSessionsWithoutAccess, isSessionRevoked } from '../devices/queries.js';
+import { enqueueEmails } from '../mail/service.js';
 import { changeMemberAccess, insertMemberEvent, removeFromScope } from './access.js';
+import { saveInviteCodes } from './codeQueries.js';
+import { assignCodes, CODE_VALID_DAY_COUNT } from './codes.js';
+import { insertMembers } from './creation.js';
 import { requireGrantableAccess, requireManageableMember, runMemberTransaction } from './guards.js';
 import { buildInviteEmail } from './inviteEmail.js';
-import { deleteInvite, findInviteByCode, findMemberByUser, saveMemberAccess } from './queries.js';
+import {
+  deleteInvite,
+  findInviteByCode,
+  findMember,
+  findMemberByAcceptedCode,
+  findMemberByUser,
+  saveMemberAccess,
+} from './queries.js';
 
-const INVITE_VALID_DAY_COUNT = 7;
+// An invite quotes a company name of the sender's choice, so one sender can e-mail one address only so often.
+const RECIPIENT_LIMIT = { keyPrefix: 'invite_recipient', points: 5, duration: DAY_MS / 1000 };
 
-/** Gives `invite` a new code in place of any other, e-mails it, and makes `actor` the inviter. */
-export async function issueInviteCode(dependencies, client, actor, invite) {
-  if (!canGrantAccess(actor, invite)) {
-    throw new HttpError(403, 'invite_out_of_scope', `Invite ${invite.id} gives access that the caller cannot grant`);
+function requireInviteStores(invite) {
+  if (!hasRequiredStores(invite)) {
+    throw new ConflictError('invite_stores_deleted', `Every store of invite ${invite.id} is deleted`);
+  }
+}
+
+/** Returns `queued` if an invite from `sender` is to be e-mailed to `email`, and otherwise the reason why not. */
+async function decideEmailStatus(client, sender, email) {
+  if (!sender.email) return 'sender_unconfirmed';
+  return (await consumeLimit(client, RECIPIENT_LIMIT, [sender.id, email])) ? 'recipient_limit' : 'queued';
+}
+
+/** Gives each of `invites` a new code in place of any other, e-mails it, and makes `actor` the inviter. */
+export async function issueInviteCodes(dependencies, client, actor, invites) {
+  for (const invite of invites) {
+    if (!canGrantAccess(actor, invite)) {
+      throw new HttpError(403, 'invite_out_of_scope', `Invite ${invite.id} gives access that the caller cannot grant`);
+    }
+    requireInviteStores(invite);
   }
 
-  const code = createOneTimeCode();
-  const expiresAt = addMilliseconds(dependencies.clock.now(), INVITE_VALID_DAY_COUNT * DAY_MS);
-  await updateRow(client, 'members', invite.id, {
-    inviteEmail: invite.email,
-    inviteCodeHash: hashSecret(code),
-    inviteExpiresAt: expiresAt,
-    invitedByUserId: actor.userId,
-  });
+  const { companyId, companyName } = actor;
+  const sender = await findRow(client, 'users', actor.userId);
+  const issuedInvites = [];
+  for (const { id, email, code, expiresAt } of await assignCodes(
+    client,
+    companyId,
+    invites,
+    dependencies.clock.now(),
+  )) {
+    issuedInvites.push({ id, email, code, expiresAt, emailStatus: await decideEmailStatus(client, sender, email) });
+  }
+  await saveInviteCodes(client, actor, issuedInvites);
 
-  const { locale } = await findRow(client, 'users', actor.userId);
-  const values = { companyName: actor.companyName, code, validDayCount: INVITE_VALID_DAY_COUNT };
-  await enqueueEmail(dependencies, client, { to: invite.email, ...buildInviteEmail(locale, values) });
-  return { id: invite.id, email: invite.email, code, expiresAt };
+  const emails = issuedInvites
+    .filter(({ emailStatus }) => emailStatus === 'queued')
+    .map(({ email, code }) => ({
+      to: email,
+      ...buildInviteEmail(sender.locale, { companyName, code, validDayCount: CODE_VALID_DAY_COUNT }),
+    }));
+  await enqueueEmails(dependencies, client, { kind: 'invite', companyId }, emails);
+  return issuedInvites;
+}
+
+export async function issueInviteCode(dependencies, client, actor, invite) {
+  const [issuedInvite] = await issueInviteCodes(dependencies, client, actor, [invite]);
+  return issuedInvite;
 }
 
 async function requirePendingInvite(client, actor, inviteId) {
@@ -49,18 +90,16 @@ export function createInvite(dependencies, membership, { id = randomUUID(), emai
     requireGrantableAccess(actor, { role, storeIds });
 
     const now = dependencies.clock.now();
-    const fields = { id, companyId: actor.companyId, role, status: 'invited', createdAt: now };
-    const insertedRow = await insertRow(client, 'members', fields);
-    if (insertedRow) {
-      await saveMemberAccess(client, insertedRow, { role, storeIds });
-      const details = { role, addedStoreIds: role === 'owner' ? [] : storeIds };
-      await insertMemberEvent(client, actor, insertedRow, { action: 'invited', details, now });
-    } else {
+    const invite = { id, email, role, storeIds };
+    if (await findMember(client, id)) {
       const storedInvite = await requirePendingInvite(client, actor, id);
       requireGrantableAccess(actor, storedInvite);
       await changeMemberAccess(client, actor, storedInvite, { role, storeIds, now });
+      await updateRow(client, 'members', id, { inviteEmail: email });
+    } else {
+      await insertMembers(client, actor, [invite], now);
     }
-    return issueInviteCode(dependencies, client, actor, { id, email, role, storeIds });
+    return issueInviteCode(dependencies, client, actor, invite);
   });
 }
 
@@ -79,42 +118,58 @@ export function revokeInvite({ pool, clock }, membership, inviteId) {
   });
 }
 
-async function requireInviteByCode(client, code, now) {
-  const invite = await findInviteByCode(client, hashSecret(code), now);
-  if (!invite) throw new BadRequestError('invalid_code', 'code is unknown, used or expired');
-  return invite;
+/** Returns the valid invite with `codeHash` under its company's lock, or null. */
+async function lockInviteByCode(client, codeHash, now) {
+  const invite = await findInviteByCode(client, codeHash, now);
+  if (!invite) return null;
+  await lockRow(client, 'companies', invite.companyId);
+  // The invite can be used, changed or revoked while this transaction waits for the lock.
+  return findInviteByCode(client, codeHash, now);
 }
 
-/** Makes `user` a member. For an active member, an invite with their role adds its stores; none changes their role. */
+/** For an active member, an invite with their role adds its stores; none changes their role. */
+async function joinCompany(client, user, invite, { codeHash, now }) {
+  requireInviteStores(invite);
+  const { companyId } = invite;
+  const previousMember = await findMemberByUser(client, companyId, user.id);
+  const isActive = previousMember?.status === 'active';
+  const currentStoreIds = isActive ? previousMember.storeIds : [];
+  const addedStoreIds = invite.role === 'owner' ? [] : subtractStoreIds(invite.storeIds, currentStoreIds);
+  if (isActive && (previousMember.role !== invite.role || addedStoreIds.length === 0)) {
+    throw new ConflictError('already_member', 'The user is already a member of the company');
+  }
+
+  if (previousMember) {
+    await deleteInvite(client, invite.id);
+    await moveAuditEvents(client, { companyId, fromSubjectId: invite.id, toSubjectId: previousMember.id });
+  }
+  const member = await updateRow(client, 'members', (previousMember ?? invite).id, {
+    userId: user.id,
+    status: 'active',
+    inviteEmail: null,
+    inviteCodeHash: null,
+    inviteExpiresAt: null,
+    acceptedCodeHash: codeHash,
+  });
+  const details = { role: invite.role, addedStoreIds };
+  await insertMemberEvent(client, member, member, { action: 'joined', details, now });
+  return saveMemberAccess(client, member, { role: invite.role, storeIds: [...currentStoreIds, ...addedStoreIds] });
+}
+
+/** Makes `user` a member. When they repeat a code that they have used, it returns that member again. */
 export function acceptInvite({ pool, clock }, user, code) {
   return runTransaction(pool, async (client) => {
     const now = clock.now();
-    const { companyId } = await requireInviteByCode(client, code, now);
-    await lockRow(client, 'companies', companyId);
-    // The invite can be used, changed or revoked while this transaction waits for the lock.
-    const invite = await requireInviteByCode(client, code, now);
+    const codeHash = hashSecret(code);
+    const invite = await lockInviteByCode(client, codeHash, now);
+    const member = invite
+      ? await joinCompany(client, user, invite, { codeHash, now })
+      : await findMemberByAcceptedCode(client, user.id, codeHash);
+    if (!member) throw new BadRequestError('invalid_code', 'code is unknown, used or expired');
 
-    const previousMember = await findMemberByUser(client, companyId, user.id);
-    const isActive = previousMember?.status === 'active';
-    const currentStoreIds = isActive ? previousMember.storeIds : [];
-    const addedStoreIds = invite.role === 'owner' ? [] : subtractStoreIds(invite.storeIds, currentStoreIds);
-    if (isActive && (previousMember.role !== invite.role || addedStoreIds.length === 0)) {
-      throw new ConflictError('already_member', 'The user is already a member of the company');
-    }
-
-    if (previousMember) {
-      await deleteInvite(client, invite.id);
-      await moveAuditEvents(client, { companyId, fromSubjectId: invite.id, toSubjectId: previousMember.id });
-    }
-    const member = await updateRow(client, 'members', (previousMember ?? invite).id, {
-      userId: user.id,
-      status: 'active',
-      inviteEmail: null,
-      inviteCodeHash: null,
-      inviteExpiresAt: null,
-    });
-    const details = { role: invite.role, addedStoreIds };
-    await insertMemberEvent(client, member, member, { action: 'joined', details, now });
-    return saveMemberAccess(client, member, { role: invite.role, storeIds: [...currentStoreIds, ...addedStoreIds] });
+    // A session from before a removal never regains the company, so its device has to sign in again.
+    const needsNewSession = await isSessionRevoked(client, user.session.id, member.companyId);
+    await deleteSessionsWithoutAccess(client, user.id);
+    return { ...member, needsNewSession };
   });
 }

@@ -3,7 +3,9 @@ import { queryRow, queryRows } from '../../database/rows.js';
 // store_ids leaves out deleted stores. For an owner it holds every other store of the company.
 const MEMBER_SQL = `
   SELECT m.id, m.user_id, m.company_id, m.role, m.status, m.invite_expires_at,
-    coalesce(u.name, m.invite_email) AS name, coalesce(u.email, m.invite_email) AS email,
+    coalesce(u.name, m.invite_email) AS name, coalesce(u.email, u.unconfirmed_email, m.invite_email) AS email,
+    m.status = 'active' AND u.password_hash IS NULL AND (SELECT true FROM sessions WHERE user_id = u.id LIMIT 1) IS NULL
+      AS needs_sign_in_code,
     CASE WHEN m.role = 'owner'
       THEN ARRAY(SELECT id FROM stores WHERE company_id = m.company_id AND deleted_at IS NULL ORDER BY created_at, id)
       ELSE ARRAY(
@@ -66,8 +68,42 @@ export async function saveMemberAccess(client, member, { role, storeIds }) {
   return findMember(client, member.id);
 }
 
+/** Inserts `members`: `{id, role, status, storeIds}`, with `email` for an invite, or with a new `userId` and its `name`. */
+export async function insertMemberRows(client, actor, members, now) {
+  const inputSql = `json_to_recordset($1)
+    AS input (id uuid, role text, status text, "storeIds" uuid[], email text, "userId" uuid, name text)`;
+  const input = JSON.stringify(members);
+  await client.query(
+    `INSERT INTO users (id, name, locale, created_at)
+     SELECT "userId", name, (SELECT locale FROM users WHERE id = $2), $3 FROM ${inputSql} WHERE "userId" IS NOT NULL`,
+    [input, actor.userId, now],
+  );
+  await client.query(
+    `INSERT INTO members (id, user_id, role, status, invite_email, company_id, created_at)
+     SELECT id, "userId", role, status, email, $2, $3 FROM ${inputSql}`,
+    [input, actor.companyId, now],
+  );
+  await client.query(
+    `INSERT INTO member_stores (company_id, member_id, store_id) SELECT $2, id, unnest("storeIds") FROM ${inputSql}`,
+    [input, actor.companyId],
+  );
+}
+
 export function findInviteByCode(client, codeHash, now) {
-  return queryRow(client, `${MEMBER_SQL} WHERE m.invite_code_hash = $1 AND m.invite_expires_at > $2`, [codeHash, now]);
+  return queryRow(
+    client,
+    `${MEMBER_SQL} JOIN companies c ON c.id = m.company_id AND c.deleted_at IS NULL
+     WHERE m.invite_code_hash = $1 AND m.invite_expires_at > $2`,
+    [codeHash, now],
+  );
+}
+
+/** Returns the active membership that the user got with the invite code of `codeHash`, or null. */
+export function findMemberByAcceptedCode(client, userId, codeHash) {
+  return queryRow(client, `${MEMBER_SQL} WHERE m.user_id = $1 AND m.accepted_code_hash = $2 AND m.status = 'active'`, [
+    userId,
+    codeHash,
+  ]);
 }
 
 /** Returns the active member who was given the current code of `invite`, or null. */

@@ -2,7 +2,7 @@ import { canGrantAccess, restrictToScope, subtractStoreIds } from '@prumo/domain
 import { BadRequestError, NotFoundError } from '../../http/errors.js';
 import { requireWritableStores } from '../../http/scope.js';
 import { changeMemberAccess, removeFromScope } from './access.js';
-import { requireGrantableAccess, requireManageableMember, runMemberTransaction } from './guards.js';
+import { requireGrantableAccess, requireManageableMember, requireValidAccess, runMemberTransaction } from './guards.js';
 import { issueInviteCode } from './invites.js';
 import { findInviter, findMemberByUser, listVisibleMembers } from './queries.js';
 
@@ -33,6 +33,7 @@ export function updateMember(dependencies, membership, memberId, { role, storeId
       reassignToUserId,
       now: dependencies.clock.now(),
     });
+    requireValidAccess(updatedMember);
     const reissuedInvite =
       member.status === 'invited' ? await replaceUngrantableCode(dependencies, client, actor, updatedMember) : null;
     return { ...restrictToScope(actor, updatedMember), reissuedInvite };

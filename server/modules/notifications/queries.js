@@ -52,13 +52,14 @@ export function findNotifications(client, userId, ids) {
   return queryRows(client, `${buildNotificationsSql('$1')} AND n.id = ANY($2)`, [userId, ids]);
 }
 
-/** Lists the user's notifications, newest first. */
-export function listNotifications(client, userId, { cursorValues, limit }) {
+/** Lists the user's notifications about `storeIds`, newest first. */
+export function listNotifications(client, userId, { storeIds, cursorValues, limit }) {
   return queryRows(
     client,
     `${buildNotificationsSql('$1')} AND ($2::timestamptz IS NULL OR (n.send_at, n.id) < ($2, $3::uuid))
+       AND n.store_id = ANY($5)
      ORDER BY n.send_at DESC, n.id DESC LIMIT $4`,
-    [userId, ...cursorValues, limit + 1],
+    [userId, ...cursorValues, limit + 1, storeIds],
   );
 }
 

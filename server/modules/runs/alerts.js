@@ -1,6 +1,6 @@
 import { isAlertValue } from '@prumo/domain/checklists';
 import { insertRow, updateRow } from '../../database/rows.js';
-import { enqueueEmail } from '../mail/service.js';
+import { enqueueNotices } from '../mail/service.js';
 import { insertNotifications, listResponsibleUsers } from '../notifications/queries.js';
 import { buildAlertEmail } from './alertEmail.js';
 
@@ -26,10 +26,7 @@ export async function openAlerts(dependencies, client, { run, runName, store, ne
       data,
     });
   }
-  for (const { email, locale } of recipients) {
-    await enqueueEmail(dependencies, client, {
-      to: email,
-      ...buildAlertEmail(locale, { runName, store, answers: alertAnswers }),
-    });
-  }
+  await enqueueNotices(dependencies, client, { companyId, users: recipients }, (locale) =>
+    buildAlertEmail(locale, { runName, store, answers: alertAnswers }),
+  );
 }

@@ -3,10 +3,12 @@ import { createCompanySchema, createStoreSchema, updateCompanySchema, updateStor
 import { editSchema, pageSchema } from '@prumo/domain/validation';
 import { buildPage, parseIdPage } from '../../database/pagination.js';
 import { authorizeRequest, requireSession } from '../../http/authorize.js';
+import { HttpError } from '../../http/errors.js';
 import { requireCompanyRole, requireStoreRole, readRequestId } from '../../http/policies.js';
 import { listScopeStoreIds, requireStoreAccess } from '../../http/scope.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
-import { listOwnedCompanies, listStores } from './queries.js';
+import { requireEmailAccount } from '../accounts/policies.js';
+import { listCompanies, listStores } from './queries.js';
 import { createCompany, createStore, deleteStore, updateCompany, updateStore } from './service.js';
 
 const requireCompanyEditAccess = requireCompanyRole(OWNER_ROLES, 'params.id');
@@ -17,18 +19,31 @@ const requireDeletedStoreListAccess = requireCompanyRole(OWNER_ROLES, 'query.com
 const requireStoreDeleteAccess = (request) =>
   requireStoreAccess(request.user, readRequestId(request, 'params.id'), OWNER_ROLES);
 
+function requireCompanyCreateAccess(request, { isCompanyCreationAllowed }) {
+  if (!isCompanyCreationAllowed) throw new HttpError(403, 'company_creation_closed', 'ALLOW_COMPANY_CREATION is false');
+  return requireEmailAccount(request);
+}
+
 const validatePage = validateQuery(pageSchema);
 
 export function addStoreRoutes(router, dependencies) {
   const { pool } = dependencies;
 
-  router.post('/companies', requireSession, validateBody(createCompanySchema), async (request, response) => {
-    response.status(201).json(await createCompany(dependencies, request.user, request.body));
-  });
+  router.post(
+    '/companies',
+    authorizeRequest(requireCompanyCreateAccess),
+    validateBody(createCompanySchema),
+    async (request, response) => {
+      response.status(201).json(await createCompany(dependencies, request.user, request.body));
+    },
+  );
 
   router.get('/companies', requireSession, validatePage, async (request, response) => {
     const page = parseIdPage(request.validQuery);
-    response.json(buildPage(await listOwnedCompanies(pool, request.user.id, page), page.limit));
+    const companyIds = request.user.memberships
+      .filter(({ role }) => role === 'owner')
+      .map(({ companyId }) => companyId);
+    response.json(buildPage(await listCompanies(pool, companyIds, page), page.limit));
   });
 
   router.put(

@@ -6,6 +6,7 @@ import { deleteVersioned, insertOnce, updateVersioned } from '../../database/wri
 import { ForbiddenError } from '../../http/errors.js';
 import { requireWritableStores } from '../../http/scope.js';
 import { insertAuditEvent } from '../audit/queries.js';
+import { isSessionRevoked } from '../devices/queries.js';
 import { assignUnmatchedInvoices } from '../invoices/service.js';
 import { findMemberByUser } from '../members/queries.js';
 import { copyStoreProducts } from '../products/overrideQueries.js';
@@ -25,7 +26,8 @@ export function createCompany({ pool, clock }, user, fields) {
     }
 
     const member = await findMemberByUser(client, company.id, user.id);
-    if (member?.role !== 'owner' || member.status !== 'active') {
+    const isOwner = member?.role === 'owner' && member.status === 'active';
+    if (!isOwner || company.deletedAt || (await isSessionRevoked(client, user.session.id, company.id))) {
       throw new ForbiddenError(`id ${company.id} belongs to another company`);
     }
     return company;

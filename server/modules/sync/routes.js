@@ -1,8 +1,10 @@
+import { deviceReportSchema } from '@prumo/domain/accounts';
 import { storeIdsSchema } from '@prumo/domain/validation';
 import { z } from 'zod';
 import { requireSession } from '../../http/authorize.js';
 import { createCompanyQueues } from '../../http/companyQueues.js';
 import { validateQuery } from '../../http/validate.js';
+import { saveDeviceReport } from '../devices/service.js';
 import { getChanges } from './service.js';
 
 // A reset makes all of a company's devices download at once, which must leave database connections for others.
@@ -20,6 +22,7 @@ const syncQuerySchema = z.object({
 export function addSyncRoutes(router, dependencies) {
   router.get('/sync', requireSession, validateQuery(syncQuerySchema), async (request, response) => {
     const { user, validQuery } = request;
+    await saveDeviceReport(dependencies, user.session, deviceReportSchema.parse(request.query));
     await runInCompanyQueue(user.memberships[0]?.companyId ?? user.id, async () => {
       if (!response.closed) response.json(await getChanges(dependencies, user, validQuery));
     });

@@ -4,7 +4,7 @@
 import { hash } from 'node:crypto';
 import { addDays, getLocalDate } from '@prumo/domain/time';
 import { runTransaction } from '../../database/pool.js';
-import { buildProfile } from '../accounts/service.js';
+import { buildProfile } from '../accounts/profile.js';
 import { decodeCursor, encodeCursor } from './cursor.js';
 import { readPage } from './pages.js';
 import { listChangedTypes, readDatabaseState, RESET_TYPE } from './queries.js';

@@ -4,13 +4,25 @@ const STORE_MANAGERS = [...OWNER, 'manager'];
 const COMPANY_MANAGERS = [...STORE_MANAGERS, 'siblingManager'];
 const MANAGERS_AND_ASSIGNEE = [...STORE_MANAGERS, 'staff'];
 const STORE_MEMBERS = [...MANAGERS_AND_ASSIGNEE, 'unassignedStaff', 'staffAndForeignOwner'];
-const SIGNED_IN = [...STORE_MEMBERS, 'siblingManager', 'siblingStaff', 'foreignOwner', 'removedManager'];
+const MONITORS = [...STORE_MANAGERS, 'auditor'];
+const MONITORS_AND_ASSIGNEE = [...MONITORS, 'staff'];
+const STORE_MEMBERS_AND_AUDITOR = [...STORE_MEMBERS, 'auditor'];
+const FINANCE_READERS = [...STORE_MANAGERS, 'accountant'];
+const SIGNED_IN = [
+  ...STORE_MEMBERS_AND_AUDITOR,
+  'accountant',
+  'siblingManager',
+  'siblingStaff',
+  'foreignOwner',
+  'removedManager',
+];
 const ANYONE = [...SIGNED_IN, 'anonymous'];
 
 export const ADMITTED_CALLERS = {
   'GET /health': ANYONE,
   'POST /auth/signup': ANYONE,
   'POST /auth/login': ANYONE,
+  'POST /auth/code': ANYONE,
   'POST /auth/password-reset': ANYONE,
   'POST /auth/password-reset/confirm': ANYONE,
 
@@ -19,6 +31,9 @@ export const ADMITTED_CALLERS = {
   'GET /me': SIGNED_IN,
   'PUT /me': SIGNED_IN,
   'PUT /me/password': SIGNED_IN,
+  'PUT /me/email': SIGNED_IN,
+  'POST /me/email/code': SIGNED_IN,
+  'POST /me/email/confirm': SIGNED_IN,
   'GET /me/sole-owned-companies': SIGNED_IN,
   'DELETE /me': SIGNED_IN,
   'GET /companies': SIGNED_IN,
@@ -30,26 +45,26 @@ export const ADMITTED_CALLERS = {
   'POST /notifications/read': SIGNED_IN,
 
   // Runs, answers and photos: staff reach only those that are assigned to them.
-  'GET /assignments': STORE_MEMBERS,
-  'GET /runs': STORE_MEMBERS,
-  'GET /runs (own)': STORE_MEMBERS,
-  'POST /runs': STORE_MEMBERS,
-  'POST /media': STORE_MEMBERS,
-  'GET /runs/:id': MANAGERS_AND_ASSIGNEE,
+  'GET /assignments': STORE_MEMBERS_AND_AUDITOR,
+  'GET /runs': STORE_MEMBERS_AND_AUDITOR,
+  'GET /runs (own)': STORE_MEMBERS_AND_AUDITOR,
+  'POST /runs': STORE_MEMBERS_AND_AUDITOR,
+  'POST /media': STORE_MEMBERS_AND_AUDITOR,
+  'GET /runs/:id': MONITORS_AND_ASSIGNEE,
   'POST /runs/:id/answers': MANAGERS_AND_ASSIGNEE,
   'POST /runs/:id/answers (run not created yet)': MANAGERS_AND_ASSIGNEE,
   'POST /runs/:id/finish': MANAGERS_AND_ASSIGNEE,
   'POST /runs/:id/cancel': MANAGERS_AND_ASSIGNEE,
-  'GET /media/:id': MANAGERS_AND_ASSIGNEE,
-  'GET /media/:id/thumbnail': MANAGERS_AND_ASSIGNEE,
+  'GET /media/:id': MONITORS_AND_ASSIGNEE,
+  'GET /media/:id/thumbnail': MONITORS_AND_ASSIGNEE,
 
   // Dashboard, history, alerts, schedules, shopping lists, finance and invoices.
-  'GET /dashboard': STORE_MANAGERS,
-  'GET /comparison': STORE_MANAGERS,
-  'GET /runs (history)': STORE_MANAGERS,
-  'GET /readings': STORE_MANAGERS,
-  'GET /thumbnails': STORE_MANAGERS,
-  'GET /alerts': STORE_MANAGERS,
+  'GET /dashboard': MONITORS,
+  'GET /comparison': MONITORS,
+  'GET /runs (history)': MONITORS,
+  'GET /readings': MONITORS,
+  'GET /thumbnails': MONITORS,
+  'GET /alerts': MONITORS,
   'POST /alerts/:id/resolve': STORE_MANAGERS,
   'POST /runs/:id/excuse': STORE_MANAGERS,
   'POST /runs/:id/extend': STORE_MANAGERS,
@@ -71,30 +86,30 @@ export const ADMITTED_CALLERS = {
   'POST /shopping-lists/:id/orders/cancel': STORE_MANAGERS,
   'POST /inventory-counts/reopen': STORE_MANAGERS,
   'POST /inventory-counts/:id/reopen': STORE_MANAGERS,
-  'GET /finance/entries': STORE_MANAGERS,
-  'GET /finance/entry-totals': STORE_MANAGERS,
+  'GET /finance/entries': FINANCE_READERS,
+  'GET /finance/entry-totals': FINANCE_READERS,
   'POST /finance/entries': STORE_MANAGERS,
   'PUT /finance/entries/:id': STORE_MANAGERS,
   'DELETE /finance/entries/:id': STORE_MANAGERS,
-  'GET /finance/categories': STORE_MANAGERS,
-  'GET /finance/income-statement': STORE_MANAGERS,
-  'GET /finance/cash-flow': STORE_MANAGERS,
-  'GET /invoices': STORE_MANAGERS,
+  'GET /finance/categories': FINANCE_READERS,
+  'GET /finance/income-statement': FINANCE_READERS,
+  'GET /finance/cash-flow': FINANCE_READERS,
+  'GET /invoices': FINANCE_READERS,
   'POST /invoices': STORE_MANAGERS,
-  'GET /invoices/import-status': STORE_MANAGERS,
-  'GET /invoices/:id': STORE_MANAGERS,
+  'GET /invoices/import-status': FINANCE_READERS,
+  'GET /invoices/:id': FINANCE_READERS,
   'DELETE /invoices/:id': STORE_MANAGERS,
-  'GET /invoices/:id/xml': STORE_MANAGERS,
+  'GET /invoices/:id/xml': FINANCE_READERS,
   'POST /invoices/:id/confirm': STORE_MANAGERS,
   'POST /invoices/:id/move': STORE_MANAGERS,
   'POST /invoices/:id/payables': STORE_MANAGERS,
 
   // Labels and inventory counts.
-  'GET /labels': STORE_MEMBERS,
-  'GET /labels/usage': STORE_MEMBERS,
+  'GET /labels': STORE_MEMBERS_AND_AUDITOR,
+  'GET /labels/usage': STORE_MEMBERS_AND_AUDITOR,
   'POST /labels': STORE_MEMBERS,
   'POST /labels/batch': STORE_MEMBERS,
-  'GET /labels/:id': STORE_MEMBERS,
+  'GET /labels/:id': STORE_MEMBERS_AND_AUDITOR,
   'PUT /labels/:id': STORE_MEMBERS,
   'POST /labels/:id/outcomes': STORE_MEMBERS,
   'POST /labels/:id/outcomes/:outcomeId/undo': STORE_MEMBERS,
@@ -146,10 +161,17 @@ export const ADMITTED_CALLERS = {
   'DELETE /invites/:id': STORE_MANAGERS,
   'PUT /members/:id': STORE_MANAGERS,
   'DELETE /members/:id': STORE_MANAGERS,
+  'POST /members': STORE_MANAGERS,
+  'POST /members/:id/sign-in-code': STORE_MANAGERS,
+  'POST /sign-in-codes': STORE_MANAGERS,
+  'GET /devices': STORE_MANAGERS,
+  'DELETE /devices/:id': STORE_MANAGERS,
+  'GET /offline-stores': MONITORS,
 
   // The company, its set of stores, its managers, its certificates and its audit log.
   'PUT /companies/:id': OWNER,
   'DELETE /companies/:id': OWNER,
+  'POST /companies/:id/restore': OWNER,
   'POST /stores': OWNER,
   'DELETE /stores/:id': OWNER,
   'GET /deleted-stores': OWNER,

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { afterEach } from 'node:test';
-import { addMember, createCompany, createStore, signUpUser } from '../../../dev/demo/accounts.js';
+import { addMember, createCodeMember, createCompany, createStore, signUpUser } from '../../../dev/demo/accounts.js';
 import { createSupplier } from '../../../dev/demo/inventory.js';
 import { uploadCertificate } from '../../../dev/demo/invoices.js';
 import { createCompanyCertificate, encodeCertificateFile } from '../../../dev/fakes/certificates.js';
 import { BRANCH_TAX_ID, STORE_TAX_ID, UNRELATED_TAX_ID } from '../invoiceTeam.js';
 import { createInvite } from '../members.js';
-import { listResetCodes } from '../resetCodes.js';
+import { listResetCodes } from '../emailedCodes.js';
 import { setUpTestServer } from '../setUpTestServer.js';
 import { buildAccountSamples } from './samples/accounts.js';
 import { buildChecklistSamples } from './samples/checklists.js';
@@ -40,7 +40,8 @@ async function createCredentials(server) {
   const invite = await createInvite(person, [store]);
   await server.anonymous.post('/auth/password-reset', { email });
   await server.runJobs();
-  return { email, inviteCode: invite.code, resetCode: listResetCodes(server.mailer.sentEmails, email)[0] };
+  const [resetCode] = listResetCodes(server.mailer.sentEmails, email);
+  return { email, inviteCode: invite.code, resetCode, signInCode: (await createCodeMember(person, [store])).code };
 }
 
 /**
@@ -76,6 +77,8 @@ export async function setUpRouteFixture() {
     siblingStaff: sibling.staff,
     staffAndForeignOwner,
     unassignedStaff: await addMember(owner, 'staff', [home.store]),
+    auditor: await addMember(owner, 'auditor', [home.store]),
+    accountant: await addMember(owner, 'accountant', [home.store]),
     staff: home.staff,
     manager: home.manager,
     owner,

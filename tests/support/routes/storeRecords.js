@@ -1,7 +1,17 @@
+import { CHECKLIST_ROLES } from '@prumo/domain/access';
 import { randomUUID } from 'node:crypto';
 import { deriveRunId } from '@prumo/domain/checklists';
-import { addMember, createStore } from '../../../dev/demo/accounts.js';
-import { buildAnswer, buildWindow, createRoutine, createSchedule, createTemplate, NUMBER_TASK, startUnscheduledRun, uploadPhoto } from '../../../dev/demo/checklists.js';
+import { addMember, createCodeMember, createStore, reportDevice, signInWithCode } from '../../../dev/demo/accounts.js';
+import {
+  buildAnswer,
+  buildWindow,
+  createRoutine,
+  createSchedule,
+  createTemplate,
+  NUMBER_TASK,
+  startUnscheduledRun,
+  uploadPhoto,
+} from '../../../dev/demo/checklists.js';
 import { createEntry } from '../../../dev/demo/finance.js';
 import { createProduct, createSupplier, fetchLatestShoppingList, submitCount } from '../../../dev/demo/inventory.js';
 import { uploadInvoice } from '../../../dev/demo/invoices.js';
@@ -18,7 +28,11 @@ import { JPEG } from '../photos.js';
 import { TEST_START_TIME } from '../team.js';
 
 async function createChecklistRecords({ store, manager, staff }) {
-  const template = await createTemplate(manager, store.companyId, { tasks: [NUMBER_TASK], allowUnscheduled: true });
+  const template = await createTemplate(manager, store.companyId, {
+    tasks: [NUMBER_TASK],
+    allowUnscheduled: true,
+    unscheduledRoles: CHECKLIST_ROLES,
+  });
   const schedule = await createSchedule(manager, template, store, { assigneeId: staff.user.id });
   const pausedTemplate = await createTemplate(manager, store.companyId);
   await createSchedule(manager, pausedTemplate, store, { active: false });
@@ -72,6 +86,7 @@ export async function createStoreRecords(owner, company, storeFields) {
   const store = await createStore(owner, company, storeFields);
   const manager = await addMember(owner, 'manager', [store], { name: `Gerente ${store.name}` });
   const staff = await addMember(owner, 'staff', [store], { name: `Equipe ${store.name}` });
+  const codeMember = await createCodeMember(manager, [store], { name: `Cozinha ${store.name}` });
   const team = { company, store, manager, staff };
   const ids = {
     company: company.id,
@@ -79,6 +94,8 @@ export async function createStoreRecords(owner, company, storeFields) {
     managerUser: manager.user.id,
     staffUser: staff.user.id,
     staffMember: staff.member.id,
+    codeMember: codeMember.id,
+    device: await reportDevice(await signInWithCode(owner.apiUrl, codeMember.code)),
     invite: (await createInvite(manager, [store])).id,
     entry: (await createEntry(manager, store, { category: `Aluguel ${store.name}`, paidAt: '2026-03-01' })).id,
     invoice: (await uploadInvoice(manager, store, { installments: THREE_INSTALLMENTS })).id,

@@ -31,8 +31,8 @@ export function addCertificateRoutes(router, dependencies) {
     authorizeRequest(requireCertificateManageAccess),
     readUploadedFile,
     validateBody(uploadCertificateSchema),
-    async ({ member, file, body }, response) => {
-      const certificate = await limitFailedAttempts(pool, ['certificate', member.userId], () =>
+    async ({ member, file, body, ip }, response) => {
+      const certificate = await limitFailedAttempts(pool, { keyParts: ['certificate', member.userId], ip }, () =>
         saveCertificate(dependencies, member, file.buffer, body.password),
       );
       response.status(201).json(certificate);

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { HOUR_MS } from '../time/index.js';
+import { idSchema, nameSchema } from '../validation/index.js';
+
+const MAX_UNSENT_COUNT = 1_000_000;
+
+/** A device that has not synced for this long counts as offline. */
+export const OFFLINE_THRESHOLD_MS = 2 * HOUR_MS;
+
+// An invalid value becomes null, because a report must never fail the sync that carries it.
+const orNull = (schema) => schema.nullable().catch(null);
+
+/** Reads what a device reports about itself from the query of `GET /sync`. */
+export const deviceReportSchema = z
+  .object({
+    deviceId: orNull(idSchema),
+    deviceModel: orNull(nameSchema),
+    appVersion: orNull(nameSchema),
+    activeStore: orNull(idSchema),
+    unsentCount: orNull(z.coerce.number().int().min(0).max(MAX_UNSENT_COUNT)),
+  })
+  .transform(({ deviceId, deviceModel, appVersion, activeStore, unsentCount }) => ({
+    id: deviceId,
+    model: deviceModel,
+    appVersion,
+    storeId: activeStore,
+    unsentCount,
+  }));
+
+/** `syncedAt` is null for a device that has never synced. */
+export function isDeviceOffline({ syncedAt }, now) {
+  return syncedAt === null || new Date(now) - new Date(syncedAt) >= OFFLINE_THRESHOLD_MS;
+}

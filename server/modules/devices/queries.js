@@ -1,0 +1,83 @@
+import { queryRows } from '../../database/rows.js';
+
+// Each active member `m` with each session `s` that opens their company at instant $1.
+const MEMBER_SESSIONS_SQL = `
+  members m JOIN sessions s ON s.user_id = m.user_id AND m.status = 'active' AND s.expires_at > $1
+    AND NOT EXISTS (SELECT FROM session_revocations WHERE session_id = s.id AND company_id = m.company_id)`;
+
+// A session that has reported no device id counts as a device of its own.
+const DEVICE_ID_SQL = "coalesce((s.device ->> 'id')::uuid, s.id)";
+
+/** Lists the devices on which a member of `storeIds` is signed in. With null `storeIds`, any member, owners too. */
+export function listDevices(client, { companyId, storeIds, currentSessionId, now }, { cursorValues, limit }) {
+  return queryRows(
+    client,
+    `SELECT * FROM (
+       SELECT ${DEVICE_ID_SQL} AS id, min(u.name) AS name, max(s.last_used_at) AS synced_at,
+         max(s.device ->> 'model') AS model,
+         (array_agg(s.device ->> 'appVersion' ORDER BY s.last_used_at DESC))[1] AS app_version,
+         sum((s.device ->> 'unsentCount')::integer) AS unsent_count,
+         bool_or(s.id = $4) AS is_current,
+         jsonb_agg(DISTINCT jsonb_build_object('id', m.id, 'name', u.name, 'role', m.role)) AS members
+       FROM ${MEMBER_SESSIONS_SQL} JOIN users u ON u.id = m.user_id
+       WHERE m.company_id = $2
+         AND ($3::uuid[] IS NULL OR m.id IN (SELECT member_id FROM member_stores WHERE store_id = ANY($3)))
+       GROUP BY 1
+     ) devices
+     WHERE $5::text IS NULL OR (name, id) > ($5, $6::uuid) ORDER BY name, id LIMIT $7`,
+    [now, companyId, storeIds, currentSessionId, ...cursorValues, limit + 1],
+  );
+}
+
+export function listDeviceSessions(client, { companyId, deviceId, now }) {
+  return queryRows(
+    client,
+    `SELECT s.id, m.id AS member_id FROM ${MEMBER_SESSIONS_SQL} WHERE m.company_id = $2 AND ${DEVICE_ID_SQL} = $3`,
+    [now, companyId, deviceId],
+  );
+}
+
+/**
+ * Lists those of `storeIds` whose devices all last synced at or before `syncedBefore`. A store's devices are those of
+ * its staff that are not open at another store. A manager's device is often elsewhere, so it does not count.
+ */
+export function listOfflineStores(client, { storeIds, syncedBefore, now }) {
+  return queryRows(
+    client,
+    `SELECT ms.store_id AS id, max(s.last_used_at) AS synced_at
+     FROM ${MEMBER_SESSIONS_SQL} JOIN member_stores ms ON ms.member_id = m.id AND m.role = 'staff'
+     WHERE ms.store_id = ANY($2) AND ms.store_id = coalesce((s.device ->> 'storeId')::uuid, ms.store_id)
+     GROUP BY ms.store_id HAVING max(s.last_used_at) <= $3 ORDER BY synced_at`,
+    [now, storeIds, syncedBefore],
+  );
+}
+
+export async function isSessionRevoked(client, sessionId, companyId) {
+  const text = 'SELECT FROM session_revocations WHERE session_id = $1 AND company_id = $2';
+  return (await client.query(text, [sessionId, companyId])).rowCount > 0;
+}
+
+export async function revokeSessions(client, companyId, sessionIds) {
+  await client.query(
+    `INSERT INTO session_revocations (session_id, company_id)
+     SELECT id, $1 FROM sessions WHERE id = ANY($2) FOR KEY SHARE ON CONFLICT DO NOTHING`,
+    [companyId, sessionIds],
+  );
+}
+
+/** Keeps the current sessions of `member` out of their company for good. */
+export async function revokeMemberSessions(client, { companyId, userId }) {
+  const sessions = await queryRows(client, 'SELECT id FROM sessions WHERE user_id = $1', [userId]);
+  const sessionIds = sessions.map((session) => session.id);
+  await revokeSessions(client, companyId, sessionIds);
+}
+
+/** Ends the user's sessions that are revoked in each of their companies, so that the device signs out. */
+export async function deleteSessionsWithoutAccess(client, userId) {
+  await client.query(
+    `DELETE FROM sessions s WHERE user_id = $1 AND NOT EXISTS (
+       SELECT company_id FROM members WHERE user_id = s.user_id AND status = 'active'
+       EXCEPT SELECT company_id FROM session_revocations WHERE session_id = s.id)`,
+    [userId],
+  );
+}

@@ -1,0 +1,179 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { addMember, createCompany, reportDevice, signInAgain } from '../../dev/demo/accounts.js';
+import { queryRow } from '../../server/database/rows.js';
+import { listStoreNames } from '../support/members.js';
+import { setUpTestServer } from '../support/setUpTestServer.js';
+import { createTeam } from '../support/team.js';
+
+const THREE_HOURS_LATER = '2026-03-02T13:00:00Z';
+const server = await setUpTestServer();
+
+const listDevices = async (viewer, company) => (await viewer.get(`/devices?company=${company.id}`)).items;
+const findDevice = async (viewer, company, deviceId) =>
+  (await listDevices(viewer, company)).find(({ id }) => id === deviceId);
+const listNames = (devices) => devices.map((device) => device.name);
+const sendRevocation = (actor, company, deviceId) => actor.send('DELETE', `/devices/${deviceId}?company=${company.id}`);
+
+async function listOfflineStoreIds(viewer, company) {
+  return (await viewer.get(`/offline-stores?company=${company.id}`)).items.map((store) => store.id);
+}
+
+test('GET /devices returns what a device reported on GET /sync', async () => {
+  const { manager, staff, company } = await createTeam(server);
+  server.clock.setTime(THREE_HOURS_LATER);
+
+  const deviceId = await reportDevice(staff, { deviceModel: 'Galaxy A04', appVersion: '1.2.0', unsentCount: 3 });
+
+  const { name, model, appVersion, unsentCount, syncedAt } = await findDevice(manager, company, deviceId);
+  assert.deepEqual([name, model, appVersion, unsentCount], ['Ana Souza', 'Galaxy A04', '1.2.0', 3]);
+  assert.match(syncedAt, /^2026-03-02T13:00/);
+});
+
+test('a poll with an unchanged report writes nothing', async () => {
+  const { staff } = await createTeam(server);
+  const readRowVersion = () => queryRow(server.pool, 'SELECT xmin FROM sessions WHERE user_id = $1', [staff.user.id]);
+  const deviceId = await reportDevice(staff);
+  const expectedVersion = await readRowVersion();
+
+  server.clock.advanceTime(10_000);
+  await reportDevice(staff, { deviceId });
+
+  assert.deepEqual(await readRowVersion(), expectedVersion);
+});
+
+test('an invalid value in a report is dropped, and the sync succeeds', async () => {
+  const { manager, staff, company } = await createTeam(server);
+
+  const deviceId = await reportDevice(staff, { deviceModel: 'a\0', unsentCount: 'many', activeStore: 'x' });
+
+  const { model, unsentCount } = await findDevice(manager, company, deviceId);
+  assert.deepEqual([model, unsentCount], [null, null]);
+});
+
+test('a shared device is listed once, with its people and their unsent items', async () => {
+  const { owner, manager, staff, company } = await createTeam(server);
+  const deviceId = await reportDevice(staff, { unsentCount: 3 });
+
+  await reportDevice(manager, { deviceId, unsentCount: 1 });
+
+  const { members, unsentCount } = await findDevice(owner, company, deviceId);
+  assert.deepEqual([listNames(members).sort(), unsentCount], [['Ana Souza', 'Marcos Lima'], 4]);
+});
+
+test("a manager sees the devices of their stores' members, and an owner sees all", async () => {
+  const { owner, manager, company, otherStore } = await createTeam(server);
+  await addMember(owner, 'staff', [otherStore], { name: 'Iara Nogueira' });
+
+  assert.deepEqual(listNames(await listDevices(manager, company)), ['Ana Souza', 'Marcos Lima']);
+  assert.deepEqual(listNames(await listDevices(owner, company)), [
+    'Ana Souza',
+    'Iara Nogueira',
+    'Marcos Lima',
+    'Olívia Prado',
+  ]);
+});
+
+test("nextCursor leads to the rest of a store's devices", async () => {
+  const { owner, store } = await createTeam(server);
+
+  const firstPage = await owner.get(`/devices?store=${store.id}&limit=1`);
+  const secondPage = await owner.get(`/devices?store=${store.id}&cursor=${firstPage.nextCursor}`);
+
+  assert.deepEqual([listNames(firstPage.items), listNames(secondPage.items)], [['Ana Souza'], ['Marcos Lima']]);
+});
+
+test('revoking a device signs out everyone on it, and none of their other devices', async () => {
+  const { owner, manager, staff, company } = await createTeam(server);
+  const otherDevice = await signInAgain(staff);
+  const deviceId = await reportDevice(staff);
+  await reportDevice(manager, { deviceId });
+
+  await sendRevocation(owner, company, deviceId);
+
+  const responses = await Promise.all([staff, manager, otherDevice].map((session) => session.send('GET', '/stores')));
+  assert.deepEqual(
+    responses.map(({ status }) => status),
+    [401, 401, 200],
+  );
+});
+
+test("a revoked device keeps its user's other company", async () => {
+  const { manager, staff, company } = await createTeam(server);
+  await createCompany(staff, { name: 'Doces da Ana' });
+
+  await sendRevocation(manager, company, await reportDevice(staff));
+
+  assert.deepEqual(
+    (await staff.get('/me')).memberships.map(({ companyName }) => companyName),
+    ['Doces da Ana'],
+  );
+});
+
+test('a revoked device has access again after a new sign-in', async () => {
+  const { manager, staff, company } = await createTeam(server);
+  const deviceId = await reportDevice(staff);
+  await sendRevocation(manager, company, deviceId);
+
+  const newSession = await signInAgain(staff);
+  await reportDevice(newSession, { deviceId });
+
+  assert.deepEqual(await listStoreNames(newSession), ['Centro']);
+});
+
+test('a device that has sent no report can be revoked', async () => {
+  const { manager, staff, company } = await createTeam(server);
+  const [device] = await listDevices(manager, company);
+
+  await sendRevocation(manager, company, device.id);
+
+  assert.equal((await staff.send('GET', '/me')).status, 401);
+});
+
+test("a manager who revokes a shared device leaves an owner's session on it", async () => {
+  const { owner, manager, staff, company } = await createTeam(server);
+  const deviceId = await reportDevice(staff);
+  await reportDevice(owner, { deviceId });
+
+  await sendRevocation(manager, company, deviceId);
+
+  assert.deepEqual([(await staff.send('GET', '/me')).status, (await owner.send('GET', '/me')).status], [401, 200]);
+});
+
+test('revoking a device is audited', async () => {
+  const { owner, manager, staff, company } = await createTeam(server);
+
+  await sendRevocation(manager, company, await reportDevice(staff));
+
+  const [{ action, byUserName, subjectName }] = (await owner.get(`/audit-events?company=${company.id}`)).items;
+  assert.deepEqual([action, byUserName, subjectName], ['device_revoked', 'Marcos Lima', 'Ana Souza']);
+});
+
+test("a store is offline when its staff's devices have not synced for hours, although its manager's has", async () => {
+  const { manager, company, store } = await createTeam(server);
+  server.clock.setTime(THREE_HOURS_LATER);
+
+  await reportDevice(manager, { activeStore: store.id });
+
+  assert.deepEqual(await listOfflineStoreIds(manager, company), [store.id]);
+});
+
+test('a store is not offline while one of its devices syncs', async () => {
+  const { owner, staff, company, store } = await createTeam(server);
+  await signInAgain(staff);
+  server.clock.setTime(THREE_HOURS_LATER);
+
+  await reportDevice(staff, { activeStore: store.id });
+
+  assert.deepEqual(await listOfflineStoreIds(owner, company), []);
+});
+
+test('a store is offline although one of its staff syncs at another store', async () => {
+  const { owner, company, store, otherStore } = await createTeam(server);
+  const sharedStaff = await addMember(owner, 'staff', [store, otherStore]);
+  server.clock.setTime(THREE_HOURS_LATER);
+
+  await reportDevice(sharedStaff, { activeStore: otherStore.id });
+
+  assert.deepEqual(await listOfflineStoreIds(owner, company), [store.id]);
+});
