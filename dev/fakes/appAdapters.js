@@ -25,6 +25,7 @@ function createFakeSystem(languageTags) {
   let settingsOpenCount = 0;
   let isSplashVisible = true;
   return {
+    getDeviceModel: () => 'moto g24',
     getLanguageTags: () => languageTags,
     getTimezone: () => 'America/Sao_Paulo',
     async openSettings() {

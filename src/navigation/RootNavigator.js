@@ -5,7 +5,7 @@ import { useDeviceSelector } from '../hooks/useDevice';
 import useRuntime from '../hooks/useRuntime';
 import { lockedRoutes, requiredPinRoutes, signedOutRoutes } from '../screens/auth/routes';
 import StorageFailureScreen from '../screens/failure/StorageFailureScreen';
-import { selectActiveAccountHasPin, selectIsPhoneShared } from '../state/device/slice';
+import { selectActiveAccountHasPin, selectIsPinRequired } from '../state/device/slice';
 import RouteStack from './RouteStack';
 import SessionNavigator from './SessionNavigator';
 
@@ -16,7 +16,7 @@ export default function RootNavigator() {
   const startStatus = useDeviceSelector((state) => state.startStatus);
   const session = useDeviceSelector((state) => runtime.sessions.get(state.activeUserId));
   const hasAccounts = useDeviceSelector((state) => state.accounts.length > 0);
-  const needsPin = useDeviceSelector((state) => selectIsPhoneShared(state) && !selectActiveAccountHasPin(state));
+  const needsPin = useDeviceSelector((state) => selectIsPinRequired(state) && !selectActiveAccountHasPin(state));
 
   useEffect(() => {
     runtime.start().then(system.hideSplashScreen).catch(crashReporter.recordError);

@@ -1,3 +1,4 @@
+import { modelName } from 'expo-device';
 import { getCalendars, getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { Linking } from 'react-native';
@@ -8,6 +9,7 @@ export function keepSplashScreenVisible() {
 }
 
 export default {
+  getDeviceModel: () => modelName,
   getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
   getTimezone: () => getCalendars()[0].timeZone,
   openSettings: () => Linking.openSettings(),

@@ -44,8 +44,8 @@ function subscribeToDevice({ connectivity, appState }, dispatch) {
 
 /**
  * Opens one account's SQLite file, Redux store and sagas, without waiting for the network.
- * `deviceServices` has `adapters`, `correctedClock`, `isAccountActive()` and `listPeerStores()`, which returns the Redux
- * stores of the other accounts. Only queue/peerThunks.js reads those.
+ * `deviceServices` has `adapters`, `correctedClock`, `deviceId`, `isAccountActive()` and `listPeerStores()`, which
+ * returns the Redux stores of the other accounts. Only queue/peerThunks.js reads those.
  */
 export default async function createSession({ userId, token, onUnauthorized, ...deviceServices }) {
   const { adapters, correctedClock } = deviceServices;

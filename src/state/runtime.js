@@ -60,7 +60,8 @@ function createRuntime(adapters) {
   let unsubscribeFromDevice = null;
   async function restoreDevice() {
     try {
-      deviceStore.dispatch(deviceRestored(JSON.parse(await preferenceStorage.getItem(DEVICE_STATE_KEY))));
+      const savedState = JSON.parse(await preferenceStorage.getItem(DEVICE_STATE_KEY));
+      deviceStore.dispatch(deviceRestored({ deviceId: adapters.crypto.createUuid(), ...savedState }));
       correctedClock.detectCorrection();
       await deviceStore.dispatch(restoreSessions());
       deviceStore.dispatch(startStatusChanged('started'));

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { NUMBER_TASK, uploadPhoto } from '../../dev/demo/checklists';
 import { createScheduledChecklist } from '../support/checklists';
 import { finishRunAt } from '../support/runHistory';
-import { createTeam } from '../support/team';
+import { createTeam, renewTeamSessions } from '../support/team';
 import { setUpServer } from './support/server';
 import { launchSignedInApp, pressControl } from './support/ui';
 
@@ -78,8 +78,9 @@ test('a period without runs shows a message instead of an empty report', async (
 });
 
 test('a report of 180 days holds every reading and thumbnail', async () => {
-  const checklist = await createScheduledChecklist(server);
+  const marchChecklist = await createScheduledChecklist(server);
   await server.setTime('2026-08-28T12:00:00-03:00');
+  const checklist = await renewTeamSessions(marchChecklist);
   const picture = { create: { width: 8, height: 8, channels: 3, background: 'white' } };
   const bytes = await globalThis.nodeHost.sharp(picture).jpeg().toBuffer();
   for (let dayIndex = 0; dayIndex < 180; dayIndex += 1) {

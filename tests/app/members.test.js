@@ -1,10 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { addMember, signUpUser } from '../../dev/demo/accounts';
+import { addMember, createCompany, createStore, signUpUnconfirmedUser, signUpUser } from '../../dev/demo/accounts';
 import { createSchedule, createTemplate } from '../../dev/demo/checklists';
 import { createInvite, listMembers } from '../support/members';
 import { createTeam } from '../support/team';
+import { createPhone } from './support/phone';
 import { setUpServer } from './support/server';
-import { fillField, launchSignedInApp, pressControl, pressControls } from './support/ui';
+import { fillField, launchApp, launchSignedInApp, pressControl, pressControls } from './support/ui';
 
 const CODE_PATTERN = /[A-Z\d]{5}-[A-Z\d]{5}/;
 
@@ -134,4 +135,30 @@ test('an owner who becomes staff returns to the staff Home', async () => {
   await demoteSelf();
 
   expect(await screen.findByRole('tab', { name: 'Tasks' })).toBeOnTheScreen();
+});
+
+test('an owner with an unconfirmed address is told that the invite was not e-mailed', async () => {
+  const owner = await signUpUnconfirmedUser(server.apiUrl);
+  await launchSignedInApp(server, owner, await createStore(owner, await createCompany(owner)));
+  await pressControls('More', 'Members', 'Invite member');
+
+  await fillField('E-mail', 'bia@example.com');
+  await pressControl('Send invite');
+
+  expect(await screen.findByText('No e-mail was sent')).toBeOnTheScreen();
+});
+
+test('a removed member who rejoins on their old session is asked to sign in again', async () => {
+  const { owner, staff, store } = await createTeam(server);
+  const phone = await createPhone(server);
+  await phone.signIn(staff);
+  await owner.delete(`/members/${staff.member.id}`);
+  launchApp(phone);
+  await pressControl('Enter invite code');
+
+  await fillField('Invite code', (await createInvite(owner, [store])).code);
+  await pressControl('Join team');
+
+  await screen.findByText(/^You are back on the team/);
+  expect(await screen.findByText('Sign in to your account')).toBeOnTheScreen();
 });

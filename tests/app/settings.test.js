@@ -1,10 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { DEMO_PASSWORD } from '../../dev/demo/accounts';
+import { DEMO_PASSWORD, signUpUnconfirmedUser } from '../../dev/demo/accounts';
+import { listConfirmationCodes } from '../support/emailedCodes';
 import { createTeam } from '../support/team';
 import { openSetting, signInWithPin, typePin } from './support/accounts';
 import { createPhone } from './support/phone';
 import { setUpServer } from './support/server';
-import { fillField, launchApp, pressControl } from './support/ui';
+import { fillField, launchApp, launchSignedInApp, pressControl, pressControls } from './support/ui';
 
 const CURRENT_PIN = '2580';
 
@@ -114,4 +115,45 @@ test('the password form warns that it needs a connection while offline', async (
   phone.adapters.connectivity.setOnline(false);
 
   expect(await screen.findByText('You are offline. This step needs a connection.')).toBeOnTheScreen();
+});
+
+test('the e-mailed code confirms a corrected address and removes the request for it', async () => {
+  const phone = await createPhone(server);
+  await phone.signIn(await signUpUnconfirmedUser(server.apiUrl));
+  launchApp(phone);
+  await pressControls('Confirm your e-mail', 'Correct the address');
+  await fillField('E-mail', 'corrected@example.com');
+  await fillField('Password', DEMO_PASSWORD);
+  await pressControl('Save');
+  await screen.findByText(/^Enter the code sent to corrected@example.com/);
+  await server.runJobs();
+
+  await fillField('Code', listConfirmationCodes(await server.listSentEmails(), 'corrected@example.com')[0]);
+  await pressControl('Confirm');
+
+  await screen.findByText('E-mail confirmed.');
+  expect(screen.queryByText('Confirm your e-mail', { includeHiddenElements: true })).not.toBeOnTheScreen();
+});
+
+test("a changed name reaches the phone's list of accounts", async () => {
+  const { staff, store } = await createTeam(server);
+  await launchSignedInApp(server, staff, store);
+  await openSetting('Change name');
+
+  await fillField('Name', 'Ana Souza Reis');
+  await pressControl('Save');
+
+  expect(await screen.findByText('Ana Souza Reis')).toBeOnTheScreen();
+});
+
+test('an owner restores a deleted company from the store picker', async () => {
+  const { owner, company } = await createTeam(server);
+  await owner.delete(`/companies/${company.id}`, { password: DEMO_PASSWORD });
+  const phone = await createPhone(server);
+  await phone.signIn(owner);
+  launchApp(phone);
+
+  await pressControls('Restore company', 'Restore');
+
+  expect(await screen.findByText('Manaus')).toBeOnTheScreen();
 });

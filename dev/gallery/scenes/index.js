@@ -8,9 +8,10 @@ import finance from './finance.js';
 import inventory from './inventory.js';
 import labels from './labels.js';
 import monitoring from './monitoring.js';
+import people from './people.js';
 import stores from './stores.js';
 
-const SCENES_BY_AREA = { accounts, stores, checklists, monitoring, labels, containers, inventory, finance };
+const SCENES_BY_AREA = { accounts, people, stores, checklists, monitoring, labels, containers, inventory, finance };
 
 export const SCENES = Object.entries(SCENES_BY_AREA).flatMap(([area, scenes]) =>
   scenes.flatMap((scene) =>

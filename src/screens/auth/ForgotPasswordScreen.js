@@ -6,6 +6,7 @@ import EmailField from '../../components/fields/EmailField';
 import FormField from '../../components/fields/FormField';
 import FormScreen from '../../components/FormScreen';
 import { useDeviceDispatch } from '../../hooks/useDevice';
+import useFieldErrors from '../../hooks/useFieldErrors';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { requestPasswordReset } from '../../state/device/sessionThunks';
 
@@ -15,10 +16,10 @@ export default function ForgotPasswordScreen({ navigation, route }) {
   const form = useSchemaForm(requestPasswordResetSchema, { email: route.params.email });
   const openCodeForm = ({ email }) => navigation.navigate('ResetPassword', { email });
 
-  async function requestCode({ email }) {
+  const requestCode = useFieldErrors(form, { code_limit_reached: 'email' }, async ({ email }) => {
     await dispatch(requestPasswordReset(email));
     openCodeForm({ email });
-  }
+  });
 
   return (
     <FormScreen

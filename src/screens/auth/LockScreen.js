@@ -36,6 +36,13 @@ export default function LockScreen({ navigation }) {
         </AppText>
         <SignedOutBanners />
         <AccountList />
+        <Button
+          variant="text"
+          isCompact
+          icon="qrcode-scan"
+          label={t('auth.code.open')}
+          onPress={() => navigation.navigate('SignInCode')}
+        />
       </ScrollContent>
     </ScreenFrame>
   );

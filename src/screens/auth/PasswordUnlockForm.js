@@ -1,8 +1,6 @@
 import { signInSchema } from '@prumo/domain/accounts';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../components/AppText';
-import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import FormField from '../../components/fields/FormField';
 import PasswordField from '../../components/fields/PasswordField';
@@ -12,8 +10,8 @@ import useFieldErrors from '../../hooks/useFieldErrors';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { signIn } from '../../state/device/sessionThunks';
 
-/** Opens an account whose PIN is missing, forgotten or blocked, by signing in again. */
-export default function PasswordUnlockForm({ account: { name, email, pinStatus }, headerActions }) {
+/** A screen that signs in again as `email`. `children` say why. */
+export default function PasswordUnlockForm({ email, children, ...screenProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useDeviceDispatch();
@@ -24,18 +22,14 @@ export default function PasswordUnlockForm({ account: { name, email, pinStatus }
 
   return (
     <FormScreen
-      title={name}
       subtitle={email}
-      headerActions={headerActions}
       form={form}
       submitLabel={t('auth.signIn')}
       asksBeforeLeaving={false}
       onSubmit={submitCredentials}
+      {...screenProps}
     >
-      {pinStatus === 'blocked' && (
-        <Banner variant="error" icon="lock-alert-outline" message={t('errors.pin_blocked')} />
-      )}
-      <AppText>{t('auth.pin.passwordIntro')}</AppText>
+      {children}
       <FormField form={form} name="password" component={PasswordField} autoComplete="current-password" />
       <Button
         variant="text"

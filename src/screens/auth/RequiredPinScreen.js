@@ -6,7 +6,7 @@ import { selectActiveAccount } from '../../state/device/slice';
 import NewPinEntry from './NewPinEntry';
 import useSignOut from './useSignOut';
 
-/** The only screen of an account that has signed in on a shared phone and has no PIN yet. */
+/** The only screen of an account that needs a PIN and has none yet. */
 export default function RequiredPinScreen() {
   const { t } = useTranslation();
   const account = useDeviceSelector(selectActiveAccount);
@@ -14,7 +14,7 @@ export default function RequiredPinScreen() {
 
   return (
     <Screen title={t('auth.pin.create')} subtitle={account.name}>
-      <NewPinEntry hint={t('auth.pin.sharedHint')}>
+      <NewPinEntry hint={t(account.email ? 'auth.pin.sharedHint' : 'auth.pin.codeAccountHint')}>
         <Button variant="text" isCompact label={t('auth.signOut.action')} onPress={confirmSignOut} />
       </NewPinEntry>
     </Screen>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import FormField from '../../components/fields/FormField';
+import OneTimeCodeField from '../../components/fields/OneTimeCodeField';
 import FormScreen from '../../components/FormScreen';
 import { useDeviceDispatch } from '../../hooks/useDevice';
 import useFeedback from '../../hooks/useFeedback';
@@ -23,22 +24,15 @@ export default function ResetPasswordScreen({ route }) {
     showToast(t('auth.passwordChanged'));
   });
 
-  async function resendCode() {
+  const resendCode = useFieldErrors(form, { code_limit_reached: 'code' }, async () => {
     await dispatch(requestPasswordReset(email));
     showToast(t('auth.reset.codeRequested'));
-  }
+  });
 
   return (
     <FormScreen title={t('auth.reset.title')} form={form} submitLabel={t('auth.reset.submit')} onSubmit={submitReset}>
       <Banner variant="info" icon="email-outline" message={t('auth.reset.codeSent', { email })} />
-      <FormField
-        form={form}
-        name="code"
-        label={t('auth.reset.code')}
-        autoCapitalize="characters"
-        autoComplete="one-time-code"
-        autoCorrect={false}
-      />
+      <FormField form={form} name="code" component={OneTimeCodeField} label={t('auth.reset.code')} />
       <FormField form={form} name="password" component={NewPasswordField} label={t('auth.newPassword')} />
       <Button variant="text" isCompact label={t('auth.reset.resendCode')} onPress={resendCode} />
     </FormScreen>

@@ -66,6 +66,13 @@ export default function SignInScreen({ navigation }) {
           label={t('auth.forgotPassword')}
           onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
         />
+        <Button
+          variant="secondary"
+          isCompact
+          icon="qrcode-scan"
+          label={t('auth.code.open')}
+          onPress={() => navigation.navigate('SignInCode')}
+        />
       </ScrollContent>
     </ScreenFrame>
   );

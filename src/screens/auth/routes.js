@@ -5,6 +5,8 @@ import ForgotPasswordScreen from './ForgotPasswordScreen';
 import LockScreen from './LockScreen';
 import RequiredPinScreen from './RequiredPinScreen';
 import ResetPasswordScreen from './ResetPasswordScreen';
+import SignInAgainScreen from './SignInAgainScreen';
+import SignInCodeScreen from './SignInCodeScreen';
 import SignInScreen from './SignInScreen';
 import SignUpScreen from './SignUpScreen';
 import UnlockScreen from './UnlockScreen';
@@ -19,6 +21,7 @@ const COMMON_ROUTES = [
 
 export const signedOutRoutes = [
   { name: 'SignIn', component: SignInScreen },
+  { name: 'SignInCode', component: SignInCodeScreen },
   { name: 'SignUp', component: SignUpScreen },
   ...COMMON_ROUTES,
 ];
@@ -34,5 +37,6 @@ export const accountRoutes = [
     menu: { section: 'account', icon: 'account-switch-outline', labelKey: 'auth.accounts.title' },
   },
   { name: 'AddAccount', component: AddAccountScreen },
+  { name: 'SignInAgain', component: SignInAgainScreen },
   ...COMMON_ROUTES,
 ];

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import ScreenFrame from '../../components/ScreenFrame';
 import SyncBanners from '../../components/SyncBanners';
 import { SIZES } from '../../theme';
+import ConfirmEmailBanner from '../settings/ConfirmEmailBanner';
 import HomeTabBar from './HomeTabBar';
 import StoreCard from './StoreCard';
 
@@ -11,6 +12,7 @@ export default function HomeLayout({ title, subtitle, toolbar, children, ...fram
     <ScreenFrame header={<StoreCard title={title} subtitle={subtitle} />} {...frameProps}>
       <HomeTabBar />
       <SyncBanners />
+      <ConfirmEmailBanner />
       {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
       {children}
     </ScreenFrame>

@@ -1,9 +1,15 @@
-import { FINANCE_READ_ROLES, KITCHEN_ROLES, MANAGER_ROLES, MEMBER_ROLES } from '@prumo/domain/access';
+import {
+  CHECKLIST_ROLES,
+  FINANCE_READ_ROLES,
+  KITCHEN_ROLES,
+  MEMBER_ROLES,
+  MONITORING_ROLES,
+} from '@prumo/domain/access';
 
 const HOME_TABS = [
   { name: 'tasks', icon: 'clipboard-check-outline', roles: ['staff'] },
-  { name: 'today', icon: 'view-dashboard-outline', roles: MANAGER_ROLES },
-  { name: 'labels', icon: 'label-outline', roles: KITCHEN_ROLES },
+  { name: 'today', icon: 'view-dashboard-outline', roles: MONITORING_ROLES },
+  { name: 'labels', icon: 'label-outline', roles: CHECKLIST_ROLES },
   { name: 'inventory', icon: 'package-variant-closed', roles: KITCHEN_ROLES },
   { name: 'finance', icon: 'cash-multiple', roles: FINANCE_READ_ROLES },
   { name: 'more', icon: 'dots-horizontal', roles: MEMBER_ROLES },

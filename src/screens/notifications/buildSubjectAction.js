@@ -1,4 +1,4 @@
-import { isManagerRole } from '@prumo/domain/access';
+import { isMonitoringRole } from '@prumo/domain/access';
 import { haveLabelsExpired, isAboutBill } from '@prumo/domain/notifications';
 import { CommonActions, StackActions } from '@react-navigation/native';
 
@@ -13,10 +13,10 @@ export default function buildSubjectAction(subject, { store, isOwnRun, now }) {
     });
   }
 
-  const isManager = isManagerRole(store.role);
-  const opensOwnTasks = !isManager || type === 'task_due' || (type === 'task_late' && isOwnRun);
+  const canMonitor = isMonitoringRole(store.role);
+  const opensOwnTasks = !canMonitor || type === 'task_due' || (type === 'task_late' && isOwnRun);
   if (runId) return CommonActions.navigate(opensOwnTasks ? 'ChecklistRun' : 'RunDetail', { runId });
-  if (opensOwnTasks) return StackActions.popTo('Home', isManager ? { tab: 'today', view: 'tasks' } : { tab: 'tasks' });
+  if (opensOwnTasks) return StackActions.popTo('Home', canMonitor ? { tab: 'today', view: 'tasks' } : { tab: 'tasks' });
   return type === 'out_of_range'
     ? CommonActions.navigate('Alerts', { storeId: store.id })
     : CommonActions.navigate('StoreRuns', { storeId: store.id, storeName: store.name });

@@ -5,7 +5,7 @@ import Screen from '../../components/Screen';
 import { useDeviceDispatch, useDeviceSelector } from '../../hooks/useDevice';
 import useFeedback from '../../hooks/useFeedback';
 import { deletePin, verifyPin } from '../../state/device/pinThunks';
-import { selectActiveAccount, selectIsPhoneShared } from '../../state/device/slice';
+import { selectActiveAccount, selectIsPinRequired } from '../../state/device/slice';
 import NewPinEntry from '../auth/NewPinEntry';
 import PinEntry from '../auth/PinEntry';
 
@@ -15,7 +15,7 @@ export default function ChangePinScreen({ navigation }) {
   const dispatch = useDeviceDispatch();
   const { showToast } = useFeedback();
   const { userId, name, pinStatus } = useDeviceSelector(selectActiveAccount);
-  const isPhoneShared = useDeviceSelector(selectIsPhoneShared);
+  const isPinRequired = useDeviceSelector(selectIsPinRequired);
   const hasPin = pinStatus === 'set';
   const [needsCurrentPin, setNeedsCurrentPin] = useState(hasPin);
 
@@ -40,7 +40,7 @@ export default function ChangePinScreen({ navigation }) {
         <PinEntry prompt={t('settings.pin.enterCurrent')} onComplete={verifyCurrentPin} />
       ) : (
         <NewPinEntry hint={t('settings.pin.hint')} onSaved={() => closeScreen(t('settings.pin.saved'))}>
-          {hasPin && !isPhoneShared && (
+          {hasPin && !isPinRequired && (
             <Button variant="text" isCompact label={t('settings.pin.remove')} onPress={removePin} />
           )}
         </NewPinEntry>

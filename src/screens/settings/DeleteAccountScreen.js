@@ -13,6 +13,7 @@ import { SOLE_OWNED_COMPANIES_SOURCE } from '../../state/profile/sources';
 import { selectUnsentCount } from '../../state/queue/selectors';
 import DeletionForm from './DeletionForm';
 import IconParagraph from './IconParagraph';
+import PinGate from './PinGate';
 import SoleOwnedCompanyCard from './SoleOwnedCompanyCard';
 
 export default function DeleteAccountScreen() {
@@ -58,30 +59,33 @@ export default function DeleteAccountScreen() {
   const question = {
     title: t('settings.deleteAccount.question'),
     message: unsentWarning ?? t('settings.deleteAccount.irreversible'),
+    confirmLabel: t('settings.deletion.confirm'),
   };
   return (
-    <DeletionForm
-      title={t('settings.deleteAccount.title')}
-      submitLabel={t('settings.deleteAccount.submit')}
-      question={question}
-      onDelete={submitDeletion}
-    >
-      {unsentWarning && <Banner variant="error" message={unsentWarning} />}
-      <Card>
-        <IconParagraph
-          icon="trash-can-outline"
-          color="danger"
-          title={t('settings.deleteAccount.removedTitle')}
-          text={t('settings.deleteAccount.removedText')}
-        />
-      </Card>
-      <Card>
-        <IconParagraph
-          icon="archive-outline"
-          title={t('settings.deleteAccount.keptTitle')}
-          text={t('settings.deleteAccount.keptText')}
-        />
-      </Card>
-    </DeletionForm>
+    <PinGate title={t('settings.deleteAccount.title')}>
+      <DeletionForm
+        title={t('settings.deleteAccount.title')}
+        submitLabel={t('settings.deleteAccount.submit')}
+        question={question}
+        onDelete={submitDeletion}
+      >
+        {unsentWarning && <Banner variant="error" message={unsentWarning} />}
+        <Card>
+          <IconParagraph
+            icon="trash-can-outline"
+            color="danger"
+            title={t('settings.deleteAccount.removedTitle')}
+            text={t('settings.deleteAccount.removedText')}
+          />
+        </Card>
+        <Card>
+          <IconParagraph
+            icon="archive-outline"
+            title={t('settings.deleteAccount.keptTitle')}
+            text={t('settings.deleteAccount.keptText')}
+          />
+        </Card>
+      </DeletionForm>
+    </PinGate>
   );
 }

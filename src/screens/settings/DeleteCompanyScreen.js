@@ -1,3 +1,4 @@
+import { COMPANY_RESTORE_DAY_COUNT } from '@prumo/domain/accounts';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import Card from '../../components/Card';
@@ -13,7 +14,8 @@ export default function DeleteCompanyScreen({ navigation, route }) {
   const { showToast } = useFeedback();
   const question = {
     title: t('settings.deleteCompany.question', { name: company.name }),
-    message: t('settings.deleteCompany.irreversible'),
+    message: t('settings.deleteCompany.restorable', { dayCount: COMPANY_RESTORE_DAY_COUNT }),
+    confirmLabel: t('common.delete'),
   };
 
   async function submitDeletion(password) {
@@ -35,7 +37,7 @@ export default function DeleteCompanyScreen({ navigation, route }) {
           icon="trash-can-outline"
           color="danger"
           title={t('settings.deleteCompany.removedTitle')}
-          text={t('settings.deleteCompany.removedText')}
+          text={t('settings.deleteCompany.removedText', { dayCount: COMPANY_RESTORE_DAY_COUNT })}
         />
       </Card>
       <Card>

@@ -8,6 +8,7 @@ const ICONS_BY_TOPIC = {
   account: 'account-outline',
   location: 'map-marker-outline',
   evidence: 'camera-outline',
+  device: 'cellphone',
   crashes: 'bug-outline',
   deletion: 'trash-can-outline',
 };

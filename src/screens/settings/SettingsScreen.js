@@ -12,6 +12,7 @@ import { selectActiveAccount } from '../../state/device/slice';
 import AccountIdentity from '../auth/AccountIdentity';
 import useSignOut from '../auth/useSignOut';
 import PreferenceRows from './PreferenceRows';
+import ProfileRows from './ProfileRows';
 
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -25,6 +26,7 @@ export default function SettingsScreen({ navigation }) {
         <Card>
           <AccountIdentity account={account} />
         </Card>
+        <ProfileRows />
 
         <SectionTitle>{t('settings.sections.preferences')}</SectionTitle>
         <MenuCard>
@@ -38,11 +40,13 @@ export default function SettingsScreen({ navigation }) {
 
         <SectionTitle>{t('settings.sections.security')}</SectionTitle>
         <MenuCard>
-          <ListRow
-            icon="key-outline"
-            title={t('settings.password.title')}
-            onPress={() => navigation.navigate('ChangePassword')}
-          />
+          {account.email && (
+            <ListRow
+              icon="key-outline"
+              title={t('settings.password.title')}
+              onPress={() => navigation.navigate('ChangePassword')}
+            />
+          )}
           <ListRow
             icon="dialpad"
             title={t(account.pinStatus === 'set' ? 'settings.pin.change' : 'auth.pin.create')}

@@ -1,4 +1,4 @@
-import { isManagerRole } from '@prumo/domain/access';
+import { isMonitoringRole } from '@prumo/domain/access';
 import { matchesSearch } from '@prumo/domain/input';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -12,9 +12,11 @@ import SyncBanners from '../../components/SyncBanners';
 import useActiveStore from '../../hooks/useActiveStore';
 import { selectMemberships, selectUser } from '../../state/scope/selectors';
 import { setActiveStore } from '../../state/scope/thunks';
+import ConfirmEmailBanner from '../settings/ConfirmEmailBanner';
 import CompanyActions from './CompanyActions';
 import NoStoresState from './NoStoresState';
 import RowCard from './RowCard';
+import UnavailableCompanies from './UnavailableCompanies';
 import useOpenStore from './useOpenStore';
 import useStoreList from './useStoreList';
 
@@ -39,7 +41,7 @@ export default function StorePickerScreen() {
     if (query) return stores.length > 0 ? [heading, ...stores] : [];
     if (stores.length === 0) return [heading, { id: membership.id, membership }];
 
-    const hasOverview = isManagerRole(role) && stores.length > 1;
+    const hasOverview = isMonitoringRole(role) && stores.length > 1;
     const overviewItem = hasOverview && { id: membership.id, stores };
     const creationItem = role === 'owner' && { id: `${companyId}/new`, newStore: { companyId, companyName } };
     return [heading, overviewItem, ...stores, creationItem].filter(Boolean);
@@ -100,13 +102,19 @@ export default function StorePickerScreen() {
       ]}
     >
       {!activeStore && <SyncBanners />}
+      {!activeStore && <ConfirmEmailBanner />}
       <CardList
         list={list}
         items={memberships.flatMap(listCompanyItems)}
         renderItem={renderItem}
         isSingleColumn={list.records.length === 0}
         header={
-          list.records.length > 1 && <SearchField placeholder={t('stores.search')} value={query} onChange={setQuery} />
+          <>
+            <UnavailableCompanies />
+            {list.records.length > 1 && (
+              <SearchField placeholder={t('stores.search')} value={query} onChange={setQuery} />
+            )}
+          </>
         }
         emptyState={
           hasCompany ? (
@@ -114,12 +122,12 @@ export default function StorePickerScreen() {
           ) : (
             <EmptyState
               icon="storefront-outline"
-              title={t('stores.picker.startTitle')}
-              message={t('stores.picker.startMessage')}
+              title={t(user.email ? 'stores.picker.startTitle' : 'stores.picker.accessEndedTitle')}
+              message={t(user.email ? 'stores.picker.startMessage' : 'stores.picker.accessEndedMessage')}
             />
           )
         }
-        footer={<CompanyActions hasCompany={hasCompany} />}
+        footer={user.email && <CompanyActions hasCompany={hasCompany} />}
       />
     </Screen>
   );

@@ -2,14 +2,18 @@ import { MANAGER_ROLES, OWNER_ROLES } from '@prumo/domain/access';
 import AuditLogScreen from './audit/AuditLogScreen';
 import CreateCompanyScreen from './CreateCompanyScreen';
 import CreateStoreScreen from './CreateStoreScreen';
+import DevicesScreen from './devices/DevicesScreen';
 import EditCompanyScreen from './EditCompanyScreen';
 import EditStoreScreen from './EditStoreScreen';
 import JoinCompanyScreen from './JoinCompanyScreen';
+import AddMemberScreen from './members/AddMemberScreen';
 import EditMemberScreen from './members/EditMemberScreen';
 import InviteCodeScreen from './members/InviteCodeScreen';
 import InviteMemberScreen from './members/InviteMemberScreen';
+import MemberCodeScreen from './members/MemberCodeScreen';
 import MembersScreen from './members/MembersScreen';
 import RemoveMemberScreen from './members/RemoveMemberScreen';
+import SignInSheetScreen from './members/SignInSheetScreen';
 import StorePickerScreen from './StorePickerScreen';
 import StoresScreen from './StoresScreen';
 
@@ -34,8 +38,17 @@ export default [
   },
   { name: 'InviteMember', component: InviteMemberScreen, roles: MANAGER_ROLES },
   { name: 'InviteCode', component: InviteCodeScreen, roles: MANAGER_ROLES },
+  { name: 'AddMember', component: AddMemberScreen, roles: MANAGER_ROLES },
+  { name: 'MemberCode', component: MemberCodeScreen, roles: MANAGER_ROLES },
+  { name: 'SignInSheet', component: SignInSheetScreen, roles: MANAGER_ROLES },
   { name: 'EditMember', component: EditMemberScreen, roles: MANAGER_ROLES },
   { name: 'RemoveMember', component: RemoveMemberScreen, roles: MANAGER_ROLES },
+  {
+    name: 'Devices',
+    component: DevicesScreen,
+    roles: MANAGER_ROLES,
+    menu: { section: 'company', icon: 'cellphone', labelKey: 'devices.title' },
+  },
   {
     name: 'AuditLog',
     component: AuditLogScreen,

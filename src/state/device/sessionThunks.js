@@ -1,10 +1,21 @@
 import createSession from '../createSession';
 import { notifyPeers } from '../queue/peerThunks';
+import { selectUser } from '../scope/selectors';
 import { deletePin } from './pinThunks';
 import { closeSession, eraseAccount, isAccountDeletedError } from './removalThunks';
 import { queueRevocation, sendRevocations } from './revocationThunks';
 import { getTokenKey } from './secureKeys';
-import { accountSignedIn, phoneLocked, sessionExpired } from './slice';
+import { accountSignedIn, accountUpdated, phoneLocked, selectAccount, sessionExpired } from './slice';
+
+/** Keeps the name and address that the lock screen shows equal to those of `user`, the synced profile's. */
+function updateAccount(user) {
+  return (dispatch, getState) => {
+    const account = user && selectAccount(getState(), user.id);
+    if (account && (account.name !== user.name || account.email !== user.email)) {
+      dispatch(accountUpdated({ userId: user.id, name: user.name, email: user.email }));
+    }
+  };
+}
 
 function openSession(userId, token) {
   return async (dispatch, getState, { adapters, correctedClock, sessions }) => {
@@ -23,6 +34,7 @@ function openSession(userId, token) {
     session = await createSession({
       adapters,
       correctedClock,
+      deviceId: getState().deviceId,
       userId,
       token,
       onUnauthorized: handleUnauthorized,
@@ -30,6 +42,7 @@ function openSession(userId, token) {
       listPeerStores: () => [...sessions].filter(([peerId]) => peerId !== userId).map(([, peer]) => peer.reduxStore),
     });
     sessions.set(userId, session);
+    session.reduxStore.subscribe(() => dispatch(updateAccount(selectUser(session.reduxStore.getState()))));
     session.reduxStore.dispatch(notifyPeers());
   };
 }
@@ -76,6 +89,7 @@ function startSession(path, body) {
 }
 
 export const signIn = (credentials) => startSession('/auth/login', credentials);
+export const signInWithCode = (fields) => startSession('/auth/code', fields);
 export const signUp = (profile) => startSession('/auth/signup', profile);
 export const resetPassword = (fields) => startSession('/auth/password-reset/confirm', fields);
 

@@ -1,7 +1,7 @@
 // State that the phone's accounts share. An account's `pinStatus` is one of:
-//   none     It has no PIN, so once it is locked only its password opens it.
+//   none     It has no PIN, so once it is locked only a new sign-in opens it.
 //   set      Its PIN opens it.
-//   blocked  Too many wrong PINs were entered, so only its password opens it.
+//   blocked  Too many wrong PINs were entered, so only a new sign-in opens it.
 import { isClockSkewed } from '@prumo/domain/time';
 import { createSlice } from '@reduxjs/toolkit';
 
@@ -10,6 +10,9 @@ export const selectActiveAccount = (state) => selectAccount(state, state.activeU
 export const selectActiveAccountHasPin = (state) => selectActiveAccount(state)?.pinStatus === 'set';
 export const selectIsClockSkewed = (state) => isClockSkewed(state.clockOffsetMs);
 export const selectIsPhoneShared = (state) => state.accounts.length > 1;
+
+/** An account needs a PIN on a shared phone, and when it signs in by code and so has no password. */
+export const selectIsPinRequired = (state) => selectIsPhoneShared(state) || selectActiveAccount(state)?.email === null;
 
 /** Selects the number of unsent items that wait for their authors to sign in again. */
 export const selectSignedOutUnsentCount = (state) =>
@@ -22,7 +25,9 @@ const deviceSlice = createSlice({
   name: 'device',
   initialState: {
     startStatus: 'starting',
-    /** The signed-in accounts: `{userId, name, email, pinStatus}`. */
+    /** A random id of this installation, by which managers see its accounts as one device. */
+    deviceId: null,
+    /** The signed-in accounts: `{userId, name, email, pinStatus}`. `email` is null for one that signs in by code. */
     accounts: [],
     /** The account on screen. Null while the phone is locked or has no account. */
     activeUserId: null,
@@ -54,6 +59,9 @@ const deviceSlice = createSlice({
       state.accounts = [...otherAccounts, { ...account, pinStatus: 'none' }];
       delete state.signedOutUnsentCounts[account.userId];
       deviceSlice.caseReducers.accountUnlocked(state, { payload: account.userId });
+    },
+    accountUpdated(state, { payload: { userId, name, email } }) {
+      Object.assign(selectAccount(state, userId), { name, email });
     },
     accountSignedOut(state, { payload: { userId, unsentCount } }) {
       state.accounts = state.accounts.filter((account) => account.userId !== userId);
@@ -108,6 +116,7 @@ export const {
   deviceRestored,
   startStatusChanged,
   accountSignedIn,
+  accountUpdated,
   accountSignedOut,
   accountDeleted,
   accountDataDeleted,

@@ -1,3 +1,12 @@
+import buildPath from '../../utils/buildPath';
+import getScopeParameters from '../scope/getScopeParameters';
+
+export const OFFLINE_STORES_SOURCE = { path: '/offline-stores' };
+
+export function getDevicesSource(scope) {
+  return { path: buildPath('/devices', getScopeParameters(scope)), isPaged: true };
+}
+
 export function getMemberSchedulesSource({ companyId, userId }) {
   return { path: `/schedules?company=${companyId}&assigneeId=${userId}` };
 }

@@ -17,6 +17,14 @@ export function saveLocale(locale, languageName) {
   return enqueueOperations([buildSaveLocaleOperation({ locale, languageName })]);
 }
 
+export const changeName = (fields) => sendOnlineWrite('PUT', '/me', fields);
+export const changeEmail = (fields) => sendOnlineWrite('PUT', '/me/email', fields);
+export const confirmEmail = (fields) => sendOnlineWrite('POST', '/me/email/confirm', fields);
+
+export function requestConfirmationCode() {
+  return (dispatch, getState, { api }) => api.post('/me/email/code');
+}
+
 export function changePassword(passwords) {
   return (dispatch, getState, { api }) => api.put('/me/password', passwords);
 }
@@ -24,3 +32,5 @@ export function changePassword(passwords) {
 export function deleteCompany(companyId, password) {
   return sendOnlineWrite('DELETE', `/companies/${companyId}`, { password });
 }
+
+export const restoreCompany = (companyId) => sendOnlineWrite('POST', `/companies/${companyId}/restore`);

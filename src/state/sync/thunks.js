@@ -7,6 +7,7 @@ import buildPath from '../../utils/buildPath';
 import { selectAcknowledgedIds } from '../queue/selectors';
 import { selectProfile, selectRecentStoreIds } from '../scope/selectors';
 import { keepOnlyStoreActive } from '../scope/thunks';
+import buildDeviceReport from './buildDeviceReport';
 import { computeStoreFilter, isAccessReduced } from './scopeChanges';
 import { checkpointLoaded, pageReceived, selectCheckpoint, selectPages, syncCommitted, syncFailed } from './slice';
 
@@ -25,14 +26,15 @@ function selectLatestProfile(state) {
 const selectStoreFilter = (state) => computeStoreFilter(selectLatestProfile(state), selectRecentStoreIds(state));
 
 function fetchNextPage() {
-  return async (dispatch, getState, { api, correctedClock }) => {
+  return async (dispatch, getState, { adapters, api, correctedClock, deviceId }) => {
     const { cursor } = selectPages(getState()).at(-1) ?? selectCheckpoint(getState()) ?? {};
     const request = {
       sentAt: correctedClock.now().toISOString(),
       storeFilter: selectStoreFilter(getState()),
       acknowledgedIds: selectAcknowledgedIds(getState()),
     };
-    const response = await api.get(buildPath('/sync', { cursor, stores: request.storeFilter?.join(',') }));
+    const report = buildDeviceReport(getState(), { adapters, deviceId });
+    const response = await api.get(buildPath('/sync', { cursor, stores: request.storeFilter?.join(','), ...report }));
     // Immer skips a frozen object, and would otherwise visit every field of every record to freeze it.
     const page = Object.freeze({ ...request, ...response });
     dispatch(pageReceived(page));

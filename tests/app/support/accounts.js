@@ -38,5 +38,5 @@ export async function submitDeletionForm(submitLabel, password = DEMO_PASSWORD) 
   await screen.findByLabelText(submitLabel);
   await fillField('Password', password);
   await pressControl(submitLabel);
-  await pressControl('Delete permanently');
+  await pressControl(/^Delete( permanently)?$/);
 }

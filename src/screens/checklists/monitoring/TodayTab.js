@@ -8,7 +8,7 @@ import AllStoresOverview from './dashboard/AllStoresOverview';
 import LastUpdateText from './dashboard/LastUpdateText';
 import StoreOverview from './dashboard/StoreOverview';
 import useDashboard from './dashboard/useDashboard';
-import useManagedStores from './useManagedStores';
+import useMonitoredStores from './useMonitoredStores';
 
 const VIEWS = ['stores', 'tasks', 'history'];
 
@@ -17,7 +17,7 @@ export default function TodayTab() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { storeId, view = 'stores' } = useRoute().params ?? {};
-  const stores = useManagedStores();
+  const stores = useMonitoredStores();
   const store = findShownStore(stores, storeId);
   const showsTasks = view === 'tasks';
   const dashboard = useDashboard(store ? [store] : stores);

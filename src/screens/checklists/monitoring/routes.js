@@ -1,4 +1,4 @@
-import { MANAGER_ROLES } from '@prumo/domain/access';
+import { MONITORING_ROLES } from '@prumo/domain/access';
 import AlertsScreen from './alerts/AlertsScreen';
 import ResolveAlertScreen from './alerts/ResolveAlertScreen';
 import ComparisonScreen from './comparison/ComparisonScreen';
@@ -12,7 +12,7 @@ import InspectionReportScreen from './report/InspectionReportScreen';
 const buildMenuRoute = (name, component, icon, labelKey) => ({
   name,
   component,
-  roles: MANAGER_ROLES,
+  roles: MONITORING_ROLES,
   menu: { section: 'operations', icon, labelKey },
 });
 
@@ -21,7 +21,7 @@ export default [
   buildMenuRoute('History', HistoryScreen, 'history', 'history.title'),
   buildMenuRoute('Comparison', ComparisonScreen, 'poll', 'comparison.title'),
   buildMenuRoute('InspectionReport', InspectionReportScreen, 'file-export-outline', 'inspection.title'),
-  { name: 'StoreRuns', component: StoreRunsScreen, roles: MANAGER_ROLES },
+  { name: 'StoreRuns', component: StoreRunsScreen, roles: MONITORING_ROLES },
   // A notification opens a run of any store, so these do not depend on the role in the active one.
   { name: 'RunDetail', component: RunDetailScreen },
   { name: 'Photo', component: PhotoScreen },

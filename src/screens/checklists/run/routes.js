@@ -1,4 +1,4 @@
-import { KITCHEN_ROLES } from '@prumo/domain/access';
+import { CHECKLIST_ROLES } from '@prumo/domain/access';
 import ChecklistRunScreen from './ChecklistRunScreen';
 
-export default [{ name: 'ChecklistRun', component: ChecklistRunScreen, roles: KITCHEN_ROLES }];
+export default [{ name: 'ChecklistRun', component: ChecklistRunScreen, roles: CHECKLIST_ROLES }];

@@ -5,16 +5,13 @@ import { useSelector } from 'react-redux';
 import Banner from '../../../components/Banner';
 import ChipsField from '../../../components/fields/ChipsField';
 import FormField from '../../../components/fields/FormField';
-import SelectField from '../../../components/fields/SelectField';
-import useCompanyStores from '../../../hooks/useCompanyStores';
 import { selectActiveMembership } from '../../../state/scope/selectors';
-import buildRecordOptions from '../../../utils/buildRecordOptions';
+import StoresField from './StoresField';
 
 /** Edits `role` and `storeIds`, offering only what the user may grant. */
 export default function AccessFields({ form, storesHint }) {
   const { t } = useTranslation();
   const actor = useSelector(selectActiveMembership);
-  const stores = useCompanyStores();
   const selectedRole = useWatch({ control: form.control, name: 'role' });
 
   return (
@@ -30,15 +27,7 @@ export default function AccessFields({ form, storesHint }) {
       {selectedRole === 'owner' ? (
         <Banner message={t('members.access.ownerWarning')} />
       ) : (
-        <FormField
-          form={form}
-          name="storeIds"
-          component={SelectField}
-          isMultiple
-          label={t('stores.title')}
-          hint={storesHint}
-          options={buildRecordOptions(stores)}
-        />
+        <StoresField form={form} hint={storesHint} />
       )}
     </>
   );

@@ -1,6 +1,7 @@
-import { updateMemberSchema } from '@prumo/domain/members';
+import { memberAccessSchema } from '@prumo/domain/members';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import Banner from '../../../components/Banner';
 import FormScreen from '../../../components/FormScreen';
 import useFeedback from '../../../hooks/useFeedback';
 import useSchemaForm from '../../../hooks/useSchemaForm';
@@ -8,6 +9,7 @@ import { updateMember } from '../../../state/members/thunks';
 import { selectUser } from '../../../state/scope/selectors';
 import ConnectionNotice from '../ConnectionNotice';
 import AccessFields from './AccessFields';
+import StoresField from './StoresField';
 
 export default function EditMemberScreen({ navigation, route }) {
   const { member } = route.params;
@@ -15,7 +17,8 @@ export default function EditMemberScreen({ navigation, route }) {
   const { requestConfirmation } = useFeedback();
   const dispatch = useDispatch();
   const isSelf = useSelector(selectUser).id === member.userId;
-  const form = useSchemaForm(updateMemberSchema, { role: member.role, storeIds: member.storeIds });
+  const form = useSchemaForm(memberAccessSchema, { role: member.role, storeIds: member.storeIds });
+  const storesHint = member.status === 'active' ? t('members.access.storesHint') : null;
 
   function confirmDemotion() {
     return requestConfirmation({
@@ -39,7 +42,14 @@ export default function EditMemberScreen({ navigation, route }) {
   return (
     <FormScreen title={t('members.access.title')} subtitle={member.name} form={form} onSubmit={saveAccess}>
       <ConnectionNotice />
-      <AccessFields form={form} storesHint={member.status === 'active' ? t('members.access.storesHint') : null} />
+      {member.email ? (
+        <AccessFields form={form} storesHint={storesHint} />
+      ) : (
+        <>
+          <StoresField form={form} hint={storesHint} />
+          <Banner variant="info" message={t('errors.member_without_email')} />
+        </>
+      )}
     </FormScreen>
   );
 }

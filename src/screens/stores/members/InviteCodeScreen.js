@@ -1,24 +1,24 @@
+import { formatOneTimeCode } from '@prumo/domain/accounts';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
-import Card from '../../../components/Card';
 import EmptyState from '../../../components/EmptyState';
 import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useAdapters from '../../../hooks/useAdapters';
 import useFormatters from '../../../hooks/useFormatters';
+import CodeCard from './CodeCard';
 
 export default function InviteCodeScreen({ navigation, route }) {
-  const { invite } = route.params;
+  const { code, expiresAt, email, emailStatus } = route.params.invite;
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { sharing } = useAdapters();
   const { companyName, timezone } = useActiveStore();
-  const code = invite.code.match(/.{1,5}/g).join('-');
-  const expiry = formatDateTime(invite.expiresAt, timezone);
-  const shareCode = () => sharing.shareText(t('members.code.shareText', { companyName, code, expiry }));
+  const expiry = formatDateTime(expiresAt, timezone);
+  const isEmailed = emailStatus === 'queued';
+  const shareCode = () =>
+    sharing.shareText(t('members.code.shareText', { companyName, code: formatOneTimeCode(code), expiry }));
 
   return (
     <Screen
@@ -28,24 +28,13 @@ export default function InviteCodeScreen({ navigation, route }) {
       mainAction={<Button label={t('common.share')} onPress={shareCode} />}
     >
       <ScrollContent>
-        <Card>
-          <AppText variant="display" isCentered selectable numberOfLines={1} adjustsFontSizeToFit style={styles.code}>
-            {code}
-          </AppText>
-          <AppText variant="caption" isCentered>
-            {t('members.code.validity', { expiry })}
-          </AppText>
-        </Card>
+        <CodeCard code={code} expiry={expiry} />
         <EmptyState
-          icon="email-fast-outline"
-          title={t('members.code.sent')}
-          message={t('members.code.hint', { email: invite.email })}
+          icon={isEmailed ? 'email-fast-outline' : 'email-off-outline'}
+          title={t(isEmailed ? 'members.code.sent' : 'members.code.notSent')}
+          message={t(`members.code.hints.${emailStatus}`, { email })}
         />
       </ScrollContent>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { letterSpacing: 1 },
-});

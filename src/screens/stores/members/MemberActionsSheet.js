@@ -1,10 +1,13 @@
+import { canIssueSignInCode } from '@prumo/domain/members';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
+import AppText from '../../../components/AppText';
 import ListRow from '../../../components/ListRow';
 import Sheet from '../../../components/Sheet';
 import useFeedback from '../../../hooks/useFeedback';
-import { resendInvite, revokeInvite } from '../../../state/members/thunks';
+import { issueSignInCode, resendInvite, revokeInvite } from '../../../state/members/thunks';
+import { selectActiveMembership } from '../../../state/scope/selectors';
 import ConnectionNotice from '../ConnectionNotice';
 
 export default function MemberActionsSheet({ member, onClose }) {
@@ -12,6 +15,7 @@ export default function MemberActionsSheet({ member, onClose }) {
   const { requestConfirmation } = useFeedback();
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const canIssueCode = canIssueSignInCode(useSelector(selectActiveMembership), member);
 
   function openScreen(routeName, params) {
     onClose();
@@ -20,6 +24,10 @@ export default function MemberActionsSheet({ member, onClose }) {
 
   async function resendCode() {
     openScreen('InviteCode', { invite: await dispatch(resendInvite(member)) });
+  }
+
+  async function showNewSignInCode() {
+    openScreen('MemberCode', { member: await dispatch(issueSignInCode(member)) });
   }
 
   async function confirmRevocation() {
@@ -36,6 +44,15 @@ export default function MemberActionsSheet({ member, onClose }) {
   return (
     <Sheet title={member.name} onClose={onClose}>
       <ConnectionNotice />
+      {canIssueCode && (
+        <ListRow
+          icon="qrcode"
+          title={t('members.signInCode.issue')}
+          subtitle={t('members.signInCode.issueHint')}
+          onPress={showNewSignInCode}
+        />
+      )}
+      {!canIssueCode && !member.email && <AppText variant="caption">{t('members.signInCode.outOfScope')}</AppText>}
       <ListRow
         icon="account-edit-outline"
         title={t('members.access.change')}

@@ -5,10 +5,11 @@ import Card from '../../../components/Card';
 import Fill from '../../../components/Fill';
 import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
+import listStoreNames from './listStoreNames';
 
 function describeScope(t, member, stores) {
   if (member.role === 'owner') return t('common.allStores');
-  const names = stores.filter((store) => member.storeIds.includes(store.id)).map((store) => store.name);
+  const names = listStoreNames(member, stores);
   if (names.length > 1) return t('members.storeList', { storeCount: names.length, names: names.join(', ') });
   return names[0] ?? t('members.noStores');
 }
@@ -24,7 +25,7 @@ export default function MemberCard({ member, stores, now, isSelf, onPress }) {
       <Row>
         <Fill>
           <AppText variant="heading">{isSelf ? t('members.self', { name: member.name }) : member.name}</AppText>
-          {!isInvite && <AppText variant="caption">{member.email}</AppText>}
+          {!isInvite && <AppText variant="caption">{member.email ?? t('members.signInCode.noEmail')}</AppText>}
           <AppText
             variant="caption"
             numberOfLines={2}
@@ -39,6 +40,7 @@ export default function MemberCard({ member, stores, now, isSelf, onPress }) {
           label={t(isExpired ? 'members.invite.expired' : 'members.invite.pending')}
         />
       )}
+      {member.needsSignInCode && <Badge color="pending" icon="qrcode" label={t('members.signInCode.needed')} />}
     </Card>
   );
 }

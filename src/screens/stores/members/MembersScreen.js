@@ -1,7 +1,7 @@
-import { KITCHEN_ROLES } from '@prumo/domain/access';
+import { MEMBER_ROLES } from '@prumo/domain/access';
 import { matchesSearch, sortByName } from '@prumo/domain/input';
 import { canManageMember } from '@prumo/domain/members';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Button from '../../../components/Button';
@@ -20,7 +20,7 @@ import { buildSection } from '../../../utils/listSections';
 import MemberActionsSheet from './MemberActionsSheet';
 import MemberCard from './MemberCard';
 
-const SECTIONS = ['invited', ...KITCHEN_ROLES];
+const SECTIONS = ['invited', ...MEMBER_ROLES];
 
 // Removed members have no section, so they are not listed.
 const getSection = (member) => (member.status === 'active' ? member.role : member.status);
@@ -36,9 +36,10 @@ export default function MembersScreen({ navigation }) {
   const [selectedId, setSelectedId] = useState(null);
   const selectedMember = list.records.find((member) => member.id === selectedId);
 
-  const members = sortByName(list.records)
+  const sortedMembers = useMemo(() => sortByName(list.records), [list.records]);
+  const members = sortedMembers
     .filter((member) => storeId === null || member.storeIds.includes(storeId))
-    .filter((member) => matchesSearch(`${member.name} ${member.email}`, query));
+    .filter((member) => matchesSearch(`${member.name} ${member.email ?? ''}`, query));
   const items = SECTIONS.flatMap((section) => {
     const sectionMembers = members.filter((member) => getSection(member) === section);
     return buildSection(t(`members.sections.${section}`), sectionMembers);
@@ -48,12 +49,22 @@ export default function MembersScreen({ navigation }) {
     <Screen
       title={t('members.title')}
       subtitle={actor.companyName}
-      mainAction={
+      headerActions={[
+        {
+          icon: 'qrcode',
+          label: t('members.sheet.title'),
+          onPress: () => navigation.navigate('SignInSheet', { storeId }),
+        },
+      ]}
+      secondaryAction={
         <Button
-          icon="account-plus-outline"
-          label={t('members.invite.title')}
-          onPress={() => navigation.navigate('InviteMember', { storeId })}
+          variant="secondary"
+          label={t('members.add.title')}
+          onPress={() => navigation.navigate('AddMember', { storeId })}
         />
+      }
+      mainAction={
+        <Button label={t('members.invite.title')} onPress={() => navigation.navigate('InviteMember', { storeId })} />
       }
     >
       <CardList

@@ -8,13 +8,13 @@ import Screen from '../../../../components/Screen';
 import StoreFilterChip from '../../../../components/StoreFilterChip';
 import SyncBanners from '../../../../components/SyncBanners';
 import { findShownStore } from '../../../../utils/storeFilters';
-import useManagedStores from '../useManagedStores';
+import useMonitoredStores from '../useMonitoredStores';
 import AlertCard from './AlertCard';
 import useAlerts from './useAlerts';
 
 export default function AlertsScreen({ route }) {
   const { t } = useTranslation();
-  const stores = useManagedStores();
+  const stores = useMonitoredStores();
   const [storeId, setStoreId] = useState(route.params?.storeId ?? null);
   const [status, setStatus] = useState('open');
   const store = findShownStore(stores, storeId);

@@ -13,7 +13,7 @@ import useList from '../../../../hooks/useList';
 import { getComparisonSource } from '../../../../state/monitoring/sources';
 import { findShownStore } from '../../../../utils/storeFilters';
 import DayCountChips from '../DayCountChips';
-import useManagedStores from '../useManagedStores';
+import useMonitoredStores from '../useMonitoredStores';
 import OutcomeCard from './OutcomeCard';
 
 const GROUPINGS = ['stores', 'people'];
@@ -21,7 +21,7 @@ const GROUPINGS = ['stores', 'people'];
 export default function ComparisonScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatPersonName } = useFormatters();
-  const stores = useManagedStores();
+  const stores = useMonitoredStores();
   const [grouping, setGrouping] = useState(GROUPINGS[0]);
   const [dayCount, setDayCount] = useState(COMPARISON_DAY_COUNTS[0]);
   const [storeId, setStoreId] = useState(null);

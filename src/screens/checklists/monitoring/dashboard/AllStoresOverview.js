@@ -4,6 +4,7 @@ import Banner from '../../../../components/Banner';
 import Button from '../../../../components/Button';
 import CardList from '../../../../components/CardList';
 import { hasSeveralCompanies } from '../../../../utils/storeFilters';
+import OfflineStoresBanner from '../../../stores/devices/OfflineStoresBanner';
 import FigureTiles from '../FigureTiles';
 import StoreProgressCard from './StoreProgressCard';
 
@@ -30,6 +31,7 @@ export default function AllStoresOverview({ dashboard }) {
           onPress={() => navigation.navigate('Alerts')}
         />
       )}
+      <OfflineStoresBanner />
     </>
   );
   const footer = (

@@ -11,6 +11,7 @@ import useSyncedList from '../../../../hooks/useSyncedList';
 import { getCurrentRunsSource } from '../../../../state/monitoring/sources';
 import { selectIsStoreSynced } from '../../../../state/sync/slice';
 import { buildSection } from '../../../../utils/listSections';
+import OfflineStoresBanner from '../../../stores/devices/OfflineStoresBanner';
 import AlertCard from '../alerts/AlertCard';
 import useAlerts from '../alerts/useAlerts';
 import CurrentRunCard from './CurrentRunCard';
@@ -47,6 +48,7 @@ export default function StoreOverview({ storeId, dashboard }) {
   const header = (
     <>
       {store && <StoreProgressCard store={store} title={t('dashboard.summaryTitle')} />}
+      <OfflineStoresBanner storeId={storeId} />
       {alerts.records.length > 0 && <SectionTitle>{t('alerts.title')}</SectionTitle>}
       {alerts.records.slice(0, MAX_VISIBLE_ALERT_COUNT).map((alert) => (
         <AlertCard key={alert.id} alert={alert} />

@@ -12,7 +12,7 @@ import useNow from '../../../../hooks/useNow';
 import { getHistorySource } from '../../../../state/monitoring/sources';
 import { buildDateSections } from '../../../../utils/listSections';
 import { findShownStore } from '../../../../utils/storeFilters';
-import useManagedStores from '../useManagedStores';
+import useMonitoredStores from '../useMonitoredStores';
 import HistoryFilters from './HistoryFilters';
 import HistoryRunCard from './HistoryRunCard';
 
@@ -26,7 +26,7 @@ export default function HistoryScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { formatFullDate, formatLongDate } = useEvidenceFormatters();
   const now = useNow();
-  const stores = useManagedStores(initialStore);
+  const stores = useMonitoredStores(initialStore);
   const [filter, setFilter] = useState({
     ...EMPTY_FILTER,
     period: DEFAULT_PERIOD,

@@ -1,4 +1,4 @@
-import { isManagerRole } from '@prumo/domain/access';
+import { isMonitoringRole } from '@prumo/domain/access';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,7 +11,7 @@ export default function ReadingsButton({ run, task }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const membership = useSelector(selectMemberships).find(({ companyId }) => companyId === run.companyId);
-  if (!isManagerRole(membership?.role)) return null;
+  if (!isMonitoringRole(membership?.role)) return null;
 
   const { storeId, storeName, timezone, templateId } = run;
   const parameters = { storeId, storeName, timezone, templateId, taskDefId: task.id, taskTitle: task.title };

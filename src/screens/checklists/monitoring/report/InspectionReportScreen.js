@@ -23,7 +23,7 @@ import { sharePeriodReport } from '../../../../state/monitoring/reportThunks';
 import { buildStoreOptions } from '../../../../utils/storeFilters';
 import DayCountChips from '../DayCountChips';
 import PeriodFields from '../PeriodFields';
-import useManagedStores from '../useManagedStores';
+import useMonitoredStores from '../useMonitoredStores';
 import ReportProgress from './ReportProgress';
 import useReportSharing from './useReportSharing';
 
@@ -36,7 +36,7 @@ export default function InspectionReportScreen({ route }) {
   const now = useNow();
   const activeStore = useActiveStore();
   const initialStore = route.params?.store ?? activeStore;
-  const stores = useManagedStores(initialStore);
+  const stores = useMonitoredStores(initialStore);
   const [shareReport, progress] = useReportSharing(sharePeriodReport);
   const form = useSchemaForm(reportOptionsSchema, {
     ...(route.params?.period ?? getRecentPeriod(getLocalDate(now, initialStore.timezone), DEFAULT_DAY_COUNT)),

@@ -1,9 +1,0 @@
-import { isManagerRole } from '@prumo/domain/access';
-import { useSelector } from 'react-redux';
-import { selectStores } from '../../../state/scope/selectors';
-
-/** Returns the stores that the user manages, in all their companies, plus `includedStore`, which can be deleted. */
-export default function useManagedStores(includedStore) {
-  const stores = useSelector(selectStores).filter((store) => isManagerRole(store.role));
-  return !includedStore || stores.some((store) => store.id === includedStore.id) ? stores : [...stores, includedStore];
-}

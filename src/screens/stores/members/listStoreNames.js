@@ -1,0 +1,3 @@
+export default function listStoreNames(member, stores) {
+  return stores.filter((store) => member.storeIds.includes(store.id)).map((store) => store.name);
+}

@@ -1,0 +1,13 @@
+import { selectUnsentCount } from '../queue/selectors';
+import { selectActiveStore } from '../scope/selectors';
+
+/** Builds the query parameters with which `GET /sync` tells the user's managers about this device. */
+export default function buildDeviceReport(state, { adapters, deviceId }) {
+  return {
+    deviceId,
+    deviceModel: adapters.system.getDeviceModel(),
+    appVersion: adapters.config.appVersion,
+    activeStore: selectActiveStore(state)?.id,
+    unsentCount: selectUnsentCount(state),
+  };
+}

@@ -1,0 +1,165 @@
+import { buildSignInQrText, formatOneTimeCode } from '@prumo/domain/accounts';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { addMember, createCodeMember, reportDevice, signInWithCode } from '../../dev/demo/accounts';
+import { NUMBER_TASK } from '../../dev/demo/checklists';
+import { createScheduledChecklist } from '../support/checklists';
+import { createTeam } from '../support/team';
+import { openSetting, typePin } from './support/accounts';
+import { createPhone } from './support/phone';
+import { setUpServer } from './support/server';
+import { fillField, launchApp, launchSignedInApp, pressControl, pressControls } from './support/ui';
+
+const CODE_PATTERN = /[A-Z2-9]{5}-[A-Z2-9]{5}/;
+const server = setUpServer();
+
+const listTabNames = () => screen.getAllByRole('tab').map((tab) => tab.props.accessibilityLabel);
+
+async function openCodeForm() {
+  const team = await createTeam(server);
+  const member = await createCodeMember(team.manager, [team.store]);
+  const phone = await createPhone(server);
+  launchApp(phone);
+  await pressControl('Sign in with a code');
+  return { ...team, member, phone };
+}
+
+async function choosePin(pin) {
+  await screen.findByText('Choose a 4-digit PIN');
+  await typePin(pin);
+  await typePin(pin);
+}
+
+async function submitCode({ code }) {
+  await fillField('Sign-in code', formatOneTimeCode(code).toLowerCase());
+  await pressControl('Sign in');
+}
+
+describe('staff without an e-mail address', () => {
+  test('a manager adds one by name and sees a code that signs them in', async () => {
+    const { manager, store } = await createTeam(server);
+    await launchSignedInApp(server, manager, store);
+
+    await pressControls('More', 'Members', 'Add without e-mail');
+    await fillField('Name', 'Rita Alves');
+    await pressControl('Add and show code');
+
+    const code = (await screen.findByText(CODE_PATTERN)).props.children;
+    expect((await signInWithCode(server.apiUrl, code)).user.name).toBe('Rita Alves');
+  });
+
+  test('the shared sheet has an escaped name and a working code for each one who is not signed in', async () => {
+    const { manager, store } = await createTeam(server);
+    await createCodeMember(manager, [store], { name: 'Rita <b>' });
+    await signInWithCode(server.apiUrl, (await createCodeMember(manager, [store])).code);
+    const { sharedItems } = (await launchSignedInApp(server, manager, store)).adapters.sharing;
+
+    await pressControls('More', 'Members', 'Sign-in codes', 'Share 1 code');
+
+    await waitFor(() => expect(sharedItems).toHaveLength(1));
+    const [{ html }] = sharedItems;
+    expect(html.match(/<h2>.*<\/h2>/g)).toEqual(['<h2>Rita &lt;b&gt;</h2>']);
+    expect((await signInWithCode(server.apiUrl, html.match(CODE_PATTERN)[0])).user.name).toBe('Rita <b>');
+  });
+
+  test('one scans their code, chooses a PIN and reaches Home', async () => {
+    const { member, phone } = await openCodeForm();
+    await pressControl('Scan QR code');
+    await screen.findByText(/^Point the camera/);
+
+    act(() => phone.adapters.camera.showQrCode(buildSignInQrText(member.code)));
+    await choosePin('1234');
+
+    expect(await screen.findByText(/^José · /)).toBeOnTheScreen();
+  });
+
+  test('one who forgot their PIN chooses another with a new code', async () => {
+    const { manager, member, phone } = await openCodeForm();
+    await submitCode(member);
+    await choosePin('1234');
+    await phone.kill();
+    launchApp(phone);
+
+    await pressControls('José Ferreira', 'I forgot my PIN');
+    await submitCode(await manager.post(`/members/${member.id}/sign-in-code`));
+    await choosePin('5678');
+
+    expect(await screen.findByText(/^José · /)).toBeOnTheScreen();
+  });
+
+  test('one deletes their account with their PIN', async () => {
+    await submitCode((await openCodeForm()).member);
+    await choosePin('1234');
+
+    await openSetting('Delete my account and data');
+    await typePin('1234');
+    await pressControls('Delete my account', 'Delete permanently');
+
+    expect(await screen.findByText('Your account was deleted.')).toBeOnTheScreen();
+  });
+});
+
+describe('roles', () => {
+  test("an accountant's Home has only Finance and More", async () => {
+    const { owner, store } = await createTeam(server);
+
+    await launchSignedInApp(server, await addMember(owner, 'accountant', [store]), store);
+
+    expect(listTabNames()).toEqual(['Finance', 'More']);
+  });
+
+  test("an auditor's Home shows an open alert without a way to resolve it", async () => {
+    const { owner, staff, store, runId, buildFirstAnswer } = await createScheduledChecklist(server);
+    await staff.post(`/runs/${runId}/answers`, { answers: [buildFirstAnswer({ value: 9 })] });
+
+    await launchSignedInApp(server, await addMember(owner, 'auditor', [store]), store);
+
+    await screen.findAllByText(new RegExp(NUMBER_TASK.title));
+    expect(listTabNames()).toEqual(['Today', 'Labels', 'More']);
+    expect(screen.queryByLabelText('Resolve')).not.toBeOnTheScreen();
+  });
+
+  test('an auditor opens a checklist that is scheduled for auditors', async () => {
+    const { owner, store, template } = await createScheduledChecklist(server, { assigneeRole: 'auditor' });
+    await launchSignedInApp(server, await addMember(owner, 'auditor', [store]), store);
+
+    await pressControls('My tasks', template.name);
+
+    expect(await screen.findByText(NUMBER_TASK.title)).toBeOnTheScreen();
+  });
+});
+
+describe('phones', () => {
+  test("a phone's two accounts appear to an owner as one device with its model", async () => {
+    const { owner, manager, staff, store } = await createTeam(server);
+    const phone = await createPhone(server);
+    await phone.signIn(staff);
+    await phone.kill();
+
+    await phone.signIn(manager);
+
+    const { items } = await owner.get(`/devices?store=${store.id}`);
+    expect(items.map(({ model, members, unsentCount }) => [model, members.length, unsentCount])).toEqual([
+      ['moto g24', 2, 0],
+    ]);
+  });
+
+  test("a manager ends a lost phone's access", async () => {
+    const { manager, staff, store } = await createTeam(server);
+    await reportDevice(staff, { deviceModel: 'Galaxy A04' });
+    await launchSignedInApp(server, manager, store);
+
+    await pressControls('More', 'Phones', 'End access of Galaxy A04', 'End access');
+
+    await screen.findByText("The phone's access was ended.");
+    expect((await staff.send('GET', '/me')).status).toBe(401);
+  });
+
+  test("Today says since when the store's phones have not synced", async () => {
+    const { manager, store } = await createTeam(server);
+    await server.setTime('2026-03-02T14:00:00Z');
+
+    await launchSignedInApp(server, manager, store);
+
+    expect(await screen.findByText(/^No staff phone at Centro has synced since .*07:00/)).toBeOnTheScreen();
+  });
+});
