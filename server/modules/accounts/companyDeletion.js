@@ -5,7 +5,6 @@ import { runTransaction } from '../../database/pool.js';
 import { findRow, lockRow, updateRow } from '../../database/rows.js';
 import { NotFoundError } from '../../http/errors.js';
 import { insertAuditEvent } from '../audit/queries.js';
-import { deleteCompanyEmails } from '../mail/queries.js';
 import { runPlanningTransaction } from '../schedules/service.js';
 import { syncStoreRuns } from '../schedules/storeChanges.js';
 import {
@@ -41,7 +40,6 @@ export function deleteCompany({ pool, clock }, { companyId, userId }) {
 
     const now = clock.now();
     await setDeletionTime(client, company, { deletedAt: now, userId, now });
-    await deleteCompanyEmails(client, companyId);
   });
 }
 

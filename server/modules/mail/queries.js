@@ -1,3 +1,14 @@
+import { queryRow } from '../../database/rows.js';
+
+export function findEmail(client, emailId) {
+  return queryRow(
+    client,
+    `SELECT e.*, c.deleted_at IS NOT NULL AS is_company_deleted
+     FROM outgoing_emails e LEFT JOIN companies c ON c.id = e.company_id WHERE e.id = $1`,
+    [emailId],
+  );
+}
+
 export async function insertEmails(client, companyId, emails) {
   const columns = ['id', 'userId', 'recipient', 'encryptedMessage'].map((name) => emails.map((email) => email[name]));
   await client.query(
@@ -15,10 +26,6 @@ export async function countCompanyEmails(client, companyId, limit) {
 
 export async function deleteEmail(client, emailId) {
   await client.query('DELETE FROM outgoing_emails WHERE id = $1', [emailId]);
-}
-
-export async function deleteCompanyEmails(client, companyId) {
-  await client.query('DELETE FROM outgoing_emails WHERE company_id = $1', [companyId]);
 }
 
 /** Deletes the e-mails for the user's account and confirmed address. An unconfirmed one may be someone else's. */

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { enqueueJobs } from '../../database/jobQueue.js';
-import { findRow } from '../../database/rows.js';
-import { countCompanyEmails, deleteEmail, insertEmails } from './queries.js';
+import { countCompanyEmails, deleteEmail, findEmail, insertEmails } from './queries.js';
 
 // A larger priority runs later. Within a kind, an e-mail's priority grows with its company's backlog, so one
 // company's first e-mail does not wait for another's six hundredth.
@@ -39,9 +38,10 @@ export function enqueueNotices(dependencies, client, { companyId, users }, build
 }
 
 export async function sendQueuedEmail({ pool, cipher, mailer }, { emailId }) {
-  const email = await findRow(pool, 'outgoing_emails', emailId);
-  // Deleting an account or a company removes its queued e-mails.
+  const email = await findEmail(pool, emailId);
+  // Account deletion removes the recipient's queued e-mails.
   if (!email) return;
+  if (email.isCompanyDeleted) return deleteEmail(pool, emailId);
 
   try {
     await mailer.sendEmail({ to: email.recipient, ...JSON.parse(cipher.decrypt(email.encryptedMessage)) });

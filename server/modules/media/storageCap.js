@@ -2,7 +2,7 @@
 import { addMilliseconds, DAY_MS } from '@prumo/domain/time';
 import { runTransaction } from '../../database/pool.js';
 import { UnavailableError } from '../../http/errors.js';
-import { enqueueEmail } from '../mail/service.js';
+import { enqueueNotices } from '../mail/service.js';
 import { buildStorageFullEmail } from './storageEmail.js';
 import {
   addUsedBytes,
@@ -27,12 +27,10 @@ async function notifyOwners(dependencies, client, companyId = null) {
   const maxBytes = dependencies.maxCompanyStorageBytes;
   const changedCompanies = await updateFullStates(client, maxBytes, companyId);
   for (const { id, name: companyName } of changedCompanies.filter((company) => company.isStorageFull)) {
-    for (const { email, locale } of await listOwners(client, id)) {
-      await enqueueEmail(dependencies, client, {
-        to: email,
-        ...buildStorageFullEmail(locale, { companyName, maxBytes }),
-      });
-    }
+    const recipients = { companyId: id, users: await listOwners(client, id) };
+    await enqueueNotices(dependencies, client, recipients, (locale) =>
+      buildStorageFullEmail(locale, { companyName, maxBytes }),
+    );
   }
 }
 

@@ -45,7 +45,7 @@ export function updateFullStates(client, maxBytes, companyId) {
 export function listOwners(client, companyId) {
   return queryRows(
     client,
-    `SELECT u.email, u.locale FROM members m JOIN users u ON u.id = m.user_id
+    `SELECT u.id, u.email, u.locale FROM members m JOIN users u ON u.id = m.user_id
      WHERE m.company_id = $1 AND m.role = 'owner' AND m.status = 'active'`,
     [companyId],
   );
