@@ -18,6 +18,10 @@ export function isManagerRole(role) {
   return MANAGER_ROLES.includes(role);
 }
 
+export function isKitchenRole(role) {
+  return KITCHEN_ROLES.includes(role);
+}
+
 export function isMonitoringRole(role) {
   return MONITORING_ROLES.includes(role);
 }

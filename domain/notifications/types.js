@@ -1,11 +1,17 @@
 // A notification is `{type, variant, storeId, refId, sendAt, data}`. `variant` selects its wording.
 // A reminder is a notification that the phone derives from its cached lists. The others come from the server.
-import { isManagerRole } from '../access/index.js';
+import { CHECKLIST_ROLES, FINANCE_READ_ROLES, KITCHEN_ROLES, MANAGER_ROLES } from '../access/index.js';
 
 const BILL_TYPES = ['bill_due', 'bill_changed'];
-const NOTIFICATION_TYPES = ['task_due', 'task_late', 'out_of_range', 'label_expiry', ...BILL_TYPES];
 const REMINDER_TYPES = ['task_due', 'label_expiry', 'bill_due'];
-const MANAGER_TYPES = ['out_of_range', ...BILL_TYPES];
+const ROLES_BY_TYPE = {
+  task_due: CHECKLIST_ROLES,
+  task_late: CHECKLIST_ROLES,
+  out_of_range: MANAGER_ROLES,
+  label_expiry: KITCHEN_ROLES,
+  bill_due: FINANCE_READ_ROLES,
+  bill_changed: MANAGER_ROLES,
+};
 
 export function isReminder({ type }) {
   return REMINDER_TYPES.includes(type);
@@ -17,7 +23,7 @@ export function isAboutBill({ type }) {
 
 /** Lists the types that a user with `roles` can receive. */
 export function listNotificationTypes(roles) {
-  return NOTIFICATION_TYPES.filter((type) => !MANAGER_TYPES.includes(type) || roles.some(isManagerRole));
+  return Object.keys(ROLES_BY_TYPE).filter((type) => roles.some((role) => ROLES_BY_TYPE[type].includes(role)));
 }
 
 /** Returns the identity of a notification, which is the same for all of its recipients. */

@@ -2,30 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useAdapters from '../hooks/useAdapters';
-import useIsVisible from '../hooks/useIsVisible';
 import { SIZES, useTheme } from '../theme';
-import Banner from './Banner';
 import CameraGate from './CameraGate';
 import Fill from './Fill';
 import Screen from './Screen';
 
-/**
- * A screen that calls `onScan(value)` on each camera frame with a QR code for which `parseCode(text)` returns a value.
- * `textKey` has the texts `hint`, `unknownCode` and `cameraExplanation`.
- */
-export default function QrScannerScreen({ textKey, parseCode, onScan, ...screenProps }) {
+/** A screen that calls `onScan(text)` on each camera frame with a QR code. `children` go below the picture. */
+export default function QrScannerScreen({ cameraExplanation, isActive, onScan, children, ...screenProps }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { camera } = useAdapters();
-  const isVisible = useIsVisible();
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const [isCodeUnknown, setIsCodeUnknown] = useState(false);
-
-  function handleQrCode(text) {
-    const value = parseCode(text);
-    setIsCodeUnknown(!value);
-    if (value) onScan(value);
-  }
 
   // The shadow's spread dims the whole picture around the reticle.
   const reticleColors = { borderColor: colors.paper, boxShadow: `0 0 0 1000px ${colors.backdrop}` };
@@ -38,25 +25,21 @@ export default function QrScannerScreen({ textKey, parseCode, onScan, ...screenP
   return (
     <Screen headerActions={[torchAction]} {...screenProps}>
       <Fill style={styles.content}>
-        <CameraGate explanation={t(`${textKey}.cameraExplanation`)}>
+        <CameraGate explanation={cameraExplanation}>
           {(onError) => (
             <>
               <Fill style={[styles.frame, { backgroundColor: colors.ink }]}>
-                {isVisible && (
+                {isActive && (
                   <camera.Viewfinder
                     style={StyleSheet.absoluteFill}
                     isTorchOn={isTorchOn}
-                    onQrCode={handleQrCode}
+                    onQrCode={onScan}
                     onError={onError}
                   />
                 )}
                 <View style={[styles.reticle, reticleColors]} />
               </Fill>
-              {isCodeUnknown ? (
-                <Banner message={t(`${textKey}.unknownCode`)} />
-              ) : (
-                <Banner variant="info" icon="qrcode-scan" message={t(`${textKey}.hint`)} />
-              )}
+              {children}
             </>
           )}
         </CameraGate>
@@ -68,5 +51,5 @@ export default function QrScannerScreen({ textKey, parseCode, onScan, ...screenP
 const styles = StyleSheet.create({
   content: { gap: SIZES.gap, padding: SIZES.gutter },
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: SIZES.cardRadius },
-  reticle: { width: 200, height: 200, borderWidth: 3, borderRadius: SIZES.cardRadius },
+  reticle: { height: '70%', maxHeight: 200, aspectRatio: 1, borderWidth: 3, borderRadius: SIZES.cardRadius },
 });

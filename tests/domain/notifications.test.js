@@ -72,6 +72,12 @@ test('labels that expire within 15 minutes share one reminder, 2 hours before th
   assert.deepEqual(listSendTimes(buildAccount({ labels })), ['03-02T11:00', '03-02T11:16']);
 });
 
+test('an auditor is not reminded of labels', () => {
+  const account = buildAccount({ labels: [buildLabel(180)] }, { stores: [{ ...STORE, role: 'auditor' }] });
+
+  assert.deepEqual(listSendTimes(account), []);
+});
+
 test('a label that was shown early in a group is not reminded again', () => {
   const [{ notifications }] = planAccounts(buildAccount({ labels: [180, 190].map(buildLabel) })).pendingGroups;
 

@@ -33,6 +33,7 @@ test('an auditor receives only checklists, alerts and labels', async () => {
   assert.deepEqual(await listSyncedTypes(callers.auditor), [
     'alert',
     'answer',
+    'label',
     'profile',
     'run',
     'schedule',

@@ -10,6 +10,7 @@ import {
   signUpSchema,
   updateProfileSchema,
 } from '@prumo/domain/accounts';
+import pLimit from 'p-limit';
 import { allowAnonymous, authorizeRequest, requireSession } from '../../http/authorize.js';
 import { requireCompanyRole } from '../../http/policies.js';
 import { limitFailedAttempts, limitRequestsPerAddress } from '../../http/rateLimits.js';
@@ -25,6 +26,9 @@ import { deleteSession } from './queries.js';
 
 const requireCompanyDeleteAccess = requireCompanyRole(OWNER_ROLES, 'params.id');
 
+// Claims of an address hash passwords. They wait here, so that a burst of them does not queue ahead of sign-ins.
+const limitClaims = pLimit(2);
+
 function addAuthRoutes(router, dependencies) {
   const { pool } = dependencies;
 
@@ -34,7 +38,7 @@ function addAuthRoutes(router, dependencies) {
     validateBody(signUpSchema),
     limitRequestsPerAddress,
     async (request, response) => {
-      response.status(201).json(await signUpUser(dependencies, request.body));
+      response.status(201).json(await limitClaims(() => signUpUser(dependencies, request.body)));
     },
   );
 
@@ -100,7 +104,8 @@ function addEmailRoutes(router, dependencies) {
     async (request, response) => {
       const { user, body } = request;
       const verifiedUser = await verifyUser(dependencies, request, body.password);
-      response.json(await changeEmail(dependencies, verifiedUser, { ...body, keptSessionId: user.session.id }));
+      const claim = { ...body, keptSessionId: user.session.id };
+      response.json(await limitClaims(() => changeEmail(dependencies, verifiedUser, claim)));
     },
   );
 

@@ -1,4 +1,4 @@
-import { KITCHEN_ROLES } from '@prumo/domain/access';
+import { CHECKLIST_ROLES } from '@prumo/domain/access';
 import { findLabels } from './queries.js';
 
 const CLOSED_DAY_COUNT = 7;
@@ -6,7 +6,7 @@ const CLOSED_DAY_COUNT = 7;
 export const labelRecordTypes = [
   {
     type: 'label',
-    roles: KITCHEN_ROLES,
+    roles: CHECKLIST_ROLES,
     buildIdsSql: (scope) => `
       SELECT id FROM labels WHERE store_id = ANY(${scope.storeIds}) AND is_open
       UNION ALL

@@ -1,6 +1,7 @@
 import { formatOneTimeCode, parseSignInQrText, signInCodeFormSchema } from '@prumo/domain/accounts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import FormField from '../../components/fields/FormField';
 import OneTimeCodeField from '../../components/fields/OneTimeCodeField';
@@ -22,13 +23,17 @@ export default function SignInCodeForm({ children, ...screenProps }) {
   const dispatch = useDeviceDispatch();
   const attemptId = useNewId();
   const [isScanning, setIsScanning] = useState(false);
+  const [isQrCodeUnknown, setIsQrCodeUnknown] = useState(false);
   const form = useSchemaForm(signInCodeFormSchema, { code: '' });
   const submitCode = useFieldErrors(form, FIELD_NAMES_BY_CODE, ({ code }) =>
     dispatch(signInWithCode({ code, attemptId })),
   );
   const [submitForm, isSubmitting] = useAsyncAction(() => form.handleSubmit(submitCode)());
 
-  function submitScannedCode(code) {
+  function submitScannedCode(text) {
+    const code = parseSignInQrText(text);
+    setIsQrCodeUnknown(!code);
+    if (!code) return;
     form.setValue('code', formatOneTimeCode(code));
     setIsScanning(false);
     submitForm();
@@ -38,11 +43,17 @@ export default function SignInCodeForm({ children, ...screenProps }) {
     return (
       <QrScannerScreen
         title={t('auth.code.scan')}
-        textKey="auth.code.scanner"
-        parseCode={parseSignInQrText}
+        cameraExplanation={t('auth.code.scanner.cameraExplanation')}
+        isActive
         onScan={submitScannedCode}
         mainAction={<Button variant="secondary" label={t('auth.code.type')} onPress={() => setIsScanning(false)} />}
-      />
+      >
+        {isQrCodeUnknown ? (
+          <Banner message={t('auth.code.scanner.unknownCode')} />
+        ) : (
+          <Banner variant="info" icon="qrcode-scan" message={t('auth.code.scanner.hint')} />
+        )}
+      </QrScannerScreen>
     );
   }
   return (

@@ -1,3 +1,4 @@
+import { isKitchenRole } from '@prumo/domain/access';
 import { groupOpenLabels, listUnprintedCopyNumbers } from '@prumo/domain/labels';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
@@ -19,15 +20,17 @@ import PrintButton from './printing/PrintButton';
 import PrintJobSheet from './printing/PrintJobSheet';
 import usePrintJob from './printing/usePrintJob';
 
-const VIEWS = ['print', 'expiring', 'unprinted', 'expired', 'recent'];
+const KITCHEN_VIEWS = ['print', 'expiring', 'unprinted', 'expired', 'recent'];
+const READ_ONLY_VIEWS = ['expiring', 'expired', 'recent'];
 
 /** Shows the view named by the route parameter `view`. */
 export default function LabelsTab() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { params } = useRoute();
-  const view = VIEWS.includes(params?.view) ? params.view : VIEWS[0];
   const store = useActiveStore();
+  const views = isKitchenRole(store.role) ? KITCHEN_VIEWS : READ_ONLY_VIEWS;
+  const view = views.includes(params?.view) ? params.view : views[0];
   const now = useNow();
   const printJob = usePrintJob(store);
   const labels = useSelector((state) => selectStoreLabels(state, store.id));
@@ -39,7 +42,7 @@ export default function LabelsTab() {
   // A new label counts as unprinted only once its first job has failed.
   const countLabels = (value) =>
     labelsByView[value]?.filter((label) => value !== 'unprinted' || !printingLabelIds.includes(label.id)).length;
-  const viewOptions = VIEWS.map((value) => ({
+  const viewOptions = views.map((value) => ({
     value,
     label: [t(`labels.views.${value}`), countLabels(value)].filter(Boolean).join(' '),
   }));

@@ -1,4 +1,4 @@
-import { KITCHEN_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
+import { CHECKLIST_ROLES, KITCHEN_ROLES, MANAGER_ROLES, MONITORING_ROLES } from '@prumo/domain/access';
 import LabelDetailScreen from './containers/LabelDetailScreen';
 import LabelScannerScreen from './containers/LabelScannerScreen';
 import RelabelScreen from './containers/RelabelScreen';
@@ -14,8 +14,8 @@ import WasteReportScreen from './waste/WasteReportScreen';
 export default [
   { name: 'LabelForm', component: LabelFormScreen, roles: KITCHEN_ROLES },
   { name: 'ChosenLabels', component: ChosenLabelsScreen, roles: KITCHEN_ROLES },
-  { name: 'LabelDetail', component: LabelDetailScreen, roles: KITCHEN_ROLES },
-  { name: 'LabelScanner', component: LabelScannerScreen, roles: KITCHEN_ROLES },
+  { name: 'LabelDetail', component: LabelDetailScreen, roles: CHECKLIST_ROLES },
+  { name: 'LabelScanner', component: LabelScannerScreen, roles: CHECKLIST_ROLES },
   { name: 'Relabel', component: RelabelScreen, roles: KITCHEN_ROLES },
   {
     name: 'Printers',
@@ -27,7 +27,7 @@ export default [
   {
     name: 'LabelSearch',
     component: LabelSearchScreen,
-    roles: MANAGER_ROLES,
+    roles: MONITORING_ROLES,
     menu: { section: 'operations', icon: 'tag-search-outline', labelKey: 'labels.recall.title' },
   },
   {

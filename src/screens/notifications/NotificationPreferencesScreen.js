@@ -25,7 +25,7 @@ export default function NotificationPreferencesScreen() {
       <ScrollContent>
         <PermissionNotice />
         <Card style={{ gap: SIZES.gutter }}>
-          {listNotificationTypes(roles).map((type) => (
+          {listNotificationTypes(roles.length > 0 ? roles : ['staff']).map((type) => (
             <SwitchField
               key={type}
               label={t(`notifications.preferences.labels.${type}`)}

@@ -115,7 +115,7 @@ export const ADMITTED_CALLERS = {
   'POST /labels/:id/outcomes/:outcomeId/undo': STORE_MEMBERS,
   'POST /labels/outcomes': STORE_MEMBERS,
   'POST /labels/printed': STORE_MEMBERS,
-  'GET /labels/search': STORE_MANAGERS,
+  'GET /labels/search': MONITORS,
   'POST /label-batches': STORE_MEMBERS,
   'PUT /label-batches/:id': STORE_MEMBERS,
   'DELETE /label-batches/:id': STORE_MEMBERS,

@@ -1,3 +1,4 @@
+import { isKitchenRole } from '@prumo/domain/access';
 import { getLabelStatus, listOpenCopyNumbers, listUnprintedCopyNumbers } from '@prumo/domain/labels';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +33,9 @@ export default function LabelDetail({ label, store, scannedNumber }) {
   const { layOutLabel } = useLabelLayout(store);
   const markAndReport = useMarking();
   const isPrinting = useSelector(selectIsPrinting);
-  const openNumbers = listOpenCopyNumbers(label);
+  // An auditor only reads, so no container is open to their actions.
+  const canAct = isKitchenRole(store.role);
+  const openNumbers = canAct ? listOpenCopyNumbers(label) : [];
   const [chosenNumbers, setChosenNumbers] = useState(scannedNumber ? [scannedNumber] : null);
   const [isDiscarding, setIsDiscarding] = useState(false);
 
@@ -41,7 +44,7 @@ export default function LabelDetail({ label, store, scannedNumber }) {
   const outcomes = label.outcomes.filter((outcome) => !outcome.undoneAt);
   const isExpired = getLabelStatus(label, now) === 'expired';
   const unprintedCount = listUnprintedCopyNumbers(label).length;
-  const printCount = isExpired ? 0 : unprintedCount || copyNumbers.length;
+  const printCount = isExpired || !canAct ? 0 : unprintedCount || copyNumbers.length;
 
   const renderOutcomeButton = (outcome, variant) =>
     openNumbers.length > 0 && (
@@ -78,7 +81,7 @@ export default function LabelDetail({ label, store, scannedNumber }) {
           )}
           {containers.length === 1 && <RelabelChips container={containers[0]} now={now} />}
           {outcomes.map((outcome) => (
-            <OutcomeRow key={outcome.id} label={label} outcome={outcome} timezone={store.timezone} />
+            <OutcomeRow key={outcome.id} label={label} outcome={outcome} store={store} />
           ))}
         </Card>
         <LabelPreview layout={layOutLabel(label, copyNumbers[0] ?? scannedNumber ?? 1)} />

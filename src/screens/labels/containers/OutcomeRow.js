@@ -1,3 +1,4 @@
+import { isKitchenRole } from '@prumo/domain/access';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -9,7 +10,7 @@ import useFormatters from '../../../hooks/useFormatters';
 import { undoLabelOutcome } from '../../../state/labels/labelThunks';
 
 /** Says how containers of `label` were closed, with Undo or, after a relabelling, a link to the new label. */
-export default function OutcomeRow({ label, outcome, timezone }) {
+export default function OutcomeRow({ label, outcome, store }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useDispatch();
@@ -23,7 +24,7 @@ export default function OutcomeRow({ label, outcome, timezone }) {
   const action =
     outcome.outcome === 'relabelled'
       ? { label: t('labels.detail.newLabel'), onPress: () => navigation.push('LabelDetail', { labelId: id }) }
-      : { label: t('labels.undo'), onPress: () => dispatch(undoLabelOutcome(label, id)) };
+      : isKitchenRole(store.role) && { label: t('labels.undo'), onPress: () => dispatch(undoLabelOutcome(label, id)) };
 
   return (
     <Row>
@@ -33,10 +34,10 @@ export default function OutcomeRow({ label, outcome, timezone }) {
           <AppText
             variant="caption"
             numberOfLines={2}
-          >{`${formatDateTime(recordedAt, timezone)} · ${formatPersonName(byUserName)}`}</AppText>
+          >{`${formatDateTime(recordedAt, store.timezone)} · ${formatPersonName(byUserName)}`}</AppText>
         )}
       </Fill>
-      {recordedAt && <Button variant="secondary" isCompact {...action} />}
+      {recordedAt && action && <Button variant="secondary" isCompact {...action} />}
     </Row>
   );
 }

@@ -1,3 +1,4 @@
+import { isKitchenRole } from '@prumo/domain/access';
 import { chooseOpenCopies, getLabelStatus } from '@prumo/domain/labels';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -62,9 +63,8 @@ export default function ScannedContainer({ container, store, outcome, onMark, on
           {t('labels.detail.expired')}
         </AppText>
       )}
-      {outcome ? (
-        <OutcomeRow label={label} outcome={outcome} timezone={store.timezone} />
-      ) : (
+      {outcome && <OutcomeRow label={label} outcome={outcome} store={store} />}
+      {!outcome && isKitchenRole(store.role) && (
         <>
           <RelabelChips container={container} now={now} />
           <Row>

@@ -1,3 +1,4 @@
+import { isKitchenRole } from '@prumo/domain/access';
 import { countOpenCopies, findCopyOutcome, parseLabelQrCode } from '@prumo/domain/labels';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
@@ -20,7 +21,7 @@ export default function useScan() {
 
   // The camera reports codes on every frame, and a neighbouring label must not replace the one about to be marked.
   function readCode(text) {
-    const isAwaitingAction = label && !outcome;
+    const isAwaitingAction = label && !outcome && isKitchenRole(lookup.store.role);
     if (!isAwaitingAction && text !== scan?.text) setScan({ text, ...parseLabelQrCode(text) });
   }
 

@@ -1,3 +1,4 @@
+import { isKitchenRole } from '@prumo/domain/access';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -6,6 +7,7 @@ import Button from '../../../components/Button';
 import CardList from '../../../components/CardList';
 import EmptyState from '../../../components/EmptyState';
 import IconButton from '../../../components/IconButton';
+import useActiveStore from '../../../hooks/useActiveStore';
 import useSyncedList from '../../../hooks/useSyncedList';
 import { selectIsPrinting } from '../../../state/labels/slice';
 import { useTheme } from '../../../theme';
@@ -19,6 +21,7 @@ export default function OpenLabelList({ header, view, labelsByView, now, checked
   const { colors } = useTheme();
   const navigation = useNavigation();
   const isPrinting = useSelector(selectIsPrinting);
+  const canMarkExpired = isKitchenRole(useActiveStore().role) && view === 'expired';
   const expiredIds = labelsByView.expired.map((label) => label.id);
   const areAllChecked = expiredIds.every((id) => checkedIds.has(id));
 
@@ -40,7 +43,7 @@ export default function OpenLabelList({ header, view, labelsByView, now, checked
       onPress={() => onChangeChecked(new Set(expiredIds.filter((id) => checkedIds.has(id) !== (id === label.id))))}
     />
   );
-  const renderAction = { unprinted: renderPrintButton, expired: renderCheckbox }[view];
+  const renderAction = { unprinted: renderPrintButton, expired: canMarkExpired ? renderCheckbox : null }[view];
 
   return (
     <CardList
@@ -55,7 +58,7 @@ export default function OpenLabelList({ header, view, labelsByView, now, checked
               onPress={() => navigation.setParams({ view: 'expired' })}
             />
           )}
-          {view === 'expired' && expiredIds.length > 1 && (
+          {canMarkExpired && expiredIds.length > 1 && (
             <Button
               variant="secondary"
               isCompact
@@ -74,7 +77,7 @@ export default function OpenLabelList({ header, view, labelsByView, now, checked
         />
       }
       footer={
-        view === 'expired' && (
+        canMarkExpired && (
           <Button
             variant="text"
             isCompact

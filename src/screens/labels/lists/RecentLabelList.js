@@ -1,3 +1,4 @@
+import { isKitchenRole } from '@prumo/domain/access';
 import { getLocalDate } from '@prumo/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +34,7 @@ export default function RecentLabelList({ header, labels: syncedLabels, now }) {
           icon="label-outline"
           title={t('labels.empty.recent.title')}
           actionLabel={t('labels.empty.recent.action')}
-          onAction={() => navigation.setParams({ view: 'print' })}
+          onAction={isKitchenRole(store.role) ? () => navigation.setParams({ view: 'print' }) : undefined}
         />
       }
     />

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, Text, View } from 'react-native';
 import Banner from '../../../components/Banner';
+import QrCode from '../../../components/QrCode';
 import { useTheme } from '../../../theme';
-import QrCode from './QrCode';
 
 const MAX_WIDTH = 288;
 const MAX_HEIGHT = 240;

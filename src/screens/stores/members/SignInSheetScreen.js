@@ -71,7 +71,7 @@ export default function SignInSheetScreen({ navigation, route }) {
         <Button
           variant="text"
           isCompact
-          label={t(areAllChosen ? 'members.sheet.chooseNone' : 'members.sheet.chooseAll')}
+          label={t(areAllChosen ? 'common.selectNone' : 'common.selectAll')}
           onPress={() => setChosen(shownMembers, !areAllChosen)}
         />
       </ChipRow>

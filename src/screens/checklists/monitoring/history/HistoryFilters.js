@@ -36,10 +36,12 @@ export default function HistoryFilters({ stores, filter, dates, onChange }) {
       <ChipRow>
         <PeriodChip dates={dates} {...bindField('period')} />
         <StoreFilterChip stores={stores} {...bindField('storeId')} />
-        <FilterChip
-          {...bindChip('userId')}
-          options={sortByName(members).map(({ userId, name }) => ({ value: userId, label: formatPersonName(name) }))}
-        />
+        {members.length > 0 && (
+          <FilterChip
+            {...bindChip('userId')}
+            options={sortByName(members).map(({ userId, name }) => ({ value: userId, label: formatPersonName(name) }))}
+          />
+        )}
         <FilterChip
           {...bindChip('status')}
           options={STATUSES.map((value) => ({ value, label: t(`runStatus.${value}`) }))}
