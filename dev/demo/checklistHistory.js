@@ -1,19 +1,38 @@
-import { isPhotoRequired, listScheduledRuns, STARTER_TEMPLATES } from '@prumo/domain/checklists';
+import { randomUUID } from 'node:crypto';
+import {
+  buildEquipmentList,
+  copyTasks,
+  expandTasks,
+  isPhotoRequired,
+  listScheduledRuns,
+  STARTER_TEMPLATES,
+} from '@prumo/domain/checklists';
 import { countPeriodDays } from '@prumo/domain/monitoring';
 import { addMilliseconds, getLocalDate, HOUR_MS, MINUTE_MS } from '@prumo/domain/time';
 import sharp from 'sharp';
 import { drawKitchenPicture } from '../fakes/kitchenPicture.js';
 import { DEFAULT_POSITION } from '../fakes/location.js';
+import { loadDemoAudits } from './audits.js';
 import { INCIDENTS } from './checklistIncidents.js';
-import { buildAnswer, createSchedule, createTemplate, finishRun, uploadPhoto } from './checklists.js';
+import {
+  buildAnswer,
+  createSchedule,
+  createTemplate,
+  finishRun,
+  uploadPhoto,
+  uploadReferencePhoto,
+} from './checklists.js';
+import { createDemoEquipment } from './equipment.js';
 
+// Each is named after its template, unless it has a `templateName`.
 const ROUTINES = {
   'Abertura da cozinha': { startTime: '07:00', dueTime: '09:00' },
-  'Temperaturas da manhã': { startTime: '09:00', dueTime: '11:00' },
-  'Temperaturas da tarde': { startTime: '15:00', dueTime: '17:00' },
+  'Temperaturas da manhã': { templateName: 'Temperaturas', startTime: '09:00', dueTime: '11:00' },
+  'Temperaturas da tarde': { templateName: 'Temperaturas', startTime: '15:00', dueTime: '17:00' },
   'Fechamento da cozinha': { startTime: '22:30', dueTime: '00:30', assigneeId: null },
   'Limpeza semanal': { startTime: '14:00', dueTime: '18:00', assigneeId: null, weekdays: [1] },
 };
+const GUIDED_TASK_TITLE = 'Fogão e chapa limpos';
 const KITCHEN_POSITIONS = {
   Centro: DEFAULT_POSITION,
   Pinheiros: { lat: -23.5668, lng: -46.6932 },
@@ -39,23 +58,25 @@ function buildRoutineFields(task, store, seed) {
   };
 }
 
-async function uploadKitchenPhoto(staff, store, seed) {
-  const picture = sharp(Buffer.from(drawKitchenPicture(seed))).resize(PHOTO_WIDTH_PX);
-  return uploadPhoto(staff, store, await picture.jpeg().toBuffer());
+function renderKitchenPhoto(seed) {
+  return sharp(Buffer.from(drawKitchenPicture(seed)))
+    .resize(PHOTO_WIDTH_PX)
+    .jpeg()
+    .toBuffer();
 }
 
-function buildRunAnswers({ template, store, staff, incident, endedAt }, runIndex) {
-  const entries = template.tasks
+function buildRunAnswers({ tasks, store, staff, incident, endedAt }, runIndex) {
+  const entries = tasks
     .slice(0, incident.answerCount)
     .map((task, index) => ({ task, fields: incident.answers?.[index] }));
-  if (incident.correction) entries.push({ task: template.tasks[0], fields: incident.correction });
+  if (incident.correction) entries.push({ task: tasks[0], fields: incident.correction });
 
   return Promise.all(
     entries.map(async ({ task, fields }, index) => {
       const seed = (runIndex + 1) * 100 + index;
       const answeredAt = addMilliseconds(endedAt, (index - entries.length) * MINUTE_MS);
       const photoKey = isPhotoRequired(task)
-        ? await uploadKitchenPhoto(staff, store, incident.photoSeed ?? seed)
+        ? await uploadPhoto(staff, store, await renderKitchenPhoto(incident.photoSeed ?? seed))
         : null;
       return buildAnswer(task, answeredAt, { ...buildRoutineFields(task, store, seed), photoKey, ...fields });
     }),
@@ -67,15 +88,17 @@ async function planStoreRuns({ owner, staffByStoreId, startedAt, now }, store, t
   const staff = staffByStoreId[store.id];
   const today = getLocalDate(now, store.timezone);
   const plans = [];
-  for (const template of templates.filter(({ name }) => ROUTINES[name])) {
-    const fields = { assigneeId: staff.user.id, ...ROUTINES[template.name] };
-    const schedule = await createSchedule(owner, template, store, fields);
+  const equipmentList = buildEquipmentList(await createDemoEquipment(owner, store));
+  for (const [name, { templateName = name, ...fields }] of Object.entries(ROUTINES)) {
+    const template = templates.find((candidate) => candidate.name === templateName);
+    const tasks = expandTasks(template.tasks, equipmentList);
+    const schedule = await createSchedule(owner, template, store, { assigneeId: staff.user.id, ...fields });
     for (const run of listScheduledRuns(schedule, store, getLocalDate(startedAt, store.timezone), today)) {
       const daysAgo = countPeriodDays({ from: run.date, to: today }) - 1;
-      const incident = INCIDENTS[`${store.name}/${template.name}/${daysAgo}`] ?? {};
+      const incident = INCIDENTS[`${store.name}/${name}/${daysAgo}`] ?? {};
       const delayMs = (15 + 60 * computeNoise(plans.length + KITCHEN_POSITIONS[store.name].lat)) * MINUTE_MS;
       const endedAt = addMilliseconds(incident.isLate ? run.dueAt : run.startAt, delayMs);
-      plans.push({ run, template, store, staff, incident, endedAt });
+      plans.push({ run, tasks, store, staff, incident, endedAt });
     }
   }
   return plans.filter(({ incident, endedAt }) => incident.answerCount !== 0 && endedAt < now);
@@ -95,13 +118,30 @@ async function submitRun({ clock, owner }, { run, staff, incident, endedAt }, an
   }
 }
 
+async function createStarterTemplates({ owner, company }) {
+  const guidance = {
+    instructions: 'Raspe a chapa ainda morna e lave as grelhas. Fotografe de frente, mostrando todas as bocas.',
+    referencePhotoKey: await uploadReferencePhoto(owner, company.id, await renderKitchenPhoto(1)),
+  };
+  return Promise.all(
+    STARTER_TEMPLATES.map((starter) => {
+      const tasks = starter.tasks.map((task) => (task.title === GUIDED_TASK_TITLE ? { ...task, ...guidance } : task));
+      return createTemplate(owner, company.id, { ...starter, tasks: copyTasks(tasks, randomUUID) });
+    }),
+  );
+}
+
 export async function loadDemoChecklists(demo) {
-  const { owner, company, stores, clock, now } = demo;
-  const templates = await Promise.all(STARTER_TEMPLATES.map((starter) => createTemplate(owner, company.id, starter)));
+  const { owner, stores, clock, now } = demo;
+  const templates = await createStarterTemplates(demo);
   const plans = (await Promise.all(stores.map((store) => planStoreRuns(demo, store, templates)))).flat();
   for (const [runIndex, plan] of plans.entries()) {
     await submitRun(demo, plan, await buildRunAnswers(plan, runIndex));
   }
+  await loadDemoAudits(
+    demo,
+    templates.find((template) => template.isScored),
+  );
 
   // The job creates the runs that nobody answered.
   clock.setTime(now);

@@ -23,7 +23,7 @@ export const INCIDENTS = {
   'Centro/Abertura da cozinha/2': { answers: { 2: NO_POSITION } },
   'Centro/Fechamento da cozinha/3': { ...LATE, answers: { 5: { lat: -23.5527, lng: -46.6368 } } },
   'Centro/Temperaturas da manhã/6': {
-    answers: { 2: { value: -12.5, note: 'Muito gelo na porta. Raspei e avisei o Marcos.' } },
+    answers: { 3: { value: -12.5, note: 'Muito gelo na porta. Raspei e avisei o Marcos.' } },
     resolutionNote: 'Borracha da porta trocada. O freezer voltou a −20 °C e nada descongelou.',
   },
   'Centro/Temperaturas da tarde/9': UNANSWERED,

@@ -4,6 +4,7 @@ import { createFileForm } from '../server/apiClient.js';
 
 export const PHOTO_TASK = { title: 'Bancadas higienizadas', evidence: 'photo' };
 export const NUMBER_TASK = { title: 'Geladeira 1', evidence: 'number', min: 0, max: 5, unit: '°C' };
+export const FRIDGE_TASK = { ...NUMBER_TASK, title: 'Geladeira', equipmentKind: 'fridge' };
 export const CHECK_TASK = { title: 'Gás conferido', evidence: 'check' };
 
 export function buildTasks(taskFields) {
@@ -56,6 +57,18 @@ export function createRoutine(manager, template, fields = {}) {
 export function startUnscheduledRun(person, template, store, date) {
   const fields = { templateId: template.id, templateVersion: template.version, storeId: store.id, date };
   return person.post('/runs', { id: randomUUID(), ...fields });
+}
+
+/** Registers equipment in `store`, by default a fridge of 0 to 4 °C. */
+export function createEquipment(manager, store, fields) {
+  const defaults = { name: 'Geladeira 1', kind: 'fridge', min: 0, max: 4 };
+  return manager.post('/equipment', { id: randomUUID(), storeId: store.id, ...defaults, ...fields });
+}
+
+export async function uploadReferencePhoto(manager, companyId, bytes, id = randomUUID()) {
+  const path = `/reference-photos?company=${companyId}&id=${id}`;
+  const { photoKey } = await manager.post(path, createFileForm(bytes, 'photo.jpg'));
+  return photoKey;
 }
 
 export async function uploadPhoto(person, store, bytes, id = randomUUID()) {

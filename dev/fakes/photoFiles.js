@@ -8,6 +8,11 @@ export function createFakePhotoFiles(storage, { encodeJpeg, fetch }) {
       if (!storage.has(sourceUri)) throw new Error(`sourceUri ${sourceUri} does not exist`);
       storage.set(`document/${path}`, await encodeJpeg(storage.get(sourceUri), options));
     },
+    async saveBytes(path, bytes) {
+      const binaryText = Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
+      storage.set(`document/${path}`, `data:image/jpeg;base64,${btoa(binaryText)}`);
+    },
+    hasFile: (path) => storage.has(`document/${path}`),
     getUri: (path) => storage.get(`document/${path}`) ?? `file:///documents/${path}`,
     async getUploadPart(path) {
       const dataUri = storage.get(`document/${path}`);

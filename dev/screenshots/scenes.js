@@ -4,7 +4,7 @@ import { pressControls, setOnline, waitForText } from '../../tests/support/previ
 const MY_TASKS = {
   login: 'staff',
   async openScreen(page) {
-    await pressControls(page, /^Temperaturas da tarde/);
+    await pressControls(page, /^Temperaturas.*15:00/);
     await setOnline(page, false);
     await pressControls(page, '3', 'Fotografar', 'Tirar foto', 'Confirmar');
     await waitForText(page, /^Tarefa 2 de/);
@@ -15,10 +15,12 @@ const MY_TASKS = {
 const NUMBER_TASK = {
   login: 'staff',
   async openScreen(page) {
-    await pressControls(page, /^Temperaturas da tarde/, '3', 'Fotografar', 'Tirar foto', 'Confirmar');
+    await pressControls(page, /^Temperaturas.*15:00/, '3', 'Fotografar', 'Tirar foto', 'Confirmar');
     await waitForText(page, /^Tarefa 2 de/);
     await pressControls(page, '3', 'Confirmar');
     await waitForText(page, /^Tarefa 3 de/);
+    await pressControls(page, '1', 'Confirmar');
+    await waitForText(page, /^Tarefa 4 de/);
     await pressControls(page, '1', '2', 'Vírgula', '5', 'Trocar o sinal');
   },
 };

@@ -11,7 +11,8 @@ import {
   noteSchema,
   versionSchema,
 } from '../validation/index.js';
-import { readingSchema } from './planningSchemas.js';
+import { equipmentVersionsSchema } from './equipmentSchemas.js';
+import { readingSchema } from './taskSchemas.js';
 
 const MAX_ANSWERS_PER_REQUEST = 500;
 
@@ -44,6 +45,7 @@ const submissionFields = {
   date: dateSchema.optional(),
   templateId: idSchema.optional(),
   templateVersion: versionSchema.optional(),
+  equipment: equipmentVersionsSchema.nullish(),
   startAt: instantSchema.optional(),
   dueAt: instantSchema.optional(),
   assigneeId: allowNull(idSchema),

@@ -1,7 +1,16 @@
 import { isClockSkewed } from '../time/index.js';
 import { isEarlyForRun } from './runStatus.js';
 
-export const ANSWER_FLAGS = ['no_location', 'outside_store', 'mock_location', 'clock_skew', 'clock_rollback', 'early_answer', 'duplicate_photo'];
+export const ANSWER_FLAGS = [
+  'no_location',
+  'outside_store',
+  'mock_location',
+  'clock_skew',
+  'clock_rollback',
+  'early_answer',
+  'duplicate_photo',
+  'delay_not_elapsed',
+];
 export const DEFAULT_STORE_RADIUS_M = 150;
 const EARTH_RADIUS_M = 6_371_000;
 
@@ -26,7 +35,9 @@ export function computeAnswerFlags({ answer, task, run, store, sentAt, receivedA
       distanceM !== null && distanceM - (answer.accuracyM ?? 0) > (store.radiusM ?? DEFAULT_STORE_RADIUS_M),
     mock_location: answer.isMocked,
     clock_skew:
- answer.isClockUnconfirmed ||      isClockSkewed(getLeadMs(sentAt ?? receivedAt)) || isClockSkewed(Math.max(0, getLeadMs(answer.answeredAt))),
+      answer.isClockUnconfirmed ||
+      isClockSkewed(getLeadMs(sentAt ?? receivedAt)) ||
+      isClockSkewed(Math.max(0, getLeadMs(answer.answeredAt))),
     clock_rollback: answer.isClockRolledBack,
     early_answer: isEarlyForRun(run, answer.answeredAt) || isEarlyForRun(run, receivedAt),
     duplicate_photo: isDuplicatePhoto,

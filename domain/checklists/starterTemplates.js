@@ -1,4 +1,6 @@
 // Limits follow RDC 216/2004 and São Paulo's CVS 3/2026. Managers can edit them before saving.
+import { DEFAULT_EQUIPMENT_LIMITS } from './equipment.js';
+import { STARTER_AUDIT } from './starterAudit.js';
 
 const buildCheckTask = (title, fields) => ({ title, evidence: 'check', ...fields });
 const buildPhotoTask = (title) => ({ title, evidence: 'photo', requireLocation: true });
@@ -11,16 +13,12 @@ const buildTemperatureTask = (title, min, max, fields) => ({
   ...fields,
 });
 
-const EQUIPMENT_TASKS = [
-  buildTemperatureTask('Geladeira de carnes e preparos', 0, 4, { requirePhoto: true, requireLocation: true }),
-  buildTemperatureTask('Geladeira de hortifrúti e sucos', 0, 5),
-  buildTemperatureTask('Freezer', null, -18),
-  buildTemperatureTask('Geladeira de pescados', 0, 2, { allowSkip: true }),
-  buildTemperatureTask('Balcão quente', 60, null, { allowSkip: true }),
-  buildTemperatureTask('Balcão frio', null, 10, { allowSkip: true }),
-];
+function buildEquipmentTask(title, equipmentKind, fields) {
+  const { min, max } = DEFAULT_EQUIPMENT_LIMITS[equipmentKind];
+  return buildTemperatureTask(title, min, max, { equipmentKind, usesEquipmentLimits: true, ...fields });
+}
 
-/** Templates whose tasks have no `id` or `order` yet. */
+/** Templates for `copyTasks`, which gives their tasks an `id` and an `order`. */
 export const STARTER_TEMPLATES = [
   {
     name: 'Abertura da cozinha',
@@ -45,8 +43,51 @@ export const STARTER_TEMPLATES = [
       buildCheckTask('Registro de gás fechado', { requirePhoto: true, requireLocation: true }),
     ],
   },
-  { name: 'Temperaturas da manhã', tasks: EQUIPMENT_TASKS },
-  { name: 'Temperaturas da tarde', tasks: EQUIPMENT_TASKS },
+  {
+    name: 'Temperaturas',
+    tasks: [
+      buildEquipmentTask('Geladeira', 'fridge', { requireLocation: true }),
+      buildEquipmentTask('Freezer', 'freezer'),
+      buildEquipmentTask('Balcão quente', 'hot_counter', { allowSkip: true }),
+      buildEquipmentTask('Balcão frio', 'cold_counter', { allowSkip: true }),
+    ],
+  },
+  {
+    name: 'Resfriamento de preparos',
+    allowUnscheduled: true,
+    tasks: [
+      buildTemperatureTask('Temperatura no início', 60, null, {
+        id: 'start',
+        instructions: 'Escreva o nome do preparo na observação. Divida em recipientes rasos e meça no centro.',
+      }),
+      buildTemperatureTask('Temperatura após 2 horas', null, 10, {
+        afterTaskId: 'start',
+        delayMinutes: 120,
+        instructions: 'Meça no centro do mesmo recipiente, com o termômetro higienizado.',
+      }),
+      buildCheckTask('Preparo tampado, etiquetado e refrigerado', { afterTaskId: 'start', delayMinutes: 120 }),
+    ],
+  },
+  {
+    name: 'Óleo de fritura',
+    allowUnscheduled: true,
+    tasks: [
+      buildTemperatureTask('Temperatura do óleo', null, 180, {
+        instructions: 'Meça com o óleo quente, sem encostar o termômetro no fundo ou na resistência.',
+      }),
+      {
+        title: 'Compostos polares',
+        evidence: 'number',
+        max: 25,
+        unit: '%',
+        allowSkip: true,
+        instructions: 'Use o medidor de óleo. Acima do limite, troque todo o óleo em vez de completar.',
+      },
+      buildCheckTask('Óleo claro, sem espuma, fumaça ou cheiro alterado'),
+      buildCheckTask('Óleo filtrado e sem restos de alimento'),
+      buildCheckTask('Óleo usado em recipiente fechado para a coleta', { allowSkip: true }),
+    ],
+  },
   {
     name: 'Recebimento de mercadorias',
     allowUnscheduled: true,
@@ -68,4 +109,5 @@ export const STARTER_TEMPLATES = [
       buildCheckTask('Produtos de limpeza longe dos alimentos'),
     ],
   },
+  STARTER_AUDIT,
 ];

@@ -9,6 +9,12 @@ export function getRecentPeriod(today, dayCount) {
   return { from: addDays(today, 1 - dayCount), to: today };
 }
 
+/** Returns `dayCount` days that include `date`: the most recent ones if they do, and otherwise those around it. */
+export function getPeriodIncluding(date, today, dayCount) {
+  const recentPeriod = getRecentPeriod(date > today ? date : today, dayCount);
+  return date >= recentPeriod.from ? recentPeriod : getRecentPeriod(addDays(date, Math.floor(dayCount / 2)), dayCount);
+}
+
 export function countPeriodDays({ from, to }) {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
 }

@@ -1,4 +1,4 @@
-import { groupAnswers, listUnansweredTasks } from '../checklists/index.js';
+import { computeRunScore, groupAnswers, listUnansweredTasks } from '../checklists/index.js';
 
 /** Builds the run that GET /runs/:id returns, without its status, from the records of GET /sync. */
 export function buildRunDetails(run, answerRecords, alerts, store) {
@@ -14,6 +14,7 @@ export function buildRunDetails(run, answerRecords, alerts, store) {
     timezone,
     ...run,
     ...groups,
+    ...computeRunScore(run, groups.answers),
     storePosition: lat == null ? null : { lat, lng, radiusM },
     taskCount: run.tasks.length,
     answeredCount: run.tasks.length - listUnansweredTasks(run.tasks, groups.answers).length,

@@ -1,4 +1,11 @@
-import { isAssignedTo, isRunOutstanding, listScheduledRuns, listTodayRuns } from '../checklists/index.js';
+import {
+  getTaskDelay,
+  isAssignedTo,
+  isRunOutstanding,
+  listScheduledRuns,
+  listTodayRuns,
+  listUnansweredTasks,
+} from '../checklists/index.js';
 import { isBillOwed } from '../finance/index.js';
 import { countOpenCopies } from '../labels/index.js';
 import { addDays, addMilliseconds, getInstant, getLocalDate, HOUR_MS, MINUTE_MS } from '../time/index.js';
@@ -27,6 +34,19 @@ function listRunReminders({ id, name, startAt, dueAt }) {
   const startReminder = { ...fields, variant: 'task_start', sendAt: startAt };
   const dueReminder = { ...fields, variant: 'task_due', sendAt: addMilliseconds(dueAt, -TASK_LEAD_TIME_MS) };
   return dueReminder.sendAt > startAt ? [startReminder, dueReminder] : [startReminder];
+}
+
+/** Lists a reminder for the end of each running delay, in the runs that are the user's or that they have answered. */
+function listDelayReminders({ store, delayedRuns = [] }, userId) {
+  const isOwn = (run) =>
+    isAssignedTo(run, { userId, role: store.role }) || run.answers.some((answer) => answer.byUserId === userId);
+  return delayedRuns.filter(isOwn).flatMap((run) =>
+    listUnansweredTasks(run.tasks, run.answers).flatMap((task) => {
+      const sendAt = getTaskDelay(task, run)?.opensAt;
+      const data = { runId: run.id, runName: run.name, taskTitle: task.title };
+      return sendAt ? { type: 'task_due', variant: 'task_open', refId: `${run.id}/${task.id}`, sendAt, data } : [];
+    }),
+  );
 }
 
 function listBillReminders({ id, description, amountCents, dueDate }, timezone) {
@@ -63,6 +83,7 @@ export function listStoreReminders(storeData, { userId, now, dayCount }) {
   const upcomingBills = entries.filter((entry) => isBillOwed(entry) && entry.dueDate <= lastDueDate);
   return [
     ...listOpenRuns(storeData, { userId, now, dayCount }).flatMap(listRunReminders),
+    ...listDelayReminders(storeData, userId),
     ...upcomingBills.flatMap((entry) => listBillReminders(entry, store.timezone)),
     ...labels.filter((label) => countOpenCopies(label) > 0).map(buildLabelReminder),
   ].map((reminder) => ({ ...reminder, storeId: store.id }));

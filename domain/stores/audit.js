@@ -1,1 +1,11 @@
-export const AUDIT_SUBJECT_TYPES = ['member', 'store', 'template', 'routine', 'schedule', 'run', 'product', 'company'];
+export const AUDIT_SUBJECT_TYPES = [
+  'member',
+  'store',
+  'template',
+  'equipment',
+  'routine',
+  'schedule',
+  'run',
+  'product',
+  'company',
+];

@@ -2,6 +2,7 @@ import { accountJobs } from './accounts/jobs.js';
 import { addAccountRoutes } from './accounts/routes.js';
 import { addAuditRoutes } from './audit/routes.js';
 import { addDeviceRoutes } from './devices/routes.js';
+import { addEquipmentRoutes } from './equipment/routes.js';
 import { addFinanceRoutes } from './finance/routes.js';
 import { healthJobs } from './health/jobs.js';
 import { addHealthRoutes } from './health/routes.js';
@@ -19,10 +20,13 @@ import { notificationJobs } from './notifications/jobs.js';
 import { addNotificationRoutes } from './notifications/routes.js';
 import { addPrinterRoutes } from './printers/routes.js';
 import { addProductRoutes } from './products/routes.js';
+import { referencePhotoJobs } from './referencePhotos/jobs.js';
+import { addReferencePhotoRoutes } from './referencePhotos/routes.js';
 import { addRoutineRoutes } from './routines/routes.js';
 import { addRunRoutes } from './runs/routes.js';
 import { scheduleJobs } from './schedules/jobs.js';
 import { addScheduleRoutes } from './schedules/routes.js';
+import { addScoreRoutes } from './scores/routes.js';
 import { addStoreRoutes } from './stores/routes.js';
 import { addSupplierRoutes } from './suppliers/routes.js';
 import { syncJobs } from './sync/jobs.js';
@@ -42,9 +46,12 @@ export const routeRegistrars = [
   addDeviceRoutes,
   addAuditRoutes,
   addTemplateRoutes,
+  addReferencePhotoRoutes,
+  addEquipmentRoutes,
   addRoutineRoutes,
   addScheduleRoutes,
   addMonitoringRoutes,
+  addScoreRoutes,
   addProductRoutes,
   addLabelRoutes,
   addLabelBatchRoutes,
@@ -63,6 +70,7 @@ export const jobDefinitions = [
   ...mailJobs,
   ...scheduleJobs,
   ...mediaJobs,
+  ...referencePhotoJobs,
   ...invoiceJobs,
   ...notificationJobs,
   ...syncJobs,

@@ -1,7 +1,7 @@
 import AppError from '../utils/AppError';
 
 const REQUEST_TIMEOUT_MS = 10_000;
-const UPLOAD_TIMEOUT_MS = 120_000;
+const FILE_TIMEOUT_MS = 120_000;
 
 /**
  * Builds the HTTP client. A failed call rejects with an AppError whose `status` is null unless this API answered.
@@ -11,7 +11,7 @@ export default function createApiClient({ adapters, correctedClock, token, onReq
   const { config, http } = adapters;
   const authorizationHeaders = token ? { Authorization: `Bearer ${token}` } : {};
 
-  async function fetchResult(path, init) {
+  async function fetchResult(path, { isBinary, ...init }) {
     const sentAt = adapters.clock.now();
     // Following a 301 or 302 turns a POST into a GET, whose success would acknowledge a write that was not stored.
     const response = await http.fetch(config.apiUrl + path, { ...init, redirect: 'error' });
@@ -20,6 +20,7 @@ export default function createApiClient({ adapters, correctedClock, token, onReq
     if (!serverTime) throw new Error(`status ${response.status} without X-Server-Time`);
 
     correctedClock.recordServerTime(serverTime, sentAt);
+    if (response.ok && isBinary) return { status: response.status, body: new Uint8Array(await response.arrayBuffer()) };
     const body = response.status === 204 ? null : JSON.parse(await response.text());
     if (response.ok) return { status: response.status, body };
     if (!body.error?.code) throw new Error(`status ${response.status} without error.code`);
@@ -58,12 +59,14 @@ export default function createApiClient({ adapters, correctedClock, token, onReq
     const body = http.createFormData();
     Object.entries(textFields).forEach(([name, value]) => body.append(name, value));
     body.append('file', uploadPart);
-    return sendRequest(path, { method: 'POST', body }, UPLOAD_TIMEOUT_MS);
+    return sendRequest(path, { method: 'POST', body }, FILE_TIMEOUT_MS);
   }
 
   return {
     sendJson,
     uploadFile,
+    /** Resolves to the bytes of the response, as a Uint8Array. */
+    downloadFile: (path) => sendRequest(path, { method: 'GET', isBinary: true }, FILE_TIMEOUT_MS),
     get: (path) => sendJson('GET', path),
     post: (path, body) => sendJson('POST', path, body),
     put: (path, body) => sendJson('PUT', path, body),

@@ -2,14 +2,15 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useAdapters from '../hooks/useAdapters';
 import useSystemSettings from '../hooks/useSystemSettings';
+import Banner from './Banner';
 import EmptyState from './EmptyState';
 import LoadingState from './LoadingState';
 
 /**
  * Asks for the camera permission, then renders `children(onError)`, where `onError` goes to the Viewfinder.
- * A denial shows `explanation` with a link to system settings.
+ * A denial shows `explanation` with a link to system settings. With `isOptional`, a denial or failure is only a banner.
  */
-export default function CameraGate({ explanation, children }) {
+export default function CameraGate({ explanation, isOptional = false, children }) {
   const { t } = useTranslation();
   const { camera } = useAdapters();
   const [status, setStatus] = useState('asking');
@@ -21,6 +22,11 @@ export default function CameraGate({ explanation, children }) {
 
   if (status === 'asking') return <LoadingState />;
   if (status === 'granted') return children(() => setStatus('failed'));
+  if (isOptional) {
+    const [messageKey, onPress] =
+      status === 'failed' ? ['camera.failedBanner', () => setStatus('asking')] : ['camera.deniedBanner', openSettings];
+    return <Banner variant="info" icon="camera-off-outline" message={t(messageKey)} onPress={onPress} />;
+  }
   if (status === 'failed') {
     return (
       <EmptyState

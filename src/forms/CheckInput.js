@@ -4,6 +4,8 @@ import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import Row from '../components/Row';
 import Touchable from '../components/Touchable';
+import useAsyncAction from '../hooks/useAsyncAction';
+import useHasElapsed from '../hooks/useHasElapsed';
 import useIsCompactHeight from '../hooks/useIsCompactHeight';
 import { SIZES, useTheme } from '../theme';
 import InputFrame from './InputFrame';
@@ -13,28 +15,34 @@ const CHOICES = [
   { value: false, labelKey: 'answer.doesNotConform', icon: 'close-circle-outline', color: 'late' },
 ];
 
-export default function CheckInput({ value, onChange, ...frameProps }) {
+// The second tap of a double tap would otherwise answer this task unseen.
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
+/** One tap answers, so `onChange` can be async. `followsTap` tells that a tap on the previous task opened this one. */
+export default function CheckInput({ value, followsTap, onChange, ...frameProps }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isCompact = useIsCompactHeight();
+  const isEnabled = useHasElapsed(followsTap ? DOUBLE_TAP_INTERVAL_MS : 0);
+  const [chooseValue] = useAsyncAction(onChange);
 
   return (
     <InputFrame {...frameProps}>
-      <Row role="radiogroup" gap={SIZES.gap} style={styles.choices}>
+      <Row gap={SIZES.gap} style={styles.choices}>
         {CHOICES.map((choice) => {
-          const isChecked = choice.value === value;
-          const contentColor = isChecked ? 'onStatus' : 'text';
+          const isSelected = choice.value === value;
+          const contentColor = isSelected ? 'onStatus' : 'text';
           return (
             <Touchable
               key={choice.labelKey}
-              role="radio"
-              aria-checked={isChecked}
+              aria-selected={isSelected}
               aria-label={t(choice.labelKey)}
-              onPress={() => onChange(choice.value)}
+              disabled={!isEnabled}
+              onPress={() => chooseValue(choice.value)}
               style={[
                 styles.choice,
                 isCompact && styles.compactChoice,
-                { backgroundColor: colors[isChecked ? choice.color : 'surface'] },
+                { backgroundColor: colors[isSelected ? choice.color : 'surface'] },
               ]}
             >
               <Icon name={choice.icon} color={contentColor} size={52} />

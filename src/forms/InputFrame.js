@@ -6,12 +6,13 @@ import useIsCompactHeight from '../hooks/useIsCompactHeight';
 import useIsKeyboardVisible from '../hooks/useIsKeyboardVisible';
 import { SIZES } from '../theme';
 import Keypad from './Keypad';
+import TaskGuidance from './TaskGuidance';
 
 /**
- * The layout of every editable answer: `header`, the task's title, the input in `children`, and `footer`.
- * `onKeyPress` adds the keypad, which stays on screen while the rest scrolls. The system keyboard replaces it.
+ * The layout of every editable answer: `header`, the task's section, title and guidance, the input in `children`, and
+ * `footer`. `onKeyPress` adds the keypad, which stays on screen while the rest scrolls. The system keyboard replaces it.
  */
-export default function InputFrame({ task, header, footer, onKeyPress, children }) {
+export default function InputFrame({ task, header, footer, showsGuidance = true, onKeyPress, children }) {
   const isCompact = useIsCompactHeight();
   const isKeyboardVisible = useIsKeyboardVisible();
   const scrollViewRef = useRef(null);
@@ -43,9 +44,17 @@ export default function InputFrame({ task, header, footer, onKeyPress, children 
       >
         {header}
         <View onLayout={handleInputLayout} style={[styles.input, isCompact && styles.compactInput]}>
-          <AppText role="heading" variant={isCompact ? 'heading' : 'title'} isCentered>
-            {task.title}
-          </AppText>
+          <View>
+            {task.section ? (
+              <AppText variant="caption" isCentered numberOfLines={1}>
+                {task.section}
+              </AppText>
+            ) : null}
+            <AppText role="heading" variant={isCompact ? 'heading' : 'title'} isCentered>
+              {task.title}
+            </AppText>
+          </View>
+          {showsGuidance && <TaskGuidance task={task} />}
           {children}
         </View>
         {footer}

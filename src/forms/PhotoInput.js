@@ -1,60 +1,18 @@
+import { isAlertValue, isPhotoRequired } from '@prumo/domain/checklists';
 import { Image } from 'expo-image';
-import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import AppText from '../components/AppText';
 import Button from '../components/Button';
 import CameraGate from '../components/CameraGate';
-import IconButton from '../components/IconButton';
-import useAdapters from '../hooks/useAdapters';
 import useIsVisible from '../hooks/useIsVisible';
 import useSessionServices from '../hooks/useSessionServices';
-import { getPhotoPath, storeCapturedPhoto } from '../state/photos/files';
+import { getPhotoPath } from '../state/photos/files';
 import { SIZES, useTheme } from '../theme';
 import AnswerBadge from './AnswerBadge';
+import CameraPanel from './CameraPanel';
 import InputFrame from './InputFrame';
-
-function CameraPanel({ onError, onPhotoSaved }) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { camera } = useAdapters();
-  const dispatch = useDispatch();
-  const viewfinderRef = useRef(null);
-  const [isReady, setIsReady] = useState(false);
-  const [isTorchOn, setIsTorchOn] = useState(false);
-
-  async function takePhoto() {
-    const capture = await viewfinderRef.current.takePhoto();
-    onPhotoSaved(await dispatch(storeCapturedPhoto(capture)));
-  }
-
-  return (
-    <>
-      <camera.Viewfinder
-        ref={viewfinderRef}
-        style={StyleSheet.absoluteFill}
-        isTorchOn={isTorchOn}
-        onReady={() => setIsReady(true)}
-        onError={onError}
-      />
-      <IconButton
-        icon={isTorchOn ? 'flashlight' : 'flashlight-off'}
-        label={t(isTorchOn ? 'camera.torchOff' : 'camera.torchOn')}
-        color="onHeader"
-        onPress={() => setIsTorchOn(!isTorchOn)}
-        style={[styles.torch, { backgroundColor: colors.backdrop }]}
-      />
-      <IconButton
-        icon="camera"
-        label={t('camera.takePhoto')}
-        color="ink"
-        disabled={!isReady}
-        onPress={takePhoto}
-        style={[styles.shutter, { backgroundColor: colors.paper, borderColor: colors.backdrop }]}
-      />
-    </>
-  );
-}
+import PhotoFrame from './PhotoFrame';
 
 function PhotoPreview({ photoKey, onRetake }) {
   const { t } = useTranslation();
@@ -80,28 +38,46 @@ function PhotoPreview({ photoKey, onRetake }) {
   );
 }
 
-/** The in-app camera, then the photo of `photoKey`. `value` is the reading or check that the photo proves, or null. */
-export default function PhotoInput({ task, value, photoKey, onChange, ...frameProps }) {
+function OptionalLabel() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  return (
+    <View style={[styles.optionalLabel, { backgroundColor: colors.ink }]}>
+      <AppText variant="caption" color="paper">
+        {t('camera.optional')}
+      </AppText>
+    </View>
+  );
+}
+
+/** The in-app camera, then the photo of `photoKey`. `value` is the reading or check that the photo proves, or null. */
+export default function PhotoInput({ task, value, photoKey, onChange, onCapturingChange, ...frameProps }) {
+  const { t } = useTranslation();
   const isVisible = useIsVisible();
-  const frameStyle = [styles.frame, { backgroundColor: colors.ink }];
+  const isOptional = !isPhotoRequired(task);
+  // The corrective actions below the photo need the space.
+  const isAlert = isAlertValue(task, value);
 
   return (
-    <InputFrame task={task} {...frameProps}>
+    <InputFrame task={task} showsGuidance={!isAlert} {...frameProps}>
       {value !== null && (
         <View style={styles.value}>
           <AnswerBadge task={task} answer={{ value }} />
         </View>
       )}
       {photoKey ? (
-        <View style={frameStyle}>
+        <PhotoFrame isShort={isAlert}>
           <PhotoPreview photoKey={photoKey} onRetake={() => onChange(null)} />
-        </View>
+        </PhotoFrame>
       ) : (
-        <CameraGate explanation={t('camera.evidenceExplanation')}>
+        <CameraGate explanation={t('camera.evidenceExplanation')} isOptional={isOptional}>
           {(onError) => (
-            <View style={frameStyle}>{isVisible && <CameraPanel onError={onError} onPhotoSaved={onChange} />}</View>
+            <PhotoFrame isShort={isAlert}>
+              {isVisible && (
+                <CameraPanel onError={onError} onPhotoSaved={onChange} onCapturingChange={onCapturingChange} />
+              )}
+              {isOptional && <OptionalLabel />}
+            </PhotoFrame>
           )}
         </CameraGate>
       )}
@@ -110,17 +86,14 @@ export default function PhotoInput({ task, value, photoKey, onChange, ...framePr
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    flexGrow: 1,
-    minHeight: 200,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    padding: SIZES.gap,
-    borderRadius: SIZES.cardRadius,
-    overflow: 'hidden',
-  },
   value: { alignSelf: 'center' },
-  torch: { position: 'absolute', top: SIZES.gap, right: SIZES.gap, borderRadius: SIZES.touchTarget / 2 },
-  shutter: { width: 76, height: 76, borderWidth: 5, borderRadius: 38 },
   retake: { position: 'absolute', top: SIZES.gap, right: SIZES.gap },
+  optionalLabel: {
+    position: 'absolute',
+    top: SIZES.gap,
+    left: SIZES.gap,
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+    borderRadius: SIZES.controlRadius,
+  },
 });

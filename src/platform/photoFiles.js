@@ -19,13 +19,24 @@ async function encodeJpeg(sourceUri, { width, height, quality }) {
   }
 }
 
+async function moveToPath(file, path) {
+  const destinationFile = getFile(path);
+  destinationFile.parentDirectory.create({ intermediates: true, idempotent: true });
+  await file.move(destinationFile, { overwrite: true });
+}
+
 export default {
   async saveJpeg(sourceUri, path, options) {
-    const encodedFile = await encodeJpeg(sourceUri, options);
-    const destinationFile = getFile(path);
-    destinationFile.parentDirectory.create({ intermediates: true, idempotent: true });
-    await encodedFile.move(destinationFile, { overwrite: true });
+    await moveToPath(await encodeJpeg(sourceUri, options), path);
   },
+  /** Writes to the cache directory first, so that `path` never holds part of a file. */
+  async saveBytes(path, bytes) {
+    const temporaryFile = new File(Paths.cache, path.replaceAll('/', '-'));
+    temporaryFile.create({ overwrite: true });
+    temporaryFile.write(bytes);
+    await moveToPath(temporaryFile, path);
+  },
+  hasFile: (path) => getFile(path).exists,
   getUri: (path) => getFile(path).uri,
   async getUploadPart(path) {
     const file = getFile(path);

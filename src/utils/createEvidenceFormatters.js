@@ -2,6 +2,7 @@ import { getLocalDate } from '@prumo/domain/time';
 
 const METERS_PER_KILOMETER = 1000;
 const COORDINATE_DECIMALS = 5;
+const POSITION_FLAGS = ['outside_store', 'mock_location'];
 
 /** Builds the wording of runs and answers that the screens and the inspection report share. */
 export default function createEvidenceFormatters(t, formatters) {
@@ -48,14 +49,20 @@ export default function createEvidenceFormatters(t, formatters) {
         ...(answer?.flags ?? []).map((flag) => t(`evidence.flags.${flag}`)),
       ].filter(Boolean),
     formatResolver: ({ resolvedByUserName }) => t('alerts.resolvedBy', { name: formatPersonName(resolvedByUserName) }),
-    /** Returns the distance from the store, the coordinates when the store has no position, or null without a fix. */
+    /** Returns the distance from the store, with the coordinates if a flag doubts them, or null without a fix. */
     formatAnswerLocation(answer) {
-      if (answer.lat === null) return null;
-      const location =
-        answer.distanceM === null
-          ? t('evidence.coordinates', { coordinates: formatCoordinates(answer) })
-          : t('evidence.distance', { distance: formatDistance(answer.distanceM) });
-      return answer.accuracyM === null ? location : `${location} (±${formatDistance(answer.accuracyM)})`;
+      const { lat, distanceM, accuracyM, flags } = answer;
+      if (lat === null) return null;
+      const isDoubted = flags.some((flag) => POSITION_FLAGS.includes(flag));
+      return [
+        distanceM === null
+          ? t('evidence.locationRecorded')
+          : t('evidence.distance', { distance: formatDistance(distanceM) }),
+        accuracyM !== null && `(±${formatDistance(accuracyM)})`,
+        isDoubted && `· ${t('evidence.coordinates', { coordinates: formatCoordinates(answer) })}`,
+      ]
+        .filter(Boolean)
+        .join(' ');
     },
   };
 }

@@ -1,7 +1,7 @@
 import { addDays } from '@prumo/domain/time';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { NUMBER_TASK, uploadPhoto } from '../../dev/demo/checklists';
-import { createScheduledChecklist } from '../support/checklists';
+import { createScheduledChecklist, FREEZER_TASK } from '../support/checklists';
 import { finishRunAt } from '../support/runHistory';
 import { createTeam, renewTeamSessions } from '../support/team';
 import { setUpServer } from './support/server';
@@ -41,6 +41,16 @@ test('the PDF lists an alert with its author, limits, corrective action and reso
   expect(getPlainText(html)).toContain(
     '2026-03-02 08:30 Ana Souza Freezer Abertura −12.5 °C −25 to −18 °C Porta aberta Borracha trocada (Resolved by Marcos Lima',
   );
+});
+
+test('the PDF marks the alert of a corrected reading as replaced', async () => {
+  const checklist = await createScheduledChecklist(server, { tasks: [FREEZER_TASK] });
+  const answers = [19, -19].map((value) => checklist.buildFirstAnswer({ value }));
+  await checklist.staff.post(`/runs/${checklist.runId}/answers`, { answers });
+
+  const { html } = await shareReport(await openReportForm(checklist));
+
+  expect(getPlainText(html)).toContain('19 °C at most −18 °C Replaced answer No corrective action noted');
 });
 
 test('the PDF lists missed runs', async () => {

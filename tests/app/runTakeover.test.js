@@ -16,7 +16,7 @@ test("a manager's answers to a staff member's run survive a sync", async () => {
   await screen.findByText(CHECK_TASK.title);
   await waitUntilSynced(session);
 
-  await pressControls('Conforms', 'Confirm', 'Finish', 'Finish now');
+  await pressControls('Conforms', 'Finish', 'Finish now');
 
   const managerAnswer = { byUserId: manager.user.id };
   await waitFor(async () =>

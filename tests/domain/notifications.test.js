@@ -20,7 +20,7 @@ const SCHEDULE = {
 const BILL = { id: 'bill', kind: 'payable', dueDate: '2026-03-10' };
 
 function buildPlan(scheduleFields) {
-  const templates = [{ id: 'template', name: 'Abertura' }];
+  const templates = [{ id: 'template', name: 'Abertura', tasks: [] }];
   return { schedules: [{ ...SCHEDULE, ...scheduleFields }], templates, excludedRunIds: [] };
 }
 

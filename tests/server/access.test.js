@@ -7,7 +7,15 @@ import { listRoutes } from '../support/routes/routeTable.js';
 
 const { snapshot, callers, samples, newIds, home, sibling, foreign } = await setUpRouteFixture();
 
-const COMPANY_WIDE_ID_NAMES = ['company', 'certificate', 'template', 'pausedTemplate', 'task', 'product'];
+const COMPANY_WIDE_ID_NAMES = [
+  'company',
+  'certificate',
+  'template',
+  'pausedTemplate',
+  'task',
+  'referencePhoto',
+  'product',
+];
 const CALLER_NAMES_WITHOUT_PRICES = ['staff', 'unassignedStaff', 'siblingStaff', 'staffAndForeignOwner', 'auditor'];
 // The stores in which a caller can read more than their own work.
 const MONITORED_STORES = {
@@ -29,7 +37,7 @@ const STORES_IN_SCOPE = {
 
 /** An out-of-scope id gets `forbidden`, except where `route field` matches one of these patterns. */
 const OTHER_OUTCOMES = [
-  [/^GET .* query\.(assigneeId|userId|template|task)$/, ['success']],
+  [/^GET .* query\.(assigneeId|userId|template|task|equipment)$/, ['success']],
   [/^POST \/notifications\/read/, ['success']],
   [/^DELETE \/devices\/:id params/, ['forbidden', 'success']],
   [/created yet\) (params\.id|body\.scheduleId)$/, ['not_found']],
@@ -40,6 +48,7 @@ const OTHER_OUTCOMES = [
   [/ body\.answers\.0\.id$/, ['answer_conflict']],
   [/ body\.answers\.0\.taskDefId$/, ['invalid_answer']],
   [/ body\.answers\.0\.photoKey$/, ['photo_missing']],
+  [/\.referencePhotoKey$/, ['photo_missing']],
   [/^POST \/(labels|waste).*\.productId$/, ['label_product_unknown']],
   [/outcomes body\.(outcomes\.0\.)?id$/, ['forbidden', 'duplicate']],
 ];

@@ -28,6 +28,7 @@ const UNQUEUED_ROUTES = [
   'POST /invoice-certificates',
   'DELETE /invoice-certificates/:id',
 ];
+const PHOTO_ROUTES = ['POST /media', 'POST /reference-photos'];
 const CONCURRENT_REQUEST_COUNT = 6;
 
 async function sendAcceptedRequest(route) {
@@ -40,8 +41,8 @@ async function sendAcceptedRequest(route) {
 for (const route of Object.keys(samples).filter((name) => !name.startsWith('GET') && !UNQUEUED_ROUTES.includes(name))) {
   test(`a replay of ${route} succeeds and changes no row`, async () => {
     await sendAcceptedRequest(route);
-    // A replayed upload renews uploaded_at, which postpones the removal of a photo that no answer refers to yet.
-    const readState = route === 'POST /media' ? snapshot.readRowCounts : snapshot.readChecksums;
+    // A replayed upload renews uploaded_at, which postpones the removal of a photo that nothing refers to yet.
+    const readState = PHOTO_ROUTES.includes(route) ? snapshot.readRowCounts : snapshot.readChecksums;
     const expectedState = await readState();
 
     await sendAcceptedRequest(route);

@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS } from '@prumo/domain/time';
 import { waitForText } from '../../../tests/support/preview.js';
 import { buildScenes, chainSteps, createFillStep, goOffline, openMoreTab, switchToPortuguese } from '../steps.js';
 
-const READINGS_RUN = /^Temperaturas da tarde/;
+const READINGS_RUN = /^Temperaturas.*Late/;
 const CLOSING_RUN = /^Fechamento da cozinha.*Pending/;
 
 const waitForTask = (position) => (page) => waitForText(page, new RegExp(`^Task ${position} of`));
@@ -31,7 +31,7 @@ const openSchedules = chainSteps(openMoreTab, 'Schedules');
 const openBlankTemplate = chainSteps(openTemplates, 'Add template', 'Blank template');
 
 const answerFirstTask = chainSteps(
-  chainSteps(READINGS_RUN, goOffline, '9', 'Add photo', 'Take photo', 'Confirm'),
+  chainSteps(READINGS_RUN, goOffline, '9', 'Confirm', 'Take photo', (page) => waitForText(page, 'Retake')),
   createFillStep({ 'What did you do about it?': 'Porta mal fechada. Passei os frios para a outra geladeira.' }),
   'Save answer',
   waitForTask(2),
@@ -39,8 +39,8 @@ const answerFirstTask = chainSteps(
 const answerAllTasks = chainSteps(
   answerFirstTask,
   chainSteps('3', 'Confirm', waitForTask(3)),
-  chainSteps('2', '0', 'Change sign', 'Confirm', waitForTask(4)),
-  chainSteps('1', 'Confirm', waitForTask(5)),
+  chainSteps('1', 'Confirm', waitForTask(4)),
+  chainSteps('2', '0', 'Change sign', 'Confirm', waitForTask(5)),
   chainSteps('6', '5', 'Confirm', waitForTask(6)),
   chainSteps('Not applicable', createFillStep({ 'Why does it not apply?': 'Balcão em manutenção.' }), 'Save answer'),
 );
@@ -54,21 +54,21 @@ export default [
       'on-demand-sheet': ['Start a checklist on demand'],
       'step-number': [READINGS_RUN],
       'step-out-of-range': [openOptionalTask, '5', '2', 'Decimal comma', '5'],
-      'step-number-photo': [READINGS_RUN, '9', 'Add photo'],
-      'step-check-early': [CLOSING_RUN, 'Does not conform'],
+      'step-number-photo': [READINGS_RUN, '3', 'Add photo'],
+      'step-check-early': [CLOSING_RUN],
       'step-photo-taken': ['Start a checklist on demand', /^Recebimento/, 'Take photo'],
       'step-camera-denied': [denyPermission('camera'), openPhotoTask],
       'step-camera-failed': [failAdapterMethod('camera', 'requestPermission'), openPhotoTask],
       'step-location-off': [failAdapterMethod('location', 'watchPosition'), READINGS_RUN],
       'step-location-denied': [denyPermission('location'), READINGS_RUN],
       'step-missed-run': [READINGS_RUN, goOffline, advanceClock(DAY_MS)],
-      'corrective-action-sheet': [openOptionalTask, goOffline, '9', 'Confirm'],
+      'step-corrective-action': [openOptionalTask, '9', 'Confirm'],
       'skip-reason-sheet': [openOptionalTask, 'Not applicable'],
       'run-unavailable': [restartOnNextDay, /^Notifications/, /^Checklist is late/],
       'overview-unanswered': [CLOSING_RUN, 'All tasks'],
       'overview-answered': [answerAllTasks],
       'finish-confirmation': [answerAllTasks, 'Finish'],
-      'overview-finished': [/^Temperaturas da manhã/],
+      'overview-finished': [/^Temperaturas.*Done/],
     },
   ),
   ...buildScenes(
@@ -83,7 +83,7 @@ export default [
       'template-deletion': [openTemplates, /^Recebimento/, 'Delete'],
       'schedule-form': [openSchedules, /^Abertura/],
       'schedule-form-errors': [openSchedules, 'Add schedule', 'Save'],
-      'schedule-paused': [openSchedules, /^Temperaturas da manhã/, /^Active/, goOffline, 'Save'],
+      'schedule-paused': [openSchedules, /^Temperaturas.*09:00/, /^Active/, goOffline, 'Save'],
       'schedule-deletion': [openSchedules, /^Abertura/, switchToPortuguese, 'Excluir'],
       'schedule-template-sheet': [openSchedules, /^Abertura/, 'Template'],
       'schedule-stores-sheet': [openSchedules, 'Add schedule', 'Stores'],

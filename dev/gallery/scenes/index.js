@@ -2,6 +2,7 @@
 // of LOADERS_BY_DATASET and `login` a key of DEMO_LOGINS. `openScreen` taps its way to the screen on an English 390×844
 // phone, and `isScrolled` captures the screen's end. The scenes of a dataset share its database.
 import accounts from './accounts.js';
+import capture from './capture.js';
 import checklists from './checklists.js';
 import containers from './containers.js';
 import finance from './finance.js';
@@ -11,7 +12,18 @@ import monitoring from './monitoring.js';
 import people from './people.js';
 import stores from './stores.js';
 
-const SCENES_BY_AREA = { accounts, people, stores, checklists, monitoring, labels, containers, inventory, finance };
+const SCENES_BY_AREA = {
+  accounts,
+  people,
+  stores,
+  checklists,
+  capture,
+  monitoring,
+  labels,
+  containers,
+  inventory,
+  finance,
+};
 
 export const SCENES = Object.entries(SCENES_BY_AREA).flatMap(([area, scenes]) =>
   scenes.flatMap((scene) =>

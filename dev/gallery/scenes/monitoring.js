@@ -3,7 +3,7 @@ import { createCompany, createStore } from '../../demo/accounts.js';
 import { buildAnswer } from '../../demo/checklists.js';
 import { buildScenes, chainSteps, createNewUserStep, goOffline, openHome, openMoreTab } from '../steps.js';
 
-const FINISHED_RUN = /^Temperaturas da manhã/;
+const FINISHED_RUN = /^Temperaturas.*Done/;
 
 const openAlerts = chainSteps(openMoreTab, 'Alerts');
 const openHistory = chainSteps(openMoreTab, 'History');
@@ -20,7 +20,9 @@ const removeMap = (page) => page.evaluate(() => Object.assign(window.adapters.ma
 /** Answers a task of a run that is already finished. */
 async function sendConflictingAnswer(_page, { server, team: { manager, stores } }) {
   const { items: runs } = await manager.get(`/runs?store=${stores[0].id}`);
-  const run = await manager.get(`/runs/${runs.find(({ name }) => FINISHED_RUN.test(name)).id}`);
+  const run = await manager.get(
+    `/runs/${runs.find(({ name, finishedAt }) => finishedAt && name.startsWith('Temperaturas')).id}`,
+  );
   const answer = buildAnswer(run.tasks[1], server.clock.now().toISOString(), { value: 4 });
   await manager.post(`/runs/${run.id}/answers`, { answers: [answer] });
 }
@@ -52,15 +54,17 @@ export default [
       'dashboard-all-stores': ['All stores'],
       'store-runs': ['All stores', /^Pinheiros.*done/],
       'run-detail': [openAlertRun],
-      'run-detail-unanswered': [openHome, /^Temperaturas da tarde/],
+      'run-detail-unanswered': [openHome, /^Temperaturas.*Late/],
       'run-detail-without-map': [removeMap, openAlertRun],
+      'answer-map': [openAlertRun, 'Where it was answered'],
+      'answer-coordinates': [removeMap, openAlertRun, pressFirst(/Map$/)],
       'photo-viewer': [openAlertRun, /^Open photo/],
       'photo-viewer-failed': [blockPhotos, openAlertRun, /^Open photo/],
       readings: [openReadings],
       'readings-empty': [advanceServerClock, openReadings, '7 days'],
       'alerts-resolved': [openAlerts, 'Resolved'],
       'resolve-alert': [openAlertRun, 'Resolve'],
-      'history-expanded': [openHistory, pressFirst(/^Temperaturas da tarde/), goOffline],
+      'history-expanded': [openHistory, pressFirst(/^Temperaturas/), goOffline],
       'history-period-sheet': [openHistory, '7 days'],
       'history-store-sheet': [openHistory, 'Store'],
       'history-person-sheet': [openHistory, 'Person'],

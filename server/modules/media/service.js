@@ -7,7 +7,7 @@ import { getPhotoKey, getThumbnailKey } from './keys.js';
 import { deleteUnreferencedPhotos, insertPhoto, renewPhoto } from './queries.js';
 import { recordUpload, requireFreeStorage } from './storageCap.js';
 
-const UNREFERENCED_RETENTION_MS = 30 * DAY_MS;
+export const UNREFERENCED_RETENTION_MS = 30 * DAY_MS;
 
 function requireSamePhoto(storedPhoto, { id, storeId, sha256 }) {
   if (!storedPhoto) throw new UnavailableError(`The cleanup job removed photo ${id} during the request`);
@@ -17,25 +17,37 @@ function requireSamePhoto(storedPhoto, { id, storeId, sha256 }) {
   }
 }
 
-/** Stores a photo durably. A replay succeeds, and different bytes under a stored id get 409. */
-export async function savePhoto(dependencies, { companyId, userId }, { id, storeId, bytes }) {
-  const { pool, clock, mediaStorage } = dependencies;
+/**
+ * Stores the JPEG `bytes` durably at `key`, within the company's storage cap. `saveRow(client, sha256)` writes the
+ * photo's row and returns whether it is new, or throws when the id belongs to other bytes.
+ */
+export async function storeJpeg(dependencies, { companyId, key, bytes }, saveRow) {
+  const { pool, mediaStorage } = dependencies;
   requireJpeg(bytes);
   // Unlike createHash, subtle.digest runs outside the main thread.
   const sha256 = Buffer.from(await subtle.digest('SHA-256', bytes)).toString('hex');
-  const photo = { id, storeId, sha256, companyId, byUserId: userId, uploadedAt: clock.now() };
 
   // The row decides which bytes own the id, and commits only after its file is stored. The slow write comes before
   // the transaction, so that it holds no database connection.
   await mediaStorage.stageFile(bytes, (publishFile) =>
     runTransaction(pool, async (client) => {
-      const isNew = await insertPhoto(client, photo);
+      const isNew = await saveRow(client, sha256);
       if (isNew) await requireFreeStorage(dependencies, client, companyId);
-      else requireSamePhoto(await renewPhoto(client, photo), photo);
-      await publishFile(getPhotoKey(photo));
+      await publishFile(key);
       if (isNew) await recordUpload(dependencies, client, companyId, bytes.length);
     }),
   );
+}
+
+/** Stores an answer's photo. A replay succeeds, and different bytes under a stored id get 409. */
+export async function savePhoto(dependencies, { companyId, userId }, { id, storeId, bytes }) {
+  const fields = { id, storeId, companyId, byUserId: userId, uploadedAt: dependencies.clock.now() };
+  await storeJpeg(dependencies, { companyId, key: getPhotoKey(fields), bytes }, async (client, sha256) => {
+    const photo = { ...fields, sha256 };
+    const isNew = await insertPhoto(client, photo);
+    if (!isNew) requireSamePhoto(await renewPhoto(client, photo), photo);
+    return isNew;
+  });
   return { photoKey: id };
 }
 

@@ -1,10 +1,12 @@
 import { buildScopePageSql } from '../../database/pagination.js';
 import { queryRow, queryRows } from '../../database/rows.js';
+import { IS_REPLACED_SQL } from './replacedAnswers.js';
 
 // The names are subqueries because, as joins, they would take longer to plan than the query takes to run.
 const ALERT_SQL = `
   SELECT alerts.*, a.run_id, a.task, a.value, a.note, a.answered_at, s.name AS store_name,
     (SELECT timezone FROM runs WHERE id = a.run_id),
+    a.task ->> 'equipmentId' AS equipment_id, ${IS_REPLACED_SQL} AS is_replaced,
     (SELECT v.name FROM runs r
      JOIN template_versions v ON v.template_id = r.template_id AND v.version = r.template_version
      WHERE r.id = a.run_id) AS run_name,

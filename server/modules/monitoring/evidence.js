@@ -2,12 +2,21 @@ import { idSchema, instantSchema } from '@prumo/domain/validation';
 import { buildPage, parseCursor } from '../../database/pagination.js';
 import { ForbiddenError } from '../../http/errors.js';
 import { readThumbnail } from '../media/thumbnails.js';
-import { listStorePhotos, listTaskReadings } from './evidenceQueries.js';
+import { listStorePhotos, listStoreReadings } from './evidenceQueries.js';
 
-export async function listReadings({ pool }, { store, template, task, from, to, cursor, limit }) {
+export async function listReadings({ pool }, { store, equipment, template, task, from, to, cursor, limit }) {
   const cursorValues = parseCursor(cursor, [instantSchema, idSchema]);
-  const filter = { storeId: store, templateId: template, taskDefId: task, from, to, cursorValues, limit };
-  return buildPage(await listTaskReadings(pool, filter), limit, (reading) => [reading.answeredAt, reading.id]);
+  const filter = {
+    storeId: store,
+    equipmentId: equipment,
+    templateId: template,
+    taskDefId: task,
+    from,
+    to,
+    cursorValues,
+    limit,
+  };
+  return buildPage(await listStoreReadings(pool, filter), limit, (reading) => [reading.answeredAt, reading.id]);
 }
 
 /** Returns thumbnails as data URIs, because a phone's PDF renderer cannot send the bearer token. */

@@ -24,12 +24,15 @@ const comparisonQuerySchema = z.object({
   days: z.coerce.number().pipe(z.literal(COMPARISON_DAY_COUNTS)).default(COMPARISON_DAY_COUNTS[0]),
 });
 const alertsQuerySchema = z.object({ status: z.enum(ALERT_STATUSES).default('open'), ...pageFields });
-const readingsQuerySchema = periodSchema.safeExtend({
-  store: idSchema,
-  template: idSchema,
-  task: idSchema,
-  ...pageFields,
-});
+const readingsQuerySchema = periodSchema
+  .safeExtend({
+    store: idSchema,
+    equipment: idSchema.optional(),
+    template: idSchema.optional(),
+    task: idSchema.optional(),
+    ...pageFields,
+  })
+  .refine((query) => query.equipment || (query.template && query.task), 'equipment, or template and task, is required');
 const thumbnailsQuerySchema = z.object({
   store: idSchema,
   photoKeys: z

@@ -4,6 +4,7 @@ import {
   applyExtension,
   applyReassignment,
   buildClosingFinish,
+  expandTasks,
   isValidExtension,
   listUnansweredTasks,
 } from '@prumo/domain/checklists';
@@ -44,7 +45,11 @@ async function changeRun(dependencies, member, target, body, { action, buildRun 
     if (changes.length === 0) return;
     await updateRow(client, 'runs', run.id, Object.fromEntries(changes.map(({ field, to }) => [field, to])));
     const namedRun = { ...run, name: currentVersion.name };
-    await insertAuditEvent(client, member, buildRunEvent({ previousRun, run: namedRun, action, actedAt: body.actedAt, now }));
+    await insertAuditEvent(
+      client,
+      member,
+      buildRunEvent({ previousRun, run: namedRun, action, actedAt: body.actedAt, now }),
+    );
   });
   return getRun(dependencies, member, target.runId);
 }
@@ -81,18 +86,26 @@ export function reassignRun(dependencies, member, target, body) {
 }
 
 export function closeRun(dependencies, member, target, body) {
-  function buildRun(_client, { run, currentVersion: { tasks }, storedAnswers }) {
+  function buildRun(_client, { run, currentVersion, storedAnswers }) {
+    const tasks = expandTasks(currentVersion.tasks, run.equipment);
     const answers = storedAnswers.filter((answer) => !answer.isConflicting);
     const unansweredTasks = listUnansweredTasks(tasks, answers);
     if (unansweredTasks.length > 0) throw createIncompleteError(run.id, unansweredTasks);
-    return { ...run, ...buildClosingFinish(tasks, answers), finishId: randomUUID(), excusedAt: null, excuseReason: null };
+    return {
+      ...run,
+      ...buildClosingFinish(tasks, answers),
+      finishId: randomUUID(),
+      excusedAt: null,
+      excuseReason: null,
+    };
   }
   return changeRun(dependencies, member, target, body, { action: 'closed', buildRun });
 }
 
 export function cancelRun(dependencies, member, target, body) {
   function buildRun(_client, { run }, now) {
-    if (run.scheduleId) throw new ConflictError('run_scheduled', `Run ${run.id} has a schedule and can only be excused`);
+    if (run.scheduleId)
+      throw new ConflictError('run_scheduled', `Run ${run.id} has a schedule and can only be excused`);
     return { ...run, cancelledAt: run.cancelledAt ?? now };
   }
   return changeRun(dependencies, member, target, body, { action: 'cancelled', buildRun });

@@ -31,8 +31,10 @@ export function listNewAnswers(answers, storedAnswers) {
   return answers.filter((answer) => !storedAnswersById.has(answer.id));
 }
 
-function requireAnsweredTask(templateVersion, answer) {
-  const task = templateVersion.tasks.find(({ id }) => id === answer.taskDefId);
+/** A client that does not repeat tasks per equipment answers the template's own task. That evidence is kept too. */
+function requireAnsweredTask({ tasks, templateTasks }, answer) {
+  const isAnswered = ({ id }) => id === answer.taskDefId;
+  const task = tasks.find(isAnswered) ?? templateTasks.find(isAnswered);
   const problem = task ? findAnswerProblem(task, answer) : 'unknown_task';
   if (problem) {
     const message = `Answer ${answer.id} to task ${answer.taskDefId} is invalid: ${problem}`;

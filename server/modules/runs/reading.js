@@ -7,6 +7,7 @@ import { buildPage, parseCursor } from '../../database/pagination.js';
 import { findRow } from '../../database/rows.js';
 import { listRunIds } from './historyQueries.js';
 import { findRunSummary, listRunAnswers, listRunSummaries } from './readingQueries.js';
+import { completeRunSummaries } from './summaries.js';
 
 async function addAnswers(pool, runs, isMonitoring) {
   const answersByRunId = new Map(runs.map((run) => [run.id, []]));
@@ -18,7 +19,8 @@ async function addAnswers(pool, runs, isMonitoring) {
 }
 
 export async function getRun({ pool, clock }, member, runId) {
-  const summary = addRunStatus(await findRunSummary(pool, runId), clock.now().toISOString());
+  const [row] = await completeRunSummaries(pool, [await findRunSummary(pool, runId)], { includesTasks: true });
+  const summary = addRunStatus(row, clock.now().toISOString());
   const [run] = await addAnswers(pool, [summary], isMonitoringRole(member.role));
   const { lat, lng, radiusM } = await findRow(pool, 'stores', run.storeId);
   return { ...run, storePosition: lat === null ? null : { lat, lng, radiusM } };
@@ -51,6 +53,7 @@ export async function listRuns({ pool, clock }, member, storeIds, query) {
   const rows = await listRunSummaries(pool, runIds, { includesTasks: includesAnswers });
 
   const { items, nextCursor } = buildPage(rows, query.limit, (run) => [run.date, run.startAt, run.id]);
-  const runs = items.map((run) => addRunStatus(run, now));
+  const summaries = await completeRunSummaries(pool, items, { includesTasks: includesAnswers });
+  const runs = summaries.map((run) => addRunStatus(run, now));
   return { items: includesAnswers ? await addAnswers(pool, runs, isMonitoring) : runs, nextCursor };
 }

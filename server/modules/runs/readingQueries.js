@@ -1,9 +1,12 @@
 import { queryRow, queryRows } from '../../database/rows.js';
+import { RUN_EQUIPMENT_SQL } from '../equipment/runTasks.js';
 
 /** Builds the query for the summaries of the runs that `runsSql` selects. */
 function buildSummarySql(runsSql, includesTasks) {
   return `
-    SELECT r.*, v.name, v.task_count, ${includesTasks ? 'v.tasks,' : ''} s.name AS store_name,
+    SELECT r.*, v.name, v.task_count, v.is_scored, s.name AS store_name,
+      CASE WHEN ${includesTasks} OR v.uses_equipment OR v.is_scored THEN v.tasks END AS tasks,
+      ${RUN_EQUIPMENT_SQL} AS equipment,
       assignee.name AS assignee_name, finisher.name AS finished_by_user_name, totals.*
     FROM (${runsSql}) r
     JOIN template_versions v ON v.template_id = r.template_id AND v.version = r.template_version
@@ -14,6 +17,7 @@ function buildSummarySql(runsSql, includesTasks) {
       SELECT count(DISTINCT a.task_def_id) FILTER (
           WHERE NOT a.is_conflicting AND v.tasks @> jsonb_build_array(jsonb_build_object('id', a.task_def_id))
         ) AS answered_count,
+        array_agg(a.task_def_id) FILTER (WHERE NOT a.is_conflicting AND v.uses_equipment) AS answered_task_ids,
         count(DISTINCT a.id) FILTER (WHERE a.is_conflicting) AS conflicting_count,
         count(DISTINCT alerts.id) AS alert_count,
         count(DISTINCT alerts.id) FILTER (WHERE alerts.resolved_at IS NULL) AS open_alert_count,

@@ -40,11 +40,11 @@ function buildAnswerIdsSql(scope, member) {
     ${isMonitoringRole(member.role) ? '' : `AND (a.by_user_id = ${scope.userId} OR ${IS_COUNTED_ANSWER_SQL})`}`;
 }
 
-/** The device derives a run's status and totals from its instants and its answers. */
+/** The device derives a run's status and totals from its instants and its answers, and repeats `tasks` per equipment. */
 function loadRuns(client, ids) {
   return queryRows(
     client,
-    `SELECT r.*, v.name, v.tasks,
+    `SELECT r.*, v.name, v.tasks, v.is_scored,
        (SELECT name FROM users WHERE id = r.assignee_id) AS assignee_name,
        (SELECT name FROM users WHERE id = r.finished_by_user_id) AS finished_by_user_name
      FROM runs r JOIN template_versions v ON v.template_id = r.template_id AND v.version = r.template_version

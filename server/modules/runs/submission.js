@@ -1,9 +1,10 @@
 // `target` is `{runId, snapshot}`, from requireRunAnswerAccess. `snapshot` is null for a run that only the phone has derived.
-import { addRunStatus } from '@prumo/domain/checklists';
+import { addRunStatus, hasDelayedTasks } from '@prumo/domain/checklists';
 import { runTransaction } from '../../database/pool.js';
 import { isAlertAnswer, openAlerts } from './alerts.js';
 import { translateAnswerError } from './answers.js';
 import { lockRunSnapshot } from './creation.js';
+import { updateDelayFlags } from './delayFlags.js';
 import { createFinishedError, createIncompleteError } from './errors.js';
 import { planSubmission } from './submissionPlan.js';
 import { markAnswersConflicting, writeSubmission } from './submissionQueries.js';
@@ -13,6 +14,7 @@ function commitUnderLock(dependencies, member, target, submission) {
     const plan = await planSubmission(client, member, await lockRunSnapshot(client, target, submission), submission);
     await writeSubmission(client, plan);
     await markAnswersConflicting(client, plan.extraAnswerIds);
+    if (hasDelayedTasks(plan.tasks)) await updateDelayFlags(client, target.runId);
     await openAlerts(dependencies, client, plan);
     return plan;
   });
@@ -20,12 +22,13 @@ function commitUnderLock(dependencies, member, target, submission) {
 
 /**
  * Stores the submission and returns its plan. One statement suffices unless the submission creates its run, opens an
- * alert or changes stored answers, or the run has changed since its snapshot.
+ * alert or can change stored answers, or the run has changed since its snapshot.
  */
 async function commitSubmission(dependencies, member, target, submission) {
   if (target.snapshot) {
     const plan = await planSubmission(dependencies.pool, member, target.snapshot, submission);
-    const isSingleStatement = !plan.newAnswers.some(isAlertAnswer) && plan.extraAnswerIds.length === 0;
+    const canChangeAnswers = plan.extraAnswerIds.length > 0 || hasDelayedTasks(plan.tasks);
+    const isSingleStatement = !plan.newAnswers.some(isAlertAnswer) && !canChangeAnswers;
     if (isSingleStatement && (await writeSubmission(dependencies.pool, plan))) return plan;
   }
   return commitUnderLock(dependencies, member, target, submission);

@@ -2,6 +2,7 @@ import { listUnansweredTasks, resolveFinish } from '@prumo/domain/checklists';
 import { getLocalDate } from '@prumo/domain/time';
 import { findRow } from '../../database/rows.js';
 import { BadRequestError, ForbiddenError } from '../../http/errors.js';
+import { expandAnsweredVersion } from '../equipment/runTasks.js';
 import { findTemplateVersion } from '../templates/queries.js';
 import { buildAnswerRows, listNewAnswers } from './answers.js';
 import { resolveShownRun } from './shownRun.js';
@@ -38,7 +39,11 @@ function buildRunProgress({ run, shownRun, templateVersion, countedAnswers, fini
     startedAt,
     // An answer restores a run that a schedule edit cancelled, but not one that its author did.
     cancelledAt: run.scheduleId || finish ? null : run.cancelledAt,
-    ...(adoptsVersion && { templateId: templateVersion.templateId, templateVersion: templateVersion.version }),
+    ...(adoptsVersion && {
+      templateId: templateVersion.templateId,
+      templateVersion: templateVersion.version,
+      equipment: templateVersion.equipment,
+    }),
     ...finish,
   };
 }
@@ -54,7 +59,8 @@ function planFinish(member, { finishId, finishedAt, receivedAt }, tasks, answers
 export async function planSubmission(client, member, snapshot, submission) {
   const { run, revision, store, storedAnswers } = snapshot;
   const { finishId, sentAt, receivedAt } = submission;
-  const templateVersion = await resolveAnsweredVersion(client, member, snapshot, submission);
+  const answeredVersion = await resolveAnsweredVersion(client, member, snapshot, submission);
+  const templateVersion = await expandAnsweredVersion(client, run, answeredVersion, submission);
   const shownRun = await resolveShownRun(client, member, snapshot, submission);
   const isOpen = !run.finishedAt && run.date <= getLocalDate(receivedAt, store.timezone);
 
@@ -65,12 +71,17 @@ export async function planSubmission(client, member, snapshot, submission) {
   const countedAnswers = allAnswers.filter((answer) => !answer.isConflicting);
   const unansweredTasks = isOpen ? listUnansweredTasks(templateVersion.tasks, countedAnswers) : [];
   const isFinishAccepted = Boolean(finishId) && unansweredTasks.length === 0;
-  const { finish, extraAnswerIds = [] } = isFinishAccepted ? planFinish(member, submission, templateVersion.tasks, countedAnswers) : {};
+  const { finish, extraAnswerIds = [] } = isFinishAccepted
+    ? planFinish(member, submission, templateVersion.tasks, countedAnswers)
+    : {};
   const hasProgress = isOpen && countedAnswers.length > 0;
 
   return {
-    run: hasProgress ? { ...run, ...buildRunProgress({ run, shownRun, templateVersion, countedAnswers, finish }) } : run,
+    run: hasProgress
+      ? { ...run, ...buildRunProgress({ run, shownRun, templateVersion, countedAnswers, finish }) }
+      : run,
     runName: templateVersion.name,
+    tasks: templateVersion.tasks,
     revision,
     store,
     newAnswers,

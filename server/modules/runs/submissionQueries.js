@@ -54,12 +54,13 @@ const WRITE_SUBMISSION = prepareStatement(`
       finish_received_at = "finishReceivedAt", finished_by_user_id = "finishedByUserId",
       has_early_answer = "hasEarlyAnswer", excused_at = "excusedAt", excuse_reason = "excuseReason",
       assignee_id = "assigneeId", assignee_role = "assigneeRole", timezone = input.timezone, start_at = "startAt",
-      due_at = "dueAt", missed_at = "missedAt", original_due_at = "originalDueAt"
+      due_at = "dueAt", missed_at = "missedAt", original_due_at = "originalDueAt", equipment = input.equipment
     FROM json_to_record($4) AS input (
       "templateId" uuid, "templateVersion" integer, "startedAt" timestamptz, "cancelledAt" timestamptz,
       "finishId" uuid, "finishedAt" timestamptz, "finishReceivedAt" timestamptz, "finishedByUserId" uuid,
       "hasEarlyAnswer" boolean, "excusedAt" timestamptz, "excuseReason" text, "assigneeId" uuid, "assigneeRole" text,
-      timezone text, "startAt" timestamptz, "dueAt" timestamptz, "missedAt" timestamptz, "originalDueAt" timestamptz)
+      timezone text, "startAt" timestamptz, "dueAt" timestamptz, "missedAt" timestamptz, "originalDueAt" timestamptz,
+      equipment jsonb)
     WHERE runs.id = $2 AND runs.xmin = $3
     RETURNING runs.id
   ), inserted_answers AS (
@@ -83,5 +84,6 @@ export async function writeSubmission(client, { run, revision, newAnswers }) {
 }
 
 export async function markAnswersConflicting(client, answerIds) {
-  if (answerIds.length > 0) await client.query('UPDATE answers SET is_conflicting = true WHERE id = ANY($1)', [answerIds]);
+  if (answerIds.length > 0)
+    await client.query('UPDATE answers SET is_conflicting = true WHERE id = ANY($1)', [answerIds]);
 }

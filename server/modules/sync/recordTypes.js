@@ -1,3 +1,4 @@
+import { equipmentRecordTypes } from '../equipment/records.js';
 import { financeRecordTypes } from '../finance/records.js';
 import { invoiceRecordTypes } from '../invoices/records.js';
 import { inventoryRecordTypes } from '../inventory/records.js';
@@ -31,6 +32,7 @@ export const RECORD_TYPES = [
   ...storeRecordTypes,
   ...memberRecordTypes,
   ...templateRecordTypes,
+  ...equipmentRecordTypes,
   ...routineRecordTypes,
   ...scheduleRecordTypes,
   ...runRecordTypes,

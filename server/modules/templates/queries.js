@@ -3,7 +3,7 @@ import { insertRow, queryRow, queryRows } from '../../database/rows.js';
 
 // $1 is the viewer's company and $2 the stores in their scope.
 const TEMPLATE_SQL = `
-  SELECT t.*, t.deleted_at IS NOT NULL AS archived, v.name, v.tasks, v.allow_unscheduled, v.unscheduled_roles,
+  SELECT t.*, t.deleted_at IS NOT NULL AS archived, v.name, v.tasks, v.allow_unscheduled, v.unscheduled_roles, v.is_scored,
     EXISTS (
       SELECT FROM schedules s JOIN stores ON stores.id = s.store_id
       WHERE s.template_id = t.id AND s.active AND s.deleted_at IS NULL AND stores.deleted_at IS NULL
@@ -55,7 +55,7 @@ export function findTemplateVersion(client, templateId, version) {
   ]);
 }
 
-export function insertTemplateVersion(client, template, { name, tasks, allowUnscheduled, unscheduledRoles }) {
+export function insertTemplateVersion(client, template, { name, tasks, allowUnscheduled, unscheduledRoles, isScored }) {
   return insertRow(client, 'template_versions', {
     companyId: template.companyId,
     templateId: template.id,
@@ -64,6 +64,7 @@ export function insertTemplateVersion(client, template, { name, tasks, allowUnsc
     searchName: normalizeText(name),
     allowUnscheduled,
     unscheduledRoles,
+    isScored,
     tasks: JSON.stringify(tasks),
   });
 }

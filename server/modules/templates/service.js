@@ -3,7 +3,10 @@ import { runTransaction } from '../../database/pool.js';
 import { deleteVersioned, insertOnce, updateVersioned } from '../../database/writes.js';
 import { ConflictError, ForbiddenError } from '../../http/errors.js';
 import { insertAuditEvent } from '../audit/queries.js';
+import { requireReferencePhotos } from '../referencePhotos/service.js';
 import { findTemplate, findTemplateVersion, insertTemplateVersion, updateOpenRunVersions } from './queries.js';
+
+const DEFAULT_CONTENT = { allowUnscheduled: true, unscheduledRoles: KITCHEN_ROLES, isScored: false };
 
 function insertTemplateEvent(client, member, { id, name }, action, createdAt) {
   return insertAuditEvent(client, member, {
@@ -23,7 +26,8 @@ export function createTemplate({ pool, clock }, member, { id, companyId, ...cont
   return runTransaction(pool, async (client) => {
     const { row, isApplied } = await insertOnce(client, 'templates', { id, companyId });
     if (isApplied) {
-      await insertTemplateVersion(client, row, { allowUnscheduled: true, unscheduledRoles: KITCHEN_ROLES, ...content });
+      await requireReferencePhotos(client, companyId, content.tasks);
+      await insertTemplateVersion(client, row, { ...DEFAULT_CONTENT, ...content });
       await insertTemplateEvent(client, member, { id, name: content.name }, 'created', clock.now());
     }
     return findTemplate(client, member, id);
@@ -39,6 +43,7 @@ export function editTemplate({ pool, clock }, member, templateId, { writeId, bas
     });
     if (!isApplied) return findTemplate(client, member, templateId);
 
+    await requireReferencePhotos(client, row.companyId, content.tasks);
     const previousVersion = await findTemplateVersion(client, templateId, row.version - 1);
     await insertTemplateVersion(client, row, { ...previousVersion, ...content });
     const template = await findTemplate(client, member, templateId);

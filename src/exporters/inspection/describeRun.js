@@ -43,6 +43,7 @@ export default function describeRun(run, { t, formatters }) {
       unit: entry.task.unit,
       min: entry.task.min,
       max: entry.task.max,
+      isReplaced: entry.kind === 'replaced',
       remarks: formatters.listEntryRemarks(entry).join(', '),
       ...(entry.answer && describeAnswer(entry.answer, run, formatters)),
     })),

@@ -9,8 +9,12 @@ function renderAlerts(alerts, { t, formatters }) {
     renderRow([
       renderLines(formatters.formatDateTime(row.answeredAt, run.timezone), buildMarkup`<small>${row.author}</small>`),
       renderLines(row.taskTitle, buildMarkup`<small>${run.name}</small>`),
-      buildMarkup`<p class="danger">${row.valueText}</p><small>${formatters.formatRange(row)}</small>`,
-      row.note,
+      renderLines(
+        buildMarkup`<span class="danger">${row.valueText}</span>`,
+        buildMarkup`<small>${formatters.formatRange(row)}</small>`,
+        row.isReplaced && t('evidence.kinds.replaced'),
+      ),
+      row.note ?? t('evidence.noCorrectiveNote'),
       row.resolution ?? buildMarkup`<p class="danger">${t('inspection.unresolved')}</p>`,
     ]),
   );

@@ -1,5 +1,6 @@
 import auth from './auth.json';
 import common from './common.json';
+import equipment from './equipment.json';
 import finance from './finance.json';
 import inventory from './inventory.json';
 import invoices from './invoices.json';
@@ -18,6 +19,7 @@ export default [
   auth,
   stores,
   planning,
+  equipment,
   products,
   run,
   monitoring,

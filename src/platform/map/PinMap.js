@@ -4,16 +4,17 @@ import computeRegion from './computeRegion';
 
 const getCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 
-/** A fixed map. Its gestures are off, so that the screen around it scrolls. */
-export default function PinMap({ style, pins, circle }) {
+/** Without `isInteractive` its gestures are off, so that the screen around it scrolls. */
+export default function PinMap({ style, pins, circle, isInteractive = false }) {
   const { colorScheme } = useTheme();
+  const region = computeRegion(pins, circle);
   return (
     <MapView
       style={style}
-      region={computeRegion(pins, circle)}
+      {...(isInteractive ? { initialRegion: region } : { region })}
       userInterfaceStyle={colorScheme}
-      scrollEnabled={false}
-      zoomEnabled={false}
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}

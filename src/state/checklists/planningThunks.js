@@ -1,13 +1,17 @@
+import { listReferencePhotoKeys } from '@prumo/domain/checklists';
 import defineRecordOperations from '../queue/defineRecordOperations';
+import { enqueueOperations } from '../queue/thunks';
 import { selectStoredRecordsWhere } from '../records/selectors';
+import { buildReferencePhotoOperations } from './referencePhotoOperations';
 
 export const templateOperations = defineRecordOperations({
   recordType: 'template',
   collectionPath: '/templates',
   labelKey: 'uploads.template',
-  describeFields: ({ name, tasks, allowUnscheduled, unscheduledRoles }, { t, formatters }) => ({
+  describeFields: ({ name, tasks, allowUnscheduled, unscheduledRoles, isScored }, { t, formatters }) => ({
     [t('common.name')]: name,
     [t('templates.tasks')]: tasks.map((task) => [task.title, formatters.formatRange(task)].join(' ').trim()).join('\n'),
+    [t('templates.isScored')]: formatters.formatBoolean(isScored),
     [t('templates.allowUnscheduled')]: formatters.formatBoolean(allowUnscheduled),
     [t('templates.unscheduledRoles')]: unscheduledRoles?.map((role) => t(`roles.${role}`)).join(', '),
   }),
@@ -29,8 +33,16 @@ export const scheduleOperations = defineRecordOperations({
   }),
 });
 
+/** Saves the template after the reference photos that were taken for it, and returns its id. */
 export function saveTemplate(previousTemplate, fields) {
-  return templateOperations.saveRecord(previousTemplate, fields, { localFields: { isEditable: true } });
+  return async (dispatch, getState, services) => {
+    const id = previousTemplate?.id ?? services.adapters.crypto.createUuid();
+    const photoOperations = buildReferencePhotoOperations(getState(), services, { ...fields, id });
+    const options = { id, localFields: { isEditable: true }, dependencyIds: listReferencePhotoKeys(fields.tasks) };
+    const saveOperation = templateOperations.buildSaveOperation(previousTemplate, fields, options);
+    await dispatch(enqueueOperations([...photoOperations, saveOperation]));
+    return id;
+  };
 }
 
 /** Deletes `template` after the queued changes of its schedules, one of which may be what stops using it. */

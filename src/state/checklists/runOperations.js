@@ -8,9 +8,17 @@ import defineOperation from '../queue/defineOperation';
 const describeRun = ({ run }) => ({ labelKey: 'uploads.run', name: run.name, storeId: run.storeId, groupId: run.id });
 const isRunVisibleTo = ({ run }, member) => isMonitoringRole(member.role) || isAssignedTo(run, member);
 
+// The server reads the equipment's limits from its own rows, so it must have this device's unsent changes first.
+const listEquipmentIds = (run) => (run.equipment ?? []).map(({ id }) => id);
+
+/** Identifies the tasks that the user was asked. */
+function getAnsweredVersions({ templateId, templateVersion, equipment }) {
+  return { templateId, templateVersion, equipment: equipment && equipment.map(({ id, version }) => ({ id, version })) };
+}
+
 function buildSubmissionRequest(run, action, fields) {
-  const { id, scheduleId, date, templateId, templateVersion } = run;
-  const body = { scheduleId, date, templateId, templateVersion, ...fields };
+  const { id, scheduleId, date } = run;
+  const body = { scheduleId, date, ...getAnsweredVersions(run), ...fields };
   return { method: 'POST', path: `/runs/${id}/${action}`, body, includesSentAt: true };
 }
 
@@ -36,10 +44,10 @@ export const buildAnswerOperation = defineOperation({
   type: 'run/answer',
   describeOperation: (payload) => ({ ...describeRun(payload), countKey: 'unsent.answerCount' }),
   getSubjectId: ({ answer }) => answer.id,
-  listDependencyIds: ({ run }) => [run.id],
+  listDependencyIds: ({ run }) => [run.id, ...listEquipmentIds(run)],
   isUrgent: ({ task, answer }) => isAlertValue(task, answer.value),
   // An answer with a photo is sent alone, so that the photo delays no other answer.
-  getBatchKey: ({ run, answer }) => (answer.photoKey ? null : `${run.id}/${run.templateId}/${run.templateVersion}`),
+  getBatchKey: ({ run, answer }) => (answer.photoKey ? null : JSON.stringify([run.id, getAnsweredVersions(run)])),
   listPhotoKeys: ({ answer }) => (answer.photoKey ? [answer.photoKey] : []),
   isVisibleTo: isRunVisibleTo,
   defersSync: true,

@@ -14,6 +14,8 @@ const RUN_FIELD_NAMES = [
   'scheduleId',
   'templateId',
   'templateVersion',
+  'equipment',
+  'isScored',
   'name',
   'assigneeId',
   'assigneeRole',

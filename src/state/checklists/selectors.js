@@ -1,9 +1,10 @@
-import { isAssignedTo } from '@prumo/domain/checklists';
+import { attachEquipment, hasDelayedTasks, isAssignedTo } from '@prumo/domain/checklists';
 import { buildRunDetails } from '@prumo/domain/monitoring';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectRecord, selectRecords, selectRecordsWhere, selectStoredRecordsWhere } from '../records/selectors';
 import { selectStore, selectUser } from '../scope/selectors';
 import { selectIsStoreSynced } from '../sync/slice';
+import { selectEquipmentList } from './equipmentSelectors';
 
 export const selectTemplates = (state, companyId) => selectRecordsWhere(state, 'template', 'companyId', companyId);
 export const selectSchedules = (state, storeId) => selectRecordsWhere(state, 'schedule', 'storeId', storeId);
@@ -15,9 +16,15 @@ export function selectIsTemplateScheduled(state, template) {
   return schedules.some((schedule) => schedule.active) || Boolean(template.isScheduled && !hasAllSchedules);
 }
 
+const selectExpandedRun = createSelector(
+  (state, runId) => selectRecord(state, 'run', runId),
+  (state, runId) => selectEquipmentList(state, selectRecord(state, 'run', runId)?.storeId),
+  (run, equipmentList) => run && attachEquipment(run, equipmentList),
+);
+
 /** Selects the run `runId` with its answers and totals, or null when it is not in the working set. */
 export const selectRun = createSelector(
-  (state, runId) => selectRecord(state, 'run', runId),
+  selectExpandedRun,
   (state, runId) => selectRecordsWhere(state, 'answer', 'runId', runId),
   (state, runId) => selectRecordsWhere(state, 'alert', 'runId', runId),
   (state, runId) => selectStore(state, selectRecord(state, 'run', runId)?.storeId),
@@ -27,6 +34,13 @@ export const selectRun = createSelector(
 /** Selects the store's stored runs as `selectRun` does. The array is new on each call, so compare it shallowly. */
 export function selectStoreRuns(state, storeId) {
   return selectRecordsWhere(state, 'run', 'storeId', storeId).flatMap((run) => selectRun(state, run.id) ?? []);
+}
+
+/** Selects the runs in progress that have a delayed task. The array is new on each call, so compare it shallowly. */
+export function selectDelayedRuns(state) {
+  return selectRecords(state, 'run')
+    .filter((run) => run.startedAt && !run.finishedAt && hasDelayedTasks(run.tasks))
+    .flatMap((run) => selectRun(state, run.id) ?? []);
 }
 
 function selectMember(state, storeId) {
@@ -46,9 +60,11 @@ export const selectRunPlan = createSelector(
   (state, storeId) => selectStoredRecordsWhere(state, 'schedule', 'storeId', storeId),
   (state, storeId) => selectStoredRecordsWhere(state, 'template', 'companyId', selectStore(state, storeId)?.companyId),
   (state) => selectRecords(state, 'excludedRun'),
-  (schedules, templates, excludedRuns) => ({
+  selectEquipmentList,
+  (schedules, templates, excludedRuns, equipmentList) => ({
     schedules: schedules.filter((schedule) => templates.some((template) => template.id === schedule.templateId)),
     templates,
+    equipmentList,
     excludedRunIds: excludedRuns.map((run) => run.id),
   }),
 );

@@ -3,7 +3,7 @@ import createDatabase, { getDatabaseName } from '../../database/createDatabase';
 import { deleteLists } from '../../database/listQueries';
 import { deleteAcknowledgedOperations } from '../../database/operationQueries';
 import { deleteServerRecords } from '../../database/recordQueries';
-import { getPhotoDirectory } from '../photos/files';
+import { getPhotoDirectory, getReferencePhotoDirectory } from '../photos/files';
 
 /** Deletes what the account downloaded. Its unsent items, their photos and its drafts stay. */
 export async function clearDownloadedData(adapters, userId) {
@@ -20,5 +20,6 @@ export async function deleteAccountData({ photoFiles, sqlite }, userId) {
   await Promise.all([
     sqlite.deleteDatabase(getDatabaseName(userId)),
     photoFiles.deleteDirectory(getPhotoDirectory(userId)),
+    photoFiles.deleteDirectory(getReferencePhotoDirectory(userId)),
   ]);
 }

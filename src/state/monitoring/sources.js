@@ -42,6 +42,11 @@ export function getHistorySource(storeId, filter, dayCount) {
   return { ...buildSource('/runs', storeId, parameters), key, isPaged: true, readLimit: 2 * PAGE_SIZE };
 }
 
-export function getReadingsSource({ storeId, templateId, taskDefId }, period) {
-  return buildSource('/readings', storeId, { template: templateId, task: taskDefId, ...period });
+export function getReadingsSource({ storeId, equipmentId, templateId, taskDefId }, period) {
+  const subject = equipmentId ? { equipment: equipmentId } : { template: templateId, task: taskDefId };
+  return buildSource('/readings', storeId, { ...subject, ...period });
+}
+
+export function getScoresSource(storeId, templateId, period) {
+  return buildSource('/scores', storeId, { template: templateId, ...period });
 }

@@ -3,11 +3,12 @@ import { getFormatters } from '../../hooks/useFormatters';
 
 const MAX_DETAIL_COUNT = 3;
 
-function describeNotification(i18n, { type, store, sendAt, data }) {
+function describeNotification(i18n, { type, variant, store, sendAt, data }) {
   const { formatAnswerValue, formatMoney, formatTime } = getFormatters(i18n);
   const describeDeadline = (name, instant) =>
     i18n.t(`notifications.details.${type}`, { name, time: formatTime(instant, store.timezone) });
 
+  if (variant === 'task_open') return `${data.runName}: ${data.taskTitle}`;
   if (type === 'task_due') return describeDeadline(data.runName, data.dueAt);
   if (type === 'task_late') return describeDeadline(data.runName, sendAt);
   if (type === 'label_expiry') return describeDeadline(data.productName, data.expiresAt);

@@ -1,4 +1,4 @@
-import { selectRunPlan } from '../checklists/selectors';
+import { selectDelayedRuns, selectRunPlan } from '../checklists/selectors';
 import { selectAreRecordsLoaded, selectRecords, selectRecordsWhere } from '../records/selectors';
 import { selectStores, selectSyncedStores, selectUser } from '../scope/selectors';
 
@@ -17,7 +17,13 @@ const INPUT_RECORD_TYPES = [
 /** Selects the values whose change can change `selectAccount`. The array is new on each call; compare it shallowly. */
 export function selectAccountInputs(state) {
   const recordLists = INPUT_RECORD_TYPES.map((type) => selectRecords(state, type));
-  return [selectAreRecordsLoaded(state), selectStores(state), selectSyncedStores(state), ...recordLists];
+  return [
+    selectAreRecordsLoaded(state),
+    selectStores(state),
+    selectSyncedStores(state),
+    ...recordLists,
+    ...selectDelayedRuns(state),
+  ];
 }
 
 /** Selects the domain's `account`, or null until its records have been read. It is new on each call. */
@@ -29,6 +35,7 @@ export function selectAccount(state) {
     storeData: selectSyncedStores(state).map((store) => ({
       store,
       runs: selectRecordsWhere(state, 'run', 'storeId', store.id),
+      delayedRuns: selectDelayedRuns(state).filter((run) => run.storeId === store.id),
       plan: selectRunPlan(state, store.id),
       entries: selectRecordsWhere(state, 'financeEntry', 'storeId', store.id),
       labels: selectRecordsWhere(state, 'label', 'storeId', store.id),

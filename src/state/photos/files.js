@@ -4,6 +4,8 @@ import AppError from '../../utils/AppError';
 // Relative to the document directory, which iOS can move on an update.
 export const getPhotoDirectory = (userId) => `photos/${userId}`;
 export const getPhotoPath = (userId, photoKey) => `${getPhotoDirectory(userId)}/${photoKey}.jpg`;
+export const getReferencePhotoDirectory = (userId) => `reference-photos/${userId}`;
+export const getReferencePhotoPath = (userId, photoKey) => `${getReferencePhotoDirectory(userId)}/${photoKey}.jpg`;
 
 /** Compresses a camera `capture` into the account's photo directory and returns its `photoKey`. */
 export function storeCapturedPhoto(capture) {

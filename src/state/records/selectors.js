@@ -30,6 +30,8 @@ export const selectAreRecordsLoaded = (state) => state.records.isLoaded;
 /** Selects the record as the server last sent it, without pending operations, or null. */
 export const selectStoredRecord = (state, type, id) => selectStoredById(state, type).get(id) ?? null;
 
+export const selectStoredRecords = (state, type) => listValues(selectStoredById(state, type));
+
 export function selectStoredRecordsWhere(state, type, fieldName, value) {
   return getGroup(selectStoredById(state, type), fieldName, value);
 }

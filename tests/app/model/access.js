@@ -2,7 +2,7 @@
 const COMMON_TYPES = ['profile', 'store'];
 const STAFF_TYPES = [
   ...COMMON_TYPES,
-  ...['template', 'schedule', 'run', 'excludedRun', 'answer', 'notification'],
+  ...['template', 'equipment', 'schedule', 'run', 'excludedRun', 'answer', 'notification'],
   ...['product', 'productOverride', 'inventoryCount', 'countLine'],
   ...['printer', 'label', 'labelBatch', 'wasteEntry'],
 ];

@@ -55,6 +55,13 @@ describe('photoFiles', () => {
     expect(context.release).toHaveBeenCalled();
   });
 
+  test('saveBytes stores the bytes where hasFile finds them', async () => {
+    await photoFiles.saveBytes('photos/ana/1.jpg', new TextEncoder().encode('JPEG'));
+
+    expect(await new File('file:///mock/document/photos/ana/1.jpg').text()).toBe('JPEG');
+    expect(['photos/ana/1.jpg', 'photos/ana/2.jpg'].map(photoFiles.hasFile)).toEqual([true, false]);
+  });
+
   test('listFiles returns paths relative to the document directory', async () => {
     stubImageManipulator();
     await photoFiles.saveJpeg('file:///capture.jpg', 'photos/ana/1.jpg', JPEG_OPTIONS);

@@ -63,6 +63,8 @@ export const ADMITTED_CALLERS = {
   'GET /comparison': MONITORS,
   'GET /runs (history)': MONITORS,
   'GET /readings': MONITORS,
+  'GET /readings (equipment)': MONITORS,
+  'GET /scores': MONITORS,
   'GET /thumbnails': MONITORS,
   'GET /alerts': MONITORS,
   'POST /alerts/:id/resolve': STORE_MANAGERS,
@@ -130,6 +132,10 @@ export const ADMITTED_CALLERS = {
   'PUT /inventory-counts/:id': STORE_MEMBERS,
 
   // A store's settings, printers, own items and own prices. Staff read printers and items.
+  'GET /equipment': STORE_MEMBERS_AND_AUDITOR,
+  'POST /equipment': STORE_MANAGERS,
+  'PUT /equipment/:id': STORE_MANAGERS,
+  'DELETE /equipment/:id': STORE_MANAGERS,
   'GET /printers': STORE_MEMBERS,
   'GET /products': STORE_MEMBERS,
   'PUT /stores/:id': STORE_MANAGERS,
@@ -142,6 +148,8 @@ export const ADMITTED_CALLERS = {
   'PUT /suppliers/:id/prices': STORE_MANAGERS,
 
   // Company-wide records. The home store uses those in the samples, so the sibling store's manager cannot change them.
+  'GET /reference-photos/:id': [...STORE_MEMBERS_AND_AUDITOR, 'siblingManager', 'siblingStaff'],
+  'POST /reference-photos': COMPANY_MANAGERS,
   'GET /templates': COMPANY_MANAGERS,
   'POST /templates': COMPANY_MANAGERS,
   'GET /products/extended-shelf-lives': OWNER,

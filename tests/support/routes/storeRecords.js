@@ -5,12 +5,14 @@ import { addMember, createCodeMember, createStore, reportDevice, signInWithCode 
 import {
   buildAnswer,
   buildWindow,
+  createEquipment,
   createRoutine,
   createSchedule,
   createTemplate,
   NUMBER_TASK,
   startUnscheduledRun,
   uploadPhoto,
+  uploadReferencePhoto,
 } from '../../../dev/demo/checklists.js';
 import { createEntry } from '../../../dev/demo/finance.js';
 import { createProduct, createSupplier, fetchLatestShoppingList, submitCount } from '../../../dev/demo/inventory.js';
@@ -51,6 +53,8 @@ async function createChecklistRecords({ store, manager, staff }) {
     run: runId,
     nextRun: deriveRunId(schedule.id, '2026-03-03'),
     photo: photoKey,
+    referencePhoto: await uploadReferencePhoto(manager, store.companyId, JPEG),
+    equipment: (await createEquipment(manager, store)).id,
     answer: outOfRangeAnswer.id,
     notification: (await manager.get('/notifications')).items[0].id,
   };

@@ -8,6 +8,7 @@ const FLAG_ICONS = {
   clock_skew: 'clock-remove-outline',
   clock_rollback: 'history',
   early_answer: 'clock-fast',
+  delay_not_elapsed: 'timer-alert-outline',
   duplicate_photo: 'image-multiple-outline',
 };
 

@@ -3,6 +3,7 @@ import Badge from '../../../components/Badge';
 import Row from '../../../components/Row';
 import RunStatusBadge from '../../../components/RunStatusBadge';
 import FlagBadge from './FlagBadge';
+import ScoreBadge from './scores/ScoreBadge';
 
 export default function RunBadges({ run }) {
   const { t } = useTranslation();
@@ -11,6 +12,7 @@ export default function RunBadges({ run }) {
     <Row isWrapped gap={6}>
       <RunStatusBadge status={run.status} />
       {run.finishedLate && <Badge color="pending" icon="clock-alert-outline" label={t('evidence.finishedLate')} />}
+      <ScoreBadge scorePercent={run.scorePercent} />
       {run.openAlertCount > 0 && (
         <Badge color="late" icon="alert" label={t('alerts.openCount', { count: run.openAlertCount })} />
       )}

@@ -3,11 +3,13 @@ import AlertsScreen from './alerts/AlertsScreen';
 import ResolveAlertScreen from './alerts/ResolveAlertScreen';
 import ComparisonScreen from './comparison/ComparisonScreen';
 import StoreRunsScreen from './dashboard/StoreRunsScreen';
+import AnswerMapScreen from './detail/AnswerMapScreen';
 import PhotoScreen from './detail/PhotoScreen';
 import RunDetailScreen from './detail/RunDetailScreen';
 import HistoryScreen from './history/HistoryScreen';
 import ReadingsScreen from './readings/ReadingsScreen';
 import InspectionReportScreen from './report/InspectionReportScreen';
+import ScoresScreen from './scores/ScoresScreen';
 
 const buildMenuRoute = (name, component, icon, labelKey) => ({
   name,
@@ -25,6 +27,8 @@ export default [
   // A notification opens a run of any store, so these do not depend on the role in the active one.
   { name: 'RunDetail', component: RunDetailScreen },
   { name: 'Photo', component: PhotoScreen },
+  { name: 'AnswerMap', component: AnswerMapScreen },
+  { name: 'Scores', component: ScoresScreen },
   { name: 'Readings', component: ReadingsScreen },
   { name: 'ResolveAlert', component: ResolveAlertScreen },
   // An owner also opens a deleted store while no store is active.

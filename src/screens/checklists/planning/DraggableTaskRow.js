@@ -19,8 +19,10 @@ export default function DraggableTaskRow({ task, index, rowCount, rowShift, onDr
   const [rowHeight, setRowHeight] = useState(SIZES.mainAction);
   const [dragDistance, setDragDistance] = useState(0);
   const details = [
-    t(`evidence.${task.evidence}`),
-    formatRange(task),
+    task.section,
+    task.equipmentKind ? t(`equipment.each.${task.equipmentKind}`) : t(`evidence.${task.evidence}`),
+    task.afterTaskId && t('templates.afterMinutes', { minutes: task.delayMinutes }),
+    !(task.equipmentKind && task.usesEquipmentLimits) && formatRange(task),
     task.requirePhoto && t('templates.withPhoto'),
     task.requireLocation && t('templates.withLocation'),
   ];

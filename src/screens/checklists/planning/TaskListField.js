@@ -1,4 +1,4 @@
-import { MAX_TASK_COUNT } from '@prumo/domain/checklists';
+import { MAX_TASK_COUNT, removeTask } from '@prumo/domain/checklists';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -37,7 +37,8 @@ export default function TaskListField({ value: tasks, onChange, error }) {
   }
 
   function editNewTask() {
-    setEditedTask({ id: crypto.createUuid(), order: tasks.length, title: '', evidence: 'check', unit: '°C' });
+    const section = tasks.at(-1)?.section;
+    setEditedTask({ id: crypto.createUuid(), order: tasks.length, title: '', evidence: 'check', unit: '°C', section });
   }
 
   return (
@@ -69,9 +70,9 @@ export default function TaskListField({ value: tasks, onChange, error }) {
       {editedTask && (
         <TaskSheet
           task={editedTask}
-          taskCount={listOtherTasks(editedTask).length + 1}
+          otherTasks={listOtherTasks(editedTask)}
           onSave={(task) => insertTask(task, task.order)}
-          onDelete={isEditedTaskNew ? null : () => replaceTasks(listOtherTasks(editedTask))}
+          onDelete={isEditedTaskNew ? null : () => replaceTasks(removeTask(tasks, editedTask.id))}
           onClose={() => setEditedTask(null)}
         />
       )}

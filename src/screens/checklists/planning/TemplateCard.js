@@ -12,7 +12,7 @@ import useFeedback from '../../../hooks/useFeedback';
 import { selectIsTemplateScheduled } from '../../../state/checklists/selectors';
 import { SIZES, useTheme } from '../../../theme';
 
-export default function TemplateCard({ template, onEdit, onSchedule, onDuplicate }) {
+export default function TemplateCard({ template, onEdit, onSchedule, onDuplicate, onOpenScores }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { showToast } = useFeedback();
@@ -53,6 +53,7 @@ export default function TemplateCard({ template, onEdit, onSchedule, onDuplicate
       <Row gap={0} isWrapped style={[styles.actions, { borderColor: colors.border }]}>
         {renderAction('schedule', 'calendar-clock-outline', onSchedule)}
         {renderAction('duplicate', 'content-copy', onDuplicate)}
+        {template.isScored && renderAction('scores', 'chart-line', onOpenScores)}
       </Row>
     </Card>
   );

@@ -3,11 +3,13 @@ import { templateFieldsSchema } from '@prumo/domain/checklists';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import FormField from '../../../components/fields/FormField';
+import SwitchField from '../../../components/fields/SwitchField';
 import FormScreen from '../../../components/FormScreen';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useSchemaForm from '../../../hooks/useSchemaForm';
 import { deleteTemplate, saveTemplate } from '../../../state/checklists/planningThunks';
 import { selectIsTemplateScheduled } from '../../../state/checklists/selectors';
+import EquipmentNotice from './EquipmentNotice';
 import TaskListField from './TaskListField';
 import UnscheduledFields from './UnscheduledFields';
 
@@ -47,7 +49,15 @@ export default function TemplateFormScreen({ route, navigation }) {
     >
       <FormField form={form} name="name" label={t('common.name')} placeholder={t('templates.nameExample')} />
       <FormField form={form} name="tasks" component={TaskListField} />
+      <EquipmentNotice form={form} />
       <UnscheduledFields form={form} />
+      <FormField
+        form={form}
+        name="isScored"
+        component={SwitchField}
+        label={t('templates.isScored')}
+        hint={t('templates.isScoredHint')}
+      />
     </FormScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { KITCHEN_ROLES } from '@prumo/domain/access';
-import { STARTER_TEMPLATES } from '@prumo/domain/checklists';
+import { copyTasks, STARTER_TEMPLATES } from '@prumo/domain/checklists';
 import { matchesSearch, sortByName } from '@prumo/domain/input';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,10 +26,15 @@ export default function TemplatesScreen({ navigation }) {
   const [query, setQuery] = useState('');
   const [isChoosingStarter, setIsChoosingStarter] = useState(false);
 
-  function openDraft({ name, tasks, allowUnscheduled = false, unscheduledRoles = KITCHEN_ROLES }) {
-    const draftTasks = tasks.map((task, order) => ({ ...task, id: crypto.createUuid(), order }));
+  function openDraft({ name, tasks, allowUnscheduled = false, unscheduledRoles = KITCHEN_ROLES, isScored = false }) {
+    const draft = { name, allowUnscheduled, unscheduledRoles, isScored, tasks: copyTasks(tasks, crypto.createUuid) };
     setIsChoosingStarter(false);
-    navigation.navigate('TemplateForm', { draft: { name, allowUnscheduled, unscheduledRoles, tasks: draftTasks } });
+    navigation.navigate('TemplateForm', { draft });
+  }
+
+  function openScores({ id: templateId, name: title }) {
+    const { id: storeId, name: storeName, companyId, timezone } = store;
+    navigation.navigate('Scores', { templateId, title, companyId, storeId, storeName, timezone });
   }
 
   return (
@@ -51,6 +56,7 @@ export default function TemplatesScreen({ navigation }) {
             template={template}
             onEdit={() => navigation.navigate('TemplateForm', { template })}
             onSchedule={() => navigation.navigate('ScheduleForm', { templateId: template.id })}
+            onOpenScores={() => openScores(template)}
             onDuplicate={() => openDraft({ ...template, name: t('templates.copyName', { name: template.name }) })}
           />
         )}

@@ -1,4 +1,6 @@
 import { MANAGER_ROLES } from '@prumo/domain/access';
+import EquipmentFormScreen from '../equipment/EquipmentFormScreen';
+import EquipmentScreen from '../equipment/EquipmentScreen';
 import ScheduleFormScreen from './ScheduleFormScreen';
 import SchedulesScreen from './SchedulesScreen';
 import TemplateFormScreen from './TemplateFormScreen';
@@ -12,6 +14,13 @@ export default [
     menu: { section: 'operations', icon: 'clipboard-list-outline', labelKey: 'templates.title' },
   },
   { name: 'TemplateForm', component: TemplateFormScreen, roles: MANAGER_ROLES },
+  {
+    name: 'Equipment',
+    component: EquipmentScreen,
+    roles: MANAGER_ROLES,
+    menu: { section: 'operations', icon: 'fridge-outline', labelKey: 'equipment.title' },
+  },
+  { name: 'EquipmentForm', component: EquipmentFormScreen, roles: MANAGER_ROLES },
   {
     name: 'Schedules',
     component: SchedulesScreen,

@@ -1,4 +1,4 @@
-import { getLatestAnswers, listUnansweredTasks } from '@prumo/domain/checklists';
+import { findNextTask } from '@prumo/domain/checklists';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -9,9 +9,10 @@ import ScrollContent from '../../../components/ScrollContent';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useFeedback from '../../../hooks/useFeedback';
 import useFormatters from '../../../hooks/useFormatters';
+import useNow from '../../../hooks/useNow';
 import { finishRun } from '../../../state/checklists/runThunks';
 import RunTimeBanner from './RunTimeBanner';
-import TaskSummaryCard from './TaskSummaryCard';
+import TaskSummaryList from './TaskSummaryList';
 
 /** All tasks of `run` with their answers. Until the finish, tapping one answers it again. */
 export default function RunOverview({ run, onOpenTask }) {
@@ -21,8 +22,7 @@ export default function RunOverview({ run, onOpenTask }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const store = useActiveStore();
-  const answersByTaskId = getLatestAnswers(run.answers);
-  const [nextTask] = listUnansweredTasks(run.tasks, run.answers);
+  const nextTask = findNextTask(run, useNow());
 
   async function confirmFinish() {
     const question = { title: t('run.finishTitle'), message: t('run.finishMessage'), confirmLabel: t('run.finishNow') };
@@ -48,14 +48,7 @@ export default function RunOverview({ run, onOpenTask }) {
             message={t('run.locked', { time: formatTime(run.finishedAt, store.timezone) })}
           />
         )}
-        {run.tasks.map((task) => (
-          <TaskSummaryCard
-            key={task.id}
-            task={answersByTaskId.get(task.id)?.task ?? task}
-            answer={answersByTaskId.get(task.id)}
-            onPress={run.finishedAt ? undefined : () => onOpenTask(task.id)}
-          />
-        ))}
+        <TaskSummaryList run={run} onOpenTask={onOpenTask} />
       </ScrollContent>
     </Screen>
   );

@@ -1,15 +1,19 @@
-import { listUnansweredTasks } from '@prumo/domain/checklists';
+import { findNextTask, isTaskOpen } from '@prumo/domain/checklists';
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
+import useNow from '../../../hooks/useNow';
 import { runClosed, runOpened } from '../../../state/checklists/locationSlice';
+import DelayedTaskStep from './DelayedTaskStep';
 import RunOverview from './RunOverview';
 import TaskStep from './TaskStep';
 
 /** Shows one task of `run` at a time, starting at the first unanswered one, or the overview of all its tasks. */
 export default function RunSteps({ run }) {
   const dispatch = useDispatch();
-  const unansweredTasks = listUnansweredTasks(run.tasks, run.answers);
-  const [taskId, setTaskId] = useState(run.finishedAt ? null : unansweredTasks[0]?.id);
+  const now = useNow();
+  const [{ taskId, previousTask }, setStep] = useState(() => ({
+    taskId: run.finishedAt ? null : findNextTask(run, now)?.id,
+  }));
   const task = run.tasks.find(({ id }) => id === taskId);
   const needsLocation = !run.finishedAt;
 
@@ -19,21 +23,21 @@ export default function RunSteps({ run }) {
     return () => dispatch(runClosed());
   }, [dispatch, needsLocation]);
 
-  function showNextTask() {
-    const remainingTasks = unansweredTasks.filter(({ id }) => id !== taskId);
-    const nextTask = remainingTasks.find(({ order }) => order > task.order) ?? remainingTasks[0];
-    setTaskId(nextTask?.id);
-  }
+  const openTask = (id) => setStep({ taskId: id });
+  const showNextTask = () => setStep({ taskId: findNextTask(run, now, task)?.id, previousTask: task });
 
-  if (!task) return <RunOverview run={run} onOpenTask={setTaskId} />;
+  if (!task) return <RunOverview run={run} onOpenTask={openTask} />;
+  const Step = isTaskOpen(task, run, now) ? TaskStep : DelayedTaskStep;
   // A template edit can change the evidence type of the task on screen.
   return (
-    <TaskStep
+    <Step
       key={`${task.id}/${task.evidence}`}
       run={run}
       task={task}
+      previousTask={previousTask}
       onSaved={showNextTask}
-      onShowOverview={() => setTaskId(null)}
+      onOpenTask={openTask}
+      onShowOverview={() => openTask(null)}
     />
   );
 }

@@ -7,6 +7,7 @@ import { useSelector } from 'react-redux';
 import OptionSheet from '../../../components/OptionSheet';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useAdapters from '../../../hooks/useAdapters';
+import { selectEquipmentList } from '../../../state/checklists/equipmentSelectors';
 import { selectUser } from '../../../state/scope/selectors';
 import buildRecordOptions from '../../../utils/buildRecordOptions';
 
@@ -17,6 +18,7 @@ export default function StartRunSheet({ templates, now, onClose }) {
   const navigation = useNavigation();
   const store = useActiveStore();
   const user = useSelector(selectUser);
+  const equipmentList = useSelector((state) => selectEquipmentList(state, store.id));
 
   function openRun(templateId) {
     const fields = {
@@ -28,6 +30,7 @@ export default function StartRunSheet({ templates, now, onClose }) {
     const newRun = attachTemplate(
       buildUnscheduledRun(fields, store),
       templates.find(({ id }) => id === templateId),
+      equipmentList,
     );
     navigation.navigate('ChecklistRun', { runId: newRun.id, newRun });
   }

@@ -11,6 +11,7 @@ import RunStatusBadge, { RUN_STATUS_STYLES } from '../../../components/RunStatus
 import UnsentBadge from '../../../components/UnsentBadge';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useFormatters from '../../../hooks/useFormatters';
+import ScoreBadge from '../monitoring/scores/ScoreBadge';
 
 export default function TaskRunCard({ run, now, onPress }) {
   const { t } = useTranslation();
@@ -42,6 +43,7 @@ export default function TaskRunCard({ run, now, onPress }) {
         <Fill>
           <Row isWrapped>
             <RunStatusBadge status={status} />
+            <ScoreBadge scorePercent={run.scorePercent} />
             {isFromYesterday && <Badge icon="calendar-arrow-left" label={t('tasks.fromYesterday')} />}
             <UnsentBadge groupId={run.id} />
           </Row>

@@ -1,133 +1,149 @@
 import { findAnswerProblem, isAlertValue, isPhotoRequired, listUnansweredTasks } from '@prumo/domain/checklists';
-import { MAX_NOTE_LENGTH } from '@prumo/domain/validation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import Button from '../../../components/Button';
-import TextField from '../../../components/fields/TextField';
 import ProgressBar from '../../../components/ProgressBar';
-import Screen from '../../../components/Screen';
 import CheckInput from '../../../forms/CheckInput';
 import NumberInput from '../../../forms/NumberInput';
 import PhotoInput from '../../../forms/PhotoInput';
-import useActiveStore from '../../../hooks/useActiveStore';
 import useDiscardGuard from '../../../hooks/useDiscardGuard';
-import useNewId from '../../../hooks/useNewId';
 import { selectIsLocationOff } from '../../../state/checklists/locationSlice';
-import { saveAnswer } from '../../../state/checklists/runThunks';
-import { selectIsOnline } from '../../../state/connection/slice';
-import AnswerNoteSheet from './AnswerNoteSheet';
+import AnswerNoteRow from './AnswerNoteRow';
+import CorrectiveChoices from './CorrectiveChoices';
+import DelayedAlertBanner from './DelayedAlertBanner';
 import LocationStatus from './LocationStatus';
+import PreviousAnswerRow from './PreviousAnswerRow';
 import RunTimeBanner from './RunTimeBanner';
+import SkipReasonSheet from './SkipReasonSheet';
+import TaskScreen from './TaskScreen';
+import useAnswerDraft from './useAnswerDraft';
 
-const VALUE_INPUTS = { number: NumberInput, check: CheckInput };
-
-/** Answers `task`. One that needs both takes its value first and its photo second. */
-export default function TaskStep({ run, task, onSaved, onShowOverview }) {
+/**
+ * Answers `task`: first its value, and then, where one is required or the value opens an alert, its photo.
+ * `previousTask` is the task that was saved just before, if any.
+ */
+export default function TaskStep({ run, task, previousTask, onSaved, onOpenTask, onShowOverview }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const store = useActiveStore();
-  const isOnline = useSelector(selectIsOnline);
   const isLocationOff = useSelector(selectIsLocationOff);
-  const answerId = useNewId();
-  const ValueInput = VALUE_INPUTS[task.evidence];
-  const [value, setValue] = useState(null);
-  const [photoKey, setPhotoKey] = useState(null);
-  const [note, setNote] = useState('');
-  const [isPhotoStage, setIsPhotoStage] = useState(!ValueInput);
-  const [noteKind, setNoteKind] = useState(null);
-  const confirmDiscard = useDiscardGuard(value !== null || photoKey !== null || note !== '');
+  const draft = useAnswerDraft(run, task, onSaved);
+  const [isPhotoStage, setIsPhotoStage] = useState(task.evidence === 'photo');
+  const [isSkipping, setIsSkipping] = useState(false);
+  const [isCapturing, setIsCapturing] = useState(false);
+  const confirmDiscard = useDiscardGuard(draft.hasInput);
 
-  const isAlert = isAlertValue(task, value);
+  const { value, photoKey } = draft;
+  const problem = findAnswerProblem(task, { value, photoKey });
+  // A slow phone takes seconds to store a photo, and saving meanwhile would leave it out.
+  const canSave = problem === null && !isCapturing;
+  const isPhotoMissing = isPhotoRequired(task) && !photoKey;
+  const asksCorrectiveAction = isPhotoStage && isAlertValue(task, value);
   const taskCount = run.tasks.length;
   const answeredCount = taskCount - listUnansweredTasks(run.tasks, run.answers).length;
 
-  async function saveFields(fields) {
-    await dispatch(saveAnswer(run, { id: answerId, taskDefId: task.id, note, ...fields }));
-    onSaved();
+  function confirmValue(confirmedValue) {
+    draft.setValue(confirmedValue);
+    const needsPhotoStage = isPhotoMissing || isAlertValue(task, confirmedValue);
+    return needsPhotoStage ? setIsPhotoStage(true) : draft.saveValue(confirmedValue);
   }
 
-  const saveEvidence = () => saveFields({ value, photoKey });
-
-  function confirmAnswer() {
-    const needsFollowUp = isAlert && (note.trim() === '' || !isOnline);
-    return needsFollowUp ? setNoteKind('correctiveAction') : saveEvidence();
+  async function leaveTask(navigate) {
+    if (await confirmDiscard()) navigate();
   }
 
-  async function showOverview() {
-    if (await confirmDiscard()) onShowOverview();
+  function renderMainAction() {
+    if (isPhotoStage && problem === 'value_required') {
+      return <Button label={t('run.continue')} disabled={isCapturing} onPress={() => setIsPhotoStage(false)} />;
+    }
+    if (isPhotoStage) {
+      const label = t(asksCorrectiveAction ? 'run.saveAnswer' : 'common.confirm');
+      return <Button label={label} disabled={!canSave} onPress={() => draft.saveValue(value)} />;
+    }
+    if (task.evidence === 'check') return null;
+    const content = isPhotoMissing
+      ? { icon: 'camera-outline', label: t('run.addPhoto') }
+      : { label: t('common.confirm') };
+    return <Button {...content} disabled={value === null} onPress={() => confirmValue(value)} />;
   }
 
-  const mainAction =
-    isPhotoRequired(task) && !isPhotoStage ? (
-      <Button
-        icon="camera-outline"
-        label={t('run.addPhoto')}
-        disabled={value === null}
-        onPress={() => setIsPhotoStage(true)}
-      />
-    ) : (
-      <Button
-        label={t('common.confirm')}
-        disabled={findAnswerProblem(task, { value, photoKey }) !== null}
-        onPress={confirmAnswer}
-      />
-    );
-  const secondaryAction =
-    isPhotoStage && ValueInput ? (
-      <Button variant="secondary" label={t('run.changeValue')} onPress={() => setIsPhotoStage(false)} />
-    ) : (
-      task.allowSkip && (
-        <Button variant="secondary" label={t('answer.notApplicable')} onPress={() => setNoteKind('skipReason')} />
-      )
-    );
-  const inputProps = {
-    task,
-    value,
-    header: (
-      <>
-        <ProgressBar label={t('run.progress')} segments={[{ value: answeredCount, color: 'done' }]} total={taskCount} />
-        <RunTimeBanner run={run} />
-        {isLocationOff && <LocationStatus />}
-      </>
-    ),
-    footer: (
-      <>
-        {!isLocationOff && <LocationStatus />}
-        <TextField
-          icon="note-edit-outline"
-          placeholder={t(isAlert ? 'run.correctiveAction.label' : 'run.note')}
-          maxLength={MAX_NOTE_LENGTH}
-          value={note}
-          onChange={setNote}
+  function renderSecondaryAction() {
+    if (isPhotoStage && value !== null) {
+      return (
+        <Button
+          variant="secondary"
+          label={t('run.changeValue')}
+          disabled={isCapturing}
+          onPress={() => setIsPhotoStage(false)}
         />
-      </>
-    ),
-  };
+      );
+    }
+    if (!task.allowSkip) return null;
+    return <Button variant="secondary" label={t('answer.notApplicable')} onPress={() => setIsSkipping(true)} />;
+  }
+
+  const header = (
+    <>
+      <ProgressBar label={t('run.progress')} segments={[{ value: answeredCount, color: 'done' }]} total={taskCount} />
+      {previousTask?.evidence === 'check' && !asksCorrectiveAction && (
+        <PreviousAnswerRow run={run} task={previousTask} onPress={() => leaveTask(() => onOpenTask(previousTask.id))} />
+      )}
+      <RunTimeBanner run={run} />
+      {asksCorrectiveAction && <DelayedAlertBanner />}
+      {isLocationOff && <LocationStatus />}
+    </>
+  );
+  const footer = (
+    <>
+      {asksCorrectiveAction ? (
+        <CorrectiveChoices
+          task={task}
+          value={value}
+          disabled={!canSave}
+          onChoose={(chosenNote) => draft.saveValue(value, chosenNote)}
+        />
+      ) : (
+        !isLocationOff && <LocationStatus />
+      )}
+      <AnswerNoteRow
+        draft={draft}
+        isAlert={isAlertValue(task, value)}
+        onOpenPhoto={isPhotoStage || isPhotoMissing ? null : () => setIsPhotoStage(true)}
+      />
+    </>
+  );
+
+  function renderInput() {
+    const inputProps = { task, value, header, footer };
+    if (isPhotoStage)
+      return (
+        <PhotoInput
+          {...inputProps}
+          photoKey={photoKey}
+          onChange={draft.setPhotoKey}
+          onCapturingChange={setIsCapturing}
+        />
+      );
+    if (task.evidence === 'number') return <NumberInput {...inputProps} onChange={draft.setValue} />;
+    return <CheckInput {...inputProps} followsTap={Boolean(previousTask)} onChange={confirmValue} />;
+  }
 
   return (
-    <Screen
-      title={run.name}
-      subtitle={`${t('run.taskPosition', { position: run.tasks.indexOf(task) + 1, taskCount })} · ${store.name}`}
-      headerLineCount={1}
-      headerActions={[{ icon: 'format-list-checks', label: t('run.allTasks'), onPress: showOverview }]}
-      mainAction={mainAction}
-      secondaryAction={secondaryAction}
+    <TaskScreen
+      run={run}
+      task={task}
+      onShowOverview={() => leaveTask(onShowOverview)}
+      mainAction={renderMainAction()}
+      secondaryAction={renderSecondaryAction()}
     >
-      {isPhotoStage ? (
-        <PhotoInput {...inputProps} photoKey={photoKey} onChange={setPhotoKey} />
-      ) : (
-        <ValueInput {...inputProps} onChange={setValue} />
-      )}
-      {noteKind && (
-        <AnswerNoteSheet
-          kind={noteKind}
-          note={note}
-          onChange={setNote}
-          onSave={noteKind === 'skipReason' ? () => saveFields({ isSkipped: true }) : saveEvidence}
-          onClose={() => setNoteKind(null)}
+      {renderInput()}
+      {isSkipping && (
+        <SkipReasonSheet
+          note={draft.note}
+          onChange={draft.setNote}
+          onSave={draft.skipTask}
+          onClose={() => setIsSkipping(false)}
         />
       )}
-    </Screen>
+    </TaskScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText';
+import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import Fill from '../../../components/Fill';
 import Icon from '../../../components/Icon';
@@ -8,6 +9,8 @@ import Row from '../../../components/Row';
 import AnswerBadge, { getAnswerStyle } from '../../../forms/AnswerBadge';
 import StoredPhoto from '../../../forms/StoredPhoto';
 import TaskTitle from '../../../forms/TaskTitle';
+import useActiveStore from '../../../hooks/useActiveStore';
+import useFormatters from '../../../hooks/useFormatters';
 import { useTheme } from '../../../theme';
 
 function AnswerThumbnail({ photoKey }) {
@@ -23,13 +26,22 @@ function AnswerThumbnail({ photoKey }) {
   );
 }
 
-export default function TaskSummaryCard({ task, answer, onPress }) {
+function DelayBadge({ opensAt }) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const { timezone } = useActiveStore();
+  const label = opensAt ? t('delay.opensAt', { time: formatTime(opensAt, timezone) }) : t('delay.notOpen');
+  return <Badge icon="timer-sand" label={label} />;
+}
+
+/** `delay` is the result of `getTaskDelay` while the task is not open. */
+export default function TaskSummaryCard({ task, answer, delay, onPress }) {
   return (
     <Card stripe={getAnswerStyle(task, answer).color} onPress={onPress}>
       <TaskTitle task={task} />
       <Row>
         <Fill style={styles.texts}>
-          <AnswerBadge task={task} answer={answer} />
+          {delay && !answer ? <DelayBadge opensAt={delay.opensAt} /> : <AnswerBadge task={task} answer={answer} />}
           {answer?.note ? <AppText variant="caption">{answer.note}</AppText> : null}
         </Fill>
         {answer?.photoKey && <AnswerThumbnail photoKey={answer.photoKey} />}

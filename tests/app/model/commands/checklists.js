@@ -24,8 +24,9 @@ async function createData({ owner, company, store, otherStore }) {
     await createSchedule(owner, template, scheduleStore, SCHEDULE_FIELDS);
 }
 
-async function addTemplate({ dispatch, store, marker, createId }) {
-  const tasks = [{ ...NUMBER_TASK, id: createId(), order: 0 }];
+async function addTemplate({ dispatch, adapters, store, marker, createId }) {
+  const referencePhotoKey = await dispatch(storeCapturedPhoto(await adapters.camera.takePhoto()));
+  const tasks = [{ ...NUMBER_TASK, id: createId(), order: 0, referencePhotoKey }];
   const id = await dispatch(saveTemplate(null, { companyId: store.companyId, name: marker, tasks }));
   return { storedSql: 'SELECT FROM templates WHERE id = $1', values: [id] };
 }
@@ -90,7 +91,8 @@ function answerRun(context) {
 
 function startUnscheduledRun(context) {
   const { getState, store, createId, drawItem, listRecords } = context;
-  const template = drawItem(selectRunPlan(getState(), store.id).templates);
+  const { templates, equipmentList } = selectRunPlan(getState(), store.id);
+  const template = drawItem(templates);
   if (!template) return undefined;
   const fields = {
     id: createId(),
@@ -98,7 +100,8 @@ function startUnscheduledRun(context) {
     assigneeId: listRecords('profile')[0].user.id,
     date: '2026-03-02',
   };
-  return answerTask(context, attachTemplate(buildUnscheduledRun(fields, store), template), template.tasks[0]);
+  const run = attachTemplate(buildUnscheduledRun(fields, store), template, equipmentList);
+  return answerTask(context, run, run.tasks[0]);
 }
 
 async function completeRun(context) {

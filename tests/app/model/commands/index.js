@@ -1,7 +1,8 @@
 // Each area exports `{commands, createData?}`. `createData(team)` stores, through the API, what its commands start from.
 import accounts from './accounts';
 import checklists from './checklists';
+import equipment from './equipment';
 import finance from './finance';
 import inventory from './inventory';
 
-export default [accounts, checklists, finance, inventory];
+export default [accounts, checklists, equipment, finance, inventory];

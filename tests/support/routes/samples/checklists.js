@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { buildWindow, NUMBER_TASK } from '../../../../dev/demo/checklists.js';
+import { buildWindow, FRIDGE_TASK } from '../../../../dev/demo/checklists.js';
 import { JPEG } from '../../photos.js';
 import { TEST_START_TIME } from '../../team.js';
 import { FIRST_PAGE } from '../requests.js';
@@ -9,8 +9,9 @@ const PERIOD = { from: '2026-03-01', to: TODAY };
 
 function buildPlanningSamples({ ids, newIds, edit }) {
   const taskOptions = { requireLocation: true, requirePhoto: false, allowSkip: false };
-  const task = { id: randomUUID(), order: 0, ...NUMBER_TASK, ...taskOptions };
-  const template = { name: 'Fechamento', allowUnscheduled: true, tasks: [task] };
+  const guidance = { section: 'Frios', instructions: 'Meça no centro.', referencePhotoKey: ids.referencePhoto };
+  const task = { id: randomUUID(), order: 0, ...FRIDGE_TASK, ...taskOptions, ...guidance };
+  const template = { name: 'Fechamento', allowUnscheduled: true, isScored: true, tasks: [task] };
   const schedule = { templateId: ids.template, weekdays: [1], startTime: '09:00', dueTime: '11:00', active: true };
   const assignee = { assigneeId: ids.staffUser, assigneeRole: null };
   return {
@@ -18,6 +19,8 @@ function buildPlanningSamples({ ids, newIds, edit }) {
     'POST /templates': { body: { id: newIds.template, companyId: ids.company, ...template } },
     'PUT /templates/:id': { params: { id: ids.template }, body: { ...template, ...edit } },
     'DELETE /templates/:id': { params: { id: ids.pausedTemplate }, body: edit },
+    'POST /reference-photos': { query: { company: ids.company, id: newIds.referencePhoto }, file: JPEG },
+    'GET /reference-photos/:id': { params: { id: ids.referencePhoto } },
     'GET /schedules': { query: { store: ids.store, assigneeId: ids.staffUser, ...FIRST_PAGE } },
     'POST /schedules': { body: { id: newIds.schedule, storeId: ids.store, ...schedule, ...assignee } },
     'PUT /schedules/:id': { params: { id: ids.schedule }, body: { ...schedule, ...assignee, ...edit } },
@@ -58,6 +61,16 @@ function buildRunActionSamples({ ids }) {
     'POST /runs/:id/reassign': buildSample({ assigneeId: ids.managerUser }),
     'POST /runs/:id/close': buildSample(),
     'POST /runs/:id/cancel': { params: { id: ids.unscheduledRun }, body: action },
+  };
+}
+
+function buildEquipmentSamples({ ids, newIds, edit }) {
+  const fields = { name: 'Freezer de carnes', min: -30, max: -18, isInService: true };
+  return {
+    'GET /equipment': { query: { store: ids.store, ...FIRST_PAGE } },
+    'POST /equipment': { body: { id: newIds.equipment, storeId: ids.store, kind: 'freezer', ...fields } },
+    'PUT /equipment/:id': { params: { id: ids.equipment }, body: { ...fields, ...edit } },
+    'DELETE /equipment/:id': { params: { id: ids.equipment }, body: edit },
   };
 }
 
@@ -109,6 +122,8 @@ function buildMonitoringSamples({ ids }) {
     'GET /alerts': { query: { store: ids.store, status: 'open', ...FIRST_PAGE } },
     'POST /alerts/:id/resolve': { params: { id: ids.answer }, body: { note: 'Porta fechada' } },
     'GET /readings': { query: { store: ids.store, template: ids.template, task: ids.task, ...PERIOD, ...FIRST_PAGE } },
+    'GET /readings (equipment)': { query: { store: ids.store, equipment: ids.equipment, ...PERIOD } },
+    'GET /scores': { query: { store: ids.store, template: ids.template, ...PERIOD, ...FIRST_PAGE } },
     'GET /notifications': { query: FIRST_PAGE },
     'POST /notifications/read': { body: { ids: [ids.notification] } },
     'GET /thumbnails': { query: { store: ids.store, photoKeys: ids.photo } },
@@ -116,5 +131,12 @@ function buildMonitoringSamples({ ids }) {
 }
 
 export function buildChecklistSamples(context) {
-  return { ...buildPlanningSamples(context), ...buildRoutineSamples(context), ...buildRunSamples(context), ...buildRunActionSamples(context), ...buildMonitoringSamples(context) };
+  return {
+    ...buildPlanningSamples(context),
+    ...buildEquipmentSamples(context),
+    ...buildRoutineSamples(context),
+    ...buildRunSamples(context),
+    ...buildRunActionSamples(context),
+    ...buildMonitoringSamples(context),
+  };
 }

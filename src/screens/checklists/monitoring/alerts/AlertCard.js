@@ -5,6 +5,7 @@ import Touchable from '../../../../components/Touchable';
 import Evidence from '../../../../forms/Evidence';
 import useFormatters from '../../../../hooks/useFormatters';
 import FactList from '../../FactList';
+import KindBadge from '../KindBadge';
 import AlertStatus from './AlertStatus';
 
 export default function AlertCard({ alert, showsStore = false }) {
@@ -23,6 +24,7 @@ export default function AlertCard({ alert, showsStore = false }) {
         <Evidence answer={alert}>
           <FactList facts={facts} />
         </Evidence>
+        {alert.isReplaced && <KindBadge kind="replaced" />}
       </Touchable>
       <AlertStatus answer={alert} resolution={alert} storeName={alert.storeName} timezone={alert.timezone} />
     </Card>

@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../../components/AppText';
-import Badge from '../../../../components/Badge';
 import Card from '../../../../components/Card';
 import Evidence from '../../../../forms/Evidence';
 import useEvidenceFormatters from '../../../../hooks/useEvidenceFormatters';
 import FactList from '../../FactList';
 import AlertStatus from '../alerts/AlertStatus';
 import FlagBadge from '../FlagBadge';
+import KindBadge from '../KindBadge';
 import ReadingsButton from '../readings/ReadingsButton';
-
-const KIND_ICONS = { replaced: 'history', conflicting: 'call-split' };
+import AnswerLocation from './AnswerLocation';
 
 function getStripeColor(answer, kind) {
   if (answer.alert) return 'late';
@@ -21,7 +20,7 @@ function getStripeColor(answer, kind) {
 /** An answer with all that is known about it. `kind` is its kind in `listRunEntries`. */
 export default function AnswerCard({ run, answer, kind }) {
   const { t } = useTranslation();
-  const { formatAnswerLocation, formatPersonName, formatReceipt, formatRunInstant } = useEvidenceFormatters();
+  const { formatPersonName, formatRunInstant } = useEvidenceFormatters();
 
   return (
     <Card stripe={getStripeColor(answer, kind)}>
@@ -31,16 +30,10 @@ export default function AnswerCard({ run, answer, kind }) {
           facts={{ person: formatPersonName(answer.byUserName), time: formatRunInstant(answer.answeredAt, run) }}
         />
       </Evidence>
-      <FactList
-        isMultiline
-        facts={{
-          location: formatAnswerLocation(answer),
-          receipt: answer.receivedAt && formatReceipt(answer.receivedAt, run),
-        }}
-      />
+      <AnswerLocation run={run} answer={answer} />
       {kind !== 'counted' && (
         <View style={styles.remark}>
-          <Badge icon={KIND_ICONS[kind]} label={t(`evidence.kinds.${kind}`)} />
+          <KindBadge kind={kind} />
           <AppText variant="caption">{t(`evidence.kindExplanations.${kind}`)}</AppText>
         </View>
       )}

@@ -7,11 +7,13 @@ import SyncBanners from '../../../../components/SyncBanners';
 import useActiveStore from '../../../../hooks/useActiveStore';
 import useFormatters from '../../../../hooks/useFormatters';
 import { shareRunReport } from '../../../../state/monitoring/reportThunks';
+import useSectionTitles from '../../useSectionTitles';
 import ReportProgress from '../report/ReportProgress';
 import useReportSharing from '../report/useReportSharing';
+import ScoreCard from '../scores/ScoreCard';
 import AnswerCard from './AnswerCard';
 import RunFacts from './RunFacts';
-import RunMap from './RunMap';
+import RunMapPreview from './RunMapPreview';
 import UnansweredCard from './UnansweredCard';
 import useRunDetails from './useRunDetails';
 
@@ -26,6 +28,7 @@ export default function RunDetailScreen({ navigation, route }) {
   const activeStore = useActiveStore();
   const { run, list } = useRunDetails(route.params);
   const [shareReport, progress] = useReportSharing(shareRunReport);
+  const insertSectionTitles = useSectionTitles();
   const entries = run ? listRunEntries(run) : [];
 
   return (
@@ -47,12 +50,13 @@ export default function RunDetailScreen({ navigation, route }) {
       <SyncBanners />
       <CardList
         list={list}
-        items={entries}
+        items={insertSectionTitles(entries, (entry) => entry.task)}
         header={
           run && (
             <>
               <RunFacts run={run} />
-              <RunMap answers={entries.flatMap((entry) => entry.answer ?? [])} storePosition={run.storePosition} />
+              <ScoreCard run={run} />
+              <RunMapPreview run={run} answers={entries.flatMap((entry) => entry.answer ?? [])} />
             </>
           )
         }

@@ -5,17 +5,21 @@ import Fill from '../../../../components/Fill';
 import Row from '../../../../components/Row';
 import OutOfRangeBadge from '../../../../forms/OutOfRangeBadge';
 import useFormatters from '../../../../hooks/useFormatters';
+import KindBadge from '../KindBadge';
+
+function getReadingColors({ isReplaced, outOfRange }) {
+  if (isReplaced) return { stripe: 'missed', color: 'secondaryText' };
+  return outOfRange ? { stripe: 'late', color: 'danger' } : { stripe: 'done', color: 'text' };
+}
 
 export default function ReadingCard({ reading, timezone }) {
   const navigation = useNavigation();
   const { formatAnswerValue, formatDateTime, formatPersonName } = useFormatters();
-  const { task, outOfRange } = reading;
+  const { task, outOfRange, isReplaced, isConflicting } = reading;
+  const { stripe, color } = getReadingColors(reading);
 
   return (
-    <Card
-      stripe={outOfRange ? 'late' : 'done'}
-      onPress={() => navigation.navigate('RunDetail', { runId: reading.runId })}
-    >
+    <Card stripe={stripe} onPress={() => navigation.navigate('RunDetail', { runId: reading.runId })}>
       <Row>
         <Fill>
           <AppText>{formatDateTime(reading.answeredAt, timezone)}</AppText>
@@ -23,11 +27,13 @@ export default function ReadingCard({ reading, timezone }) {
             {formatPersonName(reading.byUserName)}
           </AppText>
         </Fill>
-        <AppText variant="heading" color={outOfRange ? 'danger' : 'text'}>
+        <AppText variant="heading" color={color}>
           {formatAnswerValue(task, reading)}
         </AppText>
       </Row>
-      {outOfRange && <OutOfRangeBadge task={task} />}
+      {outOfRange && !isReplaced && <OutOfRangeBadge task={task} />}
+      {isReplaced && <KindBadge kind="replaced" />}
+      {isConflicting && <KindBadge kind="conflicting" />}
     </Card>
   );
 }

@@ -1,55 +1,54 @@
-import { getRecentPeriod } from '@prumo/domain/monitoring';
-import { getLocalDate } from '@prumo/domain/time';
+import { getReadingUnit, listReadingUnits } from '@prumo/domain/monitoring';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import CardList from '../../../../components/CardList';
+import ChipRow from '../../../../components/ChipRow';
 import EmptyState from '../../../../components/EmptyState';
 import Screen from '../../../../components/Screen';
 import SyncBanners from '../../../../components/SyncBanners';
-import useFormatters from '../../../../hooks/useFormatters';
 import useList from '../../../../hooks/useList';
-import useRuntime from '../../../../hooks/useRuntime';
 import { getReadingsSource } from '../../../../state/monitoring/sources';
-import DayCountChips from '../DayCountChips';
-import FigureTiles from '../FigureTiles';
+import PeriodChoice from '../PeriodChoice';
+import usePeriodChoice from '../usePeriodChoice';
 import ReadingCard from './ReadingCard';
-import ReadingsChart from './ReadingsChart';
+import ReadingsSummary from './ReadingsSummary';
 
 const DAY_COUNTS = [7, 30, 90, 180];
+const INITIAL_DAY_COUNT = 30;
 
-/** One number task's readings in one store. */
+/**
+ * One store's readings, one unit at a time. Route parameters: `storeId`, `storeName`, `timezone` and `title`;
+ * `equipmentId`, or `templateId` and `taskDefId`; the `unit` to show first, and optionally a `date` to include.
+ */
 export default function ReadingsScreen({ route }) {
-  const { taskTitle, storeName, timezone } = route.params;
+  const { title, storeName, timezone } = route.params;
   const { t } = useTranslation();
-  const { correctedClock } = useRuntime();
-  const { formatNumber } = useFormatters();
-  const [dayCount, setDayCount] = useState(30);
-  const list = useList(
-    getReadingsSource(route.params, getRecentPeriod(getLocalDate(correctedClock.now(), timezone), dayCount)),
-  );
-  const readings = list.records;
-  const values = readings.map((reading) => reading.value);
+  const periodChoice = usePeriodChoice(route.params, INITIAL_DAY_COUNT);
+  const [chosenUnit, setChosenUnit] = useState(route.params.unit);
+  const list = useList(getReadingsSource(route.params, periodChoice.period));
+  const units = listReadingUnits(list.records);
+  const unit = units.includes(chosenUnit) ? chosenUnit : units.at(-1);
+  const readings = list.records.filter((reading) => getReadingUnit(reading) === unit);
 
   const header = (
     <>
-      <DayCountChips dayCounts={DAY_COUNTS} value={dayCount} onChange={setDayCount} />
-      {readings.length > 0 && (
-        <>
-          <FigureTiles
-            figures={[
-              { label: t('readings.lowest'), value: formatNumber(Math.min(...values)) },
-              { label: t('readings.highest'), value: formatNumber(Math.max(...values)) },
-              { label: t('evidence.outOfRange'), value: readings.filter((reading) => reading.outOfRange).length },
-            ]}
-          />
-          <ReadingsChart key={dayCount} readings={readings} timezone={timezone} />
-        </>
+      <PeriodChoice dayCounts={DAY_COUNTS} {...periodChoice} />
+      {units.length > 1 && (
+        <ChipRow
+          options={units.map((value) => ({
+            value,
+            label: value ? t('readings.unit', { unit: value }) : t('readings.noUnit'),
+          }))}
+          value={unit}
+          onChange={setChosenUnit}
+        />
       )}
+      <ReadingsSummary key={`${periodChoice.dayCount}/${unit}`} readings={readings} timezone={timezone} />
     </>
   );
 
   return (
-    <Screen title={taskTitle} subtitle={storeName}>
+    <Screen title={title} subtitle={storeName}>
       <SyncBanners />
       <CardList
         list={list}

@@ -1,43 +1,40 @@
-import { computeAxisTicks } from '@prumo/domain/charts';
 import { getLocalDate } from '@prumo/domain/time';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import AppText from '../../../../components/AppText';
-import Card from '../../../../components/Card';
-import Row from '../../../../components/Row';
-import useFormatters from '../../../../hooks/useFormatters';
-import { SIZES, useTheme } from '../../../../theme';
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import Row from '../../../components/Row';
+import useFormatters from '../../../hooks/useFormatters';
+import { SIZES, useTheme } from '../../../theme';
 
 const PLOT_HEIGHT = 180;
 const PLOT_PADDING = 8;
 const AXIS_LABEL_WIDTH = 40;
-// With more readings than this, only those out of range get a dot.
+// With more points than this, only alerts get a dot.
 const MAX_DOT_COUNT = 60;
 
-/** Plots `readings`, oldest first, against time, with the limits of the latest one as dashed lines. */
-export default function ReadingsChart({ readings, timezone }) {
-  const { t } = useTranslation();
+/**
+ * Plots `points`, each `{instant, value, isAlert?}` and oldest first, against time. `ticks` are the evenly spaced values
+ * of the axis, and up to two `limits` are drawn as dashed lines. `label` is read by screen readers.
+ */
+export default function TrendChart({ points, ticks, limits = [], timezone, label, caption }) {
   const { colors } = useTheme();
-  const { formatDate, formatNumber, formatRange } = useFormatters();
+  const { formatDate, formatNumber } = useFormatters();
   const insets = useSafeAreaInsets();
   const plotWidth = useWindowDimensions().width - insets.left - insets.right - 4 * SIZES.gutter - AXIS_LABEL_WIDTH;
 
-  const { task } = readings.at(-1);
-  const limits = [task.min, task.max].filter((limit) => limit !== null);
-  const ticks = computeAxisTicks([...limits, ...readings.map((reading) => reading.value)]);
   // The library's axis starts at zero, so every value is plotted as its height above the lowest tick.
   const toHeight = (value) => value - ticks[0];
 
-  const timesMs = readings.map((reading) => Date.parse(reading.answeredAt));
+  const timesMs = points.map((point) => Date.parse(point.instant));
   const pixelsPerMs = (plotWidth - 2 * PLOT_PADDING) / (timesMs.at(-1) - timesMs[0] || 1);
-  const points = readings.map(({ value, outOfRange }, index) => ({
+  const dataPoints = points.map(({ value, isAlert }, index) => ({
     value: toHeight(value),
     spacing: ((timesMs[index + 1] ?? timesMs[index]) - timesMs[index]) * pixelsPerMs,
-    dataPointColor: outOfRange ? colors.late : colors.primary,
-    dataPointRadius: outOfRange ? 5 : 3,
-    hideDataPoint: !outOfRange && readings.length > MAX_DOT_COUNT,
+    dataPointColor: isAlert ? colors.late : colors.primary,
+    dataPointRadius: isAlert ? 5 : 3,
+    hideDataPoint: !isAlert && points.length > MAX_DOT_COUNT,
   }));
   const limitLine = {
     type: 'dashed',
@@ -47,13 +44,13 @@ export default function ReadingsChart({ readings, timezone }) {
     dashGap: 4,
     width: plotWidth,
   };
-  const formatReadingDate = (reading) => formatDate(getLocalDate(reading.answeredAt, timezone));
+  const formatPointDate = (point) => formatDate(getLocalDate(point.instant, timezone));
 
   return (
     <Card>
-      <View accessible role="img" aria-label={t('readings.chart', { count: readings.length })}>
+      <View accessible role="img" aria-label={label}>
         <LineChart
-          data={points}
+          data={dataPoints}
           width={plotWidth}
           height={PLOT_HEIGHT}
           initialSpacing={PLOT_PADDING}
@@ -73,19 +70,19 @@ export default function ReadingsChart({ readings, timezone }) {
           rulesType="solid"
           rulesColor={colors.border}
           rulesLength={plotWidth}
-          showReferenceLine1={task.min !== null}
-          referenceLine1Position={toHeight(task.min)}
+          showReferenceLine1={limits.length > 0}
+          referenceLine1Position={toHeight(limits[0] ?? 0)}
           referenceLine1Config={limitLine}
-          showReferenceLine2={task.max !== null}
-          referenceLine2Position={toHeight(task.max)}
+          showReferenceLine2={limits.length > 1}
+          referenceLine2Position={toHeight(limits[1] ?? 0)}
           referenceLine2Config={limitLine}
         />
         <Row isSpread style={styles.dates}>
-          <AppText variant="caption">{formatReadingDate(readings[0])}</AppText>
-          {readings.length > 1 && <AppText variant="caption">{formatReadingDate(readings.at(-1))}</AppText>}
+          <AppText variant="caption">{formatPointDate(points[0])}</AppText>
+          {points.length > 1 && <AppText variant="caption">{formatPointDate(points.at(-1))}</AppText>}
         </Row>
       </View>
-      {limits.length > 0 && <AppText variant="caption">{t('readings.limits', { range: formatRange(task) })}</AppText>}
+      {caption ? <AppText variant="caption">{caption}</AppText> : null}
     </Card>
   );
 }

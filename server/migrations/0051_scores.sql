@@ -1,0 +1,1 @@
+ALTER TABLE template_versions ADD COLUMN is_scored boolean NOT NULL DEFAULT false;
