@@ -48,3 +48,6 @@ DROP INDEX runs_store_id_date_start_at_id_idx2;
 CREATE INDEX runs_unfinished_idx ON runs (store_id, date, start_at, id, missed_at) WHERE finished_at IS NULL;
 CREATE INDEX runs_finished_late_idx ON runs (store_id, date, start_at, id) WHERE finished_at > due_at;
 CREATE INDEX runs_finished_on_time_idx ON runs (store_id, date, start_at, id) WHERE finished_at <= due_at;
+
+CREATE INDEX runs_cancelled_idx ON runs (store_id, date, start_at, id) WHERE finished_at IS NULL AND cancelled_at IS NOT NULL;
+CREATE INDEX runs_unscheduled_idx ON runs (store_id, date, start_at, id) WHERE finished_at IS NULL AND schedule_id IS NULL;

@@ -96,6 +96,23 @@ test('E9: the run uploads on the backoff while NetInfo reports offline', async (
   expect(await waitForAnswers(1)).toMatchObject([{ value: 4 }]);
 });
 
+test('a photo beyond the storage cap stays queued with the reason, and uploads once there is space', async () => {
+  const { phone, http, clock, connectivity, waitForAnswers } = await completeRunOffline([PHOTO_TASK]);
+  const responseOptions = { status: 503, headers: { 'X-Server-Time': await server.getTime() } };
+  const rejectUpload = async () =>
+    globalThis.nodeHost.Response.json({ error: { code: 'storage_full' } }, responseOptions);
+  http.setInterceptor((url, init, sendRequest) => (url.includes('/media?') ? rejectUpload() : sendRequest()));
+  connectivity.setOnline(true);
+  await waitForRetryDelay(phone.session);
+  await pressControl('1 unsent');
+  await screen.findByText(/Your company has no space left/);
+
+  http.setInterceptor(null);
+  clock.advanceTime(120_000);
+
+  expect(await waitForAnswers(1)).toMatchObject([{ photoKey: expect.any(String) }]);
+});
+
 test('E10: a photo that keeps failing does not hold back a later reading', async () => {
   const { http, connectivity, waitForAnswers } = await completeRunOffline([PHOTO_TASK, NUMBER_TASK]);
   http.setInterceptor(failRequestsTo(/\/media\?/));

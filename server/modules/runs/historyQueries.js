@@ -4,6 +4,11 @@ import { queryRows } from '../../database/rows.js';
 
 const NEWEST_FIRST = 'ORDER BY date DESC, start_at DESC, id DESC';
 const CURRENT_STATUSES = ['pending', 'in_progress'];
+const PREDICATES_BY_RARE_STATUS = {
+  cancelled: 'r.cancelled_at IS NOT NULL',
+  excused: 'r.excused_at IS NOT NULL',
+  abandoned: 'r.schedule_id IS NULL',
+};
 
 // A scalar subquery is evaluated per run, whereas PostgreSQL may hash all rows of an EXISTS.
 const HAS_ANSWER = '(SELECT true FROM answers WHERE run_id = r.id LIMIT 1)';
@@ -45,7 +50,7 @@ function listIndexPredicates({ status, flag, now }, bind) {
   if (!status || flag === 'alert') return ['true'];
   if (status === 'done') return ['r.finished_at <= r.due_at', 'r.finished_at > r.due_at'];
   if (status === 'late') return [isOpen(), 'r.finished_at > r.due_at'];
-  return ['r.finished_at IS NULL'];
+  return [`r.finished_at IS NULL AND ${PREDICATES_BY_RARE_STATUS[status] ?? 'true'}`];
 }
 
 function buildScans(filter, bind) {
