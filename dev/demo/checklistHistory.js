@@ -23,6 +23,7 @@ import {
   uploadReferencePhoto,
 } from './checklists.js';
 import { createDemoEquipment } from './equipment.js';
+import { loadDemoRoutine } from './routines.js';
 
 // Each is named after its template, unless it has a `templateName`.
 const ROUTINES = {
@@ -142,6 +143,7 @@ export async function loadDemoChecklists(demo) {
     demo,
     templates.find((template) => template.isScored),
   );
+  await loadDemoRoutine(demo);
 
   // The job creates the runs that nobody answered.
   clock.setTime(now);

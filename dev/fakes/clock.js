@@ -1,9 +1,11 @@
 /**
  * A clock for the server and the app that runs at real speed from a settable time.
- * `setTime` changes only the reading, like a phone's date setting. `advanceTime` also fires the timers that fall due.
+ * `setTime` changes only the reading, like a phone's date setting. `advanceTime` also advances the monotonic clock
+ * and fires the timers that fall due.
  */
 export function createFakeClock() {
   let offsetMs = 0;
+  let advancedMs = 0;
   const timers = new Set();
 
   function startTimer(timer) {
@@ -23,6 +25,7 @@ export function createFakeClock() {
 
   return {
     now: () => new Date(Date.now() + offsetMs),
+    getMonotonicMs: () => performance.now() + advancedMs,
     setTimeout(callback, delayMs) {
       const timer = { callback, deadlineMs: Date.now() + delayMs };
       timers.add(timer);
@@ -36,6 +39,7 @@ export function createFakeClock() {
     },
     advanceTime(durationMs) {
       offsetMs += durationMs;
+      advancedMs += durationMs;
       for (const timer of timers) {
         clearTimeout(timer.handle);
         timer.deadlineMs -= durationMs;

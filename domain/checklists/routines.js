@@ -33,6 +33,14 @@ export function hasOwnTimes(schedule, routine) {
   return routine.windows.some((window) => window.id === schedule.windowId && !isSameWindow(window, schedule));
 }
 
+/** Lists those of `schedules` that belong to `routine` in `storeId`, in the order of its windows. */
+export function listStoreSchedules(routine, storeId, schedules) {
+  const storeSchedules = schedules.filter(
+    (schedule) => schedule.routineId === routine.id && schedule.storeId === storeId,
+  );
+  return routine.windows.flatMap((window) => storeSchedules.filter((schedule) => schedule.windowId === window.id));
+}
+
 /** Two people, or two roles, can each have a run of their own. A role's run includes any one person's. */
 function hasCommonAssignee(left, right) {
   return Boolean(left.assigneeId) !== Boolean(right.assigneeId) || getAssigneeKey(left) === getAssigneeKey(right);
@@ -61,19 +69,25 @@ function findWindowSchedule(storeSchedules, routine, window) {
   );
 }
 
+/** Returns a schedule with the assignee that all of a store's rounds share, whom a new round then gets too. */
+function findSharedAssignment(storeSchedules, routine) {
+  const schedules = storeSchedules.filter(({ routineId, deletedAt }) => routineId === routine.id && !deletedAt);
+  return new Set(schedules.map(getAssigneeKey)).size === 1 ? schedules[0] : null;
+}
+
 function resolveAssignee(schedule, routine, previousRoutine) {
   if (routine.assigneeId) return { assigneeId: routine.assigneeId, assigneeRole: null };
   const isOwn = schedule?.routineId ? hasOwnAssignee(schedule, previousRoutine) : Boolean(schedule?.assigneeId);
   return getAssignee(isOwn && routine.assigneeId === undefined ? schedule : routine);
 }
 
-function buildScheduleFields(schedule, window, routine, previousRoutine) {
+function buildScheduleFields(schedule, window, { routine, previousRoutine, sharedAssignment }) {
   const keepsOwnTimes = routine.allowStoreTimes && schedule?.routineId && hasOwnTimes(schedule, previousRoutine);
   return {
     routineId: routine.id,
     windowId: window.id,
     ...pickFields(routine, INHERITED_FIELD_NAMES),
-    ...resolveAssignee(schedule, routine, previousRoutine),
+    ...resolveAssignee(schedule ?? sharedAssignment, routine, previousRoutine),
     ...pickFields(keepsOwnTimes ? schedule : window, ['startTime', 'dueTime']),
     deletedAt: null,
   };
@@ -85,12 +99,16 @@ function buildScheduleFields(schedule, window, routine, previousRoutine) {
  */
 export function listScheduleChanges({ routine, previousRoutine, storeIds, schedules, now }) {
   const schedulesByStoreId = groupBy(schedules, (schedule) => schedule.storeId);
-  const unusedSchedules = new Set(schedules.filter(({ routineId, deletedAt }) => routineId === routine.id && !deletedAt));
+  const unusedSchedules = new Set(
+    schedules.filter(({ routineId, deletedAt }) => routineId === routine.id && !deletedAt),
+  );
   const changedSchedules = [];
   for (const storeId of storeIds) {
+    const storeSchedules = schedulesByStoreId.get(storeId) ?? [];
+    const context = { routine, previousRoutine, sharedAssignment: findSharedAssignment(storeSchedules, routine) };
     for (const window of routine.windows) {
-      const schedule = findWindowSchedule(schedulesByStoreId.get(storeId) ?? [], routine, window);
-      const fields = buildScheduleFields(schedule?.deletedAt ? null : schedule, window, routine, previousRoutine);
+      const schedule = findWindowSchedule(storeSchedules, routine, window);
+      const fields = buildScheduleFields(schedule?.deletedAt ? null : schedule, window, context);
       unusedSchedules.delete(schedule);
       if (!schedule) {
         const id = deriveScheduleId(routine.id, storeId, window.id);

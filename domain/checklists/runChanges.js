@@ -1,5 +1,5 @@
 // How edits of schedules and stores, and managers' actions, change a stored run. Each function returns the new run.
-import { addDays, getLocalDate } from '../time/index.js';
+import { addDays, getInstant, getLocalDate } from '../time/index.js';
 import { getAssignee, getAssigneeKey } from './assignees.js';
 import { buildRunWindow, getEndOfDay, isScheduledOn } from './runs.js';
 
@@ -40,6 +40,13 @@ export function applyClosedDates(run, store, now) {
 /** Tells whether `dueAt` is after the run's due time, and no later than the day after its date. */
 export function isValidExtension(run, dueAt) {
   return dueAt > run.dueAt && dueAt < getEndOfDay(addDays(run.date, 1), run.timezone);
+}
+
+/** Returns the first instant after the run's due time at which the store's clocks show `dueTime`. */
+export function getExtendedDueAt({ dueAt, timezone }, dueTime) {
+  const dueDate = getLocalDate(dueAt, timezone);
+  const sameDayInstant = getInstant(dueDate, dueTime, timezone);
+  return sameDayInstant > dueAt ? sameDayInstant : getInstant(addDays(dueDate, 1), dueTime, timezone);
 }
 
 export function applyExtension(run, dueAt) {

@@ -1,5 +1,5 @@
 // `actor` is the membership that makes a change: `{role, storeIds}`, with every store in its scope.
-import { MEMBER_ROLES } from '../access/index.js';
+import { CHECKLIST_ROLES, MEMBER_ROLES } from '../access/index.js';
 
 const GRANTABLE_ROLES = { owner: MEMBER_ROLES, manager: ['staff'] };
 
@@ -45,12 +45,13 @@ export function restrictToScope(actor, member) {
   return { ...member, storeIds, hasStoresOutOfScope: storeIds.length < member.storeIds.length };
 }
 
-/** Lists the `members` who can take over at least one of the `schedules` of `leavingMember`. */
-export function listReplacementMembers(members, leavingMember, schedules) {
+/** Lists the `members` who can take over from `leavingMember` in at least one of `storeIds`. */
+export function listReplacementMembers(members, leavingMember, storeIds) {
   return members.filter(
     (member) =>
       member.status === 'active' &&
       member.id !== leavingMember.id &&
-      schedules.some((schedule) => member.storeIds.includes(schedule.storeId)),
+      CHECKLIST_ROLES.includes(member.role) &&
+      storeIds.some((storeId) => member.storeIds.includes(storeId)),
   );
 }

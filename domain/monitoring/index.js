@@ -1,4 +1,5 @@
 export * from './dashboard.js';
+export * from './extraAnswers.js';
 export * from './periods.js';
 export * from './ranking.js';
 export * from './readings.js';

@@ -20,6 +20,8 @@ export function listShelfLifeChanges(previousProduct, product) {
 
 /** Like `listShelfLifeChanges`, for every field that a user edits. */
 export function listProductChanges(previousProduct, product) {
-  const plainChanges = listFieldChanges(previousProduct, product).filter(({ field }) => PLAIN_FIELD_NAMES.includes(field));
+  const plainChanges = listFieldChanges(previousProduct, product).filter(({ field }) =>
+    PLAIN_FIELD_NAMES.includes(field),
+  );
   return [...plainChanges, ...listShelfLifeChanges(previousProduct, product)];
 }

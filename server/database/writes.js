@@ -54,11 +54,11 @@ export async function requireCurrentBase(client, row, { baseVersion, baseWriteId
  */
 export async function lockVersioned(client, tableName, id, { writeId, baseVersion, baseWriteIds }) {
   const row = await lockRow(client, tableName, id);
-  if (!row) throw new NotFoundError(`${tableName} has no row with id ${id}`);
+  if (!row) throw new RowNotFoundError(`${tableName} has no row with id ${id}`);
   const { isReplay } = await recordWrite(client, row, writeId, row.version + 1);
   if (isReplay) return { row, isReplay };
 
-  if (row.deletedAt) throw new NotFoundError(`${tableName} row ${id} is deleted`);
+  if (row.deletedAt) throw new RowNotFoundError(`${tableName} row ${id} is deleted`);
   await requireCurrentBase(client, row, { baseVersion, baseWriteIds });
   return { row, isReplay };
 }

@@ -15,6 +15,9 @@ UPDATE runs SET timezone = s.timezone,
 FROM stores s WHERE s.id = runs.store_id;
 ALTER TABLE runs ENABLE TRIGGER USER, ALTER COLUMN timezone SET NOT NULL;
 
+-- For History's filter.
+CREATE INDEX runs_excused_idx ON runs (store_id, date, start_at, id) WHERE finished_at IS NULL AND excused_at IS NOT NULL;
+
 -- getRunStatus and getFinishTiming in the domain, for filters and counts. A test checks that they agree.
 CREATE OR REPLACE FUNCTION run_status(run runs, now timestamptz) RETURNS text LANGUAGE sql IMMUTABLE AS $$
   SELECT CASE

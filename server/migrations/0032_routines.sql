@@ -8,7 +8,7 @@ CREATE TABLE routines (
   windows json NOT NULL,
   weekdays integer[] NOT NULL,
   month_day integer,
-  month_interval integer,
+  month_interval integer NOT NULL,
   start_date date NOT NULL,
   active boolean NOT NULL,
   allow_store_times boolean NOT NULL,

@@ -1,53 +1,67 @@
-import { DAY_MS, isClockSkewed, MINUTE_MS } from '@prumo/domain/time';
+import { isClockSkewed, MINUTE_MS } from '@prumo/domain/time';
 
 const OFFSET_TOLERANCE_MS = 1000;
-// The time spent in system settings, and the precision of a clock that is set by hand.
-const CORRECTION_TOLERANCE_MS = 2 * MINUTE_MS;
-// A phone is assumed not to go unused for longer, so a larger jump of its clock is not elapsed time.
-const MAX_IDLE_MS = 30 * DAY_MS;
-// Each change of checkedAtMs is a write to preference storage.
-const CHECK_RESOLUTION_MS = 10_000;
-
-/** Tells whether a device clock with `offsetMs`, whose reading then changed by `elapsedMs`, has been corrected. */
-function isCorrection(offsetMs, elapsedMs) {
-  if (offsetMs < 0) return elapsedMs < 0;
-  const idleMs = elapsedMs - offsetMs;
-  return idleMs >= -CORRECTION_TOLERANCE_MS && (idleMs <= CORRECTION_TOLERANCE_MS || offsetMs > MAX_IDLE_MS);
-}
+// Each change of the saved minimum time is a write to preference storage.
+const SAVE_RESOLUTION_MS = MINUTE_MS;
 
 /**
- * Builds the app's clock: the device's time plus the last measured offset from the server's.
- * `checkedAtMs` is the last reading of a wrong device clock, or null. Like the offset, it must outlive the process.
+ * Builds the app's clock: the device's time plus the last measured offset from the server's. The minimum time is the
+ * last server time, advanced by the monotonic clock. It replaces a reading that is more than 5 minutes before it.
+ * `savedState` keeps the offset and the minimum time, which is null until the first response, across restarts.
  */
-export default function createCorrectedClock(
-  deviceClock,
-  { getOffsetMs, setOffsetMs, getCheckedAtMs, setCheckedAtMs },
-) {
-  function recordDeviceTime() {
-    const nowMs = deviceClock.now().getTime();
-    if (isClockSkewed(getOffsetMs()) && Math.abs(nowMs - getCheckedAtMs()) > CHECK_RESOLUTION_MS) setCheckedAtMs(nowMs);
+export default function createCorrectedClock(deviceClock, savedState) {
+  // The monotonic reading at which the minimum time equals the saved one.
+  let baseMonotonicMs = deviceClock.getMonotonicMs();
+  let isOffsetConfirmed = false;
+
+  function getMinimumTimeMs() {
+    const savedTimeMs = savedState.getMinimumTimeMs();
+    return savedTimeMs && Math.floor(savedTimeMs + deviceClock.getMonotonicMs() - baseMonotonicMs);
   }
 
+  function saveMinimumTime(timeMs = getMinimumTimeMs()) {
+    baseMonotonicMs = deviceClock.getMonotonicMs();
+    savedState.setMinimumTimeMs(timeMs);
+  }
+
+  const getOffsetTimeMs = () => deviceClock.now().getTime() + savedState.getOffsetMs();
+  const isRolledBack = () => isClockSkewed(Math.max(0, (getMinimumTimeMs() ?? 0) - getOffsetTimeMs()));
+  const now = () => new Date(isRolledBack() ? getMinimumTimeMs() : getOffsetTimeMs());
+
   return {
-    getOffsetMs,
-    now: () => new Date(deviceClock.now().getTime() + getOffsetMs()),
+    now,
+    isRolledBack,
+    /** Returns what `now` adds to the device's time. */
+    getOffsetMs: () => (isRolledBack() ? now() - deviceClock.now() : savedState.getOffsetMs()),
 
     /** Makes the smallest change to the offset that puts `serverTime` between the request's `sentAt` and now. */
     recordServerTime(serverTime, sentAt) {
-      const maxOffsetMs = Date.parse(serverTime) - sentAt.getTime();
-      const minOffsetMs = Date.parse(serverTime) - deviceClock.now().getTime();
-      const offsetMs = Math.max(minOffsetMs, Math.min(maxOffsetMs, getOffsetMs()));
-      if (Math.abs(offsetMs - getOffsetMs()) > OFFSET_TOLERANCE_MS) setOffsetMs(offsetMs);
-      recordDeviceTime();
+      const serverTimeMs = Date.parse(serverTime);
+      const unsavedMs = serverTimeMs - (savedState.getMinimumTimeMs() ?? 0);
+      if (Math.abs(unsavedMs) > SAVE_RESOLUTION_MS) saveMinimumTime(serverTimeMs);
+      else baseMonotonicMs = deviceClock.getMonotonicMs() - unsavedMs;
+
+      const maxOffsetMs = serverTimeMs - sentAt.getTime();
+      const minOffsetMs = serverTimeMs - deviceClock.now().getTime();
+      const offsetMs = Math.max(minOffsetMs, Math.min(maxOffsetMs, savedState.getOffsetMs()));
+      if (Math.abs(offsetMs - savedState.getOffsetMs()) > OFFSET_TOLERANCE_MS) savedState.setOffsetMs(offsetMs);
+      isOffsetConfirmed = true;
     },
 
-    /** Drops the offset of a wrong device clock that was corrected while the app was closed or in the background. */
-    detectCorrection() {
-      const wasWrong = isClockSkewed(getOffsetMs()) && getCheckedAtMs() !== null;
-      if (wasWrong && isCorrection(getOffsetMs(), deviceClock.now() - getCheckedAtMs())) setOffsetMs(0);
-      recordDeviceTime();
+    /** In the background, the user can change the device's clock and the system can end the process. */
+    recordSuspension() {
+      saveMinimumTime();
+      isOffsetConfirmed = false;
     },
 
-    recordDeviceTime,
+    /** Returns an answer's time and what is known about it, and saves the minimum time so that no later one is lower. */
+    takeAnswerTimestamp() {
+      saveMinimumTime();
+      return {
+        answeredAt: now().toISOString(),
+        isClockRolledBack: isRolledBack(),
+        isClockUnconfirmed: !isOffsetConfirmed && isClockSkewed(savedState.getOffsetMs()),
+      };
+    },
   };
 }

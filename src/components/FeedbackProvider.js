@@ -52,7 +52,11 @@ export default function FeedbackProvider({ children }) {
               label={question.confirmLabel}
               onPress={() => answerQuestion(true)}
             />
-            <Button variant="text" label={t('common.cancel')} onPress={() => answerQuestion(false)} />
+            <Button
+              variant="text"
+              label={question.cancelLabel ?? t('common.cancel')}
+              onPress={() => answerQuestion(false)}
+            />
           </Sheet>
         )}
       </ToastContext>

@@ -4,9 +4,9 @@ import createCorrectedClock from '../api/createCorrectedClock';
 import { createI18n, resolveLocale } from '../locales';
 import { restoreSessions } from './device/sessionThunks';
 import deviceReducer, {
-  clockChecked,
   clockOffsetMeasured,
   deviceRestored,
+  minimumTimeSaved,
   selectSavedState,
   startStatusChanged,
 } from './device/slice';
@@ -23,8 +23,8 @@ function createRuntime(adapters) {
   const correctedClock = createCorrectedClock(adapters.clock, {
     getOffsetMs: () => deviceStore.getState().clockOffsetMs,
     setOffsetMs: (offsetMs) => deviceStore.dispatch(clockOffsetMeasured(offsetMs)),
-    getCheckedAtMs: () => deviceStore.getState().clockCheckedAtMs,
-    setCheckedAtMs: (checkedAtMs) => deviceStore.dispatch(clockChecked(checkedAtMs)),
+    getMinimumTimeMs: () => deviceStore.getState().minimumTimeMs,
+    setMinimumTimeMs: (timeMs) => deviceStore.dispatch(minimumTimeSaved(timeMs)),
   });
   const services = {
     adapters,
@@ -62,7 +62,6 @@ function createRuntime(adapters) {
     try {
       const savedState = JSON.parse(await preferenceStorage.getItem(DEVICE_STATE_KEY));
       deviceStore.dispatch(deviceRestored({ deviceId: adapters.crypto.createUuid(), ...savedState }));
-      correctedClock.detectCorrection();
       await deviceStore.dispatch(restoreSessions());
       deviceStore.dispatch(startStatusChanged('started'));
       unsubscribeFromDevice = subscribeToDeviceEvents(services, deviceStore);

@@ -30,8 +30,20 @@ export default function createEvidenceFormatters(t, formatters) {
     formatPersonName(run.assigneeName) ?? (run.assigneeRole && t(`roles.${run.assigneeRole}`));
   const formatAlertReason = ({ value }) => t(value === false ? 'evidence.nonConforming' : 'evidence.outOfRange');
 
+  const formatExcuse = (run) => run.excuseReason ?? t('evidence.storeClosed');
+
+  /** Words what a run's status alone does not say: an excuse, an extension, or a finish time that is not verified. */
+  const listRunRemarks = (run) =>
+    [
+      run.status === 'excused' && t('evidence.excuseReason', { reason: formatExcuse(run) }),
+      run.originalDueAt && t('evidence.extendedFrom', { time: formatRunInstant(run.originalDueAt, run) }),
+      run.isFinishUnverified && t('evidence.unverifiedFinish', { time: formatRunInstant(run.finishReceivedAt, run) }),
+    ].filter(Boolean);
+
   return {
     formatAlertReason,
+    formatExcuse,
+    listRunRemarks,
     formatRunAssignee,
     formatRunInstant,
     formatCoordinates,

@@ -128,9 +128,7 @@ test(
         sortById(results.flatMap((result) => result.savedAnswers)),
       );
       expect(runs.map((run) => run.status)).toEqual(Array(RUNS_PER_ROUND).fill('done'));
-      expect(
-        results.flatMap((result) => result.failureCodes).filter((code) => code !== 'run_already_finished'),
-      ).toEqual([]);
+      expect(results.flatMap((result) => result.failureCodes)).toEqual([]);
     }
     expect(Math.min(...Object.values(faultCounts))).toBeGreaterThan(0);
     process.stdout.write(`Faults injected: ${JSON.stringify(faultCounts)}\n`);

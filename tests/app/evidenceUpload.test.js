@@ -1,10 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { finishRun, NUMBER_TASK, PHOTO_TASK } from '../../dev/demo/checklists';
-import { TEST_START_TIME } from '../support/team';
+import { NUMBER_TASK, PHOTO_TASK } from '../../dev/demo/checklists';
 import { answerPhoto, answerReading, finishOpenRun, launchStaffApp } from './support/checklists';
 import { failRequestsTo } from './support/network';
 import { setUpServer } from './support/server';
-import { waitForRetryDelay } from './support/sync';
+import { waitForRejections, waitForRetryDelay } from './support/sync';
 import { pressControl } from './support/ui';
 
 const server = setUpServer();
@@ -54,20 +53,24 @@ test('a photo that the server removed while its answer was queued is uploaded ag
   expect((await manager.send('GET', `/media/${photoKey}`)).status).toBe(200);
 });
 
-test('E8: a refused finish stays on the phone with its reason', async () => {
-  const { connectivity, manager, runId, buildFirstAnswer } = await completeRunOffline([NUMBER_TASK]);
-  await finishRun(manager, runId, TEST_START_TIME, { answers: [buildFirstAnswer({ value: 3 })] });
-
+/** Finishes a run offline, loses its photo and reconnects, so that the server rejects the answer. */
+async function uploadRunWithoutPhoto() {
+  const { connectivity, photoFiles, phone } = await completeRunOffline([PHOTO_TASK]);
+  jest.spyOn(photoFiles, 'getUploadPart').mockResolvedValue(null);
   connectivity.setOnline(true);
+  await waitForRejections(phone.session, ['photo_missing', 'run_incomplete']);
+}
+
+test('a rejected answer stays on the phone with its reason', async () => {
+  await uploadRunWithoutPhoto();
+
   await pressControl('1 failed to send');
 
-  expect(await screen.findByText(/Someone else finished this checklist first/)).toBeOnTheScreen();
+  expect(await screen.findByText(/The photo is no longer on this phone/)).toBeOnTheScreen();
 });
 
-test('discarding a refused item empties the unsent-items screen', async () => {
-  const { connectivity, manager, runId, buildFirstAnswer } = await completeRunOffline([NUMBER_TASK]);
-  await finishRun(manager, runId, TEST_START_TIME, { answers: [buildFirstAnswer({ value: 3 })] });
-  connectivity.setOnline(true);
+test('discarding a rejected item empties the unsent-items screen', async () => {
+  await uploadRunWithoutPhoto();
 
   for (const name of ['1 failed to send', 'Discard', 'Discard permanently']) await pressControl(name);
 

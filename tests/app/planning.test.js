@@ -116,7 +116,7 @@ test('deleting a scheduled template explains why it cannot be deleted', async ()
 
 test('a refused schedule does not hold back the deletion of a template', async () => {
   const { phone, store, expectItems } = await launchOwnerApp('Templates');
-  await phone.session.reduxStore.dispatch(saveSchedule(null, { storeId: store.id, weekdays: [] }, 'Fechamento'));
+  await phone.session.reduxStore.dispatch(saveSchedule(null, { storeId: store.id, weekdays: [] }));
   await waitForRejections(phone.session, ['invalid_input']);
 
   await pressControls('Abertura', 'Delete', 'Delete');

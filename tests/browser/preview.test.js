@@ -47,6 +47,7 @@ async function readInviteCode(recipient) {
 }
 
 test("a new company's first checklist, completed offline, reaches the owner with its photo", async (testContext) => {
+  server.clock.setTime('2026-03-02T08:30:00-03:00');
   const ownerPage = await openPhone(testContext);
   await signUp(ownerPage, { name: 'Olívia Prado', email: 'olivia@example.com' });
   await createCompanyWithStore(ownerPage, 'Centro');

@@ -7,7 +7,14 @@ const STORE = { lat: -23.55, lng: -46.63, radiusM: 100 };
 
 function getFlags(answerFields, options) {
   const answer = { lat: STORE.lat, lng: STORE.lng, accuracyM: 10, isMocked: false, answeredAt: NOW, ...answerFields };
-  return computeAnswerFlags({ answer, task: { requireLocation: true }, store: STORE, receivedAt: NOW, ...options });
+  return computeAnswerFlags({
+    run: { scheduleId: null },
+    answer,
+    task: { requireLocation: true },
+    store: STORE,
+    receivedAt: NOW,
+    ...options,
+  });
 }
 
 test('deriveRunId returns the id that stored runs have', () => {

@@ -33,7 +33,9 @@ const listStartTimes = async (person, store) => (await listSchedules(person, sto
 const moveWindow = ({ windows: [window] }) => ({ windows: [{ ...window, startTime: '09:00', dueTime: '11:00' }] });
 
 test("a routine creates a run per store and window, in each store's time zone", async () => {
-  const { owner } = await createOwnerRoutine({ windows: [buildWindow('08:00', '09:00'), buildWindow('14:00', '15:00')] });
+  const { owner } = await createOwnerRoutine({
+    windows: [buildWindow('08:00', '09:00'), buildWindow('14:00', '15:00')],
+  });
 
   assert.deepEqual(await listStarts(owner), [
     'Centro 2026-03-02T11:00:00.000Z',
@@ -124,6 +126,18 @@ test("a store's own assignee outlasts an edit of the routine", async () => {
 
   const [{ assigneeName, startAt }] = await listRuns(manager);
   assert.deepEqual([assigneeName, startAt], ['Ana Souza', '2026-03-02T12:00:00.000Z']);
+});
+
+test("a new round goes to the person who has all of the store's other rounds", async () => {
+  const { manager, staff, routine, editRoutine, editSchedule } = await createOwnerRoutine();
+  await editSchedule({ assigneeId: staff.user.id, assigneeRole: null });
+
+  await editRoutine({ windows: [...routine.windows, buildWindow('14:00', '15:00')] });
+
+  assert.deepEqual(
+    (await listRuns(manager)).map((run) => run.assigneeName),
+    ['Ana Souza', 'Ana Souza'],
+  );
 });
 
 test("a store's own times outlast an edit of the routine", async () => {

@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { deriveRunId } from '@prumo/domain/checklists';
 import { addMember } from '../../dev/demo/accounts.js';
-import { buildAnswer, createSchedule, createTemplate, NUMBER_TASK, startUnscheduledRun } from '../../dev/demo/checklists.js';
+import {
+  buildAnswer,
+  createSchedule,
+  createTemplate,
+  NUMBER_TASK,
+  startUnscheduledRun,
+} from '../../dev/demo/checklists.js';
 import { createRunTimeline, toInstant } from '../support/runTimeline.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 
@@ -52,7 +58,10 @@ test('an excuse is audited with the previous status', async () => {
   assert.deepEqual(await listRunEvents(timeline), [{ action: 'excused', byUserName: 'Marcos Lima', changes }]);
 });
 
-for (const [action, body] of [['excuse', EXCUSE], ['extend', { dueAt: toInstant('12:00') }]]) {
+for (const [action, body] of [
+  ['excuse', EXCUSE],
+  ['extend', { dueAt: toInstant('12:00') }],
+]) {
   test(`POST /runs/:id/${action} withdraws the late notification`, async () => {
     const { manager, staff, runId } = await createRunTimeline(server);
     await server.runJobsAt(toInstant('10:05'));
@@ -190,7 +199,11 @@ test('a run that an offline phone half answers on a closed date is excused', asy
   setTime('11:00', date);
 
   const answers = [buildAnswer(template.tasks[0], toInstant('09:00', date), { value: 4 })];
-  const run = await staff.post(`/runs/${deriveRunId(schedule.id, date)}/answers`, { scheduleId: schedule.id, date, answers });
+  const run = await staff.post(`/runs/${deriveRunId(schedule.id, date)}/answers`, {
+    scheduleId: schedule.id,
+    date,
+    answers,
+  });
 
   assert.equal(run.status, 'excused');
 });

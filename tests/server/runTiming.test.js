@@ -9,7 +9,10 @@ import { setUpTestServer } from '../support/setUpTestServer.js';
 const server = await setUpTestServer();
 
 test('the 22:00 round finished at 08:05 is flagged and is not on time', async () => {
-  const { staff, setTime, completeRun, getComparison } = await createRunTimeline(server, { startTime: '22:00', dueTime: '23:00' });
+  const { staff, setTime, completeRun, getComparison } = await createRunTimeline(server, {
+    startTime: '22:00',
+    dueTime: '23:00',
+  });
   setTime('08:05');
 
   const run = await completeRun(staff, '08:05');
@@ -40,7 +43,10 @@ test('a run whose early answer is repeated within the window is on time', async 
   assert.equal((await completeRun(staff, '09:00')).finishedEarly, false);
 });
 
-for (const [receiptTime, expectedCount] of [['10:14', 0], ['10:16', 1]]) {
+for (const [receiptTime, expectedCount] of [
+  ['10:14', 0],
+  ['10:16', 1],
+]) {
   test(`a finish dated on time and received at ${receiptTime} counts as on time, with ${expectedCount} unverified`, async () => {
     const { staff, setTime, completeRun, getComparison } = await createRunTimeline(server);
     setTime(receiptTime);
@@ -66,7 +72,9 @@ for (const editTime of ['07:30', '12:30']) {
   });
 
   test(`a half-done offline run keeps its window and assignee after an edit at ${editTime}`, async () => {
-    const { manager, staff, setTime, editSchedule, answerRun, getRun } = await createRunTimeline(server, { dueTime: '15:00' });
+    const { manager, staff, setTime, editSchedule, answerRun, getRun } = await createRunTimeline(server, {
+      dueTime: '15:00',
+    });
     setTime(editTime);
     await editSchedule({ dueTime: '09:00', assigneeId: manager.user.id });
     setTime('13:00');
@@ -83,13 +91,19 @@ test('a submitted window that the schedule never had is ignored', async () => {
   setTime('12:00');
   await answerRun(staff, '12:00');
 
-  const run = await finishRun(staff, runId, toInstant('12:00'), { startAt: toInstant('08:00'), dueAt: toInstant('15:00') });
+  const run = await finishRun(staff, runId, toInstant('12:00'), {
+    startAt: toInstant('08:00'),
+    dueAt: toInstant('15:00'),
+  });
 
   assert.equal(run.finishedLate, true);
 });
 
 test('a finished run stays done when its schedule becomes an overnight one', async () => {
-  const { staff, store, setTime, editSchedule, completeRun } = await createRunTimeline(server, { startTime: '21:00', dueTime: '23:30' });
+  const { staff, store, setTime, editSchedule, completeRun } = await createRunTimeline(server, {
+    startTime: '21:00',
+    dueTime: '23:30',
+  });
   setTime('23:00');
   await completeRun(staff, '23:00');
   setTime('23:50');
@@ -98,7 +112,10 @@ test('a finished run stays done when its schedule becomes an overnight one', asy
 
   await server.runJobsAt(toInstant('01:30', '2026-03-03'));
   const { items } = await staff.get(`/runs?store=${store.id}&date=2026-03-02`);
-  assert.deepEqual(items.map((run) => [run.status, run.dueAt]), [['done', toInstant('23:30')]]);
+  assert.deepEqual(
+    items.map((run) => [run.status, run.dueAt]),
+    [['done', toInstant('23:30')]],
+  );
 });
 
 for (const startTime of ['08:00', '14:00']) {
@@ -167,11 +184,17 @@ test("a manager who does an absent cook's run gets the credit", async () => {
   await completeRun(manager, '09:00');
 
   const { people } = await getComparison();
-  assert.deepEqual(people.map(({ name, onTimeCount }) => [name, onTimeCount]), [['Marcos Lima', 1]]);
+  assert.deepEqual(
+    people.map(({ name, onTimeCount }) => [name, onTimeCount]),
+    [['Marcos Lima', 1]],
+  );
 });
 
 test("last night's finished closing is not today's progress", async () => {
-  const { staff, setTime, completeRun, getDashboardRow } = await createRunTimeline(server, { startTime: '23:00', dueTime: '02:00' });
+  const { staff, setTime, completeRun, getDashboardRow } = await createRunTimeline(server, {
+    startTime: '23:00',
+    dueTime: '02:00',
+  });
   setTime('23:30');
   await completeRun(staff, '23:30');
 
@@ -221,7 +244,10 @@ test("History's pending runs are those that the dashboard counts", async () => {
 
   const { items } = await manager.get('/runs?from=2026-03-01&status=pending');
 
-  assert.deepEqual(items.map((run) => run.id), [runId]);
+  assert.deepEqual(
+    items.map((run) => run.id),
+    [runId],
+  );
 });
 
 test('run_status and finish_timing agree with the domain for every combination at each boundary', async () => {

@@ -27,7 +27,8 @@ export async function createRunTimeline(server, options) {
     setTime: (time, date) => server.clock.setTime(toInstant(time, date)),
     editSchedule: (fields) => manager.put(`/schedules/${schedule.id}`, { ...schedule, ...fields }),
     editStore: (fields) => manager.put(`/stores/${store.id}`, fields),
-    answerRun: (person, time, tasks = template.tasks) => person.post(`/runs/${runId}/answers`, buildSubmission(time, tasks)),
+    answerRun: (person, time, tasks = template.tasks) =>
+      person.post(`/runs/${runId}/answers`, buildSubmission(time, tasks)),
     completeRun: (person, time) => finishRun(person, runId, toInstant(time), buildSubmission(time, template.tasks)),
     getComparison: () => manager.get(`/comparison?store=${store.id}&days=7`),
     getDashboardRow: async () => (await manager.get(`/dashboard?store=${store.id}`)).stores[0],

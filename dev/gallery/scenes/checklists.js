@@ -3,7 +3,6 @@ import { waitForText } from '../../../tests/support/preview.js';
 import { buildScenes, chainSteps, createFillStep, goOffline, openMoreTab, switchToPortuguese } from '../steps.js';
 
 const READINGS_RUN = /^Temperaturas.*Late/;
-const CLOSING_RUN = /^Fechamento da cozinha.*Pending/;
 
 const waitForTask = (position) => (page) => waitForText(page, new RegExp(`^Task ${position} of`));
 const advanceClock = (durationMs) => (page) => page.evaluate((ms) => window.adapters.clock.advanceTime(ms), durationMs);
@@ -24,7 +23,8 @@ async function restartOnNextDay(page, { server }) {
   await page.reload({ waitUntil: 'networkidle' });
 }
 
-const openPhotoTask = chainSteps(CLOSING_RUN, 'All tasks', /^Fogão/);
+const openClosingRun = chainSteps(/^Fechamento da cozinha/, 'Start early anyway');
+const openPhotoTask = chainSteps(openClosingRun, 'All tasks', /^Fogão/);
 const openOptionalTask = chainSteps(READINGS_RUN, 'All tasks', /^Balcão quente/);
 const openTemplates = chainSteps(openMoreTab, 'Templates');
 const openSchedules = chainSteps(openMoreTab, 'Schedules');
@@ -55,7 +55,7 @@ export default [
       'step-number': [READINGS_RUN],
       'step-out-of-range': [openOptionalTask, '5', '2', 'Decimal comma', '5'],
       'step-number-photo': [READINGS_RUN, '3', 'Add photo'],
-      'step-check-early': [CLOSING_RUN],
+      'step-check-early': [openClosingRun],
       'step-photo-taken': ['Start a checklist on demand', /^Recebimento/, 'Take photo'],
       'step-camera-denied': [denyPermission('camera'), openPhotoTask],
       'step-camera-failed': [failAdapterMethod('camera', 'requestPermission'), openPhotoTask],
@@ -65,7 +65,7 @@ export default [
       'step-corrective-action': [openOptionalTask, '9', 'Confirm'],
       'skip-reason-sheet': [openOptionalTask, 'Not applicable'],
       'run-unavailable': [restartOnNextDay, /^Notifications/, /^Checklist is late/],
-      'overview-unanswered': [CLOSING_RUN, 'All tasks'],
+      'overview-unanswered': [openClosingRun, 'All tasks'],
       'overview-answered': [answerAllTasks],
       'finish-confirmation': [answerAllTasks, 'Finish'],
       'overview-finished': [/^Temperaturas.*Done/],

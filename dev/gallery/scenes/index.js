@@ -10,6 +10,7 @@ import inventory from './inventory.js';
 import labels from './labels.js';
 import monitoring from './monitoring.js';
 import people from './people.js';
+import routines from './routines.js';
 import stores from './stores.js';
 
 const SCENES_BY_AREA = {
@@ -19,6 +20,7 @@ const SCENES_BY_AREA = {
   checklists,
   capture,
   monitoring,
+  routines,
   labels,
   containers,
   inventory,

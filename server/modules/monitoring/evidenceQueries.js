@@ -14,7 +14,7 @@ export function listStoreReadings(
     : ['r.template_id = $7 AND a.task_def_id = $8', templateId, taskDefId];
   return queryRows(
     client,
-    `SELECT a.id, a.run_id, a.task, a.value, a.out_of_range, a.is_conflicting, a.answered_at,
+    `SELECT a.id, a.run_id, a.task, a.value, a.out_of_range, a.is_conflicting, a.answered_at, r.timezone,
        author.name AS by_user_name, ${IS_REPLACED_SQL} AS is_replaced
      FROM runs r
      JOIN answers a ON a.run_id = r.id

@@ -3,7 +3,16 @@ import { listFieldChanges, pickFields } from '@prumo/domain/collections';
 import { insertAuditEvent } from '../audit/queries.js';
 import { getAuditAction, loadTemplateNames } from '../schedules/events.js';
 
-const AUDITED_FIELD_NAMES = ['storeIds', 'assigneeRole', 'weekdays', 'monthDay', 'monthInterval', 'startDate', 'active', 'allowStoreTimes'];
+const AUDITED_FIELD_NAMES = [
+  'storeIds',
+  'assigneeRole',
+  'weekdays',
+  'monthDay',
+  'monthInterval',
+  'startDate',
+  'active',
+  'allowStoreTimes',
+];
 
 /** `assigneeId` is the person whom the request gave the routine's schedules, if any. */
 export async function insertRoutineEvent(client, member, { previousRoutine, routine, assigneeId, now }) {
@@ -13,7 +22,10 @@ export async function insertRoutineEvent(client, member, { previousRoutine, rout
     windows: row.windows.map(formatWindow),
     ...pickFields(row, AUDITED_FIELD_NAMES),
   });
-  const changes = listFieldChanges(previousRoutine ? getValues(previousRoutine) : {}, { ...getValues(routine), assigneeId });
+  const changes = listFieldChanges(previousRoutine ? getValues(previousRoutine) : {}, {
+    ...getValues(routine),
+    assigneeId,
+  });
   await insertAuditEvent(client, member, {
     subjectType: 'routine',
     subjectId: routine.id,

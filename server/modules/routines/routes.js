@@ -18,23 +18,43 @@ async function requireRoutineChangeAccess(request, dependencies) {
 }
 
 export function addRoutineRoutes(router, dependencies) {
-  router.get('/routines', authorizeRequest(requireRoutineListAccess), validateQuery(pageSchema), async (request, response) => {
-    const page = parseIdPage(request.validQuery);
-    const routines = await listRoutines(dependencies.pool, request.member, page);
-    const publicRoutines = routines.map((routine) => toPublicRoutine(routine, request.member));
-    response.json(buildPage(publicRoutines, page.limit));
-  });
+  router.get(
+    '/routines',
+    authorizeRequest(requireRoutineListAccess),
+    validateQuery(pageSchema),
+    async (request, response) => {
+      const page = parseIdPage(request.validQuery);
+      const routines = await listRoutines(dependencies.pool, request.member, page);
+      const publicRoutines = routines.map((routine) => toPublicRoutine(routine, request.member));
+      response.json(buildPage(publicRoutines, page.limit));
+    },
+  );
 
-  router.post('/routines', authorizeRequest(requireRoutineCreateAccess), validateBody(createRoutineSchema), async (request, response) => {
-    response.status(201).json(await createRoutine(dependencies, request.member, request.body));
-  });
+  router.post(
+    '/routines',
+    authorizeRequest(requireRoutineCreateAccess),
+    validateBody(createRoutineSchema),
+    async (request, response) => {
+      response.status(201).json(await createRoutine(dependencies, request.member, request.body));
+    },
+  );
 
-  router.put('/routines/:id', authorizeRequest(requireRoutineChangeAccess), validateBody(editRoutineSchema), async (request, response) => {
-    response.json(await editRoutine(dependencies, request.member, request.row.id, request.body));
-  });
+  router.put(
+    '/routines/:id',
+    authorizeRequest(requireRoutineChangeAccess),
+    validateBody(editRoutineSchema),
+    async (request, response) => {
+      response.json(await editRoutine(dependencies, request.member, request.row.id, request.body));
+    },
+  );
 
-  router.delete('/routines/:id', authorizeRequest(requireRoutineChangeAccess), validateBody(editSchema), async (request, response) => {
-    await deleteRoutine(dependencies, request.member, request.row.id, request.body);
-    response.status(204).end();
-  });
+  router.delete(
+    '/routines/:id',
+    authorizeRequest(requireRoutineChangeAccess),
+    validateBody(editSchema),
+    async (request, response) => {
+      await deleteRoutine(dependencies, request.member, request.row.id, request.body);
+      response.status(204).end();
+    },
+  );
 }

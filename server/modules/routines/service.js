@@ -24,7 +24,8 @@ export function requireEditableRoutine(member, routine) {
 }
 
 async function requireUsableFields(client, member, fields) {
-  if (fields.storeIds === null && member.role !== 'owner') throw new ForbiddenError('storeIds null requires role owner');
+  if (fields.storeIds === null && member.role !== 'owner')
+    throw new ForbiddenError('storeIds null requires role owner');
   requireWritableStores(member, fields.storeIds ?? []);
   await requireUsableTemplate(client, member, fields);
 }
@@ -38,7 +39,6 @@ async function findDefaultStartDate(client, storeIds, now) {
 const toRow = ({ assigneeId, adoptSchedules, windows, ...fields }) => ({
   ...fields,
   windows: JSON.stringify(windows),
-  monthInterval: fields.monthDay && fields.monthInterval,
 });
 
 /** Brings the schedules, their runs and the audit log in line with a routine that was just written. */
@@ -48,7 +48,13 @@ async function applyRoutineChange(client, member, { previousRoutine, routine, as
 
   const schedules = await listRelatedSchedules(client, routine, storeIds);
   const requestedRoutine = { ...routine, assigneeId, adoptSchedules };
-  const changedSchedules = listScheduleChanges({ routine: requestedRoutine, previousRoutine, storeIds, schedules, now });
+  const changedSchedules = listScheduleChanges({
+    routine: requestedRoutine,
+    previousRoutine,
+    storeIds,
+    schedules,
+    now,
+  });
   const duplicate = findDuplicateSchedule(changedSchedules, schedules);
   if (duplicate) {
     const { id, storeId, startTime, dueTime } = duplicate;
@@ -79,7 +85,11 @@ export function createRoutine(dependencies, member, fields) {
 export function editRoutine(dependencies, member, routineId, fields) {
   return runPlanningTransaction(dependencies, member, async (client, now) => {
     await requireUsableFields(client, member, fields);
-    const { row: routine, previousRow, isApplied } = await updateVersioned(client, 'routines', routineId, toRow(fields));
+    const {
+      row: routine,
+      previousRow,
+      isApplied,
+    } = await updateVersioned(client, 'routines', routineId, toRow(fields));
     requireEditableRoutine(member, previousRow);
     if (isApplied) await applyRoutineChange(client, member, { ...fields, previousRoutine: previousRow, routine, now });
     return toPublicRoutine(routine, member);
@@ -88,7 +98,10 @@ export function editRoutine(dependencies, member, routineId, fields) {
 
 export function deleteRoutine(dependencies, member, routineId, edit) {
   return runPlanningTransaction(dependencies, member, async (client, now) => {
-    const { row: routine, isApplied } = await deleteVersioned(client, 'routines', routineId, { ...edit, deletedAt: now });
+    const { row: routine, isApplied } = await deleteVersioned(client, 'routines', routineId, {
+      ...edit,
+      deletedAt: now,
+    });
     requireEditableRoutine(member, routine);
     if (isApplied) await applyRoutineChange(client, member, { previousRoutine: routine, routine, now });
   });

@@ -18,7 +18,12 @@ import { requireStoreRole } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
 import { cancelRun, closeRun, excuseRun, extendRun, reassignRun } from './actions.js';
 import { createUnscheduledRun } from './creation.js';
-import { requireRunAnswerAccess, requireRunChangeAccess, requireRunListAccess, requireRunReadAccess } from './policies.js';
+import {
+  requireRunAnswerAccess,
+  requireRunChangeAccess,
+  requireRunListAccess,
+  requireRunReadAccess,
+} from './policies.js';
 import { getRun, listRuns } from './reading.js';
 import { finishRun, submitAnswers } from './submission.js';
 
@@ -82,23 +87,48 @@ export function addRunRoutes(router, dependencies) {
     },
   );
 
-  router.post('/runs/:id/excuse', authorizeRequest(requireRunChangeAccess), validateBody(excuseRunSchema), async (request, response) => {
- response.json(await excuseRun(dependencies, request.member, request.target, request.body));
-});
+  router.post(
+    '/runs/:id/excuse',
+    authorizeRequest(requireRunChangeAccess),
+    validateBody(excuseRunSchema),
+    async (request, response) => {
+      response.json(await excuseRun(dependencies, request.member, request.target, request.body));
+    },
+  );
 
-  router.post('/runs/:id/extend', authorizeRequest(requireRunChangeAccess), validateBody(extendRunSchema), async (request, response) => {
- response.json(await extendRun(dependencies, request.member, request.target, request.body));
-});
+  router.post(
+    '/runs/:id/extend',
+    authorizeRequest(requireRunChangeAccess),
+    validateBody(extendRunSchema),
+    async (request, response) => {
+      response.json(await extendRun(dependencies, request.member, request.target, request.body));
+    },
+  );
 
-  router.post('/runs/:id/reassign', authorizeRequest(requireRunChangeAccess), validateBody(reassignRunSchema), async (request, response) => {
- response.json(await reassignRun(dependencies, request.member, request.target, request.body));
-});
+  router.post(
+    '/runs/:id/reassign',
+    authorizeRequest(requireRunChangeAccess),
+    validateBody(reassignRunSchema),
+    async (request, response) => {
+      response.json(await reassignRun(dependencies, request.member, request.target, request.body));
+    },
+  );
 
-  router.post('/runs/:id/close', authorizeRequest(requireRunChangeAccess), validateBody(runActionSchema), async (request, response) => {
- response.json(await closeRun(dependencies, request.member, request.target, request.body));
-});
+  router.post(
+    '/runs/:id/close',
+    authorizeRequest(requireRunChangeAccess),
+    validateBody(runActionSchema),
+    async (request, response) => {
+      response.json(await closeRun(dependencies, request.member, request.target, request.body));
+    },
+  );
 
-  router.post('/runs/:id/cancel', authorizeRequest(requireRunAnswerAccess), validateBody(runActionSchema), async (request, response) => {
- response.json(await cancelRun(dependencies, request.member, request.target, request.body));
-});
+  router.post(
+    '/runs/:id/cancel',
+    authorizeRequest(requireRunAnswerAccess),
+    validateBody(runActionSchema),
+    async (request, response) => {
+      response.json(await cancelRun(dependencies, request.member, request.target, request.body));
+    },
+  );
 }

@@ -22,7 +22,8 @@ export function getAuditAction(previousRow, row) {
 export async function insertScheduleEvents(client, member, updates, now) {
   const schedules = updates.flatMap(({ previousSchedule, schedule }) => [previousSchedule, schedule]);
   const names = await loadTemplateNames(client, schedules);
-  const getValues = (row) => (row ? { template: names.get(row.templateId), ...pickFields(row, AUDITED_FIELD_NAMES) } : {});
+  const getValues = (row) =>
+    row ? { template: names.get(row.templateId), ...pickFields(row, AUDITED_FIELD_NAMES) } : {};
   const events = updates.map(({ previousSchedule, schedule }) => ({
     subjectType: 'schedule',
     subjectId: schedule.id,

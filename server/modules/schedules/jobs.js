@@ -11,7 +11,9 @@ const BATCH_DAY_COUNT = 7;
 async function createRunBatch(client, companyId, now) {
   const schedules = await lockDueSchedules(client, companyId, now, BATCH_SCHEDULE_COUNT);
   const storesById = await loadStoresById(client, schedules);
-  const plans = schedules.map((schedule) => planDueRuns(schedule, storesById.get(schedule.storeId), now, BATCH_DAY_COUNT));
+  const plans = schedules.map((schedule) =>
+    planDueRuns(schedule, storesById.get(schedule.storeId), now, BATCH_DAY_COUNT),
+  );
   const runs = plans.flatMap((plan) => plan.runs);
   const nextRuns = plans.map((plan) => plan.nextRun);
   await insertRuns(client, runs);

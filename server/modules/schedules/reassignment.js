@@ -1,4 +1,10 @@
-import { applyReassignment, getAssigneeKey, isRunOutstanding, isWithinCarryOver, planReassignment } from '@prumo/domain/checklists';
+import {
+  applyReassignment,
+  getAssigneeKey,
+  isRunOutstanding,
+  isWithinCarryOver,
+  planReassignment,
+} from '@prumo/domain/checklists';
 import { insertAuditEvents } from '../audit/queries.js';
 import { buildRunEvent } from '../runs/events.js';
 import { listAssignableMembers, lockUnfinishedRuns, updateRuns } from '../runs/schedulingQueries.js';
@@ -7,10 +13,12 @@ import { listSchedules, lockPlanning } from './queries.js';
 import { listOpenRunDates, saveSchedules } from './saving.js';
 
 async function reassignSchedules(client, actor, { storeId, isReassigned, assignee, now }) {
-  const updates = (await listSchedules(client, { storeIds: [storeId] })).filter(isReassigned).map((previousSchedule) => ({
-    previousSchedule,
-    schedule: { ...previousSchedule, ...assignee, version: previousSchedule.version + 1 },
-  }));
+  const updates = (await listSchedules(client, { storeIds: [storeId] }))
+    .filter(isReassigned)
+    .map((previousSchedule) => ({
+      previousSchedule,
+      schedule: { ...previousSchedule, ...assignee, version: previousSchedule.version + 1 },
+    }));
   const schedules = updates.map(({ schedule }) => schedule);
   await saveSchedules(client, schedules, now);
   await insertScheduleEvents(client, actor, updates, now);
@@ -33,7 +41,9 @@ async function reassignOpenRuns(client, actor, { storeId, isReassigned, assignee
 export async function reassignMemberWork(client, actor, { leaver, replacementId, storeIds, now }) {
   await lockPlanning(client, leaver.companyId);
   for (const storeId of storeIds) {
-    const otherMembers = (await listAssignableMembers(client, storeId)).filter(({ userId }) => userId !== leaver.userId);
+    const otherMembers = (await listAssignableMembers(client, storeId)).filter(
+      ({ userId }) => userId !== leaver.userId,
+    );
     const { assigneeKeys, assignee } = planReassignment(leaver, otherMembers, replacementId);
     const isReassigned = (assignment) => assigneeKeys.includes(getAssigneeKey(assignment));
     const reassignment = { storeId, isReassigned, assignee, now: now.toISOString() };

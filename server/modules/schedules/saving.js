@@ -49,7 +49,9 @@ export async function saveSchedules(client, schedules, now, previousStore = null
   const previousSchedules = await lockSchedules(client, scheduleIds);
 
   // Days that the job has not reached yet belong to the schedule as it was.
-  const overdueRuns = previousSchedules.flatMap((schedule) => planDueRuns(schedule, getPreviousStore(schedule), now).runs);
+  const overdueRuns = previousSchedules.flatMap(
+    (schedule) => planDueRuns(schedule, getPreviousStore(schedule), now).runs,
+  );
   await insertRuns(client, overdueRuns);
 
   const previousById = indexById(previousSchedules);

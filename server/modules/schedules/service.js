@@ -10,7 +10,14 @@ import { insertScheduleEvents } from './events.js';
 import { findNamedTemplate, lockPlanning } from './queries.js';
 import { saveSchedules } from './saving.js';
 
-export function toPublicSchedule({ assigneeHistory, templateHistory, windowHistory, nextRunDate, nextRunAt, ...schedule }) {
+export function toPublicSchedule({
+  assigneeHistory,
+  templateHistory,
+  windowHistory,
+  nextRunDate,
+  nextRunAt,
+  ...schedule
+}) {
   return schedule;
 }
 

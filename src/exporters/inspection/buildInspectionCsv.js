@@ -2,7 +2,7 @@ import buildCsv from '../buildCsv';
 
 /** Returns the CSV text of `runs` from `describeRun`, with one line per answer or unanswered task. */
 export default function buildInspectionCsv({ store, runs }, { t, formatters }) {
-  const formatInstant = (instant) => instant && formatters.formatDateTime(instant, store.timezone);
+  const formatInstant = (instant, run) => instant && formatters.formatDateTime(instant, run.timezone);
   const cellGetters = {
     store: () => store.name,
     date: ({ run }) => formatters.formatDate(run.date),
@@ -10,18 +10,18 @@ export default function buildInspectionCsv({ store, runs }, { t, formatters }) {
     window: ({ run }) => run.window,
     status: ({ run }) => run.statusText,
     person: ({ run }) => run.person,
-    finishedAt: ({ run }) => formatInstant(run.finishedAt),
+    finishedAt: ({ run }) => formatInstant(run.finishedAt, run),
     task: ({ row }) => row.taskTitle,
     answer: ({ row }) => (typeof row.value === 'number' ? row.value : row.valueText),
     unit: ({ row }) => row.unit,
     min: ({ row }) => row.min,
     max: ({ row }) => row.max,
     author: ({ row }) => row.author,
-    answeredAt: ({ row }) => formatInstant(row.answeredAt),
-    receivedAt: ({ row }) => formatInstant(row.receivedAt),
+    answeredAt: ({ run, row }) => formatInstant(row.answeredAt, run),
+    receivedAt: ({ run, row }) => formatInstant(row.receivedAt, run),
     location: ({ row }) => row.location,
     photo: ({ row }) => row.photoKey && t('inspection.yes'),
-    remarks: ({ row }) => row.remarks,
+    remarks: ({ run, row }) => [row.remarks, ...run.remarks].filter(Boolean).join(', '),
     note: ({ row }) => row.note,
     resolution: ({ row }) => (row.hasAlert ? (row.resolution ?? t('inspection.unresolved')) : null),
   };

@@ -57,7 +57,7 @@ function renderRun(run, { t, formatters }) {
     ];
     return [renderRow(cells, row.hasAlert && 'alert'), renderRemarks(row, run, formatters)];
   });
-  const caption = [formatters.formatDate(run.date), run.window, run.person, status].join(' · ');
+  const caption = [formatters.formatDate(run.date), run.window, run.person, status, ...run.remarks].join(' · ');
   const title = buildMarkup`<p>${run.name}</p><small>${caption}</small>`;
   return renderTable({ title, widthsByColumn: RECORD_COLUMN_WIDTHS, rows }, t);
 }

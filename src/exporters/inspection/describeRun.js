@@ -1,4 +1,7 @@
+import { getFinishTiming } from '@prumo/domain/checklists';
 import { listRunEntries } from '@prumo/domain/monitoring';
+
+const TIMING_KEYS = { late: 'inspection.doneLate', early: 'evidence.finishedEarly' };
 
 function describeResolution(alert, run, { formatDateTime, formatResolver }) {
   return `${alert.resolutionNote} (${formatResolver(alert)} · ${formatDateTime(alert.resolvedAt, run.timezone)})`;
@@ -26,15 +29,17 @@ function describeAnswer(answer, run, formatters) {
  * `rows` has one element per entry of `listRunEntries`.
  */
 export default function describeRun(run, { t, formatters }) {
-  const { date, timezone, name, status, finishedAt, finishedLate } = run;
+  const { date, timezone, name, status, finishedAt } = run;
+  const timing = getFinishTiming(run);
   return {
     date,
     timezone,
     name,
     status,
     finishedAt,
-    finishedLate,
-    statusText: t(finishedLate ? 'inspection.doneLate' : `runStatus.${status}`),
+    timing,
+    remarks: formatters.listRunRemarks(run),
+    statusText: t(TIMING_KEYS[timing] ?? `runStatus.${status}`),
     person: formatters.formatRunPerson(run),
     window: formatters.formatRunWindow(run),
     progress: t('evidence.answeredCount', { answeredCount: run.answeredCount, taskCount: run.taskCount }),

@@ -10,30 +10,27 @@ import SectionTitle from '../../components/SectionTitle';
 import useFormatters from '../../hooks/useFormatters';
 import useNow from '../../hooks/useNow';
 
-/** Edits the closed dates from today on. Past dates stay in `value`, because phones derive past runs from them. */
+const RECENT_DAY_COUNT = 31;
+
+/** Edits the closed dates. It lists the recent and upcoming ones, and older ones from the last that was picked. */
 export default function ClosedDatesField({ value, error, timezone, onChange }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const today = getLocalDate(useNow(), timezone);
   const [pickedDate, setPickedDate] = useState(null);
-  const upcomingDates = value.filter((date) => date >= today).sort();
-  const isPickedDatePast = pickedDate !== null && pickedDate < today;
+  const recentDate = addDays(today, -RECENT_DAY_COUNT);
+  const shownDates = value.filter((date) => date >= recentDate || (pickedDate !== null && date >= pickedDate)).sort();
 
   function addDate(date) {
     setPickedDate(date);
-    if (date >= today && !value.includes(date)) onChange([...value, date]);
+    if (!value.includes(date)) onChange([...value, date]);
   }
 
   return (
     <>
       <SectionTitle>{t('stores.closedDates.title')}</SectionTitle>
       <AppText variant="caption">{t('stores.closedDates.hint')}</AppText>
-      <DateTimeField
-        placeholder={t('stores.closedDates.add')}
-        value={null}
-        error={isPickedDatePast ? t('stores.closedDates.pastDate') : error}
-        onChange={addDate}
-      />
+      <DateTimeField placeholder={t('stores.closedDates.add')} value={null} error={error} onChange={addDate} />
       {value.includes(pickedDate) && (
         <Button
           variant="text"
@@ -43,9 +40,9 @@ export default function ClosedDatesField({ value, error, timezone, onChange }) {
           onPress={() => addDate(addDays(pickedDate, 1))}
         />
       )}
-      {upcomingDates.length > 0 && (
+      {shownDates.length > 0 && (
         <Row isWrapped>
-          {upcomingDates.map((date) => (
+          {shownDates.map((date) => (
             <Chip
               key={date}
               icon="close"

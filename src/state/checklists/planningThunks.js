@@ -1,7 +1,8 @@
-import { listReferencePhotoKeys } from '@prumo/domain/checklists';
+import { editScheduleSchema, listReferencePhotoKeys } from '@prumo/domain/checklists';
+import createPlanningFormatters from '../../utils/createPlanningFormatters';
 import defineRecordOperations from '../queue/defineRecordOperations';
 import { enqueueOperations } from '../queue/thunks';
-import { selectStoredRecordsWhere } from '../records/selectors';
+import { selectRecord, selectStoredRecordsWhere } from '../records/selectors';
 import { buildReferencePhotoOperations } from './referencePhotoOperations';
 
 export const templateOperations = defineRecordOperations({
@@ -33,6 +34,36 @@ export const scheduleOperations = defineRecordOperations({
   }),
 });
 
+export const routineOperations = defineRecordOperations({
+  recordType: 'routine',
+  collectionPath: '/routines',
+  labelKey: 'uploads.schedule',
+  describeFields: (routine, { getRecord, t, formatters }) => ({
+    [t('schedules.template')]: getRecord('template', routine.templateId)?.name,
+    [t('schedules.stores')]:
+      routine.storeIds?.map((id) => getRecord('store', id)?.name).join(', ') ?? t('routines.everyStore'),
+    [t('schedules.assignee')]: t(`schedules.roles.${routine.assigneeRole}`),
+    [t('routines.isMonthly.label')]: createPlanningFormatters(t).formatRecurrence(routine),
+    [t('routines.isRepeating.label')]: routine.windows.map(createPlanningFormatters(t).formatWindow).join(', '),
+    [t('routines.startDate')]: routine.startDate && formatters.formatDate(routine.startDate),
+    [t('routines.allowStoreTimes')]: formatters.formatBoolean(routine.allowStoreTimes),
+    [t('schedules.active')]: formatters.formatBoolean(routine.active),
+  }),
+});
+
+/** Selects the ids of the stored schedules and routines that use `templateId`. */
+function selectSchedulingIds(state, templateId) {
+  return ['schedule', 'routine'].flatMap((type) =>
+    selectStoredRecordsWhere(state, type, 'templateId', templateId).map(({ id }) => id),
+  );
+}
+
+/** A change waits for its template, and for the queued changes of that template's other schedules, which it may replace. */
+function selectWriteOptions(state, { templateId }) {
+  const name = selectRecord(state, 'template', templateId)?.name;
+  return { name, dependencyIds: [templateId, ...selectSchedulingIds(state, templateId)] };
+}
+
 /** Saves the template after the reference photos that were taken for it, and returns its id. */
 export function saveTemplate(previousTemplate, fields) {
   return async (dispatch, getState, services) => {
@@ -48,15 +79,39 @@ export function saveTemplate(previousTemplate, fields) {
 /** Deletes `template` after the queued changes of its schedules, one of which may be what stops using it. */
 export function deleteTemplate(template) {
   return (dispatch, getState) => {
-    const schedules = selectStoredRecordsWhere(getState(), 'schedule', 'templateId', template.id);
-    return dispatch(templateOperations.deleteRecord(template, { dependencyIds: schedules.map(({ id }) => id) }));
+    const dependencyIds = selectSchedulingIds(getState(), template.id);
+    return dispatch(templateOperations.deleteRecord(template, { dependencyIds }));
   };
 }
 
-export function saveSchedule(previousSchedule, fields, name) {
-  return scheduleOperations.saveRecord(previousSchedule, fields, { name, dependencyIds: [fields.templateId] });
+export function saveSchedule(previousSchedule, fields) {
+  return (dispatch, getState) =>
+    dispatch(scheduleOperations.saveRecord(previousSchedule, fields, selectWriteOptions(getState(), fields)));
 }
 
-export function deleteSchedule(schedule, name) {
-  return scheduleOperations.deleteRecord(schedule, { name });
+export function deleteSchedule(schedule) {
+  return (dispatch, getState) =>
+    dispatch(scheduleOperations.deleteRecord(schedule, selectWriteOptions(getState(), schedule)));
+}
+
+export function saveRoutine(previousRoutine, fields) {
+  return (dispatch, getState) => {
+    const options = { ...selectWriteOptions(getState(), fields), localFields: { isEditable: true } };
+    return dispatch(routineOperations.saveRecord(previousRoutine, fields, options));
+  };
+}
+
+export function deleteRoutine(routine) {
+  return (dispatch, getState) =>
+    dispatch(routineOperations.deleteRecord(routine, selectWriteOptions(getState(), routine)));
+}
+
+/** Queues one store's `changedSchedules` of a routine together. `previousSchedules` are those that the form opened with. */
+export function saveStoreValues(previousSchedules, changedSchedules, name) {
+  const operations = changedSchedules.map((schedule) => {
+    const previousSchedule = previousSchedules.find(({ id }) => id === schedule.id);
+    const options = { name, dependencyIds: [schedule.routineId] };
+    return scheduleOperations.buildSaveOperation(previousSchedule, editScheduleSchema.parse(schedule), options);
+  });
+  return enqueueOperations(operations);
 }

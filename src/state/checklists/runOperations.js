@@ -1,12 +1,37 @@
 // A payload's `run` has the run's own fields without `tasks`. With `tasks` beside it, an operation can show a run that
 // the device derived, and keeps the run on the template version that the user is answering.
 import { isMonitoringRole } from '@prumo/domain/access';
-import { computeDistanceM, isAlertValue, isAssignedTo, isOutOfRange } from '@prumo/domain/checklists';
+import { applyExtension, computeDistanceM, isAlertValue, isAssignedTo, isOutOfRange } from '@prumo/domain/checklists';
+import { pickFields } from '@prumo/domain/collections';
 import { buildPhotoRequest } from '../photos/files';
 import defineOperation from '../queue/defineOperation';
 
-const describeRun = ({ run }) => ({ labelKey: 'uploads.run', name: run.name, storeId: run.storeId, groupId: run.id });
-const isRunVisibleTo = ({ run }, member) => isMonitoringRole(member.role) || isAssignedTo(run, member);
+const RUN_FIELD_NAMES = [
+  'id',
+  'storeId',
+  'scheduleId',
+  'templateId',
+  'templateVersion',
+  'equipment',
+  'isScored',
+  'name',
+  'assigneeId',
+  'assigneeRole',
+  'date',
+  'timezone',
+  'startAt',
+  'dueAt',
+  'missedAt',
+];
+
+export const pickRunFields = (run) => pickFields(run, RUN_FIELD_NAMES);
+export const describeRun = ({ run }) => ({
+  labelKey: 'uploads.run',
+  name: run.name,
+  storeId: run.storeId,
+  groupId: run.id,
+});
+export const isRunVisibleTo = ({ run }, member) => isMonitoringRole(member.role) || isAssignedTo(run, member);
 
 // The server reads the equipment's limits from its own rows, so it must have this device's unsent changes first.
 const listEquipmentIds = (run) => (run.equipment ?? []).map(({ id }) => id);
@@ -17,9 +42,9 @@ function getAnsweredVersions({ templateId, templateVersion, equipment }) {
 }
 
 function buildSubmissionRequest(run, action, fields) {
-  const { id, scheduleId, date } = run;
-  const body = { scheduleId, date, ...getAnsweredVersions(run), ...fields };
-  return { method: 'POST', path: `/runs/${id}/${action}`, body, includesSentAt: true };
+  const shownFields = pickFields(run, ['scheduleId', 'date', 'startAt', 'dueAt', 'assigneeId', 'assigneeRole']);
+  const body = { ...shownFields, ...getAnsweredVersions(run), ...fields };
+  return { method: 'POST', path: `/runs/${run.id}/${action}`, body, includesSentAt: true };
 }
 
 /** Starts a run without a schedule. The payload is `{run, tasks}`. */
@@ -55,7 +80,8 @@ export const buildAnswerOperation = defineOperation({
   applyOperation(records, { payload: { run, tasks, task, answer }, userId, userName }) {
     const storedRun = records.get('run', run.id);
     if (!storedRun?.startedAt) {
-      if (tasks) records.put('run', { ...storedRun, ...run, tasks });
+      const shownRun = { ...storedRun, ...run, tasks };
+      if (tasks) records.put('run', shownRun.originalDueAt ? applyExtension(shownRun, storedRun.dueAt) : shownRun);
       records.update('run', run.id, { startedAt: answer.answeredAt, cancelledAt: null });
     }
     records.insert('answer', {
@@ -78,22 +104,35 @@ export const buildAnswerOperation = defineOperation({
   },
 });
 
-/** The payload is `{run, finishId, finishedAt, answerIds, countedAnswerIds}`. Both lists have only unsent answers. */
+/** The payload is `{run, finishId, finishedAt, hasEarlyAnswer, answerIds, countedAnswerIds}`, with ids of unsent answers. */
 export const buildFinishOperation = defineOperation({
   type: 'run/finish',
   describeOperation: describeRun,
   getSubjectId: ({ run }) => `${run.id}/finish`,
   listDependencyIds: ({ run, answerIds }) => [run.id, ...answerIds],
   supersedesOperation: () => true,
-  isAlreadyApplied: ({ finishId }, error) =>
-    error.code === 'run_already_finished' && error.details.finishId === finishId,
+  // When someone else finished first, the server has kept this user's answers, so nothing is left to send.
+  isAlreadyApplied: (_payload, error) => error.code === 'run_already_finished',
+  listNoticeChanges({ run: { id, name, date }, finishId, answerIds }, error) {
+    const hasExtraAnswers = error.details.finishId !== finishId && answerIds.length > 0;
+    return hasExtraAnswers ? [{ type: 'extraAnswerNotice', id, record: { id, name, date } }] : [];
+  },
   isVisibleTo: isRunVisibleTo,
 
-  applyOperation(records, { payload: { run, finishId, finishedAt, countedAnswerIds }, userId, userName }) {
+  applyOperation(
+    records,
+    { payload: { run, finishId, finishedAt, hasEarlyAnswer, countedAnswerIds }, userId, userName },
+  ) {
     // Without an answer that was rejected, the server does not finish the run either.
     const hasAnswers = countedAnswerIds.every((answerId) => records.get('answer', answerId));
     if (!hasAnswers || records.get('run', run.id)?.finishedAt) return;
-    records.update('run', run.id, { finishId, finishedAt, finishedByUserId: userId, finishedByUserName: userName });
+    records.update('run', run.id, {
+      finishId,
+      finishedAt,
+      hasEarlyAnswer,
+      finishedByUserId: userId,
+      finishedByUserName: userName,
+    });
   },
 
   buildRequests: ({ payload: { run, finishId, finishedAt } }) => [

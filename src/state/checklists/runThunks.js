@@ -1,29 +1,12 @@
-import { answerSchema, buildUnscheduledRun } from '@prumo/domain/checklists';
-import { pickFields } from '@prumo/domain/collections';
+import { answerSchema, buildUnscheduledRun, isEarlyForRun } from '@prumo/domain/checklists';
 import { getLocalDate } from '@prumo/domain/time';
 import { enqueueOperations } from '../queue/thunks';
 import { selectRecord, selectRecordsWhere } from '../records/selectors';
+import { saveLocalChanges } from '../records/thunks';
 import { selectStore } from '../scope/selectors';
 import { selectAnswerLocation, selectIsLocationOff } from './locationSlice';
-import { buildAnswerOperation, buildCreateRunOperation, buildFinishOperation } from './runOperations';
+import { buildAnswerOperation, buildCreateRunOperation, buildFinishOperation, pickRunFields } from './runOperations';
 import { selectRun } from './selectors';
-
-const RUN_FIELD_NAMES = [
-  'id',
-  'storeId',
-  'scheduleId',
-  'templateId',
-  'templateVersion',
-  'equipment',
-  'isScored',
-  'name',
-  'assigneeId',
-  'assigneeRole',
-  'date',
-  'startAt',
-  'dueAt',
-  'missedAt',
-];
 
 /** An unscheduled run belongs to the day of its first answer, which can be later than the day it was opened. */
 function moveUnscheduledRun(run, store, answeredAt) {
@@ -36,15 +19,15 @@ export function saveAnswer(shownRun, fields) {
     const state = getState();
     if (selectRecord(state, 'answer', fields.id)) return;
 
-    const answeredAt = correctedClock.now().toISOString();
+    const { answeredAt, ...clockFields } = correctedClock.takeAnswerTimestamp();
     const location = selectAnswerLocation(state, answeredAt, correctedClock.getOffsetMs());
-    const answer = answerSchema.parse({ ...fields, ...location, answeredAt });
+    const answer = answerSchema.parse({ ...fields, ...location, ...clockFields, answeredAt });
     const storedRun = selectRecord(state, 'run', shownRun.id);
     const isNewRun = !shownRun.scheduleId && !storedRun;
     const datedRun = isNewRun
       ? moveUnscheduledRun(shownRun, selectStore(state, shownRun.storeId), answeredAt)
       : shownRun;
-    const run = pickFields(datedRun, RUN_FIELD_NAMES);
+    const run = pickRunFields(datedRun);
     const { tasks } = shownRun;
     const task = tasks.find(({ id }) => id === answer.taskDefId);
 
@@ -64,12 +47,15 @@ export function finishRun(shownRun) {
 
     const listUnsentIds = (answers) => answers.filter((answer) => !answer.receivedAt).map((answer) => answer.id);
     const operation = buildFinishOperation({
-      run: pickFields(run, RUN_FIELD_NAMES),
+      run: pickRunFields(run),
       finishId: adapters.crypto.createUuid(),
       finishedAt: correctedClock.now().toISOString(),
+      hasEarlyAnswer: run.answers.some((answer) => isEarlyForRun(run, answer.answeredAt)),
       answerIds: listUnsentIds(selectRecordsWhere(getState(), 'answer', 'runId', run.id)),
       countedAnswerIds: listUnsentIds(run.answers),
     });
     await dispatch(enqueueOperations([operation]));
   };
 }
+
+export const dismissExtraAnswerNotice = (id) => saveLocalChanges([{ type: 'extraAnswerNotice', id, record: null }]);

@@ -1,20 +1,14 @@
-import { attachEquipment, hasDelayedTasks, isAssignedTo } from '@prumo/domain/checklists';
+import { attachEquipment, hasDelayedTasks, isAssignedTo, isRunOutstanding } from '@prumo/domain/checklists';
 import { buildRunDetails } from '@prumo/domain/monitoring';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectRecord, selectRecords, selectRecordsWhere, selectStoredRecordsWhere } from '../records/selectors';
 import { selectStore, selectUser } from '../scope/selectors';
-import { selectIsStoreSynced } from '../sync/slice';
 import { selectEquipmentList } from './equipmentSelectors';
 
 export const selectTemplates = (state, companyId) => selectRecordsWhere(state, 'template', 'companyId', companyId);
 export const selectSchedules = (state, storeId) => selectRecordsWhere(state, 'schedule', 'storeId', storeId);
 
-/** Tells whether an active schedule uses `template`, counting this device's unsent changes. */
-export function selectIsTemplateScheduled(state, template) {
-  const schedules = selectRecordsWhere(state, 'schedule', 'templateId', template.id);
-  const hasAllSchedules = template.isEditable && selectIsStoreSynced(state, null);
-  return schedules.some((schedule) => schedule.active) || Boolean(template.isScheduled && !hasAllSchedules);
-}
+export const selectExtraAnswerNotices = (state) => selectRecords(state, 'extraAnswerNotice');
 
 const selectExpandedRun = createSelector(
   (state, runId) => selectRecord(state, 'run', runId),
@@ -39,7 +33,7 @@ export function selectStoreRuns(state, storeId) {
 /** Selects the runs in progress that have a delayed task. The array is new on each call, so compare it shallowly. */
 export function selectDelayedRuns(state) {
   return selectRecords(state, 'run')
-    .filter((run) => run.startedAt && !run.finishedAt && hasDelayedTasks(run.tasks))
+    .filter((run) => run.startedAt && isRunOutstanding(run) && hasDelayedTasks(run.tasks))
     .flatMap((run) => selectRun(state, run.id) ?? []);
 }
 

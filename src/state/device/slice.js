@@ -43,7 +43,7 @@ const deviceSlice = createSlice({
     /** `'system'` follows the phone. */
     preferences: { language: 'system', theme: 'system' },
     clockOffsetMs: 0,
-    clockCheckedAtMs: null,
+    minimumTimeMs: null,
   },
   reducers: {
     deviceRestored(state, { payload }) {
@@ -103,8 +103,8 @@ const deviceSlice = createSlice({
     preferencesChanged(state, { payload }) {
       Object.assign(state.preferences, payload);
     },
-    clockChecked(state, { payload }) {
-      state.clockCheckedAtMs = payload;
+    minimumTimeSaved(state, { payload }) {
+      state.minimumTimeMs = payload;
     },
     clockOffsetMeasured(state, { payload }) {
       state.clockOffsetMs = payload;
@@ -128,7 +128,7 @@ export const {
   revocationQueued,
   revocationCompleted,
   preferencesChanged,
-  clockChecked,
+  minimumTimeSaved,
   clockOffsetMeasured,
 } = deviceSlice.actions;
 export default deviceSlice.reducer;

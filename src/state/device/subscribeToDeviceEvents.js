@@ -3,7 +3,7 @@ import { sendRevocations } from './revocationThunks';
 import { phoneLocked, selectActiveAccountHasPin } from './slice';
 
 /**
- * Retries queued revocations, checks the clock and locks an account that was left open.
+ * Retries queued revocations, saves the clock's minimum time and locks an account that was left open.
  * Returns the unsubscribe function.
  */
 export default function subscribeToDeviceEvents({ adapters, correctedClock }, { dispatch, getState }) {
@@ -22,9 +22,7 @@ export default function subscribeToDeviceEvents({ adapters, correctedClock }, { 
   }
 
   const unsubscribers = [
-    appState.subscribe((isForeground) =>
-      isForeground ? correctedClock.detectCorrection() : correctedClock.recordDeviceTime(),
-    ),
+    appState.subscribe((isForeground) => !isForeground && correctedClock.recordSuspension()),
     appState.subscribe(lockAfterBackground),
     appState.subscribe((isForeground) => isForeground && dispatch(sendRevocations())),
     connectivity.subscribe((isConnected) => isConnected && dispatch(sendRevocations())),

@@ -6,7 +6,3 @@ export const OFFLINE_STORES_SOURCE = { path: '/offline-stores' };
 export function getDevicesSource(scope) {
   return { path: buildPath('/devices', getScopeParameters(scope)), isPaged: true };
 }
-
-export function getMemberSchedulesSource({ companyId, userId }) {
-  return { path: `/schedules?company=${companyId}&assigneeId=${userId}` };
-}

@@ -37,7 +37,9 @@ export function getRunDetailSource(runId) {
  */
 export function getHistorySource(storeId, filter, dayCount) {
   const { from = EARLIEST_DATE, to, ...otherFilters } = filter;
-  const parameters = { from, to, ...otherFilters, include: 'answers', exclude: 'upcoming', limit: PAGE_SIZE };
+  // Today counts a run that has not opened as pending, so that filter shows it too.
+  const exclude = filter.status === 'pending' ? null : 'upcoming';
+  const parameters = { from, to, ...otherFilters, include: 'answers', exclude, limit: PAGE_SIZE };
   const key = dayCount && buildPath('history', { storeId, dayCount, ...otherFilters });
   return { ...buildSource('/runs', storeId, parameters), key, isPaged: true, readLimit: 2 * PAGE_SIZE };
 }

@@ -15,6 +15,8 @@ const DEFAULTS = {
   supersedesOperation: () => false,
   /** `(payload, error)`: whether the rejection means that the server already has the result. */
   isAlreadyApplied: () => false,
+  /** `(payload, error)`: the local changes with which to tell the user about a rejection that counts as applied. */
+  listNoticeChanges: () => [],
   /** `(payload, member)`: whether the server would show the result to `member`, whose account is on this device too. */
   isVisibleTo: () => false,
   /**

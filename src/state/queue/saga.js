@@ -5,6 +5,7 @@ import { reportUnexpectedError, serializeError } from '../../utils/AppError';
 import { isRetryTrigger, selectSyncCount } from '../connection/slice';
 import { delayOnClock, putSafely } from '../effects';
 import { getPhotoPath } from '../photos/files';
+import { saveLocalChanges } from '../records/thunks';
 import { refreshRequested, syncCommitted } from '../sync/slice';
 import { notifyPeers, refreshPeerOperations, shareAcknowledgement } from './peerThunks';
 import { computeRetryDelayMs, findNextBatches, listSupersededOperations } from './scheduling';
@@ -28,20 +29,24 @@ function sendJson({ adapters, api }, { method, path, body, includesSentAt }) {
   return api.sendJson(method, path, includesSentAt ? { ...body, sentAt: adapters.clock.now().toISOString() } : body);
 }
 
+/** Returns the local changes that the response calls for. */
 async function sendRequests(services, batch) {
   const [operation] = batch;
   try {
     for (const request of operation.definition.buildRequests(operation, batch)) {
       await (request.photoKey ? uploadPhoto : sendJson)(services, request);
     }
+    return [];
   } catch (error) {
     if (batch.length > 1 || !operation.definition.isAlreadyApplied(operation.payload, error)) throw error;
+    return operation.definition.listNoticeChanges(operation.payload, error);
   }
 }
 
 function* sendBatch(services, batch) {
   try {
-    yield call(sendRequests, services, batch);
+    const noticeChanges = yield call(sendRequests, services, batch);
+    if (noticeChanges.length > 0) yield putSafely(services, saveLocalChanges(noticeChanges));
     yield putResolve(shareAcknowledgement(batch));
     yield putResolve(acknowledgeOperations(batch));
     if (!batch[0].definition.defersSync) yield put(refreshRequested());

@@ -2,16 +2,18 @@ import { useTranslation } from 'react-i18next';
 import Badge from '../../../components/Badge';
 import Row from '../../../components/Row';
 import RunStatusBadge from '../../../components/RunStatusBadge';
+import FinishTimingBadge from '../FinishTimingBadge';
 import FlagBadge from './FlagBadge';
 import ScoreBadge from './scores/ScoreBadge';
 
 export default function RunBadges({ run }) {
   const { t } = useTranslation();
   const resolvedAlertCount = run.alertCount - run.openAlertCount;
+  const flags = run.flags.filter((flag) => !(run.finishedEarly && flag === 'early_answer'));
   return (
     <Row isWrapped gap={6}>
       <RunStatusBadge status={run.status} />
-      {run.finishedLate && <Badge color="pending" icon="clock-alert-outline" label={t('evidence.finishedLate')} />}
+      <FinishTimingBadge run={run} />
       <ScoreBadge scorePercent={run.scorePercent} />
       {run.openAlertCount > 0 && (
         <Badge color="late" icon="alert" label={t('alerts.openCount', { count: run.openAlertCount })} />
@@ -19,7 +21,7 @@ export default function RunBadges({ run }) {
       {resolvedAlertCount > 0 && (
         <Badge icon="check-decagram-outline" label={t('alerts.resolvedCount', { count: resolvedAlertCount })} />
       )}
-      {run.flags.map((flag) => (
+      {flags.map((flag) => (
         <FlagBadge key={flag} flag={flag} />
       ))}
       {run.conflictingCount > 0 && (

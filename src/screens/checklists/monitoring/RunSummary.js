@@ -3,6 +3,7 @@ import Fill from '../../../components/Fill';
 import Row from '../../../components/Row';
 import FactList from '../FactList';
 import RunBadges from './RunBadges';
+import RunRemarks from './RunRemarks';
 
 /** The name, `facts` and badges of a run's card. `children` follows the badges. */
 export default function RunSummary({ run, facts, children }) {
@@ -10,6 +11,7 @@ export default function RunSummary({ run, facts, children }) {
     <>
       <AppText variant="heading">{run.name}</AppText>
       <FactList facts={facts} />
+      <RunRemarks run={run} />
       <Row>
         <Fill>
           <RunBadges run={run} />

@@ -1,6 +1,9 @@
 import { MONITORING_ROLES } from '@prumo/domain/access';
 import AlertsScreen from './alerts/AlertsScreen';
 import ResolveAlertScreen from './alerts/ResolveAlertScreen';
+import ExcuseRunScreen from './changes/ExcuseRunScreen';
+import ExtendRunScreen from './changes/ExtendRunScreen';
+import ReassignRunScreen from './changes/ReassignRunScreen';
 import ComparisonScreen from './comparison/ComparisonScreen';
 import StoreRunsScreen from './dashboard/StoreRunsScreen';
 import AnswerMapScreen from './detail/AnswerMapScreen';
@@ -26,6 +29,9 @@ export default [
   { name: 'StoreRuns', component: StoreRunsScreen, roles: MONITORING_ROLES },
   // A notification opens a run of any store, so these do not depend on the role in the active one.
   { name: 'RunDetail', component: RunDetailScreen },
+  { name: 'ExcuseRun', component: ExcuseRunScreen },
+  { name: 'ExtendRun', component: ExtendRunScreen },
+  { name: 'ReassignRun', component: ReassignRunScreen },
   { name: 'Photo', component: PhotoScreen },
   { name: 'AnswerMap', component: AnswerMapScreen },
   { name: 'Scores', component: ScoresScreen },

@@ -1,127 +1,80 @@
-import { multiStoreScheduleSchema } from '@prumo/domain/checklists';
-import { sortByName } from '@prumo/domain/input';
-import { useController, useWatch } from 'react-hook-form';
+import { getAssigneeKey, parseAssigneeKey, standaloneScheduleSchema } from '@prumo/domain/checklists';
+import { listFieldChanges } from '@prumo/domain/collections';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
-import ChipsField from '../../../components/fields/ChipsField';
-import DateTimeField from '../../../components/fields/DateTimeField';
-import FieldFrame from '../../../components/fields/FieldFrame';
+import { useDispatch } from 'react-redux';
+import Button from '../../../components/Button';
 import FormField from '../../../components/fields/FormField';
-import SelectField from '../../../components/fields/SelectField';
 import SwitchField from '../../../components/fields/SwitchField';
-import Fill from '../../../components/Fill';
 import FormScreen from '../../../components/FormScreen';
-import Row from '../../../components/Row';
 import useActiveStore from '../../../hooks/useActiveStore';
-import useCompanyStores from '../../../hooks/useCompanyStores';
 import useSchemaForm from '../../../hooks/useSchemaForm';
 import { deleteSchedule, saveSchedule } from '../../../state/checklists/planningThunks';
-import { selectTemplates } from '../../../state/checklists/selectors';
-import buildRecordOptions from '../../../utils/buildRecordOptions';
 import AssigneeField from './AssigneeField';
+import SchedulePreview from './SchedulePreview';
+import TemplateField from './TemplateField';
+import useSchedulePreview from './useSchedulePreview';
+import WeekdaysField from './WeekdaysField';
+import WindowField from './WindowField';
 
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
-const NEW_SCHEDULE = {
-  assigneeId: null,
-  assigneeRole: 'staff',
-  weekdays: WEEKDAYS,
-  startTime: '08:00',
-  dueTime: '10:00',
-  active: true,
-};
-
-/** Edits the route parameter `schedule`, or creates a schedule in each chosen store, optionally of `templateId`. */
+/** Edits the route parameter `schedule`, which belongs to no routine. */
 export default function ScheduleFormScreen({ route, navigation }) {
+  const { schedule } = route.params;
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { schedule, templateId: initialTemplateId = null } = route.params;
-  const activeStore = useActiveStore();
-  const stores = useCompanyStores();
-  const templates = useSelector((state) => selectTemplates(state, activeStore.companyId));
-  const form = useSchemaForm(multiStoreScheduleSchema, {
-    ...NEW_SCHEDULE,
-    templateId: initialTemplateId,
-    ...schedule,
-    storeIds: [activeStore.id],
+  const store = useActiveStore();
+  const form = useSchemaForm(standaloneScheduleSchema, schedule);
+  const values = useWatch({ control: form.control });
+  const preview = useSchedulePreview(() => {
+    const { data: fields } = standaloneScheduleSchema.safeParse(values);
+    return fields && listFieldChanges(schedule, fields).length > 0 ? [{ ...schedule, ...fields }] : [];
   });
-  const { field: storesField, fieldState: storesState } = useController({ control: form.control, name: 'storeIds' });
-  const [templateId, startTime, dueTime] = useWatch({
-    control: form.control,
-    name: ['templateId', 'startTime', 'dueTime'],
-  });
-  const templateName = templates.find(({ id }) => id === templateId)?.name;
 
-  function changeStores(storeIds) {
-    storesField.onChange(storeIds);
-    // The chosen person may not work in the new stores.
-    form.setValue('assigneeId', null);
+  function setValues(fields) {
+    for (const { field, to } of listFieldChanges(values, fields)) form.setValue(field, to, { shouldDirty: true });
   }
 
-  async function saveFields({ storeIds, ...fields }) {
-    for (const storeId of storeIds) await dispatch(saveSchedule(schedule, { ...fields, storeId }, templateName));
+  async function saveFields(fields) {
+    if (!preview.confirmValidity()) return;
+    await dispatch(saveSchedule(schedule, { ...fields, storeId: schedule.storeId }));
     navigation.goBack();
   }
 
   async function removeSchedule() {
-    await dispatch(deleteSchedule(schedule, templateName));
+    await dispatch(deleteSchedule(schedule));
     navigation.goBack();
   }
 
   return (
     <FormScreen
-      title={t(schedule ? 'schedules.edit' : 'schedules.new')}
-      subtitle={activeStore.name}
+      title={t('schedules.edit')}
+      subtitle={preview.firstRunText ?? store.name}
       form={form}
       onSubmit={saveFields}
-      deletion={
-        schedule && {
-          title: t('schedules.deleteTitle'),
-          message: t('schedules.deleteMessage'),
-          onDelete: removeSchedule,
-        }
-      }
+      deletion={{ title: t('schedules.deleteTitle'), message: t('schedules.deleteMessage'), onDelete: removeSchedule }}
     >
-      <FormField
-        form={form}
-        name="templateId"
-        component={SelectField}
-        label={t('schedules.template')}
-        options={buildRecordOptions(sortByName(templates))}
+      <FormField form={form} name="templateId" component={TemplateField} />
+      <AssigneeField
+        storeIds={[schedule.storeId]}
+        value={getAssigneeKey(values)}
+        onChange={(assigneeKey) => setValues(parseAssigneeKey(assigneeKey))}
       />
-      {!schedule && stores.length > 1 && (
-        <SelectField
-          isMultiple
-          label={t('schedules.stores')}
-          options={buildRecordOptions(stores)}
-          value={storesField.value}
-          onChange={changeStores}
-          error={storesState.error?.message}
-        />
-      )}
-      <AssigneeField form={form} storeIds={storesField.value} />
-      <FormField
-        form={form}
-        name="weekdays"
-        component={ChipsField}
-        isMultiple
-        label={t('schedules.weekdays')}
-        options={WEEKDAYS.map((value) => ({ value, label: t(`calendar.shortWeekdays.${value}`) }))}
-      />
-      <FieldFrame hint={t(dueTime <= startTime ? 'schedules.dueNextDay' : 'schedules.storeTime')}>
-        <Row>
-          {['startTime', 'dueTime'].map((name) => (
-            <Fill key={name}>
-              <FormField form={form} name={name} component={DateTimeField} mode="time" label={t(`schedules.${name}`)} />
-            </Fill>
-          ))}
-        </Row>
-      </FieldFrame>
+      <FormField form={form} name="weekdays" component={WeekdaysField} label={t('schedules.weekdays')} />
+      <WindowField value={values} onChange={setValues} />
       <FormField
         form={form}
         name="active"
         component={SwitchField}
         label={t('schedules.active')}
         hint={t('schedules.activeHint')}
+      />
+      <SchedulePreview preview={preview} />
+      <Button
+        variant="secondary"
+        isCompact
+        icon="store-plus-outline"
+        label={t('schedules.extend')}
+        onPress={() => navigation.replace('RoutineForm', { schedule })}
       />
     </FormScreen>
   );

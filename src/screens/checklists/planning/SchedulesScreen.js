@@ -1,73 +1,51 @@
+import { listStoreSchedules } from '@prumo/domain/checklists';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import AppText from '../../../components/AppText';
-import Badge from '../../../components/Badge';
 import Button from '../../../components/Button';
-import Card from '../../../components/Card';
 import CardList from '../../../components/CardList';
 import EmptyState from '../../../components/EmptyState';
 import Screen from '../../../components/Screen';
-import UnsentBadge from '../../../components/UnsentBadge';
 import useActiveStore from '../../../hooks/useActiveStore';
-import useFormatters from '../../../hooks/useFormatters';
 import useSyncedList from '../../../hooks/useSyncedList';
-import { selectSchedules, selectTemplates } from '../../../state/checklists/selectors';
-import { selectMembers } from '../../../state/members/selectors';
-import FactList from '../FactList';
-
-const WEEKDAY_COUNT = 7;
+import { selectPlannedSchedules, selectRoutines } from '../../../state/checklists/planningSelectors';
+import { selectTemplates } from '../../../state/checklists/selectors';
+import { buildSection } from '../../../utils/listSections';
+import ScheduleCard from './ScheduleCard';
 
 export default function SchedulesScreen({ navigation }) {
   const { t } = useTranslation();
-  const { formatPersonName } = useFormatters();
   const store = useActiveStore();
-  const list = useSyncedList(useSelector((state) => selectSchedules(state, store.id)));
-  const templates = useSelector((state) => selectTemplates(state, store.companyId));
-  const members = useSelector((state) => selectMembers(state, store.companyId));
-  const needsTemplate = templates.length === 0;
+  const routines = useSelector((state) => selectRoutines(state, store.companyId));
+  const schedules = useSelector((state) => selectPlannedSchedules(state, store.companyId));
+  const needsTemplate = useSelector((state) => selectTemplates(state, store.companyId).length === 0);
 
-  function renderSchedule(schedule) {
-    const { weekdays, startTime, dueTime, assigneeId, assigneeRole } = schedule;
-    const template = templates.find(({ id }) => id === schedule.templateId);
-    const days =
-      weekdays.length === WEEKDAY_COUNT
-        ? t('schedules.everyDay')
-        : weekdays.map((weekday) => t(`calendar.shortWeekdays.${weekday}`)).join(', ');
-    const assigneeName = assigneeRole
-      ? t(`schedules.roles.${assigneeRole}`)
-      : formatPersonName(members.find(({ userId }) => userId === assigneeId)?.name);
-
-    return (
-      <Card
-        stripe={schedule.active ? 'done' : 'missed'}
-        onPress={() => navigation.navigate('ScheduleForm', { schedule })}
-      >
-        <AppText variant="heading">{template?.name ?? t('schedules.deletedTemplate')}</AppText>
-        <FactList
-          isMultiline
-          facts={{
-            time: `${days} · ${t('evidence.window', { start: startTime, due: dueTime })}`,
-            person: assigneeName,
-          }}
-        />
-        {!schedule.active && <Badge icon="pause" label={t('schedules.paused')} />}
-        <UnsentBadge groupId={schedule.id} />
-      </Card>
-    );
-  }
+  const items = [
+    ...routines.map((routine) => ({
+      id: routine.id,
+      routine,
+      schedules: listStoreSchedules(routine, store.id, schedules),
+    })),
+    ...schedules
+      .filter((schedule) => schedule.storeId === store.id && !schedule.routineId)
+      .map((schedule) => ({ id: schedule.id, schedules: [schedule] })),
+  ];
+  const storeItems = items
+    .filter((item) => item.schedules.length > 0)
+    .sort((left, right) => left.schedules[0].startTime.localeCompare(right.schedules[0].startTime));
+  const otherItems = items.filter((item) => item.schedules.length === 0 && item.routine.isEditable);
+  const list = useSyncedList([...storeItems, ...buildSection(t('routines.otherStores'), otherItems)]);
 
   const mainAction = needsTemplate ? (
     <Button label={t('schedules.createTemplate')} onPress={() => navigation.navigate('Templates')} />
   ) : (
-    <Button icon="plus" label={t('schedules.add')} onPress={() => navigation.navigate('ScheduleForm', {})} />
+    <Button icon="plus" label={t('schedules.add')} onPress={() => navigation.navigate('RoutineForm', {})} />
   );
 
   return (
     <Screen title={t('schedules.title')} subtitle={store.name} mainAction={mainAction}>
       <CardList
         list={list}
-        items={[...list.records].sort((left, right) => left.startTime.localeCompare(right.startTime))}
-        renderItem={renderSchedule}
+        renderItem={(item) => <ScheduleCard routine={item.routine} schedules={item.schedules} />}
         emptyState={
           <EmptyState
             icon="calendar-clock-outline"

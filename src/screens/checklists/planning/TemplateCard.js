@@ -9,7 +9,7 @@ import Row from '../../../components/Row';
 import Touchable from '../../../components/Touchable';
 import UnsentBadge from '../../../components/UnsentBadge';
 import useFeedback from '../../../hooks/useFeedback';
-import { selectIsTemplateScheduled } from '../../../state/checklists/selectors';
+import { selectIsTemplateScheduled } from '../../../state/checklists/planningSelectors';
 import { SIZES, useTheme } from '../../../theme';
 
 export default function TemplateCard({ template, onEdit, onSchedule, onDuplicate, onOpenScores }) {

@@ -8,7 +8,7 @@ import FormScreen from '../../../components/FormScreen';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useSchemaForm from '../../../hooks/useSchemaForm';
 import { deleteTemplate, saveTemplate } from '../../../state/checklists/planningThunks';
-import { selectIsTemplateScheduled } from '../../../state/checklists/selectors';
+import { selectIsTemplateScheduled } from '../../../state/checklists/planningSelectors';
 import EquipmentNotice from './EquipmentNotice';
 import TaskListField from './TaskListField';
 import UnscheduledFields from './UnscheduledFields';

@@ -55,7 +55,7 @@ export default function TemplatesScreen({ navigation }) {
           <TemplateCard
             template={template}
             onEdit={() => navigation.navigate('TemplateForm', { template })}
-            onSchedule={() => navigation.navigate('ScheduleForm', { templateId: template.id })}
+            onSchedule={() => navigation.navigate('RoutineForm', { templateId: template.id })}
             onOpenScores={() => openScores(template)}
             onDuplicate={() => openDraft({ ...template, name: t('templates.copyName', { name: template.name }) })}
           />

@@ -1,6 +1,8 @@
 import { MANAGER_ROLES } from '@prumo/domain/access';
 import EquipmentFormScreen from '../equipment/EquipmentFormScreen';
 import EquipmentScreen from '../equipment/EquipmentScreen';
+import RoutineFormScreen from './routines/RoutineFormScreen';
+import StoreRoutineScreen from './routines/StoreRoutineScreen';
 import ScheduleFormScreen from './ScheduleFormScreen';
 import SchedulesScreen from './SchedulesScreen';
 import TemplateFormScreen from './TemplateFormScreen';
@@ -27,5 +29,7 @@ export default [
     roles: MANAGER_ROLES,
     menu: { section: 'operations', icon: 'calendar-clock-outline', labelKey: 'schedules.title' },
   },
+  { name: 'RoutineForm', component: RoutineFormScreen, roles: MANAGER_ROLES },
+  { name: 'StoreRoutine', component: StoreRoutineScreen, roles: MANAGER_ROLES },
   { name: 'ScheduleForm', component: ScheduleFormScreen, roles: MANAGER_ROLES },
 ];

@@ -1,4 +1,4 @@
-import { findNextTask, isTaskOpen } from '@prumo/domain/checklists';
+import { findNextTask, isRunOutstanding, isTaskOpen } from '@prumo/domain/checklists';
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import useNow from '../../../hooks/useNow';
@@ -12,10 +12,10 @@ export default function RunSteps({ run }) {
   const dispatch = useDispatch();
   const now = useNow();
   const [{ taskId, previousTask }, setStep] = useState(() => ({
-    taskId: run.finishedAt ? null : findNextTask(run, now)?.id,
+    taskId: isRunOutstanding(run) ? findNextTask(run, now)?.id : null,
   }));
   const task = run.tasks.find(({ id }) => id === taskId);
-  const needsLocation = !run.finishedAt;
+  const needsLocation = isRunOutstanding(run);
 
   useEffect(() => {
     if (!needsLocation) return undefined;

@@ -1,20 +1,24 @@
-import { getRunStatus } from '@prumo/domain/checklists';
+import { getRunStatus, isEarlyForRun } from '@prumo/domain/checklists';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../../components/Banner';
-import useActiveStore from '../../../hooks/useActiveStore';
-import useFormatters from '../../../hooks/useFormatters';
+import useEvidenceFormatters from '../../../hooks/useEvidenceFormatters';
 import useNow from '../../../hooks/useNow';
+import useRuntime from '../../../hooks/useRuntime';
 
-/** A schedule's runs look alike, so this warns when an unfinished `run` is from an earlier day or has not started. */
+/** Says why an answer to the unfinished `run` would not count as on time. A schedule's runs look alike. */
 export default function RunTimeBanner({ run }) {
   const { t } = useTranslation();
-  const { formatDate, formatTime } = useFormatters();
-  const { timezone } = useActiveStore();
+  const { formatDate, formatExcuse, formatTime } = useEvidenceFormatters();
+  const { correctedClock } = useRuntime();
   const now = useNow();
 
-  if (!run.scheduleId || run.finishedAt) return null;
-  if (Date.parse(now) < Date.parse(run.startAt)) {
-    return <Banner icon="clock-alert-outline" message={t('run.early', { time: formatTime(run.startAt, timezone) })} />;
+  if (run.finishedAt) return null;
+  if (run.excusedAt) return <Banner variant="info" message={t('run.excused', { reason: formatExcuse(run) })} />;
+  if (correctedClock.isRolledBack()) return <Banner icon="history" message={t('run.clockRolledBack')} />;
+  if (isEarlyForRun(run, now)) {
+    return (
+      <Banner icon="clock-fast" message={t('run.early.banner', { time: formatTime(run.startAt, run.timezone) })} />
+    );
   }
   if (getRunStatus(run, now) !== 'missed') return null;
   return <Banner icon="calendar-alert" message={t('run.missed', { date: formatDate(run.date) })} />;

@@ -1,5 +1,6 @@
 import { isManagerRole } from '@prumo/domain/access';
-import { getRunStatus } from '@prumo/domain/checklists';
+import { listTaskSections } from '@prumo/domain/checklists';
+import { getLocalDate } from '@prumo/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,26 +11,31 @@ import useActiveStore from '../../../hooks/useActiveStore';
 import useSyncedList from '../../../hooks/useSyncedList';
 import useTodayRuns from '../../../hooks/useTodayRuns';
 import { buildSection } from '../../../utils/listSections';
+import ExtraAnswerNotices from './ExtraAnswerNotices';
 import StartRunSheet from './StartRunSheet';
 import TaskRunCard from './TaskRunCard';
 
-const STATUSES_BY_GROUP = { late: ['late'], pending: ['pending', 'in_progress'], done: ['done'] };
-
-/** The user's runs for today in the active store, grouped by status. */
+/** The user's runs for today in the active store, in the order in which they need attention. */
 export default function TaskList() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { runs, now, unscheduledTemplates } = useTodayRuns();
   const list = useSyncedList(runs);
-  const canSchedule = isManagerRole(useActiveStore().role);
+  const store = useActiveStore();
+  const isClosed = store.closedDates.includes(getLocalDate(now, store.timezone));
+  const canSchedule = isManagerRole(store.role);
   const canStartRun = unscheduledTemplates.length > 0;
   const [isChoosingTemplate, setIsChoosingTemplate] = useState(false);
-  const items = Object.entries(STATUSES_BY_GROUP).flatMap(([groupName, statuses]) => {
-    const groupRuns = runs.filter((run) => statuses.includes(getRunStatus(run, now)));
-    return buildSection(t(`tasks.groups.${groupName}`), groupRuns);
-  });
+  const items = listTaskSections(runs, now).flatMap(({ name, groups }) =>
+    buildSection(
+      t(`tasks.groups.${name}`),
+      groups.map((group) => ({ ...group, isCompact: name === 'later' })),
+    ),
+  );
 
-  const emptyState = (
+  const emptyState = isClosed ? (
+    <EmptyState icon="door-closed" title={t('dashboard.closedToday')} />
+  ) : (
     <EmptyState
       icon="clipboard-check-outline"
       title={t('tasks.emptyTitle')}
@@ -52,9 +58,8 @@ export default function TaskList() {
       <CardList
         list={list}
         items={items}
-        renderItem={(run) => (
-          <TaskRunCard run={run} now={now} onPress={() => navigation.navigate('ChecklistRun', { runId: run.id })} />
-        )}
+        header={<ExtraAnswerNotices />}
+        renderItem={(group) => <TaskRunCard key={group.id} runs={group.runs} isCompact={group.isCompact} now={now} />}
         emptyState={emptyState}
         footer={canStartRun && startButton}
       />

@@ -1,57 +1,58 @@
-import { getRunStatus, listUnansweredTasks } from '@prumo/domain/checklists';
-import { getLocalDate, HOUR_MS, MINUTE_MS } from '@prumo/domain/time';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import AppText from '../../../components/AppText';
-import Badge from '../../../components/Badge';
+import { StyleSheet } from 'react-native';
 import Card from '../../../components/Card';
-import Fill from '../../../components/Fill';
-import Row from '../../../components/Row';
-import RunStatusBadge, { RUN_STATUS_STYLES } from '../../../components/RunStatusBadge';
-import UnsentBadge from '../../../components/UnsentBadge';
-import useActiveStore from '../../../hooks/useActiveStore';
-import useFormatters from '../../../hooks/useFormatters';
-import ScoreBadge from '../monitoring/scores/ScoreBadge';
+import ListRow from '../../../components/ListRow';
+import { RUN_STATUS_STYLES } from '../../../components/RunStatusBadge';
+import CancelRunButton from './CancelRunButton';
+import TaskRunSummary from './TaskRunSummary';
+import useRunTimeText from './useRunTimeText';
 
-export default function TaskRunCard({ run, now, onPress }) {
+/** One checklist's rounds in a section of Tasks: the first of `runs`, and the others behind a toggle. */
+export default function TaskRunCard({ runs: [firstRun, ...otherRuns], now, isCompact }) {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
-  const { timezone } = useActiveStore();
-  const status = getRunStatus(run, now);
-  const answeredCount = run.tasks.length - listUnansweredTasks(run.tasks, run.answers).length;
-  // Yesterday's overnight run is listed beside today's run of the same name.
-  const isFromYesterday = run.date !== getLocalDate(now, timezone);
-
-  function describeTime() {
-    if (run.finishedAt) return t('tasks.finishedAt', { time: formatTime(run.finishedAt, timezone) });
-    if (!run.scheduleId) return t('tasks.unscheduled');
-
-    const due = formatTime(run.dueAt, timezone);
-    if (status !== 'late') return t('evidence.window', { start: formatTime(run.startAt, timezone), due });
-    const delayMs = Date.parse(now) - Date.parse(run.dueAt);
-    const delay = delayMs < HOUR_MS ? `${Math.ceil(delayMs / MINUTE_MS)} min` : `${Math.floor(delayMs / HOUR_MS)} h`;
-    return t('tasks.lateBy', { due, delay });
-  }
+  const navigation = useNavigation();
+  const describeRunTime = useRunTimeText(now);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const openRun = (run) => navigation.navigate('ChecklistRun', { runId: run.id });
 
   return (
-    <Card stripe={RUN_STATUS_STYLES[status].color} onPress={onPress}>
-      <View>
-        <AppText variant="heading">{run.name}</AppText>
-        <AppText variant="caption">{describeTime()}</AppText>
-      </View>
-      <Row>
-        <Fill>
-          <Row isWrapped>
-            <RunStatusBadge status={status} />
-            <ScoreBadge scorePercent={run.scorePercent} />
-            {isFromYesterday && <Badge icon="calendar-arrow-left" label={t('tasks.fromYesterday')} />}
-            <UnsentBadge groupId={run.id} />
-          </Row>
-        </Fill>
-        <AppText variant="caption">
-          {t('evidence.answeredCount', { answeredCount, taskCount: run.tasks.length })}
-        </AppText>
-      </Row>
+    <Card stripe={isCompact ? undefined : RUN_STATUS_STYLES[firstRun.status].color} style={styles.card}>
+      {isCompact ? (
+        <ListRow
+          icon="clock-outline"
+          title={firstRun.name}
+          subtitle={`${t(`runStatus.${firstRun.status}`)} · ${describeRunTime(firstRun)}`}
+          onPress={() => openRun(firstRun)}
+        />
+      ) : (
+        <TaskRunSummary run={firstRun} now={now} onPress={() => openRun(firstRun)} />
+      )}
+      <CancelRunButton run={firstRun} />
+      {otherRuns.length > 0 && (
+        <ListRow
+          aria-expanded={isExpanded}
+          color="primary"
+          icon="repeat"
+          title={t('tasks.otherRounds', { count: otherRuns.length })}
+          trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+      {isExpanded &&
+        otherRuns.map((run) => (
+          <ListRow
+            key={run.id}
+            icon={RUN_STATUS_STYLES[run.status].icon}
+            title={describeRunTime(run)}
+            onPress={() => openRun(run)}
+          />
+        ))}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 4 },
+});

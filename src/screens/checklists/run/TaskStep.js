@@ -10,6 +10,7 @@ import PhotoInput from '../../../forms/PhotoInput';
 import useDiscardGuard from '../../../hooks/useDiscardGuard';
 import { selectIsLocationOff } from '../../../state/checklists/locationSlice';
 import AnswerNoteRow from './AnswerNoteRow';
+import ColleagueAnswerBanner from './ColleagueAnswerBanner';
 import CorrectiveChoices from './CorrectiveChoices';
 import DelayedAlertBanner from './DelayedAlertBanner';
 import LocationStatus from './LocationStatus';
@@ -88,6 +89,13 @@ export default function TaskStep({ run, task, previousTask, onSaved, onOpenTask,
         <PreviousAnswerRow run={run} task={previousTask} onPress={() => leaveTask(() => onOpenTask(previousTask.id))} />
       )}
       <RunTimeBanner run={run} />
+      <ColleagueAnswerBanner
+        run={run}
+        task={task}
+        hasInput={draft.hasInput || isCapturing}
+        onSkip={onSaved}
+        onShowOverview={onShowOverview}
+      />
       {asksCorrectiveAction && <DelayedAlertBanner />}
       {isLocationOff && <LocationStatus />}
     </>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
@@ -11,7 +12,9 @@ import StoredPhoto from '../../../forms/StoredPhoto';
 import TaskTitle from '../../../forms/TaskTitle';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useFormatters from '../../../hooks/useFormatters';
+import { selectUser } from '../../../state/scope/selectors';
 import { useTheme } from '../../../theme';
+import FactList from '../FactList';
 
 function AnswerThumbnail({ photoKey }) {
   const { t } = useTranslation();
@@ -36,6 +39,8 @@ function DelayBadge({ opensAt }) {
 
 /** `delay` is the result of `getTaskDelay` while the task is not open. */
 export default function TaskSummaryCard({ task, answer, delay, onPress }) {
+  const { formatPersonName } = useFormatters();
+  const userId = useSelector(selectUser).id;
   return (
     <Card stripe={getAnswerStyle(task, answer).color} onPress={onPress}>
       <TaskTitle task={task} />
@@ -43,6 +48,7 @@ export default function TaskSummaryCard({ task, answer, delay, onPress }) {
         <Fill style={styles.texts}>
           {delay && !answer ? <DelayBadge opensAt={delay.opensAt} /> : <AnswerBadge task={task} answer={answer} />}
           {answer?.note ? <AppText variant="caption">{answer.note}</AppText> : null}
+          {answer && answer.byUserId !== userId && <FactList facts={{ person: formatPersonName(answer.byUserName) }} />}
         </Fill>
         {answer?.photoKey && <AnswerThumbnail photoKey={answer.photoKey} />}
         {onPress && <Icon name="chevron-right" color="secondaryText" />}

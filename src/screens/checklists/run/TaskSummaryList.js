@@ -1,4 +1,4 @@
-import { getLatestAnswers, getTaskDelay, isTaskOpen } from '@prumo/domain/checklists';
+import { getLatestAnswers, getTaskDelay, isRunOutstanding, isTaskOpen } from '@prumo/domain/checklists';
 import SectionTitle from '../../../components/SectionTitle';
 import useNow from '../../../hooks/useNow';
 import ScoreCard from '../monitoring/scores/ScoreCard';
@@ -17,7 +17,7 @@ export default function TaskSummaryList({ run, onOpenTask }) {
       task={answersByTaskId.get(task.id)?.task ?? task}
       answer={answersByTaskId.get(task.id)}
       delay={isTaskOpen(task, run, now) ? null : getTaskDelay(task, run)}
-      onPress={run.finishedAt ? undefined : () => onOpenTask(task.id)}
+      onPress={isRunOutstanding(run) ? () => onOpenTask(task.id) : undefined}
     />
   );
 

@@ -8,7 +8,10 @@ function describeRole(t, { role, previousRole }) {
 }
 
 /** Returns the lines that say what an audit event changed. */
-export default function listEventDetails({ t, formatters }, { subjectType, details, addedStoreNames, removedStoreNames }) {
+export default function listEventDetails(
+  { t, formatters },
+  { subjectType, details, addedStoreNames, removedStoreNames },
+) {
   const { changedFields = [], changes = [], previousName } = details;
   // lat and lng share one label.
   const fieldLabels = [...new Set(changedFields.map((fieldName) => t(`audit.fields.${fieldName}`)))];

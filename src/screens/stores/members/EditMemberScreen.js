@@ -1,7 +1,10 @@
-import { memberAccessSchema } from '@prumo/domain/members';
+import { CHECKLIST_ROLES } from '@prumo/domain/access';
+import { memberAccessSchema, subtractStoreIds } from '@prumo/domain/members';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import Banner from '../../../components/Banner';
+import FormField from '../../../components/fields/FormField';
 import FormScreen from '../../../components/FormScreen';
 import useFeedback from '../../../hooks/useFeedback';
 import useSchemaForm from '../../../hooks/useSchemaForm';
@@ -9,6 +12,7 @@ import { updateMember } from '../../../state/members/thunks';
 import { selectUser } from '../../../state/scope/selectors';
 import ConnectionNotice from '../ConnectionNotice';
 import AccessFields from './AccessFields';
+import ReplacementField from './ReplacementField';
 import StoresField from './StoresField';
 
 export default function EditMemberScreen({ navigation, route }) {
@@ -18,6 +22,9 @@ export default function EditMemberScreen({ navigation, route }) {
   const dispatch = useDispatch();
   const isSelf = useSelector(selectUser).id === member.userId;
   const form = useSchemaForm(memberAccessSchema, { role: member.role, storeIds: member.storeIds });
+  const [role, storeIds] = useWatch({ control: form.control, name: ['role', 'storeIds'] });
+  const checklistStoreIds = CHECKLIST_ROLES.includes(role) ? storeIds : [];
+  const leftStoreIds = role === 'owner' ? [] : subtractStoreIds(member.storeIds, checklistStoreIds);
   const storesHint = member.status === 'active' ? t('members.access.storesHint') : null;
 
   function confirmDemotion() {
@@ -49,6 +56,15 @@ export default function EditMemberScreen({ navigation, route }) {
           <StoresField form={form} hint={storesHint} />
           <Banner variant="info" message={t('errors.member_without_email')} />
         </>
+      )}
+      {member.status === 'active' && (
+        <FormField
+          form={form}
+          name="reassignToUserId"
+          component={ReplacementField}
+          member={member}
+          storeIds={leftStoreIds}
+        />
       )}
     </FormScreen>
   );

@@ -45,24 +45,26 @@ async function removeTemplate({ dispatch, listRecords, openRecord }) {
   return expectDeleted('templates', template.id);
 }
 
+const listStandaloneSchedules = (listRecords) => listRecords('schedule').filter(({ routineId }) => !routineId);
+
 async function addOrEditSchedule({ dispatch, store, listRecords, openRecord, drawItem, drawChance, drawInteger }) {
   const template = drawItem(listRecords('template'));
   if (!template) return undefined;
-  const schedule = drawChance(40) ? openRecord(listRecords('schedule')) : null;
+  const schedule = drawChance(40) ? openRecord(listStandaloneSchedules(listRecords)) : null;
   const fields = {
     ...SCHEDULE_FIELDS,
     storeId: store.id,
     templateId: template.id,
     dueTime: `${12 + drawInteger(10)}:00`,
   };
-  const id = await dispatch(saveSchedule(schedule, fields, template.name));
+  const id = await dispatch(saveSchedule(schedule, fields));
   return { storedSql: 'SELECT FROM schedules WHERE id = $1', values: [id] };
 }
 
 async function removeSchedule({ dispatch, listRecords, openRecord }) {
-  const schedule = openRecord(listRecords('schedule'));
+  const schedule = openRecord(listStandaloneSchedules(listRecords));
   if (!schedule) return undefined;
-  await dispatch(deleteSchedule(schedule, 'Abertura'));
+  await dispatch(deleteSchedule(schedule));
   return expectDeleted('schedules', schedule.id);
 }
 

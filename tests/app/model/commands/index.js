@@ -4,5 +4,6 @@ import checklists from './checklists';
 import equipment from './equipment';
 import finance from './finance';
 import inventory from './inventory';
+import routines from './routines';
 
-export default [accounts, checklists, equipment, finance, inventory];
+export default [accounts, checklists, routines, equipment, finance, inventory];

@@ -8,12 +8,12 @@ import Row from '../../../../components/Row';
 /** `outcomes` is a store or a person of the comparison response. */
 export default function OutcomeCard({ title, outcomes, onPress }) {
   const { t } = useTranslation();
-  const { runCount, onTimePercent, onTimeCount, lateCount, missedCount, alertCount } = outcomes;
-  const segments = [
-    { color: 'done', value: onTimeCount, labelKey: 'comparison.onTimeCount' },
-    { color: 'late', value: lateCount, labelKey: 'comparison.lateCount' },
-    { color: 'missed', value: missedCount, labelKey: 'comparison.missedCount' },
-  ];
+  const { runCount, onTimePercent, onTimeCount, unverifiedCount, earlyCount, lateCount, missedCount, alertCount } =
+    outcomes;
+  const counts = { onTimeCount, ...(earlyCount > 0 && { earlyCount }), lateCount, missedCount };
+  const countTexts = Object.entries(counts).map(([name, count]) =>
+    t(`comparison.${name}`, { count }).replaceAll(' ', '\u00a0'),
+  );
   const percentText = t('comparison.onTimePercent', { percent: onTimePercent });
 
   return (
@@ -22,12 +22,13 @@ export default function OutcomeCard({ title, outcomes, onPress }) {
         <AppText variant="heading">{title}</AppText>
         {runCount > 0 && <AppText variant="heading">{percentText}</AppText>}
       </Row>
-      {runCount > 0 && <ProgressBar segments={segments} total={runCount} label={percentText} />}
-      <AppText variant="caption">
-        {runCount > 0
-          ? segments.map(({ labelKey, value }) => t(labelKey, { count: value }).replaceAll(' ', '\u00a0')).join(' · ')
-          : t('comparison.noRuns')}
-      </AppText>
+      {runCount > 0 && (
+        <ProgressBar segments={[{ color: 'done', value: onTimeCount }]} total={runCount} label={percentText} />
+      )}
+      <AppText variant="caption">{runCount > 0 ? countTexts.join(' · ') : t('comparison.noRuns')}</AppText>
+      {unverifiedCount > 0 && (
+        <AppText variant="caption">{t('comparison.unverifiedCount', { count: unverifiedCount })}</AppText>
+      )}
       {alertCount > 0 && (
         <Badge color="pending" icon="alert" label={t('comparison.alertCount', { count: alertCount })} />
       )}

@@ -1,3 +1,4 @@
+import { listTodaySections } from '@prumo/domain/monitoring';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -12,17 +13,13 @@ import { getCurrentRunsSource } from '../../../../state/monitoring/sources';
 import { selectIsStoreSynced } from '../../../../state/sync/slice';
 import { buildSection } from '../../../../utils/listSections';
 import OfflineStoresBanner from '../../../stores/devices/OfflineStoresBanner';
+import ExtraAnswerNotices from '../../run/ExtraAnswerNotices';
 import AlertCard from '../alerts/AlertCard';
 import useAlerts from '../alerts/useAlerts';
 import CurrentRunCard from './CurrentRunCard';
 import StoreProgressCard from './StoreProgressCard';
 
 const MAX_VISIBLE_ALERT_COUNT = 2;
-const RUN_SECTIONS = [
-  { titleKey: 'dashboard.totals.lateCount', statuses: ['late'] },
-  { titleKey: 'dashboard.totals.pendingCount', statuses: ['pending', 'in_progress'] },
-  { titleKey: 'dashboard.totals.doneCount', statuses: ['done'] },
-];
 
 function useCurrentRuns(storeId) {
   const isSynced = useSelector((state) => selectIsStoreSynced(state, storeId));
@@ -40,13 +37,13 @@ export default function StoreOverview({ storeId, dashboard }) {
   const [store] = dashboard.records;
 
   const refreshAll = () => Promise.all([dashboard, runs, alerts].map((list) => list.refresh()));
-  const items = RUN_SECTIONS.flatMap(({ titleKey, statuses }) => {
-    const sectionRuns = runs.records.filter((run) => statuses.includes(run.status));
-    return buildSection(t(titleKey), sectionRuns);
-  });
+  const items = listTodaySections(runs.records, store?.date, useNow()).flatMap(({ name, runs: sectionRuns }) =>
+    buildSection(t(`dashboard.sections.${name}`), sectionRuns),
+  );
 
   const header = (
     <>
+      <ExtraAnswerNotices />
       {store && <StoreProgressCard store={store} title={t('dashboard.summaryTitle')} />}
       <OfflineStoresBanner storeId={storeId} />
       {alerts.records.length > 0 && <SectionTitle>{t('alerts.title')}</SectionTitle>}

@@ -23,6 +23,11 @@ function getStripeColor(store) {
   return store.pendingCount > 0 ? 'pending' : 'done';
 }
 
+function getEmptyTextKey({ isClosed, hasSchedules }) {
+  if (isClosed) return 'dashboard.closedToday';
+  return hasSchedules ? 'dashboard.nothingToday' : 'dashboard.noSchedules';
+}
+
 /** The day of one `store` of the dashboard response. */
 export default function StoreProgressCard({ store, title, subtitle, onPress }) {
   const { t } = useTranslation();
@@ -31,7 +36,9 @@ export default function StoreProgressCard({ store, title, subtitle, onPress }) {
   const now = useNow();
   const localTime = getLocalTime(now, store.timezone);
   const hasRuns = store.runCount > 0;
-  const segments = COUNTED_STATUSES.map((status) => ({ color: status, value: store[`${status}Count`] }));
+  const countTexts = COUNTED_STATUSES.map((status) =>
+    t(`dashboard.counts.${status}`, { count: store[`${status}Count`] }),
+  );
   const Summary = onPress ? Touchable : View;
 
   return (
@@ -48,19 +55,24 @@ export default function StoreProgressCard({ store, title, subtitle, onPress }) {
               <AppText variant="caption">{formatLongDate(store.date)}</AppText>
             )}
           </Fill>
-          <AppText variant="heading">{hasRuns ? `${store.completionPercent}%` : t('dashboard.noRuns')}</AppText>
+          <AppText variant="heading">
+            {hasRuns ? `${store.completionPercent}%` : t(store.isClosed ? 'dashboard.closed' : 'dashboard.noRuns')}
+          </AppText>
         </Row>
-        {hasRuns && <ProgressBar segments={segments} total={store.runCount} label={t('dashboard.completion')} />}
-        <AppText variant="caption">
-          {hasRuns
-            ? segments.map(({ color, value }) => t(`dashboard.counts.${color}`, { count: value })).join(' · ')
-            : t(store.hasSchedules ? 'dashboard.nothingToday' : 'dashboard.noSchedules')}
-        </AppText>
+        {hasRuns && (
+          <ProgressBar
+            segments={[{ color: 'done', value: store.doneCount }]}
+            total={store.runCount}
+            label={t('dashboard.completion')}
+          />
+        )}
+        <AppText variant="caption">{hasRuns ? countTexts.join(' · ') : t(getEmptyTextKey(store))}</AppText>
+        {store.isClosed && hasRuns && <Badge icon="door-closed" label={t('stores.closedDates.today')} />}
         {store.openAlertCount > 0 && (
           <Badge color="late" icon="alert" label={t('alerts.openCount', { count: store.openAlertCount })} />
         )}
       </Summary>
-      {!hasRuns && <PlanningButton store={store} style={styles.button} />}
+      {!hasRuns && !store.isClosed && <PlanningButton store={store} style={styles.button} />}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { isRunOutstanding, isWithinCarryOver } from '@prumo/domain/checklists';
 import { listRunEntries } from '@prumo/domain/monitoring';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../../components/Button';
@@ -6,8 +7,10 @@ import Screen from '../../../../components/Screen';
 import SyncBanners from '../../../../components/SyncBanners';
 import useActiveStore from '../../../../hooks/useActiveStore';
 import useFormatters from '../../../../hooks/useFormatters';
+import useNow from '../../../../hooks/useNow';
 import { shareRunReport } from '../../../../state/monitoring/reportThunks';
 import useSectionTitles from '../../useSectionTitles';
+import RunChangeButtons from '../changes/RunChangeButtons';
 import ReportProgress from '../report/ReportProgress';
 import useReportSharing from '../report/useReportSharing';
 import ScoreCard from '../scores/ScoreCard';
@@ -18,14 +21,17 @@ import UnansweredCard from './UnansweredCard';
 import useRunDetails from './useRunDetails';
 
 /** A manager can take over a scheduled run that is still open. ChecklistRun works in the active store only. */
-function canAnswerRun(run, activeStore) {
-  return Boolean(run?.scheduleId) && run.storeId === activeStore?.id && !['done', 'missed'].includes(run.status);
+function canAnswerRun(run, activeStore, now) {
+  return (
+    Boolean(run?.scheduleId) && run.storeId === activeStore?.id && isRunOutstanding(run) && isWithinCarryOver(run, now)
+  );
 }
 
 export default function RunDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const activeStore = useActiveStore();
+  const now = useNow();
   const { run, list } = useRunDetails(route.params);
   const [shareReport, progress] = useReportSharing(shareRunReport);
   const insertSectionTitles = useSectionTitles();
@@ -39,7 +45,7 @@ export default function RunDetailScreen({ navigation, route }) {
         run ? [{ icon: 'share-variant-outline', label: t('common.share'), onPress: () => shareReport(run) }] : []
       }
       mainAction={
-        canAnswerRun(run, activeStore) && (
+        canAnswerRun(run, activeStore, now) && (
           <Button
             label={t('evidence.answerRun')}
             onPress={() => navigation.navigate('ChecklistRun', { runId: run.id, newRun: run })}
@@ -55,6 +61,7 @@ export default function RunDetailScreen({ navigation, route }) {
           run && (
             <>
               <RunFacts run={run} />
+              <RunChangeButtons run={run} />
               <ScoreCard run={run} />
               <RunMapPreview run={run} answers={entries.flatMap((entry) => entry.answer ?? [])} />
             </>

@@ -1,8 +1,12 @@
+import { summarizeExtraAnswers } from '@prumo/domain/monitoring';
 import { useTranslation } from 'react-i18next';
+import AppText from '../../../../components/AppText';
 import Card from '../../../../components/Card';
+import UnsentBadge from '../../../../components/UnsentBadge';
 import useEvidenceFormatters from '../../../../hooks/useEvidenceFormatters';
 import FactList from '../../FactList';
 import RunBadges from '../RunBadges';
+import RunRemarks from '../RunRemarks';
 
 export default function RunFacts({ run }) {
   const { t } = useTranslation();
@@ -13,13 +17,24 @@ export default function RunFacts({ run }) {
     time: formatRunWindow(run),
     finish: run.finishedAt && t('evidence.finishedBy', { name: formatPersonName(run.finishedByUserName) }),
     finishTime: run.finishedAt && formatRunInstant(run.finishedAt, run),
-    receipt: run.finishReceivedAt && formatReceipt(run.finishReceivedAt, run),
+    receipt: run.finishReceivedAt && !run.isFinishUnverified && formatReceipt(run.finishReceivedAt, run),
   };
 
   return (
     <Card>
       <RunBadges run={run} />
       <FactList isMultiline facts={facts} />
+      <RunRemarks run={run} />
+      {summarizeExtraAnswers(run).map(({ byUserName, answerCount, lastAnsweredAt }) => (
+        <AppText key={byUserName + lastAnsweredAt} variant="caption">
+          {t('evidence.extraAnswers', {
+            name: formatPersonName(byUserName),
+            count: answerCount,
+            time: formatRunInstant(lastAnsweredAt, run),
+          })}
+        </AppText>
+      ))}
+      <UnsentBadge groupId={run.id} />
     </Card>
   );
 }

@@ -14,7 +14,7 @@ import { selectMembers } from '../../../../state/members/selectors';
 import { SIZES } from '../../../../theme';
 import PeriodChip from './PeriodChip';
 
-const STATUSES = ['done', 'late', 'missed', 'pending'];
+const STATUSES = ['done', 'late', 'missed', 'pending', 'excused'];
 
 /** `onChange` receives the fields of `filter` that changed. `dates` is the `{from, to}` of its period, if any. */
 export default function HistoryFilters({ stores, filter, dates, onChange }) {

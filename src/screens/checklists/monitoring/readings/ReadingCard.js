@@ -12,7 +12,7 @@ function getReadingColors({ isReplaced, outOfRange }) {
   return outOfRange ? { stripe: 'late', color: 'danger' } : { stripe: 'done', color: 'text' };
 }
 
-export default function ReadingCard({ reading, timezone }) {
+export default function ReadingCard({ reading }) {
   const navigation = useNavigation();
   const { formatAnswerValue, formatDateTime, formatPersonName } = useFormatters();
   const { task, outOfRange, isReplaced, isConflicting } = reading;
@@ -22,7 +22,7 @@ export default function ReadingCard({ reading, timezone }) {
     <Card stripe={stripe} onPress={() => navigation.navigate('RunDetail', { runId: reading.runId })}>
       <Row>
         <Fill>
-          <AppText>{formatDateTime(reading.answeredAt, timezone)}</AppText>
+          <AppText>{formatDateTime(reading.answeredAt, reading.timezone)}</AppText>
           <AppText variant="caption" numberOfLines={1}>
             {formatPersonName(reading.byUserName)}
           </AppText>

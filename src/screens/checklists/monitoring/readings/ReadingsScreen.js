@@ -54,7 +54,7 @@ export default function ReadingsScreen({ route }) {
         list={list}
         items={[...readings].reverse()}
         header={header}
-        renderItem={(reading) => <ReadingCard reading={reading} timezone={timezone} />}
+        renderItem={(reading) => <ReadingCard reading={reading} />}
         emptyState={<EmptyState icon="chart-line" title={t('readings.empty')} message={t('readings.emptyMessage')} />}
       />
     </Screen>

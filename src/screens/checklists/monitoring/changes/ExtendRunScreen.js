@@ -1,0 +1,34 @@
+import { createExtensionFormSchema, getExtendedDueAt } from '@prumo/domain/checklists';
+import { addMilliseconds, getLocalTime, HOUR_MS } from '@prumo/domain/time';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import DateTimeField from '../../../../components/fields/DateTimeField';
+import FormField from '../../../../components/fields/FormField';
+import useFormatters from '../../../../hooks/useFormatters';
+import useNow from '../../../../hooks/useNow';
+import useSchemaForm from '../../../../hooks/useSchemaForm';
+import { extendRun } from '../../../../state/checklists/runActions';
+import RunChangeForm from './RunChangeForm';
+
+export default function ExtendRunScreen({ route }) {
+  const { run } = route.params;
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const now = useNow();
+  const suggestedDueAt = addMilliseconds(now > run.dueAt ? now : run.dueAt, HOUR_MS);
+  const form = useSchemaForm(createExtensionFormSchema(run), { dueTime: getLocalTime(suggestedDueAt, run.timezone) });
+  const dueAt = getExtendedDueAt(run, useWatch({ control: form.control, name: 'dueTime' }));
+
+  return (
+    <RunChangeForm action="extend" run={run} form={form} buildThunk={() => extendRun(run, dueAt)}>
+      <FormField
+        form={form}
+        name="dueTime"
+        component={DateTimeField}
+        mode="time"
+        label={t('runActions.extend.dueTime')}
+        hint={formatDateTime(dueAt, run.timezone)}
+      />
+    </RunChangeForm>
+  );
+}
