@@ -56,7 +56,7 @@ test('the PDF marks the alert of a corrected reading as replaced', async () => {
 test('the PDF lists missed runs', async () => {
   const { html } = await shareReport(await openReportForm(await createFreezerHistory()));
 
-  expect(getPlainText(html)).toMatch(/Missed checklists .* 2026-03-03 Abertura 08:00 to 10:00 Ana Souza 0 of 1/);
+  expect(getPlainText(html)).toMatch(/Missed checklists .* 2026-03-03 Abertura 07:10 to 10:00 Ana Souza 0 of 1/);
 });
 
 test("the PDF escapes users' text", async () => {
@@ -75,7 +75,7 @@ test('the CSV has one line per task, with readings and limits as Brazilian numbe
   expect(fileName).toBe('inspection-Centro-2026-02-03-2026-03-04.csv');
   expect(text.split('\r\n').slice(1)).toEqual([
     expect.stringContaining(';Done;Ana Souza;2026-03-02 08:30;Freezer;-12,5;°C;-25;-18;Ana Souza;2026-03-02 08:30;'),
-    'Centro;2026-03-03;Abertura;08:00 to 10:00;Missed;Ana Souza;;Freezer;;°C;-25;-18;;;;;;Not answered;;',
+    'Centro;2026-03-03;Abertura;07:10 to 10:00;Missed;Ana Souza;;Freezer;;°C;-25;-18;;;;;;Not answered;;',
   ]);
 });
 

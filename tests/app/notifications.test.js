@@ -15,7 +15,7 @@ import { waitUntilSynced } from './support/sync';
 import { fillField, launchApp, launchSignedInApp, pressControl } from './support/ui';
 
 const ALERT_TITLE = 'Reading out of range · Centro';
-const MONDAY_TIMES = ['03-02T11:00', '03-02T12:45', '03-09T11:00', '03-09T12:45'];
+const MONDAY_TIMES = ['03-02T10:10', '03-02T12:45', '03-09T10:10', '03-09T12:45'];
 
 const server = setUpServer();
 

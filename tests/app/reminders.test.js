@@ -17,7 +17,7 @@ import { setUpServer } from './support/server';
 import { launchApp, pressControl } from './support/ui';
 
 const BILL_TIMES = ['03-09T11:00', '03-10T11:00'];
-const MONDAY_TIMES = ['03-02T11:00', '03-02T12:45', '03-09T11:00', '03-09T12:45'];
+const MONDAY_TIMES = ['03-02T10:10', '03-02T12:45', '03-09T10:10', '03-09T12:45'];
 
 const server = setUpServer();
 
@@ -43,7 +43,7 @@ test('finishing a run offline cancels its reminders', async () => {
   await answerReading('4');
   await finishOpenRun();
 
-  await waitForPendingTimes(phone, 'task_due', ['03-09T11:00', '03-09T12:45']);
+  await waitForPendingTimes(phone, 'task_due', ['03-09T10:10', '03-09T12:45']);
 });
 
 test('a background launch after a week offline schedules the following week', async () => {
@@ -55,7 +55,7 @@ test('a background launch after a week offline schedules the following week', as
 
   await runBackgroundSync(phone.adapters);
 
-  await waitForPendingTimes(phone, 'task_due', ['03-16T11:00', '03-16T12:45']);
+  await waitForPendingTimes(phone, 'task_due', ['03-16T10:10', '03-16T12:45']);
 });
 
 test('an offline restart cancels no reminder', async () => {
