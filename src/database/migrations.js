@@ -49,7 +49,7 @@ async function migrateToVersion2(connection, userId) {
 }
 
 // Append only: a device at user_version N has applied the first N entries.
-export const MIGRATIONS = [(connection) => connection.execAsync(VERSION_1_SQL), migrateToVersion2];
+const MIGRATIONS = [(connection) => connection.execAsync(VERSION_1_SQL), migrateToVersion2];
 
 /** Applies each pending migration in a transaction. After a failure, closing the connection rolls it back. */
 export async function migrateDatabase(connection, userId) {
