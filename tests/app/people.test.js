@@ -126,7 +126,7 @@ describe('roles', () => {
 
     await pressControls('Labels', 'Recent', new RegExp(`^${productName}`));
 
-    await screen.findAllByText('L0412');
+    await screen.findAllByText(/L0412/);
     expect(screen.getAllByRole('button').map((button) => button.props.accessibilityLabel)).toEqual(['Back']);
   });
 

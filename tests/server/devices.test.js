@@ -12,7 +12,7 @@ const server = await setUpTestServer();
 const listDevices = async (viewer, company) => (await viewer.get(`/devices?company=${company.id}`)).items;
 const findDevice = async (viewer, company, deviceId) =>
   (await listDevices(viewer, company)).find(({ id }) => id === deviceId);
-const listNames = (devices) => devices.map((device) => device.name);
+const listNames = (devices) => devices.flatMap((device) => device.members.map(({ name }) => name)).sort();
 const sendRevocation = (actor, company, deviceId) => actor.send('DELETE', `/devices/${deviceId}?company=${company.id}`);
 
 async function listOfflineStoreIds(viewer, company) {
@@ -25,8 +25,8 @@ test('GET /devices returns what a device reported on GET /sync', async () => {
 
   const deviceId = await reportDevice(staff, { deviceModel: 'Galaxy A04', appVersion: '1.2.0', unsentCount: 3 });
 
-  const { name, model, appVersion, unsentCount, syncedAt } = await findDevice(manager, company, deviceId);
-  assert.deepEqual([name, model, appVersion, unsentCount], ['Ana Souza', 'Galaxy A04', '1.2.0', 3]);
+  const { members, model, appVersion, unsentCount, syncedAt } = await findDevice(manager, company, deviceId);
+  assert.deepEqual([members[0].name, model, appVersion, unsentCount], ['Ana Souza', 'Galaxy A04', '1.2.0', 3]);
   assert.match(syncedAt, /^2026-03-02T13:00/);
 });
 
@@ -57,8 +57,8 @@ test('a shared device is listed once, with its people and their unsent items', a
 
   await reportDevice(manager, { deviceId, unsentCount: 1 });
 
-  const { members, unsentCount } = await findDevice(owner, company, deviceId);
-  assert.deepEqual([listNames(members).sort(), unsentCount], [['Ana Souza', 'Marcos Lima'], 4]);
+  const device = await findDevice(owner, company, deviceId);
+  assert.deepEqual([listNames([device]), device.unsentCount], [['Ana Souza', 'Marcos Lima'], 4]);
 });
 
 test("a manager sees the devices of their stores' members, and an owner sees all", async () => {
@@ -80,7 +80,7 @@ test("nextCursor leads to the rest of a store's devices", async () => {
   const firstPage = await owner.get(`/devices?store=${store.id}&limit=1`);
   const secondPage = await owner.get(`/devices?store=${store.id}&cursor=${firstPage.nextCursor}`);
 
-  assert.deepEqual([listNames(firstPage.items), listNames(secondPage.items)], [['Ana Souza'], ['Marcos Lima']]);
+  assert.deepEqual(listNames([...firstPage.items, ...secondPage.items]), ['Ana Souza', 'Marcos Lima']);
 });
 
 test('revoking a device signs out everyone on it, and none of their other devices', async () => {
@@ -123,7 +123,7 @@ test('a revoked device has access again after a new sign-in', async () => {
 
 test('a device that has sent no report can be revoked', async () => {
   const { manager, staff, company } = await createTeam(server);
-  const [device] = await listDevices(manager, company);
+  const device = (await listDevices(manager, company)).find(({ isCurrent }) => !isCurrent);
 
   await sendRevocation(manager, company, device.id);
 

@@ -9,11 +9,11 @@ const MEMBER_SESSIONS_SQL = `
 const DEVICE_ID_SQL = "coalesce((s.device ->> 'id')::uuid, s.id)";
 
 /** Lists the devices on which a member of `storeIds` is signed in. With null `storeIds`, any member, owners too. */
-export function listDevices(client, { companyId, storeIds, currentSessionId, now }, { cursorValues, limit }) {
+export function listDevices(client, { companyId, storeIds, currentSessionId, now }, { afterId, limit }) {
   return queryRows(
     client,
     `SELECT * FROM (
-       SELECT ${DEVICE_ID_SQL} AS id, min(u.name) AS name, max(s.last_used_at) AS synced_at,
+       SELECT ${DEVICE_ID_SQL} AS id, max(s.last_used_at) AS synced_at,
          max(s.device ->> 'model') AS model,
          (array_agg(s.device ->> 'appVersion' ORDER BY s.last_used_at DESC))[1] AS app_version,
          sum((s.device ->> 'unsentCount')::integer) AS unsent_count,
@@ -24,8 +24,8 @@ export function listDevices(client, { companyId, storeIds, currentSessionId, now
          AND ($3::uuid[] IS NULL OR m.id IN (SELECT member_id FROM member_stores WHERE store_id = ANY($3)))
        GROUP BY 1
      ) devices
-     WHERE $5::text IS NULL OR (name, id) > ($5, $6::uuid) ORDER BY name, id LIMIT $7`,
-    [now, companyId, storeIds, currentSessionId, ...cursorValues, limit + 1],
+     WHERE $5::uuid IS NULL OR id > $5 ORDER BY id LIMIT $6`,
+    [now, companyId, storeIds, currentSessionId, afterId, limit + 1],
   );
 }
 

@@ -1,6 +1,6 @@
 import { MANAGER_ROLES, MONITORING_ROLES } from '@prumo/domain/access';
-import { idSchema, nameSchema, pageSchema } from '@prumo/domain/validation';
-import { buildPage, parseCursor } from '../../database/pagination.js';
+import { idSchema, pageSchema } from '@prumo/domain/validation';
+import { buildPage, parseIdPage } from '../../database/pagination.js';
 import { authorizeRequest } from '../../http/authorize.js';
 import { readRequestId, requireCompanyRole, requireScopeRole, requireStoreRole } from '../../http/policies.js';
 import { validateQuery } from '../../http/validate.js';
@@ -20,10 +20,9 @@ export function addDeviceRoutes(router, dependencies) {
     authorizeRequest(requireDeviceListAccess),
     validateQuery(deviceQuerySchema),
     async ({ user, member, validQuery }, response) => {
-      const { store: storeId, cursor, limit } = validQuery;
-      const cursorValues = parseCursor(cursor, [nameSchema, idSchema]);
-      const devices = await listVisibleDevices(dependencies, { user, member, storeId }, { cursorValues, limit });
-      response.json(buildPage(devices, limit, ({ name, id }) => [name, id]));
+      const page = parseIdPage(validQuery);
+      const devices = await listVisibleDevices(dependencies, { user, member, storeId: validQuery.store }, page);
+      response.json(buildPage(devices, page.limit));
     },
   );
 

@@ -1,3 +1,4 @@
+import { sortByName } from '@prumo/domain/input';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import CardList from '../../../components/CardList';
@@ -11,6 +12,10 @@ import useList, { LIVE_POLLING } from '../../../hooks/useList';
 import { getDevicesSource } from '../../../state/members/sources';
 import DeviceCard from './DeviceCard';
 
+function sortByFirstMember(devices) {
+  return sortByName(devices.map((device) => ({ ...device, name: sortByName(device.members)[0].name })));
+}
+
 export default function DevicesScreen({ route }) {
   const { t } = useTranslation();
   const activeStore = useActiveStore();
@@ -23,6 +28,7 @@ export default function DevicesScreen({ route }) {
     <Screen title={t('devices.title')} subtitle={activeStore.companyName}>
       <CardList
         list={list}
+        items={sortByFirstMember(list.records)}
         header={
           stores.length > 1 && (
             <ChipRow>
