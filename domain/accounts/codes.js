@@ -1,6 +1,5 @@
 export const ONE_TIME_CODE_LENGTH = 10;
 
-// Upper case, digits and colons let a QR code use its compact alphanumeric mode.
 const SIGN_IN_QR_PREFIX = 'PRUMO:CODE:';
 
 /** Splits a one-time code into groups that are easy to read and type. */

@@ -81,3 +81,15 @@ test('the e-mailed code resets the password and signs in', async () => {
 
   expect(await screen.findByText('Centro')).toBeOnTheScreen();
 });
+
+test('a sixth reset request says that no code was sent', async () => {
+  const email = 'forgetful@example.com';
+  for (let index = 0; index < 5; index += 1) await server.anonymous.post('/auth/password-reset', { email });
+  launchApp(await createPhone(server));
+  await fillField('E-mail', email);
+
+  await pressControl('I forgot my password');
+  await pressControl('Send code');
+
+  expect(await screen.findByText(/^No new code was sent/)).toBeOnTheScreen();
+});

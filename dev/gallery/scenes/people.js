@@ -1,5 +1,7 @@
+import { addMilliseconds, HOUR_MS } from '@prumo/domain/time';
 import { signInOnPage, waitForText } from '../../../tests/support/preview.js';
 import { createInvite } from '../../../tests/support/members.js';
+import { createTeam } from '../../../tests/support/team.js';
 import {
   createCodeMember,
   createCompany,
@@ -39,6 +41,15 @@ async function signInAsCook(page, { server }) {
   await waitForText(page, 'Create PIN');
 }
 
+async function signInWithOfflineStore(page, { server }) {
+  const now = server.clock.now();
+  server.clock.setTime(addMilliseconds(now, -5 * HOUR_MS));
+  const { manager } = await createTeam(server);
+  server.clock.setTime(now);
+  await signInOnPage(page, manager.user.email);
+  await waitForText(page, 'No staff phone');
+}
+
 async function createDeletedCompany(owner) {
   await owner.delete(`/companies/${(await createCompany(owner)).id}`, { password: DEMO_PASSWORD });
 }
@@ -75,6 +86,7 @@ export default [
         createFillStep({ 'E-mail': LONG_EMAIL }),
         'Send invite',
       ],
+      'store-offline': [signInWithOfflineStore],
       'restore-company': [createNewUserStep(createDeletedCompany)],
       'sign-in-again': [signInAndLoseCompany, /^Sign in again/],
     },
@@ -89,6 +101,7 @@ export default [
     {
       'add-member': [openMembers, 'Add without e-mail'],
       'cook-actions': [openCookActions],
+      'edit-cook': [openCookActions, 'Change role or stores'],
       'member-code': [openCookActions, 'New sign-in code'],
       phones: [openMoreTab, 'Phones'],
       'end-access-confirmation': [openMoreTab, 'Phones', switchToPortuguese, /^Encerrar acesso de moto e22/],

@@ -1,3 +1,4 @@
+import { isManagerRole } from '@prumo/domain/access';
 import { listTodayRuns } from '@prumo/domain/checklists';
 import { countRunsByStatus } from '@prumo/domain/monitoring';
 import { getLocalDate } from '@prumo/domain/time';
@@ -27,7 +28,8 @@ export function selectDashboardRow(state, store, now) {
     isClosed: store.closedDates.includes(date),
     ...countRunsByStatus(listTodayRuns({ storedRuns, plan: selectRunPlan(state, storeId), store, now }), date, now),
     openAlertCount: alerts.filter((alert) => !alert.resolvedAt).length,
-    hasSchedules: selectSchedules(state, storeId).some((schedule) => schedule.active),
+    // An auditor has only their own schedules, so for them this is unknown.
+    hasSchedules: isManagerRole(store.role) ? selectSchedules(state, storeId).some(({ active }) => active) : null,
     hasTemplates: selectTemplates(state, companyId).length > 0,
   };
 }

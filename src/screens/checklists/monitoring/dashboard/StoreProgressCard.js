@@ -25,7 +25,7 @@ function getStripeColor(store) {
 
 function getEmptyTextKey({ isClosed, hasSchedules }) {
   if (isClosed) return 'dashboard.closedToday';
-  return hasSchedules ? 'dashboard.nothingToday' : 'dashboard.noSchedules';
+  return hasSchedules === false ? 'dashboard.noSchedules' : 'dashboard.nothingToday';
 }
 
 /** The day of one `store` of the dashboard response. */
