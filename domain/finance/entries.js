@@ -18,6 +18,11 @@ export function isBillOwed({ kind, paidAt, isInvoiceCancelled }) {
   return kind === 'payable' && !paidAt && !isInvoiceCancelled;
 }
 
+/** Tells whether `entry` is an unpaid bill of a cancelled invoice, which counts in no total. */
+export function isBillVoid({ paidAt, isInvoiceCancelled = false }) {
+  return isInvoiceCancelled && !paidAt;
+}
+
 /** Returns what happened to the invoice of an entry: `cancelled`, its `installmentNotice`, or null. */
 export function getNoticeName({ isInvoiceCancelled, installmentNotice = null }) {
   return isInvoiceCancelled ? 'cancelled' : installmentNotice;
@@ -32,10 +37,12 @@ export function matchesEntryFilter(entry, { kind, isPaid, search }) {
 /** Returns the totals of GET /finance/entry-totals for `entries`. */
 export function computeEntryTotals(entries) {
   const sumAmounts = (rows) => rows.reduce((sumCents, entry) => sumCents + entry.amountCents, 0);
+  const countedEntries = entries.filter((entry) => !isBillVoid(entry));
   return {
-    entryCount: entries.length,
-    totalCents: sumAmounts(entries),
-    cancelledCents: sumAmounts(entries.filter((entry) => entry.isInvoiceCancelled)),
+    entryCount: countedEntries.length,
+    totalCents: sumAmounts(countedEntries),
+    cancelledCents: sumAmounts(countedEntries.filter((entry) => entry.isInvoiceCancelled)),
+    excludedCents: sumAmounts(entries.filter(isBillVoid)),
   };
 }
 

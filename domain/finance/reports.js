@@ -9,15 +9,21 @@ export function getMonthRange(month) {
 }
 
 /**
- * Builds an income statement from `categoryTotals`, each `{kind, category, totalCents, cancelledCents}`.
- * `cancelledCents` is the part of a total whose invoices were cancelled.
+ * Builds an income statement from `categoryTotals`, each `{kind, category, totalCents, cancelledCents, excludedCents}`.
+ * The last two sum the bills of cancelled invoices: the paid ones, which are in the total, and the unpaid ones.
  */
 export function buildIncomeStatement(categoryTotals) {
   const listTotals = (kind) => categoryTotals.filter((categoryTotal) => categoryTotal.kind === kind);
   const revenueCents = sumField(listTotals('receivable'), 'totalCents');
   const expenseCents = sumField(listTotals('payable'), 'totalCents');
-  const cancelledCents = sumField(listTotals('payable'), 'cancelledCents');
-  return { revenueCents, expenseCents, netCents: revenueCents - expenseCents, cancelledCents, categoryTotals };
+  return {
+    revenueCents,
+    expenseCents,
+    netCents: revenueCents - expenseCents,
+    cancelledCents: sumField(listTotals('payable'), 'cancelledCents'),
+    excludedCents: sumField(listTotals('payable'), 'excludedCents'),
+    categoryTotals,
+  };
 }
 
 function sumCashFlow(dailyTotals) {

@@ -17,6 +17,7 @@ export const invoiceQuerySchema = z.object({ issuedBefore: instantSchema.optiona
 export const createPayablesSchema = z.object({
   category: categorySchema,
   dueDate: allowNull(dateSchema),
+  convertedAt: instantSchema.optional(),
   writeId: editFields.writeId,
 });
 

@@ -1,4 +1,4 @@
-import { getNoticeName, getSignedAmountCents } from '@prumo/domain/finance';
+import { getNoticeName, getSignedAmountCents, isBillVoid } from '@prumo/domain/finance';
 import buildCsv from './buildCsv';
 
 const HEADER_KEYS = [
@@ -15,12 +15,13 @@ const HEADER_KEYS = [
 const formatAmount = (amountCents) => (amountCents / 100).toFixed(2).replace('.', ',');
 
 function describeStatus(entry, t) {
+  if (isBillVoid(entry)) return t('finance.voidStatus', { amount: formatAmount(entry.amountCents) });
   const statusText = t(`finance.${entry.kind}.status.${entry.status}`);
   const noticeName = getNoticeName(entry);
   return noticeName ? `${statusText} (${t(`finance.notices.${noticeName}.label`)})` : statusText;
 }
 
-/** Returns `entries` as CSV text. Payables are negative, so that the amount column sums to the result. */
+/** Returns `entries` as CSV text. Payables are negative and void bills 0, so that the amount column sums to the result. */
 export default function buildFinanceCsv(entries, { t, formatDate }) {
   const rows = entries.map((entry) => [
     entry.storeName,
@@ -30,7 +31,7 @@ export default function buildFinanceCsv(entries, { t, formatDate }) {
     formatDate(entry.dueDate),
     entry.paidAt && formatDate(entry.paidAt),
     describeStatus(entry, t),
-    formatAmount(getSignedAmountCents(entry)),
+    formatAmount(isBillVoid(entry) ? 0 : getSignedAmountCents(entry)),
   ]);
   return buildCsv([HEADER_KEYS.map((key) => t(key)), ...rows]);
 }

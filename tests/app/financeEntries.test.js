@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createStore } from '../../dev/demo/accounts';
 import { createEntry } from '../../dev/demo/finance';
+import { selectIsStoreSynced } from '../../src/state/sync/slice';
 import { createTeam } from '../support/team';
 import { createPhone } from './support/phone';
 import { setUpServer } from './support/server';
@@ -216,4 +218,40 @@ test("an owner settles a bill after deleting the company's last store", async ()
   await pressControls('Mark paid', 'Confirm');
 
   await waitFor(async () => expect((await owner.get('/finance/entries')).items).toMatchObject([{ status: 'paid' }]));
+});
+
+describe('above 12 stores', () => {
+  /** Opens the payables of all stores: 500.00 in the active one, and 200.00 in one that the device has not synced. */
+  async function openAllStores() {
+    const { owner, company, store } = await createTeam(server);
+    const kiosks = await Promise.all(
+      Array.from({ length: 11 }, (_value, index) => createStore(owner, company, { name: `Quiosque ${index}` })),
+    );
+    await createEntry(owner, store);
+    await createEntry(owner, kiosks[10], { description: 'Gás', amountCents: 20_000, dueDate: '2026-03-01' });
+    const { session } = await launchSignedInApp(server, owner, store);
+    await pressControls('Finance', 'All stores');
+    await screen.findByText('Gás');
+    expect(selectIsStoreSynced(session.reduxStore.getState(), kiosks[10].id)).toBe(false);
+  }
+
+  test('the total and the search of all stores include those that are not synced', async () => {
+    await openAllStores();
+    await screen.findByText('R$ 700.00 in 2 entries');
+
+    await pressControl('Search');
+    await fillField('Description or category', 'gas');
+
+    expect(await screen.findByText('R$ 200.00 in 1 entry')).toBeOnTheScreen();
+  });
+
+  test('paying a bill of a store that is not synced takes it out of the list and its total', async () => {
+    await openAllStores();
+
+    fireEvent.press(screen.getByHintText('Gás'));
+    await pressControl('Confirm');
+
+    expect(await screen.findByText('R$ 500.00 in 1 entry')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText('Gás')).toBeNull());
+  });
 });

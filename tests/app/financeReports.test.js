@@ -112,7 +112,7 @@ test("the cash flow exports the entries paid in the month, in the user's languag
   });
 });
 
-test("the export marks a cancelled invoice's bill, and gives its amount two decimals", async () => {
+test("the export marks a cancelled invoice's unpaid bill, and leaves it out of the amount column", async () => {
   const { manager, store } = await createInvoiceTeam(server);
   await convertSummary(manager, store, {}, '2026-03-10');
   await uploadXml(manager, store, buildEventXml(buildInvoiceFields()));
@@ -120,7 +120,7 @@ test("the export marks a cancelled invoice's bill, and gives its amount two deci
 
   await pressControls('Finance', 'Income statement', 'Export month (CSV)');
 
-  expect((await waitForSharedFile(phone)).text).toMatch(/;Open \(Invoice cancelled\);-900,00$/);
+  expect((await waitForSharedFile(phone)).text).toMatch(/;Invoice cancelled \(R\$ 900,00 not counted\);0,00$/);
 });
 
 test("an accountant's Home lists the payables without a way to change them", async () => {

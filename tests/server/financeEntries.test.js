@@ -253,5 +253,5 @@ test('GET /finance/entry-totals sums the matching entries of the stores in scope
 
   const totals = await manager.get(`/finance/entry-totals?company=${otherTeam.company.id}&kind=payable`);
 
-  assert.deepEqual(totals, { entryCount: 2, totalCents: 100_000, cancelledCents: 0 });
+  assert.deepEqual(totals, { entryCount: 2, totalCents: 100_000, cancelledCents: 0, excludedCents: 0 });
 });

@@ -22,9 +22,10 @@ test('the income statement sums each category by dueDate, paid or not', async ()
     expenseCents: 300,
     netCents: -250,
     cancelledCents: 0,
+    excludedCents: 0,
     categoryTotals: [
-      { kind: 'receivable', category: 'Eventos', totalCents: 50, cancelledCents: 0 },
-      { kind: 'payable', category: 'Aluguel', totalCents: 300, cancelledCents: 0 },
+      { kind: 'receivable', category: 'Eventos', totalCents: 50, cancelledCents: 0, excludedCents: 0 },
+      { kind: 'payable', category: 'Aluguel', totalCents: 300, cancelledCents: 0, excludedCents: 0 },
     ],
   });
 });
@@ -58,6 +59,7 @@ test('a month whose only entry was deleted has zero totals', async () => {
     expenseCents: 0,
     netCents: 0,
     cancelledCents: 0,
+    excludedCents: 0,
     categoryTotals: [],
   });
   assert.deepEqual(await getCashFlow(owner), { receivedCents: 0, paidCents: 0, netCents: 0, dailyTotals: [] });
@@ -70,7 +72,9 @@ test('the income statement of all stores merges their spellings of a category', 
 
   const { categoryTotals } = await getStatement(owner, `company=${company.id}`);
 
-  assert.deepEqual(categoryTotals, [{ kind: 'payable', category: 'Aluguel', totalCents: 100_000, cancelledCents: 0 }]);
+  assert.deepEqual(categoryTotals, [
+    { kind: 'payable', category: 'Aluguel', totalCents: 100_000, cancelledCents: 0, excludedCents: 0 },
+  ]);
 });
 
 test("a manager's reports of all stores omit the stores outside their scope", async () => {

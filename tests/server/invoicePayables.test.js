@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { computeEntryTotals } from '@prumo/domain/finance';
 import { createStore } from '../../dev/demo/accounts.js';
 import { createEntry } from '../../dev/demo/finance.js';
 import { uploadInvoice, uploadXml } from '../../dev/demo/invoices.js';
@@ -130,15 +131,42 @@ test('a cancellation marks the payables that the invoice already has', async () 
   assert.deepEqual(flags, [true, true, true]);
 });
 
-test('the income statement states how much of its expenses a cancelled invoice makes up', async () => {
-  const { manager, store, cancelInvoice, convertInvoice } = await createTeamWithInvoice();
-  await createEntry(manager, store);
-  await convertInvoice();
-  await cancelInvoice();
+/** Returns a team with a bill of 500.00, and a cancelled invoice whose first bill is paid. */
+async function createTeamWithCancelledBills() {
+  const installments = [
+    ['2026-03-10', '100.00'],
+    ['2026-03-20', '800.00'],
+  ];
+  const team = await createTeamWithInvoice({ installments });
+  const [firstBill] = (await team.convertInvoice()).body.items;
+  await team.manager.put(`/finance/entries/${firstBill.id}`, { ...firstBill, paidAt: '2026-03-02' });
+  await createEntry(team.manager, team.store);
+  await team.cancelInvoice();
+  return team;
+}
 
-  const { expenseCents, cancelledCents } = await manager.get('/finance/income-statement?month=2026-03');
+test("the income statement counts a cancelled invoice's paid bills, and not its unpaid ones", async () => {
+  const { manager } = await createTeamWithCancelledBills();
 
-  assert.deepEqual([expenseCents, cancelledCents], [80_001, 30_001]);
+  const { expenseCents, cancelledCents, excludedCents } = await manager.get('/finance/income-statement?month=2026-03');
+
+  assert.deepEqual([expenseCents, cancelledCents, excludedCents], [60_000, 10_000, 80_000]);
+});
+
+test("the server's and the device's entry totals leave out a cancelled invoice's unpaid bills", async () => {
+  const { manager, store } = await createTeamWithCancelledBills();
+  const expectedTotals = { entryCount: 2, totalCents: 60_000, cancelledCents: 10_000, excludedCents: 80_000 };
+
+  assert.deepEqual(await manager.get('/finance/entry-totals'), expectedTotals);
+  assert.deepEqual(computeEntryTotals(await listPayables(manager, store)), expectedTotals);
+});
+
+test('a conversion keeps the time at which the user made it', async () => {
+  const { manager, invoice, convertInvoice } = await createTeamWithInvoice();
+
+  await convertInvoice({ convertedAt: '2026-03-01T20:00:00.000Z' });
+
+  assert.equal((await manager.get(`/invoices/${invoice.id}`)).convertedAt, '2026-03-01T20:00:00.000Z');
 });
 
 test('a conversion that is replayed after a cancellation succeeds', async () => {

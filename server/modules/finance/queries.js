@@ -19,6 +19,14 @@ const FILTER_SQL = `
   AND ($8::text[] IS NULL OR NOT EXISTS (
     SELECT FROM unnest($8) word WHERE strpos(e.description_key || ' ' || e.category_key, word) = 0))`;
 
+// The SQL form of `isBillVoid`.
+const IS_VOID_SQL = '(is_invoice_cancelled AND paid_at IS NULL)';
+
+const TOTALS_SQL = `
+  coalesce(sum(amount_cents) FILTER (WHERE NOT ${IS_VOID_SQL}), 0) AS total_cents,
+  coalesce(sum(amount_cents) FILTER (WHERE NOT ${IS_VOID_SQL} AND is_invoice_cancelled), 0) AS cancelled_cents,
+  coalesce(sum(amount_cents) FILTER (WHERE ${IS_VOID_SQL}), 0) AS excluded_cents`;
+
 function listFilterValues({ kind, isPaid, dueFrom, dueTo, paidFrom, paidTo, search }) {
   return [kind, isPaid, dueFrom, dueTo, paidFrom, paidTo, search ? normalizeText(search).split(' ') : null];
 }
@@ -54,8 +62,7 @@ export function listEntries(client, storeIds, filters, { cursorDate, cursorId, l
 export function sumEntries(client, storeIds, filters) {
   return queryRow(
     client,
-    `SELECT count(*) AS entry_count, coalesce(sum(amount_cents), 0) AS total_cents,
-       coalesce(sum(amount_cents) FILTER (WHERE is_invoice_cancelled), 0) AS cancelled_cents
+    `SELECT count(*) FILTER (WHERE NOT ${IS_VOID_SQL}) AS entry_count, ${TOTALS_SQL}
      FROM finance_entries e
      WHERE e.store_id = ANY($1) AND ${FILTER_SQL}`,
     [storeIds, ...listFilterValues(filters)],
@@ -92,8 +99,7 @@ export function listCategories(client, storeId, limit) {
 export function listCategoryTotals(client, storeIds, { firstDate, lastDate }) {
   return queryRows(
     client,
-    `SELECT kind, min(category COLLATE "C") AS category, sum(amount_cents) AS total_cents,
-       coalesce(sum(amount_cents) FILTER (WHERE is_invoice_cancelled), 0) AS cancelled_cents
+    `SELECT kind, min(category COLLATE "C") AS category, ${TOTALS_SQL}
      FROM finance_entries
      WHERE store_id = ANY($1) AND due_date BETWEEN $2 AND $3 AND deleted_at IS NULL
      GROUP BY kind, category_key

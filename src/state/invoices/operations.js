@@ -30,7 +30,12 @@ export const buildConvertOperation = defineInvoiceUpdate({
   type: 'invoice/convert',
   action: 'payables',
   labelKey: 'uploads.invoicePayables',
-  buildBody: ({ id: writeId, payload }) => ({ category: payload.category, dueDate: payload.dueDate, writeId }),
+  buildBody: ({ id: writeId, createdAt, payload: { category, dueDate } }) => ({
+    category,
+    dueDate,
+    convertedAt: createdAt,
+    writeId,
+  }),
   buildChangedFields: ({ createdAt }) => ({ convertedAt: createdAt }),
 });
 

@@ -22,7 +22,7 @@ function requireConvertible(invoice, dueDate) {
   }
 }
 
-async function createPayables(client, invoice, { category, dueDate }, now) {
+async function createPayables(client, invoice, { category, dueDate, convertedAt }, now) {
   // A queued conversion of a summary can arrive after the full XML, whose dates then replace the user's.
   const isDueDateReplaced = dueDate !== null && !needsDueDate(invoice);
   const sharedFields = {
@@ -32,7 +32,7 @@ async function createPayables(client, invoice, { category, dueDate }, now) {
   // These are the deleted payables of an earlier conversion.
   await detachPayables(client, invoice.id);
   await insertPayables(client, invoice, sharedFields, buildPayables(invoice, dueDate));
-  await updateRow(client, 'invoices', invoice.id, { convertedAt: now });
+  await updateRow(client, 'invoices', invoice.id, { convertedAt: convertedAt ?? now, conversionReceivedAt: now });
   if (isDueDateReplaced) await notifyBillChange(client, invoice, now);
 }
 

@@ -1,4 +1,4 @@
-import { getEntryStatus } from '@prumo/domain/finance';
+import { getEntryStatus, isBillVoid } from '@prumo/domain/finance';
 import { getLocalDate } from '@prumo/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -38,6 +38,7 @@ export default function EntryCard({ entry, now, showsStore, isEditable, onMarkAs
   const { kind, dueDate, paidAt } = entry;
   const today = getLocalDate(now, store.timezone);
   const status = getEntryStatus(entry, today);
+  const isVoid = isBillVoid(entry);
   const notice = getEntryNotice(entry);
 
   function formatStatusDate() {
@@ -68,7 +69,7 @@ export default function EntryCard({ entry, now, showsStore, isEditable, onMarkAs
         {isEditable && <Icon name="chevron-right" color="secondaryText" />}
       </Row>
       <Row isWrapped>
-        <Badge {...STATUS_STYLES[status]} label={t(`finance.${kind}.status.${status}`)} />
+        {!isVoid && <Badge {...STATUS_STYLES[status]} label={t(`finance.${kind}.status.${status}`)} />}
         <AppText variant="caption">{formatStatusDate()}</AppText>
         {notice && <Badge color={notice.color} icon={notice.icon} label={t(`finance.notices.${notice.name}.label`)} />}
         <UnsentBadge groupId={entry.id} />
@@ -78,7 +79,7 @@ export default function EntryCard({ entry, now, showsStore, isEditable, onMarkAs
 
   // The button is a sibling of the touchable area, because VoiceOver cannot reach a nested control.
   return (
-    <Card stripe={STATUS_STYLES[status].color} style={styles.card}>
+    <Card stripe={isVoid ? 'missed' : STATUS_STYLES[status].color} style={styles.card}>
       {isEditable ? (
         <Touchable
           accessibilityHint={t('common.edit')}

@@ -22,7 +22,7 @@ export default function EntryTotals({ totals, action }) {
         </Fill>
         {action}
       </Row>
-      <CancelledAmount amountCents={totals?.cancelledCents} />
+      <CancelledAmount totals={totals} />
     </View>
   );
 }

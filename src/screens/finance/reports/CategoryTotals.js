@@ -15,15 +15,15 @@ export default function CategoryTotals({ kind, label, amountCents, color, catego
     <>
       <SectionTitle>{label}</SectionTitle>
       <Card style={styles.card}>
-        {kindTotals.map(({ category, totalCents, cancelledCents }) => (
+        {kindTotals.map(({ category, totalCents, ...totals }) => (
           <View key={category} style={styles.category}>
             <AmountRow label={category} amountCents={totalCents} />
             <ProgressBar
               label={category}
-              segments={[{ value: Math.ceil((100 * totalCents) / amountCents), color }]}
+              segments={[{ value: totalCents && Math.ceil((100 * totalCents) / amountCents), color }]}
               total={100}
             />
-            <CancelledAmount amountCents={cancelledCents} />
+            <CancelledAmount totals={totals} />
           </View>
         ))}
       </Card>

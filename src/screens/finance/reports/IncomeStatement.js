@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import Card from '../../../components/Card';
+import CancelledAmount from '../CancelledAmount';
 import AmountChart from './AmountChart';
 import CategoryTotals from './CategoryTotals';
 import ResultCard from './ResultCard';
 
-export default function IncomeStatement({ revenueCents, expenseCents, netCents, cancelledCents, categoryTotals }) {
+export default function IncomeStatement({ revenueCents, expenseCents, netCents, categoryTotals, ...totals }) {
   const { t } = useTranslation();
   const revenue = { label: t('finance.incomeStatement.revenue'), amountCents: revenueCents, color: 'done' };
   const expenses = { label: t('finance.incomeStatement.expenses'), amountCents: expenseCents, color: 'late' };
@@ -16,7 +17,7 @@ export default function IncomeStatement({ revenueCents, expenseCents, netCents, 
         inflow={revenue}
         outflow={expenses}
         result={result}
-        cancelledCents={cancelledCents}
+        outflowNote={<CancelledAmount totals={totals} />}
         caption={t('finance.incomeStatement.basis')}
       />
       <Card>
