@@ -117,6 +117,7 @@ export const updatePriceSchema = z.object({
   priceCents: amountCentsSchema.nullable(),
   packSize: packSizeSchema.nullish(),
   unit: nameSchema.optional(),
+  updatedAt: instantSchema.optional(),
   basePriceCents: amountCentsSchema.nullish(),
   basePackSize: packSizeSchema.nullish(),
   writeId: editFields.writeId,

@@ -84,6 +84,7 @@ CREATE INDEX ON shopping_lines (supplier_id);
 
 ALTER TABLE supplier_prices
   ADD pack_size numeric(12, 3) CHECK (pack_size > 0),
+  ADD received_at timestamptz,
   ADD id text PRIMARY KEY GENERATED ALWAYS AS (
     supplier_id::text || ':' || product_id::text || ':' || coalesce(store_id::text, 'default')) STORED;
 CREATE INDEX ON supplier_prices (supplier_id, store_id);

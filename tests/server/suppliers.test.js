@@ -98,6 +98,19 @@ for (const [description, method, subpath, body] of [
   });
 }
 
+async function putPriceAt(updatedAt) {
+  const { id } = await createSupplier(owner, company);
+  return (await owner.put(`/suppliers/${id}/prices`, { ...buildPrice(900), updatedAt })).prices[0];
+}
+
+test('a price that uploads late keeps the time at which the user set it', async () => {
+  assert.equal((await putPriceAt('2026-02-27T12:00:00.000Z')).updatedAt, '2026-02-27T12:00:00.000Z');
+});
+
+test('a price dated in the future takes the time of receipt', async () => {
+  assert.match((await putPriceAt('2027-03-02T12:00:00.000Z')).updatedAt, /^2026-03-02T/);
+});
+
 test('saving an unchanged price keeps its updatedAt', async () => {
   const supplier = await createSupplier(owner, company, { prices: [buildPrice(1000)] });
   server.clock.advanceTime(HOUR_MS);

@@ -77,17 +77,19 @@ export async function replaceSupplierStores(client, supplier, storeIds) {
   );
 }
 
-/** Inserts or updates `prices`. An unchanged price keeps its `updatedAt`. */
-export async function upsertPrices(client, supplier, prices, updatedAt) {
+/** Inserts or updates `prices`. A changed one takes its own `updatedAt`, if any, but none later than `receivedAt`. */
+export async function upsertPrices(client, supplier, prices, receivedAt) {
   await client.query(
     `INSERT INTO supplier_prices AS stored
-       (company_id, supplier_id, updated_at, product_id, store_id, price_cents, pack_size)
-     SELECT $1, $2, $3, *
-     FROM json_to_recordset($4) AS price("productId" uuid, "storeId" uuid, "priceCents" bigint, "packSize" numeric)
+       (company_id, supplier_id, received_at, updated_at, product_id, store_id, price_cents, pack_size)
+     SELECT $1, $2, $3::timestamptz, least($3, "updatedAt"), "productId", "storeId", "priceCents", "packSize"
+     FROM json_to_recordset($4) AS price(
+       "productId" uuid, "storeId" uuid, "priceCents" bigint, "packSize" numeric, "updatedAt" timestamptz)
      ON CONFLICT (id) DO UPDATE SET price_cents = excluded.price_cents, pack_size = excluded.pack_size,
+       received_at = excluded.received_at,
        updated_at = CASE WHEN stored.price_cents = excluded.price_cents THEN stored.updated_at ELSE excluded.updated_at END
      WHERE (stored.price_cents, stored.pack_size) IS DISTINCT FROM (excluded.price_cents, excluded.pack_size)`,
-    [supplier.companyId, supplier.id, updatedAt, JSON.stringify(prices)],
+    [supplier.companyId, supplier.id, receivedAt, JSON.stringify(prices)],
   );
 }
 

@@ -43,7 +43,7 @@ async function saveServedStores(client, member, supplier, storeIds) {
 }
 
 /** Replaces the prices that `member` may change. On a shared supplier those are their stores' own prices. */
-async function replacePrices(client, member, supplier, requestedPrices, updatedAt) {
+async function replacePrices(client, member, supplier, requestedPrices, receivedAt) {
   await requireWritablePrices(client, member, requestedPrices);
   const { prices: storedPrices } = await readSupplier(client, member, supplier.id, { includePrices: true });
   const filledPrices = fillPackSizes(requestedPrices, storedPrices);
@@ -55,7 +55,7 @@ async function replacePrices(client, member, supplier, requestedPrices, updatedA
     .filter((price) => price.storeId !== null || !supplier.isUsedOutsideScope)
     .filter((price) => !priceKeys.has(getPriceKey(price)));
   await deletePrices(client, supplier, removedPrices);
-  await upsertPrices(client, supplier, prices, updatedAt);
+  await upsertPrices(client, supplier, prices, receivedAt);
 }
 
 export async function listScopeSuppliers({ pool }, user, storeIds, query) {
@@ -109,7 +109,7 @@ function requireCurrentUnit(product, unit) {
   }
 }
 
-async function writePrice(client, member, supplier, { basePriceCents, basePackSize, unit, ...price }, updatedAt) {
+async function writePrice(client, member, supplier, { basePriceCents, basePackSize, unit, ...price }, receivedAt) {
   if (supplier.deletedAt) throw new NotFoundError(`Supplier ${supplier.id} is deleted`);
   if (price.storeId === null) requireUnsharedSupplier(supplier);
   await requireWritablePrices(client, member, [price]);
@@ -119,7 +119,7 @@ async function writePrice(client, member, supplier, { basePriceCents, basePackSi
   requireCurrentValue('basePackSize', basePackSize, storedPrice?.packSize);
 
   if (price.priceCents === null) await deletePrices(client, supplier, [price]);
-  else await upsertPrices(client, supplier, [{ packSize: storedPrice?.packSize, ...price }], updatedAt);
+  else await upsertPrices(client, supplier, [{ packSize: storedPrice?.packSize, ...price }], receivedAt);
 }
 
 /** Sets one price, or removes it when `priceCents` is null. Only another edit of that same price conflicts with it. */

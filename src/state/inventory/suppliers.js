@@ -23,8 +23,12 @@ export const buildSavePriceOperation = defineOperation({
   getSubjectId: ({ supplierId, edit }) => getPriceId({ supplierId, ...edit }),
   listDependencyIds: ({ supplierId, edit }) => [supplierId, edit.productId],
   describeOperation: ({ name, edit }) => ({ labelKey: 'uploads.supplierPrice', name, storeId: edit.storeId }),
-  buildRequests: ({ id: writeId, payload: { supplierId, edit } }) => [
-    { method: 'PUT', path: `/suppliers/${supplierId}/prices?includePrices=false`, body: { ...edit, writeId } },
+  buildRequests: ({ id: writeId, createdAt: updatedAt, payload: { supplierId, edit } }) => [
+    {
+      method: 'PUT',
+      path: `/suppliers/${supplierId}/prices?includePrices=false`,
+      body: { ...edit, updatedAt, writeId },
+    },
   ],
   applyOperation(records, { createdAt, payload: { supplierId, edit } }) {
     const { productId, storeId, priceCents, packSize = null } = edit;
