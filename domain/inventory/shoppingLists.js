@@ -70,8 +70,9 @@ export function resolveShoppingLines(lines, catalog) {
     .map((line) => (line.isOrdered ? line : priceShoppingLine(line, catalog)));
 }
 
-/** Returns `empty`, `ordered`, or for an open list `open`, `partlySent` or `sent`. */
+/** Returns `recounting`, `empty`, `ordered`, or for an open list `open`, `partlySent` or `sent`. */
 export function getListProgress({ status, lines }) {
+  if (status === 'recounting') return status;
   if (lines.length === 0) return 'empty';
   if (lines.every((line) => line.isOrdered)) return status === 'ordered' ? 'ordered' : 'sent';
   return lines.some((line) => line.isOrdered) ? 'partlySent' : 'open';

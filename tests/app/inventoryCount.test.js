@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addCountLines, createProduct, submitCount } from '../../dev/demo/inventory';
 import { createTeam } from '../support/team';
 import { openInventory } from './support/inventory';
+import { createPhone } from './support/phone';
 import { setUpServer } from './support/server';
 import { waitUntilSynced } from './support/sync';
 import { fillField, launchApp, pressControl, pressControls } from './support/ui';
@@ -210,6 +211,22 @@ test('an older count opens in the unit that it was counted in', async () => {
   await owner.put(`/products/${products[0].id}`, { ...products[0], unit: 'cx' });
 
   await pressControls('Back', 'All counts', 'Week of 2026-01-05');
+
+  expect(await screen.findByText('3.5 kg')).toBeOnTheScreen();
+});
+
+test("an owner reads a count after deleting the company's last store", async () => {
+  const { owner, company, store, otherStore } = await createTeam(server);
+  const { id: productId } = await createProduct(owner, company);
+  await submitCount(owner, store, [{ productId, qty: 3.5 }]);
+  await owner.delete(`/stores/${store.id}`);
+  await owner.delete(`/stores/${otherStore.id}`);
+  const phone = await createPhone(server);
+  await phone.signIn(owner);
+  launchApp(phone);
+
+  fireEvent.press((await screen.findAllByLabelText('Inventory counts'))[0]);
+  await pressControl('Week of 2026-03-02');
 
   expect(await screen.findByText('3.5 kg')).toBeOnTheScreen();
 });

@@ -146,6 +146,18 @@ test('an order that was not sent after all can be undone', async () => {
   expect((await fetchLatestShoppingList(owner, store)).lines).toMatchObject([{ isOrdered: false }]);
 });
 
+test('while its count is reopened, a list with a sent order says so and cannot change', async () => {
+  const { phone, owner, store } = await openWithList('manager', 'Shopping', 'To order', 'Send order to Safra');
+  await screen.findByText(/^Sent on/);
+  await waitUntilSynced(phone.session);
+
+  await owner.post('/inventory-counts/reopen', { storeId: store.id, weekStart: '2026-03-02' });
+  await waitUntilSynced(phone.session);
+
+  expect(await screen.findByText('Count reopened')).toBeOnTheScreen();
+  expect(screen.queryAllByRole('button', { name: /Undo|Add item|Mark as ordered/ })).toEqual([]);
+});
+
 test('with a pack size, the list shows both quantities and the order has whole packs', async () => {
   const { phone } = await openWithList('owner', 'Suppliers', 'Safra', 'Alho');
   await fillField('Pack size (optional)', '0,2');

@@ -8,6 +8,7 @@ const OPEN_PRODUCTS = [openMoreTab, 'Products'];
 const OPEN_SUBMITTED_COUNT = [...OPEN_INVENTORY, /Submitted on/];
 const OPEN_SHOPPING_LIST = [...OPEN_INVENTORY, 'Shopping', /To order/];
 const OPEN_SHOPPING_LINE = [...OPEN_SHOPPING_LIST, /^Cebola/];
+const SEND_ORDER = [...OPEN_SHOPPING_LIST, goOffline, /^Send order to Atacado/];
 const OPEN_SUPPLIERS = [...OPEN_INVENTORY, 'Suppliers'];
 const OPEN_SUPPLIER = [...OPEN_SUPPLIERS, /^Frigorífico/];
 const NAME_NEW_SUPPLIER = ['Add supplier', createFillStep({ Name: 'Boa Safra' })];
@@ -85,6 +86,7 @@ export default [
     {
       count: [...START_COUNT, createQuantityStep(/^Alho/, '1.234')],
       'count-sum': [...START_COUNT, createQuantityStep(/^Alface/, '12+3,5')],
+      'count-group': [...START_COUNT, 'Carnes'],
       'count-confirmation': [...START_COUNT, switchToPortuguese, 'Concluir contagem'],
     },
   ),
@@ -98,7 +100,18 @@ export default [
       'count-reopening': [...OPEN_SUBMITTED_COUNT, switchToPortuguese, 'Reabrir contagem'],
       'product-form-shared': [...OPEN_PRODUCTS, /^Alface/],
       'shopping-list': OPEN_SHOPPING_LIST,
-      'shopping-list-sent': [...OPEN_SHOPPING_LIST, goOffline, /^Send order to Atacado/],
+      'shopping-list-sent': SEND_ORDER,
+      'shopping-list-recounting': [
+        ...SEND_ORDER,
+        'Back',
+        'Count',
+        /Submitted on/,
+        'Reopen count',
+        'Reopen',
+        'Back',
+        'Shopping',
+        /Count reopened/,
+      ],
       'shopping-list-ordered': [...OPEN_INVENTORY, 'Shopping', /Ordered/],
       'shopping-confirmation': [...OPEN_SHOPPING_LIST, switchToPortuguese, 'Marcar pedido como feito'],
       'shopping-products': [...OPEN_SHOPPING_LIST, 'Add item'],

@@ -1,6 +1,7 @@
 import { createInvite } from '../../../tests/support/members.js';
 import { createCompany, createStore, signUpUser } from '../../demo/accounts.js';
 import { createEntry } from '../../demo/finance.js';
+import { createProduct, submitCount } from '../../demo/inventory.js';
 import { ALL_DATASETS, LONG_EMAIL } from '../datasets.js';
 import {
   buildScenes,
@@ -21,7 +22,10 @@ const openStaffActions = chainSteps(openMembers, createFillStep({ 'Search by nam
 const denyLocation = (page) => page.evaluate(() => window.adapters.location.setPermission('blocked'));
 
 async function createDeletedStore(owner) {
-  const store = await createStore(owner, await createCompany(owner));
+  const company = await createCompany(owner);
+  const store = await createStore(owner, company);
+  const { id: productId } = await createProduct(owner, company);
+  await submitCount(owner, store, [{ productId, qty: 3.5 }]);
   await createEntry(owner, store);
   await owner.delete(`/stores/${store.id}`);
 }
@@ -51,6 +55,8 @@ export default [
       'picker-deleted-store': [createNewUserStep(createDeletedStore)],
       'deleted-store-history': [createNewUserStep(createDeletedStore), 'Centro'],
       'deleted-store-finance': [createNewUserStep(createDeletedStore), 'Bills and invoices'],
+      'deleted-store-counts': [createNewUserStep(createDeletedStore), 'Inventory counts'],
+      'deleted-store-count': [createNewUserStep(createDeletedStore), 'Inventory counts', /Submitted on/],
       'deleted-store-report': [createNewUserStep(createDeletedStore), 'Centro', 'Inspection report'],
       'stores-with-deleted': [
         createNewUserStep(createDeletedStore),

@@ -1,8 +1,8 @@
-import { KITCHEN_ROLES, MANAGER_ROLES, OWNER_ROLES } from '@prumo/domain/access';
+import { KITCHEN_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
 import CountHistoryScreen from './counts/CountHistoryScreen';
 import CountScreen from './counts/CountScreen';
-import productRoutes from './products/routes';
 import PastCountScreen from './counts/PastCountScreen';
+import productRoutes from './products/routes';
 import ShoppingHistoryScreen from './shopping/ShoppingHistoryScreen';
 import ShoppingLineScreen from './shopping/ShoppingLineScreen';
 import ShoppingListScreen from './shopping/ShoppingListScreen';
@@ -14,7 +14,6 @@ export default [
   ...productRoutes,
   { name: 'InventoryCount', component: CountScreen, roles: KITCHEN_ROLES },
   { name: 'CountHistory', component: CountHistoryScreen, roles: KITCHEN_ROLES },
-  { name: 'DeletedStoreCounts', component: CountHistoryScreen, roles: OWNER_ROLES },
   { name: 'PastCount', component: PastCountScreen, roles: KITCHEN_ROLES },
   { name: 'ShoppingHistory', component: ShoppingHistoryScreen, roles: MANAGER_ROLES },
   { name: 'ShoppingList', component: ShoppingListScreen, roles: MANAGER_ROLES },
@@ -22,4 +21,7 @@ export default [
   { name: 'Supplier', component: SupplierScreen, roles: MANAGER_ROLES },
   { name: 'SupplierForm', component: SupplierFormScreen, roles: MANAGER_ROLES },
   { name: 'PriceForm', component: PriceFormScreen, roles: MANAGER_ROLES },
+  // These have no roles, because an owner whose only store is deleted has no active store.
+  { name: 'DeletedStoreCounts', component: CountHistoryScreen },
+  { name: 'DeletedStoreCount', component: PastCountScreen },
 ];

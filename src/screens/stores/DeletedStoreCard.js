@@ -29,6 +29,11 @@ export default function DeletedStoreCard({ store }) {
         title={t('finance.deletedStore.open')}
         onPress={() => navigation.navigate('DeletedStoreFinance', { store })}
       />
+      <ListRow
+        icon="clipboard-list-outline"
+        title={t('count.ofDeletedStore')}
+        onPress={() => navigation.navigate('DeletedStoreCounts', { store })}
+      />
     </MenuCard>
   );
 }

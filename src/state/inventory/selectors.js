@@ -2,6 +2,7 @@ import { groupBy } from '@prumo/domain/collections';
 import { sortByName } from '@prumo/domain/input';
 import {
   createSupplierSelector,
+  getCountKey,
   getShoppingLineId,
   mergeCountLines,
   resolveShoppingLines,
@@ -63,10 +64,18 @@ const selectCatalog = createSelector(
   (productsById, suppliers, storeId) => ({ productsById, selectSupplier: createSupplierSelector(suppliers, storeId) }),
 );
 
+/** Selects `open`, `ordered`, or `recounting` while the list's count is reopened and the list cannot change. */
+function selectListStatus(state, listId) {
+  const list = selectRecord(state, 'shoppingList', listId);
+  if (!list) return null;
+  return selectCount(state, getCountKey(list))?.status === 'draft' ? 'recounting' : list.status;
+}
+
 /** Selects a list with its `lines`, or null. The device prices them, so a price changed offline applies at once. */
 export const selectPricedList = createSelector(
   (state, storeId, listId) => selectRecord(state, 'shoppingList', listId),
+  (state, storeId, listId) => selectListStatus(state, listId),
   (state, storeId, listId) => selectShoppingLines(state, listId),
   (state, storeId) => selectCatalog(state, storeId),
-  (list, lines, catalog) => list && { ...list, lines: resolveShoppingLines(lines, catalog) },
+  (list, status, lines, catalog) => list && { ...list, status, lines: resolveShoppingLines(lines, catalog) },
 );

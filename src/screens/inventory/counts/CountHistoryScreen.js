@@ -21,7 +21,7 @@ export default function CountHistoryScreen({ navigation, route }) {
           <CountCardFrame
             count={count}
             store={store}
-            onPress={() => navigation.navigate('PastCount', { store, count })}
+            onPress={() => navigation.navigate(store.deletedAt ? 'DeletedStoreCount' : 'PastCount', { store, count })}
           >
             <AppText variant="caption">{t('count.lineCount', { count: count.lines.length })}</AppText>
           </CountCardFrame>

@@ -12,6 +12,7 @@ import useWeekLabel from '../useWeekLabel';
 const STATUS_STYLES = {
   open: { color: 'pending', icon: 'cart-outline' },
   partlySent: { color: 'pending', icon: 'cart-arrow-right' },
+  recounting: { color: 'pending', icon: 'pencil-outline' },
   sent: { color: 'done', icon: 'send-check-outline' },
   ordered: { color: 'done', icon: 'check' },
   empty: { color: 'done', icon: 'cart-check' },

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import AppText from '../../../components/AppText';
+import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import CardList from '../../../components/CardList';
 import EmptyState from '../../../components/EmptyState';
@@ -48,6 +49,7 @@ export default function ShoppingListScreen({ navigation, route }) {
   const isOpen = currentList?.status === 'open';
   const openLines = list.lines.filter((line) => !line.isOrdered);
   const linesByProductId = mapByProductId(list.lines);
+  const openCount = () => navigation.navigate('InventoryCount', { weekStart: list.weekStart });
 
   function editProductLine(productId) {
     const product = products.find(({ id }) => id === productId);
@@ -92,12 +94,8 @@ export default function ShoppingListScreen({ navigation, route }) {
         header={
           <>
             <ShoppingListCard list={list} />
-            {isOpen && (
-              <LateLinesBanner
-                week={list}
-                onPress={() => navigation.navigate('InventoryCount', { weekStart: list.weekStart })}
-              />
-            )}
+            {list.status === 'recounting' && <Banner message={t('shopping.recountingNotice')} onPress={openCount} />}
+            {isOpen && <LateLinesBanner week={list} onPress={openCount} />}
             {isOpen && openLines.length > 0 && <AppText variant="caption">{t('shopping.sendHint')}</AppText>}
           </>
         }
