@@ -55,6 +55,7 @@ test('deleting an account removes its unsent photos from the phone', async () =>
   await answerPhoto();
   await screen.findByLabelText('Finish');
   await pressControl('Back');
+  await pressControl('Leave without finishing');
   expect(await phone.adapters.photoFiles.listFiles('photos')).toHaveLength(1);
 
   await deleteActiveAccount();

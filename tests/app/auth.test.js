@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { DEMO_PASSWORD, signUpUser } from '../../dev/demo/accounts';
-import { listResetCodes } from '../support/resetCodes';
+import { listResetCodes } from '../support/emailedCodes';
 import { createTeam } from '../support/team';
 import { submitSignInForm } from './support/accounts';
 import { createPhone } from './support/phone';

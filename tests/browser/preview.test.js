@@ -16,7 +16,14 @@ import {
 } from '../support/preview.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { createTeam } from '../support/team.js';
-import { acceptInvite, createCompanyWithStore, inviteStaff, scheduleOpeningChecklist, signUp } from './steps.js';
+import {
+  acceptInvite,
+  confirmEmail,
+  createCompanyWithStore,
+  inviteStaff,
+  scheduleOpeningChecklist,
+  signUp,
+} from './steps.js';
 
 await buildPreview();
 const server = await setUpTestServer();
@@ -40,7 +47,7 @@ function toggleDevPanel(page) {
   return page.getByText('dev', { exact: true }).click();
 }
 
-async function readInviteCode(recipient) {
+async function readEmailedCode(recipient) {
   await server.runJobs();
   const { text } = server.mailer.sentEmails.findLast((email) => email.to === recipient);
   return text.match(/^[A-Z0-9-]+$/m)[0];
@@ -50,13 +57,15 @@ test("a new company's first checklist, completed offline, reaches the owner with
   server.clock.setTime('2026-03-02T08:30:00-03:00');
   const ownerPage = await openPhone(testContext);
   await signUp(ownerPage, { name: 'Olívia Prado', email: 'olivia@example.com' });
+  await confirmEmail(ownerPage, await readEmailedCode('olivia@example.com'));
   await createCompanyWithStore(ownerPage, 'Centro');
   await scheduleOpeningChecklist(ownerPage);
   await inviteStaff(ownerPage, 'ana@example.com');
+  const inviteCode = await readEmailedCode('ana@example.com');
 
   const staffPage = await openPhone(testContext);
   await signUp(staffPage, { name: 'Ana Souza', email: 'ana@example.com' });
-  await acceptInvite(staffPage, await readInviteCode('ana@example.com'));
+  await acceptInvite(staffPage, inviteCode);
   await waitForText(staffPage, 'Abertura');
   await setOnline(staffPage, false);
   await pressControls(staffPage, /^Abertura/, 'Take photo', 'Confirm', '4', 'Confirm', 'Finish', 'Finish now');

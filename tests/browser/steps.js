@@ -7,6 +7,12 @@ export async function signUp(page, { name, email }) {
   await pressControls(page, 'Create account');
 }
 
+export async function confirmEmail(page, code) {
+  await pressControls(page, 'Confirm your e-mail');
+  await fillFields(page, { Code: code });
+  await pressControls(page, 'Confirm');
+}
+
 export async function createCompanyWithStore(page, storeName) {
   await pressControls(page, 'Create company');
   await fillFields(page, { 'Company name': 'Grupo Tempero', CNPJ: '11.222.333/0001-81' });

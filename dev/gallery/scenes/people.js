@@ -42,12 +42,14 @@ async function signInAsCook(page, { server }) {
 }
 
 async function signInWithOfflineStore(page, { server }) {
+  // The page takes the server's time while it loads.
+  await waitForText(page, 'Sign in');
   const now = server.clock.now();
   server.clock.setTime(addMilliseconds(now, -5 * HOUR_MS));
   const { manager } = await createTeam(server);
   server.clock.setTime(now);
   await signInOnPage(page, manager.user.email);
-  await waitForText(page, 'No staff phone');
+  await waitForText(page, /^No staff phone/);
 }
 
 async function createDeletedCompany(owner) {
