@@ -3,6 +3,7 @@ import {
   buildEquipmentList,
   copyTasks,
   expandTasks,
+  isAlertValue,
   isPhotoRequired,
   listScheduledRuns,
   STARTER_TEMPLATES,
@@ -76,7 +77,8 @@ function buildRunAnswers({ tasks, store, staff, incident, endedAt }, runIndex) {
     entries.map(async ({ task, fields }, index) => {
       const seed = (runIndex + 1) * 100 + index;
       const answeredAt = addMilliseconds(endedAt, (index - entries.length) * MINUTE_MS);
-      const photoKey = isPhotoRequired(task)
+      const hasPhoto = isPhotoRequired(task) || isAlertValue(task, fields?.value);
+      const photoKey = hasPhoto
         ? await uploadPhoto(staff, store, await renderKitchenPhoto(incident.photoSeed ?? seed))
         : null;
       return buildAnswer(task, answeredAt, { ...buildRoutineFields(task, store, seed), photoKey, ...fields });

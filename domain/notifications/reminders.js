@@ -6,6 +6,7 @@ import {
   listTodayRuns,
   listUnansweredTasks,
 } from '../checklists/index.js';
+import { groupBy } from '../collections/index.js';
 import { isBillOwed } from '../finance/index.js';
 import { countOpenCopies } from '../labels/index.js';
 import { addDays, addMilliseconds, getInstant, getLocalDate, HOUR_MS, MINUTE_MS } from '../time/index.js';
@@ -36,17 +37,22 @@ function listRunReminders({ id, name, startAt, dueAt }) {
   return dueReminder.sendAt > startAt ? [startReminder, dueReminder] : [startReminder];
 }
 
-/** Lists a reminder for the end of each running delay, in the runs that are the user's or that they have answered. */
-function listDelayReminders({ store, delayedRuns = [] }, userId) {
-  const isOwn = (run) =>
-    isAssignedTo(run, { userId, role: store.role }) || run.answers.some((answer) => answer.byUserId === userId);
-  return delayedRuns.filter(isOwn).flatMap((run) =>
-    listUnansweredTasks(run.tasks, run.answers).flatMap((task) => {
-      const sendAt = getTaskDelay(task, run)?.opensAt;
-      const data = { runId: run.id, runName: run.name, taskTitle: task.title };
-      return sendAt ? { type: 'task_due', variant: 'task_open', refId: `${run.id}/${task.id}`, sendAt, data } : [];
-    }),
+/** Lists the runs with delayed tasks that are the user's, or that the user has answered. */
+function listOwnDelayedRuns({ store, delayedRuns = [] }, userId) {
+  return delayedRuns.filter(
+    (run) =>
+      isAssignedTo(run, { userId, role: store.role }) || run.answers.some((answer) => answer.byUserId === userId),
   );
+}
+
+/** Lists one reminder for each instant at which unanswered tasks of `run` open. It names the first of them. */
+function listDelayReminders(run) {
+  const getOpensAt = (task) => getTaskDelay(task, run)?.opensAt;
+  const waitingTasks = listUnansweredTasks(run.tasks, run.answers).filter(getOpensAt);
+  return [...groupBy(waitingTasks, getOpensAt)].map(([sendAt, [task]]) => {
+    const data = { runId: run.id, runName: run.name, taskTitle: task.title };
+    return { type: 'task_due', variant: 'task_open', refId: run.id, sendAt, data };
+  });
 }
 
 function listBillReminders({ id, description, amountCents, dueDate }, timezone) {
@@ -83,7 +89,7 @@ export function listStoreReminders(storeData, { userId, now, dayCount }) {
   const upcomingBills = entries.filter((entry) => isBillOwed(entry) && entry.dueDate <= lastDueDate);
   return [
     ...listOpenRuns(storeData, { userId, now, dayCount }).flatMap(listRunReminders),
-    ...listDelayReminders(storeData, userId),
+    ...listOwnDelayedRuns(storeData, userId).flatMap(listDelayReminders),
     ...upcomingBills.flatMap((entry) => listBillReminders(entry, store.timezone)),
     ...labels.filter((label) => countOpenCopies(label) > 0).map(buildLabelReminder),
   ].map((reminder) => ({ ...reminder, storeId: store.id }));

@@ -19,7 +19,7 @@ async function createCoolingChecklist() {
     const answer = buildAnswer(template.tasks[taskIndex], answeredAt, { value: 4 });
     return staff.post(`/runs/${runId}/answers`, { answers: [answer] });
   }
-  return { sendReading, listFlags: async () => (await manager.get(`/runs/${runId}`)).flags };
+  return { manager, runId, sendReading, listFlags: async () => (await manager.get(`/runs/${runId}`)).flags };
 }
 
 test('a reading taken before its delay has elapsed is flagged', async () => {
@@ -56,4 +56,27 @@ test('a timely reading that arrives before its prerequisite is not flagged', asy
   await sendReading(0, 0);
 
   assert.deepEqual(await listFlags(), []);
+});
+
+test("History's flag filter finds a run with a reading before its delay", async () => {
+  const { manager, runId, sendReading } = await createCoolingChecklist();
+  await sendReading(0, 0);
+  await sendReading(1, 1);
+
+  const { items } = await manager.get('/runs?flag=delay_not_elapsed');
+
+  assert.deepEqual(
+    items.map((run) => run.id),
+    [runId],
+  );
+});
+
+test("a run leaves History's flag filter when a late upload shows that its delay had elapsed", async () => {
+  const { manager, sendReading } = await createCoolingChecklist();
+  await sendReading(1, 120);
+  await sendReading(0, 130);
+
+  await sendReading(0, 0);
+
+  assert.deepEqual((await manager.get('/runs?flag=delay_not_elapsed')).items, []);
 });

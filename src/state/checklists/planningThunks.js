@@ -1,9 +1,14 @@
 import { editScheduleSchema, listReferencePhotoKeys } from '@prumo/domain/checklists';
 import createPlanningFormatters from '../../utils/createPlanningFormatters';
+import describeTaskSettings from '../../utils/describeTaskSettings';
 import defineRecordOperations from '../queue/defineRecordOperations';
 import { enqueueOperations } from '../queue/thunks';
 import { selectRecord, selectStoredRecordsWhere } from '../records/selectors';
 import { buildReferencePhotoOperations } from './referencePhotoOperations';
+
+function describeTask(task, context) {
+  return [task.title, describeTaskSettings(task, context), task.instructions].filter(Boolean).join(' · ');
+}
 
 export const templateOperations = defineRecordOperations({
   recordType: 'template',
@@ -11,7 +16,7 @@ export const templateOperations = defineRecordOperations({
   labelKey: 'uploads.template',
   describeFields: ({ name, tasks, allowUnscheduled, unscheduledRoles, isScored }, { t, formatters }) => ({
     [t('common.name')]: name,
-    [t('templates.tasks')]: tasks.map((task) => [task.title, formatters.formatRange(task)].join(' ').trim()).join('\n'),
+    [t('templates.tasks')]: tasks.map((task) => describeTask(task, { t, formatters })).join('\n'),
     [t('templates.isScored')]: formatters.formatBoolean(isScored),
     [t('templates.allowUnscheduled')]: formatters.formatBoolean(allowUnscheduled),
     [t('templates.unscheduledRoles')]: unscheduledRoles?.map((role) => t(`roles.${role}`)).join(', '),

@@ -9,23 +9,16 @@ import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import useFormatters from '../../../hooks/useFormatters';
 import { SIZES } from '../../../theme';
+import describeTaskSettings from '../../../utils/describeTaskSettings';
 
 const EVIDENCE_ICONS = { photo: 'camera-outline', number: 'thermometer', check: 'checkbox-marked-outline' };
 
 /** One task of the editor. All rows have the same height, so the drag distance gives the target index. */
 export default function DraggableTaskRow({ task, index, rowCount, rowShift, onDrag, onMove, onPress }) {
   const { t } = useTranslation();
-  const { formatRange } = useFormatters();
+  const formatters = useFormatters();
   const [rowHeight, setRowHeight] = useState(SIZES.mainAction);
   const [dragDistance, setDragDistance] = useState(0);
-  const details = [
-    task.section,
-    task.equipmentKind ? t(`equipment.each.${task.equipmentKind}`) : t(`evidence.${task.evidence}`),
-    task.afterTaskId && t('templates.afterMinutes', { minutes: task.delayMinutes }),
-    !(task.equipmentKind && task.usesEquipmentLimits) && formatRange(task),
-    task.requirePhoto && t('templates.withPhoto'),
-    task.requireLocation && t('templates.withLocation'),
-  ];
 
   const clampIndex = (rowDelta) => Math.min(rowCount - 1, Math.max(0, index + Math.round(rowDelta)));
   const dragGesture = Gesture.Pan()
@@ -63,7 +56,7 @@ export default function DraggableTaskRow({ task, index, rowCount, rowShift, onDr
           <Fill>
             <AppText numberOfLines={1}>{task.title}</AppText>
             <AppText variant="caption" numberOfLines={1}>
-              {details.filter(Boolean).join(' · ')}
+              {describeTaskSettings(task, { t, formatters })}
             </AppText>
           </Fill>
         </Touchable>
