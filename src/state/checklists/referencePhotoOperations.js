@@ -1,7 +1,7 @@
 import { listReferencePhotoKeys } from '@prumo/domain/checklists';
 import { getPhotoPath } from '../photos/files';
-import { selectUnsentPhotoPath } from '../photos/selectors';
 import defineOperation from '../queue/defineOperation';
+import { selectRecords } from '../records/selectors';
 
 /** The payload is `{id, companyId, templateId, name}`, where `id` is the photo's key and `name` the template's. */
 export const buildReferencePhotoOperation = defineOperation({
@@ -14,10 +14,11 @@ export const buildReferencePhotoOperation = defineOperation({
   ],
 });
 
-/** Builds an upload for each reference photo of `template` that this device captured and has not queued. */
+/** Builds an upload for each reference photo of `template` that this device captured and no saved template has. */
 export function buildReferencePhotoOperations(state, { adapters, userId }, template) {
   const { id: templateId, companyId, name, tasks } = template;
+  const savedKeys = listReferencePhotoKeys(selectRecords(state, 'template').flatMap((record) => record.tasks));
   return listReferencePhotoKeys(tasks)
-    .filter((id) => adapters.photoFiles.hasFile(getPhotoPath(userId, id)) && !selectUnsentPhotoPath(state, id))
+    .filter((id) => !savedKeys.includes(id) && adapters.photoFiles.hasFile(getPhotoPath(userId, id)))
     .map((id) => buildReferencePhotoOperation({ id, companyId, templateId, name }));
 }
