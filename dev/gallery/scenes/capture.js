@@ -23,7 +23,7 @@ const openScores = chainSteps(openTemplates, /^Scores Auditoria/);
 const startOffline = (name) => chainSteps('Start a checklist on demand', goOffline, name);
 const startAudit = chainSteps('My tasks', startOffline(/^Auditoria/));
 const startCooling = chainSteps(startOffline(/^Resfriamento/), '7', '2');
-const openGuidedTask = chainSteps(/^Fechamento da cozinha.*Pending/, 'All tasks', /^Fogão/);
+const openGuidedTask = chainSteps(/^Fechamento da cozinha/, 'Start early anyway', 'All tasks', /^Fogão/);
 
 export default [
   ...buildScenes(
