@@ -1,4 +1,4 @@
-import { subtle } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { addMilliseconds, DAY_MS } from '@prumo/domain/time';
 import { runTransaction } from '../../database/pool.js';
 import { ConflictError, ForbiddenError, NotFoundError, UnavailableError } from '../../http/errors.js';
@@ -24,8 +24,7 @@ function requireSamePhoto(storedPhoto, { id, storeId, sha256 }) {
 export async function storeJpeg(dependencies, { companyId, key, bytes }, saveRow) {
   const { pool, mediaStorage } = dependencies;
   requireJpeg(bytes);
-  // Unlike createHash, subtle.digest runs outside the main thread.
-  const sha256 = Buffer.from(await subtle.digest('SHA-256', bytes)).toString('hex');
+  const sha256 = hash('sha256', bytes);
 
   // The row decides which bytes own the id, and commits only after its file is stored. The slow write comes before
   // the transaction, so that it holds no database connection.

@@ -34,9 +34,11 @@ export async function findRunSnapshot(client, runId) {
 }
 
 // With an array parameter instead of JSON, PostgreSQL would plan this statement again on each execution.
+// The lateral subqueries keep a plan that was made while there were few photos from scanning all of them.
 const LIST_PHOTOS = prepareStatement(`
   SELECT p.id, p.sha256, p.by_user_id, ARRAY(
-    SELECT a.run_id || '/' || a.task_def_id FROM photos copy JOIN answers a ON a.photo_key = copy.id
+    SELECT a.run_id || '/' || a.task_def_id FROM photos copy
+    CROSS JOIN LATERAL (SELECT run_id, task_def_id FROM answers WHERE photo_key = copy.id LIMIT 20) a
     WHERE copy.company_id = p.company_id AND copy.sha256 = p.sha256 LIMIT 20
   ) AS uses
   FROM json_array_elements_text($2) AS input (id)
