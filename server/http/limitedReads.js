@@ -1,7 +1,7 @@
 import { bindPoolToSignal } from '../database/pool.js';
 import { createCompanyQueues } from './companyQueues.js';
 
-const runInCompanyQueue = createCompanyQueues({ taskName: 'reads', maxRunning: 2, maxWaiting: 100 });
+const runInCompanyQueue = createCompanyQueues({ taskName: 'reads', maxRunning: 1, maxWaiting: 100 });
 
 /**
  * Builds the handler of a read whose cost grows with the company, and responds with `read(dependencies, request)`.

@@ -42,7 +42,7 @@ test("twelve slow History requests of one company leave connections for another 
 
   const dashboard = await blockHistory(async () => {
     historyPages = Promise.all(Array.from({ length: 12 }, () => busyTeam.owner.get('/runs')));
-    await waitForBlockedQueries(2);
+    await waitForBlockedQueries(1);
     return otherTeam.owner.get('/dashboard');
   });
 
@@ -55,7 +55,7 @@ test('a company with 100 History requests waiting gets 503 for the next', async 
   let responses;
 
   await blockHistory(() => {
-    responses = Array.from({ length: 103 }, () => owner.send('GET', '/runs'));
+    responses = Array.from({ length: 102 }, () => owner.send('GET', '/runs'));
     return Promise.race(responses);
   });
 
@@ -64,4 +64,20 @@ test('a company with 100 History requests waiting gets 503 for the next', async 
     statuses.filter((status) => status !== 200),
     [503],
   );
+});
+
+test("a company's waiting full downloads do not hold up its incremental syncs", async () => {
+  const { owner, staff } = await createTeam(server);
+  const { cursor } = await staff.get('/sync');
+  let fullDownloads;
+
+  const page = await runTransaction(server.pool, async (client) => {
+    await client.query('LOCK TABLE alerts');
+    fullDownloads = Promise.all(Array.from({ length: 12 }, () => owner.get('/sync')));
+    await waitForBlockedQueries(1);
+    return staff.get(`/sync?cursor=${cursor}`);
+  });
+
+  assert.deepEqual(page.changes, []);
+  assert.equal((await fullDownloads).length, 12);
 });

@@ -18,7 +18,7 @@ const buildTagCondition = (tagSql) => `(SELECT true FROM run_tags WHERE run_id =
 function buildConditions(filter, bind) {
   const { status, assignee, userId, flag, search, now } = filter;
   const [cursorDate, cursorStartAt, cursorId] = filter.cursorValues;
-  // Without coalesce, PostgreSQL expects so few matches that it sorts all of a store's runs instead of stopping early.
+  // Without coalesce, PostgreSQL expects a single match, and so sees no gain in an ordered scan.
   const hasStatus = (name) => `coalesce(run_status(r, ${bind(now)}) = ${bind(name)}, false)`;
   return [
     buildPeriodCondition(filter, bind),
@@ -56,7 +56,8 @@ function listIndexPredicates({ status, flag, now }, bind) {
 function buildScans(filter, bind) {
   const { status, assignee, userId, flag, search } = filter;
   const conditionsSql = `(${buildConditions(filter, bind).join(') AND (')})`;
-  const rowCount = bind(filter.limit + 1);
+  // PostgreSQL plans for an average store, and would sort all runs of a large one if it saw a limit above that average.
+  const rowCount = `(SELECT ${bind(filter.limit + 1)}::integer)`;
   // Indexes that span stores are ordered by date alone, so their scans finish the page's last date.
   const datePageSql = `ORDER BY date DESC FETCH FIRST ${rowCount} ROWS WITH TIES`;
 

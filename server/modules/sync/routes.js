@@ -5,10 +5,11 @@ import { requireSession } from '../../http/authorize.js';
 import { createCompanyQueues } from '../../http/companyQueues.js';
 import { validateQuery } from '../../http/validate.js';
 import { saveDeviceReport } from '../devices/service.js';
-import { getChanges } from './service.js';
+import { getChanges, isIncrementalCursor } from './service.js';
 
-// A reset makes all of a company's devices download at once, which must leave database connections for others.
-const runInCompanyQueue = createCompanyQueues({ taskName: 'syncs', maxRunning: 3, maxWaiting: 1000 });
+// A reset makes all of a company's devices download at once. That must delay neither other companies nor its own polls.
+const runFullDownload = createCompanyQueues({ taskName: 'full downloads', maxRunning: 1, maxWaiting: 50 });
+const runIncrementalDownload = createCompanyQueues({ taskName: 'syncs', maxRunning: 2, maxWaiting: 1000 });
 
 const syncQuerySchema = z.object({
   cursor: z.string().optional(),
@@ -23,7 +24,8 @@ export function addSyncRoutes(router, dependencies) {
   router.get('/sync', requireSession, validateQuery(syncQuerySchema), async (request, response) => {
     const { user, validQuery } = request;
     await saveDeviceReport(dependencies, user.session, deviceReportSchema.parse(request.query));
-    await runInCompanyQueue(user.memberships[0]?.companyId ?? user.id, async () => {
+    const runDownload = isIncrementalCursor(dependencies, validQuery.cursor) ? runIncrementalDownload : runFullDownload;
+    await runDownload(user.memberships[0]?.companyId ?? user.id, async () => {
       if (!response.closed) response.json(await getChanges(dependencies, user, validQuery));
     });
   });

@@ -74,6 +74,10 @@ async function planDownload(client, allSections, savedDownload, checkpoint) {
   return { isReset: false, download, sections: allSections.filter(hasChanges) };
 }
 
+export function isIncrementalCursor({ cipher }, cursor) {
+  return Boolean(cursor && decodeCursor(cipher, cursor)?.download.since);
+}
+
 /** Returns the next page of the changes to the working set of `user` since `cursor`. */
 export function getChanges({ pool, clock, cipher }, user, { cursor, stores: storeFilter }) {
   return runTransaction(pool, async (client) => {
