@@ -4,11 +4,11 @@ import { selectFailedGroupIds, selectIsGroupUnsent } from '../state/queue/select
 import Badge from './Badge';
 
 /** Shows that the record or run `groupId` has waiting or failed uploads. Renders nothing once they are sent. */
-export default function UnsentBadge({ groupId }) {
+export default function UnsentBadge({ groupId, waitingLabel }) {
   const { t } = useTranslation();
   const isUnsent = useSelector((state) => selectIsGroupUnsent(state, groupId));
   const hasFailed = useSelector((state) => selectFailedGroupIds(state).has(groupId));
 
   if (hasFailed) return <Badge color="late" icon="cloud-alert" label={t('sync.failedBadge')} />;
-  return isUnsent ? <Badge icon="cloud-upload-outline" label={t('sync.unsentBadge')} /> : null;
+  return isUnsent ? <Badge icon="cloud-upload-outline" label={waitingLabel ?? t('sync.unsentBadge')} /> : null;
 }

@@ -158,6 +158,17 @@ test('while its count is reopened, a list with a sent order says so and cannot c
   expect(screen.queryAllByRole('button', { name: /Undo|Add item|Mark as ordered/ })).toEqual([]);
 });
 
+test('an open list warns when a newer count has its own list', async () => {
+  const { phone, owner, store } = await openWithList('manager', 'Shopping');
+  const [{ productId }] = (await fetchLatestShoppingList(owner, store)).lines;
+  await submitCount(owner, store, [{ productId, qty: 0 }], { weekStart: '2026-02-23' });
+  await waitUntilSynced(phone.session);
+
+  await pressControl('Week of 2026-02-23');
+
+  expect(await screen.findByText(/^A newer count has its own list/)).toBeOnTheScreen();
+});
+
 test('with a pack size, the list shows both quantities and the order has whole packs', async () => {
   const { phone } = await openWithList('owner', 'Suppliers', 'Safra', 'Alho');
   await fillField('Pack size (optional)', '0,2');

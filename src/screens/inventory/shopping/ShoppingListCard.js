@@ -35,7 +35,8 @@ export default function ShoppingListCard({ list, onPress }) {
       <AppText variant="caption">{captionParts.filter(Boolean).join(' · ')}</AppText>
       <Row isWrapped>
         <Badge {...STATUS_STYLES[status]} label={t(`shopping.status.${status}`)} />
-        <UnsentBadge groupId={list.id} />
+        {/* "Not sent" would read as an order that the supplier has not received. */}
+        <UnsentBadge groupId={list.id} waitingLabel={t('shopping.onlyOnPhone')} />
         <AppText variant="heading" style={styles.total}>
           {formatMoney(computeTotalCents(list.lines))}
         </AppText>

@@ -1,7 +1,7 @@
 import { groupLinesBySupplier, mapByProductId } from '@prumo/domain/inventory';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
@@ -12,6 +12,7 @@ import Screen from '../../../components/Screen';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useFeedback from '../../../hooks/useFeedback';
 import useSyncedList from '../../../hooks/useSyncedList';
+import { selectShoppingLists } from '../../../state/inventory/selectors';
 import { orderLines } from '../../../state/inventory/shoppingLists';
 import buildRecordOptions from '../../../utils/buildRecordOptions';
 import LateLinesBanner from '../counts/LateLinesBanner';
@@ -38,6 +39,7 @@ export default function ShoppingListScreen({ navigation, route }) {
   const store = useActiveStore();
   const products = useStockedProducts(store.id).records;
   const currentList = usePricedList(listId);
+  const [latestList] = useSelector((state) => selectShoppingLists(state, store.id));
   const list = currentList ?? pastList;
   const itemList = useSyncedList(buildItems(list?.lines ?? []));
   const weekLabel = useWeekLabel(list?.weekStart);
@@ -95,6 +97,7 @@ export default function ShoppingListScreen({ navigation, route }) {
           <>
             <ShoppingListCard list={list} />
             {list.status === 'recounting' && <Banner message={t('shopping.recountingNotice')} onPress={openCount} />}
+            {isOpen && latestList?.id !== listId && <Banner message={t('shopping.newerListNotice')} />}
             {isOpen && <LateLinesBanner week={list} onPress={openCount} />}
             {isOpen && openLines.length > 0 && <AppText variant="caption">{t('shopping.sendHint')}</AppText>}
           </>

@@ -75,13 +75,17 @@ export default function SupplierGroupHeader({ list, group, isEditable }) {
         )}
       </Row>
       {group.orderedAt && (
-        <Row isSpread isWrapped gap={0}>
-          <Badge
-            color="done"
-            icon="check"
-            label={t('shopping.sentOn', { time: formatters.formatDateTime(group.orderedAt, store.timezone) })}
-          />
-          {isEditable && <Button variant="text" label={t('shopping.undo')} onPress={confirmCancellation} />}
+        <Row isWrapped gap={0}>
+          <View>
+            <Badge
+              color="done"
+              icon="check"
+              label={t('shopping.sentOn', { time: formatters.formatDateTime(group.orderedAt, store.timezone) })}
+            />
+          </View>
+          {isEditable && (
+            <Button variant="text" label={t('shopping.undo')} onPress={confirmCancellation} style={styles.undoButton} />
+          )}
         </Row>
       )}
     </View>
@@ -90,4 +94,5 @@ export default function SupplierGroupHeader({ list, group, isEditable }) {
 
 const styles = StyleSheet.create({
   header: { gap: 4 },
+  undoButton: { marginLeft: 'auto' },
 });
