@@ -34,7 +34,7 @@ export const DEMO_INGREDIENTS = INGREDIENT_ROWS.map(
 /** Made in the kitchen, so they have no target and are never ordered. */
 export const DEMO_PREPARATIONS = [
   ['Molho de tomate', 'L', 3 * DAY, { chilled: 3 * DAY, frozen: 30 * DAY }],
-  ['Pão de queijo', 'kg', 30 * DAY, { frozen: 30 * DAY, room: 4 * HOUR }],
+  ['Pão de queijo', 'kg', 30 * DAY, { frozen: 30 * DAY, thawing: 12 * HOUR, room: 4 * HOUR }],
   ['Feijão cozido', 'kg', 3 * DAY, { chilled: 3 * DAY, frozen: 30 * DAY, thawing: DAY }],
   ['Frango desfiado', 'kg', 3 * DAY, { chilled: 3 * DAY, frozen: 60 * DAY, thawing: 2 * DAY }],
   ['Vinagrete', 'kg', 12 * HOUR, { chilled: 12 * HOUR }],

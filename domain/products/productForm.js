@@ -23,6 +23,12 @@ export function listGroupNames(products) {
   return sortByName([...groupNames].map((name) => ({ name }))).map(({ name }) => name);
 }
 
+/** Returns the spelling that `groupNames` has for `typedName`, which can be null. */
+export function matchGroupName(typedName, groupNames) {
+  if (!typedName || groupNames.includes(typedName)) return typedName;
+  return groupNames.find((groupName) => isSameName(groupName, typedName)) ?? typedName;
+}
+
 /** Returns the company's shelf lives with those that the user changed. Changing none promotes the store's own. */
 function mergeIntoCompany(product, shownProduct, shelfLives) {
   const changedFields = listShelfLifeChanges(shownProduct, shelfLives).map(({ field }) => field);

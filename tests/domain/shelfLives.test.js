@@ -1,6 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createOverride, createProductFormSchema, planProductEdit, resolveStoreProduct } from '@prumo/domain/products';
+import {
+  createOverride,
+  createProductFormSchema,
+  matchGroupName,
+  planProductEdit,
+  resolveStoreProduct,
+} from '@prumo/domain/products';
 
 const PRODUCT = {
   id: 'salmon',
@@ -90,3 +96,7 @@ for (const [fields, expectedIssues] of [
     assert.deepEqual(submitForm(fields).issues, expectedIssues);
   });
 }
+
+test('a group typed without its accents or case joins the existing group', () => {
+  assert.equal(matchGroupName('hortifruti', ['Carnes', 'Hortifrúti']), 'Hortifrúti');
+});

@@ -3,6 +3,7 @@ import {
   hasOwnShelfLives,
   isSameName,
   listGroupNames,
+  matchGroupName,
   NO_SHELF_LIVES,
   resolveStoreProduct,
   STORAGE_METHODS,
@@ -67,8 +68,7 @@ export default function ProductFormScreen({ navigation, route }) {
   const groupNames = listGroupNames(products);
 
   async function saveProduct(fields) {
-    const groupName = groupNames.find((existingName) => isSameName(existingName, fields.groupName ?? ''));
-    const values = { ...fields, groupName: groupName ?? fields.groupName };
+    const values = { ...fields, groupName: matchGroupName(fields.groupName, groupNames) };
     await dispatch(subject ? editProduct(subject, values) : createProduct(store, values));
     navigation.goBack();
   }

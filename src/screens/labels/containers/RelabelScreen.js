@@ -55,7 +55,14 @@ export default function RelabelScreen({ navigation, route }) {
       onSubmit={printLabel}
     >
       <AppText variant="caption">{t(`labels.relabel.hints.${handling}`)}</AppText>
-      {handling !== 'portioned' && <FormField form={form} name="shelfLifeMinutes" component={ShelfLifeField} />}
+      {handling !== 'portioned' && (
+        <FormField
+          form={form}
+          name="shelfLifeMinutes"
+          component={ShelfLifeField}
+          hint={!initialDraft.shelfLifeMinutes && t('labels.relabel.noShelfLife')}
+        />
+      )}
       <FormField
         form={form}
         name="copyCount"

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'center',
-    gap: 2,
+    gap: 4,
     width: '100%',
     maxWidth: SIZES.maxFormWidth,
     minHeight: SIZES.touchTarget,

@@ -12,9 +12,9 @@ import formatContainerName from '../formatContainerName';
 export default function InterruptedJobSheet({ error, labels, onResume, onClose }) {
   const { t } = useTranslation();
   const { formatError } = useFormatters();
-  const [typedCount, setTypedCount] = useState(0);
   const copyCount = countJobCopies(labels);
-  const printedCount = typedCount ?? 0;
+  // Blank at first, so that a hasty tap cannot print the whole job twice.
+  const [printedCount, setPrintedCount] = useState(copyCount > 1 ? null : 0);
   const isValid = Number.isInteger(printedCount) && printedCount >= 0 && printedCount <= copyCount;
   const lastLabel = isValid && splitPrintJob(labels, printedCount).printedLabels.at(-1);
   const lastName = lastLabel && formatContainerName(lastLabel, lastLabel.copyNumbers.at(-1));
@@ -43,11 +43,11 @@ export default function InterruptedJobSheet({ error, labels, onResume, onClose }
         <NumberField
           label={t('labels.interrupted.question', { total: copyCount })}
           hint={lastName && t('labels.interrupted.lastLabel', { name: lastName })}
-          error={!isValid && t('labels.interrupted.countRange', { total: copyCount })}
+          error={!isValid && printedCount !== null && t('labels.interrupted.countRange', { total: copyCount })}
           keyboardType="number-pad"
           selectTextOnFocus
-          value={typedCount}
-          onChange={setTypedCount}
+          value={printedCount}
+          onChange={setPrintedCount}
         />
       )}
     </Sheet>
