@@ -14,7 +14,7 @@ import { toInstant } from '../support/runTimeline';
 import { answerReading, finishOpenRun, typeReading } from './support/checklists';
 import { setUpServer } from './support/server';
 import { waitUntilSynced } from './support/sync';
-import { fillField, launchSignedInApp, pressControl, pressControls } from './support/ui';
+import { fillField, launchSignedInApp, pickDateTime, pressControl, pressControls } from './support/ui';
 
 const server = setUpServer();
 
@@ -197,4 +197,37 @@ test("History says when a finish time is the phone's", async () => {
 
   await screen.findByPlaceholderText('Search checklists');
   expect(await screen.findByText("Time from the phone's clock; received 14:00")).toBeOnTheScreen();
+});
+
+test("History's pending filter lists a run that has not opened, as Today counts it", async () => {
+  await launchRunApp('manager', { startTime: '15:00', dueTime: '17:00' });
+
+  await pressControls('More', 'History', 'Status', 'Pending');
+
+  expect(await screen.findByText('15:00 to 17:00')).toBeOnTheScreen();
+});
+
+test('the bar of a store at 0% is empty', async () => {
+  await launchRunApp('manager');
+
+  const { children: segments } = await screen.findByLabelText('Checklists done');
+
+  expect(segments.map((segment) => segment.props.style.width)).toEqual(['0%']);
+});
+
+test('closing a past date and today offline shows in Today, and excuses the missed run', async () => {
+  const { phone, getStoredRun } = await launchRunApp('manager', {}, () =>
+    server.setTime(toInstant('11:00', '2026-03-03')),
+  );
+  phone.adapters.connectivity.setOnline(false);
+  await pressControls('More', 'Stores', 'Centro');
+  await pickDateTime('Add a date', '2026-03-02');
+  await pressControls('Close the next day too', 'Save');
+  await screen.findByText('Closed today');
+  await pressControls('Back', 'Today');
+  await screen.findByText('The store is closed today');
+
+  phone.adapters.connectivity.setOnline(true);
+
+  expect(await getStoredRun()).toMatchObject({ status: 'excused' });
 });

@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
+  buildRunDetails,
   computePercent,
   getRecentPeriod,
   listRunEntries,
   periodSchema,
   listReportPhotoKeys,
+  summarizeExtraAnswers,
 } from '@prumo/domain/monitoring';
 
 const buildAnswer = (id, taskDefId) => ({ id, taskDefId, task: { id: taskDefId } });
@@ -57,4 +59,21 @@ test('listReportPhotoKeys prefers alerts, then flagged answers, then the newest'
   ];
 
   assert.deepEqual(listReportPhotoKeys(rows, 3), ['alert', 'flagged', 'newer']);
+});
+
+test("buildRunDetails does not count an answer to another template version's task", () => {
+  const answers = ['own', 'other'].map((taskDefId) => ({ ...buildAnswer(taskDefId, taskDefId), flags: [] }));
+
+  const { answeredCount, taskCount } = buildRunDetails({ tasks: [{ id: 'own' }] }, answers, [], {});
+
+  assert.deepEqual({ answeredCount, taskCount }, { answeredCount: 1, taskCount: 1 });
+});
+
+test("summarizeExtraAnswers gives the time of each author's last answer", () => {
+  const times = ['2026-03-02T12:10:00.000Z', '2026-03-02T12:05:00.000Z'];
+  const conflictingAnswers = times.map((answeredAt) => ({ byUserId: 'ana', byUserName: 'Ana', answeredAt }));
+
+  assert.deepEqual(summarizeExtraAnswers({ conflictingAnswers }), [
+    { byUserName: 'Ana', answerCount: 2, lastAnsweredAt: '2026-03-02T12:10:00.000Z' },
+  ]);
 });

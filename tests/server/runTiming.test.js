@@ -154,6 +154,29 @@ test("an offline finish keeps its time, and a colleague's later answer becomes a
   );
 });
 
+test('a second finish, dated earlier, does not change which answers of the finished run count', async () => {
+  const { manager, staff, setTime, answerRun, completeRun, getRun } = await createRunTimeline(server);
+  setTime('11:00');
+  await answerRun(staff, '08:30');
+  await completeRun(manager, '11:00');
+
+  await assert.rejects(completeRun(staff, '09:00'), /409.*run_already_finished/);
+
+  assert.equal((await getRun()).answers[0].byUserName, 'Marcos Lima');
+});
+
+test("today's list keeps a run whose own time zone has reached the next day", async () => {
+  const { manager, store, setTime, editStore } = await createRunTimeline(server);
+  setTime('00:30', '2026-03-03');
+
+  await editStore({ timezone: 'America/Manaus' });
+
+  assert.deepEqual(
+    (await manager.get(`/runs?store=${store.id}`)).items.map((run) => run.date),
+    ['2026-03-02'],
+  );
+});
+
 test("answeredCount leaves out an answer to another template version's task", async () => {
   const { manager, staff, template, runId, answerRun, getRun } = await createRunTimeline(server);
   await answerRun(staff, '07:00');

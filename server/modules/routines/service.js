@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { canEditRoutine, findDuplicateSchedule, listScheduleChanges } from '@prumo/domain/checklists';
 import { getLocalDate } from '@prumo/domain/time';
 import { findRow, findRows, insertRow, updateRow } from '../../database/rows.js';
-import { deleteVersioned, updateVersioned } from '../../database/writes.js';
+import { deleteVersioned, lockVersioned } from '../../database/writes.js';
 import { ConflictError, ForbiddenError } from '../../http/errors.js';
 import { requireWritableStores } from '../../http/scope.js';
 import { requireAssigneeInStore } from '../runs/actions.js';
@@ -82,16 +82,19 @@ export function createRoutine(dependencies, member, fields) {
   });
 }
 
-export function editRoutine(dependencies, member, routineId, fields) {
+export function editRoutine(dependencies, member, routineId, { writeId, baseVersion, baseWriteIds, ...fields }) {
   return runPlanningTransaction(dependencies, member, async (client, now) => {
+    const edit = { writeId, baseVersion, baseWriteIds };
+    const { row: previousRoutine, isReplay } = await lockVersioned(client, 'routines', routineId, edit);
+    if (isReplay) return toPublicRoutine(previousRoutine, member);
+
+    requireEditableRoutine(member, previousRoutine);
     await requireUsableFields(client, member, fields);
-    const {
-      row: routine,
-      previousRow,
-      isApplied,
-    } = await updateVersioned(client, 'routines', routineId, toRow(fields));
-    requireEditableRoutine(member, previousRow);
-    if (isApplied) await applyRoutineChange(client, member, { ...fields, previousRoutine: previousRow, routine, now });
+    const routine = await updateRow(client, 'routines', routineId, {
+      ...toRow(fields),
+      version: previousRoutine.version + 1,
+    });
+    await applyRoutineChange(client, member, { ...fields, previousRoutine, routine, now });
     return toPublicRoutine(routine, member);
   });
 }

@@ -23,7 +23,7 @@ function buildConditions(filter, bind) {
   return [
     buildPeriodCondition(filter, bind),
     `r.cancelled_at IS NULL OR ${HAS_ANSWER}`,
-    filter.isCurrentOnly && `r.missed_at > ${bind(now)}`,
+    filter.isCurrentOnly && `r.date = ${bind(filter.to)} OR r.missed_at > ${bind(now)}`,
     filter.excludesUpcoming && `r.start_at <= ${bind(now)} OR ${HAS_ANSWER}`,
     status === 'late' && `${hasStatus('late')} OR r.finished_at > r.due_at`,
     status === 'pending' && CURRENT_STATUSES.map(hasStatus).join(' OR '),

@@ -70,7 +70,7 @@ export async function planSubmission(client, member, snapshot, submission) {
   const allAnswers = [...storedAnswers, ...newAnswers];
   const countedAnswers = allAnswers.filter((answer) => !answer.isConflicting);
   const unansweredTasks = isOpen ? listUnansweredTasks(templateVersion.tasks, countedAnswers) : [];
-  const isFinishAccepted = Boolean(finishId) && unansweredTasks.length === 0;
+  const isFinishAccepted = isOpen && Boolean(finishId) && unansweredTasks.length === 0;
   const { finish, extraAnswerIds = [] } = isFinishAccepted
     ? planFinish(member, submission, templateVersion.tasks, countedAnswers)
     : {};

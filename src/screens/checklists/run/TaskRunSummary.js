@@ -19,7 +19,7 @@ export default function TaskRunSummary({ run, now, onPress }) {
   const describeRunTime = useRunTimeText(now);
   const awaitsFinish = isRunOutstanding(run) && run.answeredCount === run.taskCount;
   // Yesterday's overnight run is listed beside today's run of the same name.
-  const isFromYesterday = run.date !== getLocalDate(now, run.timezone);
+  const isFromYesterday = run.date !== getLocalDate(now, run.timezone) && run.status !== 'missed';
 
   return (
     <Touchable onPress={onPress} style={styles.summary}>
