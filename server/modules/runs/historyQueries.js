@@ -22,7 +22,7 @@ function buildConditions(filter, bind) {
   const hasStatus = (name) => `coalesce(run_status(r, ${bind(now)}) = ${bind(name)}, false)`;
   return [
     buildPeriodCondition(filter, bind),
-    `r.cancelled_at IS NULL OR ${HAS_ANSWER}`,
+    filter.isCurrentOnly ? 'r.cancelled_at IS NULL' : `r.cancelled_at IS NULL OR ${HAS_ANSWER}`,
     filter.isCurrentOnly && `r.date = ${bind(filter.to)} OR r.missed_at > ${bind(now)}`,
     filter.excludesUpcoming && `r.start_at <= ${bind(now)} OR ${HAS_ANSWER}`,
     status === 'late' && `${hasStatus('late')} OR r.finished_at > r.due_at`,
