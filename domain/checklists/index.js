@@ -23,5 +23,6 @@ export * from './starterTemplates.js';
 export * from './tasks.js';
 export * from './taskSchemas.js';
 export * from './taskSections.js';
+export * from './templateChanges.js';
 export * from './todayRuns.js';
 export * from './windows.js';

@@ -55,7 +55,10 @@ export const submitCountSchema = z.object({
 });
 export const reopenCountSchema = z.object({ ...weekFields, ...editFields });
 
-const packSizeSchema = quantitySchema.refine((qty) => qty > 0, describeIssue('zero_pack_size', 'must be above 0'));
+export const packSizeSchema = quantitySchema.refine(
+  (qty) => qty > 0,
+  describeIssue('zero_pack_size', 'must be above 0'),
+);
 
 const shoppingLineFields = { qty: quantitySchema, unit: nameSchema.optional(), supplierId: allowNull(idSchema) };
 const shoppingLinesSchema = createLinesSchema({

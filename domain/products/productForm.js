@@ -17,6 +17,9 @@ import {
 
 export const isSameName = (left, right) => normalizeText(left) === normalizeText(right);
 
+/** A `targetStock` of 0 means that none is set. */
+export const isMinimumWithinTarget = ({ minStock, targetStock }) => targetStock === 0 || minStock <= targetStock;
+
 /** Lists the distinct `groupName`s of `products` alphabetically. */
 export function listGroupNames(products) {
   const groupNames = new Set(products.flatMap((product) => product.groupName ?? []));
@@ -115,10 +118,7 @@ export function createProductFormSchema(subject, role) {
 
   return productSchema
     .extend({ isStocked: z.boolean(), isCompanyWide: z.boolean(), clearsUnitValues: z.boolean().nullable() })
-    .refine(
-      ({ minStock, targetStock }) => targetStock === 0 || minStock <= targetStock,
-      describeIssue('minimum_above_target', 'must not exceed targetStock', ['minStock']),
-    )
+    .refine(isMinimumWithinTarget, describeIssue('minimum_above_target', 'must not exceed targetStock', ['minStock']))
     .refine(
       isUnitAnswered,
       describeIssue('unit_change_unanswered', 'is required with a new unit', ['clearsUnitValues']),

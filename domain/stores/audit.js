@@ -7,5 +7,6 @@ export const AUDIT_SUBJECT_TYPES = [
   'schedule',
   'run',
   'product',
+  'import',
   'company',
 ];

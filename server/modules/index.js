@@ -6,6 +6,7 @@ import { addEquipmentRoutes } from './equipment/routes.js';
 import { addFinanceRoutes } from './finance/routes.js';
 import { healthJobs } from './health/jobs.js';
 import { addHealthRoutes } from './health/routes.js';
+import { addImportRoutes } from './imports/routes.js';
 import { addInventoryRoutes } from './inventory/routes.js';
 import { invoiceJobs } from './invoices/jobs.js';
 import { addInvoiceRoutes } from './invoices/routes.js';
@@ -62,6 +63,7 @@ export const routeRegistrars = [
   addFinanceRoutes,
   addInvoiceRoutes,
   addNotificationRoutes,
+  addImportRoutes,
 ];
 
 export const jobDefinitions = [

@@ -8,10 +8,17 @@ export class WorkerTimeoutError extends Error {}
 /**
  * Returns `runTask(input)`, which calls the default export of the module at `workerUrl` on a worker thread, one task
  * at a time. A task that runs longer than `timeoutMs` is terminated and rejects with WorkerTimeoutError.
+ * One whose heap exceeds the optional `maxHeapMb` rejects with the code ERR_WORKER_OUT_OF_MEMORY.
  * The thread starts on demand and ends when idle, which frees its memory.
  */
-export function createWorkerRunner(workerUrl, { timeoutMs }) {
-  const pool = new Piscina({ filename: workerUrl.href, minThreads: 0, maxThreads: 1, idleTimeout: IDLE_TIMEOUT_MS });
+export function createWorkerRunner(workerUrl, { timeoutMs, maxHeapMb }) {
+  const pool = new Piscina({
+    filename: workerUrl.href,
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: IDLE_TIMEOUT_MS,
+    resourceLimits: { maxOldGenerationSizeMb: maxHeapMb },
+  });
   // Tasks wait here instead of in the pool, so that waiting does not count towards their timeout.
   const limitConcurrency = pLimit(1);
 

@@ -66,7 +66,7 @@ export default function CardList({
         </View>
       }
       refreshing={isRefreshing}
-      onRefresh={handleRefresh}
+      onRefresh={list.refresh && handleRefresh}
       onEndReached={list.hasNextPage ? list.loadNextPage : undefined}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"

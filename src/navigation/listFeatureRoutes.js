@@ -7,6 +7,7 @@ import runRoutes from '../screens/checklists/run/routes';
 import invoiceRoutes from '../screens/finance/invoices/routes';
 import financeRoutes from '../screens/finance/routes';
 import homeRoutes from '../screens/home/routes';
+import importRoutes from '../screens/imports/routes';
 import inventoryRoutes from '../screens/inventory/routes';
 import labelRoutes from '../screens/labels/routes';
 import notificationRoutes from '../screens/notifications/routes';
@@ -22,6 +23,7 @@ const FEATURE_ROUTES = [
   ...labelRoutes,
   ...financeRoutes,
   ...storeRoutes,
+  ...importRoutes,
   ...invoiceRoutes,
   ...notificationRoutes,
   ...accountRoutes,

@@ -23,10 +23,10 @@ export default {
     await Share.share({ message: text });
   },
 
-  async shareFile({ fileName, mimeType, text }) {
+  async shareFile({ fileName, mimeType, text, bytes }) {
     const file = prepareExportFile(fileName);
     file.create();
-    file.write(text);
+    file.write(bytes ?? text);
     await shareAsync(file.uri, { mimeType });
   },
 

@@ -1,8 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { createCompany, createStore, signUpUser } from '../../dev/demo/accounts';
 import { createSchedule, createTemplate } from '../../dev/demo/checklists';
+import { createProduct, submitCount } from '../../dev/demo/inventory';
+import { createLabel, createWasteEntry } from '../../dev/demo/labels';
 import { createTeam } from '../support/team';
+import { createPhone } from './support/phone';
 import { setUpServer } from './support/server';
-import { fillField, launchSignedInApp, pickDateTime, pressControl, pressControls } from './support/ui';
+import { fillField, launchApp, launchSignedInApp, pickDateTime, pressControl, pressControls } from './support/ui';
 
 const server = setUpServer();
 
@@ -205,4 +209,46 @@ test('the audit log describes changes in plain words', async () => {
   expect(await screen.findByText('Marcos Lima created the template “Abertura”')).toBeOnTheScreen();
   expect(await screen.findByText('Olívia Prado invited Ana Souza')).toBeOnTheScreen();
   expect(await screen.findByText('Olívia Prado created the store Manaus')).toBeOnTheScreen();
+});
+
+test('the audit log says that a checklist was paused', async () => {
+  const { owner, company, store } = await createTeam(server);
+  const schedule = await createSchedule(owner, await createTemplate(owner, company.id), store);
+  await owner.put(`/schedules/${schedule.id}`, { ...schedule, active: false });
+  await launchSignedInApp(server, owner, store);
+
+  await pressControls('More', 'Audit log');
+
+  expect(await screen.findByText('Status: Active → Paused')).toBeOnTheScreen();
+});
+
+test('the store form says when another store has the name', async () => {
+  await openStores();
+  await pressControl('Create store');
+
+  await fillField('Store name', ' manaus');
+
+  expect(await screen.findByText('Another store already has this name.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['labels', ['Labels']],
+  ['waste', ['Waste report']],
+  ['shopping lists', ['All shopping lists', /^Week/]],
+])("an owner reads the %s of the company's last store after deleting it", async (_name, controlNames) => {
+  const owner = await signUpUser(server.apiUrl);
+  const company = await createCompany(owner);
+  const store = await createStore(owner, company);
+  const product = await createProduct(owner, company, { name: 'Farofa' });
+  await createLabel(owner, store, { productName: 'Farofa' });
+  await createWasteEntry(owner, store, { productName: 'Farofa' });
+  await submitCount(owner, store, [{ productId: product.id, qty: 1 }]);
+  await owner.delete(`/stores/${store.id}`);
+  const phone = await createPhone(server);
+  await phone.signIn(owner);
+  launchApp(phone);
+
+  await pressControls(...controlNames);
+
+  expect(await screen.findByText('Farofa')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { createSchedule, createTemplate } from '../../dev/demo/checklists.js';
+import { buildTasks, CHECK_TASK, createSchedule, createTemplate } from '../../dev/demo/checklists.js';
 import { createInvite, setAccess } from '../support/members.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { createTeam } from '../support/team.js';
@@ -47,7 +47,7 @@ test('a replayed store edit is recorded once, with the fields that changed', asy
 
   assert.deepEqual(
     events.map((event) => event.details),
-    [{ name: 'Sé', previousName: 'Centro', changedFields: ['name'] }],
+    [{ name: 'Sé', changes: [{ field: 'name', from: 'Centro', to: 'Sé' }] }],
   );
 });
 
@@ -75,4 +75,53 @@ test("stored events hold no person's name or e-mail address", async () => {
   const { rows } = await server.pool.query('SELECT * FROM audit_events');
 
   assert.doesNotMatch(JSON.stringify(rows), /@|Souza|Prado/);
+});
+
+test('a change of role is recorded with both roles', async () => {
+  const team = await createTeam(server);
+  await setAccess(team.owner, team.staff.member, 'manager', [team.store]);
+
+  const [event] = (await getAuditPage(team)).items;
+
+  assert.deepEqual(event.details.changes, [{ field: 'role', from: 'staff', to: 'manager' }]);
+});
+
+test("an event gives the name of a schedule's assignee", async () => {
+  const team = await createTeam(server);
+  const assigneeId = team.staff.user.id;
+  const template = await createTemplate(team.owner, team.company.id);
+  await createSchedule(team.owner, template, team.store, { assigneeId, assigneeRole: null });
+
+  const [event] = (await getAuditPage(team)).items;
+
+  assert.deepEqual(event.namesById, { [assigneeId]: 'Ana Souza' });
+});
+
+async function listChangesOfTaskEdit(editTasks) {
+  const team = await createTeam(server);
+  const template = await createTemplate(team.owner, team.company.id);
+  const tasks = editTasks(template.tasks).map((task, order) => ({ ...task, order }));
+  await team.owner.put(`/templates/${template.id}`, { ...template, tasks });
+  return (await getAuditPage(team)).items[0].details.changes;
+}
+
+test("a template edit records a task's limit before and after", async () => {
+  const changes = await listChangesOfTaskEdit(([photoTask, numberTask]) => [photoTask, { ...numberTask, max: 8 }]);
+
+  assert.deepEqual(changes, [{ taskTitle: 'Geladeira 1', field: 'max', from: 5, to: 8 }]);
+});
+
+test('a template edit records removed and added tasks', async () => {
+  const changes = await listChangesOfTaskEdit(([photoTask]) => [...buildTasks([CHECK_TASK]), photoTask]);
+
+  assert.deepEqual(changes, [
+    { field: 'task', from: 'Geladeira 1', to: null },
+    { field: 'task', from: null, to: 'Gás conferido' },
+  ]);
+});
+
+test('a template edit records a new order of its tasks', async () => {
+  const [{ field, to }] = await listChangesOfTaskEdit((tasks) => tasks.toReversed());
+
+  assert.deepEqual([field, to], ['taskOrder', ['Geladeira 1', 'Bancadas higienizadas']]);
 });

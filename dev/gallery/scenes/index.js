@@ -9,6 +9,7 @@ import finance from './finance.js';
 import inventory from './inventory.js';
 import labels from './labels.js';
 import monitoring from './monitoring.js';
+import office from './office.js';
 import people from './people.js';
 import routines from './routines.js';
 import stores from './stores.js';
@@ -17,6 +18,7 @@ const SCENES_BY_AREA = {
   accounts,
   people,
   stores,
+  office,
   checklists,
   capture,
   monitoring,

@@ -2,6 +2,7 @@ import { createInvite } from '../../../tests/support/members.js';
 import { createCompany, createStore, signUpUser } from '../../demo/accounts.js';
 import { createEntry } from '../../demo/finance.js';
 import { createProduct, submitCount } from '../../demo/inventory.js';
+import { createLabel, createLabelOutcome } from '../../demo/labels.js';
 import { ALL_DATASETS, LONG_EMAIL } from '../datasets.js';
 import {
   buildScenes,
@@ -24,9 +25,10 @@ const denyLocation = (page) => page.evaluate(() => window.adapters.location.setP
 async function createDeletedStore(owner) {
   const company = await createCompany(owner);
   const store = await createStore(owner, company);
-  const { id: productId } = await createProduct(owner, company);
-  await submitCount(owner, store, [{ productId, qty: 3.5 }]);
+  const product = await createProduct(owner, company);
   await createEntry(owner, store);
+  await createLabelOutcome(owner, await createLabel(owner, store), { outcome: 'discarded' });
+  await submitCount(owner, store, [{ productId: product.id, qty: 1 }]);
   await owner.delete(`/stores/${store.id}`);
 }
 
@@ -57,6 +59,8 @@ export default [
       'deleted-store-finance': [createNewUserStep(createDeletedStore), 'Bills and invoices'],
       'deleted-store-counts': [createNewUserStep(createDeletedStore), 'Inventory counts'],
       'deleted-store-count': [createNewUserStep(createDeletedStore), 'Inventory counts', /Submitted on/],
+      'deleted-store-label': [createNewUserStep(createDeletedStore), 'Labels', 'Molho de tomate'],
+      'deleted-store-list': [createNewUserStep(createDeletedStore), 'All shopping lists', /^Week/],
       'deleted-store-report': [createNewUserStep(createDeletedStore), 'Centro', 'Inspection report'],
       'stores-with-deleted': [
         createNewUserStep(createDeletedStore),

@@ -59,3 +59,12 @@ export function listAuditEvents(client, companyId, { subjectType, beforeId, limi
     [companyId, subjectType, beforeId, limit + 1],
   );
 }
+
+/** Lists the `id` and `name` of the users and stores among `ids`. */
+export function findNames(client, ids) {
+  return queryRows(
+    client,
+    'SELECT id, name FROM users WHERE id = ANY($1) UNION ALL SELECT id, name FROM stores WHERE id = ANY($1)',
+    [ids],
+  );
+}

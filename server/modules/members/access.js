@@ -1,22 +1,63 @@
 // The effects of a change of access. Except for `leaveCompany`, call these under the company's row lock.
 import { CHECKLIST_ROLES } from '@prumo/domain/access';
+import { listFieldChanges } from '@prumo/domain/collections';
 import { canGrantAccess, subtractStoreIds } from '@prumo/domain/members';
 import { lockRow, updateRow } from '../../database/rows.js';
-import { insertAuditEvent } from '../audit/queries.js';
+import { insertAuditEvent, insertAuditEvents } from '../audit/queries.js';
 import { revokeMemberSessions } from '../devices/queries.js';
-import { reassignMemberWork } from '../schedules/reassignment.js';
+import { findAssigneeIds, reassignMemberWork } from '../schedules/reassignment.js';
 import { requireOtherOwner } from './guards.js';
-import { deleteInvite, expireInvites, findMember, listInvitesByInviter, saveMemberAccess } from './queries.js';
+import {
+  deleteInvite,
+  expireInvites,
+  findMember,
+  listInvitesByInviter,
+  replaceMemberStores,
+  saveMemberAccess,
+} from './queries.js';
 
 export function insertMemberEvent(client, actor, member, { action, details, now }) {
   const event = { subjectType: 'member', subjectId: member.id, action, details, createdAt: now };
   return insertAuditEvent(client, actor, event);
 }
 
+const getAuditedAccess = ({ role, storeIds }) => ({ role, storeIds: role === 'owner' ? null : [...storeIds].sort() });
+
+/** Returns the audit details of giving `member` the `role` and `storeIds`. */
+function describeAccessChange(member, { role, storeIds }) {
+  return {
+    role,
+    previousRole: member.role,
+    addedStoreIds: role === 'owner' ? [] : subtractStoreIds(storeIds, member.storeIds),
+    removedStoreIds: role === 'owner' ? [] : subtractStoreIds(member.storeIds, storeIds),
+    changes: listFieldChanges(getAuditedAccess(member), getAuditedAccess({ role, storeIds })),
+  };
+}
+
+/** Does what `changeMemberAccess` does for each `{member, storeIds}` of active staff who stay staff, in bulk. */
+export async function changeStaffStores(client, actor, moves, now) {
+  const assigneeIds = await findAssigneeIds(client, actor, now);
+  for (const { member, storeIds } of moves.filter((move) => assigneeIds.has(move.member.userId))) {
+    const removedStoreIds = subtractStoreIds(member.storeIds, storeIds);
+    await reassignMemberWork(client, actor, { leaver: member, replacementId: null, storeIds: removedStoreIds, now });
+  }
+
+  const events = moves.map(({ member, storeIds }) => ({
+    subjectType: 'member',
+    subjectId: member.id,
+    action: 'updated',
+    details: describeAccessChange(member, { role: 'staff', storeIds }),
+    createdAt: now,
+  }));
+  const members = moves.map(({ member, storeIds }) => ({ id: member.id, storeIds }));
+  await insertAuditEvents(client, actor, events);
+  await replaceMemberStores(client, actor.companyId, members);
+}
+
 /** Sets the role and stores of a member or an invite, and returns it. */
 export async function changeMemberAccess(client, actor, member, { role, storeIds, reassignToUserId = null, now }) {
-  const addedStoreIds = role === 'owner' ? [] : subtractStoreIds(storeIds, member.storeIds);
-  const removedStoreIds = role === 'owner' ? [] : subtractStoreIds(member.storeIds, storeIds);
+  const details = describeAccessChange(member, { role, storeIds });
+  const { addedStoreIds, removedStoreIds } = details;
   if (role === member.role && addedStoreIds.length === 0 && removedStoreIds.length === 0) return member;
 
   if (member.status === 'active' && role !== 'owner') {
@@ -33,7 +74,6 @@ export async function changeMemberAccess(client, actor, member, { role, storeIds
     await expireInvites(client, ungrantableInvites, now);
   }
 
-  const details = { role, previousRole: member.role, addedStoreIds, removedStoreIds };
   await insertMemberEvent(client, actor, member, { action: 'updated', details, now });
   return saveMemberAccess(client, member, { role, storeIds });
 }

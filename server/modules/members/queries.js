@@ -48,6 +48,16 @@ export function listVisibleMembers(client, viewer, { afterId, limit }) {
   );
 }
 
+/** Lists all the active and invited members that `viewer` can see. */
+export function listCurrentMembers(client, viewer) {
+  return queryRows(
+    client,
+    `${MEMBER_SQL}
+     WHERE ${buildIsMemberVisibleSql({ companyId: '$1', role: '$2', storeIds: '$3' })} AND m.status <> 'removed'`,
+    [viewer.companyId, viewer.role, viewer.storeIds],
+  );
+}
+
 export function findOtherOwner(client, member) {
   return queryRow(
     client,
@@ -56,15 +66,20 @@ export function findOtherOwner(client, member) {
   );
 }
 
+/** Replaces the stores of each of `members`, which have `id` and `storeIds`. */
+export async function replaceMemberStores(client, companyId, members) {
+  await client.query('DELETE FROM member_stores WHERE member_id = ANY($1)', [members.map(({ id }) => id)]);
+  await client.query(
+    `INSERT INTO member_stores (company_id, member_id, store_id)
+     SELECT $1, id, unnest("storeIds") FROM json_to_recordset($2) AS input (id uuid, "storeIds" uuid[])`,
+    [companyId, JSON.stringify(members)],
+  );
+}
+
 /** Sets the role and stores of `member`. An owner's scope is the company, so an owner has no store rows. */
 export async function saveMemberAccess(client, member, { role, storeIds }) {
   await client.query('UPDATE members SET role = $2 WHERE id = $1', [member.id, role]);
-  await client.query('DELETE FROM member_stores WHERE member_id = $1', [member.id]);
-  await client.query('INSERT INTO member_stores (company_id, member_id, store_id) SELECT $1, $2, unnest($3::uuid[])', [
-    member.companyId,
-    member.id,
-    role === 'owner' ? [] : storeIds,
-  ]);
+  await replaceMemberStores(client, member.companyId, [{ id: member.id, storeIds: role === 'owner' ? [] : storeIds }]);
   return findMember(client, member.id);
 }
 

@@ -34,6 +34,14 @@ async function reassignOpenRuns(client, actor, { storeId, isReassigned, assignee
   await insertAuditEvents(client, actor, events);
 }
 
+/** Returns the set of the users for whom `reassignMemberWork` can find work of their own in `storeIds`. */
+export async function findAssigneeIds(client, { companyId, storeIds }, now) {
+  await lockPlanning(client, companyId);
+  const schedules = await listSchedules(client, { storeIds });
+  const runs = await lockUnfinishedRuns(client, { storeIds, dates: listOpenRunDates(now) });
+  return new Set([...schedules, ...runs].flatMap(({ assigneeId }) => assigneeId ?? []));
+}
+
 /**
  * Hands over the schedules and the scheduled runs still in Tasks of the member `leaver` in `storeIds`, as
  * `planReassignment` decides. `replacementId` is a user id or null.

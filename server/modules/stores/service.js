@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
+import { listFieldChanges } from '@prumo/domain/collections';
 import { runTransaction } from '../../database/pool.js';
 import { insertRow } from '../../database/rows.js';
 import { deleteVersioned, insertOnce, updateVersioned } from '../../database/writes.js';
@@ -34,16 +34,16 @@ export function createCompany({ pool, clock }, user, fields) {
   });
 }
 
-function listChangedFields({ row, previousRow }) {
-  return Object.keys(row).filter((name) => name !== 'version' && !isDeepStrictEqual(row[name], previousRow[name]));
+function listUpdateChanges({ row, previousRow }) {
+  return listFieldChanges(previousRow, row).filter(({ field }) => field !== 'version');
 }
 
 /** Records `update`, a result of `updateVersioned`, unless it changed nothing. */
 async function insertUpdateEvent(client, member, { subjectType, update, now }) {
-  const changedFields = listChangedFields(update);
-  if (changedFields.length === 0) return;
+  const changes = listUpdateChanges(update);
+  if (changes.length === 0) return;
 
-  const details = { name: update.row.name, previousName: update.previousRow.name, changedFields };
+  const details = { name: update.row.name, changes };
   const event = { subjectType, subjectId: update.row.id, action: 'updated', details, createdAt: now };
   await insertAuditEvent(client, member, event);
 }
@@ -82,7 +82,7 @@ export function createStore(dependencies, member, { copyFromStoreId, ...fields }
 export function updateStore(dependencies, member, storeId, fields) {
   return runPlanningTransaction(dependencies, member, async (client, now) => {
     const update = await updateVersioned(client, 'stores', storeId, fields);
-    const changedFields = listChangedFields(update);
+    const changedFields = listUpdateChanges(update).map(({ field }) => field);
     // The CNPJ selects the invoices that a store imports, so with another store's a manager could read those.
     if (changedFields.includes('taxId') && member.role !== 'owner') {
       throw new ForbiddenError('Changing taxId requires role owner');

@@ -27,6 +27,14 @@ export function findSuppliers(client, supplierIds) {
   return queryRows(client, `SELECT ${SUPPLIER_COLUMNS_SQL} FROM suppliers s WHERE s.id = ANY($1)`, [supplierIds]);
 }
 
+export function listCompanySuppliers(client, companyId) {
+  return queryRows(
+    client,
+    `SELECT ${SUPPLIER_COLUMNS_SQL} FROM suppliers s WHERE s.company_id = $1 AND s.deleted_at IS NULL`,
+    [companyId],
+  );
+}
+
 /** Lists one page of the suppliers that serve one of `storeIds`. `childCount` is the number of its prices in scope. */
 export function listSuppliers(client, { storeIds, scopeStoreIds }, { afterId, limit }) {
   return queryRows(
@@ -51,16 +59,20 @@ export function listStoreSuppliers(client, { companyId, storeId }) {
   );
 }
 
-/** Adds to each of `suppliers` its default `prices` and those of `storeIds`, optionally for `productIds` only. */
-export async function attachPrices(client, suppliers, { storeIds, productIds = null }) {
-  const prices = await queryRows(
+/** Lists the default prices of `suppliers` and those of `storeIds`, optionally for `productIds` only. */
+export function listPrices(client, suppliers, { storeIds, productIds = null }) {
+  return queryRows(
     client,
     `SELECT supplier_id, product_id, store_id, price_cents, pack_size, updated_at FROM (${buildPricesSql('$2')}) prices
      WHERE supplier_id = ANY($1) AND ($3::uuid[] IS NULL OR product_id = ANY($3))
      ORDER BY product_id, store_id NULLS FIRST`,
     [suppliers.map(({ id }) => id), storeIds, productIds],
   );
-  const pricesBySupplierId = groupBy(prices, (price) => price.supplierId);
+}
+
+/** Adds to each of `suppliers` its `prices`, as `listPrices` selects them. */
+export async function attachPrices(client, suppliers, filter) {
+  const pricesBySupplierId = groupBy(await listPrices(client, suppliers, filter), (price) => price.supplierId);
   return suppliers.map((supplier) => ({
     ...supplier,
     prices: (pricesBySupplierId.get(supplier.id) ?? []).map(({ supplierId, ...price }) => price),
@@ -78,19 +90,24 @@ export async function replaceSupplierStores(client, supplier, storeIds) {
 }
 
 /** Inserts or updates `prices`. A changed one takes its own `updatedAt`, if any, but none later than `receivedAt`. */
-export async function upsertPrices(client, supplier, prices, receivedAt) {
+export async function upsertCompanyPrices(client, companyId, prices, receivedAt) {
   await client.query(
     `INSERT INTO supplier_prices AS stored
        (company_id, supplier_id, received_at, updated_at, product_id, store_id, price_cents, pack_size)
-     SELECT $1, $2, $3::timestamptz, least($3, "updatedAt"), "productId", "storeId", "priceCents", "packSize"
-     FROM json_to_recordset($4) AS price(
+     SELECT $1, "supplierId", $2::timestamptz, least($2, "updatedAt"), "productId", "storeId", "priceCents", "packSize"
+     FROM json_to_recordset($3) AS price("supplierId" uuid,
        "productId" uuid, "storeId" uuid, "priceCents" bigint, "packSize" numeric, "updatedAt" timestamptz)
      ON CONFLICT (id) DO UPDATE SET price_cents = excluded.price_cents, pack_size = excluded.pack_size,
        received_at = excluded.received_at,
        updated_at = CASE WHEN stored.price_cents = excluded.price_cents THEN stored.updated_at ELSE excluded.updated_at END
      WHERE (stored.price_cents, stored.pack_size) IS DISTINCT FROM (excluded.price_cents, excluded.pack_size)`,
-    [supplier.companyId, supplier.id, receivedAt, JSON.stringify(prices)],
+    [companyId, receivedAt, JSON.stringify(prices)],
   );
+}
+
+export function upsertPrices(client, supplier, prices, receivedAt) {
+  const supplierPrices = prices.map((price) => ({ ...price, supplierId: supplier.id }));
+  return upsertCompanyPrices(client, supplier.companyId, supplierPrices, receivedAt);
 }
 
 export async function deletePrices(client, supplier, prices) {

@@ -6,7 +6,7 @@ import { ForbiddenError } from '../../http/errors.js';
  * Throws 403 when it serves no store in a manager's scope.
  */
 export function restrictSupplierToScope(supplier, member) {
-  if (member.role !== 'owner' && listServedStoreIds(supplier, member).length === 0) {
+  if (!isSupplierInScope(supplier, member)) {
     throw new ForbiddenError(`Supplier ${supplier.id} serves no store in scope`);
   }
 
@@ -18,6 +18,15 @@ export function restrictSupplierToScope(supplier, member) {
     storeIds: supplier.storeIds?.filter(isInScope) ?? null,
     isUsedOutsideScope: servedStoreCount > listServedStoreIds(supplier, member).length,
   };
+}
+
+export function isSupplierInScope(supplier, member) {
+  return member.role === 'owner' || listServedStoreIds(supplier, member).length > 0;
+}
+
+/** Returns the `storeIds` of a supplier that `member` creates without choosing any. */
+export function getDefaultStoreIds(member) {
+  return member.role === 'owner' ? null : member.storeIds;
 }
 
 export function listServedStoreIds(supplier, member) {

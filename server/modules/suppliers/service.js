@@ -16,7 +16,7 @@ import {
   replaceSupplierStores,
   upsertPrices,
 } from './queries.js';
-import { listServedStoreIds, requireUnsharedSupplier, restrictSupplierToScope } from './scope.js';
+import { getDefaultStoreIds, listServedStoreIds, requireUnsharedSupplier, restrictSupplierToScope } from './scope.js';
 
 async function readSupplier(client, member, supplierId, { includePrices = false } = {}) {
   const [row] = await findSuppliers(client, [supplierId]);
@@ -67,8 +67,7 @@ export async function listScopeSuppliers({ pool }, user, storeIds, query) {
 }
 
 export function createSupplier({ pool, clock }, member, body) {
-  const scopeStoreIds = member.role === 'owner' ? null : member.storeIds;
-  const { storeIds = scopeStoreIds, prices, ...fields } = body;
+  const { storeIds = getDefaultStoreIds(member), prices, ...fields } = body;
   return runTransaction(pool, async (client) => {
     const { row, isApplied } = await insertOnce(client, 'suppliers', fields);
     if (isApplied) {

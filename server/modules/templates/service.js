@@ -1,4 +1,5 @@
 import { KITCHEN_ROLES } from '@prumo/domain/access';
+import { listTemplateChanges } from '@prumo/domain/checklists';
 import { runTransaction } from '../../database/pool.js';
 import { deleteVersioned, insertOnce, updateVersioned } from '../../database/writes.js';
 import { ConflictError, ForbiddenError } from '../../http/errors.js';
@@ -8,12 +9,12 @@ import { findTemplate, findTemplateVersion, insertTemplateVersion, updateOpenRun
 
 const DEFAULT_CONTENT = { allowUnscheduled: true, unscheduledRoles: KITCHEN_ROLES, isScored: false };
 
-function insertTemplateEvent(client, member, { id, name }, action, createdAt) {
+function insertTemplateEvent(client, member, { id, name, changes }, action, createdAt) {
   return insertAuditEvent(client, member, {
     subjectType: 'template',
     subjectId: id,
     action,
-    details: { name },
+    details: { name, changes },
     createdAt,
   });
 }
@@ -49,7 +50,8 @@ export function editTemplate({ pool, clock }, member, templateId, { writeId, bas
     const template = await findTemplate(client, member, templateId);
     requireEditable(template);
     await updateOpenRunVersions(client, template, clock.now());
-    await insertTemplateEvent(client, member, template, 'updated', clock.now());
+    const changes = listTemplateChanges(previousVersion, template);
+    await insertTemplateEvent(client, member, { ...template, changes }, 'updated', clock.now());
     return template;
   });
 }

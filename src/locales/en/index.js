@@ -2,6 +2,7 @@ import auth from './auth.json';
 import common from './common.json';
 import equipment from './equipment.json';
 import finance from './finance.json';
+import imports from './imports.json';
 import inventory from './inventory.json';
 import invoices from './invoices.json';
 import labels from './labels.json';
@@ -28,6 +29,7 @@ export default [
   inventory,
   finance,
   invoices,
+  imports,
   notifications,
   settings,
 ];

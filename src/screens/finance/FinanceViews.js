@@ -1,11 +1,14 @@
 import { isManagerRole } from '@prumo/domain/access';
 import { getLocalDate, getMonth } from '@prumo/domain/time';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
 import Chip from '../../components/Chip';
 import ChipRow from '../../components/ChipRow';
+import useAsyncAction from '../../hooks/useAsyncAction';
 import useRuntime from '../../hooks/useRuntime';
+import { selectShowsAllStores } from '../../state/scope/selectors';
+import { chooseStore } from '../../state/scope/thunks';
 import AddEntryButton from './entries/AddEntryButton';
 import EntryList from './entries/EntryList';
 import InvoiceList from './invoices/InvoiceList';
@@ -18,8 +21,8 @@ import useScopeName from './reports/useScopeName';
 const VIEW_NAMES = ['payables', 'receivables', 'incomeStatement', 'cashFlow', 'invoices'];
 
 /**
- * Shows, inside `Frame`, the view of `store` that the route parameter `view` names. Both reports share one month and
- * one choice among `selectableStores`.
+ * Shows, inside `Frame`, the view of `store` that the route parameter `view` names. Both reports show the route
+ * parameter `month`. A choice among `selectableStores` applies to the whole app, as in the store picker.
  */
 export default function FinanceViews({ store, selectableStores, Frame }) {
   const { t } = useTranslation();
@@ -27,15 +30,22 @@ export default function FinanceViews({ store, selectableStores, Frame }) {
   const navigation = useNavigation();
   const { params } = useRoute();
   const viewName = VIEW_NAMES.includes(params?.view) ? params.view : VIEW_NAMES[0];
-  const [listsAllStores, setListsAllStores] = useState(false);
-  const [reportFilter, setReportFilter] = useState(() => ({
-    month: getMonth(getLocalDate(correctedClock.now(), store.timezone)),
-    storeId: store.id,
+  const dispatch = useDispatch();
+  const listsAllStores = Boolean(useSelector(selectShowsAllStores)) && selectableStores.length > 1;
+  const reportFilter = {
+    month: params?.month ?? getMonth(getLocalDate(correctedClock.now(), store.timezone)),
+    storeId: listsAllStores ? null : store.id,
     companyId: store.companyId,
-  }));
+  };
+  const [chooseScope] = useAsyncAction((storeId) => dispatch(chooseStore(storeId)));
   const reportScopeName = useScopeName(reportFilter);
   const report = useReport(viewName, reportFilter);
   const canAdd = isManagerRole(store.role) && !store.deletedAt;
+
+  function setReportFilter({ month, storeId }) {
+    navigation.setParams({ month });
+    if (storeId !== reportFilter.storeId) chooseScope(storeId);
+  }
 
   function getReportProps() {
     return {
@@ -52,7 +62,7 @@ export default function FinanceViews({ store, selectableStores, Frame }) {
       <Chip
         label={t('common.allStores')}
         isSelected={listsAllStores}
-        onPress={() => setListsAllStores(!listsAllStores)}
+        onPress={() => chooseScope(listsAllStores ? store.id : null)}
       />
     );
     return {

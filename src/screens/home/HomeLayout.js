@@ -3,6 +3,7 @@ import ScreenFrame from '../../components/ScreenFrame';
 import SyncBanners from '../../components/SyncBanners';
 import { SIZES } from '../../theme';
 import ConfirmEmailBanner from '../settings/ConfirmEmailBanner';
+import StoreSwitchBanner from '../stores/StoreSwitchBanner';
 import HomeTabBar from './HomeTabBar';
 import StoreCard from './StoreCard';
 
@@ -12,6 +13,7 @@ export default function HomeLayout({ title, subtitle, toolbar, children, ...fram
     <ScreenFrame header={<StoreCard title={title} subtitle={subtitle} />} {...frameProps}>
       <HomeTabBar />
       <SyncBanners />
+      <StoreSwitchBanner />
       <ConfirmEmailBanner />
       {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
       {children}

@@ -13,11 +13,9 @@ export default function HomeTabBar() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const { id: activeStoreId, role } = useActiveStore();
+  const { role } = useActiveStore();
   const { params } = useRoute();
   const activeTab = getActiveTab(role, params?.tab);
-  // Today goes on showing one store, rather than all, after a visit to another tab.
-  const storeId = params?.storeId ? activeStoreId : undefined;
 
   return (
     <Row role="tablist" gap={0} style={styles.bar}>
@@ -31,7 +29,7 @@ export default function HomeTabBar() {
             role="tab"
             aria-label={label}
             aria-selected={isActive}
-            onPress={() => navigation.replaceParams({ tab: tab.name, storeId })}
+            onPress={() => navigation.replaceParams({ tab: tab.name })}
             style={[styles.tab, isActive && { backgroundColor: colors.done }]}
           >
             <Icon name={tab.icon} color={color} />

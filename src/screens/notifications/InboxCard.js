@@ -6,6 +6,7 @@ import Fill from '../../components/Fill';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import useFormatters from '../../hooks/useFormatters';
+import useStoreLabel from '../../hooks/useStoreLabel';
 import describeGroup from '../../state/notifications/describeGroup';
 
 const TYPE_STYLES = {
@@ -18,6 +19,7 @@ const TYPE_STYLES = {
 };
 
 export default function InboxCard({ group, onPress }) {
+  const getStoreLabel = useStoreLabel();
   const { t, i18n } = useTranslation();
   const { formatTime } = useFormatters();
   const { type, store, sendAt, isRead } = group;
@@ -41,7 +43,7 @@ export default function InboxCard({ group, onPress }) {
           <AppText
             variant="caption"
             numberOfLines={2}
-          >{`${formatTime(sendAt, store.timezone)} · ${store.name}`}</AppText>
+          >{`${formatTime(sendAt, store.timezone)} · ${getStoreLabel(store.id, store.name)}`}</AppText>
         </Fill>
         {!isRead && <Badge label={t('notifications.unreadBadge')} icon="bell-outline" color={color} />}
       </Row>

@@ -12,7 +12,7 @@ import { selectIsOwnRun } from '../../state/checklists/selectors';
 import { selectPendingTap, tapCleared } from '../../state/notifications/slice';
 import { markSubjectRead } from '../../state/notifications/thunks';
 import { selectStore } from '../../state/scope/selectors';
-import { setActiveStore } from '../../state/scope/thunks';
+import { visitStore } from '../../state/scope/thunks';
 import AppError, { reportUnexpectedError } from '../../utils/AppError';
 import buildSubjectAction from './buildSubjectAction';
 
@@ -42,16 +42,18 @@ export default function NotificationHandler() {
     dispatch(tapCleared());
   }
 
-  /** Leaves the tap pending for the render in `storeId`, unless a form with unsaved input refuses to close. */
-  async function switchStore(storeId) {
+  /** Leaves the tap pending for the render in `store`, unless a form with unsaved input refuses to close. */
+  async function switchStore(store) {
     if (navigation.canGoBack()) navigation.dispatch(StackActions.popToTop());
-    await dispatch(navigation.canGoBack() ? tapCleared() : setActiveStore(storeId));
+    if (navigation.canGoBack()) return dispatch(tapCleared());
+    await dispatch(visitStore(store.id));
+    return showToast(t('stores.switched.toast', { name: store.name }), 'warning');
   }
 
   async function openSubject(subject) {
     const store = selectStore(getState(), subject.storeId);
     if (!store) throw new AppError('forbidden', `Store ${subject.storeId} is out of scope`);
-    if (store.id !== activeStoreId) return switchStore(store.id);
+    if (store.id !== activeStoreId) return switchStore(store);
 
     notifier.clearTaps();
     const isOwnRun = selectIsOwnRun(getState(), subject.runId);

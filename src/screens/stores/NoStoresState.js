@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import EmptyState from '../../components/EmptyState';
 import SectionTitle from '../../components/SectionTitle';
 import { selectDeletedStores } from '../../state/stores/selectors';
-import DeletedStoreCard from './DeletedStoreCard';
+import DeletedStoreCard from './deleted/DeletedStoreCard';
 
 /** Replaces the stores of a company where `membership` has none. An owner can create one or open a deleted one. */
 export default function NoStoresState({ membership }) {

@@ -1,4 +1,4 @@
-import { isMonitoringRole } from '@prumo/domain/access';
+import { FINANCE_READ_ROLES, MONITORING_ROLES } from '@prumo/domain/access';
 import { matchesSearch } from '@prumo/domain/input';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -10,8 +10,8 @@ import SearchField from '../../components/fields/SearchField';
 import Screen from '../../components/Screen';
 import SyncBanners from '../../components/SyncBanners';
 import useActiveStore from '../../hooks/useActiveStore';
-import { selectMemberships, selectUser } from '../../state/scope/selectors';
-import { setActiveStore } from '../../state/scope/thunks';
+import { selectMemberships, selectShowsAllStores, selectUser } from '../../state/scope/selectors';
+import { chooseStore } from '../../state/scope/thunks';
 import ConfirmEmailBanner from '../settings/ConfirmEmailBanner';
 import CompanyActions from './CompanyActions';
 import NoStoresState from './NoStoresState';
@@ -19,6 +19,9 @@ import RowCard from './RowCard';
 import UnavailableCompanies from './UnavailableCompanies';
 import useOpenStore from './useOpenStore';
 import useStoreList from './useStoreList';
+
+const OVERVIEW_ROLES = [...MONITORING_ROLES, ...FINANCE_READ_ROLES];
+const SELECTED_ROW_PROPS = { color: 'primary', trailingIcon: 'check', 'aria-selected': true };
 
 export default function StorePickerScreen() {
   const { t } = useTranslation();
@@ -29,6 +32,7 @@ export default function StorePickerScreen() {
   const user = useSelector(selectUser);
   const memberships = useSelector(selectMemberships);
   const activeStore = useActiveStore();
+  const showsAllStores = useSelector(selectShowsAllStores);
   const [query, setQuery] = useState('');
   const hasCompany = memberships.length > 0;
 
@@ -41,16 +45,18 @@ export default function StorePickerScreen() {
     if (query) return stores.length > 0 ? [heading, ...stores] : [];
     if (stores.length === 0) return [heading, { id: membership.id, membership }];
 
-    const hasOverview = isMonitoringRole(role) && stores.length > 1;
+    const hasOverview = OVERVIEW_ROLES.includes(role) && stores.length > 1;
     const overviewItem = hasOverview && { id: membership.id, stores };
     const creationItem = role === 'owner' && { id: `${companyId}/new`, newStore: { companyId, companyName } };
     return [heading, overviewItem, ...stores, creationItem].filter(Boolean);
   }
 
-  // The all-stores dashboard shows the company of the active store.
+  // Finance shows all stores of the active store's company. The other tabs, except Today, show one store.
   async function openAllStores(stores) {
-    if (!stores.includes(activeStore)) await dispatch(setActiveStore(stores[0].id));
-    navigation.popTo('Home', { tab: 'today' });
+    const [homeRoute] = navigation.getState().routes;
+    if (!stores.includes(activeStore)) await dispatch(chooseStore(stores[0].id));
+    await dispatch(chooseStore(null));
+    navigation.popTo('Home', { tab: homeRoute.params?.tab === 'finance' ? 'finance' : 'today' });
   }
 
   function renderItem(item) {
@@ -70,6 +76,7 @@ export default function StorePickerScreen() {
           icon="view-dashboard-outline"
           title={t('common.allStores')}
           subtitle={t('stores.picker.allStoresHint', { storeCount: item.stores.length })}
+          {...(showsAllStores && item.stores.includes(activeStore) && SELECTED_ROW_PROPS)}
           onPress={() => openAllStores(item.stores)}
         />
       );
@@ -80,9 +87,7 @@ export default function StorePickerScreen() {
         icon="storefront-outline"
         title={item.name}
         subtitle={isActive ? t('stores.picker.activeStore') : undefined}
-        color={isActive ? 'primary' : undefined}
-        trailingIcon={isActive ? 'check' : undefined}
-        aria-selected={isActive}
+        {...(isActive && SELECTED_ROW_PROPS)}
         onPress={() => openStore(item.id)}
       />
     );

@@ -8,7 +8,7 @@ import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import UnsentBadge from '../../components/UnsentBadge';
 import useFormatters from '../../hooks/useFormatters';
-import describeTimezone from './describeTimezone';
+import describeTimezone from '../../utils/describeTimezone';
 
 export default function StoreSummaryCard({ store, now, onPress }) {
   const { t } = useTranslation();

@@ -14,7 +14,7 @@ import useNow from '../../hooks/useNow';
 import { selectRecord } from '../../state/records/selectors';
 import { selectDeletedStores } from '../../state/stores/selectors';
 import { buildSection } from '../../utils/listSections';
-import DeletedStoreCard from './DeletedStoreCard';
+import DeletedStoreCard from './deleted/DeletedStoreCard';
 import RowCard from './RowCard';
 import StoreSummaryCard from './StoreSummaryCard';
 import useStoreList from './useStoreList';

@@ -2,6 +2,7 @@ import { MANAGER_ROLES, OWNER_ROLES } from '@prumo/domain/access';
 import AuditLogScreen from './audit/AuditLogScreen';
 import CreateCompanyScreen from './CreateCompanyScreen';
 import CreateStoreScreen from './CreateStoreScreen';
+import deletedStoreRoutes from './deleted/routes';
 import DevicesScreen from './devices/DevicesScreen';
 import EditCompanyScreen from './EditCompanyScreen';
 import EditStoreScreen from './EditStoreScreen';
@@ -18,6 +19,7 @@ import StorePickerScreen from './StorePickerScreen';
 import StoresScreen from './StoresScreen';
 
 export default [
+  ...deletedStoreRoutes,
   { name: 'StorePicker', component: StorePickerScreen },
   { name: 'JoinCompany', component: JoinCompanyScreen },
   { name: 'CreateCompany', component: CreateCompanyScreen },

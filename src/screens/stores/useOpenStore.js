@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
-import { setActiveStore } from '../../state/scope/thunks';
+import { chooseStore } from '../../state/scope/thunks';
 
 /** Returns `openStore(storeId)`, which activates the store and returns to the tab that Home was on. */
 export default function useOpenStore() {
@@ -9,7 +9,7 @@ export default function useOpenStore() {
 
   return async function openStore(storeId) {
     const [homeRoute] = navigation.getState().routes;
-    await dispatch(setActiveStore(storeId));
-    navigation.popTo('Home', { tab: homeRoute.params?.tab, storeId });
+    await dispatch(chooseStore(storeId));
+    navigation.popTo('Home', { tab: homeRoute.params?.tab });
   };
 }

@@ -1,5 +1,5 @@
-import { MAX_FILE_BYTES } from '@prumo/domain/validation';
-import AppError, { reportUnexpectedError, serializeError } from '../../utils/AppError';
+import uploadPickedFile from '../../api/uploadPickedFile';
+import { reportUnexpectedError, serializeError } from '../../utils/AppError';
 import buildPath from '../../utils/buildPath';
 import { refetchList } from '../lists/thunks';
 import { enqueueOperations } from '../queue/thunks';
@@ -7,11 +7,6 @@ import { selectStoredRecord } from '../records/selectors';
 import { syncRecords } from '../sync/thunks';
 import { buildConfirmOperation, buildConvertOperation, buildDeleteOperation, buildMoveOperation } from './operations';
 import { getCertificatesSource, getOlderInvoicesSource } from './sources';
-
-function uploadPickedFile(api, path, { sizeBytes, uploadPart }, textFields) {
-  if (sizeBytes > MAX_FILE_BYTES) throw new AppError('too_large', `sizeBytes ${sizeBytes} exceeds ${MAX_FILE_BYTES}`);
-  return api.uploadFile(path, uploadPart, textFields);
-}
 
 /** Uploads `files` from the document picker, and returns `{fileName, invoice}` or `{fileName, error}` for each. */
 export function uploadInvoiceFiles(storeId, files) {

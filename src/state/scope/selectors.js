@@ -45,3 +45,12 @@ export function selectActiveMembership(state) {
   const companyId = selectActiveStore(state)?.companyId;
   return memberships.find((membership) => membership.companyId === companyId) ?? memberships[0] ?? null;
 }
+
+/** Tells whether the user has chosen "All stores" rather than the active one. It is null until they choose. */
+export const selectShowsAllStores = (state) => selectRecord(state, 'setting', 'showsAllStores')?.value ?? null;
+
+/** Selects the store that was active before a notification opened another, or null. */
+export function selectReturnStore(state) {
+  const store = selectStore(state, selectRecord(state, 'setting', 'returnStoreId')?.value);
+  return store === selectActiveStore(state) ? null : store;
+}

@@ -1,8 +1,12 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import ChipRow from '../../../components/ChipRow';
+import useActiveStore from '../../../hooks/useActiveStore';
+import { selectShowsAllStores } from '../../../state/scope/selectors';
 import { findShownStore } from '../../../utils/storeFilters';
 import HomeLayout from '../../home/HomeLayout';
+import SetupCard from '../../stores/setup/SetupCard';
 import TaskList from '../run/TaskList';
 import AllStoresOverview from './dashboard/AllStoresOverview';
 import LastUpdateText from './dashboard/LastUpdateText';
@@ -12,13 +16,15 @@ import useMonitoredStores from './useMonitoredStores';
 
 const VIEWS = ['stores', 'tasks', 'history'];
 
-/** Shows the user's only store or the route parameter `storeId`, or else all stores. `view: 'tasks'` shows My tasks. */
+/** Shows the user's only store or their chosen one, or else all stores. `view: 'tasks'` shows My tasks. */
 export default function TodayTab() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { storeId, view = 'stores' } = useRoute().params ?? {};
+  const { view = 'stores' } = useRoute().params ?? {};
   const stores = useMonitoredStores();
-  const store = findShownStore(stores, storeId);
+  const activeStore = useActiveStore();
+  const showsAllStores = useSelector(selectShowsAllStores) ?? true;
+  const store = findShownStore(stores, showsAllStores ? null : activeStore.id);
   const showsTasks = view === 'tasks';
   const dashboard = useDashboard(store ? [store] : stores);
 
@@ -43,7 +49,11 @@ export default function TodayTab() {
       subtitle={dashboard.fetchedAt && <LastUpdateText fetchedAt={dashboard.fetchedAt} />}
       toolbar={toolbar}
     >
-      {store ? <StoreOverview storeId={store.id} dashboard={dashboard} /> : <AllStoresOverview dashboard={dashboard} />}
+      {store ? (
+        <StoreOverview storeId={store.id} dashboard={dashboard} setupCard={<SetupCard />} />
+      ) : (
+        <AllStoresOverview dashboard={dashboard} setupCard={<SetupCard />} />
+      )}
     </HomeLayout>
   );
 }

@@ -17,11 +17,13 @@ export default function ProductsScreen({ navigation }) {
   const products = useSyncedList(useSelector((state) => selectStoreProducts(state, store.id)));
   const extendedCount = useExtendedOverrides().records.length;
   const openForm = (product) => navigation.navigate('ProductForm', { productId: product?.id });
+  const openImport = () => navigation.navigate('Import', { kind: 'products' });
 
   return (
     <Screen
       title={t('products.title')}
       subtitle={store.name}
+      headerActions={[{ icon: 'file-table-outline', label: t('imports.title'), onPress: openImport }]}
       mainAction={<Button icon="plus" label={t('products.add')} onPress={() => openForm()} />}
     >
       <SearchableList
@@ -35,7 +37,15 @@ export default function ProductsScreen({ navigation }) {
           )
         }
         renderItem={(product) => <ProductCard product={product} onPress={() => openForm(product)} />}
-        emptyState={<EmptyState icon="food-variant" title={t('products.empty')} message={t('products.emptyHint')} />}
+        emptyState={
+          <EmptyState
+            icon="food-variant"
+            title={t('products.empty')}
+            message={t('products.emptyHint')}
+            actionLabel={t('imports.products.title')}
+            onAction={openImport}
+          />
+        }
       />
     </Screen>
   );

@@ -5,7 +5,7 @@ import Banner from '../../../components/Banner';
 import ChipsField from '../../../components/fields/ChipsField';
 import FormField from '../../../components/fields/FormField';
 import useFormatters from '../../../hooks/useFormatters';
-import formatProductChange from '../../../utils/formatProductChange';
+import formatChange from '../../../utils/formatChange';
 
 /** Chooses whether the shelf lives are saved for the company or the store, and says what the company's would become. */
 export default function ShelfLifeScope({ form, schema, subject }) {
@@ -17,7 +17,7 @@ export default function ShelfLifeScope({ form, schema, subject }) {
   const keepsOwnValues = listShelfLifeChanges(product, resolveStoreProduct(product, override)).length > 0;
   const summaryLines = [
     t('products.companyChanges'),
-    ...companyChanges.map((change) => formatProductChange({ t, formatters }, change)),
+    ...companyChanges.map((change) => formatChange({ t, formatters }, change)),
     t('products.otherStoresRule'),
     keepsOwnValues && t('products.keepsOwnValues'),
   ];

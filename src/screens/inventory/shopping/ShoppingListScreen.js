@@ -1,4 +1,4 @@
-import { groupLinesBySupplier, mapByProductId } from '@prumo/domain/inventory';
+import { mapByProductId } from '@prumo/domain/inventory';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -19,17 +19,11 @@ import LateLinesBanner from '../counts/LateLinesBanner';
 import MissingRecordScreen from '../MissingRecordScreen';
 import useStockedProducts from '../useStockedProducts';
 import useWeekLabel from '../useWeekLabel';
+import buildListItems from './buildListItems';
 import ShoppingLineCard from './ShoppingLineCard';
 import ShoppingListCard from './ShoppingListCard';
 import SupplierGroupHeader from './SupplierGroupHeader';
 import usePricedList from './usePricedList';
-
-function buildItems(lines) {
-  return groupLinesBySupplier(lines).flatMap((group) => [
-    { id: group.id, group },
-    ...group.lines.map((line) => ({ id: line.productId, line })),
-  ]);
-}
 
 export default function ShoppingListScreen({ navigation, route }) {
   const { listId, pastList } = route.params;
@@ -41,7 +35,7 @@ export default function ShoppingListScreen({ navigation, route }) {
   const currentList = usePricedList(listId);
   const [latestList] = useSelector((state) => selectShoppingLists(state, store.id));
   const list = currentList ?? pastList;
-  const itemList = useSyncedList(buildItems(list?.lines ?? []));
+  const itemList = useSyncedList(buildListItems(list?.lines ?? []));
   const weekLabel = useWeekLabel(list?.weekStart);
   const [isPickingProduct, setIsPickingProduct] = useState(false);
   if (!list) {
@@ -70,7 +64,7 @@ export default function ShoppingListScreen({ navigation, route }) {
   }
 
   function renderItem({ group, line }) {
-    if (group) return <SupplierGroupHeader list={list} group={group} isEditable={isOpen} />;
+    if (group) return <SupplierGroupHeader store={store} list={list} group={group} isEditable={isOpen} />;
     return (
       <ShoppingLineCard
         line={line}

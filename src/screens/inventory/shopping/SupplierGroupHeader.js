@@ -9,20 +9,18 @@ import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
 import SectionTitle from '../../../components/SectionTitle';
 import buildOrderText from '../../../exporters/buildOrderText';
-import useActiveStore from '../../../hooks/useActiveStore';
 import useAdapters from '../../../hooks/useAdapters';
 import useFeedback from '../../../hooks/useFeedback';
 import useFormatters from '../../../hooks/useFormatters';
 import { cancelOrder, orderLines } from '../../../state/inventory/shoppingLists';
 import useWeekLabel from '../useWeekLabel';
 
-export default function SupplierGroupHeader({ list, group, isEditable }) {
+export default function SupplierGroupHeader({ store, list, group, isEditable = false }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { sharing } = useAdapters();
   const { requestConfirmation } = useFeedback();
   const formatters = useFormatters();
-  const store = useActiveStore();
   const weekLabel = useWeekLabel(list.weekStart);
   const isAssigned = group.supplierId !== null;
   const title = isAssigned ? group.name : t('shopping.unassigned');

@@ -37,7 +37,7 @@ export default function OutcomeRow({ label, outcome, store }) {
           >{`${formatDateTime(recordedAt, store.timezone)} · ${formatPersonName(byUserName)}`}</AppText>
         )}
       </Fill>
-      {recordedAt && action && <Button variant="secondary" isCompact {...action} />}
+      {recordedAt && action && !store.deletedAt && <Button variant="secondary" isCompact {...action} />}
     </Row>
   );
 }

@@ -7,15 +7,15 @@ import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Touchable from '../../../components/Touchable';
 import useFormatters from '../../../hooks/useFormatters';
-import { selectStore } from '../../../state/scope/selectors';
+import { selectRecord } from '../../../state/records/selectors';
 import LabelBadges, { STATUS_STYLES } from '../LabelBadges';
 
 /** A recorded label in a list. `action` is an IconButton beside it. `showsOrigin` adds its store, brand and lot. */
-export default function LabelCard({ label, now, action, showsOrigin = false }) {
+export default function LabelCard({ label, now, action, showsOrigin = false, onPress }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDateTime, formatPersonName } = useFormatters();
-  const store = useSelector((state) => selectStore(state, label.storeId));
+  const store = useSelector((state) => selectRecord(state, 'store', label.storeId));
   if (!store) return null;
 
   const status = getLabelStatus(label, now);
@@ -43,7 +43,7 @@ export default function LabelCard({ label, now, action, showsOrigin = false }) {
       <Touchable
         aria-label={label.productName}
         accessibilityHint={expiry}
-        onPress={() => navigation.navigate('LabelDetail', { labelId: label.id })}
+        onPress={onPress ?? (() => navigation.navigate('LabelDetail', { labelId: label.id }))}
         style={styles.content}
       >
         <AppText variant="heading" numberOfLines={2}>

@@ -22,15 +22,23 @@ import { findShownStore } from '../../../utils/storeFilters';
 import ReportFilter from '../../finance/reports/ReportFilter';
 import WasteSummary from './WasteSummary';
 
-export default function WasteReportScreen() {
+/** Reports the company's stores in scope, or only the deleted store in the route parameter `store`. */
+export default function WasteReportScreen({ route }) {
+  const deletedStore = route.params?.store;
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { sharing } = useAdapters();
   const formatters = useFormatters();
-  const { companyId, timezone } = useActiveStore();
+  const activeStore = useActiveStore();
+  const { companyId, timezone } = deletedStore ?? activeStore;
   const now = useNow();
-  const [filter, setFilter] = useState({ companyId, storeId: null, month: getMonth(getLocalDate(now, timezone)) });
-  const stores = useCompanyStores();
+  const [filter, setFilter] = useState({
+    companyId,
+    storeId: deletedStore?.id ?? null,
+    month: getMonth(getLocalDate(now, timezone)),
+  });
+  const companyStores = useCompanyStores();
+  const stores = deletedStore ? [deletedStore] : companyStores;
   const scopeName = findShownStore(stores, filter.storeId)?.name ?? t('common.allStores');
   const { document: summary, error, fetchedAt, refresh } = useList(getWasteSummarySource(filter));
   const hasWaste = summary?.discardCount > 0;

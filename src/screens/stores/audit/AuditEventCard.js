@@ -17,6 +17,7 @@ const SUBJECT_ICONS = {
   schedule: 'calendar-clock',
   run: 'clipboard-check-outline',
   product: 'food-variant',
+  import: 'file-table-outline',
   company: 'domain',
 };
 
@@ -29,6 +30,7 @@ export default function AuditEventCard({ event, timezone }) {
     subject: event.subjectName ? formatPersonName(event.subjectName) : t('audit.unnamedInvitee'),
     store: event.storeName,
   });
+  const detailLines = listEventDetails({ t, formatters }, event);
 
   return (
     <Card>
@@ -36,11 +38,12 @@ export default function AuditEventCard({ event, timezone }) {
         <Icon name={SUBJECT_ICONS[event.subjectType]} color="primary" />
         <Fill style={styles.text}>
           <AppText>{sentence}</AppText>
-          {[...listEventDetails({ t, formatters }, event), formatDateTime(event.createdAt, timezone)].map((line) => (
-            <AppText key={line} variant="caption">
-              {line}
+          {detailLines.length > 0 && (
+            <AppText variant="caption" color="text">
+              {detailLines.join('\n')}
             </AppText>
-          ))}
+          )}
+          <AppText variant="caption">{formatDateTime(event.createdAt, timezone)}</AppText>
         </Fill>
       </Row>
     </Card>

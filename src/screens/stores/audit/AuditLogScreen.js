@@ -8,7 +8,7 @@ import Screen from '../../../components/Screen';
 import useActiveStore from '../../../hooks/useActiveStore';
 import useList from '../../../hooks/useList';
 import { getAuditEventsSource } from '../../../state/stores/sources';
-import describeTimezone from '../describeTimezone';
+import describeTimezone from '../../../utils/describeTimezone';
 import AuditEventCard from './AuditEventCard';
 
 export default function AuditLogScreen() {

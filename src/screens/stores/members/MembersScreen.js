@@ -44,12 +44,14 @@ export default function MembersScreen({ navigation }) {
     const sectionMembers = members.filter((member) => getSection(member) === section);
     return buildSection(t(`members.sections.${section}`), sectionMembers);
   });
+  const openImport = () => navigation.navigate('Import', { kind: 'members' });
 
   return (
     <Screen
       title={t('members.title')}
       subtitle={actor.companyName}
       headerActions={[
+        { icon: 'file-table-outline', label: t('imports.title'), onPress: openImport },
         {
           icon: 'qrcode',
           label: t('members.sheet.title'),
@@ -88,6 +90,16 @@ export default function MembersScreen({ navigation }) {
               </ChipRow>
             )}
           </>
+        }
+        footer={
+          list.records.length === 1 && (
+            <Button
+              variant="secondary"
+              icon="file-table-outline"
+              label={t('imports.members.title')}
+              onPress={openImport}
+            />
+          )
         }
         emptyState={<EmptyState icon="magnify" title={t('common.noResults')} />}
       />

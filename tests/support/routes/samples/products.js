@@ -1,4 +1,5 @@
 import { getModelDefaults } from '@prumo/domain/labels';
+import writeExcelFile from 'write-excel-file/node';
 import { UNRELATED_TAX_ID } from '../../invoiceTeam.js';
 import { TEST_START_TIME } from '../../team.js';
 import { FIRST_PAGE } from '../requests.js';
@@ -34,6 +35,10 @@ const PRINTER_FIELDS = {
   isWifiOnly: false,
   isDefault: true,
 };
+
+const buildWorkbook = (...rows) => writeExcelFile(rows).toBuffer();
+const PRODUCTS_FILE = await buildWorkbook(['Produto', 'Unidade', 'Fornecedor', 'Preço'], ['Fubá', 'kg', 'Moinho', 4.5]);
+const MEMBERS_FILE = await buildWorkbook(['Nome', 'Lojas'], ['Davi Melo', 'Todas']);
 
 function buildLabelSamples({ ids, newIds, edit }) {
   const storePage = { store: ids.store, ...FIRST_PAGE };
@@ -137,6 +142,16 @@ function buildInventorySamples({ ids, newIds, edit }) {
   };
 }
 
+function buildImportSamples({ ids }) {
+  const query = { company: ids.company, mode: 'apply' };
+  return {
+    'POST /imports/products': { query, file: PRODUCTS_FILE },
+    'GET /exports/products': { query: { company: ids.company } },
+    'POST /imports/members': { query, file: MEMBERS_FILE },
+    'GET /exports/members': { query: { company: ids.company } },
+  };
+}
+
 export function buildProductSamples(context) {
   const { ids, newIds, edit } = context;
   return {
@@ -151,5 +166,6 @@ export function buildProductSamples(context) {
     'DELETE /products/:id': { params: { id: ids.product }, body: edit },
     ...buildLabelSamples(context),
     ...buildInventorySamples(context),
+    ...buildImportSamples(context),
   };
 }

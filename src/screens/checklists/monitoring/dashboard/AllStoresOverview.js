@@ -11,7 +11,7 @@ import StoreProgressCard from './StoreProgressCard';
 const TOTAL_FIELDS = ['doneCount', 'lateCount', 'pendingCount'];
 
 /** `dashboard` is the result of `useDashboard`. */
-export default function AllStoresOverview({ dashboard }) {
+export default function AllStoresOverview({ dashboard, setupCard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const stores = dashboard.records;
@@ -32,6 +32,7 @@ export default function AllStoresOverview({ dashboard }) {
         />
       )}
       <OfflineStoresBanner />
+      {setupCard}
     </>
   );
   const footer = (

@@ -29,7 +29,7 @@ function useCurrentRuns(storeId) {
 }
 
 /** One store's progress, open alerts and runs of today. `dashboard` is its result of `useDashboard`. */
-export default function StoreOverview({ storeId, dashboard }) {
+export default function StoreOverview({ storeId, dashboard, setupCard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runs = useCurrentRuns(storeId);
@@ -53,6 +53,7 @@ export default function StoreOverview({ storeId, dashboard }) {
       {alerts.records.length > MAX_VISIBLE_ALERT_COUNT && (
         <Button variant="text" label={t('alerts.seeAll')} onPress={() => navigation.navigate('Alerts', { storeId })} />
       )}
+      {setupCard}
     </>
   );
 

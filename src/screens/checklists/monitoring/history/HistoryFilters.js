@@ -8,21 +8,27 @@ import ChipRow from '../../../../components/ChipRow';
 import SearchField from '../../../../components/fields/SearchField';
 import FilterChip from '../../../../components/FilterChip';
 import StoreFilterChip from '../../../../components/StoreFilterChip';
-import useActiveStore from '../../../../hooks/useActiveStore';
 import useFormatters from '../../../../hooks/useFormatters';
-import { selectMembers } from '../../../../state/members/selectors';
+import { selectRecords } from '../../../../state/records/selectors';
 import { SIZES } from '../../../../theme';
 import PeriodChip from './PeriodChip';
 
 const STATUSES = ['done', 'late', 'missed', 'pending', 'excused'];
 
+/** Lists, by name, each person who is or was a member of a company of `stores`, once. */
+function listPeople(members, stores) {
+  const companyIds = new Set(stores.map((store) => store.companyId));
+  const people = members.filter((member) => member.userId && companyIds.has(member.companyId));
+  return sortByName([...new Map(people.map((member) => [member.userId, member])).values()]);
+}
+
 /** `onChange` receives the fields of `filter` that changed. `dates` is the `{from, to}` of its period, if any. */
 export default function HistoryFilters({ stores, filter, dates, onChange }) {
   const { t } = useTranslation();
   const { formatPersonName } = useFormatters();
-  const activeStore = useActiveStore();
-  const { companyId } = stores.find(({ id }) => id === filter.storeId) ?? activeStore ?? stores[0];
-  const members = useSelector((state) => selectMembers(state, companyId)).filter((member) => member.userId);
+  const shownStores = stores.filter(({ id }) => filter.storeId === null || id === filter.storeId);
+  const members = useSelector((state) => selectRecords(state, 'member'));
+  const people = listPeople(members, shownStores);
   const bindField = (name) => ({ value: filter[name], onChange: (value) => onChange({ [name]: value }) });
   const bindChip = (name) => ({
     ...bindField(name),
@@ -36,10 +42,10 @@ export default function HistoryFilters({ stores, filter, dates, onChange }) {
       <ChipRow>
         <PeriodChip dates={dates} {...bindField('period')} />
         <StoreFilterChip stores={stores} {...bindField('storeId')} />
-        {members.length > 0 && (
+        {people.length > 0 && (
           <FilterChip
             {...bindChip('userId')}
-            options={sortByName(members).map(({ userId, name }) => ({ value: userId, label: formatPersonName(name) }))}
+            options={people.map(({ userId, name }) => ({ value: userId, label: formatPersonName(name) }))}
           />
         )}
         <FilterChip

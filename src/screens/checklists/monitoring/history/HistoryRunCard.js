@@ -8,11 +8,13 @@ import Icon from '../../../../components/Icon';
 import { RUN_STATUS_STYLES } from '../../../../components/RunStatusBadge';
 import Touchable from '../../../../components/Touchable';
 import useEvidenceFormatters from '../../../../hooks/useEvidenceFormatters';
+import useStoreLabel from '../../../../hooks/useStoreLabel';
 import { SIZES } from '../../../../theme';
 import RunSummary from '../RunSummary';
 import HistoryAnswerRow from './HistoryAnswerRow';
 
 export default function HistoryRunCard({ run, showsStore, isExpanded, onToggle }) {
+  const getStoreLabel = useStoreLabel();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatRunPerson, formatRunTime } = useEvidenceFormatters();
@@ -22,7 +24,11 @@ export default function HistoryRunCard({ run, showsStore, isExpanded, onToggle }
       <Touchable aria-expanded={isExpanded} hitSlop={SIZES.gap} onPress={onToggle} style={styles.summary}>
         <RunSummary
           run={run}
-          facts={{ store: showsStore && run.storeName, person: formatRunPerson(run), time: formatRunTime(run) }}
+          facts={{
+            store: showsStore && getStoreLabel(run.storeId, run.storeName),
+            person: formatRunPerson(run),
+            time: formatRunTime(run),
+          }}
         >
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="secondaryText" />
         </RunSummary>

@@ -1,0 +1,64 @@
+import { pickFields } from '../../collections/index.js';
+import { sortByName } from '../../input/index.js';
+import { isServingStore } from '../../inventory/index.js';
+import { MINUTES_PER_UNIT } from '../../products/index.js';
+import { indexCatalog } from './catalog.js';
+import { convertToRowFields } from './cells.js';
+
+const EXAMPLE_NAMES = {
+  'pt-BR': {
+    dish: 'Feijão cozido',
+    dishes: 'Preparos',
+    item: 'Tomate',
+    items: 'Hortifrúti',
+    supplier: 'Fornecedor Exemplo',
+  },
+  en: { dish: 'Cooked beans', dishes: 'Prepared food', item: 'Tomato', items: 'Produce', supplier: 'Example Supplier' },
+};
+
+function listExampleRows([store], locale) {
+  const names = EXAMPLE_NAMES[locale];
+  const item = { name: names.item, unit: 'kg', groupName: names.items };
+  const { days } = MINUTES_PER_UNIT;
+  return [
+    { name: names.dish, unit: 'kg', groupName: names.dishes, chilled: 3 * days, frozen: 30 * days },
+    { ...item, minStock: 5, targetStock: 20, supplierName: names.supplier, priceCents: 590, packSize: 10 },
+    ...(store ? [{ ...item, storeName: store.name, minStock: 2.5, targetStock: 8 }] : []),
+  ];
+}
+
+/** Lists the company's row and the stores' rows of `product`. Each further price of one of them adds a row. */
+function listRowsOfProduct(index, suppliersById, product) {
+  const overrides = index.listOverrides(product.id);
+  const prices = sortByName(
+    index.listPrices(product.id).map((price) => ({ ...suppliersById.get(price.supplierId), ...price })),
+  ).filter((price) => !price.storeId || isServingStore(price, price.storeId));
+
+  function listScopeRows(store, values) {
+    const description = { ...pickFields(product, ['name', 'unit', 'groupName']), storeName: store?.name };
+    const [firstPrice, ...otherPrices] = prices
+      .filter((price) => price.storeId === (store?.id ?? null))
+      .map(({ name, priceCents, packSize }) => ({ supplierName: name, priceCents, packSize }));
+    if (store && !firstPrice && Object.values(values).every((value) => value === null)) return [];
+    return [{ ...values, ...firstPrice }, ...otherPrices].map((fields) => ({ ...description, ...fields }));
+  }
+
+  const storeIds = new Set([...overrides, ...prices].map(({ storeId }) => storeId));
+  const stores = sortByName([...storeIds].flatMap((storeId) => index.storesById.get(storeId) ?? []));
+  const companyLevels = { minStock: product.minStock || null, targetStock: product.targetStock || null };
+  return [
+    ...listScopeRows(null, { ...convertToRowFields(product), ...companyLevels }),
+    ...stores.flatMap((store) => {
+      const override = overrides.find(({ storeId }) => storeId === store.id);
+      return listScopeRows(store, override ? convertToRowFields(override) : {});
+    }),
+  ];
+}
+
+/** Lists the rows that import `catalog` unchanged, or example rows when it has no product. */
+export function listProductRows(catalog, locale) {
+  if (catalog.products.length === 0) return listExampleRows(catalog.stores, locale);
+  const index = indexCatalog(catalog);
+  const suppliersById = new Map(catalog.suppliers.map((supplier) => [supplier.id, supplier]));
+  return sortByName(catalog.products).flatMap((product) => listRowsOfProduct(index, suppliersById, product));
+}

@@ -1,0 +1,21 @@
+import { setImmediate } from 'node:timers/promises';
+
+const COMPUTE_BATCH_SIZE = 200;
+// Keeps each statement far below the statement timeout.
+const WRITE_BATCH_SIZE = 2000;
+
+/** Like `items.flatMap(callback)`, but lets other requests run between batches. */
+export async function flatMapInBatches(items, callback) {
+  const batches = [];
+  for (let start = 0; start < items.length; start += COMPUTE_BATCH_SIZE) {
+    await setImmediate();
+    batches.push(items.slice(start, start + COMPUTE_BATCH_SIZE).flatMap(callback));
+  }
+  return batches.flat();
+}
+
+export async function writeInBatches(items, writeBatch) {
+  for (let start = 0; start < items.length; start += WRITE_BATCH_SIZE) {
+    await writeBatch(items.slice(start, start + WRITE_BATCH_SIZE));
+  }
+}

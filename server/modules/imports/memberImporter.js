@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import { groupBy } from '@prumo/domain/collections';
+import { getPersonKey, indexTeam, planMembers } from '@prumo/domain/imports';
+import { restrictToScope } from '@prumo/domain/members';
+import { findRows } from '../../database/rows.js';
+import { insertMembers } from '../members/creation.js';
+import { issueInviteCodes } from '../members/invites.js';
+import { listCurrentMembers } from '../members/queries.js';
+import { saveMemberEdits } from '../members/service.js';
+import { flatMapInBatches, writeInBatches } from './batches.js';
+
+async function loadTeam(client, member) {
+  const members = await listCurrentMembers(client, member);
+  return {
+    member,
+    members: members.map((visibleMember) => restrictToScope(member, visibleMember)),
+    stores: await findRows(client, 'stores', member.storeIds),
+  };
+}
+
+async function planTeam(team, rows) {
+  const index = indexTeam(team);
+  const rowGroups = [...groupBy(rows, getPersonKey).values()];
+  return { items: await flatMapInBatches(rowGroups, (personRows) => planMembers(index, personRows)) };
+}
+
+async function saveMembers({ dependencies, client, member, now }, { items }) {
+  const people = items.filter(({ status }) => status === 'created').map((item) => ({ ...item, id: randomUUID() }));
+  await writeInBatches(people, (batch) => insertMembers(client, member, batch, now));
+
+  const invitees = people.filter(({ email }) => email);
+  let unsentInviteCount = 0;
+  await writeInBatches(invitees, async (batch) => {
+    const invites = await issueInviteCodes(dependencies, client, member, batch);
+    unsentInviteCount += invites.filter(({ emailStatus }) => emailStatus !== 'queued').length;
+  });
+
+  const edits = items.filter(({ status }) => status === 'updated');
+  await writeInBatches(edits, (batch) => saveMemberEdits(dependencies, client, member, batch));
+  return { codeMemberCount: people.length - invitees.length, unsentInviteCount };
+}
+
+export const memberImporter = { loadRecords: loadTeam, planImport: planTeam, savePlan: saveMembers };

@@ -1,0 +1,106 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { strToU8, unzipSync, zipSync } from 'fflate';
+import iconv from 'iconv-lite';
+import writeExcelFile from 'write-excel-file/node';
+import { parseSpreadsheet } from '../../server/modules/imports/spreadsheets/parseSpreadsheet.js';
+import { parseSpreadsheetInWorker } from '../../server/modules/imports/spreadsheets/runInWorker.js';
+
+const CLEAN_TEXT = 'Produto;Unidade;Validade;Estoque mínimo;Preço\nFeijão;kg;3 dias;2,5;1234,56';
+const EXPECTED_ROW = { name: 'Feijão', unit: 'kg', shelfLifeMinutes: 4320, minStock: 2.5, priceCents: 123456 };
+const TITLES = ['Produto', 'Unidade', 'Validade', 'Estoque mínimo', 'Preço'];
+const SHEET = [TITLES, ['Feijão', 'kg', '3 dias', 2.5, 1234.5600000000002]];
+
+const buildInput = (content, fileName = 'file') => ({ kind: 'products', bytes: Buffer.from(content), fileName });
+const parseContent = (...parameters) => parseSpreadsheet(buildInput(...parameters));
+const buildWorkbook = (...sheets) => writeExcelFile(sheets.map((data) => ({ data }))).toBuffer();
+
+async function buildWorkbookWithSheetXml(sheetDataXml) {
+  const sheetXml = strToU8(`<worksheet><sheetData>${sheetDataXml}</sheetData></worksheet>`);
+  return zipSync({ ...unzipSync(await buildWorkbook(SHEET)), 'xl/worksheets/sheet1.xml': sheetXml }, { level: 1 });
+}
+
+const VARIANTS = {
+  'Windows-1252': iconv.encode(CLEAN_TEXT, 'windows-1252'),
+  'UTF-8 with a BOM and CRLF': `\ufeff${CLEAN_TEXT.replace('\n', '\r\n')}\r\n`,
+  'UTF-16 with tabs': iconv.encode(CLEAN_TEXT.replaceAll(';', '\t'), 'utf-16'),
+  'decomposed accents': CLEAN_TEXT.normalize('NFD'),
+  'commas and English titles': 'Product,Unit,Shelf life,Minimum stock,Price\nFeijão,kg,72 hours,2.5,"1,234.56"',
+  'title rows and blank rows': `sep=;\nLista, de 2027\n;;;\n${CLEAN_TEXT.replace('\n', '\n\n')}\n;;;`,
+  'other case, spaces and order': ' PRECO ;estoque  minimo;produto;UNIDADE;validade\nR$ 1.234,56; 2,5 ; Feijão ;kg;3D',
+  'a dash for a blank cell': `${CLEAN_TEXT.replace('\n', ';Congelado\n')};-`,
+  'a repeated header': `${CLEAN_TEXT}\n${TITLES.join(';')}`,
+  'numeric cells': await buildWorkbook(SHEET),
+  'a sheet of notes before the data': await buildWorkbook([['Leia antes']], SHEET),
+};
+for (const [description, content] of Object.entries(VARIANTS)) {
+  test(`a file with ${description} gives the clean row`, async () => {
+    const { rows, errors } = await parseContent(content);
+
+    assert.deepEqual([rows.map(({ rowNumber, ...row }) => row), errors], [[EXPECTED_ROW], []]);
+  });
+}
+
+test('a numeric cell of 1.125 is not ambiguous', async () => {
+  const { rows } = await parseContent(await buildWorkbook([TITLES, ['Sal', 'kg', null, 1.125]]));
+
+  assert.equal(rows[0].minStock, 1.125);
+});
+
+test('row numbers count title rows and blank rows', async () => {
+  const { rows } = await parseContent(await buildWorkbook([[null], ['Lista'], TITLES, [null], SHEET[1]]));
+
+  assert.equal(rows[0].rowNumber, 5);
+});
+
+test('unknown columns are listed', async () => {
+  assert.deepEqual((await parseContent('Código;Produto;Unidade\n7;Sal;kg')).ignoredColumnNames, ['Código']);
+});
+
+const ROW_ERROR_CASES = [
+  ['Produto;Unidade;Validade\nArroz;kg;3', 'shelf_life_without_unit'],
+  ['Produto;Unidade;Validade\nArroz;kg;10/03/2027', 'invalid_shelf_life'],
+  ['Produto;Unidade;Validade\nArroz;kg;3 m', 'invalid_shelf_life'],
+  ['Produto;Unidade;Estoque ideal\nSal;kg;1.250', 'ambiguous_number'],
+  ['Produto;Unidade;Estoque ideal\nSal;kg;-1', 'out_of_range'],
+  ['Produto;Unidade\nSal;', 'required'],
+  ['Produto;Unidade\nSal;um nome de unidade comprido', 'too_long'],
+  ['Produto,Unidade,Preço\nSal,kg,5,90', 'extra_cells'],
+  ['Produto;Grupo\nSal;Secos', 'missing_column'],
+  ['Produto;Unidade;Preço;Preço\nSal;kg;1;2', 'duplicate_column'],
+];
+for (const [text, expectedCode] of ROW_ERROR_CASES) {
+  test(`${JSON.stringify(text)} gives ${expectedCode}`, async () => {
+    const { errors } = await parseContent(text);
+
+    assert.deepEqual(
+      errors.map(({ code }) => code),
+      [expectedCode],
+    );
+  });
+}
+
+const REJECTION_CASES = [
+  ['an .xls file', buildInput('binary', 'Produtos.XLS'), 'import_unsupported_format'],
+  ['a truncated workbook', buildInput((await buildWorkbook(SHEET)).subarray(0, 500), 'a.xlsx'), 'import_unreadable'],
+  ['an empty file', buildInput(''), 'import_header_missing'],
+  ['two sheets of products', buildInput(await buildWorkbook(SHEET, SHEET)), 'import_several_sheets'],
+  ['an unclosed quote', buildInput('Produto;Unidade\n"Sal;kg\nAlho;kg'), 'import_invalid_quotes'],
+  ['20,001 rows', buildInput(`Produto;Unidade${'\nSal;kg'.repeat(20_001)}`), 'import_too_many_rows'],
+];
+for (const [description, input, code] of REJECTION_CASES) {
+  test(`${description} is rejected with ${code}`, () => assert.rejects(parseSpreadsheet(input), { status: 400, code }));
+}
+
+test('a workbook that expands beyond 50 MB is rejected', async () => {
+  const bytes = await buildWorkbookWithSheetXml(' '.repeat(51 * 1024 * 1024));
+
+  await assert.rejects(parseContent(bytes), { code: 'import_too_complex' });
+});
+
+test("a small workbook that exhausts the worker's heap is rejected, and the next file is read", async () => {
+  const bytes = await buildWorkbookWithSheetXml('<row r="20000"><c r="XFD20000"><v>1</v></c></row>');
+
+  await assert.rejects(parseSpreadsheetInWorker(buildInput(bytes)), { code: 'import_too_complex' });
+  assert.equal((await parseSpreadsheetInWorker(buildInput(CLEAN_TEXT))).rows.length, 1);
+});
