@@ -238,7 +238,6 @@ describe('set-up', () => {
         6, 71, 350, 700, 18, 6,
       ]);
       expect(screen.queryByText('First steps')).not.toBeOnTheScreen();
-      process.stderr.write(`TAPS ${pressSpy.mock.calls.length} ${typingSpy.mock.calls.length}\n`);
       // Each typed field takes one tap to focus.
       expect(pressSpy.mock.calls.length + typingSpy.mock.calls.length).toBeLessThan(300);
     },

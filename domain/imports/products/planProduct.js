@@ -72,6 +72,7 @@ export function planProduct(index, rows, createId) {
   return {
     id: product.id,
     name: product.name,
+    unit: product.unit,
     status: getStatus(product, changes.length > 0),
     products: product.isNew || companyChanges.length > 0 ? [product] : [],
     overrides: values.overrides,

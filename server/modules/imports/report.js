@@ -16,10 +16,11 @@ function listErrors({ kind, locale, file }, plan) {
 }
 
 /** A company's edit can remove values of a store out of scope, which the caller must not see. */
-function describeItem({ name, email, status, changes }, storesById) {
+function describeItem({ name, unit, email, status, changes }, storesById) {
   const visibleChanges = changes.filter(({ storeId }) => !storeId || storesById.has(storeId));
   return {
     name,
+    unit,
     email,
     status,
     changeCount: visibleChanges.length,

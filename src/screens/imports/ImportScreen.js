@@ -28,7 +28,11 @@ export default function ImportScreen({ navigation, route }) {
   function getPreviewProps() {
     const canApply = report.errorCount === 0 && hasImportChanges(report);
     const pickButton = (
-      <Button variant={canApply ? 'secondary' : 'primary'} label={t('imports.pickAnother')} onPress={pickFile} />
+      <Button
+        variant={canApply ? 'secondary' : 'primary'}
+        label={t(canApply ? 'imports.pickAnother' : 'imports.pickFile')}
+        onPress={pickFile}
+      />
     );
     return {
       children: <ImportPreview kind={kind} report={report} error={error} />,

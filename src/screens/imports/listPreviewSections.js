@@ -9,14 +9,14 @@ function describeError(t, { rowNumber, columnName, code, details }) {
   };
 }
 
-function describeItem(context, { name, email, status, changes, changeCount }) {
+function describeItem(context, { name, unit, email, status, changes, changeCount }) {
   const isCreated = status === 'created';
   const changeLines = changes.map(({ storeName, supplierName, ...change }) =>
     [storeName, supplierName, formatChange(context, change, { isCreated })].filter(Boolean).join(' · '),
   );
   const unlistedCount = changeCount - changes.length;
   return {
-    title: name,
+    title: unit ? `${name} (${unit})` : name,
     lines: [email, ...changeLines, unlistedCount > 0 && context.t('imports.unlisted', { total: unlistedCount })].filter(
       Boolean,
     ),
