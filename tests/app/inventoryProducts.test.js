@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { createProduct } from '../../dev/demo/inventory';
+import { createProduct, createSupplier } from '../../dev/demo/inventory';
 import { discardOperations } from '../../src/state/queue/thunks';
+import { selectRecords } from '../../src/state/records/selectors';
 import { setActiveStore } from '../../src/state/scope/thunks';
 import { createTeam } from '../support/team';
 import { failRequestsTo } from './support/network';
@@ -175,6 +176,18 @@ test('a new unit asks about prices and levels, and clears them in every store', 
   await pressControls('Clear them', 'Save');
 
   expect(await fetchProduct(otherStore, 'Arroz')).toMatchObject({ unit: 'box', minStock: 0, targetStock: 0 });
+});
+
+test('clearing the values of a previous unit offline removes its prices at once', async () => {
+  const { phone, owner, company, product } = await openProducts('owner');
+  await createSupplier(owner, company, { prices: [{ productId: product.id, priceCents: 399 }] });
+  await waitUntilSynced(phone.session);
+  phone.adapters.connectivity.setOnline(false);
+
+  await pressControls('Arroz', 'box', 'Clear them', 'Save');
+
+  await screen.findByLabelText('Add product');
+  expect(selectRecords(phone.session.reduxStore.getState(), 'supplierPrice')).toEqual([]);
 });
 
 test('deleting a product with unsaved changes closes its form', async () => {

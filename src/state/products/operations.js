@@ -35,7 +35,10 @@ export const productOperations = defineRecordOperations({
   recordType: 'product',
   collectionPath: '/products',
   labelKey: 'uploads.product',
-  applySideEffects: applyToOverrides,
+  applySideEffects(records, previousProduct, payload) {
+    applyToOverrides(records, previousProduct, payload);
+    payload.clearedPriceIds?.forEach((id) => records.delete('supplierPrice', id));
+  },
   describeFields: (product, context) => ({
     [context.t('common.name')]: product.name,
     [context.t('products.unit')]: product.unit,

@@ -9,6 +9,7 @@ import {
 import isDeepEqual from 'fast-deep-equal';
 import { getEditBase } from '../queue/defineRecordOperations';
 import { enqueueOperations } from '../queue/thunks';
+import { selectRecordsWhere } from '../records/selectors';
 import { selectMemberships } from '../scope/selectors';
 import { overrideOperations, productOperations } from './operations';
 
@@ -44,24 +45,28 @@ function buildOverrideOperation(product, previousOverride, override, productWrit
   });
 }
 
+/** The edit waits for the queued overrides and prices that it can remove. */
+function buildProductOperation(state, previousProduct, fields, { clearsUnitValues }) {
+  const { id, companyId } = previousProduct;
+  const storeIds = selectCompanyStoreIds(state, companyId);
+  const clearedPrices = clearsUnitValues ? selectRecordsWhere(state, 'supplierPrice', 'productId', id) : [];
+  const clearedPriceIds = clearedPrices.map((price) => price.id);
+  const dependencyIds = [...storeIds.map((storeId) => getOverrideId(id, storeId)), ...clearedPriceIds];
+  const body = { ...fields, clearsUnitValues: clearsUnitValues ?? previousProduct.clearsUnitValues };
+  return productOperations.buildSaveOperation(previousProduct, body, { storeIds, dependencyIds, clearedPriceIds });
+}
+
 /** Saves the product form's `values`. `subject` is `{product, override}` as they were when the form opened. */
 export function editProduct(subject, values) {
   return (dispatch, getState, { adapters }) => {
     const { product, override, inheritedOverride } = planProductEdit(subject, values);
-    const storeIds = selectCompanyStoreIds(getState(), product.companyId);
     const fields = pickFields(product, PRODUCT_FIELD_NAMES);
     const writeIds = [...getEditBase(product).baseWriteIds];
     const operations = [];
 
     if (!isDeepEqual(fields, pickFields(subject.product, PRODUCT_FIELD_NAMES))) {
-      const clearsUnitValues = values.clearsUnitValues ?? product.clearsUnitValues;
-      const dependencyIds = storeIds.map((storeId) => getOverrideId(product.id, storeId));
-      const body = { ...fields, clearsUnitValues };
       const id = adapters.crypto.createUuid();
-      operations.push({
-        ...productOperations.buildSaveOperation(subject.product, body, { storeIds, dependencyIds }),
-        id,
-      });
+      operations.push({ ...buildProductOperation(getState(), subject.product, fields, values), id });
       writeIds.push(id);
     }
     if (!isDeepEqual(override, inheritedOverride)) {
