@@ -2,6 +2,8 @@ import { addMilliseconds, DAY_MS } from '@prumo/domain/time';
 import { DEFAULT_POSITION } from '../fakes/location.js';
 import { addMember, createCompany, createStore, signUpUser } from './accounts.js';
 import { loadDemoChecklists } from './checklistHistory.js';
+import { loadDemoActions } from './correctiveActions.js';
+import { loadDemoDocuments } from './documents.js';
 import { loadDemoFinance } from './finance.js';
 import { loadDemoInventory } from './inventory.js';
 import { loadDemoInvoices } from './invoices.js';
@@ -53,6 +55,8 @@ export async function loadDemoData({ apiUrl, clock }) {
 
   for (const loadFeatureData of [
     loadDemoChecklists,
+    loadDemoActions,
+    loadDemoDocuments,
     loadDemoInventory,
     loadDemoLabels,
     loadDemoFinance,

@@ -5,7 +5,14 @@ export function createFakeSharing(onShare) {
     sharedItems.push(item);
     onShare?.(item);
   }
-  return { sharedItems, shareText: (text) => recordItem({ text }), shareFile: recordItem, sharePdf: recordItem };
+  return {
+    sharedItems,
+    shareText: (text) => recordItem({ text }),
+    shareFile: recordItem,
+    sharePdf: recordItem,
+    shareStoredFile: recordItem,
+    viewStoredFile: recordItem,
+  };
 }
 
 export function createFakeDocumentPicker() {

@@ -8,8 +8,8 @@ export async function encodeJpeg(svg, { width, height, quality }) {
 }
 
 /** Downloads what the app shares. A PDF downloads as the HTML that the phone would render. */
-export function downloadSharedItem({ fileName = 'shared.txt', text, html, bytes }) {
-  const href = URL.createObjectURL(new Blob([html ?? bytes ?? text]));
+export function downloadSharedItem({ fileName = 'shared.txt', text, html, bytes, uri }) {
+  const href = uri ?? URL.createObjectURL(new Blob([html ?? bytes ?? text]));
   Object.assign(document.createElement('a'), { href, download: html ? `${fileName}.html` : fileName }).click();
 }
 

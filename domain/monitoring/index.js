@@ -7,3 +7,4 @@ export * from './reportPhotos.js';
 export * from './runDetails.js';
 export * from './runEntries.js';
 export * from './schemas.js';
+export * from './temperatureSheets.js';

@@ -6,9 +6,9 @@ export function computePercent(count, totalCount) {
   return count === totalCount ? 100 : Math.min(99, Math.round((100 * count) / totalCount));
 }
 
-/** Returns the number of open alerts and late runs in a dashboard store. */
-export function countProblems({ openAlertCount, lateCount }) {
-  return openAlertCount + lateCount;
+/** Returns the number of open alerts, late runs and expired documents in a dashboard store. */
+export function countProblems({ openAlertCount, lateCount, expiredDocumentCount = 0 }) {
+  return openAlertCount + lateCount + expiredDocumentCount;
 }
 
 /** Sorts dashboard stores by most problems, then most pending runs, then name. */

@@ -31,12 +31,13 @@ export function groupNotifications(notifications, getSendAt = (notification) => 
   return groups;
 }
 
-/** Returns what a tap on `group` opens. `runId` is set when all of its notifications concern one run. */
+/** Returns what a tap on `group` opens. `runId` or `actionId` is set when all of its notifications concern one. */
 export function getGroupSubject({ type, store, userIds, notifications }) {
   const [{ data, sendAt: firstSendAt }] = notifications;
-  const hasOneRun = data.runId && notifications.every((notification) => notification.data.runId === data.runId);
+  const getSharedId = (name) => (notifications.every((other) => other.data[name] === data[name]) && data[name]) || null;
   const lastSendAt = notifications[notifications.length - 1].sendAt;
-  return { type, storeId: store.id, userIds, runId: hasOneRun ? data.runId : null, firstSendAt, lastSendAt };
+  const ids = { storeId: store.id, runId: getSharedId('runId'), actionId: getSharedId('actionId') };
+  return { type, ...ids, userIds, firstSendAt, lastSendAt };
 }
 
 /** Tells whether opening `subject` shows what `notification` is about. */

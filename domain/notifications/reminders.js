@@ -7,13 +7,14 @@ import {
   listUnansweredTasks,
 } from '../checklists/index.js';
 import { groupBy } from '../collections/index.js';
+import { getActionStatus } from '../correctiveActions/index.js';
 import { isBillOwed } from '../finance/index.js';
 import { countOpenCopies } from '../labels/index.js';
 import { addDays, addMilliseconds, getInstant, getLocalDate, HOUR_MS, MINUTE_MS } from '../time/index.js';
 
 const TASK_LEAD_TIME_MS = 15 * MINUTE_MS;
 const LABEL_LEAD_TIME_MS = 2 * HOUR_MS;
-const BILL_REMINDER_TIME = '08:00';
+const MORNING_TIME = '08:00';
 const BILL_DAY_COUNT = 14;
 
 /** Lists the user's unfinished scheduled runs of today and of the next `dayCount` days. */
@@ -58,9 +59,20 @@ function listDelayReminders(run) {
 function listBillReminders({ id, description, amountCents, dueDate }, timezone) {
   const fields = { type: 'bill_due', refId: id, data: { description, amountCents } };
   return [
-    { ...fields, variant: 'bill_tomorrow', sendAt: getInstant(addDays(dueDate, -1), BILL_REMINDER_TIME, timezone) },
-    { ...fields, variant: 'bill_today', sendAt: getInstant(dueDate, BILL_REMINDER_TIME, timezone) },
+    { ...fields, variant: 'bill_tomorrow', sendAt: getInstant(addDays(dueDate, -1), MORNING_TIME, timezone) },
+    { ...fields, variant: 'bill_today', sendAt: getInstant(dueDate, MORNING_TIME, timezone) },
   ];
+}
+
+function listActionReminders({ store, actions = [] }, userId) {
+  const ownActions = actions.filter((action) => action.assigneeId === userId && getActionStatus(action) === 'assigned');
+  return ownActions.flatMap(({ id, title, dueDate }) => {
+    const fields = { type: 'action_due', refId: id, data: { actionId: id, title, dueDate } };
+    return [
+      { ...fields, variant: 'action_today', sendAt: getInstant(dueDate, MORNING_TIME, store.timezone) },
+      { ...fields, variant: 'action_overdue', sendAt: getInstant(addDays(dueDate, 1), MORNING_TIME, store.timezone) },
+    ];
+  });
 }
 
 function buildLabelReminder({ id, productName, expiresAt }) {
@@ -90,6 +102,7 @@ export function listStoreReminders(storeData, { userId, now, dayCount }) {
   return [
     ...listOpenRuns(storeData, { userId, now, dayCount }).flatMap(listRunReminders),
     ...listOwnDelayedRuns(storeData, userId).flatMap(listDelayReminders),
+    ...listActionReminders(storeData, userId),
     ...upcomingBills.flatMap((entry) => listBillReminders(entry, store.timezone)),
     ...labels.filter((label) => countOpenCopies(label) > 0).map(buildLabelReminder),
   ].map((reminder) => ({ ...reminder, storeId: store.id }));

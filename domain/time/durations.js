@@ -14,3 +14,13 @@ export function addMilliseconds(instant, durationMs) {
 export function isClockSkewed(offsetMs) {
   return Math.abs(offsetMs) > MAX_CLOCK_OFFSET_MS;
 }
+
+/**
+ * Returns when a user acted, as an ISO instant: the device's `claimedAt`, which is optional, but neither before
+ * `earliestAt` nor after `receivedAt`.
+ */
+export function clampDeviceTime(claimedAt, { earliestAt, receivedAt }) {
+  if (!claimedAt) return receivedAt;
+  const actedAt = claimedAt < earliestAt ? earliestAt : claimedAt;
+  return actedAt > receivedAt ? receivedAt : actedAt;
+}

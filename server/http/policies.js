@@ -64,3 +64,8 @@ export function requireScopeRole(roles, scopeOptions) {
     return null;
   };
 }
+
+/** Like `requireScopeRole`, but a read of the one store in `?store` admits `storeRoles` instead of `scopeRoles`. */
+export function requireStoreOrScopeRole(storeRoles, scopeRoles) {
+  return (request) => requireScopeRole(request.query.store === undefined ? scopeRoles : storeRoles)(request);
+}

@@ -1,7 +1,11 @@
 import { accountJobs } from './accounts/jobs.js';
 import { addAccountRoutes } from './accounts/routes.js';
 import { addAuditRoutes } from './audit/routes.js';
+import { correctiveActionJobs } from './correctiveActions/jobs.js';
+import { addCorrectiveActionRoutes } from './correctiveActions/routes.js';
 import { addDeviceRoutes } from './devices/routes.js';
+import { documentJobs } from './documents/jobs.js';
+import { addDocumentRoutes } from './documents/routes.js';
 import { addEquipmentRoutes } from './equipment/routes.js';
 import { addFinanceRoutes } from './finance/routes.js';
 import { healthJobs } from './health/jobs.js';
@@ -52,6 +56,8 @@ export const routeRegistrars = [
   addRoutineRoutes,
   addScheduleRoutes,
   addMonitoringRoutes,
+  addCorrectiveActionRoutes,
+  addDocumentRoutes,
   addScoreRoutes,
   addProductRoutes,
   addLabelRoutes,
@@ -75,5 +81,7 @@ export const jobDefinitions = [
   ...referencePhotoJobs,
   ...invoiceJobs,
   ...notificationJobs,
+  ...correctiveActionJobs,
+  ...documentJobs,
   ...syncJobs,
 ];

@@ -4,6 +4,8 @@
 //   reducers          Extra Redux slices by name.
 //   sagas             Each is started with the session's `services`.
 import checklists from './checklists/feature';
+import correctiveActions from './correctiveActions/feature';
+import documents from './documents/feature';
 import finance from './finance/feature';
 import inventory from './inventory/feature';
 import invoices from './invoices/feature';
@@ -20,6 +22,8 @@ const FEATURES = [
   stores,
   checklists,
   monitoring,
+  correctiveActions,
+  documents,
   products,
   labels,
   waste,

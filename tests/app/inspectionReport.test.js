@@ -1,11 +1,24 @@
 import { addDays } from '@prumo/domain/time';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { NUMBER_TASK, uploadPhoto } from '../../dev/demo/checklists';
+import {
+  buildAnswer,
+  buildWindow,
+  CHECK_TASK,
+  createEquipment,
+  createRoutine,
+  createSchedule,
+  createTemplate,
+  finishRun,
+  FRIDGE_TASK,
+  NUMBER_TASK,
+  uploadPhoto,
+} from '../../dev/demo/checklists';
 import { createScheduledChecklist, FREEZER_TASK } from '../support/checklists';
 import { finishRunAt } from '../support/runHistory';
 import { createTeam, renewTeamSessions } from '../support/team';
+import countPdfPages from './support/countPdfPages';
 import { setUpServer } from './support/server';
-import { launchSignedInApp, pressControl } from './support/ui';
+import { launchSignedInApp, pressControl, pressControls } from './support/ui';
 
 const server = setUpServer();
 
@@ -38,8 +51,8 @@ const getPlainText = (html) => html.replace(/(<[^>]*>|\s)+/g, ' ');
 test('the PDF lists an alert with its author, limits, corrective action and resolution', async () => {
   const { html } = await shareReport(await openReportForm(await createFreezerHistory()));
 
-  expect(getPlainText(html)).toContain(
-    '2026-03-02 08:30 Ana Souza Freezer Abertura −12.5 °C −25 to −18 °C Porta aberta Borracha trocada (Resolved by Marcos Lima',
+  expect(getPlainText(html)).toMatch(
+    /2026-03-02 08:30 Ana Souza −12.5 °C −25 to −18 °C Porta aberta .* Marcos Lima Action closed Borracha trocada/,
   );
 });
 
@@ -51,6 +64,40 @@ test('the PDF marks the alert of a corrected reading as replaced', async () => {
   const { html } = await shareReport(await openReportForm(checklist));
 
   expect(getPlainText(html)).toContain('19 °C at most −18 °C Replaced answer No corrective action noted');
+});
+
+test("the PDF opens with each day's temperatures, their limits, authors and marks", async () => {
+  const { html } = await shareReport(await openReportForm(await createFreezerHistory()));
+
+  expect(getPlainText(html)).toContain(
+    'local time. Temperatures · March 2026 · Centro Day Time Freezer Abertura −25 to −18 °C 01 02 08:30 −12.5▲ AS 03 — 04 AS: Ana Souza',
+  );
+});
+
+test("the PDF lists an audit's score by section", async () => {
+  const audit = await createScheduledChecklist(server, {
+    tasks: [{ ...CHECK_TASK, section: 'Higiene' }],
+    isScored: true,
+  });
+  await server.setTime('2026-03-02T09:00:00-03:00');
+  await finishRunAt(audit, '2026-03-02T08:30', { value: true });
+
+  const { html } = await shareReport(await openReportForm(audit));
+
+  expect(getPlainText(html)).toContain('2026-03-02 Abertura Ana Souza 100% 1 of 1 conform Higiene 100%');
+});
+
+test("a report of one checklist says so, and omits the others' readings and actions", async () => {
+  const team = await createFreezerHistory();
+  const template = await createTemplate(team.manager, team.company.id, { name: 'Limpeza', tasks: [CHECK_TASK] });
+  await createSchedule(team.manager, template, team.store);
+  const phone = await openReportForm(team);
+  await pressControls('Checklists', 'Limpeza', 'Done');
+
+  const { html } = await shareReport(phone);
+
+  expect(html).toContain('Only these checklists: Limpeza');
+  expect(html).not.toContain('Freezer');
 });
 
 test('the PDF lists missed runs', async () => {
@@ -99,7 +146,9 @@ test('a report of 180 days holds every reading and thumbnail', async () => {
   }
   const phone = await openReportForm(checklist);
   await pressControl('180 days');
-  fireEvent(screen.getByLabelText('Include photo thumbnails'), 'valueChange', true);
+  for (const label of ['Include every answer', 'Include photo thumbnails']) {
+    fireEvent(await screen.findByLabelText(label), 'valueChange', true);
+  }
 
   const { html } = await shareReport(phone);
 
@@ -117,11 +166,35 @@ test('the PDF says which photo the server cannot show', async () => {
   const photoKey = await uploadPhoto(checklist.staff, checklist.store, bytes);
   await finishRunAt(checklist, '2026-03-02T09:00', { value: 3.5, photoKey });
   const phone = await openReportForm(checklist);
-  fireEvent(screen.getByLabelText('Include photo thumbnails'), 'valueChange', true);
+  for (const label of ['Include every answer', 'Include photo thumbnails']) {
+    fireEvent(await screen.findByLabelText(label), 'valueChange', true);
+  }
 
   const { html } = await shareReport(phone);
 
   expect(getPlainText(html)).toContain('Photo missing or unreadable on the server Geladeira 1 2026-03-02 09:00');
+});
+
+test('a month of 8 fridges read twice a day prints on two pages', async () => {
+  const team = await createTeam(server);
+  const { company, owner, staff, store } = team;
+  for (const letter of 'ABCDEFGH') await createEquipment(owner, store, { name: `Geladeira de sobremesas ${letter}` });
+  const template = await createTemplate(owner, company.id, { tasks: [FRIDGE_TASK] });
+  await createRoutine(owner, template, {
+    storeIds: [store.id],
+    windows: [buildWindow('08:00', '09:00'), buildWindow('16:00', '17:00')],
+  });
+  await server.setTime('2026-03-31T20:00:00-03:00');
+  await server.runJobs();
+  const { items: runs } = await owner.get(`/runs?store=${store.id}&from=2026-03-02&include=answers`);
+  for (const { id, tasks, startAt } of runs) {
+    await finishRun(staff, id, startAt, { answers: tasks.map((task) => buildAnswer(task, startAt, { value: 3.5 })) });
+  }
+
+  const { html } = await shareReport(await openReportForm(team));
+
+  expect(html.match(/>3\.5</g)).toHaveLength(480);
+  expect(await countPdfPages(html)).toBe(2);
 });
 
 test('a report shows its progress, and shares nothing when a later page fails', async () => {

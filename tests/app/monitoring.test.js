@@ -138,10 +138,12 @@ async function resolveAlertOffline() {
   expect(screen.getAllByText('1 open alert')).toHaveLength(2);
   phone.adapters.connectivity.setOnline(false);
 
-  await pressControl('Resolve');
+  await pressControls('1 alert: 9 °C', 'Close action');
   await fillField('How was it resolved?', 'Termostato trocado');
-  await pressControl('Mark as resolved');
-  await screen.findByText('No connection · 1 unsent');
+  await pressControl('Close and resolve');
+  await screen.findByText('Action closed');
+  await pressControl('Back');
+  await screen.findAllByRole('tab');
   return { ...checklist, phone };
 }
 

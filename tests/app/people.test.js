@@ -108,7 +108,7 @@ describe('roles', () => {
     expect(listTabNames()).toEqual(['Finance', 'More']);
   });
 
-  test("an auditor's Home shows an open alert without a way to resolve it", async () => {
+  test("an auditor's Home opens a corrective action without a way to change it", async () => {
     const { owner, staff, store, runId, buildFirstAnswer } = await createScheduledChecklist(server);
     await staff.post(`/runs/${runId}/answers`, { answers: [buildFirstAnswer({ value: 9 })] });
 
@@ -116,7 +116,9 @@ describe('roles', () => {
 
     await screen.findAllByText(new RegExp(NUMBER_TASK.title));
     expect(listTabNames()).toEqual(['Today', 'Labels', 'More']);
-    expect(screen.queryByLabelText('Resolve')).not.toBeOnTheScreen();
+    await pressControl('1 alert: 9 °C');
+    await screen.findByText('What happened');
+    expect(screen.queryByLabelText(/^(Assign|Add comment|Close action)$/)).not.toBeOnTheScreen();
   });
 
   test('an auditor opens a label without a way to mark or reprint it', async () => {

@@ -28,7 +28,7 @@ const UNQUEUED_ROUTES = [
   'POST /invoice-certificates',
   'DELETE /invoice-certificates/:id',
 ];
-const PHOTO_ROUTES = ['POST /media', 'POST /reference-photos'];
+const PHOTO_ROUTES = ['POST /media', 'POST /reference-photos', 'POST /document-files'];
 const CONCURRENT_REQUEST_COUNT = 6;
 
 async function sendAcceptedRequest(route) {

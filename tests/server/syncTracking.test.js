@@ -29,10 +29,13 @@ async function listSyncedTypes(person) {
   return [...new Set([...records.keys()].map((key) => key.split('/')[0]))].sort();
 }
 
-test('an auditor receives only checklists, alerts and labels', async () => {
+test('an auditor receives only checklists, alerts, corrective actions, documents and labels', async () => {
   assert.deepEqual(await listSyncedTypes(callers.auditor), [
     'alert',
     'answer',
+    'correctiveAction',
+    'document',
+    'equipment',
     'label',
     'profile',
     'run',

@@ -7,6 +7,7 @@ import { dropDatabase, ensureDatabase } from '../../dev/server/databases.js';
 import { migrateDatabase } from '../../server/database/migrate.js';
 import { createPool } from '../../server/database/pool.js';
 import { queryRow, queryRows } from '../../server/database/rows.js';
+import { listActions } from '../../server/modules/correctiveActions/service.js';
 import { listCounts } from '../../server/modules/inventory/countService.js';
 import { listShoppingLists } from '../../server/modules/inventory/listService.js';
 import { listDataTables } from '../support/databaseScan.js';
@@ -53,6 +54,15 @@ test('an upgrade keeps every value of the tables that it does not rewrite', asyn
   for (const table of firstReleaseTables.filter(({ name }) => !REWRITTEN_TABLE_NAMES.includes(name))) {
     assert.deepEqual(await readRowSet(table), table.rows);
   }
+});
+
+test("an upgrade gives a task's open alerts one corrective action, and a resolved alert a closed one", async () => {
+  const { items } = await listActions({ pool }, null, [storeId], { status: 'all', limit: 10 });
+
+  assert.deepEqual(items.map(({ alertCount, closingNote }) => [alertCount, closingNote]).sort(), [
+    [1, 'Porta fechada'],
+    [2, null],
+  ]);
 });
 
 test('an upgrade keeps the lines of each count', async () => {

@@ -31,6 +31,11 @@ INSERT INTO answers VALUES (get_id('answer'), DEFAULT, get_id('store'), get_id('
   false, get_id('user'), now(), now());
 INSERT INTO alerts VALUES (get_id('answer'), get_id('company'), get_id('store'), now(), now(), get_id('user'),
   'Porta fechada');
+INSERT INTO answers (id, store_id, run_id, task_def_id, task, value, is_skipped, out_of_range, flags, is_conflicting,
+  by_user_id, answered_at, received_at)
+SELECT get_id(name), store_id, run_id, task_def_id, task, value, false, true, '{}', false, by_user_id, now(), now()
+FROM answers, unnest('{second answer, third answer}'::text[]) name;
+INSERT INTO alerts SELECT id, get_id('company'), store_id, now() FROM answers WHERE id <> get_id('answer');
 
 INSERT INTO products VALUES
   (get_id('rice'), get_id('company'), 'Arroz', 'kg', 4320, '{"frozen": 43200}', 2, 10, true, 2, NULL),

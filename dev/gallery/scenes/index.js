@@ -6,6 +6,7 @@ import capture from './capture.js';
 import checklists from './checklists.js';
 import containers from './containers.js';
 import finance from './finance.js';
+import inspection from './inspection.js';
 import inventory from './inventory.js';
 import labels from './labels.js';
 import monitoring from './monitoring.js';
@@ -22,6 +23,7 @@ const SCENES_BY_AREA = {
   checklists,
   capture,
   monitoring,
+  inspection,
   routines,
   labels,
   containers,

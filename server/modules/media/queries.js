@@ -28,6 +28,8 @@ export function deleteUnreferencedPhotos(client, uploadedBefore) {
   return queryRows(
     client,
     `DELETE FROM photos WHERE uploaded_at < $1 AND NOT EXISTS (SELECT FROM answers WHERE photo_key = photos.id)
+       AND NOT EXISTS (SELECT FROM corrective_actions WHERE photo_key = photos.id)
+       AND NOT EXISTS (SELECT FROM corrective_action_comments WHERE photo_key = photos.id)
      RETURNING id, company_id, store_id`,
     [uploadedBefore],
   );

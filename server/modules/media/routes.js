@@ -1,4 +1,3 @@
-import { pipeline } from 'node:stream/promises';
 import { CHECKLIST_ROLES, isMonitoringRole } from '@prumo/domain/access';
 import { isAssignedTo } from '@prumo/domain/checklists';
 import { idSchema } from '@prumo/domain/validation';
@@ -6,8 +5,10 @@ import { z } from 'zod';
 import { authorizeRequest } from '../../http/authorize.js';
 import { ForbiddenError, NotFoundError } from '../../http/errors.js';
 import { requireRowRole, requireStoreRole } from '../../http/policies.js';
+import { sendStream } from '../../http/sendStream.js';
 import { readUploadedFile } from '../../http/upload.js';
 import { validateQuery } from '../../http/validate.js';
+import { isAssignedActionPhoto } from '../correctiveActions/readingQueries.js';
 import { listPhotoRuns } from './queries.js';
 import { openPhoto, savePhoto } from './service.js';
 import { readThumbnail } from './thumbnails.js';
@@ -15,20 +16,17 @@ import { readThumbnail } from './thumbnails.js';
 const requirePhotoUploadAccess = requireStoreRole(CHECKLIST_ROLES, 'query.store');
 const uploadQuerySchema = z.object({ store: idSchema, id: idSchema });
 
-/** Admits the store's managers and auditors, the uploader, and the assignees of a run that the photo answers. */
+/** Admits the store's managers and auditors, the uploader, and the assignees of its run or corrective action. */
 async function requirePhotoReadAccess(request, dependencies) {
   const member = await requireRowRole(CHECKLIST_ROLES, 'photos')(request, dependencies);
   if (isMonitoringRole(member.role) || request.row.byUserId === member.userId) return member;
+  if (await isAssignedActionPhoto(dependencies.pool, request.row.id, member.userId)) return member;
 
   const runs = await listPhotoRuns(dependencies.pool, request.row.id);
   if (!runs.some((run) => isAssignedTo(run, member))) {
     throw new ForbiddenError(`Photo ${request.row.id} belongs to someone else's run`);
   }
   return member;
-}
-
-function ignoreDisconnection(error) {
-  if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
 }
 
 export function addMediaRoutes(router, dependencies) {
@@ -46,7 +44,7 @@ export function addMediaRoutes(router, dependencies) {
   );
 
   router.get('/media/:id', authorizeRequest(requirePhotoReadAccess), async (request, response) => {
-    await pipeline(await openPhoto(dependencies, request.row), response.type('jpeg')).catch(ignoreDisconnection);
+    await sendStream(await openPhoto(dependencies, request.row), response.type('jpeg'));
   });
 
   router.get('/media/:id/thumbnail', authorizeRequest(requirePhotoReadAccess), async (request, response) => {

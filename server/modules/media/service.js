@@ -18,12 +18,11 @@ function requireSamePhoto(storedPhoto, { id, storeId, sha256 }) {
 }
 
 /**
- * Stores the JPEG `bytes` durably at `key`, within the company's storage cap. `saveRow(client, sha256)` writes the
- * photo's row and returns whether it is new, or throws when the id belongs to other bytes.
+ * Stores `bytes` durably at `key`, within the company's storage cap. `saveRow(client, sha256)` writes the
+ * file's row and returns whether it is new, or throws when the id belongs to other bytes.
  */
-export async function storeJpeg(dependencies, { companyId, key, bytes }, saveRow) {
+export async function storeFile(dependencies, { companyId, key, bytes }, saveRow) {
   const { pool, mediaStorage } = dependencies;
-  requireJpeg(bytes);
   const sha256 = hash('sha256', bytes);
 
   // The row decides which bytes own the id, and commits only after its file is stored. The slow write comes before
@@ -36,6 +35,11 @@ export async function storeJpeg(dependencies, { companyId, key, bytes }, saveRow
       if (isNew) await recordUpload(dependencies, client, companyId, bytes.length);
     }),
   );
+}
+
+export async function storeJpeg(dependencies, file, saveRow) {
+  requireJpeg(file.bytes);
+  await storeFile(dependencies, file, saveRow);
 }
 
 /** Stores an answer's photo. A replay succeeds, and different bytes under a stored id get 409. */
@@ -57,7 +61,7 @@ export async function openPhoto({ mediaStorage }, photo) {
   return stream;
 }
 
-/** Deletes old photos that no answer refers to. A phone whose answer is still queued uploads its photo again. */
+/** Deletes old photos that nothing refers to. A phone whose answer is still queued uploads its photo again. */
 export function removeUnreferencedPhotos({ pool, clock, mediaStorage }) {
   return runTransaction(pool, async (client) => {
     // An answer that commits during the DELETE must fail it before any file is removed.

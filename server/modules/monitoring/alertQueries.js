@@ -4,7 +4,7 @@ import { IS_REPLACED_SQL } from './replacedAnswers.js';
 
 // The names are subqueries because, as joins, they would take longer to plan than the query takes to run.
 const ALERT_SQL = `
-  SELECT alerts.*, a.run_id, a.task, a.value, a.note, a.answered_at, s.name AS store_name,
+  SELECT alerts.*, a.run_id, a.task, a.value, a.note, a.photo_key, a.answered_at, s.name AS store_name,
     (SELECT timezone FROM runs WHERE id = a.run_id),
     a.task ->> 'equipmentId' AS equipment_id, ${IS_REPLACED_SQL} AS is_replaced,
     (SELECT v.name FROM runs r
@@ -36,13 +36,5 @@ export function listStoreAlerts(client, { storeIds, isOpen, cursorValues, limit 
     client,
     `${ALERT_SQL} JOIN (${pageSql}) page ON page.id = alerts.id ORDER BY page.created_at DESC, page.id DESC`,
     [storeIds, ...cursorValues, limit + 1],
-  );
-}
-
-export async function resolveOpenAlert(client, alertId, { userId, note, resolvedAt }) {
-  await client.query(
-    `UPDATE alerts SET resolved_by_user_id = $2, resolution_note = $3, resolved_at = $4
-     WHERE id = $1 AND resolved_at IS NULL`,
-    [alertId, userId, note, resolvedAt],
   );
 }

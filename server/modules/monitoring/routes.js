@@ -69,7 +69,7 @@ export function addMonitoringRoutes(router, dependencies) {
     authorizeRequest(requireAlertResolveAccess),
     validateBody(resolveAlertSchema),
     async (request, response) => {
-      response.json(await resolveAlert(dependencies, request.member, request.row.id, request.body));
+      response.json(await resolveAlert(dependencies, request.member, request.row, request.body));
     },
   );
 

@@ -1,4 +1,6 @@
 import { queryRows } from '../../database/rows.js';
+import { buildActionCountsSql } from '../correctiveActions/readingQueries.js';
+import { buildExpiredDocumentCountSql } from '../documents/queries.js';
 
 export async function listStoreTimezones(client, storeIds) {
   const rows = await queryRows(client, 'SELECT DISTINCT timezone FROM stores WHERE id = ANY($1)', [storeIds]);
@@ -12,6 +14,7 @@ export function countCurrentRuns(client, { storeIds, localDates, now }) {
     `SELECT s.id AS store_id, s.name, s.timezone, s.company_id, c.name AS company_name, today.date, counts.*,
        today.date = ANY(s.closed_dates) AS is_closed,
        (SELECT count(*) FROM alerts WHERE store_id = s.id AND resolved_at IS NULL) AS open_alert_count,
+       ${buildActionCountsSql('today.date')}, ${buildExpiredDocumentCountSql('today.date')},
        EXISTS (SELECT FROM schedules WHERE store_id = s.id AND active AND deleted_at IS NULL) AS has_schedules,
        EXISTS (SELECT FROM templates WHERE company_id = s.company_id AND deleted_at IS NULL) AS has_templates
      FROM stores s

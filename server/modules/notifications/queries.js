@@ -44,7 +44,8 @@ export function buildNotificationsSql(userIdSql) {
     WHERE n.user_id = ${userIdSql}
       AND (n.type <> 'task_late' OR (r.finished_at IS NULL AND r.cancelled_at IS NULL AND r.excused_at IS NULL))
       AND (n.store_id IN (SELECT store_id FROM scope WHERE role IN ('owner', 'manager'))
-        OR (n.store_id IN (SELECT store_id FROM scope WHERE role <> 'accountant') AND r.assignee_id = ${userIdSql})
+        OR (n.store_id IN (SELECT store_id FROM scope WHERE role <> 'accountant')
+          AND (r.assignee_id = ${userIdSql} OR n.type = 'action_assigned'))
         OR (n.store_id, r.assignee_role) IN (SELECT store_id, role FROM scope))`;
 }
 
@@ -78,6 +79,11 @@ export async function deleteNotifications(client, userIds, { type, refId }) {
     type,
     refId,
   ]);
+}
+
+/** Deletes everyone's notifications about the record `refId`. */
+export async function deleteSubjectNotifications(client, refId) {
+  await client.query('DELETE FROM notifications WHERE ref_id = $1', [refId]);
 }
 
 export async function deleteNotificationsBefore(client, instant) {

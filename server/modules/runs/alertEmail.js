@@ -7,6 +7,7 @@ const TEXTS = {
     min: 'mínimo',
     max: 'máximo',
     note: 'Ação corretiva',
+    replaced: 'Resposta substituída',
     footer: 'Abra o Prumo para ver os detalhes e resolver o alerta.',
     timeFormat: 'DD/MM/YYYY HH:mm',
   },
@@ -16,6 +17,7 @@ const TEXTS = {
     min: 'minimum',
     max: 'maximum',
     note: 'Corrective action',
+    replaced: 'Replaced answer',
     footer: 'Open Prumo to see the details and resolve the alert.',
     timeFormat: 'YYYY-MM-DD HH:mm',
   },
@@ -36,6 +38,7 @@ export function buildAlertEmail(locale, { runName, store, answers }) {
     [
       `${answer.task.title}: ${answer.outOfRange ? describeReading(locale, answer) : texts.nonConforming}`,
       formatInstant(answer.answeredAt, store.timezone, texts.timeFormat),
+      answer.isReplaced && texts.replaced,
       answer.note && `${texts.note}: ${answer.note}`,
     ]
       .filter(Boolean)

@@ -63,7 +63,8 @@ export function listRunAnswers(client, runIds, { includesAlerts }) {
     client,
     `SELECT ${ANSWER_COLUMNS}, (
          SELECT json_build_object(
-           'id', alerts.id, 'resolutionNote', resolution_note, 'resolvedByUserName', resolver.name,
+           'id', alerts.id, 'correctiveActionId', corrective_action_id,
+           'resolutionNote', resolution_note, 'resolvedByUserName', resolver.name,
            'resolvedAt', to_char(resolved_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
          FROM alerts LEFT JOIN users resolver ON resolver.id = alerts.resolved_by_user_id
          WHERE $2 AND alerts.id = a.id

@@ -81,6 +81,7 @@ export async function planSubmission(client, member, snapshot, submission) {
       ? { ...run, ...buildRunProgress({ run, shownRun, templateVersion, countedAnswers, finish }) }
       : run,
     runName: templateVersion.name,
+    isScored: templateVersion.isScored,
     tasks: templateVersion.tasks,
     revision,
     store,

@@ -5,7 +5,8 @@ const FIND_SNAPSHOT = prepareStatement(`
   SELECT r.*, r.xmin AS revision, (SELECT assignee_history FROM schedules WHERE id = r.schedule_id),
     (SELECT json_build_object('name', name, 'timezone', timezone, 'lat', lat, 'lng', lng, 'radiusM', radius_m)
      FROM stores WHERE id = r.store_id) AS store,
-    (SELECT json_build_object('templateId', template_id, 'version', version, 'name', name, 'tasks', tasks)
+    (SELECT json_build_object('templateId', template_id, 'version', version, 'name', name, 'tasks', tasks,
+       'isScored', is_scored)
      FROM template_versions WHERE template_id = r.template_id AND version = r.template_version) AS current_version,
     (SELECT coalesce(json_agg(answer), '[]') FROM (
        SELECT id, task_def_id AS "taskDefId", value, is_skipped AS "isSkipped", photo_key AS "photoKey", note, lat, lng,

@@ -1,3 +1,5 @@
+import { correctiveActionRecordTypes } from '../correctiveActions/records.js';
+import { documentRecordTypes } from '../documents/records.js';
 import { equipmentRecordTypes } from '../equipment/records.js';
 import { financeRecordTypes } from '../finance/records.js';
 import { invoiceRecordTypes } from '../invoices/records.js';
@@ -37,6 +39,8 @@ export const RECORD_TYPES = [
   ...scheduleRecordTypes,
   ...runRecordTypes,
   ...alertRecordTypes,
+  ...correctiveActionRecordTypes,
+  ...documentRecordTypes,
   ...productRecordTypes,
   ...supplierRecordTypes,
   ...inventoryRecordTypes,

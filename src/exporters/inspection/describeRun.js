@@ -1,5 +1,8 @@
 import { getFinishTiming } from '@prumo/domain/checklists';
-import { listRunEntries } from '@prumo/domain/monitoring';
+import { pickFields } from '@prumo/domain/collections';
+import { getTemperatureColumn, listRunEntries } from '@prumo/domain/monitoring';
+
+const SCORE_FIELDS = ['scorePercent', 'conformingCount', 'scoredCount', 'sectionScores'];
 
 const TIMING_KEYS = { late: 'inspection.doneLate', early: 'evidence.finishedEarly' };
 
@@ -20,6 +23,8 @@ function describeAnswer(answer, run, formatters) {
     photoKey: answer.photoKey,
     isFlagged: answer.flags.length > 0,
     hasAlert: Boolean(alert),
+    actionId: alert && (alert.correctiveActionId ?? alert.id),
+    resolvedAt: alert?.resolvedAt,
     resolution: alert?.resolvedAt && describeResolution(alert, run, formatters),
   };
 }
@@ -40,6 +45,8 @@ export default function describeRun(run, { t, formatters }) {
     timing,
     remarks: formatters.listRunRemarks(run),
     statusText: t(TIMING_KEYS[timing] ?? `runStatus.${status}`),
+    templateId: run.templateId,
+    score: typeof run.scorePercent === 'number' ? pickFields(run, SCORE_FIELDS) : null,
     person: formatters.formatRunPerson(run),
     window: formatters.formatRunWindow(run),
     progress: t('evidence.answeredCount', { answeredCount: run.answeredCount, taskCount: run.taskCount }),
@@ -48,6 +55,8 @@ export default function describeRun(run, { t, formatters }) {
       unit: entry.task.unit,
       min: entry.task.min,
       max: entry.task.max,
+      column: getTemperatureColumn(entry.task),
+      isConflicting: entry.kind === 'conflicting',
       isReplaced: entry.kind === 'replaced',
       remarks: formatters.listEntryRemarks(entry).join(', '),
       ...(entry.answer && describeAnswer(entry.answer, run, formatters)),

@@ -1,26 +1,10 @@
 import buildMarkup from './buildMarkup';
-import renderTable, { renderLines, renderRow } from './renderTable';
+import renderActions from './renderActions';
+import renderScores from './renderScores';
+import renderTable, { renderRow } from './renderTable';
 
-const ALERT_COLUMN_WIDTHS = { date: 17, task: 21, answer: 16, correctiveAction: 22, resolution: 24 };
 const MISSED_COLUMN_WIDTHS = { date: 17, checklist: 30, window: 17, person: 20, answeredTasks: 16 };
 const EXCUSED_COLUMN_WIDTHS = { date: 17, checklist: 30, window: 17, remarks: 36 };
-
-function renderAlerts(alerts, { t, formatters }) {
-  const rows = alerts.map(({ run, row }) =>
-    renderRow([
-      renderLines(formatters.formatDateTime(row.answeredAt, run.timezone), buildMarkup`<small>${row.author}</small>`),
-      renderLines(row.taskTitle, buildMarkup`<small>${run.name}</small>`),
-      renderLines(
-        buildMarkup`<span class="danger">${row.valueText}</span>`,
-        buildMarkup`<small>${formatters.formatRange(row)}</small>`,
-        row.isReplaced && t('evidence.kinds.replaced'),
-      ),
-      row.note ?? t('evidence.noCorrectiveNote'),
-      row.resolution ?? buildMarkup`<p class="danger">${t('inspection.unresolved')}</p>`,
-    ]),
-  );
-  return buildMarkup`<h2>${t('inspection.alerts')}</h2>${renderTable({ widthsByColumn: ALERT_COLUMN_WIDTHS, rows }, t)}`;
-}
 
 function renderMissedRuns(runs, { t, formatters }) {
   const rows = runs.map((run) =>
@@ -36,8 +20,9 @@ function renderExcusedRuns(runs, { t, formatters }) {
   return buildMarkup`<h2>${t('inspection.excused')}</h2>${renderTable({ widthsByColumn: EXCUSED_COLUMN_WIDTHS, rows }, t)}`;
 }
 
-/** Renders what an inspector reads first: the totals, each alert with its corrective action, and the missed runs. */
-export default function renderSummary(runs, localization) {
+/** Renders the totals, the corrective actions, the missed and excused runs, and the audit scores. */
+export default function renderSummary(report, localization) {
+  const { runs } = report;
   const entries = runs.flatMap((run) => run.rows.map((row) => ({ run, row })));
   const alerts = entries.filter(({ row }) => row.hasAlert);
   const missedRuns = runs.filter((run) => run.status === 'missed');
@@ -62,8 +47,9 @@ export default function renderSummary(runs, localization) {
     buildMarkup`<table class="figures">${renderRow(figureCells)}</table>`,
     unverifiedCount > 0 &&
       buildMarkup`<small>${localization.t('comparison.unverifiedCount', { count: unverifiedCount })}</small>`,
-    alerts.length > 0 && renderAlerts(alerts, localization),
+    renderActions(report, localization),
     missedRuns.length > 0 && renderMissedRuns(missedRuns, localization),
     excusedRuns.length > 0 && renderExcusedRuns(excusedRuns, localization),
+    renderScores(runs, localization),
   ];
 }

@@ -26,6 +26,17 @@ export default buildMarkup`
   .remarks td { padding: 0 4pt 3pt 14pt; border-top-style: hidden; }
   .alert { background: ${colors.dangerSurface}; }
   .danger { font-weight: bold; color: ${colors.danger}; }
+  .range { margin-left: 6pt; }
+  .sheet { break-after: page; }
+  .grid + .grid { break-inside: avoid; }
+  .grid h2 { margin-top: 8pt; }
+  .grid .day { width: 20pt; }
+  .grid .times { width: 50pt; }
+  .grid th, .grid td { padding: 3pt 1pt; border: 0.5pt solid ${colors.fieldBorder}; text-align: center; }
+  .grid th { color: ${colors.text}; background: ${colors.surface}; }
+  .grid table, .grid th, .grid th small { font-size: 7pt; line-height: 1.2; }
+  .reading { display: inline-block; margin: 0 1pt; white-space: nowrap; }
+  .reading sup { font-size: 5pt; line-height: 0; color: ${colors.secondaryText}; }
   figure { display: inline-flex; align-items: flex-start; width: 250pt; margin: 0 4pt 8pt;
     font-size: 7.5pt; vertical-align: top; }
   .missing { flex: none; width: 90pt; margin-right: 6pt; padding: 14pt 6pt; border: 0.5pt dashed; text-align: center; }

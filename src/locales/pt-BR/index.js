@@ -1,5 +1,7 @@
 import auth from './auth.json';
 import common from './common.json';
+import correctiveActions from './correctiveActions.json';
+import documents from './documents.json';
 import equipment from './equipment.json';
 import finance from './finance.json';
 import imports from './imports.json';
@@ -24,6 +26,8 @@ export default [
   products,
   run,
   monitoring,
+  correctiveActions,
+  documents,
   labels,
   waste,
   inventory,

@@ -3,6 +3,7 @@ import createDatabase, { getDatabaseName } from '../../database/createDatabase';
 import { deleteLists } from '../../database/listQueries';
 import { deleteAcknowledgedOperations } from '../../database/operationQueries';
 import { deleteServerRecords } from '../../database/recordQueries';
+import { getDownloadDirectory } from '../documents/files';
 import { getPhotoDirectory, getReferencePhotoDirectory } from '../photos/files';
 
 /** Deletes what the account downloaded. Its unsent items, their photos and its drafts stay. */
@@ -14,12 +15,14 @@ export async function clearDownloadedData(adapters, userId) {
     await deleteAcknowledgedOperations(connection);
   });
   await database.close();
+  await adapters.photoFiles.deleteDirectory(getDownloadDirectory(userId));
 }
 
 export async function deleteAccountData({ photoFiles, sqlite }, userId) {
   await Promise.all([
     sqlite.deleteDatabase(getDatabaseName(userId)),
     photoFiles.deleteDirectory(getPhotoDirectory(userId)),
+    photoFiles.deleteDirectory(getDownloadDirectory(userId)),
     photoFiles.deleteDirectory(getReferencePhotoDirectory(userId)),
   ]);
 }

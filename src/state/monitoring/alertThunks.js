@@ -1,16 +1,35 @@
+import { applyActionClosing, applyAlertResolution } from '../correctiveActions/resolutions';
+import { selectOpenAlertIds } from '../correctiveActions/selectors';
 import defineOperation from '../queue/defineOperation';
 import { enqueueOperations } from '../queue/thunks';
+import { selectRecord } from '../records/selectors';
 
+/** `closesAction` tells that this is the last open alert of its corrective action, `actionId`. Both can be missing. */
 export const buildResolveAlertOperation = defineOperation({
   type: 'alert/resolve',
-  describeOperation: ({ storeId, taskTitle }) => ({ labelKey: 'uploads.alertResolution', name: taskTitle, storeId }),
-  applyOperation(records, { payload: { id, note }, createdAt, userName }) {
-    if (records.get('alert', id)?.resolvedAt) return;
-    records.update('alert', id, { resolvedAt: createdAt, resolvedByUserName: userName, resolutionNote: note });
+  // It must reach the server before the action's closing, which would resolve the alert with another note.
+  getSubjectId: ({ id, actionId }) => actionId ?? id,
+  describeOperation: ({ id, storeId, taskTitle }) => ({
+    labelKey: 'uploads.alertResolution',
+    name: taskTitle,
+    storeId,
+    groupId: id,
+  }),
+  applyOperation(records, operation) {
+    const { id, actionId, closesAction } = operation.payload;
+    applyAlertResolution(records, id, operation);
+    if (closesAction) applyActionClosing(records, actionId, operation);
   },
-  buildRequests: ({ payload: { id, note } }) => [{ method: 'POST', path: `/alerts/${id}/resolve`, body: { note } }],
+  buildRequests: ({ payload: { id, note }, createdAt: resolvedAt }) => [
+    { method: 'POST', path: `/alerts/${id}/resolve`, body: { note, resolvedAt } },
+  ],
 });
 
 export function resolveAlert({ id, storeId, task }, note) {
-  return enqueueOperations([buildResolveAlertOperation({ id, storeId, taskTitle: task.title, note })]);
+  return (dispatch, getState) => {
+    const actionId = selectRecord(getState(), 'alert', id)?.correctiveActionId;
+    const closesAction = Boolean(actionId) && selectOpenAlertIds(getState(), actionId).length === 1;
+    const payload = { id, storeId, taskTitle: task.title, note, actionId, closesAction };
+    return dispatch(enqueueOperations([buildResolveAlertOperation(payload)]));
+  };
 }

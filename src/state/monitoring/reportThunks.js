@@ -2,13 +2,17 @@
 // `onProgress({stage, doneCount, totalCount})` reports the stages records, photos and file.
 // Once `signal` is aborted, no further request is made and nothing is shared.
 import { countPeriodDays, MAX_THUMBNAILS_PER_REQUEST, listReportPhotoKeys } from '@prumo/domain/monitoring';
+import { getLocalDate } from '@prumo/domain/time';
 import buildInspectionCsv from '../../exporters/inspection/buildInspectionCsv';
-import buildInspectionHtml from '../../exporters/inspection/buildInspectionHtml';
+import buildInspectionHtml, { listReportPhotos } from '../../exporters/inspection/buildInspectionHtml';
 import describeRun from '../../exporters/inspection/describeRun';
+import listActionSections from '../../exporters/inspection/listActionSections';
 import AppError from '../../utils/AppError';
 import buildPath from '../../utils/buildPath';
+import { getPeriodActionsSource } from '../correctiveActions/sources';
 import { fetchRecords } from '../lists/thunks';
 import { selectStore, selectUser } from '../scope/selectors';
+import { selectReportTemplates } from './selectors';
 import { getHistorySource } from './sources';
 
 // A file name is limited to 255 bytes.
@@ -29,14 +33,24 @@ async function fetchDescribedRuns(api, { store, period }, { localization, onProg
   return runs.reverse();
 }
 
-async function fetchThumbnails(api, { store, runs }, { onProgress, signal }) {
-  const photoKeys = listReportPhotoKeys(runs.flatMap((run) => run.rows));
+/** Returns the actions with an alert in `runs`, oldest first. A report of all checklists adds the period's others. */
+async function fetchActions(api, { store, period, templates, runs }) {
+  const { records } = await fetchRecords(api, getPeriodActionsSource(store, period));
+  const alertedIds = new Set(runs.flatMap((run) => run.rows.map((row) => row.actionId)));
+  const isInPeriod = (action) => getLocalDate(action.openedAt, store.timezone) <= period.to;
+  return records
+    .filter((action) => alertedIds.has(action.id) || (templates.length === 0 && isInPeriod(action)))
+    .reverse();
+}
+
+async function fetchThumbnails(api, report, { onProgress, signal }) {
+  const photoKeys = listReportPhotoKeys(listReportPhotos(report));
   const thumbnails = new Map();
   for (let index = 0; index < photoKeys.length && !signal.aborted; index += MAX_THUMBNAILS_PER_REQUEST) {
     onProgress({ stage: 'photos', doneCount: index, totalCount: photoKeys.length });
     const batch = photoKeys.slice(index, index + MAX_THUMBNAILS_PER_REQUEST);
     const { items, missingPhotoKeys } = await api.get(
-      buildPath('/thumbnails', { store: store.id, photoKeys: batch.join(',') }),
+      buildPath('/thumbnails', { store: report.store.id, photoKeys: batch.join(',') }),
     );
     items.forEach(({ photoKey, dataUri }) => thumbnails.set(photoKey, dataUri));
     missingPhotoKeys.forEach((photoKey) => thumbnails.set(photoKey, null));
@@ -69,12 +83,21 @@ function shareRuns({ format, includesPhotos, ...report }, controls) {
   };
 }
 
-export function sharePeriodReport({ store, from, to, format, includesPhotos }, controls) {
+/** Without `templateIds`, the report covers every checklist. */
+export function sharePeriodReport({ store, from, to, templateIds, ...options }, controls) {
   return async (dispatch, getState, { api }) => {
     const period = { from, to };
-    const runs = await fetchDescribedRuns(api, { store, period }, controls);
+    const templates = selectReportTemplates(getState(), store).filter(({ id }) => templateIds.includes(id));
+    const isIncluded = (run) => templates.length === 0 || templateIds.includes(run.templateId);
+    const runs = (await fetchDescribedRuns(api, { store, period }, controls)).filter(isIncluded);
+    if (controls.signal.aborted) return;
     if (runs.length === 0) throw new AppError('empty_period', `Store ${store.id} has no run from ${from} to ${to}`);
-    await dispatch(shareRuns({ store, period, runs, format, includesPhotos }, controls));
+
+    const report = { ...options, store, period, templates, runs };
+    const actions = options.format === 'pdf' ? await fetchActions(api, report) : [];
+    await dispatch(
+      shareRuns({ ...report, actionSections: listActionSections(runs, actions), includesSheets: true }, controls),
+    );
   };
 }
 
@@ -88,6 +111,7 @@ export function shareRunReport(run, controls) {
     };
     const runs = [describeRun(run, controls.localization)];
     const period = { from: run.date, to: run.date };
-    return dispatch(shareRuns({ store, period, runs, format: 'pdf', includesPhotos: true }, controls));
+    const report = { store, period, runs, templates: [], actionSections: listActionSections(runs, []) };
+    return dispatch(shareRuns({ ...report, format: 'pdf', includesAnswers: true, includesPhotos: true }, controls));
   };
 }

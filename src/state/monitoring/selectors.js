@@ -1,9 +1,13 @@
 import { isManagerRole } from '@prumo/domain/access';
 import { listTodayRuns } from '@prumo/domain/checklists';
+import { isActionOverdue } from '@prumo/domain/correctiveActions';
+import { getDocumentStatus } from '@prumo/domain/documents';
+import { sortByName } from '@prumo/domain/input';
 import { countRunsByStatus } from '@prumo/domain/monitoring';
 import { getLocalDate } from '@prumo/domain/time';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectRunPlan, selectSchedules, selectTemplates } from '../checklists/selectors';
+import { selectOpenActions } from '../correctiveActions/selectors';
 import { selectRecords, selectRecordsWhere } from '../records/selectors';
 
 /** Selects the alerts of the working set, newest first: every open one, and the resolved ones of recent runs. */
@@ -17,6 +21,9 @@ export function selectDashboardRow(state, store, now) {
   const { id: storeId, name, timezone, companyId, companyName } = store;
   const storedRuns = selectRecordsWhere(state, 'run', 'storeId', storeId);
   const alerts = selectRecordsWhere(state, 'alert', 'storeId', storeId);
+  const openActions = selectOpenActions(state, storeId);
+  const documents = selectRecordsWhere(state, 'document', 'storeId', storeId);
+  const isExpired = (document) => getDocumentStatus(document, getLocalDate(now, timezone)) === 'expired';
   const date = getLocalDate(now, timezone);
   return {
     storeId,
@@ -28,8 +35,24 @@ export function selectDashboardRow(state, store, now) {
     isClosed: store.closedDates.includes(date),
     ...countRunsByStatus(listTodayRuns({ storedRuns, plan: selectRunPlan(state, storeId), store, now }), date, now),
     openAlertCount: alerts.filter((alert) => !alert.resolvedAt).length,
+    openActionCount: openActions.length,
+    overdueActionCount: openActions.filter((action) => isActionOverdue(action, now)).length,
+    expiredDocumentCount: documents.filter(isExpired).length,
     // An auditor has only their own schedules, so for them this is unknown.
     hasSchedules: isManagerRole(store.role) ? selectSchedules(state, storeId).some(({ active }) => active) : null,
     hasTemplates: selectTemplates(state, companyId).length > 0,
   };
 }
+
+/** Selects the `{id, name}` of the checklists that a report can be limited to. An auditor knows most only from runs. */
+export const selectReportTemplates = createSelector(
+  (state, store) => selectTemplates(state, store.companyId),
+  (state, store) => selectRecordsWhere(state, 'run', 'storeId', store.id),
+  (templates, runs) => {
+    const namesById = new Map([
+      ...runs.map((run) => [run.templateId, run.name]),
+      ...templates.map(({ id, name }) => [id, name]),
+    ]);
+    return sortByName([...namesById].map(([id, name]) => ({ id, name })));
+  },
+);

@@ -1,10 +1,10 @@
-import { isAboutBill } from '@prumo/domain/notifications';
+import { isAboutAction, isAboutBill } from '@prumo/domain/notifications';
 import { getFormatters } from '../../hooks/useFormatters';
 
 const MAX_DETAIL_COUNT = 3;
 
 function describeNotification(i18n, { type, variant, store, sendAt, data }) {
-  const { formatAnswerValue, formatMoney, formatTime } = getFormatters(i18n);
+  const { formatAnswerValue, formatDate, formatMoney, formatTime } = getFormatters(i18n);
   const describeDeadline = (name, instant) =>
     i18n.t(`notifications.details.${type}`, { name, time: formatTime(instant, store.timezone) });
 
@@ -12,6 +12,10 @@ function describeNotification(i18n, { type, variant, store, sendAt, data }) {
   if (type === 'task_due') return describeDeadline(data.runName, data.dueAt);
   if (type === 'task_late') return describeDeadline(data.runName, sendAt);
   if (type === 'label_expiry') return describeDeadline(data.productName, data.expiresAt);
+  if (type === 'document_expiry') return `${data.title}: ${formatDate(data.dueDate)}`;
+  if (isAboutAction({ type })) {
+    return data.dueDate ? `${data.title} · ${i18n.t('actions.due', { date: formatDate(data.dueDate) })}` : data.title;
+  }
   if (isAboutBill({ type })) return `${data.description}: ${formatMoney(data.amountCents)}`;
 
   const task = { evidence: data.value === false ? 'check' : 'number', unit: data.unit };

@@ -27,7 +27,7 @@ function buildSavePayload(previousRecord, fields) {
 }
 
 /** Returns the colleague's version of the record once it has been downloaded, if `operation` failed because of it. */
-function findConflictingRecord(recordType, { payload, error }, getRecord) {
+export function findConflictingRecord(recordType, { payload, error }, getRecord) {
   const record = getRecord(recordType, payload.id);
   return error.code === 'stale_edit' && record?.version >= error.details.version ? record : null;
 }

@@ -5,6 +5,7 @@ const STAFF_TYPES = [
   ...['template', 'equipment', 'schedule', 'run', 'excludedRun', 'answer', 'notification'],
   ...['product', 'productOverride', 'inventoryCount', 'countLine'],
   ...['printer', 'label', 'labelBatch', 'wasteEntry'],
+  ...['correctiveAction', 'document'],
 ];
 const OWNER_ONLY_TYPES = ['company'];
 
@@ -16,5 +17,5 @@ export function isChangeAllowed({ type, record }, { userId, role, storeIds }) {
   if (role === 'manager') return true;
 
   const isAssigned = record.assigneeId === userId || record.assigneeRole === role;
-  return STAFF_TYPES.includes(type) && (isAssigned || !['run', 'schedule'].includes(type));
+  return STAFF_TYPES.includes(type) && (isAssigned || !['run', 'schedule', 'correctiveAction'].includes(type));
 }

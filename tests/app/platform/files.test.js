@@ -1,6 +1,6 @@
 import nativeModules from './nativeModules';
 import { Directory, File, Paths } from 'expo-file-system';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 import documentPicker from '../../../src/platform/documentPicker';
 import photoFiles from '../../../src/platform/photoFiles';
 import sharing from '../../../src/platform/sharing';
@@ -123,6 +123,27 @@ describe('sharing', () => {
     await shareCsv('second.csv');
 
     expect(new Directory(Paths.cache, 'exports').list().map((file) => file.name)).toEqual(['second.csv']);
+  });
+
+  function viewPdf() {
+    const uri = writeCacheFile('stored.pdf', '%PDF');
+    return sharing.viewStoredFile({ uri, fileName: 'licence.pdf', mimeType: 'application/pdf' });
+  }
+
+  test('viewStoredFile opens a viewer on Android and the share sheet on iOS', async () => {
+    const calls = { android: nativeModules.intentLauncher.startActivity, ios: nativeModules.sharing.shareAsync };
+
+    await viewPdf();
+
+    expect(Object.keys(calls).filter((platform) => calls[platform].mock.lastCall)).toEqual([Platform.OS]);
+  });
+
+  test('viewStoredFile shares a named copy when no app can view the file', async () => {
+    nativeModules.intentLauncher.startActivity.mockRejectedValue(new Error('No Activity found to handle Intent'));
+
+    await viewPdf();
+
+    expect([getSharedFile().name, await getSharedFile().text()]).toEqual(['licence.pdf', '%PDF']);
   });
 
   test('sharePdf shares the rendered PDF under fileName', async () => {

@@ -44,6 +44,7 @@ export default {
   camera: installExpoModule('ExpoCamera', ['getCameraPermissionsAsync', 'requestCameraPermissionsAsync']),
   documentPicker: installExpoModule('ExpoDocumentPicker', ['getDocumentAsync']),
   imageManipulator: installExpoModule('ExpoImageManipulator', ['manipulate']),
+  intentLauncher: installExpoModule('ExpoIntentLauncher', ['startActivity']),
   notificationChannelGroups: installExpoModule('ExpoNotificationChannelGroupManager', []),
   notificationChannels: installExpoModule('ExpoNotificationChannelManager', ['setNotificationChannelAsync']),
   notificationEmitter: installExpoModule('ExpoNotificationsEmitter', [

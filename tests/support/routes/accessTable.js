@@ -58,6 +58,21 @@ export const ADMITTED_CALLERS = {
   'GET /media/:id': MONITORS_AND_ASSIGNEE,
   'GET /media/:id/thumbnail': MONITORS_AND_ASSIGNEE,
 
+  // Corrective actions: staff reach only those that are assigned to them.
+  'GET /corrective-actions': STORE_MEMBERS_AND_AUDITOR,
+  'GET /corrective-actions/:id': MONITORS_AND_ASSIGNEE,
+  'POST /corrective-actions/:id/comments': MANAGERS_AND_ASSIGNEE,
+  'PUT /corrective-actions/:id': STORE_MANAGERS,
+  'POST /corrective-actions/:id/close': STORE_MANAGERS,
+
+  // Store documents: whoever is in the store can show them to an inspector.
+  'GET /documents': STORE_MEMBERS_AND_AUDITOR,
+  'GET /document-files/:id': STORE_MEMBERS_AND_AUDITOR,
+  'POST /document-files': STORE_MANAGERS,
+  'POST /documents': STORE_MANAGERS,
+  'PUT /documents/:id': STORE_MANAGERS,
+  'DELETE /documents/:id': STORE_MANAGERS,
+
   // Dashboard, history, alerts, schedules, shopping lists, finance and invoices.
   'GET /dashboard': MONITORS,
   'GET /comparison': MONITORS,

@@ -11,6 +11,7 @@ import { setUpTestServer } from '../setUpTestServer.js';
 import { buildAccountSamples } from './samples/accounts.js';
 import { buildChecklistSamples } from './samples/checklists.js';
 import { buildFinanceSamples } from './samples/finance.js';
+import { buildInspectionSamples } from './samples/inspection.js';
 import { buildProductSamples } from './samples/products.js';
 import { createSnapshot } from './snapshot.js';
 import { createStoreRecords } from './storeRecords.js';
@@ -89,6 +90,7 @@ export async function setUpRouteFixture() {
   const samples = {
     ...buildAccountSamples(context, credentials),
     ...buildChecklistSamples(context),
+    ...buildInspectionSamples(context),
     ...buildProductSamples(context),
     ...buildFinanceSamples(context, encodeCertificateFile(createCompanyCertificate(STORE_TAX_ID))),
   };

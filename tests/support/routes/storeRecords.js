@@ -14,6 +14,8 @@ import {
   uploadPhoto,
   uploadReferencePhoto,
 } from '../../../dev/demo/checklists.js';
+import { addActionComment, assignAction, listOpenActions } from '../../../dev/demo/correctiveActions.js';
+import { createDocument } from '../../../dev/demo/documents.js';
 import { createEntry } from '../../../dev/demo/finance.js';
 import { createProduct, createSupplier, fetchLatestShoppingList, submitCount } from '../../../dev/demo/inventory.js';
 import { uploadInvoice } from '../../../dev/demo/invoices.js';
@@ -60,6 +62,14 @@ async function createChecklistRecords({ store, manager, staff }) {
   };
 }
 
+async function createInspectionRecords({ store, manager, staff }) {
+  const [action] = await listOpenActions(manager, store);
+  await assignAction(manager, action, staff, '2026-03-05');
+  const comment = await addActionComment(staff, action, 'Técnico chamado');
+  const document = await createDocument(manager, store);
+  return { action: action.id, actionComment: comment.id, document: document.id, documentFile: document.fileKey };
+}
+
 async function createProductRecords({ company, store, manager, staff }) {
   const { id: productId } = await createProduct(manager, company);
   const prices = [
@@ -104,6 +114,7 @@ export async function createStoreRecords(owner, company, storeFields) {
     entry: (await createEntry(manager, store, { category: `Aluguel ${store.name}`, paidAt: '2026-03-01' })).id,
     invoice: (await uploadInvoice(manager, store, { installments: THREE_INSTALLMENTS })).id,
     ...(await createChecklistRecords(team)),
+    ...(await createInspectionRecords(team)),
     ...(await createProductRecords(team)),
   };
   return { ...team, ids };

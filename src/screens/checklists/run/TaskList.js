@@ -11,6 +11,7 @@ import useActiveStore from '../../../hooks/useActiveStore';
 import useSyncedList from '../../../hooks/useSyncedList';
 import useTodayRuns from '../../../hooks/useTodayRuns';
 import { buildSection } from '../../../utils/listSections';
+import OwnActionList from '../correctiveActions/OwnActionList';
 import ExtraAnswerNotices from './ExtraAnswerNotices';
 import StartRunSheet from './StartRunSheet';
 import TaskRunCard from './TaskRunCard';
@@ -58,7 +59,12 @@ export default function TaskList() {
       <CardList
         list={list}
         items={items}
-        header={<ExtraAnswerNotices />}
+        header={
+          <>
+            <ExtraAnswerNotices />
+            <OwnActionList storeId={store.id} now={now} />
+          </>
+        }
         renderItem={(group) => <TaskRunCard key={group.id} runs={group.runs} isCompact={group.isCompact} now={now} />}
         emptyState={emptyState}
         footer={canStartRun && startButton}

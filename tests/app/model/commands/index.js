@@ -3,9 +3,10 @@ import accounts from './accounts';
 import checklists from './checklists';
 import equipment from './equipment';
 import finance from './finance';
+import inspection from './inspection';
 import inventory from './inventory';
 import labels from './labels';
 import products from './products';
 import routines from './routines';
 
-export default [accounts, checklists, routines, equipment, finance, inventory, products, labels];
+export default [accounts, checklists, routines, equipment, inspection, finance, inventory, products, labels];

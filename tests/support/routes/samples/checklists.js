@@ -120,7 +120,10 @@ function buildMonitoringSamples({ ids }) {
     'GET /dashboard': { query: { store: ids.store } },
     'GET /comparison': { query: { store: ids.store, days: 30 } },
     'GET /alerts': { query: { store: ids.store, status: 'open', ...FIRST_PAGE } },
-    'POST /alerts/:id/resolve': { params: { id: ids.answer }, body: { note: 'Porta fechada' } },
+    'POST /alerts/:id/resolve': {
+      params: { id: ids.answer },
+      body: { note: 'Porta fechada', resolvedAt: TEST_START_TIME },
+    },
     'GET /readings': { query: { store: ids.store, template: ids.template, task: ids.task, ...PERIOD, ...FIRST_PAGE } },
     'GET /readings (equipment)': { query: { store: ids.store, equipment: ids.equipment, ...PERIOD } },
     'GET /scores': { query: { store: ids.store, template: ids.template, ...PERIOD, ...FIRST_PAGE } },

@@ -34,19 +34,29 @@ export default function AlertStatus({ answer, resolution, storeName, timezone })
     );
   }
   return (
-    <Row isSpread isWrapped>
-      <View>
-        <Badge color="late" icon="alert" label={formatAlertReason(answer)} />
-      </View>
-      {canResolve && (
-        <Button
-          variant="secondary"
-          isCompact
-          label={t('alerts.resolve')}
-          onPress={() => navigation.navigate('ResolveAlert', { answer, storeName })}
-        />
-      )}
-    </Row>
+    <>
+      <Badge color="late" icon="alert" label={formatAlertReason(answer)} />
+      <Row isWrapped>
+        {resolution.correctiveActionId && (
+          <Button
+            variant="secondary"
+            isCompact
+            label={t('actions.openAction')}
+            onPress={() =>
+              navigation.navigate('CorrectiveAction', { actionId: resolution.correctiveActionId }, { pop: true })
+            }
+          />
+        )}
+        {canResolve && (
+          <Button
+            variant="secondary"
+            isCompact
+            label={t('alerts.resolve')}
+            onPress={() => navigation.navigate('ResolveAlert', { answer, storeName })}
+          />
+        )}
+      </Row>
+    </>
   );
 }
 

@@ -17,18 +17,18 @@ export default function AllStoresOverview({ dashboard, setupCard }) {
   const stores = dashboard.records;
   const showsCompany = hasSeveralCompanies(stores);
   const sumField = (field) => stores.reduce((total, store) => total + store[field], 0);
-  const openAlertCount = sumField('openAlertCount');
+  const openActionCount = sumField('openActionCount');
 
   const header = (
     <>
       <FigureTiles
         figures={TOTAL_FIELDS.map((field) => ({ label: t(`dashboard.totals.${field}`), value: sumField(field) }))}
       />
-      {openAlertCount > 0 && (
+      {openActionCount > 0 && (
         <Banner
           variant="error"
-          message={t('dashboard.alertsToResolve', { count: openAlertCount })}
-          onPress={() => navigation.navigate('Alerts')}
+          message={t('actions.openCount', { count: openActionCount })}
+          onPress={() => navigation.navigate('CorrectiveActions')}
         />
       )}
       <OfflineStoresBanner />

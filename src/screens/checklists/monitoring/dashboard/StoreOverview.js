@@ -13,13 +13,13 @@ import { getCurrentRunsSource } from '../../../../state/monitoring/sources';
 import { selectIsStoreSynced } from '../../../../state/sync/slice';
 import { buildSection } from '../../../../utils/listSections';
 import OfflineStoresBanner from '../../../stores/devices/OfflineStoresBanner';
+import ActionCard from '../../correctiveActions/ActionCard';
+import useActions from '../../correctiveActions/useActions';
 import ExtraAnswerNotices from '../../run/ExtraAnswerNotices';
-import AlertCard from '../alerts/AlertCard';
-import useAlerts from '../alerts/useAlerts';
 import CurrentRunCard from './CurrentRunCard';
 import StoreProgressCard from './StoreProgressCard';
 
-const MAX_VISIBLE_ALERT_COUNT = 2;
+const MAX_VISIBLE_ACTION_COUNT = 2;
 
 function useCurrentRuns(storeId) {
   const isSynced = useSelector((state) => selectIsStoreSynced(state, storeId));
@@ -28,15 +28,15 @@ function useCurrentRuns(storeId) {
   return isSynced ? syncedList : { ...cachedList, records: [...cachedList.records].reverse() };
 }
 
-/** One store's progress, open alerts and runs of today. `dashboard` is its result of `useDashboard`. */
+/** One store's progress, open corrective actions and runs of today. `dashboard` is its result of `useDashboard`. */
 export default function StoreOverview({ storeId, dashboard, setupCard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runs = useCurrentRuns(storeId);
-  const alerts = useAlerts(storeId, 'open');
+  const actions = useActions(storeId, 'open');
   const [store] = dashboard.records;
 
-  const refreshAll = () => Promise.all([dashboard, runs, alerts].map((list) => list.refresh()));
+  const refreshAll = () => Promise.all([dashboard, runs, actions].map((list) => list.refresh()));
   const items = listTodaySections(runs.records, store?.date, useNow()).flatMap(({ name, runs: sectionRuns }) =>
     buildSection(t(`dashboard.sections.${name}`), sectionRuns),
   );
@@ -46,12 +46,16 @@ export default function StoreOverview({ storeId, dashboard, setupCard }) {
       <ExtraAnswerNotices />
       {store && <StoreProgressCard store={store} title={t('dashboard.summaryTitle')} />}
       <OfflineStoresBanner storeId={storeId} />
-      {alerts.records.length > 0 && <SectionTitle>{t('alerts.title')}</SectionTitle>}
-      {alerts.records.slice(0, MAX_VISIBLE_ALERT_COUNT).map((alert) => (
-        <AlertCard key={alert.id} alert={alert} />
+      {actions.records.length > 0 && <SectionTitle>{t('actions.title')}</SectionTitle>}
+      {actions.records.slice(0, MAX_VISIBLE_ACTION_COUNT).map((action) => (
+        <ActionCard key={action.id} action={action} />
       ))}
-      {alerts.records.length > MAX_VISIBLE_ALERT_COUNT && (
-        <Button variant="text" label={t('alerts.seeAll')} onPress={() => navigation.navigate('Alerts', { storeId })} />
+      {actions.records.length > MAX_VISIBLE_ACTION_COUNT && (
+        <Button
+          variant="text"
+          label={t('actions.seeAll')}
+          onPress={() => navigation.navigate('CorrectiveActions', { storeId })}
+        />
       )}
       {setupCard}
     </>

@@ -1,9 +1,11 @@
 import { countProblems } from '@prumo/domain/monitoring';
 import { getLocalDate, getLocalTime } from '@prumo/domain/time';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../../components/AppText';
 import Badge from '../../../../components/Badge';
+import Banner from '../../../../components/Banner';
 import Card from '../../../../components/Card';
 import Fill from '../../../../components/Fill';
 import ProgressBar from '../../../../components/ProgressBar';
@@ -31,6 +33,7 @@ function getEmptyTextKey({ isClosed, hasSchedules }) {
 /** The day of one `store` of the dashboard response. */
 export default function StoreProgressCard({ store, title, subtitle, onPress }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { system } = useAdapters();
   const { formatLongDate } = useFormatters();
   const now = useNow();
@@ -71,7 +74,24 @@ export default function StoreProgressCard({ store, title, subtitle, onPress }) {
         {store.openAlertCount > 0 && (
           <Badge color="late" icon="alert" label={t('alerts.openCount', { count: store.openAlertCount })} />
         )}
+        {store.overdueActionCount > 0 && (
+          <Badge
+            color="late"
+            icon="clock-alert-outline"
+            label={t('actions.overdueCount', { count: store.overdueActionCount })}
+          />
+        )}
       </Summary>
+      {store.expiredDocumentCount > 0 && (
+        <View style={styles.button}>
+          <Banner
+            variant="error"
+            icon="file-alert-outline"
+            message={t('documents.expiredCount', { count: store.expiredDocumentCount })}
+            onPress={() => navigation.navigate('Documents', { storeId: store.storeId })}
+          />
+        </View>
+      )}
       {!hasRuns && !store.isClosed && <PlanningButton store={store} style={styles.button} />}
     </Card>
   );

@@ -1,10 +1,4 @@
-import {
-  countPeriodDays,
-  getRecentPeriod,
-  MAX_REPORT_PHOTO_COUNT,
-  REPORT_FORMATS,
-  reportOptionsSchema,
-} from '@prumo/domain/monitoring';
+import { countPeriodDays, getRecentPeriod, REPORT_FORMATS, reportOptionsSchema } from '@prumo/domain/monitoring';
 import { getLocalDate } from '@prumo/domain/time';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +6,6 @@ import Button from '../../../../components/Button';
 import ChipsField from '../../../../components/fields/ChipsField';
 import FormField from '../../../../components/fields/FormField';
 import SelectField from '../../../../components/fields/SelectField';
-import SwitchField from '../../../../components/fields/SwitchField';
 import Screen from '../../../../components/Screen';
 import ScrollContent from '../../../../components/ScrollContent';
 import SyncBanners from '../../../../components/SyncBanners';
@@ -24,6 +17,7 @@ import { buildStoreOptions } from '../../../../utils/storeFilters';
 import DayCountChips from '../DayCountChips';
 import PeriodFields from '../PeriodFields';
 import useMonitoredStores from '../useMonitoredStores';
+import ReportContentFields from './ReportContentFields';
 import ReportProgress from './ReportProgress';
 import useReportSharing from './useReportSharing';
 
@@ -42,6 +36,8 @@ export default function InspectionReportScreen({ route }) {
     ...(route.params?.period ?? getRecentPeriod(getLocalDate(now, initialStore.timezone), DEFAULT_DAY_COUNT)),
     storeId: initialStore.id,
     format: 'pdf',
+    templateIds: [],
+    includesAnswers: false,
     includesPhotos: false,
   });
   const { storeId, format, from, to } = useWatch({ control: form.control });
@@ -82,15 +78,7 @@ export default function InspectionReportScreen({ route }) {
           hint={t(`inspection.formatHints.${format}`)}
           options={REPORT_FORMATS.map((value) => ({ value, label: t(`inspection.formats.${value}`) }))}
         />
-        {format === 'pdf' && (
-          <FormField
-            form={form}
-            name="includesPhotos"
-            component={SwitchField}
-            label={t('inspection.includePhotos')}
-            hint={t('inspection.includePhotosHint', { limit: MAX_REPORT_PHOTO_COUNT })}
-          />
-        )}
+        <ReportContentFields form={form} store={store} format={format} />
       </ScrollContent>
       <ReportProgress progress={progress} />
     </Screen>

@@ -1,0 +1,3 @@
+export * from './events.js';
+export * from './schemas.js';
+export * from './status.js';

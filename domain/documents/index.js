@@ -1,0 +1,3 @@
+export * from './expiry.js';
+export * from './fileTypes.js';
+export * from './schemas.js';

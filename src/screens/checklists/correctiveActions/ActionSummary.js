@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/AppText';
+import useFormatters from '../../../hooks/useFormatters';
+import FactList from '../FactList';
+import ActionBadges from './ActionBadges';
+
+export default function ActionSummary({ action, now, showsStore = false }) {
+  const { t } = useTranslation();
+  const { formatAnswerValue, formatDate, formatDateTime, formatPersonName } = useFormatters();
+  const [latestAlert] = action.alerts;
+  const valueText = formatAnswerValue(latestAlert.task, latestAlert);
+  const value = latestAlert.isReplaced ? t('actions.replacedValue', { value: valueText }) : valueText;
+  const facts = {
+    store: showsStore && action.storeName,
+    time: t('actions.since', { time: formatDateTime(action.openedAt, action.timezone) }),
+    person: formatPersonName(action.assigneeName),
+    date: action.dueDate && t('actions.due', { date: formatDate(action.dueDate) }),
+  };
+
+  return (
+    <>
+      <AppText variant="heading">{action.title}</AppText>
+      <AppText>{t('actions.alertSummary', { count: action.alertCount, value })}</AppText>
+      <FactList facts={facts} />
+      <ActionBadges action={action} now={now} />
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { getActionStatus } from '@prumo/domain/correctiveActions';
+import { waitFor } from '@testing-library/react-native';
+import { assignAction, reportActionDone } from '../../src/state/correctiveActions/thunks';
+import { resolveAlert } from '../../src/state/monitoring/alertThunks';
+import { selectRecords } from '../../src/state/records/selectors';
+import { createScheduledChecklist } from '../support/checklists';
+import { createPhone } from './support/phone';
+import { setUpServer } from './support/server';
+import { waitUntilSynced } from './support/sync';
+
+const server = setUpServer();
+
+async function setUpAlert() {
+  const checklist = await createScheduledChecklist(server);
+  const { staff, manager, runId, buildFirstAnswer } = checklist;
+  await staff.post(`/runs/${runId}/answers`, { answers: [buildFirstAnswer({ value: 9 })] });
+  const phone = await createPhone(server);
+  const assignment = { assigneeId: staff.user.id, assigneeName: staff.user.name, dueDate: '2026-03-05' };
+  return { ...checklist, phone, assignment, session: await phone.signIn(manager) };
+}
+
+const getFirstRecord = ({ reduxStore }, type) => selectRecords(reduxStore.getState(), type)[0];
+
+function changeAction(session, createThunk, fields) {
+  return session.reduxStore.dispatch(createThunk(getFirstRecord(session, 'correctiveAction'), fields));
+}
+
+test('an alert resolved offline at 08:40 and sent at 11:50 shows 08:40 to the owner', async () => {
+  const { owner, phone, session } = await setUpAlert();
+  const { clock, connectivity } = phone.adapters;
+  connectivity.setOnline(false);
+  clock.setTime('2026-03-02T08:40:30-03:00');
+  await session.reduxStore.dispatch(resolveAlert(getFirstRecord(session, 'alert'), 'Porta fechada'));
+
+  await server.setTime('2026-03-02T11:50:00-03:00');
+  clock.setTime('2026-03-02T11:50:00-03:00');
+  connectivity.setOnline(true);
+  await waitUntilSynced(session);
+
+  expect((await owner.get('/alerts?status=resolved')).items[0].resolvedAt).toMatch(/^2026-03-02T11:40/);
+});
+
+test("a manager's two offline assignments do not conflict with each other", async () => {
+  const { manager, phone, session, assignment } = await setUpAlert();
+  phone.adapters.connectivity.setOnline(false);
+  await changeAction(session, assignAction, assignment);
+  await changeAction(session, assignAction, { ...assignment, dueDate: '2026-03-09' });
+
+  phone.adapters.connectivity.setOnline(true);
+  await waitUntilSynced(session);
+
+  expect((await manager.get('/corrective-actions')).items[0].dueDate).toBe('2026-03-09');
+});
+
+test('on a shared phone without a connection, the cook reports on an action that the manager has just assigned', async () => {
+  const { manager, staff, phone, session, assignment } = await setUpAlert();
+  const staffSession = await phone.signIn(staff);
+  phone.adapters.connectivity.setOnline(false);
+  await changeAction(session, assignAction, assignment);
+  await waitFor(() => expect(getFirstRecord(staffSession, 'correctiveAction')).toBeDefined());
+  await changeAction(staffSession, reportActionDone, { note: 'Porta fechada', photoKey: null });
+
+  phone.adapters.connectivity.setOnline(true);
+  await waitUntilSynced(staffSession);
+
+  expect(getActionStatus((await manager.get('/corrective-actions')).items[0])).toBe('reported_done');
+});

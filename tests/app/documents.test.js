@@ -1,0 +1,72 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildPdf, createDocument } from '../../dev/demo/documents';
+import { getDownloadDirectory } from '../../src/state/documents/files';
+import { downloadDocument, pickDocumentFile } from '../../src/state/documents/thunks';
+import { createTeam } from '../support/team';
+import { createPhone } from './support/phone';
+import { setUpServer } from './support/server';
+import { waitUntilSynced } from './support/sync';
+import { launchSignedInApp, pickDateTime, pressControl, pressControls } from './support/ui';
+
+const server = setUpServer();
+
+function setPickedFile({ documentPicker }, content) {
+  documentPicker.setNextFiles([{ name: 'laudo.pdf', blob: new globalThis.nodeHost.Blob([content]) }]);
+}
+
+test('a PDF that a manager adds offline reaches the server unchanged', async () => {
+  const { manager, store } = await createTeam(server);
+  const { adapters, session } = await launchSignedInApp(server, manager, store);
+  adapters.connectivity.setOnline(false);
+  setPickedFile(adapters, buildPdf('Dedetização'));
+
+  await pressControls('More', 'Store documents', 'Add document', 'Choose a file');
+  await screen.findByText('PDF attached.');
+  await pickDateTime('Valid until', '2026-09-01');
+  await pressControl('Save');
+  await screen.findByText('Valid until 2026-09-01');
+  adapters.connectivity.setOnline(true);
+  await waitUntilSynced(session);
+
+  const [{ fileKey }] = (await manager.get('/documents')).items;
+  expect(await manager.get(`/document-files/${fileKey}`)).toEqual(buildPdf('Dedetização'));
+});
+
+test('a document opens offline once it has been downloaded', async () => {
+  const { manager, staff, store } = await createTeam(server);
+  await createDocument(manager, store, { name: 'Alvará' });
+  const { adapters } = await launchSignedInApp(server, staff, store);
+  await pressControls('More', 'Store documents', 'Open: Alvará');
+  await screen.findByText('Saved on this phone: opens offline.');
+  adapters.connectivity.setOnline(false);
+
+  await pressControl('Open: Alvará');
+
+  await waitFor(() => expect(adapters.sharing.sharedItems[1]).toMatchObject({ fileName: 'Alvará.pdf' }));
+});
+
+test("a deleted document's download is erased at the next sync", async () => {
+  const { manager, staff, store } = await createTeam(server);
+  const document = await createDocument(manager, store);
+  const phone = await createPhone(server);
+  const session = await phone.signIn(staff);
+  await session.reduxStore.dispatch(downloadDocument(document));
+
+  await manager.delete(`/documents/${document.id}`);
+  await waitUntilSynced(session);
+
+  const directory = getDownloadDirectory(staff.user.id);
+  await waitFor(async () => expect(await phone.adapters.photoFiles.listFiles(directory)).toEqual([]));
+});
+
+test.each([
+  ['document_too_large', `%PDF-${' '.repeat(5 * 1024 * 1024)}`],
+  ['invalid_document_file', '<html></html>'],
+])('a picked file is rejected with %s before it is queued', async (code, content) => {
+  const { manager } = await createTeam(server);
+  const phone = await createPhone(server);
+  const { reduxStore } = await phone.signIn(manager);
+  setPickedFile(phone.adapters, content);
+
+  await expect(reduxStore.dispatch(pickDocumentFile())).rejects.toMatchObject({ code });
+});
