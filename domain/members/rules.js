@@ -26,9 +26,9 @@ export function canIssueSignInCode(actor, member) {
   );
 }
 
-/** Tells whether `actor` may end the access of `member` on a device. */
-export function canRevokeDevice(actor, member) {
-  return actor.id === member.id || canManageMember(actor, member);
+/** Tells whether `actor` may end the access of a device. `members` are the people on it whom `actor` can see. */
+export function canRevokeDevice(actor, members) {
+  return members.some(({ id, role }) => id === actor.id || listGrantableRoles(actor).includes(role));
 }
 
 export function hasRequiredStores({ role, storeIds }) {

@@ -1,5 +1,7 @@
 -- The code of the member's latest invite, so that a retried acceptance succeeds.
 ALTER TABLE members ADD accepted_code_hash bytea;
+-- The address of that invite. The company chose it, so it identifies the member even while it is unconfirmed.
+ALTER TABLE members ADD invited_email_hash bytea;
 
 CREATE TABLE sign_in_codes (
   member_id uuid PRIMARY KEY,

@@ -4,6 +4,7 @@ import { createCompany, DEMO_PASSWORD, signUpUnconfirmedUser, signUpUser } from 
 import { createApiClient } from '../../dev/server/apiClient.js';
 import { listTablesContaining } from '../support/databaseScan.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
+import { createTeam } from '../support/team.js';
 
 const server = await setUpTestServer();
 
@@ -97,14 +98,30 @@ test('PUT /me changes the locale and no other field', async () => {
   assert.deepEqual((await person.get('/me')).user, { ...person.user, locale: 'en' });
 });
 
-test("PUT /me changes the name, and the user's company audits it", async () => {
+test("a former member's change of name is audited with both names", async () => {
+  const { owner, staff, company } = await createTeam(server);
+  await owner.delete(`/members/${staff.member.id}`);
+
+  await staff.put('/me', { name: 'Marcos Lima' });
+
+  const [{ action, details }] = (await owner.get(`/audit-events?company=${company.id}`)).items;
+  assert.deepEqual([action, details.changes], ['renamed', [{ field: 'name', from: 'Ana Souza', to: 'Marcos Lima' }]]);
+});
+
+test('a fourth change of name in a day gets 429', async () => {
   const person = await signUpUser(server.apiUrl);
-  const company = await createCompany(person);
+  for (const name of ['Ana', 'Bia', 'Cida']) await person.put('/me', { name });
 
-  await person.put('/me', { name: 'Olívia Prado Lima' });
+  assert.equal((await person.send('PUT', '/me', { name: 'Dora' })).status, 429);
+});
 
-  const [{ action, byUserName }] = (await person.get(`/audit-events?company=${company.id}`)).items;
-  assert.deepEqual([action, byUserName], ['renamed', 'Olívia Prado Lima']);
+test('deleting an account removes its earlier names from the audit log', async () => {
+  const { staff } = await createTeam(server);
+  for (const name of ['Zuleica', 'Ana']) await staff.put('/me', { name });
+
+  await staff.delete('/me', { password: DEMO_PASSWORD });
+
+  assert.deepEqual(await listTablesContaining(server, ['Zuleica']), []);
 });
 
 test('POST /companies returns 403 when the operator has closed company creation', async (context) => {

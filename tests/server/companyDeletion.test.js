@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import { DEMO_PASSWORD, signUpUser } from '../../dev/demo/accounts.js';
+import { createCodeMember, DEMO_PASSWORD, signUpUser } from '../../dev/demo/accounts.js';
 import { uploadCertificate } from '../../dev/demo/invoices.js';
 import { createScheduledChecklist } from '../support/checklists.js';
+import { listTablesContaining } from '../support/databaseScan.js';
 import { createInvite, listStoreNames } from '../support/members.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { createTeam } from '../support/team.js';
@@ -163,6 +164,31 @@ test('a restored company has no run or notification for the time in which it was
     ['2026-03-08'],
   );
   assert.deepEqual((await manager.get('/notifications')).items, []);
+});
+
+test('a run that was open at the deletion is not missed after a restore on the next day', async () => {
+  const { company, owner } = await createScheduledChecklist(server, { startTime: '06:00' });
+  await sendDeletion(owner, company);
+  await server.runJobs();
+  server.clock.setTime('2026-03-03T10:00:00Z');
+
+  await sendRestore(owner, company);
+  await server.runJobs();
+
+  assert.deepEqual(
+    (await owner.get('/runs?from=2026-03-01')).items.map(({ date, status }) => [date, status]),
+    [['2026-03-03', 'pending']],
+  );
+});
+
+test('erasing a company erases the names of its staff without an e-mail address', async () => {
+  const { company, store, owner } = await createTeam(server);
+  await createCodeMember(owner, [store], { name: 'Zuleica Brandão' });
+  await sendDeletion(owner, company);
+
+  await server.runJobsAt(AFTER_SEVEN_DAYS);
+
+  assert.deepEqual(await listTablesContaining(server, ['Zuleica']), []);
 });
 
 test("a company that is restored before the due time has today's run again", async () => {

@@ -19,6 +19,14 @@ async function listOfflineStoreIds(viewer, company) {
   return (await viewer.get(`/offline-stores?company=${company.id}`)).items.map((store) => store.id);
 }
 
+async function createDeviceOfTwoStores() {
+  const team = await createTeam(server);
+  const otherStaff = await addMember(team.owner, 'staff', [team.otherStore]);
+  const deviceId = await reportDevice(team.staff);
+  await reportDevice(otherStaff, { deviceId });
+  return { ...team, otherStaff, deviceId };
+}
+
 test('GET /devices returns what a device reported on GET /sync', async () => {
   const { manager, staff, company } = await createTeam(server);
   server.clock.setTime(THREE_HOURS_LATER);
@@ -130,14 +138,36 @@ test('a device that has sent no report can be revoked', async () => {
   assert.equal((await staff.send('GET', '/me')).status, 401);
 });
 
-test("a manager who revokes a shared device leaves an owner's session on it", async () => {
+test("a manager who revokes their store's device ends an owner's session on it too", async () => {
   const { owner, manager, staff, company } = await createTeam(server);
   const deviceId = await reportDevice(staff);
   await reportDevice(owner, { deviceId });
 
   await sendRevocation(manager, company, deviceId);
 
-  assert.deepEqual([(await staff.send('GET', '/me')).status, (await owner.send('GET', '/me')).status], [401, 200]);
+  assert.deepEqual([(await staff.send('GET', '/me')).status, (await owner.send('GET', '/me')).status], [401, 401]);
+});
+
+test("a manager cannot revoke an owner's own device", async () => {
+  const { owner, manager, company } = await createTeam(server);
+
+  assert.equal((await sendRevocation(manager, company, await reportDevice(owner))).status, 403);
+});
+
+test("a manager learns that a device has another store's staff, but not who", async () => {
+  const { manager, company, deviceId } = await createDeviceOfTwoStores();
+
+  const device = await findDevice(manager, company, deviceId);
+
+  assert.deepEqual([listNames([device]), device.hasMembersOutOfScope], [['Ana Souza'], true]);
+});
+
+test("a manager who revokes a device leaves another store's staff signed in on it", async () => {
+  const { manager, company, deviceId, otherStaff } = await createDeviceOfTwoStores();
+
+  await sendRevocation(manager, company, deviceId);
+
+  assert.equal((await otherStaff.send('GET', '/me')).status, 200);
 });
 
 test('revoking a device is audited', async () => {

@@ -12,7 +12,7 @@ import {
 import { createScheduledChecklist } from '../support/checklists.js';
 import { listTablesContaining } from '../support/databaseScan.js';
 import { listConfirmationCodes, listResetCodes } from '../support/emailedCodes.js';
-import { createInvite } from '../support/members.js';
+import { createInvite, listMembers } from '../support/members.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { createTeam } from '../support/team.js';
 
@@ -224,4 +224,23 @@ test("PUT /me/email returns 409 for another account's confirmed address", async 
   const { user } = await signUpUser(server.apiUrl, { password: 'other-password' });
 
   assert.equal((await sendChange(await signUp(), user.email)).body.error.code, 'email_taken');
+});
+
+test("a member's unconfirmed address counts as verified when the company invited it", async () => {
+  const { owner, store } = await createTeam(server);
+  const person = await signUp();
+
+  const member = await person.post('/invites/accept', await createInvite(owner, [store], { email: person.user.email }));
+
+  assert.equal(member.isEmailUnverified, false);
+});
+
+test('an address that a member claims after joining is unverified', async () => {
+  const { owner, company, store } = await createTeam(server);
+  const person = await signUp();
+  const { id } = await person.post('/invites/accept', await createInvite(owner, [store], { email: person.user.email }));
+
+  await sendChange(person, createAddress());
+
+  assert.equal((await listMembers(owner, company)).find((member) => member.id === id).isEmailUnverified, true);
 });

@@ -37,7 +37,7 @@ test('an unreadable document is kept in media storage', async () => {
   await runImport();
 
   const { rows } = await server.pool.query('SELECT media_key FROM unreadable_documents');
-  assert.equal(String(gunzipSync(await server.mediaStorage.readFile(rows[0].media_key))), '<nfeProc>');
+  assert.equal(String(gunzipSync(await server.mediaStorage.findFile(rows[0].media_key))), '<nfeProc>');
 });
 
 test('a storage failure commits neither the documents of its batch nor the cursor', async () => {

@@ -45,6 +45,14 @@ test('GET /invoices/:id/xml returns the uploaded bytes', async () => {
   assert.equal(String(await manager.get(`/invoices/${invoice.id}/xml`)), xmlByKind.invoice);
 });
 
+test('GET /invoices/:id/xml returns 404 when the file is lost', async () => {
+  const { manager, store } = await createInvoiceTeam(server);
+  const invoice = await uploadXml(manager, store, xmlByKind.invoice);
+  await server.mediaStorage.deleteDirectory(store.companyId);
+
+  assert.equal((await manager.send('GET', `/invoices/${invoice.id}/xml`)).status, 404);
+});
+
 test('concurrent uploads of one XML store one invoice', async () => {
   const { manager, store } = await createInvoiceTeam(server);
 

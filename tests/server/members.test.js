@@ -230,3 +230,15 @@ test('the schedules of a member who becomes an accountant go to their previous r
   const [{ assigneeId, assigneeRole }] = (await owner.get(`/schedules?store=${store.id}`)).items;
   assert.deepEqual([assigneeId, assigneeRole], [null, 'staff']);
 });
+
+test("an auditor's device gets the names of their stores' people, and no e-mail address", async () => {
+  const { owner, store, otherStore } = await createTeam(server);
+  await createInvite(owner, [store]);
+  await addMember(owner, 'staff', [otherStore], { name: 'Iara Nogueira' });
+  const auditor = await addMember(owner, 'auditor', [store], { name: 'Nara Dias' });
+
+  const members = (await auditor.get('/sync')).changes.filter(({ type }) => type === 'member');
+
+  assert.deepEqual(members.map(({ record }) => record.name).sort(), ['Ana Souza', 'Marcos Lima', 'Nara Dias', 'Olívia Prado']);
+  assert.doesNotMatch(JSON.stringify(members), /@/);
+});

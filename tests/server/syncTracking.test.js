@@ -29,7 +29,7 @@ async function listSyncedTypes(person) {
   return [...new Set([...records.keys()].map((key) => key.split('/')[0]))].sort();
 }
 
-test('an auditor receives only checklists, alerts, corrective actions, documents and labels', async () => {
+test('an auditor receives only checklists, alerts, corrective actions, documents, labels and people', async () => {
   assert.deepEqual(await listSyncedTypes(callers.auditor), [
     'alert',
     'answer',
@@ -37,6 +37,7 @@ test('an auditor receives only checklists, alerts, corrective actions, documents
     'document',
     'equipment',
     'label',
+    'member',
     'profile',
     'run',
     'store',

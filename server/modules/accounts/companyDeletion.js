@@ -8,7 +8,10 @@ import { insertAuditEvent } from '../audit/queries.js';
 import { runPlanningTransaction } from '../schedules/service.js';
 import { syncStoreRuns } from '../schedules/storeChanges.js';
 import {
+  cancelInterruptedRuns,
+  deleteCodeAccounts,
   deleteUnrestorableCompany,
+  listMemberUserIds,
   listUnrestorableCompanies,
   replaceStoreDeletionTime,
   resumeSchedules,
@@ -51,6 +54,7 @@ export function restoreCompany({ pool, clock }, { companyId, userId }) {
 
     const now = clock.now();
     await resumeSchedules(client, companyId, now);
+    await cancelInterruptedRuns(client, company, now);
     return setDeletionTime(client, company, { deletedAt: null, userId, now });
   });
 }
@@ -69,11 +73,15 @@ export async function enqueueCompanyDataDeletions({ pool, clock }) {
   await enqueueJobs(pool, 'delete_company_data', jobs);
 }
 
+/** Erases the company, and the accounts without an e-mail address, which exist only for it. */
 export function deleteCompanyData({ pool, clock }, { companyId }) {
   return runTransaction(pool, async (client) => {
-    if (await deleteUnrestorableCompany(client, companyId, getRestoreCutoff(clock.now()))) {
-      await enqueueJob(client, 'delete_company_media', { companyId });
-    }
+    const now = clock.now();
+    const userIds = await listMemberUserIds(client, companyId);
+    if (!(await deleteUnrestorableCompany(client, companyId, getRestoreCutoff(now)))) return;
+
+    await deleteCodeAccounts(client, userIds, now);
+    await enqueueJob(client, 'delete_company_media', { companyId });
   });
 }
 

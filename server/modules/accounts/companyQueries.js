@@ -1,3 +1,4 @@
+import { FORMER_MEMBER_NAME } from '@prumo/domain/access';
 import { queryRows } from '../../database/rows.js';
 
 // Company `c` was deleted at or before $1, or all of its owners have since deleted their accounts.
@@ -22,6 +23,16 @@ export async function resumeSchedules(client, companyId, now) {
   );
 }
 
+/** Cancels the scheduled runs that were open when `company` was deleted and have fallen due by `now`. */
+export async function cancelInterruptedRuns(client, company, now) {
+  await client.query(
+    `UPDATE runs SET cancelled_at = $3
+     WHERE store_id IN (SELECT id FROM stores WHERE company_id = $1) AND date >= $2::timestamptz::date - 2
+       AND due_at > $2 AND due_at <= $3 AND schedule_id IS NOT NULL AND finished_at IS NULL AND cancelled_at IS NULL`,
+    [company.id, company.deletedAt, now],
+  );
+}
+
 export function listUnrestorableCompanies(client, restoreCutoff) {
   return queryRows(client, `SELECT id FROM companies c WHERE ${IS_UNRESTORABLE_SQL}`, [restoreCutoff]);
 }
@@ -30,4 +41,17 @@ export function listUnrestorableCompanies(client, restoreCutoff) {
 export async function deleteUnrestorableCompany(client, companyId, restoreCutoff) {
   const text = `DELETE FROM companies c WHERE id = $2 AND ${IS_UNRESTORABLE_SQL}`;
   return (await client.query(text, [restoreCutoff, companyId])).rowCount > 0;
+}
+
+export async function listMemberUserIds(client, companyId) {
+  const members = await queryRows(client, 'SELECT user_id FROM members WHERE company_id = $1', [companyId]);
+  return members.map((member) => member.userId);
+}
+
+/** Deletes those of `userIds` that sign in by code. The delete_late_activity_data job removes their device reports. */
+export async function deleteCodeAccounts(client, userIds, now) {
+  await client.query(
+    'UPDATE users SET name = $2, deleted_at = $3 WHERE id = ANY($1) AND password_hash IS NULL AND deleted_at IS NULL',
+    [userIds, FORMER_MEMBER_NAME, now],
+  );
 }

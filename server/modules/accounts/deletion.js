@@ -8,9 +8,10 @@ import { findOtherOwner } from '../members/queries.js';
 import { runVerifiedTransaction } from './passwords.js';
 import {
   deleteActivityData,
+  deleteAuditedNames,
   deleteResets,
   deleteUserInvites,
-  listActiveMemberships,
+  listMemberships,
   listUsersDeletedSince,
 } from './queries.js';
 
@@ -30,13 +31,14 @@ export async function listSoleOwnedCompanies({ pool }, user) {
 export function deleteAccount({ pool, clock }, verifiedUser) {
   return runVerifiedTransaction(pool, verifiedUser, async (client) => {
     const now = clock.now();
-    for (const membership of await listActiveMemberships(client, verifiedUser.id)) {
+    for (const membership of await listMemberships(client, verifiedUser.id)) {
       await leaveCompany(client, membership, now);
     }
     // The sessions stay, so that each of the user's phones gets `account_deleted` and erases its files.
     await deleteResets(client, verifiedUser.id);
     await deleteUserInvites(client, verifiedUser);
     await deleteUserEmails(client, verifiedUser);
+    await deleteAuditedNames(client, verifiedUser.id);
     await enqueueJob(client, 'delete_activity_data', { userId: verifiedUser.id });
     await updateRow(client, 'users', verifiedUser.id, {
       name: FORMER_MEMBER_NAME,

@@ -70,11 +70,17 @@ export async function deleteExpiredCredentials(client, now) {
   );
 }
 
-/** Lists the user's active memberships by company id, so that concurrent callers lock companies in the same order. */
-export function listActiveMemberships(client, userId) {
-  return queryRows(
-    client,
-    "SELECT id, company_id, user_id FROM members WHERE user_id = $1 AND status = 'active' ORDER BY company_id",
+/** Lists the user's memberships, ended ones too, by company id, so that callers lock companies in the same order. */
+export function listMemberships(client, userId) {
+  return queryRows(client, 'SELECT id, company_id, user_id FROM members WHERE user_id = $1 ORDER BY company_id', [userId]);
+}
+
+/** Deletes the names that audit events hold of the user's renames. */
+export async function deleteAuditedNames(client, userId) {
+  await client.query(
+    `UPDATE audit_events e SET details = '{}' FROM members m
+     WHERE m.user_id = $1 AND e.company_id = m.company_id
+       AND e.subject_type = 'member' AND e.subject_id = m.id AND e.action = 'renamed'`,
     [userId],
   );
 }

@@ -1,8 +1,8 @@
 import { insertRow, queryRows } from '../../database/rows.js';
 
 /**
- * Records that `member` performed `action` on a subject. `details` holds ids and the names of things,
- * never a person's name or e-mail address, which account deletion would have to find.
+ * Records that `member` performed `action` on a subject. `details` holds ids and the names of things. Only a
+ * `renamed` event holds a person's name, and none an e-mail address, because account deletion has to find them.
  */
 export function insertAuditEvent(client, member, { subjectType, subjectId, action, details = {}, createdAt }) {
   return insertRow(client, 'audit_events', {

@@ -1,4 +1,5 @@
 import { queryRows } from '../../database/rows.js';
+import { buildIsMemberVisibleSql } from '../members/queries.js';
 
 // Each active member `m` with each session `s` that opens their company at instant $1.
 const MEMBER_SESSIONS_SQL = `
@@ -8,32 +9,43 @@ const MEMBER_SESSIONS_SQL = `
 // A session that has reported no device id counts as a device of its own.
 const DEVICE_ID_SQL = "coalesce((s.device ->> 'id')::uuid, s.id)";
 
-/** Lists the devices on which a member of `storeIds` is signed in. With null `storeIds`, any member, owners too. */
-export function listDevices(client, { companyId, storeIds, currentSessionId, now }, { afterId, limit }) {
+const IS_VISIBLE_SQL = buildIsMemberVisibleSql({ companyId: '$2', role: '$3', storeIds: '$4' });
+
+/**
+ * Lists the devices on which a member of `storeIds` is signed in, or any member when that is null. Each has all of its
+ * members whom `viewer` can see.
+ */
+export function listDevices(client, viewer, { storeIds, currentSessionId, now }, { afterId, limit }) {
   return queryRows(
     client,
     `SELECT * FROM (
        SELECT ${DEVICE_ID_SQL} AS id, max(s.last_used_at) AS synced_at,
          max(s.device ->> 'model') AS model,
          (array_agg(s.device ->> 'appVersion' ORDER BY s.last_used_at DESC))[1] AS app_version,
-         sum((s.device ->> 'unsentCount')::integer) AS unsent_count,
-         bool_or(s.id = $4) AS is_current,
-         jsonb_agg(DISTINCT jsonb_build_object('id', m.id, 'name', u.name, 'role', m.role)) AS members
+         sum((s.device ->> 'unsentCount')::integer) FILTER (WHERE is_visible) AS unsent_count,
+         bool_or(s.id = $6) AS is_current,
+         jsonb_agg(DISTINCT jsonb_build_object('id', m.id, 'name', u.name, 'role', m.role))
+           FILTER (WHERE is_visible) AS members,
+         NOT bool_and(is_visible) AS has_members_out_of_scope
        FROM ${MEMBER_SESSIONS_SQL} JOIN users u ON u.id = m.user_id
+       CROSS JOIN LATERAL (SELECT ${IS_VISIBLE_SQL} AS is_visible) visibility
        WHERE m.company_id = $2
-         AND ($3::uuid[] IS NULL OR m.id IN (SELECT member_id FROM member_stores WHERE store_id = ANY($3)))
        GROUP BY 1
+       HAVING $5::uuid[] IS NULL
+         OR bool_or(is_visible AND m.id IN (SELECT member_id FROM member_stores WHERE store_id = ANY($5)))
      ) devices
-     WHERE $5::uuid IS NULL OR id > $5 ORDER BY id LIMIT $6`,
-    [now, companyId, storeIds, currentSessionId, afterId, limit + 1],
+     WHERE $7::uuid IS NULL OR id > $7 ORDER BY id LIMIT $8`,
+    [now, viewer.companyId, viewer.role, viewer.storeIds, storeIds, currentSessionId, afterId, limit + 1],
   );
 }
 
-export function listDeviceSessions(client, { companyId, deviceId, now }) {
+/** Lists the members on the device whom `viewer` can see, each with their `sessionIds` there. */
+export function listDeviceMembers(client, viewer, deviceId, now) {
   return queryRows(
     client,
-    `SELECT s.id, m.id AS member_id FROM ${MEMBER_SESSIONS_SQL} WHERE m.company_id = $2 AND ${DEVICE_ID_SQL} = $3`,
-    [now, companyId, deviceId],
+    `SELECT m.id, m.user_id, m.role, array_agg(s.id) AS session_ids
+     FROM ${MEMBER_SESSIONS_SQL} WHERE ${IS_VISIBLE_SQL} AND ${DEVICE_ID_SQL} = $5 GROUP BY m.id`,
+    [now, viewer.companyId, viewer.role, viewer.storeIds, deviceId],
   );
 }
 

@@ -62,7 +62,8 @@ export function addInvoiceRoutes(router, dependencies) {
 
   router.get('/invoices/:id/xml', authorizeRequest(requireInvoiceReadAccess), async (request, response) => {
     const { xmlKey, accessKey } = requireUndeletedInvoice(request.row);
-    const xmlBytes = await dependencies.mediaStorage.readFile(xmlKey);
+    const xmlBytes = await dependencies.mediaStorage.findFile(xmlKey);
+    if (!xmlBytes) throw new NotFoundError(`The XML of invoice ${request.row.id} is missing from the media directory`);
     response.attachment(`${accessKey}.xml`).send(xmlBytes);
   });
 

@@ -88,7 +88,7 @@ async function deactivateMember(client, actor, member, { reassignToUserId = null
     now,
   });
   await expireInvites(client, await listInvitesByInviter(client, member), now);
-  await updateRow(client, 'members', member.id, { status: 'removed' });
+  await updateRow(client, 'members', member.id, { status: 'removed', invitedEmailHash: null });
   await revokeMemberSessions(client, member);
   const action = actor.id === member.id ? 'left' : 'removed';
   await insertMemberEvent(client, actor, member, { action, details: { role: member.role }, now });

@@ -150,6 +150,7 @@ async function joinCompany(client, user, invite, { codeHash, now }) {
     inviteCodeHash: null,
     inviteExpiresAt: null,
     acceptedCodeHash: codeHash,
+    invitedEmailHash: hashSecret(invite.email),
   });
   const details = { role: invite.role, addedStoreIds };
   await insertMemberEvent(client, member, member, { action: 'joined', details, now });

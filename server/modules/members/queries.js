@@ -6,6 +6,8 @@ const MEMBER_SQL = `
     coalesce(u.name, m.invite_email) AS name, coalesce(u.email, u.unconfirmed_email, m.invite_email) AS email,
     m.status = 'active' AND u.password_hash IS NULL AND (SELECT true FROM sessions WHERE user_id = u.id LIMIT 1) IS NULL
       AS needs_sign_in_code,
+    u.email IS NULL AND u.unconfirmed_email IS NOT NULL
+      AND sha256(convert_to(u.unconfirmed_email, 'UTF8')) IS DISTINCT FROM m.invited_email_hash AS is_email_unverified,
     CASE WHEN m.role = 'owner'
       THEN ARRAY(SELECT id FROM stores WHERE company_id = m.company_id AND deleted_at IS NULL ORDER BY created_at, id)
       ELSE ARRAY(

@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 import FormField from '../../components/fields/FormField';
 import FormScreen from '../../components/FormScreen';
 import { useDeviceSelector } from '../../hooks/useDevice';
+import useFieldErrors from '../../hooks/useFieldErrors';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { selectActiveAccount } from '../../state/device/slice';
 import { changeName } from '../../state/profile/thunks';
@@ -14,10 +15,10 @@ export default function ChangeNameScreen({ navigation }) {
   const dispatch = useDispatch();
   const form = useSchemaForm(changeNameSchema, { name: useDeviceSelector(selectActiveAccount).name });
 
-  async function submitName(fields) {
+  const submitName = useFieldErrors(form, { rename_limit_reached: 'name' }, async (fields) => {
     await dispatch(changeName(fields));
     navigation.goBack();
-  }
+  });
 
   return (
     <FormScreen title={t('settings.name.title')} form={form} onSubmit={submitName}>

@@ -12,28 +12,22 @@ import useFeedback from '../../../hooks/useFeedback';
 import useFormatters from '../../../hooks/useFormatters';
 import { revokeDevice } from '../../../state/members/thunks';
 
-const joinNames = (members) =>
-  sortByName(members)
-    .map((member) => member.name)
-    .join(', ');
-
 /** `fetchedAt` is when the server reported `device`. */
 export default function DeviceCard({ device, fetchedAt, timezone, onRevoked }) {
-  const { members, appVersion, syncedAt, unsentCount, isCurrent } = device;
+  const { members, appVersion, syncedAt, unsentCount, isCurrent, isRevocable, hasMembersOutOfScope } = device;
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { requestConfirmation, showToast } = useFeedback();
   const { formatDateTime } = useFormatters();
   const model = device.model ?? t('devices.unknownModel');
+  const names = sortByName(members).map((member) => member.name).join(', ');
   const isOffline = isDeviceOffline(device, fetchedAt);
-  const revocableMembers = members.filter((member) => member.isRevocable);
-  const keptMembers = members.filter((member) => !member.isRevocable);
 
   async function confirmRevocation() {
     const sentences = [
-      t('devices.revoke.message', { names: joinNames(revocableMembers) }),
+      t('devices.revoke.message', { names }),
       unsentCount > 0 && t('devices.revoke.unsent'),
-      keptMembers.length > 0 && t('devices.revoke.kept', { names: joinNames(keptMembers) }),
+      hasMembersOutOfScope && t('devices.revoke.kept'),
     ];
     const isConfirmed = await requestConfirmation({
       title: t('devices.revoke.title'),
@@ -52,13 +46,13 @@ export default function DeviceCard({ device, fetchedAt, timezone, onRevoked }) {
       <Row>
         <Fill>
           <AppText variant="heading">{model}</AppText>
-          <AppText>{joinNames(members)}</AppText>
+          <AppText>{names}</AppText>
           <AppText variant="caption">
             {syncedAt ? t('devices.syncedAt', { time: formatDateTime(syncedAt, timezone) }) : t('devices.neverSynced')}
           </AppText>
           {appVersion && <AppText variant="caption">{t('settings.version', { version: appVersion })}</AppText>}
         </Fill>
-        {!isCurrent && revocableMembers.length > 0 && (
+        {!isCurrent && isRevocable && (
           <IconButton
             icon="cellphone-remove"
             color="danger"

@@ -26,9 +26,9 @@ export default function InviteMemberScreen({ navigation, route }) {
   });
 
   async function sendInvite(fields) {
-    const duplicate = members.find(
-      ({ id, email, status }) => email === fields.email && id !== fields.id && status !== 'removed',
-    );
+    const duplicate = members
+      .filter(({ status, isEmailUnverified }) => status !== 'removed' && !isEmailUnverified)
+      .find(({ id, email }) => email === fields.email && id !== fields.id);
     if (duplicate) form.setError('email', { message: t(`members.invite.duplicate.${duplicate.status}`) });
     else navigation.replace('InviteCode', { invite: await dispatch(createInvite(fields)) });
   }

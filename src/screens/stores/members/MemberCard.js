@@ -14,6 +14,11 @@ function describeScope(t, member, stores) {
   return names[0] ?? t('members.noStores');
 }
 
+function describeEmail(t, { email, isEmailUnverified }) {
+  if (isEmailUnverified) return t('members.unverifiedEmail', { email });
+  return email ?? t('members.signInCode.noEmail');
+}
+
 export default function MemberCard({ member, stores, now, isSelf, onPress }) {
   const { t } = useTranslation();
   const isInvite = member.status === 'invited';
@@ -25,7 +30,7 @@ export default function MemberCard({ member, stores, now, isSelf, onPress }) {
       <Row>
         <Fill>
           <AppText variant="heading">{isSelf ? t('members.self', { name: member.name }) : member.name}</AppText>
-          {!isInvite && <AppText variant="caption">{member.email ?? t('members.signInCode.noEmail')}</AppText>}
+          {!isInvite && <AppText variant="caption">{describeEmail(t, member)}</AppText>}
           <AppText
             variant="caption"
             numberOfLines={2}
