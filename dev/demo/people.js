@@ -9,6 +9,8 @@ export async function loadDemoPeople({ owner, manager, stores, staffByStoreId, c
 
   clock.setTime(addMilliseconds(now, -HOUR_MS));
   await createCodeMember(manager, [centro, pinheiros], { name: 'Rita Alves' });
+  const formerCook = await createCodeMember(manager, [centro], { name: 'Tiago Ramos' });
+  await manager.delete(`/members/${formerCook.id}`);
   const deviceId = await reportDevice(staffByStoreId[centro.id]);
   await reportDevice(cook, { deviceId, unsentCount: 2 });
   await reportDevice(staffByStoreId[pinheiros.id], { deviceModel: 'Galaxy A04' });

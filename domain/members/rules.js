@@ -1,5 +1,5 @@
 // `actor` is the membership that makes a change: `{role, storeIds}`, with every store in its scope.
-import { CHECKLIST_ROLES, MEMBER_ROLES } from '../access/index.js';
+import { CHECKLIST_ROLES, FORMER_MEMBER_NAME, MEMBER_ROLES } from '../access/index.js';
 
 const GRANTABLE_ROLES = { owner: MEMBER_ROLES, manager: ['staff'] };
 
@@ -24,6 +24,12 @@ export function canIssueSignInCode(actor, member) {
   return (
     signsInByCode && !member.hasStoresOutOfScope && canManageMember(actor, member) && canGrantAccess(actor, member)
   );
+}
+
+/** A removed member without an e-mail address cannot accept an invite, so a manager restores them instead. */
+export function canRestoreMember(actor, member) {
+  const hasAccount = member.name !== FORMER_MEMBER_NAME;
+  return member.status === 'removed' && hasAccount && canIssueSignInCode(actor, { ...member, status: 'active' });
 }
 
 /** Tells whether `actor` may end the access of a device. `members` are the people on it whom `actor` can see. */

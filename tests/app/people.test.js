@@ -62,6 +62,18 @@ describe('staff without an e-mail address', () => {
     expect((await signInWithCode(server.apiUrl, html.match(CODE_PATTERN)[0])).user.name).toBe('Rita <b>');
   });
 
+  test('a manager adds a removed one back and sees a code for the same account', async () => {
+    const { manager, store } = await createTeam(server);
+    const member = await createCodeMember(manager, [store]);
+    await manager.delete(`/members/${member.id}`);
+    await launchSignedInApp(server, manager, store);
+
+    await pressControls('More', 'Members', /^José Ferreira/, 'Add back');
+
+    const code = (await screen.findByText(CODE_PATTERN)).props.children;
+    expect((await signInWithCode(server.apiUrl, code)).user.id).toBe(member.userId);
+  });
+
   test('one scans their code, chooses a PIN and reaches Home', async () => {
     const { member, phone } = await openCodeForm();
     await pressControl('Scan QR code');

@@ -239,6 +239,11 @@ test("an auditor's device gets the names of their stores' people, and no e-mail 
 
   const members = (await auditor.get('/sync')).changes.filter(({ type }) => type === 'member');
 
-  assert.deepEqual(members.map(({ record }) => record.name).sort(), ['Ana Souza', 'Marcos Lima', 'Nara Dias', 'Olívia Prado']);
+  assert.deepEqual(members.map(({ record }) => record.name).sort(), [
+    'Ana Souza',
+    'Marcos Lima',
+    'Nara Dias',
+    'Olívia Prado',
+  ]);
   assert.doesNotMatch(JSON.stringify(members), /@/);
 });

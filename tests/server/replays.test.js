@@ -24,6 +24,7 @@ const UNQUEUED_ROUTES = [
   'DELETE /invites/:id',
   'POST /members',
   'POST /members/:id/sign-in-code',
+  'POST /members/:id/restore',
   'POST /sign-in-codes',
   'POST /invoice-certificates',
   'DELETE /invoice-certificates/:id',

@@ -239,3 +239,37 @@ test('insertMembers adds 500 members with four statements', async (context) => {
 
   assert.deepEqual([statementCount, (await downloadReplica(owner)).list('member').length], [4, 503]);
 });
+
+async function createTeamWithRemovedCook() {
+  const team = await createTeamWithCook();
+  await team.manager.delete(`/members/${team.member.id}`);
+  return { ...team, sendRestore: () => team.manager.send('POST', `/members/${team.member.id}/restore`) };
+}
+
+test("a restored member's code opens their earlier account in their earlier store", async () => {
+  const { member, sendRestore } = await createTeamWithRemovedCook();
+
+  const cook = await signInWithCode(server.apiUrl, (await sendRestore()).body.code);
+
+  assert.deepEqual([cook.user.id, await listStoreNames(cook)], [member.userId, ['Centro']]);
+});
+
+test('restoring a member ends their session from before the removal', async () => {
+  const { cook, sendRestore } = await createTeamWithRemovedCook();
+
+  await sendRestore();
+
+  assert.equal((await cook.send('GET', '/me')).status, 401);
+});
+
+for (const [description, changeAccount] of [
+  ['added an address', addEmail],
+  ['deleted their account', (cook) => cook.delete('/me')],
+]) {
+  test(`a removed member who has ${description} cannot be restored`, async () => {
+    const { cook, sendRestore } = await createTeamWithRemovedCook();
+    await changeAccount(cook);
+
+    assert.equal((await sendRestore()).status, 403);
+  });
+}

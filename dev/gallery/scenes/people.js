@@ -105,13 +105,24 @@ export default [
       'cook-actions': [openCookActions],
       'edit-cook': [openCookActions, 'Change role or stores'],
       'member-code': [openCookActions, 'New sign-in code'],
+      'restore-member': [
+        openMembers,
+        createFillStep({ 'Search by name or e-mail': 'Tiago Ramos' }),
+        switchToPortuguese,
+        /^Tiago/,
+      ],
       phones: [openMoreTab, 'Phones'],
       'end-access-confirmation': [openMoreTab, 'Phones', switchToPortuguese, /^Encerrar acesso de moto e22/],
     },
   ),
   ...buildScenes(
     { dataset: 'long', login: 'auditor' },
-    { 'auditor-home': [openHome], 'auditor-labels': [openHome, 'Labels'], 'auditor-more': [openMoreTab] },
+    {
+      'auditor-home': [openHome],
+      'auditor-labels': [openHome, 'Labels'],
+      'auditor-more': [openMoreTab],
+      'auditor-history': [openMoreTab, 'History', 'Person'],
+    },
   ),
   ...buildScenes({ dataset: 'long', login: 'accountant' }, { 'accountant-home': [openHome] }),
 ];

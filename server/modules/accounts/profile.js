@@ -27,7 +27,8 @@ export function buildProfile(user) {
 /** A new name changes whose evidence it appears to be, so each company that has the user's evidence audits it. */
 async function recordRename(client, previousUser, name, now) {
   const excess = await consumeLimit(client, RENAME_LIMIT, [previousUser.id]);
-  if (excess) throw new HttpError(429, 'rename_limit_reached', `name can change ${RENAME_LIMIT.points} times a day`, excess);
+  if (excess)
+    throw new HttpError(429, 'rename_limit_reached', `name can change ${RENAME_LIMIT.points} times a day`, excess);
 
   const details = { changes: listFieldChanges(previousUser, { name }) };
   for (const member of await listMemberships(client, previousUser.id)) {

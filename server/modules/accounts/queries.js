@@ -72,7 +72,9 @@ export async function deleteExpiredCredentials(client, now) {
 
 /** Lists the user's memberships, ended ones too, by company id, so that callers lock companies in the same order. */
 export function listMemberships(client, userId) {
-  return queryRows(client, 'SELECT id, company_id, user_id FROM members WHERE user_id = $1 ORDER BY company_id', [userId]);
+  return queryRows(client, 'SELECT id, company_id, user_id FROM members WHERE user_id = $1 ORDER BY company_id', [
+    userId,
+  ]);
 }
 
 /** Deletes the names that audit events hold of the user's renames. */

@@ -41,7 +41,8 @@ export function revokeDevice({ pool, clock }, membership, deviceId) {
     const now = clock.now();
     const members = await listDeviceMembers(client, actor, deviceId, now);
     if (members.length === 0) return;
-    if (!canRevokeDevice(actor, members)) throw new ForbiddenError(`Device ${deviceId} has no staff of a store in scope`);
+    if (!canRevokeDevice(actor, members))
+      throw new ForbiddenError(`Device ${deviceId} has no staff of a store in scope`);
 
     for (const member of members) {
       await revokeSessions(client, actor.companyId, member.sessionIds);

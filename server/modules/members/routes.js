@@ -17,7 +17,7 @@ import { validateBody, validateQuery } from '../../http/validate.js';
 import { requireEmailAccount } from '../accounts/policies.js';
 import { acceptInvite, createInvite, resendInvite, revokeInvite } from './invites.js';
 import { listMembers, removeMember, updateMember } from './service.js';
-import { createMember, issueSignInCodes, signInWithCode } from './signInCodes.js';
+import { createMember, issueSignInCodes, restoreMember, signInWithCode } from './signInCodes.js';
 
 const requireMemberCreateAccess = requireCompanyRole(MANAGER_ROLES, 'body.companyId');
 const requireMemberListAccess = requireCompanyRole(MANAGER_ROLES, 'query.company');
@@ -37,6 +37,10 @@ function addSignInCodeRoutes(router, dependencies) {
   router.post('/members/:id/sign-in-code', authorizeRequest(requireMemberChangeAccess), async (request, response) => {
     const [member] = await issueSignInCodes(dependencies, request.member, [request.row.id]);
     response.json(member);
+  });
+
+  router.post('/members/:id/restore', authorizeRequest(requireMemberChangeAccess), async (request, response) => {
+    response.json(await restoreMember(dependencies, request.member, request.row.id));
   });
 
   router.post(

@@ -1,18 +1,25 @@
 // A member without an e-mail address signs in with a one-time code from a manager.
-import { canIssueSignInCode } from '@prumo/domain/members';
+import { canIssueSignInCode, canRestoreMember } from '@prumo/domain/members';
 import { addMilliseconds, MINUTE_MS } from '@prumo/domain/time';
 import { runTransaction } from '../../database/pool.js';
-import { insertRow, lockRow } from '../../database/rows.js';
+import { insertRow, lockRow, updateRow } from '../../database/rows.js';
 import { BadRequestError, ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.js';
 import { requireWritableStores } from '../../http/scope.js';
 import { hashSecret } from '../../http/secrets.js';
 import { getSignInEmail } from '../accounts/profile.js';
 import { createSession } from '../accounts/sessions.js';
 import { insertAuditEvents } from '../audit/queries.js';
+import { deleteSessionsWithoutAccess } from '../devices/queries.js';
+import { insertMemberEvent } from './access.js';
 import { saveSignInCodes, takeSignInCode } from './codeQueries.js';
 import { assignCodes } from './codes.js';
 import { insertMembers } from './creation.js';
-import { requireManageableMembers, runMemberTransaction } from './guards.js';
+import {
+  requireManageableMember,
+  requireManageableMembers,
+  requireValidAccess,
+  runMemberTransaction,
+} from './guards.js';
 import { findMember, findMemberByUser } from './queries.js';
 
 const RETRY_VALID_MS = 15 * MINUTE_MS;
@@ -59,6 +66,28 @@ export function createMember({ pool, clock }, membership, { id, name, storeIds }
     else await insertMembers(client, actor, [{ id, name, role: 'staff', storeIds }], now);
 
     const [member] = await createSignInCodes(client, actor, [id], now);
+    return member;
+  });
+}
+
+async function reactivateMember(client, actor, member, now) {
+  if (!canRestoreMember(actor, member)) throw new ForbiddenError(`The caller cannot restore member ${member.id}`);
+  requireValidAccess(member);
+  await updateRow(client, 'members', member.id, { status: 'active' });
+  await deleteSessionsWithoutAccess(client, member.userId);
+  const details = { role: member.role, addedStoreIds: member.storeIds };
+  await insertMemberEvent(client, actor, member, { action: 'added', details, now });
+}
+
+/** Returns a removed member to their stores, with a code. A replay only issues another code. */
+export function restoreMember({ pool, clock }, membership, memberId) {
+  return runMemberTransaction(pool, membership, async (client, actor) => {
+    const now = clock.now();
+    const storedMember = await requireManageableMember(client, actor, memberId);
+    if (storedMember.status === 'removed') await reactivateMember(client, actor, storedMember, now);
+    else await insertIssueEvents(client, actor, [memberId], now);
+
+    const [member] = await createSignInCodes(client, actor, [memberId], now);
     return member;
   });
 }

@@ -7,6 +7,7 @@ export const resendInvite = (invite) => sendOnlineWrite('POST', `/invites/${invi
 export const revokeInvite = (invite) => sendOnlineWrite('DELETE', `/invites/${invite.id}`);
 export const createMember = (fields) => sendOnlineWrite('POST', '/members', fields);
 export const issueSignInCode = (member) => sendOnlineWrite('POST', `/members/${member.id}/sign-in-code`);
+export const restoreMember = (member) => sendOnlineWrite('POST', `/members/${member.id}/restore`);
 export const updateMember = (member, fields) => sendOnlineWrite('PUT', `/members/${member.id}`, fields);
 
 export function removeMember(member, reassignToUserId) {

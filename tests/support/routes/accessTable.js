@@ -190,6 +190,7 @@ export const ADMITTED_CALLERS = {
   'DELETE /members/:id': STORE_MANAGERS,
   'POST /members': STORE_MANAGERS,
   'POST /members/:id/sign-in-code': STORE_MANAGERS,
+  'POST /members/:id/restore': STORE_MANAGERS,
   'POST /sign-in-codes': STORE_MANAGERS,
   'GET /devices': STORE_MANAGERS,
   'DELETE /devices/:id': STORE_MANAGERS,

@@ -20,7 +20,9 @@ export default function DeviceCard({ device, fetchedAt, timezone, onRevoked }) {
   const { requestConfirmation, showToast } = useFeedback();
   const { formatDateTime } = useFormatters();
   const model = device.model ?? t('devices.unknownModel');
-  const names = sortByName(members).map((member) => member.name).join(', ');
+  const names = sortByName(members)
+    .map((member) => member.name)
+    .join(', ');
   const isOffline = isDeviceOffline(device, fetchedAt);
 
   async function confirmRevocation() {

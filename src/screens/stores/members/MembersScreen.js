@@ -1,6 +1,6 @@
 import { MEMBER_ROLES } from '@prumo/domain/access';
 import { matchesSearch, sortByName } from '@prumo/domain/input';
-import { canManageMember } from '@prumo/domain/members';
+import { canManageMember, canRestoreMember } from '@prumo/domain/members';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -19,10 +19,10 @@ import { selectActiveMembership } from '../../../state/scope/selectors';
 import { buildSection } from '../../../utils/listSections';
 import MemberActionsSheet from './MemberActionsSheet';
 import MemberCard from './MemberCard';
+import RemovedMemberCard from './RemovedMemberCard';
 
-const SECTIONS = ['invited', ...MEMBER_ROLES];
+const SECTIONS = ['invited', ...MEMBER_ROLES, 'removed'];
 
-// Removed members have no section, so they are not listed.
 const getSection = (member) => (member.status === 'active' ? member.role : member.status);
 
 export default function MembersScreen({ navigation }) {
@@ -38,6 +38,7 @@ export default function MembersScreen({ navigation }) {
 
   const sortedMembers = useMemo(() => sortByName(list.records), [list.records]);
   const members = sortedMembers
+    .filter((member) => member.status !== 'removed' || canRestoreMember(actor, member))
     .filter((member) => storeId === null || member.storeIds.includes(storeId))
     .filter((member) => matchesSearch(`${member.name} ${member.email ?? ''}`, query));
   const items = SECTIONS.flatMap((section) => {
@@ -45,6 +46,19 @@ export default function MembersScreen({ navigation }) {
     return buildSection(t(`members.sections.${section}`), sectionMembers);
   });
   const openImport = () => navigation.navigate('Import', { kind: 'members' });
+
+  function renderMember(member) {
+    if (member.status === 'removed') return <RemovedMemberCard member={member} stores={stores} />;
+    return (
+      <MemberCard
+        member={member}
+        stores={stores}
+        now={now}
+        isSelf={member.id === actor.id}
+        onPress={canManageMember(actor, member) ? () => setSelectedId(member.id) : undefined}
+      />
+    );
+  }
 
   return (
     <Screen
@@ -72,15 +86,7 @@ export default function MembersScreen({ navigation }) {
       <CardList
         list={list}
         items={items}
-        renderItem={(member) => (
-          <MemberCard
-            member={member}
-            stores={stores}
-            now={now}
-            isSelf={member.id === actor.id}
-            onPress={canManageMember(actor, member) ? () => setSelectedId(member.id) : undefined}
-          />
-        )}
+        renderItem={renderMember}
         header={
           <>
             <SearchField placeholder={t('members.search')} value={query} onChange={setQuery} />
