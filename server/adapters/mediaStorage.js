@@ -96,7 +96,6 @@ export function createMediaStorage(mediaDirectory) {
     saveFile: (key, bytes) => stageFile(bytes, (publishFile) => publishFile(key)),
 
     hasFile: async (key) => Boolean(await stat(getFilePath(key)).catch(ignoreMissingFile)),
-    readFile: (key) => readFile(getFilePath(key)),
     /** Returns the file's bytes, or null when the volume has no such file. */
     findFile: (key) => readFile(getFilePath(key)).catch(confirmMissingFile),
     /** Returns a stream of the file, or null when the volume has no such file. */

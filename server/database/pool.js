@@ -18,8 +18,6 @@ const QUERY_TIMEOUTS = {
 const SESSION_OPTIONS = [
   // Queries over many stores exceed PostgreSQL's JIT threshold, and take longer to compile than to run.
   '-c jit=off',
-  // Without this, PostgreSQL finishes a query whose connection has been closed.
-  '-c client_connection_check_interval=250ms',
   // Releases the session locks of an unreachable client after 25 s instead of two hours.
   '-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=3',
 ];
@@ -27,6 +25,7 @@ const SESSION_OPTIONS = [
 // pg reports timeouts and dropped connections without a code.
 const CONNECTION_FAILURE_MESSAGE = /timeout exceeded|Query read timeout|Connection terminated|not queryable/;
 
+const INVALID_PARAMETER_VALUE = '22023';
 const DATE_ARRAY_OID = 1182;
 const TEXT_ARRAY_OID = 1009;
 
@@ -55,6 +54,15 @@ class SelfClosingClient extends pg.Client {
   }
 }
 
+/** Makes PostgreSQL end a query whose connection has been closed. Its Windows build rejects the setting. */
+async function enableConnectionCheck(client) {
+  try {
+    await client.query("SET client_connection_check_interval = '250ms'");
+  } catch (error) {
+    if (error.code !== INVALID_PARAMETER_VALUE) throw error;
+  }
+}
+
 export function createPool(databaseUrl, logger, timeouts = QUERY_TIMEOUTS) {
   const pool = new pg.Pool({
     Client: SelfClosingClient,
@@ -66,6 +74,7 @@ export function createPool(databaseUrl, logger, timeouts = QUERY_TIMEOUTS) {
     keepAliveInitialDelayMillis: KEEPALIVE_DELAY_MS,
     types: createTypeParsers(),
     options: SESSION_OPTIONS.join(' '),
+    onConnect: enableConnectionCheck,
     ...timeouts,
   });
   // Without these listeners a dropped connection is an uncaught exception.
