@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readSheet } from 'read-excel-file/node';
-import { createCompany, createStore, signUpUser } from '../../dev/demo/accounts.js';
+import { createCompany, createStore, DEMO_PASSWORD, signInWithCode, signUpUser } from '../../dev/demo/accounts.js';
 import { createSchedule, createTemplate } from '../../dev/demo/checklists.js';
 import { sendImport } from '../../dev/demo/imports.js';
 import { createImportTeam, listCounts, listErrors } from '../support/imports.js';
@@ -149,4 +149,15 @@ test('a company without a team exports an example that imports', async () => {
   const { body } = await sendImport(owner, company, bytes, { kind: 'members', mode: 'preview' });
 
   assert.deepEqual([listCounts(body), body.errors], [[2, 0, 0], []]);
+});
+
+test('a row does not promote a member who has only claimed its e-mail address', async () => {
+  const { owner, findMember, importLines } = await setUpTeam();
+  const { code } = await owner.post(`/members/${(await findMember('Bia Rocha')).id}/sign-in-code`);
+  const cook = await signInWithCode(server.apiUrl, code);
+  await cook.put('/me/email', { email: 'dora@example.com', password: DEMO_PASSWORD });
+
+  const report = await importLines(owner, [HEADER, 'Dora Luz;dora@example.com;gerente;Centro']);
+
+  assert.deepEqual(listErrors(report), [[2, 'E-mail', 'email_unverified']]);
 });

@@ -61,6 +61,8 @@ function getDefaultAccess({ storeIds }) {
 function planUpdate(index, row, member) {
   if (member.id === index.member.id) return rejectRow(row, 'role', 'own_access');
   if (!canManageMember(index.member, member)) return rejectRow(row, 'role', 'role_not_allowed');
+  // Any member can claim an address, and would then get the access that is meant for its holder.
+  if (member.isEmailUnverified) return rejectRow(row, 'email', 'email_unverified', { value: member.name });
   return planAccess(index, row, member, applyRow(member, row));
 }
 

@@ -39,12 +39,12 @@ export function listDevices(client, viewer, { storeIds, currentSessionId, now },
   );
 }
 
-/** Lists the members on the device whom `viewer` can see, each with their `sessionIds` there. */
+/** Lists the company's members on the device, each with their `sessionIds` there and `isVisible` to `viewer`. */
 export function listDeviceMembers(client, viewer, deviceId, now) {
   return queryRows(
     client,
-    `SELECT m.id, m.user_id, m.role, array_agg(s.id) AS session_ids
-     FROM ${MEMBER_SESSIONS_SQL} WHERE ${IS_VISIBLE_SQL} AND ${DEVICE_ID_SQL} = $5 GROUP BY m.id`,
+    `SELECT m.id, m.user_id, m.role, ${IS_VISIBLE_SQL} AS is_visible, array_agg(s.id) AS session_ids
+     FROM ${MEMBER_SESSIONS_SQL} WHERE m.company_id = $2 AND ${DEVICE_ID_SQL} = $5 GROUP BY m.id`,
     [now, viewer.companyId, viewer.role, viewer.storeIds, deviceId],
   );
 }

@@ -39,8 +39,10 @@ export function listOfflineStoresInScope({ pool, clock }, storeIds) {
 export function revokeDevice({ pool, clock }, membership, deviceId) {
   return runMemberTransaction(pool, membership, async (client, actor) => {
     const now = clock.now();
-    const members = await listDeviceMembers(client, actor, deviceId, now);
-    if (members.length === 0) return;
+    const deviceMembers = await listDeviceMembers(client, actor, deviceId, now);
+    if (deviceMembers.length === 0) return;
+
+    const members = deviceMembers.filter((member) => member.isVisible);
     if (!canRevokeDevice(actor, members))
       throw new ForbiddenError(`Device ${deviceId} has no staff of a store in scope`);
 
