@@ -48,6 +48,12 @@ export async function requireCurrentBase(client, row, { baseVersion, baseWriteId
   if (!ownWrite) throw new StaleVersionError(baseVersion, row.version);
 }
 
+/** Release 1.1.0 recorded edits without `version`. It applied an edit only to `baseVersion`, which a replay repeats. */
+async function backfillWriteVersion(client, row, writeId, version) {
+  const sql = 'UPDATE applied_writes SET version = $3 WHERE record_id = $1 AND write_id = $2 AND version IS NULL';
+  await client.query(sql, [row.id, writeId, version]);
+}
+
 /**
  * Locks a row for an edit that will increment its `version`, and tells whether `writeId` is a replay. Otherwise throws
  * 409 when `baseVersion` is stale and 404 when the row is deleted.
@@ -56,7 +62,10 @@ export async function lockVersioned(client, tableName, id, { writeId, baseVersio
   const row = await lockRow(client, tableName, id);
   if (!row) throw new RowNotFoundError(`${tableName} has no row with id ${id}`);
   const { isReplay } = await recordWrite(client, row, writeId, row.version + 1);
-  if (isReplay) return { row, isReplay };
+  if (isReplay) {
+    if (baseVersion < row.version) await backfillWriteVersion(client, row, writeId, baseVersion + 1);
+    return { row, isReplay };
+  }
 
   if (row.deletedAt) throw new RowNotFoundError(`${tableName} row ${id} is deleted`);
   await requireCurrentBase(client, row, { baseVersion, baseWriteIds });

@@ -42,6 +42,32 @@ test('a replayed edit creates no second version', async () => {
   );
 });
 
+/** Stores an edit as release 1.1.0 did, and returns a function that replays it and sends a second edit on top of it. */
+async function storeEditWithoutVersion(person, template) {
+  const edit = { writeId: crypto.randomUUID(), baseVersion: 1 };
+  await editTemplate(person, template, edit);
+  await server.pool.query('UPDATE applied_writes SET version = NULL WHERE write_id = $1', [edit.writeId]);
+  return async function sendQueuedEdits() {
+    await editTemplate(person, template, edit);
+    return editTemplate(person, template, { name: 'Fechamento', baseVersion: 1, baseWriteIds: [edit.writeId] });
+  };
+}
+
+test('an edit on top of one that release 1.1.0 stored without a response is accepted', async () => {
+  const { manager, template } = await createScheduledChecklist(server);
+  const sendQueuedEdits = await storeEditWithoutVersion(manager, template);
+
+  assert.equal((await sendQueuedEdits()).name, 'Fechamento');
+});
+
+test("replaying an edit that release 1.1.0 stored does not hide a colleague's later edit", async () => {
+  const { owner, manager, template } = await createScheduledChecklist(server);
+  const sendQueuedEdits = await storeEditWithoutVersion(manager, template);
+  await editTemplate(owner, template, { name: 'Limpeza' });
+
+  await assert.rejects(sendQueuedEdits(), /409.*stale_edit/);
+});
+
 test('a stale edit returns 409', async () => {
   const { owner, manager, template } = await createScheduledChecklist(server);
   await editTemplate(owner, template, { name: 'Fechamento' });
