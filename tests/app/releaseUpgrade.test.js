@@ -1,6 +1,8 @@
 // tests/releases/recorders/queueWrites.js has the writes that each release's devices left unsent.
 import { screen, waitFor } from '@testing-library/react-native';
 import { createApiClient } from '../../dev/server/apiClient';
+import { getDatabaseName } from '../../src/database/createDatabase';
+import { selectRun } from '../../src/state/checklists/selectors';
 import { selectFailedOperations, selectUnsentOperations } from '../../src/state/queue/selectors';
 import { resendOperations } from '../../src/state/queue/thunks';
 import { readFixture, RELEASE_VERSIONS } from '../support/releases';
@@ -30,6 +32,19 @@ describe.each(RELEASE_VERSIONS)('after an upgrade from %s', (version) => {
       launchApp(await createOfflinePhone('waiting', 'staff'));
 
       expect(await screen.findByRole('button', { name: /^Limpeza/ })).toHaveTextContent(/1 of 2/);
+    });
+
+    test('a run stays finished when its reading was uploaded before its earlier photo', async () => {
+      const { ids, usersByRole } = companies.waiting;
+      const phone = await createOfflinePhone('waiting', 'staff');
+      const connection = await phone.adapters.sqlite.openDatabase(getDatabaseName(usersByRole.staff.id));
+      await connection.execAsync("DELETE FROM upload_queue WHERE data ->> '$.answer.value' = 3.5");
+      await connection.closeAsync();
+
+      const { reduxStore } = await startSession(phone);
+
+      const run = selectRun(reduxStore.getState(), ids.runs.Abertura);
+      expect(run).toMatchObject({ answeredCount: 2, finishedAt: expect.any(String) });
     });
 
     test('Unprinted lists an unsent label, and not one that was printed offline', async () => {

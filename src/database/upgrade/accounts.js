@@ -1,6 +1,6 @@
 import { convertRecordWrite, tagRecords } from './convertRecordWrite';
 
-function convertLists({ listRecords }, userId) {
+function convertLists({ listRecords }, { userId }) {
   const profiles = listRecords(/^\/me$/).map(({ document }) => ({ ...document, id: userId }));
   const settings = listRecords(/^activeStoreId$/).map(({ document }) => ({ id: 'recentStoreIds', value: [document] }));
   return {

@@ -3,7 +3,26 @@ import { convertRecordWrite, tagRecords } from './convertRecordWrite';
 
 const OWN_RUNS_KEY = /^\/runs\?.*assignee=me/;
 
-function convertLists({ listRecords, listEntries }) {
+/** Reads `shownLists`, because undoing an unsent answer also undoes the later ones of its run that were uploaded. */
+function listUploadedAnswers(shownLists, items) {
+  const unsentIds = new Set(items.map(({ recordId }) => recordId));
+  // An answer that was acknowledged after the last refresh has only the fields that the device sent.
+  return shownLists
+    .listRecords(OWN_RUNS_KEY)
+    .flatMap(({ id: runId, storeId, tasks, answers }) =>
+      answers
+        .filter(({ id }) => !unsentIds.has(id))
+        .map((answer) => ({
+          runId,
+          storeId,
+          task: tasks.find(({ id }) => id === answer.taskDefId),
+          flags: [],
+          ...answer,
+        })),
+    );
+}
+
+function convertLists({ listRecords, listEntries }, { shownLists, items }) {
   const stores = listRecords(/^\/stores$/);
   const assignments = listEntries(/^\/assignments\?/).map(({ listKey, record }) => ({
     ...record.document,
@@ -14,22 +33,14 @@ function convertLists({ listRecords, listEntries }) {
   );
   const assignedSchedules = assignments.flatMap(({ schedules }) => schedules);
   const excludedRuns = assignments.flatMap(({ excludedRunIds }) => excludedRunIds.map((id) => ({ id })));
-  const ownRuns = listRecords(OWN_RUNS_KEY);
-  const runs = ownRuns.map(({ answers, previousAnswers, conflictingAnswers, ...run }) => run);
-  // An answer that was acknowledged after the last refresh has only the fields that the device sent.
-  const answers = ownRuns.flatMap(({ id: runId, storeId, tasks, answers: runAnswers }) =>
-    runAnswers.map((answer) => {
-      const task = tasks.find(({ id }) => id === answer.taskDefId);
-      return { runId, storeId, task, flags: [], ...answer };
-    }),
-  );
+  const runs = listRecords(OWN_RUNS_KEY).map(({ answers, previousAnswers, conflictingAnswers, ...run }) => run);
   return {
     records: [
       ...tagRecords('template', [...assignedTemplates, ...listRecords(/^\/templates\?/)]),
       ...tagRecords('schedule', [...assignedSchedules, ...listRecords(/^\/schedules\?store=/)]),
       ...tagRecords('excludedRun', excludedRuns),
       ...tagRecords('run', runs),
-      ...tagRecords('answer', answers),
+      ...tagRecords('answer', listUploadedAnswers(shownLists, items)),
       ...tagRecords('alert', listRecords(/^\/alerts\?.*status=open/)),
     ],
   };

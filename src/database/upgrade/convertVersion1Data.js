@@ -1,10 +1,11 @@
 // user_version 1 kept a copy of each record per list, with unsent writes applied, and queued HTTP requests.
 // Each area's converter has:
-//   convertLists(lists, userId)    Returns `{records?, localRecords?}`, each an array of `[type, record]`.
-//   convertItem(item, lists)       Returns the `{type, payload}` of each operation for a queue item, or null when the
-//                                  item belongs to another area. The first operation keeps the item's `writeId`.
-// `lists` is the result of `readLists`. For `convertItem` it still has the unsent writes applied, and a third
-// parameter has the lists without them.
+//   convertLists(storedLists, {userId, shownLists, items})
+//     Returns `{records?, localRecords?}`, each an array of `[type, record]`.
+//   convertItem(item, shownLists, storedLists)
+//     Returns the `{type, payload}` of each operation for a queue item, or null when the item belongs to another area.
+//     An operation without an `id` gets the item's `writeId`.
+// Both lists are results of `readLists`: `shownLists` with the unsent writes applied, and `storedLists` without them.
 import { deleteLists } from '../listQueries';
 import { writeOperations } from '../operationQueries';
 import { writeChanges, writeCheckpoint } from '../recordQueries';
@@ -67,12 +68,13 @@ export default async function convertVersion1Data(connection, userId) {
 
   const userName = shownLists.listRecords(/^\/me$/)[0]?.document.user.name ?? null;
   const queueRows = await connection.getAllAsync('SELECT data FROM upload_queue ORDER BY sequence', []);
-  const operations = queueRows
-    .flatMap((row) => convertItem(JSON.parse(row.data), shownLists, storedLists))
+  const items = queueRows.map((row) => JSON.parse(row.data));
+  const operations = items
+    .flatMap((item) => convertItem(item, shownLists, storedLists))
     .map((operation, sequence) => ({ ...operation, userId, userName, sequence }));
   await writeOperations(connection, linkRecordEdits(operations));
 
-  const results = CONVERTERS.map((converter) => converter.convertLists(storedLists, userId));
+  const results = CONVERTERS.map((converter) => converter.convertLists(storedLists, { userId, shownLists, items }));
   await writeChanges(connection, 'records', buildChanges(results.flatMap((result) => result.records ?? [])));
   await writeChanges(connection, 'local_records', buildChanges(results.flatMap((result) => result.localRecords ?? [])));
 
