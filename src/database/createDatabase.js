@@ -5,6 +5,9 @@ export function getDatabaseName(userId) {
   return `account-${userId}.db`;
 }
 
+/** Tells whether a transaction failed with SQLITE_FULL, which expo-sqlite reports only in the message. */
+export const isDiskFullError = (error) => error.message.includes('database or disk is full');
+
 /** Gives serialized, transactional access to one account's SQLite file. */
 export default function createDatabase({ sqlite, crashReporter }, userId) {
   let connection = null;

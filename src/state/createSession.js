@@ -43,7 +43,7 @@ function subscribeToDevice({ connectivity, appState }, dispatch) {
 }
 
 /**
- * Opens one account's SQLite file, Redux store and sagas, without waiting for the network.
+ * Opens one account's SQLite file and Redux store. It uploads and syncs only after `start()`.
  * `deviceServices` has `adapters`, `correctedClock`, `deviceId`, `isAccountActive()` and `listPeerStores()`, which
  * returns the Redux stores of the other accounts. Only queue/peerThunks.js reads those.
  */
@@ -73,14 +73,18 @@ export default async function createSession({ userId, token, onUnauthorized, ...
   const { dispatch } = reduxStore;
 
   await Promise.all([dispatch(loadOperations()), dispatch(loadStartRecords()), dispatch(loadCheckpoint())]);
-  const sagaTasks = SAGAS.map((saga) => sagaMiddleware.run(saga, services));
-  const unsubscribers = subscribeToDevice(adapters, dispatch);
-  dispatch(syncRequested());
-  dispatch(deleteExpiredLists()).catch((error) => reportUnexpectedError(adapters, error));
+  let sagaTasks = [];
+  let unsubscribers = [];
 
   return {
     reduxStore,
     services,
+    start() {
+      sagaTasks = SAGAS.map((saga) => sagaMiddleware.run(saga, services));
+      unsubscribers = subscribeToDevice(adapters, dispatch);
+      dispatch(syncRequested());
+      dispatch(deleteExpiredLists()).catch((error) => reportUnexpectedError(adapters, error));
+    },
     async close() {
       unsubscribers.forEach((unsubscribe) => unsubscribe());
       sagaTasks.forEach((task) => task.cancel());

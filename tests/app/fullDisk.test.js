@@ -118,3 +118,22 @@ test('a sign-out succeeds although its revocation cannot be stored', async () =>
 
   expect(deviceStore.getState().accounts).toEqual([]);
 });
+
+test('an account that has no space to migrate its file stays signed in, although another account opened', async () => {
+  const { manager, staff } = await createTeam(server);
+  const phone = await createPhone(server);
+  await phone.signIn(manager);
+  await phone.signIn(staff);
+  await phone.kill();
+  const { crashReporter, sqlite } = phone.adapters;
+  const { openDatabase } = sqlite;
+  sqlite.openDatabase = (name) =>
+    name.includes(staff.user.id) ? Promise.reject(new Error('database or disk is full')) : openDatabase(name);
+  await phone.startRuntime();
+  crashReporter.recordedErrors.splice(0);
+  sqlite.openDatabase = openDatabase;
+
+  const { sessions } = await phone.startRuntime();
+
+  expect([...sessions.keys()]).toEqual([manager.user.id, staff.user.id]);
+});

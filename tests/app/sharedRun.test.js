@@ -2,18 +2,39 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { addMember } from '../../dev/demo/accounts';
 import { NUMBER_TASK } from '../../dev/demo/checklists';
 import { watchStatusChanged } from '../../src/state/checklists/locationSlice';
-import { saveAnswer } from '../../src/state/checklists/runThunks';
+import { reassignRun } from '../../src/state/checklists/runActions';
+import { finishRun, saveAnswer } from '../../src/state/checklists/runThunks';
 import { selectRun } from '../../src/state/checklists/selectors';
 import { selectRecords } from '../../src/state/records/selectors';
+import { syncRecords } from '../../src/state/sync/thunks';
 import { createScheduledChecklist } from '../support/checklists';
 import { signInWithPin } from './support/accounts';
 import { answerReading, finishOpenRun } from './support/checklists';
 import { createPhone } from './support/phone';
 import { setUpServer } from './support/server';
-import { waitUntilSynced } from './support/sync';
+import { waitForRetryDelay, waitUntilSynced } from './support/sync';
 import { launchApp, pressControl } from './support/ui';
 
 const server = setUpServer();
+
+async function answerTasks({ reduxStore, services }, runId, taskCount) {
+  const { dispatch, getState } = reduxStore;
+  const run = selectRun(getState(), runId);
+  dispatch(watchStatusChanged('unavailable'));
+  for (const task of run.tasks.slice(0, taskCount)) {
+    await dispatch(saveAnswer(run, { id: services.adapters.crypto.createUuid(), taskDefId: task.id, value: 3 }));
+  }
+}
+
+/** Connects `phone`, where only the requests of `session` reach the server. */
+function connectOnlySession(phone, session) {
+  phone.adapters.http.setInterceptor((url, init, sendRequest) =>
+    init.headers.Authorization === session.services.api.getImageSource('').headers.Authorization
+      ? sendRequest()
+      : Promise.reject(new TypeError('Network request failed')),
+  );
+  phone.adapters.connectivity.setOnline(true);
+}
 
 /** Signs in Ana and then Bruno on one phone, where Ana answers 2 of 4 tasks offline. */
 async function answerHalfOffline({ assigneeRole = 'staff', colleagueStoreKey = 'store' } = {}) {
@@ -23,13 +44,7 @@ async function answerHalfOffline({ assigneeRole = 'staff', colleagueStoreKey = '
   const authorSession = await signInWithPin(phone, checklist.staff, '1379');
   const colleagueSession = await signInWithPin(phone, colleague, '2468');
   phone.adapters.connectivity.setOnline(false);
-
-  const { dispatch, getState } = authorSession.reduxStore;
-  const run = selectRun(getState(), checklist.runId);
-  dispatch(watchStatusChanged('unavailable'));
-  for (const task of run.tasks.slice(0, 2)) {
-    await dispatch(saveAnswer(run, { id: phone.adapters.crypto.createUuid(), taskDefId: task.id, value: 3 }));
-  }
+  await answerTasks(authorSession, checklist.runId, 2);
   return { ...checklist, phone, colleague, authorSession, colleagueSession };
 }
 
@@ -68,16 +83,54 @@ test.each([
 
 test('uploaded answers stay visible to a colleague whose own sync has not succeeded, also after a restart', async () => {
   const { phone, colleague, authorSession, runId } = await answerHalfOffline();
-  phone.adapters.http.setInterceptor((url, init, sendRequest) =>
-    init.headers.Authorization === authorSession.services.api.getImageSource('').headers.Authorization
-      ? sendRequest()
-      : Promise.reject(new TypeError('Network request failed')),
-  );
-  phone.adapters.connectivity.setOnline(true);
+  connectOnlySession(phone, authorSession);
   await waitUntilSynced(authorSession);
   await phone.kill();
 
   const { sessions } = await phone.startRuntime();
 
   expect(selectRun(sessions.get(colleague.user.id).reduxStore.getState(), runId).answeredCount).toBe(2);
+});
+
+test('after a restart, a finish waits for the answers of an account whose queue is loaded later', async () => {
+  const { manager, staff, runId } = await createScheduledChecklist(server);
+  const phone = await createPhone(server);
+  const { reduxStore } = await phone.signIn(manager);
+  const staffSession = await phone.signIn(staff);
+  phone.adapters.connectivity.setOnline(false);
+  await answerTasks(staffSession, runId, 1);
+  await reduxStore.dispatch(finishRun(selectRun(reduxStore.getState(), runId)));
+  await phone.kill();
+  const requestNames = [];
+  phone.adapters.http.setInterceptor((url, init, sendRequest) => {
+    if (url.includes(`/runs/${runId}/`)) requestNames.push(url.split('/').at(-1));
+    return sendRequest();
+  });
+  phone.adapters.connectivity.setOnline(true);
+
+  await phone.startRuntime();
+
+  await waitFor(() => expect(requestNames).toHaveLength(2));
+  expect(requestNames).toEqual(['answers', 'finish']);
+});
+
+test("a change to a run waits for another account's earlier change to it", async () => {
+  const { owner, manager, runId } = await createScheduledChecklist(server);
+  const phone = await createPhone(server);
+  const managerSession = await phone.signIn(manager);
+  const ownerSession = await phone.signIn(owner);
+  const assignRole = ({ reduxStore }, role) =>
+    reduxStore.dispatch(reassignRun(selectRun(reduxStore.getState(), runId), role));
+  phone.adapters.connectivity.setOnline(false);
+  await assignRole(managerSession, 'manager');
+  await assignRole(ownerSession, 'staff');
+  connectOnlySession(phone, ownerSession);
+  await waitForRetryDelay(managerSession);
+  await ownerSession.reduxStore.dispatch(syncRecords());
+
+  phone.adapters.http.setInterceptor(null);
+  phone.adapters.appState.setForeground(true);
+
+  await Promise.all([managerSession, ownerSession].map(waitUntilSynced));
+  expect(await owner.get(`/runs/${runId}`)).toMatchObject({ assigneeRole: 'staff' });
 });

@@ -1,5 +1,5 @@
+import { isDiskFullError } from '../../database/createDatabase';
 import createSession from '../createSession';
-import { notifyPeers } from '../queue/peerThunks';
 import { selectUser } from '../scope/selectors';
 import { deletePin } from './pinThunks';
 import { closeSession, eraseAccount, isAccountDeletedError } from './removalThunks';
@@ -17,6 +17,7 @@ function updateAccount(user) {
   };
 }
 
+/** Returns the account's new session, which has yet to be started. */
 function openSession(userId, token) {
   return async (dispatch, getState, { adapters, correctedClock, sessions }) => {
     let session = null;
@@ -43,29 +44,43 @@ function openSession(userId, token) {
     });
     sessions.set(userId, session);
     session.reduxStore.subscribe(() => dispatch(updateAccount(selectUser(session.reduxStore.getState()))));
-    session.reduxStore.dispatch(notifyPeers());
+    return session;
   };
 }
 
+/** Returns the account's session, or signs the account out and returns null when it has no token. */
 function restoreSession(userId) {
   return async (dispatch, getState, { adapters }) => {
     const token = await adapters.secureStorage.getItem(getTokenKey(userId));
-    await dispatch(token ? openSession(userId, token) : closeSession(userId));
+    if (token) return dispatch(openSession(userId, token));
+    await dispatch(closeSession(userId));
+    return null;
   };
 }
 
-/** Opens each account's session, and rejects if all fail. One that fails alone is signed out and keeps its files. */
+/**
+ * Starts each account's session. Rejects if all fail, or if one needs free space to migrate its file.
+ * Any other account that fails is signed out and keeps its files.
+ */
 export function restoreSessions() {
   return async (dispatch, getState, { adapters: { crashReporter }, sessions }) => {
     for (const userId of getState().deletedUserIds)
       await dispatch(eraseAccount(userId)).catch(crashReporter.recordError);
 
+    const restoredSessions = [];
     const errorsByUserId = new Map();
     for (const { userId } of getState().accounts) {
-      await dispatch(restoreSession(userId)).catch((error) => errorsByUserId.set(userId, error));
+      try {
+        restoredSessions.push(await dispatch(restoreSession(userId)));
+      } catch (error) {
+        errorsByUserId.set(userId, error);
+      }
     }
+    // An operation can depend on one in another account's queue, so none is sent until all queues are loaded.
+    restoredSessions.forEach((session) => session?.start());
+
     for (const [userId, error] of errorsByUserId) {
-      if (sessions.size === 0) throw error;
+      if (sessions.size === 0 || isDiskFullError(error)) throw error;
       crashReporter.recordError(error);
       await dispatch(closeSession(userId));
     }
@@ -82,7 +97,8 @@ function startSession(path, body) {
     await dispatch(queueRevocation(user.id));
     await dispatch(deletePin(user.id));
     await adapters.secureStorage.setItem(getTokenKey(user.id), token);
-    await dispatch(openSession(user.id, token));
+    const session = await dispatch(openSession(user.id, token));
+    session.start();
     dispatch(accountSignedIn({ userId: user.id, name: user.name, email: user.email }));
     dispatch(sendRevocations());
   };

@@ -1,5 +1,5 @@
 const DEFAULTS = {
-  /** Operations with the same subject are sent in order. */
+  /** Operations with the same subject are sent in order, also across the accounts that see them. */
   getSubjectId: (payload) => payload.id,
   /** The subjects whose earlier operations must be acknowledged first. */
   listDependencyIds: () => [],

@@ -1,5 +1,5 @@
 import { groupBy } from '@prumo/domain/collections';
-import { isApplied } from './selectors';
+import { isApplied, mergeOperations } from './selectors';
 
 const RETRY_DELAYS_MS = [5_000, 30_000, 120_000, 600_000];
 const MAX_BATCH_SIZE = 100;
@@ -21,15 +21,14 @@ export function listSupersededOperations(operations) {
   return operations.filter((operation, index) => operation.status === 'failed' && isSuperseded(operation, index));
 }
 
-/** Lists the waiting ones of `operations` that no earlier operation and none of `peerOperations` holds back. */
+/** Lists the waiting ones of `operations` that no earlier operation holds back, in this queue or in `peerOperations`. */
 function listReadyOperations(operations, peerOperations) {
-  const peerSubjectIds = new Set(peerOperations.map((operation) => operation.subjectId));
+  const waitingOperations = new Set(operations.filter(({ status }) => status === 'waiting'));
   const earlierSubjectIds = new Set();
-  const isUnsent = (subjectId) => earlierSubjectIds.has(subjectId) || peerSubjectIds.has(subjectId);
   const readyOperations = [];
-  for (const operation of operations.filter(isApplied)) {
-    const isBlocked = earlierSubjectIds.has(operation.subjectId) || operation.dependencyIds.some(isUnsent);
-    if (operation.status === 'waiting' && !isBlocked) readyOperations.push(operation);
+  for (const operation of mergeOperations(operations, peerOperations).filter(isApplied)) {
+    const isBlocked = [operation.subjectId, ...operation.dependencyIds].some((id) => earlierSubjectIds.has(id));
+    if (waitingOperations.has(operation) && !isBlocked) readyOperations.push(operation);
     earlierSubjectIds.add(operation.subjectId);
   }
   return readyOperations;

@@ -18,6 +18,14 @@ export function haveSameEffect(leftOperations, rightOperations) {
   );
 }
 
+/** Merges two lists in the order in which their operations were saved. Every account on the device gets the same order. */
+export function mergeOperations(operations, peerOperations) {
+  const compareUserIds = (left, right) => (left.userId > right.userId) - (left.userId < right.userId);
+  return [...peerOperations, ...operations].sort(
+    (left, right) => left.sequence - right.sequence || compareUserIds(left, right),
+  );
+}
+
 export const selectOperations = (state) => state.queue.operations;
 export const selectPeerOperations = (state) => state.queue.peerOperations;
 export const selectOperation = (state, operationId) => selectOperations(state).find(({ id }) => id === operationId);
@@ -26,8 +34,7 @@ export const selectOperation = (state, operationId) => selectOperations(state).f
 export const selectAppliedOperations = createSelector(
   selectOperations,
   selectPeerOperations,
-  (operations, peerOperations) =>
-    [...peerOperations, ...operations].filter(isApplied).sort((left, right) => left.sequence - right.sequence),
+  (operations, peerOperations) => mergeOperations(operations, peerOperations).filter(isApplied),
   { memoizeOptions: { resultEqualityCheck: haveSameEffect } },
 );
 

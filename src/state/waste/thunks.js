@@ -25,9 +25,6 @@ export const buildCreateWasteOperation = defineOperation({
 export const buildDeleteWasteOperation = defineOperation({
   ...sharedFields,
   type: 'wasteEntry/delete',
-  // With a subject of its own, it also waits for a creation in another account's queue.
-  getSubjectId: ({ id }) => `${id}/delete`,
-  listDependencyIds: ({ id }) => [id],
   isAlreadyApplied: (payload, error) => error.code === 'not_found',
   applyOperation: (records, { payload }) => records.delete('wasteEntry', payload.id),
   buildRequests: ({ payload }) => [{ method: 'DELETE', path: `/waste/${payload.id}` }],
