@@ -1,4 +1,5 @@
 import { getLatestAnswers } from '@prumo/domain/checklists';
+import { pickRunFields } from '../../state/checklists/runOperations';
 import { convertRecordWrite, tagRecords } from './convertRecordWrite';
 
 const OWN_RUNS_KEY = /^\/runs\?.*assignee=me/;
@@ -7,19 +8,17 @@ const OWN_RUNS_KEY = /^\/runs\?.*assignee=me/;
 function listUploadedAnswers(shownLists, items) {
   const unsentIds = new Set(items.map(({ recordId }) => recordId));
   // An answer that was acknowledged after the last refresh has only the fields that the device sent.
-  return shownLists
-    .listRecords(OWN_RUNS_KEY)
-    .flatMap(({ id: runId, storeId, tasks, answers }) =>
-      answers
-        .filter(({ id }) => !unsentIds.has(id))
-        .map((answer) => ({
-          runId,
-          storeId,
-          task: tasks.find(({ id }) => id === answer.taskDefId),
-          flags: [],
-          ...answer,
-        })),
-    );
+  return shownLists.listRecords(OWN_RUNS_KEY).flatMap(({ id: runId, storeId, tasks, answers }) =>
+    answers
+      .filter(({ id }) => !unsentIds.has(id))
+      .map((answer) => ({
+        runId,
+        storeId,
+        task: tasks.find(({ id }) => id === answer.taskDefId),
+        flags: [],
+        ...answer,
+      })),
+  );
 }
 
 function convertLists({ listRecords, listEntries }, { shownLists, items }) {
@@ -48,8 +47,8 @@ function convertLists({ listRecords, listEntries }, { shownLists, items }) {
 
 function convertRunItem({ groupId: runId, runFields, request, answer, finish, dependsOn }, lists) {
   const shownRun = lists.listRecords(OWN_RUNS_KEY).find(({ id }) => id === runId);
-  const { tasks, answers, previousAnswers, conflictingAnswers, startedAt, finishId, finishedAt, ...header } = shownRun;
-  const run = { ...header, ...runFields, ...request?.body };
+  const { tasks, answers } = shownRun;
+  const run = pickRunFields({ ...shownRun, ...runFields, ...request?.body });
   if (request) return { type: 'run/create', payload: { run, tasks } };
   if (finish) {
     const countedAnswerIds = [...getLatestAnswers(answers).values()].map(({ id }) => id);
