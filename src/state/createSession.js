@@ -72,7 +72,13 @@ export default async function createSession({ userId, token, onUnauthorized, ...
   });
   const { dispatch } = reduxStore;
 
-  await Promise.all([dispatch(loadOperations()), dispatch(loadStartRecords()), dispatch(loadCheckpoint())]);
+  try {
+    await Promise.all([dispatch(loadOperations()), dispatch(loadStartRecords()), dispatch(loadCheckpoint())]);
+  } catch (error) {
+    // A connection that stayed open could hold the file's lock against the next attempt.
+    await services.database.close();
+    throw error;
+  }
   let sagaTasks = [];
   let unsubscribers = [];
 
