@@ -1,5 +1,6 @@
 // MODEL_SEED and MODEL_ROUND_COUNT scale this test. The seed fixes what is drawn, not the order of concurrent requests.
 import { MINUTE_MS } from '@prumo/domain/time';
+import { definitionsByType } from '../../src/state/features';
 import AREAS from './model/commands';
 import createWorld, { signInAccount } from './model/createWorld';
 import EVENTS from './model/events';
@@ -25,10 +26,13 @@ const sendServerCommand = (commandName) =>
 
 afterEach(() => sendServerCommand('dropBackup'));
 
-/** Runs each command once as the owner, in order and without faults, so that every type of operation occurs. */
+/** Runs each command once as the owner, in order, in one store and without faults, so that each finds its records. */
 async function runEachCommand(world) {
+  // This store has no manager, so the owner gets its notifications.
+  const stores = [world.team.otherStore];
   for (const command of COMMANDS) {
-    await runCommand(world, world.accounts[0], command);
+    const operations = await runCommand({ ...world, stores }, world.accounts[0], command);
+    if (operations.length > 0) expect(operations.map(({ type }) => type)).toContain(command.type);
     await waitUntilIdle({ ...world, accounts: [world.accounts[0]] });
   }
 }
@@ -69,6 +73,10 @@ async function runStepsThatAreRolledBack(world) {
     await signInAccount(account);
   }
 }
+
+test('each operation type has a command', () => {
+  expect(new Set(COMMANDS.map(({ type }) => type))).toEqual(new Set(definitionsByType.keys()));
+});
 
 test(
   'three phones converge on the server, lose no write and receive nothing outside their access',

@@ -1,7 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 import { syncRequested } from '../../../src/state/connection/slice';
 import { findNextBatches } from '../../../src/state/queue/scheduling';
-import { selectOperations, selectPeerOperations } from '../../../src/state/queue/selectors';
+import { selectAppliedOperations, selectOperations, selectPeerOperations } from '../../../src/state/queue/selectors';
+import applyOperations from '../../../src/state/records/applyOperations';
 import { loadRemainingRecords } from '../../../src/state/records/thunks';
 import { syncRecords } from '../../../src/state/sync/thunks';
 import { downloadReplica } from '../../support/replica';
@@ -25,6 +26,13 @@ export async function waitUntilIdle(world) {
     expect(reduxStores.map(({ getState }) => isQueueIdle(getState()))).not.toContain(false);
   });
   await syncAll();
+}
+
+/** After a lost response, each of the new `operations` is applied to records that already hold its result. */
+export function expectOperationsToBeIdempotent(initialState, operations) {
+  const computeChanges = (newOperations) =>
+    applyOperations(initialState.records.server, [...selectAppliedOperations(initialState), ...newOperations]);
+  expect(computeChanges(operations.flatMap((operation) => [operation, operation]))).toEqual(computeChanges(operations));
 }
 
 /** Restarts each phone offline, so that this compares what SQLite holds. */

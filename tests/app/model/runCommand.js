@@ -4,10 +4,12 @@ import { selectRecords } from '../../../src/state/records/selectors';
 import { loadRemainingRecords } from '../../../src/state/records/thunks';
 import { selectStores } from '../../../src/state/scope/selectors';
 import { getSession } from './createWorld';
+import { expectOperationsToBeIdempotent } from './invariants';
 
 /**
- * Lets `account` run `command` in one of its stores, and adds the write to `world.writes`.
- * A command is `{roles, run(context)}`. `run` dispatches the thunk that a screen would, or nothing if it cannot. It returns
+ * Lets `account` run `command` in one of `world.stores`, adds the write to `world.writes` and returns its operations.
+ * A command is `{type, roles, run(context)}`. `run` dispatches the thunk with which a screen queues an operation of
+ * `type`, or nothing if it cannot. It returns
  *   {storedSql, values}   a query with exactly one row once the server has stored the write, or
  *   {previousMarker}      for a save that puts `marker` in a text field, the text that the form showed there, or
  *   nothing               where a later write can legitimately replace the result.
@@ -18,8 +20,9 @@ export default async function runCommand(world, account, command) {
   (await phone.startRuntime()).deviceStore.dispatch(accountUnlocked(person.user.id));
   const { dispatch, getState, subscribe } = (await getSession(account)).reduxStore;
   await dispatch(loadRemainingRecords());
-  const store = random.drawItem(selectStores(getState()).filter(({ role }) => command.roles.includes(role)));
-  if (!store) return;
+  const isEligible = ({ id, role }) => command.roles.includes(role) && world.stores.some((store) => store.id === id);
+  const store = random.drawItem(selectStores(getState()).filter(isEligible));
+  if (!store) return [];
 
   /** Returns one of `records`, at times as an earlier command saw it, like a form that was left open. */
   function openRecord(records) {
@@ -28,7 +31,8 @@ export default async function runCommand(world, account, command) {
     return record && openedRecords.get(record.id);
   }
 
-  const knownIds = new Set(selectOperations(getState()).map(({ id }) => id));
+  const initialState = getState();
+  const knownIds = new Set(selectOperations(initialState).map(({ id }) => id));
   const operationsById = new Map();
   const unsubscribe = subscribe(() => {
     for (const operation of selectOperations(getState())) {
@@ -49,5 +53,8 @@ export default async function runCommand(world, account, command) {
     listRecords: (type) => selectRecords(getState(), type).filter(({ storeId }) => !storeId || storeId === store.id),
   });
   unsubscribe();
-  if (operationsById.size > 0) writes.push({ ...expectation, marker, operations: [...operationsById.values()] });
+  const operations = [...operationsById.values()];
+  expectOperationsToBeIdempotent(initialState, operations);
+  if (operations.length > 0) writes.push({ ...expectation, marker, operations });
+  return operations;
 }

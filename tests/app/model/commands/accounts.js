@@ -28,9 +28,9 @@ async function readNotification({ dispatch, listRecords, drawItem }) {
 
 export default {
   commands: [
-    { roles: OWNER_ROLES, run: renameCompany },
-    { roles: MANAGER_ROLES, run: renameStore },
-    { roles: KITCHEN_ROLES, run: changeLocale },
-    { roles: KITCHEN_ROLES, run: readNotification },
+    { type: 'company/save', roles: OWNER_ROLES, run: renameCompany },
+    { type: 'store/save', roles: MANAGER_ROLES, run: renameStore },
+    { type: 'profile/saveLocale', roles: KITCHEN_ROLES, run: changeLocale },
+    { type: 'notification/markRead', roles: KITCHEN_ROLES, run: readNotification },
   ],
 };

@@ -20,8 +20,12 @@ async function createData({ owner, company, store, otherStore }) {
     tasks: [NUMBER_TASK, PHOTO_TASK],
     allowUnscheduled: true,
   });
-  for (const scheduleStore of [store, otherStore])
-    await createSchedule(owner, template, scheduleStore, SCHEDULE_FIELDS);
+  for (const scheduleStore of [store, otherStore]) {
+    // One run each to finish, to excuse and to close.
+    for (const startTime of ['05:00', '05:30', '06:00']) {
+      await createSchedule(owner, template, scheduleStore, { ...SCHEDULE_FIELDS, startTime });
+    }
+  }
 }
 
 async function addTemplate({ dispatch, adapters, store, marker, createId }) {
@@ -91,7 +95,7 @@ function answerRun(context) {
   return run && answerTask(context, run, context.drawItem(run.tasks));
 }
 
-function startUnscheduledRun(context) {
+export function startUnscheduledRun(context) {
   const { getState, store, createId, drawItem, listRecords } = context;
   const { templates, equipmentList } = selectRunPlan(getState(), store.id);
   const template = drawItem(templates);
@@ -106,11 +110,16 @@ function startUnscheduledRun(context) {
   return answerTask(context, run, run.tasks[0]);
 }
 
+/** Returns the run with its new answers, or null if a sync has removed it. */
+export async function answerRemainingTasks(context, run) {
+  for (const task of listUnansweredTasks(run.tasks, run.answers)) await answerTask(context, run, task);
+  return selectRun(context.getState(), run.id);
+}
+
 async function completeRun(context) {
   const run = drawOpenRun(context);
   if (!run) return undefined;
-  for (const task of listUnansweredTasks(run.tasks, run.answers)) await answerTask(context, run, task);
-  await context.dispatch(finishRun(selectRun(context.getState(), run.id) ?? run));
+  await context.dispatch(finishRun((await answerRemainingTasks(context, run)) ?? run));
   return { storedSql: 'SELECT FROM runs WHERE id = $1 AND finished_at IS NOT NULL', values: [run.id] };
 }
 
@@ -124,14 +133,14 @@ async function resolveOpenAlert({ dispatch, listRecords, drawItem, marker }) {
 export default {
   createData,
   commands: [
-    { roles: MANAGER_ROLES, run: addTemplate },
-    { roles: MANAGER_ROLES, run: renameTemplate },
-    { roles: MANAGER_ROLES, run: removeTemplate },
-    { roles: MANAGER_ROLES, run: addOrEditSchedule },
-    { roles: MANAGER_ROLES, run: removeSchedule },
-    { roles: KITCHEN_ROLES, run: answerRun },
-    { roles: KITCHEN_ROLES, run: startUnscheduledRun },
-    { roles: KITCHEN_ROLES, run: completeRun },
-    { roles: MANAGER_ROLES, run: resolveOpenAlert },
+    { type: 'referencePhoto/upload', roles: MANAGER_ROLES, run: addTemplate },
+    { type: 'template/save', roles: MANAGER_ROLES, run: renameTemplate },
+    { type: 'template/delete', roles: MANAGER_ROLES, run: removeTemplate },
+    { type: 'schedule/save', roles: MANAGER_ROLES, run: addOrEditSchedule },
+    { type: 'schedule/delete', roles: MANAGER_ROLES, run: removeSchedule },
+    { type: 'run/answer', roles: KITCHEN_ROLES, run: answerRun },
+    { type: 'run/create', roles: KITCHEN_ROLES, run: startUnscheduledRun },
+    { type: 'run/finish', roles: KITCHEN_ROLES, run: completeRun },
+    { type: 'alert/resolve', roles: MANAGER_ROLES, run: resolveOpenAlert },
   ],
 };

@@ -35,5 +35,9 @@ async function removeEquipment({ dispatch, listRecords, openRecord }) {
 
 export default {
   createData,
-  commands: [addEquipment, editEquipment, removeEquipment].map((run) => ({ roles: MANAGER_ROLES, run })),
+  commands: [
+    { type: 'equipment/save', roles: MANAGER_ROLES, run: addEquipment },
+    { type: 'equipment/save', roles: MANAGER_ROLES, run: editEquipment },
+    { type: 'equipment/delete', roles: MANAGER_ROLES, run: removeEquipment },
+  ],
 };

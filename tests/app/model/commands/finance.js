@@ -84,7 +84,13 @@ async function removeInvoice({ dispatch, listRecords, drawItem }) {
 
 export default {
   createData,
-  commands: [addEntry, editEntry, removeEntry, confirmReview, createPayables, changeInvoiceStore, removeInvoice].map(
-    (run) => ({ roles: MANAGER_ROLES, run }),
-  ),
+  commands: [
+    { type: 'financeEntry/save', roles: MANAGER_ROLES, run: addEntry },
+    { type: 'financeEntry/save', roles: MANAGER_ROLES, run: editEntry },
+    { type: 'financeEntry/delete', roles: MANAGER_ROLES, run: removeEntry },
+    { type: 'invoice/confirm', roles: MANAGER_ROLES, run: confirmReview },
+    { type: 'invoice/convert', roles: MANAGER_ROLES, run: createPayables },
+    { type: 'invoice/move', roles: MANAGER_ROLES, run: changeInvoiceStore },
+    { type: 'invoice/delete', roles: MANAGER_ROLES, run: removeInvoice },
+  ],
 };

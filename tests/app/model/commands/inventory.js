@@ -57,10 +57,22 @@ async function editShoppingLine(context) {
   await context.dispatch(saveShoppingLine(list, product, { base, choices }));
 }
 
-async function sendOrCancelOrder(context) {
-  const list = drawList(context);
-  const group = context.drawItem(groupLinesBySupplier(list?.lines ?? []));
-  if (group) await context.dispatch(group.isOrdered ? cancelOrder(list, group, {}) : orderLines(list, group.lines, {}));
+/** Draws `{list, group}` from the supplier groups of the store's lists that have `isOrdered`. */
+function drawOrder({ getState, store, drawItem, listRecords }, { isOrdered }) {
+  const orders = listRecords('shoppingList')
+    .map(({ id }) => selectPricedList(getState(), store.id, id))
+    .flatMap((list) => groupLinesBySupplier(list.lines).map((group) => ({ list, group })));
+  return drawItem(orders.filter(({ group }) => group.isOrdered === isOrdered));
+}
+
+async function sendOrder(context) {
+  const order = drawOrder(context, { isOrdered: false });
+  if (order) await context.dispatch(orderLines(order.list, order.group.lines, {}));
+}
+
+async function cancelSentOrder(context) {
+  const order = drawOrder(context, { isOrdered: true });
+  if (order) await context.dispatch(cancelOrder(order.list, order.group, {}));
 }
 
 async function addSupplier({ dispatch, store, marker }) {
@@ -93,14 +105,15 @@ async function editPrices(context) {
 export default {
   createData,
   commands: [
-    { roles: KITCHEN_ROLES, run: enterFigure },
-    { roles: KITCHEN_ROLES, run: submitDraftCount },
-    { roles: MANAGER_ROLES, run: editShoppingLine },
-    { roles: MANAGER_ROLES, run: sendOrCancelOrder },
-    { roles: MANAGER_ROLES, run: reopenSubmittedCount },
-    { roles: MANAGER_ROLES, run: addSupplier },
-    { roles: MANAGER_ROLES, run: renameSupplier },
-    { roles: MANAGER_ROLES, run: editPrices },
-    { roles: MANAGER_ROLES, run: removeSupplier },
+    { type: 'inventoryCount/addLines', roles: KITCHEN_ROLES, run: enterFigure },
+    { type: 'inventoryCount/submit', roles: KITCHEN_ROLES, run: submitDraftCount },
+    { type: 'shoppingList/saveLine', roles: MANAGER_ROLES, run: editShoppingLine },
+    { type: 'shoppingList/order', roles: MANAGER_ROLES, run: sendOrder },
+    { type: 'shoppingList/cancelOrder', roles: MANAGER_ROLES, run: cancelSentOrder },
+    { type: 'inventoryCount/reopen', roles: MANAGER_ROLES, run: reopenSubmittedCount },
+    { type: 'supplier/save', roles: MANAGER_ROLES, run: addSupplier },
+    { type: 'supplier/save', roles: MANAGER_ROLES, run: renameSupplier },
+    { type: 'supplierPrice/save', roles: MANAGER_ROLES, run: editPrices },
+    { type: 'supplier/delete', roles: MANAGER_ROLES, run: removeSupplier },
   ],
 };

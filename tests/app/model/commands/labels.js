@@ -126,23 +126,21 @@ const removeBatch = createRemoval('labelBatch', 'label_batches', deleteSavedBatc
 const removeWaste = createRemoval('wasteEntry', 'waste_entries', deleteWasteEntry);
 const removePrinter = createRemoval('printer', 'printers', deletePrinter);
 
-const KITCHEN_COMMANDS = [
-  recordLabel,
-  markPrinted,
-  markContainer,
-  undoMark,
-  portionContainer,
-  saveBatch,
-  removeBatch,
-  addWaste,
-  removeWaste,
-];
-const MANAGER_COMMANDS = [addPrinter, renamePrinter, removePrinter, changeLabelLocale];
-
 export default {
   createData,
   commands: [
-    ...KITCHEN_COMMANDS.map((run) => ({ roles: KITCHEN_ROLES, run })),
-    ...MANAGER_COMMANDS.map((run) => ({ roles: MANAGER_ROLES, run })),
+    { type: 'label/create', roles: KITCHEN_ROLES, run: recordLabel },
+    { type: 'label/markPrinted', roles: KITCHEN_ROLES, run: markPrinted },
+    { type: 'label/addOutcome', roles: KITCHEN_ROLES, run: markContainer },
+    { type: 'label/undoOutcome', roles: KITCHEN_ROLES, run: undoMark },
+    { type: 'label/create', roles: KITCHEN_ROLES, run: portionContainer },
+    { type: 'labelBatch/save', roles: KITCHEN_ROLES, run: saveBatch },
+    { type: 'labelBatch/delete', roles: KITCHEN_ROLES, run: removeBatch },
+    { type: 'wasteEntry/create', roles: KITCHEN_ROLES, run: addWaste },
+    { type: 'wasteEntry/delete', roles: KITCHEN_ROLES, run: removeWaste },
+    { type: 'printer/save', roles: MANAGER_ROLES, run: addPrinter },
+    { type: 'printer/save', roles: MANAGER_ROLES, run: renamePrinter },
+    { type: 'printer/delete', roles: MANAGER_ROLES, run: removePrinter },
+    { type: 'store/saveLabelLocale', roles: MANAGER_ROLES, run: changeLabelLocale },
   ],
 };

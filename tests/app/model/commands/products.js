@@ -31,8 +31,10 @@ async function renameProduct(context) {
 
 async function editStoreValues(context) {
   const { subject, values } = openForm(context, () => true);
-  const changes = { targetStock: 10 + context.drawInteger(90), shelfLifeMinutes: 1440 + context.drawInteger(1440) };
-  if (subject) await context.dispatch(editProduct(subject, { ...values, ...changes }));
+  if (!subject) return;
+  const targetStock = values.targetStock + 1 + context.drawInteger(90);
+  const shelfLifeMinutes = 1440 + context.drawInteger(1440);
+  await context.dispatch(editProduct(subject, { ...values, targetStock, shelfLifeMinutes }));
 }
 
 async function removeProduct(context) {
@@ -46,5 +48,10 @@ async function removeProduct(context) {
 }
 
 export default {
-  commands: [addProduct, renameProduct, editStoreValues, removeProduct].map((run) => ({ roles: MANAGER_ROLES, run })),
+  commands: [
+    { type: 'product/save', roles: MANAGER_ROLES, run: addProduct },
+    { type: 'product/save', roles: MANAGER_ROLES, run: renameProduct },
+    { type: 'productOverride/save', roles: MANAGER_ROLES, run: editStoreValues },
+    { type: 'product/delete', roles: MANAGER_ROLES, run: removeProduct },
+  ],
 };

@@ -4,6 +4,7 @@ import { addMilliseconds, MINUTE_MS } from '@prumo/domain/time';
 import { deleteRoutine, saveRoutine, saveStoreValues } from '../../../../src/state/checklists/planningThunks';
 import { cancelRun, closeRun, excuseRun, extendRun, reassignRun } from '../../../../src/state/checklists/runActions';
 import { selectStoreRuns } from '../../../../src/state/checklists/selectors';
+import { answerRemainingTasks, startUnscheduledRun } from './checklists';
 import expectDeleted from './expectDeleted';
 
 const openRoutine = ({ listRecords, openRecord }) =>
@@ -45,28 +46,48 @@ async function removeRoutine(context) {
   return expectDeleted('routines', routine.id);
 }
 
+function drawOutstandingRun({ getState, store, drawItem }, isEligible) {
+  return drawItem(selectStoreRuns(getState(), store.id).filter(isRunOutstanding).filter(isEligible));
+}
+
 /** A finish from another phone legitimately overrides each of these actions, so they expect no stored row. */
 function createRunCommand(isEligible, buildThunk) {
-  return async ({ dispatch, getState, store, drawItem }) => {
-    const run = drawItem(selectStoreRuns(getState(), store.id).filter(isRunOutstanding).filter(isEligible));
-    if (run) await dispatch(buildThunk(run));
+  return async (context) => {
+    const run = drawOutstandingRun(context, isEligible);
+    if (run) await context.dispatch(buildThunk(run));
   };
 }
 
 const isScheduled = (run) => Boolean(run.scheduleId);
+const extendScheduledRun = createRunCommand(isScheduled, (run) =>
+  extendRun(run, addMilliseconds(run.dueAt, MINUTE_MS)),
+);
+const reassignScheduledRun = createRunCommand(isScheduled, (run) => reassignRun(run, 'manager'));
+const excuseScheduledRun = createRunCommand(isScheduled, (run) => excuseRun(run, 'Falta de energia'));
+
+async function closeAnsweredRun(context) {
+  const run = drawOutstandingRun(context, isScheduled);
+  const answeredRun = run && (await answerRemainingTasks(context, run));
+  if (answeredRun?.answeredCount > 0 && answeredRun.answeredCount === answeredRun.taskCount) {
+    await context.dispatch(closeRun(answeredRun));
+  }
+}
+
+async function cancelUnscheduledRun(context) {
+  await startUnscheduledRun(context);
+  const run = drawOutstandingRun(context, ({ scheduleId }) => !scheduleId);
+  if (run) await context.dispatch(cancelRun(run));
+}
 
 export default {
   commands: [
-    { roles: MANAGER_ROLES, run: addOrEditRoutine },
-    { roles: MANAGER_ROLES, run: setStoreAssignee },
-    {
-      roles: MANAGER_ROLES,
-      run: createRunCommand(isScheduled, (run) => extendRun(run, addMilliseconds(run.dueAt, MINUTE_MS))),
-    },
-    { roles: MANAGER_ROLES, run: createRunCommand(isScheduled, (run) => reassignRun(run, 'manager')) },
-    { roles: MANAGER_ROLES, run: createRunCommand(isScheduled, (run) => excuseRun(run, 'Falta de energia')) },
-    { roles: MANAGER_ROLES, run: createRunCommand((run) => run.answeredCount === run.taskCount, closeRun) },
-    { roles: KITCHEN_ROLES, run: createRunCommand((run) => !run.scheduleId, cancelRun) },
-    { roles: MANAGER_ROLES, run: removeRoutine },
+    { type: 'routine/save', roles: MANAGER_ROLES, run: addOrEditRoutine },
+    { type: 'schedule/save', roles: MANAGER_ROLES, run: setStoreAssignee },
+    { type: 'run/extend', roles: MANAGER_ROLES, run: extendScheduledRun },
+    { type: 'run/reassign', roles: MANAGER_ROLES, run: reassignScheduledRun },
+    { type: 'run/excuse', roles: MANAGER_ROLES, run: excuseScheduledRun },
+    { type: 'run/close', roles: MANAGER_ROLES, run: closeAnsweredRun },
+    { type: 'run/cancel', roles: KITCHEN_ROLES, run: cancelUnscheduledRun },
+    { type: 'routine/delete', roles: MANAGER_ROLES, run: removeRoutine },
   ],
 };
