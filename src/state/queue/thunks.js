@@ -4,6 +4,7 @@ import { reportUnexpectedError } from '../../utils/AppError';
 import { localRecordsChanged } from '../records/slice';
 import { selectUser } from '../scope/selectors';
 import { attachDefinition } from './defineOperation';
+import { listSupersededOperations } from './scheduling';
 import { isApplied, selectOperation, selectOperations, selectPeerOperations } from './selectors';
 import { operationsRemoved, operationsSaved } from './slice';
 
@@ -62,8 +63,15 @@ export function markOperationFailed(operation, error) {
   return commitOperations([{ ...operation, status: 'failed', error }]);
 }
 
+/** Resends those of `operations` that are still failed. One that a later operation supersedes would undo that one. */
 export function resendOperations(operations) {
-  return commitOperations(operations.map((operation) => ({ ...operation, status: 'waiting', error: null })));
+  return (dispatch, getState) => {
+    const supersededIds = listSupersededOperations(selectOperations(getState())).map(({ id }) => id);
+    const waitingOperations = operations
+      .filter(({ id }) => selectOperation(getState(), id)?.status === 'failed' && !supersededIds.includes(id))
+      .map((operation) => ({ ...operation, status: 'waiting', error: null }));
+    return dispatch(commitOperations(waitingOperations));
+  };
 }
 
 /** On a full disk the acknowledgement stays in memory, because only a queue that advances frees its photos' space. */
