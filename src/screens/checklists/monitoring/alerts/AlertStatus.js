@@ -52,7 +52,9 @@ export default function AlertStatus({ answer, resolution, storeName, timezone })
             variant="secondary"
             isCompact
             label={t('alerts.resolve')}
-            onPress={() => navigation.navigate('ResolveAlert', { answer, storeName })}
+            onPress={() =>
+              navigation.navigate('ResolveAlert', { answer, storeName, isReplaced: resolution.isReplaced })
+            }
           />
         )}
       </Row>

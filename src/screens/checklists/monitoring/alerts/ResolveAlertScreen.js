@@ -8,9 +8,10 @@ import Evidence from '../../../../forms/Evidence';
 import useFeedback from '../../../../hooks/useFeedback';
 import useSchemaForm from '../../../../hooks/useSchemaForm';
 import { resolveAlert } from '../../../../state/monitoring/alertThunks';
+import KindBadge from '../KindBadge';
 
 export default function ResolveAlertScreen({ navigation, route }) {
-  const { answer, storeName } = route.params;
+  const { answer, storeName, isReplaced } = route.params;
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { showToast } = useFeedback();
@@ -32,6 +33,7 @@ export default function ResolveAlertScreen({ navigation, route }) {
     >
       <Card stripe="late">
         <Evidence answer={answer} />
+        {isReplaced && <KindBadge kind="replaced" />}
       </Card>
       <FormField form={form} name="note" label={t('alerts.note')} hint={t('alerts.noteHint')} multiline />
     </FormScreen>
