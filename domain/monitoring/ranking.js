@@ -25,3 +25,14 @@ export function rankByOnTimePercent(rows) {
     .map((row) => ({ ...row, onTimePercent: row.runCount > 0 ? computePercent(row.onTimeCount, row.runCount) : null }))
     .sort((left, right) => getSortValue(left) - getSortValue(right));
 }
+
+/** Sorts the comparison's stores by the most problems, keeping the order of ties. An overdue action counts twice. */
+export function rankByProblemCount(stores) {
+  const countPeriodProblems = (store) =>
+    store.lateCount +
+    store.missedCount +
+    store.openActionCount +
+    store.overdueActionCount +
+    store.expiredContainerCount;
+  return [...stores].sort((left, right) => countPeriodProblems(right) - countPeriodProblems(left));
+}

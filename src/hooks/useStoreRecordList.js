@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { selectCurrentVersions } from '../state/records/selectors';
+import { selectCurrentVersions, selectRecord } from '../state/records/selectors';
 import { selectIsStoreSynced } from '../state/sync/slice';
 import useList, { LIVE_POLLING } from './useList';
 import useSyncedList from './useSyncedList';
@@ -20,7 +20,8 @@ export default function useStoreRecordList({
     (record) => hasStatus(record) && (!storeId || record.storeId === storeId),
   );
   const syncedList = useSyncedList(matchingRecords);
-  const isComplete = useSelector((state) => isOpen && selectIsStoreSynced(state, storeId));
+  const isStoreDeleted = useSelector((state) => Boolean(selectRecord(state, 'store', storeId)?.deletedAt));
+  const isComplete = useSelector((state) => isOpen && !isStoreDeleted && selectIsStoreSynced(state, storeId));
 
   const cachedList = useList(isComplete ? null : source, isOpen ? LIVE_POLLING : {});
   const cachedRecords = useSelector((state) => selectCurrentVersions(state, recordType, cachedList.records));

@@ -1,8 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createCompany, createStore, signUpUser } from '../../dev/demo/accounts';
-import { createSchedule, createTemplate } from '../../dev/demo/checklists';
+import { createSchedule, createTemplate, NUMBER_TASK } from '../../dev/demo/checklists';
+import { createDocument } from '../../dev/demo/documents';
 import { createProduct, submitCount } from '../../dev/demo/inventory';
 import { createLabel, createWasteEntry } from '../../dev/demo/labels';
+import { finishRunAt } from '../support/runHistory';
 import { createTeam } from '../support/team';
 import { createPhone } from './support/phone';
 import { setUpServer } from './support/server';
@@ -231,24 +233,35 @@ test('the store form says when another store has the name', async () => {
   expect(await screen.findByText('Another store already has this name.')).toBeOnTheScreen();
 });
 
-test.each([
-  ['labels', ['Labels']],
-  ['waste', ['Waste report']],
-  ['shopping lists', ['All shopping lists', /^Week/]],
-])("an owner reads the %s of the company's last store after deleting it", async (_name, controlNames) => {
-  const owner = await signUpUser(server.apiUrl);
-  const company = await createCompany(owner);
-  const store = await createStore(owner, company);
-  const product = await createProduct(owner, company, { name: 'Farofa' });
-  await createLabel(owner, store, { productName: 'Farofa' });
-  await createWasteEntry(owner, store, { productName: 'Farofa' });
-  await submitCount(owner, store, [{ productId: product.id, qty: 1 }]);
-  await owner.delete(`/stores/${store.id}`);
-  const phone = await createPhone(server);
-  await phone.signIn(owner);
-  launchApp(phone);
+describe("after deleting the company's last store", () => {
+  async function addShoppingList(owner, store) {
+    const product = await createProduct(owner, { id: store.companyId }, { name: 'Farofa' });
+    await submitCount(owner, store, [{ productId: product.id, qty: 1 }]);
+  }
 
-  await pressControls(...controlNames);
+  async function addFailedReading(owner, store) {
+    const template = await createTemplate(owner, store.companyId, { tasks: [{ ...NUMBER_TASK, title: 'Farofa' }] });
+    const schedule = await createSchedule(owner, template, store);
+    await finishRunAt({ staff: owner, schedule, template }, '2026-03-02T07:00', { value: 9 });
+  }
 
-  expect(await screen.findByText('Farofa')).toBeOnTheScreen();
+  test.each([
+    ['labels', ['Labels'], (owner, store) => createLabel(owner, store, { productName: 'Farofa' })],
+    ['waste', ['Waste report'], (owner, store) => createWasteEntry(owner, store, { productName: 'Farofa' })],
+    ['shopping lists', ['All shopping lists', /^Week/], addShoppingList],
+    ['corrective actions', ['Corrective actions'], addFailedReading],
+    ['documents', ['Store documents'], (owner, store) => createDocument(owner, store, { name: 'Farofa' })],
+  ])('an owner reads its %s', async (_name, controlNames, addRecord) => {
+    const owner = await signUpUser(server.apiUrl);
+    const store = await createStore(owner, await createCompany(owner));
+    await addRecord(owner, store);
+    await owner.delete(`/stores/${store.id}`);
+    const phone = await createPhone(server);
+    await phone.signIn(owner);
+    launchApp(phone);
+
+    await pressControls(...controlNames);
+
+    expect(await screen.findByText('Farofa')).toBeOnTheScreen();
+  });
 });

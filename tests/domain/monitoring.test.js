@@ -8,6 +8,7 @@ import {
   periodSchema,
   listReportPhotoKeys,
   summarizeExtraAnswers,
+  rankByProblemCount,
 } from '@prumo/domain/monitoring';
 
 const buildAnswer = (id, taskDefId) => ({ id, taskDefId, task: { id: taskDefId } });
@@ -76,4 +77,14 @@ test("summarizeExtraAnswers gives the time of each author's last answer", () => 
   assert.deepEqual(summarizeExtraAnswers({ conflictingAnswers }), [
     { byUserName: 'Ana', answerCount: 2, lastAnsweredAt: '2026-03-02T12:10:00.000Z' },
   ]);
+});
+
+test('rankByProblemCount puts a store with old corrective actions before one with a missed run', () => {
+  const counts = { lateCount: 0, missedCount: 0, openActionCount: 0, overdueActionCount: 0, expiredContainerCount: 0 };
+  const stores = [
+    { ...counts, name: 'Centro', missedCount: 1 },
+    { ...counts, name: 'Praia', openActionCount: 10 },
+  ];
+
+  assert.equal(rankByProblemCount(stores)[0].name, 'Praia');
 });

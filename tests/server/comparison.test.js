@@ -1,8 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { pickFields } from '@prumo/domain/collections';
+import { addMember } from '../../dev/demo/accounts.js';
+import { assignAction, listOpenActions } from '../../dev/demo/correctiveActions.js';
+import { createProduct, createSupplier, submitCount } from '../../dev/demo/inventory.js';
+import { createLabel, createLabelOutcome, createWasteEntry } from '../../dev/demo/labels.js';
 import { createScheduledChecklist } from '../support/checklists.js';
 import { finishRunAt } from '../support/runHistory.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
+import { createTeam } from '../support/team.js';
 
 const server = await setUpTestServer();
 
@@ -16,7 +22,8 @@ async function setUpEightDays(scheduleFields) {
   return checklist;
 }
 
-const getFigures = ({ storeId, userId, name, ...figures }) => figures;
+const RUN_FIELDS = ['runCount', 'onTimeCount', 'unverifiedCount', 'earlyCount', 'lateCount', 'missedCount'];
+const getFigures = (row) => pickFields(row, [...RUN_FIELDS, 'alertCount', 'onTimePercent']);
 
 test('GET /comparison counts the runs of the last 7 days that are finished or past due', async () => {
   const { manager } = await setUpEightDays();
@@ -84,4 +91,81 @@ test('GET /comparison returns 400 for a period other than 7 or 30 days', async (
   const { manager } = await createScheduledChecklist(server);
 
   assert.equal((await manager.send('GET', '/comparison?days=9999')).status, 400);
+});
+
+/** Returns `field` of the caller's only store for the previous 7 days and for the last 7. */
+async function compareField(caller, field) {
+  const [store] = (await caller.get('/comparison?days=7')).stores;
+  return [store.previous[field], store[field]];
+}
+
+test('GET /comparison gives the on-time percentage of the previous period', async () => {
+  const { manager } = await setUpEightDays();
+
+  assert.deepEqual(await compareField(manager, 'onTimePercent'), [100, 17]);
+});
+
+async function setUpCorrectiveAction() {
+  const checklist = await createScheduledChecklist(server, { weekdays: [1] });
+  server.clock.setTime('2026-03-02T09:00:00-03:00');
+  await finishRunAt(checklist, '2026-03-02T09:00', { value: 9 });
+  const [action] = await listOpenActions(checklist.manager, checklist.store);
+  return { ...checklist, action };
+}
+
+test('a corrective action that is weeks old counts while it is overdue', async () => {
+  const { manager, staff, action } = await setUpCorrectiveAction();
+  await assignAction(manager, action, staff, '2026-03-27');
+
+  server.clock.setTime('2026-03-30T12:00:00-03:00');
+
+  assert.deepEqual(await compareField(manager, 'overdueActionCount'), [0, 1]);
+});
+
+test('a corrective action that was closed in this period was open in the previous one', async () => {
+  const { manager, action } = await setUpCorrectiveAction();
+  server.clock.setTime('2026-03-10T12:00:00-03:00');
+
+  await manager.post(`/corrective-actions/${action.id}/close`, { note: 'Termostato trocado' });
+
+  assert.deepEqual(await compareField(manager, 'openActionCount'), [1, 0]);
+});
+
+test('a container counts in each period in which it stayed in the store after its expiry', async () => {
+  const { manager, store } = await createTeam(server);
+  const label = await createLabel(manager, store, { copyCount: 3, expiresAt: '2026-03-03T12:00:00Z' });
+  server.clock.setTime('2026-03-12T12:00:00Z');
+
+  await createLabelOutcome(manager, label, { outcome: 'used', copyCount: 1, recordedAt: '2026-03-03T11:00:00Z' });
+  await createLabelOutcome(manager, label, { outcome: 'discarded', copyCount: 1, recordedAt: '2026-03-03T13:00:00Z' });
+
+  assert.deepEqual(await compareField(manager, 'expiredContainerCount'), [2, 1]);
+});
+
+test("waste counts in the period of the store's date", async () => {
+  const { owner, manager, company, store } = await createTeam(server);
+  const { id: productId, unit } = await createProduct(owner, company);
+  await createSupplier(owner, company, { prices: [{ productId, priceCents: 500 }] });
+  server.clock.setTime('2026-03-09T12:00:00-03:00');
+
+  await createWasteEntry(manager, store, { productId, unit, quantity: 1, recordedAt: '2026-03-02T23:59:00-03:00' });
+  await createWasteEntry(manager, store, { productId, unit, quantity: 3, recordedAt: '2026-03-03T00:00:00-03:00' });
+
+  assert.deepEqual(await compareField(manager, 'wasteCents'), [500, 1500]);
+});
+
+test("last week's count is not this week's", async () => {
+  const { owner, manager, company, store } = await createTeam(server);
+  await submitCount(manager, store, [{ productId: (await createProduct(owner, company)).id, qty: 1 }]);
+
+  server.clock.setTime('2026-03-09T12:00:00-03:00');
+
+  assert.deepEqual(await compareField(manager, 'isCountDone'), [true, false]);
+});
+
+test("an auditor's comparison has no waste or inventory", async () => {
+  const { owner, store } = await createTeam(server);
+  const auditor = await addMember(owner, 'auditor', [store]);
+
+  assert.doesNotMatch(JSON.stringify(await auditor.get('/comparison')), /wasteCents|discardCount|isCountDone/);
 });

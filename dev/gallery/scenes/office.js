@@ -1,6 +1,7 @@
 import { pressControls } from '../../../tests/support/preview.js';
 import { createCompany, createStore } from '../../demo/accounts.js';
 import { createSchedule, createTemplate } from '../../demo/checklists.js';
+import { createEntry } from '../../demo/finance.js';
 import { buildMembersCsv, sendImport } from '../../demo/imports.js';
 import { buildScenes, chainSteps, createFillStep, createNewUserStep } from '../steps.js';
 
@@ -28,6 +29,16 @@ async function createAuditTrail(owner) {
   await owner.put(`/templates/${template.id}`, { ...template, tasks: [{ ...template.tasks[1], max: 7 }] });
 }
 
+async function createBillInOtherStore(owner) {
+  const { company } = await createStockedStore(owner);
+  await createEntry(owner, await createStore(owner, company, { name: 'Pinheiros' }), { dueDate: '2026-03-21' });
+}
+
+async function tapReminder(page) {
+  const reminder = await page.waitForFunction(() => window.adapters.pushGateway.listPending()[0]);
+  await page.evaluate((notification) => window.adapters.pushGateway.tapNotification(notification), reminder);
+}
+
 function createFileStep(text, name = 'Cadastro 2027.csv') {
   return async (page) => {
     const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressControls(page, 'Choose file')]);
@@ -36,6 +47,7 @@ function createFileStep(text, name = 'Cadastro 2027.csv') {
 }
 
 const createWaitStep = (text) => (page) => page.getByText(text).waitFor();
+const holdImports = (page) => page.route('**/imports/**', () => {});
 const openImport = chainSteps(createNewUserStep(createStockedStore), 'More', 'Import and export');
 const previewMembers = chainSteps(
   openImport,
@@ -54,9 +66,16 @@ export default buildScenes(
       'Create store',
       createFillStep({ 'Store name': 'centro' }),
     ],
+    'store-switched': [
+      createNewUserStep(createBillInOtherStore),
+      'Centro',
+      tapReminder,
+      createWaitStep('Back to Centro'),
+    ],
     import: [openImport],
     'import-rejected': [openImport, createFileStep('', 'produtos.xls'), createWaitStep('does not read')],
     'import-preview': [openImport, createFileStep(CHANGED_CSV), createWaitStep('1 new product')],
+    'import-progress': [openImport, holdImports, createFileStep(CHANGED_CSV), createWaitStep('Checking the file')],
     'import-errors': [openImport, createFileStep(INVALID_CSV), createWaitStep('Fix 4 errors')],
     'import-members': [previewMembers],
     'import-done': [previewMembers, 'Import', createWaitStep('Import finished')],

@@ -11,10 +11,12 @@ import { z } from 'zod';
 import { authorizeRequest } from '../../http/authorize.js';
 import { handleLimitedRead } from '../../http/limitedReads.js';
 import { requireRowRole, requireScopeRole, requireStoreRole } from '../../http/policies.js';
+import { listScopeStoreIds } from '../../http/scope.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
 import { listAlerts, resolveAlert } from './alerts.js';
+import { getComparison } from './comparison.js';
 import { listReadings, listThumbnails } from './evidence.js';
-import { getComparison, getDashboard } from './statistics.js';
+import { getDashboard } from './statistics.js';
 
 const requireMonitoringAccess = requireScopeRole(MONITORING_ROLES);
 const requireStoreMonitoringAccess = requireStoreRole(MONITORING_ROLES, 'query.store');
@@ -50,9 +52,10 @@ export function addMonitoringRoutes(router, dependencies) {
     '/comparison',
     authorizeRequest(requireMonitoringAccess),
     validateQuery(comparisonQuerySchema),
-    handleLimitedRead((readDependencies, request) =>
-      getComparison(readDependencies, request.storeIds, request.validQuery.days),
-    ),
+    handleLimitedRead((readDependencies, { user, storeIds, validQuery }) => {
+      const scope = { storeIds, managedStoreIds: listScopeStoreIds(user, MANAGER_ROLES) };
+      return getComparison(readDependencies, scope, validQuery.days);
+    }),
   );
 
   router.get(

@@ -16,11 +16,11 @@ import { selectRecords } from '../../state/records/selectors';
 import { selectStore } from '../../state/scope/selectors';
 import DocumentCard from './DocumentCard';
 
-/** Lists the documents of the route parameter `storeId`, or else of the active store. */
+/** Lists the documents of the route parameter `storeId`, of a deleted `store`, or else of the active store. */
 export default function DocumentsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const activeStore = useActiveStore();
-  const store = useSelector((state) => selectStore(state, route.params?.storeId)) ?? activeStore;
+  const store = useSelector((state) => selectStore(state, route.params?.storeId)) ?? route.params?.store ?? activeStore;
   const today = getLocalDate(useNow(), store.timezone);
   const canEdit = isManagerRole(store.role);
   const list = useStoreRecordList({

@@ -13,10 +13,12 @@ import useActions from './useActions';
 
 const LIST_STATUSES = ['open', 'closed'];
 
+/** The route parameter `storeId`, or `store` for a deleted one, presets the store filter. */
 export default function ActionsScreen({ route }) {
+  const { store: deletedStore, storeId: initialStoreId = deletedStore?.id } = route.params ?? {};
   const { t } = useTranslation();
-  const stores = useMonitoredStores();
-  const [storeId, setStoreId] = useState(route.params?.storeId ?? null);
+  const stores = useMonitoredStores(deletedStore);
+  const [storeId, setStoreId] = useState(initialStoreId ?? null);
   const [status, setStatus] = useState('open');
   const store = findShownStore(stores, storeId);
   const actions = useActions(storeId, status);

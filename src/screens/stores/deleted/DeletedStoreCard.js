@@ -14,6 +14,8 @@ const SECTIONS = [
   { routeName: 'DeletedStoreWaste', icon: 'chart-bar', labelKey: 'waste.report.title' },
   { routeName: 'DeletedStoreCounts', icon: 'clipboard-list-outline', labelKey: 'count.ofDeletedStore' },
   { routeName: 'DeletedStoreLists', icon: 'cart-outline', labelKey: 'shopping.history' },
+  { routeName: 'DeletedStoreActions', icon: 'wrench-outline', labelKey: 'actions.title' },
+  { routeName: 'DeletedStoreDocuments', icon: 'file-certificate-outline', labelKey: 'documents.title' },
 ];
 
 export default function DeletedStoreCard({ store }) {

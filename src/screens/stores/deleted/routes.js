@@ -1,3 +1,5 @@
+import ActionsScreen from '../../checklists/correctiveActions/ActionsScreen';
+import DocumentsScreen from '../../documents/DocumentsScreen';
 import WasteReportScreen from '../../labels/waste/WasteReportScreen';
 import DeletedStoreLabelsScreen from './DeletedStoreLabelsScreen';
 import DeletedStoreListScreen from './DeletedStoreListScreen';
@@ -9,4 +11,6 @@ export default [
   { name: 'DeletedStoreWaste', component: WasteReportScreen },
   { name: 'DeletedStoreLists', component: DeletedStoreListsScreen },
   { name: 'DeletedStoreList', component: DeletedStoreListScreen },
+  { name: 'DeletedStoreActions', component: ActionsScreen },
+  { name: 'DeletedStoreDocuments', component: DocumentsScreen },
 ];

@@ -4,15 +4,17 @@ import Card from '../../../../components/Card';
 import Touchable from '../../../../components/Touchable';
 import Evidence from '../../../../forms/Evidence';
 import useFormatters from '../../../../hooks/useFormatters';
+import useStoreLabel from '../../../../hooks/useStoreLabel';
 import FactList from '../../FactList';
 import KindBadge from '../KindBadge';
 import AlertStatus from './AlertStatus';
 
 export default function AlertCard({ alert, showsStore = false }) {
+  const getStoreLabel = useStoreLabel();
   const navigation = useNavigation();
   const { formatDateTime, formatPersonName } = useFormatters();
   const facts = {
-    store: showsStore && alert.storeName,
+    store: showsStore && getStoreLabel(alert.storeId, alert.storeName),
     checklist: alert.runName,
     person: formatPersonName(alert.byUserName),
     time: formatDateTime(alert.answeredAt, alert.timezone),

@@ -1,4 +1,4 @@
-import { COMPARISON_DAY_COUNTS } from '@prumo/domain/monitoring';
+import { COMPARISON_DAY_COUNTS, rankByProblemCount } from '@prumo/domain/monitoring';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../../components/AppText';
@@ -10,30 +10,47 @@ import StoreFilterChip from '../../../../components/StoreFilterChip';
 import SyncBanners from '../../../../components/SyncBanners';
 import useFormatters from '../../../../hooks/useFormatters';
 import useList from '../../../../hooks/useList';
+import useStoreLabel from '../../../../hooks/useStoreLabel';
 import { getComparisonSource } from '../../../../state/monitoring/sources';
 import { findShownStore } from '../../../../utils/storeFilters';
 import DayCountChips from '../DayCountChips';
 import useMonitoredStores from '../useMonitoredStores';
 import OutcomeCard from './OutcomeCard';
+import StoreFigures from './StoreFigures';
 
 const GROUPINGS = ['stores', 'people'];
+
+function hasFigures({ storeId, userId, name, previous = {}, ...figures }) {
+  return [figures, previous].flatMap(Object.values).some(Boolean);
+}
 
 export default function ComparisonScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatPersonName } = useFormatters();
+  const getStoreLabel = useStoreLabel();
   const stores = useMonitoredStores();
   const [grouping, setGrouping] = useState(GROUPINGS[0]);
   const [dayCount, setDayCount] = useState(COMPARISON_DAY_COUNTS[0]);
   const [storeId, setStoreId] = useState(null);
   const comparison = useList(getComparisonSource(storeId, dayCount));
-  const allRows = comparison.document?.[grouping] ?? [];
-  const rows = allRows.some((row) => row.runCount > 0 || row.alertCount > 0) ? allRows : [];
+  const { stores: storeRows = [], people = [] } = comparison.document ?? {};
+  const allRows = grouping === 'stores' ? rankByProblemCount(storeRows) : people;
+  const rows = allRows.some(hasFigures) ? allRows : [];
   const findStore = (id) => stores.find((store) => store.id === id);
 
   function openHistory(row) {
     const filter = { period: { dayCount }, userId: row.userId ?? null };
     navigation.navigate('History', { store: findStore(row.storeId ?? storeId), filter });
   }
+
+  const renderStore = (row) => (
+    <OutcomeCard title={getStoreLabel(row.storeId, row.name)} outcomes={row} onPress={() => openHistory(row)}>
+      <StoreFigures store={row} />
+    </OutcomeCard>
+  );
+  const renderPerson = (row) => (
+    <OutcomeCard title={formatPersonName(row.name)} outcomes={row} onPress={() => openHistory(row)} />
+  );
 
   const header = (
     <>
@@ -56,9 +73,7 @@ export default function ComparisonScreen({ navigation }) {
         items={rows.map((row) => ({ ...row, id: row.storeId ?? row.userId }))}
         header={header}
         footer={rows.length > 0 && <AppText variant="caption">{t(`comparison.explanations.${grouping}`)}</AppText>}
-        renderItem={(row) => (
-          <OutcomeCard title={formatPersonName(row.name)} outcomes={row} onPress={() => openHistory(row)} />
-        )}
+        renderItem={grouping === 'stores' ? renderStore : renderPerson}
         emptyState={<EmptyState icon="poll" title={t('comparison.empty')} message={t('comparison.emptyMessage')} />}
       />
     </Screen>

@@ -6,7 +6,7 @@ import ProgressBar from '../../../../components/ProgressBar';
 import Row from '../../../../components/Row';
 
 /** `outcomes` is a store or a person of the comparison response. */
-export default function OutcomeCard({ title, outcomes, onPress }) {
+export default function OutcomeCard({ title, outcomes, onPress, children }) {
   const { t } = useTranslation();
   const { runCount, onTimePercent, onTimeCount, unverifiedCount, earlyCount, lateCount, missedCount, alertCount } =
     outcomes;
@@ -32,6 +32,7 @@ export default function OutcomeCard({ title, outcomes, onPress }) {
       {alertCount > 0 && (
         <Badge color="pending" icon="alert" label={t('comparison.alertCount', { count: alertCount })} />
       )}
+      {children}
     </Card>
   );
 }
