@@ -105,6 +105,12 @@ test('GET /comparison gives the on-time percentage of the previous period', asyn
   assert.deepEqual(await compareField(manager, 'onTimePercent'), [100, 17]);
 });
 
+test("GET /comparison leaves this period's alerts out of the previous one", async () => {
+  const { manager } = await setUpEightDays();
+
+  assert.deepEqual(await compareField(manager, 'alertCount'), [1, 1]);
+});
+
 async function setUpCorrectiveAction() {
   const checklist = await createScheduledChecklist(server, { weekdays: [1] });
   server.clock.setTime('2026-03-02T09:00:00-03:00');

@@ -61,7 +61,8 @@ export function countOutcomes(client, { storeIds, localPeriods, now }) {
        UNION ALL
        SELECT a.by_user_id, 'alert'
        FROM alerts JOIN answers a USING (id) JOIN runs r ON r.id = a.run_id
-       WHERE alerts.store_id = s.id AND alerts.created_at >= period."startAt" AND r.date >= period."from"
+       WHERE alerts.store_id = s.id AND alerts.created_at >= period."startAt"
+         AND r.date BETWEEN period."from" AND period."to"
      ) outcomes ON true
      LEFT JOIN users u ON u.id = outcomes.user_id
      WHERE s.id = ANY($1)
