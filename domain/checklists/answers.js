@@ -25,8 +25,10 @@ export function findAnswerProblem(task, answer) {
   return isPhotoRequired(task) && !answer.photoKey ? 'photo_required' : null;
 }
 
-// A fast clock can date an answer after its receipt.
-const getCaptureTime = ({ answeredAt, receivedAt = answeredAt }) => (receivedAt < answeredAt ? receivedAt : answeredAt);
+/** Returns `answeredAt`, or `receivedAt` when a fast clock dated the answer after its receipt. */
+export function getCaptureTime({ answeredAt, receivedAt = answeredAt }) {
+  return receivedAt < answeredAt ? receivedAt : answeredAt;
+}
 
 /** Returns a Map from task id to the answer that counts: the one captured last, and on a tie the later element. */
 export function getLatestAnswers(answers) {

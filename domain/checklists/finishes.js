@@ -1,11 +1,6 @@
-import { getLatestAnswers } from './answers.js';
+import { getCaptureTime, getLatestAnswers } from './answers.js';
 
 const getLatestInstant = (instants) => [...instants].sort().pop();
-
-/** Returns `answeredAt`, or `receivedAt` when a fast clock dated the answer after its receipt. */
-function getCaptureTime({ answeredAt, receivedAt = answeredAt }) {
-  return receivedAt < answeredAt ? receivedAt : answeredAt;
-}
 
 function listCountedAnswers(tasks, answers) {
   const answersByTaskId = getLatestAnswers(answers);

@@ -19,6 +19,7 @@ export * from './runStatus.js';
 export * from './schedulePreview.js';
 export * from './scheduleSchemas.js';
 export * from './scores.js';
+export * from './shownRuns.js';
 export * from './starterTemplates.js';
 export * from './tasks.js';
 export * from './taskSchemas.js';

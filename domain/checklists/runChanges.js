@@ -52,7 +52,7 @@ export function getExtendedDueAt({ dueAt, timezone }, dueTime) {
 export function applyExtension(run, dueAt) {
   if (dueAt <= run.dueAt) return run;
   const missedAt = getEndOfDay(getLocalDate(dueAt, run.timezone), run.timezone);
-  return { ...run, dueAt, missedAt, originalDueAt: run.originalDueAt ?? run.dueAt };
+  return { ...run, dueAt, missedAt, originalDueAt: run.originalDueAt ?? run.dueAt, replacedDueAt: null };
 }
 
 /** The run remembers its previous assignees, whose devices may hold unsent answers. */
@@ -60,11 +60,4 @@ export function applyReassignment(run, assignee) {
   if (getAssigneeKey(assignee) === getAssigneeKey(run)) return run;
   const previousAssignees = [...new Set([...(run.previousAssignees ?? []), getAssigneeKey(run)])];
   return { ...run, ...getAssignee(assignee), previousAssignees };
-}
-
-/** Gives `run` the window that a device showed while it was answered. A manager's later due time stays. */
-export function applyShownWindow(run, { timezone = run.timezone, startAt, dueAt, missedAt }) {
-  if (startAt === run.startAt && dueAt === run.dueAt) return run;
-  const shownRun = { ...run, timezone, startAt, dueAt, missedAt, originalDueAt: null };
-  return run.originalDueAt ? applyExtension(shownRun, run.dueAt) : shownRun;
 }

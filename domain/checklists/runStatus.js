@@ -30,14 +30,16 @@ export function isEarlyForRun(run, instant) {
 }
 
 /**
- * Returns how the finish of `run` counts: `late`, `early`, `unverified` (on time by the device's clock alone) or
- * `on_time`. It is null for an unfinished or unscheduled run. The SQL function finish_timing must agree with this one.
+ * Returns how the finish of `run` counts: `late`, `early`, `unverified` (on time only by the device's clock, or by the
+ * due time that it showed) or `on_time`. It is null for an unfinished or unscheduled run. The SQL function finish_timing
+ * must agree with this one.
  */
 export function getFinishTiming(run) {
   if (!run.finishedAt || !run.scheduleId) return null;
   if (run.finishedAt > run.dueAt) return 'late';
   if (run.hasEarlyAnswer) return 'early';
-  return Date.parse(run.finishReceivedAt) > Date.parse(run.dueAt) + RECEIPT_TOLERANCE_MS ? 'unverified' : 'on_time';
+  const earliestDueAt = run.replacedDueAt && run.replacedDueAt < run.dueAt ? run.replacedDueAt : run.dueAt;
+  return Date.parse(run.finishReceivedAt) > Date.parse(earliestDueAt) + RECEIPT_TOLERANCE_MS ? 'unverified' : 'on_time';
 }
 
 /** Returns `run` with the fields that follow from its instants at `now`. */

@@ -4,6 +4,8 @@ ALTER TABLE runs
   -- An excuse without a reason is a closed date's.
   ADD COLUMN excused_at timestamptz,
   ADD COLUMN excuse_reason text,
+  -- The server's due time, when the run has taken another one that an offline device showed.
+  ADD COLUMN replaced_due_at timestamptz,
   -- Set when a manager extends or reassigns the run.
   ADD COLUMN original_due_at timestamptz,
   ADD COLUMN previous_assignees text[];
@@ -37,7 +39,7 @@ CREATE FUNCTION finish_timing(run runs) RETURNS text LANGUAGE sql IMMUTABLE AS $
     WHEN run.finished_at IS NULL OR run.schedule_id IS NULL THEN NULL
     WHEN run.finished_at > run.due_at THEN 'late'
     WHEN run.has_early_answer THEN 'early'
-    WHEN run.finish_received_at - run.due_at > interval '15 minutes' THEN 'unverified'
+    WHEN run.finish_received_at - least(run.due_at, run.replaced_due_at) > interval '15 minutes' THEN 'unverified'
     ELSE 'on_time'
   END
 $$;

@@ -26,8 +26,8 @@ ALTER TABLE schedules
   ADD COLUMN month_day integer,
   ADD COLUMN month_interval integer,
   ADD COLUMN start_date date,
-  -- Its earlier windows, each {startTime, dueTime, timezone}. Devices may hold unsent answers under them.
-  ADD COLUMN window_history jsonb NOT NULL DEFAULT '[]',
+  -- Its earlier windows and assignees. Devices may hold unsent answers under them.
+  ADD COLUMN replaced_versions jsonb NOT NULL DEFAULT '[]',
   ADD FOREIGN KEY (company_id, routine_id) REFERENCES routines (company_id, id) ON DELETE CASCADE;
 CREATE INDEX ON schedules (routine_id) WHERE routine_id IS NOT NULL;
 CREATE INDEX ON schedules (company_id, next_run_at) WHERE active AND deleted_at IS NULL;

@@ -32,11 +32,12 @@ export default function createEvidenceFormatters(t, formatters) {
 
   const formatExcuse = (run) => run.excuseReason ?? t('evidence.storeClosed');
 
-  /** Words what a run's status alone does not say: an excuse, an extension, or a finish time that is not verified. */
+  /** Words what a run's status alone does not say: an excuse, a changed due time, or an unverified finish time. */
   const listRunRemarks = (run) =>
     [
       run.status === 'excused' && t('evidence.excuseReason', { reason: formatExcuse(run) }),
       run.originalDueAt && t('evidence.extendedFrom', { time: formatRunInstant(run.originalDueAt, run) }),
+      run.replacedDueAt && t('evidence.shownDueTime', { time: formatRunInstant(run.replacedDueAt, run) }),
       run.isFinishUnverified && t('evidence.unverifiedFinish', { time: formatRunInstant(run.finishReceivedAt, run) }),
     ].filter(Boolean);
 

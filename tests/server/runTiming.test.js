@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { getFinishTiming, getRunStatus } from '@prumo/domain/checklists';
+import { deriveRunId, getFinishTiming, getRunStatus } from '@prumo/domain/checklists';
 import { buildAnswer, createTemplate, finishRun, NUMBER_TASK, startUnscheduledRun } from '../../dev/demo/checklists.js';
 import { queryRows } from '../../server/database/rows.js';
 import { createRunTimeline, toInstant } from '../support/runTimeline.js';
@@ -98,6 +98,71 @@ test('a submitted window that the schedule never had is ignored', async () => {
 
   assert.equal(run.finishedLate, true);
 });
+
+test("a finish that is on time only by its phone's outdated window is unverified, and keeps the server's due time", async () => {
+  const { staff, setTime, editSchedule, completeRun, getRun, getComparison } = await createRunTimeline(server, {
+    dueTime: '15:00',
+  });
+  await editSchedule({ dueTime: '09:00' });
+  setTime('12:00');
+
+  await completeRun(staff, '12:00');
+
+  const { isFinishUnverified, replacedDueAt } = await getRun();
+  const [{ unverifiedCount }] = (await getComparison()).stores;
+  assert.deepEqual([isFinishUnverified, replacedDueAt, unverifiedCount], [true, toInstant('09:00'), 1]);
+});
+
+test("a finish under the current window undoes the outdated one of a colleague's answer", async () => {
+  const { manager, staff, runId, setTime, editSchedule, answerRun } = await createRunTimeline(server);
+  await editSchedule({ dueTime: '15:00' });
+  setTime('12:00');
+  await answerRun(staff, '09:00');
+
+  const window = { startAt: toInstant('08:00'), dueAt: toInstant('15:00') };
+  const run = await finishRun(manager, runId, toInstant('12:00'), window);
+
+  assert.deepEqual([run.finishedLate, run.isFinishUnverified, run.replacedDueAt], [false, false, null]);
+});
+
+test('a submitted window that was saved after the run opened is ignored', async () => {
+  const { staff, runId, setTime, editSchedule, editStore, answerRun } = await createRunTimeline(server);
+  setTime('12:00');
+  await editSchedule({ dueTime: '15:00' });
+  await editStore({ closedDates: ['2026-12-25'] });
+  await answerRun(staff, '12:00');
+
+  const window = { startAt: toInstant('08:00'), dueAt: toInstant('15:00') };
+  const run = await finishRun(staff, runId, toInstant('12:00'), window);
+
+  assert.equal(run.finishedLate, true);
+});
+
+for (const [date, expectedStatus, expectedName] of [
+  ['2026-03-08', 'in_progress', 'Ana Souza'],
+  ['2026-03-10', 'late', 'Marcos Lima'],
+]) {
+  test(`a run that is answered on ${date} under values replaced on 2026-03-02 is ${expectedStatus}, for ${expectedName}`, async () => {
+    const { manager, staff, schedule, template, setTime, editSchedule } = await createRunTimeline(server, {
+      dueTime: '15:00',
+    });
+    const runId = deriveRunId(schedule.id, date);
+    await editSchedule({ dueTime: '09:00', assigneeId: manager.user.id });
+    setTime('12:00', date);
+
+    await staff.post(`/runs/${runId}/answers`, {
+      scheduleId: schedule.id,
+      date,
+      startAt: toInstant('08:00', date),
+      dueAt: toInstant('15:00', date),
+      assigneeId: staff.user.id,
+      answers: [buildAnswer(template.tasks[0], toInstant('12:00', date), { value: 4 })],
+    });
+
+    const { status, assigneeName } = await manager.get(`/runs/${runId}`);
+    assert.deepEqual([status, assigneeName], [expectedStatus, expectedName]);
+  });
+}
 
 test('a finished run stays done when its schedule becomes an overnight one', async () => {
   const { staff, store, setTime, editSchedule, completeRun } = await createRunTimeline(server, {
@@ -286,12 +351,13 @@ test('run_status and finish_timing agree with the domain for every combination a
            SELECT * FROM unnest(ARRAY[NULL, r.schedule_id]) schedule_id, unnest(ARRAY[NULL, start_at]) started_at,
              unnest(ARRAY[NULL, start_at]) cancelled_at, unnest(ARRAY[NULL, start_at]) excused_at,
              unnest(ARRAY[NULL, due_at, due_at + '1 ms']) finished_at, unnest(ARRAY[false, true]) has_early_answer,
+             unnest(ARRAY[NULL, start_at, missed_at]) replaced_due_at,
              unnest(ARRAY[due_at + '15 min', due_at + '15 min 1 ms']) finish_received_at) fields) variants
      WHERE r.id = $1`,
     [runId],
   );
 
-  assert.equal(runs.length, 768);
+  assert.equal(runs.length, 2304);
   for (const run of runs) {
     assert.deepEqual([run.runStatus, run.finishTiming], [getRunStatus(run, run.instant), getFinishTiming(run)]);
   }

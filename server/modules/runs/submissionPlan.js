@@ -61,7 +61,7 @@ export async function planSubmission(client, member, snapshot, submission) {
   const { finishId, sentAt, receivedAt } = submission;
   const answeredVersion = await resolveAnsweredVersion(client, member, snapshot, submission);
   const templateVersion = await expandAnsweredVersion(client, run, answeredVersion, submission);
-  const shownRun = await resolveShownRun(client, member, snapshot, submission);
+  const shownRun = await resolveShownRun(client, member, run, submission);
   const isOpen = !run.finishedAt && run.date <= getLocalDate(receivedAt, store.timezone);
 
   const context = { run: shownRun, store, templateVersion, member, isConflicting: !isOpen, sentAt, receivedAt };

@@ -57,13 +57,14 @@ const WRITE_SUBMISSION = prepareStatement(`
       finish_received_at = "finishReceivedAt", finished_by_user_id = "finishedByUserId",
       has_early_answer = "hasEarlyAnswer", excused_at = "excusedAt", excuse_reason = "excuseReason",
       assignee_id = "assigneeId", assignee_role = "assigneeRole", timezone = input.timezone, start_at = "startAt",
-      due_at = "dueAt", missed_at = "missedAt", original_due_at = "originalDueAt", equipment = input.equipment
+      due_at = "dueAt", missed_at = "missedAt", original_due_at = "originalDueAt", replaced_due_at = "replacedDueAt",
+      equipment = input.equipment
     FROM json_to_record($4) AS input (
       "templateId" uuid, "templateVersion" integer, "startedAt" timestamptz, "cancelledAt" timestamptz,
       "finishId" uuid, "finishedAt" timestamptz, "finishReceivedAt" timestamptz, "finishedByUserId" uuid,
       "hasEarlyAnswer" boolean, "excusedAt" timestamptz, "excuseReason" text, "assigneeId" uuid, "assigneeRole" text,
       timezone text, "startAt" timestamptz, "dueAt" timestamptz, "missedAt" timestamptz, "originalDueAt" timestamptz,
-      equipment jsonb)
+      "replacedDueAt" timestamptz, equipment jsonb)
     WHERE runs.id = $2 AND runs.xmin = $3
     RETURNING runs.id
   ), inserted_answers AS (

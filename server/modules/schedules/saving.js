@@ -1,12 +1,10 @@
 // Every write of a schedule goes through `saveSchedules`, under `lockPlanning`.
-import { getAssigneeKey, isSameWindow, rescheduleRun } from '@prumo/domain/checklists';
+import { addReplacedVersion, buildScheduleVersion, getAssigneeKey, rescheduleRun } from '@prumo/domain/checklists';
 import { listFieldChanges } from '@prumo/domain/collections';
 import { addDays, getLocalDate } from '@prumo/domain/time';
 import { insertRuns, lockUnfinishedRuns, updateRuns } from '../runs/schedulingQueries.js';
 import { lockSchedules, upsertSchedules } from './queries.js';
 import { loadStoresById, planDueRuns } from './runCreation.js';
-
-const MAX_WINDOW_HISTORY_LENGTH = 20;
 
 const indexById = (rows) => new Map(rows.map((row) => [row.id, row]));
 
@@ -16,14 +14,14 @@ export function listOpenRunDates(now) {
 }
 
 /** Devices may hold unsent answers under any assignee, template or window that the schedule has had. */
-function extendHistories(schedule, previousSchedule = schedule, timezone) {
-  const { assigneeHistory = [], templateHistory = [], windowHistory = [], startTime, dueTime } = previousSchedule;
-  const isOtherWindow = (window) => window.timezone !== timezone || !isSameWindow(window, previousSchedule);
-  const windows = [...windowHistory.filter(isOtherWindow), { startTime, dueTime, timezone }];
+function extendHistories({ schedule, store, previousSchedule = schedule, previousStore, now }) {
+  const { assigneeHistory = [], templateHistory = [], replacedVersions = [] } = previousSchedule;
+  const previousVersion = buildScheduleVersion(previousSchedule, previousStore);
+  const version = buildScheduleVersion(schedule, store);
   return {
     assigneeHistory: [...new Set([...assigneeHistory, getAssigneeKey(schedule)])],
     templateHistory: [...new Set([...templateHistory, schedule.templateId])],
-    windowHistory: windows.slice(-MAX_WINDOW_HISTORY_LENGTH),
+    replacedVersions: addReplacedVersion(replacedVersions, { previousVersion, version, now }),
   };
 }
 
@@ -58,9 +56,11 @@ export async function saveSchedules(client, schedules, now, previousStore = null
   const rows = [];
   const todayRuns = [];
   for (const schedule of schedules) {
+    const store = storesById.get(schedule.storeId);
+    const previousSchedule = previousById.get(schedule.id);
     const savedSchedule = { ...schedule, savedAt: now, nextRunDate: null };
-    const { runs, nextRun } = planDueRuns(savedSchedule, storesById.get(schedule.storeId), now);
-    const histories = extendHistories(schedule, previousById.get(schedule.id), getPreviousStore(schedule).timezone);
+    const { runs, nextRun } = planDueRuns(savedSchedule, store, now);
+    const histories = extendHistories({ schedule, store, previousSchedule, previousStore: previousStore ?? store, now });
     rows.push({ ...savedSchedule, ...nextRun, ...histories });
     todayRuns.push(...runs);
   }

@@ -13,7 +13,7 @@ import { saveSchedules } from './saving.js';
 export function toPublicSchedule({
   assigneeHistory,
   templateHistory,
-  windowHistory,
+  replacedVersions,
   nextRunDate,
   nextRunAt,
   ...schedule
