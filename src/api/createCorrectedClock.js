@@ -48,8 +48,8 @@ export default function createCorrectedClock(deviceClock, savedState) {
       isOffsetConfirmed = true;
     },
 
-    /** In the background, the user can change the device's clock and the system can end the process. */
-    recordSuspension() {
+    /** In the background, the system can end the process, and the user can change the clock after any response. */
+    recordAppStateChange() {
       saveMinimumTime();
       isOffsetConfirmed = false;
     },

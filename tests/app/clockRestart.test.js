@@ -23,3 +23,17 @@ test.each([
 
   expect(correctedClock.now().toISOString().slice(0, 13)).toBe(expectedHour);
 });
+
+test('a response that arrives in the background does not confirm the offset for the return to the app', async () => {
+  const phone = await createPhone(server);
+  phone.adapters.clock.setTime('2026-03-02T13:00Z');
+  const session = await phone.signIn(await signUpUser(server.apiUrl));
+  const { api, correctedClock } = session.services;
+  phone.adapters.appState.setForeground(false);
+  await api.get('/me');
+  phone.adapters.connectivity.setOnline(false);
+
+  phone.adapters.appState.setForeground(true);
+
+  expect(correctedClock.takeAnswerTimestamp().isClockUnconfirmed).toBe(true);
+});

@@ -41,7 +41,7 @@ test('a response that is read an hour late, after a suspension, does not shift t
 test('a clock that is 60 minutes slow keeps its offset after 61 minutes in the background', () => {
   const { clock, device } = createMeasuredClock('09:00:00');
 
-  clock.recordSuspension();
+  clock.recordAppStateChange();
   device.time = '10:01:00';
 
   expect(clock.now().toISOString()).toBe(toInstant('11:01:00'));
@@ -61,7 +61,7 @@ test.each([
 test('the minimum time outlasts a restart', () => {
   const { clock, device, startClock } = createMeasuredClock('10:00:00');
   device.monotonicMs = 60 * MINUTE_MS;
-  clock.recordSuspension();
+  clock.recordAppStateChange();
 
   Object.assign(device, { time: '05:00:00', monotonicMs: 0 });
 
@@ -86,7 +86,7 @@ test.each([
   (deviceTime, isUnconfirmed) => {
     const { clock } = createMeasuredClock(deviceTime);
 
-    clock.recordSuspension();
+    clock.recordAppStateChange();
 
     expect(clock.takeAnswerTimestamp().isClockUnconfirmed).toBe(isUnconfirmed);
   },

@@ -22,7 +22,7 @@ export default function subscribeToDeviceEvents({ adapters, correctedClock }, { 
   }
 
   const unsubscribers = [
-    appState.subscribe((isForeground) => !isForeground && correctedClock.recordSuspension()),
+    appState.subscribe(correctedClock.recordAppStateChange),
     appState.subscribe(lockAfterBackground),
     appState.subscribe((isForeground) => isForeground && dispatch(sendRevocations())),
     connectivity.subscribe((isConnected) => isConnected && dispatch(sendRevocations())),
