@@ -160,6 +160,18 @@ test('an answer that arrives before the job creates its run', async () => {
   assert.deepEqual(await listRuns(staff, store), ['2026-03-03 in_progress']);
 });
 
+test('pausing a schedule cancels a run that a phone with a fast clock created days ahead', async () => {
+  const { manager, staff, template, schedule } = await createScheduledChecklist(server);
+  const date = '2026-03-09';
+  const runId = deriveRunId(schedule.id, date);
+  const answers = [buildAnswer(template.tasks[0], '2026-03-09T12:00:00Z', { value: 4 })];
+  await staff.post(`/runs/${runId}/answers`, { scheduleId: schedule.id, date, answers });
+
+  await manager.put(`/schedules/${schedule.id}`, { ...schedule, active: false });
+
+  assert.equal((await manager.get(`/runs/${runId}`)).status, 'cancelled');
+});
+
 test('a schedule cannot be assigned to a user outside its store', async () => {
   const { owner, staff, template, otherStore } = await createScheduledChecklist(server);
 

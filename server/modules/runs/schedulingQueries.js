@@ -35,16 +35,16 @@ export async function updateRuns(client, runs) {
   );
 }
 
-/** Locks the scheduled, unfinished runs of `storeIds` on `dates`, and returns each with its `name`. */
-export function lockUnfinishedRuns(client, { storeIds, dates, scheduleIds = null }) {
+/** Locks the scheduled, unfinished runs of `storeIds` from `fromDate` on and on `dates`. Each has its `name`. */
+export function lockUnfinishedRuns(client, { storeIds, fromDate, dates = [], scheduleIds = null }) {
   return queryRows(
     client,
     `SELECT r.*, (SELECT name FROM template_versions WHERE template_id = r.template_id AND version = r.template_version)
      FROM runs r
-     WHERE store_id = ANY($1) AND date = ANY($2) AND finished_at IS NULL
-       AND schedule_id IS NOT NULL AND ($3::uuid[] IS NULL OR schedule_id = ANY($3))
+     WHERE store_id = ANY($1) AND (date >= $2 OR date = ANY($3)) AND finished_at IS NULL
+       AND schedule_id IS NOT NULL AND ($4::uuid[] IS NULL OR schedule_id = ANY($4))
      ORDER BY id FOR NO KEY UPDATE`,
-    [storeIds, dates, scheduleIds],
+    [storeIds, fromDate, dates, scheduleIds],
   );
 }
 

@@ -10,7 +10,7 @@ import { buildRunEvent } from '../runs/events.js';
 import { listAssignableMembers, lockUnfinishedRuns, updateRuns } from '../runs/schedulingQueries.js';
 import { insertScheduleEvents } from './events.js';
 import { listSchedules, lockPlanning } from './queries.js';
-import { listOpenRunDates, saveSchedules } from './saving.js';
+import { getFirstOpenRunDate, saveSchedules } from './saving.js';
 
 async function reassignSchedules(client, actor, { storeId, isReassigned, assignee, now }) {
   const updates = (await listSchedules(client, { storeIds: [storeId] }))
@@ -25,7 +25,7 @@ async function reassignSchedules(client, actor, { storeId, isReassigned, assigne
 }
 
 async function reassignOpenRuns(client, actor, { storeId, isReassigned, assignee, now }) {
-  const updates = (await lockUnfinishedRuns(client, { storeIds: [storeId], dates: listOpenRunDates(now) }))
+  const updates = (await lockUnfinishedRuns(client, { storeIds: [storeId], fromDate: getFirstOpenRunDate(now) }))
     .filter((run) => isReassigned(run) && isRunOutstanding(run) && isWithinCarryOver(run, now))
     .map((previousRun) => ({ previousRun, run: applyReassignment(previousRun, assignee) }));
   const runs = updates.map(({ run }) => run);
@@ -38,7 +38,7 @@ async function reassignOpenRuns(client, actor, { storeId, isReassigned, assignee
 export async function findAssigneeIds(client, { companyId, storeIds }, now) {
   await lockPlanning(client, companyId);
   const schedules = await listSchedules(client, { storeIds });
-  const runs = await lockUnfinishedRuns(client, { storeIds, dates: listOpenRunDates(now) });
+  const runs = await lockUnfinishedRuns(client, { storeIds, fromDate: getFirstOpenRunDate(now) });
   return new Set([...schedules, ...runs].flatMap(({ assigneeId }) => assigneeId ?? []));
 }
 

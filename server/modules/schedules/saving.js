@@ -8,9 +8,9 @@ import { loadStoresById, planDueRuns } from './runCreation.js';
 
 const indexById = (rows) => new Map(rows.map((row) => [row.id, row]));
 
-/** Lists the dates on which, in any time zone, a run can be upcoming or still listed in Tasks at `now`. */
-export function listOpenRunDates(now) {
-  return [-2, -1, 0, 1].map((dayCount) => addDays(getLocalDate(now, 'UTC'), dayCount));
+/** Returns the first date on which, in any time zone, a run can still be listed in Tasks at `now`. */
+export function getFirstOpenRunDate(now) {
+  return addDays(getLocalDate(now, 'UTC'), -2);
 }
 
 /** Devices may hold unsent answers under any assignee, template or window that the schedule has had. */
@@ -28,7 +28,7 @@ function extendHistories({ schedule, store, previousSchedule = schedule, previou
 async function rescheduleStoredRuns(client, schedules, storesById, now) {
   const schedulesById = indexById(schedules);
   const filter = { storeIds: [...storesById.keys()], scheduleIds: [...schedulesById.keys()] };
-  const storedRuns = await lockUnfinishedRuns(client, { ...filter, dates: listOpenRunDates(now) });
+  const storedRuns = await lockUnfinishedRuns(client, { ...filter, fromDate: getFirstOpenRunDate(now) });
   const changedRuns = storedRuns
     .map((run) => rescheduleRun(run, schedulesById.get(run.scheduleId), storesById.get(run.storeId), now))
     .filter((run, index) => listFieldChanges(storedRuns[index], run).length > 0);
@@ -60,7 +60,13 @@ export async function saveSchedules(client, schedules, now, previousStore = null
     const previousSchedule = previousById.get(schedule.id);
     const savedSchedule = { ...schedule, savedAt: now, nextRunDate: null };
     const { runs, nextRun } = planDueRuns(savedSchedule, store, now);
-    const histories = extendHistories({ schedule, store, previousSchedule, previousStore: previousStore ?? store, now });
+    const histories = extendHistories({
+      schedule,
+      store,
+      previousSchedule,
+      previousStore: previousStore ?? store,
+      now,
+    });
     rows.push({ ...savedSchedule, ...nextRun, ...histories });
     todayRuns.push(...runs);
   }

@@ -6,11 +6,13 @@ import { buildRunEvent } from '../runs/events.js';
 import { listAssignableMembers, lockUnfinishedRuns, updateRuns } from '../runs/schedulingQueries.js';
 import { insertScheduleEvents } from './events.js';
 import { listSchedules } from './queries.js';
-import { listOpenRunDates, saveSchedules } from './saving.js';
+import { getFirstOpenRunDate, saveSchedules } from './saving.js';
 
 async function updateClosureExcuses(client, member, { previousStore, store, now }) {
-  const dates = [...previousStore.closedDates, ...store.closedDates, ...listOpenRunDates(now)];
-  const updates = (await lockUnfinishedRuns(client, { storeIds: [store.id], dates }))
+  const dates = [...previousStore.closedDates, ...store.closedDates];
+  const updates = (
+    await lockUnfinishedRuns(client, { storeIds: [store.id], fromDate: getFirstOpenRunDate(now), dates })
+  )
     .map((previousRun) => ({ previousRun, run: applyClosedDates(previousRun, store, now) }))
     .filter(({ previousRun, run }) => run !== previousRun);
   const runs = updates.map(({ run }) => run);
