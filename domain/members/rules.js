@@ -51,6 +51,10 @@ export function restrictToScope(actor, member) {
   return { ...member, storeIds, hasStoresOutOfScope: storeIds.length < member.storeIds.length };
 }
 
+export function listStoreMembers(members, storeId) {
+  return members.filter(({ status, storeIds }) => status === 'active' && storeIds.includes(storeId));
+}
+
 /** Lists the `members` who can take over from `leavingMember` in at least one of `storeIds`. */
 export function listReplacementMembers(members, leavingMember, storeIds) {
   return members.filter(

@@ -9,11 +9,12 @@ import {
   NUMBER_TASK,
   startUnscheduledRun,
 } from '../../dev/demo/checklists';
+import { extendRun } from '../../src/state/checklists/runActions';
 import { createScheduledChecklist } from '../support/checklists';
 import { toInstant } from '../support/runTimeline';
 import { answerReading, finishOpenRun, typeReading } from './support/checklists';
 import { setUpServer } from './support/server';
-import { waitUntilSynced } from './support/sync';
+import { waitForRetryDelay, waitUntilSynced } from './support/sync';
 import { fillField, launchSignedInApp, pickDateTime, pressControl, pressControls } from './support/ui';
 
 const server = setUpServer();
@@ -185,6 +186,37 @@ test('a manager who is offline excuses a run that only their phone has derived',
 
   await waitUntilSynced(phone.session);
   expect((await owner.get(`/runs?store=${store.id}`)).items).toMatchObject([{ date: '2026-03-03', status: 'excused' }]);
+});
+
+test('a finish waits for the unsent extension that preceded it', async () => {
+  const { phone, getStoredRun } = await launchRunApp('manager', { assigneeRole: 'manager' }, async (checklist) => {
+    await server.setTime(toInstant('11:00'));
+    await sendAnswer(checklist.manager, checklist, '11:00', 4);
+  });
+  const run = await getStoredRun();
+  phone.adapters.http.setInterceptor((url, _init, sendRequest) =>
+    url.endsWith('/extend') ? Promise.reject(new TypeError('Network request failed')) : sendRequest(),
+  );
+  await act(() => phone.session.reduxStore.dispatch(extendRun(run, toInstant('12:00'))));
+  await pressControls('My tasks', 'Abertura');
+  await finishOpenRun();
+  await waitForRetryDelay(phone.session);
+
+  phone.adapters.http.setInterceptor(null);
+  phone.adapters.appState.setForeground(true);
+
+  expect(await getStoredRun()).toMatchObject({ status: 'done', finishedLate: false });
+});
+
+test("the manager's Tasks lists the staff's run once the store has no staff", async () => {
+  await launchRunApp('manager', { assigneeRole: 'staff' }, ({ owner, staff }) =>
+    owner.delete(`/members/${staff.member.id}`, {}),
+  );
+
+  await pressControl('My tasks');
+
+  await screen.findByText(/^Nobody in this store has the role Staff/);
+  expect(screen.getByText('Abertura')).toBeOnTheScreen();
 });
 
 test("History says when a finish time is the phone's", async () => {

@@ -1,6 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { computeAnswerFlags, computePhotoSize, deriveRunId, isOutOfRange, taskSchema } from '@prumo/domain/checklists';
+import {
+  computeAnswerFlags,
+  computePhotoSize,
+  deriveRunId,
+  isFallbackAssignee,
+  isOutOfRange,
+  taskSchema,
+} from '@prumo/domain/checklists';
 
 const NOW = '2026-03-02T10:00:00.000Z';
 const STORE = { lat: -23.55, lng: -46.63, radiusM: 100 };
@@ -73,3 +80,19 @@ test('taskSchema ignores invalid limits, which the form hides, once the task is 
 
   assert.deepEqual([min, max], [null, null]);
 });
+
+for (const [assigneeRole, storeRoles, expectedRoles] of [
+  ['staff', ['owner', 'manager', 'staff'], []],
+  ['staff', ['owner', 'manager'], ['manager']],
+  ['staff', ['owner', 'auditor'], ['owner']],
+  ['manager', ['owner', 'staff'], ['owner']],
+  [null, ['owner'], []],
+]) {
+  test(`in a store with the roles [${storeRoles}], assigneeRole ${assigneeRole} falls to [${expectedRoles}]`, () => {
+    const storeMembers = storeRoles.map((role) => ({ role }));
+
+    const roles = storeRoles.filter((role) => isFallbackAssignee({ assigneeRole }, { role }, storeMembers));
+
+    assert.deepEqual(roles, expectedRoles);
+  });
+}

@@ -252,7 +252,7 @@ test("when a store's only manager moves, the chosen person gets the next day's r
   assert.deepEqual(await listAssignees(timeline), ['pending: Ana Souza', 'pending: Ana Souza']);
 });
 
-test("when a store's only manager moves without a replacement, the owners get their runs", async () => {
+test("when a store's only manager moves without a replacement, the owners get their own runs and the role keeps its runs", async () => {
   const timeline = await moveOnlyManager(() => null);
 
   assert.deepEqual(await listAssignees(timeline), ['late: manager', 'pending: owner']);

@@ -11,13 +11,13 @@ import defineOperation from '../queue/defineOperation';
 import { enqueueOperations } from '../queue/thunks';
 import { selectRecord, selectRecordsWhere } from '../records/selectors';
 import { selectIsStoreSynced } from '../sync/slice';
-import { describeRun, isRunVisibleTo, pickRunFields } from './runOperations';
+import { describeRun, getActionSubjectId, isRunVisibleTo, pickRunFields } from './runOperations';
 
 function defineRunAction(action, applyAction) {
   return defineOperation({
     type: `run/${action}`,
     describeOperation: describeRun,
-    getSubjectId: ({ run }) => `${run.id}/action`,
+    getSubjectId: getActionSubjectId,
     listDependencyIds: ({ run, answerIds = [] }) => [run.id, ...answerIds],
     isVisibleTo: isRunVisibleTo,
     // A finished run never changes, and the next sync shows it as finished.

@@ -31,6 +31,7 @@ export const describeRun = ({ run }) => ({
   storeId: run.storeId,
   groupId: run.id,
 });
+export const getActionSubjectId = ({ run }) => `${run.id}/action`;
 export const isRunVisibleTo = ({ run }, member) => isMonitoringRole(member.role) || isAssignedTo(run, member);
 
 // The server reads the equipment's limits from its own rows, so it must have this device's unsent changes first.
@@ -109,7 +110,8 @@ export const buildFinishOperation = defineOperation({
   type: 'run/finish',
   describeOperation: describeRun,
   getSubjectId: ({ run }) => `${run.id}/finish`,
-  listDependencyIds: ({ run, answerIds }) => [run.id, ...answerIds],
+  // A finished run never changes, so an unsent extension must arrive first.
+  listDependencyIds: ({ run, answerIds }) => [run.id, getActionSubjectId({ run }), ...answerIds],
   supersedesOperation: () => true,
   // When someone else finished first, the server has kept this user's answers, so nothing is left to send.
   isAlreadyApplied: (_payload, error) => error.code === 'run_already_finished',

@@ -15,6 +15,7 @@ import OwnActionList from '../correctiveActions/OwnActionList';
 import ExtraAnswerNotices from './ExtraAnswerNotices';
 import StartRunSheet from './StartRunSheet';
 import TaskRunCard from './TaskRunCard';
+import VacantRoleBanner from './VacantRoleBanner';
 
 /** The user's runs for today in the active store, in the order in which they need attention. */
 export default function TaskList() {
@@ -62,6 +63,7 @@ export default function TaskList() {
         header={
           <>
             <ExtraAnswerNotices />
+            <VacantRoleBanner runs={runs} />
             <OwnActionList storeId={store.id} now={now} />
           </>
         }
