@@ -71,7 +71,7 @@ test('the chart that is opened from an old run includes its reading', async () =
   await finishRunAt(checklist, '2026-03-02T08:30', { value: 9 });
   await server.setTime('2026-03-20T09:00:00-03:00');
   await launchSignedInApp(server, checklist.manager, checklist.store);
-  await pressControls('No corrective action noted', 'Readings over time');
+  await pressControls('More', 'Alerts', 'No corrective action noted', 'Readings over time');
 
   await pressControl('7 days');
 

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createCompany, createStore, signUpUser } from '../../dev/demo/accounts';
-import { createInvite, setAccess } from '../support/members';
+import { createInvite } from '../support/members';
 import { createTeam } from '../support/team';
 import { createPhone } from './support/phone';
 import { setUpServer } from './support/server';
@@ -50,8 +50,8 @@ test('the empty state offers "Create store" to an owner', async () => {
 });
 
 test('the empty state does not offer "Create store" to a manager', async () => {
-  const { owner, manager } = await createTeam(server);
-  await setAccess(owner, manager.member, 'manager', []);
+  const { owner, manager, store } = await createTeam(server);
+  await owner.delete(`/stores/${store.id}`);
 
   await launchWithoutStore(manager);
 
