@@ -1,6 +1,13 @@
 // An override holds a store's own values of one product. A null field, or a method that `storageShelfLives` omits,
 // follows the company. At most one of `defaultStorageMethod` and `shelfLifeMinutes` is set.
-import { applyShelfLifeEdit, listExtendedChoices, listStorageChoices, normalizeShelfLives } from './shelfLife.js';
+import {
+  applyShelfLifeEdit,
+  getShelfLifeLimit,
+  getShelfLifeMinutes,
+  listExtendedChoices,
+  listStorageChoices,
+  normalizeShelfLives,
+} from './shelfLife.js';
 
 export const EMPTY_OVERRIDE = {
   isStocked: null,
@@ -91,17 +98,29 @@ function isOverruled(ownMinutes, previousMinutes = 0, minutes = 0) {
   return isShortened && ownMinutes > minutes;
 }
 
+/**
+ * A store's value for a `method` that the company lacks is limited by each of the company's other values. Tells whether
+ * `ownMinutes` was within them, and one of them has been cut below it.
+ */
+function isOverruledByOtherMethod(ownMinutes, method, previousProduct, product) {
+  if (getShelfLifeMinutes(product, method) || ownMinutes > getShelfLifeLimit(previousProduct, method)) return false;
+  return listStorageChoices(previousProduct).some((choice) => ownMinutes > getShelfLifeLimit(product, choice));
+}
+
 function pruneOwnShelfLives(override, previousProduct, product) {
-  const { defaultStorageMethod, shelfLifeMinutes } = override;
-  const isDefaultOverruled = isOverruled(shelfLifeMinutes, previousProduct.shelfLifeMinutes, product.shelfLifeMinutes);
+  function isKept(method, ownMinutes) {
+    const getMinutes = (source) => (method ? source.storageShelfLives[method] : source.shelfLifeMinutes);
+    return (
+      !isOverruled(ownMinutes, getMinutes(previousProduct), getMinutes(product)) &&
+      !isOverruledByOtherMethod(ownMinutes, method, previousProduct, product)
+    );
+  }
+
+  const { storageShelfLives, defaultStorageMethod, shelfLifeMinutes } = override;
   return extractOwnShelfLives(product, {
-    storageShelfLives: filterEntries(
-      override.storageShelfLives,
-      ([method, minutes]) =>
-        !isOverruled(minutes, previousProduct.storageShelfLives[method], product.storageShelfLives[method]),
-    ),
+    storageShelfLives: filterEntries(storageShelfLives, ([method, minutes]) => isKept(method, minutes)),
     defaultStorageMethod,
-    shelfLifeMinutes: isDefaultOverruled ? null : shelfLifeMinutes,
+    shelfLifeMinutes: isKept(null, shelfLifeMinutes) ? shelfLifeMinutes : null,
   });
 }
 

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
+  applyCompanyEdit,
   createOverride,
   createProductFormSchema,
   matchGroupName,
+  normalizeShelfLives,
   planProductEdit,
   resolveStoreProduct,
 } from '@prumo/domain/products';
@@ -96,6 +98,41 @@ for (const [fields, expectedIssues] of [
     assert.deepEqual(submitForm(fields).issues, expectedIssues);
   });
 }
+
+/** Returns what a store with `ownFields` prints after the company's shelf lives go from `previousFields` to `fields`. */
+function resolveAfterCompanyEdit(ownFields, previousFields, fields) {
+  const [previousProduct, product] = [previousFields, fields].map((shelfLives) =>
+    normalizeShelfLives({ storageShelfLives: {}, ...shelfLives }),
+  );
+  const override = { ...createOverride('salmon', 'centro'), ...ownFields };
+  return resolveStoreProduct(product, applyCompanyEdit(override, previousProduct, product));
+}
+
+test("cutting the company's general shelf life removes a store's method that stood in for it", () => {
+  const ownFields = { storageShelfLives: { chilled: 4 }, defaultStorageMethod: 'chilled' };
+
+  const storeProduct = resolveAfterCompanyEdit(ownFields, { shelfLifeMinutes: 5 }, { shelfLifeMinutes: 2 });
+
+  assert.equal(storeProduct.shelfLifeMinutes, 2);
+});
+
+test("cutting the company's general shelf life keeps a store's method that an owner set beyond it", () => {
+  const ownFields = { storageShelfLives: { frozen: 90 } };
+
+  const storeProduct = resolveAfterCompanyEdit(ownFields, { shelfLifeMinutes: 5 }, { shelfLifeMinutes: 2 });
+
+  assert.deepEqual(storeProduct.storageShelfLives, { frozen: 90 });
+});
+
+test("adding a short method for the company keeps a store's other method", () => {
+  const storeProduct = resolveAfterCompanyEdit(
+    { storageShelfLives: { chilled: 3 } },
+    { storageShelfLives: { frozen: 90 } },
+    { storageShelfLives: { frozen: 90, room: 1 } },
+  );
+
+  assert.equal(storeProduct.storageShelfLives.chilled, 3);
+});
 
 test('a group typed without its accents or case joins the existing group', () => {
   assert.equal(matchGroupName('hortifruti', ['Carnes', 'Hortifrúti']), 'Hortifrúti');
