@@ -131,6 +131,19 @@ for (const printer of ['zpl', 'tspl']
   });
 }
 
+for (const [heightMm, expectedModuleSize] of [
+  [30, 3],
+  [25, 2],
+]) {
+  test(`a label of 50x${heightMm} has QR modules of ${expectedModuleSize} dots, the largest that fit`, () => {
+    const printer = { language: 'zpl', dpi: 203, widthMm: 50, heightMm };
+
+    const { qrCode } = buildLabelLayout({ ...LABEL, storageMethod: 'chilled' }, printer, PRINT_OPTIONS);
+
+    assert.equal(qrCode.moduleSize, expectedModuleSize);
+  });
+}
+
 test('a name that does not fit the smallest text is reported and ends with an ellipsis', () => {
   const printer = { language: 'zpl', dpi: 203, widthMm: 40, heightMm: 25 };
 

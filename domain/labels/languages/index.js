@@ -1,5 +1,6 @@
 // A printer language has these members. Commands and replies are binary strings: one character per byte.
-//   getMedia(printer)                        `{width, height, margin, qrModuleSize}` in dots; a roll's height is null.
+//   getMedia(printer)                        `{width, height, margin}` in dots, with the `qrModuleSizes` to try.
+//                                            A roll has a null height and one `qrModuleSize`.
 //   getFonts(printer)                        The fonts of each text style, largest first.
 //   getCompactFonts(printer)                 For die-cut labels: the smaller fonts that make room for a long name.
 //   removeCommands(text)                     Optional. Removes command syntax that the language cannot escape.

@@ -1,10 +1,11 @@
 const MM_PER_INCH = 25.4;
 const DIE_CUT_MARGIN_MM = 1.75;
+// By the label's shorter side. A later module size is used only when the text does not fit beside an earlier one.
 const QR_SIZES = [
-  { minSideMm: 80, moduleMm: 0.75 },
-  { minSideMm: 50, moduleMm: 0.5 },
-  { minSideMm: 35, moduleMm: 0.36 },
-  { minSideMm: 0, moduleMm: 0.25 },
+  { minSideMm: 80, moduleSizesMm: [0.75] },
+  { minSideMm: 50, moduleSizesMm: [0.5] },
+  { minSideMm: 35, moduleSizesMm: [0.36] },
+  { minSideMm: 0, moduleSizesMm: [0.36, 0.25] },
 ];
 
 // By paper width in mm. Most 80 mm printers fit 48 columns, but the Bematech MP-4200 TH and the Epson TM-T88 fit 42.
@@ -18,14 +19,12 @@ export function convertToDots(lengthMm, dpi) {
 }
 
 export function getDieCutMedia({ widthMm, heightMm, dpi }) {
+  const { moduleSizesMm } = QR_SIZES.find(({ minSideMm }) => Math.min(widthMm, heightMm) >= minSideMm);
   return {
     width: convertToDots(widthMm, dpi),
     height: convertToDots(heightMm, dpi),
     margin: convertToDots(DIE_CUT_MARGIN_MM, dpi),
-    qrModuleSize: convertToDots(
-      QR_SIZES.find(({ minSideMm }) => Math.min(widthMm, heightMm) >= minSideMm).moduleMm,
-      dpi,
-    ),
+    qrModuleSizes: moduleSizesMm.map((sizeMm) => convertToDots(sizeMm, dpi)),
   };
 }
 

@@ -57,7 +57,7 @@ export function layOutDieCut([header, dates, footer], { width, height, margin, q
       ...positionRows(bodyRows, margin, margin + Math.floor(bodySpacing / 2), bodySpacing),
       ...positionRows(footerRows, margin, height - margin - footerHeight + footerSpacing, footerSpacing),
     ],
-    qrBounds: { x: width - margin - qrSize, y: height - margin - qrSize, size: qrSize },
+    qrBounds: { x: width - margin - qrSize, y: height - margin - qrSize, size: qrSize, moduleSize: qrModuleSize },
   };
 }
 
@@ -70,7 +70,7 @@ export function layOutRoll(sections, { width, qrModuleSize }) {
   return {
     height: textHeight + qrSize,
     elements: positionRows(rows, 0, 0, ROLL_LINE_SPACING),
-    qrBounds: qrSize > 0 ? { x: 0, y: textHeight, size: qrSize } : null,
+    qrBounds: qrSize > 0 ? { x: 0, y: textHeight, size: qrSize, moduleSize: qrModuleSize } : null,
   };
 }
 

@@ -22,11 +22,14 @@ function isUsable({ elements, isOverflowing }) {
   return !isOverflowing && !elements.some((element) => element.isTruncated && DATE_FIELD_NAMES.includes(element.name));
 }
 
-/** Returns the first usable result of `layOutVariant` with the whole name, else the one with most of it. */
-function chooseDieCutLayout(layOutVariant) {
+/** Returns the first usable layout with the whole name, else the one with most of it. The QR code shrinks last. */
+function chooseDieCutLayout(media, prepareSections) {
+  const variants = media.qrModuleSizes.flatMap((qrModuleSize) =>
+    VARIANTS.map((variant) => ({ ...variant, qrModuleSize })),
+  );
   let bestLayout = null;
-  for (const variant of VARIANTS) {
-    const layout = layOutVariant(variant);
+  for (const { qrModuleSize, ...variant } of variants) {
+    const layout = layOutDieCut(prepareSections(variant), { ...media, qrModuleSize });
     if (!isUsable(layout)) continue;
     if (!isNameTruncated(layout)) return layout;
     if (!bestLayout || countNameCharacters(layout) > countNameCharacters(bestLayout)) bestLayout = layout;
@@ -64,16 +67,14 @@ export function buildLabelLayout(label, printer, { locale, timezone, copyNumber 
   }
 
   const isRoll = media.height === null;
-  const layout = isRoll
-    ? layOutRoll(prepareSections(VARIANTS[0]), media)
-    : chooseDieCutLayout((variant) => layOutDieCut(prepareSections(variant), media));
+  const layout = isRoll ? layOutRoll(prepareSections(VARIANTS[0]), media) : chooseDieCutLayout(media, prepareSections);
   const qrData = sanitizeText(formatLabelQrCode(label, copyNumber), 'ascii');
   return {
     width: media.width,
     height: layout.height,
     codePage,
     elements: layout.elements,
-    qrCode: layout.qrBounds && { ...layout.qrBounds, moduleSize: media.qrModuleSize, data: qrData },
+    qrCode: layout.qrBounds && { ...layout.qrBounds, data: qrData },
     frame: label.isTest && !isRoll ? createFrame(media) : null,
     isNameTruncated: isNameTruncated(layout),
   };
