@@ -1,4 +1,4 @@
-import { getOverrideId } from '@prumo/domain/products';
+import { getOverrideId, isMinimumWithinTarget } from '@prumo/domain/products';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
@@ -28,6 +28,11 @@ export default function ProductCard({ product, onPress }) {
       {(minStock > 0 || targetStock > 0) && (
         <AppText variant="caption">
           {t('products.stockLevels', { min: formatNumber(minStock), target: formatNumber(targetStock), unit })}
+        </AppText>
+      )}
+      {!isMinimumWithinTarget(product) && (
+        <AppText variant="label" color="danger">
+          {t('validation.minimum_above_target')}
         </AppText>
       )}
     </Card>
