@@ -5,20 +5,22 @@ import PrintFailureSheet from './PrintFailureSheet';
 
 /** Shows the failure, if any, of `printJob`: a result of `usePrintJob`. */
 export default function PrintJobSheet({ printJob }) {
-  const { printer, failedJob, sendCopies, resumeJob, endJob } = printJob;
+  const { printer, failedJob, sendCopies, sendUnprinted, resumeJob, endJob } = printJob;
   if (!failedJob) return null;
 
   const { error, labels } = failedJob;
   if (isInterruption(error)) {
     return <InterruptedJobSheet error={error} labels={labels} onResume={resumeJob} onClose={endJob} />;
   }
+  const isListedAsUnprinted = labels.some((label) => listUnprintedCopyNumbers(label).length > 0);
+  const retryJob = isListedAsUnprinted ? sendUnprinted : sendCopies;
   return (
     <PrintFailureSheet
       error={error}
       printer={printer}
-      isListedAsUnprinted={labels.some((label) => listUnprintedCopyNumbers(label).length > 0)}
-      onRetry={() => sendCopies(labels)}
-      onSendAnyway={() => sendCopies(labels, { answersStatus: false })}
+      isListedAsUnprinted={isListedAsUnprinted}
+      onRetry={() => retryJob(labels)}
+      onSendAnyway={() => retryJob(labels, { answersStatus: false })}
       onClose={endJob}
     />
   );

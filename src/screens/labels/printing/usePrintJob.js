@@ -53,10 +53,12 @@ export default function usePrintJob(store, { onEnd } = {}) {
   const sendLabels = (labels) => sendCopies(labels.map((label) => ({ ...label, copyNumbers: listCopyNumbers(label) })));
 
   /** Prints what is still unprinted of `labels`, which another device may just have printed. */
-  async function sendUnprinted(labels) {
+  async function sendUnprinted(labels, printerFields) {
     await dispatch(refreshLabels());
     const jobLabels = dispatch(listUnprintedCopies(labels));
-    return jobLabels.length > 0 ? sendCopies(jobLabels) : showToast(t('labels.alreadyPrinted'));
+    if (jobLabels.length > 0) return sendCopies(jobLabels, printerFields);
+    showToast(t('labels.alreadyPrinted'));
+    return endJob();
   }
 
   /** Records that the first `printedCount` copies of the failed job came out, and prints the others. */
