@@ -1,5 +1,6 @@
 // Each copy of a label is on a container of its own, numbered from 1. An outcome closes the copies in its `copyNumbers`
-// as `used`, `discarded` or `relabelled`, until it is undone. The copies up to `printedCount` have been printed.
+// as `used`, `discarded`, `relabelled` or, when nobody knows which, `cleared`, until it is undone. The copies up to
+// `printedCount` have been printed.
 
 const listActiveOutcomes = (outcomes) => outcomes.filter((outcome) => !outcome.undoneAt);
 
@@ -39,14 +40,14 @@ export function chooseOpenCopies(label, { copyNumber, copyCount = 1 }) {
 
 /** Returns how many copies have each outcome. */
 export function countOutcomes({ outcomes }) {
-  const counts = { used: 0, relabelled: 0, discarded: 0 };
+  const counts = { used: 0, relabelled: 0, discarded: 0, cleared: 0 };
   for (const { outcome, copyNumbers } of listActiveOutcomes(outcomes)) counts[outcome] += copyNumbers.length;
   return counts;
 }
 
 function replaceOutcomes(label, outcomes) {
-  const { used, relabelled, discarded } = countOutcomes({ outcomes });
-  return { ...label, outcomes, usedCount: used + relabelled, discardedCount: discarded };
+  const { used, relabelled, discarded, cleared } = countOutcomes({ outcomes });
+  return { ...label, outcomes, usedCount: used + relabelled + cleared, discardedCount: discarded };
 }
 
 /** Returns `label` with the outcome `fields` on the copies of `chooseOpenCopies`. A known `id` changes nothing. */

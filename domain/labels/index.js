@@ -1,3 +1,4 @@
+export * from './backlog.js';
 export * from './containers.js';
 export * from './drafts.js';
 export * from './expiry.js';

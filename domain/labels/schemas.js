@@ -88,9 +88,10 @@ export const createOutcomeBatchSchema = z.object({
 });
 export const undoOutcomeSchema = z.object({ undoneAt: instantSchema.optional() });
 
-const statusFilterSchema = z.literal('open').optional();
-export const listLabelsSchema = storePageSchema.extend({ status: statusFilterSchema });
-export const searchLabelsSchema = pageSchema.extend({ text: nameSchema, status: statusFilterSchema });
+export const listLabelsSchema = storePageSchema.extend({ status: z.enum(['open', 'backlog']).optional() });
+export const searchLabelsSchema = pageSchema.extend({ text: nameSchema, status: z.literal('open').optional() });
+export const readBacklogSchema = z.object({ store: idSchema });
+export const clearBacklogSchema = z.object({ storeId: idSchema });
 
 const batchItemSchema = z.object(
   pickFields(

@@ -3,7 +3,7 @@ ALTER TABLE stores ADD label_locale text NOT NULL DEFAULT 'pt-BR';
 -- An outcome closes numbered copies. Existing ones take the numbers in the order in which they were recorded.
 ALTER TABLE label_outcomes
   DROP CONSTRAINT label_outcomes_outcome_check,
-  ADD CHECK (outcome IN ('used', 'discarded', 'relabelled')),
+  ADD CHECK (outcome IN ('used', 'discarded', 'relabelled', 'cleared')),
   ADD copy_numbers integer[],
   ADD received_at timestamptz,
   ADD undone_at timestamptz,
@@ -25,7 +25,7 @@ ALTER TABLE labels
   ADD handling text NOT NULL DEFAULT 'prepared',
   ADD source_label_id uuid,
   ADD printed_count integer,
-  -- When the server stored the outcome of the last open copy.
+  -- When the server stored the outcome of the last open copy. For the outcome 'cleared' it is expires_at.
   ADD closed_at timestamptz,
   ADD FOREIGN KEY (company_id, source_label_id) REFERENCES labels (company_id, id) ON DELETE CASCADE;
 UPDATE labels l SET

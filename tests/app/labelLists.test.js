@@ -5,12 +5,13 @@ import { createLabel, createLabelOutcome, createWasteEntry } from '../../dev/dem
 import { savePin } from '../../src/state/device/pinThunks';
 import { accountUnlocked } from '../../src/state/device/slice';
 import { signInWithPin } from './support/accounts';
-import { listQrCodes, openLabelsTab, scanQrCode } from './support/labels';
+import { listQrCodes, openLabelsTab, printOneLabel, scanQrCode } from './support/labels';
 import { setUpServer } from './support/server';
 import { waitForRejections, waitUntilSynced } from './support/sync';
 import { fillField, pressControl, pressControls } from './support/ui';
 
 const EXPIRED = { expiresAt: '2026-03-02T09:00:00Z' };
+const BACKLOG = { preparedAt: '2026-01-01T10:00:00Z', expiresAt: '2026-01-04T10:00:00Z' };
 
 const server = setUpServer();
 
@@ -55,9 +56,29 @@ describe('lists', () => {
     await pressControls('Expired 2', 'Select all', 'Discard', 'Confirm');
 
     await screen.findByText('13 discarded');
-    await screen.findByText('Nothing expired');
+    await screen.findByText('Nothing to mark from the last 30 days');
     phone.adapters.connectivity.setOnline(true);
     expect(await listUploaded('/labels')).toMatchObject([{ isOpen: false }, { isOpen: false }]);
+  });
+
+  test('a manager closes at once the containers that expired over 30 days ago', async () => {
+    await openLabelsTab(server, { role: 'manager', labelFields: [{ ...BACKLOG, copyCount: 12 }, BACKLOG] });
+    await pressControls('Expired', '13 unmarked containers expired over 30 days ago');
+
+    await pressControls('Close all', 'Confirm');
+
+    expect(await screen.findByText('Nothing to mark from over 30 days ago')).toBeOnTheScreen();
+  });
+
+  test('an offline mark shows on a label outside the working set', async () => {
+    const { phone, labels } = await openLabelsTab(server, { labelFields: [{ ...BACKLOG, copyCount: 2 }] });
+    await scanQrCode(phone, `${labels[0].id}/2`);
+    await screen.findByText('Expired. Do not serve this product.');
+    phone.adapters.connectivity.setOnline(false);
+
+    await pressControls('Discard', 'Confirm');
+
+    expect(await screen.findByText('#2 · Discarded · Past its date')).toBeOnTheScreen();
   });
 
   test('a recall search by lot counts the open containers of every store', async () => {
@@ -83,6 +104,21 @@ describe('two phones', () => {
     await manager.put(`/labels/${labels[0].id}`, { printed: true });
 
     await pressControl('Print 1 label');
+
+    await screen.findByText(/^Nothing is left to print/);
+    expect(listJobs()).toEqual([]);
+  });
+
+  test('retrying a failed job leaves out the labels that another phone has printed since', async () => {
+    const { phone, manager, listJobs, listUploaded } = await openLabelsTab(server);
+    phone.fakePrinter.setMode('paper_out');
+    await printOneLabel();
+    await screen.findByText('Printer out of paper');
+    const [label] = await listUploaded('/labels');
+    await manager.put(`/labels/${label.id}`, { printed: true });
+    phone.fakePrinter.setMode('ready');
+
+    await pressControl('Try again');
 
     await screen.findByText(/^Nothing is left to print/);
     expect(listJobs()).toEqual([]);

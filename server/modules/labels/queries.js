@@ -82,13 +82,15 @@ export function listRecentLabels(client, storeId, { cursorValues, limit }) {
   );
 }
 
-export function listOpenLabels(client, storeId, { cursorValues, limit }) {
+/** Lists the open labels by expiry. With `endDate`, it lists only those that expired before that date. */
+export function listOpenLabels(client, storeId, { endDate, cursorValues, limit }) {
   return queryLabels(
     client,
     `${LABEL_SQL}
      WHERE l.store_id = $1 AND l.is_open AND ($2::timestamptz IS NULL OR (l.expires_at, l.id) > ($2, $3::uuid))
+       AND ($5::date IS NULL OR l.expires_at < $5)
      ORDER BY l.expires_at, l.id LIMIT $4`,
-    [storeId, ...cursorValues, limit + 1],
+    [storeId, ...cursorValues, limit + 1, endDate],
   );
 }
 

@@ -4,6 +4,7 @@ import { addMilliseconds, DAY_MS } from '@prumo/domain/time';
 import { idSchema, instantSchema } from '@prumo/domain/validation';
 import { buildPage, parseCursor, parseIdPage } from '../../database/pagination.js';
 import { NotFoundError } from '../../http/errors.js';
+import { getBacklogEndDate } from './backlog.js';
 import { countLabelsByProduct, findLabels, listMatchingLabels, listOpenLabels, listRecentLabels } from './queries.js';
 
 const USAGE_WINDOW_MS = 30 * DAY_MS;
@@ -17,10 +18,13 @@ export async function readLabel(client, labelId) {
   return label;
 }
 
-export async function listLabels({ pool }, query) {
+export async function listLabels({ pool, clock }, query) {
   const page = parseLabelPage(query);
-  if (query.status !== 'open') return buildRecentPage(await listRecentLabels(pool, query.store, page), page);
-  return buildPage(await listOpenLabels(pool, query.store, page), page.limit, (label) => [label.expiresAt, label.id]);
+  if (!query.status) return buildRecentPage(await listRecentLabels(pool, query.store, page), page);
+
+  const endDate = query.status === 'backlog' ? getBacklogEndDate(clock.now()) : null;
+  const labels = await listOpenLabels(pool, query.store, { endDate, ...page });
+  return buildPage(labels, page.limit, (label) => [label.expiresAt, label.id]);
 }
 
 export async function searchLabels({ pool, clock }, storeIds, query) {

@@ -1,11 +1,13 @@
-import { CHECKLIST_ROLES, KITCHEN_ROLES, MONITORING_ROLES } from '@prumo/domain/access';
+import { CHECKLIST_ROLES, KITCHEN_ROLES, MANAGER_ROLES, MONITORING_ROLES } from '@prumo/domain/access';
 import {
+  clearBacklogSchema,
   createLabelBatchSchema,
   createLabelOutcomeSchema,
   createLabelSchema,
   createOutcomeBatchSchema,
   listLabelsSchema,
   markLabelsPrintedSchema,
+  readBacklogSchema,
   searchLabelsSchema,
   undoOutcomeSchema,
   updateLabelSchema,
@@ -14,6 +16,7 @@ import { storePageSchema } from '@prumo/domain/validation';
 import { authorizeRequest } from '../../http/authorize.js';
 import { readRequestId, requireRowRole, requireScopeRole, requireStoreRole } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
+import { clearBacklog, readBacklog } from './backlog.js';
 import { saveOutcomes, undoLabelOutcome } from './outcomes.js';
 import { listLabels, listLabelUsage, readLabel, searchLabels } from './reading.js';
 import { markLabelsPrinted, saveLabels } from './service.js';
@@ -78,6 +81,24 @@ export function addLabelRoutes(router, dependencies) {
     validateQuery(storePageSchema),
     async (request, response) => {
       response.json(await listLabelUsage(dependencies, request.validQuery));
+    },
+  );
+
+  router.get(
+    '/labels/backlog',
+    authorizeRequest(requireLabelListAccess),
+    validateQuery(readBacklogSchema),
+    async (request, response) => {
+      response.json(await readBacklog(dependencies, request.validQuery.store));
+    },
+  );
+
+  router.post(
+    '/labels/backlog/clear',
+    authorizeRequest(requireStoreRole(MANAGER_ROLES, 'body.storeId')),
+    validateBody(clearBacklogSchema),
+    async (request, response) => {
+      response.json(await clearBacklog(dependencies, request.member, request.body.storeId));
     },
   );
 

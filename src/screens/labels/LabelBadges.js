@@ -11,6 +11,7 @@ export const STATUS_STYLES = {
   used: { color: 'missed', icon: 'silverware-fork-knife' },
   relabelled: { color: 'missed', icon: 'label-multiple-outline' },
   discarded: { color: 'missed', icon: 'trash-can-outline' },
+  cleared: { color: 'missed', icon: 'archive-outline' },
 };
 
 export default function LabelBadges({ label, now }) {

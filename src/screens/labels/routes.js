@@ -2,6 +2,7 @@ import { CHECKLIST_ROLES, KITCHEN_ROLES, MANAGER_ROLES, MONITORING_ROLES } from 
 import LabelDetailScreen from './containers/LabelDetailScreen';
 import LabelScannerScreen from './containers/LabelScannerScreen';
 import RelabelScreen from './containers/RelabelScreen';
+import LabelBacklogScreen from './lists/LabelBacklogScreen';
 import LabelSearchScreen from './lists/LabelSearchScreen';
 import ChosenLabelsScreen from './picker/ChosenLabelsScreen';
 import LabelFormScreen from './picker/LabelFormScreen';
@@ -15,6 +16,7 @@ export default [
   { name: 'LabelForm', component: LabelFormScreen, roles: KITCHEN_ROLES },
   { name: 'ChosenLabels', component: ChosenLabelsScreen, roles: KITCHEN_ROLES },
   { name: 'LabelDetail', component: LabelDetailScreen, roles: CHECKLIST_ROLES },
+  { name: 'LabelBacklog', component: LabelBacklogScreen, roles: CHECKLIST_ROLES },
   { name: 'LabelScanner', component: LabelScannerScreen, roles: CHECKLIST_ROLES },
   { name: 'Relabel', component: RelabelScreen, roles: KITCHEN_ROLES },
   {

@@ -57,12 +57,12 @@ export const buildPrintedOperation = defineLabelOperation({
   },
 });
 
-/** The payload's `fields` are the outcome as the API takes it. */
+/** The payload's `fields` are the outcome as the API takes it. `fetchedLabel` is a label outside the working set. */
 export const buildOutcomeOperation = defineLabelOperation({
   type: 'label/addOutcome',
   getSubjectId: ({ fields }) => fields.id,
-  applyOperation(records, { payload: { labelId, fields }, createdAt, userName }) {
-    const label = records.get('label', labelId);
+  applyOperation(records, { payload: { labelId, fields, fetchedLabel }, createdAt, userName }) {
+    const label = records.get('label', labelId) ?? fetchedLabel;
     if (label) records.put('label', addOutcome(label, { recordedAt: createdAt, ...fields, byUserName: userName }));
   },
   buildRequests({ payload: { storeId } }, batch) {

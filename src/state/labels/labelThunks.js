@@ -8,12 +8,14 @@ import {
   resolveDraft,
 } from '@prumo/domain/labels';
 import AppError from '../../utils/AppError';
+import { refetchList } from '../lists/thunks';
 import { selectStoreProductsById, selectUnsentProductIds } from '../products/selectors';
 import { enqueueOperations } from '../queue/thunks';
 import { syncRecords } from '../sync/thunks';
 import { buildDraftsChange } from './draftThunks';
 import { buildLabelOperation, buildOutcomeOperation, buildUndoOperation, getUndoSubjectId } from './labelOperations';
 import { selectDrafts, selectLabel } from './selectors';
+import { getBacklogLabelsSource, getBacklogSource } from './sources';
 
 const REFRESH_TIMEOUT_MS = 1500;
 
@@ -94,10 +96,15 @@ export function relabelContainer(store, container, draft) {
 export function markContainers(containers, outcome) {
   return async (dispatch, getState, { adapters }) => {
     const operations = containers.flatMap(({ label: shownLabel, ...container }) => {
-      const label = selectLabel(getState(), shownLabel.id) ?? shownLabel;
+      const syncedLabel = selectLabel(getState(), shownLabel.id);
+      const label = syncedLabel ?? shownLabel;
       if (chooseOpenCopies(label, container).length === 0) return [];
-      const fields = { ...container, id: adapters.crypto.createUuid(), outcome, copyCount: 1 };
-      return buildOutcomeOperation({ ...identifyLabel(label), fields, dependencyIds: listUndoSubjectIds(label) });
+      return buildOutcomeOperation({
+        ...identifyLabel(label),
+        fields: { ...container, id: adapters.crypto.createUuid(), outcome, copyCount: 1 },
+        dependencyIds: listUndoSubjectIds(label),
+        fetchedLabel: syncedLabel ? null : label,
+      });
     });
     await dispatch(enqueueOperations(operations));
     return operations.map(({ payload }) => payload.fields.id);
@@ -106,4 +113,18 @@ export function markContainers(containers, outcome) {
 
 export function undoLabelOutcome(label, outcomeId) {
   return enqueueOperations([buildUndoOperation({ ...identifyLabel(label), outcomeId, dependencyIds: [outcomeId] })]);
+}
+
+/** Clears the whole backlog of `storeId`, which takes a connection and can take several requests. */
+export function clearBacklog(storeId) {
+  return async (dispatch, getState, { api }) => {
+    try {
+      let backlog;
+      do backlog = await api.sendJson('POST', '/labels/backlog/clear', { storeId });
+      while (backlog.containerCount > 0);
+    } finally {
+      const sources = [getBacklogSource(storeId), getBacklogLabelsSource(storeId)];
+      await Promise.all(sources.map((source) => dispatch(refetchList(source))));
+    }
+  };
 }

@@ -124,6 +124,8 @@ export const ADMITTED_CALLERS = {
   // Labels and inventory counts.
   'GET /labels': STORE_MEMBERS_AND_AUDITOR,
   'GET /labels/usage': STORE_MEMBERS_AND_AUDITOR,
+  'GET /labels/backlog': STORE_MEMBERS_AND_AUDITOR,
+  'POST /labels/backlog/clear': STORE_MANAGERS,
   'POST /labels': STORE_MEMBERS,
   'POST /labels/batch': STORE_MEMBERS,
   'GET /labels/:id': STORE_MEMBERS_AND_AUDITOR,

@@ -61,7 +61,11 @@ export default function LabelSearchScreen() {
             <ChipRow options={statusOptions} value={isOpenOnly} onChange={setIsOpenOnly} />
             {list.error && <Banner message={t('labels.recall.incomplete')} />}
             {isOpenOnly && list.hasData && labels.length > 0 && (
-              <AppText variant="label">{t('labels.recall.openCount', { count: countCopies(labels) })}</AppText>
+              <AppText variant="label">
+                {t(list.hasNextPage ? 'labels.recall.partialOpenCount' : 'labels.recall.openCount', {
+                  count: countCopies(labels),
+                })}
+              </AppText>
             )}
           </>
         }

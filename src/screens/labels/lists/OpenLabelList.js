@@ -1,4 +1,5 @@
 import { isKitchenRole } from '@prumo/domain/access';
+import { BACKLOG_DAY_COUNT } from '@prumo/domain/labels';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -12,6 +13,7 @@ import useSyncedList from '../../../hooks/useSyncedList';
 import { selectIsPrinting } from '../../../state/labels/slice';
 import { useTheme } from '../../../theme';
 import LabelCard from './LabelCard';
+import useBacklogCount from './useBacklogCount';
 
 const EMPTY_ICONS = { expiring: 'clock-check-outline', expired: 'check-circle-outline', unprinted: 'printer-check' };
 
@@ -21,7 +23,10 @@ export default function OpenLabelList({ header, view, labelsByView, now, checked
   const { colors } = useTheme();
   const navigation = useNavigation();
   const isPrinting = useSelector(selectIsPrinting);
-  const canMarkExpired = isKitchenRole(useActiveStore().role) && view === 'expired';
+  const store = useActiveStore();
+  const backlogCount = useBacklogCount(view === 'expired' ? store.id : null);
+  const mayHaveBacklog = view === 'expired' && backlogCount !== 0;
+  const canMarkExpired = isKitchenRole(store.role) && view === 'expired';
   const expiredIds = labelsByView.expired.map((label) => label.id);
   const areAllChecked = expiredIds.every((id) => checkedIds.has(id));
 
@@ -58,6 +63,12 @@ export default function OpenLabelList({ header, view, labelsByView, now, checked
               onPress={() => navigation.setParams({ view: 'expired' })}
             />
           )}
+          {backlogCount > 0 && (
+            <Banner
+              message={t('labels.backlog.banner', { count: backlogCount, dayCount: BACKLOG_DAY_COUNT })}
+              onPress={() => navigation.navigate('LabelBacklog')}
+            />
+          )}
           {canMarkExpired && expiredIds.length > 1 && (
             <Button
               variant="secondary"
@@ -72,7 +83,11 @@ export default function OpenLabelList({ header, view, labelsByView, now, checked
       emptyState={
         <EmptyState
           icon={EMPTY_ICONS[view]}
-          title={t(`labels.empty.${view}.title`)}
+          title={
+            mayHaveBacklog
+              ? t('labels.empty.expired.recentTitle', { dayCount: BACKLOG_DAY_COUNT })
+              : t(`labels.empty.${view}.title`)
+          }
           message={t(`labels.empty.${view}.message`)}
         />
       }

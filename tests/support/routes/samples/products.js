@@ -49,6 +49,8 @@ function buildLabelSamples({ ids, newIds, edit }) {
   return {
     'GET /labels': { query: { ...storePage, status: 'open' } },
     'GET /labels/usage': { query: storePage },
+    'GET /labels/backlog': { query: { store: ids.store } },
+    'POST /labels/backlog/clear': { body: { storeId: ids.store } },
     'POST /labels': { body: { storeId: ids.store, ...label } },
     'POST /labels/batch': { body: { storeId: ids.store, labels: [portionLabel] } },
     'GET /labels/:id': { params: { id: ids.label } },
