@@ -48,9 +48,11 @@ async function runRandomSteps(world, stepCount) {
   }
 }
 
-async function runWithoutTraffic({ phones }, commandName) {
+async function runWithoutTraffic({ phones, pendingRequests }, commandName) {
   await Promise.all(phones.map((phone) => phone.kill()));
   phones.forEach((phone) => phone.adapters.connectivity.setOnline(false));
+  // A request that has not reached the server yet would open a connection during the command.
+  await Promise.allSettled(pendingRequests);
   await sendServerCommand(commandName);
 }
 

@@ -11,7 +11,9 @@ function interceptRequests(world, phone, random) {
   phone.adapters.http.setInterceptor(async (url, init, sendRequest) => {
     const account = phone.accounts.find(({ authorization }) => authorization === init.headers.Authorization);
     const firstAccessIndex = account?.currentAccessIndex;
-    const response = await sendRequest();
+    const request = sendRequest();
+    world.pendingRequests.add(request);
+    const response = await request.finally(() => world.pendingRequests.delete(request));
     if (account && url.includes('/sync') && response.ok) {
       // The access can have changed while the request was in flight.
       const isAllowed = (change) =>
@@ -61,6 +63,7 @@ export default async function createWorld(server, seed) {
     stores: [store, otherStore],
     random: createRandom(seed),
     writes: [],
+    pendingRequests: new Set(),
     leakedChanges: [],
     checkedChangeCount: 0,
     losesResponses: false,
