@@ -2,7 +2,7 @@ import { createFileForm } from '../server/apiClient.js';
 
 const SUPPLIER_COUNT = 40;
 
-export const buildCsv = (rows) => rows.map((cells) => cells.join(';')).join('\r\n');
+const buildCsv = (rows) => rows.map((cells) => cells.join(';')).join('\r\n');
 
 /** Builds a file of `rowCount` rows, two per product: the company's values and a price, then a store's and another. */
 export function buildProductsCsv({ rowCount, storeNames, namePrefix = 'Produto', price = '5,90' }) {
@@ -35,4 +35,14 @@ export function sendImport(
   { kind = 'products', mode = 'apply', fileName = 'file.csv' } = {},
 ) {
   return caller.send('POST', `/imports/${kind}?company=${company.id}&mode=${mode}`, createFileForm(content, fileName));
+}
+
+/** Imports a new supplier's price list, which the audit log then shows. */
+export function loadDemoImport({ owner, company }) {
+  const rows = [
+    ['Produto', 'Unidade', 'Fornecedor', 'Preço', 'Embalagem'],
+    ['Cebola', 'kg', 'Sítio Verde', 'R$ 7,90', '10'],
+    ['Tomate italiano', 'kg', 'Sítio Verde', 'R$ 11,50', '5'],
+  ];
+  return owner.post(`/imports/products?company=${company.id}&mode=apply`, createFileForm(buildCsv(rows), 'precos.csv'));
 }

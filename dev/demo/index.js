@@ -5,6 +5,7 @@ import { loadDemoChecklists } from './checklistHistory.js';
 import { loadDemoActions } from './correctiveActions.js';
 import { loadDemoDocuments } from './documents.js';
 import { loadDemoFinance } from './finance.js';
+import { loadDemoImport } from './imports.js';
 import { loadDemoInventory } from './inventory.js';
 import { loadDemoInvoices } from './invoices.js';
 import { loadDemoLabels } from './labels.js';
@@ -62,6 +63,7 @@ export async function loadDemoData({ apiUrl, clock }) {
     loadDemoFinance,
     loadDemoInvoices,
     loadDemoPeople,
+    loadDemoImport,
   ]) {
     clock.setTime(startedAt);
     await loadFeatureData(demo);
