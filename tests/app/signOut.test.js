@@ -5,9 +5,8 @@ import { createApiClient } from '../../dev/server/apiClient';
 import { getDatabaseName } from '../../src/database/createDatabase';
 import { getTokenKey } from '../../src/state/device/secureKeys';
 import { signOut } from '../../src/state/device/sessionThunks';
-import { saveDraftText } from '../../src/state/inventory/counts';
-import { getCountDraftSource } from '../../src/state/inventory/sources';
-import { loadList } from '../../src/state/lists/thunks';
+import { selectRecords } from '../../src/state/records/selectors';
+import { loadRemainingRecords, saveLocalRecord } from '../../src/state/records/thunks';
 import { createTeam } from '../support/team';
 import { openSetting, submitSignInForm } from './support/accounts';
 import { answerPhoto, launchStaffApp } from './support/checklists';
@@ -108,10 +107,10 @@ test("signing out removes the downloaded profile from the phone's database", asy
 });
 
 test('a draft is kept when the connection drops right after the next sign-in', async () => {
-  const { staff, store } = await createTeam(server);
-  const draftSource = getCountDraftSource(store.id, '2026-03-02');
+  const { staff } = await createTeam(server);
+  const draft = { id: 'draft-1', text: '4,5' };
   const phone = await createPhone(server);
-  await (await phone.signIn(staff)).reduxStore.dispatch(saveDraftText(draftSource, 'product-1', '4,5'));
+  await (await phone.signIn(staff)).reduxStore.dispatch(saveLocalRecord('countDraft', draft));
   await (await phone.startRuntime()).deviceStore.dispatch(signOut(staff.user.id));
   phone.adapters.http.setInterceptor((url, init, sendRequest) =>
     url.includes('/auth/') ? sendRequest() : Promise.reject(new TypeError('Network request failed')),
@@ -119,5 +118,6 @@ test('a draft is kept when the connection drops right after the next sign-in', a
 
   const { reduxStore } = await phone.signIn(staff);
 
-  expect(await reduxStore.dispatch(loadList(draftSource))).toEqual([{ id: 'product-1', text: '4,5' }]);
+  await reduxStore.dispatch(loadRemainingRecords());
+  expect(selectRecords(reduxStore.getState(), 'countDraft')).toEqual([draft]);
 });
