@@ -72,13 +72,17 @@ test('answering again replaces an answer that a fast clock dated in the future',
   assert.deepEqual(listValues((await getRun()).answers), [4]);
 });
 
+function findAlertEmail({ user }) {
+  return server.mailer.sentEmails.find(({ to, subject }) => to === user.email && subject.includes('Abertura'));
+}
+
 test("an out-of-range reading is e-mailed to the store's manager", async () => {
   const { manager, sendAnswer } = await setUpRun();
   await sendAnswer({ value: 9.5, note: 'Fechei a porta', outOfRange: false });
 
   await server.runJobs();
 
-  const email = server.mailer.sentEmails.findLast(({ to }) => to === manager.user.email);
+  const email = findAlertEmail(manager);
   assert.match(
     email.text,
     /^Geladeira 1: 9,5 °C \(mínimo 0 °C, máximo 5 °C\)\n02\/03\/2026 07:00\nAção corretiva: Fechei a porta/,
@@ -93,7 +97,7 @@ test('a non-conforming answer in a store without managers is e-mailed to the own
   await server.runJobs();
 
   assert.match(
-    server.mailer.sentEmails.findLast(({ to }) => to === owner.user.email).text,
+    findAlertEmail(owner).text,
     /^Gás conferido: não conforme/,
   );
 });
