@@ -1,7 +1,8 @@
 import { HOUR_MS } from '@prumo/domain/time';
 import { setOnline, waitForText } from '../../../tests/support/preview.js';
-import { buildAnswer, finishRun } from '../../demo/checklists.js';
-import { buildScenes, chainSteps, goOffline, openHome, openMoreTab } from '../steps.js';
+import { createCompany, createStore } from '../../demo/accounts.js';
+import { buildAnswer, createSchedule, createTemplate, finishRun, NUMBER_TASK } from '../../demo/checklists.js';
+import { buildScenes, chainSteps, createNewUserStep, goOffline, openHome, openMoreTab } from '../steps.js';
 
 const LATE_ROUND = /^Ronda.*Late/;
 
@@ -22,7 +23,37 @@ async function finishRoundAsColleague(_page, { server, team: { manager, stores }
   await finishRun(manager, run.id, now, { answers });
 }
 
+/** Gives a new `owner` a store without staff, with an evening checklist for the staff. */
+async function createEveningChecklist(owner) {
+  const store = await createStore(owner, await createCompany(owner));
+  const template = await createTemplate(owner, store.companyId, { name: 'Fechamento', tasks: [NUMBER_TASK] });
+  const schedule = await createSchedule(owner, template, store, { startTime: '17:30', dueTime: '23:00' });
+  return { store, template, schedule };
+}
+
+async function closeStoreToday(owner) {
+  const { store } = await createEveningChecklist(owner);
+  await owner.put(`/stores/${store.id}`, { closedDates: ['2026-03-19'] });
+}
+
+/** Finishes the run as a phone does that has not received the schedule's edit. */
+async function finishWithOutdatedWindow(owner) {
+  const { store, template, schedule } = await createEveningChecklist(owner);
+  const [{ id, startAt, dueAt }] = (await owner.get(`/runs?store=${store.id}`)).items;
+  const { savedAt } = await owner.put(`/schedules/${schedule.id}`, { ...schedule, dueTime: '19:00' });
+  const answers = [buildAnswer(template.tasks[0], savedAt, { value: 4 })];
+  await finishRun(owner, id, savedAt, { startAt, dueAt, answers });
+}
+
 export default [
+  ...buildScenes(
+    { dataset: 'empty' },
+    {
+      'vacant-role': [createNewUserStep(createEveningChecklist), 'My tasks'],
+      'closed-today': [createNewUserStep(closeStoreToday)],
+      'outdated-window': [createNewUserStep(finishWithOutdatedWindow), /^Fechamento/],
+    },
+  ),
   ...buildScenes(
     { dataset: 'long', login: 'staff' },
     {
