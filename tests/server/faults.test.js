@@ -241,6 +241,7 @@ test('two processes that start after downtime create each run once', async (test
 
   await Promise.all([startServer(), startServer()]);
 
+  await waitUntil(async () => (await queryDatabase('SELECT FROM runs')).rowCount >= 3);
   await waitUntil(async () => (await queryDatabase('SELECT FROM graphile_worker.jobs')).rowCount === 0);
   assert.equal((await owner.get('/runs?from=2020-01-01')).items.length, 3);
 });
