@@ -1,7 +1,7 @@
 import { SAMPLE_LABEL_ID } from '@prumo/domain/labels';
 import { waitForText } from '../../../tests/support/preview.js';
 import { createLabel } from '../../demo/labels.js';
-import { buildScenes, createFillStep, goOffline, openMoreTab, switchToPortuguese } from '../steps.js';
+import { buildScenes, createFillStep, goOffline, openHome, openMoreTab, switchToPortuguese } from '../steps.js';
 
 const OPEN_EXPIRED = ['Labels', /^Expired/];
 const OPEN_UNLABELLED_WASTE = ['More', 'Discards without a label'];
@@ -28,7 +28,7 @@ function addBacklogLabel(_page, { team: { owner, stores } }) {
   const dates = { preparedAt: '2026-01-05T13:00:00Z', expiresAt: '2026-01-08T13:00:00Z' };
   return createLabel(owner, stores[0], { ...dates, copyCount: 12 });
 }
-const OPEN_BACKLOG = [addBacklogLabel, ...OPEN_EXPIRED, /expired over 30 days ago$/];
+const OPEN_BACKLOG = [addBacklogLabel, openHome, ...OPEN_EXPIRED, /expired over 30 days ago$/];
 
 export default [
   ...buildScenes(
