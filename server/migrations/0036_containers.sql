@@ -25,7 +25,7 @@ ALTER TABLE labels
   ADD handling text NOT NULL DEFAULT 'prepared',
   ADD source_label_id uuid,
   ADD printed_count integer,
-  -- When the server stored the outcome of the last open copy. For the outcome 'cleared' it is expires_at.
+  -- When the server stored the outcome of the last open copy.
   ADD closed_at timestamptz,
   ADD FOREIGN KEY (company_id, source_label_id) REFERENCES labels (company_id, id) ON DELETE CASCADE;
 UPDATE labels l SET

@@ -148,6 +148,15 @@ test('a container counts in each period in which it stayed in the store after it
   assert.deepEqual(await compareField(manager, 'expiredContainerCount'), [2, 1]);
 });
 
+test('clearing the label backlog leaves its containers in the earlier periods', async () => {
+  const { manager, store } = await createTeam(server);
+  await createLabel(manager, store, { preparedAt: '2026-01-01T12:00:00Z', expiresAt: '2026-01-03T12:00:00Z' });
+
+  await manager.post('/labels/backlog/clear', { storeId: store.id });
+
+  assert.deepEqual(await compareField(manager, 'expiredContainerCount'), [1, 1]);
+});
+
 test("waste counts in the period of the store's date", async () => {
   const { owner, manager, company, store } = await createTeam(server);
   const { id: productId, unit } = await createProduct(owner, company);

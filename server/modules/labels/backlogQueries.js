@@ -34,9 +34,8 @@ export async function closeAsCleared(client, labelIds, { byUserId, now }) {
      FROM labels l WHERE l.id = ANY($1)`,
     [labelIds, byUserId, now],
   );
-  // With a closed_at of now, every device would download the labels as recently closed.
-  await client.query(
-    'UPDATE labels SET used_count = copy_count - discarded_count, closed_at = expires_at WHERE id = ANY($1)',
-    [labelIds],
-  );
+  await client.query('UPDATE labels SET used_count = copy_count - discarded_count, closed_at = $2 WHERE id = ANY($1)', [
+    labelIds,
+    now,
+  ]);
 }

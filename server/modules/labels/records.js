@@ -9,10 +9,12 @@ export const labelRecordTypes = [
     type: 'label',
     roles: CHECKLIST_ROLES,
     buildIdsSql: (scope) => `
-      SELECT id FROM labels
-      WHERE store_id = ANY(${scope.storeIds}) AND is_open AND expires_at >= ${scope.date} - ${BACKLOG_DAY_COUNT}
-      UNION ALL
-      SELECT id FROM labels WHERE store_id = ANY(${scope.storeIds}) AND closed_at >= ${scope.date} - ${CLOSED_DAY_COUNT}`,
+      SELECT id FROM (
+        SELECT * FROM labels WHERE is_open
+        UNION ALL
+        SELECT * FROM labels WHERE closed_at >= ${scope.date} - ${CLOSED_DAY_COUNT}
+      ) current_labels
+      WHERE store_id = ANY(${scope.storeIds}) AND expires_at >= ${scope.date} - ${BACKLOG_DAY_COUNT}`,
     loadRecords: findLabels,
   },
 ];
