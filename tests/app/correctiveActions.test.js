@@ -1,5 +1,6 @@
 import { getActionStatus } from '@prumo/domain/correctiveActions';
 import { waitFor } from '@testing-library/react-native';
+import { saveEquipment } from '../../src/state/checklists/equipmentThunks';
 import { assignAction, reportActionDone } from '../../src/state/correctiveActions/thunks';
 import { resolveAlert } from '../../src/state/monitoring/alertThunks';
 import { selectRecords } from '../../src/state/records/selectors';
@@ -25,19 +26,34 @@ function changeAction(session, createThunk, fields) {
   return session.reduxStore.dispatch(createThunk(getFirstRecord(session, 'correctiveAction'), fields));
 }
 
-test('an alert resolved offline at 08:40 and sent at 11:50 shows 08:40 to the owner', async () => {
-  const { owner, phone, session } = await setUpAlert();
+/** Dispatches `thunk` at 08:40 without a connection, which returns at 11:50. */
+async function dispatchOffline({ phone, session }, thunk) {
   const { clock, connectivity } = phone.adapters;
   connectivity.setOnline(false);
   clock.setTime('2026-03-02T08:40:30-03:00');
-  await session.reduxStore.dispatch(resolveAlert(getFirstRecord(session, 'alert'), 'Porta fechada'));
+  await session.reduxStore.dispatch(thunk);
 
   await server.setTime('2026-03-02T11:50:00-03:00');
   clock.setTime('2026-03-02T11:50:00-03:00');
   connectivity.setOnline(true);
   await waitUntilSynced(session);
+}
+
+test('an alert resolved offline at 08:40 and sent at 11:50 shows 08:40 to the owner', async () => {
+  const { owner, phone, session } = await setUpAlert();
+
+  await dispatchOffline({ phone, session }, resolveAlert(getFirstRecord(session, 'alert'), 'Porta fechada'));
 
   expect((await owner.get('/alerts?status=resolved')).items[0].resolvedAt).toMatch(/^2026-03-02T11:40/);
+});
+
+test('equipment added offline at 08:40 and sent at 11:50 shows 08:40 in the audit log', async () => {
+  const { owner, company, store, phone, session } = await setUpAlert();
+  const fields = { storeId: store.id, kind: 'fridge', name: 'Geladeira reserva', min: 0, max: 4, isInService: true };
+
+  await dispatchOffline({ phone, session }, saveEquipment(null, fields));
+
+  expect((await owner.get(`/audit-events?company=${company.id}`)).items[0].actedAt).toMatch(/^2026-03-02T11:40/);
 });
 
 test("a manager's two offline assignments do not conflict with each other", async () => {

@@ -51,6 +51,33 @@ test('a replayed store edit is recorded once, with the fields that changed', asy
   );
 });
 
+async function getTimesOfEdit(actedAt, buildPath) {
+  const team = await createTeam(server);
+  const schedule = await createSchedule(team.owner, await createTemplate(team.owner, team.company.id), team.store);
+  server.clock.setTime('2026-03-02T14:50:00Z');
+  await team.owner.put(buildPath(schedule), { ...schedule, name: 'Sé', active: false, actedAt });
+  const [event] = (await getAuditPage(team)).items;
+  return [event.actedAt, event.createdAt];
+}
+
+test('an event has the actedAt of its request and the time of receipt', async () => {
+  const times = await getTimesOfEdit('2026-03-02T11:40:00Z', ({ storeId }) => `/stores/${storeId}`);
+
+  assert.deepEqual(times, ['2026-03-02T11:40:00.000Z', '2026-03-02T14:50:00.000Z']);
+});
+
+test('a schedule event has the actedAt of its request', async () => {
+  const [actedAt] = await getTimesOfEdit('2026-03-02T11:40:00Z', ({ id }) => `/schedules/${id}`);
+
+  assert.equal(actedAt, '2026-03-02T11:40:00.000Z');
+});
+
+test("an event's actedAt is never after its receipt", async () => {
+  const [actedAt] = await getTimesOfEdit('2026-03-09T11:40:00Z', ({ storeId }) => `/stores/${storeId}`);
+
+  assert.equal(actedAt, '2026-03-02T14:50:00.000Z');
+});
+
 test('GET /audit-events pages one subject type from newest to oldest', async () => {
   const team = await createTeam(server);
 

@@ -1,13 +1,15 @@
 import { insertRow, queryRows } from '../../database/rows.js';
 
 /**
- * Records that `member` performed `action` on a subject. `details` holds ids and the names of things. Only a
- * `renamed` event holds a person's name, and none an e-mail address, because account deletion has to find them.
+ * Records that `member` performed `action` on a subject, at `member.actedAt` or else at `createdAt`. `details` holds
+ * ids and the names of things. Only a `renamed` event holds a person's name, and none an e-mail address, because
+ * account deletion has to find them.
  */
 export function insertAuditEvent(client, member, { subjectType, subjectId, action, details = {}, createdAt }) {
   return insertRow(client, 'audit_events', {
     companyId: member.companyId,
     byUserId: member.userId,
+    actedAt: member.actedAt,
     subjectType,
     subjectId,
     action,
@@ -20,11 +22,11 @@ export function insertAuditEvent(client, member, { subjectType, subjectId, actio
 export async function insertAuditEvents(client, member, events) {
   if (events.length === 0) return;
   await client.query(
-    `INSERT INTO audit_events (company_id, by_user_id, subject_type, subject_id, action, details, created_at)
-     SELECT $1, $2, "subjectType", "subjectId", action, coalesce(details, '{}'), "createdAt"
-     FROM json_to_recordset($3)
+    `INSERT INTO audit_events (company_id, by_user_id, acted_at, subject_type, subject_id, action, details, created_at)
+     SELECT $1, $2, $3, "subjectType", "subjectId", action, coalesce(details, '{}'), "createdAt"
+     FROM json_to_recordset($4)
        AS input ("subjectType" text, "subjectId" uuid, action text, details jsonb, "createdAt" timestamptz)`,
-    [member.companyId, member.userId, JSON.stringify(events)],
+    [member.companyId, member.userId, member.actedAt, JSON.stringify(events)],
   );
 }
 
@@ -45,7 +47,8 @@ const buildStoreNamesSql = (detailName) => `ARRAY(
 export function listAuditEvents(client, companyId, { subjectType, beforeId, limit }) {
   return queryRows(
     client,
-    `SELECT e.*, author.name AS by_user_name, s.name AS store_name,
+    `SELECT e.id, e.company_id, e.by_user_id, e.subject_type, e.subject_id, e.action, e.details, e.created_at,
+       least(e.acted_at, e.created_at) AS acted_at, author.name AS by_user_name, s.name AS store_name,
        coalesce(e.details ->> 'name', subject_user.name, m.invite_email) AS subject_name,
        ${buildStoreNamesSql('addedStoreIds')} AS added_store_names,
        ${buildStoreNamesSql('removedStoreIds')} AS removed_store_names

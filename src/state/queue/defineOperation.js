@@ -35,7 +35,8 @@ const DEFAULTS = {
  * - `applyOperation(records, operation)`: predicts the result. It must be idempotent, because after a lost response
  *   the stored records already hold the result.
  * - `buildRequests(operation, batch)`: the requests to send in order, each `{method, path, body, includesSentAt?}` or
- *   `{path, photoKey}`. A retry repeats all of them. `includesSentAt` adds the device's uncorrected time to `body`.
+ *   `{path, photoKey}`. A retry repeats all of them. Every `body` gets the operation's `createdAt` as `actedAt`, and
+ *   `includesSentAt` adds the device's uncorrected time.
  * - `describeOperation(payload)`: `{labelKey, name?, storeId?, groupId?, countKey?}` for the unsent-items screen.
  *   Users see a group, by default the subject, as one item. `countKey` translates how many of this type it has.
  */

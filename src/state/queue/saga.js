@@ -25,8 +25,9 @@ async function uploadPhoto({ adapters, api, userId }, { path, photoKey }) {
   if (uploadPart) await api.uploadFile(path, uploadPart);
 }
 
-function sendJson({ adapters, api }, { method, path, body, includesSentAt }) {
-  return api.sendJson(method, path, includesSentAt ? { ...body, sentAt: adapters.clock.now().toISOString() } : body);
+function sendJson({ adapters, api }, { method, path, body, includesSentAt }, operation) {
+  const sentAt = includesSentAt ? adapters.clock.now().toISOString() : undefined;
+  return api.sendJson(method, path, { actedAt: operation.createdAt, sentAt, ...body });
 }
 
 /** Returns the local changes that the response calls for. */
@@ -34,7 +35,7 @@ async function sendRequests(services, batch) {
   const [operation] = batch;
   try {
     for (const request of operation.definition.buildRequests(operation, batch)) {
-      await (request.photoKey ? uploadPhoto : sendJson)(services, request);
+      await (request.photoKey ? uploadPhoto(services, request) : sendJson(services, request, operation));
     }
     return [];
   } catch (error) {

@@ -13,6 +13,7 @@ const SUBJECT_ICONS = {
   member: 'account-outline',
   store: 'storefront-outline',
   template: 'clipboard-list-outline',
+  equipment: 'fridge-outline',
   routine: 'calendar-sync-outline',
   schedule: 'calendar-clock',
   run: 'clipboard-check-outline',
@@ -31,6 +32,8 @@ export default function AuditEventCard({ event, timezone }) {
     store: event.storeName,
   });
   const detailLines = listEventDetails({ t, formatters }, event);
+  const actedTime = formatDateTime(event.actedAt, timezone);
+  const receivedTime = formatDateTime(event.createdAt, timezone);
 
   return (
     <Card>
@@ -43,7 +46,10 @@ export default function AuditEventCard({ event, timezone }) {
               {detailLines.join('\n')}
             </AppText>
           )}
-          <AppText variant="caption">{formatDateTime(event.createdAt, timezone)}</AppText>
+          <AppText variant="caption">{actedTime}</AppText>
+          {receivedTime !== actedTime && (
+            <AppText variant="caption">{t('evidence.received', { time: receivedTime })}</AppText>
+          )}
         </Fill>
       </Row>
     </Card>
