@@ -20,6 +20,11 @@ function sendAnswers({ staff, runId, buildFirstAnswer }, ...answerFields) {
   return staff.post(`/runs/${runId}/answers`, { answers: answerFields.map(buildFirstAnswer) });
 }
 
+async function uploadKitchenPhoto({ staff, store }) {
+  const picture = globalThis.nodeHost.sharp(Buffer.from(drawKitchenPicture(1)));
+  return uploadPhoto(staff, store, await picture.jpeg().toBuffer());
+}
+
 async function openStoreRuns({ manager, store }) {
   const phone = await launchSignedInApp(server, manager, store);
   await screen.findAllByText('Abertura');
@@ -186,6 +191,27 @@ test('resolving an alert requires a note', async () => {
   expect(await screen.findByText('Fill in this field.')).toBeOnTheScreen();
 });
 
+test('the form that resolves the alert of a corrected reading marks it as replaced', async () => {
+  const checklist = await createScheduledChecklist(server);
+  await sendAnswers(checklist, { value: 9 }, { value: 4 });
+  await openRunDetail(checklist);
+
+  await pressControl('Resolve');
+
+  await screen.findByText('Mark as resolved');
+  expect(screen.getByText('Replaced answer')).toBeOnTheScreen();
+});
+
+test("an alert shows its answer's photo", async () => {
+  const checklist = await createScheduledChecklist(server);
+  await sendAnswers(checklist, { value: 9, photoKey: await uploadKitchenPhoto(checklist) });
+  await openStoreRuns(checklist);
+
+  await pressControls('More', 'Alerts');
+
+  expect(await screen.findByLabelText(/^Open photo/)).toBeOnTheScreen();
+});
+
 test('run detail shows replaced answers and unanswered tasks', async () => {
   const checklist = await createScheduledChecklist(server, { tasks: [NUMBER_TASK, CHECK_TASK] });
   await sendAnswers(checklist, { value: 9 }, { value: 4 });
@@ -235,11 +261,7 @@ test("a tap on an answer's location shows its coordinates in a build without a m
 
 async function openPhoto() {
   const checklist = await createScheduledChecklist(server, { tasks: [PHOTO_TASK] });
-  const bytes = await globalThis.nodeHost
-    .sharp(Buffer.from(drawKitchenPicture(1)))
-    .jpeg()
-    .toBuffer();
-  const photoKey = await uploadPhoto(checklist.staff, checklist.store, bytes);
+  const photoKey = await uploadKitchenPhoto(checklist);
   await sendAnswers(checklist, { photoKey });
   await openRunDetail(checklist);
   await pressControl('Open photo: Bancadas higienizadas');

@@ -28,7 +28,13 @@ export default function AlertCard({ alert, showsStore = false }) {
         </Evidence>
         {alert.isReplaced && <KindBadge kind="replaced" />}
       </Touchable>
-      <AlertStatus answer={alert} resolution={alert} storeName={alert.storeName} timezone={alert.timezone} />
+      <AlertStatus
+        answer={alert}
+        isReplaced={alert.isReplaced}
+        resolution={alert}
+        storeName={alert.storeName}
+        timezone={alert.timezone}
+      />
     </Card>
   );
 }

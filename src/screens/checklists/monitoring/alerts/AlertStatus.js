@@ -14,7 +14,7 @@ import { SIZES, useTheme } from '../../../../theme';
 import FactList from '../../FactList';
 
 /** Shows how the alert of `answer` was resolved, or that it is open, with a Resolve button for the store's managers. */
-export default function AlertStatus({ answer, resolution, storeName, timezone }) {
+export default function AlertStatus({ answer, isReplaced, resolution, storeName, timezone }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -52,9 +52,7 @@ export default function AlertStatus({ answer, resolution, storeName, timezone })
             variant="secondary"
             isCompact
             label={t('alerts.resolve')}
-            onPress={() =>
-              navigation.navigate('ResolveAlert', { answer, storeName, isReplaced: resolution.isReplaced })
-            }
+            onPress={() => navigation.navigate('ResolveAlert', { answer, storeName, isReplaced })}
           />
         )}
       </Row>

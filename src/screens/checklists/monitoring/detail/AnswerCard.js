@@ -44,7 +44,13 @@ export default function AnswerCard({ run, answer, kind }) {
         </View>
       ))}
       {answer.alert && (
-        <AlertStatus answer={answer} resolution={answer.alert} storeName={run.storeName} timezone={run.timezone} />
+        <AlertStatus
+          answer={answer}
+          isReplaced={kind === 'replaced'}
+          resolution={answer.alert}
+          storeName={run.storeName}
+          timezone={run.timezone}
+        />
       )}
       {answer.task.evidence === 'number' && <ReadingsButton run={run} task={answer.task} />}
     </Card>
