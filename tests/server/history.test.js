@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
+import { addMember } from '../../dev/demo/accounts.js';
 import { NUMBER_TASK, uploadPhoto } from '../../dev/demo/checklists.js';
 import { createScheduledChecklist } from '../support/checklists.js';
 import { JPEG, UNDECODABLE_JPEG } from '../support/photos.js';
@@ -110,4 +111,25 @@ test("GET /thumbnails returns 403 for another store's photo", async () => {
   const photoKey = await uploadPhoto(owner, otherStore, JPEG);
 
   assert.equal((await manager.send('GET', `/thumbnails?store=${store.id}&photoKeys=${photoKey}`)).status, 403);
+});
+
+test('GET /run-templates gives an auditor a deleted template that has runs in the store', async () => {
+  const checklist = await createScheduledChecklist(server);
+  const { owner, store, schedule, template } = checklist;
+  const auditor = await addMember(owner, 'auditor', [store]);
+  await checklist.staff.post(`/runs/${checklist.runId}/answers`, {
+    answers: [checklist.buildFirstAnswer({ value: 4 })],
+  });
+  await owner.delete(`/schedules/${schedule.id}`);
+  await owner.delete(`/templates/${template.id}`);
+
+  const { items } = await auditor.get(`/run-templates?store=${store.id}`);
+
+  assert.deepEqual(items, [{ id: template.id, name: 'Abertura' }]);
+});
+
+test('GET /run-templates omits a template that has runs only in another store', async () => {
+  const { owner, otherStore } = await createScheduledChecklist(server);
+
+  assert.deepEqual((await owner.get(`/run-templates?store=${otherStore.id}`)).items, []);
 });

@@ -8,11 +8,13 @@ import {
 } from '@prumo/domain/monitoring';
 import { idSchema, pageFields } from '@prumo/domain/validation';
 import { z } from 'zod';
+import { buildPage, parseIdPage } from '../../database/pagination.js';
 import { authorizeRequest } from '../../http/authorize.js';
 import { handleLimitedRead } from '../../http/limitedReads.js';
 import { requireRowRole, requireScopeRole, requireStoreRole } from '../../http/policies.js';
 import { listScopeStoreIds } from '../../http/scope.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
+import { listRunTemplates } from '../templates/queries.js';
 import { listAlerts, resolveAlert } from './alerts.js';
 import { getComparison } from './comparison.js';
 import { listReadings, listThumbnails } from './evidence.js';
@@ -35,6 +37,7 @@ const readingsQuerySchema = periodSchema
     ...pageFields,
   })
   .refine((query) => query.equipment || (query.template && query.task), 'equipment, or template and task, is required');
+const runTemplatesQuerySchema = z.object({ store: idSchema, ...pageFields });
 const thumbnailsQuerySchema = z.object({
   store: idSchema,
   photoKeys: z
@@ -82,6 +85,16 @@ export function addMonitoringRoutes(router, dependencies) {
     validateQuery(readingsQuerySchema),
     async (request, response) => {
       response.json(await listReadings(dependencies, request.validQuery));
+    },
+  );
+
+  router.get(
+    '/run-templates',
+    authorizeRequest(requireStoreMonitoringAccess),
+    validateQuery(runTemplatesQuerySchema),
+    async (request, response) => {
+      const page = parseIdPage(request.validQuery);
+      response.json(buildPage(await listRunTemplates(dependencies.pool, request.validQuery.store, page), page.limit));
     },
   );
 

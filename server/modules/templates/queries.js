@@ -48,6 +48,18 @@ export function listRunnableTemplates(client, member, templateIds) {
   );
 }
 
+/** Lists the `id` and latest `name` of the templates, deleted ones too, that have a run in the store. */
+export function listRunTemplates(client, storeId, { afterId, limit }) {
+  return queryRows(
+    client,
+    `SELECT t.id, v.name FROM templates t JOIN template_versions v ON v.template_id = t.id AND v.version = t.version
+     WHERE t.id = ANY(ARRAY(SELECT DISTINCT template_id FROM runs WHERE store_id = $1))
+       AND ($2::uuid IS NULL OR t.id > $2)
+     ORDER BY t.id LIMIT $3`,
+    [storeId, afterId, limit + 1],
+  );
+}
+
 export function findTemplateVersion(client, templateId, version) {
   return queryRow(client, 'SELECT * FROM template_versions WHERE template_id = $1 AND version = $2', [
     templateId,

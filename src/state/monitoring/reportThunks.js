@@ -12,7 +12,6 @@ import buildPath from '../../utils/buildPath';
 import { getPeriodActionsSource } from '../correctiveActions/sources';
 import { fetchRecords } from '../lists/thunks';
 import { selectStore, selectUser } from '../scope/selectors';
-import { selectReportTemplates } from './selectors';
 import { getHistorySource } from './sources';
 
 // A file name is limited to 255 bytes.
@@ -83,12 +82,11 @@ function shareRuns({ format, includesPhotos, ...report }, controls) {
   };
 }
 
-/** Without `templateIds`, the report covers every checklist. */
-export function sharePeriodReport({ store, from, to, templateIds, ...options }, controls) {
+/** The report covers `templates`, each `{id, name}`, or every checklist when there are none. */
+export function sharePeriodReport({ store, from, to, templates, ...options }, controls) {
   return async (dispatch, getState, { api }) => {
     const period = { from, to };
-    const templates = selectReportTemplates(getState(), store).filter(({ id }) => templateIds.includes(id));
-    const isIncluded = (run) => templates.length === 0 || templateIds.includes(run.templateId);
+    const isIncluded = (run) => templates.length === 0 || templates.some(({ id }) => id === run.templateId);
     const runs = (await fetchDescribedRuns(api, { store, period }, controls)).filter(isIncluded);
     if (controls.signal.aborted) return;
     if (runs.length === 0) throw new AppError('empty_period', `Store ${store.id} has no run from ${from} to ${to}`);

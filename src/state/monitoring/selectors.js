@@ -2,7 +2,6 @@ import { isManagerRole } from '@prumo/domain/access';
 import { listTodayRuns } from '@prumo/domain/checklists';
 import { isActionOverdue } from '@prumo/domain/correctiveActions';
 import { getDocumentStatus } from '@prumo/domain/documents';
-import { sortByName } from '@prumo/domain/input';
 import { countRunsByStatus } from '@prumo/domain/monitoring';
 import { getLocalDate } from '@prumo/domain/time';
 import { createSelector } from '@reduxjs/toolkit';
@@ -43,16 +42,3 @@ export function selectDashboardRow(state, store, now) {
     hasTemplates: selectTemplates(state, companyId).length > 0,
   };
 }
-
-/** Selects the `{id, name}` of the checklists that a report can be limited to. An auditor knows most only from runs. */
-export const selectReportTemplates = createSelector(
-  (state, store) => selectTemplates(state, store.companyId),
-  (state, store) => selectRecordsWhere(state, 'run', 'storeId', store.id),
-  (templates, runs) => {
-    const namesById = new Map([
-      ...runs.map((run) => [run.templateId, run.name]),
-      ...templates.map(({ id, name }) => [id, name]),
-    ]);
-    return sortByName([...namesById].map(([id, name]) => ({ id, name })));
-  },
-);

@@ -49,6 +49,10 @@ export function getReadingsSource({ storeId, equipmentId, templateId, taskDefId 
   return buildSource('/readings', storeId, { ...subject, ...period });
 }
 
+export function getRunTemplatesSource(storeId) {
+  return buildSource('/run-templates', storeId);
+}
+
 export function getScoresSource(storeId, templateId, period) {
   return buildSource('/scores', storeId, { template: templateId, ...period });
 }

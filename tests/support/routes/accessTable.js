@@ -80,6 +80,7 @@ export const ADMITTED_CALLERS = {
   'GET /readings': MONITORS,
   'GET /readings (equipment)': MONITORS,
   'GET /scores': MONITORS,
+  'GET /run-templates': MONITORS,
   'GET /thumbnails': MONITORS,
   'GET /alerts': MONITORS,
   'POST /alerts/:id/resolve': STORE_MANAGERS,

@@ -129,6 +129,7 @@ function buildMonitoringSamples({ ids }) {
     'GET /scores': { query: { store: ids.store, template: ids.template, ...PERIOD, ...FIRST_PAGE } },
     'GET /notifications': { query: FIRST_PAGE },
     'POST /notifications/read': { body: { ids: [ids.notification] } },
+    'GET /run-templates': { query: { store: ids.store, ...FIRST_PAGE } },
     'GET /thumbnails': { query: { store: ids.store, photoKeys: ids.photo } },
   };
 }

@@ -1,3 +1,4 @@
+import { sortByName } from '@prumo/domain/input';
 import { countPeriodDays, getRecentPeriod, REPORT_FORMATS, reportOptionsSchema } from '@prumo/domain/monitoring';
 import { getLocalDate } from '@prumo/domain/time';
 import { useWatch } from 'react-hook-form';
@@ -10,9 +11,11 @@ import Screen from '../../../../components/Screen';
 import ScrollContent from '../../../../components/ScrollContent';
 import SyncBanners from '../../../../components/SyncBanners';
 import useActiveStore from '../../../../hooks/useActiveStore';
+import useList from '../../../../hooks/useList';
 import useNow from '../../../../hooks/useNow';
 import useSchemaForm from '../../../../hooks/useSchemaForm';
 import { sharePeriodReport } from '../../../../state/monitoring/reportThunks';
+import { getRunTemplatesSource } from '../../../../state/monitoring/sources';
 import { buildStoreOptions } from '../../../../utils/storeFilters';
 import DayCountChips from '../DayCountChips';
 import PeriodFields from '../PeriodFields';
@@ -43,9 +46,12 @@ export default function InspectionReportScreen({ route }) {
   const { storeId, format, from, to } = useWatch({ control: form.control });
   const store = stores.find(({ id }) => id === storeId) ?? initialStore;
   const today = getLocalDate(now, store.timezone);
+  const templates = sortByName(useList(getRunTemplatesSource(store.id)).records);
 
   const selectDayCount = (dayCount) => form.reset({ ...form.getValues(), ...getRecentPeriod(today, dayCount) });
-  const submitForm = form.handleSubmit((options) => shareReport({ ...options, store }));
+  const submitForm = form.handleSubmit(({ templateIds, ...options }) =>
+    shareReport({ ...options, store, templates: templates.filter(({ id }) => templateIds.includes(id)) }),
+  );
 
   return (
     <Screen
@@ -78,7 +84,7 @@ export default function InspectionReportScreen({ route }) {
           hint={t(`inspection.formatHints.${format}`)}
           options={REPORT_FORMATS.map((value) => ({ value, label: t(`inspection.formats.${value}`) }))}
         />
-        <ReportContentFields form={form} store={store} format={format} />
+        <ReportContentFields form={form} templates={templates} format={format} />
       </ScrollContent>
       <ReportProgress progress={progress} />
     </Screen>

@@ -1,14 +1,11 @@
 import { MAX_REPORT_PHOTO_COUNT } from '@prumo/domain/monitoring';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import FormField from '../../../../components/fields/FormField';
 import SelectField from '../../../../components/fields/SelectField';
 import SwitchField from '../../../../components/fields/SwitchField';
-import { selectReportTemplates } from '../../../../state/monitoring/selectors';
 
-export default function ReportContentFields({ form, store, format }) {
+export default function ReportContentFields({ form, templates, format }) {
   const { t } = useTranslation();
-  const templates = useSelector((state) => selectReportTemplates(state, store));
   return (
     <>
       {templates.length > 1 && (
