@@ -41,4 +41,5 @@ export const actionCommentSchema = actionNoteSchema.extend({
 export const closeActionSchema = actionNoteSchema.extend({
   lastAlertId: allowNull(idSchema),
   closedAt: instantSchema.optional(),
+  writeId: editFields.writeId,
 });

@@ -127,13 +127,27 @@ test('a failure after the closing opens a new action', async () => {
   assert.deepEqual(listSummaries(await listOpenActions(manager, store)), ['Geladeira 1: 1']);
 });
 
-test("a second person's closing returns 409 and keeps the first", async () => {
+test("a second person's closing leaves the first in place", async () => {
   const { owner, path, closeAction } = await setUpAction();
   await closeAction();
 
-  await assert.rejects(owner.post(`${path}/close`, { note: 'Outra nota' }), /409.*action_already_closed/);
+  const action = await owner.post(`${path}/close`, { note: 'Outra nota' });
 
-  assert.equal((await owner.get(path)).closingNote, 'Termostato trocado');
+  assert.equal(action.closingNote, 'Termostato trocado');
+});
+
+test("a second person's closing becomes one comment with its photo, also when it is replayed", async () => {
+  const { owner, store, path, closeAction } = await setUpAction();
+  const closing = { note: 'Outra nota', photoKey: await uploadPhoto(owner, store, JPEG), writeId: randomUUID() };
+  await closeAction();
+
+  await owner.post(`${path}/close`, closing);
+  const { comments } = await owner.post(`${path}/close`, closing);
+
+  assert.deepEqual(
+    comments.map(({ note, photoKey }) => [note, photoKey]),
+    [['Outra nota', closing.photoKey]],
+  );
 });
 
 test('an action closes when the last of its alerts is resolved', async () => {

@@ -1,4 +1,5 @@
 // `target` is the action's row as the policy read it, before the lock.
+import { randomUUID } from 'node:crypto';
 import { KITCHEN_ROLES } from '@prumo/domain/access';
 import { MAX_ACTION_COMMENT_COUNT } from '@prumo/domain/correctiveActions';
 import { clampDeviceTime } from '@prumo/domain/time';
@@ -39,10 +40,6 @@ function changeAction({ pool, clock }, target, writeChange) {
   });
 }
 
-function createClosedError({ id, closedAt }) {
-  return new ConflictError('action_already_closed', `Corrective action ${id} was closed at ${closedAt}`);
-}
-
 async function requireStorePhoto(client, storeId, photoKey) {
   if (!photoKey) return;
   const photo = await findRow(client, 'photos', photoKey);
@@ -77,7 +74,9 @@ export function assignAction(dependencies, member, target, { assigneeId, dueDate
     const { isReplay } = await lockVersioned(client, 'corrective_actions', id, edit);
     if (isReplay) return findAction(client, id);
 
-    if (action.closedAt) throw createClosedError(action);
+    if (action.closedAt) {
+      throw new ConflictError('action_already_closed', `Corrective action ${id} was closed at ${action.closedAt}`);
+    }
     if (!KITCHEN_ROLES.includes(await findStoreRole(client, storeId, assigneeId))) {
       throw new BadRequestError('assignee_not_in_store', `assigneeId ${assigneeId} does not work in store ${storeId}`);
     }
@@ -95,32 +94,39 @@ export function assignAction(dependencies, member, target, { assigneeId, dueDate
   });
 }
 
-/** Stores a comment, also on a closed action, because it may have been written offline before the closing. */
-export function addComment(dependencies, member, target, { commentedAt, ...fields }) {
-  return changeAction(dependencies, target, async (client, action, timeBounds) => {
-    const { id: correctiveActionId, companyId, storeId } = action;
-    const content = { ...fields, companyId, storeId, correctiveActionId, byUserId: member.userId };
-    await requireStorePhoto(client, storeId, content.photoKey);
-    const { row, isApplied } = await insertOnce(client, 'corrective_action_comments', {
-      ...content,
-      commentedAt: clampDeviceTime(commentedAt, timeBounds),
-      receivedAt: timeBounds.receivedAt,
-    });
-    if (Object.entries(content).some(([name, value]) => row[name] !== value)) {
-      throw new ConflictError('duplicate', `Comment ${content.id} is stored with different content`);
-    }
-    if ((await countComments(client, action.id)) > MAX_ACTION_COMMENT_COUNT) {
-      const message = `Corrective action ${action.id} already has ${MAX_ACTION_COMMENT_COUNT} comments`;
-      throw new ConflictError('comment_limit_reached', message);
-    }
-    const isAssignee = !action.closedAt && action.assigneeId === member.userId;
-    if (isApplied && row.isDoneReport && isAssignee) await notifyDoneReport(client, action, row);
-    return { ...content, commentedAt: row.commentedAt, receivedAt: row.receivedAt };
+async function insertComment(client, action, timeBounds, { commentedAt, ...fields }) {
+  const { id: correctiveActionId, companyId, storeId } = action;
+  const content = { ...fields, companyId, storeId, correctiveActionId };
+  await requireStorePhoto(client, storeId, content.photoKey);
+  const { row, isApplied } = await insertOnce(client, 'corrective_action_comments', {
+    ...content,
+    commentedAt: clampDeviceTime(commentedAt, timeBounds),
+    receivedAt: timeBounds.receivedAt,
   });
+  if (Object.entries(content).some(([name, value]) => row[name] !== value)) {
+    throw new ConflictError('duplicate', `Comment ${content.id} is stored with different content`);
+  }
+  if ((await countComments(client, action.id)) > MAX_ACTION_COMMENT_COUNT) {
+    const message = `Corrective action ${action.id} already has ${MAX_ACTION_COMMENT_COUNT} comments`;
+    throw new ConflictError('comment_limit_reached', message);
+  }
+  const isAssignee = !action.closedAt && action.assigneeId === row.byUserId;
+  if (isApplied && row.isDoneReport && isAssignee) await notifyDoneReport(client, action, row);
+  return { ...content, commentedAt: row.commentedAt, receivedAt: row.receivedAt };
 }
 
-/** Keeps the first closing. Its replay, the same note and photo from the same user, succeeds; any other gets 409. */
-export function closeAction(dependencies, { userId }, target, { note, photoKey, lastAlertId, closedAt }) {
+/** Stores a comment, also on a closed action, because it may have been written offline before the closing. */
+export function addComment(dependencies, member, target, fields) {
+  return changeAction(dependencies, target, (client, action, timeBounds) =>
+    insertComment(client, action, timeBounds, { ...fields, byUserId: member.userId }),
+  );
+}
+
+/**
+ * Keeps the first closing. The same note and photo from the same user is its replay. Any other closing becomes a
+ * comment, so that its note and photo are not lost.
+ */
+export function closeAction(dependencies, { userId }, target, { note, photoKey, lastAlertId, closedAt, writeId }) {
   return changeAction(dependencies, target, async (client, action, timeBounds) => {
     if (!action.closedAt) {
       await requireStorePhoto(client, action.storeId, photoKey);
@@ -128,7 +134,8 @@ export function closeAction(dependencies, { userId }, target, { note, photoKey, 
       const times = { resolvedAt: clampDeviceTime(closedAt, timeBounds), receivedAt: timeBounds.receivedAt };
       await closeOpenAction(client, action, { userId, note, photoKey, lastAlertId, ...times });
     } else if (action.closedByUserId !== userId || action.closingNote !== note || action.photoKey !== photoKey) {
-      throw createClosedError(action);
+      const comment = { note, photoKey, isDoneReport: false, byUserId: userId, commentedAt: closedAt };
+      await insertComment(client, action, timeBounds, { ...comment, id: writeId ?? randomUUID() });
     }
     return findAction(client, action.id);
   });

@@ -87,6 +87,6 @@ export const buildCloseOperation = defineOperation({
     applyActionClosing(records, action.id, operation);
   },
 
-  buildRequests: ({ createdAt, payload: { action, note, photoKey } }) =>
-    buildNoteRequests(action, 'close', { note, photoKey, lastAlertId: action.lastAlertId, closedAt: createdAt }),
+  buildRequests: ({ id: writeId, createdAt: closedAt, payload: { action, note, photoKey } }) =>
+    buildNoteRequests(action, 'close', { note, photoKey, lastAlertId: action.lastAlertId, closedAt, writeId }),
 });
