@@ -71,7 +71,11 @@ const commentOnOpenAction = createNoteCommand(
   commentOnAction,
   'SELECT FROM corrective_action_comments WHERE note = $1',
 );
-const closeOpenAction = createNoteCommand(closeAction, 'SELECT FROM corrective_actions WHERE closing_note = $1');
+const closeOpenAction = createNoteCommand(
+  closeAction,
+  `SELECT FROM corrective_actions WHERE closing_note = $1
+   UNION ALL SELECT FROM corrective_action_comments WHERE note = $1`,
+);
 
 export default {
   createData,
