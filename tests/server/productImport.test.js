@@ -199,6 +199,15 @@ test("a manager's values for a shared product are saved for the manager's store"
   );
 });
 
+test("a manager's values leave the own values of a store out of scope alone", async () => {
+  const { importLines, findProduct, manager, otherStore } = await setUpCatalog();
+  const expectedProduct = await findProduct('Molho', otherStore);
+
+  await importLines(manager, ['Produto;Unidade;Estoque ideal;Refrigerado', 'Molho;L;70;1 dia']);
+
+  assert.deepEqual(await findProduct('Molho', otherStore), expectedProduct);
+});
+
 test("a manager's price at a shared supplier is saved for the manager's store", async () => {
   const { importLines, listPrices, manager, store } = await setUpCatalog();
 

@@ -96,7 +96,8 @@ export function planValues(index, storedProduct, rows) {
   ]);
   const storePlans = [...storeIds].map((storeId) => {
     const override = overridesByStoreId.get(storeId) ?? createOverride(product.id, storeId);
-    const cells = { ...sharedCells, ...getCells(storeId) };
+    // A store out of scope only follows the company's edit.
+    const cells = member.storeIds.includes(storeId) ? { ...sharedCells, ...getCells(storeId) } : {};
     return planStoreValues(index, { storedProduct, product, companyCells }, override, cells);
   });
   return {
