@@ -76,6 +76,18 @@ test('a namesake in another store is added when the file also lists the first', 
   assert.deepEqual(listCounts(await team.importLines(team.owner, lines, { mode: 'preview' })), [1, 0, 2]);
 });
 
+test('a cook with the name and store of a listed account is added', async () => {
+  const lines = [HEADER, `Ana Souza;${team.staff.user.email};Equipe;Centro`, 'Ana Souza;;Equipe;Centro'];
+
+  assert.deepEqual(listCounts(await team.importLines(team.owner, lines, { mode: 'preview' })), [1, 0, 1]);
+});
+
+test("a cook's namesake is invited when the file also lists the cook", async () => {
+  const lines = [...TEAM_LINES, 'Bia Rocha;bia@example.com;Equipe;Centro'];
+
+  assert.deepEqual(listCounts(await team.importLines(team.owner, lines, { mode: 'preview' })), [1, 0, 2]);
+});
+
 test('a name alone does not change an account that has an e-mail address', async () => {
   const lines = [HEADER, 'Marcos Lima;;Equipe;Manaus'];
 
@@ -107,6 +119,7 @@ const ERROR_CASES = [
   ['owner', ['Davi;;Equipe;'], [2, 'Lojas', 'store_required']],
   ['owner', ['Davi;;;Centro', 'davi;;Equipe;Centro'], [3, 'Nome', 'duplicate_person']],
   ['owner', ['Davi;d@example.com;;Centro', 'Duda;D@example.com;;Manaus'], [3, 'E-mail', 'duplicate_person']],
+  ['owner', ['Bia Rocha;bia@example.com;Equipe;Centro'], [2, 'E-mail', 'signs_in_by_code']],
   ['manager', ['Davi;d@example.com;Gerente;Centro'], [2, 'Função', 'role_not_allowed']],
   ['manager', ['Caio;caio@example.com;Equipe;Centro'], [2, 'Função', 'role_not_allowed']],
   ['manager', ['Davi;;Equipe;Centro, Manaus'], [2, 'Lojas', 'unknown_store']],

@@ -7,20 +7,24 @@ import { createNameIndex } from '../names.js';
 import { createRowError } from '../rowErrors.js';
 import { listStoreNames, parseStoreList } from './storeLists.js';
 
-/** Returns the lookups into `team`. */
-export function indexTeam({ member, stores, members }) {
+/** Returns a key that the rows of one e-mail address, or of one name without an address, share. */
+export const getPersonKey = (row) => row.email ?? normalizeText(row.name);
+
+/** Returns the lookups into `team` for a file's `rows`. */
+export function indexTeam({ member, stores, members }, rows) {
+  const listedKeys = new Set(rows.map(getPersonKey));
+  const isListed = (person) => listedKeys.has(getPersonKey(person));
   const membersByEmail = groupBy(members, ({ email }) => email);
-  const listMembersByName = createNameIndex(members);
+  // A member whom one row names by address is not also the person of a row without one.
+  const listMembersByName = createNameIndex(members.filter((person) => !person.email || !isListed(person)));
   return {
     member,
     stores,
     listStoresByName: createNameIndex(stores),
     listMatchingMembers: (row) => (row.email ? (membersByEmail.get(row.email) ?? []) : listMembersByName(row.name)),
+    listOmittedCodeMembers: createNameIndex(members.filter((person) => !person.email && !isListed(person))),
   };
 }
-
-/** Returns a key that the rows of one e-mail address, or of one name without an address, share. */
-export const getPersonKey = (row) => row.email ?? normalizeText(row.name);
 
 const rejectRow = (row, field, code, details) => ({ errors: [createRowError(row, field, code, details)] });
 const getAccessKey = ({ role, storeIds }) => (role === 'owner' ? role : `${role}:${[...storeIds].sort()}`);
@@ -56,6 +60,13 @@ function planAccess(index, row, member, access) {
 
 function getDefaultAccess({ storeIds }) {
   return { role: 'staff', storeIds: storeIds.length === 1 ? storeIds : [] };
+}
+
+function planCreation(index, row) {
+  // An address typed into the exported row of a member who signs in by code would add that person a second time.
+  const isCodeMember = row.email && index.listOmittedCodeMembers(row.name).length > 0;
+  if (isCodeMember) return rejectRow(row, 'email', 'signs_in_by_code', { value: row.name });
+  return planAccess(index, row, null, applyRow(getDefaultAccess(index.member), row));
 }
 
 function planUpdate(index, row, member) {
@@ -101,7 +112,7 @@ export function planMembers(index, rows) {
   return results.map(({ row, errors }) => {
     if (errors) return { errors };
     if (!changedRows.has(row)) return { name: row.name, status: 'unchanged', changes: [], errors: [] };
-    if (candidates.length === 0) return planAccess(index, row, null, applyRow(getDefaultAccess(index.member), row));
+    if (candidates.length === 0) return planCreation(index, row);
     if (candidates.length === 1 && changedRows.size === 1) return planUpdate(index, row, candidates[0]);
     return rejectRow(row, 'name', 'ambiguous_person', { value: row.name });
   });

@@ -19,7 +19,7 @@ async function loadTeam(client, member) {
 }
 
 async function planTeam(team, rows) {
-  const index = indexTeam(team);
+  const index = indexTeam(team, rows);
   const rowGroups = [...groupBy(rows, getPersonKey).values()];
   return { items: await flatMapInBatches(rowGroups, (personRows) => planMembers(index, personRows)) };
 }
