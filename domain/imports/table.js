@@ -10,6 +10,8 @@ const MAX_IGNORED_COLUMN_COUNT = 50;
 
 // A spreadsheet's accounting format shows no amount as `R$ -`.
 const BLANK_PATTERN = /^(R\$\s*)?[-–—]?$/;
+// A failed formula's result in English or Portuguese, such as #N/A, #N/D, #REF! or #NOME?.
+const FORMULA_ERROR_PATTERN = /^#(N\/[AD]|[\p{Lu}/0]+[!?])$/u;
 
 function getCellText(cell) {
   // 15 digits drop the binary residue, and the decimal comma makes 1.250 unambiguous.
@@ -67,15 +69,21 @@ function listHeaderErrors(header, columns) {
   ];
 }
 
+function parseCell({ type, isRequired }, text) {
+  if (!text) return { invalidReason: isRequired && 'required' };
+  return FORMULA_ERROR_PATTERN.test(text) ? { invalidReason: 'formula_error' } : type.parseText(text);
+}
+
 function parseRow({ rowNumber, cells }, header) {
   const row = { rowNumber };
   // An unquoted separator inside a value shifts the cells after it into other columns.
   if (!isBlankRow(cells.slice(header.cellCount))) return { row, errors: [createRowError(row, null, 'extra_cells')] };
 
   const errors = [];
-  for (const { field, type, index, isRequired } of header.knownColumns) {
+  for (const column of header.knownColumns) {
+    const { field, index } = column;
     const text = getCellText(cells[index]);
-    const { value, invalidReason } = text ? type.parseText(text) : { invalidReason: isRequired && 'required' };
+    const { value, invalidReason } = parseCell(column, text);
     if (invalidReason) errors.push(createRowError(row, field, invalidReason, { value: truncateText(text) }));
     else if (text) row[field] = value;
   }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import writeExcelFile from 'write-excel-file/node';
 import { parseSpreadsheet } from '../../server/modules/imports/spreadsheets/parseSpreadsheet.js';
@@ -15,10 +15,13 @@ const buildInput = (content, fileName = 'file') => ({ kind: 'products', bytes: B
 const parseContent = (...parameters) => parseSpreadsheet(buildInput(...parameters));
 const buildWorkbook = (...sheets) => writeExcelFile(sheets.map((data) => ({ data }))).toBuffer();
 
-async function buildWorkbookWithSheetXml(sheetDataXml) {
-  const sheetXml = strToU8(`<worksheet><sheetData>${sheetDataXml}</sheetData></worksheet>`);
-  return zipSync({ ...unzipSync(await buildWorkbook(SHEET)), 'xl/worksheets/sheet1.xml': sheetXml }, { level: 1 });
+async function buildEditedWorkbook(sheet, editXml, path = 'xl/worksheets/sheet1.xml') {
+  const files = unzipSync(await buildWorkbook(sheet));
+  return zipSync({ ...files, [path]: strToU8(editXml(strFromU8(files[path]))) }, { level: 1 });
 }
+
+const buildWorkbookWithSheetXml = (sheetDataXml) =>
+  buildEditedWorkbook(SHEET, () => `<worksheet><sheetData>${sheetDataXml}</sheetData></worksheet>`);
 
 const VARIANTS = {
   'Windows-1252': iconv.encode(CLEAN_TEXT, 'windows-1252'),
@@ -31,6 +34,11 @@ const VARIANTS = {
   'a dash for a blank cell': `${CLEAN_TEXT.replace('\n', ';Congelado\n')};-`,
   'a repeated header': `${CLEAN_TEXT}\n${TITLES.join(';')}`,
   'numeric cells': await buildWorkbook(SHEET),
+  'a chart tab before the data': await buildEditedWorkbook(
+    SHEET,
+    (xml) => xml.replace('<sheets>', '<sheets><sheet name="Gráfico" sheetId="9" r:id="chart"/>'),
+    'xl/workbook.xml',
+  ),
   'a sheet of notes before the data': await buildWorkbook([['Leia antes']], SHEET),
 };
 for (const [description, content] of Object.entries(VARIANTS)) {
@@ -53,6 +61,40 @@ test('row numbers count title rows and blank rows', async () => {
   assert.equal(rows[0].rowNumber, 5);
 });
 
+test('an accent after 200 KB of plain text is decoded', async () => {
+  const { rows } = await parseContent(`Produto;Unidade;Nota\nSal;kg;${'a'.repeat(300_000)}\nFeijão;kg`);
+
+  assert.equal(rows[1].name, 'Feijão');
+});
+
+test('a cell that is merged over several rows applies to each of them', async () => {
+  const sheet = [
+    [null, 'Loja', 'Produto', 'Unidade'],
+    [null, { value: 'Centro', rowSpan: 2 }, 'Sal', 'kg'],
+    [null, null, 'Alho', 'kg'],
+    [null, null, 'Arroz', 'kg'],
+  ];
+
+  const { rows } = await parseContent(await buildWorkbook([['Leia antes']], sheet));
+
+  assert.deepEqual(
+    rows.map(({ storeName }) => storeName),
+    ['Centro', 'Centro', undefined],
+  );
+});
+
+test("a workbook's failed formula is an error instead of a blank cell", async () => {
+  const errorCellXml = '<c r="C2" t="e"><f>NA()</f><v>#N/A</v></c>';
+  const bytes = await buildEditedWorkbook(SHEET, (xml) => xml.replace(/<c r="C2".*?<\/c>/, errorCellXml));
+
+  const { errors } = await parseContent(bytes);
+
+  assert.deepEqual(
+    errors.map(({ rowNumber, field, code }) => [rowNumber, field, code]),
+    [[2, 'shelfLifeMinutes', 'formula_error']],
+  );
+});
+
 test('unknown columns are listed', async () => {
   assert.deepEqual((await parseContent('Código;Produto;Unidade\n7;Sal;kg')).ignoredColumnNames, ['Código']);
 });
@@ -64,6 +106,7 @@ const ROW_ERROR_CASES = [
   ['Produto;Unidade;Estoque ideal\nSal;kg;1.250', 'ambiguous_number'],
   ['Produto;Unidade;Estoque ideal\nSal;kg;-1', 'out_of_range'],
   ['Produto;Unidade\nSal;', 'required'],
+  ['Produto;Unidade;Fornecedor\nSal;kg;#N/D', 'formula_error'],
   ['Produto;Unidade\nSal;um nome de unidade comprido', 'too_long'],
   ['Produto,Unidade,Preço\nSal,kg,5,90', 'extra_cells'],
   ['Produto;Grupo\nSal;Secos', 'missing_column'],

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { findHeader, isBlankRow, MAX_IMPORT_ROW_COUNT } from '@prumo/domain/imports';
 import iconv from 'iconv-lite';
 import jschardet from 'jschardet';
@@ -13,7 +14,9 @@ const HEADER_SAMPLE_LENGTH = 16_384;
 const MAX_LINE_COUNT = 5 * MAX_IMPORT_ROW_COUNT;
 
 function decodeText(bytes) {
-  return iconv.decode(bytes, jschardet.detect(bytes, { detectEncodings: ENCODINGS }).encoding ?? 'UTF-8');
+  // The detector reads only the start of a file, and the first accent can come later.
+  const encoding = isUtf8(bytes) ? 'UTF-8' : jschardet.detect(bytes, { detectEncodings: ENCODINGS }).encoding;
+  return iconv.decode(bytes, encoding ?? 'windows-1252');
 }
 
 function parseRows(text, delimiter) {

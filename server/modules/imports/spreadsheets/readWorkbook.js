@@ -4,6 +4,9 @@ import readExcelFile from 'read-excel-file/node';
 import yauzl from 'yauzl';
 import { BadRequestError } from '../../../http/errors.js';
 import { createWorkbookLimitError } from './limits.js';
+import { readSheetDetails } from './readSheetDetails.js';
+
+const FORMULA_ERROR_TEXT = '#VALUE!';
 
 /** A worker's heap limit does not bound decompression. yauzl fails an entry that exceeds its declared size. */
 async function requireExpandedSizeWithinLimit(bytes) {
@@ -16,15 +19,34 @@ async function requireExpandedSizeWithinLimit(bytes) {
   }
 }
 
-function convertToTable({ data }) {
-  return data.flatMap((cells, index) => (isBlankRow(cells) ? [] : { rowNumber: index + 1, cells }));
+/** Repeats a merged cell's value in each of its rows, and gives a failed formula the text that a CSV file would have. */
+function restoreCells(data, { mergedRanges, errorAddresses }) {
+  const rows = data.map((cells) => [...cells]);
+  for (const { rowIndex, columnIndex } of errorAddresses) {
+    if (rows[rowIndex]?.[columnIndex] === null) rows[rowIndex][columnIndex] = FORMULA_ERROR_TEXT;
+  }
+  for (const [{ rowIndex, columnIndex }, lastAddress] of mergedRanges) {
+    for (const cells of rows.slice(rowIndex + 1, lastAddress.rowIndex + 1)) {
+      cells[columnIndex] = rows[rowIndex][columnIndex];
+    }
+  }
+  return rows;
+}
+
+function convertToTable(data, details) {
+  return restoreCells(data, details).flatMap((cells, index) =>
+    isBlankRow(data[index]) ? [] : { rowNumber: index + 1, cells },
+  );
 }
 
 /** Returns the table of each sheet of an .xlsx file. */
 export async function readWorkbook(bytes) {
   try {
     await requireExpandedSizeWithinLimit(bytes);
-    return (await readExcelFile(bytes)).map(convertToTable);
+    const sheetDetails = await readSheetDetails(bytes);
+    // A tab that holds only a chart has no data.
+    const worksheets = (await readExcelFile(bytes)).filter(({ data }) => data);
+    return worksheets.map(({ data }, index) => convertToTable(data, sheetDetails[index]));
   } catch (error) {
     if (error instanceof BadRequestError) throw error;
     throw new BadRequestError('import_unreadable', `The file is not a readable .xlsx workbook: ${error.message}`);
