@@ -154,6 +154,15 @@ test('a name that two products, suppliers or stores have is an error', async () 
   );
 });
 
+test('of two suppliers with one name, a row changes the one that has a price for the product', async () => {
+  const { importLines, owner, company } = await setUpCatalog();
+  await createSupplier(owner, company, { name: 'Forno Bom' });
+
+  const { items } = await importLines(owner, ['Produto;Unidade;Fornecedor;Preço', 'Brioche;un;Forno Bom;1,10']);
+
+  assert.deepEqual(items[0].changes, [{ field: 'priceCents', from: 120, to: 110, supplierName: 'Forno Bom' }]);
+});
+
 test('a blank cell keeps the stored value', async () => {
   const { importLines, listPrices, owner } = await setUpCatalog();
 

@@ -56,24 +56,36 @@ function planSupplierPrices(index, productId, supplier, rows) {
   };
 }
 
-function listSupplierErrors(index, row) {
+/** Lists the suppliers that `row` can mean. A stored price of the product tells suppliers with one name apart. */
+function listMatchingSuppliers(index, productId, { supplierName, storeId }) {
+  const suppliers = index.listSuppliersByName(supplierName);
+  if (suppliers.length === 1) return suppliers;
+  const prices = index.listPrices(productId).filter((price) => price.storeId === storeId);
+  const pricedSuppliers = suppliers.filter(({ id }) => prices.some(({ supplierId }) => supplierId === id));
+  return pricedSuppliers.length > 0 ? pricedSuppliers : suppliers;
+}
+
+function listSupplierErrors(index, productId, row) {
   const { supplierName } = row;
   if (!supplierName) {
     return PRICE_FIELDS.some((field) => field in row) ? [createRowError(row, 'supplierName', 'supplier_required')] : [];
   }
-  const isAmbiguous = index.listSuppliersByName(supplierName).length > 1;
+  const isAmbiguous = listMatchingSuppliers(index, productId, row).length > 1;
   return isAmbiguous ? [createRowError(row, 'supplierName', 'ambiguous_supplier', { value: supplierName })] : [];
 }
 
 /** Returns the `prices` that the `rows` of one product change, with their `changes` and `errors`. */
 export function planPrices(index, productId, rows) {
   const supplierRows = rows.filter((row) => row.supplierName);
-  const plans = [...groupBy(supplierRows, (row) => index.listSuppliersByName(row.supplierName)[0])].map(
+  const plans = [...groupBy(supplierRows, (row) => listMatchingSuppliers(index, productId, row)[0])].map(
     ([supplier, groupRows]) => planSupplierPrices(index, productId, supplier, groupRows),
   );
   return {
     prices: plans.flatMap(({ prices }) => prices),
     changes: plans.flatMap(({ changes }) => changes),
-    errors: [...rows.flatMap((row) => listSupplierErrors(index, row)), ...plans.flatMap(({ errors }) => errors)],
+    errors: [
+      ...rows.flatMap((row) => listSupplierErrors(index, productId, row)),
+      ...plans.flatMap(({ errors }) => errors),
+    ],
   };
 }
