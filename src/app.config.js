@@ -86,7 +86,7 @@ module.exports = {
     ['expo-localization', { supportedLocales: ['pt-BR', 'en'] }],
     ['expo-location', { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
-    // Its backup rules keep files, databases and tokens out of a phone-to-phone transfer, which ignores allowBackup.
+    // Its backup rules keep files, databases and tokens out of a device-to-device transfer, which ignores allowBackup.
     ['expo-secure-store', { configureAndroidBackup: true, faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -22,7 +22,7 @@ export async function signUpUser(apiUrl, fields) {
   return status === 404 ? person : { ...person, user: body };
 }
 
-/** Returns `person` with a new session, as on another phone. */
+/** Returns `person` with a new session, as on another device. */
 export async function signInAgain(person, password = DEMO_PASSWORD) {
   return { ...person, ...(await openSession(person.apiUrl, '/auth/login', { email: person.user.email, password })) };
 }

@@ -5,7 +5,7 @@
 //   correction        Fields of a second answer to the first task.
 //   resolutionNote    The note with which a manager resolves the run's alert.
 //   photoSeed         The picture of every photo in the run, which makes duplicates.
-//   clockOffsetMs     How far the phone's clock is ahead.
+//   clockOffsetMs     How far the device's clock is ahead.
 import { HOUR_MS } from '@prumo/domain/time';
 
 const LATE = { isLate: true };

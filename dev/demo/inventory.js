@@ -29,9 +29,9 @@ export function submitCount(submitter, store, lines, fields) {
   return submitter.post('/inventory-counts', buildCount(store, lines, fields));
 }
 
-/** Adds `figures`, each `{productId, qty, unit, countedAt}`, to the store's count of `weekStart`. */
-export function addCountLines(author, store, figures, weekStart = '2026-03-02') {
-  const lines = figures.map((figure) => ({ id: randomUUID(), ...figure }));
+/** Adds `quantities`, each `{productId, qty, unit, countedAt}`, to the store's count of `weekStart`. */
+export function addCountLines(author, store, quantities, weekStart = '2026-03-02') {
+  const lines = quantities.map((quantity) => ({ id: randomUUID(), ...quantity }));
   return author.post('/inventory-counts/lines', { storeId: store.id, weekStart, lines });
 }
 
@@ -63,10 +63,10 @@ async function submitDemoCount({ clock, staffByStoreId }, store, ingredients, su
   await submitCount(staffByStoreId[store.id], store, lines, { weekStart });
 }
 
-async function addDemoLateFigure({ owner, stores, now }, { id: productId, unit }) {
+async function addDemoLateQuantity({ owner, stores, now }, { id: productId, unit }) {
   const store = stores.find(({ name }) => name === 'Pinheiros');
-  const figure = { productId, unit, qty: 7, countedAt: new Date(now).toISOString() };
-  await addCountLines(owner, store, [figure], getCountWeekStart(now, store.timezone));
+  const quantity = { productId, unit, qty: 7, countedAt: new Date(now).toISOString() };
+  await addCountLines(owner, store, [quantity], getCountWeekStart(now, store.timezone));
 }
 
 /** Leaves this week's count to do in every store but Pinheiros, and each store's latest shopping list open. */
@@ -88,5 +88,5 @@ export async function loadDemoInventory(demo) {
       await submitDemoCount(demo, store, ingredients, submittedAt);
     }
   }
-  await addDemoLateFigure(demo, ingredients[0].product);
+  await addDemoLateQuantity(demo, ingredients[0].product);
 }

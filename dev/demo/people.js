@@ -1,7 +1,7 @@
 import { addMilliseconds, HOUR_MS } from '@prumo/domain/time';
 import { createCodeMember, reportDevice, signInWithCode } from './accounts.js';
 
-/** Adds two cooks without e-mail, one of whom shares Centro's phone, and reports each store's phone. */
+/** Adds two cooks without e-mail, one of whom shares Centro's device, and reports each store's device. */
 export async function loadDemoPeople({ owner, manager, stores, staffByStoreId, clock, now }) {
   const [centro, pinheiros, manaus] = stores;
   const { code } = await createCodeMember(manager, [centro]);

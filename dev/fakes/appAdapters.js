@@ -41,7 +41,7 @@ function createFakeSystem(languageTags) {
 
 /**
  * Builds the fakes that the preview and the tests share; each adds `sqlite` and `tcpSocket`.
- * `host` has the environment's `fetch`, `FormData`, `crypto` and `encodeJpeg`. `storage`, a Map, is the phone's disk.
+ * `host` has the environment's `fetch`, `FormData`, `crypto` and `encodeJpeg`. `storage`, a Map, is the device's disk.
  */
 export function createFakeAppAdapters({ apiUrl, host, storage, languageTags, initialSafeAreaMetrics = null }) {
   const clock = createFakeClock();

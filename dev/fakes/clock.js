@@ -1,6 +1,6 @@
 /**
  * A clock for the server and the app that runs at real speed from a settable time.
- * `setTime` changes only the reading, like a phone's date setting. `advanceTime` also advances the monotonic clock
+ * `setTime` changes only the reading, like a device's date setting. `advanceTime` also advances the monotonic clock
  * and fires the timers that fall due.
  */
 export function createFakeClock() {

@@ -32,7 +32,7 @@ export default function DevPanel({ adapters }) {
     await refreshPanel();
   }
 
-  async function erasePhone() {
+  async function eraseDevice() {
     await clearIndexedDb();
     window.location.reload();
   }
@@ -62,7 +62,7 @@ export default function DevPanel({ adapters }) {
             </button>
           ))}
         </div>
-        <button onClick={erasePhone}>Erase this phone</button>
+        <button onClick={eraseDevice}>Erase this phone</button>
         <PrinterPanel adapters={adapters} />
         <strong>Sent mail ({emails.length})</strong>
         {emails.map((email, index) => (

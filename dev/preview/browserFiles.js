@@ -7,7 +7,7 @@ export async function encodeJpeg(svg, { width, height, quality }) {
   return canvas.toDataURL('image/jpeg', quality);
 }
 
-/** Downloads what the app shares. A PDF downloads as the HTML that the phone would render. */
+/** Downloads what the app shares. A PDF downloads as the HTML that the device would render. */
 export function downloadSharedItem({ fileName = 'shared.txt', text, html, bytes, uri }) {
   const href = uri ?? URL.createObjectURL(new Blob([html ?? bytes ?? text]));
   Object.assign(document.createElement('a'), { href, download: html ? `${fileName}.html` : fileName }).click();

@@ -1,4 +1,4 @@
-// `npm run dev`: the API with fakes and demo data, the phone's bundler and the browser preview.
+// `npm run dev`: the API with fakes and demo data, the device's bundler and the browser preview.
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import { parseArgs } from 'node:util';

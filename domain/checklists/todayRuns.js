@@ -5,7 +5,7 @@ import { listScheduledRuns } from './runs.js';
 
 const CARRY_OVER_MS = 6 * HOUR_MS;
 
-/** Completes a run that the phone derived with the fields that the server would send for it. */
+/** Completes a run that the device derived with the fields that the server would send for it. */
 export function attachTemplate(run, template, equipmentList) {
   const { name, tasks, isScored, version: templateVersion } = template;
   const fields = { name, tasks, isScored, templateVersion, answers: [], startedAt: null, finishedAt: null };

@@ -1,5 +1,5 @@
-// A count line is one figure that one person entered: `{id, productId, qty, unit, countedBy, countedAt, isLate}`.
-// Lines are only ever added. A null `qty` withdraws its author's figure, and a late line arrived after the submission.
+// A count line is one quantity that one person entered: `{id, productId, qty, unit, countedBy, countedAt, isLate}`.
+// Lines are only ever added. A null `qty` withdraws its author's quantity, and a late line arrived after the submission.
 import { v5 as createNameBasedUuid } from 'uuid';
 import { groupBy } from '../collections/index.js';
 import { parseDecimal } from '../input/index.js';
@@ -33,9 +33,9 @@ export function getCountedQuantity(product, line) {
   return line && isSameUnit(line.unit, product.unit) ? line.qty : null;
 }
 
-const isSameFigure = (line, otherLine) => line.qty === otherLine?.qty && isSameUnit(line.unit, otherLine.unit);
+const isSameQuantity = (line, otherLine) => line.qty === otherLine?.qty && isSameUnit(line.unit, otherLine.unit);
 
-/** Lists each author's latest figure and latest late figure among one product's `lines`, newest first. */
+/** Lists each author's latest quantity and latest late quantity among one product's `lines`, newest first. */
 function listStandingLines(lines) {
   const sortedLines = [...lines].sort(
     (left, right) => Date.parse(right.countedAt) - Date.parse(left.countedAt) || (left.id < right.id ? 1 : -1),
@@ -49,7 +49,7 @@ function listStandingLines(lines) {
 export function mergeProductLines(lines) {
   const standingLines = listStandingLines(lines);
   const line = standingLines.find(({ isLate }) => !isLate);
-  return { line, otherLines: standingLines.filter((otherLine) => !isSameFigure(otherLine, line)) };
+  return { line, otherLines: standingLines.filter((otherLine) => !isSameQuantity(otherLine, line)) };
 }
 
 export const groupByProductId = (lines) => groupBy(lines, (line) => line.productId);
@@ -64,27 +64,27 @@ export function mergeCountLines(storedLines) {
   };
 }
 
-/** Returns `now`, or a later instant if needed, so that a new figure replaces `seenLines` whatever their clocks said. */
+/** Returns `now`, or a later instant if needed, so that a new quantity replaces `seenLines` whatever their clocks said. */
 export function computeCountedAt(now, seenLines) {
   const minimumTimesMs = seenLines.map(({ countedAt }) => Date.parse(countedAt) + 1);
   return new Date(Math.max(new Date(now).getTime(), ...minimumTimesMs)).toISOString();
 }
 
 /**
- * Returns the lines to add to `storedLines` when `countedBy` sends `figures`, each `{productId, qty, unit}`, as their
- * whole count. Their earlier figures for other products are withdrawn; those of colleagues stay.
+ * Returns the lines to add to `storedLines` when `countedBy` sends `quantities`, each `{productId, qty, unit}`, as their
+ * whole count. Their earlier quantities for other products are withdrawn; those of colleagues stay.
  */
-export function diffCountLines(storedLines, figures, { countedBy, isLate, now }) {
+export function diffCountLines(storedLines, quantities, { countedBy, isLate, now }) {
   const ownLines = storedLines
     .filter((line) => line.countedBy === countedBy && line.isLate === isLate)
     .map((line) => ({ ...line, isLate: false }));
-  const ownFigures = mergeCountLines(ownLines).lines;
-  const currentFigures = mapByProductId(isLate ? ownFigures : mergeCountLines(storedLines).lines);
-  const sentFigures = mapByProductId(figures);
+  const ownQuantities = mergeCountLines(ownLines).lines;
+  const currentQuantities = mapByProductId(isLate ? ownQuantities : mergeCountLines(storedLines).lines);
+  const sentQuantities = mapByProductId(quantities);
   const storedLinesByProductId = groupByProductId(storedLines);
   return [
-    ...figures.filter((figure) => !isSameFigure(figure, currentFigures.get(figure.productId))),
-    ...ownFigures.filter(({ productId }) => !sentFigures.has(productId)).map((line) => ({ ...line, qty: null })),
+    ...quantities.filter((quantity) => !isSameQuantity(quantity, currentQuantities.get(quantity.productId))),
+    ...ownQuantities.filter(({ productId }) => !sentQuantities.has(productId)).map((line) => ({ ...line, qty: null })),
   ].map(({ productId, qty, unit }) => ({
     productId,
     qty,

@@ -41,7 +41,7 @@ const contentFields = {
   copyCount: copyCountSchema.default(1),
 };
 
-/** The fields that a phone uploads for one label. */
+/** The fields that a device uploads for one label. */
 const labelSchema = z
   .object({
     ...contentFields,

@@ -12,7 +12,7 @@ export function countProblems({ openAlertCount, lateCount, expiredDocumentCount 
 }
 
 /** Sorts dashboard stores by most problems, then most pending runs, then name. */
-export function sortByAttention(stores) {
+export function sortByProblemCount(stores) {
   return sortByName(stores).sort(
     (left, right) => countProblems(right) - countProblems(left) || right.pendingCount - left.pendingCount,
   );

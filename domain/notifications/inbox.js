@@ -17,7 +17,7 @@ export function getTypePreference(preferences, type) {
 }
 
 function listServerNotifications(account) {
-  // The server reports a run as late until the phone has uploaded its finish.
+  // The server reports a run as late until the device has uploaded its finish.
   const closedIds = new Set(account.storeData.flatMap(listClosedIds));
   return account.serverNotifications
     .filter(({ refId }) => !closedIds.has(refId))

@@ -47,7 +47,7 @@ function limitPendingGroups(sortedGroups) {
 }
 
 /**
- * Plans one phone's notifications for all of its `accounts`, each with its `signedInAt`. Returns `immediateGroups` to
+ * Plans one device's notifications for all of its `accounts`, each with its `signedInAt`. Returns `immediateGroups` to
  * show now and `pendingGroups` to schedule, both without `shownKeys`, and the `unreadKeys` that may stay on display.
  */
 export function planPushes({ accounts, shownKeys, now }) {

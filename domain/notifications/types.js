@@ -1,5 +1,5 @@
 // A notification is `{type, variant, storeId, refId, sendAt, data}`. `variant` selects its wording.
-// A reminder is a notification that the phone derives from its cached lists. The others come from the server.
+// A reminder is a notification that the device derives from its cached lists. The others come from the server.
 import { CHECKLIST_ROLES, FINANCE_READ_ROLES, KITCHEN_ROLES, MANAGER_ROLES, OWNER_ROLES } from '../access/index.js';
 
 const BILL_TYPES = ['bill_due', 'bill_changed'];

@@ -22,7 +22,7 @@ export function formatInstant(instant, timezone, format) {
 /** Returns what clocks in `timezone` show at `instant`, as `[date, time]`. */
 function getWallClock(instant, timezone) {
   const instantMs = new Date(instant).getTime();
-  // A phone can report a zone that has no IANA name. As in moment, that zone is UTC.
+  // A device can report a zone that has no IANA name. As in moment, that zone is UTC.
   const offsetMinutes = moment.tz.zone(timezone)?.utcOffset(instantMs) ?? 0;
   return new Date(instantMs - offsetMinutes * MINUTE_MS).toISOString().split('T');
 }

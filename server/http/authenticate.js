@@ -56,7 +56,7 @@ function computeSessionAccess(companies, now) {
 export async function authenticateRequest(request, { pool, clock }) {
   const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
   const row = token && (await queryRow(pool, SESSION_USER_STATEMENT, [hashSecret(token)]));
-  // The phone erases the account's files on this code, whereas after a revoked session it keeps the unsent items.
+  // The device erases the account's files on this code, whereas after a revoked session it keeps the unsent items.
   if (row?.deletedAt) throw new UnauthorizedError('account_deleted', `User ${row.id} is deleted`, { userId: row.id });
   const now = clock.now();
   if (!row || new Date(row.expiresAt) <= now) {

@@ -14,12 +14,12 @@ export default function FeedbackProvider({ children }) {
   const { t } = useTranslation();
   const activeUserId = useDeviceSelector((state) => state.activeUserId);
   const [toast, setToast] = useState(null);
-  const [question, setQuestion] = useState(null);
+  const [confirmation, setConfirmation] = useState(null);
 
   const feedback = useMemo(
     () => ({
       showToast: (message, variant = 'info') => setToast({ message, variant }),
-      requestConfirmation: (options) => new Promise((resolve) => setQuestion({ ...options, resolve })),
+      requestConfirmation: (options) => new Promise((resolve) => setConfirmation({ ...options, resolve })),
     }),
     [],
   );
@@ -31,12 +31,12 @@ export default function FeedbackProvider({ children }) {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  // A question that one account left open must not be answered by the next person.
-  useEffect(() => () => setQuestion(null), [activeUserId]);
+  // A confirmation that one account left open must not be answered by the next person.
+  useEffect(() => () => setConfirmation(null), [activeUserId]);
 
-  function answerQuestion(isConfirmed) {
-    setQuestion(null);
-    question.resolve(isConfirmed);
+  function resolveConfirmation(isConfirmed) {
+    setConfirmation(null);
+    confirmation.resolve(isConfirmed);
   }
 
   return (
@@ -44,18 +44,18 @@ export default function FeedbackProvider({ children }) {
       <ToastContext value={toast}>
         {children}
         <Toast />
-        {question && (
-          <Sheet title={question.title} onClose={() => answerQuestion(false)}>
-            {question.message ? <AppText>{question.message}</AppText> : null}
+        {confirmation && (
+          <Sheet title={confirmation.title} onClose={() => resolveConfirmation(false)}>
+            {confirmation.message ? <AppText>{confirmation.message}</AppText> : null}
             <Button
-              variant={question.isDestructive ? 'danger' : 'primary'}
-              label={question.confirmLabel}
-              onPress={() => answerQuestion(true)}
+              variant={confirmation.isDestructive ? 'danger' : 'primary'}
+              label={confirmation.confirmLabel}
+              onPress={() => resolveConfirmation(true)}
             />
             <Button
               variant="text"
-              label={question.cancelLabel ?? t('common.cancel')}
-              onPress={() => answerQuestion(false)}
+              label={confirmation.cancelLabel ?? t('common.cancel')}
+              onPress={() => resolveConfirmation(false)}
             />
           </Sheet>
         )}

@@ -9,7 +9,7 @@ import ScrollContent from './ScrollContent';
 
 /**
  * A screen for a form from `useSchemaForm`. `onSubmit` receives the parsed values, saves them and navigates away.
- * `deletion`, `{title, message, onDelete}`, adds a delete button with that confirmation. With `refusalMessage`, the
+ * `deletion`, `{title, message, onDelete}`, adds a delete button with that confirmation. With `rejectionMessage`, the
  * button shows that message instead.
  * Leaving in any other way with unsaved changes asks first.
  */
@@ -42,9 +42,9 @@ export default function FormScreen({
   }
 
   async function confirmDeletion() {
-    const { title, message, refusalMessage, onDelete } = deletion;
-    if (refusalMessage) {
-      showToast(refusalMessage, 'warning');
+    const { title, message, rejectionMessage, onDelete } = deletion;
+    if (rejectionMessage) {
+      showToast(rejectionMessage, 'warning');
     } else if (await requestConfirmation({ title, message, confirmLabel: t('common.delete'), isDestructive: true })) {
       await runWithoutGuard(onDelete);
     }

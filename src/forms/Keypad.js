@@ -13,19 +13,19 @@ const KEY_ROWS = [
   ['7', '8', '9'],
   [SIGN_KEY, '0', DECIMAL_KEY],
 ];
-// Four rows would cover the reading on a phone in landscape.
+// Four rows would cover the reading on a device in landscape.
 const LANDSCAPE_KEY_ROWS = [
   ['1', '2', '3', '4', '5', SIGN_KEY],
   ['6', '7', '8', '9', '0', DECIMAL_KEY],
 ];
-const MAX_LANDSCAPE_PHONE_HEIGHT = 480;
+const MAX_LANDSCAPE_DEVICE_HEIGHT = 480;
 
 /** The app's own keypad, because system keypads may lack a minus sign or a comma. */
 export default function Keypad({ onKeyPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isCompact = useIsCompactHeight();
-  const keyRows = useWindowDimensions().height <= MAX_LANDSCAPE_PHONE_HEIGHT ? LANDSCAPE_KEY_ROWS : KEY_ROWS;
+  const keyRows = useWindowDimensions().height <= MAX_LANDSCAPE_DEVICE_HEIGHT ? LANDSCAPE_KEY_ROWS : KEY_ROWS;
   const keyLabels = { [SIGN_KEY]: t('keypad.sign'), [DECIMAL_KEY]: t('keypad.decimal') };
   const keyStyle = { backgroundColor: colors.surface, height: isCompact ? SIZES.touchTarget : SIZES.mainAction };
   const gap = isCompact ? 4 : 8;

@@ -4,7 +4,7 @@ import useFeedback from './useFeedback';
 
 /**
  * Asks before the user leaves a screen that `hasUnsavedInput`, unless `isSaving()` holds.
- * Returns the question as a function that resolves to whether the input may be discarded.
+ * Returns the confirmation as a function that resolves to whether the input may be discarded.
  */
 export default function useDiscardGuard(hasUnsavedInput, isSaving = () => false) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import resolvePermission from './permissions';
 const WATCH_OPTIONS = {
   accuracy: Location.Accuracy.High,
   timeInterval: 1000,
-  // With the default distance, a phone that stands still gets no fix after the first, which can be an old one.
+  // With the default distance, a device that stands still gets no fix after the first, which can be an old one.
   distanceInterval: 0,
   // Android would otherwise offer its location accuracy dialog at each answer.
   mayShowUserSettingsDialog: false,

@@ -7,7 +7,7 @@ import { deleteIfExists } from './fileSystem';
 
 // In points. Only iOS reads `margins`; Android takes them from the HTML's @page rule.
 const A4_PAGE = { width: 595, height: 842, margins: { top: 36, right: 36, bottom: 36, left: 36 } };
-// Android otherwise scales the PDF's text by the phone's font size setting.
+// Android otherwise scales the PDF's text by the device's font size setting.
 const TEXT_ZOOM_PERCENT = 100;
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 

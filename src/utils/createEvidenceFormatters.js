@@ -33,7 +33,7 @@ export default function createEvidenceFormatters(t, formatters) {
   const formatExcuse = (run) => run.excuseReason ?? t('evidence.storeClosed');
 
   /** Words what a run's status alone does not say: an excuse, a changed due time, or an unverified finish time. */
-  const listRunRemarks = (run) =>
+  const listRunAnnotations = (run) =>
     [
       run.status === 'excused' && t('evidence.excuseReason', { reason: formatExcuse(run) }),
       run.originalDueAt && t('evidence.extendedFrom', { time: formatRunInstant(run.originalDueAt, run) }),
@@ -44,7 +44,7 @@ export default function createEvidenceFormatters(t, formatters) {
   return {
     formatAlertReason,
     formatExcuse,
-    listRunRemarks,
+    listRunAnnotations,
     formatRunAssignee,
     formatRunInstant,
     formatCoordinates,
@@ -55,7 +55,7 @@ export default function createEvidenceFormatters(t, formatters) {
     /** Names whoever finished the run, or else its assignee or role. */
     formatRunPerson: (run) => formatPersonName(run.finishedByUserName) ?? formatRunAssignee(run),
     /** Names what is unusual about an entry of `listRunEntries`. */
-    listEntryRemarks: ({ kind, answer }) =>
+    listEntryAnnotations: ({ kind, answer }) =>
       [
         kind !== 'counted' && t(`evidence.kinds.${kind}`),
         answer?.alert && formatAlertReason(answer),

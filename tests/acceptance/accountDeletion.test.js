@@ -3,7 +3,7 @@ import { finishRun, PHOTO_TASK } from '../../dev/demo/checklists';
 import { getDatabaseName } from '../../src/database/createDatabase';
 import { openSetting, signInWithPin, submitDeletionForm } from '../app/support/accounts';
 import { answerPhoto, launchStaffApp } from '../app/support/checklists';
-import { createPhone } from '../app/support/phone';
+import { createDevice } from '../app/support/device';
 import { setUpServer } from '../app/support/server';
 import { launchApp, launchSignedInApp, pressControl } from '../app/support/ui';
 import { createScheduledChecklist } from '../support/checklists';
@@ -20,12 +20,12 @@ async function deleteActiveAccount() {
 test('acceptance 12: a user who deletes their account is signed out, and History shows "former member"', async () => {
   const { staff, manager, store, runId, buildFirstAnswer } = await createScheduledChecklist(server);
   await finishRun(staff, runId, TEST_START_TIME, { answers: [buildFirstAnswer({ value: 4 })] });
-  const staffPhone = await launchSignedInApp(server, staff, store);
+  const staffDevice = await launchSignedInApp(server, staff, store);
 
   await deleteActiveAccount();
   expect(screen.getByLabelText('Sign in')).toBeOnTheScreen();
 
-  await staffPhone.kill();
+  await staffDevice.kill();
   await launchSignedInApp(server, manager, store);
   await pressControl('More');
   await pressControl('History');
@@ -33,22 +33,22 @@ test('acceptance 12: a user who deletes their account is signed out, and History
   expect(screen.queryByText(/Ana/)).not.toBeOnTheScreen();
 });
 
-test("deleting an account on a shared phone removes its database and no one else's", async () => {
+test("deleting an account on a shared device removes its database and no one else's", async () => {
   const { staff, manager } = await createTeam(server);
-  const phone = await createPhone(server);
-  await signInWithPin(phone, manager, '2580');
-  await signInWithPin(phone, staff, '1379');
-  launchApp(phone);
+  const device = await createDevice(server);
+  await signInWithPin(device, manager, '2580');
+  await signInWithPin(device, staff, '1379');
+  launchApp(device);
 
   await deleteActiveAccount();
 
-  expect(phone.adapters.sqlite.listDatabaseNames()).toEqual([getDatabaseName(manager.user.id)]);
+  expect(device.adapters.sqlite.listDatabaseNames()).toEqual([getDatabaseName(manager.user.id)]);
   expect(screen.getByLabelText('Marcos Lima')).toBeOnTheScreen();
 });
 
-test('deleting an account removes its unsent photos from the phone', async () => {
-  const { phone } = await launchStaffApp(server, { tasks: [PHOTO_TASK] });
-  phone.adapters.http.setInterceptor((url, init, sendRequest) =>
+test('deleting an account removes its unsent photos from the device', async () => {
+  const { device } = await launchStaffApp(server, { tasks: [PHOTO_TASK] });
+  device.adapters.http.setInterceptor((url, init, sendRequest) =>
     url.includes('/media') ? Promise.reject(new TypeError('Network request failed')) : sendRequest(),
   );
   await pressControl('Abertura');
@@ -56,11 +56,11 @@ test('deleting an account removes its unsent photos from the phone', async () =>
   await screen.findByLabelText('Finish');
   await pressControl('Back');
   await pressControl('Leave without finishing');
-  expect(await phone.adapters.photoFiles.listFiles('photos')).toHaveLength(1);
+  expect(await device.adapters.photoFiles.listFiles('photos')).toHaveLength(1);
 
   await deleteActiveAccount();
 
-  expect(await phone.adapters.photoFiles.listFiles('photos')).toEqual([]);
+  expect(await device.adapters.photoFiles.listFiles('photos')).toEqual([]);
 });
 
 test('a wrong password keeps the account and the session', async () => {

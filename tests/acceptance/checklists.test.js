@@ -20,7 +20,7 @@ async function addTask(title, evidenceLabel) {
 test('acceptance 2: after the day roll, the assignee of a daily schedule sees one pending run', async () => {
   await server.setTime('2026-03-02T15:00:00-03:00');
   const { manager, staff, store } = await createTeam(server);
-  const managerPhone = await launchSignedInApp(server, manager, store);
+  const managerDevice = await launchSignedInApp(server, manager, store);
   for (const name of ['More', 'Templates', 'Add template', 'Blank template']) await pressControl(name);
   await fillField('Name', 'Abertura');
   await addTask('Bancadas', 'Photo');
@@ -31,8 +31,8 @@ test('acceptance 2: after the day roll, the assignee of a daily schedule sees on
   for (const name of ['Back', 'Schedules', 'Add schedule', 'Template', 'Abertura', 'Who does it', 'Ana Souza', 'Save'])
     await pressControl(name);
   await screen.findByText('08:00 to 10:00');
-  await waitUntilSynced(managerPhone.session);
-  await managerPhone.kill();
+  await waitUntilSynced(managerDevice.session);
+  await managerDevice.kill();
 
   await server.setTime('2026-03-03T00:00:30-03:00');
   await server.runJobs();
@@ -42,8 +42,8 @@ test('acceptance 2: after the day roll, the assignee of a daily schedule sees on
 });
 
 test("acceptance 3: a run completed in airplane mode reaches the manager's dashboard after reconnecting", async () => {
-  const { phone, manager, store } = await launchStaffApp(server, { tasks: [PHOTO_TASK, NUMBER_TASK] });
-  phone.adapters.connectivity.setOnline(false);
+  const { device, manager, store } = await launchStaffApp(server, { tasks: [PHOTO_TASK, NUMBER_TASK] });
+  device.adapters.connectivity.setOnline(false);
 
   await pressControl('Abertura');
   await answerPhoto();
@@ -53,30 +53,30 @@ test("acceptance 3: a run completed in airplane mode reaches the manager's dashb
   expect(await screen.findByText('No connection · 1 unsent')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /Abertura/ })).toHaveTextContent(/Done/);
 
-  const managerPhone = await launchSignedInApp(server, manager, store);
+  const managerDevice = await launchSignedInApp(server, manager, store);
   await screen.findByText('0%');
-  phone.adapters.connectivity.setOnline(true);
-  await waitUntilSynced(phone.session);
-  managerPhone.adapters.clock.advanceTime(10_000);
+  device.adapters.connectivity.setOnline(true);
+  await waitUntilSynced(device.session);
+  managerDevice.adapters.clock.advanceTime(10_000);
 
   expect(await screen.findByText('100%')).toBeOnTheScreen();
 });
 
-test("a phone that is offline for three days delivers each day's run with its true time", async () => {
-  const { phone, manager, store } = await launchStaffApp(server);
-  phone.adapters.connectivity.setOnline(false);
+test("a device that is offline for three days delivers each day's run with its true time", async () => {
+  const { device, manager, store } = await launchStaffApp(server);
+  device.adapters.connectivity.setOnline(false);
   for (let dayIndex = 0; dayIndex < 3; dayIndex += 1) {
-    await phone.kill();
-    phone.adapters.clock.advanceTime(DAY_MS);
-    launchApp(phone);
+    await device.kill();
+    device.adapters.clock.advanceTime(DAY_MS);
+    launchApp(device);
     await pressControl('Abertura');
     await answerReading('4');
     await finishOpenRun();
   }
-  await server.setTime(phone.adapters.clock.now());
+  await server.setTime(device.adapters.clock.now());
   await server.runJobs();
 
-  phone.adapters.connectivity.setOnline(true);
+  device.adapters.connectivity.setOnline(true);
 
   await waitFor(async () => {
     const { items } = await manager.get(`/runs?store=${store.id}&from=2026-03-03`);

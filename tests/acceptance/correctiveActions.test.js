@@ -27,14 +27,14 @@ async function failThreeRounds({ company, owner, staff, store }) {
   }
 }
 
-/** Runs `performSteps` on a phone of `person` without a connection, and then lets the phone upload. */
+/** Runs `performSteps` on a device of `person` without a connection, and then lets the device upload. */
 async function workOffline(person, store, performSteps) {
-  const phone = await launchSignedInApp(server, person, store);
-  phone.adapters.connectivity.setOnline(false);
+  const device = await launchSignedInApp(server, person, store);
+  device.adapters.connectivity.setOnline(false);
   await performSteps();
-  phone.adapters.connectivity.setOnline(true);
-  await waitUntilSynced(phone.session);
-  return phone;
+  device.adapters.connectivity.setOnline(true);
+  await waitUntilSynced(device.session);
+  return device;
 }
 
 async function assignAndComment() {

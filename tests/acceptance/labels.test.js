@@ -20,12 +20,12 @@ test('acceptance 6: 3 days of shelf life from 2026-03-01 10:00 shows and prints 
 });
 
 test('acceptance 7: a printer that does not respond in 5 s is not reachable, and the label is unprinted', async () => {
-  const { phone, listUploaded } = await openLabelsTab(server);
-  phone.fakePrinter.setMode('unreachable');
+  const { device, listUploaded } = await openLabelsTab(server);
+  device.fakePrinter.setMode('unreachable');
 
   await printOneLabel();
-  await waitFor(() => expect(phone.adapters.tcpSocket.sockets).toHaveLength(1));
-  phone.adapters.clock.advanceTime(5000);
+  await waitFor(() => expect(device.adapters.tcpSocket.sockets).toHaveLength(1));
+  device.adapters.clock.advanceTime(5000);
 
   expect(await screen.findByText('Printer not reachable')).toBeOnTheScreen();
   await pressControl('Close');

@@ -1,6 +1,6 @@
 import { answerReading, launchStaffApp } from '../app/support/checklists';
 import { waitForShownTitles } from '../app/support/notifications';
-import { createPhone } from '../app/support/phone';
+import { createDevice } from '../app/support/device';
 import { setUpServer } from '../app/support/server';
 import { fillField, pressControl } from '../app/support/ui';
 
@@ -8,8 +8,8 @@ const server = setUpServer();
 
 test('acceptance 4: a reading of 9 for 0 to 5 is saved as out of range and notifies the manager', async () => {
   const { manager, waitForAnswers } = await launchStaffApp(server);
-  const managerPhone = await createPhone(server);
-  await managerPhone.signIn(manager);
+  const managerDevice = await createDevice(server);
+  await managerDevice.signIn(manager);
 
   await pressControl('Abertura');
   await answerReading('9');
@@ -18,8 +18,8 @@ test('acceptance 4: a reading of 9 for 0 to 5 is saved as out of range and notif
 
   expect(await waitForAnswers(1)).toMatchObject([{ value: 9, outOfRange: true }]);
 
-  managerPhone.adapters.clock.advanceTime(30_000);
+  managerDevice.adapters.clock.advanceTime(30_000);
 
-  const [notification] = await waitForShownTitles(managerPhone, ['Reading out of range · Centro']);
+  const [notification] = await waitForShownTitles(managerDevice, ['Reading out of range · Centro']);
   expect(notification.body).toBe('Geladeira 1: 9 °C (Abertura)');
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createSchedule, createTemplate } from '../../dev/demo/checklists';
-import { createPhone } from '../app/support/phone';
+import { createDevice } from '../app/support/device';
 import { setUpServer } from '../app/support/server';
 import { fillField, launchApp, launchSignedInApp, pressControl } from '../app/support/ui';
 import { createTeam } from '../support/team';
@@ -8,7 +8,7 @@ import { createTeam } from '../support/team';
 const server = setUpServer();
 
 test('acceptance 1: a new user creates a company and "Centro", and the dashboard shows it with 0 runs', async () => {
-  launchApp(await createPhone(server));
+  launchApp(await createDevice(server));
   await pressControl('Create account');
   await fillField('Name', 'Olívia Prado');
   await fillField('E-mail', 'olivia@example.com');
@@ -36,7 +36,7 @@ test('acceptance 11: the store picker of staff does not list another store', asy
   expect(screen.queryByText('Manaus')).toBeNull();
 });
 
-test("acceptance 11: the phone of staff cannot open another store's data", async () => {
+test("acceptance 11: the device of staff cannot open another store's data", async () => {
   const { owner, staff, company, store, otherStore } = await createTeam(server);
   await createSchedule(owner, await createTemplate(owner, company.id), otherStore);
   const [run] = (await owner.get(`/runs?store=${otherStore.id}`)).items;

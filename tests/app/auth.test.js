@@ -3,7 +3,7 @@ import { DEMO_PASSWORD, signUpUser } from '../../dev/demo/accounts';
 import { listResetCodes } from '../support/emailedCodes';
 import { createTeam } from '../support/team';
 import { submitSignInForm } from './support/accounts';
-import { createPhone } from './support/phone';
+import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
 import { fillField, launchApp, pressControl } from './support/ui';
 
@@ -17,8 +17,8 @@ async function submitSignUpForm(email) {
   await pressControl('Create account');
 }
 
-test("signing up sends the phone's language", async () => {
-  launchApp(await createPhone(server));
+test("signing up sends the device's language", async () => {
+  launchApp(await createDevice(server));
 
   await submitSignUpForm('rui@example.com');
   await screen.findByLabelText('Settings');
@@ -29,7 +29,7 @@ test("signing up sends the phone's language", async () => {
 
 test('signing up with a registered e-mail address says so beside the field', async () => {
   const { user } = await signUpUser(server.apiUrl);
-  launchApp(await createPhone(server));
+  launchApp(await createDevice(server));
 
   await submitSignUpForm(user.email);
 
@@ -38,7 +38,7 @@ test('signing up with a registered e-mail address says so beside the field', asy
 
 test('a wrong password shows a message and keeps the e-mail address', async () => {
   const person = await signUpUser(server.apiUrl);
-  launchApp(await createPhone(server));
+  launchApp(await createDevice(server));
 
   await submitSignInForm(person, 'wrong-password');
 
@@ -48,27 +48,27 @@ test('a wrong password shows a message and keeps the e-mail address', async () =
 
 test('a sign-in with no response for 10 s shows a retry message, and the retry works', async () => {
   const { staff } = await createTeam(server);
-  const phone = await createPhone(server);
+  const device = await createDevice(server);
   const holdRequest = jest.fn(
     (url, { signal }) =>
       new Promise((resolve, reject) => signal.addEventListener('abort', () => reject(new Error('Aborted')))),
   );
-  phone.adapters.http.setInterceptor(holdRequest);
-  launchApp(phone);
+  device.adapters.http.setInterceptor(holdRequest);
+  launchApp(device);
   await submitSignInForm(staff);
   await waitFor(() => expect(holdRequest).toHaveBeenCalled());
 
-  phone.adapters.clock.advanceTime(10_000);
+  device.adapters.clock.advanceTime(10_000);
   expect(await screen.findByText('The server took too long to answer. Try again.')).toBeOnTheScreen();
 
-  phone.adapters.http.setInterceptor(null);
+  device.adapters.http.setInterceptor(null);
   await pressControl('Sign in');
   expect(await screen.findByText('Centro')).toBeOnTheScreen();
 });
 
 test('the e-mailed code resets the password and signs in', async () => {
   const { staff } = await createTeam(server);
-  launchApp(await createPhone(server));
+  launchApp(await createDevice(server));
   await fillField('E-mail', staff.user.email);
   await pressControl('I forgot my password');
   await pressControl('Send code');
@@ -85,7 +85,7 @@ test('the e-mailed code resets the password and signs in', async () => {
 test('a sixth reset request says that no code was sent', async () => {
   const email = 'forgetful@example.com';
   for (let index = 0; index < 5; index += 1) await server.anonymous.post('/auth/password-reset', { email });
-  launchApp(await createPhone(server));
+  launchApp(await createDevice(server));
   await fillField('E-mail', email);
 
   await pressControl('I forgot my password');

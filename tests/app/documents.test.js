@@ -3,7 +3,7 @@ import { buildPdf, createDocument } from '../../dev/demo/documents';
 import { getDownloadDirectory } from '../../src/state/documents/files';
 import { downloadDocument, pickDocumentFile } from '../../src/state/documents/thunks';
 import { createTeam } from '../support/team';
-import { createPhone } from './support/phone';
+import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
 import { waitUntilSynced } from './support/sync';
 import { launchSignedInApp, pickDateTime, pressControl, pressControls } from './support/ui';
@@ -48,15 +48,15 @@ test('a document opens offline once it has been downloaded', async () => {
 test("a deleted document's download is erased at the next sync", async () => {
   const { manager, staff, store } = await createTeam(server);
   const document = await createDocument(manager, store);
-  const phone = await createPhone(server);
-  const session = await phone.signIn(staff);
+  const device = await createDevice(server);
+  const session = await device.signIn(staff);
   await session.reduxStore.dispatch(downloadDocument(document));
 
   await manager.delete(`/documents/${document.id}`);
   await waitUntilSynced(session);
 
   const directory = getDownloadDirectory(staff.user.id);
-  await waitFor(async () => expect(await phone.adapters.photoFiles.listFiles(directory)).toEqual([]));
+  await waitFor(async () => expect(await device.adapters.photoFiles.listFiles(directory)).toEqual([]));
 });
 
 test.each([
@@ -64,9 +64,9 @@ test.each([
   ['invalid_document_file', '<html></html>'],
 ])('a picked file is rejected with %s before it is queued', async (code, content) => {
   const { manager } = await createTeam(server);
-  const phone = await createPhone(server);
-  const { reduxStore } = await phone.signIn(manager);
-  setPickedFile(phone.adapters, content);
+  const device = await createDevice(server);
+  const { reduxStore } = await device.signIn(manager);
+  setPickedFile(device.adapters, content);
 
   await expect(reduxStore.dispatch(pickDocumentFile())).rejects.toMatchObject({ code });
 });

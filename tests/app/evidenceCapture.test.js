@@ -15,12 +15,12 @@ const emitKeyboardEvent = (eventName) => act(() => DeviceEventEmitter.emit(event
 
 async function openRun(tasks, configureAdapters) {
   const app = await launchStaffApp(server, { tasks });
-  configureAdapters?.(app.phone.adapters);
+  configureAdapters?.(app.device.adapters);
   await pressControl('Abertura');
   return app;
 }
 
-test('E5: −18,5 typed on the keypad is stored as -18.5', async () => {
+test('−18,5 typed on the keypad is stored as -18.5', async () => {
   const { waitForAnswers } = await openRun([{ ...NUMBER_TASK, min: null, max: -18 }]);
 
   await answerReading('-18,5');
@@ -56,7 +56,7 @@ test('"Not applicable" is saved with its reason', async () => {
   expect(await waitForAnswers(1)).toMatchObject([{ isSkipped: true, note: 'Em reforma' }]);
 });
 
-test('E13: a reading with requirePhoto uploads a 1200×1600 JPEG beside it', async () => {
+test('a reading with requirePhoto uploads a 1200×1600 JPEG beside it', async () => {
   const { manager, waitForAnswers } = await openRun([{ ...NUMBER_TASK, requirePhoto: true }]);
 
   await typeReading('4');
@@ -98,70 +98,70 @@ test('a reading can be continued after the system keyboard closes', async () => 
 });
 
 test('a double tap on Confirm saves one answer', async () => {
-  const { phone, getRun } = await openRun([NUMBER_TASK]);
+  const { device, getRun } = await openRun([NUMBER_TASK]);
   await typeReading('4');
 
   fireEvent.press(screen.getByLabelText('Confirm'));
   fireEvent.press(screen.getByLabelText('Confirm'));
 
   await screen.findByLabelText('Finish');
-  await waitUntilSynced(phone.session);
+  await waitUntilSynced(device.session);
   expect(await getRun()).toMatchObject({ answers: [{ value: 4 }], previousAnswers: [] });
 });
 
-test('E3: a rejected SQLite write keeps the input, and saving again reconnects', async () => {
-  const { phone, waitForAnswers } = await openRun([NUMBER_TASK]);
+test('a rejected SQLite write keeps the input, and saving again reconnects', async () => {
+  const { device, waitForAnswers } = await openRun([NUMBER_TASK]);
   await typeReading('4');
-  phone.adapters.http.setInterceptor(failRequestsTo(/\/sync/));
-  await waitUntilSynced(phone.session);
-  phone.adapters.sqlite.invalidateConnections();
+  device.adapters.http.setInterceptor(failRequestsTo(/\/sync/));
+  await waitUntilSynced(device.session);
+  device.adapters.sqlite.invalidateConnections();
 
   await pressControl('Confirm');
   await screen.findByText(/Could not use this phone's storage/);
-  expect(phone.adapters.crashReporter.recordedErrors.splice(0)).toHaveLength(1);
+  expect(device.adapters.crashReporter.recordedErrors.splice(0)).toHaveLength(1);
   await pressControl('Confirm');
 
   expect(await waitForAnswers(1)).toMatchObject([{ value: 4 }]);
 });
 
-test('E12: an app killed after the third photo resumes at task four', async () => {
-  const { phone } = await openRun(Array(4).fill(PHOTO_TASK), ({ connectivity }) => connectivity.setOnline(false));
+test('an app killed after the third photo resumes at task four', async () => {
+  const { device } = await openRun(Array(4).fill(PHOTO_TASK), ({ connectivity }) => connectivity.setOnline(false));
   for (const position of [2, 3, 4]) {
     await answerPhoto();
     await screen.findByText(`Task ${position} of 4 · Centro`);
   }
-  await phone.kill();
+  await device.kill();
 
-  launchApp(phone);
+  launchApp(device);
   await pressControl('Abertura');
 
   expect(await screen.findByText('Task 4 of 4 · Centro')).toBeOnTheScreen();
 });
 
 test('a denied camera shows an explanation that opens system settings', async () => {
-  const { phone } = await openRun([PHOTO_TASK], ({ camera }) => camera.setPermission('blocked'));
+  const { device } = await openRun([PHOTO_TASK], ({ camera }) => camera.setPermission('blocked'));
 
   await pressControl('Open settings');
 
-  expect(phone.adapters.system.getSettingsOpenCount()).toBe(1);
+  expect(device.adapters.system.getSettingsOpenCount()).toBe(1);
 });
 
-test('E4: without a fix the answer is saved at once and flagged no_location after 15 s', async () => {
-  const { phone, waitForAnswers } = await openRun([LOCATED_TASK], ({ location }) => location.setPosition(null));
+test('without a fix the answer is saved at once and flagged no_location after 15 s', async () => {
+  const { device, waitForAnswers } = await openRun([LOCATED_TASK], ({ location }) => location.setPosition(null));
   await answerReading('4');
   await screen.findByLabelText('Finish');
 
-  phone.adapters.clock.advanceTime(15_000);
+  device.adapters.clock.advanceTime(15_000);
 
   expect(await waitForAnswers(1)).toMatchObject([{ lat: null, lng: null, flags: ['no_location'] }]);
 });
 
 test('a fix that arrives after the answer is attached to it', async () => {
-  const { phone, waitForAnswers } = await openRun([LOCATED_TASK], ({ location }) => location.setPosition(null));
+  const { device, waitForAnswers } = await openRun([LOCATED_TASK], ({ location }) => location.setPosition(null));
   await answerReading('4');
   await screen.findByLabelText('Finish');
 
-  phone.adapters.location.setPosition({ lat: -3.1, lng: -60 });
+  device.adapters.location.setPosition({ lat: -3.1, lng: -60 });
 
   expect(await waitForAnswers(1)).toMatchObject([{ lat: -3.1, lng: -60, flags: [] }]);
 });
@@ -175,7 +175,7 @@ test('a denied location is explained and does not block the answer', async () =>
   expect(await waitForAnswers(1)).toMatchObject([{ flags: ['no_location'] }]);
 });
 
-test('E14: a mocked fix is flagged mock_location', async () => {
+test('a mocked fix is flagged mock_location', async () => {
   const { waitForAnswers } = await openRun([LOCATED_TASK], ({ location }) => location.setPosition({ isMocked: true }));
 
   await answerReading('4');
@@ -183,39 +183,39 @@ test('E14: a mocked fix is flagged mock_location', async () => {
   expect(await waitForAnswers(1)).toMatchObject([{ flags: ['mock_location'] }]);
 });
 
-test('E14: a fix that is five minutes old is not used', async () => {
-  const { phone, waitForAnswers } = await openRun([LOCATED_TASK], ({ location, clock }) =>
+test('a fix that is five minutes old is not used', async () => {
+  const { device, waitForAnswers } = await openRun([LOCATED_TASK], ({ location, clock }) =>
     location.setPosition({ timestampMs: clock.now().getTime() - 300_000 }),
   );
   await answerReading('4');
   await screen.findByLabelText('Finish');
 
-  phone.adapters.clock.advanceTime(15_000);
+  device.adapters.clock.advanceTime(15_000);
 
   expect(await waitForAnswers(1)).toMatchObject([{ lat: null, flags: ['no_location'] }]);
 });
 
 test('location is no longer read after the run closes', async () => {
-  const { phone } = await openRun([LOCATED_TASK]);
+  const { device } = await openRun([LOCATED_TASK]);
   await screen.findByText('Location found (±12 m)');
 
   await pressControl('Back');
 
-  await waitFor(() => expect(phone.adapters.location.getWatcherCount()).toBe(0));
+  await waitFor(() => expect(device.adapters.location.getWatcherCount()).toBe(0));
 });
 
 test('an unscheduled run that is completed offline reaches the server', async () => {
   const { manager, staff, company, store } = await createTeam(server);
   await createTemplate(manager, company.id, { name: 'Recebimento', tasks: [NUMBER_TASK], allowUnscheduled: true });
-  const phone = await launchSignedInApp(server, staff, store);
+  const device = await launchSignedInApp(server, staff, store);
   await pressControl('Start a checklist on demand');
-  phone.adapters.connectivity.setOnline(false);
+  device.adapters.connectivity.setOnline(false);
   await pressControl('Recebimento');
   await answerReading('4');
   await finishOpenRun();
 
-  phone.adapters.connectivity.setOnline(true);
+  device.adapters.connectivity.setOnline(true);
 
-  await waitUntilSynced(phone.session);
+  await waitUntilSynced(device.session);
   expect((await manager.get(`/runs?store=${store.id}`)).items).toMatchObject([{ name: 'Recebimento', status: 'done' }]);
 });

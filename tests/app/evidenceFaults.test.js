@@ -10,7 +10,7 @@ import { selectStoreRuns } from '../../src/state/checklists/selectors';
 import { syncRequested } from '../../src/state/connection/slice';
 import { selectUnsentOperations } from '../../src/state/queue/selectors';
 import { createTeam } from '../support/team';
-import { createPhone } from './support/phone';
+import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
 
 const ANSWER_COUNT = Number(process.env.FAULT_ANSWER_COUNT ?? 200);
@@ -40,12 +40,12 @@ async function injectUploadFault(url, init, sendRequest) {
   return response;
 }
 
-/** Answers and finishes every run on one phone under faults. Returns what was saved and what stays queued. */
+/** Answers and finishes every run on one device under faults. Returns what was saved and what stays queued. */
 async function completeRunsWithFaults(person, store) {
-  const phone = await createPhone(server);
-  const { camera, crypto, http, photoFiles } = phone.adapters;
+  const device = await createDevice(server);
+  const { camera, crypto, http, photoFiles } = device.adapters;
   const savedAnswers = [];
-  let session = await phone.signIn(person);
+  let session = await device.signIn(person);
   const dispatchAction = (action) => session.reduxStore.dispatch(action);
   const listOperations = () => selectUnsentOperations(session.reduxStore.getState());
   camera.setPhotoSize({ width: 60, height: 80 });
@@ -53,14 +53,14 @@ async function completeRunsWithFaults(person, store) {
 
   async function injectAppFault() {
     if (drawFault('restart', 3)) {
-      await phone.kill();
-      session = (await phone.startRuntime()).sessions.get(person.user.id);
+      await device.kill();
+      session = (await device.startRuntime()).sessions.get(person.user.id);
     } else if (drawFault('unauthorized', 2)) {
-      const { sessions } = await phone.startRuntime();
+      const { sessions } = await device.startRuntime();
       await session.services.api.post('/auth/logout');
       await expect(session.services.api.get('/me')).rejects.toMatchObject({ status: 401 });
       await waitFor(() => expect(sessions.size).toBe(0));
-      session = await phone.signIn(person);
+      session = await device.signIn(person);
     }
   }
 
@@ -85,7 +85,7 @@ async function completeRunsWithFaults(person, store) {
     { timeout: TIMEOUT_MS },
   );
   const failureCodes = listOperations().map((operation) => operation.error.code);
-  await phone.kill();
+  await device.kill();
   return { savedAnswers, failureCodes };
 }
 
@@ -104,7 +104,7 @@ async function readStoredAnswers(owner, runs) {
 
 const sortById = (answers) => [...answers].sort((left, right) => left.id.localeCompare(right.id));
 
-// One round is a store with 10 runs of 10 tasks, each answered on two phones.
+// One round is a store with 10 runs of 10 tasks, each answered on two devices.
 const RUNS_PER_ROUND = 10;
 const ROUND_COUNT = ANSWER_COUNT / (2 * RUNS_PER_ROUND * TASKS.length);
 

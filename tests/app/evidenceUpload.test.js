@@ -11,15 +11,15 @@ const server = setUpServer();
 /** Answers each of `tasks` in airplane mode, with a photo or the reading 4, and finishes the run. */
 async function completeRunOffline(tasks) {
   const app = await launchStaffApp(server, { tasks });
-  app.phone.adapters.connectivity.setOnline(false);
+  app.device.adapters.connectivity.setOnline(false);
   await pressControl('Abertura');
   for (const task of tasks) await (task === PHOTO_TASK ? answerPhoto() : answerReading('4'));
   await finishOpenRun();
-  const listPhotoFiles = () => app.phone.adapters.photoFiles.listFiles(`photos/${app.staff.user.id}`);
-  return { ...app, ...app.phone.adapters, listPhotoFiles };
+  const listPhotoFiles = () => app.device.adapters.photoFiles.listFiles(`photos/${app.staff.user.id}`);
+  return { ...app, ...app.device.adapters, listPhotoFiles };
 }
 
-test('E2: a photo uploads after the cache directory is cleared', async () => {
+test('a photo uploads after the cache directory is cleared', async () => {
   const { connectivity, photoFiles, manager, waitForAnswers } = await completeRunOffline([PHOTO_TASK]);
 
   photoFiles.clearCacheDirectory();
@@ -29,7 +29,7 @@ test('E2: a photo uploads after the cache directory is cleared', async () => {
   expect((await manager.send('GET', `/media/${photoKey}`)).status).toBe(200);
 });
 
-test('an uploaded photo is removed from the phone', async () => {
+test('an uploaded photo is removed from the device', async () => {
   const { connectivity, listPhotoFiles } = await completeRunOffline([PHOTO_TASK]);
   expect(await listPhotoFiles()).toHaveLength(1);
 
@@ -39,10 +39,10 @@ test('an uploaded photo is removed from the phone', async () => {
 });
 
 test('a photo that the server removed while its answer was queued is uploaded again', async () => {
-  const { phone, http, connectivity, manager, waitForAnswers } = await completeRunOffline([PHOTO_TASK]);
+  const { device, http, connectivity, manager, waitForAnswers } = await completeRunOffline([PHOTO_TASK]);
   http.setInterceptor(failRequestsTo(/\/answers$/));
   connectivity.setOnline(true);
-  await waitForRetryDelay(phone.session);
+  await waitForRetryDelay(device.session);
   await server.setTime('2026-04-05T10:00:00Z');
   await server.runJobs();
 
@@ -55,13 +55,13 @@ test('a photo that the server removed while its answer was queued is uploaded ag
 
 /** Finishes a run offline, loses its photo and reconnects, so that the server rejects the answer. */
 async function uploadRunWithoutPhoto() {
-  const { connectivity, photoFiles, phone } = await completeRunOffline([PHOTO_TASK]);
+  const { connectivity, photoFiles, device } = await completeRunOffline([PHOTO_TASK]);
   jest.spyOn(photoFiles, 'getUploadPart').mockResolvedValue(null);
   connectivity.setOnline(true);
-  await waitForRejections(phone.session, ['photo_missing', 'run_incomplete']);
+  await waitForRejections(device.session, ['photo_missing', 'run_incomplete']);
 }
 
-test('a rejected answer stays on the phone with its reason', async () => {
+test('a rejected answer stays on the device with its reason', async () => {
   await uploadRunWithoutPhoto();
 
   await pressControl('1 failed to send');
@@ -77,20 +77,20 @@ test('discarding a rejected item empties the unsent-items screen', async () => {
   expect(await screen.findByText('Everything has been sent')).toBeOnTheScreen();
 });
 
-test("E9: a captive portal's 200 leaves the run queued", async () => {
-  const { phone, http, connectivity } = await completeRunOffline([NUMBER_TASK]);
+test("a captive portal's 200 leaves the run queued", async () => {
+  const { device, http, connectivity } = await completeRunOffline([NUMBER_TASK]);
   http.setInterceptor(async () => new globalThis.nodeHost.Response('<html>Wi-Fi login</html>'));
 
   connectivity.setOnline(true);
 
-  await waitForRetryDelay(phone.session);
+  await waitForRetryDelay(device.session);
 });
 
-test('E9: the run uploads on the backoff while NetInfo reports offline', async () => {
-  const { phone, http, clock, connectivity, waitForAnswers } = await completeRunOffline([NUMBER_TASK]);
+test('the run uploads on the backoff while NetInfo reports offline', async () => {
+  const { device, http, clock, connectivity, waitForAnswers } = await completeRunOffline([NUMBER_TASK]);
   http.setInterceptor(failRequestsTo(/./));
   connectivity.setOnline(true);
-  await waitForRetryDelay(phone.session);
+  await waitForRetryDelay(device.session);
   connectivity.reportConnected(false);
   http.setInterceptor(null);
 
@@ -100,13 +100,13 @@ test('E9: the run uploads on the backoff while NetInfo reports offline', async (
 });
 
 test('a photo beyond the storage cap stays queued with the reason, and uploads once there is space', async () => {
-  const { phone, http, clock, connectivity, waitForAnswers } = await completeRunOffline([PHOTO_TASK]);
+  const { device, http, clock, connectivity, waitForAnswers } = await completeRunOffline([PHOTO_TASK]);
   const responseOptions = { status: 503, headers: { 'X-Server-Time': await server.getTime() } };
   const rejectUpload = async () =>
     globalThis.nodeHost.Response.json({ error: { code: 'storage_full' } }, responseOptions);
   http.setInterceptor((url, init, sendRequest) => (url.includes('/media?') ? rejectUpload() : sendRequest()));
   connectivity.setOnline(true);
-  await waitForRetryDelay(phone.session);
+  await waitForRetryDelay(device.session);
   await pressControl('1 unsent');
   await screen.findByText(/Your company has no space left/);
 
@@ -116,7 +116,7 @@ test('a photo beyond the storage cap stays queued with the reason, and uploads o
   expect(await waitForAnswers(1)).toMatchObject([{ photoKey: expect.any(String) }]);
 });
 
-test('E10: a photo that keeps failing does not hold back a later reading', async () => {
+test('a photo that keeps failing does not hold back a later reading', async () => {
   const { http, connectivity, waitForAnswers } = await completeRunOffline([PHOTO_TASK, NUMBER_TASK]);
   http.setInterceptor(failRequestsTo(/\/media\?/));
 
@@ -125,10 +125,10 @@ test('E10: a photo that keeps failing does not hold back a later reading', async
   expect(await waitForAnswers(1)).toMatchObject([{ value: 4 }]);
 });
 
-test('E7: a phone a day ahead warns the user, records the true time and is flagged', async () => {
-  const { phone, waitForAnswers } = await launchStaffApp(server);
-  phone.adapters.clock.setTime('2026-03-03T10:00:00Z');
-  phone.adapters.appState.setForeground(true);
+test('a device a day ahead warns the user, records the true time and is flagged', async () => {
+  const { device, waitForAnswers } = await launchStaffApp(server);
+  device.adapters.clock.setTime('2026-03-03T10:00:00Z');
+  device.adapters.appState.setForeground(true);
   await screen.findByText(/This phone's clock is wrong/);
 
   await pressControl('Abertura');

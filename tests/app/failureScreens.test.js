@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import RouteStack from '../../src/navigation/RouteStack';
-import { createPhone } from './support/phone';
+import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
 import { launchApp, pressControl } from './support/ui';
 
@@ -15,10 +15,10 @@ async function launchCrashingApp() {
   RouteStack.mockImplementation(() => {
     throw RENDER_ERROR;
   });
-  const phone = await createPhone(server);
-  launchApp(phone);
+  const device = await createDevice(server);
+  launchApp(device);
   await screen.findByText('This screen stopped working');
-  return phone.adapters.crashReporter.recordedErrors.splice(0);
+  return device.adapters.crashReporter.recordedErrors.splice(0);
 }
 
 test('a render error is sent to the crash reporter', async () => {
@@ -35,22 +35,22 @@ test('"Back to start" reopens the app after a render error', async () => {
 });
 
 test('a build without an API address replaces the splash screen with the name of the missing setting', async () => {
-  const phone = await createPhone(server);
-  phone.adapters.config.apiUrl = null;
+  const device = await createDevice(server);
+  device.adapters.config.apiUrl = null;
 
-  launchApp(phone);
+  launchApp(device);
 
   expect(await screen.findByText(/built with EXPO_PUBLIC_API_URL/)).toBeOnTheScreen();
-  await waitFor(() => expect(phone.adapters.system.isSplashVisible()).toBe(false));
+  await waitFor(() => expect(device.adapters.system.isSplashVisible()).toBe(false));
 });
 
 test('"Try again" opens the app after its storage failed at start', async () => {
   RouteStack.mockImplementation(jest.requireActual('../../src/navigation/RouteStack').default);
-  const phone = await createPhone(server);
-  jest.spyOn(phone.adapters.preferenceStorage, 'getItem').mockRejectedValueOnce(new Error('SQLITE_FULL'));
-  launchApp(phone);
+  const device = await createDevice(server);
+  jest.spyOn(device.adapters.preferenceStorage, 'getItem').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  launchApp(device);
   await screen.findByText(/Do not uninstall the app or clear its data/);
-  phone.adapters.crashReporter.recordedErrors.splice(0);
+  device.adapters.crashReporter.recordedErrors.splice(0);
 
   await pressControl('Try again');
 

@@ -3,7 +3,7 @@ import { createStore } from '../../dev/demo/accounts';
 import { createEntry } from '../../dev/demo/finance';
 import { selectIsStoreSynced } from '../../src/state/sync/slice';
 import { createTeam } from '../support/team';
-import { createPhone } from './support/phone';
+import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
 import { fillField, launchApp, launchSignedInApp, pickDateTime, pressControl, pressControls } from './support/ui';
 
@@ -13,14 +13,14 @@ const server = setUpServer();
 async function openPayables() {
   const { manager, store } = await createTeam(server);
   const entry = await createEntry(manager, store);
-  const phone = await launchSignedInApp(server, manager, store);
+  const device = await launchSignedInApp(server, manager, store);
   await pressControl('Finance');
   await screen.findByText(entry.description);
 
   return {
     manager,
     entry,
-    connectivity: phone.adapters.connectivity,
+    connectivity: device.adapters.connectivity,
     waitForServerEntries: (kind, expectedEntries) =>
       waitFor(async () => {
         const { items } = await manager.get(`/finance/entries?kind=${kind}`);
@@ -115,7 +115,7 @@ test('undoing a payment makes the entry open again', async () => {
   await waitForServerEntries('payable', [{ status: 'open', version: 3 }]);
 });
 
-test('deleting an entry with unsaved edits returns to the list without another question', async () => {
+test('deleting an entry with unsaved edits returns to the list without another confirmation', async () => {
   const { waitForServerEntries } = await openPayables();
   await pressControl('Aluguel do salão');
   await fillField('Amount', '510');
@@ -172,8 +172,8 @@ test('offline, a search over all stores shows the total of its matches', async (
   await createEntry(owner, store);
   await createEntry(owner, otherStore, { amountCents: 20_000 });
   await createEntry(owner, otherStore, { description: 'Depósito' });
-  const phone = await launchSignedInApp(server, owner, store);
-  act(() => phone.adapters.connectivity.setOnline(false));
+  const device = await launchSignedInApp(server, owner, store);
+  act(() => device.adapters.connectivity.setOnline(false));
 
   await pressControls('Finance', 'All stores', 'Search');
   await fillField('Description or category', 'SALAO');
@@ -210,9 +210,9 @@ test("an owner settles a bill after deleting the company's last store", async ()
   await createEntry(owner, store);
   await owner.delete(`/stores/${store.id}`);
   await owner.delete(`/stores/${otherStore.id}`);
-  const phone = await createPhone(server);
-  await phone.signIn(owner);
-  launchApp(phone);
+  const device = await createDevice(server);
+  await device.signIn(owner);
+  launchApp(device);
 
   fireEvent.press((await screen.findAllByLabelText('Bills and invoices'))[0]);
   await pressControls('Mark paid', 'Confirm');

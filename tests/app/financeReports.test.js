@@ -10,8 +10,8 @@ import { launchSignedInApp, pressControl, pressControls } from './support/ui';
 
 const server = setUpServer();
 
-async function waitForSharedFile(phone) {
-  const { sharedItems } = phone.adapters.sharing;
+async function waitForSharedFile(device) {
+  const { sharedItems } = device.adapters.sharing;
   await waitFor(() => expect(sharedItems).toHaveLength(1));
   return sharedItems[0];
 }
@@ -69,10 +69,10 @@ test('the chart of a month with only payments extends below zero', async () => {
 test('a report says that it omits unsent changes', async () => {
   const { manager, store } = await createTeam(server);
   await createEntry(manager, store);
-  const phone = await launchSignedInApp(server, manager, store);
+  const device = await launchSignedInApp(server, manager, store);
   await pressControl('Finance');
   await pressControl('Mark paid');
-  phone.adapters.connectivity.setOnline(false);
+  device.adapters.connectivity.setOnline(false);
   await pressControl('Confirm');
 
   await pressControl('Cash flow');
@@ -83,27 +83,27 @@ test('a report says that it omits unsent changes', async () => {
 test('the income statement and its export cover more entries than the cached page', async () => {
   const { manager, store } = await createTeam(server);
   for (let index = 0; index < 201; index += 1) await createEntry(manager, store, { amountCents: 100 });
-  const phone = await launchSignedInApp(server, manager, store);
+  const device = await launchSignedInApp(server, manager, store);
   await pressControl('Finance');
 
   await pressControl('Income statement');
   await pressControl('Export month (CSV)');
 
   expect(await screen.findByLabelText('Expenses: R$ 201.00')).toBeOnTheScreen();
-  expect((await waitForSharedFile(phone)).text.split('\r\n')).toHaveLength(202);
+  expect((await waitForSharedFile(device)).text.split('\r\n')).toHaveLength(202);
 });
 
 test("the cash flow exports the entries paid in the month, in the user's language", async () => {
   const { manager, store } = await createTeam(server);
   await createEntry(manager, store, { amountCents: 123_456, dueDate: '2026-02-10', paidAt: '2026-03-01' });
   await createEntry(manager, store, { description: 'Em aberto' });
-  const phone = await launchSignedInApp(server, manager, store, { languageTags: ['pt-BR'] });
+  const device = await launchSignedInApp(server, manager, store, { languageTags: ['pt-BR'] });
   await pressControl('Finanças');
   await pressControl('Fluxo de caixa');
 
   await pressControl('Exportar mês (CSV)');
 
-  expect(await waitForSharedFile(phone)).toEqual({
+  expect(await waitForSharedFile(device)).toEqual({
     fileName: 'fluxo-de-caixa-centro-2026-03.csv',
     mimeType: 'text/csv',
     text:
@@ -116,11 +116,11 @@ test("the export marks a cancelled invoice's unpaid bill, and leaves it out of t
   const { manager, store } = await createInvoiceTeam(server);
   await convertSummary(manager, store, {}, '2026-03-10');
   await uploadXml(manager, store, buildEventXml(buildInvoiceFields()));
-  const phone = await launchSignedInApp(server, manager, store);
+  const device = await launchSignedInApp(server, manager, store);
 
   await pressControls('Finance', 'Income statement', 'Export month (CSV)');
 
-  expect((await waitForSharedFile(phone)).text).toMatch(/;Invoice cancelled \(R\$ 900,00 not counted\);0,00$/);
+  expect((await waitForSharedFile(device)).text).toMatch(/;Invoice cancelled \(R\$ 900,00 not counted\);0,00$/);
 });
 
 test("an accountant's Home lists the payables without a way to change them", async () => {

@@ -9,7 +9,7 @@ import { selectRecords } from '../../src/state/records/selectors';
 import { createTeam } from '../support/team';
 import { chooseImportFile } from './support/imports';
 import { waitForPendingTimes } from './support/notifications';
-import { createPhone } from './support/phone';
+import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
 import { waitUntilSynced } from './support/sync';
 import { fillField, launchApp, launchSignedInApp, pressControl, pressControls } from './support/ui';
@@ -19,12 +19,12 @@ const server = setUpServer();
 async function launchOwnerApp(prepareTeam) {
   const team = await createTeam(server);
   await prepareTeam?.(team);
-  return { ...team, phone: await launchSignedInApp(server, team.owner, team.store) };
+  return { ...team, device: await launchSignedInApp(server, team.owner, team.store) };
 }
 
-async function restartApp(phone) {
-  await phone.kill();
-  launchApp(phone);
+async function restartApp(device) {
+  await device.kill();
+  launchApp(device);
 }
 
 describe('import and export', () => {
@@ -35,45 +35,45 @@ describe('import and export', () => {
   }
 
   test('the preview shows a change with both values', async () => {
-    const { phone } = await openImport(({ owner, company }) =>
+    const { device } = await openImport(({ owner, company }) =>
       createProduct(owner, company, { name: 'Sal', unit: 'kg', minStock: 0, targetStock: 4 }),
     );
 
-    await chooseImportFile(phone, 'Produto;Unidade;Loja;Estoque ideal\nSal;kg;Manaus;6');
+    await chooseImportFile(device, 'Produto;Unidade;Loja;Estoque ideal\nSal;kg;Manaus;6');
 
     expect(await screen.findByText(/^Manaus · Target.*: 4 → 6$/)).toBeOnTheScreen();
   });
 
   test('a file with an error shows its row and column, and cannot be imported', async () => {
-    const { phone } = await openImport();
+    const { device } = await openImport();
 
-    await chooseImportFile(phone, 'Produto;Unidade;Validade\nSal;kg;\nArroz;kg;3');
+    await chooseImportFile(device, 'Produto;Unidade;Validade\nSal;kg;\nArroz;kg;3');
 
     expect(await screen.findByText('Row 3 · Validade')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Import')).not.toBeOnTheScreen();
   });
 
   test('an import that fails offline can be sent again', async () => {
-    const { phone } = await openImport();
-    await chooseImportFile(phone, 'Produto;Unidade\nSal;kg');
+    const { device } = await openImport();
+    await chooseImportFile(device, 'Produto;Unidade\nSal;kg');
     await screen.findByText('1 new product');
-    phone.adapters.connectivity.setOnline(false);
+    device.adapters.connectivity.setOnline(false);
     await pressControl('Import');
     await screen.findByText(/Importing again duplicates nothing/);
 
-    phone.adapters.connectivity.setOnline(true);
+    device.adapters.connectivity.setOnline(true);
     await pressControl('Import');
 
     expect(await screen.findByText('Import finished')).toBeOnTheScreen();
   });
 
   test('the shared export is a file that the import reads', async () => {
-    const { phone } = await openImport(({ owner, company }) => createProduct(owner, company));
-    const { sharedItems } = phone.adapters.sharing;
+    const { device } = await openImport(({ owner, company }) => createProduct(owner, company));
+    const { sharedItems } = device.adapters.sharing;
     await pressControl('Export spreadsheet');
     await waitFor(() => expect(sharedItems).toMatchObject([{ fileName: 'Products.xlsx' }]));
 
-    await chooseImportFile(phone, sharedItems[0].bytes);
+    await chooseImportFile(device, sharedItems[0].bytes);
 
     expect(await screen.findByText('1 unchanged product')).toBeOnTheScreen();
   });
@@ -83,36 +83,36 @@ describe('the choice of store', () => {
   const addManausBill = ({ owner, otherStore }) => createEntry(owner, otherStore, { description: 'Luz de Manaus' });
 
   test('"All stores" stays chosen in another tab after a restart', async () => {
-    const { phone } = await launchOwnerApp(addManausBill);
+    const { device } = await launchOwnerApp(addManausBill);
     await pressControl('Switch store');
     await screen.findByText('Current store');
     await pressControl('All stores');
     await waitFor(() => expect(screen.queryByText('Current store')).not.toBeOnTheScreen());
 
-    await restartApp(phone);
+    await restartApp(device);
     await pressControl('Finance');
 
     expect(await screen.findByText('Luz de Manaus')).toBeOnTheScreen();
   });
 
   test('a single store stays chosen in Today after a restart', async () => {
-    const { phone } = await launchOwnerApp();
+    const { device } = await launchOwnerApp();
     await pressControl('Switch store');
     await screen.findByText('Current store');
     await pressControl('Manaus');
     await screen.findByText('Connect the printer of Manaus');
 
-    await restartApp(phone);
+    await restartApp(device);
 
     await screen.findByText('Connect the printer of Manaus');
     expect(screen.queryByText('All stores')).not.toBeOnTheScreen();
   });
 
   test("another store's notification says so, and offers the way back", async () => {
-    const { phone } = await launchOwnerApp(addManausBill);
-    const [reminder] = await waitForPendingTimes(phone, 'bill_due', ['03-09T12:00', '03-10T12:00']);
+    const { device } = await launchOwnerApp(addManausBill);
+    const [reminder] = await waitForPendingTimes(device, 'bill_due', ['03-09T12:00', '03-10T12:00']);
 
-    phone.adapters.pushGateway.tapNotification(reminder);
+    device.adapters.pushGateway.tapNotification(reminder);
     await screen.findByText('Luz de Manaus');
     await pressControl('A notification opened Manaus. Back to Centro');
 
@@ -172,13 +172,13 @@ describe('set-up', () => {
     await pressControl('Back');
   }
 
-  async function importTeamAndProducts(phone) {
+  async function importTeamAndProducts(device) {
     await pressControls('Add or import your team', 'Import and export');
-    await chooseImportFile(phone, buildMembersCsv({ rowCount: 70, storeNames: STORE_NAMES }));
+    await chooseImportFile(device, buildMembersCsv({ rowCount: 70, storeNames: STORE_NAMES }));
     await pressControls('Import', 'Sign-in codes', /^Share 64/);
-    await waitFor(() => expect(phone.adapters.sharing.sharedItems).toHaveLength(1));
+    await waitFor(() => expect(device.adapters.sharing.sharedItems).toHaveLength(1));
     await pressControls('Back', 'Back', 'Add or import your products', 'Import and export');
-    await chooseImportFile(phone, buildProductsCsv({ rowCount: 700, storeNames: STORE_NAMES }));
+    await chooseImportFile(device, buildProductsCsv({ rowCount: 700, storeNames: STORE_NAMES }));
     await pressControls('Import', 'Done', 'Back');
   }
 
@@ -207,11 +207,11 @@ describe('set-up', () => {
   }
 
   test('a dismissed step stays hidden after a restart', async () => {
-    const { phone } = await launchOwnerApp();
+    const { device } = await launchOwnerApp();
     await pressControl('Dismiss: Add or import your products');
     await waitFor(() => expect(screen.queryByText('Add or import your products')).not.toBeOnTheScreen());
 
-    await restartApp(phone);
+    await restartApp(device);
 
     await screen.findByText('Set up your first checklist');
     expect(screen.queryByText('Add or import your products')).not.toBeOnTheScreen();
@@ -222,15 +222,15 @@ describe('set-up', () => {
     async () => {
       const pressSpy = jest.spyOn(fireEvent, 'press');
       const typingSpy = jest.spyOn(fireEvent, 'changeText');
-      const phone = await createPhone(server);
-      launchApp(phone);
+      const device = await createDevice(server);
+      launchApp(device);
 
       await createAccountAndStores();
-      await importTeamAndProducts(phone);
+      await importTeamAndProducts(device);
       await scheduleChecklists();
       await connectPrinters();
 
-      const { deviceStore, sessions } = await phone.startRuntime();
+      const { deviceStore, sessions } = await device.startRuntime();
       const session = sessions.get(deviceStore.getState().accounts[0].userId);
       await waitUntilSynced(session);
       const countRecords = (type) => selectRecords(session.reduxStore.getState(), type).length;

@@ -22,10 +22,10 @@ async function waitForHeadings(expectedHeadings) {
 }
 
 async function openHistory() {
-  const phone = await launchWithHistory();
+  const device = await launchWithHistory();
   await pressControl('History');
   await waitForHeadings(['Tuesday, March 3', 'Monday, March 2']);
-  return phone;
+  return device;
 }
 
 test('History shows its saved runs with their age after midnight passes offline', async () => {

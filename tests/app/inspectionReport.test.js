@@ -23,16 +23,16 @@ import { launchSignedInApp, pressControl, pressControls } from './support/ui';
 const server = setUpServer();
 
 async function openReportForm({ manager, store }) {
-  const phone = await launchSignedInApp(server, manager, store);
+  const device = await launchSignedInApp(server, manager, store);
   await pressControl('More');
   await pressControl('Inspection report');
-  return phone;
+  return device;
 }
 
-async function shareReport(phone) {
+async function shareReport(device) {
   await pressControl('Create and share');
-  await waitFor(() => expect(phone.adapters.sharing.sharedItems).toHaveLength(1));
-  return phone.adapters.sharing.sharedItems[0];
+  await waitFor(() => expect(device.adapters.sharing.sharedItems).toHaveLength(1));
+  return device.adapters.sharing.sharedItems[0];
 }
 
 /** Monday's reading is out of range and resolved, and Tuesday's run is missed. Each text is `userText` if given. */
@@ -91,10 +91,10 @@ test("a report of one checklist says so, and omits the others' readings and acti
   const team = await createFreezerHistory();
   const template = await createTemplate(team.manager, team.company.id, { name: 'Limpeza', tasks: [CHECK_TASK] });
   await createSchedule(team.manager, template, team.store);
-  const phone = await openReportForm(team);
+  const device = await openReportForm(team);
   await pressControls('Checklists', 'Limpeza', 'Done');
 
-  const { html } = await shareReport(phone);
+  const { html } = await shareReport(device);
 
   expect(html).toContain('Only these checklists: Limpeza');
   expect(html).not.toContain('Freezer');
@@ -114,10 +114,10 @@ test("the PDF escapes users' text", async () => {
 });
 
 test('the CSV has one line per task, with readings and limits as Brazilian numbers', async () => {
-  const phone = await openReportForm(await createFreezerHistory());
+  const device = await openReportForm(await createFreezerHistory());
   await pressControl('Spreadsheet (CSV)');
 
-  const { fileName, text } = await shareReport(phone);
+  const { fileName, text } = await shareReport(device);
 
   expect(fileName).toBe('inspection-Centro-2026-02-03-2026-03-04.csv');
   expect(text.split('\r\n').slice(1)).toEqual([
@@ -144,13 +144,13 @@ test('a report of 180 days holds every reading and thumbnail', async () => {
     const photoKey = dayIndex % 4 === 0 ? await uploadPhoto(checklist.staff, checklist.store, bytes) : null;
     await finishRunAt(checklist, `${addDays('2026-03-02', dayIndex)}T09:00`, { value: 3.5, photoKey });
   }
-  const phone = await openReportForm(checklist);
+  const device = await openReportForm(checklist);
   await pressControl('180 days');
   for (const label of ['Include every answer', 'Include photo thumbnails']) {
     fireEvent(await screen.findByLabelText(label), 'valueChange', true);
   }
 
-  const { html } = await shareReport(phone);
+  const { html } = await shareReport(device);
 
   expect(html.match(/3\.5\s°C/g)).toHaveLength(180);
   expect(html.match(/<img /g)).toHaveLength(45);
@@ -165,12 +165,12 @@ test('the PDF says which photo the server cannot show', async () => {
   bytes[bytes.indexOf(0xdb)] = 0xfe;
   const photoKey = await uploadPhoto(checklist.staff, checklist.store, bytes);
   await finishRunAt(checklist, '2026-03-02T09:00', { value: 3.5, photoKey });
-  const phone = await openReportForm(checklist);
+  const device = await openReportForm(checklist);
   for (const label of ['Include every answer', 'Include photo thumbnails']) {
     fireEvent(await screen.findByLabelText(label), 'valueChange', true);
   }
 
-  const { html } = await shareReport(phone);
+  const { html } = await shareReport(device);
 
   expect(getPlainText(html)).toContain('Photo missing or unreadable on the server Geladeira 1 2026-03-02 09:00');
 });
@@ -201,9 +201,9 @@ test('a report shows its progress, and shares nothing when a later page fails', 
   const checklist = await createScheduledChecklist(server);
   await server.setTime('2026-05-30T12:00:00-03:00');
   await server.runJobs();
-  const phone = await openReportForm(checklist);
+  const device = await openReportForm(checklist);
   let failRequest;
-  phone.adapters.http.setInterceptor((url, init, sendRequest) =>
+  device.adapters.http.setInterceptor((url, init, sendRequest) =>
     url.includes('cursor=') ? new Promise((resolve, reject) => (failRequest = reject)) : sendRequest(),
   );
   await pressControl('90 days');
@@ -213,5 +213,5 @@ test('a report shows its progress, and shares nothing when a later page fails', 
   failRequest(new TypeError('Network request failed'));
 
   expect(await screen.findByText(/Could not reach the server/)).toBeOnTheScreen();
-  expect(phone.adapters.sharing.sharedItems).toEqual([]);
+  expect(device.adapters.sharing.sharedItems).toEqual([]);
 });

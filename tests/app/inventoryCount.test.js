@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addCountLines, createProduct, submitCount } from '../../dev/demo/inventory';
 import { createTeam } from '../support/team';
 import { openInventory } from './support/inventory';
-import { createPhone } from './support/phone';
+import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
 import { waitUntilSynced } from './support/sync';
 import { fillField, launchApp, pressControl, pressControls } from './support/ui';
@@ -19,30 +19,30 @@ async function startCount(role = 'staff') {
       createProduct(owner, company, { name, groupName: name === 'Óleo' ? null : 'Grãos' }),
     ),
   );
-  const phone = await openInventory(server, team[role], store, 'Start count');
+  const device = await openInventory(server, team[role], store, 'Start count');
 
   async function fetchQuantities() {
     await screen.findByText(/^Submitted on/);
-    await waitUntilSynced(phone.session);
+    await waitUntilSynced(device.session);
     const [{ lines }] = (await owner.get(`/inventory-counts?store=${store.id}`)).items;
     return products.map(({ id }) => lines.find((line) => line.productId === id)?.qty);
   }
-  return { ...team, products, phone, fetchQuantities };
+  return { ...team, products, device, fetchQuantities };
 }
 
 /** Submits 7 kg of Arroz offline, a minute after a colleague has submitted 3 kg, and reconnects. */
 async function submitAfterColleague() {
   const fixture = await startCount('manager');
-  const { phone, staff, store, products } = fixture;
-  await waitUntilSynced(phone.session);
-  phone.adapters.connectivity.setOnline(false);
+  const { device, staff, store, products } = fixture;
+  await waitUntilSynced(device.session);
+  device.adapters.connectivity.setOnline(false);
   await submitCount(staff, store, [{ productId: products[0].id, qty: 3 }]);
-  phone.adapters.clock.advanceTime(MINUTE_MS);
+  device.adapters.clock.advanceTime(MINUTE_MS);
   await fillField('Arroz (kg)', '7');
   await pressControls('Submit count', 'Submit');
   await screen.findByText(/^Saved on this phone/);
-  phone.adapters.connectivity.setOnline(true);
-  await waitUntilSynced(phone.session);
+  device.adapters.connectivity.setOnline(true);
+  await waitUntilSynced(device.session);
   return fixture;
 }
 
@@ -99,25 +99,25 @@ test('a submission includes the items that the search hides', async () => {
 });
 
 test('a draft typed offline survives a restart', async () => {
-  const { phone } = await startCount();
-  phone.adapters.connectivity.setOnline(false);
+  const { device } = await startCount();
+  device.adapters.connectivity.setOnline(false);
   await fillField('Arroz (kg)', '4,5');
 
-  await phone.kill();
-  launchApp(phone);
+  await device.kill();
+  launchApp(device);
   await pressControls('Inventory', 'Continue count');
 
   expect(await screen.findByDisplayValue('4.5')).toBeOnTheScreen();
 });
 
 test("last week's draft can be opened after the week changes", async () => {
-  const { phone } = await startCount();
+  const { device } = await startCount();
   await fillField('Arroz (kg)', '8');
-  await phone.kill();
+  await device.kill();
 
   await server.setTime('2026-03-09T03:05:00Z');
-  phone.adapters.clock.setTime('2026-03-09T03:05:00Z');
-  launchApp(phone);
+  device.adapters.clock.setTime('2026-03-09T03:05:00Z');
+  launchApp(device);
   await pressControls('Inventory', 'Week of 2026-03-02');
 
   expect(await screen.findByDisplayValue('8')).toBeOnTheScreen();
@@ -132,14 +132,14 @@ test("the Inventory tab shows the draft's progress after going back", async () =
   expect(await screen.findByText('1 of 3 items counted')).toBeOnTheScreen();
 });
 
-test('the second phone to submit shows both figures', async () => {
+test('the second device to submit shows both quantities', async () => {
   const { manager } = await submitAfterColleague();
 
   expect(await screen.findByText('3 kg')).toBeOnTheScreen();
   expect(screen.getByText(new RegExp(`${manager.user.name} counted 7 kg`))).toBeOnTheScreen();
 });
 
-test("the second phone's card reports its late figure and no upload error", async () => {
+test("the second device's card reports its late quantity and no upload error", async () => {
   await submitAfterColleague();
 
   await pressControl('Back');
@@ -148,7 +148,7 @@ test("the second phone's card reports its late figure and no upload error", asyn
   expect(screen.queryByText('Failed to send')).toBeNull();
 });
 
-test('a reopened count is submitted with the late figure', async () => {
+test('a reopened count is submitted with the late quantity', async () => {
   const { fetchQuantities } = await submitAfterColleague();
 
   await pressControls('Reopen count', 'Reopen', 'Submit count', 'Submit');
@@ -156,13 +156,13 @@ test('a reopened count is submitted with the late figure', async () => {
   expect(await fetchQuantities()).toEqual([7, undefined, undefined]);
 });
 
-test("after a reopening, a colleague's newer figure counts over the manager's old draft", async () => {
-  const { phone, staff, store, products } = await startCount('manager');
+test("after a reopening, a colleague's newer quantity counts over the manager's old draft", async () => {
+  const { device, staff, store, products } = await startCount('manager');
   await fillField('Arroz (kg)', '19');
   const countedAt = addMilliseconds(await server.getTime(), MINUTE_MS);
   await addCountLines(staff, store, [{ productId: products[0].id, qty: 3.5, unit: 'kg', countedAt }]);
   await staff.post('/inventory-counts/submit', { storeId: store.id, weekStart: '2026-03-02' });
-  await waitUntilSynced(phone.session);
+  await waitUntilSynced(device.session);
 
   await screen.findByText(/counted 19 kg/);
   await pressControls('Reopen count', 'Reopen');
@@ -171,7 +171,7 @@ test("after a reopening, a colleague's newer figure counts over the manager's ol
   expect(screen.getByText(/counted 19 kg/)).toBeOnTheScreen();
 });
 
-test('a figure reaches the server when its field loses the focus', async () => {
+test('a quantity reaches the server when its field loses the focus', async () => {
   const { owner, store } = await startCount();
   await fillField('Arroz (kg)', '8');
 
@@ -221,9 +221,9 @@ test("an owner reads a count after deleting the company's last store", async () 
   await submitCount(owner, store, [{ productId, qty: 3.5 }]);
   await owner.delete(`/stores/${store.id}`);
   await owner.delete(`/stores/${otherStore.id}`);
-  const phone = await createPhone(server);
-  await phone.signIn(owner);
-  launchApp(phone);
+  const device = await createDevice(server);
+  await device.signIn(owner);
+  launchApp(device);
 
   fireEvent.press((await screen.findAllByLabelText('Inventory counts'))[0]);
   await pressControl('Week of 2026-03-02');

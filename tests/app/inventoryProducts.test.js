@@ -15,17 +15,17 @@ const server = setUpServer();
 async function openProducts(role) {
   const team = await createTeam(server);
   const product = await createProduct(team.owner, team.company, { name: 'Arroz', targetStock: 10 });
-  const phone = await launchSignedInApp(server, team[role], team.store);
+  const device = await launchSignedInApp(server, team[role], team.store);
   await pressControls('More', 'Products');
   await screen.findByText('Arroz');
 
   async function fetchProduct(store, name) {
     await screen.findByLabelText('Add product');
-    phone.adapters.connectivity.setOnline(true);
-    await waitUntilSynced(phone.session);
+    device.adapters.connectivity.setOnline(true);
+    await waitUntilSynced(device.session);
     return (await team.owner.get(`/products?store=${store.id}`)).items.find((product) => product.name === name);
   }
-  return { ...team, phone, product, fetchProduct };
+  return { ...team, device, product, fetchProduct };
 }
 
 /** Signs the owner in to a store that does not use Frango, which another store's manager created. */
@@ -74,8 +74,8 @@ test('shelf lives typed in hours and days are stored in minutes', async () => {
 });
 
 test("a manager's two offline edits of a shared product change only their store", async () => {
-  const { store, otherStore, phone, fetchProduct } = await openProducts('manager');
-  phone.adapters.connectivity.setOnline(false);
+  const { store, otherStore, device, fetchProduct } = await openProducts('manager');
+  device.adapters.connectivity.setOnline(false);
 
   for (const targetText of ['20', '25']) {
     await pressControl('Arroz');
@@ -115,14 +115,14 @@ test("an owner sees a store's longer shelf life and returns it to the company's"
 });
 
 test('an offline rename in one store and an edit for all stores from another both apply', async () => {
-  const { phone, store, otherStore, fetchProduct } = await openProducts('owner');
-  phone.adapters.connectivity.setOnline(false);
+  const { device, store, otherStore, fetchProduct } = await openProducts('owner');
+  device.adapters.connectivity.setOnline(false);
   await pressControl('Arroz');
   await fillField('Name', 'Arroz integral');
   await pressControl('Save');
   await screen.findByLabelText('Arroz integral');
   await pressControl('Back');
-  await phone.session.reduxStore.dispatch(setActiveStore(otherStore.id));
+  await device.session.reduxStore.dispatch(setActiveStore(otherStore.id));
   await screen.findByText('Manaus');
 
   await pressControls('More', 'Products', 'Arroz integral');
@@ -133,23 +133,23 @@ test('an offline rename in one store and an edit for all stores from another bot
 });
 
 test("a manager's target survives an owner's stale edits, also after a discard, and the owner sees both", async () => {
-  const { phone, manager, store, product } = await openProducts('owner');
-  await waitUntilSynced(phone.session);
-  phone.adapters.http.setInterceptor(failRequestsTo(/\/sync/));
+  const { device, manager, store, product } = await openProducts('owner');
+  await waitUntilSynced(device.session);
+  device.adapters.http.setInterceptor(failRequestsTo(/\/sync/));
   await manager.put(`/products/${product.id}/stores/${store.id}`, { targetStock: 77 });
   await pressControl('Arroz');
   await fillField('Name', 'Arroz integral');
   await fillField('Target stock', '20');
   await pressControl('Save');
-  await phone.session.reduxStore.dispatch(discardOperations(await waitForRejections(phone.session, ['stale_edit'])));
+  await device.session.reduxStore.dispatch(discardOperations(await waitForRejections(device.session, ['stale_edit'])));
   await screen.findByText('Minimum: 2 kg · Target: 10 kg');
 
   await pressControl('Arroz integral');
   await fillField('Target stock', '21');
   await pressControl('Save');
-  await waitForRejections(phone.session, ['stale_edit']);
-  phone.adapters.http.setInterceptor(null);
-  phone.adapters.appState.setForeground(true);
+  await waitForRejections(device.session, ['stale_edit']);
+  device.adapters.http.setInterceptor(null);
+  device.adapters.appState.setForeground(true);
 
   await screen.findByText('Minimum: 2 kg · Target: 77 kg');
   await pressControls('Back', /failed\sto\ssend/);
@@ -179,15 +179,15 @@ test('a new unit asks about prices and levels, and clears them in every store', 
 });
 
 test('clearing the values of a previous unit offline removes its prices at once', async () => {
-  const { phone, owner, company, product } = await openProducts('owner');
+  const { device, owner, company, product } = await openProducts('owner');
   await createSupplier(owner, company, { prices: [{ productId: product.id, priceCents: 399 }] });
-  await waitUntilSynced(phone.session);
-  phone.adapters.connectivity.setOnline(false);
+  await waitUntilSynced(device.session);
+  device.adapters.connectivity.setOnline(false);
 
   await pressControls('Arroz', 'box', 'Clear them', 'Save');
 
   await screen.findByLabelText('Add product');
-  expect(selectRecords(phone.session.reduxStore.getState(), 'supplierPrice')).toEqual([]);
+  expect(selectRecords(device.session.reduxStore.getState(), 'supplierPrice')).toEqual([]);
 });
 
 test('deleting a product with unsaved changes closes its form', async () => {

@@ -20,13 +20,13 @@ const server = setUpServer();
 test('with 1,000 items, typing a quantity re-renders only its row', async () => {
   const { owner, company, staff, store } = await createTeam(server);
   for (let index = 1000; index < 2000; index += 1) await createProduct(owner, company, { name: `Item ${index}` });
-  const phone = await openInventory(server, staff, store, '0 of 1000 items counted');
+  const device = await openInventory(server, staff, store, '0 of 1000 items counted');
   await screen.findByLabelText('Item 1010 (kg)');
-  await waitUntilSynced(phone.session);
+  await waitUntilSynced(device.session);
   jest.clearAllMocks();
 
   await fillField('Item 1002 (kg)', '4');
-  await waitFor(() => expect(selectRecords(phone.session.reduxStore.getState(), 'countDraft')).toHaveLength(1));
+  await waitFor(() => expect(selectRecords(device.session.reduxStore.getState(), 'countDraft')).toHaveLength(1));
 
   const renderedNames = new Set(CountRowFrame.mock.calls.map(([props]) => props.product.name));
   expect([...renderedNames]).toEqual(['Item 1002']);

@@ -38,7 +38,7 @@ test('a queued shopping list becomes edits of only the lines that the user chang
   ]);
 });
 
-test("a count that lost to a colleague's is sent again as figures, without its submission", () => {
+test("a count that lost to a colleague's is sent again as quantities, without its submission", () => {
   const request = { body: { storeId: 'store', weekStart: '2026-03-02', lines: [{ productId: 'rice', qty: 7 }] } };
   const item = { ...ITEM, kind: 'inventoryCount', request, error: { code: 'count_already_submitted' } };
 

@@ -5,7 +5,7 @@ import { CERTIFICATE_PASSWORD, createCompanyCertificate, encodeCertificateFile }
 import { buildEventXml, buildInvoiceFields, buildInvoiceXml } from '../../dev/fakes/invoiceXml';
 import { createInvoiceTeam, listInvoices, listPayables, THREE_INSTALLMENTS } from '../support/invoiceTeam';
 import { waitForPendingTimes } from './support/notifications';
-import { createPhone } from './support/phone';
+import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
 import { waitUntilSynced } from './support/sync';
 import { fillField, launchSignedInApp, pickDateTime, pressControl, pressControls } from './support/ui';
@@ -15,15 +15,15 @@ const ISSUER_NAME = 'Laticínios Serra Azul Ltda';
 const server = setUpServer();
 
 async function openInvoices(person, store) {
-  const phone = await launchSignedInApp(server, person, store);
+  const device = await launchSignedInApp(server, person, store);
   await pressControl('Finance');
   await pressControl('Invoices');
-  return phone;
+  return device;
 }
 
-function setPickedFiles(phone, contentsByName) {
+function setPickedFiles(device, contentsByName) {
   const files = Object.entries(contentsByName).map(([name, content]) => ({ name, blob: new Blob([content]) }));
-  phone.adapters.documentPicker.setNextFiles(files);
+  device.adapters.documentPicker.setNextFiles(files);
 }
 
 async function startConversion() {
@@ -34,8 +34,8 @@ async function startConversion() {
 
 async function submitCertificate(password) {
   const { owner, company, store } = await createInvoiceTeam(server);
-  const phone = await openInvoices(owner, store);
-  setPickedFiles(phone, { 'tempero.pfx': encodeCertificateFile(createCompanyCertificate(company.taxId)) });
+  const device = await openInvoices(owner, store);
+  setPickedFiles(device, { 'tempero.pfx': encodeCertificateFile(createCompanyCertificate(company.taxId)) });
   await pressControl(/^No certificate/);
   await pressControl('Add certificate');
   await pressControl('A1 certificate file');
@@ -200,12 +200,12 @@ test('the notification of changed instalments opens the updated payables', async
 test("cancelling an invoice cancels its bill's reminders", async () => {
   const { manager, store } = await createInvoiceTeam(server);
   await convertSummary(manager, store, {}, '2026-03-10');
-  const phone = await createPhone(server);
-  const session = await phone.signIn(manager);
-  await waitForPendingTimes(phone, 'bill_due', ['03-09T11:00', '03-10T11:00']);
+  const device = await createDevice(server);
+  const session = await device.signIn(manager);
+  await waitForPendingTimes(device, 'bill_due', ['03-09T11:00', '03-10T11:00']);
 
   await uploadXml(manager, store, buildEventXml(buildInvoiceFields()));
   await waitUntilSynced(session);
 
-  await waitForPendingTimes(phone, 'bill_due', []);
+  await waitForPendingTimes(device, 'bill_due', []);
 });

@@ -50,14 +50,14 @@ describe('lists', () => {
   test('containers that expired over 7 days ago are listed, and are discarded together offline', async () => {
     const dates = { preparedAt: '2026-02-01T10:00:00Z', expiresAt: '2026-02-04T10:00:00Z' };
     const labelFields = [{ ...dates, copyCount: 12 }, dates];
-    const { phone, listUploaded } = await openLabelsTab(server, { labelFields });
-    phone.adapters.connectivity.setOnline(false);
+    const { device, listUploaded } = await openLabelsTab(server, { labelFields });
+    device.adapters.connectivity.setOnline(false);
 
     await pressControls('Expired 2', 'Select all', 'Discard', 'Confirm');
 
     await screen.findByText('13 discarded');
     await screen.findByText('Nothing to mark from the last 30 days');
-    phone.adapters.connectivity.setOnline(true);
+    device.adapters.connectivity.setOnline(true);
     expect(await listUploaded('/labels')).toMatchObject([{ isOpen: false }, { isOpen: false }]);
   });
 
@@ -71,10 +71,10 @@ describe('lists', () => {
   });
 
   test('an offline mark shows on a label outside the working set', async () => {
-    const { phone, labels } = await openLabelsTab(server, { labelFields: [{ ...BACKLOG, copyCount: 2 }] });
-    await scanQrCode(phone, `${labels[0].id}/2`);
+    const { device, labels } = await openLabelsTab(server, { labelFields: [{ ...BACKLOG, copyCount: 2 }] });
+    await scanQrCode(device, `${labels[0].id}/2`);
     await screen.findByText('Expired. Do not serve this product.');
-    phone.adapters.connectivity.setOnline(false);
+    device.adapters.connectivity.setOnline(false);
 
     await pressControls('Discard', 'Confirm');
 
@@ -96,8 +96,8 @@ describe('lists', () => {
   });
 });
 
-describe('two phones', () => {
-  test('labels that another phone has just printed are not printed again', async () => {
+describe('two devices', () => {
+  test('labels that another device has just printed are not printed again', async () => {
     const { manager, labels, listJobs } = await openLabelsTab(server, { labelFields: [{ printed: false }] });
     await pressControl('Unprinted 1');
     await screen.findByLabelText('Print 1 label');
@@ -109,14 +109,14 @@ describe('two phones', () => {
     expect(listJobs()).toEqual([]);
   });
 
-  test('retrying a failed job leaves out the labels that another phone has printed since', async () => {
-    const { phone, manager, listJobs, listUploaded } = await openLabelsTab(server);
-    phone.fakePrinter.setMode('paper_out');
+  test('retrying a failed job leaves out the labels that another device has printed since', async () => {
+    const { device, manager, listJobs, listUploaded } = await openLabelsTab(server);
+    device.fakePrinter.setMode('paper_out');
     await printOneLabel();
     await screen.findByText('Printer out of paper');
     const [label] = await listUploaded('/labels');
     await manager.put(`/labels/${label.id}`, { printed: true });
-    phone.fakePrinter.setMode('ready');
+    device.fakePrinter.setMode('ready');
 
     await pressControl('Try again');
 
@@ -124,7 +124,7 @@ describe('two phones', () => {
     expect(listJobs()).toEqual([]);
   });
 
-  test('discarding three containers of which another phone marked two reports one', async () => {
+  test('discarding three containers of which another device marked two reports one', async () => {
     const { manager, labels } = await openLabelsTab(server, { labelFields: [{ copyCount: 3, ...EXPIRED }] });
     await pressControls('Expired 1', 'Molho de tomate', 'Discard');
     await screen.findByText('Discard 3 containers');
@@ -135,49 +135,49 @@ describe('two phones', () => {
     expect(await screen.findByText('1 discarded · 2 were already marked')).toBeOnTheScreen();
   });
 
-  test('an offline discard of a container that another phone used fails visibly, and the others are stored', async () => {
-    const { phone, manager, labels } = await openLabelsTab(server, { labelFields: [{ copyCount: 3, ...EXPIRED }] });
-    await waitUntilSynced(phone.session);
-    phone.adapters.connectivity.setOnline(false);
+  test('an offline discard of a container that another device used fails visibly, and the others are stored', async () => {
+    const { device, manager, labels } = await openLabelsTab(server, { labelFields: [{ copyCount: 3, ...EXPIRED }] });
+    await waitUntilSynced(device.session);
+    device.adapters.connectivity.setOnline(false);
     await createLabelOutcome(manager, labels[0], { copyNumber: 2 });
     await pressControls('Expired 1', 'Molho de tomate', 'Discard', 'Confirm');
     await screen.findByText('3 discarded');
 
-    phone.adapters.connectivity.setOnline(true);
+    device.adapters.connectivity.setOnline(true);
 
-    await waitForRejections(phone.session, ['container_closed']);
+    await waitForRejections(device.session, ['container_closed']);
     expect(await screen.findByText('1 used')).toBeOnTheScreen();
     expect(screen.getByText('2 discarded')).toBeOnTheScreen();
   });
 
-  test("on one offline phone, a second cook prints, scans and marks the first cook's unprinted labels", async () => {
-    const { phone, owner, staff, store, listJobs, listUploaded } = await openLabelsTab(server);
+  test("on one offline device, a second cook prints, scans and marks the first cook's unprinted labels", async () => {
+    const { device, owner, staff, store, listJobs, listUploaded } = await openLabelsTab(server);
     const otherCook = await addMember(owner, 'staff', [store], { name: 'Bia Reis' });
-    const { deviceStore } = await phone.startRuntime();
+    const { deviceStore } = await device.startRuntime();
     await deviceStore.dispatch(savePin(staff.user.id, '1379'));
-    const otherSession = await signInWithPin(phone, otherCook, '2580');
+    const otherSession = await signInWithPin(device, otherCook, '2580');
     async function openLabelsAs({ user }) {
       deviceStore.dispatch(accountUnlocked(user.id));
       await screen.findByText(new RegExp(`^${user.name.split(' ')[0]} · `));
       await pressControl('Labels');
     }
     await screen.findByText(/^Bia · /);
-    phone.adapters.connectivity.setOnline(false);
-    phone.fakePrinter.setMode('paper_out');
+    device.adapters.connectivity.setOnline(false);
+    device.fakePrinter.setMode('paper_out');
     await openLabelsAs(staff);
     await pressControl('One more: Molho de tomate');
     await screen.findByLabelText('Print 1 label');
     await pressControls('One more: Molho de tomate', 'Print 2 labels', 'Close');
-    phone.fakePrinter.setMode('ready');
+    device.fakePrinter.setMode('ready');
 
     await openLabelsAs(otherCook);
     await pressControls('Unprinted 1', 'Print 2 labels');
     await screen.findByText('Everything is printed');
     await pressControl('Print');
-    await scanQrCode(phone, listQrCodes(listJobs()[0])[1]);
+    await scanQrCode(device, listQrCodes(listJobs()[0])[1]);
     await pressControl('Mark used');
     await screen.findByText('#2 · Used');
-    phone.adapters.connectivity.setOnline(true);
+    device.adapters.connectivity.setOnline(true);
 
     await waitUntilSynced(otherSession);
     expect(await listUploaded('/labels')).toMatchObject([
@@ -188,12 +188,12 @@ describe('two phones', () => {
 
 describe('the scanner', () => {
   test('marks one container after another as used, with one tap each', async () => {
-    const { phone, labels, listUploaded } = await openLabelsTab(server, { labelFields: [{ copyCount: 3 }] });
+    const { device, labels, listUploaded } = await openLabelsTab(server, { labelFields: [{ copyCount: 3 }] });
 
-    await scanQrCode(phone, `${labels[0].id}/3`);
+    await scanQrCode(device, `${labels[0].id}/3`);
     await pressControl('Mark used');
     await screen.findByText('#3 · Used');
-    phone.adapters.camera.showQrCode(`${labels[0].id}/1`);
+    device.adapters.camera.showQrCode(`${labels[0].id}/1`);
     await pressControl('Mark used');
     await screen.findByText('#1 · Used');
 
@@ -201,9 +201,9 @@ describe('the scanner', () => {
   });
 
   test('says that a container was used, and undoes that', async () => {
-    const { phone, manager, labels, listUploaded } = await openLabelsTab(server, { labelFields: [{ copyCount: 2 }] });
+    const { device, manager, labels, listUploaded } = await openLabelsTab(server, { labelFields: [{ copyCount: 2 }] });
     await createLabelOutcome(manager, labels[0], { copyNumber: 2 });
-    await scanQrCode(phone, `${labels[0].id}/2`);
+    await scanQrCode(device, `${labels[0].id}/2`);
     await screen.findByText('#2 · Used');
 
     await pressControl('Undo');
@@ -213,8 +213,8 @@ describe('the scanner', () => {
   });
 
   test('marks one container for a code without a copy number', async () => {
-    const { phone, labels, listUploaded } = await openLabelsTab(server, { labelFields: [{ copyCount: 3 }] });
-    await scanQrCode(phone, labels[0].id);
+    const { device, labels, listUploaded } = await openLabelsTab(server, { labelFields: [{ copyCount: 3 }] });
+    await scanQrCode(device, labels[0].id);
 
     await pressControl('Mark used');
 
@@ -225,15 +225,15 @@ describe('the scanner', () => {
   test('gives a frozen container its thawing label offline, and closes the old one', async () => {
     const productFields = { storageShelfLives: { frozen: 4320, thawing: 1440 } };
     const labelFields = [{ storageMethod: 'frozen', brand: 'Serra Azul', lot: 'L7' }];
-    const { phone, labels, listJobs, listUploaded } = await openLabelsTab(server, { productFields, labelFields });
-    phone.adapters.connectivity.setOnline(false);
-    await scanQrCode(phone, labels[0].id);
+    const { device, labels, listJobs, listUploaded } = await openLabelsTab(server, { productFields, labelFields });
+    device.adapters.connectivity.setOnline(false);
+    await scanQrCode(device, labels[0].id);
 
     await pressControls('Thaw', 'Print 1 label');
 
     await screen.findByText('Relabelled');
     expect(listJobs()).toEqual([expect.stringMatching(/Thawing since: 2026-03-02.*2026-03-03.*Serra Azul.*L7/s)]);
-    phone.adapters.connectivity.setOnline(true);
+    device.adapters.connectivity.setOnline(true);
     expect(await listUploaded('/labels')).toMatchObject([
       { sourceLabelId: labels[0].id, printed: true },
       { isOpen: false },
@@ -241,17 +241,17 @@ describe('the scanner', () => {
   });
 
   test('shows no access for a label of a store out of scope', async () => {
-    const { phone, owner, otherStore } = await openLabelsTab(server);
+    const { device, owner, otherStore } = await openLabelsTab(server);
     const label = await createLabel(owner, otherStore);
 
-    await scanQrCode(phone, label.id);
+    await scanQrCode(device, label.id);
 
     expect(await screen.findByText('No access')).toBeOnTheScreen();
   });
 
   test("reprints another store's label in its time zone, on the active store's printer, which it names", async () => {
-    const { phone, owner, otherStore, listJobs } = await openLabelsTab(server, { role: 'owner' });
-    await scanQrCode(phone, (await createLabel(owner, otherStore)).id);
+    const { device, owner, otherStore, listJobs } = await openLabelsTab(server, { role: 'owner' });
+    await scanQrCode(device, (await createLabel(owner, otherStore)).id);
     await pressControl('Open the label');
     await screen.findByText(/^Prints on Cozinha at Centro/);
 
@@ -262,9 +262,9 @@ describe('the scanner', () => {
   });
 
   test("says that a code is not a label's", async () => {
-    const { phone } = await openLabelsTab(server);
+    const { device } = await openLabelsTab(server);
 
-    await scanQrCode(phone, 'Mesa 12');
+    await scanQrCode(device, 'Mesa 12');
 
     expect(await screen.findByText('This QR code is not from a Prumo label.')).toBeOnTheScreen();
   });
@@ -272,8 +272,8 @@ describe('the scanner', () => {
 
 describe('waste', () => {
   test("a discard takes a reason, and the label's quantity in the product's unit", async () => {
-    const { phone, labels, listUploaded } = await openLabelsTab(server, { labelFields: [{ quantity: '500 g' }] });
-    await scanQrCode(phone, labels[0].id);
+    const { device, labels, listUploaded } = await openLabelsTab(server, { labelFields: [{ quantity: '500 g' }] });
+    await scanQrCode(device, labels[0].id);
 
     await pressControls('Discard', 'Spoiled', 'Confirm');
 
@@ -282,8 +282,8 @@ describe('waste', () => {
   });
 
   test('food without a label is discarded offline', async () => {
-    const { phone, product, listUploaded } = await openLabelsTab(server);
-    phone.adapters.connectivity.setOnline(false);
+    const { device, product, listUploaded } = await openLabelsTab(server);
+    device.adapters.connectivity.setOnline(false);
     await pressControls(
       'More',
       'Discards without a label',
@@ -297,12 +297,12 @@ describe('waste', () => {
     await pressControl('Save');
 
     await screen.findByText('Leftover · 1.5 kg');
-    phone.adapters.connectivity.setOnline(true);
+    device.adapters.connectivity.setOnline(true);
     expect(await listUploaded('/waste')).toMatchObject([{ productId: product.id, quantity: 1.5 }]);
   });
 
   test('the report says what has no price, and exports each discard', async () => {
-    const { phone, owner, company, staff, store, product } = await openLabelsTab(server, { role: 'manager' });
+    const { device, owner, company, staff, store, product } = await openLabelsTab(server, { role: 'manager' });
     await createSupplier(owner, company, { prices: [{ productId: product.id, priceCents: 1050 }] });
     await createWasteEntry(staff, store, { productId: product.id, recordedAt: '2026-03-01T15:00:00Z' });
     await createWasteEntry(staff, store, { productName: '=Caldo', recordedAt: '2026-03-01T16:00:00Z' });
@@ -311,8 +311,8 @@ describe('waste', () => {
 
     await pressControl('Export CSV');
 
-    await waitFor(() => expect(phone.adapters.sharing.sharedItems).toHaveLength(1));
-    expect(phone.adapters.sharing.sharedItems[0].text.split('\r\n').slice(1)).toEqual([
+    await waitFor(() => expect(device.adapters.sharing.sharedItems).toHaveLength(1));
+    expect(device.adapters.sharing.sharedItems[0].text.split('\r\n').slice(1)).toEqual([
       '2026-03-01 12:00;Centro;Molho de tomate;Spoiled;;2;kg;21;Ana Souza',
       `2026-03-01 13:00;Centro;"'=Caldo";Spoiled;;2;kg;;Ana Souza`,
     ]);

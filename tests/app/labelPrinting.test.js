@@ -11,8 +11,8 @@ import { fillField, launchApp, pickDateTime, pressControl, pressControls } from 
 
 const server = setUpServer();
 
-function queueProduct({ phone, store }) {
-  phone.adapters.connectivity.setOnline(false);
+function queueProduct({ device, store }) {
+  device.adapters.connectivity.setOnline(false);
   const fields = {
     name: 'Farofa',
     unit: 'kg',
@@ -21,7 +21,7 @@ function queueProduct({ phone, store }) {
     minStock: 0,
     targetStock: 0,
   };
-  return phone.session.reduxStore.dispatch(createProduct(store, fields));
+  return device.session.reduxStore.dispatch(createProduct(store, fields));
 }
 
 async function chooseCopies(countText) {
@@ -80,54 +80,54 @@ test('a label of a queued product prints without the API and uploads after the p
   await printOneLabel('Farofa');
   await screen.findByText('1 label sent to Cozinha');
 
-  context.phone.adapters.connectivity.setOnline(true);
+  context.device.adapters.connectivity.setOnline(true);
 
   expect(await context.listUploaded('/labels')).toMatchObject([{ productId, printed: true }]);
 });
 
 test("a label uploads under its name after its product's upload is discarded", async () => {
   const context = await openLabelsTab(server, { role: 'manager' });
-  const { reduxStore } = context.phone.session;
+  const { reduxStore } = context.device.session;
   await queueProduct(context);
   await printOneLabel('Farofa');
   await screen.findByText('1 label sent to Cozinha');
 
   await reduxStore.dispatch(discardOperations(selectUnsentOperations(reduxStore.getState()).slice(0, 1)));
-  context.phone.adapters.connectivity.setOnline(true);
+  context.device.adapters.connectivity.setOnline(true);
 
   expect(await context.listUploaded('/labels')).toMatchObject([{ productId: null, productName: 'Farofa' }]);
 });
 
 test('a label is still unprinted after the app is killed offline while it connects', async () => {
-  const { phone } = await openLabelsTab(server);
-  phone.adapters.connectivity.setOnline(false);
-  phone.fakePrinter.setMode('unreachable');
+  const { device } = await openLabelsTab(server);
+  device.adapters.connectivity.setOnline(false);
+  device.fakePrinter.setMode('unreachable');
   await printOneLabel();
-  await waitFor(() => expect(phone.adapters.tcpSocket.sockets).toHaveLength(1));
+  await waitFor(() => expect(device.adapters.tcpSocket.sockets).toHaveLength(1));
 
-  await phone.kill();
-  launchApp(phone);
+  await device.kill();
+  launchApp(device);
 
   await pressControl('Labels');
   expect(await screen.findByText('Unprinted 1')).toBeOnTheScreen();
 });
 
 test('a printer without paper says so, and the label stays unprinted without a resend', async () => {
-  const { phone, listUploaded } = await openLabelsTab(server);
-  phone.fakePrinter.setMode('paper_out');
+  const { device, listUploaded } = await openLabelsTab(server);
+  device.fakePrinter.setMode('paper_out');
 
   await printOneLabel();
 
   await screen.findByText('Printer out of paper');
-  phone.fakePrinter.setMode('ready');
-  phone.adapters.appState.setForeground(true);
+  device.fakePrinter.setMode('ready');
+  device.adapters.appState.setForeground(true);
   expect(await listUploaded('/labels')).toMatchObject([{ printed: false }]);
-  expect(phone.adapters.tcpSocket.sockets).toHaveLength(1);
+  expect(device.adapters.tcpSocket.sockets).toHaveLength(1);
 });
 
 test('a label can be sent anyway to a printer that stopped replying, without being recorded twice', async () => {
-  const { phone, listUploaded } = await openLabelsTab(server);
-  phone.fakePrinter.setMode('silent');
+  const { device, listUploaded } = await openLabelsTab(server);
+  device.fakePrinter.setMode('silent');
   await printOneLabel();
 
   await pressControl('Send anyway');
@@ -137,8 +137,8 @@ test('a label can be sent anyway to a printer that stopped replying, without bei
 });
 
 test('a connection lost during a job says that some labels may have printed', async () => {
-  const { phone } = await openLabelsTab(server);
-  phone.fakePrinter.setMode('disconnecting');
+  const { device } = await openLabelsTab(server);
+  device.fakePrinter.setMode('disconnecting');
 
   await printOneLabel();
 
@@ -163,20 +163,20 @@ test('staff are not sent to the printers that they cannot add', async () => {
   expect(screen.queryByText('Open printers')).toBeNull();
 });
 
-test('a wrong phone clock asks to confirm the corrected time before printing', async () => {
-  const { phone } = await openLabelsTab(server);
-  phone.adapters.clock.setTime('2026-03-09T10:00:00Z');
-  phone.adapters.appState.setForeground(true);
+test('a wrong device clock asks to confirm the corrected time before printing', async () => {
+  const { device } = await openLabelsTab(server);
+  device.adapters.clock.setTime('2026-03-09T10:00:00Z');
+  device.adapters.appState.setForeground(true);
   await screen.findByText(/Turn on automatic date and time/);
 
   await printOneLabel();
 
   expect(await screen.findByText(/the store's time to be 2026-03-02 0[67]:/)).toBeOnTheScreen();
-  expect(phone.adapters.tcpSocket.sockets).toEqual([]);
+  expect(device.adapters.tcpSocket.sockets).toEqual([]);
 });
 
 test("staff print on a printer other than the store's default", async () => {
-  const { manager, store, phone } = await openLabelsTab(server);
+  const { manager, store, device } = await openLabelsTab(server);
   await createPrinter(manager, store, { name: 'Bar', model: 'epson', host: '192.0.2.51' });
   await pressControl('Cozinha · 60 × 40 mm');
   await pressControl('Use on this phone');
@@ -186,22 +186,22 @@ test("staff print on a printer other than the store's default", async () => {
   await printOneLabel();
 
   await screen.findByText('1 label sent to Bar');
-  expect(phone.adapters.tcpSocket.sockets[0].options.host).toBe('192.0.2.51');
+  expect(device.adapters.tcpSocket.sockets[0].options.host).toBe('192.0.2.51');
 });
 
-test("the printer chosen on a phone also applies to the phone's other accounts", async () => {
-  const { manager, store, phone } = await openLabelsTab(server);
+test("the printer chosen on a device also applies to the device's other accounts", async () => {
+  const { manager, store, device } = await openLabelsTab(server);
   await createPrinter(manager, store, { name: 'Bar', model: 'epson', host: '192.0.2.51' });
   await pressControls('Cozinha · 60 × 40 mm', 'Use on this phone');
 
-  await signInWithPin(phone, manager, '2580');
+  await signInWithPin(device, manager, '2580');
 
   await screen.findByLabelText('Today');
   await pressControl('Labels');
   expect(await screen.findByLabelText('Bar · 80 mm roll')).toBeOnTheScreen();
 });
 
-test("a phone in English prints in the store's language, which is Portuguese until a manager changes it", async () => {
+test("a device in English prints in the store's language, which is Portuguese until a manager changes it", async () => {
   const { listJobs } = await openLabelsTab(server, { role: 'manager', labelLocale: null });
 
   await printOneLabel();
@@ -227,10 +227,10 @@ test('frozen labels of a product are added to its chosen chilled labels', async 
 });
 
 test('a chosen label prints the shelf life that its product has by then', async () => {
-  const { phone, owner, product, listJobs } = await openLabelsTab(server);
+  const { device, owner, product, listJobs } = await openLabelsTab(server);
   await chooseCopies('1');
   await owner.put(`/products/${product.id}`, { shelfLifeMinutes: 1440 });
-  await waitUntilSynced(phone.session);
+  await waitUntilSynced(device.session);
 
   await pressControl('Print 1 label');
 
@@ -239,10 +239,10 @@ test('a chosen label prints the shelf life that its product has by then', async 
 });
 
 test('a chosen label whose product was deleted names itself and does not print', async () => {
-  const { phone, owner, product, listUploaded } = await openLabelsTab(server);
+  const { device, owner, product, listUploaded } = await openLabelsTab(server);
   await pressControl('One more: Molho de tomate');
   await owner.delete(`/products/${product.id}`);
-  await waitUntilSynced(phone.session);
+  await waitUntilSynced(device.session);
 
   await pressControl('Print 1 label');
 
@@ -252,9 +252,9 @@ test('a chosen label whose product was deleted names itself and does not print',
 
 test('a name that does not fit asks before printing', async () => {
   const name = 'W'.repeat(200);
-  const { manager, store, phone, listJobs } = await openLabelsTab(server, { productFields: { name } });
+  const { manager, store, device, listJobs } = await openLabelsTab(server, { productFields: { name } });
   await createPrinter(manager, store, { widthMm: 40, heightMm: 25, isDefault: true });
-  await waitUntilSynced(phone.session);
+  await waitUntilSynced(device.session);
 
   await printOneLabel(name);
 
@@ -263,11 +263,11 @@ test('a name that does not fit asks before printing', async () => {
 });
 
 test('the chosen labels survive a restart', async () => {
-  const { phone } = await openLabelsTab(server);
+  const { device } = await openLabelsTab(server);
   await chooseCopies('3');
 
-  await phone.kill();
-  launchApp(phone);
+  await device.kill();
+  launchApp(device);
 
   await pressControl('Labels');
   expect(await screen.findByLabelText('Print 3 labels')).toBeOnTheScreen();
@@ -294,18 +294,18 @@ describe('when the paper ends during a job of 5 labels', () => {
   async function interruptJob() {
     const context = await openLabelsTab(server);
     await chooseCopies('5');
-    context.phone.fakePrinter.setMode('paper_ending');
+    context.device.fakePrinter.setMode('paper_ending');
     await pressControl('Print 5 labels');
     await screen.findByText('The paper ran out while printing');
     return context;
   }
 
   test('only the missing labels stay unprinted and print later', async () => {
-    const { phone, listJobs } = await interruptJob();
+    const { device, listJobs } = await interruptJob();
     await fillField('How many of the 5 came out?', '3');
     await pressControl('Print the 2 missing labels');
     await screen.findByText('Printer out of paper');
-    phone.fakePrinter.setMode('ready');
+    device.fakePrinter.setMode('ready');
 
     await pressControls('Close', 'Unprinted 1', 'Print 2 labels');
 

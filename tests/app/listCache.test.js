@@ -1,7 +1,7 @@
 import { selectList } from '../../src/state/lists/slice';
 import { loadList, loadNextPage, refreshList } from '../../src/state/lists/thunks';
 import { createTeam } from '../support/team';
-import { createPhone } from './support/phone';
+import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
 
 const SOURCE = { key: 'limitedStores', path: '/stores', readLimit: 1 };
@@ -11,11 +11,11 @@ const server = setUpServer();
 /** Caches the two records of SOURCE, restarts in airplane mode, and returns the new session's Redux store. */
 async function restartWithCachedList() {
   const { owner } = await createTeam(server);
-  const phone = await createPhone(server);
-  await (await phone.signIn(owner)).reduxStore.dispatch(refreshList(SOURCE));
-  await phone.kill();
-  phone.adapters.connectivity.setOnline(false);
-  return (await phone.startRuntime()).sessions.get(owner.user.id).reduxStore;
+  const device = await createDevice(server);
+  await (await device.signIn(owner)).reduxStore.dispatch(refreshList(SOURCE));
+  await device.kill();
+  device.adapters.connectivity.setOnline(false);
+  return (await device.startRuntime()).sessions.get(owner.user.id).reduxStore;
 }
 
 test('loadList reads at most readLimit cached records', async () => {

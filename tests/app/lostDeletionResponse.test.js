@@ -3,18 +3,18 @@ import { DEMO_PASSWORD, signUpUser } from '../../dev/demo/accounts';
 import { storeCapturedPhoto } from '../../src/state/photos/files';
 import { deleteAccount, signOut } from '../../src/state/device/sessionThunks';
 import { saveLocale } from '../../src/state/profile/thunks';
-import { createPhone } from './support/phone';
+import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
 
 const server = setUpServer();
 
-/** Sends `DELETE /me` with `password` from a phone that has a photo and goes offline before the response arrives. */
+/** Sends `DELETE /me` with `password` from a device that has a photo and goes offline before the response arrives. */
 async function loseDeletionResponse(password = DEMO_PASSWORD) {
   const person = await signUpUser(server.apiUrl);
-  const phone = await createPhone(server);
-  const { camera, connectivity, http, photoFiles, sqlite } = phone.adapters;
-  const { reduxStore } = await phone.signIn(person);
-  const { deviceStore } = await phone.startRuntime();
+  const device = await createDevice(server);
+  const { camera, connectivity, http, photoFiles, sqlite } = device.adapters;
+  const { reduxStore } = await device.signIn(person);
+  const { deviceStore } = await device.startRuntime();
   await reduxStore.dispatch(storeCapturedPhoto(await camera.takePhoto()));
   http.setInterceptor(async (url, init, sendRequest) => {
     if (init.method !== 'DELETE') return sendRequest();
@@ -29,20 +29,20 @@ async function loseDeletionResponse(password = DEMO_PASSWORD) {
 
   const listFiles = async () => [...sqlite.listDatabaseNames(), ...(await photoFiles.listFiles('photos'))];
   const waitForErasure = () => waitFor(async () => expect(await listFiles()).toEqual([]));
-  return { person, phone, reduxStore, deviceStore, waitForErasure };
+  return { person, device, reduxStore, deviceStore, waitForErasure };
 }
 
 test("the next response erases the deleted account's database and photos", async () => {
-  const { phone, waitForErasure } = await loseDeletionResponse();
+  const { device, waitForErasure } = await loseDeletionResponse();
 
-  phone.adapters.connectivity.setOnline(true);
+  device.adapters.connectivity.setOnline(true);
 
   await waitForErasure();
 });
 
 test('deleting the account again succeeds', async () => {
-  const { person, phone, deviceStore } = await loseDeletionResponse();
-  phone.adapters.connectivity.setOnline(true);
+  const { person, device, deviceStore } = await loseDeletionResponse();
+  device.adapters.connectivity.setOnline(true);
 
   await deviceStore.dispatch(deleteAccount(person.user.id, DEMO_PASSWORD));
 
@@ -50,36 +50,36 @@ test('deleting the account again succeeds', async () => {
 });
 
 test('the files are erased although the user signed out before the reconnect', async () => {
-  const { person, phone, deviceStore, waitForErasure } = await loseDeletionResponse();
+  const { person, device, deviceStore, waitForErasure } = await loseDeletionResponse();
   await deviceStore.dispatch(signOut(person.user.id));
 
-  phone.adapters.connectivity.setOnline(true);
+  device.adapters.connectivity.setOnline(true);
 
   await waitForErasure();
 });
 
 test('an interrupted erasure is completed at the next start', async () => {
-  const { phone, waitForErasure } = await loseDeletionResponse();
-  const { connectivity, crashReporter, sqlite } = phone.adapters;
+  const { device, waitForErasure } = await loseDeletionResponse();
+  const { connectivity, crashReporter, sqlite } = device.adapters;
   jest.spyOn(sqlite, 'deleteDatabase').mockRejectedValueOnce(new Error('disk I/O error'));
   connectivity.setOnline(true);
   await waitFor(() => expect(crashReporter.recordedErrors.splice(0)).not.toEqual([]));
-  await phone.kill();
+  await device.kill();
 
-  await phone.startRuntime();
+  await device.startRuntime();
 
   await waitForErasure();
 });
 
-test('the queue is kept when the deletion was refused and the session is then revoked', async () => {
-  const { person, phone, reduxStore, deviceStore } = await loseDeletionResponse('wrong-password');
+test('the queue is kept when the deletion was rejected and the session is then revoked', async () => {
+  const { person, device, reduxStore, deviceStore } = await loseDeletionResponse('wrong-password');
   await reduxStore.dispatch(saveLocale('en', 'English'));
   await person.put('/me', { locale: 'pt-BR' });
   await person.put('/me/password', { currentPassword: DEMO_PASSWORD, newPassword: DEMO_PASSWORD });
-  phone.adapters.connectivity.setOnline(true);
+  device.adapters.connectivity.setOnline(true);
   await waitFor(() => expect(deviceStore.getState().accounts).toEqual([]));
 
-  await phone.signIn(person);
+  await device.signIn(person);
 
   await waitFor(async () => expect((await person.get('/me')).user.locale).toBe('en'));
 });

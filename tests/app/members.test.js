@@ -3,7 +3,7 @@ import { addMember, createCompany, createStore, signUpUnconfirmedUser, signUpUse
 import { createSchedule, createTemplate } from '../../dev/demo/checklists';
 import { createInvite, listMembers } from '../support/members';
 import { createTeam } from '../support/team';
-import { createPhone } from './support/phone';
+import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
 import { fillField, launchApp, launchSignedInApp, pressControl, pressControls } from './support/ui';
 
@@ -12,28 +12,28 @@ const CODE_PATTERN = /[A-Z\d]{5}-[A-Z\d]{5}/;
 const server = setUpServer();
 
 async function openMembers(person, store) {
-  const phone = await launchSignedInApp(server, person, store);
+  const device = await launchSignedInApp(server, person, store);
   await pressControl('More');
   await pressControl('Members');
   await screen.findByText('Ana Souza');
-  return phone;
+  return device;
 }
 
-async function acceptSharedCode(phone) {
+async function acceptSharedCode(device) {
   await pressControl('Share');
-  const [code] = phone.adapters.sharing.sharedItems[0].text.match(CODE_PATTERN);
+  const [code] = device.adapters.sharing.sharedItems[0].text.match(CODE_PATTERN);
   return (await signUpUser(server.apiUrl)).post('/invites/accept', { code });
 }
 
 test('a manager invites staff and shares a working code', async () => {
   const { manager, store } = await createTeam(server);
-  const phone = await openMembers(manager, store);
+  const device = await openMembers(manager, store);
 
   await pressControl('Invite member');
   await fillField('E-mail', 'bia@example.com');
   await pressControl('Send invite');
 
-  expect(await acceptSharedCode(phone)).toMatchObject({ role: 'staff', storeIds: [store.id] });
+  expect(await acceptSharedCode(device)).toMatchObject({ role: 'staff', storeIds: [store.id] });
 });
 
 test('the stores field shows how many stores are selected', async () => {
@@ -59,12 +59,12 @@ test("inviting a member's e-mail address shows that they have joined", async () 
 test('resending an invite shows a working code', async () => {
   const { owner, store } = await createTeam(server);
   const invite = await createInvite(owner, [store]);
-  const phone = await openMembers(owner, store);
+  const device = await openMembers(owner, store);
 
   await pressControl('bia@example.com');
   await pressControl('Resend invite');
 
-  expect(await acceptSharedCode(phone)).toMatchObject({ id: invite.id, status: 'active' });
+  expect(await acceptSharedCode(device)).toMatchObject({ id: invite.id, status: 'active' });
 });
 
 test('an invite is revoked after a confirmation', async () => {
@@ -150,10 +150,10 @@ test('an owner with an unconfirmed address is told that the invite was not e-mai
 
 test('a removed member who rejoins on their old session is asked to sign in again', async () => {
   const { owner, staff, store } = await createTeam(server);
-  const phone = await createPhone(server);
-  await phone.signIn(staff);
+  const device = await createDevice(server);
+  await device.signIn(staff);
   await owner.delete(`/members/${staff.member.id}`);
-  launchApp(phone);
+  launchApp(device);
   await pressControl('Enter invite code');
 
   await fillField('Invite code', (await createInvite(owner, [store])).code);

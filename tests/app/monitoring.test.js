@@ -26,9 +26,9 @@ async function uploadKitchenPhoto({ staff, store }) {
 }
 
 async function openStoreRuns({ manager, store }) {
-  const phone = await launchSignedInApp(server, manager, store);
+  const device = await launchSignedInApp(server, manager, store);
   await screen.findAllByText('Abertura');
-  return phone;
+  return device;
 }
 
 async function openRunDetail(checklist) {
@@ -139,9 +139,9 @@ test('choosing a store in the header shows only that store', async () => {
 async function resolveAlertOffline() {
   const checklist = await createScheduledChecklist(server);
   await sendAnswers(checklist, { value: 9 });
-  const phone = await openStoreRuns(checklist);
+  const device = await openStoreRuns(checklist);
   expect(screen.getAllByText('1 open alert')).toHaveLength(2);
-  phone.adapters.connectivity.setOnline(false);
+  device.adapters.connectivity.setOnline(false);
 
   await pressControls('1 alert: 9 °C', 'Close action');
   await fillField('How was it resolved?', 'Termostato trocado');
@@ -149,7 +149,7 @@ async function resolveAlertOffline() {
   await screen.findByText('Action closed');
   await pressControl('Back');
   await screen.findAllByRole('tab');
-  return { ...checklist, phone };
+  return { ...checklist, device };
 }
 
 test("an alert resolved offline leaves the counts of Today's store and run", async () => {
@@ -169,9 +169,9 @@ test('an alert resolved offline moves to the resolved alerts', async () => {
 });
 
 test('an alert resolved offline reaches the server after reconnecting', async () => {
-  const { phone, manager } = await resolveAlertOffline();
+  const { device, manager } = await resolveAlertOffline();
 
-  phone.adapters.connectivity.setOnline(true);
+  device.adapters.connectivity.setOnline(true);
 
   await waitFor(async () => {
     expect((await manager.get('/alerts?status=resolved')).items).toMatchObject([
@@ -251,8 +251,8 @@ test('an unflagged answer shows its distance from the store, and no coordinates'
 test("a tap on an answer's location shows its coordinates in a build without a map", async () => {
   const checklist = await createScheduledChecklist(server);
   await sendAnswers(checklist, { value: 4, ...POSITION });
-  const phone = await openStoreRuns(checklist);
-  phone.adapters.map.PinMap = null;
+  const device = await openStoreRuns(checklist);
+  device.adapters.map.PinMap = null;
 
   await pressControls('Abertura', 'Map');
 
@@ -277,7 +277,7 @@ test('a thumbnail opens the full photo without a disk cache', async () => {
   });
 });
 
-test('an open photo stays open when the phone is rotated', async () => {
+test('an open photo stays open when the device is rotated', async () => {
   setWindowSize(390, 844);
   await openPhoto();
 

@@ -10,7 +10,7 @@ import { selectFailedOperations, selectUnsentOperations } from '../../src/state/
 import { syncRecords } from '../../src/state/sync/thunks';
 import { downloadReplica } from '../support/replica';
 import { createTeam } from '../support/team';
-import { createPhone } from './support/phone';
+import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
 
 const server = setUpServer();
@@ -23,8 +23,8 @@ function findOpenLine(state, week, product) {
   return { list, line };
 }
 
-async function waitUntilIdle({ phone, reduxStore }) {
-  phone.adapters.connectivity.setOnline(true);
+async function waitUntilIdle({ device, reduxStore }) {
+  device.adapters.connectivity.setOnline(true);
   await waitFor(
     () =>
       expect(selectUnsentOperations(reduxStore.getState()).filter(({ status }) => status !== 'failed')).toHaveLength(0),
@@ -35,7 +35,7 @@ async function waitUntilIdle({ phone, reduxStore }) {
 
 // Each action does what the screens offer in the state that the device shows.
 const ACTIONS = {
-  async enterFigure({ reduxStore }, { week, product, qty }) {
+  async enterQuantity({ reduxStore }, { week, product, qty }) {
     await reduxStore.dispatch(saveDraftText(week, product, String(qty)));
     await reduxStore.dispatch(commitDrafts());
   },
@@ -55,7 +55,7 @@ const ACTIONS = {
     await reduxStore.dispatch(orderLines(list, [line], {}));
     model.orderCount += 1;
   },
-  goOffline: ({ phone }) => phone.adapters.connectivity.setOnline(false),
+  goOffline: ({ device }) => device.adapters.connectivity.setOnline(false),
   goOnline: waitUntilIdle,
 };
 
@@ -74,8 +74,8 @@ async function runSteps(seed) {
   await createSupplier(owner, company, { prices: products.map(({ id }) => ({ productId: id, priceCents: 100 })) });
   const devices = [];
   for (const person of [owner, manager, staff]) {
-    const phone = await createPhone(server);
-    devices.push({ person, phone, isManager: person !== staff, ...(await phone.signIn(person)) });
+    const device = await createDevice(server);
+    devices.push({ person, device, isManager: person !== staff, ...(await device.signIn(person)) });
   }
 
   const week = { storeId: store.id, weekStart: '2026-03-02' };

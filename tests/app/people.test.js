@@ -6,7 +6,7 @@ import { createLabel } from '../../dev/demo/labels';
 import { createScheduledChecklist } from '../support/checklists';
 import { createTeam } from '../support/team';
 import { openSetting, typePin } from './support/accounts';
-import { createPhone } from './support/phone';
+import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
 import { fillField, launchApp, launchSignedInApp, pressControl, pressControls } from './support/ui';
 
@@ -18,10 +18,10 @@ const listTabNames = () => screen.getAllByRole('tab').map((tab) => tab.props.acc
 async function openCodeForm() {
   const team = await createTeam(server);
   const member = await createCodeMember(team.manager, [team.store]);
-  const phone = await createPhone(server);
-  launchApp(phone);
+  const device = await createDevice(server);
+  launchApp(device);
   await pressControl('Sign in with a code');
-  return { ...team, member, phone };
+  return { ...team, member, device };
 }
 
 async function choosePin(pin) {
@@ -75,22 +75,22 @@ describe('staff without an e-mail address', () => {
   });
 
   test('one scans their code, chooses a PIN and reaches Home', async () => {
-    const { member, phone } = await openCodeForm();
+    const { member, device } = await openCodeForm();
     await pressControl('Scan QR code');
     await screen.findByText(/^Point the camera/);
 
-    act(() => phone.adapters.camera.showQrCode(buildSignInQrText(member.code)));
+    act(() => device.adapters.camera.showQrCode(buildSignInQrText(member.code)));
     await choosePin('1234');
 
     expect(await screen.findByText(/^José · /)).toBeOnTheScreen();
   });
 
   test('one who forgot their PIN chooses another with a new code', async () => {
-    const { manager, member, phone } = await openCodeForm();
+    const { manager, member, device } = await openCodeForm();
     await submitCode(member);
     await choosePin('1234');
-    await phone.kill();
-    launchApp(phone);
+    await device.kill();
+    launchApp(device);
 
     await pressControls('José Ferreira', 'I forgot my PIN');
     await submitCode(await manager.post(`/members/${member.id}/sign-in-code`));
@@ -154,20 +154,20 @@ describe('roles', () => {
   });
 });
 
-describe('phones', () => {
-  test("a phone's two accounts appear to an owner as one device with its model", async () => {
+describe('devices', () => {
+  test("a device's two accounts appear to an owner as one device with its model", async () => {
     const { owner, manager, staff, store } = await createTeam(server);
-    const phone = await createPhone(server);
-    await phone.signIn(staff);
-    await phone.kill();
+    const device = await createDevice(server);
+    await device.signIn(staff);
+    await device.kill();
 
-    await phone.signIn(manager);
+    await device.signIn(manager);
 
     const { items } = await owner.get(`/devices?store=${store.id}`);
     expect(items.filter(({ model }) => model === 'moto g24').map(({ members }) => members.length)).toEqual([2]);
   });
 
-  test("a manager ends a lost phone's access", async () => {
+  test("a manager ends a lost device's access", async () => {
     const { manager, staff, store } = await createTeam(server);
     await reportDevice(staff, { deviceModel: 'Galaxy A04' });
     await launchSignedInApp(server, manager, store);
@@ -178,7 +178,7 @@ describe('phones', () => {
     expect((await staff.send('GET', '/me')).status).toBe(401);
   });
 
-  test("Today says since when the store's phones have not synced", async () => {
+  test("Today says since when the store's devices have not synced", async () => {
     const { manager, store } = await createTeam(server);
     await server.setTime('2026-03-02T14:00:00Z');
 

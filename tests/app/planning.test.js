@@ -11,13 +11,13 @@ const server = setUpServer();
 async function launchOwnerApp(menuLabel) {
   const team = await createTeam(server);
   const template = await createTemplate(team.owner, team.company.id, { tasks: [NUMBER_TASK, CHECK_TASK] });
-  const phone = await launchSignedInApp(server, team.owner, team.store);
+  const device = await launchSignedInApp(server, team.owner, team.store);
   await pressControls('More', menuLabel);
   const expectItems = (path, expectedItems) =>
     waitFor(async () =>
       expect((await team.owner.get(`${path}?company=${team.company.id}`)).items).toMatchObject(expectedItems),
     );
-  return { ...team, template, phone, expectItems };
+  return { ...team, template, device, expectItems };
 }
 
 async function renameTemplate(name, newName) {
@@ -29,12 +29,12 @@ async function renameTemplate(name, newName) {
 }
 
 test('a starter template is saved with its limits', async () => {
-  const { owner, company, phone } = await launchOwnerApp('Templates');
+  const { owner, company, device } = await launchOwnerApp('Templates');
 
   await pressControls('Add template', 'Temperaturas', 'Save');
 
   await screen.findByText('4 tasks');
-  await waitUntilSynced(phone.session);
+  await waitUntilSynced(device.session);
   const tasks = (await owner.get(`/templates?company=${company.id}`)).items.flatMap((template) => template.tasks);
   expect(tasks).toContainEqual(expect.objectContaining({ title: 'Freezer', min: null, max: -18 }));
 });
@@ -50,26 +50,26 @@ test('a task is reordered without dragging', async () => {
 });
 
 test('two offline edits of a template both apply', async () => {
-  const { phone, expectItems } = await launchOwnerApp('Templates');
+  const { device, expectItems } = await launchOwnerApp('Templates');
   await screen.findByText('Abertura');
-  phone.adapters.connectivity.setOnline(false);
+  device.adapters.connectivity.setOnline(false);
   await renameTemplate('Abertura', 'Abertura 2');
   await renameTemplate('Abertura 2', 'Abertura 3');
 
-  phone.adapters.connectivity.setOnline(true);
+  device.adapters.connectivity.setOnline(true);
 
   await expectItems('/templates', [{ name: 'Abertura 3', version: 3 }]);
 });
 
 test("two offline edits do not overwrite a colleague's edit", async () => {
-  const { phone, manager, template, expectItems } = await launchOwnerApp('Templates');
+  const { device, manager, template, expectItems } = await launchOwnerApp('Templates');
   await screen.findByText('Abertura');
-  phone.adapters.connectivity.setOnline(false);
+  device.adapters.connectivity.setOnline(false);
   await renameTemplate('Abertura', 'Abertura 2');
   await renameTemplate('Abertura 2', 'Abertura 3');
   await manager.put(`/templates/${template.id}`, { ...template, name: 'Do gerente' });
 
-  phone.adapters.connectivity.setOnline(true);
+  device.adapters.connectivity.setOnline(true);
 
   await pressControls('Back', '1 failed to send');
   await screen.findByText('Yours: Abertura 3');
@@ -79,11 +79,11 @@ test("two offline edits do not overwrite a colleague's edit", async () => {
 /** Renames the template offline while a colleague renames it and deletes a task, and opens the conflict. */
 async function openConflict() {
   const app = await launchOwnerApp('Templates');
-  const { phone, manager, template } = app;
-  phone.adapters.connectivity.setOnline(false);
+  const { device, manager, template } = app;
+  device.adapters.connectivity.setOnline(false);
   await renameTemplate('Abertura', 'Da dona');
   await manager.put(`/templates/${template.id}`, { name: 'Do gerente', tasks: [template.tasks[0]] });
-  phone.adapters.connectivity.setOnline(true);
+  device.adapters.connectivity.setOnline(true);
   await pressControls('Back', '1 failed to send');
   return app;
 }
@@ -104,9 +104,9 @@ test('"Use mine" overwrites only the fields that the user changed', async () => 
 });
 
 test('deleting a scheduled template explains why it cannot be deleted', async () => {
-  const { phone, owner, template, otherStore } = await launchOwnerApp('Templates');
+  const { device, owner, template, otherStore } = await launchOwnerApp('Templates');
   await createSchedule(owner, template, otherStore);
-  phone.adapters.appState.setForeground(true);
+  device.adapters.appState.setForeground(true);
   await screen.findByText('2 tasks · scheduled');
 
   await pressControls('Abertura', 'Delete');
@@ -114,10 +114,10 @@ test('deleting a scheduled template explains why it cannot be deleted', async ()
   expect(await screen.findByText(/Pause or delete the schedule first/)).toBeOnTheScreen();
 });
 
-test('a refused schedule does not hold back the deletion of a template', async () => {
-  const { phone, store, expectItems } = await launchOwnerApp('Templates');
-  await phone.session.reduxStore.dispatch(saveSchedule(null, { storeId: store.id, weekdays: [] }));
-  await waitForRejections(phone.session, ['invalid_input']);
+test('a rejected schedule does not hold back the deletion of a template', async () => {
+  const { device, store, expectItems } = await launchOwnerApp('Templates');
+  await device.session.reduxStore.dispatch(saveSchedule(null, { storeId: store.id, weekdays: [] }));
+  await waitForRejections(device.session, ['invalid_input']);
 
   await pressControls('Abertura', 'Delete', 'Delete');
 

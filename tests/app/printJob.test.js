@@ -21,7 +21,7 @@ beforeEach(async () => {
   adapters = { clock, tcpSocket: createFakeTcpSocket({ openTransport: fakePrinter.openTransport, clock }) };
 });
 
-// Whatever a job's result, its socket is destroyed and the printer is free for another phone.
+// Whatever a job's result, its socket is destroyed and the printer is free for another device.
 afterEach(async () => {
   try {
     expect(adapters.tcpSocket.sockets.filter((socket) => !socket.destroyed)).toEqual([]);

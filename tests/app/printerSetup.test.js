@@ -37,12 +37,12 @@ test("a printer is saved with its model's settings and the result of its test la
 test.each([
   ['It looks right', false],
   ['Nothing came out, or only codes', null],
-])('without a status reply, "%s" saves answersStatus %s', async (verdict, answersStatus) => {
-  const { phone, listUploaded } = await fillPrinterForm();
-  phone.fakePrinter.setMode('silent');
+])('without a status reply, "%s" saves answersStatus %s', async (outcome, answersStatus) => {
+  const { device, listUploaded } = await fillPrinterForm();
+  device.fakePrinter.setMode('silent');
   await pressControl('Print a test label');
 
-  await pressControl(verdict);
+  await pressControl(outcome);
   await savePrinterForm();
 
   expect(await listUploaded('/printers')).toMatchObject([{ answersStatus }]);
@@ -59,23 +59,23 @@ test('wrong accents print another test label with the next code page', async () 
 });
 
 test('a failed first connection offers a retry, and on iOS explains the local network permission', async () => {
-  const { phone } = await fillPrinterForm();
-  phone.adapters.tcpSocket.setRejecting(true);
+  const { device } = await fillPrinterForm();
+  device.adapters.tcpSocket.setRejecting(true);
 
   await pressControl('Print a test label');
-  await waitFor(() => expect(phone.adapters.tcpSocket.sockets).not.toEqual([]));
-  phone.adapters.clock.advanceTime(5000);
+  await waitFor(() => expect(device.adapters.tcpSocket.sockets).not.toEqual([]));
+  device.adapters.clock.advanceTime(5000);
 
   await screen.findByText('Printer not reachable');
   expect(screen.queryAllByText(/devices on the local network/)).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
-  phone.adapters.tcpSocket.setRejecting(false);
+  device.adapters.tcpSocket.setRejecting(false);
   await pressControl('Try again');
   expect(await screen.findByText('How did the label come out?')).toBeOnTheScreen();
 });
 
 test('a printer that is still queued prints labels', async () => {
-  const { phone } = await fillPrinterForm();
-  phone.adapters.connectivity.setOnline(false);
+  const { device } = await fillPrinterForm();
+  device.adapters.connectivity.setOnline(false);
   await savePrinterForm();
   await pressControl('Back');
 

@@ -7,7 +7,7 @@ import { selectRecord } from '../../src/state/records/selectors';
 import { syncRecords } from '../../src/state/sync/thunks';
 import { createTeam } from '../support/team';
 import { failRequestsTo } from './support/network';
-import { createPhone } from './support/phone';
+import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
 import { waitForRejections, waitUntilSynced } from './support/sync';
 
@@ -18,13 +18,13 @@ const server = setUpServer();
 async function setUpTemplate() {
   const { owner, manager, company, store } = await createTeam(server);
   const template = await createTemplate(manager, company.id);
-  const phone = await createPhone(server);
-  const session = await phone.signIn(owner);
+  const device = await createDevice(server);
+  const session = await device.signIn(owner);
   const { dispatch, getState } = session.reduxStore;
   const getShownTemplate = (id) => selectRecord(getState(), 'template', id);
   const validFields = { companyId: company.id, name: template.name, tasks: template.tasks };
   return {
-    ...phone.adapters,
+    ...device.adapters,
     manager,
     store,
     template,

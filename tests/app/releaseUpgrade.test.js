@@ -6,7 +6,7 @@ import { selectRun } from '../../src/state/checklists/selectors';
 import { selectFailedOperations, selectUnsentOperations } from '../../src/state/queue/selectors';
 import { resendOperations } from '../../src/state/queue/thunks';
 import { readFixture, RELEASE_VERSIONS } from '../support/releases';
-import { createUpgradedPhone, startSession } from './support/releases';
+import { createUpgradedDevice, startSession } from './support/releases';
 import { setUpServer } from './support/server';
 import { launchApp, pressControl, pressControls } from './support/ui';
 
@@ -22,33 +22,33 @@ describe.each(RELEASE_VERSIONS)('after an upgrade from %s', (version) => {
   const server = setUpServer({ fixtureName, startTime: UPGRADED_AT });
 
   describe('while still offline', () => {
-    async function createOfflinePhone(scenario, role) {
-      const phone = await createUpgradedPhone(server, companies[scenario].storageByRole[role]);
-      phone.adapters.connectivity.setOnline(false);
-      return phone;
+    async function createOfflineDevice(scenario, role) {
+      const device = await createUpgradedDevice(server, companies[scenario].storageByRole[role]);
+      device.adapters.connectivity.setOnline(false);
+      return device;
     }
 
     test('Tasks shows a run with its unsent answer', async () => {
-      launchApp(await createOfflinePhone('waiting', 'staff'));
+      launchApp(await createOfflineDevice('waiting', 'staff'));
 
       expect(await screen.findByRole('button', { name: /^Limpeza/ })).toHaveTextContent(/1 of 2/);
     });
 
     test('a run stays finished when its reading was uploaded before its earlier photo', async () => {
       const { ids, usersByRole } = companies.waiting;
-      const phone = await createOfflinePhone('waiting', 'staff');
-      const connection = await phone.adapters.sqlite.openDatabase(getDatabaseName(usersByRole.staff.id));
+      const device = await createOfflineDevice('waiting', 'staff');
+      const connection = await device.adapters.sqlite.openDatabase(getDatabaseName(usersByRole.staff.id));
       await connection.execAsync("DELETE FROM upload_queue WHERE data ->> '$.answer.value' = 3.5");
       await connection.closeAsync();
 
-      const { reduxStore } = await startSession(phone);
+      const { reduxStore } = await startSession(device);
 
       const run = selectRun(reduxStore.getState(), ids.runs.Abertura);
       expect(run).toMatchObject({ answeredCount: 2, finishedAt: expect.any(String) });
     });
 
     test('Unprinted lists an unsent label, and not one that was printed offline', async () => {
-      launchApp(await createOfflinePhone('waiting', 'staff'));
+      launchApp(await createOfflineDevice('waiting', 'staff'));
 
       await pressControls('Labels', 'Unprinted 1');
 
@@ -57,7 +57,7 @@ describe.each(RELEASE_VERSIONS)('after an upgrade from %s', (version) => {
     });
 
     test('a count shows its draft', async () => {
-      launchApp(await createOfflinePhone('waiting', 'staff'));
+      launchApp(await createOfflineDevice('waiting', 'staff'));
 
       await pressControls('Inventory', 'Continue count');
 
@@ -65,7 +65,7 @@ describe.each(RELEASE_VERSIONS)('after an upgrade from %s', (version) => {
     });
 
     test('rejected writes of each area stay failed, with their reason', async () => {
-      const { reduxStore } = await startSession(await createOfflinePhone('failed', 'owner'));
+      const { reduxStore } = await startSession(await createOfflineDevice('failed', 'owner'));
 
       const rejections = selectFailedOperations(reduxStore.getState()).map(describeOperation);
 
@@ -74,25 +74,25 @@ describe.each(RELEASE_VERSIONS)('after an upgrade from %s', (version) => {
     });
 
     test('a full disk postpones the upgrade until there is space', async () => {
-      const phone = await createOfflinePhone('waiting', 'staff');
-      phone.adapters.sqlite.setDiskFull(true);
-      launchApp(phone);
+      const device = await createOfflineDevice('waiting', 'staff');
+      device.adapters.sqlite.setDiskFull(true);
+      launchApp(device);
       await screen.findByText(/free up/i);
-      phone.adapters.crashReporter.recordedErrors.splice(0);
+      device.adapters.crashReporter.recordedErrors.splice(0);
 
-      phone.adapters.sqlite.setDiskFull(false);
+      device.adapters.sqlite.setDiskFull(false);
       await pressControl('Try again');
 
       expect(await screen.findByRole('button', { name: /^Limpeza/ })).toHaveTextContent(/1 of 2/);
-      expect(await phone.adapters.photoFiles.listFiles('photos')).toHaveLength(2);
+      expect(await device.adapters.photoFiles.listFiles('photos')).toHaveLength(2);
     });
   });
 
   test('a count shows its draft to a user who had signed out', async () => {
     const { usersByRole, storageByRole } = companies.signedOut;
-    const phone = await createUpgradedPhone(server, storageByRole.staff);
-    await phone.signIn({ user: usersByRole.staff });
-    launchApp(phone);
+    const device = await createUpgradedDevice(server, storageByRole.staff);
+    await device.signIn({ user: usersByRole.staff });
+    launchApp(device);
 
     await pressControls('Inventory', 'Continue count');
 
@@ -108,14 +108,14 @@ describe.each(RELEASE_VERSIONS)('after an upgrade from %s', (version) => {
       const fetchStoreItems = (pathname) => fetchItems(`${pathname}?store=${ids.store}`);
 
       async function uploadQueue(role, expectedRejections) {
-        const phone = await createUpgradedPhone(server, storageByRole[role]);
-        if (scenario === 'signedOut') await phone.signIn({ user: usersByRole[role] });
-        const { dispatch, getState } = (await startSession(phone)).reduxStore;
+        const device = await createUpgradedDevice(server, storageByRole[role]);
+        if (scenario === 'signedOut') await device.signIn({ user: usersByRole[role] });
+        const { dispatch, getState } = (await startSession(device)).reduxStore;
         await dispatch(resendOperations(selectFailedOperations(getState())));
         await waitFor(() =>
           expect(selectUnsentOperations(getState()).map(describeOperation)).toEqual(expectedRejections),
         );
-        await phone.kill();
+        await device.kill();
       }
 
       beforeAll(async () => {

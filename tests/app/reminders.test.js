@@ -12,7 +12,7 @@ import { createTeam, TEST_START_TIME } from '../support/team';
 import { openSetting } from './support/accounts';
 import { answerReading, finishOpenRun, launchStaffApp } from './support/checklists';
 import { waitForPendingTimes } from './support/notifications';
-import { createPhone } from './support/phone';
+import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
 import { launchApp, pressControl } from './support/ui';
 
@@ -25,46 +25,46 @@ const server = setUpServer();
 async function setUpBillReminders() {
   const team = await createTeam(server);
   const entry = await createEntry(team.manager, team.store);
-  const phone = await createPhone(server);
-  const { reduxStore, services } = await phone.signIn(team.manager);
-  const { deviceStore } = await phone.startRuntime();
-  await waitForPendingTimes(phone, 'bill_due', BILL_TIMES);
+  const device = await createDevice(server);
+  const { reduxStore, services } = await device.signIn(team.manager);
+  const { deviceStore } = await device.startRuntime();
+  await waitForPendingTimes(device, 'bill_due', BILL_TIMES);
   const waitForText = (expectedText) =>
-    waitFor(() => expect(phone.adapters.pushGateway.listPending()[0]).toMatchObject(expectedText));
-  return { ...team, entry, phone, reduxStore, services, deviceStore, waitForText };
+    waitFor(() => expect(device.adapters.pushGateway.listPending()[0]).toMatchObject(expectedText));
+  return { ...team, entry, device, reduxStore, services, deviceStore, waitForText };
 }
 
 test('finishing a run offline cancels its reminders', async () => {
-  const { phone } = await launchStaffApp(server, { weekdays: [1] });
-  await waitForPendingTimes(phone, 'task_due', MONDAY_TIMES);
-  phone.adapters.connectivity.setOnline(false);
+  const { device } = await launchStaffApp(server, { weekdays: [1] });
+  await waitForPendingTimes(device, 'task_due', MONDAY_TIMES);
+  device.adapters.connectivity.setOnline(false);
 
   await pressControl('Abertura');
   await answerReading('4');
   await finishOpenRun();
 
-  await waitForPendingTimes(phone, 'task_due', ['03-09T10:10', '03-09T12:45']);
+  await waitForPendingTimes(device, 'task_due', ['03-09T10:10', '03-09T12:45']);
 });
 
 test('a background launch after a week offline schedules the following week', async () => {
-  const { phone } = await launchStaffApp(server, { weekdays: [1] });
-  await waitForPendingTimes(phone, 'task_due', MONDAY_TIMES);
-  await phone.kill();
-  phone.adapters.connectivity.setOnline(false);
-  phone.adapters.clock.setTime('2026-03-10T10:00:00Z');
+  const { device } = await launchStaffApp(server, { weekdays: [1] });
+  await waitForPendingTimes(device, 'task_due', MONDAY_TIMES);
+  await device.kill();
+  device.adapters.connectivity.setOnline(false);
+  device.adapters.clock.setTime('2026-03-10T10:00:00Z');
 
-  await runBackgroundSync(phone.adapters);
+  await runBackgroundSync(device.adapters);
 
-  await waitForPendingTimes(phone, 'task_due', ['03-16T10:10', '03-16T12:45']);
+  await waitForPendingTimes(device, 'task_due', ['03-16T10:10', '03-16T12:45']);
 });
 
 test('an offline restart cancels no reminder', async () => {
-  const { phone } = await setUpBillReminders();
-  await phone.kill();
-  phone.adapters.connectivity.setOnline(false);
-  const cancelSpy = jest.spyOn(phone.adapters.pushGateway, 'cancel');
+  const { device } = await setUpBillReminders();
+  await device.kill();
+  device.adapters.connectivity.setOnline(false);
+  const cancelSpy = jest.spyOn(device.adapters.pushGateway, 'cancel');
 
-  await runBackgroundSync(phone.adapters);
+  await runBackgroundSync(device.adapters);
 
   expect(cancelSpy).not.toHaveBeenCalled();
 });
@@ -72,67 +72,67 @@ test('an offline restart cancels no reminder', async () => {
 test('using a label cancels its reminder', async () => {
   const { staff, store } = await createTeam(server);
   const label = await createLabel(staff, store);
-  const phone = await createPhone(server);
-  const { reduxStore } = await phone.signIn(staff);
-  await waitForPendingTimes(phone, 'label_expiry', ['03-04T11:00']);
+  const device = await createDevice(server);
+  const { reduxStore } = await device.signIn(staff);
+  await waitForPendingTimes(device, 'label_expiry', ['03-04T11:00']);
 
   await reduxStore.dispatch(markContainers([{ label, copyNumber: 1 }], 'used'));
 
-  await waitForPendingTimes(phone, 'label_expiry', []);
+  await waitForPendingTimes(device, 'label_expiry', []);
 });
 
 test('paying a bill cancels its reminders', async () => {
-  const { phone, reduxStore, entry } = await setUpBillReminders();
+  const { device, reduxStore, entry } = await setUpBillReminders();
 
   await reduxStore.dispatch(updateEntry(entry, { paidAt: '2026-03-02' }));
 
-  await waitForPendingTimes(phone, 'bill_due', []);
+  await waitForPendingTimes(device, 'bill_due', []);
 });
 
 test('a sign-out cancels the reminders', async () => {
-  const { phone, deviceStore, manager } = await setUpBillReminders();
+  const { device, deviceStore, manager } = await setUpBillReminders();
 
   await deviceStore.dispatch(signOut(manager.user.id));
 
-  await waitForPendingTimes(phone, 'bill_due', []);
+  await waitForPendingTimes(device, 'bill_due', []);
 });
 
 test('a 401 cancels the reminders', async () => {
-  const { phone, services } = await setUpBillReminders();
+  const { device, services } = await setUpBillReminders();
 
   await services.api.post('/auth/logout');
-  phone.adapters.appState.setForeground(true);
+  device.adapters.appState.setForeground(true);
 
-  await waitForPendingTimes(phone, 'bill_due', []);
+  await waitForPendingTimes(device, 'bill_due', []);
 });
 
 test('losing the store cancels its reminders', async () => {
-  const { phone, owner, manager, otherStore } = await setUpBillReminders();
+  const { device, owner, manager, otherStore } = await setUpBillReminders();
 
   await setAccess(owner, manager.member, 'manager', [otherStore]);
-  phone.adapters.appState.setForeground(true);
+  device.adapters.appState.setForeground(true);
 
-  await waitForPendingTimes(phone, 'bill_due', []);
+  await waitForPendingTimes(device, 'bill_due', []);
 });
 
 test('turning a type off in Settings cancels its reminders', async () => {
-  const { phone } = await setUpBillReminders();
-  launchApp(phone);
+  const { device } = await setUpBillReminders();
+  launchApp(device);
 
   await openSetting('Notifications');
   fireEvent(await screen.findByLabelText('Bills to pay'), 'valueChange', false);
 
-  await waitForPendingTimes(phone, 'bill_due', []);
+  await waitForPendingTimes(device, 'bill_due', []);
 });
 
 test("pressing the text beside a type's switch also turns it off", async () => {
-  const { phone } = await setUpBillReminders();
-  launchApp(phone);
+  const { device } = await setUpBillReminders();
+  launchApp(device);
 
   await openSetting('Notifications');
   fireEvent.press(await screen.findByText('Bills to pay'));
 
-  await waitForPendingTimes(phone, 'bill_due', []);
+  await waitForPendingTimes(device, 'bill_due', []);
 });
 
 test('a language change translates the pending reminders', async () => {
@@ -143,37 +143,37 @@ test('a language change translates the pending reminders', async () => {
   await waitForText({ title: 'Conta vence amanhã · Centro', body: 'Aluguel do salão: R$\u00a0500,00' });
 });
 
-test('a second account on the phone removes the amount from bill reminders', async () => {
-  const { phone, staff, waitForText } = await setUpBillReminders();
+test('a second account on the device removes the amount from bill reminders', async () => {
+  const { device, staff, waitForText } = await setUpBillReminders();
 
-  await phone.signIn(staff);
+  await device.signIn(staff);
 
   await waitForText({ title: 'Bill due tomorrow', body: 'Open Prumo to see the details.' });
 });
 
-test('reminders keep their true time on a phone whose clock is three hours ahead', async () => {
-  const { phone } = await setUpBillReminders();
-  const { clock, appState } = phone.adapters;
+test('reminders keep their true time on a device whose clock is three hours ahead', async () => {
+  const { device } = await setUpBillReminders();
+  const { clock, appState } = device.adapters;
 
   // The extra 30 s keep the measured offset away from a minute boundary.
   clock.setTime(addMilliseconds(clock.now(), 3 * HOUR_MS + 30_000));
   appState.setForeground(true);
 
-  await waitForPendingTimes(phone, 'bill_due', ['03-09T14:00', '03-10T14:00']);
+  await waitForPendingTimes(device, 'bill_due', ['03-09T14:00', '03-10T14:00']);
 });
 
-test('N1: 600 labels give 60 grouped reminders', async () => {
+test('600 labels give 60 grouped reminders', async () => {
   const { staff, store } = await createTeam(server);
   const labels = Array.from({ length: 600 }, (_value, index) =>
     buildLabel(store, { expiresAt: addMilliseconds(TEST_START_TIME, 3 * HOUR_MS + index * 5 * MINUTE_MS) }),
   );
   while (labels.length > 0) await staff.post('/labels/batch', { storeId: store.id, labels: labels.splice(0, 50) });
-  const phone = await createPhone(server);
+  const device = await createDevice(server);
 
-  await phone.signIn(staff);
+  await device.signIn(staff);
 
-  await waitFor(() => expect(phone.adapters.pushGateway.listPending()).toHaveLength(60));
-  expect(phone.adapters.pushGateway.listPending()[0]).toMatchObject({
+  await waitFor(() => expect(device.adapters.pushGateway.listPending()).toHaveLength(60));
+  expect(device.adapters.pushGateway.listPending()[0]).toMatchObject({
     title: '4 labels about to expire · Centro',
     body: expect.stringMatching(/^Molho de tomate: use by 10:00\n.*\n.*\nand 1 more$/),
   });

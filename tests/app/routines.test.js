@@ -13,13 +13,13 @@ async function launchPlanningApp(role, createData) {
   const team = await createTeam(server);
   team.template = await createTemplate(team.owner, team.company.id);
   await createData?.(team);
-  const phone = await launchSignedInApp(server, team[role], team.store);
+  const device = await launchSignedInApp(server, team[role], team.store);
 
   async function listSchedules() {
-    await waitUntilSynced(phone.session);
+    await waitUntilSynced(device.session);
     return (await team.owner.get(`/schedules?company=${team.company.id}`)).items;
   }
-  return { ...team, phone, listSchedules };
+  return { ...team, device, listSchedules };
 }
 
 test('two-hourly readings for six stores take 4 taps after the template', async () => {
@@ -46,8 +46,8 @@ test('the form says that a time which has passed starts tomorrow', async () => {
 });
 
 test('the form rejects a duplicate of a routine that is not uploaded yet', async () => {
-  const { phone } = await launchPlanningApp('manager');
-  phone.adapters.connectivity.setOnline(false);
+  const { device } = await launchPlanningApp('manager');
+  device.adapters.connectivity.setOnline(false);
   await pressControls('More', 'Templates', 'Schedule Abertura', 'Save');
   await screen.findByText(/· scheduled/);
 
@@ -57,15 +57,15 @@ test('the form rejects a duplicate of a routine that is not uploaded yet', async
 });
 
 test('a routine that is created and edited offline is stored with the edit', async () => {
-  const { phone, staff, listSchedules } = await launchPlanningApp('manager');
-  phone.adapters.connectivity.setOnline(false);
+  const { device, staff, listSchedules } = await launchPlanningApp('manager');
+  device.adapters.connectivity.setOnline(false);
   await pressControls('More', 'Schedules', 'Add schedule', 'Template', 'Abertura', 'Who does it', 'Ana Souza', 'Save');
   await pressControl('08:00 to 10:00');
   await pickDateTime('Due time', '11:30');
   await pressControl('Save');
   await screen.findByText('08:00 to 11:30');
 
-  phone.adapters.connectivity.setOnline(true);
+  device.adapters.connectivity.setOnline(true);
 
   expect(await listSchedules()).toMatchObject([{ dueTime: '11:30', assigneeId: staff.user.id }]);
 });

@@ -14,7 +14,7 @@ function editFirstTask({ manager, template }, fields) {
   return manager.put(`/templates/${template.id}`, { name: template.name, tasks });
 }
 
-/** Leaves the app in the background until the phone and the server read `instant`. */
+/** Leaves the app in the background until the device and the server read `instant`. */
 async function resumeAppAt({ adapters: { appState, clock } }, instant) {
   appState.setForeground(false);
   await server.setTime(instant);
@@ -25,21 +25,21 @@ async function resumeAppAt({ adapters: { appState, clock } }, instant) {
 /** Answers a photo task offline, deletes the photo's file and reconnects. */
 async function failPhotoUpload() {
   const app = await launchStaffApp(server, { tasks: [PHOTO_TASK] });
-  const { connectivity, photoFiles } = app.phone.adapters;
+  const { connectivity, photoFiles } = app.device.adapters;
   connectivity.setOnline(false);
   await pressControl('Abertura');
   await answerPhoto();
-  await waitForRetryDelay(app.phone.session);
+  await waitForRetryDelay(app.device.session);
   await photoFiles.deleteDirectory('photos');
   connectivity.setOnline(true);
-  await waitForRejections(app.phone.session, ['photo_missing']);
+  await waitForRejections(app.device.session, ['photo_missing']);
   return app;
 }
 
 /** Finishes a run of a photo and a reading offline, and discards it once after its first photo has failed. */
 async function discardPhotoAfterFinish(beforeFinish) {
   const app = await launchStaffApp(server, { tasks: [PHOTO_TASK, NUMBER_TASK] });
-  const { connectivity, photoFiles } = app.phone.adapters;
+  const { connectivity, photoFiles } = app.device.adapters;
   connectivity.setOnline(false);
   await pressControl('Abertura');
   await answerPhoto();
@@ -49,16 +49,16 @@ async function discardPhotoAfterFinish(beforeFinish) {
   await beforeFinish?.();
   await finishOpenRun();
   connectivity.setOnline(true);
-  await waitForRejections(app.phone.session, beforeFinish ? ['photo_missing'] : ['photo_missing', 'run_incomplete']);
+  await waitForRejections(app.device.session, beforeFinish ? ['photo_missing'] : ['photo_missing', 'run_incomplete']);
   connectivity.setOnline(false);
   await pressControls(/1 failed to send/, 'Discard', 'Discard permanently');
   return app;
 }
 
-/** Presses the shutter on a phone that cannot write the compressed photo. */
+/** Presses the shutter on a device that cannot write the compressed photo. */
 async function takePhotoWithFullStorage() {
-  const { phone } = await launchStaffApp(server, { tasks: [PHOTO_TASK] });
-  const { photoFiles, crashReporter } = phone.adapters;
+  const { device } = await launchStaffApp(server, { tasks: [PHOTO_TASK] });
+  const { photoFiles, crashReporter } = device.adapters;
   jest.spyOn(photoFiles, 'saveJpeg').mockRejectedValue(new Error('ENOSPC (No space left on device)'));
   jest.spyOn(photoFiles, 'deleteCapture');
   await pressControl('Abertura');
@@ -68,31 +68,31 @@ async function takePhotoWithFullStorage() {
 }
 
 test('an answer has the true time after a wrong clock is corrected offline', async () => {
-  const { phone, waitForAnswers } = await launchStaffApp(server);
-  phone.adapters.clock.setTime('2026-03-02T13:00:00Z');
-  phone.adapters.appState.setForeground(true);
+  const { device, waitForAnswers } = await launchStaffApp(server);
+  device.adapters.clock.setTime('2026-03-02T13:00:00Z');
+  device.adapters.appState.setForeground(true);
   await screen.findByText(/This phone's clock is wrong/);
-  phone.adapters.connectivity.setOnline(false);
-  await waitUntilSynced(phone.session);
+  device.adapters.connectivity.setOnline(false);
+  await waitUntilSynced(device.session);
 
-  await resumeAppAt(phone, TEST_START_TIME);
+  await resumeAppAt(device, TEST_START_TIME);
   await pressControl('Abertura');
   await answerReading('4');
-  phone.adapters.connectivity.setOnline(true);
+  device.adapters.connectivity.setOnline(true);
 
   expect(await waitForAnswers(1)).toMatchObject([{ answeredAt: expect.stringMatching(/^2026-03-02T10:0/) }]);
 });
 
 test('an answer that awaits its fix uploads when the app goes to the background', async () => {
-  const { phone, waitForAnswers } = await launchStaffApp(server);
-  phone.adapters.location.setPosition(null);
+  const { device, waitForAnswers } = await launchStaffApp(server);
+  device.adapters.location.setPosition(null);
   await pressControl('Abertura');
   await answerReading('4');
   await screen.findByLabelText('Finish');
 
   // Android and iOS stop JavaScript timers in the background.
-  phone.adapters.clock.clearAllTimers();
-  phone.adapters.appState.setForeground(false);
+  device.adapters.clock.clearAllTimers();
+  device.adapters.appState.setForeground(false);
 
   expect(await waitForAnswers(1)).toMatchObject([{ value: 4, lat: null }]);
 });
@@ -103,7 +103,7 @@ test('a reading that is edited into a photo task while on screen opens the camer
   await screen.findByLabelText('Decimal comma');
 
   await editFirstTask(app, { evidence: 'photo' });
-  app.phone.adapters.appState.setForeground(true);
+  app.device.adapters.appState.setForeground(true);
 
   expect(await screen.findByLabelText('Take photo')).toBeOnTheScreen();
 });
@@ -115,7 +115,7 @@ test("a colleague's reading is shown under the limits that it was answered with"
   await sendAnswer(1, { taskDefId: app.template.tasks[1].id, value: true });
   await editFirstTask(app, { max: 3 });
   await sendAnswer(2, { value: 4 });
-  app.phone.adapters.appState.setForeground(true);
+  app.device.adapters.appState.setForeground(true);
   await screen.findByText('In progress');
 
   await pressControl('Abertura');
@@ -124,11 +124,11 @@ test("a colleague's reading is shown under the limits that it was answered with"
 });
 
 test("a run that was left open overnight says that it is not today's", async () => {
-  const { phone } = await launchStaffApp(server);
+  const { device } = await launchStaffApp(server);
   await pressControl('Abertura');
   await screen.findByLabelText('Decimal comma');
 
-  await resumeAppAt(phone, '2026-03-03T11:00:00Z');
+  await resumeAppAt(device, '2026-03-03T11:00:00Z');
 
   expect(await screen.findByText(/^This checklist is from .*2026/)).toBeOnTheScreen();
 });
@@ -145,15 +145,15 @@ test('a run that has started shows no warning about its start time', async () =>
 test('an unscheduled run that is opened before midnight belongs to the day of its first answer', async () => {
   const { manager, staff, company, store } = await createTeam(server);
   await createTemplate(manager, company.id, { name: 'Recebimento', tasks: [NUMBER_TASK], allowUnscheduled: true });
-  const phone = await launchSignedInApp(server, staff, store);
+  const device = await launchSignedInApp(server, staff, store);
   await pressControl('Start a checklist on demand');
   await pressControl('Recebimento');
 
-  await resumeAppAt(phone, '2026-03-03T03:01:00Z');
+  await resumeAppAt(device, '2026-03-03T03:01:00Z');
   await answerReading('4');
   await screen.findByLabelText('Finish');
 
-  await waitUntilSynced(phone.session);
+  await waitUntilSynced(device.session);
   const { items: runs } = await manager.get(`/runs?store=${store.id}&from=2026-03-02`);
   expect(runs).toMatchObject([{ date: '2026-03-03', status: 'in_progress' }]);
 });
@@ -177,30 +177,30 @@ test('discarding a failed photo also discards its answer', async () => {
 });
 
 test('one discard of a photo that failed after Finish reopens the run with only that task unanswered', async () => {
-  const { phone, getRun } = await discardPhotoAfterFinish();
+  const { device, getRun } = await discardPhotoAfterFinish();
   await screen.findByText('Everything has been sent');
 
   await pressControls('Back', 'Abertura');
   await answerPhoto();
   await finishOpenRun();
-  phone.adapters.connectivity.setOnline(true);
+  device.adapters.connectivity.setOnline(true);
 
   await waitFor(async () => expect((await getRun()).status).toBe('done'));
 });
 
 test('discarding a failed photo that was taken again keeps the finish', async () => {
-  const { phone, getRun } = await discardPhotoAfterFinish(() => pressControl(PHOTO_TASK.title).then(answerPhoto));
+  const { device, getRun } = await discardPhotoAfterFinish(() => pressControl(PHOTO_TASK.title).then(answerPhoto));
 
-  phone.adapters.connectivity.setOnline(true);
+  device.adapters.connectivity.setOnline(true);
 
   await waitFor(async () => expect((await getRun()).status).toBe('done'));
 });
 
-test('one discard removes a finished unscheduled run whose creation was refused', async () => {
+test('one discard removes a finished unscheduled run whose creation was rejected', async () => {
   const { manager, staff, company, store } = await createTeam(server);
   await createTemplate(manager, company.id, { name: 'Recebimento', tasks: [NUMBER_TASK], allowUnscheduled: true });
-  const phone = await launchSignedInApp(server, staff, store);
-  phone.adapters.http.setInterceptor((url, init, sendRequest) =>
+  const device = await launchSignedInApp(server, staff, store);
+  device.adapters.http.setInterceptor((url, init, sendRequest) =>
     url.endsWith('/runs') ? fetch(url, { ...init, body: '{}' }) : sendRequest(),
   );
   await pressControls('Start a checklist on demand', 'Recebimento');

@@ -23,13 +23,13 @@ const server = setUpServer();
 async function launchRunApp(role, options, createData) {
   const checklist = await createScheduledChecklist(server, options);
   await createData?.(checklist);
-  const phone = await launchSignedInApp(server, checklist[role], checklist.store);
+  const device = await launchSignedInApp(server, checklist[role], checklist.store);
 
   async function getStoredRun(runId = checklist.runId) {
-    await waitUntilSynced(phone.session);
+    await waitUntilSynced(device.session);
     return checklist.owner.get(`/runs/${runId}`);
   }
-  return { ...checklist, phone, getStoredRun };
+  return { ...checklist, device, getStoredRun };
 }
 
 function sendAnswer(person, { runId, template }, time, value) {
@@ -49,7 +49,7 @@ test('a later round cannot be opened', async () => {
   expect(screen.queryByText('Start early anyway')).not.toBeOnTheScreen();
 });
 
-test('a run that is started early, after a question that names its date, is done early', async () => {
+test('a run that is started early, after a confirmation that names its date, is done early', async () => {
   const { getStoredRun } = await launchRunApp('staff', { startTime: '15:00', dueTime: '17:00' });
   await pressControl('Abertura');
   await screen.findByText('This checklist is for Monday, March 2, 15:00 to 17:00');
@@ -62,16 +62,16 @@ test('a run that is started early, after a question that names its date, is done
 });
 
 test('a run that is finished after the clock is set back offline is late and flagged', async () => {
-  const { phone, getStoredRun } = await launchRunApp('staff', {}, () => server.setTime(toInstant('14:00')));
-  phone.adapters.connectivity.setOnline(false);
-  await waitUntilSynced(phone.session);
-  phone.adapters.clock.setTime(toInstant('09:00'));
+  const { device, getStoredRun } = await launchRunApp('staff', {}, () => server.setTime(toInstant('14:00')));
+  device.adapters.connectivity.setOnline(false);
+  await waitUntilSynced(device.session);
+  device.adapters.clock.setTime(toInstant('09:00'));
 
   await pressControl('Abertura');
   await answerReading('4');
   await finishOpenRun();
-  phone.adapters.clock.setTime(await server.getTime());
-  phone.adapters.connectivity.setOnline(true);
+  device.adapters.clock.setTime(await server.getTime());
+  device.adapters.connectivity.setOnline(true);
 
   expect(await getStoredRun()).toMatchObject({ finishedLate: true, flags: ['clock_rollback'] });
 });
@@ -108,18 +108,18 @@ test("a colleague's answer to the task on screen is named, and the next task ope
   await screen.findByText('Conforms');
 
   await sendAnswer(app.manager, app, '07:00', false);
-  app.phone.adapters.appState.setForeground(true);
+  app.device.adapters.appState.setForeground(true);
 
   await screen.findByText('Marcos Lima answered “Gás conferido”: Does not conform.');
   expect(await screen.findByLabelText('Decimal comma')).toBeOnTheScreen();
 });
 
 test('a reading that is being typed when a colleague finishes is kept as an extra answer', async () => {
-  const { phone, manager, runId, buildFirstAnswer } = await launchRunApp('staff', { assigneeRole: 'staff' });
+  const { device, manager, runId, buildFirstAnswer } = await launchRunApp('staff', { assigneeRole: 'staff' });
   await pressControl('Abertura');
   await typeReading('4');
   await finishRun(manager, runId, toInstant('07:00'), { answers: [buildFirstAnswer({ value: 3 })] });
-  phone.adapters.appState.setForeground(true);
+  device.adapters.appState.setForeground(true);
   await screen.findByText(/^Marcos Lima has finished this checklist/);
 
   await pressControl('Confirm');
@@ -128,14 +128,14 @@ test('a reading that is being typed when a colleague finishes is kept as an extr
 });
 
 test("a finish that arrives after a colleague's is reported once, and leaves nothing unsent", async () => {
-  const { phone, manager, runId, buildFirstAnswer, getStoredRun } = await launchRunApp('staff');
-  phone.adapters.connectivity.setOnline(false);
+  const { device, manager, runId, buildFirstAnswer, getStoredRun } = await launchRunApp('staff');
+  device.adapters.connectivity.setOnline(false);
   await pressControl('Abertura');
   await answerReading('4');
   await finishOpenRun();
   await finishRun(manager, runId, toInstant('07:00'), { answers: [buildFirstAnswer({ value: 3 })] });
 
-  phone.adapters.connectivity.setOnline(true);
+  device.adapters.connectivity.setOnline(true);
   await screen.findByText(/They were kept as extra answers/);
   await pressControl('Got it');
 
@@ -171,39 +171,39 @@ test('a manager closes a run that was answered but not finished', async () => {
   expect(await getStoredRun()).toMatchObject({ status: 'done' });
 });
 
-test('a manager who is offline excuses a run that only their phone has derived', async () => {
-  const { phone, owner, store } = await launchRunApp('manager');
-  phone.adapters.connectivity.setOnline(false);
-  await waitUntilSynced(phone.session);
+test('a manager who is offline excuses a run that only their device has derived', async () => {
+  const { device, owner, store } = await launchRunApp('manager');
+  device.adapters.connectivity.setOnline(false);
+  await waitUntilSynced(device.session);
   await server.setTime(toInstant('07:00', '2026-03-03'));
-  act(() => phone.adapters.clock.advanceTime(24 * HOUR_MS));
+  act(() => device.adapters.clock.advanceTime(24 * HOUR_MS));
   await pressControls('My tasks', 'Dashboard', 'Abertura', 'Excuse');
   await fillField('Reason', 'Falta de energia');
   await pressControl('Confirm');
   await screen.findByText('Reason: Falta de energia');
 
-  phone.adapters.connectivity.setOnline(true);
+  device.adapters.connectivity.setOnline(true);
 
-  await waitUntilSynced(phone.session);
+  await waitUntilSynced(device.session);
   expect((await owner.get(`/runs?store=${store.id}`)).items).toMatchObject([{ date: '2026-03-03', status: 'excused' }]);
 });
 
 test('a finish waits for the unsent extension that preceded it', async () => {
-  const { phone, getStoredRun } = await launchRunApp('manager', { assigneeRole: 'manager' }, async (checklist) => {
+  const { device, getStoredRun } = await launchRunApp('manager', { assigneeRole: 'manager' }, async (checklist) => {
     await server.setTime(toInstant('11:00'));
     await sendAnswer(checklist.manager, checklist, '11:00', 4);
   });
   const run = await getStoredRun();
-  phone.adapters.http.setInterceptor((url, _init, sendRequest) =>
+  device.adapters.http.setInterceptor((url, _init, sendRequest) =>
     url.endsWith('/extend') ? Promise.reject(new TypeError('Network request failed')) : sendRequest(),
   );
-  await act(() => phone.session.reduxStore.dispatch(extendRun(run, toInstant('12:00'))));
+  await act(() => device.session.reduxStore.dispatch(extendRun(run, toInstant('12:00'))));
   await pressControls('My tasks', 'Abertura');
   await finishOpenRun();
-  await waitForRetryDelay(phone.session);
+  await waitForRetryDelay(device.session);
 
-  phone.adapters.http.setInterceptor(null);
-  phone.adapters.appState.setForeground(true);
+  device.adapters.http.setInterceptor(null);
+  device.adapters.appState.setForeground(true);
 
   expect(await getStoredRun()).toMatchObject({ status: 'done', finishedLate: false });
 });
@@ -219,7 +219,7 @@ test("the manager's Tasks lists the staff's run once the store has no staff", as
   expect(screen.getByText('Abertura')).toBeOnTheScreen();
 });
 
-test("History says when a finish time is the phone's", async () => {
+test("History says when a finish time is the device's", async () => {
   await launchRunApp('manager', {}, async ({ staff, runId, buildFirstAnswer }) => {
     await server.setTime(toInstant('14:00'));
     await finishRun(staff, runId, toInstant('09:00'), { answers: [buildFirstAnswer({ value: 4 })] });
@@ -248,10 +248,10 @@ test('the bar of a store at 0% is empty', async () => {
 });
 
 test('closing a past date and today offline shows in Today, and excuses the missed run', async () => {
-  const { phone, getStoredRun } = await launchRunApp('manager', {}, () =>
+  const { device, getStoredRun } = await launchRunApp('manager', {}, () =>
     server.setTime(toInstant('11:00', '2026-03-03')),
   );
-  phone.adapters.connectivity.setOnline(false);
+  device.adapters.connectivity.setOnline(false);
   await pressControls('More', 'Stores', 'Centro');
   await pickDateTime('Add a date', '2026-03-02');
   await pressControls('Close the next day too', 'Save');
@@ -259,7 +259,7 @@ test('closing a past date and today offline shows in Today, and excuses the miss
   await pressControls('Back', 'Today');
   await screen.findByText('The store is closed today');
 
-  phone.adapters.connectivity.setOnline(true);
+  device.adapters.connectivity.setOnline(true);
 
   expect(await getStoredRun()).toMatchObject({ status: 'excused' });
 });

@@ -2,7 +2,7 @@
 import { addRunStatus } from '@prumo/domain/checklists';
 import { pickFields } from '@prumo/domain/collections';
 import { MINUTE_MS } from '@prumo/domain/time';
-import createRunWorld, { listPhoneRuns, reconnectPhone, STEPS } from './support/runWorld';
+import createRunWorld, { listDeviceRuns, reconnectDevice, STEPS } from './support/runWorld';
 import { setUpServer } from './support/server';
 
 const SEED = Number(process.env.RUN_SEED ?? 1);
@@ -41,7 +41,7 @@ async function expectStoredRunsToHold(world, { resultsByRunId, dueRunIds }) {
 }
 
 /** Tasks also keeps a missed run for 6 hours, and drops yesterday's finished and excused ones sooner than GET /runs. */
-async function expectPhoneToListServerRuns(world) {
+async function expectDeviceToListServerRuns(world) {
   const now = await server.getTime();
   const [{ date: today }] = (await world.owner.get(`/dashboard?store=${world.store.id}`)).stores;
   const describeRuns = (runs) =>
@@ -50,15 +50,15 @@ async function expectPhoneToListServerRuns(world) {
       .map((run) => pickFields(run, ['id', 'date', 'status', 'startAt', 'dueAt', 'finishedLate', 'finishedEarly']))
       .sort((left, right) => left.id.localeCompare(right.id));
 
-  // Read before the job runs, so that the runs which the phone derives are compared too.
-  const phoneRuns = listPhoneRuns(world, now).map((run) => addRunStatus(run, now));
+  // Read before the job runs, so that the runs which the device derives are compared too.
+  const deviceRuns = listDeviceRuns(world, now).map((run) => addRunStatus(run, now));
   await server.runJobs();
   const { items: serverRuns } = await world.staff.get(`/runs?store=${world.store.id}`);
-  expect(describeRuns(phoneRuns)).toEqual(describeRuns(serverRuns));
+  expect(describeRuns(deviceRuns)).toEqual(describeRuns(serverRuns));
 }
 
 test(
-  'under random edits, closures, removals, clock changes and outages, results hold and the phone agrees',
+  'under random edits, closures, removals, clock changes and outages, results hold and the device agrees',
   async () => {
     const world = await createRunWorld(server, SEED);
     const history = { resultsByRunId: {}, dueRunIds: new Set() };
@@ -66,9 +66,9 @@ test(
     for (let stepNumber = 1; stepNumber <= STEP_COUNT; stepNumber += 1) {
       await world.random.drawItem(STEPS)(world);
       if (stepNumber % STEPS_PER_SYNC === 0) {
-        await reconnectPhone(world);
-        await expectPhoneToListServerRuns(world);
-        world.phone.adapters.connectivity.setOnline(world.random.drawChance(30));
+        await reconnectDevice(world);
+        await expectDeviceToListServerRuns(world);
+        world.device.adapters.connectivity.setOnline(world.random.drawChance(30));
       }
       await expectStoredRunsToHold(world, history);
     }

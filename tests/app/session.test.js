@@ -3,7 +3,7 @@ import { DEMO_PASSWORD } from '../../dev/demo/accounts';
 import { selectIsOnline } from '../../src/state/connection/slice';
 import { syncRecords } from '../../src/state/sync/thunks';
 import { createTeam } from '../support/team';
-import { createPhone } from './support/phone';
+import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
 import { fillField, launchApp, launchSignedInApp, pressControl } from './support/ui';
 
@@ -11,7 +11,7 @@ const server = setUpServer();
 
 test('signing in with one store opens Home in that store', async () => {
   const { staff } = await createTeam(server);
-  launchApp(await createPhone(server));
+  launchApp(await createDevice(server));
 
   await fillField('E-mail', ` ${staff.user.email.toUpperCase()} `);
   await fillField('Password', DEMO_PASSWORD);
@@ -22,11 +22,11 @@ test('signing in with one store opens Home in that store', async () => {
 
 test('a signed-in app opens from local data while offline', async () => {
   const { staff, store } = await createTeam(server);
-  const phone = await launchSignedInApp(server, staff, store);
-  await phone.kill();
-  phone.adapters.connectivity.setOnline(false);
+  const device = await launchSignedInApp(server, staff, store);
+  await device.kill();
+  device.adapters.connectivity.setOnline(false);
 
-  launchApp(phone);
+  launchApp(device);
 
   expect(await screen.findByText('Centro')).toBeOnTheScreen();
   expect(await screen.findByText('No connection')).toBeOnTheScreen();
@@ -34,9 +34,9 @@ test('a signed-in app opens from local data while offline', async () => {
 
 test('a response to a request from before the connection was lost leaves the app offline', async () => {
   const { staff } = await createTeam(server);
-  const phone = await createPhone(server);
-  const { dispatch, getState } = (await phone.signIn(staff)).reduxStore;
-  const { connectivity, http } = phone.adapters;
+  const device = await createDevice(server);
+  const { dispatch, getState } = (await device.signIn(staff)).reduxStore;
+  const { connectivity, http } = device.adapters;
   http.setInterceptor((url, init, sendRequest) => sendRequest().finally(() => connectivity.setOnline(false)));
 
   await dispatch(syncRecords());
@@ -46,26 +46,26 @@ test('a response to a request from before the connection was lost leaves the app
 
 test('a 401 signs the user out', async () => {
   const { staff, store } = await createTeam(server);
-  const phone = await launchSignedInApp(server, staff, store);
-  await phone.session.services.api.post('/auth/logout');
+  const device = await launchSignedInApp(server, staff, store);
+  await device.session.services.api.post('/auth/logout');
 
-  phone.adapters.appState.setForeground(true);
+  device.adapters.appState.setForeground(true);
 
   expect(await screen.findByLabelText('Sign in')).toBeOnTheScreen();
 });
 
 test("one account's unreadable database signs out only that account", async () => {
   const { manager, staff } = await createTeam(server);
-  const phone = await createPhone(server);
-  await phone.signIn(manager);
-  await phone.signIn(staff);
-  await phone.kill();
-  const { crashReporter, sqlite } = phone.adapters;
+  const device = await createDevice(server);
+  await device.signIn(manager);
+  await device.signIn(staff);
+  await device.kill();
+  const { crashReporter, sqlite } = device.adapters;
   const { openDatabase } = sqlite;
   sqlite.openDatabase = (name) =>
     name.includes(manager.user.id) ? Promise.reject(new Error('file is not a database')) : openDatabase(name);
 
-  const { deviceStore } = await phone.startRuntime();
+  const { deviceStore } = await device.startRuntime();
 
   crashReporter.recordedErrors.splice(0);
   expect(deviceStore.getState()).toMatchObject({ startStatus: 'started', accounts: [{ userId: staff.user.id }] });

@@ -3,7 +3,7 @@ import { DEMO_PASSWORD, signUpUnconfirmedUser } from '../../dev/demo/accounts';
 import { listConfirmationCodes } from '../support/emailedCodes';
 import { createTeam } from '../support/team';
 import { openSetting, signInWithPin, typePin } from './support/accounts';
-import { createPhone } from './support/phone';
+import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
 import { fillField, launchApp, launchSignedInApp, pressControl, pressControls } from './support/ui';
 
@@ -13,11 +13,11 @@ const server = setUpServer();
 
 async function launchSetting(label) {
   const { staff } = await createTeam(server);
-  const phone = await createPhone(server);
-  await signInWithPin(phone, staff, CURRENT_PIN);
-  launchApp(phone);
+  const device = await createDevice(server);
+  await signInWithPin(device, staff, CURRENT_PIN);
+  launchApp(device);
   await openSetting(label);
-  return { staff, phone };
+  return { staff, device };
 }
 
 async function submitPasswordForm(currentPassword) {
@@ -27,23 +27,23 @@ async function submitPasswordForm(currentPassword) {
 }
 
 test('a language chosen offline applies at once and reaches the server on reconnect', async () => {
-  const { staff, phone } = await launchSetting('Language');
+  const { staff, device } = await launchSetting('Language');
   await staff.put('/me', { locale: 'en' });
-  phone.adapters.connectivity.setOnline(false);
+  device.adapters.connectivity.setOnline(false);
 
   await pressControl('Português (Brasil)');
   expect(await screen.findByText('Prumo, versão 1.0.0')).toBeOnTheScreen();
 
-  phone.adapters.connectivity.setOnline(true);
+  device.adapters.connectivity.setOnline(true);
   await waitFor(async () => expect((await staff.get('/me')).user.locale).toBe('pt-BR'));
 });
 
 test('the dark theme stays after a restart', async () => {
-  const { phone } = await launchSetting('Theme');
+  const { device } = await launchSetting('Theme');
   await pressControl('Dark');
 
-  await phone.kill();
-  launchApp(phone);
+  await device.kill();
+  launchApp(device);
 
   expect(await screen.findByText('Ana Souza')).toHaveStyle({ color: '#e6eef2' });
 });
@@ -68,12 +68,12 @@ test('a wrong current password shows beside its field and keeps the user signed 
 });
 
 test('a changed PIN opens the account', async () => {
-  const { phone } = await launchSetting('Change PIN');
+  const { device } = await launchSetting('Change PIN');
   for (const pin of [CURRENT_PIN, '1379', '1379']) await typePin(pin);
   await screen.findByText('PIN saved.');
 
-  await phone.kill();
-  launchApp(phone);
+  await device.kill();
+  launchApp(device);
   await pressControl('Ana Souza');
   await typePin('1379');
 
@@ -97,30 +97,30 @@ test('two different entries of a new PIN start the entry again', async () => {
   expect(await screen.findByText('The two PINs were different. Start again.')).toBeOnTheScreen();
 });
 
-test("the phone's only account can remove its PIN", async () => {
-  const { phone } = await launchSetting('Change PIN');
+test("the device's only account can remove its PIN", async () => {
+  const { device } = await launchSetting('Change PIN');
   await typePin(CURRENT_PIN);
   await pressControl('Remove PIN');
   await screen.findByText('PIN removed.');
 
-  await phone.kill();
-  launchApp(phone);
+  await device.kill();
+  launchApp(device);
 
   expect(await screen.findByText('Centro')).toBeOnTheScreen();
 });
 
 test('the password form warns that it needs a connection while offline', async () => {
-  const { phone } = await launchSetting('Change password');
+  const { device } = await launchSetting('Change password');
 
-  phone.adapters.connectivity.setOnline(false);
+  device.adapters.connectivity.setOnline(false);
 
   expect(await screen.findByText('You are offline. This step needs a connection.')).toBeOnTheScreen();
 });
 
 test('the e-mailed code confirms a corrected address and removes the request for it', async () => {
-  const phone = await createPhone(server);
-  await phone.signIn(await signUpUnconfirmedUser(server.apiUrl));
-  launchApp(phone);
+  const device = await createDevice(server);
+  await device.signIn(await signUpUnconfirmedUser(server.apiUrl));
+  launchApp(device);
   await pressControls('Confirm your e-mail', 'Correct the address');
   await fillField('E-mail', 'corrected@example.com');
   await fillField('Password', DEMO_PASSWORD);
@@ -135,7 +135,7 @@ test('the e-mailed code confirms a corrected address and removes the request for
   expect(screen.queryByText('Confirm your e-mail', { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
 
-test("a changed name reaches the phone's list of accounts", async () => {
+test("a changed name reaches the device's list of accounts", async () => {
   const { staff, store } = await createTeam(server);
   await launchSignedInApp(server, staff, store);
   await openSetting('Change name');
@@ -149,9 +149,9 @@ test("a changed name reaches the phone's list of accounts", async () => {
 test('an owner restores a deleted company from the store picker', async () => {
   const { owner, company } = await createTeam(server);
   await owner.delete(`/companies/${company.id}`, { password: DEMO_PASSWORD });
-  const phone = await createPhone(server);
-  await phone.signIn(owner);
-  launchApp(phone);
+  const device = await createDevice(server);
+  await device.signIn(owner);
+  launchApp(device);
 
   await pressControls('Restore company', 'Restore');
 

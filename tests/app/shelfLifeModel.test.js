@@ -8,7 +8,7 @@ import { requirePrintableDrafts } from '../../src/state/labels/labelThunks';
 import { selectProductRecords } from '../../src/state/products/selectors';
 import { editProduct } from '../../src/state/products/thunks';
 import { createTeam, TEST_START_TIME } from '../support/team';
-import { createPhone } from './support/phone';
+import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
 import { waitUntilSynced } from './support/sync';
 
@@ -81,7 +81,7 @@ const offlineSessionArbitrary = fc.record({
   edits: fc.array(editArbitrary, { minLength: 1, maxLength: 5 }),
 });
 
-test('after random company and store edits from three phones, each store prints the dates of the model', async () => {
+test('after random company and store edits from three devices, each store prints the dates of the model', async () => {
   const { owner, manager, company, store, otherStore } = await createTeam(server);
   const stores = [store, otherStore];
   const storageShelfLives = Object.fromEntries(METHODS.map((method) => [method, INITIAL_DAY_COUNTS[method] * DAY]));
@@ -93,8 +93,8 @@ test('after random company and store edits from three phones, each store prints 
     { person: manager, role: 'manager', stores: [store] },
   ];
   for (const user of users) {
-    user.phone = await createPhone(server);
-    user.session = await user.phone.signIn(user.person);
+    user.device = await createDevice(server);
+    user.session = await user.device.signIn(user.person);
   }
   function expectModelDates(user) {
     const printedDates = user.stores.map((userStore) => listPrintedExpiryDates(user.session, product, userStore));
@@ -103,7 +103,7 @@ test('after random company and store edits from three phones, each store prints 
 
   for (const { userIndex, edits } of fc.sample(offlineSessionArbitrary, { seed: 1, numRuns: 20 })) {
     const user = users[userIndex];
-    user.phone.adapters.connectivity.setOnline(false);
+    user.device.adapters.connectivity.setOnline(false);
     for (const { storeIndex, isCompanyWide, ...fields } of edits) {
       const { role } = user;
       const edit = {
@@ -116,7 +116,7 @@ test('after random company and store edits from three phones, each store prints 
       await submitEdit(user.session, product, edit);
       expectModelDates(user);
     }
-    user.phone.adapters.connectivity.setOnline(true);
+    user.device.adapters.connectivity.setOnline(true);
     await waitUntilSynced(user.session);
     await Promise.all(users.map(({ session }) => waitUntilSynced(session)));
     users.forEach(expectModelDates);

@@ -10,27 +10,27 @@ import { loadRemainingRecords, saveLocalRecord } from '../../src/state/records/t
 import { createTeam } from '../support/team';
 import { openSetting, submitSignInForm } from './support/accounts';
 import { answerPhoto, launchStaffApp } from './support/checklists';
-import { createPhone } from './support/phone';
+import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
 import { pressControl } from './support/ui';
 
 const server = setUpServer();
 
-/** Signs a new user in on a new phone. `waitForRevocation` waits until the server refuses that phone's token. */
+/** Signs a new user in on a new device. `waitForRevocation` waits until the server rejects that device's token. */
 async function signInNewUser() {
   const person = await signUpUser(server.apiUrl);
-  const phone = await createPhone(server);
-  await phone.signIn(person);
-  const { deviceStore } = await phone.startRuntime();
+  const device = await createDevice(server);
+  await device.signIn(person);
+  const { deviceStore } = await device.startRuntime();
   const tokenClient = createApiClient(
     server.apiUrl,
-    await phone.adapters.secureStorage.getItem(getTokenKey(person.user.id)),
+    await device.adapters.secureStorage.getItem(getTokenKey(person.user.id)),
   );
   expect((await tokenClient.send('GET', '/me')).status).toBe(200);
 
   return {
     person,
-    phone,
+    device,
     signOutPerson: () => deviceStore.dispatch(signOut(person.user.id)),
     waitForRevocation: () => waitFor(async () => expect((await tokenClient.send('GET', '/me')).status).toBe(401)),
   };
@@ -38,7 +38,7 @@ async function signInNewUser() {
 
 async function startSignOutWithUnsentPhoto() {
   const checklist = await launchStaffApp(server, { tasks: [PHOTO_TASK] });
-  checklist.phone.adapters.connectivity.setOnline(false);
+  checklist.device.adapters.connectivity.setOnline(false);
   await pressControl('Abertura');
   await answerPhoto();
   await screen.findByLabelText('Finish');
@@ -47,23 +47,23 @@ async function startSignOutWithUnsentPhoto() {
   return checklist;
 }
 
-test('signing out with an unsent item warns that it stays on the phone', async () => {
+test('signing out with an unsent item warns that it stays on the device', async () => {
   await startSignOutWithUnsentPhoto();
 
   expect(await screen.findByText(/^You have 1 unsent item\. It stays on this phone/)).toBeOnTheScreen();
 });
 
-test('S1: a second user sees nothing of the first, whose queue keeps its author', async () => {
-  const { phone, owner, staff, store, waitForAnswers } = await startSignOutWithUnsentPhoto();
+test('a second user sees nothing of the first, whose queue keeps its author', async () => {
+  const { device, owner, staff, store, waitForAnswers } = await startSignOutWithUnsentPhoto();
   await pressControl('Sign out anyway');
   await screen.findByText(/^1 unsent item is saved on this phone/);
-  phone.adapters.connectivity.setOnline(true);
+  device.adapters.connectivity.setOnline(true);
 
   await submitSignInForm(await addMember(owner, 'staff', [store], { name: 'Bruno Tavares' }));
   expect(await screen.findByText('Nothing for you today')).toBeOnTheScreen();
   expect(screen.queryByText(/Ana|Abertura|unsent/)).not.toBeOnTheScreen();
 
-  await phone.signIn(staff);
+  await device.signIn(staff);
   expect(await waitForAnswers(1)).toMatchObject([{ photoKey: expect.any(String), byUserName: 'Ana Souza' }]);
 });
 
@@ -76,28 +76,28 @@ test('signing out revokes the server session', async () => {
 });
 
 test('a sign-out made offline revokes the server session after a restart and a reconnect', async () => {
-  const { phone, signOutPerson, waitForRevocation } = await signInNewUser();
-  phone.adapters.connectivity.setOnline(false);
+  const { device, signOutPerson, waitForRevocation } = await signInNewUser();
+  device.adapters.connectivity.setOnline(false);
   await signOutPerson();
 
-  await phone.kill();
-  await phone.startRuntime();
-  phone.adapters.connectivity.setOnline(true);
+  await device.kill();
+  await device.startRuntime();
+  device.adapters.connectivity.setOnline(true);
 
   await waitForRevocation();
 });
 
-test('signing in again on the same phone revokes the replaced token', async () => {
-  const { person, phone, waitForRevocation } = await signInNewUser();
+test('signing in again on the same device revokes the replaced token', async () => {
+  const { person, device, waitForRevocation } = await signInNewUser();
 
-  await phone.signIn(person);
+  await device.signIn(person);
 
   await waitForRevocation();
 });
 
-test("signing out removes the downloaded profile from the phone's database", async () => {
-  const { person, phone, signOutPerson } = await signInNewUser();
-  const connection = await phone.adapters.sqlite.openDatabase(getDatabaseName(person.user.id));
+test("signing out removes the downloaded profile from the device's database", async () => {
+  const { person, device, signOutPerson } = await signInNewUser();
+  const connection = await device.adapters.sqlite.openDatabase(getDatabaseName(person.user.id));
   const readRecords = async () => JSON.stringify(await connection.getAllAsync('SELECT data FROM records', []));
   expect(await readRecords()).toContain(person.user.email);
 
@@ -109,14 +109,14 @@ test("signing out removes the downloaded profile from the phone's database", asy
 test('a draft is kept when the connection drops right after the next sign-in', async () => {
   const { staff } = await createTeam(server);
   const draft = { id: 'draft-1', text: '4,5' };
-  const phone = await createPhone(server);
-  await (await phone.signIn(staff)).reduxStore.dispatch(saveLocalRecord('countDraft', draft));
-  await (await phone.startRuntime()).deviceStore.dispatch(signOut(staff.user.id));
-  phone.adapters.http.setInterceptor((url, init, sendRequest) =>
+  const device = await createDevice(server);
+  await (await device.signIn(staff)).reduxStore.dispatch(saveLocalRecord('countDraft', draft));
+  await (await device.startRuntime()).deviceStore.dispatch(signOut(staff.user.id));
+  device.adapters.http.setInterceptor((url, init, sendRequest) =>
     url.includes('/auth/') ? sendRequest() : Promise.reject(new TypeError('Network request failed')),
   );
 
-  const { reduxStore } = await phone.signIn(staff);
+  const { reduxStore } = await device.signIn(staff);
 
   await reduxStore.dispatch(loadRemainingRecords());
   expect(selectRecords(reduxStore.getState(), 'countDraft')).toEqual([draft]);

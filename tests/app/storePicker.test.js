@@ -2,16 +2,16 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createCompany, createStore, signUpUser } from '../../dev/demo/accounts';
 import { createInvite } from '../support/members';
 import { createTeam } from '../support/team';
-import { createPhone } from './support/phone';
+import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
 import { fillField, launchApp, launchSignedInApp, pressControl } from './support/ui';
 
 const server = setUpServer();
 
 async function launchWithoutStore(person) {
-  const phone = await createPhone(server);
-  await phone.signIn(person);
-  launchApp(phone);
+  const device = await createDevice(server);
+  await device.signIn(person);
+  launchApp(device);
 }
 
 function expectActiveStore(name) {
@@ -61,8 +61,8 @@ test('the empty state does not offer "Create store" to a manager', async () => {
 
 test('two taps switch the store while offline', async () => {
   const { owner, store } = await createTeam(server);
-  const phone = await launchSignedInApp(server, owner, store);
-  phone.adapters.connectivity.setOnline(false);
+  const device = await launchSignedInApp(server, owner, store);
+  device.adapters.connectivity.setOnline(false);
 
   await pressControl('Switch store');
   await screen.findByText('Current store');

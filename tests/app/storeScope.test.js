@@ -9,7 +9,7 @@ import { updateStore } from '../../src/state/stores/thunks';
 import { syncRecords } from '../../src/state/sync/thunks';
 import { listStoreNames, setAccess } from '../support/members';
 import { createTeam } from '../support/team';
-import { createPhone } from './support/phone';
+import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
 import { waitForRejections, waitUntilSynced } from './support/sync';
 import { launchSignedInApp, pressControl } from './support/ui';
@@ -21,13 +21,13 @@ async function setUpManager() {
   const { owner, company, store, otherStore } = await createTeam(server);
   await createSchedule(owner, await createTemplate(owner, company.id), store);
   const manager = await addMember(owner, 'manager', [store, otherStore]);
-  const phone = await createPhone(server);
-  const session = await phone.signIn(manager);
+  const device = await createDevice(server);
+  const session = await device.signIn(manager);
   const { dispatch } = session.reduxStore;
   await dispatch(setActiveStore(store.id));
   const source = { key: 'testSchedules', path: `/schedules?store=${store.id}` };
   const revokeStore = () => setAccess(owner, manager.member, 'manager', [otherStore]);
-  return { owner, manager, store, otherStore, ...phone.adapters, dispatch, session, source, revokeStore };
+  return { owner, manager, store, otherStore, ...device.adapters, dispatch, session, source, revokeStore };
 }
 
 test('losing a store drops its cached records', async () => {
@@ -83,7 +83,7 @@ test('losing a store keeps its unsent item, which fails visibly', async () => {
 
 test('gaining a second store keeps the first one active', async () => {
   const { owner, staff, store, otherStore } = await createTeam(server);
-  const { dispatch, getState } = (await (await createPhone(server)).signIn(staff)).reduxStore;
+  const { dispatch, getState } = (await (await createDevice(server)).signIn(staff)).reduxStore;
 
   await setAccess(owner, staff.member, 'staff', [store, otherStore]);
   await dispatch(syncRecords());
@@ -104,13 +104,13 @@ test('a queued write keeps its store after a switch', async () => {
 
 test('a member who is removed while on a store screen returns to the store picker', async () => {
   const { owner, manager, store } = await createTeam(server);
-  const phone = await launchSignedInApp(server, manager, store);
+  const device = await launchSignedInApp(server, manager, store);
   await pressControl('More');
   await pressControl('Members');
   await screen.findByText('Ana Souza');
 
   await owner.delete(`/members/${manager.member.id}`);
-  phone.adapters.appState.setForeground(true);
+  device.adapters.appState.setForeground(true);
 
   expect(await screen.findByText('Welcome to Prumo')).toBeOnTheScreen();
   expect(screen.getByText(/your access has ended/)).toBeOnTheScreen();

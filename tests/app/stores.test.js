@@ -6,7 +6,7 @@ import { createProduct, submitCount } from '../../dev/demo/inventory';
 import { createLabel, createWasteEntry } from '../../dev/demo/labels';
 import { finishRunAt } from '../support/runHistory';
 import { createTeam } from '../support/team';
-import { createPhone } from './support/phone';
+import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
 import { fillField, launchApp, launchSignedInApp, pickDateTime, pressControl, pressControls } from './support/ui';
 
@@ -14,12 +14,12 @@ const server = setUpServer();
 
 async function openStores(role = 'owner') {
   const team = await createTeam(server);
-  const phone = await launchSignedInApp(server, team[role], team.store);
+  const device = await launchSignedInApp(server, team[role], team.store);
   await pressControl('More');
   await screen.findByLabelText('Members');
   await pressControl('Stores');
   const findStore = async (name) => (await team.owner.get('/stores')).items.find((store) => store.name === name);
-  return { ...team, ...phone.adapters, findStore };
+  return { ...team, ...device.adapters, findStore };
 }
 
 test("a manager's offline edit of their store uploads on reconnect", async () => {
@@ -256,9 +256,9 @@ describe("after deleting the company's last store", () => {
     const store = await createStore(owner, await createCompany(owner));
     await addRecord(owner, store);
     await owner.delete(`/stores/${store.id}`);
-    const phone = await createPhone(server);
-    await phone.signIn(owner);
-    launchApp(phone);
+    const device = await createDevice(server);
+    await device.signIn(owner);
+    launchApp(device);
 
     await pressControls(...controlNames);
 

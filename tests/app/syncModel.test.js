@@ -7,7 +7,7 @@ import EVENTS from './model/events';
 import {
   expectNoEditToOverwriteUnseenEdit,
   expectNoWriteToVanish,
-  expectPhonesToEqualDownloads,
+  expectDevicesToEqualDownloads,
   expectWritesToBeStoredOnce,
   waitUntilIdle,
 } from './model/invariants';
@@ -48,9 +48,9 @@ async function runRandomSteps(world, stepCount) {
   }
 }
 
-async function runWithoutTraffic({ phones, pendingRequests }, commandName) {
-  await Promise.all(phones.map((phone) => phone.kill()));
-  phones.forEach((phone) => phone.adapters.connectivity.setOnline(false));
+async function runWithoutTraffic({ devices, pendingRequests }, commandName) {
+  await Promise.all(devices.map((device) => device.kill()));
+  devices.forEach((device) => device.adapters.connectivity.setOnline(false));
   // A request that has not reached the server yet would open a connection during the command.
   await Promise.allSettled(pendingRequests);
   await sendServerCommand(commandName);
@@ -81,7 +81,7 @@ test('each operation type has a command', () => {
 });
 
 test(
-  'three phones converge on the server, lose no write and receive nothing outside their access',
+  'three devices converge on the server, lose no write and receive nothing outside their access',
   async () => {
     const world = await createWorld(server, SEED);
     trackOutcomes(world);
@@ -96,7 +96,7 @@ test(
       await waitUntilIdle(world);
 
       expect(world.leakedChanges).toEqual([]);
-      await expectPhonesToEqualDownloads(world);
+      await expectDevicesToEqualDownloads(world);
       await expectNoWriteToVanish(world);
       await expectWritesToBeStoredOnce(world);
       await expectNoEditToOverwriteUnseenEdit(world);

@@ -20,13 +20,13 @@ const waitForTask = (position) => screen.findByText(new RegExp(`^Task ${position
 
 async function openRun(tasks, configureAdapters) {
   const app = await launchStaffApp(server, { tasks, startTime: '07:00', dueTime: '12:00' });
-  configureAdapters?.(app.phone.adapters);
+  configureAdapters?.(app.device.adapters);
   await pressControl('Abertura');
   return app;
 }
 
 test('a mistaken "Conforms" is changed from the next task', async () => {
-  const { phone, getRun } = await openRun(TWO_CHECKS);
+  const { device, getRun } = await openRun(TWO_CHECKS);
   await pressControl('Conforms');
   await screen.findByText('Saved: Conforms');
 
@@ -35,16 +35,16 @@ test('a mistaken "Conforms" is changed from the next task', async () => {
   await pressControls('Does not conform', 'Fixed it');
 
   await waitForTask(2);
-  await waitUntilSynced(phone.session);
+  await waitUntilSynced(device.session);
   expect((await getRun()).answers).toMatchObject([{ value: false, note: 'Fixed it' }]);
 });
 
 test('the second tap of a double tap on "Conforms" does not answer the next task', async () => {
-  const { phone } = await openRun(TWO_CHECKS);
+  const { device } = await openRun(TWO_CHECKS);
   await waitForTask(1);
   // On a slow machine the interval could end before the assertion.
-  const { setTimeout: startTimer } = phone.adapters.clock;
-  phone.adapters.clock.setTimeout = (callback, delayMs) =>
+  const { setTimeout: startTimer } = device.adapters.clock;
+  device.adapters.clock.setTimeout = (callback, delayMs) =>
     startTimer(callback, delayMs === DOUBLE_TAP_INTERVAL_MS ? HOUR_MS : delayMs);
 
   fireEvent.press(screen.getByLabelText('Conforms'));
@@ -84,7 +84,7 @@ test('a 40-item audit with 8 photographed failures takes at most 65 taps and sco
   const { manager, company, store } = await createTeam(server);
   const audit = STARTER_TEMPLATES.find((template) => template.isScored);
   await createTemplate(manager, company.id, audit);
-  const phone = await launchSignedInApp(server, manager, store);
+  const device = await launchSignedInApp(server, manager, store);
   let tapCount = 0;
   async function tapControls(...names) {
     tapCount += names.length;
@@ -92,11 +92,11 @@ test('a 40-item audit with 8 photographed failures takes at most 65 taps and sco
   }
 
   await tapControls('My tasks', 'Start a checklist on demand');
-  phone.adapters.connectivity.setOnline(false);
+  device.adapters.connectivity.setOnline(false);
   await tapControls(audit.name);
   for (let position = 1; position <= 40; position += 1) {
     await screen.findByText(`Task ${position} of 40 · Centro`);
-    act(() => phone.adapters.clock.advanceTime(DOUBLE_TAP_INTERVAL_MS));
+    act(() => device.adapters.clock.advanceTime(DOUBLE_TAP_INTERVAL_MS));
     if (position % 5 === 0) {
       await tapControls('Does not conform', 'Take photo', 'Fixed it');
     } else {
@@ -110,15 +110,15 @@ test('a 40-item audit with 8 photographed failures takes at most 65 taps and sco
 }, 180_000);
 
 test('a delayed task stays closed, with a reminder, until its time', async () => {
-  const { phone } = await openRun(buildCoolingTasks(), ({ connectivity }) => connectivity.setOnline(false));
+  const { device } = await openRun(buildCoolingTasks(), ({ connectivity }) => connectivity.setOnline(false));
   await answerReading('4');
   await screen.findByText(/^Opens at 09:0\d$/);
   const reminder = { body: 'Abertura: Após 2 horas', sendAt: expect.stringMatching(/^2026-03-02T12:0/) };
   await waitFor(() =>
-    expect(phone.adapters.pushGateway.listPending()).toContainEqual(expect.objectContaining(reminder)),
+    expect(device.adapters.pushGateway.listPending()).toContainEqual(expect.objectContaining(reminder)),
   );
 
-  act(() => phone.adapters.clock.advanceTime(2 * HOUR_MS));
+  act(() => device.adapters.clock.advanceTime(2 * HOUR_MS));
 
   expect(await screen.findByLabelText('Decimal comma')).toBeOnTheScreen();
 });
@@ -128,10 +128,10 @@ async function launchOfflineManagerApp() {
   const schedule = { assigneeRole: 'manager', startTime: '07:00' };
   const checklist = await createScheduledChecklist(server, { tasks: [FRIDGE_TASK], ...schedule });
   const fridge = await createEquipment(checklist.manager, checklist.store);
-  const phone = await launchSignedInApp(server, checklist.manager, checklist.store);
-  await waitUntilSynced(phone.session);
-  phone.adapters.connectivity.setOnline(false);
-  return { ...checklist, fridge, phone };
+  const device = await launchSignedInApp(server, checklist.manager, checklist.store);
+  await waitUntilSynced(device.session);
+  device.adapters.connectivity.setOnline(false);
+  return { ...checklist, fridge, device };
 }
 
 test('equipment that is added offline is asked for at once, and its reading reaches the server', async () => {
@@ -145,23 +145,23 @@ test('equipment that is added offline is asked for at once, and its reading reac
   await answerReading('1');
   await waitForTask(2);
 
-  app.phone.adapters.connectivity.setOnline(true);
+  app.device.adapters.connectivity.setOnline(true);
 
   expect(await waitForRunAnswers(app, 1)).toMatchObject([{ value: 1, task: { title: 'Geladeira 0', max: 2 } }]);
 });
 
 test('a reading after an offline change of limits is judged by the new limits', async () => {
   const app = await launchOfflineManagerApp();
-  await act(() => app.phone.session.reduxStore.dispatch(saveEquipment(app.fridge, { ...app.fridge, max: 8 })));
+  await act(() => app.device.session.reduxStore.dispatch(saveEquipment(app.fridge, { ...app.fridge, max: 8 })));
   await pressControls('My tasks', 'Abertura');
   await answerReading('7');
 
-  app.phone.adapters.connectivity.setOnline(true);
+  app.device.adapters.connectivity.setOnline(true);
 
   expect(await waitForRunAnswers(app, 1)).toMatchObject([{ outOfRange: false, task: { max: 8 } }]);
 });
 
-test("a manager's instructions and reference photo show on a staff phone that is offline", async () => {
+test("a manager's instructions and reference photo show on a staff device that is offline", async () => {
   const { manager, staff, store, runId } = await createScheduledChecklist(server, { startTime: '07:00' });
   await launchSignedInApp(server, manager, store);
   await pressControls('More', 'Templates', 'Abertura', 'Geladeira 1', 'More options');

@@ -5,7 +5,7 @@ import { selectRun } from '../../src/state/checklists/selectors';
 import { storeCapturedPhoto } from '../../src/state/photos/files';
 import { createScheduledChecklist } from '../support/checklists';
 import { waitForRunAnswers } from './support/checklists';
-import { createPhone } from './support/phone';
+import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
 import { waitUntilSynced } from './support/sync';
 
@@ -16,9 +16,9 @@ const server = setUpServer();
 /** Finishes a run of `tasks` offline, with `value` for each reading. Then reconnects, and `respondToPhoto` handles uploads. */
 async function uploadOfflineRun(tasks, { value = 4, respondToPhoto = (sendRequest) => sendRequest() } = {}) {
   const checklist = await createScheduledChecklist(server, { tasks });
-  const phone = await createPhone(server);
-  const { camera, connectivity, crypto, http } = phone.adapters;
-  const session = await phone.signIn(checklist.staff);
+  const device = await createDevice(server);
+  const { camera, connectivity, crypto, http } = device.adapters;
+  const session = await device.signIn(checklist.staff);
   const { dispatch, getState } = session.reduxStore;
   camera.setPhotoSize({ width: 60, height: 80 });
   connectivity.setOnline(false);

@@ -11,7 +11,7 @@ import { selectRecord } from '../../src/state/records/selectors';
 import { syncRecords } from '../../src/state/sync/thunks';
 import { createTeam } from '../support/team';
 import { failRequestsTo } from './support/network';
-import { createPhone } from './support/phone';
+import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
 import { waitForRejections, waitForRetryDelay, waitUntilSynced } from './support/sync';
 
@@ -22,14 +22,14 @@ const server = setUpServer();
 /** Signs in an owner whose queued writes create templates. */
 async function setUpQueue() {
   const { owner, company } = await createTeam(server);
-  const phone = await createPhone(server);
-  const session = await phone.signIn(owner);
+  const device = await createDevice(server);
+  const session = await device.signIn(owner);
   const { dispatch, getState } = session.reduxStore;
-  const tasks = [{ ...NUMBER_TASK, id: phone.adapters.crypto.createUuid(), order: 0 }];
+  const tasks = [{ ...NUMBER_TASK, id: device.adapters.crypto.createUuid(), order: 0 }];
   const listNames = (templates) => templates.map(({ name }) => name).sort();
 
   return {
-    phone,
+    device,
     session,
     dispatch,
     saveTemplate: (fields, options) =>
@@ -49,25 +49,25 @@ test('retry delays are 5 s, 30 s, 2 min, then 10 min', () => {
 });
 
 test('a write saved offline uploads on reconnect', async () => {
-  const { phone, session, saveTemplate, waitForServerNames } = await setUpQueue();
-  phone.adapters.connectivity.setOnline(false);
+  const { device, session, saveTemplate, waitForServerNames } = await setUpQueue();
+  device.adapters.connectivity.setOnline(false);
   await saveTemplate();
   await waitForRetryDelay(session);
-  phone.adapters.clock.clearAllTimers();
+  device.adapters.clock.clearAllTimers();
 
-  phone.adapters.connectivity.setOnline(true);
+  device.adapters.connectivity.setOnline(true);
 
   await waitForServerNames(['Abertura']);
 });
 
 test('the first sync that succeeds after an outage ends the retry delay', async () => {
-  const { phone, session, dispatch, saveTemplate, waitForServerNames } = await setUpQueue();
-  phone.adapters.http.setInterceptor(failRequestsTo(/./));
+  const { device, session, dispatch, saveTemplate, waitForServerNames } = await setUpQueue();
+  device.adapters.http.setInterceptor(failRequestsTo(/./));
   await saveTemplate();
   await dispatch(syncRecords());
   await waitForRetryDelay(session);
-  phone.adapters.clock.clearAllTimers();
-  phone.adapters.http.setInterceptor(null);
+  device.adapters.clock.clearAllTimers();
+  device.adapters.http.setInterceptor(null);
 
   await dispatch(syncRecords());
 
@@ -75,14 +75,14 @@ test('the first sync that succeeds after an outage ends the retry delay', async 
 });
 
 test('an operation that fails while syncs succeed keeps its retry delay', async () => {
-  const { phone, session, dispatch, saveTemplate } = await setUpQueue();
+  const { device, session, dispatch, saveTemplate } = await setUpQueue();
   const failUpload = jest.fn().mockRejectedValue(new TypeError('Network request failed'));
-  phone.adapters.http.setInterceptor((url, init, sendRequest) =>
+  device.adapters.http.setInterceptor((url, init, sendRequest) =>
     init.method === 'GET' ? sendRequest() : failUpload(),
   );
   await saveTemplate();
   await waitForRetryDelay(session);
-  phone.adapters.clock.clearAllTimers();
+  device.adapters.clock.clearAllTimers();
 
   await dispatch(syncRecords());
 
@@ -90,12 +90,12 @@ test('an operation that fails while syncs succeed keeps its retry delay', async 
 });
 
 test('a write that a proxy redirects with 301 stays queued', async () => {
-  const { phone, session, saveTemplate } = await setUpQueue();
+  const { device, session, saveTemplate } = await setUpQueue();
   const proxy = createServer((request, response) => {
     response.writeHead(301, { Location: server.apiUrl + '/health', Connection: 'close' }).end();
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
-  phone.adapters.config.apiUrl = `http://127.0.0.1:${proxy.address().port}`;
+  device.adapters.config.apiUrl = `http://127.0.0.1:${proxy.address().port}`;
 
   await saveTemplate();
 
@@ -103,9 +103,9 @@ test('a write that a proxy redirects with 301 stays queued', async () => {
 });
 
 test("a write stays queued when a proxy replaces the body of the API's 503", async () => {
-  const { phone, session, saveTemplate } = await setUpQueue();
+  const { device, session, saveTemplate } = await setUpQueue();
   const responseOptions = { status: 503, headers: { 'X-Server-Time': await server.getTime() } };
-  phone.adapters.http.setInterceptor(() => globalThis.nodeHost.Response.json({ message: 'Busy' }, responseOptions));
+  device.adapters.http.setInterceptor(() => globalThis.nodeHost.Response.json({ message: 'Busy' }, responseOptions));
 
   await saveTemplate();
 
@@ -113,13 +113,13 @@ test("a write stays queued when a proxy replaces the body of the API's 503", asy
 });
 
 test('a write saved offline uploads after an app restart', async () => {
-  const { phone, saveTemplate, waitForServerNames } = await setUpQueue();
-  phone.adapters.connectivity.setOnline(false);
+  const { device, saveTemplate, waitForServerNames } = await setUpQueue();
+  device.adapters.connectivity.setOnline(false);
   await saveTemplate();
-  await phone.kill();
-  phone.adapters.connectivity.setOnline(true);
+  await device.kill();
+  device.adapters.connectivity.setOnline(true);
 
-  await phone.startRuntime();
+  await device.startRuntime();
 
   await waitForServerNames(['Abertura']);
 });
@@ -135,9 +135,9 @@ test('a sync keeps a new record whose creation was rejected', async () => {
 });
 
 test('a full download that predates an acknowledged write does not remove its record', async () => {
-  const { phone, session, dispatch, saveTemplate, listShownNames } = await setUpQueue();
-  phone.adapters.http.setInterceptor(async (url, init) => {
-    phone.adapters.http.setInterceptor(failRequestsTo(/\/sync/));
+  const { device, session, dispatch, saveTemplate, listShownNames } = await setUpQueue();
+  device.adapters.http.setInterceptor(async (url, init) => {
+    device.adapters.http.setInterceptor(failRequestsTo(/\/sync/));
     const response = await fetch(`${server.apiUrl}/sync`, init);
     await saveTemplate();
     await waitFor(() => expect(selectUnsentCount(session.reduxStore.getState())).toBe(0));
@@ -150,13 +150,13 @@ test('a full download that predates an acknowledged write does not remove its re
 });
 
 test('an acknowledged write is still shown after a restart before the next sync', async () => {
-  const { phone, session, saveTemplate } = await setUpQueue();
-  phone.adapters.http.setInterceptor(failRequestsTo(/\/sync/));
+  const { device, session, saveTemplate } = await setUpQueue();
+  device.adapters.http.setInterceptor(failRequestsTo(/\/sync/));
   const templateId = await saveTemplate();
   await waitUntilSynced(session);
-  await phone.kill();
+  await device.kill();
 
-  const { sessions } = await phone.startRuntime();
+  const { sessions } = await device.startRuntime();
 
   const state = sessions.get(session.services.userId).reduxStore.getState();
   expect(selectRecord(state, 'template', templateId)).toMatchObject({ name: 'Abertura' });

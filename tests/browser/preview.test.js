@@ -30,14 +30,14 @@ const server = await setUpTestServer();
 const browser = await startPreviewBrowser(server);
 after(() => browser.stop());
 
-async function openPhone(testContext, pageOptions) {
+async function openDevice(testContext, pageOptions) {
   const page = await browser.openPage(pageOptions);
   testContext.after(() => page.close());
   return page;
 }
 
-async function openSignedInPhone(testContext, person) {
-  const page = await openPhone(testContext, { hasDevPanel: true });
+async function openSignedInDevice(testContext, person) {
+  const page = await openDevice(testContext, { hasDevPanel: true });
   await signInOnPage(page, person.user.email);
   await waitForText(page, 'More');
   return page;
@@ -55,7 +55,7 @@ async function readEmailedCode(recipient) {
 
 test("a new company's first checklist, completed offline, reaches the owner with its photo", async (testContext) => {
   server.clock.setTime('2026-03-02T08:30:00-03:00');
-  const ownerPage = await openPhone(testContext);
+  const ownerPage = await openDevice(testContext);
   await signUp(ownerPage, { name: 'Olívia Prado', email: 'olivia@example.com' });
   await confirmEmail(ownerPage, await readEmailedCode('olivia@example.com'));
   await createCompanyWithStore(ownerPage, 'Centro');
@@ -63,7 +63,7 @@ test("a new company's first checklist, completed offline, reaches the owner with
   await inviteStaff(ownerPage, 'ana@example.com');
   const inviteCode = await readEmailedCode('ana@example.com');
 
-  const staffPage = await openPhone(testContext);
+  const staffPage = await openDevice(testContext);
   await signUp(staffPage, { name: 'Ana Souza', email: 'ana@example.com' });
   await acceptInvite(staffPage, inviteCode);
   await waitForText(staffPage, 'Abertura');
@@ -85,7 +85,7 @@ test("a new company's first checklist, completed offline, reaches the owner with
 test('dragging a task by its handle saves the new order', async (testContext) => {
   const { manager, company } = await createTeam(server);
   await createTemplate(manager, company.id, { tasks: [PHOTO_TASK, NUMBER_TASK, CHECK_TASK] });
-  const page = await openSignedInPhone(testContext, manager);
+  const page = await openSignedInDevice(testContext, manager);
   await pressControls(page, 'More', 'Templates', /^Abertura/);
   const getHandle = (task) => page.getByLabel(`Drag to reorder ${task.title}`);
 
@@ -104,7 +104,7 @@ test('dragging a task by its handle saves the new order', async (testContext) =>
 test('a typed label reaches the fake printer with its expiry date', async (testContext) => {
   const { manager, staff, store } = await createTeam(server);
   await createPrinter(manager, store);
-  const page = await openSignedInPhone(testContext, staff);
+  const page = await openSignedInDevice(testContext, staff);
 
   await pressControls(page, 'Labels', 'Type in a product');
   await fillFields(page, { Product: 'Vinagrete', 'Shelf life': '3' });
@@ -116,7 +116,7 @@ test('a typed label reaches the fake printer with its expiry date', async (testC
 
 test("the dev panel's offline switch disconnects the app", async (testContext) => {
   const { staff } = await createTeam(server);
-  const page = await openSignedInPhone(testContext, staff);
+  const page = await openSignedInDevice(testContext, staff);
 
   await toggleDevPanel(page);
   await pressControls(page, 'Offline');
@@ -126,7 +126,7 @@ test("the dev panel's offline switch disconnects the app", async (testContext) =
 
 test('the preview stays offline across a reload', async (testContext) => {
   const { staff } = await createScheduledChecklist(server);
-  const page = await openSignedInPhone(testContext, staff);
+  const page = await openSignedInDevice(testContext, staff);
   await setOnline(page, false);
 
   await page.reload();
@@ -137,7 +137,7 @@ test('the preview stays offline across a reload', async (testContext) => {
 
 test('the preview restarts with its saved data while the API is unreachable', async (testContext) => {
   const { staff } = await createScheduledChecklist(server);
-  const page = await openSignedInPhone(testContext, staff);
+  const page = await openSignedInDevice(testContext, staff);
   await waitForText(page, 'Abertura');
   await page.route(`${server.apiUrl}/**`, (route) => route.abort());
 
@@ -146,9 +146,9 @@ test('the preview restarts with its saved data while the API is unreachable', as
   await waitForText(page, 'Abertura');
 });
 
-test("the dev panel's clock makes a run late on the phone and on the server", async (testContext) => {
+test("the dev panel's clock makes a run late on the device and on the server", async (testContext) => {
   const { staff, runId } = await createScheduledChecklist(server, { startTime: '07:00', dueTime: '07:30' });
-  const page = await openSignedInPhone(testContext, staff);
+  const page = await openSignedInDevice(testContext, staff);
   await waitForText(page, '07:00 to 07:30');
 
   await toggleDevPanel(page);
@@ -162,7 +162,7 @@ test('the dev panel shows sent mail', async (testContext) => {
   const { owner, store } = await createTeam(server);
   const { code } = await createInvite(owner, [store], { email: 'bia@example.com' });
   await server.runJobs();
-  const page = await openPhone(testContext, { hasDevPanel: true });
+  const page = await openDevice(testContext, { hasDevPanel: true });
 
   await toggleDevPanel(page);
 

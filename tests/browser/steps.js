@@ -1,4 +1,4 @@
-// The steps of a new company's first day, as taps on an English phone.
+// The steps of a new company's first day, as taps on an English device.
 import { fillFields, pressControls, waitForText } from '../support/preview.js';
 
 export async function signUp(page, { name, email }) {

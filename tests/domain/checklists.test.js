@@ -45,11 +45,11 @@ test('isOutOfRange supports a one-sided range', () => {
   );
 });
 
-test('E13: a 3000×4000 photo is stored at 1200×1600', () => {
+test('a 3000×4000 photo is stored at 1200×1600', () => {
   assert.deepEqual(computePhotoSize({ width: 3000, height: 4000 }), { width: 1200, height: 1600 });
 });
 
-test('E13: a 640×480 photo is not enlarged', () => {
+test('a 640×480 photo is not enlarged', () => {
   assert.deepEqual(computePhotoSize({ width: 640, height: 480 }), { width: 640, height: 480 });
 });
 
@@ -69,7 +69,7 @@ test('clock_skew is flagged when sentAt is more than 5 minutes off', () => {
   assert.deepEqual(getFlags({}, { sentAt: '2026-03-02T09:54:59.000Z' }), ['clock_skew']);
 });
 
-test('an old answer from a phone with the right time has no flag', () => {
+test('an old answer from a device with the right time has no flag', () => {
   assert.deepEqual(getFlags({ answeredAt: '2026-02-27T10:00:00.000Z' }, { sentAt: NOW }), []);
 });
 

@@ -18,7 +18,7 @@ const EXPECTED_DECIMALS = {
 };
 
 for (const [text, expectedValue] of Object.entries(EXPECTED_DECIMALS)) {
-  test(`I1: parseDecimal reads "${text}" as ${expectedValue}`, () => {
+  test(`parseDecimal reads "${text}" as ${expectedValue}`, () => {
     assert.deepEqual(parseDecimal(text), { value: expectedValue });
   });
 }

@@ -60,17 +60,17 @@ test("mergeProductLines does not report an author's own correction as a differen
   });
 });
 
-test("a blank withdraws its author's figure and not a colleague's", () => {
+test("a blank withdraws its author's quantity and not a colleague's", () => {
   const lines = [buildLine('ana', '09:00', 0), buildLine('bia', '09:01', 2), buildLine('bia', '09:02', null)];
 
   assert.equal(mergeProductLines(lines).line, lines[0]);
 });
 
-test('computeCountedAt dates a figure after one that it replaces from a device whose clock is ahead', () => {
+test('computeCountedAt dates a quantity after one that it replaces from a device whose clock is ahead', () => {
   assert.equal(computeCountedAt('2026-03-02T09:00:00Z', [buildLine('ana', '11:00', 4)]), '2026-03-02T11:00:00.001Z');
 });
 
-test("diffCountLines withdraws only the sender's omitted figures", () => {
+test("diffCountLines withdraws only the sender's omitted quantities", () => {
   const storedLines = [buildLine('ana', '09:00', 4), buildLine('bia', '09:00', 2, 'beans')];
   const now = '2026-03-02T10:00:00.000Z';
 
@@ -89,12 +89,12 @@ for (const [text, expected] of [
   ['3+x', { invalidReason: 'invalid_number' }],
   ['3+1.234', { invalidReason: 'ambiguous_number' }],
 ]) {
-  test(`parseCountedQuantity reads "${text}" as ${JSON.stringify(expected)}`, () => {
+  test(`parseCountedQuantity reads "${text}" as"${JSON.stringify(expected)}`, () => {
     assert.deepEqual(parseCountedQuantity(text), expected);
   });
 }
 
-test('buildShoppingLines does not subtract a figure in a former unit from the target', () => {
+test('buildShoppingLines does not subtract a quantity in a former unit from the target', () => {
   assert.deepEqual(
     buildShoppingLines([{ id: 'rice', unit: 'cx', targetStock: 10 }], [buildLine('ana', '09:00', 4)]),
     [],

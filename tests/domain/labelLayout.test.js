@@ -159,7 +159,7 @@ for (const [fields, expectedText] of [
   [{ storageMethod: 'thawing' }, 'Thawing since: 2026-03-01 10:00'],
   [{ storageMethod: 'thawing', handling: 'portioned' }, 'Portioned: 2026-03-01 10:00'],
 ]) {
-  test(`a label with ${JSON.stringify(fields)} says "${expectedText}"`, () => {
+  test(`a label with ${JSON.stringify(fields)} says "${expectedText}""`, () => {
     const layout = buildLabelLayout({ ...LABEL, ...fields }, listPrinters('zpl')[0], {
       ...PRINT_OPTIONS,
       locale: 'en',

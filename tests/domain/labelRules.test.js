@@ -98,11 +98,11 @@ test('products sort by usage, then by name', () => {
 });
 
 for (const host of [' 192.168.0.50 ', '192,168,0,50', '192.168.000.050', '192. 168. 0. 50']) {
-  test(`printer host "${host}" becomes 192.168.0.50`, () => assert.equal(parseHost(host), '192.168.0.50'));
+  test(`printer host "${host}" becomes 192.168.0.5"`, () => assert.equal(parseHost(host), '192.168.0.50'));
 }
 
 for (const host of ['192.168.0', '192.168.0.256', '192.168.0.50:9100', 'cozinha']) {
-  test(`printer host "${host}" is rejected`, () => assert.equal(parseHost(host), undefined));
+  test(`printer host "${host}" is rejecte"`, () => assert.equal(parseHost(host), undefined));
 }
 
 test("each model's defaults are valid settings", () => {

@@ -90,7 +90,7 @@ test('a label that was shown early in a group is not reminded again', () => {
   assert.deepEqual(pendingGroups, []);
 });
 
-test("N1: 600 labels leave room for another account's task and bill reminders", () => {
+test("600 labels leave room for another account's task and bill reminders", () => {
   const labels = Array.from({ length: 600 }, (_value, index) => buildLabel(180 + index * 5));
   const otherAccount = buildAccount({ plan: buildPlan(), entries: [BILL] }, { userId: 'marcos' });
 
@@ -100,7 +100,7 @@ test("N1: 600 labels leave room for another account's task and bill reminders", 
   assert.deepEqual(['label_expiry', 'task_due', 'bill_due'].map(countGroups), [54, 4, 2]);
 });
 
-test('two accounts of one phone share one reminder', () => {
+test('two accounts of one device share one reminder', () => {
   const labels = [buildLabel(180)];
 
   const { pendingGroups } = planAccounts(buildAccount({ labels }), buildAccount({ labels }, { userId: 'marcos' }));

@@ -67,7 +67,7 @@ function listHiddenValues(visibleStores = []) {
     });
 }
 
-/** Sends `request` from the initial rows. Asserts that the response leaks nothing and that a refusal changes no row. */
+/** Sends `request` from the initial rows. Asserts that the response leaks nothing and that a rejection changes no row. */
 async function sendCheckedRequest(callerName, route, request, visibleStores = STORES_IN_SCOPE[callerName]) {
   const response = await sendRequest(callers[callerName], route, request);
   const responseText = JSON.stringify(response.body);
@@ -92,7 +92,7 @@ function listIdSubstitutions(sample, otherIds) {
   });
 }
 
-async function assertSubstitutionsRefused(route, callerNames, substitutions) {
+async function assertSubstitutionsRejected(route, callerNames, substitutions) {
   for (const { path, request } of substitutions) {
     const [, expectedOutcomes = ['forbidden']] =
       OTHER_OUTCOMES.find(([pattern]) => pattern.test(`${route} ${path}`)) ?? [];
@@ -147,13 +147,13 @@ for (const [route, sample] of Object.entries(samples)) {
   }
 
   if (foreignSubstitutions.length > 0) {
-    test(`${route} refuses each id of another company`, () =>
-      assertSubstitutionsRefused(route, ['owner', 'manager', 'staff'], foreignSubstitutions));
+    test(`${route} rejects each id of another company`, () =>
+      assertSubstitutionsRejected(route, ['owner', 'manager', 'staff'], foreignSubstitutions));
   }
 
   if (siblingSubstitutions.length > 0 && admittedNames.includes('manager')) {
-    test(`${route} refuses each id of another store`, () =>
-      assertSubstitutionsRefused(route, ['manager', 'staff'], siblingSubstitutions));
+    test(`${route} rejects each id of another store`, () =>
+      assertSubstitutionsRejected(route, ['manager', 'staff'], siblingSubstitutions));
   }
 
   if (route.startsWith('GET') && sample.query?.store) {

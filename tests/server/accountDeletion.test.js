@@ -152,7 +152,7 @@ test('DELETE /me revokes the invites that the user issued', async () => {
   assert.equal((await invitee.send('POST', '/invites/accept', { code })).body.error.code, 'invalid_code');
 });
 
-test("an SMTP refusal that quotes the recipient leaves no trace of a deleted account's address", async (context) => {
+test("an SMTP rejection that quotes the recipient leaves no trace of a deleted account's address", async (context) => {
   const person = await signUpUser(server.apiUrl);
   context.mock.method(server.mailer, 'sendEmail', async ({ to }) => {
     if (to === person.user.email) throw new Error(`550 <${to}>: mailbox unavailable`);

@@ -24,7 +24,7 @@ async function setUpRun(options) {
 
 const listValues = (answers) => answers.map((answer) => answer.value);
 
-test('E1: eight concurrent copies of an answer all succeed and store one row', async () => {
+test('eight concurrent copies of an answer all succeed and store one row', async () => {
   const { sendAnswer, getRun } = await setUpRun();
   const id = crypto.randomUUID();
 
@@ -96,10 +96,7 @@ test('a non-conforming answer in a store without managers is e-mailed to the own
 
   await server.runJobs();
 
-  assert.match(
-    findAlertEmail(owner).text,
-    /^Gás conferido: não conforme/,
-  );
+  assert.match(findAlertEmail(owner).text, /^Gás conferido: não conforme/);
 });
 
 for (const [problem, task, fields] of [
@@ -168,13 +165,18 @@ test('a finish after the due time is done and finishedLate', async () => {
   assert.deepEqual([status, finishedLate], ['done', true]);
 });
 
-test("E7: a phone a day ahead has its answer kept and flagged, and does not lock tomorrow's run", async () => {
+test("a device a day ahead has its answer kept and flagged, and does not lock tomorrow's run", async () => {
   const { manager, staff, schedule, buildFirstAnswer } = await setUpRun();
-  const phoneTime = '2026-03-03T10:00:00Z';
+  const deviceTime = '2026-03-03T10:00:00Z';
   const runId = deriveRunId(schedule.id, '2026-03-03');
-  const answers = [buildFirstAnswer({ value: 4, answeredAt: phoneTime })];
+  const answers = [buildFirstAnswer({ value: 4, answeredAt: deviceTime })];
 
-  await finishRun(staff, runId, phoneTime, { scheduleId: schedule.id, date: '2026-03-03', sentAt: phoneTime, answers });
+  await finishRun(staff, runId, deviceTime, {
+    scheduleId: schedule.id,
+    date: '2026-03-03',
+    sentAt: deviceTime,
+    answers,
+  });
 
   const run = await manager.get(`/runs/${runId}`);
   assert.equal(run.status, 'pending');

@@ -51,7 +51,7 @@ for (const [fieldName, value] of [
   ['name', '  '],
   ['locale', 'fr'],
 ]) {
-  test(`POST /auth/signup returns 400 for ${fieldName} "${value}"`, async () => {
+  test(`POST /auth/signup returns 400 for ${fieldName} "${value}""`, async () => {
     const { status, body } = await sendSignUp({ email: 'valid@example.com', [fieldName]: value });
 
     assert.deepEqual([status, body.error.details.issues[0].path], [400, `body.${fieldName}`]);
@@ -82,12 +82,12 @@ test('POST /auth/login answers a wrong password and an unknown address alike', a
 
 test('POST /auth/logout ends only the calling session', async () => {
   const person = await signUpUser(server.apiUrl);
-  const otherPhone = createApiClient(server.apiUrl, (await sendLogin(person.user.email, DEMO_PASSWORD)).body.token);
+  const otherDevice = createApiClient(server.apiUrl, (await sendLogin(person.user.email, DEMO_PASSWORD)).body.token);
 
   await person.post('/auth/logout');
 
   assert.equal((await person.send('GET', '/me')).status, 401);
-  assert.equal((await otherPhone.send('GET', '/me')).status, 200);
+  assert.equal((await otherDevice.send('GET', '/me')).status, 200);
 });
 
 test('PUT /me changes the locale and no other field', async () => {

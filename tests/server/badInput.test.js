@@ -22,7 +22,7 @@ const MALFORMED_UPLOADS = [
   [MULTIPART_TYPE, '--x\r\nContent-Disposition: form-data; name="other"; filename="a"\r\n\r\na\r\n--x--', 400],
 ];
 
-function isClearRefusal({ status, body }) {
+function isClearRejection({ status, body }) {
   return [400, 401, 403, 404, 409].includes(status) && Boolean(body.error.code && body.error.message);
 }
 
@@ -32,7 +32,7 @@ async function listUnexpectedResponses(route, sample) {
   for (const field of listFields(sample)) {
     for (const { value, isInvalid } of listBadValues(field)) {
       const response = await sendRequest(owner, route, replaceField(sample, field.path, value));
-      const isAcceptable = isSuccess(response) ? !isInvalid : isClearRefusal(response);
+      const isAcceptable = isSuccess(response) ? !isInvalid : isClearRejection(response);
       if (!isAcceptable)
         descriptions.push(`${field.path} = ${JSON.stringify(value)?.slice(0, 60)}: ${response.status}`);
       if (isSuccess(response) && !route.startsWith('GET')) await snapshot.restoreRows();
@@ -42,7 +42,7 @@ async function listUnexpectedResponses(route, sample) {
   return descriptions;
 }
 
-async function assertBodiesRefused(route, sample, cases) {
+async function assertBodiesRejected(route, sample, cases) {
   for (const [contentType, body, expectedStatus] of cases) {
     const headers = { Authorization: `Bearer ${owner.token}`, 'Content-Type': contentType };
     const response = await fetch(server.apiUrl + buildPath(route, sample), {
@@ -64,9 +64,9 @@ for (const [route, sample] of Object.entries(samples)) {
   }
 
   if (sample.file) {
-    test(`${route} refuses a malformed multipart body`, () => assertBodiesRefused(route, sample, MALFORMED_UPLOADS));
+    test(`${route} rejects a malformed multipart body`, () => assertBodiesRejected(route, sample, MALFORMED_UPLOADS));
 
-    test(`${route} refuses an empty, a truncated, a NUL-filled and an oversize file`, async () => {
+    test(`${route} rejects an empty, a truncated, a NUL-filled and an oversize file`, async () => {
       const statuses = [];
       for (const file of ['', sample.file.slice(0, 400), Buffer.alloc(400), Buffer.alloc(5 * 1024 * 1024 + 1)]) {
         statuses.push((await sendRequest(owner, route, { ...sample, file })).status);
@@ -75,7 +75,7 @@ for (const [route, sample] of Object.entries(samples)) {
       assert.deepEqual(statuses, [400, 400, 400, 413]);
     });
   } else if (sample.body) {
-    test(`${route} refuses a malformed or oversize body`, () => assertBodiesRefused(route, sample, MALFORMED_BODIES));
+    test(`${route} rejects a malformed or oversize body`, () => assertBodiesRejected(route, sample, MALFORMED_BODIES));
   }
 }
 

@@ -23,14 +23,14 @@ async function setUpEightDays(scheduleFields) {
 }
 
 const RUN_FIELDS = ['runCount', 'onTimeCount', 'unverifiedCount', 'earlyCount', 'lateCount', 'missedCount'];
-const getFigures = (row) => pickFields(row, [...RUN_FIELDS, 'alertCount', 'onTimePercent']);
+const getMetrics = (row) => pickFields(row, [...RUN_FIELDS, 'alertCount', 'onTimePercent']);
 
 test('GET /comparison counts the runs of the last 7 days that are finished or past due', async () => {
   const { manager } = await setUpEightDays();
 
   const { stores } = await manager.get('/comparison?days=7');
 
-  assert.deepEqual(stores.map(getFigures), [
+  assert.deepEqual(stores.map(getMetrics), [
     {
       runCount: 6,
       onTimeCount: 1,
@@ -50,7 +50,7 @@ test("GET /comparison counts a person's assigned runs over 30 days", async () =>
   const { people } = await manager.get('/comparison?days=30');
 
   assert.equal(people[0].name, 'Ana Souza');
-  assert.deepEqual(people.map(getFigures), [
+  assert.deepEqual(people.map(getMetrics), [
     {
       runCount: 7,
       onTimeCount: 2,

@@ -61,7 +61,7 @@ test("GET /dashboard leaves out yesterday's missed run", async () => {
   assert.deepEqual(await listStoreValues(manager, 'runCount'), [0]);
 });
 
-test('E6: GET /dashboard counts an overnight run as pending at 00:30 and late at 02:01', async () => {
+test('GET /dashboard counts an overnight run as pending at 00:30 and late at 02:01', async () => {
   const { manager } = await createScheduledChecklist(server, { weekdays: [1], startTime: '23:00', dueTime: '02:00' });
 
   assert.equal((await getCountsAt(manager, '2026-03-03T00:30:00-03:00')).pending, 1);

@@ -179,7 +179,7 @@ test('an invite made while SMTP is down is delivered when it returns', async (te
   const { smtp, sendInvite } = await startProduction(testContext);
   smtp.isAvailable = false;
   const { code } = await sendInvite();
-  await waitUntil(() => smtp.refusedCount > 0);
+  await waitUntil(() => smtp.rejectedCount > 0);
 
   smtp.isAvailable = true;
 

@@ -77,7 +77,7 @@ test('resending replaces the code', async () => {
   assert.equal((await acceptAsNewUser(resentInvite)).status, 200);
 });
 
-test('a revoked code is refused', async () => {
+test('a revoked code is rejected', async () => {
   const { manager, store } = await createTeam(server);
   const invite = await createInvite(manager, [store]);
 
@@ -171,7 +171,7 @@ for (const [description, reduceAccess] of [
   ['is demoted', ({ owner, manager, store }) => setAccess(owner, manager.member, 'staff', [store])],
   ['loses its store', ({ owner, manager, otherStore }) => setAccess(owner, manager.member, 'manager', [otherStore])],
 ]) {
-  test(`a code is refused after its inviter ${description}`, async () => {
+  test(`a code is rejected after its inviter ${description}`, async () => {
     const team = await createTeam(server);
     const invite = await createInvite(team.manager, [team.store]);
 

@@ -75,7 +75,7 @@ for (const [description, xml, expectedError] of [
   ['an impossible due date', buildXml({ installments: [['2026-02-30', '900']] }), { details: { field: 'dVenc' } }],
   ['a short access key', buildXml({ accessKey: '3526' }), { details: { field: '@Id' } }],
 ]) {
-  test(`parseDocument refuses ${description} with its cause`, () => {
+  test(`parseDocument rejects ${description} with its cause`, () => {
     assert.throws(() => parseXml(xml), expectedError);
   });
 }

@@ -101,7 +101,7 @@ test("a self-signed certificate, such as the demo's, opens no connection", async
   assert.deepEqual([sefaz.getConnectionCount(), (await getStatus()).problem], [0, 'certificate_rejected']);
 });
 
-test('a refused TLS handshake is logged without the credentials', async () => {
+test('a rejected TLS handshake is logged without the credentials', async () => {
   const issuer = createCertificate({ commonName: 'Unknown CA' });
   await createImportingStore(createCompanyCertificate(STORE_TAX_ID, { issuer }));
 

@@ -61,7 +61,7 @@ for (const [status, deliveredXml] of Object.entries(DELIVERED_XML)) {
       assertDeliveredValues(await getInvoice(), status);
     });
 
-    test(`an upload with ${alteration} is refused after SEFAZ's ${status} invoice`, async () => {
+    test(`an upload with ${alteration} is rejected after SEFAZ's ${status} invoice`, async () => {
       const { store, deliverXml } = await createFixture();
       await deliverXml(deliveredXml);
 
@@ -91,7 +91,7 @@ for (const sources of [
   });
 }
 
-test("an altered upload is refused after a matching one has replaced SEFAZ's summary", async () => {
+test("an altered upload is rejected after a matching one has replaced SEFAZ's summary", async () => {
   const { store, deliverXml } = await createFixture();
   await deliverXml(DELIVERED_XML.summary);
   await uploadXml(owner, store, buildAlteredXml({ protocolCode: 0 }));

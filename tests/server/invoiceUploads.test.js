@@ -137,7 +137,7 @@ test("an uploaded cancellation does not apply to a later invoice outside the upl
   assert.equal((await uploadXml(owner, branch, buildInvoiceXml(branchFields))).status, 'complete');
 });
 
-test('POST /invoices refuses a correction letter', async () => {
+test('POST /invoices rejects a correction letter', async () => {
   const { manager, store } = await createInvoiceTeam(server);
 
   const response = await sendXml(manager, store, buildEventXml(fields, { eventType: 110110 }));

@@ -9,7 +9,7 @@ const { server, callers, samples, home } = await setUpRouteFixture();
 
 const TEXT_LIMITS = { name: 200, title: 200, productName: 200, category: 200, description: 200, note: 2000 };
 
-/** Asserts that `route` refuses `buildValue(limit + 1)` at `path` and accepts `buildValue(limit)`. */
+/** Asserts that `route` rejects `buildValue(limit + 1)` at `path` and accepts `buildValue(limit)`. */
 async function assertLimit(route, path, limit, buildValue, expectedStatus = 400) {
   const sendSize = (size) => sendRequest(callers.owner, route, replaceField(samples[route], path, buildValue(size)));
 

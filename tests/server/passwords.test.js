@@ -157,12 +157,12 @@ test('PUT /me/password replaces the password', async () => {
 
 test('PUT /me/password ends every session but the calling one', async () => {
   const person = await signUpUser(server.apiUrl);
-  const otherPhone = createApiClient(server.apiUrl, (await sendLogin(person, DEMO_PASSWORD)).body.token);
+  const otherDevice = createApiClient(server.apiUrl, (await sendLogin(person, DEMO_PASSWORD)).body.token);
 
   await sendChange(person, DEMO_PASSWORD);
 
   assert.equal((await person.send('GET', '/me')).status, 200);
-  assert.equal((await otherPhone.send('GET', '/me')).status, 401);
+  assert.equal((await otherDevice.send('GET', '/me')).status, 401);
 });
 
 test('PUT /me/password invalidates reset codes', async () => {

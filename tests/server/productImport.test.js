@@ -187,7 +187,7 @@ test("a general shelf life beside another method's does not lengthen the default
   assert.equal((await findProduct('Molho')).storageShelfLives.chilled, 3 * DAY);
 });
 
-test("an import makes a phone's older edit of the store's values stale", async () => {
+test("an import makes a device's older edit of the store's values stale", async () => {
   const { owner, store, findProduct } = catalog;
   const { id } = await findProduct('Cebola');
 

@@ -91,7 +91,7 @@ test('an offline finish that arrives after an excuse makes the run done', async 
   assert.deepEqual([status, excusedAt], ['done', null]);
 });
 
-test('an extension holds for a phone that has not seen it', async () => {
+test('an extension holds for a device that has not seen it', async () => {
   const { manager, staff, runId, setTime, completeRun } = await createRunTimeline(server);
   setTime('11:00');
   await manager.post(`/runs/${runId}/extend`, { dueAt: toInstant('12:00') });
@@ -192,7 +192,7 @@ test('removing a closed date withdraws its excuses', async () => {
   assert.equal((await getRun()).status, 'late');
 });
 
-test('a run that an offline phone half answers on a closed date is excused', async () => {
+test('a run that an offline device half answers on a closed date is excused', async () => {
   const { staff, schedule, template, setTime, editStore } = await createRunTimeline(server);
   const date = '2026-03-03';
   await editStore({ closedDates: [date] });

@@ -160,7 +160,7 @@ test('an answer that arrives before the job creates its run', async () => {
   assert.deepEqual(await listRuns(staff, store), ['2026-03-03 in_progress']);
 });
 
-test('pausing a schedule cancels a run that a phone with a fast clock created days ahead', async () => {
+test('pausing a schedule cancels a run that a device with a fast clock created days ahead', async () => {
   const { manager, staff, template, schedule } = await createScheduledChecklist(server);
   const date = '2026-03-09';
   const runId = deriveRunId(schedule.id, date);

@@ -59,7 +59,7 @@ for (const [receiptTime, expectedCount] of [
 }
 
 for (const editTime of ['07:30', '12:30']) {
-  test(`an offline finish keeps the window that its phone showed after an edit at ${editTime}`, async () => {
+  test(`an offline finish keeps the window that its device showed after an edit at ${editTime}`, async () => {
     const { staff, setTime, editSchedule, completeRun, getRun } = await createRunTimeline(server, { dueTime: '15:00' });
     setTime(editTime);
     await editSchedule({ startTime: '07:00', dueTime: '09:00' });
@@ -99,7 +99,7 @@ test('a submitted window that the schedule never had is ignored', async () => {
   assert.equal(run.finishedLate, true);
 });
 
-test("a finish that is on time only by its phone's outdated window is unverified, and keeps the server's due time", async () => {
+test("a finish that is on time only by its device's outdated window is unverified, and keeps the server's due time", async () => {
   const { staff, setTime, editSchedule, completeRun, getRun, getComparison } = await createRunTimeline(server, {
     dueTime: '15:00',
   });

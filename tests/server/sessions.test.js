@@ -9,7 +9,7 @@ import { createTeam } from '../support/team.js';
 
 const server = await setUpTestServer();
 
-/** Removes the team's manager, who then signs in on a new phone and rejoins as an owner. Returns that new session. */
+/** Removes the team's manager, who then signs in on a new device and rejoins as an owner. Returns that new session. */
 async function removeAndReinviteManager({ owner, manager, store }) {
   await owner.delete(`/members/${manager.member.id}`);
   const newSession = await signInAgain(manager);
@@ -36,7 +36,7 @@ test('using a session restarts its 90 days', async () => {
   assert.equal((await person.send('GET', '/me')).status, 200);
 });
 
-test('a phone that returns after a year still learns that its account was deleted', async () => {
+test('a device that returns after a year still learns that its account was deleted', async () => {
   const person = await signUpUser(server.apiUrl);
   await (await signInAgain(person)).delete('/me', { password: DEMO_PASSWORD });
 

@@ -110,7 +110,7 @@ test('an ordered list keeps its prices when its supplier changes and is deleted'
   assert.deepEqual(await fetchLines(), [[6, 'A', 1050]]);
 });
 
-test('an order that uploads after its supplier was deleted keeps what the phone showed', async () => {
+test('an order that uploads after its supplier was deleted keeps what the device showed', async () => {
   const { owner, store, listPath, addSupplier, fetchLines } = await createFixture();
   const supplier = await addSupplier('A', 1050);
   const { lines } = await fetchLatestShoppingList(owner, store);

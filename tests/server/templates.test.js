@@ -17,7 +17,7 @@ test("a template edit reaches today's unanswered run", async () => {
   assert.equal((await manager.get(`/runs/${runId}`)).name, 'Abertura da cozinha');
 });
 
-test('E11: a run answered under an older version keeps its deleted task and limits', async () => {
+test('a run answered under an older version keeps its deleted task and limits', async () => {
   const { manager, staff, template, runId, buildFirstAnswer } = await createScheduledChecklist(server);
   await editTemplate(manager, template, { tasks: buildTasks([CHECK_TASK]) });
 

@@ -73,7 +73,7 @@ test('an upgrade keeps the lines of each count', async () => {
   assert.deepEqual(quantities, [{ [riceId]: 4.125, [oilId]: 0 }, { [riceId]: 10 }, {}]);
 });
 
-test("an upgrade keeps a second count of a week as late figures of that week's submitted count", async () => {
+test("an upgrade keeps a second count of a week as late metrics of that week's submitted count", async () => {
   const { items } = await listCounts({ pool }, storeId, { limit: 10 });
 
   const { status, otherLines } = items.find((count) => count.weekStart === '2026-02-23');

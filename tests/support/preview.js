@@ -8,7 +8,7 @@ import which from 'which';
 import { DEMO_PASSWORD } from '../../dev/demo/accounts.js';
 
 const DEV_DIRECTORY = fileURLToPath(new URL('../../dev', import.meta.url));
-const PHONE_VIEWPORT = { width: 390, height: 844 };
+const DEVICE_VIEWPORT = { width: 390, height: 844 };
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch'];
 
 /** Bundles the preview into dev/dist. */
@@ -28,9 +28,9 @@ export async function startPreviewBrowser({ apiUrl }) {
   await once(httpServer, 'listening');
 
   return {
-    /** Opens a phone with a fresh install. Options are Playwright's, such as `viewport`, `locale` and `colorScheme`. */
+    /** Opens a device with a fresh install. Options are Playwright's, such as `viewport`, `locale` and `colorScheme`. */
     async openPage({ hasDevPanel = false, ...pageOptions } = {}) {
-      const page = await browser.newPage({ viewport: PHONE_VIEWPORT, locale: 'en-US', ...pageOptions });
+      const page = await browser.newPage({ viewport: DEVICE_VIEWPORT, locale: 'en-US', ...pageOptions });
       page.on('pageerror', (error) => console.error(error));
       await page.goto(
         `http://127.0.0.1:${httpServer.address().port}/?api=${apiUrl}&panel=${hasDevPanel ? 'on' : 'off'}`,

@@ -25,12 +25,12 @@ export async function waitUntil(getResult) {
 }
 
 async function startSmtpServer() {
-  const smtp = { isAvailable: true, refusedCount: 0, emails: [] };
+  const smtp = { isAvailable: true, rejectedCount: 0, emails: [] };
   smtp.server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onConnect(session, callback) {
-      smtp.refusedCount += Number(!smtp.isAvailable);
+      smtp.rejectedCount += Number(!smtp.isAvailable);
       callback(smtp.isAvailable ? null : new Error('Service not available'));
     },
     async onData(stream, session, callback) {

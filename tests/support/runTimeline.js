@@ -9,7 +9,7 @@ export const toInstant = (time, date = '2026-03-02') => new Date(`${date}T${time
 
 /**
  * Creates a checklist from 08:00 to 10:00, with steps that take times of day. `answerRun` and `completeRun` send the run
- * as it was at the start, as a phone that has been offline since then does.
+ * as it was at the start, as a device that has been offline since then does.
  */
 export async function createRunTimeline(server, options) {
   const checklist = await createScheduledChecklist(server, { startTime: '08:00', ...options });

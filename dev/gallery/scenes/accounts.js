@@ -28,7 +28,7 @@ const denyNotifications = (page) => page.evaluate(() => window.adapters.pushGate
 const denyExactAlarms = (page) => page.evaluate(() => window.adapters.exactAlarms.setAllowed(false));
 const skewClock = (page) => page.evaluate(() => window.adapters.clock.setTime('2026-03-19T12:00:00Z'));
 
-/** Queues an edit of a store that the server refuses as stale, then an edit of the company while offline. */
+/** Queues an edit of a store that the server rejects as stale, then an edit of the company while offline. */
 const queueUnsentItems = chainSteps(
   openMoreTab,
   'Stores',

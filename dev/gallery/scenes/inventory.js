@@ -18,7 +18,7 @@ const createQuantityStep = (name, text) => (page) => page.getByRole('textbox', {
 const START_COUNT = [
   'Inventory',
   'Start count',
-  // Online, these figures would be in the count of each later scene.
+  // Online, these quantities would be in the count of each later scene.
   goOffline,
   createQuantityStep(/^Alface/, '4'),
   createQuantityStep(/^Arroz/, '1250,75'),

@@ -56,7 +56,7 @@ async function createDeletedCompany(owner) {
   await owner.delete(`/companies/${(await createCompany(owner)).id}`, { password: DEMO_PASSWORD });
 }
 
-/** Signs in as a person with two companies, one of which then ends this phone's access. */
+/** Signs in as a person with two companies, one of which then ends this device's access. */
 async function signInAndLoseCompany(page, { server }) {
   const [owner, person] = [await signUpUser(server.apiUrl), await signUpUser(server.apiUrl)];
   const store = await createOwnStore(owner);
@@ -111,7 +111,7 @@ export default [
         switchToPortuguese,
         /^Tiago/,
       ],
-      phones: [openMoreTab, 'Phones'],
+      devices: [openMoreTab, 'Phones'],
       'end-access-confirmation': [openMoreTab, 'Phones', switchToPortuguese, /^Encerrar acesso de moto e22/],
     },
   ),

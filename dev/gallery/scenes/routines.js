@@ -36,7 +36,7 @@ async function closeStoreToday(owner) {
   await owner.put(`/stores/${store.id}`, { closedDates: ['2026-03-19'] });
 }
 
-/** Finishes the run as a phone does that has not received the schedule's edit. */
+/** Finishes the run as a device does that has not received the schedule's edit. */
 async function finishWithOutdatedWindow(owner) {
   const { store, template, schedule } = await createEveningChecklist(owner);
   const [{ id, startAt, dueAt }] = (await owner.get(`/runs?store=${store.id}`)).items;

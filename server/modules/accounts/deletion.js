@@ -34,7 +34,7 @@ export function deleteAccount({ pool, clock }, verifiedUser) {
     for (const membership of await listMemberships(client, verifiedUser.id)) {
       await leaveCompany(client, membership, now);
     }
-    // The sessions stay, so that each of the user's phones gets `account_deleted` and erases its files.
+    // The sessions stay, so that each of the user's devices gets `account_deleted` and erases its files.
     await deleteResets(client, verifiedUser.id);
     await deleteUserInvites(client, verifiedUser);
     await deleteUserEmails(client, verifiedUser);

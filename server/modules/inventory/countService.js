@@ -59,11 +59,15 @@ async function fillUnits(client, count, lines) {
   return lines.map((line) => ({ unit: productsById.get(line.productId).unit, ...line }));
 }
 
-/** Merges `lines`, all the figures of `member`, into the locked `count`, and submits a draft if `status` says so. */
+/** Merges `lines`, all the quantities of `member`, into the locked `count`, and submits a draft if `status` says so. */
 async function mergeWholeCount(client, member, count, { status, lines }, now) {
-  const figures = await fillUnits(client, count, lines);
+  const quantities = await fillUnits(client, count, lines);
   const storedLines = await listCountLines(client, [count.id]);
-  const newLines = diffCountLines(storedLines, figures, { countedBy: member.userId, isLate: isSubmitted(count), now });
+  const newLines = diffCountLines(storedLines, quantities, {
+    countedBy: member.userId,
+    isLate: isSubmitted(count),
+    now,
+  });
   await insertCountLines(client, count, newLines, { countedBy: member.userId, receivedAt: now });
   if (status === 'submitted' && !isSubmitted(count)) await markSubmitted(client, member, count, { now });
 }
@@ -111,10 +115,10 @@ export async function updateCount({ pool, clock }, member, count, { status, line
 export function addCountLines({ pool, clock }, member, { lines, ...week }) {
   return runTransaction(pool, async (client) => {
     const count = await ensureCount(client, member, week);
-    const figures = await fillUnits(client, count, lines);
+    const quantities = await fillUnits(client, count, lines);
     if (await hasLineInOtherCount(client, count.id, lines))
       throw new ForbiddenError('A line id belongs to another count');
-    await insertCountLines(client, count, figures, { countedBy: member.userId, receivedAt: clock.now() });
+    await insertCountLines(client, count, quantities, { countedBy: member.userId, receivedAt: clock.now() });
   });
 }
 

@@ -61,7 +61,7 @@ export async function openPhoto({ mediaStorage }, photo) {
   return stream;
 }
 
-/** Deletes old photos that nothing refers to. A phone whose answer is still queued uploads its photo again. */
+/** Deletes old photos that nothing refers to. A device whose answer is still queued uploads its photo again. */
 export function removeUnreferencedPhotos({ pool, clock, mediaStorage }) {
   return runTransaction(pool, async (client) => {
     // An answer that commits during the DELETE must fail it before any file is removed.

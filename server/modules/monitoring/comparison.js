@@ -56,7 +56,7 @@ async function measurePeriod(pool, { storeIds, managedStores, now }, localPeriod
 
 /**
  * Compares stores and people over the `dayCount` days that end on each store's own today. Each store has the same
- * figures for the period before in `previous`. Only `managedStoreIds` get waste and inventory, which auditors cannot read.
+ * metrics for the period before in `previous`. Only `managedStoreIds` get waste and inventory, which auditors cannot read.
  */
 export async function getComparison({ pool, clock }, { storeIds, managedStoreIds }, dayCount) {
   const now = clock.now();
@@ -67,9 +67,9 @@ export async function getComparison({ pool, clock }, { storeIds, managedStoreIds
 
   const { stores, people } = await measurePeriod(pool, scope, listPeriods('current'));
   const previousStoresById = mapByStoreId((await measurePeriod(pool, scope, listPeriods('previous'))).stores);
-  function addPreviousFigures(store) {
+  function addPreviousMetrics(store) {
     const { storeId, name, ...previous } = previousStoresById.get(store.storeId);
     return { ...store, previous };
   }
-  return { stores: stores.map(addPreviousFigures), people };
+  return { stores: stores.map(addPreviousMetrics), people };
 }

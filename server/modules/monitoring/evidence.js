@@ -19,7 +19,7 @@ export async function listReadings({ pool }, { store, equipment, template, task,
   return buildPage(await listStoreReadings(pool, filter), limit, (reading) => [reading.answeredAt, reading.id]);
 }
 
-/** Returns thumbnails as data URIs, because a phone's PDF renderer cannot send the bearer token. */
+/** Returns thumbnails as data URIs, because a device's PDF renderer cannot send the bearer token. */
 export async function listThumbnails(dependencies, { store: storeId, photoKeys }) {
   const photos = await listStorePhotos(dependencies.pool, storeId, photoKeys);
   if (photos.length < new Set(photoKeys).size) throw new ForbiddenError(`photoKeys must belong to store ${storeId}`);

@@ -1,4 +1,4 @@
-import { computePercent, sortByAttention } from '@prumo/domain/monitoring';
+import { computePercent, sortByProblemCount } from '@prumo/domain/monitoring';
 import { getLocalDate } from '@prumo/domain/time';
 import { countCurrentRuns, listStoreTimezones } from './statisticsQueries.js';
 
@@ -8,5 +8,5 @@ export async function getDashboard({ pool, clock }, storeIds) {
   const localDates = timezones.map((timezone) => ({ timezone, date: getLocalDate(now, timezone) }));
   const rows = await countCurrentRuns(pool, { storeIds, localDates, now });
   const stores = rows.map((row) => ({ ...row, completionPercent: computePercent(row.doneCount, row.runCount) }));
-  return { stores: sortByAttention(stores) };
+  return { stores: sortByProblemCount(stores) };
 }

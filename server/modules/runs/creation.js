@@ -1,4 +1,4 @@
-// The runs that a phone creates. The schedules module creates the others.
+// The runs that a device creates. The schedules module creates the others.
 import {
   addRunStatus,
   applyClosedDates,
@@ -15,7 +15,7 @@ import { insertRuns } from './schedulingQueries.js';
 import { requireTemplateVersion } from './submissionPlan.js';
 import { findRunSnapshot } from './submissionQueries.js';
 
-/** Creates a run that a phone derived. One that the schedule does not call for is cancelled until an answer counts. */
+/** Creates a run that a device derived. One that the schedule does not call for is cancelled until an answer counts. */
 async function createDerivedRun(client, { scheduleId, date, receivedAt }) {
   const schedule = await findRow(client, 'schedules', scheduleId);
   const store = await findRow(client, 'stores', schedule.storeId);
@@ -24,7 +24,7 @@ async function createDerivedRun(client, { scheduleId, date, receivedAt }) {
   await insertRuns(client, [applyClosedDates(run, store, receivedAt)]);
 }
 
-/** Locks the run of `target`, after creating it if only a phone has derived it, and returns its snapshot. */
+/** Locks the run of `target`, after creating it if only a device has derived it, and returns its snapshot. */
 export async function lockRunSnapshot(client, { runId, snapshot }, request) {
   if (!snapshot) await createDerivedRun(client, request);
   if (!(await lockRow(client, 'runs', runId))) throw new NotFoundError(`Run ${runId} was deleted with its company`);

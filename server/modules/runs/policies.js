@@ -23,7 +23,7 @@ export async function requireRunReadAccess(request, dependencies) {
   return member;
 }
 
-/** Returns the schedule from which the phone derived `runId` before the server created that run, or null. */
+/** Returns the schedule from which the device derived `runId` before the server created that run, or null. */
 async function findDerivingSchedule(pool, request, runId) {
   if (!request.body?.scheduleId) return null;
   const scheduleId = readRequestId(request, 'body.scheduleId');

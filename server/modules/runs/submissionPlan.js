@@ -16,7 +16,7 @@ export async function requireTemplateVersion(client, member, templateId, version
   return templateVersion;
 }
 
-/** Returns the template version that the phone answered, which can predate an edit of the template or the schedule. */
+/** Returns the template version that the device answered, which can predate an edit of the template or the schedule. */
 async function resolveAnsweredVersion(client, member, { run, currentVersion }, submission) {
   const { templateId = run.templateId, templateVersion = run.templateVersion } = submission;
   if (templateId === run.templateId && templateVersion === run.templateVersion) return currentVersion;

@@ -3,7 +3,7 @@ import { listRunnableTemplates } from '../templates/queries.js';
 import { listCurrentRuns, listSchedules } from './queries.js';
 import { toPublicSchedule } from './service.js';
 
-/** Returns what the phone of `member` needs to derive their runs in `storeId` without a connection. */
+/** Returns what the device of `member` needs to derive their runs in `storeId` without a connection. */
 export async function getAssignments({ pool, clock }, member, storeId) {
   const storeSchedules = await listSchedules(pool, { storeIds: [storeId] });
   const schedules = storeSchedules.filter((schedule) => schedule.active && isAssignedTo(schedule, member));

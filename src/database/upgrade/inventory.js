@@ -18,7 +18,7 @@ function mapProductUnits({ listRecords }) {
   return new Map(listRecords(/^\/products\?/).map(({ id, unit }) => [id, unit]));
 }
 
-// A draft has no time, so it counts as older than any figure that has one.
+// A draft has no time, so it counts as older than any quantity that has one.
 const getEarliestInstant = ({ weekStart }) => `${weekStart}T00:00:00.000Z`;
 
 function convertCounts(counts, unitsByProductId) {
@@ -92,7 +92,7 @@ function convertSubmission({ id: itemId, recordId, request, createdAt, error, su
   }));
   const payload = { id: recordId, storeId, weekStart, weekLabel: summary.name, dependencyIds: dependsOn };
   const addLines = { id: `${itemId}/lines`, type: 'inventoryCount/addLines', payload: { ...payload, lines } };
-  // The server merges figures with a colleague's, so those that lost to one are sent again, without the submission.
+  // The server merges quantities with a colleague's, so those that lost to one are sent again, without the submission.
   if (CONFLICT_CODES.includes(error?.code)) return [{ ...addLines, status: 'waiting', error: null }];
   return [addLines, { id: writeId, type: 'inventoryCount/submit', payload }];
 }
@@ -101,7 +101,7 @@ function convertReopening({ recordId: id, storeId, request, summary, dependsOn: 
   const count = [...lists.listRecords(COUNTS_KEY), ...storedLists.listRecords(COUNTS_KEY)].find(
     (record) => record.id === id,
   );
-  // Its week is unknown if the count was also unsent at a sign-out. That count stays submitted, with all its figures.
+  // Its week is unknown if the count was also unsent at a sign-out. That count stays submitted, with all its quantities.
   if (!count) return [];
   const week = { id, storeId, weekStart: count.weekStart, weekLabel: summary.name, dependencyIds };
   const effects = { lateLineIds: [], openLineIds: [], emptiedListIds: dependencyIds };

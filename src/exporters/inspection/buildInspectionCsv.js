@@ -21,7 +21,7 @@ export default function buildInspectionCsv({ store, runs }, { t, formatters }) {
     receivedAt: ({ run, row }) => formatInstant(row.receivedAt, run),
     location: ({ row }) => row.location,
     photo: ({ row }) => row.photoKey && t('inspection.yes'),
-    remarks: ({ run, row }) => [row.remarks, ...run.remarks].filter(Boolean).join(', '),
+    annotations: ({ run, row }) => [row.annotations, ...run.annotations].filter(Boolean).join(', '),
     note: ({ row }) => row.note,
     resolution: ({ row }) => (row.hasAlert ? (row.resolution ?? t('inspection.unresolved')) : null),
   };

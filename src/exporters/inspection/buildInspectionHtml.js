@@ -47,16 +47,16 @@ function renderRunPhotos({ rows, timezone }, thumbnails, localization) {
   return renderPhotos(photos, { thumbnails, timezone }, localization);
 }
 
-/** Renders the remarks of `row` across the table, because few rows have any and they can be long. */
-function renderRemarks(row, run, formatters) {
+/** Renders the annotations of `row` across the table, because few rows have any and they can be long. */
+function renderAnnotations(row, run, formatters) {
   const lines = renderLines(
-    row.remarks && buildMarkup`<b>${row.remarks}</b>`,
+    row.annotations && buildMarkup`<b>${row.annotations}</b>`,
     row.isFlagged && [row.location, formatters.formatReceipt(row.receivedAt, run)].filter(Boolean).join(' · '),
     row.note && buildMarkup`<em>${row.note}</em>`,
   );
   if (lines.length === 0) return null;
   const columnCount = Object.keys(RECORD_COLUMN_WIDTHS).length;
-  return buildMarkup`<tr class="remarks ${row.hasAlert && 'alert'}"><td colspan="${columnCount}">${lines}</td></tr>`;
+  return buildMarkup`<tr class="annotations ${row.hasAlert && 'alert'}"><td colspan="${columnCount}">${lines}</td></tr>`;
 }
 
 function renderRun(run, { t, formatters }) {
@@ -70,9 +70,9 @@ function renderRun(run, { t, formatters }) {
       row.author,
       formatInstant(row.answeredAt),
     ];
-    return [renderRow(cells, row.hasAlert && 'alert'), renderRemarks(row, run, formatters)];
+    return [renderRow(cells, row.hasAlert && 'alert'), renderAnnotations(row, run, formatters)];
   });
-  const caption = [formatters.formatDate(run.date), run.window, run.person, status, ...run.remarks].join(' · ');
+  const caption = [formatters.formatDate(run.date), run.window, run.person, status, ...run.annotations].join(' · ');
   const title = buildMarkup`<p>${run.name}</p><small>${caption}</small>`;
   return renderTable({ title, widthsByColumn: RECORD_COLUMN_WIDTHS, rows }, t);
 }

@@ -30,7 +30,7 @@ function describeAnswer(answer, run, formatters) {
 }
 
 /**
- * Reduces a run with its answers to what the PDF and the CSV print, so that a long period fits in a phone's memory.
+ * Reduces a run with its answers to what the PDF and the CSV print, so that a long period fits in a device's memory.
  * `rows` has one element per entry of `listRunEntries`.
  */
 export default function describeRun(run, { t, formatters }) {
@@ -43,7 +43,7 @@ export default function describeRun(run, { t, formatters }) {
     status,
     finishedAt,
     timing,
-    remarks: formatters.listRunRemarks(run),
+    annotations: formatters.listRunAnnotations(run),
     statusText: t(TIMING_KEYS[timing] ?? `runStatus.${status}`),
     templateId: run.templateId,
     score: typeof run.scorePercent === 'number' ? pickFields(run, SCORE_FIELDS) : null,
@@ -58,7 +58,7 @@ export default function describeRun(run, { t, formatters }) {
       column: getTemperatureColumn(entry.task),
       isConflicting: entry.kind === 'conflicting',
       isReplaced: entry.kind === 'replaced',
-      remarks: formatters.listEntryRemarks(entry).join(', '),
+      annotations: formatters.listEntryAnnotations(entry).join(', '),
       ...(entry.answer && describeAnswer(entry.answer, run, formatters)),
     })),
   };

@@ -3,7 +3,7 @@ import { renderLines } from './renderTable';
 
 /** Renders those of `photos`, each `{photoKey, title, takenAt}`, that are in the report's `thumbnails`. */
 export default function renderPhotos(photos, { thumbnails, timezone }, { t, formatters }) {
-  const figures = photos
+  const photoElements = photos
     .filter(({ photoKey }) => thumbnails?.has(photoKey))
     .map(({ photoKey, title, takenAt }) => {
       const dataUri = thumbnails.get(photoKey);
@@ -13,5 +13,5 @@ export default function renderPhotos(photos, { thumbnails, timezone }, { t, form
       const caption = renderLines(title, formatters.formatDateTime(takenAt, timezone));
       return buildMarkup`<figure>${picture}<figcaption>${caption}</figcaption></figure>`;
     });
-  return figures.length > 0 && buildMarkup`<div class="photos">${figures}</div>`;
+  return photoElements.length > 0 && buildMarkup`<div class="photos">${photoElements}</div>`;
 }

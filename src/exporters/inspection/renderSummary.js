@@ -4,7 +4,7 @@ import renderScores from './renderScores';
 import renderTable, { renderRow } from './renderTable';
 
 const MISSED_COLUMN_WIDTHS = { date: 17, checklist: 30, window: 17, person: 20, answeredTasks: 16 };
-const EXCUSED_COLUMN_WIDTHS = { date: 17, checklist: 30, window: 17, remarks: 36 };
+const EXCUSED_COLUMN_WIDTHS = { date: 17, checklist: 30, window: 17, annotations: 36 };
 
 function renderMissedRuns(runs, { t, formatters }) {
   const rows = runs.map((run) =>
@@ -15,7 +15,7 @@ function renderMissedRuns(runs, { t, formatters }) {
 
 function renderExcusedRuns(runs, { t, formatters }) {
   const rows = runs.map((run) =>
-    renderRow([formatters.formatDate(run.date), run.name, run.window, run.remarks.join(' · ')]),
+    renderRow([formatters.formatDate(run.date), run.name, run.window, run.annotations.join(' · ')]),
   );
   return buildMarkup`<h2>${t('inspection.excused')}</h2>${renderTable({ widthsByColumn: EXCUSED_COLUMN_WIDTHS, rows }, t)}`;
 }
@@ -29,7 +29,7 @@ export default function renderSummary(report, localization) {
   const excusedRuns = runs.filter((run) => run.status === 'excused');
   const earlyCount = runs.filter((run) => run.timing === 'early').length;
   const unverifiedCount = runs.filter((run) => run.timing === 'unverified').length;
-  const figures = {
+  const metrics = {
     runs: runs.length,
     onTime: runs.filter((run) => ['on_time', 'unverified'].includes(run.timing)).length,
     late: runs.filter((run) => run.timing === 'late').length,
@@ -39,12 +39,12 @@ export default function renderSummary(report, localization) {
     alerts: alerts.length,
     flagged: entries.filter(({ row }) => row.isFlagged).length,
   };
-  const figureCells = Object.entries(figures).map(
-    ([name, value]) => buildMarkup`<b>${value}</b>${localization.t(`inspection.figures.${name}`)}`,
+  const metricCells = Object.entries(metrics).map(
+    ([name, value]) => buildMarkup`<b>${value}</b>${localization.t(`inspection.metrics.${name}`)}`,
   );
 
   return [
-    buildMarkup`<table class="figures">${renderRow(figureCells)}</table>`,
+    buildMarkup`<table class="metrics">${renderRow(metricCells)}</table>`,
     unverifiedCount > 0 &&
       buildMarkup`<small>${localization.t('comparison.unverifiedCount', { count: unverifiedCount })}</small>`,
     renderActions(report, localization),

@@ -19,11 +19,11 @@ export default buildMarkup`
   th { font-size: 7.5pt; color: ${colors.secondaryText}; }
   th.title { font-size: 9pt; color: ${colors.text}; background: ${colors.surface}; }
   .store { font-size: 11pt; }
-  .figures { margin-top: 8pt; }
-  .figures td { padding: 5pt 2pt; border: 0.5pt solid ${colors.border}; text-align: center; }
-  .figures b { display: block; font-size: 15pt; }
-  .remarks, .photos { break-before: avoid; }
-  .remarks td { padding: 0 4pt 3pt 14pt; border-top-style: hidden; }
+  .metrics { margin-top: 8pt; }
+  .metrics td { padding: 5pt 2pt; border: 0.5pt solid ${colors.border}; text-align: center; }
+  .metrics b { display: block; font-size: 15pt; }
+  .annotations, .photos { break-before: avoid; }
+  .annotations td { padding: 0 4pt 3pt 14pt; border-top-style: hidden; }
   .alert { background: ${colors.dangerSurface}; }
   .danger { font-weight: bold; color: ${colors.danger}; }
   .range { margin-left: 6pt; }

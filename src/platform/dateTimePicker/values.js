@@ -1,5 +1,5 @@
 // The native pickers exchange instants. In a fixed zone without daylight saving, a date or time of day maps to an
-// instant and back unchanged, whatever the phone's own zone is.
+// instant and back unchanged, whatever the device's own zone is.
 export const PICKER_TIMEZONE = 'GMT';
 
 /** Returns the Date for `value`, which is `YYYY-MM-DD` in mode `date` and `HH:mm` in mode `time`. */

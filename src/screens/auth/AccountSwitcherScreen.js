@@ -4,7 +4,7 @@ import Button from '../../components/Button';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import { useDeviceDispatch, useDeviceSelector } from '../../hooks/useDevice';
-import { accountAdditionStarted, phoneLocked, selectActiveAccountHasPin } from '../../state/device/slice';
+import { accountAdditionStarted, deviceLocked, selectActiveAccountHasPin } from '../../state/device/slice';
 import AccountList from './AccountList';
 import SignedOutBanners from './SignedOutBanners';
 
@@ -19,7 +19,9 @@ export default function AccountSwitcherScreen({ navigation }) {
       title={t('auth.accounts.title')}
       mainAction={<Button label={t('auth.accounts.add')} onPress={addAccount} />}
       secondaryAction={
-        hasPin && <Button variant="secondary" label={t('auth.accounts.lock')} onPress={() => dispatch(phoneLocked())} />
+        hasPin && (
+          <Button variant="secondary" label={t('auth.accounts.lock')} onPress={() => dispatch(deviceLocked())} />
+        )
       }
     >
       <ScrollContent>

@@ -9,7 +9,7 @@ import AccountList from './AccountList';
 import BrandHeader from './BrandHeader';
 import SignedOutBanners from './SignedOutBanners';
 
-/** The first screen while the phone has accounts and none is open. */
+/** The first screen while the device has accounts and none is open. */
 export default function LockScreen({ navigation }) {
   const { t } = useTranslation();
   const isAddingAccount = useDeviceSelector((state) => state.isAddingAccount);

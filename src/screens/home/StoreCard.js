@@ -16,7 +16,7 @@ import useFormatters from '../../hooks/useFormatters';
 import useIsCompactHeight from '../../hooks/useIsCompactHeight';
 import useNow from '../../hooks/useNow';
 import { selectIsOnline } from '../../state/connection/slice';
-import { selectIsPhoneShared } from '../../state/device/slice';
+import { selectIsDeviceShared } from '../../state/device/slice';
 import { selectUnsentCount } from '../../state/queue/selectors';
 import { selectUser } from '../../state/scope/selectors';
 import { SIZES, useTheme } from '../../theme';
@@ -39,7 +39,7 @@ export default function StoreCard({ title, subtitle }) {
   const navigation = useNavigation();
   const store = useActiveStore();
   const syncIcon = useSelector(selectSyncIcon);
-  const isPhoneShared = useDeviceSelector(selectIsPhoneShared);
+  const isDeviceShared = useDeviceSelector(selectIsDeviceShared);
   const [firstName] = useSelector(selectUser).name.split(' ');
   const today = getLocalDate(useNow(), store.timezone);
 
@@ -71,7 +71,7 @@ export default function StoreCard({ title, subtitle }) {
         </Fill>
       </Touchable>
       {/* There is room for two buttons, and the sync banner also opens the unsent items. */}
-      {isPhoneShared ? (
+      {isDeviceShared ? (
         <IconButton
           icon="account-switch-outline"
           color="onHeader"

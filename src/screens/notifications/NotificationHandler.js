@@ -42,7 +42,7 @@ export default function NotificationHandler() {
     dispatch(tapCleared());
   }
 
-  /** Leaves the tap pending for the render in `store`, unless a form with unsaved input refuses to close. */
+  /** Leaves the tap pending for the render in `store`, unless a form with unsaved input rejects to close. */
   async function switchStore(store) {
     if (navigation.canGoBack()) navigation.dispatch(StackActions.popToTop());
     if (navigation.canGoBack()) return dispatch(tapCleared());

@@ -35,7 +35,7 @@ export default function ChangePasswordScreen({ navigation }) {
         autoComplete="current-password"
       />
       <FormField form={form} name="newPassword" component={NewPasswordField} label={t('auth.newPassword')} />
-      <Banner variant="info" message={t('settings.password.otherPhones')} />
+      <Banner variant="info" message={t('settings.password.otherDevices')} />
     </FormScreen>
   );
 }

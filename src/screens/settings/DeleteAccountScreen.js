@@ -56,8 +56,8 @@ export default function DeleteAccountScreen() {
   }
 
   const unsentWarning = unsentCount > 0 ? t('settings.deleteAccount.unsent', { count: unsentCount }) : null;
-  const question = {
-    title: t('settings.deleteAccount.question'),
+  const confirmation = {
+    title: t('settings.deleteAccount.prompt'),
     message: unsentWarning ?? t('settings.deleteAccount.irreversible'),
     confirmLabel: t('settings.deletion.confirm'),
   };
@@ -66,7 +66,7 @@ export default function DeleteAccountScreen() {
       <DeletionForm
         title={t('settings.deleteAccount.title')}
         submitLabel={t('settings.deleteAccount.submit')}
-        question={question}
+        confirmation={confirmation}
         onDelete={submitDeletion}
       >
         {unsentWarning && <Banner variant="error" message={unsentWarning} />}

@@ -12,8 +12,8 @@ export default function DeleteCompanyScreen({ navigation, route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { showToast } = useFeedback();
-  const question = {
-    title: t('settings.deleteCompany.question', { name: company.name }),
+  const confirmation = {
+    title: t('settings.deleteCompany.prompt', { name: company.name }),
     message: t('settings.deleteCompany.restorable', { dayCount: COMPANY_RESTORE_DAY_COUNT }),
     confirmLabel: t('common.delete'),
   };
@@ -29,7 +29,7 @@ export default function DeleteCompanyScreen({ navigation, route }) {
       title={t('settings.deleteCompany.title')}
       subtitle={company.name}
       submitLabel={t('settings.deleteCompany.submit')}
-      question={question}
+      confirmation={confirmation}
       onDelete={submitDeletion}
     >
       <Card>

@@ -14,17 +14,17 @@ import { selectActiveAccount } from '../../state/device/slice';
 import ConnectionNotice from '../stores/ConnectionNotice';
 
 /**
- * A screen that reads the account's password if it has one, asks `question`, then calls `onDelete(password)`.
+ * A screen that reads the account's password if it has one, asks `confirmation`, then calls `onDelete(password)`.
  * `children` give the effects.
  */
-export default function DeletionForm({ submitLabel, question, onDelete, children, ...screenProps }) {
+export default function DeletionForm({ submitLabel, confirmation, onDelete, children, ...screenProps }) {
   const { t } = useTranslation();
   const { requestConfirmation } = useFeedback();
   const hasPassword = useDeviceSelector(selectActiveAccount).email !== null;
   const form = useSchemaForm(hasPassword ? confirmPasswordSchema : z.object({}), { password: '' });
 
   const submitPassword = useFieldErrors(form, { wrong_password: 'password' }, async ({ password }) => {
-    if (await requestConfirmation({ ...question, isDestructive: true })) await onDelete(password);
+    if (await requestConfirmation({ ...confirmation, isDestructive: true })) await onDelete(password);
   });
 
   return (

@@ -9,7 +9,7 @@ import { saveLocale } from '../../state/profile/thunks';
 import { THEMES } from '../../theme';
 import OptionRow from './OptionRow';
 
-/** The language and the theme, which all accounts of the phone share. */
+/** The language and the theme, which all accounts of the device share. */
 export default function PreferenceRows() {
   const { t } = useTranslation();
   const { system } = useAdapters();

@@ -23,7 +23,7 @@ const INVALID_POSITION = { lat: { invalidReason: 'invalid_coordinates' }, lng: n
 
 const formatCoordinates = ({ lat, lng }) => (lat === null ? '' : `${lat.toFixed(6)}, ${lng.toFixed(6)}`);
 
-/** Edits `lat`, `lng` and `radiusM`, from the phone's position or from coordinates pasted from a map app. */
+/** Edits `lat`, `lng` and `radiusM`, from the device's position or from coordinates pasted from a map app. */
 export default function PositionFields({ form }) {
   const { t } = useTranslation();
   const { colors } = useTheme();

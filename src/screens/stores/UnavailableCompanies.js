@@ -23,7 +23,7 @@ export default function UnavailableCompanies() {
 
   async function confirmRestore({ id, name }) {
     const isConfirmed = await requestConfirmation({
-      title: t('settings.restoreCompany.question', { name }),
+      title: t('settings.restoreCompany.prompt', { name }),
       message: t('settings.restoreCompany.effects'),
       confirmLabel: t('settings.restoreCompany.confirm'),
     });

@@ -69,7 +69,7 @@ function* releaseAnswer(services, { id, payload }) {
   const [location] = yield race([
     call(waitForLocation, services, payload.answer.answeredAt),
     delayOnClock(services, LOCATION_TIMEOUT_MS),
-    // In the background no fix arrives and timers stop, so the answer and its run's finish would stay on the phone.
+    // In the background no fix arrives and timers stop, so the answer and its run's finish would stay on the device.
     take((action) => foregroundChanged.match(action) && !action.payload),
   ]);
   while (true) {

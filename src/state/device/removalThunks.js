@@ -29,7 +29,7 @@ function removeAccount(userId) {
   };
 }
 
-/** Ends the account's session on this phone, or joins the close in progress. Its unsent items stay. */
+/** Ends the account's session on this device, or joins the close in progress. Its unsent items stay. */
 export function closeSession(userId) {
   return (dispatch, getState, { pendingCloses }) => {
     if (!pendingCloses.has(userId)) {

@@ -5,7 +5,7 @@ import { deletePin } from './pinThunks';
 import { closeSession, eraseAccount, isAccountDeletedError } from './removalThunks';
 import { queueRevocation, sendRevocations } from './revocationThunks';
 import { getTokenKey } from './secureKeys';
-import { accountSignedIn, accountUpdated, phoneLocked, selectAccount, sessionExpired } from './slice';
+import { accountSignedIn, accountUpdated, deviceLocked, selectAccount, sessionExpired } from './slice';
 
 /** Keeps the name and address that the lock screen shows equal to those of `user`, the synced profile's. */
 function updateAccount(user) {
@@ -92,7 +92,7 @@ function startSession(path, body) {
   return async (dispatch, getState, { adapters, anonymousApi, pendingCloses }) => {
     const { token, user } = await anonymousApi.post(path, body);
     // Open screens must not outlive the session that they read from.
-    if (getState().activeUserId === user.id) dispatch(phoneLocked());
+    if (getState().activeUserId === user.id) dispatch(deviceLocked());
     await pendingCloses.get(user.id);
     await dispatch(queueRevocation(user.id));
     await dispatch(deletePin(user.id));
@@ -116,14 +116,14 @@ export function requestPasswordReset(email) {
 /** Signs out at once, offline too. The server's session is revoked when the API can be reached. */
 export function signOut(userId) {
   return async (dispatch, getState, { adapters }) => {
-    // A full disk must not leave the account open on a shared phone.
+    // A full disk must not leave the account open on a shared device.
     await dispatch(queueRevocation(userId)).catch(adapters.crashReporter.recordError);
     await dispatch(closeSession(userId));
     dispatch(sendRevocations());
   };
 }
 
-/** Deletes the account on the server, then its session, SQLite file and photos on this phone. */
+/** Deletes the account on the server, then its session, SQLite file and photos on this device. */
 export function deleteAccount(userId, password) {
   return async (dispatch, getState, { sessions }) => {
     try {

@@ -1,4 +1,4 @@
-// State that the phone's accounts share. An account's `pinStatus` is one of:
+// State that the device's accounts share. An account's `pinStatus` is one of:
 //   none     It has no PIN, so once it is locked only a new sign-in opens it.
 //   set      Its PIN opens it.
 //   blocked  Too many wrong PINs were entered, so only a new sign-in opens it.
@@ -9,10 +9,10 @@ export const selectAccount = (state, userId) => state.accounts.find((account) =>
 export const selectActiveAccount = (state) => selectAccount(state, state.activeUserId);
 export const selectActiveAccountHasPin = (state) => selectActiveAccount(state)?.pinStatus === 'set';
 export const selectIsClockSkewed = (state) => isClockSkewed(state.clockOffsetMs);
-export const selectIsPhoneShared = (state) => state.accounts.length > 1;
+export const selectIsDeviceShared = (state) => state.accounts.length > 1;
 
-/** An account needs a PIN on a shared phone, and when it signs in by code and so has no password. */
-export const selectIsPinRequired = (state) => selectIsPhoneShared(state) || selectActiveAccount(state)?.email === null;
+/** An account needs a PIN on a shared device, and when it signs in by code and so has no password. */
+export const selectIsPinRequired = (state) => selectIsDeviceShared(state) || selectActiveAccount(state)?.email === null;
 
 /** Selects the number of unsent items that wait for their authors to sign in again. */
 export const selectSignedOutUnsentCount = (state) =>
@@ -29,7 +29,7 @@ const deviceSlice = createSlice({
     deviceId: null,
     /** The signed-in accounts: `{userId, name, email, pinStatus}`. `email` is null for one that signs in by code. */
     accounts: [],
-    /** The account on screen. Null while the phone is locked or has no account. */
+    /** The account on screen. Null while the device is locked or has no account. */
     activeUserId: null,
     isAddingAccount: false,
     /** True from the active account's 401 until an account is opened. */
@@ -40,7 +40,7 @@ const deviceSlice = createSlice({
     revocationIds: [],
     /** User ids of deleted accounts whose files have yet to be erased. */
     deletedUserIds: [],
-    /** `'system'` follows the phone. */
+    /** `'system'` follows the device. */
     preferences: { language: 'system', theme: 'system' },
     clockOffsetMs: 0,
     minimumTimeMs: null,
@@ -49,7 +49,7 @@ const deviceSlice = createSlice({
     deviceRestored(state, { payload }) {
       Object.assign(state, payload);
       // The person who starts the app may not be the one who last used it.
-      if (selectIsPhoneShared(state) || selectActiveAccountHasPin(state)) state.activeUserId = null;
+      if (selectIsDeviceShared(state) || selectActiveAccountHasPin(state)) state.activeUserId = null;
     },
     startStatusChanged(state, { payload }) {
       state.startStatus = payload;
@@ -82,7 +82,7 @@ const deviceSlice = createSlice({
     accountUnlocked(state, { payload: userId }) {
       Object.assign(state, { activeUserId: userId, isAddingAccount: false, hasSessionExpired: false });
     },
-    phoneLocked(state) {
+    deviceLocked(state) {
       state.activeUserId = null;
     },
     // Locks first, so that a person who cancels the sign-in does not return to the previous account.
@@ -122,7 +122,7 @@ export const {
   accountDataDeleted,
   sessionExpired,
   accountUnlocked,
-  phoneLocked,
+  deviceLocked,
   accountAdditionStarted,
   pinStatusChanged,
   revocationQueued,

@@ -1,6 +1,6 @@
 import { BACKGROUND_LOCK_DELAY_MS } from '@prumo/domain/accounts';
 import { sendRevocations } from './revocationThunks';
-import { phoneLocked, selectActiveAccountHasPin } from './slice';
+import { deviceLocked, selectActiveAccountHasPin } from './slice';
 
 /**
  * Retries queued revocations, saves the clock's minimum time and locks an account that was left open.
@@ -18,7 +18,7 @@ export default function subscribeToDeviceEvents({ adapters, correctedClock }, { 
     // The absolute value covers a device clock that was set back.
     const backgroundMs = backgroundStartedAt ? Math.abs(clock.now() - backgroundStartedAt) : 0;
     backgroundStartedAt = null;
-    if (backgroundMs >= BACKGROUND_LOCK_DELAY_MS && selectActiveAccountHasPin(getState())) dispatch(phoneLocked());
+    if (backgroundMs >= BACKGROUND_LOCK_DELAY_MS && selectActiveAccountHasPin(getState())) dispatch(deviceLocked());
   }
 
   const unsubscribers = [

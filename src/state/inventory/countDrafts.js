@@ -51,12 +51,12 @@ export function commitDrafts({ productId } = {}) {
       .filter((draft) => productId === undefined || draft.productId === productId)
       .filter((draft) => isValidText(draft.text));
     for (const weekDrafts of groupBy(drafts, (draft) => getCountKey(draft.week)).values()) {
-      const figures = weekDrafts.map(({ id, week, text, ...figure }) => ({
-        ...figure,
+      const quantities = weekDrafts.map(({ id, week, text, ...quantity }) => ({
+        ...quantity,
         qty: parseCountedQuantity(text),
       }));
       const localChanges = weekDrafts.map(({ id }) => ({ type: DRAFT_TYPE, id, record: null }));
-      await dispatch(addCountLines(weekDrafts[0].week, figures, { localChanges }));
+      await dispatch(addCountLines(weekDrafts[0].week, quantities, { localChanges }));
     }
   };
 }

@@ -1,5 +1,5 @@
-// Each operation of a count is its own subject and names the earlier ones that it waits for, so figures upload in
-// batches, and a submission also waits for the figures of the device's other accounts.
+// Each operation of a count is its own subject and names the earlier ones that it waits for, so quantities upload in
+// batches, and a submission also waits for the quantities of the device's other accounts.
 import { KITCHEN_ROLES } from '@prumo/domain/access';
 import { deriveLineId, getCountKey } from '@prumo/domain/inventory';
 import defineOperation from '../queue/defineOperation';
@@ -55,7 +55,7 @@ export const buildSubmitOperation = defineCountOperation({
   type: 'inventoryCount/submit',
   path: '/inventory-counts/submit',
   buildBody: ({ id, createdAt }) => ({ writeId: id, submittedAt: createdAt }),
-  // The figures were sent before, and the count shows those that came after the colleague's submission.
+  // The quantities were sent before, and the count shows those that came after the colleague's submission.
   isAlreadyApplied: (payload, error) => error.code === 'count_already_submitted',
   applyOperation(records, { payload, createdAt, userName }) {
     const count = ensureCount(records, payload);
@@ -99,11 +99,11 @@ export function selectHasPendingSubmission(state, storeId) {
   );
 }
 
-/** Queues `figures`, each `{productId, qty, unit, countedAt}`. `options` are those of `enqueueOperations`. */
-export function addCountLines({ storeId, weekStart, weekLabel }, figures, options) {
+/** Queues `quantities`, each `{productId, qty, unit, countedAt}`. `options` are those of `enqueueOperations`. */
+export function addCountLines({ storeId, weekStart, weekLabel }, quantities, options) {
   return (dispatch, getState, { adapters }) => {
     const id = adapters.crypto.createUuid();
-    const lines = figures.map((figure) => ({ ...figure, id: deriveLineId(id, figure.productId) }));
+    const lines = quantities.map((quantity) => ({ ...quantity, id: deriveLineId(id, quantity.productId) }));
     const statusOperations = selectCountOperations(getState(), { storeId, weekStart }).filter(
       (operation) => !hasType(operation, buildAddLinesOperation),
     );

@@ -26,12 +26,12 @@ export const selectSuppliers = createSelector(
   },
 );
 
-/** Selects the count with `countKey`, or null until someone has entered a figure in it. */
+/** Selects the count with `countKey`, or null until someone has entered a quantity in it. */
 export const selectCount = (state, countKey) => selectRecord(state, 'inventoryCount', countKey);
 export const selectCountLines = (state, countKey) => selectRecordsWhere(state, 'countLine', 'countKey', countKey);
 export const selectMergedLines = createSelector(selectCountLines, mergeCountLines);
 
-/** Selects how many figures arrived after the submission and differ from it. */
+/** Selects how many quantities arrived after the submission and differ from it. */
 export function selectLateLineCount(state, countKey) {
   return selectMergedLines(state, countKey).otherLines.filter((line) => line.isLate).length;
 }

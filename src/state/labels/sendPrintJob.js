@@ -9,7 +9,7 @@ const STATUS_TIMEOUT_MS = 3000;
 const BASE_JOB_TIMEOUT_MS = 5000;
 const JOB_TIMEOUT_PER_COPY_MS = 1000;
 
-// On Android two pending connects block every socket, so all accounts on a phone share one job queue.
+// On Android two pending connects block every socket, so all accounts on a device share one job queue.
 const lastJobsByAdapters = new WeakMap();
 
 export const isPrinterError = (error) => error instanceof AppError && error.code.startsWith('printer_');

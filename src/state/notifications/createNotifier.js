@@ -6,7 +6,7 @@ import { loadAccount, requestSubject } from './thunks';
 
 const RECONCILE_DELAY_MS = 500;
 
-/** Builds the phone's one user of PushGateway. It reconciles notifications for all accounts and routes their taps. */
+/** Builds the device's one user of PushGateway. It reconciles notifications for all accounts and routes their taps. */
 export default function createNotifier(services, deviceStore) {
   const { adapters, i18n, sessions } = services;
   const { appState, backgroundTask, clock, crashReporter, pushGateway } = adapters;
@@ -24,7 +24,7 @@ export default function createNotifier(services, deviceStore) {
     try {
       await syncPushes(await Promise.all(accountSessions.map(({ reduxStore }) => reduxStore.dispatch(loadAccount()))));
     } catch (error) {
-      // iOS can refuse to schedule without the permission. The next change of an input retries in either case.
+      // iOS can reject to schedule without the permission. The next change of an input retries in either case.
       if (!isPermissionDenied) reportUnexpectedError(adapters, error);
     }
   }

@@ -1,5 +1,5 @@
 // The push log, in preference storage, is what makes a notification show once across restarts. It holds no text.
-//   signedInAtByUserId  When each account was first seen on this phone.
+//   signedInAtByUserId  When each account was first seen on this device.
 //   entries             One per group given to PushGateway. Its `status` is pending, shown or dismissed.
 import { getGroupSubject, isAboutBill, planPushes, REMINDER_RETENTION_MS } from '@prumo/domain/notifications';
 import { addMilliseconds } from '@prumo/domain/time';
@@ -8,7 +8,7 @@ import describeGroup from './describeGroup';
 const PUSH_LOG_KEY = 'pushLog';
 const EMPTY_PUSH_LOG = { signedInAtByUserId: {}, entries: [] };
 
-/** Anyone who holds the phone reads its notifications, so a shared one shows no bill and no store that a user lacks. */
+/** Anyone who holds the device reads its notifications, so a shared one shows no bill and no store that a user lacks. */
 function needsRedaction({ type, storeId }, accounts) {
   const isStoreCommon = accounts.every(({ stores }) => stores.some((store) => store.id === storeId));
   return accounts.length > 1 && (isAboutBill({ type }) || !isStoreCommon);

@@ -25,7 +25,7 @@ function describeNotification(i18n, { type, variant, store, sendAt, data }) {
 /** Returns the `title` and `body` of a group. With `isRedacted`, the body has no details. */
 export default function describeGroup(i18n, { variant, notifications }, { isRedacted = false } = {}) {
   const title = i18n.t(`notifications.titles.${variant}`, { count: notifications.length });
-  if (isRedacted) return { title, body: i18n.t('notifications.hiddenBills') };
+  if (isRedacted) return { title, body: i18n.t('notifications.redactedBody') };
 
   const lines = notifications
     .slice(0, MAX_DETAIL_COUNT)

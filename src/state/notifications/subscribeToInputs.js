@@ -16,10 +16,10 @@ function subscribeToFields(reduxStore, selectFields, onChange) {
   return reduxStore.subscribe(checkFields);
 }
 
-/** Calls `onChange` now, and whenever an input of the phone's notifications changes. Returns the unsubscribe function. */
+/** Calls `onChange` now, and whenever an input of the device's notifications changes. Returns the unsubscribe function. */
 export default function subscribeToInputs({ correctedClock, i18n, sessions }, deviceStore, onChange) {
   const selectDeviceFields = ({ accounts, clockOffsetMs }) => ({ accounts, clockOffsetMs, language: i18n.language });
-  // syncCount and hourIndex advance the window of pending reminders while the phone is offline and no record changes.
+  // syncCount and hourIndex advance the window of pending reminders while the device is offline and no record changes.
   const selectSessionFields = (state) => ({
     ...selectAccountInputs(state),
     syncCount: selectSyncCount(state),

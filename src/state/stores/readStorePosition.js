@@ -24,7 +24,7 @@ async function waitForUsableFix({ clock, location }, correctedClock) {
   }
 }
 
-/** Returns a fix of the phone, or throws `position_denied`, `position_unavailable` or `position_timeout`. */
+/** Returns a fix of the device, or throws `position_denied`, `position_unavailable` or `position_timeout`. */
 export default function readStorePosition() {
   return async (dispatch, getState, { adapters, correctedClock }) => {
     const permission = await adapters.location.requestPermission();

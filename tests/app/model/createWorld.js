@@ -1,15 +1,15 @@
 import { addMember } from '../../../dev/demo/accounts';
 import { createTeam } from '../../support/team';
-import { createPhone } from '../support/phone';
+import { createDevice } from '../support/device';
 import { isChangeAllowed } from './access';
 import createRandom from './createRandom';
 
 const LOST_RESPONSE_PERCENT = 15;
 
-/** Loses some responses of `phone`, and notes each synced record that its recipient had no access to. */
-function interceptRequests(world, phone, random) {
-  phone.adapters.http.setInterceptor(async (url, init, sendRequest) => {
-    const account = phone.accounts.find(({ authorization }) => authorization === init.headers.Authorization);
+/** Loses some responses of `device`, and notes each synced record that its recipient had no access to. */
+function interceptRequests(world, device, random) {
+  device.adapters.http.setInterceptor(async (url, init, sendRequest) => {
+    const account = device.accounts.find(({ authorization }) => authorization === init.headers.Authorization);
     const firstAccessIndex = account?.currentAccessIndex;
     const request = sendRequest();
     world.pendingRequests.add(request);
@@ -30,35 +30,35 @@ function interceptRequests(world, phone, random) {
 }
 
 export async function signInAccount(account) {
-  account.phone.adapters.connectivity.setOnline(true);
-  const { services } = await account.phone.signIn(account.person);
+  account.device.adapters.connectivity.setOnline(true);
+  const { services } = await account.device.signIn(account.person);
   account.authorization = services.api.getImageSource('').headers.Authorization;
 }
 
-export async function getSession({ phone, person }) {
-  return (await phone.startRuntime()).sessions.get(person.user.id);
+export async function getSession({ device, person }) {
+  return (await device.startRuntime()).sessions.get(person.user.id);
 }
 
-/** Creates two stores and three phones: the owner's, the manager's, and one that two cooks share. */
+/** Creates two stores and three devices: the owner's, the manager's, and one that two cooks share. */
 export default async function createWorld(server, seed) {
   const team = await createTeam(server);
   const { owner, manager, staff, store, otherStore } = team;
   const otherStaff = await addMember(owner, 'staff', [store, otherStore], { name: 'Bruno Dias' });
-  const phones = [await createPhone(server), await createPhone(server), await createPhone(server)];
+  const devices = [await createDevice(server), await createDevice(server), await createDevice(server)];
   const accounts = [
-    [owner, phones[0], 'owner', [store, otherStore]],
-    [manager, phones[1], 'manager', [store]],
-    [staff, phones[2], 'staff', [store]],
-    [otherStaff, phones[2], 'staff', [store, otherStore]],
-  ].map(([person, phone, role, stores]) => {
+    [owner, devices[0], 'owner', [store, otherStore]],
+    [manager, devices[1], 'manager', [store]],
+    [staff, devices[2], 'staff', [store]],
+    [otherStaff, devices[2], 'staff', [store, otherStore]],
+  ].map(([person, device, role, stores]) => {
     const access = { userId: person.user.id, role, storeIds: stores.map(({ id }) => id) };
-    return { person, phone, accesses: [access], currentAccessIndex: 0, openedRecords: new Map() };
+    return { person, device, accesses: [access], currentAccessIndex: 0, openedRecords: new Map() };
   });
 
   const world = {
     server,
     team,
-    phones,
+    devices,
     accounts,
     stores: [store, otherStore],
     random: createRandom(seed),
@@ -69,11 +69,11 @@ export default async function createWorld(server, seed) {
     losesResponses: false,
   };
   const networkRandom = createRandom(seed + 1);
-  for (const phone of phones) {
-    phone.accounts = accounts.filter((account) => account.phone === phone);
-    phone.adapters.camera.setPhotoSize({ width: 60, height: 80 });
-    phone.adapters.location.setPermission('blocked');
-    interceptRequests(world, phone, networkRandom);
+  for (const device of devices) {
+    device.accounts = accounts.filter((account) => account.device === device);
+    device.adapters.camera.setPhotoSize({ width: 60, height: 80 });
+    device.adapters.location.setPermission('blocked');
+    interceptRequests(world, device, networkRandom);
   }
   return world;
 }

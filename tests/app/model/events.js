@@ -1,4 +1,4 @@
-// What happens to phones and people between writes. Each function takes the world and a drawn account.
+// What happens to devices and people between writes. Each function takes the world and a drawn account.
 import { syncRequested } from '../../../src/state/connection/slice';
 import { signOut } from '../../../src/state/device/sessionThunks';
 import { selectFailedOperations } from '../../../src/state/queue/selectors';
@@ -6,25 +6,25 @@ import { discardOperations, resendOperations } from '../../../src/state/queue/th
 import { syncRecords } from '../../../src/state/sync/thunks';
 import { getSession, signInAccount } from './createWorld';
 
-function disconnectPhone(world, { phone }) {
-  phone.adapters.connectivity.setOnline(false);
+function disconnectDevice(world, { device }) {
+  device.adapters.connectivity.setOnline(false);
 }
 
 async function syncAccount(world, account) {
-  account.phone.adapters.connectivity.setOnline(true);
+  account.device.adapters.connectivity.setOnline(true);
   const { reduxStore } = await getSession(account);
   reduxStore.dispatch(syncRequested());
   await reduxStore.dispatch(syncRecords());
 }
 
-async function restartPhone(world, { phone }) {
-  await phone.kill();
-  phone.accounts.forEach((account) => account.openedRecords.clear());
-  await phone.startRuntime();
+async function restartDevice(world, { device }) {
+  await device.kill();
+  device.accounts.forEach((account) => account.openedRecords.clear());
+  await device.startRuntime();
 }
 
 async function signOutAndIn(world, account) {
-  const { deviceStore } = await account.phone.startRuntime();
+  const { deviceStore } = await account.device.startRuntime();
   await deviceStore.dispatch(signOut(account.person.user.id));
   account.openedRecords.clear();
   await signInAccount(account);
@@ -48,9 +48,9 @@ async function handleFailedOperation({ random }, account) {
 
 export default [
   ...Array(5).fill(syncAccount),
-  ...Array(2).fill(disconnectPhone),
+  ...Array(2).fill(disconnectDevice),
   ...Array(2).fill(handleFailedOperation),
-  restartPhone,
+  restartDevice,
   signOutAndIn,
   changeScope,
 ];

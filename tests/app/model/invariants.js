@@ -14,10 +14,10 @@ function isQueueIdle(state) {
   return isSettled && findNextBatches(operations, selectPeerOperations(state)).length === 0;
 }
 
-/** Connects every phone, and waits until each has only failed operations and those that wait for one. */
+/** Connects every device, and waits until each has only failed operations and those that wait for one. */
 export async function waitUntilIdle(world) {
   world.losesResponses = false;
-  world.phones.forEach((phone) => phone.adapters.connectivity.setOnline(true));
+  world.devices.forEach((device) => device.adapters.connectivity.setOnline(true));
   const reduxStores = (await Promise.all(world.accounts.map(getSession))).map(({ reduxStore }) => reduxStore);
   const syncAll = () => Promise.all(reduxStores.map(({ dispatch }) => dispatch(syncRecords())));
   await waitFor(async () => {
@@ -35,11 +35,11 @@ export function expectOperationsToBeIdempotent(initialState, operations) {
   expect(computeChanges(operations.flatMap((operation) => [operation, operation]))).toEqual(computeChanges(operations));
 }
 
-/** Restarts each phone offline, so that this compares what SQLite holds. */
-export async function expectPhonesToEqualDownloads({ phones, accounts }) {
-  for (const phone of phones) {
-    phone.adapters.connectivity.setOnline(false);
-    await phone.kill();
+/** Restarts each device offline, so that this compares what SQLite holds. */
+export async function expectDevicesToEqualDownloads({ devices, accounts }) {
+  for (const device of devices) {
+    device.adapters.connectivity.setOnline(false);
+    await device.kill();
   }
   for (const account of accounts) {
     const { dispatch, getState } = (await getSession(account)).reduxStore;

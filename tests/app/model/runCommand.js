@@ -16,8 +16,8 @@ import { expectOperationsToBeIdempotent } from './invariants';
  */
 export default async function runCommand(world, account, command) {
   const { random, writes } = world;
-  const { phone, person, openedRecords } = account;
-  (await phone.startRuntime()).deviceStore.dispatch(accountUnlocked(person.user.id));
+  const { device, person, openedRecords } = account;
+  (await device.startRuntime()).deviceStore.dispatch(accountUnlocked(person.user.id));
   const { dispatch, getState, subscribe } = (await getSession(account)).reduxStore;
   await dispatch(loadRemainingRecords());
   const isEligible = ({ id, role }) => command.roles.includes(role) && world.stores.some((store) => store.id === id);
@@ -48,8 +48,8 @@ export default async function runCommand(world, account, command) {
     store,
     marker,
     openRecord,
-    adapters: phone.adapters,
-    createId: phone.adapters.crypto.createUuid,
+    adapters: device.adapters,
+    createId: device.adapters.crypto.createUuid,
     listRecords: (type) => selectRecords(getState(), type).filter(({ storeId }) => !storeId || storeId === store.id),
   });
   unsubscribe();

@@ -1,7 +1,7 @@
-/** Adds `acknowledgedIds` and `failedIds` to `world`: the operations that any phone has stored with that status. */
+/** Adds `acknowledgedIds` and `failedIds` to `world`: the operations that any device has stored with that status. */
 export default function trackOutcomes(world) {
   const idsByStatus = { acknowledged: new Set(), failed: new Set() };
-  for (const { adapters } of world.phones) {
+  for (const { adapters } of world.devices) {
     const { openDatabase } = adapters.sqlite;
     adapters.sqlite.openDatabase = async (name) => {
       const connection = await openDatabase(name);

@@ -25,7 +25,7 @@ test('requestPermission makes no request once the permission is granted', async 
   expect(requestCameraPermissionsAsync).not.toHaveBeenCalled();
 });
 
-test('E13: takePhoto returns the size of the photo after its rotation is applied', async () => {
+test('takePhoto returns the size of the photo after its rotation is applied', async () => {
   // Android rotates the sensor's landscape bitmap only when both options are off.
   jest.spyOn(CameraView.prototype, 'takePictureAsync').mockImplementation(async ({ exif, skipProcessing }) => ({
     uri: 'file:///capture.jpg',

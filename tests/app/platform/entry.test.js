@@ -20,7 +20,7 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
-const createPhoneAdapters = () => createAdapters({ onBackgroundTask: jest.fn() });
+const createDeviceAdapters = () => createAdapters({ onBackgroundTask: jest.fn() });
 
 test('the production entry replaces the splash screen with sign-in', async () => {
   process.env.EXPO_PUBLIC_API_URL = 'https://api.test';
@@ -38,7 +38,7 @@ test('the production entry replaces the splash screen with sign-in', async () =>
 test('each fake adapter has a real one', () => {
   const fakeAdapters = createFakeAppAdapters({ host: globalThis.nodeHost, storage: new Map() });
 
-  expect(Object.keys(createPhoneAdapters())).toEqual(expect.arrayContaining(Object.keys(fakeAdapters)));
+  expect(Object.keys(createDeviceAdapters())).toEqual(expect.arrayContaining(Object.keys(fakeAdapters)));
 });
 
 test.each([
@@ -49,15 +49,15 @@ test.each([
 ])('EXPO_PUBLIC_API_URL %j gives apiUrl %j', (text, expectedUrl) => {
   process.env.EXPO_PUBLIC_API_URL = text;
 
-  expect(createPhoneAdapters().config.apiUrl).toBe(expectedUrl);
+  expect(createDeviceAdapters().config.apiUrl).toBe(expectedUrl);
 });
 
-test("getTimezone returns the phone's IANA zone", () => {
-  expect(createPhoneAdapters().system.getTimezone()).toBe('America/Manaus');
+test("getTimezone returns the device's IANA zone", () => {
+  expect(createDeviceAdapters().system.getTimezone()).toBe('America/Manaus');
 });
 
 test('computeSha256 asks for a SHA-256 digest of the text', async () => {
-  await createPhoneAdapters().crypto.computeSha256('1234');
+  await createDeviceAdapters().crypto.computeSha256('1234');
 
   expect(digestStringAsync).toHaveBeenCalledWith('SHA-256', '1234');
 });

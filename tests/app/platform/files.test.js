@@ -36,7 +36,7 @@ describe('photoFiles', () => {
     expect(image.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.7 });
   });
 
-  test('E2: saveJpeg moves the photo from the cache into the document directory', async () => {
+  test('saveJpeg moves the photo from the cache into the document directory', async () => {
     stubImageManipulator();
 
     await photoFiles.saveJpeg('file:///capture.jpg', 'photos/ana/1.jpg', JPEG_OPTIONS);
@@ -154,7 +154,7 @@ describe('sharing', () => {
     expect([getSharedFile().name, await getSharedFile().text()]).toEqual(['report.pdf', '%PDF']);
   });
 
-  test("sharePdf overrides the phone's font scale", async () => {
+  test("sharePdf overrides the device's font scale", async () => {
     const { printToFileAsync } = nativeModules.print;
     printToFileAsync.mockResolvedValue({ uri: writeCacheFile('7D4E.pdf', '%PDF') });
 

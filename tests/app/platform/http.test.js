@@ -10,7 +10,7 @@ const api = createApiClient({ adapters: { config: { apiUrl: 'https://api.test' }
 let startRequest;
 
 beforeEach(() => {
-  // jest-expo leaves Node's FormData in place of the one that a phone has.
+  // jest-expo leaves Node's FormData in place of the one that a device has.
   globalThis.FormData = jest.requireActual('expo/src/winter/FormData').installFormDataPatch(ReactNativeFormData);
   startRequest = jest.spyOn(NativeRequest.prototype, 'start').mockRejectedValue(new Error('Unable to resolve host'));
 });

@@ -36,7 +36,7 @@ test('watchPosition converts a fix that has no mocked field, as on iOS', async (
   });
 });
 
-test('E14: watchPosition marks a mock location', async () => {
+test('watchPosition marks a mock location', async () => {
   expect(await receiveFix({ ...FIX, mocked: true })).toMatchObject({ isMocked: true });
 });
 
@@ -44,7 +44,7 @@ test('watchPosition drops a fix with a negative accuracy', async () => {
   expect(await receiveFix({ ...FIX, coords: { ...FIX.coords, accuracy: -1 } })).toBeUndefined();
 });
 
-test('watchPosition asks for fixes while the phone stands still', async () => {
+test('watchPosition asks for fixes while the device stands still', async () => {
   await location.watchPosition(jest.fn());
 
   expect(Location.watchPositionAsync.mock.lastCall[0]).toMatchObject({ distanceInterval: 0, timeInterval: 1000 });

@@ -25,7 +25,7 @@ test('createConnection calls onConnect when the native socket connects', () => {
   expect(onConnect).toHaveBeenCalledTimes(1);
 });
 
-test('P2: a Uint8Array with CP850 bytes reaches the native socket unchanged', () => {
+test('a Uint8Array with CP850 bytes reaches the native socket unchanged', () => {
   const { socket } = openConnection();
 
   socket.write(Uint8Array.of(0x1b, 0x40, 0xc6), undefined, jest.fn());

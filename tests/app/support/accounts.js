@@ -4,9 +4,9 @@ import { savePin } from '../../../src/state/device/pinThunks';
 import { fillField, pressControl } from './ui';
 
 /** Signs in `person` and gives them `pin`, without the screens. Returns their session. */
-export async function signInWithPin(phone, person, pin) {
-  const session = await phone.signIn(person);
-  const { deviceStore } = await phone.startRuntime();
+export async function signInWithPin(device, person, pin) {
+  const session = await device.signIn(person);
+  const { deviceStore } = await device.startRuntime();
   await deviceStore.dispatch(savePin(person.user.id, pin));
   return session;
 }

@@ -13,15 +13,15 @@ export function waitForRunAnswers({ manager, runId }, answerCount) {
   });
 }
 
-/** Schedules a checklist for the staff member and shows My tasks on their phone. */
+/** Schedules a checklist for the staff member and shows My tasks on their device. */
 export async function launchStaffApp(server, checklistOptions) {
   const checklist = await createScheduledChecklist(server, checklistOptions);
-  const phone = await launchSignedInApp(server, checklist.staff, checklist.store);
+  const device = await launchSignedInApp(server, checklist.staff, checklist.store);
   await screen.findByText('Abertura');
 
   const getRun = () => checklist.manager.get(`/runs/${checklist.runId}`);
   const waitForAnswers = (answerCount) => waitForRunAnswers(checklist, answerCount);
-  return { ...checklist, phone, getRun, waitForAnswers };
+  return { ...checklist, device, getRun, waitForAnswers };
 }
 
 export async function typeReading(text) {

@@ -1,8 +1,8 @@
 import { launchSignedInApp, pressControls } from './ui';
 
-/** Returns a phone that opened the Inventory tab and then pressed each of `controlNames`. */
+/** Returns a device that opened the Inventory tab and then pressed each of `controlNames`. */
 export async function openInventory(server, person, store, ...controlNames) {
-  const phone = await launchSignedInApp(server, person, store);
+  const device = await launchSignedInApp(server, person, store);
   await pressControls('Inventory', ...controlNames);
-  return phone;
+  return device;
 }

@@ -22,16 +22,16 @@ export async function openLabelsTab(
     labelFields.map((fields) => createLabel(manager, store, { productId: product.id, ...fields })),
   );
 
-  const phone = await launchSignedInApp(server, team[role], store);
+  const device = await launchSignedInApp(server, team[role], store);
   await pressControl('Labels');
   await screen.findByLabelText(hasPrinter ? 'Cozinha · 60 × 40 mm' : 'No printer');
   await screen.findByText(product.name);
 
   async function listUploaded(collectionPath) {
-    await waitUntilSynced(phone.session);
+    await waitUntilSynced(device.session);
     return (await owner.get(`${collectionPath}?store=${store.id}&month=2026-03`)).items;
   }
-  return { ...team, phone, product, labels, listUploaded, listJobs: () => phone.fakePrinter.listJobs().map(String) };
+  return { ...team, device, product, labels, listUploaded, listJobs: () => device.fakePrinter.listJobs().map(String) };
 }
 
 export async function printOneLabel(productName = 'Molho de tomate') {
@@ -39,10 +39,10 @@ export async function printOneLabel(productName = 'Molho de tomate') {
   await pressControl('Print 1 label');
 }
 
-export async function scanQrCode(phone, text) {
+export async function scanQrCode(device, text) {
   await pressControl('Scan');
   await screen.findByText(/Point the camera/);
-  phone.adapters.camera.showQrCode(text);
+  device.adapters.camera.showQrCode(text);
 }
 
 /** Lists the text of each QR code in a ZPL job. */

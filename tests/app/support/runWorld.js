@@ -1,4 +1,4 @@
-// The store, the phone and the random steps of runProperties.test.js.
+// The store, the device and the random steps of runProperties.test.js.
 import { isAssignedTo, isRunOutstanding, listTodayRuns, listUnansweredTasks } from '@prumo/domain/checklists';
 import { addDays, addMilliseconds, getLocalDate, HOUR_MS } from '@prumo/domain/time';
 import { addMember } from '../../../dev/demo/accounts';
@@ -7,7 +7,7 @@ import { finishRun, saveAnswer } from '../../../src/state/checklists/runThunks';
 import { selectRun, selectRunPlan, selectStoreRuns } from '../../../src/state/checklists/selectors';
 import { selectStore } from '../../../src/state/scope/selectors';
 import { createTeam } from '../../support/team';
-import { createPhone } from './phone';
+import { createDevice } from './device';
 import createRandom from '../model/createRandom';
 import { waitUntilSynced } from './sync';
 
@@ -16,37 +16,37 @@ export default async function createRunWorld(server, seed) {
   const template = await createTemplate(team.owner, team.company.id, { tasks: [NUMBER_TASK, NUMBER_TASK] });
   const windows = [buildWindow('08:30', '10:30'), buildWindow('14:30', '18:30'), buildWindow('22:30', '01:30')];
   const routine = await createRoutine(team.owner, template, { storeIds: [team.store.id], windows });
-  const phone = await createPhone(server);
-  const session = await phone.signIn(team.staff);
-  return { ...team, server, routine, phone, session, random: createRandom(seed), shownDueTimes: new Map() };
+  const device = await createDevice(server);
+  const session = await device.signIn(team.staff);
+  return { ...team, server, routine, device, session, random: createRandom(seed), shownDueTimes: new Map() };
 }
 
-export function listPhoneRuns({ session, store, staff }, now) {
+export function listDeviceRuns({ session, store, staff }, now) {
   const state = session.reduxStore.getState();
   const sources = { storedRuns: selectStoreRuns(state, store.id), plan: selectRunPlan(state, store.id) };
   const runs = listTodayRuns({ ...sources, store: selectStore(state, store.id), now });
   return runs.filter((run) => isAssignedTo(run, { userId: staff.user.id, role: 'staff' }));
 }
 
-export async function reconnectPhone({ phone, session }) {
-  phone.adapters.appState.setForeground(false);
-  phone.adapters.connectivity.setOnline(true);
-  phone.adapters.appState.setForeground(true);
+export async function reconnectDevice({ device, session }) {
+  device.adapters.appState.setForeground(false);
+  device.adapters.connectivity.setOnline(true);
+  device.adapters.appState.setForeground(true);
   await waitUntilSynced(session);
 }
 
 // Windows are on the half hour and time advances by whole hours, so no step falls on a run's boundary.
 const drawTime = ({ drawInteger }) => `${String(drawInteger(24)).padStart(2, '0')}:30`;
 
-async function advanceTime({ server, phone, random }) {
+async function advanceTime({ server, device, random }) {
   const durationMs = (1 + random.drawInteger(10)) * HOUR_MS;
   await server.setTime(addMilliseconds(await server.getTime(), durationMs));
-  phone.adapters.clock.advanceTime(durationMs);
+  device.adapters.clock.advanceTime(durationMs);
   if (random.drawChance(50)) await server.runJobs();
 }
 
-async function setPhoneClock({ server, phone, random }) {
-  phone.adapters.clock.setTime(addMilliseconds(await server.getTime(), random.drawItem([-30, -5, 0, 3]) * HOUR_MS));
+async function setDeviceClock({ server, device, random }) {
+  device.adapters.clock.setTime(addMilliseconds(await server.getTime(), random.drawItem([-30, -5, 0, 3]) * HOUR_MS));
 }
 
 async function editRoutine(world) {
@@ -86,15 +86,15 @@ async function excuseRun({ owner, store, random }) {
 }
 
 async function answerRun(world) {
-  const { phone, session, random, shownDueTimes } = world;
+  const { device, session, random, shownDueTimes } = world;
   const { dispatch, getState } = session.reduxStore;
   const now = session.services.correctedClock.now().toISOString();
-  const run = random.drawItem(listPhoneRuns(world, now).filter(isRunOutstanding));
+  const run = random.drawItem(listDeviceRuns(world, now).filter(isRunOutstanding));
   if (!run) return;
 
   const isFinishing = random.drawChance(70);
   for (const task of listUnansweredTasks(run.tasks, run.answers).slice(isFinishing ? 0 : 1)) {
-    await dispatch(saveAnswer(run, { id: phone.adapters.crypto.createUuid(), taskDefId: task.id, value: 4 }));
+    await dispatch(saveAnswer(run, { id: device.adapters.crypto.createUuid(), taskDefId: task.id, value: 4 }));
   }
   if (!isFinishing) return;
   shownDueTimes.set(run.id, selectRun(getState(), run.id).dueAt);
@@ -113,5 +113,5 @@ export const STEPS = [
   editStore,
   assignAndRemoveMember,
   excuseRun,
-  setPhoneClock,
+  setDeviceClock,
 ];

@@ -1,22 +1,22 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import App from '../../../src/App';
 import { setActiveStore } from '../../../src/state/scope/thunks';
-import { createPhone } from './phone';
+import { createDevice } from './device';
 
-/** Renders the real app on `phone`. `screen` then queries this phone. */
-export function launchApp(phone) {
-  phone.view?.unmount();
-  phone.view = render(<App adapters={phone.adapters} />);
+/** Renders the real app on `device`. `screen` then queries this device. */
+export function launchApp(device) {
+  device.view?.unmount();
+  device.view = render(<App adapters={device.adapters} />);
 }
 
-/** Returns a new phone that shows Home for `person` in `store`, with their session as `phone.session`. */
-export async function launchSignedInApp(server, person, store, phoneOptions) {
-  const phone = await createPhone(server, phoneOptions);
-  phone.session = await phone.signIn(person);
-  await phone.session.reduxStore.dispatch(setActiveStore(store.id));
-  launchApp(phone);
+/** Returns a new device that shows Home for `person` in `store`, with their session as `device.session`. */
+export async function launchSignedInApp(server, person, store, deviceOptions) {
+  const device = await createDevice(server, deviceOptions);
+  device.session = await device.signIn(person);
+  await device.session.reduxStore.dispatch(setActiveStore(store.id));
+  launchApp(device);
   await screen.findAllByRole('tab');
-  return phone;
+  return device;
 }
 
 function getPressableControl(name) {

@@ -5,7 +5,7 @@ import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Evidence from '../../../forms/Evidence';
 import useFormatters from '../../../hooks/useFormatters';
-import FactList from '../FactList';
+import AttributeList from '../AttributeList';
 import KindBadge from '../monitoring/KindBadge';
 
 export default function ActionAlertCard({ alert, timezone, canOpenRun }) {
@@ -15,8 +15,8 @@ export default function ActionAlertCard({ alert, timezone, canOpenRun }) {
   return (
     <Card>
       <Evidence answer={alert}>
-        <FactList
-          facts={{ person: formatPersonName(alert.byUserName), time: formatDateTime(alert.answeredAt, timezone) }}
+        <AttributeList
+          attributes={{ person: formatPersonName(alert.byUserName), time: formatDateTime(alert.answeredAt, timezone) }}
         />
       </Evidence>
       {alert.isReplaced && <KindBadge kind="replaced" />}

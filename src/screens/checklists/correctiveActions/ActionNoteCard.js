@@ -3,7 +3,7 @@ import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import PhotoThumbnail from '../../../forms/PhotoThumbnail';
 import useFormatters from '../../../hooks/useFormatters';
-import FactList from '../FactList';
+import AttributeList from '../AttributeList';
 
 /** Shows a comment, a done report or the closing, from `listActionEvents`. */
 export default function ActionNoteCard({ event, action }) {
@@ -15,7 +15,9 @@ export default function ActionNoteCard({ event, action }) {
       <AppText variant="label">{t(`actions.events.${kind}`)}</AppText>
       <AppText>{note}</AppText>
       {photoKey && <PhotoThumbnail photoKey={photoKey} title={action.title} />}
-      <FactList facts={{ person: formatPersonName(byUserName), time: formatDateTime(occurredAt, action.timezone) }} />
+      <AttributeList
+        attributes={{ person: formatPersonName(byUserName), time: formatDateTime(occurredAt, action.timezone) }}
+      />
     </Card>
   );
 }

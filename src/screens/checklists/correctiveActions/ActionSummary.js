@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import useFormatters from '../../../hooks/useFormatters';
 import useStoreLabel from '../../../hooks/useStoreLabel';
-import FactList from '../FactList';
+import AttributeList from '../AttributeList';
 import ActionBadges from './ActionBadges';
 
 export default function ActionSummary({ action, now, showsStore = false }) {
@@ -12,7 +12,7 @@ export default function ActionSummary({ action, now, showsStore = false }) {
   const [latestAlert] = action.alerts;
   const valueText = formatAnswerValue(latestAlert.task, latestAlert);
   const value = latestAlert.isReplaced ? t('actions.replacedValue', { value: valueText }) : valueText;
-  const facts = {
+  const attributes = {
     store: showsStore && getStoreLabel(action.storeId, action.storeName),
     time: t('actions.since', { time: formatDateTime(action.openedAt, action.timezone) }),
     person: formatPersonName(action.assigneeName),
@@ -23,7 +23,7 @@ export default function ActionSummary({ action, now, showsStore = false }) {
     <>
       <AppText variant="heading">{action.title}</AppText>
       <AppText>{t('actions.alertSummary', { count: action.alertCount, value })}</AppText>
-      <FactList facts={facts} />
+      <AttributeList attributes={attributes} />
       <ActionBadges action={action} now={now} />
     </>
   );

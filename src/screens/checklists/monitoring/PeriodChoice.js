@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import useFormatters from '../../../hooks/useFormatters';
-import FactList from '../FactList';
+import AttributeList from '../AttributeList';
 import DayCountChips from './DayCountChips';
 
 /** Chooses among `dayCounts` for `usePeriodChoice`, and names the dates of a period that does not end today. */
@@ -11,7 +11,7 @@ export default function PeriodChoice({ dayCounts, period, isRecent, dayCount, on
   return (
     <>
       <DayCountChips dayCounts={dayCounts} value={dayCount} onChange={onChange} />
-      {!isRecent && <FactList facts={{ date: dates }} />}
+      {!isRecent && <AttributeList attributes={{ date: dates }} />}
     </>
   );
 }

@@ -1,17 +1,17 @@
 import AppText from '../../../components/AppText';
 import Fill from '../../../components/Fill';
 import Row from '../../../components/Row';
-import FactList from '../FactList';
+import AttributeList from '../AttributeList';
 import RunBadges from './RunBadges';
-import RunRemarks from './RunRemarks';
+import RunAnnotations from './RunAnnotations';
 
-/** The name, `facts` and badges of a run's card. `children` follows the badges. */
-export default function RunSummary({ run, facts, children }) {
+/** The name, `attributes` and badges of a run's card. `children` follows the badges. */
+export default function RunSummary({ run, attributes, children }) {
   return (
     <>
       <AppText variant="heading">{run.name}</AppText>
-      <FactList facts={facts} />
-      <RunRemarks run={run} />
+      <AttributeList attributes={attributes} />
+      <RunAnnotations run={run} />
       <Row>
         <Fill>
           <RunBadges run={run} />

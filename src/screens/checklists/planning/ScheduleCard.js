@@ -9,7 +9,7 @@ import UnsentBadge from '../../../components/UnsentBadge';
 import useCompanyStores from '../../../hooks/useCompanyStores';
 import { selectRecord } from '../../../state/records/selectors';
 import createPlanningFormatters from '../../../utils/createPlanningFormatters';
-import FactList from '../FactList';
+import AttributeList from '../AttributeList';
 import useStoreValues from './routines/useStoreValues';
 
 /** A `routine` with its `schedules` in the active store, if any, or without `routine` one standalone schedule. */
@@ -51,9 +51,9 @@ export default function ScheduleCard({ routine, schedules }) {
   return (
     <Card stripe={record.active ? 'done' : 'missed'} onPress={openForm}>
       <AppText variant="heading">{name ?? t('schedules.deletedTemplate')}</AppText>
-      <FactList
+      <AttributeList
         isMultiline
-        facts={{
+        attributes={{
           date: createPlanningFormatters(t).formatRecurrence(record),
           time: timesText,
           person: schedules.length > 0 && assigneeText,

@@ -42,7 +42,7 @@ export default function TemplateFormScreen({ route, navigation }) {
         template && {
           title: t('templates.deleteTitle'),
           message: t('templates.deleteMessage'),
-          refusalMessage: isScheduled ? t('errors.template_in_use') : null,
+          rejectionMessage: isScheduled ? t('errors.template_in_use') : null,
           onDelete: removeTemplate,
         }
       }

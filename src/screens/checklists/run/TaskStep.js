@@ -35,7 +35,7 @@ export default function TaskStep({ run, task, previousTask, onSaved, onOpenTask,
 
   const { value, photoKey } = draft;
   const problem = findAnswerProblem(task, { value, photoKey });
-  // A slow phone takes seconds to store a photo, and saving meanwhile would leave it out.
+  // A slow device takes seconds to store a photo, and saving meanwhile would leave it out.
   const canSave = problem === null && !isCapturing;
   const isPhotoMissing = isPhotoRequired(task) && !photoKey;
   const asksCorrectiveAction = isPhotoStage && isAlertValue(task, value);

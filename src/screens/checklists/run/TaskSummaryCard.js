@@ -14,7 +14,7 @@ import useActiveStore from '../../../hooks/useActiveStore';
 import useFormatters from '../../../hooks/useFormatters';
 import { selectUser } from '../../../state/scope/selectors';
 import { useTheme } from '../../../theme';
-import FactList from '../FactList';
+import AttributeList from '../AttributeList';
 
 function AnswerThumbnail({ photoKey }) {
   const { t } = useTranslation();
@@ -48,7 +48,9 @@ export default function TaskSummaryCard({ task, answer, delay, onPress }) {
         <Fill style={styles.texts}>
           {delay && !answer ? <DelayBadge opensAt={delay.opensAt} /> : <AnswerBadge task={task} answer={answer} />}
           {answer?.note ? <AppText variant="caption">{answer.note}</AppText> : null}
-          {answer && answer.byUserId !== userId && <FactList facts={{ person: formatPersonName(answer.byUserName) }} />}
+          {answer && answer.byUserId !== userId && (
+            <AttributeList attributes={{ person: formatPersonName(answer.byUserName) }} />
+          )}
         </Fill>
         {answer?.photoKey && <AnswerThumbnail photoKey={answer.photoKey} />}
         {onPress && <Icon name="chevron-right" color="secondaryText" />}

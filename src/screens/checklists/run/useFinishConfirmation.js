@@ -13,17 +13,21 @@ export default function useFinishConfirmation(run, awaitsFinish) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const hasFinishedRef = useRef(false);
-  const question = { title: t('run.finishTitle'), message: t('run.finishMessage'), confirmLabel: t('run.finishNow') };
+  const confirmation = {
+    title: t('run.finishTitle'),
+    message: t('run.finishMessage'),
+    confirmLabel: t('run.finishNow'),
+  };
 
   const [leaveRun] = useAsyncAction(async (navigationAction) => {
-    const reminder = { ...question, message: t('run.awaitsFinish'), cancelLabel: t('run.leaveUnfinished') };
+    const reminder = { ...confirmation, message: t('run.awaitsFinish'), cancelLabel: t('run.leaveUnfinished') };
     if (!hasFinishedRef.current && (await requestConfirmation(reminder))) await dispatch(finishRun(run));
     navigation.dispatch(navigationAction);
   });
   usePreventRemove(awaitsFinish, ({ data }) => leaveRun(data.action));
 
   return async function confirmFinish() {
-    if (!(await requestConfirmation(question))) return;
+    if (!(await requestConfirmation(confirmation))) return;
     await dispatch(finishRun(run));
     hasFinishedRef.current = true;
     navigation.goBack();

@@ -47,12 +47,12 @@ export default function EntryCard({ entry, now, showsStore, isEditable, onMarkAs
   }
 
   async function undoPayment() {
-    const question = {
+    const confirmation = {
       title: t(`finance.${kind}.undoTitle`),
       message: t('finance.undoMessage', { description: entry.description }),
       confirmLabel: t(`finance.${kind}.undo`),
     };
-    if (await requestConfirmation(question)) await dispatch(updateEntry(entry, { paidAt: null }));
+    if (await requestConfirmation(confirmation)) await dispatch(updateEntry(entry, { paidAt: null }));
   }
 
   const details = (

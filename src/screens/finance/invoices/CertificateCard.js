@@ -34,23 +34,23 @@ export default function CertificateCard({ certificate }) {
     .map((store) => store.name);
 
   const [changeAwareness, isChangingAwareness] = useAsyncAction(async (isEnabled) => {
-    const question = {
+    const confirmation = {
       title: t('certificates.awarenessTitle'),
       message: t('certificates.awarenessMessage'),
       confirmLabel: t('certificates.turnOn'),
     };
-    if (isEnabled && !(await requestConfirmation(question))) return;
+    if (isEnabled && !(await requestConfirmation(confirmation))) return;
     await dispatch(setAwarenessEnabled(companyId, certificate.id, isEnabled));
   });
 
   async function removeCertificate() {
-    const question = {
+    const confirmation = {
       title: t('certificates.deleteTitle'),
       message: t('certificates.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     };
-    if (await requestConfirmation(question)) await dispatch(deleteCertificate(companyId, certificate.id));
+    if (await requestConfirmation(confirmation)) await dispatch(deleteCertificate(companyId, certificate.id));
   }
 
   return (

@@ -12,13 +12,13 @@ export default function DeleteInvoiceButton({ invoice }) {
   const { requestConfirmation } = useFeedback();
 
   async function confirmDeletion() {
-    const question = {
+    const confirmation = {
       title: t('invoices.deleteTitle'),
       message: t('invoices.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     };
-    if (!(await requestConfirmation(question))) return;
+    if (!(await requestConfirmation(confirmation))) return;
     await dispatch(deleteInvoice(invoice));
     navigation.goBack();
   }

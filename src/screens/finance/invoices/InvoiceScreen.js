@@ -28,12 +28,12 @@ export default function InvoiceScreen({ route }) {
   const isEditable = isManagerRole(store.role) && !store.deletedAt;
 
   async function confirmReview() {
-    const question = {
+    const confirmation = {
       title: t('invoices.confirmReviewTitle'),
       message: t('invoices.confirmReviewMessage'),
       confirmLabel: t('common.confirm'),
     };
-    if (await requestConfirmation(question)) await dispatch(confirmInvoiceReview(invoice));
+    if (await requestConfirmation(confirmation)) await dispatch(confirmInvoiceReview(invoice));
   }
 
   function renderMainAction() {

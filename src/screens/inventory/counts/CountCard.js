@@ -15,7 +15,7 @@ export default function CountCard({ count, products, onPress }) {
   const { t } = useTranslation();
   const store = useActiveStore();
   const isFocused = useIsFocused();
-  // This tab stays mounted under the count screen, and must not merge all lines again for each figure entered there.
+  // This tab stays mounted under the count screen, and must not merge all lines again for each quantity entered there.
   const countLines = useSelector(
     (state) => selectCountLines(state, count.id),
     (previous, next) => previous === next || !isFocused,

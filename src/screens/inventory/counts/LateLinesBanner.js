@@ -6,7 +6,7 @@ import Banner from '../../../components/Banner';
 import useActiveStore from '../../../hooks/useActiveStore';
 import { selectLateLineCount, selectListOfCount } from '../../../state/inventory/selectors';
 
-/** Says that figures arrived after the count of `week`, `{storeId, weekStart}`, was submitted. */
+/** Says that quantities arrived after the count of `week`, `{storeId, weekStart}`, was submitted. */
 export default function LateLinesBanner({ week, onPress }) {
   const { t } = useTranslation();
   const isManager = isManagerRole(useActiveStore().role);

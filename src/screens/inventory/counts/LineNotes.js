@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import useFormatters from '../../../hooks/useFormatters';
 
-/** Names the author of `line`, if given, and shows the figure of each of `otherLines`. */
+/** Names the author of `line`, if given, and shows the quantity of each of `otherLines`. */
 export default function LineNotes({ line, otherLines }) {
   const { t } = useTranslation();
   const { formatPersonName, formatReading } = useFormatters();
@@ -14,7 +14,7 @@ export default function LineNotes({ line, otherLines }) {
       )}
       {otherLines.map(({ id, qty, unit, countedByName, isLate }) => (
         <AppText key={id} variant="label">
-          {t(isLate ? 'count.lateFigure' : 'count.otherFigure', {
+          {t(isLate ? 'count.lateQuantity' : 'count.otherQuantity', {
             name: formatPersonName(countedByName) ?? t('count.unknownAuthor'),
             quantity: formatReading(qty, unit),
           })}

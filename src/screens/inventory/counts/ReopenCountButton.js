@@ -15,12 +15,12 @@ export default function ReopenCountButton({ count }) {
   const isOrdered = useSelector((state) => selectListOfCount(state, count)?.status === 'ordered');
 
   async function confirmReopening() {
-    const question = {
+    const confirmation = {
       title: t('count.reopenTitle'),
       message: t('count.reopenMessage'),
       confirmLabel: t('count.reopenConfirm'),
     };
-    if (await requestConfirmation(question)) await dispatch(reopenCount(count, weekLabel));
+    if (await requestConfirmation(confirmation)) await dispatch(reopenCount(count, weekLabel));
   }
 
   if (isOrdered) {

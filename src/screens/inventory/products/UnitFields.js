@@ -44,7 +44,7 @@ export default function UnitFields({ form, previousUnit }) {
           form={form}
           name="clearsUnitValues"
           component={ChipsField}
-          label={t('products.unitChange.question', { unit: previousUnit })}
+          label={t('products.unitChange.prompt', { unit: previousUnit })}
           hint={t('products.unitChange.hint')}
           options={[
             { value: true, label: t('products.unitChange.clear') },

@@ -36,7 +36,7 @@ export default function ShoppingListCard({ list, onPress }) {
       <Row isWrapped>
         <Badge {...STATUS_STYLES[status]} label={t(`shopping.status.${status}`)} />
         {/* "Not sent" would read as an order that the supplier has not received. */}
-        <UnsentBadge groupId={list.id} waitingLabel={t('shopping.onlyOnPhone')} />
+        <UnsentBadge groupId={list.id} waitingLabel={t('shopping.onlyOnDevice')} />
         <AppText variant="heading" style={styles.total}>
           {formatMoney(computeTotalCents(list.lines))}
         </AppText>

@@ -53,12 +53,12 @@ export default function ShoppingListScreen({ navigation, route }) {
   }
 
   async function confirmOrder() {
-    const question = {
+    const confirmation = {
       title: t('shopping.orderTitle'),
       message: t('shopping.orderMessage'),
       confirmLabel: t('common.confirm'),
     };
-    if (await requestConfirmation(question)) {
+    if (await requestConfirmation(confirmation)) {
       await dispatch(orderLines(list, openLines, { closesList: true, weekLabel }));
     }
   }

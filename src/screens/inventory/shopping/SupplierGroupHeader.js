@@ -34,12 +34,12 @@ export default function SupplierGroupHeader({ store, list, group, isEditable = f
   }
 
   async function confirmCancellation() {
-    const question = {
+    const confirmation = {
       title: t('shopping.undoTitle'),
       message: t('shopping.undoMessage'),
       confirmLabel: t('common.confirm'),
     };
-    if (await requestConfirmation(question)) await dispatch(cancelOrder(list, group, { weekLabel }));
+    if (await requestConfirmation(confirmation)) await dispatch(cancelOrder(list, group, { weekLabel }));
   }
 
   return (

@@ -34,7 +34,7 @@ export default function LabelScannerScreen() {
       return <Banner message={`${t('labels.detail.notFoundTitle')}. ${t('labels.detail.notFoundMessage')}`} />;
     if (!error) return <Banner variant="info" message={t('common.loading')} />;
     if (error.code === 'forbidden') return <Banner icon="lock-outline" message={t('common.noAccess')} />;
-    return <Banner message={error.code === 'network' ? t('labels.scanner.notOnPhone') : formatError(error)} />;
+    return <Banner message={error.code === 'network' ? t('labels.scanner.notOnDevice') : formatError(error)} />;
   }
 
   return (

@@ -33,8 +33,8 @@ export default function ChosenLabelsScreen({ navigation }) {
   const previewedDraft = drafts.filter((draft) => !findProblem(draft, now)).at(-1);
 
   async function clearDrafts() {
-    const question = { title: t('labels.clearTitle'), confirmLabel: t('common.selectNone'), isDestructive: true };
-    if (!(await requestConfirmation(question))) return;
+    const confirmation = { title: t('labels.clearTitle'), confirmLabel: t('common.selectNone'), isDestructive: true };
+    if (!(await requestConfirmation(confirmation))) return;
     dispatch(replaceDrafts(store.id, []));
     navigation.goBack();
   }

@@ -32,7 +32,7 @@ export default function PrinterCard({ printer, isInUse, onUse, onEdit }) {
         )}
         <UnsentBadge groupId={printer.id} />
       </Row>
-      {!isInUse && <Button variant="secondary" isCompact label={t('printers.useOnPhone')} onPress={onUse} />}
+      {!isInUse && <Button variant="secondary" isCompact label={t('printers.useOnDevice')} onPress={onUse} />}
     </Card>
   );
 }

@@ -42,9 +42,9 @@ export default function TestLabelButton({ form, onChange }) {
   }
 
   // A Zebra without paper does not reply either, so no reply counts as "never replies" only once a label has come out.
-  function recordPrintedLabel(verdict) {
+  function recordPrintedLabel(outcome) {
     onChange({ answersStatus: test.hasAnsweredStatus });
-    setTest({ status: 'idle', verdict });
+    setTest({ status: 'idle', outcome });
   }
 
   function retryWithNextCodePage() {
@@ -54,10 +54,10 @@ export default function TestLabelButton({ form, onChange }) {
 
   return (
     <>
-      {test.verdict && (
+      {test.outcome && (
         <Banner
-          variant={test.verdict === 'correct' ? 'info' : 'warning'}
-          message={t(`printers.test.advice.${test.verdict}`)}
+          variant={test.outcome === 'correct' ? 'info' : 'warning'}
+          message={t(`printers.test.advice.${test.outcome}`)}
         />
       )}
       <Button
@@ -77,7 +77,7 @@ export default function TestLabelButton({ form, onChange }) {
         />
       )}
       {test.status === 'sent' && (
-        <Sheet title={t('printers.test.question')} onClose={closeSheet}>
+        <Sheet title={t('printers.test.prompt')} onClose={closeSheet}>
           <AppText>{t(test.printer.heightMm ? 'printers.test.checkLabel' : 'printers.test.checkRoll')}</AppText>
           <Button label={t('printers.test.correct')} onPress={() => recordPrintedLabel('correct')} />
           <Button
@@ -96,7 +96,7 @@ export default function TestLabelButton({ form, onChange }) {
             variant="secondary"
             isCompact
             label={t('printers.test.noLabel')}
-            onPress={() => setTest({ status: 'idle', verdict: 'noLabel' })}
+            onPress={() => setTest({ status: 'idle', outcome: 'noLabel' })}
           />
         </Sheet>
       )}

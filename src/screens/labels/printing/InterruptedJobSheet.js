@@ -41,7 +41,7 @@ export default function InterruptedJobSheet({ error, labels, onResume, onClose }
       <AppText>{t(`labels.failure.${error.code}`)}</AppText>
       {copyCount > 1 && (
         <NumberField
-          label={t('labels.interrupted.question', { total: copyCount })}
+          label={t('labels.interrupted.prompt', { total: copyCount })}
           hint={lastName && t('labels.interrupted.lastLabel', { name: lastName })}
           error={!isValid && printedCount !== null && t('labels.interrupted.countRange', { total: copyCount })}
           keyboardType="number-pad"

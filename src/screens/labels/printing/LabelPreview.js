@@ -8,7 +8,7 @@ const MAX_WIDTH = 288;
 const MAX_HEIGHT = 240;
 const ROLL_MARGIN_DOTS = 24;
 
-// Font sizes, as multiples of the printer font's width, at which the phone's fonts are no wider than the printer's.
+// Font sizes, as multiples of the printer font's width, at which the device's fonts are no wider than the printer's.
 const PROPORTIONAL_FONT = { sizeRatio: 0.84 };
 const MONOSPACE_FONT = { sizeRatio: 1.64, fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) };
 

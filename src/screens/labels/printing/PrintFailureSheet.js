@@ -17,7 +17,7 @@ export default function PrintFailureSheet({ error, printer, isListedAsUnprinted,
   const { system } = useAdapters();
   const { formatError } = useFormatters();
   const canAddPrinter = isManagerRole(useActiveStore().role);
-  // iOS fails connections while it asks for local network permission, and after a refusal.
+  // iOS fails connections while it asks for local network permission, and after a rejection.
   const mayLackPermission = Platform.OS === 'ios' && error.code === 'printer_unreachable';
 
   function openPrinters() {

@@ -19,12 +19,12 @@ export default function WasteEntryCard({ entry, timezone }) {
   const details = [t(`waste.reasons.${entry.reason}`), quantity && `${formatNumber(quantity)} ${entry.unit}`];
 
   async function undoEntry() {
-    const question = {
+    const confirmation = {
       title: t('waste.unlabelled.undoTitle', { name }),
       confirmLabel: t('labels.undo'),
       isDestructive: true,
     };
-    if (await requestConfirmation(question)) await dispatch(deleteWasteEntry(entry));
+    if (await requestConfirmation(confirmation)) await dispatch(deleteWasteEntry(entry));
   }
 
   return (

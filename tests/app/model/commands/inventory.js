@@ -25,18 +25,21 @@ async function createData({ owner, company, store, otherStore }) {
   }
 }
 
-async function enterFigure(context) {
+async function enterQuantity(context) {
   const { dispatch, store, adapters, drawInteger } = context;
   const product = drawProduct(context);
   if (!product) return undefined;
-  const figure = {
+  const quantity = {
     productId: product.id,
     unit: product.unit,
     qty: drawInteger(10),
     countedAt: adapters.clock.now().toISOString(),
   };
-  const [{ payload }] = await dispatch(addCountLines(getWeek(store), [figure]));
-  return { storedSql: 'SELECT FROM count_lines WHERE id = $1 AND qty = $2', values: [payload.lines[0].id, figure.qty] };
+  const [{ payload }] = await dispatch(addCountLines(getWeek(store), [quantity]));
+  return {
+    storedSql: 'SELECT FROM count_lines WHERE id = $1 AND qty = $2',
+    values: [payload.lines[0].id, quantity.qty],
+  };
 }
 
 async function submitDraftCount(context) {
@@ -105,7 +108,7 @@ async function editPrices(context) {
 export default {
   createData,
   commands: [
-    { type: 'inventoryCount/addLines', roles: KITCHEN_ROLES, run: enterFigure },
+    { type: 'inventoryCount/addLines', roles: KITCHEN_ROLES, run: enterQuantity },
     { type: 'inventoryCount/submit', roles: KITCHEN_ROLES, run: submitDraftCount },
     { type: 'shoppingList/saveLine', roles: MANAGER_ROLES, run: editShoppingLine },
     { type: 'shoppingList/order', roles: MANAGER_ROLES, run: sendOrder },

@@ -50,7 +50,7 @@ function drawOutstandingRun({ getState, store, drawItem }, isEligible) {
   return drawItem(selectStoreRuns(getState(), store.id).filter(isRunOutstanding).filter(isEligible));
 }
 
-/** A finish from another phone legitimately overrides each of these actions, so they expect no stored row. */
+/** A finish from another device legitimately overrides each of these actions, so they expect no stored row. */
 function createRunCommand(isEligible, buildThunk) {
   return async (context) => {
     const run = drawOutstandingRun(context, isEligible);

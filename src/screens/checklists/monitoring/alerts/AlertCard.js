@@ -5,7 +5,7 @@ import Touchable from '../../../../components/Touchable';
 import Evidence from '../../../../forms/Evidence';
 import useFormatters from '../../../../hooks/useFormatters';
 import useStoreLabel from '../../../../hooks/useStoreLabel';
-import FactList from '../../FactList';
+import AttributeList from '../../AttributeList';
 import KindBadge from '../KindBadge';
 import AlertStatus from './AlertStatus';
 
@@ -13,7 +13,7 @@ export default function AlertCard({ alert, showsStore = false }) {
   const getStoreLabel = useStoreLabel();
   const navigation = useNavigation();
   const { formatDateTime, formatPersonName } = useFormatters();
-  const facts = {
+  const attributes = {
     store: showsStore && getStoreLabel(alert.storeId, alert.storeName),
     checklist: alert.runName,
     person: formatPersonName(alert.byUserName),
@@ -24,7 +24,7 @@ export default function AlertCard({ alert, showsStore = false }) {
     <Card stripe={alert.resolvedAt ? 'missed' : 'late'}>
       <Touchable onPress={() => navigation.navigate('RunDetail', { runId: alert.runId })} style={styles.answer}>
         <Evidence answer={alert}>
-          <FactList facts={facts} />
+          <AttributeList attributes={attributes} />
         </Evidence>
         {alert.isReplaced && <KindBadge kind="replaced" />}
       </Touchable>

@@ -11,7 +11,7 @@ import UnsentBadge from '../../../../components/UnsentBadge';
 import useEvidenceFormatters from '../../../../hooks/useEvidenceFormatters';
 import { selectStore } from '../../../../state/scope/selectors';
 import { SIZES, useTheme } from '../../../../theme';
-import FactList from '../../FactList';
+import AttributeList from '../../AttributeList';
 
 /** Shows how the alert of `answer` was resolved, or that it is open, with a Resolve button for the store's managers. */
 export default function AlertStatus({ answer, isReplaced, resolution, storeName, timezone }) {
@@ -24,9 +24,12 @@ export default function AlertStatus({ answer, isReplaced, resolution, storeName,
   if (resolution.resolvedAt) {
     return (
       <View style={[styles.resolution, { backgroundColor: colors.surface }]}>
-        <FactList
+        <AttributeList
           isMultiline
-          facts={{ finish: formatResolver(resolution), finishTime: formatDateTime(resolution.resolvedAt, timezone) }}
+          attributes={{
+            finish: formatResolver(resolution),
+            finishTime: formatDateTime(resolution.resolvedAt, timezone),
+          }}
         />
         <AppText>{resolution.resolutionNote}</AppText>
         <UnsentBadge groupId={answer.id} />

@@ -23,12 +23,12 @@ export default function RunChangeButtons({ run }) {
   if (!isManagerRole(role) || !isRunOutstanding(run)) return null;
 
   async function confirmClosing() {
-    const question = {
+    const confirmation = {
       title: t('runActions.close.title'),
       message: `${t('runActions.close.explanation')} ${t('runActions.audited')}`,
       confirmLabel: t('common.confirm'),
     };
-    if (await requestConfirmation(question)) await dispatch(closeRun(run));
+    if (await requestConfirmation(confirmation)) await dispatch(closeRun(run));
   }
 
   const openForm = (routeName) => () => navigation.navigate(routeName, { run });

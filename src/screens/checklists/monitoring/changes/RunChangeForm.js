@@ -33,7 +33,7 @@ export default function RunChangeForm({ action, run, form, buildThunk, children 
       <Card>
         <RunSummary
           run={run}
-          facts={{ date: formatDate(run.date), time: formatRunWindow(run), person: formatRunAssignee(run) }}
+          attributes={{ date: formatDate(run.date), time: formatRunWindow(run), person: formatRunAssignee(run) }}
         />
       </Card>
       {children}

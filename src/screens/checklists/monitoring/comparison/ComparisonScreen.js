@@ -16,12 +16,12 @@ import { findShownStore } from '../../../../utils/storeFilters';
 import DayCountChips from '../DayCountChips';
 import useMonitoredStores from '../useMonitoredStores';
 import OutcomeCard from './OutcomeCard';
-import StoreFigures from './StoreFigures';
+import StoreMetrics from './StoreMetrics';
 
 const GROUPINGS = ['stores', 'people'];
 
-function hasFigures({ storeId, userId, name, previous = {}, ...figures }) {
-  return [figures, previous].flatMap(Object.values).some(Boolean);
+function hasMetrics({ storeId, userId, name, previous = {}, ...metrics }) {
+  return [metrics, previous].flatMap(Object.values).some(Boolean);
 }
 
 export default function ComparisonScreen({ navigation }) {
@@ -35,7 +35,7 @@ export default function ComparisonScreen({ navigation }) {
   const comparison = useList(getComparisonSource(storeId, dayCount));
   const { stores: storeRows = [], people = [] } = comparison.document ?? {};
   const allRows = grouping === 'stores' ? rankByProblemCount(storeRows) : people;
-  const rows = allRows.some(hasFigures) ? allRows : [];
+  const rows = allRows.some(hasMetrics) ? allRows : [];
   const findStore = (id) => stores.find((store) => store.id === id);
 
   function openHistory(row) {
@@ -45,7 +45,7 @@ export default function ComparisonScreen({ navigation }) {
 
   const renderStore = (row) => (
     <OutcomeCard title={getStoreLabel(row.storeId, row.name)} outcomes={row} onPress={() => openHistory(row)}>
-      <StoreFigures store={row} />
+      <StoreMetrics store={row} />
     </OutcomeCard>
   );
   const renderPerson = (row) => (

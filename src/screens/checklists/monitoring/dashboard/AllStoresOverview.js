@@ -5,7 +5,7 @@ import Button from '../../../../components/Button';
 import CardList from '../../../../components/CardList';
 import { hasSeveralCompanies } from '../../../../utils/storeFilters';
 import OfflineStoresBanner from '../../../stores/devices/OfflineStoresBanner';
-import FigureTiles from '../FigureTiles';
+import MetricTiles from '../MetricTiles';
 import StoreProgressCard from './StoreProgressCard';
 
 const TOTAL_FIELDS = ['doneCount', 'lateCount', 'pendingCount'];
@@ -21,8 +21,8 @@ export default function AllStoresOverview({ dashboard, setupCard }) {
 
   const header = (
     <>
-      <FigureTiles
-        figures={TOTAL_FIELDS.map((field) => ({ label: t(`dashboard.totals.${field}`), value: sumField(field) }))}
+      <MetricTiles
+        metrics={TOTAL_FIELDS.map((field) => ({ label: t(`dashboard.totals.${field}`), value: sumField(field) }))}
       />
       {openActionCount > 0 && (
         <Banner

@@ -19,7 +19,7 @@ export default function CurrentRunCard({ run, today }) {
     >
       <RunSummary
         run={run}
-        facts={{
+        attributes={{
           date: run.date !== today && formatDate(run.date),
           person: formatRunPerson(run),
           time: formatRunTime(run),

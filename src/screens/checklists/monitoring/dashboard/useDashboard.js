@@ -1,4 +1,4 @@
-import { sortByAttention } from '@prumo/domain/monitoring';
+import { sortByProblemCount } from '@prumo/domain/monitoring';
 import isDeepEqual from 'fast-deep-equal';
 import { useSelector } from 'react-redux';
 import useList, { LIVE_POLLING } from '../../../../hooks/useList';
@@ -21,7 +21,7 @@ export default function useDashboard(stores) {
     isDeepEqual,
   );
   const { syncedAt } = useSelector(selectCheckpoint);
-  const syncedList = useSyncedList(sortByAttention(syncedRows));
+  const syncedList = useSyncedList(sortByProblemCount(syncedRows));
 
   const otherStoreIds = stores.filter((store) => !syncedStores.includes(store)).map((store) => store.id);
   const source = getDashboardSource(stores.length === 1 ? stores[0].id : null);
@@ -29,5 +29,5 @@ export default function useDashboard(stores) {
   if (otherStoreIds.length === 0) return { ...syncedList, fetchedAt: syncedAt };
 
   const otherRows = cachedList.document?.stores.filter((row) => otherStoreIds.includes(row.storeId)) ?? [];
-  return { ...cachedList, records: sortByAttention([...syncedRows, ...otherRows]) };
+  return { ...cachedList, records: sortByProblemCount([...syncedRows, ...otherRows]) };
 }

@@ -4,7 +4,7 @@ import AppText from '../../../../components/AppText';
 import Card from '../../../../components/Card';
 import Evidence from '../../../../forms/Evidence';
 import useEvidenceFormatters from '../../../../hooks/useEvidenceFormatters';
-import FactList from '../../FactList';
+import AttributeList from '../../AttributeList';
 import AlertStatus from '../alerts/AlertStatus';
 import FlagBadge from '../FlagBadge';
 import KindBadge from '../KindBadge';
@@ -25,20 +25,20 @@ export default function AnswerCard({ run, answer, kind }) {
   return (
     <Card stripe={getStripeColor(answer, kind)}>
       <Evidence answer={answer}>
-        <FactList
+        <AttributeList
           isMultiline
-          facts={{ person: formatPersonName(answer.byUserName), time: formatRunInstant(answer.answeredAt, run) }}
+          attributes={{ person: formatPersonName(answer.byUserName), time: formatRunInstant(answer.answeredAt, run) }}
         />
       </Evidence>
       <AnswerLocation run={run} answer={answer} />
       {kind !== 'counted' && (
-        <View style={styles.remark}>
+        <View style={styles.annotation}>
           <KindBadge kind={kind} />
           <AppText variant="caption">{t(`evidence.kindExplanations.${kind}`)}</AppText>
         </View>
       )}
       {answer.flags.map((flag) => (
-        <View key={flag} style={styles.remark}>
+        <View key={flag} style={styles.annotation}>
           <FlagBadge flag={flag} />
           <AppText variant="caption">{t(`evidence.flagExplanations.${flag}`)}</AppText>
         </View>
@@ -58,5 +58,5 @@ export default function AnswerCard({ run, answer, kind }) {
 }
 
 const styles = StyleSheet.create({
-  remark: { gap: 4 },
+  annotation: { gap: 4 },
 });

@@ -6,7 +6,7 @@ import Fill from '../../../../components/Fill';
 import Touchable from '../../../../components/Touchable';
 import useEvidenceFormatters from '../../../../hooks/useEvidenceFormatters';
 import { SIZES } from '../../../../theme';
-import FactList from '../../FactList';
+import AttributeList from '../../AttributeList';
 import { buildMapParameters } from './RunMap';
 
 /** Where `answer` was given and when it arrived. With a position, a tap opens its map. */
@@ -15,14 +15,17 @@ export default function AnswerLocation({ run, answer }) {
   const { formatAnswerLocation, formatReceipt } = useEvidenceFormatters();
   const navigation = useNavigation();
   const location = formatAnswerLocation(answer);
-  const factList = (
-    <FactList isMultiline facts={{ location, receipt: answer.receivedAt && formatReceipt(answer.receivedAt, run) }} />
+  const attributeList = (
+    <AttributeList
+      isMultiline
+      attributes={{ location, receipt: answer.receivedAt && formatReceipt(answer.receivedAt, run) }}
+    />
   );
-  if (!location) return factList;
+  if (!location) return attributeList;
 
   return (
     <Touchable onPress={() => navigation.navigate('AnswerMap', buildMapParameters(run, [answer]))} style={styles.row}>
-      <Fill>{factList}</Fill>
+      <Fill>{attributeList}</Fill>
       <AppText variant="label" color="primary">
         {t('evidence.map')}
       </AppText>

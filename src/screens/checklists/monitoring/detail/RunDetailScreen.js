@@ -15,7 +15,7 @@ import ReportProgress from '../report/ReportProgress';
 import useReportSharing from '../report/useReportSharing';
 import ScoreCard from '../scores/ScoreCard';
 import AnswerCard from './AnswerCard';
-import RunFacts from './RunFacts';
+import RunAttributes from './RunAttributes';
 import RunMapPreview from './RunMapPreview';
 import UnansweredCard from './UnansweredCard';
 import useRunDetails from './useRunDetails';
@@ -60,7 +60,7 @@ export default function RunDetailScreen({ navigation, route }) {
         header={
           run && (
             <>
-              <RunFacts run={run} />
+              <RunAttributes run={run} />
               <RunChangeButtons run={run} />
               <ScoreCard run={run} />
               <RunMapPreview run={run} answers={entries.flatMap((entry) => entry.answer ?? [])} />

@@ -4,29 +4,29 @@ import Evidence from '../../../../forms/Evidence';
 import TaskTitle from '../../../../forms/TaskTitle';
 import useEvidenceFormatters from '../../../../hooks/useEvidenceFormatters';
 import { SIZES, useTheme } from '../../../../theme';
-import FactList from '../../FactList';
+import AttributeList from '../../AttributeList';
 
 /** One `entry` of `listRunEntries`, in brief. */
 export default function HistoryAnswerRow({ run, entry }) {
   const { colors } = useTheme();
-  const { formatPersonName, formatRunInstant, listEntryRemarks } = useEvidenceFormatters();
+  const { formatPersonName, formatRunInstant, listEntryAnnotations } = useEvidenceFormatters();
   const { task, answer } = entry;
-  const remarks = listEntryRemarks(entry).join(' · ');
+  const annotations = listEntryAnnotations(entry).join(' · ');
 
   return (
     <View style={[styles.row, { borderColor: colors.border }]}>
       {answer ? (
         <Evidence answer={answer}>
-          <FactList
-            facts={{ person: formatPersonName(answer.byUserName), time: formatRunInstant(answer.answeredAt, run) }}
+          <AttributeList
+            attributes={{ person: formatPersonName(answer.byUserName), time: formatRunInstant(answer.answeredAt, run) }}
           />
         </Evidence>
       ) : (
         <TaskTitle task={task} />
       )}
-      {remarks ? (
+      {annotations ? (
         <AppText variant="label" color={answer?.alert ? 'danger' : 'secondaryText'}>
-          {remarks}
+          {annotations}
         </AppText>
       ) : null}
     </View>

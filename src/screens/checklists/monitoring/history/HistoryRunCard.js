@@ -24,7 +24,7 @@ export default function HistoryRunCard({ run, showsStore, isExpanded, onToggle }
       <Touchable aria-expanded={isExpanded} hitSlop={SIZES.gap} onPress={onToggle} style={styles.summary}>
         <RunSummary
           run={run}
-          facts={{
+          attributes={{
             store: showsStore && getStoreLabel(run.storeId, run.storeName),
             person: formatRunPerson(run),
             time: formatRunTime(run),

@@ -2,7 +2,7 @@ import { computeAxisTicks } from '@prumo/domain/charts';
 import { computeReadingStatistics } from '@prumo/domain/monitoring';
 import { useTranslation } from 'react-i18next';
 import useFormatters from '../../../../hooks/useFormatters';
-import FigureTiles from '../FigureTiles';
+import MetricTiles from '../MetricTiles';
 import TrendChart from '../TrendChart';
 
 /** The statistics and chart of `readings`, which have one unit and are oldest first. The limits are the latest one's. */
@@ -23,8 +23,8 @@ export default function ReadingsSummary({ readings, timezone }) {
 
   return (
     <>
-      <FigureTiles
-        figures={[
+      <MetricTiles
+        metrics={[
           { label: t('readings.lowest'), value: formatNumber(minValue) },
           { label: t('readings.highest'), value: formatNumber(maxValue) },
           { label: t('evidence.outOfRange'), value: outOfRangeCount },

@@ -1,6 +1,6 @@
 import { computeScoreStatistics } from '@prumo/domain/checklists';
 import { useTranslation } from 'react-i18next';
-import FigureTiles from '../FigureTiles';
+import MetricTiles from '../MetricTiles';
 import TrendChart from '../TrendChart';
 
 // A fixed axis keeps the charts of two stores comparable.
@@ -12,8 +12,8 @@ export default function ScoresSummary({ scores, timezone }) {
   const { latestPercent, meanPercent, minPercent } = computeScoreStatistics(scores);
   return (
     <>
-      <FigureTiles
-        figures={[
+      <MetricTiles
+        metrics={[
           { label: t('scores.latest'), value: `${latestPercent}%` },
           { label: t('scores.mean'), value: `${meanPercent}%` },
           { label: t('scores.lowest'), value: `${minPercent}%` },

@@ -14,7 +14,7 @@ import { selectSchedules } from '../../../../state/checklists/selectors';
 import { selectRecord } from '../../../../state/records/selectors';
 import { selectStore } from '../../../../state/scope/selectors';
 import createPlanningFormatters from '../../../../utils/createPlanningFormatters';
-import FactList from '../../FactList';
+import AttributeList from '../../AttributeList';
 import SchedulePreview from '../SchedulePreview';
 import useSchedulePreview from '../useSchedulePreview';
 import WindowField from '../WindowField';
@@ -80,7 +80,10 @@ export default function StoreRoutineScreen({ route, navigation }) {
       form={form}
       onSubmit={saveSchedules}
     >
-      <FactList isMultiline facts={{ date: formatRecurrence(routine), time: formatWindows(routine.windows) }} />
+      <AttributeList
+        isMultiline
+        attributes={{ date: formatRecurrence(routine), time: formatWindows(routine.windows) }}
+      />
       {!routine.isEditable && (
         <Banner
           variant="info"

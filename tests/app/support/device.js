@@ -12,19 +12,19 @@ const SAFE_AREA_METRICS = {
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
-const phones = [];
+const devices = [];
 
 afterEach(async () => {
-  const usedPhones = phones.splice(0);
-  await Promise.all(usedPhones.map((phone) => phone.kill()));
-  await Promise.all(usedPhones.map((phone) => phone.fakePrinter.stop()));
+  const usedDevices = devices.splice(0);
+  await Promise.all(usedDevices.map((device) => device.kill()));
+  await Promise.all(usedDevices.map((device) => device.fakePrinter.stop()));
   // A test that expects a crash report takes it out of recordedErrors.
-  const [unexpectedError] = usedPhones.flatMap((phone) => phone.adapters.crashReporter.recordedErrors);
+  const [unexpectedError] = usedDevices.flatMap((device) => device.adapters.crashReporter.recordedErrors);
   if (unexpectedError) throw unexpectedError;
 });
 
-/** Returns a phone with a fresh install, fake `adapters` and the server's time. It renders nothing by itself. */
-export async function createPhone(server, { languageTags = ['en-US'], storage = new Map() } = {}) {
+/** Returns a device with a fresh install, fake `adapters` and the server's time. It renders nothing by itself. */
+export async function createDevice(server, { languageTags = ['en-US'], storage = new Map() } = {}) {
   const host = globalThis.nodeHost;
   const options = {
     apiUrl: server.apiUrl,
@@ -37,22 +37,22 @@ export async function createPhone(server, { languageTags = ['en-US'], storage = 
   const fakePrinter = await startFakePrinterServer();
   const tcpSocket = createFakeTcpSocket({ openTransport: fakePrinter.openTransport, clock: sharedAdapters.clock });
 
-  const phone = {
+  const device = {
     adapters: { ...sharedAdapters, sqlite: createFakeSqlite(host.SQL), tcpSocket },
-    /** The printer that every socket of this phone reaches. */
+    /** The printer that every socket of this device reaches. */
     fakePrinter,
     /** The render result while the app is on screen. */
     view: null,
 
     async startRuntime() {
-      const runtime = getRuntime(phone.adapters);
+      const runtime = getRuntime(device.adapters);
       await runtime.start();
       return runtime;
     },
 
     /** Signs in `person`, an API client, without the form. Returns their session: `{reduxStore, services}`. */
     async signIn(person) {
-      const { deviceStore, sessions } = await phone.startRuntime();
+      const { deviceStore, sessions } = await device.startRuntime();
       await deviceStore.dispatch(signIn({ email: person.user.email, password: DEMO_PASSWORD }));
       const session = sessions.get(person.user.id);
       await session.reduxStore.dispatch(syncRecords());
@@ -61,14 +61,14 @@ export async function createPhone(server, { languageTags = ['en-US'], storage = 
 
     /** Ends the app's process. Storage stays, and the next start gets a new runtime. */
     async kill() {
-      phone.view?.unmount();
-      phone.view = null;
-      await getRuntime(phone.adapters).stop();
-      phone.adapters.clock.clearAllTimers();
-      phone.adapters = { ...phone.adapters };
+      device.view?.unmount();
+      device.view = null;
+      await getRuntime(device.adapters).stop();
+      device.adapters.clock.clearAllTimers();
+      device.adapters = { ...device.adapters };
     },
   };
-  phone.adapters.clock.setTime(await server.getTime());
-  phones.push(phone);
-  return phone;
+  device.adapters.clock.setTime(await server.getTime());
+  devices.push(device);
+  return device;
 }

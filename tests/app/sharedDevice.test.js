@@ -3,7 +3,7 @@ import { DEMO_PASSWORD } from '../../dev/demo/accounts';
 import { createTeam } from '../support/team';
 import { openSetting, signInWithPin, submitSignInForm, typePin } from './support/accounts';
 import { answerReading, launchStaffApp } from './support/checklists';
-import { createPhone } from './support/phone';
+import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
 import { waitForRetryDelay } from './support/sync';
 import { fillField, launchApp, launchSignedInApp, pressControl } from './support/ui';
@@ -14,20 +14,20 @@ const LOCK_SCREEN_TITLE = 'Who is using the phone?';
 
 const server = setUpServer();
 
-/** Shows Home for the staff member Ana on a phone where the manager Marcos is signed in too. */
-async function launchSharedPhone() {
+/** Shows Home for the staff member Ana on a device where the manager Marcos is signed in too. */
+async function launchSharedDevice() {
   const { manager, staff } = await createTeam(server);
-  const phone = await createPhone(server);
-  await signInWithPin(phone, manager, MANAGER_PIN);
-  phone.session = await signInWithPin(phone, staff, STAFF_PIN);
-  launchApp(phone);
+  const device = await createDevice(server);
+  await signInWithPin(device, manager, MANAGER_PIN);
+  device.session = await signInWithPin(device, staff, STAFF_PIN);
+  launchApp(device);
   await screen.findByText(/^Ana · /);
-  return phone;
+  return device;
 }
 
-async function restartApp(phone) {
-  await phone.kill();
-  launchApp(phone);
+async function restartApp(device) {
+  await device.kill();
+  launchApp(device);
 }
 
 function suspendApp({ adapters }, durationMs) {
@@ -48,8 +48,8 @@ async function typeWrongPins(attemptCount) {
 const findManagerHome = () => screen.findByRole('tab', { name: 'Finance' });
 
 test('a PIN switches accounts while offline', async () => {
-  const phone = await launchSharedPhone();
-  phone.adapters.connectivity.setOnline(false);
+  const device = await launchSharedDevice();
+  device.adapters.connectivity.setOnline(false);
 
   await chooseManager();
   await typePin(MANAGER_PIN);
@@ -58,7 +58,7 @@ test('a PIN switches accounts while offline', async () => {
 });
 
 test("one person's PIN does not open another's account", async () => {
-  await launchSharedPhone();
+  await launchSharedDevice();
 
   await chooseManager();
   await typePin(STAFF_PIN);
@@ -82,7 +82,7 @@ test('adding a second account makes both people choose a PIN', async () => {
 });
 
 test('cancelling "Add account" leads to the lock screen, not to the previous account', async () => {
-  await launchSharedPhone();
+  await launchSharedDevice();
   await openSetting('Switch account');
   await pressControl('Add account');
   await screen.findByLabelText('Sign in');
@@ -93,59 +93,59 @@ test('cancelling "Add account" leads to the lock screen, not to the previous acc
   expect(await screen.findByText('Enter your PIN')).toBeOnTheScreen();
 });
 
-test('a shared phone is locked after a restart', async () => {
-  await restartApp(await launchSharedPhone());
+test('a shared device is locked after a restart', async () => {
+  await restartApp(await launchSharedDevice());
 
   expect(await screen.findByText(LOCK_SCREEN_TITLE)).toBeOnTheScreen();
 });
 
 test('a second account that has not chosen its PIN needs its password after a restart', async () => {
   const { manager, staff } = await createTeam(server);
-  const phone = await createPhone(server);
-  await signInWithPin(phone, staff, STAFF_PIN);
-  await phone.signIn(manager);
+  const device = await createDevice(server);
+  await signInWithPin(device, staff, STAFF_PIN);
+  await device.signIn(manager);
 
-  await restartApp(phone);
+  await restartApp(device);
   await pressControl('Marcos Lima');
 
   expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
 });
 
 test('after a 401 the remaining account still needs its PIN, also across a restart', async () => {
-  const phone = await launchSharedPhone();
-  await phone.session.services.api.post('/auth/logout');
-  phone.adapters.appState.setForeground(true);
+  const device = await launchSharedDevice();
+  await device.session.services.api.post('/auth/logout');
+  device.adapters.appState.setForeground(true);
   await screen.findByText('Your session has ended. Sign in again.');
 
-  await restartApp(phone);
+  await restartApp(device);
   await pressControl('Marcos Lima');
 
   expect(await screen.findByText('Enter your PIN')).toBeOnTheScreen();
 });
 
-test('a shared phone is locked after 15 minutes in the background', async () => {
-  suspendApp(await launchSharedPhone(), 15 * 60_000);
+test('a shared device is locked after 15 minutes in the background', async () => {
+  suspendApp(await launchSharedDevice(), 15 * 60_000);
 
   expect(await screen.findByText(LOCK_SCREEN_TITLE)).toBeOnTheScreen();
 });
 
 test('locking closes a confirmation that was left open', async () => {
-  const phone = await launchSharedPhone();
+  const device = await launchSharedDevice();
   await openSetting('Sign out');
   await screen.findByText('Sign out of this phone?');
 
-  suspendApp(phone, 15 * 60_000);
+  suspendApp(device, 15 * 60_000);
 
   await screen.findByText(LOCK_SCREEN_TITLE);
   await waitFor(() => expect(screen.queryByText('Sign out of this phone?')).not.toBeOnTheScreen());
 });
 
 test('wrong PINs add up across a restart', async () => {
-  const phone = await launchSharedPhone();
+  const device = await launchSharedDevice();
   await chooseManager();
   await typeWrongPins(2);
 
-  await restartApp(phone);
+  await restartApp(device);
   await pressControl('Marcos Lima');
   await typeWrongPins(1);
 
@@ -153,11 +153,11 @@ test('wrong PINs add up across a restart', async () => {
 });
 
 test('after five wrong PINs only the password opens the account, also across a restart', async () => {
-  const phone = await launchSharedPhone();
+  const device = await launchSharedDevice();
   await chooseManager();
   await typeWrongPins(5);
 
-  await restartApp(phone);
+  await restartApp(device);
   await pressControl('Marcos Lima');
   expect(await screen.findByText('The PIN was blocked after too many wrong attempts.')).toBeOnTheScreen();
 
@@ -166,8 +166,8 @@ test('after five wrong PINs only the password opens the account, also across a r
   expect(await screen.findByText('Choose a 4-digit PIN')).toBeOnTheScreen();
 });
 
-test("a colleague's account can be removed from the phone without its PIN", async () => {
-  await launchSharedPhone();
+test("a colleague's account can be removed from the device without its PIN", async () => {
+  await launchSharedDevice();
   await chooseManager();
 
   await pressControl('Remove from this phone');
@@ -178,17 +178,17 @@ test("a colleague's account can be removed from the phone without its PIN", asyn
 });
 
 test("a locked account's queue uploads under its own author", async () => {
-  const { phone, manager, waitForAnswers } = await launchStaffApp(server);
-  phone.adapters.http.setInterceptor((url, init, sendRequest) =>
+  const { device, manager, waitForAnswers } = await launchStaffApp(server);
+  device.adapters.http.setInterceptor((url, init, sendRequest) =>
     url.endsWith('/answers') ? Promise.reject(new TypeError('Network request failed')) : sendRequest(),
   );
   await pressControl('Abertura');
   await answerReading('4');
-  await waitForRetryDelay(phone.session);
-  await signInWithPin(phone, manager, MANAGER_PIN);
+  await waitForRetryDelay(device.session);
+  await signInWithPin(device, manager, MANAGER_PIN);
 
-  phone.adapters.http.setInterceptor(null);
-  phone.adapters.connectivity.setOnline(true);
+  device.adapters.http.setInterceptor(null);
+  device.adapters.connectivity.setOnline(true);
 
   expect(await waitForAnswers(1)).toMatchObject([{ value: 4, byUserName: 'Ana Souza' }]);
 });

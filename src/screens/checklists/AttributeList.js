@@ -16,15 +16,15 @@ const ICONS_BY_KIND = {
 };
 
 /**
- * Captions with an icon each. `facts` maps keys of ICONS_BY_KIND to texts, and empty ones are left out.
+ * Captions with an icon each. `attributes` maps keys of ICONS_BY_KIND to texts, and empty ones are left out.
  * Short texts share a line. A long one is truncated to one line, unless `isMultiline`.
  */
-export default function FactList({ facts, isMultiline = false }) {
-  const entries = Object.entries(facts).filter(([, text]) => text);
+export default function AttributeList({ attributes, isMultiline = false }) {
+  const entries = Object.entries(attributes).filter(([, text]) => text);
   return (
     <View style={styles.list}>
       {entries.map(([kind, text]) => (
-        <Row key={kind} gap={4} style={styles.fact}>
+        <Row key={kind} gap={4} style={styles.attribute}>
           <Icon name={ICONS_BY_KIND[kind]} color="secondaryText" size={16} />
           <AppText variant="caption" numberOfLines={isMultiline ? 0 : 1} ellipsizeMode="middle" style={styles.text}>
             {text}
@@ -37,6 +37,6 @@ export default function FactList({ facts, isMultiline = false }) {
 
 const styles = StyleSheet.create({
   list: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 4 },
-  fact: { maxWidth: '100%', alignItems: 'flex-start' },
+  attribute: { maxWidth: '100%', alignItems: 'flex-start' },
   text: { flexShrink: 1, lineHeight: 17 },
 });

@@ -3,11 +3,11 @@ import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Row from '../../../components/Row';
 
-/** A row with one tile per `{label, value}` in `figures`. */
-export default function FigureTiles({ figures }) {
+/** A row with one tile per `{label, value}` in `metrics`. */
+export default function MetricTiles({ metrics }) {
   return (
     <Row style={styles.row}>
-      {figures.map(({ label, value }) => (
+      {metrics.map(({ label, value }) => (
         <Card key={label} accessible aria-label={`${label}: ${value}`} style={styles.tile}>
           <AppText variant="display" numberOfLines={1} adjustsFontSizeToFit>
             {value}

@@ -8,8 +8,8 @@ import { useTheme } from '../../../../theme';
 const PROBLEM_FIELDS = ['missedCount', 'openActionCount', 'overdueActionCount', 'expiredContainerCount'];
 const FIELDS = ['onTimePercent', ...PROBLEM_FIELDS, 'discardCount', 'wasteCents', 'isCountDone'];
 
-/** A table of the figures of a comparison's `store` beside those of the previous period. An auditor has fewer. */
-export default function StoreFigures({ store }) {
+/** A table of the metrics of a comparison's `store` beside those of the previous period. An auditor has fewer. */
+export default function StoreMetrics({ store }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatBoolean, formatNumber } = useFormatters();
@@ -19,16 +19,16 @@ export default function StoreFigures({ store }) {
     isCountDone: formatBoolean,
   };
 
-  function renderFigure(field) {
-    const label = t(`comparison.figures.${field}`);
+  function renderMetric(field) {
+    const label = t(`comparison.metrics.${field}`);
     const formatValue = formattersByField[field] ?? formatNumber;
-    const [current, previous] = [store, store.previous].map((figures) => formatValue(figures[field]));
+    const [current, previous] = [store, store.previous].map((metrics) => formatValue(metrics[field]));
     const isProblem = PROBLEM_FIELDS.includes(field) && store[field] > 0;
     return (
       <Row
         key={field}
         gap={4}
-        aria-label={t('comparison.figureLabel', { label, current, previous })}
+        aria-label={t('comparison.metricLabel', { label, current, previous })}
         style={[styles.row, { borderColor: colors.border }]}
       >
         <AppText variant="caption" style={styles.label}>
@@ -55,7 +55,7 @@ export default function StoreFigures({ store }) {
           {t('comparison.current')}
         </AppText>
       </Row>
-      {FIELDS.filter((field) => field in store).map(renderFigure)}
+      {FIELDS.filter((field) => field in store).map(renderMetric)}
     </View>
   );
 }

@@ -4,15 +4,15 @@ import AppText from '../../../../components/AppText';
 import Card from '../../../../components/Card';
 import UnsentBadge from '../../../../components/UnsentBadge';
 import useEvidenceFormatters from '../../../../hooks/useEvidenceFormatters';
-import FactList from '../../FactList';
+import AttributeList from '../../AttributeList';
 import RunBadges from '../RunBadges';
-import RunRemarks from '../RunRemarks';
+import RunAnnotations from '../RunAnnotations';
 
-export default function RunFacts({ run }) {
+export default function RunAttributes({ run }) {
   const { t } = useTranslation();
   const { formatPersonName, formatReceipt, formatRunAssignee, formatRunInstant, formatRunWindow } =
     useEvidenceFormatters();
-  const facts = {
+  const attributes = {
     person: t('evidence.assignedTo', { name: formatRunAssignee(run) }),
     time: formatRunWindow(run),
     finish: run.finishedAt && t('evidence.finishedBy', { name: formatPersonName(run.finishedByUserName) }),
@@ -23,8 +23,8 @@ export default function RunFacts({ run }) {
   return (
     <Card>
       <RunBadges run={run} />
-      <FactList isMultiline facts={facts} />
-      <RunRemarks run={run} />
+      <AttributeList isMultiline attributes={attributes} />
+      <RunAnnotations run={run} />
       {summarizeExtraAnswers(run).map(({ byUserName, answerCount, lastAnsweredAt }) => (
         <AppText key={byUserName + lastAnsweredAt} variant="caption">
           {t('evidence.extraAnswers', {
