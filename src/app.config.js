@@ -8,7 +8,8 @@ const buildNumber = process.env.BUILD_NUMBER || '1';
 const googleMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
 const PORTUGUESE_PERMISSION_TEXTS = {
-  NSCameraUsageDescription: 'O Prumo usa a câmera para fotografar as tarefas e ler o QR code das etiquetas.',
+  NSCameraUsageDescription:
+    'O Prumo usa a câmera para fotografar tarefas e documentos e para ler QR codes de etiquetas e de acesso.',
   NSLocationWhenInUseUsageDescription: 'O Prumo registra onde cada tarefa do checklist foi feita.',
   NSLocalNetworkUsageDescription: 'O Prumo usa a rede local para enviar etiquetas à impressora da cozinha.',
   // Never requested, but expo-location links CoreMotion, and Apple rejects an upload without it (ITMS-90683).
@@ -16,7 +17,8 @@ const PORTUGUESE_PERMISSION_TEXTS = {
 };
 
 const ENGLISH_PERMISSION_TEXTS = {
-  NSCameraUsageDescription: 'Prumo uses the camera to photograph tasks and to read the QR code on labels.',
+  NSCameraUsageDescription:
+    'Prumo uses the camera to photograph tasks and documents, and to read label and sign-in QR codes.',
   NSLocationWhenInUseUsageDescription: 'Prumo records where each checklist task was done.',
   NSLocalNetworkUsageDescription: 'Prumo uses the local network to send labels to the kitchen printer.',
   NSMotionUsageDescription: 'Prumo does not read your physical activity. This access is part of its location module.',
