@@ -30,13 +30,13 @@ export const INCIDENTS = {
   'Centro/Abertura da cozinha/11': LATE,
   'Pinheiros/Temperaturas da tarde/4': LATE,
   'Pinheiros/Abertura da cozinha/8': {
-    answers: { 5: { value: false, note: 'Dois potes de molho sem etiqueta. Descartei.' } },
+    answers: { 6: { value: false, note: 'Dois potes de molho sem etiqueta. Descartei.' } },
     resolutionNote: 'Equipe da noite orientada a etiquetar antes de guardar.',
   },
   'Pinheiros/Temperaturas da manhã/10': { clockOffsetMs: HOUR_MS },
   'Manaus/Temperaturas da manhã/0': { answerCount: 2 },
   'Manaus/Abertura da cozinha/1': {
-    answers: { 6: { value: false, note: 'Formigas perto do estoque seco. Limpei e afastei os sacos da parede.' } },
+    answers: { 8: { value: false, note: 'Formigas perto do estoque seco. Limpei e afastei os sacos da parede.' } },
   },
   'Manaus/Temperaturas da tarde/2': UNANSWERED,
   'Manaus/Abertura da cozinha/3': LATE,

@@ -1,6 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { attachEquipment, buildEquipmentList, createEquipmentFormSchema, expandTasks } from '@prumo/domain/checklists';
+import {
+  attachEquipment,
+  buildEquipmentList,
+  createEquipmentFormSchema,
+  expandTasks,
+  STARTER_TEMPLATES,
+} from '@prumo/domain/checklists';
 
 const FRIDGE_TASK = {
   id: 'fridge',
@@ -86,4 +92,15 @@ test('the equipment form rejects a name that differs from another only in case a
   const { error } = createEquipmentFormSchema(['Câmara fria']).safeParse({ name: ' camara FRIA', kind: 'fridge' });
 
   assert.equal(error.issues[0].params.reason, 'equipment_name_taken');
+});
+
+test('every starter template asks for a fridge or freezer reading per piece of equipment', () => {
+  const tasks = STARTER_TEMPLATES.flatMap((template) => template.tasks).filter(
+    ({ evidence, title }) => evidence === 'number' && /geladeira|freezer/i.test(title),
+  );
+
+  assert.deepEqual(
+    tasks.map((task) => task.equipmentKind),
+    ['fridge', 'freezer', 'fridge', 'freezer'],
+  );
 });
