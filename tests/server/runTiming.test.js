@@ -28,6 +28,15 @@ test('an answer that a fast clock dates within the window is early by its receip
   assert.equal((await completeRun(staff, '09:00')).finishedEarly, true);
 });
 
+test('a finish that a fast clock dates after the due time is on time by its receipt', async () => {
+  const { staff, setTime, completeRun, getRun } = await createRunTimeline(server);
+  setTime('09:50');
+
+  await completeRun(staff, '10:20');
+
+  assert.equal((await getRun()).finishedLate, false);
+});
+
 test('an answer 15 minutes before the start is not early', async () => {
   const { staff, setTime, completeRun } = await createRunTimeline(server);
   setTime('07:45');

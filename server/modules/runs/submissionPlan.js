@@ -49,7 +49,9 @@ function buildRunProgress({ run, shownRun, templateVersion, countedAnswers, fini
 }
 
 /** Returns the fields of an accepted finish, which ends an excuse, and the stored answers that it leaves out. */
-function planFinish(member, { finishId, finishedAt, receivedAt }, tasks, answers) {
+function planFinish(member, { finishId, finishedAt: deviceFinishedAt, receivedAt }, tasks, answers) {
+  // A fast device clock can date a finish after its receipt.
+  const finishedAt = deviceFinishedAt < receivedAt ? deviceFinishedAt : receivedAt;
   const { extraAnswerIds, ...timing } = resolveFinish({ tasks, answers, userId: member.userId, finishedAt });
   const receipt = { finishId, finishReceivedAt: receivedAt, finishedByUserId: member.userId };
   return { finish: { ...receipt, ...timing, excusedAt: null, excuseReason: null }, extraAnswerIds };
