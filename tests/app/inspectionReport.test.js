@@ -56,7 +56,7 @@ test('the PDF lists an alert with its author, limits, corrective action and reso
   );
 });
 
-test('the PDF marks the alert of a corrected reading as replaced', async () => {
+test('the PDF marks the alert of a corrected reading as replaced, outside the total', async () => {
   const checklist = await createScheduledChecklist(server, { tasks: [FREEZER_TASK] });
   const answers = [19, -19].map((value) => checklist.buildFirstAnswer({ value }));
   await checklist.staff.post(`/runs/${checklist.runId}/answers`, { answers });
@@ -64,6 +64,7 @@ test('the PDF marks the alert of a corrected reading as replaced', async () => {
   const { html } = await shareReport(await openReportForm(checklist));
 
   expect(getPlainText(html)).toContain('19 °C at most −18 °C Replaced answer No corrective action noted');
+  expect(getPlainText(html)).toMatch(/ 0 alerts /i);
 });
 
 test("the PDF opens with each day's temperatures, their limits, authors and marks", async () => {

@@ -53,3 +53,26 @@ test('a correction marks an alert that a device has already synced as replaced',
     [true],
   );
 });
+
+test('a correction marks a notification that a device has already synced as replaced', async () => {
+  const { manager, sendAnswer } = await createFreezerChecklist();
+  await sendAnswer({ value: 19 });
+  const replica = await downloadReplica(manager);
+
+  await sendAnswer({ value: -19 });
+  await replica.sync();
+
+  assert.deepEqual(
+    replica.list('notification').map((notification) => notification.isReplaced),
+    [true],
+  );
+});
+
+test('GET /comparison does not count the alert of a replaced reading', async () => {
+  const { manager, sendAnswer } = await createFreezerChecklist();
+  await sendAnswer({ value: 19 });
+
+  await sendAnswer({ value: -9 });
+
+  assert.equal((await manager.get('/comparison')).stores[0].alertCount, 1);
+});

@@ -1,6 +1,7 @@
 import { queryRows } from '../../database/rows.js';
 import { buildActionCountsSql } from '../correctiveActions/readingQueries.js';
 import { buildExpiredDocumentCountSql } from '../documents/queries.js';
+import { IS_REPLACED_SQL } from './replacedAnswers.js';
 
 export async function listStoreTimezones(client, storeIds) {
   const rows = await queryRows(client, 'SELECT DISTINCT timezone FROM stores WHERE id = ANY($1)', [storeIds]);
@@ -38,6 +39,7 @@ export function countCurrentRuns(client, { storeIds, localDates, now }) {
 /**
  * Counts the scheduled runs that are finished or past due, and their alerts: one row per store and one per user.
  * A run belongs to whoever finished it, or else to its assignee, and an alert to the answer's author.
+ * The alert of a replaced answer does not count.
  */
 export function countOutcomes(client, { storeIds, localPeriods, now }) {
   return queryRows(
@@ -62,7 +64,7 @@ export function countOutcomes(client, { storeIds, localPeriods, now }) {
        SELECT a.by_user_id, 'alert'
        FROM alerts JOIN answers a USING (id) JOIN runs r ON r.id = a.run_id
        WHERE alerts.store_id = s.id AND alerts.created_at >= period."startAt"
-         AND r.date BETWEEN period."from" AND period."to"
+         AND r.date BETWEEN period."from" AND period."to" AND NOT ${IS_REPLACED_SQL}
      ) outcomes ON true
      LEFT JOIN users u ON u.id = outcomes.user_id
      WHERE s.id = ANY($1)

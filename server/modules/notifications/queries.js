@@ -1,4 +1,5 @@
 import { queryRows } from '../../database/rows.js';
+import { IS_REPLACED_SQL } from '../monitoring/replacedAnswers.js';
 
 /** Stores one notification per user in `userIds`, unless that user already has it. */
 export async function insertNotifications(client, userIds, { companyId, storeId, type, refId, sendAt, data }) {
@@ -38,7 +39,8 @@ export function buildNotificationsSql(userIdSql) {
   // With scope as a join, PostgreSQL sorts all of the user's notifications instead of reading one page in index order.
   return `
     WITH scope AS (SELECT store_id, role FROM member_scopes WHERE user_id = ${userIdSql} AND NOT is_store_deleted)
-    SELECT n.id, n.user_id, n.store_id, n.type, n.ref_id, n.send_at, n.data, n.read_at
+    SELECT n.id, n.user_id, n.store_id, n.type, n.ref_id, n.send_at, n.data, n.read_at,
+      coalesce((SELECT ${IS_REPLACED_SQL} FROM answers a WHERE a.id = n.ref_id), false) AS is_replaced
     FROM notifications n
     LEFT JOIN runs r ON n.type = 'task_late' AND r.id = n.ref_id
     WHERE n.user_id = ${userIdSql}

@@ -24,7 +24,7 @@ function renderExcusedRuns(runs, { t, formatters }) {
 export default function renderSummary(report, localization) {
   const { runs } = report;
   const entries = runs.flatMap((run) => run.rows.map((row) => ({ run, row })));
-  const alerts = entries.filter(({ row }) => row.hasAlert);
+  const alerts = entries.filter(({ row }) => row.hasAlert && !row.isReplaced);
   const missedRuns = runs.filter((run) => run.status === 'missed');
   const excusedRuns = runs.filter((run) => run.status === 'excused');
   const earlyCount = runs.filter((run) => run.timing === 'early').length;

@@ -3,7 +3,7 @@ import { getFormatters } from '../../hooks/useFormatters';
 
 const MAX_DETAIL_COUNT = 3;
 
-function describeNotification(i18n, { type, variant, store, sendAt, data }) {
+function describeNotification(i18n, { type, variant, store, sendAt, data, isReplaced }) {
   const { formatAnswerValue, formatDate, formatMoney, formatTime } = getFormatters(i18n);
   const describeDeadline = (name, instant) =>
     i18n.t(`notifications.details.${type}`, { name, time: formatTime(instant, store.timezone) });
@@ -19,7 +19,8 @@ function describeNotification(i18n, { type, variant, store, sendAt, data }) {
   if (isAboutBill({ type })) return `${data.description}: ${formatMoney(data.amountCents)}`;
 
   const task = { evidence: data.value === false ? 'check' : 'number', unit: data.unit };
-  return `${data.taskTitle}: ${formatAnswerValue(task, data)} (${data.runName})`;
+  const text = `${data.taskTitle}: ${formatAnswerValue(task, data)} (${data.runName})`;
+  return isReplaced ? `${i18n.t('evidence.kinds.replaced')} · ${text}` : text;
 }
 
 /** Returns the `title` and `body` of a group. With `isRedacted`, the body has no details. */
