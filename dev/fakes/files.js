@@ -1,7 +1,9 @@
 /** Records what the app hands to the share sheet, and passes it to `onShare`. */
 export function createFakeSharing(onShare) {
   const sharedItems = [];
+  let hasExport = false;
   async function recordItem(item) {
+    hasExport ||= 'fileName' in item;
     sharedItems.push(item);
     onShare?.(item);
   }
@@ -12,6 +14,11 @@ export function createFakeSharing(onShare) {
     sharePdf: recordItem,
     shareStoredFile: recordItem,
     viewStoredFile: recordItem,
+    async deleteExports() {
+      hasExport = false;
+    },
+    /** Tells whether a device's cache would hold a shared file. */
+    hasExport: () => hasExport,
   };
 }
 
@@ -23,6 +30,7 @@ export function createFakeDocumentPicker() {
       nextFiles = [];
       return files.map(({ name, blob }) => ({ name, sizeBytes: blob.size, uploadPart: blob }));
     },
+    deleteCopies: async () => {},
     /** Sets the `{name, blob}` files that the user chooses next. */
     setNextFiles(files) {
       nextFiles = files;

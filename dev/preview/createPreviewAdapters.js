@@ -68,7 +68,7 @@ export default async function createPreviewAdapters(apiUrl) {
     sqlite: createFakeSqlite(SQL, storage),
     tcpSocket: createFakeTcpSocket({ openTransport: createPrinterTransport(apiUrl), clock: adapters.clock }),
     sharing: createFakeSharing(downloadSharedItem),
-    documentPicker: { pickFiles },
+    documentPicker: { pickFiles, deleteCopies: async () => {} },
     crashReporter: { recordError: console.error },
   };
 }

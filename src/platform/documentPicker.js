@@ -1,5 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
+import { deleteIfExists } from './fileSystem';
+
+// expo-document-picker copies each picked file into this subdirectory of the cache, on Android and on iOS.
+const COPY_DIRECTORY_NAME = 'DocumentPicker';
 
 function convertAsset({ name, uri }) {
   const file = new File(uri);
@@ -11,4 +15,5 @@ export default {
     const { canceled, assets } = await getDocumentAsync({ type: mimeTypes, multiple: isMultiple });
     return canceled ? [] : assets.map(convertAsset);
   },
+  deleteCopies: async () => deleteIfExists(new Directory(Paths.cache, COPY_DIRECTORY_NAME)),
 };

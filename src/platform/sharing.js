@@ -11,9 +11,11 @@ const A4_PAGE = { width: 595, height: 842, margins: { top: 36, right: 36, bottom
 const TEXT_ZOOM_PERCENT = 100;
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
+const getExportDirectory = () => new Directory(Paths.cache, 'exports');
+
 /** Deletes the previous export, which the receiving app could still read after the share sheet closed. */
 function prepareExportFile(fileName) {
-  const directory = new Directory(Paths.cache, 'exports');
+  const directory = getExportDirectory();
   deleteIfExists(directory);
   directory.create();
   // fileName can hold a store's name, with path separators or characters that a file URI rejects.
@@ -60,4 +62,6 @@ export default {
     await new File(uri).move(file);
     await shareAsync(file.uri, { mimeType: 'application/pdf' });
   },
+
+  deleteExports: async () => deleteIfExists(getExportDirectory()),
 };

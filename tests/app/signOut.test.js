@@ -121,3 +121,12 @@ test('a draft is kept when the connection drops right after the next sign-in', a
   await reduxStore.dispatch(loadRemainingRecords());
   expect(selectRecords(reduxStore.getState(), 'countDraft')).toEqual([draft]);
 });
+
+test('signing out deletes the last export from the cache', async () => {
+  const { device, signOutPerson } = await signInNewUser();
+  await device.adapters.sharing.shareFile({ fileName: 'people.csv', mimeType: 'text/csv', text: 'Ana' });
+
+  await signOutPerson();
+
+  expect(device.adapters.sharing.hasExport()).toBe(false);
+});

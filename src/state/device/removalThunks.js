@@ -2,6 +2,7 @@ import { reportUnexpectedError } from '../../utils/AppError';
 import { notifyPeers } from '../queue/peerThunks';
 import { selectUnsentCount } from '../queue/selectors';
 import { clearDownloadedData, deleteAccountData } from './accountData';
+import deleteCachedFiles from './deleteCachedFiles';
 import { deletePin } from './pinThunks';
 import { getTokenKey } from './secureKeys';
 import { accountDataDeleted, accountDeleted, accountSignedOut } from './slice';
@@ -19,6 +20,7 @@ function removeAccount(userId) {
       adapters.secureStorage.removeItem(getTokenKey(userId)),
       dispatch(deletePin(userId)),
       session?.close(),
+      deleteCachedFiles(adapters),
     ]);
     // A full disk must not fail a sign-out or an account deletion.
     await clearDownloadedData(adapters, userId).catch((error) => reportUnexpectedError(adapters, error));

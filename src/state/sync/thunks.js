@@ -4,6 +4,7 @@ import { deleteOperations } from '../../database/operationQueries';
 import { deleteServerRecords, readCheckpoint, writeChanges, writeCheckpoint } from '../../database/recordQueries';
 import { reportUnexpectedError, serializeError } from '../../utils/AppError';
 import buildPath from '../../utils/buildPath';
+import deleteCachedFiles from '../device/deleteCachedFiles';
 import { selectAcknowledgedIds } from '../queue/selectors';
 import { selectProfile, selectRecentStoreIds } from '../scope/selectors';
 import { keepOnlyStoreActive } from '../scope/thunks';
@@ -44,7 +45,7 @@ function fetchNextPage() {
 
 /** Stores the downloaded pages and deletes the operations whose results they hold, in one transaction. */
 function commitPages() {
-  return async (dispatch, getState, { database }) => {
+  return async (dispatch, getState, { adapters, database }) => {
     const pages = selectPages(getState());
     // A download holds every write that was acknowledged before its first request, and possibly no later one.
     const { isReset, sentAt, acknowledgedIds: operationIds } = pages[0];
@@ -62,6 +63,7 @@ function commitPages() {
     });
     const changes = pages.flatMap((page) => page.changes);
     dispatch(syncCommitted({ checkpoint, isReset, changes, operationIds, hasLostAccess }));
+    if (hasLostAccess) await deleteCachedFiles(adapters);
   };
 }
 

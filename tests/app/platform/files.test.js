@@ -125,6 +125,14 @@ describe('sharing', () => {
     expect(new Directory(Paths.cache, 'exports').list().map((file) => file.name)).toEqual(['second.csv']);
   });
 
+  test('deleteExports deletes the last export', async () => {
+    await shareCsv('people.csv');
+
+    await sharing.deleteExports();
+
+    expect(getSharedFile().exists).toBe(false);
+  });
+
   function viewPdf() {
     const uri = writeCacheFile('stored.pdf', '%PDF');
     return sharing.viewStoredFile({ uri, fileName: 'licence.pdf', mimeType: 'application/pdf' });
@@ -172,6 +180,15 @@ describe('documentPicker', () => {
     nativeModules.documentPicker.getDocumentAsync.mockResolvedValue({ canceled: false, assets });
 
     expect(await pickXmlFiles()).toEqual([{ name: 'nota.xml', sizeBytes: 6, uploadPart: expect.any(File) }]);
+  });
+
+  test('deleteCopies deletes the cached copy of a picked file', async () => {
+    new Directory(Paths.cache, 'DocumentPicker').create();
+    const uri = writeCacheFile('DocumentPicker/5E7A.pfx', 'PKCS12');
+
+    await documentPicker.deleteCopies();
+
+    expect(new File(uri).exists).toBe(false);
   });
 
   test('pickFiles returns no file when the user cancels', async () => {
