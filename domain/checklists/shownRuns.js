@@ -1,13 +1,15 @@
 // An offline device can show a run under values that its schedule no longer has. A schedule keeps those values in
 // `replacedVersions`, each `{startTime, dueTime, timezone, assigneeKey, replacedAt}`, oldest first.
 import { listFieldChanges } from '../collections/index.js';
-import { addMilliseconds, DAY_MS } from '../time/index.js';
-import { getAssigneeKey } from './assignees.js';
+import { addDays, addMilliseconds, DAY_MS, getLocalDate } from '../time/index.js';
+import { getAssigneeKey, isAssignedTo, parseAssigneeKey } from './assignees.js';
 import { applyExtension } from './runChanges.js';
 import { buildRunWindow } from './runs.js';
 
 const MAX_VERSION_COUNT = 20;
 const MAX_VERSION_AGE_MS = 7 * DAY_MS;
+// Longer than MAX_VERSION_AGE_MS, because an answer past this limit is rejected.
+const FORMER_ASSIGNEE_DAY_COUNT = 30;
 
 export function buildScheduleVersion(schedule, { timezone }) {
   return { startTime: schedule.startTime, dueTime: schedule.dueTime, timezone, assigneeKey: getAssigneeKey(schedule) };
@@ -29,6 +31,16 @@ function listRecentVersions(schedule, run) {
 
 export function isRecentAssignee(schedule, run, assignee) {
   return listRecentVersions(schedule, run).some(({ assigneeKey }) => assigneeKey === getAssigneeKey(assignee));
+}
+
+/** Tells whether `schedule` is assigned to `member`, or was until at most 30 days before `date`. */
+export function isScheduleAssignee(schedule, member, date) {
+  const formerAssignees = schedule.replacedVersions
+    .filter(
+      ({ replacedAt, timezone }) => date <= addDays(getLocalDate(replacedAt, timezone), FORMER_ASSIGNEE_DAY_COUNT),
+    )
+    .map(({ assigneeKey }) => parseAssigneeKey(assigneeKey));
+  return [schedule, ...formerAssignees].some((assignment) => isAssignedTo(assignment, member));
 }
 
 /** Returns the window from `startAt` to `dueAt` if a device can have shown it for `run`, and otherwise null. */

@@ -32,6 +32,16 @@ ALTER TABLE schedules
 CREATE INDEX ON schedules (routine_id) WHERE routine_id IS NOT NULL;
 CREATE INDEX ON schedules (company_id, next_run_at) WHERE active AND deleted_at IS NULL;
 
+-- assignee_history has no times, so each former assignee counts as replaced by the schedule's last save.
+UPDATE schedules s SET replaced_versions = (
+  SELECT jsonb_agg(jsonb_build_object(
+    'startTime', s.start_time, 'dueTime', s.due_time, 'timezone', stores.timezone, 'assigneeKey', assignee_key,
+    'replacedAt', to_char(s.saved_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')))
+  FROM unnest(s.assignee_history) assignee_key WHERE assignee_key <> coalesce(s.assignee_id::text, s.assignee_role)
+)
+FROM stores WHERE stores.id = s.store_id AND cardinality(s.assignee_history) > 1;
+ALTER TABLE schedules DROP COLUMN assignee_history;
+
 CALL sync.track_changes('routines', 'routine', 'SELECT company_id, NULL::uuid, id FROM changed');
 CALL sync.track_changes('routines', 'template', 'SELECT company_id, NULL::uuid, template_id FROM changed',
   '{template_id, active, deleted_at}');

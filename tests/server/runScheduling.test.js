@@ -130,6 +130,25 @@ test('a previous assignee can deliver their answers', async () => {
   assert.equal(run.status, 'done');
 });
 
+for (const [date, expectedStatus] of [
+  ['2026-04-01', 200],
+  ['2026-04-02', 403],
+]) {
+  test(`an assignee replaced on 2026-03-02 gets ${expectedStatus} for the run of ${date}`, async () => {
+    const { manager, staff, template, schedule } = await createScheduledChecklist(server);
+    await manager.put(`/schedules/${schedule.id}`, { ...schedule, assigneeId: manager.user.id });
+    server.clock.setTime(`${date}T12:00:00Z`);
+
+    const response = await staff.send('POST', `/runs/${deriveRunId(schedule.id, date)}/answers`, {
+      scheduleId: schedule.id,
+      date,
+      answers: [buildAnswer(template.tasks[0], server.clock.now(), { value: 4 })],
+    });
+
+    assert.equal(response.status, expectedStatus);
+  });
+}
+
 test("answers to the schedule's previous template are accepted under that template", async () => {
   const { manager, staff, company, template, schedule, runId, buildFirstAnswer } =
     await createScheduledChecklist(server);

@@ -29,7 +29,11 @@ const readRowSet = async ({ name, columnList }) => new Set(await queryRows(pool,
 await migrateDatabase({ pool, logger }, { count: FIRST_RELEASE_MIGRATION_COUNT });
 await pool.query(await readFile(new URL('../support/firstReleaseRows.sql', import.meta.url), 'utf8'));
 const firstReleaseTables = await listDataTables(pool);
-for (const table of firstReleaseTables) table.rows = await readRowSet(table);
+for (const table of firstReleaseTables) {
+  // A later migration moves this column of schedules into replaced_versions.
+  table.columnList = table.columnList.replace(/assignee_history, |, assignee_history$/, '');
+  table.rows = await readRowSet(table);
+}
 await migrateDatabase({ pool, logger });
 
 const { companyId, storeId, riceId, oilId, supplierId } = await queryRow(
@@ -63,6 +67,15 @@ test("an upgrade gives a task's open alerts one corrective action, and a resolve
     [1, 'Porta fechada'],
     [2, null],
   ]);
+});
+
+test("an upgrade keeps a schedule's former assignee, as replaced by its last save", async () => {
+  const { replacedVersions, savedAt } = await queryRow(pool, 'SELECT replaced_versions, saved_at FROM schedules');
+
+  assert.deepEqual(
+    replacedVersions.map(({ assigneeKey, replacedAt }) => [assigneeKey, replacedAt]),
+    [['manager', savedAt]],
+  );
 });
 
 test('an upgrade keeps the lines of each count', async () => {

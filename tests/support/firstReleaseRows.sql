@@ -22,7 +22,7 @@ INSERT INTO templates VALUES (get_id('template'), get_id('company'), 2);
 INSERT INTO template_versions VALUES (get_id('company'), get_id('template'), 2, 'Abertura', 'abertura', false,
   '[{"title": "Câmara fria"}]');
 INSERT INTO schedules VALUES (get_id('schedule'), get_id('company'), get_id('store'), get_id('template'), NULL, 'staff',
-  '{staff}', ARRAY[get_id('template')], '{1,2}', '08:00', '10:00', true, now(), '2026-03-03', now(), 2);
+  '{manager,staff}', ARRAY[get_id('template')], '{1,2}', '08:00', '10:00', true, now(), '2026-03-03', now(), 2);
 INSERT INTO runs VALUES (get_id('run'), get_id('company'), get_id('store'), get_id('schedule'), get_id('template'), 2,
   NULL, 'staff', '2026-03-02', now(), now(), now(), now(), now(), get_id('finish'), now(), get_id('user'), NULL, true);
 INSERT INTO photos VALUES (get_id('photo'), get_id('company'), get_id('store'), 'sha256', get_id('user'), now());

@@ -1,5 +1,5 @@
 import { CHECKLIST_ROLES, isManagerRole, isMonitoringRole, MONITORING_ROLES } from '@prumo/domain/access';
-import { deriveRunId, isAssignedTo } from '@prumo/domain/checklists';
+import { deriveRunId, isAssignedTo, isScheduleAssignee, parseAssigneeKey } from '@prumo/domain/checklists';
 import { dateSchema } from '@prumo/domain/validation';
 import { findRow } from '../../database/rows.js';
 import { ForbiddenError, NotFoundError } from '../../http/errors.js';
@@ -23,29 +23,37 @@ export async function requireRunReadAccess(request, dependencies) {
   return member;
 }
 
-/** Returns the schedule from which the device derived `runId` before the server created that run, or null. */
-async function findDerivingSchedule(pool, request, runId) {
+/** Returns `{storeId, scheduleId, date}` of a run that the device derived before the server created it, or null. */
+async function findDerivedRun(pool, request, runId) {
   if (!request.body?.scheduleId) return null;
   const scheduleId = readRequestId(request, 'body.scheduleId');
   const date = parseInput(dateSchema, request.body.date, 'body.date');
-  return deriveRunId(scheduleId, date) === runId ? findRow(pool, 'schedules', scheduleId) : null;
+  if (deriveRunId(scheduleId, date) !== runId) return null;
+
+  const schedule = await findRow(pool, 'schedules', scheduleId);
+  return schedule && { storeId: schedule.storeId, scheduleId, date };
+}
+
+/** Includes previous assignees, whose devices can hold unsent answers. */
+async function isRunAssignee(pool, member, run) {
+  const assignments = [run, ...(run.previousAssignees ?? []).map(parseAssigneeKey)];
+  if (assignments.some((assignment) => isAssignedTo(assignment, member))) return true;
+  if (!run.scheduleId) return false;
+  return isScheduleAssignee(await findRow(pool, 'schedules', run.scheduleId), member, run.date);
 }
 
 /**
- * Admits the store's managers, the run's assignees, and previous assignees who are still in the store.
+ * Admits the store's managers, and the run's assignees who are still in the store.
  * Sets `request.target`, so that the submission need not read the run again.
  */
 export async function requireRunAnswerAccess(request, { pool }) {
   const runId = readRequestId(request, 'params.id');
   const snapshot = await findRunSnapshot(pool, runId);
-  const assignment = snapshot
-    ? { ...snapshot.run, assigneeHistory: [snapshot.assigneeHistory, snapshot.run.previousAssignees].flat() }
-    : await findDerivingSchedule(pool, request, runId);
-  if (!assignment) throw new NotFoundError(`Run ${runId} does not exist`);
+  const run = snapshot?.run ?? (await findDerivedRun(pool, request, runId));
+  if (!run) throw new NotFoundError(`Run ${runId} does not exist`);
 
-  const member = requireStoreRequestAccess(request, assignment.storeId, CHECKLIST_ROLES);
-  const wasAssigned = [member.userId, member.role].some((assignee) => assignment.assigneeHistory?.includes(assignee));
-  if (!isManagerRole(member.role) && !isAssignedTo(assignment, member) && !wasAssigned) {
+  const member = requireStoreRequestAccess(request, run.storeId, CHECKLIST_ROLES);
+  if (!isManagerRole(member.role) && !(await isRunAssignee(pool, member, run))) {
     throw new ForbiddenError(`Run ${runId} is assigned to someone else`);
   }
   request.target = { runId, snapshot };

@@ -2,7 +2,7 @@ import { prepareStatement, queryRow, queryRows } from '../../database/rows.js';
 
 // xmin is the id of the transaction that last wrote the row.
 const FIND_SNAPSHOT = prepareStatement(`
-  SELECT r.*, r.xmin AS revision, (SELECT assignee_history FROM schedules WHERE id = r.schedule_id),
+  SELECT r.*, r.xmin AS revision,
     (SELECT json_build_object('name', name, 'timezone', timezone, 'lat', lat, 'lng', lng, 'radiusM', radius_m)
      FROM stores WHERE id = r.store_id) AS store,
     (SELECT json_build_object('templateId', template_id, 'version', version, 'name', name, 'tasks', tasks,
@@ -25,13 +25,13 @@ export async function findRunSnapshot(client, runId) {
   const row = await queryRow(client, FIND_SNAPSHOT, [runId]);
   if (!row) return null;
 
-  const { revision, assigneeHistory, store, currentVersion, answers, ...run } = row;
+  const { revision, store, currentVersion, answers, ...run } = row;
   const storedAnswers = answers.map((answer) => ({
     ...answer,
     answeredAt: new Date(answer.answeredAt).toISOString(),
     receivedAt: new Date(answer.receivedAt).toISOString(),
   }));
-  return { run, revision, assigneeHistory, store, currentVersion, storedAnswers };
+  return { run, revision, store, currentVersion, storedAnswers };
 }
 
 // With an array parameter instead of JSON, PostgreSQL would plan this statement again on each execution.

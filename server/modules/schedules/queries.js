@@ -33,7 +33,7 @@ export function lockSchedules(client, scheduleIds) {
   return queryRows(client, 'SELECT * FROM schedules WHERE id = ANY($1) FOR NO KEY UPDATE', [scheduleIds]);
 }
 
-const EDITABLE_COLUMNS = `template_id, assignee_id, assignee_role, assignee_history, template_history,
+const EDITABLE_COLUMNS = `template_id, assignee_id, assignee_role, template_history,
   replaced_versions, routine_id, window_id, weekdays, month_day, month_interval, start_date, start_time, due_time,
   active, saved_at, next_run_date, next_run_at, version, deleted_at`;
 
@@ -42,7 +42,7 @@ export async function upsertSchedules(client, schedules) {
     `INSERT INTO schedules (id, company_id, store_id, ${EDITABLE_COLUMNS})
      SELECT * FROM json_to_recordset($1) AS input (
        id uuid, "companyId" uuid, "storeId" uuid, "templateId" uuid, "assigneeId" uuid, "assigneeRole" text,
-       "assigneeHistory" text[], "templateHistory" uuid[], "replacedVersions" jsonb, "routineId" uuid, "windowId" uuid,
+       "templateHistory" uuid[], "replacedVersions" jsonb, "routineId" uuid, "windowId" uuid,
        weekdays integer[], "monthDay" integer, "monthInterval" integer, "startDate" date, "startTime" text,
        "dueTime" text, active boolean, "savedAt" timestamptz, "nextRunDate" date, "nextRunAt" timestamptz,
        version integer, "deletedAt" timestamptz)

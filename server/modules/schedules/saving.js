@@ -1,5 +1,5 @@
 // Every write of a schedule goes through `saveSchedules`, under `lockPlanning`.
-import { addReplacedVersion, buildScheduleVersion, getAssigneeKey, rescheduleRun } from '@prumo/domain/checklists';
+import { addReplacedVersion, buildScheduleVersion, rescheduleRun } from '@prumo/domain/checklists';
 import { listFieldChanges } from '@prumo/domain/collections';
 import { addDays, getLocalDate } from '@prumo/domain/time';
 import { insertRuns, lockUnfinishedRuns, updateRuns } from '../runs/schedulingQueries.js';
@@ -15,11 +15,10 @@ export function getFirstOpenRunDate(now) {
 
 /** Devices may hold unsent answers under any assignee, template or window that the schedule has had. */
 function extendHistories({ schedule, store, previousSchedule = schedule, previousStore, now }) {
-  const { assigneeHistory = [], templateHistory = [], replacedVersions = [] } = previousSchedule;
+  const { templateHistory = [], replacedVersions = [] } = previousSchedule;
   const previousVersion = buildScheduleVersion(previousSchedule, previousStore);
   const version = buildScheduleVersion(schedule, store);
   return {
-    assigneeHistory: [...new Set([...assigneeHistory, getAssigneeKey(schedule)])],
     templateHistory: [...new Set([...templateHistory, schedule.templateId])],
     replacedVersions: addReplacedVersion(replacedVersions, { previousVersion, version, now }),
   };

@@ -10,14 +10,7 @@ import { insertScheduleEvents } from './events.js';
 import { findNamedTemplate, lockPlanning } from './queries.js';
 import { saveSchedules } from './saving.js';
 
-export function toPublicSchedule({
-  assigneeHistory,
-  templateHistory,
-  replacedVersions,
-  nextRunDate,
-  nextRunAt,
-  ...schedule
-}) {
+export function toPublicSchedule({ templateHistory, replacedVersions, nextRunDate, nextRunAt, ...schedule }) {
   return schedule;
 }
 
