@@ -4,16 +4,18 @@ import { idSchema } from '@prumo/domain/validation';
 import { z } from 'zod';
 import { authorizeRequest } from '../../http/authorize.js';
 import { ForbiddenError, NotFoundError } from '../../http/errors.js';
-import { requireRowRole, requireStoreRole } from '../../http/policies.js';
+import { readRequestId, requireRowRole } from '../../http/policies.js';
 import { sendStream } from '../../http/sendStream.js';
 import { readUploadedFile } from '../../http/upload.js';
 import { validateQuery } from '../../http/validate.js';
 import { isAssignedActionPhoto } from '../correctiveActions/readingQueries.js';
+import { requireEvidenceAccess } from '../stores/evidenceAccess.js';
 import { listPhotoRuns } from './queries.js';
 import { openPhoto, savePhoto } from './service.js';
 import { readThumbnail } from './thumbnails.js';
 
-const requirePhotoUploadAccess = requireStoreRole(CHECKLIST_ROLES, 'query.store');
+const requirePhotoUploadAccess = (request, { pool }) =>
+  requireEvidenceAccess(pool, request.user, readRequestId(request, 'query.store'));
 const uploadQuerySchema = z.object({ store: idSchema, id: idSchema });
 
 /** Admits the store's managers and auditors, the uploader, and the assignees of its run or corrective action. */

@@ -68,12 +68,20 @@ export function findOtherOwner(client, member) {
   );
 }
 
-/** Replaces the stores of each of `members`, which have `id` and `storeIds`. */
+/**
+ * Replaces the stores of each of `members`, which have `id` and `storeIds`. The rows of deleted stores stay: they are
+ * outside the scope, and admit only the evidence that the member has yet to send.
+ */
 export async function replaceMemberStores(client, companyId, members) {
-  await client.query('DELETE FROM member_stores WHERE member_id = ANY($1)', [members.map(({ id }) => id)]);
+  await client.query(
+    `DELETE FROM member_stores ms USING stores s
+     WHERE ms.member_id = ANY($1) AND s.id = ms.store_id AND s.deleted_at IS NULL`,
+    [members.map(({ id }) => id)],
+  );
   await client.query(
     `INSERT INTO member_stores (company_id, member_id, store_id)
-     SELECT $1, id, unnest("storeIds") FROM json_to_recordset($2) AS input (id uuid, "storeIds" uuid[])`,
+     SELECT $1, id, unnest("storeIds") FROM json_to_recordset($2) AS input (id uuid, "storeIds" uuid[])
+     ON CONFLICT DO NOTHING`,
     [companyId, JSON.stringify(members)],
   );
 }

@@ -11,6 +11,7 @@ import { runTransaction } from '../../database/pool.js';
 import { findRow, lockRow } from '../../database/rows.js';
 import { insertOnce } from '../../database/writes.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.js';
+import { requireBeforeDeletion } from '../stores/evidenceAccess.js';
 import { insertRuns } from './schedulingQueries.js';
 import { requireTemplateVersion } from './submissionPlan.js';
 import { findRunSnapshot } from './submissionQueries.js';
@@ -42,6 +43,7 @@ export function createUnscheduledRun({ pool, clock }, member, { id, templateId, 
     }
     const store = await findRow(client, 'stores', storeId);
     const run = buildUnscheduledRun({ id, templateId, assigneeId: member.userId, date }, store);
+    if (store.deletedAt) requireBeforeDeletion(store, [run.startAt]);
     const { row } = await insertOnce(client, 'runs', { ...run, companyId: member.companyId, templateVersion });
     if (row.assigneeId !== member.userId) throw new ForbiddenError(`id ${id} belongs to someone else's run`);
     return addRunStatus(row, clock.now().toISOString());

@@ -3,8 +3,10 @@ import { deriveRunId, isAssignedTo, isScheduleAssignee, parseAssigneeKey } from 
 import { dateSchema } from '@prumo/domain/validation';
 import { findRow } from '../../database/rows.js';
 import { ForbiddenError, NotFoundError } from '../../http/errors.js';
-import { requireStoreRequestAccess, requireRowRole, requireScopeRole, readRequestId } from '../../http/policies.js';
+import { requireRowRole, requireScopeRole, readRequestId } from '../../http/policies.js';
+import { requireWritableStores } from '../../http/scope.js';
 import { parseInput } from '../../http/validate.js';
+import { requireEvidenceAccess } from '../stores/evidenceAccess.js';
 import { findRunSnapshot } from './submissionQueries.js';
 
 const HISTORY_PARAMETERS = ['from', 'to', 'userId', 'flag'];
@@ -21,6 +23,10 @@ export async function requireRunReadAccess(request, dependencies) {
     throw new ForbiddenError(`Run ${request.row.id} is assigned to someone else`);
   }
   return member;
+}
+
+export function requireRunStartAccess(request, { pool }) {
+  return requireEvidenceAccess(pool, request.user, readRequestId(request, 'body.storeId'));
 }
 
 /** Returns `{storeId, scheduleId, date}` of a run that the device derived before the server created it, or null. */
@@ -52,17 +58,24 @@ export async function requireRunAnswerAccess(request, { pool }) {
   const run = snapshot?.run ?? (await findDerivedRun(pool, request, runId));
   if (!run) throw new NotFoundError(`Run ${runId} does not exist`);
 
-  const member = requireStoreRequestAccess(request, run.storeId, CHECKLIST_ROLES);
+  const member = await requireEvidenceAccess(pool, request.user, run.storeId);
   if (!isManagerRole(member.role) && !(await isRunAssignee(pool, member, run))) {
     throw new ForbiddenError(`Run ${runId} is assigned to someone else`);
   }
-  request.target = { runId, snapshot };
+  request.target = { runId, storeId: run.storeId, snapshot };
+  return member;
+}
+
+/** Like `requireRunAnswerAccess`, but rejects a deleted store. */
+export async function requireRunWriteAccess(request, dependencies) {
+  const member = await requireRunAnswerAccess(request, dependencies);
+  requireWritableStores(member, [request.target.storeId]);
   return member;
 }
 
 /** Admits the store's managers, and sets `request.target`. */
 export async function requireRunChangeAccess(request, dependencies) {
-  const member = await requireRunAnswerAccess(request, dependencies);
+  const member = await requireRunWriteAccess(request, dependencies);
   if (!isManagerRole(member.role)) throw new ForbiddenError('Requires role owner or manager in the store');
   return member;
 }

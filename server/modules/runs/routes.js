@@ -1,4 +1,3 @@
-import { CHECKLIST_ROLES } from '@prumo/domain/access';
 import {
   ANSWER_FLAGS,
   createRunSchema,
@@ -14,7 +13,6 @@ import { createTextSchema, dateSchema, idSchema, MAX_NAME_LENGTH, pageFields } f
 import { z } from 'zod';
 import { authorizeRequest } from '../../http/authorize.js';
 import { handleLimitedRead } from '../../http/limitedReads.js';
-import { requireStoreRole } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
 import { cancelRun, closeRun, excuseRun, extendRun, reassignRun } from './actions.js';
 import { createUnscheduledRun } from './creation.js';
@@ -23,11 +21,11 @@ import {
   requireRunChangeAccess,
   requireRunListAccess,
   requireRunReadAccess,
+  requireRunStartAccess,
+  requireRunWriteAccess,
 } from './policies.js';
 import { getRun, listRuns } from './reading.js';
 import { finishRun, submitAnswers } from './submission.js';
-
-const requireRunStartAccess = requireStoreRole(CHECKLIST_ROLES, 'body.storeId');
 
 const listQuerySchema = z
   .object({
@@ -125,7 +123,7 @@ export function addRunRoutes(router, dependencies) {
 
   router.post(
     '/runs/:id/cancel',
-    authorizeRequest(requireRunAnswerAccess),
+    authorizeRequest(requireRunWriteAccess),
     validateBody(runActionSchema),
     async (request, response) => {
       response.json(await cancelRun(dependencies, request.member, request.target, request.body));

@@ -1,4 +1,4 @@
-// `target` is `{runId, snapshot}`, from requireRunAnswerAccess. `snapshot` is null for a run that only the device has derived.
+// `target` is from requireRunAnswerAccess. Its `snapshot` is null for a run that only the device has derived.
 import { addRunStatus, hasDelayedTasks } from '@prumo/domain/checklists';
 import { runTransaction } from '../../database/pool.js';
 import { isAlertAnswer, openAlerts } from './alerts.js';

@@ -1,8 +1,9 @@
 import { listUnansweredTasks, resolveFinish } from '@prumo/domain/checklists';
-import { getLocalDate } from '@prumo/domain/time';
+import { getInstant, getLocalDate } from '@prumo/domain/time';
 import { findRow } from '../../database/rows.js';
 import { BadRequestError, ForbiddenError } from '../../http/errors.js';
 import { expandAnsweredVersion } from '../equipment/runTasks.js';
+import { requireBeforeDeletion } from '../stores/evidenceAccess.js';
 import { findTemplateVersion } from '../templates/queries.js';
 import { buildAnswerRows, listNewAnswers } from './answers.js';
 import { resolveShownRun } from './shownRun.js';
@@ -57,10 +58,17 @@ function planFinish(member, { finishId, finishedAt: deviceFinishedAt, receivedAt
   return { finish: { ...receipt, ...timing, excusedAt: null, excuseReason: null }, extraAnswerIds };
 }
 
+/** Lists the start of the run's date, and the times that the device gave to the answers and the finish. */
+function listSubmissionInstants(run, { answers, finishedAt }) {
+  const answerInstants = answers.map((answer) => answer.answeredAt);
+  return [getInstant(run.date, '00:00', run.timezone), ...answerInstants, finishedAt].filter(Boolean);
+}
+
 /** Validates `submission` against `snapshot`, and returns the `run` and `newAnswers` to store. Writes nothing. */
 export async function planSubmission(client, member, snapshot, submission) {
   const { run, revision, store, storedAnswers } = snapshot;
   const { finishId, sentAt, receivedAt } = submission;
+  if (store.deletedAt) requireBeforeDeletion(store, listSubmissionInstants(run, submission));
   const answeredVersion = await resolveAnsweredVersion(client, member, snapshot, submission);
   const templateVersion = await expandAnsweredVersion(client, run, answeredVersion, submission);
   const shownRun = await resolveShownRun(client, member, run, submission);

@@ -3,7 +3,8 @@ import { prepareStatement, queryRow, queryRows } from '../../database/rows.js';
 // xmin is the id of the transaction that last wrote the row.
 const FIND_SNAPSHOT = prepareStatement(`
   SELECT r.*, r.xmin AS revision,
-    (SELECT json_build_object('name', name, 'timezone', timezone, 'lat', lat, 'lng', lng, 'radiusM', radius_m)
+    (SELECT json_build_object('name', name, 'timezone', timezone, 'lat', lat, 'lng', lng, 'radiusM', radius_m,
+       'deletedAt', deleted_at)
      FROM stores WHERE id = r.store_id) AS store,
     (SELECT json_build_object('templateId', template_id, 'version', version, 'name', name, 'tasks', tasks,
        'isScored', is_scored)
