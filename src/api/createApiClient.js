@@ -49,8 +49,8 @@ export default function createApiClient({ adapters, correctedClock, token, onReq
     return body;
   }
 
-  function sendJson(method, path, body) {
-    const content = body && { headers: { 'Content-Type': 'application/json' }, body: JSON.stringify(body) };
+  function sendJson(method, path, body, headers) {
+    const content = body && { headers: { 'Content-Type': 'application/json', ...headers }, body: JSON.stringify(body) };
     return sendRequest(path, { method, ...content });
   }
 

@@ -44,6 +44,12 @@ const listQuerySchema = z
   .partial()
   .extend(pageFields);
 
+/** A run's body grows with each answer, so a client that syncs can decline it (RFC 7240). */
+function sendSubmittedRun(request, response, run) {
+  if (request.get('Prefer') === 'return=minimal') response.status(204).end();
+  else response.json(run);
+}
+
 export function addRunRoutes(router, dependencies) {
   router.get(
     '/runs',
@@ -72,7 +78,8 @@ export function addRunRoutes(router, dependencies) {
     authorizeRequest(requireRunAnswerAccess),
     validateBody(submitAnswersSchema),
     async (request, response) => {
-      response.json(await submitAnswers(dependencies, request.member, request.target, request.body));
+      const run = await submitAnswers(dependencies, request.member, request.target, request.body);
+      sendSubmittedRun(request, response, run);
     },
   );
 
@@ -81,7 +88,8 @@ export function addRunRoutes(router, dependencies) {
     authorizeRequest(requireRunAnswerAccess),
     validateBody(finishRunSchema),
     async (request, response) => {
-      response.json(await finishRun(dependencies, request.member, request.target, request.body));
+      const run = await finishRun(dependencies, request.member, request.target, request.body);
+      sendSubmittedRun(request, response, run);
     },
   );
 

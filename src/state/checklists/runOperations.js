@@ -120,6 +120,7 @@ export const buildFinishOperation = defineOperation({
     return hasExtraAnswers ? [{ type: 'extraAnswerNotice', id, record: { id, name, date } }] : [];
   },
   isVisibleTo: isRunVisibleTo,
+  defersSync: true,
 
   applyOperation(
     records,

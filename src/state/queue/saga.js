@@ -27,7 +27,8 @@ async function uploadPhoto({ adapters, api, userId }, { path, photoKey }) {
 
 function sendJson({ adapters, api }, { method, path, body, includesSentAt }, operation) {
   const sentAt = includesSentAt ? adapters.clock.now().toISOString() : undefined;
-  return api.sendJson(method, path, { actedAt: operation.createdAt, sentAt, ...body });
+  // The result arrives through the next sync, so the response needs no body.
+  return api.sendJson(method, path, { actedAt: operation.createdAt, sentAt, ...body }, { Prefer: 'return=minimal' });
 }
 
 /** Returns the local changes that the response calls for. */
