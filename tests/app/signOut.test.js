@@ -43,6 +43,7 @@ async function startSignOutWithUnsentPhoto() {
   await answerPhoto();
   await screen.findByLabelText('Finish');
   await pressControl('Back');
+  await pressControl('Leave without finishing');
   await openSetting('Sign out');
   return checklist;
 }
@@ -110,7 +111,7 @@ test('a draft is kept when the connection drops right after the next sign-in', a
   const { staff } = await createTeam(server);
   const draft = { id: 'draft-1', text: '4,5' };
   const device = await createDevice(server);
-  await (await device.signIn(staff)).reduxStore.dispatch(saveLocalRecord('countDraft', draft));
+  await (await device.signIn(staff)).reduxStore.dispatch(saveLocalRecord('testDraft', draft));
   await (await device.startRuntime()).deviceStore.dispatch(signOut(staff.user.id));
   device.adapters.http.setInterceptor((url, init, sendRequest) =>
     url.includes('/auth/') ? sendRequest() : Promise.reject(new TypeError('Network request failed')),
@@ -119,7 +120,7 @@ test('a draft is kept when the connection drops right after the next sign-in', a
   const { reduxStore } = await device.signIn(staff);
 
   await reduxStore.dispatch(loadRemainingRecords());
-  expect(selectRecords(reduxStore.getState(), 'countDraft')).toEqual([draft]);
+  expect(selectRecords(reduxStore.getState(), 'testDraft')).toEqual([draft]);
 });
 
 test('signing out deletes the last export from the cache', async () => {
