@@ -30,7 +30,7 @@ const DASHBOARD = { login: 'owner', openScreen: (page) => pressControls(page, 'T
 const RUN_DETAIL = {
   login: 'owner',
   colorScheme: 'dark',
-  openScreen: (page) => pressControls(page, 'Centro', 'More', 'Alerts', /^Geladeira de carnes/),
+  openScreen: (page) => pressControls(page, 'Centro', 'Mais', 'Alertas', /^Geladeira de carnes/),
 };
 
 const LABELS = {

@@ -4,7 +4,7 @@ import { listDueCompanyIds, lockDueSchedules, updateNextRuns } from './queries.j
 import { loadStoresById, planDueRuns } from './runCreation.js';
 
 // A batch holds at most the product of these in runs, however long the server was down.
-const BATCH_SCHEDULE_COUNT = 500;
+const BATCH_SCHEDULE_COUNT = 100;
 const BATCH_DAY_COUNT = 7;
 
 /** Creates one batch of the company's due runs, and returns whether more may be due. */
