@@ -18,6 +18,11 @@ const ALTERED_XML = {
   'another recipient': buildAlteredXml({ recipientTaxId: UNRELATED_TAX_ID }),
   'another direction': buildAlteredXml({ direction: 0 }),
 };
+const VOIDING_XML = {
+  cancellation: buildEventXml(fields),
+  'denied invoice': buildAlteredXml({ protocolCode: 302 }),
+  'cancelled summary': DELIVERED_XML.summary.replace('<cSitNFe>1<', '<cSitNFe>3<'),
+};
 
 async function createFixture() {
   const importingStore = await createImportingStore();
@@ -121,13 +126,43 @@ test("SEFAZ's cancellation of an upload stays when its summary arrives", async (
   assert.equal((await getInvoice()).status, 'cancelled');
 });
 
-test('an uploaded cancellation cancels an invoice that SEFAZ has delivered', async () => {
-  const { store, deliverXml, getInvoice } = await createFixture();
+for (const [description, voidingXml] of Object.entries(VOIDING_XML)) {
+  test(`an uploaded ${description} is rejected after SEFAZ's authorized invoice`, async () => {
+    const { store, deliverXml } = await createFixture();
+    await deliverXml(DELIVERED_XML.summary);
+
+    await assert.rejects(uploadXml(owner, store, voidingXml), /409.*invoice_cancellation_unconfirmed/);
+  });
+
+  test(`SEFAZ's authorized invoice prevails over an earlier uploaded ${description}`, async () => {
+    const { store, deliverXml, getInvoice } = await createFixture();
+    await uploadXml(owner, store, voidingXml);
+
+    await deliverXml(DELIVERED_XML.complete);
+
+    assert.equal((await getInvoice()).status, 'complete');
+  });
+}
+
+test("SEFAZ's summary makes the payables of an invoice with an uploaded cancellation count again", async () => {
+  const { store, deliverXml } = await createFixture();
+  await convertInvoice(await uploadXml(owner, store, DELIVERED_XML.complete));
+  await uploadXml(owner, store, VOIDING_XML.cancellation);
+
+  await deliverXml(DELIVERED_XML.summary);
+
+  assert.deepEqual(
+    (await listPayables(owner, store)).map((entry) => entry.isInvoiceCancelled),
+    [false, false, false],
+  );
+});
+
+test('an upload of a cancellation that SEFAZ has delivered is accepted', async () => {
+  const { store, deliverXml } = await createFixture();
   await deliverXml(DELIVERED_XML.complete);
+  await deliverXml(VOIDING_XML.cancellation);
 
-  await uploadXml(owner, store, buildEventXml(fields));
-
-  assert.equal((await getInvoice()).status, 'cancelled');
+  assert.equal((await uploadXml(owner, store, VOIDING_XML.cancellation)).status, 'cancelled');
 });
 
 test('an invoice that was converted under an altered recipient reaches its real store unconverted', async () => {

@@ -1,4 +1,5 @@
 // Which of an invoice's documents counts. The signature of an upload is not verified, so SEFAZ's documents prevail.
+import { isInvoiceVoid } from '@prumo/domain/invoices';
 import { ConflictError } from '../../../http/errors.js';
 
 // Stored in invoices.document_priority.
@@ -14,6 +15,11 @@ export function getDocumentPriority({ kind, hasProtocol }, { uploader }) {
   if (kind === 'summary') return uploader ? DOCUMENT_PRIORITIES.uploadedSummary : DOCUMENT_PRIORITIES.deliveredSummary;
   if (!uploader) return DOCUMENT_PRIORITIES.deliveredInvoice;
   return hasProtocol ? DOCUMENT_PRIORITIES.uploadedInvoice : DOCUMENT_PRIORITIES.uploadedInvoiceWithoutProtocol;
+}
+
+/** Returns the status that the stored document gives an invoice that is not void. */
+export function getAuthorizedStatus({ documentPriority }) {
+  return documentPriority > DOCUMENT_PRIORITIES.deliveredSummary ? 'complete' : 'summary';
 }
 
 /** Tells whether SEFAZ is delivering a document for an invoice that so far has only uploads. */
@@ -42,5 +48,9 @@ export function requireMatchingUpload(document, deliveredInvoice) {
   if (document.kind === 'invoice' && !hasMatchingValues(document, deliveredInvoice)) {
     const message = `The file contradicts what SEFAZ delivered for accessKey ${document.accessKey}`;
     throw new ConflictError('invoice_contradicts_sefaz', message);
+  }
+  if ((document.kind === 'cancellation' || isInvoiceVoid(document)) && !isInvoiceVoid(deliveredInvoice)) {
+    const message = `SEFAZ delivered accessKey ${document.accessKey} and has not cancelled or denied it`;
+    throw new ConflictError('invoice_cancellation_unconfirmed', message);
   }
 }

@@ -1,4 +1,5 @@
-import { queryRow, queryRows } from '../../../database/rows.js';
+import { isInvoiceVoid } from '@prumo/domain/invoices';
+import { queryRow, queryRows, updateRow } from '../../../database/rows.js';
 
 /** Serializes a company's document writes, so that an invoice and its cancellation cannot miss each other. */
 export async function lockCompanyDocuments(client, companyId) {
@@ -33,20 +34,22 @@ export function listStoresByTaxId(client, companyId, taxId) {
   );
 }
 
-export async function hasCancellation(client, { companyId, accessKey, storeId }) {
+/** An uploaded cancellation counts only in its uploader's stores, and only until SEFAZ delivers the invoice. */
+export async function hasCancellation(client, { companyId, accessKey, storeId, isDelivered }) {
   const { rowCount } = await client.query(
     `SELECT FROM invoice_cancellations c
      WHERE c.company_id = $1 AND c.access_key = $2 AND (
        c.uploaded_by_user_id IS NULL
-       OR EXISTS (SELECT FROM member_scopes WHERE user_id = c.uploaded_by_user_id AND store_id = $3)
+       OR (NOT $4 AND EXISTS (SELECT FROM member_scopes WHERE user_id = c.uploaded_by_user_id AND store_id = $3))
      )`,
-    [companyId, accessKey, storeId],
+    [companyId, accessKey, storeId, isDelivered],
   );
   return rowCount > 0;
 }
 
-/** Sets `status`, cancelled or denied, and marks the invoice's payables. */
-export async function voidInvoice(client, invoiceId, status) {
-  await client.query('UPDATE invoices SET status = $2 WHERE id = $1', [invoiceId, status]);
-  await client.query('UPDATE finance_entries SET is_invoice_cancelled = true WHERE invoice_id = $1', [invoiceId]);
+/** Sets `status`, and marks the invoice's payables exactly when it is cancelled or denied. Returns the invoice. */
+export async function setInvoiceStatus(client, invoiceId, status) {
+  const payablesSql = 'UPDATE finance_entries SET is_invoice_cancelled = $2 WHERE invoice_id = $1';
+  await client.query(payablesSql, [invoiceId, isInvoiceVoid({ status })]);
+  return updateRow(client, 'invoices', invoiceId, { status });
 }

@@ -14,13 +14,19 @@ import { ForbiddenError } from '../../../http/errors.js';
 import { detachPayables, hasPayables } from '../payables/queries.js';
 import { reconcilePayables } from '../payables/reconciliation.js';
 import { saveDocumentFile } from './files.js';
-import { getDocumentPriority, isFirstDelivery, requireMatchingUpload, shouldReplaceDocument } from './precedence.js';
+import {
+  getAuthorizedStatus,
+  getDocumentPriority,
+  isFirstDelivery,
+  requireMatchingUpload,
+  shouldReplaceDocument,
+} from './precedence.js';
 import {
   hasCancellation,
   listStoresByTaxId,
   lockCompanyDocuments,
   lockInvoiceByAccessKey,
-  voidInvoice,
+  setInvoiceStatus,
 } from './queries.js';
 
 const isInScope = ({ uploader }, storeId) => !uploader || uploader.storeIds.includes(storeId);
@@ -108,7 +114,17 @@ export async function reassignInvoice(client, invoice, store) {
   );
 }
 
-async function updateInvoice(dependencies, client, invoice, { document, origin, store }) {
+/** Reverts a cancellation or denial of `invoice` that only uploads state. `document` is SEFAZ's first for it. */
+async function revertUnconfirmedStatus(client, invoice, document) {
+  if (!isInvoiceVoid(invoice) || isInvoiceVoid(document)) return invoice;
+  if (await hasCancellation(client, { ...invoice, isDelivered: true })) return invoice;
+  return setInvoiceStatus(client, invoice.id, getAuthorizedStatus(invoice));
+}
+
+async function updateInvoice(dependencies, client, storedInvoice, { document, origin, store }) {
+  const invoice = isFirstDelivery(origin, storedInvoice)
+    ? await revertUnconfirmedStatus(client, storedInvoice, document)
+    : storedInvoice;
   if (isFirstDelivery(origin, invoice) && (await isMisassigned(client, invoice, document))) {
     await detachPayables(client, invoice.id);
   }
@@ -141,14 +157,14 @@ export async function saveDocument(dependencies, client, document, origin) {
 
   if (document.kind === 'cancellation') {
     await insertCancellation(dependencies, client, document, origin);
-    if (storedInvoice) await voidInvoice(client, storedInvoice.id, 'cancelled');
+    if (storedInvoice) await setInvoiceStatus(client, storedInvoice.id, 'cancelled');
     return { invoiceId: storedInvoice?.id ?? null, isNew: false };
   }
 
   const invoice = storedInvoice
     ? await updateInvoice(dependencies, client, storedInvoice, { document, origin, store })
     : await insertInvoice(dependencies, client, { document, origin, store });
-  if (isInvoiceVoid(document)) await voidInvoice(client, invoice.id, document.status);
-  if (await hasCancellation(client, invoice)) await voidInvoice(client, invoice.id, 'cancelled');
+  if (isInvoiceVoid(document)) await setInvoiceStatus(client, invoice.id, document.status);
+  if (await hasCancellation(client, invoice)) await setInvoiceStatus(client, invoice.id, 'cancelled');
   return { invoiceId: invoice.id, isNew: !storedInvoice };
 }
