@@ -250,15 +250,16 @@ test('an invoice with an unknown recipient moves to a new store with that CNPJ',
   assert.deepEqual([storeId, reviewReasons], [newStore.id, []]);
 });
 
-test('a converted invoice stays with its payables when a new store has its CNPJ', async () => {
+test('a converted invoice moves with its payables to a new store with its CNPJ', async () => {
   const team = await createTeamWithInvoice({ recipientTaxId: UNRELATED_TAX_ID });
   await team.confirmReasons(['unknown_recipient']);
   await team.convertInvoice();
 
-  await createStore(team.owner, team.company, { name: 'Moema', taxId: UNRELATED_TAX_ID });
+  const newStore = await createStore(team.owner, team.company, { name: 'Moema', taxId: UNRELATED_TAX_ID });
 
   const { storeId, reviewReasons } = await team.owner.get(`/invoices/${team.invoice.id}`);
-  assert.deepEqual([storeId, reviewReasons], [team.store.id, []]);
+  assert.deepEqual([storeId, reviewReasons], [newStore.id, []]);
+  assert.equal((await listPayables(team.owner, newStore)).length, 3);
 });
 
 test('a deleted invoice is no longer listed', async () => {

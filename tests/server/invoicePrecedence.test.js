@@ -165,14 +165,14 @@ test('an upload of a cancellation that SEFAZ has delivered is accepted', async (
   assert.equal((await uploadXml(owner, store, VOIDING_XML.cancellation)).status, 'cancelled');
 });
 
-test('an invoice that was converted under an altered recipient reaches its real store unconverted', async () => {
-  const { company, deliverXml, getInvoice } = await createFixture();
+test('an invoice that was converted under an altered recipient is charged once, in its real store', async () => {
+  const { company, store, deliverXml, getInvoice } = await createFixture();
   const branch = await createStore(owner, company, { name: 'Pinheiros', taxId: BRANCH_TAX_ID });
-  await convertInvoice(await uploadXml(owner, branch, buildAlteredXml({ recipientTaxId: BRANCH_TAX_ID })));
+  const alteredXml = buildAlteredXml({ recipientTaxId: BRANCH_TAX_ID, installments: [['2026-03-03', '900.00']] });
+  await convertInvoice(await uploadXml(owner, branch, alteredXml));
 
   await deliverXml(DELIVERED_XML.complete);
+  await convertInvoice(await getInvoice());
 
-  const { convertedAt, linkedEntryId } = await getInvoice();
-  assert.deepEqual([convertedAt, linkedEntryId], [null, null]);
-  assert.equal((await listPayables(owner, branch)).length, 3);
+  assert.deepEqual([(await listPayables(owner, store)).length, (await listPayables(owner, branch)).length], [3, 0]);
 });

@@ -11,7 +11,7 @@ import {
 import { addMilliseconds } from '@prumo/domain/time';
 import { findRow, insertRow, updateRow } from '../../../database/rows.js';
 import { ForbiddenError } from '../../../http/errors.js';
-import { detachPayables, hasPayables } from '../payables/queries.js';
+import { movePayables } from '../payables/queries.js';
 import { reconcilePayables } from '../payables/reconciliation.js';
 import { saveDocumentFile } from './files.js';
 import {
@@ -94,24 +94,13 @@ async function mergeDocument(dependencies, client, invoice, { document, origin, 
   });
 }
 
-/** Tells whether an upload put `invoice` in a store other than the recipient that SEFAZ's `document` names. */
-async function isMisassigned(client, invoice, { recipientTaxId }) {
-  const currentStore = await findRow(client, 'stores', invoice.storeId);
-  return invoice.recipientTaxId !== recipientTaxId && currentStore.taxId !== recipientTaxId;
-}
-
-/** Assigns `invoice` to `store` if that is its recipient, unless its current store is one too or holds its payables. */
+/** Moves `invoice` and its payables to `store` if that is its recipient, unless its current store is one too. */
 export async function reassignInvoice(client, invoice, store) {
   if (!isInvoiceRecipient(invoice, store)) return invoice;
   const currentStore = await findRow(client, 'stores', invoice.storeId);
-  const shouldStay = isInvoiceRecipient(invoice, currentStore) || (await hasPayables(client, invoice.id));
-  const assignment = buildStoreAssignment(invoice, store);
-  return updateRow(
-    client,
-    'invoices',
-    invoice.id,
-    shouldStay ? { reviewReasons: assignment.reviewReasons } : assignment,
-  );
+  const recipientStore = isInvoiceRecipient(invoice, currentStore) ? currentStore : store;
+  await movePayables(client, invoice.id, recipientStore.id);
+  return updateRow(client, 'invoices', invoice.id, buildStoreAssignment(invoice, recipientStore));
 }
 
 /** Reverts a cancellation or denial of `invoice` that only uploads state. `document` is SEFAZ's first for it. */
@@ -125,12 +114,10 @@ async function updateInvoice(dependencies, client, storedInvoice, { document, or
   const invoice = isFirstDelivery(origin, storedInvoice)
     ? await revertUnconfirmedStatus(client, storedInvoice, document)
     : storedInvoice;
-  if (isFirstDelivery(origin, invoice) && (await isMisassigned(client, invoice, document))) {
-    await detachPayables(client, invoice.id);
-  }
   const mergedInvoice = await mergeDocument(dependencies, client, invoice, { document, origin, store });
-  await reconcilePayables(client, mergedInvoice, invoice, dependencies.clock.now());
-  return reassignInvoice(client, mergedInvoice, store);
+  const assignedInvoice = await reassignInvoice(client, mergedInvoice, store);
+  await reconcilePayables(client, assignedInvoice, invoice, dependencies.clock.now());
+  return assignedInvoice;
 }
 
 async function insertCancellation({ mediaStorage }, client, { accessKey, xmlBytes }, { store, uploader }) {

@@ -29,7 +29,6 @@ async function createPayables(client, invoice, { category, dueDate, convertedAt 
     ...(await normalizeCategory(client, { storeId: invoice.storeId, category })),
     installmentNotice: isDueDateReplaced ? 'updated' : null,
   };
-  // These are the deleted payables of an earlier conversion.
   await detachPayables(client, invoice.id);
   await insertPayables(client, invoice, sharedFields, buildPayables(invoice, dueDate));
   await updateRow(client, 'invoices', invoice.id, { convertedAt: convertedAt ?? now, conversionReceivedAt: now });

@@ -65,12 +65,17 @@ export async function flagPayables(client, ids) {
   await client.query("UPDATE finance_entries SET installment_notice = 'differs' WHERE id = ANY($1)", [ids]);
 }
 
+export async function movePayables(client, invoiceId, storeId) {
+  const sql = 'UPDATE finance_entries SET store_id = $2 WHERE invoice_id = $1 AND store_id <> $2';
+  await client.query(sql, [invoiceId, storeId]);
+}
+
 /** Deletes payables whose instalments no longer exist. */
 export async function deletePayables(client, ids, now) {
   await client.query('UPDATE finance_entries SET deleted_at = $2, invoice_id = NULL WHERE id = ANY($1)', [ids, now]);
 }
 
-/** Makes the invoice unconverted. Its payables stay in their store as ordinary entries. */
+/** Unlinks the deleted payables of an earlier conversion. Call it only while `hasPayables` is false. */
 export async function detachPayables(client, invoiceId) {
   await client.query(
     `UPDATE finance_entries SET invoice_id = NULL, is_invoice_cancelled = false, installment_notice = NULL
