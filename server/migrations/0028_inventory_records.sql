@@ -89,6 +89,9 @@ ALTER TABLE supplier_prices
     supplier_id::text || ':' || product_id::text || ':' || coalesce(store_id::text, 'default')) STORED;
 CREATE INDEX ON supplier_prices (supplier_id, store_id);
 
+-- The stores that a supplier served before any of its edits. Their queued orders can still name it.
+ALTER TABLE suppliers ADD previous_store_ids uuid[] NOT NULL DEFAULT '{}';
+
 CALL sync.track_changes('suppliers', 'supplier', 'SELECT company_id, NULL::uuid, id FROM changed');
 CALL sync.track_changes('supplier_stores', 'supplier', 'SELECT company_id, NULL::uuid, supplier_id FROM changed');
 

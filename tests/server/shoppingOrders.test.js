@@ -58,6 +58,32 @@ test("an ordered line stays with its supplier when another supplier's price drop
   assert.deepEqual(await fetchLines(), ['Arroz 6 A ordered', 'Tomate 6 B open']);
 });
 
+test('an order that uploads after its supplier stopped serving the store keeps that supplier', async () => {
+  const { owner, manager, otherStore, supplierA, riceLine, sendOrder, fetchLines } = await createFixture();
+  await owner.put(`/suppliers/${supplierA.id}`, { storeIds: [otherStore.id] });
+
+  await sendOrder(manager, [riceLine]);
+
+  assert.deepEqual(await fetchLines(), ['Arroz 6 A ordered', 'Tomate 6 B open']);
+});
+
+test('a whole list that is ordered keeps a supplier that stopped serving the store', async () => {
+  const { owner, manager, otherStore, supplierA, listPath, riceLine, fetchLines } = await createFixture();
+  await owner.put(`/suppliers/${supplierA.id}`, { storeIds: [otherStore.id] });
+
+  await manager.put(listPath, { status: 'ordered', lines: [riceLine] });
+
+  assert.deepEqual(await fetchLines(), ['Arroz 6 A ordered']);
+});
+
+test('an open line loses a supplier that stopped serving the store', async () => {
+  const { owner, otherStore, supplierA, fetchLines } = await createFixture();
+
+  await owner.put(`/suppliers/${supplierA.id}`, { storeIds: [otherStore.id] });
+
+  assert.deepEqual(await fetchLines(), ['Arroz 6 null open', 'Tomate 6 B open']);
+});
+
 test('a second order of a product gets 409 with its name, and its other lines are stored', async () => {
   const { owner, manager, supplierB, riceLine, tomatoLine, sendOrder, fetchLines } = await createFixture();
   await sendOrder(owner, [riceLine]);

@@ -38,7 +38,7 @@ export async function readCatalog(client, list, lines) {
   };
 }
 
-/** Like `readCatalog`, for `lines` from a request. Throws 403 for a supplier that does not serve the store. */
+/** Like `readCatalog`, for `lines` from a request. Throws 403 for a supplier that never served the store. */
 export async function readRequestCatalog(client, list, lines) {
   const catalog = await readCatalog(client, list, lines);
   if (lines.some(({ supplierId }) => supplierId !== null && !catalog.supplierNamesById.has(supplierId))) {

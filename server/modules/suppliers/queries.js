@@ -49,12 +49,17 @@ export function listSuppliers(client, { storeIds, scopeStoreIds }, { afterId, li
   );
 }
 
-/** Lists the suppliers of `storeId`, deleted ones included. Their `storeIds` name only that store. */
+/**
+ * Lists the current and former suppliers of `storeId`, deleted ones included. Their `storeIds` name only that store,
+ * and are empty for a former one.
+ */
 export function listStoreSuppliers(client, { companyId, storeId }) {
   return queryRows(
     client,
-    `SELECT s.id, s.name, s.deleted_at, $2::uuid[] AS store_ids FROM suppliers s
-     WHERE s.company_id = $1 AND ${buildServesStoresSql('$2')} ORDER BY s.id`,
+    `SELECT s.id, s.name, s.deleted_at,
+       CASE WHEN ${buildServesStoresSql('$2')} THEN $2::uuid[] ELSE '{}' END AS store_ids
+     FROM suppliers s
+     WHERE s.company_id = $1 AND (${buildServesStoresSql('$2')} OR s.previous_store_ids && $2) ORDER BY s.id`,
     [companyId, [storeId]],
   );
 }
@@ -81,6 +86,13 @@ export async function attachPrices(client, suppliers, filter) {
 
 /** Makes `supplier` serve `storeIds`, or all stores when it is null. */
 export async function replaceSupplierStores(client, supplier, storeIds) {
+  await client.query(
+    `UPDATE suppliers s SET previous_store_ids = ARRAY(
+       SELECT id FROM stores WHERE company_id = s.company_id
+         AND (id = ANY(s.previous_store_ids) OR ${buildServesStoresSql('ARRAY[stores.id]')}) ORDER BY id)
+     WHERE s.id = $1`,
+    [supplier.id],
+  );
   await updateRow(client, 'suppliers', supplier.id, { servesAllStores: storeIds === null });
   await client.query('DELETE FROM supplier_stores WHERE supplier_id = $1', [supplier.id]);
   await client.query(
