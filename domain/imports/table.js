@@ -1,9 +1,10 @@
-// A table is a list of `{rowNumber, cells}` without its blank rows. A cell is text, a number, a Date, a boolean or null.
+// A table is a list of `{rowNumber, cells, isCommaSeparated?}` without its blank rows.
+// A cell is text, a number, a Date, a boolean or null.
 import { normalizeText } from '../input/index.js';
 import { createRowError } from './rowErrors.js';
 
 // How many rows that are not blank, such as titles, can precede the header.
-const MAX_TITLE_ROW_COUNT = 50;
+export const MAX_TITLE_ROW_COUNT = 50;
 const MAX_COLUMN_COUNT = 1000;
 const MAX_QUOTED_LENGTH = 60;
 const MAX_IGNORED_COLUMN_COUNT = 50;
@@ -74,9 +75,13 @@ function parseCell({ type, isRequired }, text) {
   return FORMULA_ERROR_PATTERN.test(text) ? { invalidReason: 'formula_error' } : type.parseText(text);
 }
 
-function parseRow({ rowNumber, cells }, header) {
+function parseRow({ rowNumber, cells, isCommaSeparated }, header) {
   const row = { rowNumber };
-  // An unquoted separator inside a value shifts the cells after it into other columns.
+  // An unquoted separator inside a value shifts the cells after it into other columns. Values often have commas, so
+  // in a comma-separated row even a blank extra cell is an error.
+  if (isCommaSeparated && cells.length > header.cellCount) {
+    return { row, errors: [createRowError(row, null, 'extra_comma')] };
+  }
   if (!isBlankRow(cells.slice(header.cellCount))) return { row, errors: [createRowError(row, null, 'extra_cells')] };
 
   const errors = [];

@@ -32,6 +32,7 @@ const VARIANTS = {
   'title rows and blank rows': `sep=;\nLista, de 2027\n;;;\n${CLEAN_TEXT.replace('\n', '\n\n')}\n;;;`,
   'other case, spaces and order': ' PRECO ;estoque  minimo;produto;UNIDADE;validade\nR$ 1.234,56; 2,5 ; Feijão ;kg;3D',
   'a dash for a blank cell': `${CLEAN_TEXT.replace('\n', ';Congelado\n')};-`,
+  'a trailing semicolon': `${CLEAN_TEXT};`,
   'a repeated header': `${CLEAN_TEXT}\n${TITLES.join(';')}`,
   'numeric cells': await buildWorkbook(SHEET),
   'a chart tab before the data': await buildEditedWorkbook(
@@ -65,6 +66,18 @@ test('an accent after 200 KB of plain text is decoded', async () => {
   const { rows } = await parseContent(`Produto;Unidade;Nota\nSal;kg;${'a'.repeat(300_000)}\nFeijão;kg`);
 
   assert.equal(rows[1].name, 'Feijão');
+});
+
+test('quoted cells stay whole throughout a 1 MB file', async () => {
+  const names = Array.from({ length: 2000 }, (_, index) => `Sal; tipo ${index}`);
+  const lines = names.map((name) => `"${name}";"kg";"${'nota\n'.repeat(100)}"\n`);
+
+  const { rows } = await parseContent(`Produto;Unidade;Nota\n${lines.join('')}`);
+
+  assert.deepEqual(
+    rows.map(({ name }) => name),
+    names,
+  );
 });
 
 test('a cell that is merged over several rows applies to each of them', async () => {
@@ -108,7 +121,9 @@ const ROW_ERROR_CASES = [
   ['Produto;Unidade\nSal;', 'required'],
   ['Produto;Unidade;Fornecedor\nSal;kg;#N/D', 'formula_error'],
   ['Produto;Unidade\nSal;um nome de unidade comprido', 'too_long'],
-  ['Produto,Unidade,Preço\nSal,kg,5,90', 'extra_cells'],
+  ['Produto,Unidade,Preço\nSal,kg,5,90', 'extra_comma'],
+  ['Produto,Unidade,Preço,Embalagem\nSal,kg,5,90,', 'extra_comma'],
+  ['Produto;Unidade\nSal;grosso;kg', 'extra_cells'],
   ['Produto;Grupo\nSal;Secos', 'missing_column'],
   ['Produto;Unidade;Preço;Preço\nSal;kg;1;2', 'duplicate_column'],
 ];
@@ -129,6 +144,8 @@ const REJECTION_CASES = [
   ['an empty file', buildInput(''), 'import_header_missing'],
   ['two sheets of products', buildInput(await buildWorkbook(SHEET, SHEET)), 'import_several_sheets'],
   ['an unclosed quote', buildInput('Produto;Unidade\n"Sal;kg\nAlho;kg'), 'import_invalid_quotes'],
+  ['a row of a million cells', buildInput(`Produto;Unidade\nSal${';'.repeat(1_000_000)}`), 'import_row_too_long'],
+  ['a row of misplaced quotes', buildInput(`Produto;Unidade\n${'"a\n'.repeat(300_000)}`), 'import_row_too_long'],
   ['20,001 rows', buildInput(`Produto;Unidade${'\nSal;kg'.repeat(20_001)}`), 'import_too_many_rows'],
 ];
 for (const [description, input, code] of REJECTION_CASES) {

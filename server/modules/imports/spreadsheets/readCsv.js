@@ -1,5 +1,5 @@
 import { isUtf8 } from 'node:buffer';
-import { findHeader, isBlankRow, MAX_IMPORT_ROW_COUNT } from '@prumo/domain/imports';
+import { findHeader, isBlankRow, MAX_IMPORT_ROW_COUNT, MAX_TITLE_ROW_COUNT } from '@prumo/domain/imports';
 import iconv from 'iconv-lite';
 import jschardet from 'jschardet';
 import Papa from 'papaparse';
@@ -10,8 +10,11 @@ import { createRowLimitError } from './limits.js';
 const ENCODINGS = ['UTF-8', 'UTF-16', 'windows-1252'];
 const DELIMITERS = [';', ',', '\t', '|'];
 const HEADER_SAMPLE_LENGTH = 16_384;
+const MAX_TABLE_ROW_COUNT = MAX_TITLE_ROW_COUNT + 1 + MAX_IMPORT_ROW_COUNT;
 // Blank rows do not count towards the row limit, but they take time to parse.
 const MAX_LINE_COUNT = 5 * MAX_IMPORT_ROW_COUNT;
+// The parser holds all cells and quote errors of a row until the row ends, so a row must end in every chunk.
+const CHUNK_LENGTH = 256 * 1024;
 
 function decodeText(bytes) {
   // The detector reads only the start of a file, and the first accent can come later.
@@ -19,38 +22,54 @@ function decodeText(bytes) {
   return iconv.decode(bytes, encoding ?? 'windows-1252');
 }
 
+function createQuoteError(rowNumber) {
+  return new BadRequestError('import_invalid_quotes', `Row ${rowNumber} has an unbalanced quote`, { rowNumber });
+}
+
+function createRowLengthError(rowNumber) {
+  const message = `Row ${rowNumber} has more than ${CHUNK_LENGTH} characters, or an unclosed quote`;
+  return new BadRequestError('import_row_too_long', message, { rowNumber });
+}
+
+/** Returns the table of `text`. Throws 400 at the first row that is malformed or beyond a limit. */
 function parseRows(text, delimiter) {
   const table = [];
   let rowNumber = 0;
+  let previousChunkRowNumber = 0;
   function addRow({ data: cells, errors }) {
     rowNumber += 1;
-    if (!isBlankRow(cells)) table.push({ rowNumber, cells, hasQuoteError: errors.length > 0 });
     if (rowNumber > MAX_LINE_COUNT) throw createRowLimitError();
+    if (isBlankRow(cells)) return;
+    if (errors.length > 0) throw createQuoteError(rowNumber);
+    table.push({ rowNumber, cells, isCommaSeparated: delimiter === ',' });
+    if (table.length > MAX_TABLE_ROW_COUNT) throw createRowLimitError();
   }
-  // Fast mode would split all of the text before the first row.
-  Papa.parse(text, { delimiter, newline: '\n', fastMode: false, step: addRow });
+  function requireNewRow() {
+    if (rowNumber === previousChunkRowNumber) throw createRowLengthError(rowNumber + 1);
+    previousChunkRowNumber = rowNumber;
+  }
+  Papa.parse(text, { delimiter, newline: '\n', step: addRow, chunkSize: CHUNK_LENGTH, chunk: requireNewRow });
   return table;
+}
+
+function countKnownColumns(sample, delimiter, columns) {
+  const rows = Papa.parse(sample, { delimiter, newline: '\n' }).data.filter((cells) => !isBlankRow(cells));
+  const table = rows.map((cells) => ({ cells }));
+  return findHeader(table, columns)?.knownColumns.length ?? 0;
 }
 
 /** Returns the delimiter that yields the most of `columns`, or null if none yields any. */
 function chooseDelimiter(text, columns) {
   const sample = text.slice(0, HEADER_SAMPLE_LENGTH);
-  const counts = DELIMITERS.map(
-    (delimiter) => findHeader(parseRows(sample, delimiter), columns)?.knownColumns.length ?? 0,
-  );
+  const counts = DELIMITERS.map((delimiter) => countKnownColumns(sample, delimiter, columns));
   const maxCount = Math.max(...counts);
   return maxCount > 0 ? DELIMITERS[counts.indexOf(maxCount)] : null;
 }
 
 /** Returns the table of a CSV file, which is empty if the file names none of `columns`. */
 export function readCsv(bytes, columns) {
-  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  // With millions of line breaks, `replace` takes several times this memory.
+  const text = decodeText(bytes).split('\r\n').join('\n').split('\r').join('\n');
   const delimiter = chooseDelimiter(text, columns);
-  const table = delimiter ? parseRows(text, delimiter) : [];
-
-  const { rowNumber } = table.find((row) => row.hasQuoteError) ?? {};
-  if (rowNumber) {
-    throw new BadRequestError('import_invalid_quotes', `Row ${rowNumber} has an unbalanced quote`, { rowNumber });
-  }
-  return table;
+  return delimiter ? parseRows(text, delimiter) : [];
 }
