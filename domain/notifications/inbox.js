@@ -1,6 +1,6 @@
 // An `account` holds one signed-in user's cached data:
 //   userId, stores         The stores in scope, each with the user's `role`.
-//   storeData              Per synced store: `{store, runs, delayedRuns, plan, actions, entries, labels}`.
+//   storeData              Per store: `{store, runs, delayedRuns, plan, actions, entries, labels}`.
 //   serverNotifications    The records of type notification.
 //   readReminders          `{id}` per reminder that was read, where `id` is its key.
 //   preferences            `{id, isEnabled, changedAt}` per type that was changed, where `id` is the type.

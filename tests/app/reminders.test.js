@@ -1,5 +1,6 @@
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@prumo/domain/time';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createStore } from '../../dev/demo/accounts';
 import { createEntry } from '../../dev/demo/finance';
 import { buildLabel, createLabel } from '../../dev/demo/labels';
 import { signOut } from '../../src/state/device/sessionThunks';
@@ -87,6 +88,20 @@ test('paying a bill cancels its reminders', async () => {
   await reduxStore.dispatch(updateEntry(entry, { paidAt: '2026-03-02' }));
 
   await waitForPendingTimes(device, 'bill_due', []);
+});
+
+test('an owner of 13 stores gets the bill reminders of every store', async () => {
+  const { owner, company, store, otherStore } = await createTeam(server);
+  const kiosks = await Promise.all(
+    Array.from({ length: 11 }, (_value, index) => createStore(owner, company, { name: `Quiosque ${index}` })),
+  );
+  await Promise.all([store, otherStore, ...kiosks].map((billedStore) => createEntry(owner, billedStore)));
+  const device = await createDevice(server);
+
+  await device.signIn(owner);
+  await device.startRuntime();
+
+  await waitFor(() => expect(device.adapters.pushGateway.listPending()).toHaveLength(13 * BILL_TIMES.length));
 });
 
 test('a sign-out cancels the reminders', async () => {

@@ -77,6 +77,27 @@ test('every unpaid entry is synced, and a paid one for 14 days', async () => {
   assert.deepEqual(new Set(entries.map((entry) => entry.paidAt)), new Set([null, '2026-02-16']));
 });
 
+test('a store outside the stores filter syncs only its upcoming bills', async () => {
+  const { owner, store, branch } = await createInvoiceTeam(server);
+  const replica = await downloadReplica(owner, { stores: store.id });
+  const upcomingBill = await createEntry(owner, branch);
+  for (const fields of [{ kind: 'receivable' }, { paidAt: '2026-03-01' }, { dueDate: '2026-02-26' }]) {
+    await createEntry(owner, branch, fields);
+  }
+
+  await replica.sync();
+
+  assert.deepEqual(listFinanceIds(replica), [upcomingBill.id]);
+});
+
+test('the stores filter adds no bill of a store that is out of scope', async () => {
+  const { manager, store, branch, recordIds } = await createTeamWithRecords();
+
+  const replica = await downloadReplica(manager, { stores: [store.id, branch.id] });
+
+  assert.deepEqual(listFinanceIds(replica), recordIds);
+});
+
 test('an invoice is either synced or listed with issuedBefore at the start of the 45th day', async () => {
   const { manager, store } = await createInvoiceTeam(server);
   const syncedInvoice = await uploadInvoice(manager, store, { number: 1, issuedAt: '2026-01-15T21:00:00-03:00' });

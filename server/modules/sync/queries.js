@@ -1,4 +1,4 @@
-// A section is one record type for one membership: `{recordType, member, storeIds}`.
+// A section is one record type for one membership: `{recordType, member, storeIds, filteredStoreIds}`.
 import { prepareStatement, queryRow, queryRows } from '../../database/rows.js';
 
 export const RESET_TYPE = 'reset';
@@ -40,12 +40,14 @@ const SCOPE = {
   role: '$3::text',
   storeIds: '$4::uuid[]',
   date: '$5::date',
+  filteredStoreIds: '$6::uuid[]',
 };
 
 /** Runs `idsSql` with the parameters of SCOPE, followed by `values`. The CTE declares those that it does not use. */
-async function queryIds(client, { member, storeIds }, date, idsSql, values) {
+async function queryIds(client, { member, storeIds, filteredStoreIds }, date, idsSql, values) {
   const text = `WITH scope_parameters AS (SELECT ${Object.values(SCOPE)}) ${idsSql}`;
-  const rows = await queryRows(client, text, [member.companyId, member.userId, member.role, storeIds, date, ...values]);
+  const scopeValues = [member.companyId, member.userId, member.role, storeIds, date, filteredStoreIds];
+  const rows = await queryRows(client, text, [...scopeValues, ...values]);
   return rows.map((row) => row.id);
 }
 
@@ -53,13 +55,13 @@ async function queryIds(client, { member, storeIds }, date, idsSql, values) {
 export function listWorkingSetIds(client, section, date, { afterId, limit }) {
   const idsSql = `
     SELECT id FROM (${section.recordType.buildIdsSql(SCOPE, section.member)}) working_set
-    WHERE id > $6 OR $6 IS NULL ORDER BY id LIMIT $7`;
+    WHERE id > $7 OR $7 IS NULL ORDER BY id LIMIT $8`;
   return queryIds(client, section, date, idsSql, [afterId, limit]);
 }
 
 /** Returns those of `ids` that are in the section's working set on `date`. */
 export function filterWorkingSetIds(client, section, date, ids) {
-  const idsSql = `SELECT id FROM (${section.recordType.buildIdsSql(SCOPE, section.member)}) working_set WHERE id = ANY($6)`;
+  const idsSql = `SELECT id FROM (${section.recordType.buildIdsSql(SCOPE, section.member)}) working_set WHERE id = ANY($7)`;
   return queryIds(client, section, date, idsSql, [ids]);
 }
 
@@ -69,15 +71,15 @@ export function listChangedIds(client, section, date, { since, afterId, limit })
   const idsSql = `
     SELECT id FROM (
       SELECT record_id AS id FROM sync.changes
-      WHERE company_id = ${SCOPE.companyId} AND record_type = $8
-        AND (store_id IS NULL OR store_id = ANY(${SCOPE.storeIds})) AND ${buildCommittedSinceSql('$9::pg_snapshot')}
+      WHERE company_id = ${SCOPE.companyId} AND record_type = $9
+        AND (store_id IS NULL OR store_id = ANY(${SCOPE.storeIds})) AND ${buildCommittedSinceSql('$10::pg_snapshot')}
       UNION
       SELECT id::text FROM (
-        (${recordType.buildIdsSql({ ...SCOPE, date: '$10::date' }, member)})
+        (${recordType.buildIdsSql({ ...SCOPE, date: '$11::date' }, member)})
         EXCEPT (${recordType.buildIdsSql(SCOPE, member)})
-      ) aged_out WHERE $10::date <> ${SCOPE.date}
+      ) aged_out WHERE $11::date <> ${SCOPE.date}
     ) changed
-    WHERE id > $6 OR $6 IS NULL ORDER BY id LIMIT $7`;
+    WHERE id > $7 OR $7 IS NULL ORDER BY id LIMIT $8`;
   return queryIds(client, section, date, idsSql, [afterId, limit, recordType.type, since.snapshot, since.date]);
 }
 

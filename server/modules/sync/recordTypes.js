@@ -27,7 +27,7 @@ import { wasteRecordTypes } from '../waste/records.js';
  *   set. `scope` holds SQL parameters: `companyId`, `userId`, `role`, `storeIds` and `date`. A later `date` may only
  *   remove ids.
  * - `loadRecords(client, ids, member)`: those records, each with its `id`. No field may depend on the current time.
- * - `ignoresStoreFilter?`: `?stores` does not narrow `scope.storeIds`.
+ * - `ignoresStoreFilter?`: `?stores` does not narrow `scope.storeIds`. It always narrows `scope.filteredStoreIds`.
  * - `includesDeletedStores?`: an owner's `scope.storeIds` includes the deleted stores.
  */
 export const RECORD_TYPES = [

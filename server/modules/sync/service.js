@@ -15,9 +15,10 @@ const FIRST_POSITION = { sectionIndex: 0, afterId: null };
 
 const hashJson = (value) => hash('sha256', JSON.stringify(value), 'base64url').slice(0, 16);
 
-function listSectionStoreIds(recordType, member, storeFilter) {
+function getSectionStoreIds(recordType, member, storeFilter) {
   const storeIds = [...member.storeIds, ...(recordType.includesDeletedStores ? member.deletedStoreIds : [])];
-  return storeFilter && !recordType.ignoresStoreFilter ? storeIds.filter((id) => storeFilter.includes(id)) : storeIds;
+  const filteredStoreIds = storeFilter ? storeIds.filter((id) => storeFilter.includes(id)) : storeIds;
+  return { storeIds: recordType.ignoresStoreFilter ? storeIds : filteredStoreIds, filteredStoreIds };
 }
 
 /** Lists one section for each record type that the role of each membership admits. */
@@ -27,7 +28,7 @@ function listSections(memberships, storeFilter) {
       RECORD_TYPES.filter(({ roles }) => roles.includes(member.role)).map((recordType) => ({
         recordType,
         member,
-        storeIds: listSectionStoreIds(recordType, member, storeFilter),
+        ...getSectionStoreIds(recordType, member, storeFilter),
       })),
     )
     .map((section, index) => ({ ...section, index }));

@@ -1,6 +1,6 @@
 import { selectDelayedRuns, selectRunPlan } from '../checklists/selectors';
 import { selectAreRecordsLoaded, selectRecords, selectRecordsWhere } from '../records/selectors';
-import { selectStores, selectSyncedStores, selectUser } from '../scope/selectors';
+import { selectStores, selectUser } from '../scope/selectors';
 
 const INPUT_RECORD_TYPES = [
   'run',
@@ -18,13 +18,7 @@ const INPUT_RECORD_TYPES = [
 /** Selects the values whose change can change `selectAccount`. The array is new on each call; compare it shallowly. */
 export function selectAccountInputs(state) {
   const recordLists = INPUT_RECORD_TYPES.map((type) => selectRecords(state, type));
-  return [
-    selectAreRecordsLoaded(state),
-    selectStores(state),
-    selectSyncedStores(state),
-    ...recordLists,
-    ...selectDelayedRuns(state),
-  ];
+  return [selectAreRecordsLoaded(state), selectStores(state), ...recordLists, ...selectDelayedRuns(state)];
 }
 
 /** Selects the domain's `account`, or null until its records have been read. It is new on each call. */
@@ -33,7 +27,7 @@ export function selectAccount(state) {
   return {
     userId: selectUser(state)?.id,
     stores: selectStores(state),
-    storeData: selectSyncedStores(state).map((store) => ({
+    storeData: selectStores(state).map((store) => ({
       store,
       runs: selectRecordsWhere(state, 'run', 'storeId', store.id),
       delayedRuns: selectDelayedRuns(state).filter((run) => run.storeId === store.id),
