@@ -68,7 +68,8 @@ export function createEntry({ pool, clock }, { companyId }, fields) {
 export function updateEntry({ pool, clock }, { id, storeId }, { dismissedNotice, ...fields }) {
   return runTransaction(pool, async (client) => {
     const columns = await buildEntryColumns(client, { ...fields, id, storeId, isEdited: true });
-    const update = await updateVersioned(client, 'finance_entries', id, columns);
+    // The entry can have moved with its invoice since `storeId` was read.
+    const update = await updateVersioned(client, 'finance_entries', id, { ...columns, storeId: undefined });
     if (update.isApplied && dismissedNotice && dismissedNotice === update.row.installmentNotice) {
       await updateRow(client, 'finance_entries', id, { installmentNotice: null });
     }
