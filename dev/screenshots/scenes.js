@@ -4,7 +4,7 @@ import { pressControls, setOnline, waitForText } from '../../tests/support/previ
 const MY_TASKS = {
   login: 'staff',
   async openScreen(page) {
-    await pressControls(page, /^Temperaturas.*15:00/);
+    await pressControls(page, /^Temperaturas.*Atrasad/);
     await setOnline(page, false);
     await pressControls(page, '3', 'Fotografar', 'Tirar foto', 'Confirmar');
     await waitForText(page, /^Tarefa 2 de/);
@@ -15,7 +15,7 @@ const MY_TASKS = {
 const NUMBER_TASK = {
   login: 'staff',
   async openScreen(page) {
-    await pressControls(page, /^Temperaturas.*15:00/, '3', 'Fotografar', 'Tirar foto', 'Confirmar');
+    await pressControls(page, /^Temperaturas.*Atrasad/, '3', 'Fotografar', 'Tirar foto', 'Confirmar');
     await waitForText(page, /^Tarefa 2 de/);
     await pressControls(page, '3', 'Confirmar');
     await waitForText(page, /^Tarefa 3 de/);
@@ -30,7 +30,10 @@ const DASHBOARD = { login: 'owner', openScreen: (page) => pressControls(page, 'T
 const RUN_DETAIL = {
   login: 'owner',
   colorScheme: 'dark',
-  openScreen: (page) => pressControls(page, 'Centro', 'Mais', 'Alertas', /^Geladeira de carnes/),
+  async openScreen(page) {
+    await pressControls(page, 'Centro', 'Mais', 'Alertas');
+    await page.getByRole('button', { name: /^Geladeira de carnes/ }).first().click();
+  },
 };
 
 const LABELS = {
