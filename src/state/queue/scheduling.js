@@ -23,12 +23,13 @@ export function listSupersededOperations(operations) {
 
 /** Lists the waiting ones of `operations` that no earlier operation holds back, in this queue or in `peerOperations`. */
 function listReadyOperations(operations, peerOperations) {
-  const waitingOperations = new Set(operations.filter(({ status }) => status === 'waiting'));
   const earlierSubjectIds = new Set();
+  const isUnsent = (subjectId) => earlierSubjectIds.has(subjectId);
+  const isReady = ({ status, subjectId, dependencyIds }) =>
+    status === 'waiting' && !isUnsent(subjectId) && !dependencyIds.some(isUnsent);
   const readyOperations = [];
   for (const operation of mergeOperations(operations, peerOperations).filter(isApplied)) {
-    const isBlocked = [operation.subjectId, ...operation.dependencyIds].some((id) => earlierSubjectIds.has(id));
-    if (waitingOperations.has(operation) && !isBlocked) readyOperations.push(operation);
+    if (isReady(operation) && !peerOperations.includes(operation)) readyOperations.push(operation);
     earlierSubjectIds.add(operation.subjectId);
   }
   return readyOperations;
