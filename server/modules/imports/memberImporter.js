@@ -26,17 +26,17 @@ async function planTeam(team, rows) {
 
 async function saveMembers({ dependencies, client, member, now }, { items }) {
   const people = items.filter(({ status }) => status === 'created').map((item) => ({ ...item, id: randomUUID() }));
-  await writeInBatches(people, (batch) => insertMembers(client, member, batch, now));
+  await writeInBatches(client, people, (batch) => insertMembers(client, member, batch, now));
 
   const invitees = people.filter(({ email }) => email);
   let unsentInviteCount = 0;
-  await writeInBatches(invitees, async (batch) => {
+  await writeInBatches(client, invitees, async (batch) => {
     const invites = await issueInviteCodes(dependencies, client, member, batch);
     unsentInviteCount += invites.filter(({ emailStatus }) => emailStatus !== 'queued').length;
   });
 
   const edits = items.filter(({ status }) => status === 'updated');
-  await writeInBatches(edits, (batch) => saveMemberEdits(dependencies, client, member, batch));
+  await writeInBatches(client, edits, (batch) => saveMemberEdits(dependencies, client, member, batch));
   return { codeMemberCount: people.length - invitees.length, unsentInviteCount };
 }
 

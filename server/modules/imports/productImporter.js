@@ -68,12 +68,12 @@ function listAuditEvents({ id, name, status, changes }, createdAt) {
 async function saveProducts({ client, member, now }, { items, newSuppliers }) {
   const { companyId } = member;
   const listRecords = (name) => items.flatMap((item) => item[name]);
-  await writeInBatches(newSuppliers, (batch) => insertSuppliers(client, companyId, batch));
-  await writeInBatches(listRecords('products'), (batch) => upsertProducts(client, companyId, batch));
-  await writeInBatches(listRecords('overrides'), (batch) => upsertOverrides(client, companyId, batch));
-  await writeInBatches(listRecords('prices'), (batch) => upsertCompanyPrices(client, companyId, batch, now));
+  await writeInBatches(client, newSuppliers, (batch) => insertSuppliers(client, companyId, batch));
+  await writeInBatches(client, listRecords('products'), (batch) => upsertProducts(client, companyId, batch));
+  await writeInBatches(client, listRecords('overrides'), (batch) => upsertOverrides(client, companyId, batch));
+  await writeInBatches(client, listRecords('prices'), (batch) => upsertCompanyPrices(client, companyId, batch, now));
   const events = await flatMapInBatches(items, (item) => listAuditEvents(item, now));
-  await writeInBatches(events, (batch) => insertAuditEvents(client, member, batch));
+  await writeInBatches(client, events, (batch) => insertAuditEvents(client, member, batch));
 }
 
 export const productImporter = {
