@@ -1,4 +1,4 @@
-/** Returns a Map from each result of `getKey(item)` to its items. Hermes and Node 20 have no `Map.groupBy`. */
+/** Returns a Map from each result of `getKey(item)` to its items. Hermes and Node 20 lack the built-in. */
 export function groupBy(items, getKey) {
   const groups = new Map();
   for (const item of items) {
