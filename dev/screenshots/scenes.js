@@ -32,7 +32,10 @@ const RUN_DETAIL = {
   colorScheme: 'dark',
   async openScreen(page) {
     await pressControls(page, 'Centro', 'Mais', 'Alertas');
-    await page.getByRole('button', { name: /^Geladeira de carnes/ }).first().click();
+    await page
+      .getByRole('button', { name: /^Geladeira de carnes/ })
+      .first()
+      .click();
   },
 };
 
