@@ -36,7 +36,7 @@ export function getCountedQuantity(product, line) {
 const isSameQuantity = (line, otherLine) => line.qty === otherLine?.qty && isSameUnit(line.unit, otherLine.unit);
 
 /** Lists each author's latest quantity and latest late quantity among one product's `lines`, newest first. */
-function listStandingLines(lines) {
+function listUnreplacedLines(lines) {
   const sortedLines = [...lines].sort(
     (left, right) => Date.parse(right.countedAt) - Date.parse(left.countedAt) || (left.id < right.id ? 1 : -1),
   );
@@ -47,9 +47,9 @@ function listStandingLines(lines) {
 
 /** Merges one product's `lines` into the `line` that counts, if any, and the `otherLines` that differ from it. */
 export function mergeProductLines(lines) {
-  const standingLines = listStandingLines(lines);
-  const line = standingLines.find(({ isLate }) => !isLate);
-  return { line, otherLines: standingLines.filter((otherLine) => !isSameQuantity(otherLine, line)) };
+  const unreplacedLines = listUnreplacedLines(lines);
+  const line = unreplacedLines.find(({ isLate }) => !isLate);
+  return { line, otherLines: unreplacedLines.filter((otherLine) => !isSameQuantity(otherLine, line)) };
 }
 
 export const groupByProductId = (lines) => groupBy(lines, (line) => line.productId);

@@ -14,38 +14,40 @@ const PREDICATES_BY_RARE_STATUS = {
 const HAS_ANSWER = '(SELECT true FROM answers WHERE run_id = r.id LIMIT 1)';
 const buildTagCondition = (tagSql) => `(SELECT true FROM run_tags WHERE run_id = r.id AND tag = ${tagSql})`;
 
-/** `bind(value)` adds a query parameter and returns its placeholder. */
-function buildConditions(filter, bind) {
+/** `bindValue(value)` adds a query parameter and returns its placeholder. */
+function buildConditions(filter, bindValue) {
   const { status, assignee, userId, flag, search, now } = filter;
   const [cursorDate, cursorStartAt, cursorId] = filter.cursorValues;
   // Without coalesce, PostgreSQL expects a single match, and so sees no gain in an ordered scan.
-  const hasStatus = (name) => `coalesce(run_status(r, ${bind(now)}) = ${bind(name)}, false)`;
+  const hasStatus = (name) => `coalesce(run_status(r, ${bindValue(now)}) = ${bindValue(name)}, false)`;
   return [
-    buildPeriodCondition(filter, bind),
+    buildPeriodCondition(filter, bindValue),
     filter.isCurrentOnly ? 'r.cancelled_at IS NULL' : `r.cancelled_at IS NULL OR ${HAS_ANSWER}`,
-    filter.isCurrentOnly && `r.date = ${bind(filter.to)} OR r.missed_at > ${bind(now)}`,
-    filter.excludesUpcoming && `r.start_at <= ${bind(now)} OR ${HAS_ANSWER}`,
+    filter.isCurrentOnly && `r.date = ${bindValue(filter.to)} OR r.missed_at > ${bindValue(now)}`,
+    filter.excludesUpcoming && `r.start_at <= ${bindValue(now)} OR ${HAS_ANSWER}`,
     status === 'late' && `${hasStatus('late')} OR r.finished_at > r.due_at`,
     status === 'pending' && CURRENT_STATUSES.map(hasStatus).join(' OR '),
     status === 'pending' && 'r.schedule_id IS NOT NULL',
     status && !['late', 'pending'].includes(status) && hasStatus(status),
-    assignee && `r.assignee_id = ${bind(assignee.userId)} OR r.assignee_role = ${bind(assignee.role)}`,
-    userId && `${bind(userId)} IN (r.assignee_id, r.finished_by_user_id) OR ${buildTagCondition(bind(userId))}`,
-    flag && (flag === 'alert' ? 'r.has_alert' : buildTagCondition(bind(flag))),
+    assignee && `r.assignee_id = ${bindValue(assignee.userId)} OR r.assignee_role = ${bindValue(assignee.role)}`,
+    userId &&
+      `${bindValue(userId)} IN (r.assignee_id, r.finished_by_user_id) OR ${buildTagCondition(bindValue(userId))}`,
+    flag && (flag === 'alert' ? 'r.has_alert' : buildTagCondition(bindValue(flag))),
     // IS TRUE keeps the subquery a hash lookup. As a join, it could discard the order of the scan.
     search && '((r.template_id, r.template_version) IN (SELECT * FROM matching_versions)) IS TRUE',
     search && 'EXISTS (SELECT FROM matching_versions)',
-    cursorId && `(r.date, r.start_at, r.id) < (${bind(cursorDate)}, ${bind(cursorStartAt)}, ${bind(cursorId)})`,
+    cursorId &&
+      `(r.date, r.start_at, r.id) < (${bindValue(cursorDate)}, ${bindValue(cursorStartAt)}, ${bindValue(cursorId)})`,
   ].filter(Boolean);
 }
 
-function buildPeriodCondition({ from, to, cursorValues: [cursorDate] }, bind) {
-  return `date BETWEEN ${bind(from)} AND least(${bind(to)}::date, ${bind(cursorDate)}::date)`;
+function buildPeriodCondition({ from, to, cursorValues: [cursorDate] }, bindValue) {
+  return `date BETWEEN ${bindValue(from)} AND least(${bindValue(to)}::date, ${bindValue(cursorDate)}::date)`;
 }
 
 /** Returns predicates of the partial indexes on a store's runs that together cover the filter. */
-function listIndexPredicates({ status, flag, now }, bind) {
-  const isOpen = () => `r.finished_at IS NULL AND r.missed_at > ${bind(now)}`;
+function listIndexPredicates({ status, flag, now }, bindValue) {
+  const isOpen = () => `r.finished_at IS NULL AND r.missed_at > ${bindValue(now)}`;
   if (CURRENT_STATUSES.includes(status)) return [isOpen()];
   if (!status || flag === 'alert') return ['true'];
   if (status === 'done') return ['r.finished_at <= r.due_at', 'r.finished_at > r.due_at'];
@@ -53,11 +55,11 @@ function listIndexPredicates({ status, flag, now }, bind) {
   return [`r.finished_at IS NULL AND ${PREDICATES_BY_RARE_STATUS[status] ?? 'true'}`];
 }
 
-function buildScans(filter, bind) {
+function buildScans(filter, bindValue) {
   const { status, assignee, userId, flag, search } = filter;
-  const conditionsSql = `(${buildConditions(filter, bind).join(') AND (')})`;
+  const conditionsSql = `(${buildConditions(filter, bindValue).join(') AND (')})`;
   // PostgreSQL plans for an average store, and would sort all runs of a large one if it saw a limit above that average.
-  const rowCount = `(SELECT ${bind(filter.limit + 1)}::integer)`;
+  const rowCount = `(SELECT ${bindValue(filter.limit + 1)}::integer)`;
   // Indexes that span stores are ordered by date alone, so their scans finish the page's last date.
   const datePageSql = `ORDER BY date DESC FETCH FIRST ${rowCount} ROWS WITH TIES`;
 
@@ -68,20 +70,20 @@ function buildScans(filter, bind) {
 
   const buildUserScan = (columnName, id) => `
     SELECT id, date, start_at FROM runs r
-    WHERE ${columnName} = ${bind(id)} AND store_id = ANY($1) AND ${conditionsSql} ${datePageSql}`;
+    WHERE ${columnName} = ${bindValue(id)} AND store_id = ANY($1) AND ${conditionsSql} ${datePageSql}`;
 
   /** For each row `key` of `keysSql`, looks up the runs whose id and date `indexSql` selects from an index alone. */
   const buildLookupScan = (keysSql, indexSql) => `
     SELECT page.* FROM (${keysSql}) key CROSS JOIN LATERAL (
       SELECT id, date, start_at
-      FROM (${indexSql} AND store_id = ANY($1) AND ${buildPeriodCondition(filter, bind)} ORDER BY date DESC) entry,
+      FROM (${indexSql} AND store_id = ANY($1) AND ${buildPeriodCondition(filter, bindValue)} ORDER BY date DESC) entry,
         LATERAL (SELECT start_at FROM runs r WHERE r.id = entry.id AND ${conditionsSql} LIMIT 1) run
       ${datePageSql}) page`;
 
   const buildTagScan = (tag) =>
     buildLookupScan(
       'SELECT company_id FROM scope_companies',
-      `SELECT run_id AS id, date FROM run_tags WHERE company_id = key.company_id AND tag = ${bind(tag)}`,
+      `SELECT run_id AS id, date FROM run_tags WHERE company_id = key.company_id AND tag = ${bindValue(tag)}`,
     );
 
   const buildTemplateScan = () =>
@@ -99,11 +101,11 @@ function buildScans(filter, bind) {
     if (assignee) {
       return [
         buildUserScan('assignee_id', assignee.userId),
-        buildStoreScan(`r.assignee_role = ${bind(assignee.role)}`),
+        buildStoreScan(`r.assignee_role = ${bindValue(assignee.role)}`),
       ];
     }
   }
-  return listIndexPredicates(filter, bind).map(buildStoreScan);
+  return listIndexPredicates(filter, bindValue).map(buildStoreScan);
 }
 
 /**
@@ -112,16 +114,16 @@ function buildScans(filter, bind) {
  */
 export async function listRunIds(client, filter) {
   const values = [filter.storeIds];
-  const bind = (value) => `$${values.push(value)}`;
+  const bindValue = (value) => `$${values.push(value)}`;
   const rows = await queryRows(
     client,
     `WITH scope_companies AS (SELECT DISTINCT company_id FROM stores WHERE id = ANY($1)),
        matching_versions AS (
          SELECT v.template_id, v.version
          FROM scope_companies JOIN templates t USING (company_id) JOIN template_versions v ON v.template_id = t.id
-         WHERE strpos(v.search_name, ${bind(filter.search)}) > 0)
-     SELECT id FROM ((${buildScans(filter, bind).join(') UNION (')})) matches
-     ${NEWEST_FIRST} LIMIT ${bind(filter.limit + 1)}`,
+         WHERE strpos(v.search_name, ${bindValue(filter.search)}) > 0)
+     SELECT id FROM ((${buildScans(filter, bindValue).join(') UNION (')})) matches
+     ${NEWEST_FIRST} LIMIT ${bindValue(filter.limit + 1)}`,
     values,
   );
   return rows.map((row) => row.id);
