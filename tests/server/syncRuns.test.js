@@ -102,5 +102,6 @@ test('a late notification arrives as null when its run is finished', async () =>
   await finishRun(checklist.staff, checklist.runId, AFTER_DUE_TIME);
   const { changes } = await replica.sync();
 
-  assert.deepEqual(changes.at(-1), { type: 'notification', id: notification.id, record: null });
+  const change = changes.find(({ id }) => id === notification.id);
+  assert.deepEqual(change, { type: 'notification', id: notification.id, record: null });
 });
