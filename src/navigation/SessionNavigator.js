@@ -17,14 +17,14 @@ function LoadingFrame({ children }) {
 
 /** A store-bound screen closes when the active store changes, so a form never saves into another store. */
 function bindRouteToStore(route, storeId) {
-  const layout = ({ children }) => (
+  const renderStoreLayout = ({ children }) => (
     <StoreGuard storeId={storeId} roles={route.roles}>
       <RecordsGate storeId={storeId} Frame={LoadingFrame}>
         {children}
       </RecordsGate>
     </StoreGuard>
   );
-  return { ...route, navigationKey: storeId, layout };
+  return { ...route, navigationKey: storeId, layout: renderStoreLayout };
 }
 
 const renderUnboundLayout = ({ children }) => <RecordsGate Frame={LoadingFrame}>{children}</RecordsGate>;

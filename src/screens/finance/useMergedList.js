@@ -18,6 +18,6 @@ export default function useMergedList(type, syncedRecords, source) {
   );
 
   const { error, fetchedAt } = cachedList.error ? cachedList : syncedList;
-  const refresh = () => Promise.all([syncedList.refresh(), cachedList.refresh()]);
-  return { ...cachedList, records, error, fetchedAt: fetchedAt ?? syncedList.fetchedAt, refresh };
+  const refreshList = () => Promise.all([syncedList.refresh(), cachedList.refresh()]);
+  return { ...cachedList, records, error, fetchedAt: fetchedAt ?? syncedList.fetchedAt, refresh: refreshList };
 }

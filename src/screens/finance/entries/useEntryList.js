@@ -42,6 +42,9 @@ export default function useEntryList(filter) {
     return hasUnsentEntries || serverFilter.search !== search ? null : serverTotals.document;
   }
 
-  const refresh = () => Promise.all([list.refresh(), serverTotals.refresh()]);
-  return { list: { ...list, records: entries, hasData: isScopeSynced || list.hasData, refresh }, totals: getTotals() };
+  const refreshList = () => Promise.all([list.refresh(), serverTotals.refresh()]);
+  return {
+    list: { ...list, records: entries, hasData: isScopeSynced || list.hasData, refresh: refreshList },
+    totals: getTotals(),
+  };
 }

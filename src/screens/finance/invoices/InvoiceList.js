@@ -25,11 +25,11 @@ export default function InvoiceList({ store }) {
     () => sortInvoices(list.records.filter((invoice) => invoice.storeId === store.id)),
     [list.records, store.id],
   );
-  const refresh = () => Promise.all([list.refresh(), importStatus.refresh()]);
+  const refreshList = () => Promise.all([list.refresh(), importStatus.refresh()]);
 
   return (
     <CardList
-      list={{ ...list, hasData: isStoreSynced || list.hasData, refresh }}
+      list={{ ...list, hasData: isStoreSynced || list.hasData, refresh: refreshList }}
       items={invoices}
       header={importStatus.document && <ImportStatus status={importStatus.document} store={store} />}
       renderItem={(invoice) => <InvoiceCard invoice={invoice} store={store} />}
