@@ -1,13 +1,20 @@
 import { isUtf8 } from 'node:buffer';
-import { findHeader, isBlankRow, MAX_IMPORT_ROW_COUNT, MAX_TITLE_ROW_COUNT } from '@prumo/domain/imports';
+import {
+  findHeader,
+  isBlankRow,
+  isGarbledText,
+  MAX_IMPORT_ROW_COUNT,
+  MAX_TITLE_ROW_COUNT,
+} from '@prumo/domain/imports';
 import iconv from 'iconv-lite';
 import jschardet from 'jschardet';
 import Papa from 'papaparse';
 import { BadRequestError } from '../../../http/errors.js';
 import { createRowLimitError } from './limits.js';
 
+const DEFAULT_ENCODING = 'windows-1252';
 // Without this list, the detector takes some Portuguese text for ISO-8859-2.
-const ENCODINGS = ['UTF-8', 'UTF-16', 'windows-1252'];
+const ENCODINGS = ['UTF-8', 'UTF-16', DEFAULT_ENCODING];
 const DELIMITERS = [';', ',', '\t', '|'];
 const HEADER_SAMPLE_LENGTH = 16_384;
 const MAX_TABLE_ROW_COUNT = MAX_TITLE_ROW_COUNT + 1 + MAX_IMPORT_ROW_COUNT;
@@ -16,10 +23,16 @@ const MAX_LINE_COUNT = 5 * MAX_IMPORT_ROW_COUNT;
 // The parser holds all cells and quote errors of a row until the row ends, so a row must end in every chunk.
 const CHUNK_LENGTH = 256 * 1024;
 
-function decodeText(bytes) {
+function detectEncoding(bytes) {
   // The detector reads only the start of a file, and the first accent can come later.
-  const encoding = isUtf8(bytes) ? 'UTF-8' : jschardet.detect(bytes, { detectEncodings: ENCODINGS }).encoding;
-  return iconv.decode(bytes, encoding ?? 'windows-1252');
+  if (isUtf8(bytes)) return 'UTF-8';
+  const { encoding } = jschardet.detect(bytes, { detectEncodings: ENCODINGS });
+  return /^UTF-16/i.test(encoding) ? encoding : DEFAULT_ENCODING;
+}
+
+function createEncodingError() {
+  const message = 'The file is not UTF-8, UTF-16 or Windows-1252; save it as CSV UTF-8 or .xlsx';
+  return new BadRequestError('import_unsupported_encoding', message);
 }
 
 function createQuoteError(rowNumber) {
@@ -68,8 +81,11 @@ function chooseDelimiter(text, columns) {
 
 /** Returns the table of a CSV file, which is empty if the file names none of `columns`. */
 export function readCsv(bytes, columns) {
+  const encoding = detectEncoding(bytes);
   // With millions of line breaks, `replace` takes several times this memory.
-  const text = decodeText(bytes).split('\r\n').join('\n').split('\r').join('\n');
+  const text = iconv.decode(bytes, encoding).split('\r\n').join('\n').split('\r').join('\n');
   const delimiter = chooseDelimiter(text, columns);
-  return delimiter ? parseRows(text, delimiter) : [];
+  if (!delimiter) return [];
+  if (encoding === DEFAULT_ENCODING && isGarbledText(text)) throw createEncodingError();
+  return parseRows(text, delimiter);
 }

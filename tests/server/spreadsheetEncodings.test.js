@@ -1,0 +1,50 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import iconv from 'iconv-lite';
+import { parseSpreadsheet } from '../../server/modules/imports/spreadsheets/parseSpreadsheet.js';
+
+const REJECTION = { status: 400, code: 'import_unsupported_encoding' };
+
+// Each name is the only accented text of its file, which gives the rule the least to go by.
+const ACCENTED_NAMES = `Feijão, Café, Açaí, Maracujá, Água, Óleo, Jiló, Limões, Pêssego, Rúcula, Jalapeño, Lívia, Luís,
+  Fábio, Antônio, Ícaro, Frango à moda, Carne de 2ª, Álcool 70°, PÃO, JOÃO, MAÇÃ, LIMÕES, MARACUJÁ, LÍQUIDO, PORÇÕES,
+  AÇÚCAR, LEITE EM PÓ`.split(/,\s+/);
+const NAMES_WITH_SYMBOLS = `Hellmann’s, D’Avila, Sant’Anna, Pingo d’ouro, Molho – tomate, Molho — tomate, Frango ½,
+  Filtro nº 103, Oreo™, Nutella® 3kg, Müsli, Häagen-Dazs, Crème brûlée, Bœuf, Molho “especial”, ALMOÇO`.split(/,\s+/);
+
+const encodeCsv = (names, encoding) =>
+  iconv.encode(['Produto;Unidade', ...names.map((name) => `${name};kg`)].join('\r'), encoding);
+
+async function parseNames(bytes) {
+  const { rows } = await parseSpreadsheet({ kind: 'products', bytes, fileName: 'file.csv' });
+  return rows.map(({ name }) => name);
+}
+
+for (const encoding of ['macintosh', 'cp850']) {
+  for (const name of ACCENTED_NAMES) {
+    test(`${name} in ${encoding} is rejected`, () =>
+      assert.rejects(parseNames(encodeCsv([name], encoding)), REJECTION));
+  }
+}
+
+for (const name of [...ACCENTED_NAMES, ...NAMES_WITH_SYMBOLS]) {
+  test(`${name} in Windows-1252 is read`, async () => {
+    assert.deepEqual(await parseNames(encodeCsv([name], 'windows-1252')), [name]);
+  });
+}
+
+test('an ambiguous symbol is read when another name has a Windows-1252 accent', async () => {
+  assert.deepEqual(await parseNames(encodeCsv(['Nonna’s', 'Feijão'], 'windows-1252')), ['Nonna’s', 'Feijão']);
+});
+
+for (const encoding of ['utf-8', 'utf-16']) {
+  test(`any symbol is read from ${encoding}`, async () => {
+    assert.deepEqual(await parseNames(encodeCsv(['Æble‹s›'], encoding)), ['Æble‹s›']);
+  });
+}
+
+test('a file that mixes UTF-8 and Windows-1252 is rejected', async () => {
+  const bytes = Buffer.concat([encodeCsv(['Feijão'], 'utf-8'), iconv.encode('\rLimão;kg', 'windows-1252')]);
+
+  await assert.rejects(parseNames(bytes), REJECTION);
+});
