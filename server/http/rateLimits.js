@@ -67,16 +67,21 @@ async function limitPendingAttempts(ip, attempt) {
   }
 }
 
-/** Runs `attempt`, a password or code check. After 10 failures for `keyParts` from `ip` in 15 minutes, throws 429. */
-export function limitFailedAttempts(pool, { keyParts, ip }, attempt) {
-  return limitPendingAttempts(ip, async () => {
-    const limiter = createLimiter(pool, FAILED_ATTEMPT_LIMIT);
-    const key = `${buildLimitKey(keyParts)}:${buildLimitKey([...keyParts, ip])}`;
+const buildAttemptKey = ({ keyParts, ip }) => `${buildLimitKey(keyParts)}:${buildLimitKey([...keyParts, ip])}`;
+
+/** Counts a failed attempt for `limitKey`, `{keyParts, ip}`. After 10 in 15 minutes, throws 429. */
+export async function consumeAttempt(pool, limitKey) {
+  const excess = await consumeKey(createLimiter(pool, FAILED_ATTEMPT_LIMIT), buildAttemptKey(limitKey), 1);
+  if (excess) throw new RateLimitError(excess.retryAfterSeconds);
+}
+
+/** Runs `attempt`, a password or code check, and counts it with `consumeAttempt` unless it succeeds. */
+export function limitFailedAttempts(pool, limitKey, attempt) {
+  return limitPendingAttempts(limitKey.ip, async () => {
     // The point is taken first so that concurrent guesses count too.
-    const excess = await consumeKey(limiter, key, 1);
-    if (excess) throw new RateLimitError(excess.retryAfterSeconds);
+    await consumeAttempt(pool, limitKey);
     const result = await attempt();
-    await limiter.reward(key);
+    await createLimiter(pool, FAILED_ATTEMPT_LIMIT).reward(buildAttemptKey(limitKey));
     return result;
   });
 }

@@ -165,6 +165,37 @@ test('a repeated sign-up with the same address and password returns 409', async 
   await assert.rejects(signUp({ email }), /409.*email_taken/);
 });
 
+/** Returns the address of an unconfirmed account after `failureCount` sign-ins with a wrong password. */
+async function failSignIns(failureCount) {
+  const person = await signUp();
+  const { email } = person.user;
+  for (let index = 0; index < failureCount; index += 1) {
+    await person.send('POST', '/auth/login', { email, password: 'wrong-password' });
+  }
+  return email;
+}
+
+test("a sign-up does not reveal an unconfirmed account's password after 10 failed sign-ins", async () => {
+  const email = await failSignIns(10);
+
+  await assert.rejects(signUp({ email }), /429.*rate_limited/);
+});
+
+test("PUT /me/email does not reveal an unconfirmed account's password after 10 failed sign-ins", async () => {
+  const email = await failSignIns(10);
+
+  assert.equal((await sendChange(await signUp(), email)).body.error.code, 'rate_limited');
+});
+
+test("a sign-up with an unconfirmed account's address counts as a failed sign-in", async () => {
+  const email = await failSignIns(9);
+  const stranger = await signUpStranger(email);
+
+  const { status } = await stranger.send('POST', '/auth/login', { email, password: DEMO_PASSWORD });
+
+  assert.equal(status, 429);
+});
+
 test('a sixth confirmation code gets 429', async () => {
   const person = await signUp();
   for (let index = 0; index < 4; index += 1) await person.post('/me/email/code');

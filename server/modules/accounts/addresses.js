@@ -7,7 +7,7 @@ import { BadRequestError, CodeLimitError, ConflictError } from '../../http/error
 import { createOneTimeCode, hashSecret } from '../../http/secrets.js';
 import { enqueueEmails } from '../mail/service.js';
 import { buildConfirmationEmail } from './confirmationEmail.js';
-import { findUserByPassword, runVerifiedTransaction } from './passwords.js';
+import { isPasswordInUse, runVerifiedTransaction } from './passwords.js';
 import { toPublicUser } from './profile.js';
 import {
   deleteConfirmations,
@@ -36,9 +36,10 @@ async function lockUnconfirmedAddress(client, email) {
  * Returns the accounts, other than `userId`, that sign in with `email`. Throws 409 if one has confirmed it, or has
  * `password`, because a sign-in could not tell that account from the new one.
  */
-async function requireClaimableAddress(dependencies, { email, password, userId }) {
+async function requireClaimableAddress(dependencies, { email, password, userId, ip }) {
   const otherUsers = (await listUsersBySignInEmail(dependencies.pool, email)).filter((user) => user.id !== userId);
-  if (otherUsers.some((user) => user.email) || (await findUserByPassword(dependencies, otherUsers, password))) {
+  const isConfirmed = otherUsers.some((user) => user.email);
+  if (isConfirmed || (await isPasswordInUse(dependencies, otherUsers, { email, password, ip }))) {
     throw createEmailTakenError();
   }
   return otherUsers;
@@ -58,9 +59,9 @@ async function issueConfirmationCode(dependencies, client, { id: userId, locale,
   return true;
 }
 
-export async function signUpUser(dependencies, { email, password, ...profile }) {
+export async function signUpUser(dependencies, { email, password, ...profile }, ip) {
   const { pool, clock, passwordHasher } = dependencies;
-  const checkedUsers = await requireClaimableAddress(dependencies, { email, password });
+  const checkedUsers = await requireClaimableAddress(dependencies, { email, password, ip });
   const passwordHash = await passwordHasher.hashPassword(password);
   return runTransaction(pool, async (client) => {
     await lockUnconfirmedAddress(client, email);
@@ -79,14 +80,14 @@ export async function signUpUser(dependencies, { email, password, ...profile }) 
  * Claims `email` for the account. A confirmed address stays in use until the new one is confirmed, and naming it
  * cancels the change. An account that signed in by code gets `password`, and its other sessions end.
  */
-export async function changeEmail(dependencies, verifiedUser, { email, password, keptSessionId }) {
+export async function changeEmail(dependencies, verifiedUser, { email, password, keptSessionId }, ip) {
   const { pool, clock, passwordHasher } = dependencies;
   const userId = verifiedUser.id;
   if (email === verifiedUser.email) {
     return toPublicUser(await updateRow(pool, 'users', userId, { unconfirmedEmail: null }));
   }
 
-  await requireClaimableAddress(dependencies, { email, password, userId });
+  await requireClaimableAddress(dependencies, { email, password, userId, ip });
   const passwordHash = verifiedUser.passwordHash ?? (await passwordHasher.hashPassword(password));
   return runVerifiedTransaction(pool, verifiedUser, async (client) => {
     await lockUnconfirmedAddress(client, email);

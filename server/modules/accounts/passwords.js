@@ -1,12 +1,12 @@
 import { runTransaction } from '../../database/pool.js';
 import { findRow, lockRow, updateRow } from '../../database/rows.js';
 import { BadRequestError, UnauthorizedError } from '../../http/errors.js';
-import { clearFailedAttempts, limitFailedAttempts } from '../../http/rateLimits.js';
+import { clearFailedAttempts, consumeAttempt, limitFailedAttempts } from '../../http/rateLimits.js';
 import { getSignInEmail } from './profile.js';
 import { deleteCredentials, listUsersBySignInEmail } from './queries.js';
 import { createSession } from './sessions.js';
 
-// Sign-in and password confirmations share one limit, so that a second route gives no extra guesses.
+// Every check of a password shares one limit, so that a second route gives no extra guesses.
 const getPasswordLimitKey = (email) => ['password', email];
 
 export function clearPasswordFailures(client, email) {
@@ -14,11 +14,18 @@ export function clearPasswordFailures(client, email) {
 }
 
 /** Returns the one of `users` whose password is `password`, or null. */
-export async function findUserByPassword({ passwordHasher }, users, password) {
+async function findUserByPassword({ passwordHasher }, users, password) {
   for (const user of users) {
     if (await passwordHasher.isPasswordValid(user.passwordHash, password)) return user;
   }
   return null;
+}
+
+/** Tells whether one of `users`, who sign in with `email`, has `password`. That is a guess, so it counts as one. */
+export async function isPasswordInUse(dependencies, users, { email, password, ip }) {
+  if (users.length === 0) return false;
+  await consumeAttempt(dependencies.pool, { keyParts: getPasswordLimitKey(email), ip });
+  return (await findUserByPassword(dependencies, users, password)) !== null;
 }
 
 /**

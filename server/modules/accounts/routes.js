@@ -38,7 +38,7 @@ function addAuthRoutes(router, dependencies) {
     validateBody(signUpSchema),
     limitRequestsPerAddress,
     async (request, response) => {
-      response.status(201).json(await limitClaims(() => signUpUser(dependencies, request.body)));
+      response.status(201).json(await limitClaims(() => signUpUser(dependencies, request.body, request.ip)));
     },
   );
 
@@ -105,7 +105,7 @@ function addEmailRoutes(router, dependencies) {
       const { user, body } = request;
       const verifiedUser = await verifyUser(dependencies, request, body.password);
       const claim = { ...body, keptSessionId: user.session.id };
-      response.json(await limitClaims(() => changeEmail(dependencies, verifiedUser, claim)));
+      response.json(await limitClaims(() => changeEmail(dependencies, verifiedUser, claim, request.ip)));
     },
   );
 
