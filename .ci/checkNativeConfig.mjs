@@ -79,6 +79,21 @@ describe('without build settings', () => {
     );
   });
 
+  test('the iOS app excludes its document directory from backups at launch', () => {
+    assert.match(
+      project.readFile(APP_DELEGATE_PATH),
+      /\.documentDirectory.*isExcludedFromBackup = true.*return super\.application\(application, didFinishLaunching/s,
+    );
+  });
+
+  for (const platform of ['android', 'apple']) {
+    test(`${platform} links the module that flushes files`, () => {
+      const flushModule = project.resolveExpoModules(platform).find(({ packageName }) => packageName === 'file-flush');
+
+      assert.match(JSON.stringify(flushModule), /FileFlushModule/);
+    });
+  }
+
   test('Gradle has 1 GB of metaspace', () => {
     assert.deepEqual(listMatches(project.readFile('android/gradle.properties'), /^org.*MaxMetaspaceSize=(\w+)/gm), [
       '1024m',

@@ -11,6 +11,7 @@ const PROJECT_ENTRIES = [
   'firebase.config.js',
   'react-native.config.js',
   'assets',
+  'modules',
   'plugins',
 ];
 
@@ -41,6 +42,8 @@ export default function runPrebuild({ env = {}, files = {} } = {}) {
 
   return {
     readFile: (fileName) => readFileSync(resolvePath(fileName), 'utf8'),
+    resolveExpoModules: (platform) =>
+      JSON.parse(runCommand('expo-modules-autolinking', ['resolve', '--json', '--platform', platform])).modules,
     listLinkedModules(platform) {
       const output = runCommand('expo-modules-autolinking', ['react-native-config', '--json', '--platform', platform]);
       return Object.keys(JSON.parse(output).dependencies);

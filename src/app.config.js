@@ -81,6 +81,7 @@ module.exports = {
 
   plugins: [
     './plugins/withBackgroundLaunch',
+    './plugins/withBackupExclusion',
     './plugins/withGradleMemory',
     'expo-background-task',
     ['expo-build-properties', buildProperties],

@@ -1,6 +1,10 @@
+import { requireNativeModule } from 'expo';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { deleteIfExists } from './fileSystem';
+
+// expo-file-system cannot flush, so src/modules/file-flush does.
+const fileFlush = requireNativeModule('FileFlush');
 
 const getFile = (path) => new File(Paths.document, path);
 const getDirectory = (path) => new Directory(Paths.document, path);
@@ -19,10 +23,13 @@ async function encodeJpeg(sourceUri, { width, height, quality }) {
   }
 }
 
+/** Resolves once the file is on storage, so that a power cut cannot empty a photo whose answer has committed. */
 async function moveToPath(file, path) {
+  await fileFlush.flushAsync(file.uri);
   const destinationFile = getFile(path);
   destinationFile.parentDirectory.create({ intermediates: true, idempotent: true });
   await file.move(destinationFile, { overwrite: true });
+  await fileFlush.flushAsync(destinationFile.parentDirectory.uri);
 }
 
 export default {

@@ -1,6 +1,4 @@
-const { withAppDelegate } = require('expo/config-plugins');
-
-const LAUNCH_RETURN = '    return super.application(application, didFinishLaunchingWithOptions: launchOptions)';
+const insertAtLaunch = require('./insertAtLaunch');
 
 // In a debug build, expo-dev-client starts React Native after the developer has chosen a bundler.
 const HOST_INITIALIZATION = `#if !DEBUG
@@ -16,10 +14,5 @@ const HOST_INITIALIZATION = `#if !DEBUG
  * and a launch for the background task connects none. A scene that connects later reuses the same React host.
  */
 module.exports = function withBackgroundLaunch(appConfig) {
-  return withAppDelegate(appConfig, (config) => {
-    const contents = config.modResults.contents.replace(HOST_INITIALIZATION, '');
-    if (!contents.includes(LAUNCH_RETURN)) throw new Error(`AppDelegate.swift lacks "${LAUNCH_RETURN.trim()}"`);
-    config.modResults.contents = contents.replace(LAUNCH_RETURN, HOST_INITIALIZATION + LAUNCH_RETURN);
-    return config;
-  });
+  return insertAtLaunch(appConfig, HOST_INITIALIZATION);
 };

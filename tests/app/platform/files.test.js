@@ -45,6 +45,30 @@ describe('photoFiles', () => {
     expect(new File(Paths.cache, 'resized.jpg').exists).toBe(false);
   });
 
+  test('saveJpeg flushes the photo before the move, and its directory afterwards', async () => {
+    stubImageManipulator();
+    const flushes = [];
+    nativeModules.fileFlush.flushAsync.mockImplementation(async (uri) => {
+      flushes.push({ uri, isMoved: photoFiles.hasFile('photos/ana/1.jpg') });
+    });
+
+    await photoFiles.saveJpeg('file:///capture.jpg', 'photos/ana/1.jpg', JPEG_OPTIONS);
+
+    expect(flushes).toEqual([
+      { uri: 'file:///mock/cache/resized.jpg', isMoved: false },
+      { uri: expect.stringMatching(/^file:\/\/\/mock\/document\/photos\/ana\/?$/), isMoved: true },
+    ]);
+  });
+
+  test('saveJpeg stores no photo when the flush fails', async () => {
+    stubImageManipulator();
+    nativeModules.fileFlush.flushAsync.mockRejectedValue(new Error('EIO'));
+
+    await expect(photoFiles.saveJpeg('file:///capture.jpg', 'photos/1.jpg', JPEG_OPTIONS)).rejects.toThrow('EIO');
+
+    expect(photoFiles.hasFile('photos/1.jpg')).toBe(false);
+  });
+
   test('saveJpeg releases its bitmaps when encoding fails', async () => {
     const { context, image } = stubImageManipulator();
     image.saveAsync.mockRejectedValue(new Error('ENOSPC'));

@@ -43,6 +43,7 @@ export default {
   backgroundTask: installExpoModule('ExpoBackgroundTask', ['getStatusAsync', 'registerTaskAsync']),
   camera: installExpoModule('ExpoCamera', ['getCameraPermissionsAsync', 'requestCameraPermissionsAsync']),
   documentPicker: installExpoModule('ExpoDocumentPicker', ['getDocumentAsync']),
+  fileFlush: installExpoModule('FileFlush', ['flushAsync']),
   imageManipulator: installExpoModule('ExpoImageManipulator', ['manipulate']),
   intentLauncher: installExpoModule('ExpoIntentLauncher', ['startActivity']),
   notificationChannelGroups: installExpoModule('ExpoNotificationChannelGroupManager', []),
