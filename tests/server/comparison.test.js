@@ -148,6 +148,16 @@ test('a container counts in each period in which it stayed in the store after it
   assert.deepEqual(await compareField(manager, 'expiredContainerCount'), [2, 1]);
 });
 
+test('a container that was used before its expiry counts in no period', async () => {
+  const { manager, store } = await createTeam(server);
+  const label = await createLabel(manager, store, { expiresAt: '2026-03-03T12:00:00Z' });
+  await createLabelOutcome(manager, label, { outcome: 'used' });
+
+  server.clock.setTime('2026-03-04T12:00:00Z');
+
+  assert.deepEqual(await compareField(manager, 'expiredContainerCount'), [0, 0]);
+});
+
 test('clearing the label backlog leaves its containers in the earlier periods', async () => {
   const { manager, store } = await createTeam(server);
   await createLabel(manager, store, { preparedAt: '2026-01-01T12:00:00Z', expiresAt: '2026-01-03T12:00:00Z' });

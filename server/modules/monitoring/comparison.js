@@ -2,7 +2,7 @@ import { groupBy } from '@prumo/domain/collections';
 import { getRecentPeriod, rankByOnTimePercent } from '@prumo/domain/monitoring';
 import { addDays, getInstant, getLocalDate, getWeekStart } from '@prumo/domain/time';
 import { findRows } from '../../database/rows.js';
-import { listWasteTotals } from '../waste/queries.js';
+import { listStoreWasteTotals } from '../waste/queries.js';
 import { countStoreProblems } from './comparisonQueries.js';
 import { countOutcomes } from './statisticsQueries.js';
 
@@ -27,8 +27,7 @@ async function listStoreWaste(pool, stores, localPeriods) {
   for (const [timezone, zoneStores] of groupBy(stores, (store) => store.timezone)) {
     const { from, to } = localPeriods.find((period) => period.timezone === timezone);
     const storeIds = zoneStores.map((store) => store.id);
-    const totals = await listWasteTotals(pool, { storeIds, fromDate: from, untilDate: addDays(to, 1) });
-    rows.push(...totals.filter(({ dimension }) => dimension === 'store'));
+    rows.push(...(await listStoreWasteTotals(pool, { storeIds, fromDate: from, untilDate: addDays(to, 1) })));
   }
   return rows;
 }
@@ -65,8 +64,11 @@ export async function getComparison({ pool, clock }, { storeIds, managedStoreIds
   const timezones = [...new Set(storeRows.map((store) => store.timezone))];
   const listPeriods = (name) => timezones.map((timezone) => getLocalPeriods(timezone, dayCount, now)[name]);
 
-  const { stores, people } = await measurePeriod(pool, scope, listPeriods('current'));
-  const previousStoresById = mapByStoreId((await measurePeriod(pool, scope, listPeriods('previous'))).stores);
+  const [{ stores, people }, { stores: previousStores }] = await Promise.all([
+    measurePeriod(pool, scope, listPeriods('current')),
+    measurePeriod(pool, scope, listPeriods('previous')),
+  ]);
+  const previousStoresById = mapByStoreId(previousStores);
   function addPreviousMetrics(store) {
     const { storeId, name, ...previous } = previousStoresById.get(store.storeId);
     return { ...store, previous };

@@ -36,6 +36,8 @@ export function countCurrentRuns(client, { storeIds, localDates, now }) {
   );
 }
 
+const buildSumSql = (conditionSql) => `coalesce(sum(outcome_count) FILTER (WHERE ${conditionSql}), 0)`;
+
 /**
  * Counts the scheduled runs that are finished or past due, and their alerts: one row per store and one per user.
  * A run belongs to whoever finished it, or else to its assignee, and an alert to the answer's author.
@@ -45,26 +47,28 @@ export function countOutcomes(client, { storeIds, localPeriods, now }) {
   return queryRows(
     client,
     `SELECT s.id AS store_id, u.id AS user_id, coalesce(s.name, u.name) AS name,
-       count(*) FILTER (WHERE outcome <> 'alert') AS run_count,
-       count(*) FILTER (WHERE outcome IN ('on_time', 'unverified')) AS on_time_count,
-       count(*) FILTER (WHERE outcome = 'unverified') AS unverified_count,
-       count(*) FILTER (WHERE outcome = 'early') AS early_count,
-       count(*) FILTER (WHERE outcome = 'late') AS late_count,
-       count(*) FILTER (WHERE outcome = 'missed') AS missed_count,
-       count(*) FILTER (WHERE outcome = 'alert') AS alert_count
+       ${buildSumSql("outcome <> 'alert'")} AS run_count,
+       ${buildSumSql("outcome IN ('on_time', 'unverified')")} AS on_time_count,
+       ${buildSumSql("outcome = 'unverified'")} AS unverified_count,
+       ${buildSumSql("outcome = 'early'")} AS early_count,
+       ${buildSumSql("outcome = 'late'")} AS late_count,
+       ${buildSumSql("outcome = 'missed'")} AS missed_count,
+       ${buildSumSql("outcome = 'alert'")} AS alert_count
      FROM stores s
      JOIN json_to_recordset($2) AS period (timezone text, "from" date, "to" date, "startAt" timestamptz) USING (timezone)
      LEFT JOIN LATERAL (
        SELECT coalesce(r.finished_by_user_id, r.assignee_id) AS user_id,
-         coalesce(finish_timing(r), run_status(r, $3)) AS outcome
+         coalesce(finish_timing(r), run_status(r, $3)) AS outcome, count(*) AS outcome_count
        FROM runs r
        WHERE r.store_id = s.id AND r.date BETWEEN period."from" AND period."to"
          AND r.schedule_id IS NOT NULL AND run_status(r, $3) IN ('done', 'late', 'missed')
+       GROUP BY user_id, outcome
        UNION ALL
-       SELECT a.by_user_id, 'alert'
+       SELECT a.by_user_id, 'alert', count(*)
        FROM alerts JOIN answers a USING (id) JOIN runs r ON r.id = a.run_id
        WHERE alerts.store_id = s.id AND alerts.created_at >= period."startAt"
          AND r.date BETWEEN period."from" AND period."to" AND NOT ${IS_REPLACED_SQL}
+       GROUP BY a.by_user_id
      ) outcomes ON true
      LEFT JOIN users u ON u.id = outcomes.user_id
      WHERE s.id = ANY($1)

@@ -13,16 +13,28 @@ const buildUnitPriceSql = ({ productId, storeId, unit }) => `
     ORDER BY sp.supplier_id, sp.store_id NULLS LAST
   ) prices`;
 
-// The entries of the stores $1 from the date $2 until before the date $3, in each store's time zone. An entry that had
-// no price when it was received gets the current one.
+const CURRENT_PRICE_SQL = buildUnitPriceSql({ productId: 'w.product_id', storeId: 's.id', unit: 'w.unit' });
+
+// The entry `w` is of the store `s`, from the date $2 until before the date $3 in the store's time zone.
+const IS_IN_PERIOD_SQL = `
+  w.store_id = s.id AND w.deleted_at IS NULL
+  AND w.recorded_at >= $2::timestamp AT TIME ZONE s.timezone AND w.recorded_at < $3::timestamp AT TIME ZONE s.timezone`;
+
+/** Builds the cost of the entry `w`. One that had no price when it was received gets that of `currentPriceSql`. */
+const buildCostSql = (currentPriceSql) =>
+  `round(w.quantity * coalesce(w.unit_price_cents, CASE WHEN w.quantity > 0 THEN (${currentPriceSql}) END))`;
+
+// All of the period's entries in the stores $1. They are grouped so that each current price is read once per store.
 const COSTED_ENTRIES_SQL = `
-  SELECT w.*, s.name AS store_name, s.timezone,
-    round(w.quantity * coalesce(w.unit_price_cents, CASE WHEN w.quantity > 0 THEN (
-    ${buildUnitPriceSql({ productId: 'w.product_id', storeId: 'w.store_id', unit: 'w.unit' })}) END)) AS cost_cents
-  FROM stores s JOIN waste_entries w ON w.store_id = s.id
-  WHERE s.id = ANY($1) AND w.deleted_at IS NULL
-    AND w.recorded_at >= $2::date - 1 AND w.recorded_at < $3::date + 1
-    AND (w.recorded_at AT TIME ZONE s.timezone)::date BETWEEN $2 AND $3::date - 1`;
+  SELECT w.*, s.name AS store_name, ${buildCostSql('product_group.price_cents')} AS cost_cents
+  FROM stores s
+  CROSS JOIN LATERAL (
+    SELECT array_agg(w) AS entries,
+      CASE WHEN bool_or(w.unit_price_cents IS NULL) THEN (${CURRENT_PRICE_SQL}) END AS price_cents
+    FROM waste_entries w WHERE ${IS_IN_PERIOD_SQL} GROUP BY w.product_id, w.unit
+  ) product_group
+  CROSS JOIN unnest(product_group.entries) w
+  WHERE s.id = ANY($1)`;
 
 export async function findUnitPriceCents(client, { productId, storeId, unit }) {
   const priceSql = buildUnitPriceSql({ productId: '$1', storeId: '$2', unit: '$3' });
@@ -43,9 +55,11 @@ export function findWasteEntries(client, entryIds) {
 export function listCostedEntries(client, { storeIds, fromDate, untilDate }, { cursorValues, limit }) {
   return queryRows(
     client,
-    `SELECT e.*, u.name AS by_user_name FROM (${COSTED_ENTRIES_SQL}) e JOIN users u ON u.id = e.by_user_id
-     WHERE $4::timestamptz IS NULL OR (e.recorded_at, e.id) > ($4, $5::uuid)
-     ORDER BY e.recorded_at, e.id LIMIT $6`,
+    `SELECT w.*, s.name AS store_name, s.timezone, ${buildCostSql(CURRENT_PRICE_SQL)} AS cost_cents,
+       u.name AS by_user_name
+     FROM stores s JOIN waste_entries w ON ${IS_IN_PERIOD_SQL} JOIN users u ON u.id = w.by_user_id
+     WHERE s.id = ANY($1) AND ($4::timestamptz IS NULL OR (w.recorded_at, w.id) > ($4, $5::uuid))
+     ORDER BY w.recorded_at, w.id LIMIT $6`,
     [storeIds, fromDate, untilDate, ...cursorValues, limit + 1],
   );
 }
@@ -74,6 +88,16 @@ export function listWasteTotals(client, { storeIds, fromDate, untilDate }) {
      FROM entries
      GROUP BY GROUPING SETS ((store_id, store_name), (product_id, product_name, unit), (reason), ())
      ORDER BY cost_cents DESC, discard_count DESC, store_name, product_name, reason`,
+    [storeIds, fromDate, untilDate],
+  );
+}
+
+/** Totals a period's entries for each store that has any. */
+export function listStoreWasteTotals(client, { storeIds, fromDate, untilDate }) {
+  return queryRows(
+    client,
+    `SELECT store_id, coalesce(sum(cost_cents), 0) AS cost_cents, sum(container_count) AS discard_count
+     FROM (${COSTED_ENTRIES_SQL}) entries GROUP BY store_id`,
     [storeIds, fromDate, untilDate],
   );
 }
