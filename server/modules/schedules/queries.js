@@ -11,6 +11,18 @@ export function listSchedules(client, { storeIds, assigneeId = null, afterId = n
   );
 }
 
+/** Lists those of `storeIds` with a schedule, or an unfinished run from `fromDate` on, for the user or for the role. */
+export async function listAssignedStoreIds(client, { storeIds, fromDate, assigneeId, assigneeRole }) {
+  const isAssignedSql = 'store_id = ANY($1) AND (assignee_id = $2 OR assignee_role = $3)';
+  const rows = await queryRows(
+    client,
+    `SELECT store_id FROM schedules WHERE ${isAssignedSql} AND deleted_at IS NULL
+     UNION SELECT store_id FROM runs WHERE ${isAssignedSql} AND date >= $4 AND finished_at IS NULL`,
+    [storeIds, assigneeId, assigneeRole, fromDate],
+  );
+  return rows.map((row) => row.storeId);
+}
+
 /**
  * Serializes the company's writes of routines, schedules and stores. Call it before any of them. A template edit locks
  * its template and then that template's runs, so this locks the templates before any run.

@@ -9,7 +9,7 @@ import { insertAuditEvents } from '../audit/queries.js';
 import { buildRunEvent } from '../runs/events.js';
 import { listAssignableMembers, lockUnfinishedRuns, updateRuns } from '../runs/schedulingQueries.js';
 import { insertScheduleEvents } from './events.js';
-import { listSchedules, lockPlanning } from './queries.js';
+import { listAssignedStoreIds, listSchedules, lockPlanning } from './queries.js';
 import { getFirstOpenRunDate, saveSchedules } from './saving.js';
 
 async function reassignSchedules(client, actor, { storeId, isReassigned, assignee, now }) {
@@ -48,7 +48,13 @@ export async function findAssigneeIds(client, { companyId, storeIds }, now) {
  */
 export async function reassignMemberWork(client, actor, { leaver, replacementId, storeIds, now }) {
   await lockPlanning(client, leaver.companyId);
-  for (const storeId of storeIds) {
+  const assignedStoreIds = await listAssignedStoreIds(client, {
+    storeIds,
+    fromDate: getFirstOpenRunDate(now),
+    assigneeId: leaver.userId,
+    assigneeRole: replacementId ? leaver.role : null,
+  });
+  for (const storeId of assignedStoreIds) {
     const otherMembers = (await listAssignableMembers(client, storeId)).filter(
       ({ userId }) => userId !== leaver.userId,
     );
