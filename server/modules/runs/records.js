@@ -11,13 +11,21 @@ function buildIsRecentSql(scope) {
 }
 
 /** A monitoring role gets the recent runs and those with an open alert. Others get their own recent runs. */
-export function buildRunIdsSql(scope, member) {
+function buildRunIdsSql(scope, member) {
   const recentIdsSql = `SELECT r.id FROM runs r WHERE ${buildIsRecentSql(scope)}`;
   if (!isMonitoringRole(member.role)) return `${recentIdsSql} AND ${buildIsAssignedSql('r', scope)}`;
   return `
     ${recentIdsSql}
     UNION SELECT a.run_id FROM alerts JOIN answers a USING (id)
     WHERE alerts.store_id = ANY(${scope.storeIds}) AND alerts.resolved_at IS NULL`;
+}
+
+/**
+ * Builds the condition that answer `a` belongs to one of the member's runs. With an array, PostgreSQL reads the answers
+ * of each run by index. With IN and many stores, it scans the answers of every company.
+ */
+export function buildIsSyncedRunAnswerSql(scope, member) {
+  return `a.run_id = ANY(ARRAY(${buildRunIdsSql(scope, member)}))`;
 }
 
 /** Selects the runs of the member's schedules that belong to someone else, so that the device does not derive them. */
@@ -36,7 +44,7 @@ const IS_COUNTED_ANSWER_SQL = `
 /** Only monitoring roles get other people's replaced and conflicting answers. */
 function buildAnswerIdsSql(scope, member) {
   return `
-    SELECT a.id FROM answers a WHERE a.run_id IN (${buildRunIdsSql(scope, member)})
+    SELECT a.id FROM answers a WHERE ${buildIsSyncedRunAnswerSql(scope, member)}
     ${isMonitoringRole(member.role) ? '' : `AND (a.by_user_id = ${scope.userId} OR ${IS_COUNTED_ANSWER_SQL})`}`;
 }
 
