@@ -6,6 +6,7 @@ import {
   StaleVersionError,
 } from '../database/errors.js';
 import { isConnectionFailure } from '../database/pool.js';
+import { discardBody } from './discardBody.js';
 import { HttpError, PayloadTooLargeError, UnavailableError } from './errors.js';
 
 // Connection failure, transaction rollback, insufficient resources and operator intervention.
@@ -45,6 +46,7 @@ export function createErrorHandler(logger) {
       logger.error({ method: request.method, path: request.path, stack: error.stack }, 'Request failed');
     }
     if (details.retryAfterSeconds) response.set('Retry-After', String(details.retryAfterSeconds));
+    discardBody(request);
     response.status(status).json({ error: { code, message, details } });
   };
 }

@@ -33,6 +33,16 @@ test("a user's fifth stalled upload gets 503 at once, while a colleague can uplo
   );
 });
 
+test('a client can send the whole body of a rejected upload', async (testContext) => {
+  const { server, staff, store, stallUploads } = await setUpServer(testContext);
+  await stallUploads(staff, store);
+
+  const upload = startStalledUpload(server.apiUrl, staff, store, Buffer.alloc(5_000_000));
+
+  await waitUntil(() => upload.status && upload.request.writableLength === 0);
+  assert.deepEqual([upload.status, upload.error], [503, null]);
+});
+
 test('a closed connection frees the memory of its upload', async (testContext) => {
   const { staff, store, stallUploads } = await setUpServer(testContext);
   const uploads = await stallUploads(staff, store);
