@@ -119,7 +119,9 @@ test(
       const store = await createStore(owner, company, { name: `Loja ${roundIndex}` });
       for (const { member } of [staff, colleague])
         await owner.put(`/members/${member.id}`, { role: 'staff', storeIds: [store.id] });
-      await Promise.all(Array.from({ length: RUNS_PER_ROUND }, () => createSchedule(owner, template, store)));
+      for (let index = 0; index < RUNS_PER_ROUND; index += 1) {
+        await createSchedule(owner, template, store, { dueTime: `10:0${index}` });
+      }
 
       const results = await Promise.all([staff, colleague].map((person) => completeRunsWithFaults(person, store)));
 

@@ -17,7 +17,7 @@ async function repeatWrite(write) {
 test('edits of a store, its template, a schedule and a member do not deadlock with answers or each other', async () => {
   const { owner, staff, store, template, schedule, runId, buildFirstAnswer } = await createScheduledChecklist(server);
   for (let index = 1; index < SCHEDULE_COUNT; index += 1) {
-    await createSchedule(owner, template, store, { assigneeId: staff.user.id });
+    await createSchedule(owner, template, store, { assigneeId: staff.user.id, dueTime: `10:${10 + index}` });
   }
 
   const writes = Promise.all([

@@ -1,5 +1,6 @@
 import { INHERITED_FIELD_NAMES, isSameWindow, standaloneScheduleSchema } from '@prumo/domain/checklists';
 import { listFieldChanges, pickFields } from '@prumo/domain/collections';
+import { getLocalDate } from '@prumo/domain/time';
 import { runTransaction } from '../../database/pool.js';
 import { findRow, lockRow } from '../../database/rows.js';
 import { insertOnce, lockVersioned, requireCurrentBase } from '../../database/writes.js';
@@ -7,7 +8,7 @@ import { ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.
 import { parseInput } from '../../http/validate.js';
 import { requireAssigneeInStore } from '../runs/actions.js';
 import { insertScheduleEvents } from './events.js';
-import { findNamedTemplate, lockPlanning } from './queries.js';
+import { findNamedTemplate, hasIdenticalSchedule, lockPlanning } from './queries.js';
 import { saveSchedules } from './saving.js';
 
 export function toPublicSchedule({ templateHistory, replacedVersions, nextRunDate, nextRunAt, ...schedule }) {
@@ -40,6 +41,16 @@ async function requireStoreChange(client, previousSchedule, schedule) {
   }
 }
 
+/**
+ * Returns `schedule`, paused if an identical one is active. Two devices can each create it offline. A rejection would
+ * also reject the answers that the second has queued for its runs, whereas a paused schedule accepts them.
+ */
+async function pauseIfIdentical(client, schedule, now) {
+  const { timezone } = await findRow(client, 'stores', schedule.storeId);
+  const isIdentical = await hasIdenticalSchedule(client, schedule, getLocalDate(now, timezone));
+  return isIdentical ? { ...schedule, active: false } : schedule;
+}
+
 async function saveSchedule(client, member, { previousSchedule, schedule }, now) {
   await saveSchedules(client, [schedule], now);
   await insertScheduleEvents(client, member, [{ previousSchedule, schedule }], now);
@@ -54,7 +65,7 @@ export function createSchedule(dependencies, member, fields) {
     if (!isApplied) return toPublicSchedule(schedule);
 
     await requireAssigneeInStore(client, schedule.assigneeId, schedule.storeId);
-    return saveSchedule(client, member, { schedule }, now);
+    return saveSchedule(client, member, { schedule: await pauseIfIdentical(client, schedule, now) }, now);
   });
 }
 
@@ -69,7 +80,8 @@ export function editSchedule(dependencies, member, scheduleId, { writeId, baseVe
     else parseInput(standaloneScheduleSchema, fields, 'body');
     await requireUsableTemplate(client, member, schedule);
     await requireAssigneeInStore(client, schedule.assigneeId, schedule.storeId);
-    return saveSchedule(client, member, { previousSchedule, schedule }, now);
+    const savedSchedule = schedule.routineId ? schedule : await pauseIfIdentical(client, schedule, now);
+    return saveSchedule(client, member, { previousSchedule, schedule: savedSchedule }, now);
   });
 }
 
