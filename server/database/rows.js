@@ -24,8 +24,10 @@ export async function queryRows(client, statement, values = []) {
   const { name, text } = typeof statement === 'string' ? { text: statement } : statement;
   const { fields, rows } = await client.query({ name, text, values, rowMode: 'array' });
   const fieldNames = fields.map((field) => toFieldName(field.name));
+  // V8 turns an object that gains many fields one by one into a hash table, which is slow to copy and serialize.
+  const emptyRow = Object.fromEntries(fieldNames.map((fieldName) => [fieldName, null]));
   return rows.map((columnValues) => {
-    const row = {};
+    const row = { ...emptyRow };
     fieldNames.forEach((fieldName, index) => (row[fieldName] = columnValues[index]));
     return row;
   });
