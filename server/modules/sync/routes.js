@@ -5,7 +5,7 @@ import { requireSession } from '../../http/authorize.js';
 import { createCompanyQueues } from '../../http/companyQueues.js';
 import { validateQuery } from '../../http/validate.js';
 import { saveDeviceReport } from '../devices/service.js';
-import { getChanges, isIncrementalCursor } from './service.js';
+import { getChangesJson, isIncrementalCursor } from './service.js';
 
 // A reset makes all of a company's devices download at once. That must delay neither other companies nor its own polls.
 const runFullDownload = createCompanyQueues({ taskName: 'full downloads', maxRunning: 1, maxWaiting: 50 });
@@ -26,7 +26,7 @@ export function addSyncRoutes(router, dependencies) {
     await saveDeviceReport(dependencies, user.session, deviceReportSchema.parse(request.query));
     const runDownload = isIncrementalCursor(dependencies, validQuery.cursor) ? runIncrementalDownload : runFullDownload;
     await runDownload(user.memberships[0]?.companyId ?? user.id, async () => {
-      if (!response.closed) response.json(await getChanges(dependencies, user, validQuery));
+      if (!response.closed) response.type('json').send(await getChangesJson(dependencies, user, validQuery));
     });
   });
 }

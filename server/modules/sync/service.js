@@ -79,8 +79,8 @@ export function isIncrementalCursor({ cipher }, cursor) {
   return Boolean(cursor && decodeCursor(cipher, cursor)?.download.since);
 }
 
-/** Returns the next page of the changes to the working set of `user` since `cursor`. */
-export function getChanges({ pool, clock, cipher }, user, { cursor, stores: storeFilter }) {
+/** Returns the JSON of the next page of the changes to the working set of `user` since `cursor`. */
+export function getChangesJson({ pool, clock, cipher }, user, { cursor, stores: storeFilter }) {
   return runTransaction(pool, async (client) => {
     await client.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
     const { snapshot, generation } = await readDatabaseState(client);
@@ -91,15 +91,17 @@ export function getChanges({ pool, clock, cipher }, user, { cursor, stores: stor
 
     const allSections = listSections(user.memberships, storeFilter);
     const { isReset, download, sections } = await planDownload(client, allSections, savedDownload, checkpoint);
-    const { changes, nextPosition } = await readPage(client, sections, download);
+    const { serializedChanges, nextPosition } = await readPage(client, sections, download);
 
     const profile = { id: user.id, ...buildProfile(user) };
     const profileHash = hashJson(profile);
-    if (isReset || profileHash !== state.profileHash)
-      changes.unshift({ type: 'profile', id: user.id, record: profile });
+    if (isReset || profileHash !== state.profileHash) {
+      serializedChanges.unshift(JSON.stringify({ type: 'profile', id: user.id, record: profile }));
+    }
 
     const nextDownload = nextPosition ? { ...download, position: nextPosition } : { since: download.until };
     const nextCursor = encodeCursor(cipher, { scopeHash, profileHash, download: nextDownload });
-    return { cursor: nextCursor, hasMore: nextPosition !== null, isReset, changes };
+    const hasMore = nextPosition !== null;
+    return `{"cursor":"${nextCursor}","hasMore":${hasMore},"isReset":${isReset},"changes":[${serializedChanges}]}`;
   });
 }
