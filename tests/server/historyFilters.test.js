@@ -46,12 +46,12 @@ await submitRun('closing 3', '21:00', { author: owner, finisher: staff, ...MOCKE
 await server.runJobsAt(NOW);
 await owner.put(`/templates/${closing.id}`, { ...closing, name: 'Encerramento' });
 
-async function listRunIdsByPage(person, query) {
+async function listRunIdsByPage(person, query, limit = 1) {
   server.clock.setTime(NOW);
   const runIds = [];
   let cursor = '';
   do {
-    const page = await person.get(`/runs?${query}&limit=1&cursor=${cursor}`);
+    const page = await person.get(`/runs?${query}&limit=${limit}&cursor=${cursor}`);
     runIds.push(...page.items.map((run) => run.id));
     cursor = page.nextCursor;
   } while (cursor);
@@ -77,6 +77,15 @@ for (const [description, query, expectedRunNames] of [
 ]) {
   test(`GET /runs pages through all stores' runs ${description}`, async () => {
     assert.deepEqual(await listRunIdsByPage(owner, query), expectedRunNames.map(getRunId));
+  });
+}
+
+for (const limit of [2, 3, 5]) {
+  test(`GET /runs fills pages of ${limit} when one store has more than its share of a page`, async () => {
+    const runIds = await listRunIdsByPage(owner, 'from=2026-03-03', limit);
+
+    const expectedRunNames = ['closing 4', 'manaus 4', 'opening 4', 'closing 3', 'manaus 3', 'opening 3'];
+    assert.deepEqual(runIds, expectedRunNames.map(getRunId));
   });
 }
 

@@ -3,6 +3,7 @@
 import { queryRows } from '../../database/rows.js';
 
 const NEWEST_FIRST = 'ORDER BY date DESC, start_at DESC, id DESC';
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 const CURRENT_STATUSES = ['pending', 'in_progress'];
 const PREDICATES_BY_RARE_STATUS = {
   cancelled: 'r.cancelled_at IS NOT NULL',
@@ -55,41 +56,80 @@ function listIndexPredicates({ status, flag, now }, bindValue) {
   return [`r.finished_at IS NULL AND ${PREDICATES_BY_RARE_STATUS[status] ?? 'true'}`];
 }
 
+/**
+ * Selects the newest `rowCountSql` runs, and a few more, of all rows `key` of `keysSql` together.
+ * `buildMatchesSql(rangeSql)` selects one key's matching runs within `rangeSql`, newest first.
+ *
+ * Reading a page for each key would read 200 pages for 200 stores. Instead, each key gives an equal share of one page.
+ * That sample's oldest run is a `cutoff` for the real page, and only a key whose share ends above it is read further.
+ */
+function buildMergedScan(keysSql, buildMatchesSql, rowCountSql) {
+  const remainingRangeSql = `
+    (date, start_at, id) < (key.last_date, key.last_start_at, key.last_id)
+    AND (date, start_at, id) > (key.cutoff_date, key.cutoff_start_at, key.cutoff_id)`;
+  return `
+    WITH keys AS (${keysSql}),
+      share AS (SELECT ceil(${rowCountSql} / greatest(count(*), 1.0))::integer AS row_count FROM keys),
+      sample AS (
+        SELECT * FROM keys key CROSS JOIN LATERAL (
+          SELECT *, row_number() OVER (${NEWEST_FIRST}) = (SELECT row_count FROM share) AS is_last
+          FROM (${buildMatchesSql('true')} LIMIT (SELECT row_count FROM share)) matches) page),
+      cutoff (cutoff_date, cutoff_start_at, cutoff_id) AS (
+        (SELECT date, start_at, id FROM sample ${NEWEST_FIRST} OFFSET ${rowCountSql} - 1)
+        UNION ALL SELECT '-infinity', '-infinity', '${NIL_UUID}'
+        ORDER BY 1 DESC, 2 DESC, 3 DESC LIMIT 1),
+      unfinished_keys AS (
+        SELECT *, date AS last_date, start_at AS last_start_at, id AS last_id FROM sample, cutoff
+        WHERE is_last AND (date, start_at, id) > (cutoff_date, cutoff_start_at, cutoff_id))
+    SELECT id, date, start_at FROM sample
+    UNION ALL SELECT page.* FROM unfinished_keys key
+      CROSS JOIN LATERAL (${buildMatchesSql(remainingRangeSql)} LIMIT ${rowCountSql}) page`;
+}
+
 function buildScans(filter, bindValue) {
   const { status, assignee, userId, flag, search } = filter;
   const conditionsSql = `(${buildConditions(filter, bindValue).join(') AND (')})`;
   // PostgreSQL plans for an average store, and would sort all runs of a large one if it saw a limit above that average.
-  const rowCount = `(SELECT ${bindValue(filter.limit + 1)}::integer)`;
-  // Indexes that span stores are ordered by date alone, so their scans finish the page's last date.
-  const datePageSql = `ORDER BY date DESC FETCH FIRST ${rowCount} ROWS WITH TIES`;
+  const rowCountSql = `(SELECT ${bindValue(filter.limit + 1)}::integer)`;
+  // The indexes of users and tags are ordered by date alone, so their scans finish the page's last date.
+  const datePageSql = `ORDER BY date DESC FETCH FIRST ${rowCountSql} ROWS WITH TIES`;
 
-  const buildStoreScan = (predicate) => `
-    SELECT page.* FROM unnest($1::uuid[]) AS scope (store_id) CROSS JOIN LATERAL (
-      SELECT id, date, start_at FROM runs r WHERE r.store_id = scope.store_id AND ${predicate} AND ${conditionsSql}
-      ${NEWEST_FIRST} LIMIT ${rowCount}) page`;
+  const buildStoreScan = (predicate) =>
+    buildMergedScan(
+      'SELECT unnest($1::uuid[]) AS store_id',
+      (rangeSql) => `
+        SELECT id, date, start_at FROM runs r
+        WHERE r.store_id = key.store_id AND ${predicate} AND ${conditionsSql} AND ${rangeSql} ${NEWEST_FIRST}`,
+      rowCountSql,
+    );
 
   const buildUserScan = (columnName, id) => `
     SELECT id, date, start_at FROM runs r
     WHERE ${columnName} = ${bindValue(id)} AND store_id = ANY($1) AND ${conditionsSql} ${datePageSql}`;
 
-  /** For each row `key` of `keysSql`, looks up the runs whose id and date `indexSql` selects from an index alone. */
-  const buildLookupScan = (keysSql, indexSql) => `
-    SELECT page.* FROM (${keysSql}) key CROSS JOIN LATERAL (
-      SELECT id, date, start_at
-      FROM (${indexSql} AND store_id = ANY($1) AND ${buildPeriodCondition(filter, bindValue)} ORDER BY date DESC) entry,
-        LATERAL (SELECT start_at FROM runs r WHERE r.id = entry.id AND ${conditionsSql} LIMIT 1) run
-      ${datePageSql}) page`;
+  /** Looks up the runs that `indexSql` selects from an index alone, in the order `orderSql`. */
+  const buildLookupSql = (indexSql, orderSql) => `
+    SELECT *
+    FROM (${indexSql} AND store_id = ANY($1) AND ${buildPeriodCondition(filter, bindValue)} ${orderSql}) entry,
+      LATERAL (SELECT start_at AS run_start_at FROM runs r WHERE r.id = entry.id AND ${conditionsSql} LIMIT 1) run`;
 
-  const buildTagScan = (tag) =>
-    buildLookupScan(
-      'SELECT company_id FROM scope_companies',
-      `SELECT run_id AS id, date FROM run_tags WHERE company_id = key.company_id AND tag = ${bindValue(tag)}`,
-    );
+  const buildTagScan = (tag) => {
+    const indexSql = `SELECT run_id AS id, date FROM run_tags WHERE company_id = key.company_id AND tag = ${bindValue(tag)}`;
+    return `
+      SELECT id, date, run_start_at AS start_at FROM scope_companies key
+      CROSS JOIN LATERAL (${buildLookupSql(indexSql, 'ORDER BY date DESC')} ${datePageSql}) page`;
+  };
 
   const buildTemplateScan = () =>
-    buildLookupScan(
+    buildMergedScan(
       'SELECT template_id, array_agg(version) AS versions FROM matching_versions GROUP BY template_id',
-      'SELECT id, date FROM runs WHERE template_id = key.template_id AND template_version = ANY(key.versions)',
+      (rangeSql) => {
+        const indexSql = `
+          SELECT id, date, start_at FROM runs
+          WHERE template_id = key.template_id AND template_version = ANY(key.versions) AND ${rangeSql}`;
+        return `SELECT id, date, start_at FROM (${buildLookupSql(indexSql, NEWEST_FIRST)}) runs ${NEWEST_FIRST}`;
+      },
+      rowCountSql,
     );
 
   if (!CURRENT_STATUSES.includes(status)) {

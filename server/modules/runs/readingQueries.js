@@ -4,15 +4,13 @@ import { RUN_EQUIPMENT_SQL } from '../equipment/runTasks.js';
 /** Builds the query for the summaries of the runs that `runsSql` selects. */
 function buildSummarySql(runsSql, includesTasks) {
   return `
-    SELECT r.*, v.name, v.task_count, v.is_scored, s.name AS store_name,
+    SELECT r.*, v.name, v.task_count, v.is_scored, (SELECT name FROM stores WHERE id = r.store_id) AS store_name,
       CASE WHEN ${includesTasks} OR v.uses_equipment OR v.is_scored THEN v.tasks END AS tasks,
       ${RUN_EQUIPMENT_SQL} AS equipment,
-      assignee.name AS assignee_name, finisher.name AS finished_by_user_name, totals.*
+      (SELECT name FROM users WHERE id = r.assignee_id) AS assignee_name,
+      (SELECT name FROM users WHERE id = r.finished_by_user_id) AS finished_by_user_name, totals.*
     FROM (${runsSql}) r
     JOIN template_versions v ON v.template_id = r.template_id AND v.version = r.template_version
-    JOIN stores s ON s.id = r.store_id
-    LEFT JOIN users assignee ON assignee.id = r.assignee_id
-    LEFT JOIN users finisher ON finisher.id = r.finished_by_user_id
     CROSS JOIN LATERAL (
       SELECT count(DISTINCT a.task_def_id) FILTER (
           WHERE NOT a.is_conflicting AND v.tasks @> jsonb_build_array(jsonb_build_object('id', a.task_def_id))
