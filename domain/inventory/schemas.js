@@ -52,6 +52,7 @@ export const submitCountSchema = z.object({
   ...weekFields,
   submittedAt: instantSchema.optional(),
   writeId: editFields.writeId,
+  baseVersion: editFields.baseVersion,
 });
 export const reopenCountSchema = z.object({ ...weekFields, ...editFields });
 

@@ -1,3 +1,18 @@
+import { pickFields } from '@prumo/domain/collections';
+
+const STORED_FIELD_NAMES = [
+  'id',
+  'type',
+  'payload',
+  'userId',
+  'userName',
+  'createdAt',
+  'sequence',
+  'peerOperationIds',
+  'status',
+  'error',
+];
+
 export async function readOperations(connection) {
   const rows = await connection.getAllAsync('SELECT data FROM operations ORDER BY position', []);
   return rows.map((row) => JSON.parse(row.data));
@@ -5,10 +20,10 @@ export async function readOperations(connection) {
 
 /** Appends each of `operations`, or replaces it at its position in the queue. */
 export async function writeOperations(connection, operations) {
-  for (const { id, type, payload, userId, userName, createdAt, sequence, status, error } of operations) {
+  for (const operation of operations) {
     await connection.runAsync(
       'INSERT INTO operations (id, data) VALUES (?, ?) ON CONFLICT (id) DO UPDATE SET data = excluded.data',
-      [id, JSON.stringify({ id, type, payload, userId, userName, createdAt, sequence, status, error })],
+      [operation.id, JSON.stringify(pickFields(operation, STORED_FIELD_NAMES))],
     );
   }
 }

@@ -44,8 +44,9 @@ function subscribeToDevice({ connectivity, appState }, dispatch) {
 
 /**
  * Opens one account's SQLite file and Redux store. It uploads and syncs only after `start()`.
- * `deviceServices` has `adapters`, `correctedClock`, `deviceId`, `isAccountActive()` and `listPeerStores()`, which
- * returns the Redux stores of the other accounts. Only queue/peerThunks.js reads those.
+ * `deviceServices` has `adapters`, `correctedClock`, `deviceId`, `isAccountActive()` and `getSignedOutUnsentCounts()`.
+ * For queue/peerThunks.js alone it has `listPeerStores()`, which returns the Redux stores of the other accounts, and
+ * `listSignedOutOperations()`.
  */
 export default async function createSession({ userId, token, onUnauthorized, ...deviceServices }) {
   const { adapters, correctedClock } = deviceServices;

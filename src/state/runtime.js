@@ -31,6 +31,7 @@ function createRuntime(adapters) {
     correctedClock,
     i18n,
     sessions,
+    signedOutQueues: new Map(),
     pendingCloses: new Map(),
     anonymousApi: createApiClient({ adapters, correctedClock }),
   };

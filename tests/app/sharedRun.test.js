@@ -1,14 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addMember } from '../../dev/demo/accounts';
 import { NUMBER_TASK } from '../../dev/demo/checklists';
-import { watchStatusChanged } from '../../src/state/checklists/locationSlice';
 import { reassignRun } from '../../src/state/checklists/runActions';
-import { finishRun, saveAnswer } from '../../src/state/checklists/runThunks';
+import { finishRun } from '../../src/state/checklists/runThunks';
 import { selectRun } from '../../src/state/checklists/selectors';
 import { selectRecords } from '../../src/state/records/selectors';
 import { syncRecords } from '../../src/state/sync/thunks';
 import { createScheduledChecklist } from '../support/checklists';
 import { signInWithPin } from './support/accounts';
+import answerTasks from './support/answerTasks';
 import { answerReading, finishOpenRun } from './support/checklists';
 import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
@@ -16,15 +16,6 @@ import { waitForRetryDelay, waitUntilSynced } from './support/sync';
 import { launchApp, pressControl } from './support/ui';
 
 const server = setUpServer();
-
-async function answerTasks({ reduxStore, services }, runId, taskCount) {
-  const { dispatch, getState } = reduxStore;
-  const run = selectRun(getState(), runId);
-  dispatch(watchStatusChanged('unavailable'));
-  for (const task of run.tasks.slice(0, taskCount)) {
-    await dispatch(saveAnswer(run, { id: services.adapters.crypto.createUuid(), taskDefId: task.id, value: 3 }));
-  }
-}
 
 /** Connects `device`, where only the requests of `session` reach the server. */
 function connectOnlySession(device, session) {

@@ -106,6 +106,16 @@ test('a replayed submission does not submit a reopened count again', async () =>
   assert.equal((await fetchCounts())[0].status, 'draft');
 });
 
+test('a queued submission does not undo a later reopening', async () => {
+  const { staff, manager, week } = await createFixture();
+  await manager.post('/inventory-counts/submit', week);
+  await manager.post('/inventory-counts/reopen', week);
+
+  const response = await staff.send('POST', '/inventory-counts/submit', { ...week, baseVersion: 1 });
+
+  assert.equal(response.body.error.code, 'stale_edit');
+});
+
 test('a queued reopening does not undo a later submission', async () => {
   const { staff, manager, owner, week } = await createFixture();
   await staff.post('/inventory-counts/submit', week);

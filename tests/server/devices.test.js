@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { HOUR_MS } from '@prumo/domain/time';
 import { addMember, createCompany, reportDevice, signInAgain } from '../../dev/demo/accounts.js';
 import { queryRow } from '../../server/database/rows.js';
 import { listStoreNames } from '../support/members.js';
@@ -53,7 +54,12 @@ test('a poll with an unchanged report writes nothing', async () => {
 test('an invalid value in a report is dropped, and the sync succeeds', async () => {
   const { manager, staff, company } = await createTeam(server);
 
-  const deviceId = await reportDevice(staff, { deviceModel: 'a\0', unsentCount: 'many', activeStore: 'x' });
+  const deviceId = await reportDevice(staff, {
+    deviceModel: 'a\0',
+    unsentCount: 'many',
+    activeStore: 'x',
+    signedOutUnsent: 'x:y',
+  });
 
   const { model, unsentCount } = await findDevice(manager, company, deviceId);
   assert.deepEqual([model, unsentCount], [null, null]);
@@ -67,6 +73,31 @@ test('a shared device is listed once, with its people and their unsent items', a
 
   const device = await findDevice(owner, company, deviceId);
   assert.deepEqual([listNames([device]), device.unsentCount], [['Ana Souza', 'Marcos Lima'], 4]);
+});
+
+test('a device counts the unsent items of the signed-out members whom the viewer can see', async () => {
+  const { owner, manager, staff, company, store, otherStore } = await createTeam(server);
+  const colleague = await addMember(owner, 'staff', [store], { name: 'Bruno Dias' });
+  const otherStaff = await addMember(owner, 'staff', [otherStore]);
+  const signedOutUnsent = `${colleague.user.id}:2,${otherStaff.user.id}:40`;
+
+  const deviceId = await reportDevice(staff, { unsentCount: 1, signedOutUnsent });
+
+  const { unsentCount, signedOutMembers } = await findDevice(manager, company, deviceId);
+  assert.deepEqual(
+    [unsentCount, signedOutMembers],
+    [3, [{ id: colleague.member.id, name: 'Bruno Dias', unsentCount: 2 }]],
+  );
+});
+
+test("a colleague's outdated report does not count a member who has signed in again", async () => {
+  const { owner, manager, staff, company } = await createTeam(server);
+  const deviceId = await reportDevice(staff, { unsentCount: 2 });
+  server.clock.advanceTime(HOUR_MS);
+
+  await reportDevice(manager, { deviceId, unsentCount: 0, signedOutUnsent: `${staff.user.id}:2` });
+
+  assert.equal((await findDevice(owner, company, deviceId)).unsentCount, 2);
 });
 
 test("a manager sees the devices of their stores' members, and an owner sees all", async () => {

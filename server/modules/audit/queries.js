@@ -30,6 +30,17 @@ export async function insertAuditEvents(client, member, events) {
   );
 }
 
+/** Tells whether another user performed `action` on the subject after `member.actedAt`. */
+export async function hasLaterAuditEvent(client, member, { subjectType, subjectId, action }) {
+  const { rowCount } = await client.query(
+    `SELECT FROM audit_events
+     WHERE company_id = $1 AND subject_type = $2 AND subject_id = $3 AND action = $4
+       AND by_user_id <> $5 AND least(acted_at, created_at) > $6 LIMIT 1`,
+    [member.companyId, subjectType, subjectId, action, member.userId, member.actedAt],
+  );
+  return rowCount > 0;
+}
+
 export async function moveAuditEvents(client, { companyId, fromSubjectId, toSubjectId }) {
   await client.query('UPDATE audit_events SET subject_id = $3 WHERE company_id = $1 AND subject_id = $2', [
     companyId,

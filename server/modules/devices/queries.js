@@ -13,16 +13,20 @@ const IS_VISIBLE_SQL = buildIsMemberVisibleSql({ companyId: '$2', role: '$3', st
 
 /**
  * Lists the devices on which a member of `storeIds` is signed in, or any member when that is null. Each has all of its
- * members whom `viewer` can see.
+ * members whom `viewer` can see, and as `signedOutMembers` those who left unsent items on it.
  */
 export function listDevices(client, viewer, { storeIds, currentSessionId, now }, { afterId, limit }) {
   return queryRows(
     client,
-    `SELECT * FROM (
+    `SELECT id, synced_at, model, app_version, is_current, members, has_members_out_of_scope,
+       coalesce(signed_out.total_count + coalesce(unsent_count, 0), unsent_count) AS unsent_count, signed_out_members
+     FROM (
        SELECT ${DEVICE_ID_SQL} AS id, max(s.last_used_at) AS synced_at,
          max(s.device ->> 'model') AS model,
          (array_agg(s.device ->> 'appVersion' ORDER BY s.last_used_at DESC))[1] AS app_version,
          sum((s.device ->> 'unsentCount')::integer) FILTER (WHERE is_visible) AS unsent_count,
+         (array_agg(s.device -> 'signedOutUnsentCounts' ORDER BY s.last_used_at DESC))[1] AS signed_out_counts,
+         array_agg(m.user_id) AS user_ids,
          bool_or(s.id = $6) AS is_current,
          jsonb_agg(DISTINCT jsonb_build_object('id', m.id, 'name', u.name, 'role', m.role))
            FILTER (WHERE is_visible) AS members,
@@ -34,6 +38,15 @@ export function listDevices(client, viewer, { storeIds, currentSessionId, now },
        HAVING $5::uuid[] IS NULL
          OR bool_or(is_visible AND m.id IN (SELECT member_id FROM member_stores WHERE store_id = ANY($5)))
      ) devices
+     CROSS JOIN LATERAL (
+       SELECT sum(item_count)::integer AS total_count,
+         coalesce(jsonb_agg(jsonb_build_object('id', m.id, 'name', u.name, 'unsentCount', item_count)), '[]')
+           AS signed_out_members
+       FROM jsonb_each_text(nullif(signed_out_counts, 'null')) report
+       JOIN members m ON m.user_id = report.key::uuid AND m.user_id <> ALL(user_ids) AND ${IS_VISIBLE_SQL}
+       JOIN users u ON u.id = m.user_id
+       CROSS JOIN LATERAL (SELECT report.value::integer AS item_count) item_counts
+     ) signed_out
      WHERE $7::uuid IS NULL OR id > $7 ORDER BY id LIMIT $8`,
     [now, viewer.companyId, viewer.role, viewer.storeIds, storeIds, currentSessionId, afterId, limit + 1],
   );

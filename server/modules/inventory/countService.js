@@ -122,12 +122,19 @@ export function addCountLines({ pool, clock }, member, { lines, ...week }) {
   });
 }
 
-export function submitCount({ pool, clock }, member, { writeId, submittedAt, ...week }) {
+/** Throws 409 when the count is submitted, or has been reopened since the user saw it at `baseVersion`. */
+export function submitCount({ pool, clock }, member, { writeId, baseVersion, submittedAt, ...week }) {
   return runTransaction(pool, async (client) => {
     const count = await ensureCount(client, member, week);
     const { isReplay } = await recordWrite(client, count, writeId);
     if (isReplay) return;
     if (isSubmitted(count)) throw createAlreadySubmittedError(count);
+    if (baseVersion < count.version) {
+      const { version } = count;
+      throw new ConflictError('stale_edit', `baseVersion is ${baseVersion}, but the count has version ${version}`, {
+        version,
+      });
+    }
     await markSubmitted(client, member, count, { now: clock.now(), submittedAt });
   });
 }

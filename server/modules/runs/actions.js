@@ -13,7 +13,7 @@ import { runTransaction } from '../../database/pool.js';
 import { updateRow } from '../../database/rows.js';
 import { recordWrite } from '../../database/writes.js';
 import { BadRequestError, ConflictError } from '../../http/errors.js';
-import { insertAuditEvent } from '../audit/queries.js';
+import { hasLaterAuditEvent, insertAuditEvent } from '../audit/queries.js';
 import { deleteLateRunNotifications } from '../notifications/queries.js';
 import { lockRunSnapshot } from './creation.js';
 import { createFinishedError, createIncompleteError } from './errors.js';
@@ -80,7 +80,10 @@ export function reassignRun(dependencies, member, target, body) {
   async function buildRun(client, { run }) {
     requireScheduled(run);
     await requireAssigneeInStore(client, body.assigneeId, run.storeId);
-    return applyReassignment(run, body);
+    const reassignedRun = applyReassignment(run, body);
+    // A colleague's later choice stays. This one's assignee can still deliver the answers that they gave meanwhile.
+    const event = { subjectType: 'run', subjectId: run.id, action: 'reassigned' };
+    return (await hasLaterAuditEvent(client, member, event)) ? applyReassignment(reassignedRun, run) : reassignedRun;
   }
   return changeRun(dependencies, member, target, body, { action: 'reassigned', buildRun });
 }

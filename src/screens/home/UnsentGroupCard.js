@@ -9,7 +9,8 @@ import Row from '../../components/Row';
 import useAdapters from '../../hooks/useAdapters';
 import useFeedback from '../../hooks/useFeedback';
 import useFormatters from '../../hooks/useFormatters';
-import { discardFailedOperations, resendOperations } from '../../state/queue/thunks';
+import { selectAwaitedUserNames } from '../../state/queue/selectors';
+import { detachFromPeerOperations, discardFailedOperations, resendOperations } from '../../state/queue/thunks';
 import { selectStore } from '../../state/scope/selectors';
 import ConflictValues from './ConflictValues';
 import useConflicts from './useConflicts';
@@ -19,6 +20,7 @@ const STATUS_STYLES = {
   failed: { color: 'late', icon: 'cloud-alert' },
   sending: { color: 'done', icon: 'cloud-upload-outline' },
   delayed: { color: 'pending', icon: 'timer-sand' },
+  awaitingSignIn: { color: 'pending', icon: 'account-clock-outline' },
   held: { color: 'pending', icon: 'crosshairs' },
   waiting: { color: 'pending', icon: 'clock-outline' },
 };
@@ -34,8 +36,13 @@ export default function UnsentGroupCard({ operations }) {
   const store = useSelector((state) => selectStore(state, summary.storeId));
   const failedOperations = operations.filter((operation) => operation.status === 'failed');
   const conflicts = useConflicts(failedOperations);
+  const awaitedUserNames = useSelector(selectAwaitedUserNames);
+  const awaitedName = operations.map(({ id }) => awaitedUserNames.get(id)).find(Boolean);
 
-  const status = Object.keys(STATUS_STYLES).find((name) => operations.some((operation) => operation.status === name));
+  const statuses = operations.map((operation) =>
+    awaitedUserNames.has(operation.id) ? 'awaitingSignIn' : operation.status,
+  );
+  const status = Object.keys(STATUS_STYLES).find((name) => statuses.includes(name));
   const errors = operations.filter((operation) => operation.status === status).flatMap(({ error }) => error ?? []);
   // The message of a network error asks the user to try again, which the queue does by itself.
   const reasons = new Set(errors.filter((error) => error.code !== 'network').map((error) => formatError(error)));
@@ -59,6 +66,15 @@ export default function UnsentGroupCard({ operations }) {
     if (await requestConfirmation(confirmation)) await dispatch(discardFailedOperations(operations));
   }
 
+  async function confirmSendingAlone() {
+    const confirmation = {
+      title: t('unsent.sendAloneTitle'),
+      message: t('unsent.sendAloneMessage', { name: awaitedName }),
+      confirmLabel: t('unsent.sendAloneConfirm'),
+    };
+    if (await requestConfirmation(confirmation)) await dispatch(detachFromPeerOperations(operations));
+  }
+
   function resendFailedOperations() {
     const rebaseOperation = (operation, index) => ({
       ...operation,
@@ -79,6 +95,14 @@ export default function UnsentGroupCard({ operations }) {
       ))}
       {conflicts.map(
         (conflict, index) => conflict && <ConflictValues key={failedOperations[index].id} rows={conflict.rows} />,
+      )}
+      {status === 'awaitingSignIn' && (
+        <>
+          <AppText color="secondaryText">{t('unsent.awaitedUser', { name: awaitedName })}</AppText>
+          <Row isWrapped>
+            <Button variant="secondary" isCompact label={t('unsent.sendAlone')} onPress={confirmSendingAlone} />
+          </Row>
+        </>
       )}
       {status === 'failed' && (
         <Row isWrapped>

@@ -1,21 +1,23 @@
 import { reportUnexpectedError } from '../../utils/AppError';
-import { notifyPeers } from '../queue/peerThunks';
+import { refreshPeerOperations } from '../queue/peerThunks';
 import { selectUnsentCount } from '../queue/selectors';
 import { clearDownloadedData, deleteAccountData } from './accountData';
 import deleteCachedFiles from './deleteCachedFiles';
 import { deletePin } from './pinThunks';
 import { getTokenKey } from './secureKeys';
+import { detachSession } from './signedOutQueues';
 import { accountDataDeleted, accountDeleted, accountSignedOut } from './slice';
 
 /** Tells whether the server stated that the account is deleted. Any other 401 ends only a session. */
 export const isAccountDeletedError = (error) => error.code === 'account_deleted';
 
+const refreshQueues = (sessions) => sessions.forEach(({ reduxStore }) => reduxStore.dispatch(refreshPeerOperations()));
+
 function removeAccount(userId) {
-  return async (dispatch, getState, { adapters, sessions }) => {
-    const session = sessions.get(userId);
+  return async (dispatch, getState, { adapters, sessions, signedOutQueues }) => {
+    const session = dispatch(detachSession(userId));
     dispatch(accountSignedOut({ userId, unsentCount: session ? selectUnsentCount(session.reduxStore.getState()) : 0 }));
-    sessions.delete(userId);
-    session?.reduxStore.dispatch(notifyPeers());
+    refreshQueues(sessions);
     await Promise.all([
       adapters.secureStorage.removeItem(getTokenKey(userId)),
       dispatch(deletePin(userId)),
@@ -28,6 +30,8 @@ function removeAccount(userId) {
 
     await deleteAccountData(adapters, userId);
     dispatch(accountDataDeleted(userId));
+    signedOutQueues.delete(userId);
+    refreshQueues(sessions);
   };
 }
 

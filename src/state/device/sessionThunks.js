@@ -1,10 +1,12 @@
 import { isDiskFullError } from '../../database/createDatabase';
 import createSession from '../createSession';
+import { reportUnexpectedError } from '../../utils/AppError';
 import { selectUser } from '../scope/selectors';
 import { deletePin } from './pinThunks';
 import { closeSession, eraseAccount, isAccountDeletedError } from './removalThunks';
 import { queueRevocation, sendRevocations } from './revocationThunks';
 import { getTokenKey } from './secureKeys';
+import { detachSession, loadSignedOutQueue } from './signedOutQueues';
 import { accountSignedIn, accountUpdated, deviceLocked, selectAccount, sessionExpired } from './slice';
 
 /** Keeps the name and address that the lock screen shows equal to those of `user`, the synced profile's. */
@@ -19,7 +21,7 @@ function updateAccount(user) {
 
 /** Returns the account's new session, which has yet to be started. */
 function openSession(userId, token) {
-  return async (dispatch, getState, { adapters, correctedClock, sessions }) => {
+  return async (dispatch, getState, { adapters, correctedClock, sessions, signedOutQueues }) => {
     let session = null;
     function handleUnauthorized(error) {
       // A late 401 for a replaced token must not end the newer session.
@@ -29,9 +31,7 @@ function openSession(userId, token) {
       dispatch(isDeleted ? eraseAccount(userId) : closeSession(userId)).catch(adapters.crashReporter.recordError);
     }
 
-    const previousSession = sessions.get(userId);
-    sessions.delete(userId);
-    await previousSession?.close();
+    await dispatch(detachSession(userId))?.close();
     session = await createSession({
       adapters,
       correctedClock,
@@ -41,8 +41,11 @@ function openSession(userId, token) {
       onUnauthorized: handleUnauthorized,
       isAccountActive: () => getState().activeUserId === userId,
       listPeerStores: () => [...sessions].filter(([peerId]) => peerId !== userId).map(([, peer]) => peer.reduxStore),
+      listSignedOutOperations: () => [...signedOutQueues.values()].flat(),
+      getSignedOutUnsentCounts: () => getState().signedOutUnsentCounts,
     });
     sessions.set(userId, session);
+    signedOutQueues.delete(userId);
     session.reduxStore.subscribe(() => dispatch(updateAccount(selectUser(session.reduxStore.getState()))));
     return session;
   };
@@ -63,9 +66,12 @@ function restoreSession(userId) {
  * Any other account that fails is signed out and keeps its files.
  */
 export function restoreSessions() {
-  return async (dispatch, getState, { adapters: { crashReporter }, sessions }) => {
+  return async (dispatch, getState, { adapters, sessions }) => {
+    const { crashReporter } = adapters;
     for (const userId of getState().deletedUserIds)
       await dispatch(eraseAccount(userId)).catch(crashReporter.recordError);
+    for (const userId of Object.keys(getState().signedOutUnsentCounts))
+      await dispatch(loadSignedOutQueue(userId)).catch((error) => reportUnexpectedError(adapters, error));
 
     const restoredSessions = [];
     const errorsByUserId = new Map();

@@ -3,9 +3,10 @@
 import { KITCHEN_ROLES } from '@prumo/domain/access';
 import { deriveLineId, getCountKey } from '@prumo/domain/inventory';
 import defineOperation from '../queue/defineOperation';
+import { getEditBase } from '../queue/defineRecordOperations';
 import { selectAppliedOperations } from '../queue/selectors';
 import { enqueueOperations } from '../queue/thunks';
-import { selectCountLines, selectListOfCount, selectShoppingLines } from './selectors';
+import { selectCount, selectCountLines, selectListOfCount, selectShoppingLines } from './selectors';
 
 const listIds = (records) => records.map(({ id }) => id);
 
@@ -54,7 +55,11 @@ export const buildAddLinesOperation = defineCountOperation({
 export const buildSubmitOperation = defineCountOperation({
   type: 'inventoryCount/submit',
   path: '/inventory-counts/submit',
-  buildBody: ({ id, createdAt }) => ({ writeId: id, submittedAt: createdAt }),
+  buildBody: ({ id, createdAt, payload }) => ({
+    writeId: id,
+    submittedAt: createdAt,
+    baseVersion: payload.baseVersion,
+  }),
   // The quantities were sent before, and the count shows those that came after the colleague's submission.
   isAlreadyApplied: (payload, error) => error.code === 'count_already_submitted',
   applyOperation(records, { payload, createdAt, userName }) {
@@ -116,7 +121,8 @@ export function addCountLines({ storeId, weekStart, weekLabel }, quantities, opt
 export function submitCount({ storeId, weekStart, weekLabel }) {
   return (dispatch, getState, { adapters }) => {
     const dependencyIds = listSubjectIds(selectCountOperations(getState(), { storeId, weekStart }));
-    const payload = { id: adapters.crypto.createUuid(), storeId, weekStart, weekLabel, dependencyIds };
+    const { baseVersion } = getEditBase(selectCount(getState(), getCountKey({ storeId, weekStart })));
+    const payload = { id: adapters.crypto.createUuid(), storeId, weekStart, weekLabel, baseVersion, dependencyIds };
     return dispatch(enqueueOperations([buildSubmitOperation(payload)]));
   };
 }

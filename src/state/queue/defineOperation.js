@@ -54,6 +54,7 @@ export function attachDefinition(definitionsByType, operation) {
   const subjectId = definition.getSubjectId(payload);
   const batchKey = definition.getBatchKey(payload);
   return {
+    peerOperationIds: [],
     ...operation,
     definition,
     subjectId,

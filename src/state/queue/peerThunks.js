@@ -1,6 +1,13 @@
 // On a shared device, an account sees the other accounts' operations whose results the server would show to it.
+import isDeepEqual from 'fast-deep-equal';
 import { selectMemberships } from '../scope/selectors';
-import { haveSameEffect, isApplied, selectPeerOperations, selectUnsentOperations } from './selectors';
+import {
+  haveSameEffect,
+  isApplied,
+  selectAwaitedOperations,
+  selectPeerOperations,
+  selectUnsentOperations,
+} from './selectors';
 import { peerOperationsChanged } from './slice';
 import { acknowledgeOperations } from './thunks';
 
@@ -11,11 +18,30 @@ function filterVisibleOperations(state, operations) {
   });
 }
 
+/** These need not be visible: an account that has just signed in knows no membership until its first sync. */
+function listAwaitedOperations(state, signedInOperations, signedOutOperations) {
+  const awaitedIds = new Set(selectUnsentOperations(state).flatMap(({ peerOperationIds }) => peerOperationIds));
+  const describeAwaited = (operations, isSignedOut) =>
+    operations.filter(({ id }) => awaitedIds.has(id)).map(({ id, userName }) => ({ id, userName, isSignedOut }));
+  return [...describeAwaited(signedInOperations, false), ...describeAwaited(signedOutOperations, true)];
+}
+
 export function refreshPeerOperations() {
-  return (dispatch, getState, { listPeerStores }) => {
-    const unsentOperations = listPeerStores().flatMap((peerStore) => selectUnsentOperations(peerStore.getState()));
-    const operations = filterVisibleOperations(getState(), unsentOperations.filter(isApplied));
-    if (!haveSameEffect(operations, selectPeerOperations(getState()))) dispatch(peerOperationsChanged(operations));
+  return (dispatch, getState, { listPeerStores, listSignedOutOperations }) => {
+    const state = getState();
+    const signedInOperations = listPeerStores()
+      .flatMap((peerStore) => selectUnsentOperations(peerStore.getState()))
+      .filter(isApplied);
+    const peerOperations = filterVisibleOperations(state, signedInOperations);
+    const awaitedOperations = listAwaitedOperations(
+      state,
+      signedInOperations,
+      listSignedOutOperations().filter(isApplied),
+    );
+    const isUnchanged =
+      haveSameEffect(peerOperations, selectPeerOperations(state)) &&
+      isDeepEqual(awaitedOperations, selectAwaitedOperations(state));
+    if (!isUnchanged) dispatch(peerOperationsChanged({ peerOperations, awaitedOperations }));
   };
 }
 

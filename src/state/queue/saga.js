@@ -8,8 +8,7 @@ import { getPhotoPath } from '../photos/files';
 import { saveLocalChanges } from '../records/thunks';
 import { refreshRequested, syncCommitted } from '../sync/slice';
 import { notifyPeers, refreshPeerOperations, shareAcknowledgement } from './peerThunks';
-import { computeRetryDelayMs, findNextBatches, listSupersededOperations } from './scheduling';
-import { selectOperations, selectPeerOperations, selectUnsentOperations } from './selectors';
+import { computeRetryDelayMs, selectNextBatches, selectSupersededOperations } from './scheduling';
 import { operationsRemoved, operationsSaved, operationsUpdated, peerOperationsChanged } from './slice';
 import { acknowledgeOperations, discardOperations, markOperationFailed } from './thunks';
 
@@ -87,10 +86,10 @@ export default function* runUploadQueue(services) {
   while (true) {
     yield put(refreshPeerOperations());
     yield put(notifyPeers());
-    const supersededOperations = listSupersededOperations(yield select(selectOperations));
+    const supersededOperations = yield select(selectSupersededOperations);
     if (supersededOperations.length > 0) yield putSafely(services, discardOperations(supersededOperations));
 
-    for (const batch of findNextBatches(yield select(selectUnsentOperations), yield select(selectPeerOperations))) {
+    for (const batch of yield select(selectNextBatches)) {
       yield updateBatch(batch, { status: 'sending' });
       yield fork(sendBatchOrScheduleRetry, services, batch);
     }

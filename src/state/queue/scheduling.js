@@ -1,5 +1,13 @@
 import { groupBy } from '@prumo/domain/collections';
-import { isApplied, mergeOperations } from './selectors';
+import {
+  isApplied,
+  mergeOperations,
+  selectAwaitedOperations,
+  selectAwaitedUserNames,
+  selectOperations,
+  selectPeerOperations,
+  selectUnsentOperations,
+} from './selectors';
 
 const RETRY_DELAYS_MS = [5_000, 30_000, 120_000, 600_000];
 const MAX_BATCH_SIZE = 100;
@@ -11,32 +19,47 @@ export function computeRetryDelayMs(failureCount) {
   return RETRY_DELAYS_MS[Math.min(failureCount, RETRY_DELAYS_MS.length) - 1];
 }
 
-/** Lists the failed ones of `operations` that a later operation of their subject has made obsolete. */
-export function listSupersededOperations(operations) {
+/** Lists the ids of those of `peerOperations` that `operation` has to be sent after. */
+export function listPrerequisiteIds({ subjectId, dependencyIds }, peerOperations) {
+  const subjectIds = new Set([subjectId, ...dependencyIds]);
+  return peerOperations.filter((peerOperation) => subjectIds.has(peerOperation.subjectId)).map(({ id }) => id);
+}
+
+/** Selects the operations that failed or wait for a sign-in, and that a later one of their subject has made obsolete. */
+export function selectSupersededOperations(state) {
+  const operations = selectOperations(state);
+  const awaitedUserNames = selectAwaitedUserNames(state);
+  const isBlocked = ({ id, status }) => status === 'failed' || awaitedUserNames.has(id);
   const isSuperseded = (failedOperation, index) =>
     operations
       .slice(index + 1)
       .filter(({ subjectId }) => subjectId === failedOperation.subjectId)
       .some(({ definition, payload }) => definition.supersedesOperation(payload, failedOperation));
-  return operations.filter((operation, index) => operation.status === 'failed' && isSuperseded(operation, index));
+  return operations.filter((operation, index) => isBlocked(operation) && isSuperseded(operation, index));
 }
 
-/** Lists the waiting ones of `operations` that no earlier operation holds back, in this queue or in `peerOperations`. */
-function listReadyOperations(operations, peerOperations) {
+/** Selects the waiting operations that no earlier operation holds back, in this queue or in another account's. */
+function selectReadyOperations(state) {
+  const peerOperations = selectPeerOperations(state);
+  const awaitedIds = new Set(selectAwaitedOperations(state).map(({ id }) => id));
   const earlierSubjectIds = new Set();
   const isUnsent = (subjectId) => earlierSubjectIds.has(subjectId);
-  const isReady = ({ status, subjectId, dependencyIds }) =>
-    status === 'waiting' && !isUnsent(subjectId) && !dependencyIds.some(isUnsent);
+  const isReady = ({ status, subjectId, dependencyIds, peerOperationIds }) =>
+    status === 'waiting' &&
+    !isUnsent(subjectId) &&
+    !dependencyIds.some(isUnsent) &&
+    !peerOperationIds.some((id) => awaitedIds.has(id));
   const readyOperations = [];
-  for (const operation of mergeOperations(operations, peerOperations).filter(isApplied)) {
+  for (const operation of mergeOperations(selectUnsentOperations(state), peerOperations).filter(isApplied)) {
     if (isReady(operation) && !peerOperations.includes(operation)) readyOperations.push(operation);
     earlierSubjectIds.add(operation.subjectId);
   }
   return readyOperations;
 }
 
-/** Returns the batches of the unsent `operations` that can be sent now, the urgent ones first. */
-export function findNextBatches(operations, peerOperations) {
+/** Selects the batches that can be sent now, the urgent ones first. */
+export function selectNextBatches(state) {
+  const operations = selectUnsentOperations(state);
   const urgentOperations = operations.filter((operation) => operation.isUrgent);
   const urgentSubjectIds = new Set(
     urgentOperations.flatMap(({ subjectId, dependencyIds }) => [subjectId, ...dependencyIds]),
@@ -47,7 +70,7 @@ export function findNextBatches(operations, peerOperations) {
   }
 
   const sendingOperations = operations.filter(({ status }) => status === 'sending');
-  const readyOperations = listReadyOperations(operations, peerOperations);
+  const readyOperations = selectReadyOperations(state);
   return Object.entries(LANE_LIMITS).flatMap(([lane, limit]) => {
     const isInLane = (operation) => getLane(operation) === lane;
     const sendingKeys = new Set(sendingOperations.filter(isInLane).map(({ batchKey }) => batchKey));

@@ -28,6 +28,7 @@ export function mergeOperations(operations, peerOperations) {
 
 export const selectOperations = (state) => state.queue.operations;
 export const selectPeerOperations = (state) => state.queue.peerOperations;
+export const selectAwaitedOperations = (state) => state.queue.awaitedOperations;
 export const selectOperation = (state, operationId) => selectOperations(state).find(({ id }) => id === operationId);
 
 /** Selects the own and the peer operations whose results screens show, in the order in which they were saved. */
@@ -49,6 +50,21 @@ export const selectUnsentOperations = createSelector(selectOperations, (operatio
 );
 
 export const selectFailedOperations = createSelector(selectOperations, (operations) => operations.filter(isFailed));
+
+/** Selects a Map from the id of each operation that waits for a signed-out account to the name of that account. */
+export const selectAwaitedUserNames = createSelector(
+  selectUnsentOperations,
+  selectAwaitedOperations,
+  (operations, awaitedOperations) => {
+    const signedOutOperations = awaitedOperations.filter(({ isSignedOut }) => isSignedOut);
+    const userNamesById = new Map();
+    for (const { id, peerOperationIds } of operations) {
+      const awaitedOperation = signedOutOperations.find((operation) => peerOperationIds.includes(operation.id));
+      if (awaitedOperation) userNamesById.set(id, awaitedOperation.userName);
+    }
+    return userNamesById;
+  },
+);
 
 /** Selects the set of `groupId`s with unsent operations. Users see a group, such as a run's answers, as one item. */
 export const selectUnsentGroupIds = createSelector(

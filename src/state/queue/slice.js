@@ -1,4 +1,5 @@
-// An operation is `{id, type, payload, userId, userName, createdAt, sequence, status, error}`. Its status is one of:
+// An operation is `{id, type, payload, userId, userName, createdAt, sequence, peerOperationIds, status, error}`.
+// `peerOperationIds` are the other accounts' unsent operations that it was built on. Its status is one of:
 //   held          Not complete yet, such as an answer that awaits its location fix.
 //   waiting       Ready to send once the operations that it depends on are acknowledged.
 //   sending       In flight.
@@ -15,10 +16,12 @@ export const operationsSaved = createAction('queue/operationsSaved');
 /** Sets `fields` of `operationIds`. */
 export const operationsUpdated = createAction('queue/operationsUpdated');
 export const operationsRemoved = createAction('queue/operationsRemoved');
+/** Sets `peerOperations` and `awaitedOperations`. */
 export const peerOperationsChanged = createAction('queue/peerOperationsChanged');
 
 // `peerOperations` are the unsent operations of this device's other accounts that this account may see.
-const INITIAL_STATE = { operations: [], peerOperations: [] };
+// `awaitedOperations` are `{id, userName, isSignedOut}` of the `peerOperationIds` that are still unsent.
+const INITIAL_STATE = { operations: [], peerOperations: [], awaitedOperations: [] };
 
 function saveOperations(operations, savedOperations) {
   return [...new Map([...operations, ...savedOperations].map((operation) => [operation.id, operation])).values()];
@@ -51,7 +54,7 @@ function reduceOperations(operations, action) {
 
 // The reducer is plain, because Immer would visit every operation of a long queue.
 export default function reduceQueue(state = INITIAL_STATE, action) {
-  if (peerOperationsChanged.match(action)) return { ...state, peerOperations: action.payload };
+  if (peerOperationsChanged.match(action)) return { ...state, ...action.payload };
   const operations = reduceOperations(state.operations, action);
   return operations === state.operations ? state : { ...state, operations };
 }

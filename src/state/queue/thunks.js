@@ -4,8 +4,14 @@ import { reportUnexpectedError } from '../../utils/AppError';
 import { localRecordsChanged } from '../records/slice';
 import { selectUser } from '../scope/selectors';
 import { attachDefinition } from './defineOperation';
-import { listSupersededOperations } from './scheduling';
-import { isApplied, selectOperation, selectOperations, selectPeerOperations } from './selectors';
+import { listPrerequisiteIds, selectSupersededOperations } from './scheduling';
+import {
+  isApplied,
+  selectAwaitedUserNames,
+  selectOperation,
+  selectOperations,
+  selectPeerOperations,
+} from './selectors';
 import { operationsRemoved, operationsSaved } from './slice';
 
 /** Commits `storedOperations` and `localChanges` in one transaction, and then shows them. */
@@ -33,7 +39,7 @@ function selectNextSequence(state) {
  * A held operation is not sent until `releaseOperation` or a restart.
  */
 export function enqueueOperations(contents, { localChanges } = {}) {
-  return (dispatch, getState, { adapters, correctedClock, userId }) => {
+  return (dispatch, getState, { adapters, correctedClock, definitionsByType, userId }) => {
     const sequence = selectNextSequence(getState());
     const operations = contents.map(({ id = adapters.crypto.createUuid(), type, payload, isHeld }) => ({
       id,
@@ -47,7 +53,14 @@ export function enqueueOperations(contents, { localChanges } = {}) {
       status: isHeld ? 'held' : 'waiting',
       error: null,
     }));
-    return dispatch(commitOperations(operations, localChanges));
+    const linkPeerOperations = (operation) => ({
+      ...operation,
+      peerOperationIds: listPrerequisiteIds(
+        attachDefinition(definitionsByType, operation),
+        selectPeerOperations(getState()),
+      ),
+    });
+    return dispatch(commitOperations(operations.map(linkPeerOperations), localChanges));
   };
 }
 
@@ -66,11 +79,21 @@ export function markOperationFailed(operation, error) {
 /** Resends those of `operations` that are still failed. One that a later operation supersedes would undo that one. */
 export function resendOperations(operations) {
   return (dispatch, getState) => {
-    const supersededIds = listSupersededOperations(selectOperations(getState())).map(({ id }) => id);
+    const supersededIds = selectSupersededOperations(getState()).map(({ id }) => id);
     const waitingOperations = operations
       .filter(({ id }) => selectOperation(getState(), id)?.status === 'failed' && !supersededIds.includes(id))
       .map((operation) => ({ ...operation, status: 'waiting', error: null }));
     return dispatch(commitOperations(waitingOperations));
+  };
+}
+
+/** Lets those of `operations` that wait for a signed-out account upload without that account's operations. */
+export function detachFromPeerOperations(operations) {
+  return (dispatch, getState) => {
+    const detachedOperations = operations
+      .filter(({ id }) => selectAwaitedUserNames(getState()).has(id))
+      .map(({ id }) => ({ ...selectOperation(getState(), id), peerOperationIds: [] }));
+    return dispatch(commitOperations(detachedOperations));
   };
 }
 

@@ -27,14 +27,15 @@ function selectLatestProfile(state) {
 const selectStoreFilter = (state) => computeStoreFilter(selectLatestProfile(state), selectRecentStoreIds(state));
 
 function fetchNextPage() {
-  return async (dispatch, getState, { adapters, api, correctedClock, deviceId }) => {
+  return async (dispatch, getState, services) => {
+    const { api, correctedClock } = services;
     const { cursor } = selectPages(getState()).at(-1) ?? selectCheckpoint(getState()) ?? {};
     const request = {
       sentAt: correctedClock.now().toISOString(),
       storeFilter: selectStoreFilter(getState()),
       acknowledgedIds: selectAcknowledgedIds(getState()),
     };
-    const report = buildDeviceReport(getState(), { adapters, deviceId });
+    const report = buildDeviceReport(getState(), services);
     const response = await api.get(buildPath('/sync', { cursor, stores: request.storeFilter?.join(','), ...report }));
     // Immer skips a frozen object, and would otherwise visit every field of every record to freeze it.
     const page = Object.freeze({ ...request, ...response });

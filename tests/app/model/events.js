@@ -23,10 +23,13 @@ async function restartDevice(world, { device }) {
   await device.startRuntime();
 }
 
+/** The device is connected in between, so its other account uploads while this one's unsent items cannot. */
 async function signOutAndIn(world, account) {
   const { deviceStore } = await account.device.startRuntime();
   await deviceStore.dispatch(signOut(account.person.user.id));
   account.openedRecords.clear();
+  for (const colleague of account.device.accounts.filter((other) => other !== account))
+    await syncAccount(world, colleague);
   await signInAccount(account);
 }
 

@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { syncRequested } from '../../../src/state/connection/slice';
-import { findNextBatches } from '../../../src/state/queue/scheduling';
-import { selectAppliedOperations, selectOperations, selectPeerOperations } from '../../../src/state/queue/selectors';
+import { selectNextBatches } from '../../../src/state/queue/scheduling';
+import { selectAppliedOperations, selectOperations } from '../../../src/state/queue/selectors';
 import applyOperations from '../../../src/state/records/applyOperations';
 import { loadRemainingRecords } from '../../../src/state/records/thunks';
 import { syncRecords } from '../../../src/state/sync/thunks';
@@ -11,7 +11,7 @@ import { getSession } from './createWorld';
 function isQueueIdle(state) {
   const operations = selectOperations(state);
   const isSettled = operations.every(({ status }) => status === 'failed' || status === 'waiting');
-  return isSettled && findNextBatches(operations, selectPeerOperations(state)).length === 0;
+  return isSettled && selectNextBatches(state).length === 0;
 }
 
 /** Connects every device, and waits until each has only failed operations and those that wait for one. */

@@ -12,6 +12,11 @@ import useFeedback from '../../../hooks/useFeedback';
 import useFormatters from '../../../hooks/useFormatters';
 import { revokeDevice } from '../../../state/members/thunks';
 
+const formatNames = (members) =>
+  sortByName(members)
+    .map((member) => member.name)
+    .join(', ');
+
 /** `fetchedAt` is when the server reported `device`. */
 export default function DeviceCard({ device, fetchedAt, timezone, onRevoked }) {
   const { members, appVersion, syncedAt, unsentCount, isCurrent, isRevocable, hasMembersOutOfScope } = device;
@@ -20,9 +25,9 @@ export default function DeviceCard({ device, fetchedAt, timezone, onRevoked }) {
   const { requestConfirmation, showToast } = useFeedback();
   const { formatDateTime } = useFormatters();
   const model = device.model ?? t('devices.unknownModel');
-  const names = sortByName(members)
-    .map((member) => member.name)
-    .join(', ');
+  const names = formatNames(members);
+  // A list that an earlier release cached has no `signedOutMembers`.
+  const signedOutNames = formatNames(device.signedOutMembers ?? []);
   const isOffline = isDeviceOffline(device, fetchedAt);
 
   async function confirmRevocation() {
@@ -71,6 +76,9 @@ export default function DeviceCard({ device, fetchedAt, timezone, onRevoked }) {
             <Badge color="pending" icon="cloud-upload-outline" label={t('sync.unsent', { count: unsentCount })} />
           )}
         </Row>
+      )}
+      {signedOutNames !== '' && (
+        <AppText variant="caption">{t('devices.signedOutUnsent', { names: signedOutNames })}</AppText>
       )}
     </Card>
   );
