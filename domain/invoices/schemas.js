@@ -7,12 +7,15 @@ import {
   idSchema,
   instantSchema,
   MAX_NAME_LENGTH,
+  monthSchema,
   pageFields,
 } from '../validation/index.js';
 import { needsDueDate } from './payables.js';
 import { REVIEW_REASONS } from './review.js';
 
 export const invoiceQuerySchema = z.object({ issuedBefore: instantSchema.optional(), ...pageFields });
+
+export const invoiceArchiveQuerySchema = z.object({ store: idSchema, month: monthSchema });
 
 export const createPayablesSchema = z.object({
   category: categorySchema,

@@ -124,6 +124,8 @@ export default [
     { dataset: 'long', login: 'manager' },
     {
       'accountant-home': [makeManagersAccountants, openHome],
+      'accountant-invoices': [makeManagersAccountants, ...OPEN_INVOICES],
+      'accountant-archive': [makeManagersAccountants, ...OPEN_INVOICES, "Share a month's XML"],
       'accountant-invoice': [makeManagersAccountants, ...OPEN_INVOICES, /NF-e 1201/],
     },
   ),

@@ -32,3 +32,13 @@ export function listInvoices(client, storeIds, { issuedBefore, cursorIssuedAt, c
   const invoicesSql = `${INVOICE_SQL} JOIN (${pageSql}) page USING (id) ORDER BY page.issued_at DESC, page.id DESC`;
   return queryRows(client, invoicesSql, [storeIds, cursorIssuedAt, cursorId, limit + 1, issuedBefore]);
 }
+
+export function listInvoiceFiles(client, storeId, { issuedFrom, issuedBefore }) {
+  return queryRows(
+    client,
+    `SELECT id, access_key, status, issued_at, xml_key FROM invoices
+     WHERE store_id = $1 AND deleted_at IS NULL AND issued_at >= $2 AND issued_at < $3
+     ORDER BY issued_at, id`,
+    [storeId, issuedFrom, issuedBefore],
+  );
+}

@@ -2,14 +2,17 @@ import { FINANCE_READ_ROLES, MANAGER_ROLES } from '@prumo/domain/access';
 import {
   confirmReviewSchema,
   createPayablesSchema,
+  invoiceArchiveQuerySchema,
   invoiceQuerySchema,
   moveInvoiceSchema,
 } from '@prumo/domain/invoices';
 import { authorizeRequest } from '../../http/authorize.js';
 import { NotFoundError } from '../../http/errors.js';
 import { requireRowRole, requireScopeRole, requireStoreRole } from '../../http/policies.js';
+import { sendStream } from '../../http/sendStream.js';
 import { readUploadedFile } from '../../http/upload.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
+import { createMissingXmlError, openInvoiceArchive } from './archive.js';
 import { addCertificateRoutes } from './certificates/routes.js';
 import { requireUndeletedInvoice } from './guards.js';
 import { getImportStatus } from './imports/status.js';
@@ -19,7 +22,7 @@ import { confirmReview, deleteInvoice, getInvoicePage, moveInvoice, uploadInvoic
 
 const requireInvoiceListAccess = requireScopeRole(FINANCE_READ_ROLES, { includeDeleted: true });
 const requireInvoiceReadAccess = requireRowRole(FINANCE_READ_ROLES, 'invoices');
-const requireImportStatusAccess = requireStoreRole(FINANCE_READ_ROLES, 'query.store');
+const requireStoreInvoicesAccess = requireStoreRole(FINANCE_READ_ROLES, 'query.store');
 const requireInvoiceUploadAccess = requireStoreRole(MANAGER_ROLES, 'query.store');
 const requireInvoiceManageAccess = requireRowRole(MANAGER_ROLES, 'invoices');
 
@@ -45,9 +48,19 @@ export function addInvoiceRoutes(router, dependencies) {
     },
   );
 
-  router.get('/invoices/import-status', authorizeRequest(requireImportStatusAccess), async (request, response) => {
+  router.get('/invoices/import-status', authorizeRequest(requireStoreInvoicesAccess), async (request, response) => {
     response.json(await getImportStatus(dependencies, request.query.store));
   });
+
+  router.get(
+    '/invoices/archive',
+    authorizeRequest(requireStoreInvoicesAccess),
+    validateQuery(invoiceArchiveQuerySchema),
+    async ({ user, validQuery: { store: storeId, month } }, response) => {
+      const archive = await openInvoiceArchive(dependencies, { storeId, month, locale: user.locale });
+      await sendStream(archive, response.attachment(`nfe-${month}.zip`));
+    },
+  );
 
   router.get('/invoices/:id', authorizeRequest(requireInvoiceReadAccess), async (request, response) => {
     const invoice = await findInvoice(dependencies.pool, request.row.id);
@@ -63,7 +76,7 @@ export function addInvoiceRoutes(router, dependencies) {
   router.get('/invoices/:id/xml', authorizeRequest(requireInvoiceReadAccess), async (request, response) => {
     const { xmlKey, accessKey } = requireUndeletedInvoice(request.row);
     const xmlBytes = await dependencies.mediaStorage.findFile(xmlKey);
-    if (!xmlBytes) throw new NotFoundError(`The XML of invoice ${request.row.id} is missing from the media directory`);
+    if (!xmlBytes) throw createMissingXmlError(request.row);
     response.attachment(`${accessKey}.xml`).send(xmlBytes);
   });
 

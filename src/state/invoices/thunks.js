@@ -34,6 +34,21 @@ export function uploadInvoiceFiles(storeId, files) {
   };
 }
 
+function shareDownload(path, file) {
+  return async (dispatch, getState, { adapters, api }) =>
+    adapters.sharing.shareFile({ ...file, bytes: await api.downloadFile(path) });
+}
+
+export function shareInvoiceXml({ id, accessKey }) {
+  return shareDownload(`/invoices/${id}/xml`, { fileName: `${accessKey}.xml`, mimeType: 'application/xml' });
+}
+
+/** Shares the XML of the invoices that were issued to `store` in `month`, as a zip file. */
+export function shareInvoiceArchive(store, month) {
+  const path = buildPath('/invoices/archive', { store: store.id, month });
+  return shareDownload(path, { fileName: `NF-e ${store.name} ${month}.zip`, mimeType: 'application/zip' });
+}
+
 function enqueueInvoiceOperation(buildOperation, invoice, fields) {
   return (dispatch, getState) => {
     const { id, storeId, issuerName: name } = invoice;

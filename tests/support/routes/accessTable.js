@@ -115,6 +115,7 @@ export const ADMITTED_CALLERS = {
   'GET /invoices': FINANCE_READERS,
   'POST /invoices': STORE_MANAGERS,
   'GET /invoices/import-status': FINANCE_READERS,
+  'GET /invoices/archive': FINANCE_READERS,
   'GET /invoices/:id': FINANCE_READERS,
   'DELETE /invoices/:id': STORE_MANAGERS,
   'GET /invoices/:id/xml': FINANCE_READERS,

@@ -12,6 +12,7 @@ import { selectIsStoreSynced } from '../../../state/sync/slice';
 import useMergedList from '../useMergedList';
 import ImportStatus from './ImportStatus';
 import InvoiceCard from './InvoiceCard';
+import ShareArchiveButton from './ShareArchiveButton';
 
 export default function InvoiceList({ store }) {
   const { t } = useTranslation();
@@ -31,7 +32,12 @@ export default function InvoiceList({ store }) {
     <CardList
       list={{ ...list, hasData: isStoreSynced || list.hasData, refresh: refreshList }}
       items={invoices}
-      header={importStatus.document && <ImportStatus status={importStatus.document} store={store} />}
+      header={
+        <>
+          {importStatus.document && <ImportStatus status={importStatus.document} store={store} />}
+          {invoices.length > 0 && <ShareArchiveButton store={store} />}
+        </>
+      }
       renderItem={(invoice) => <InvoiceCard invoice={invoice} store={store} />}
       emptyState={
         <EmptyState

@@ -8,7 +8,7 @@ import Button from '../../../components/Button';
 import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
 import useFeedback from '../../../hooks/useFeedback';
-import { confirmInvoiceReview } from '../../../state/invoices/thunks';
+import { confirmInvoiceReview, shareInvoiceXml } from '../../../state/invoices/thunks';
 import DeleteInvoiceButton from './DeleteInvoiceButton';
 import InstallmentList from './InstallmentList';
 import InvoiceDetails from './InvoiceDetails';
@@ -75,6 +75,13 @@ export default function InvoiceScreen({ route }) {
         {invoice.installments.length > 0 && (
           <InstallmentList title={t('invoices.installments')} installments={invoice.installments} />
         )}
+        <Button
+          variant="secondary"
+          isCompact
+          icon="share-variant-outline"
+          label={t('invoices.shareXml')}
+          onPress={() => dispatch(shareInvoiceXml(invoice))}
+        />
         {isEditable && !invoice.convertedAt && (
           <>
             <MoveInvoiceButton invoice={invoice} />

@@ -35,6 +35,7 @@ export function buildFinanceSamples({ ids, newIds, edit }, certificateFile) {
     'GET /invoices': { query: { store: ids.store, issuedBefore: '2026-04-01T00:00:00.000Z', ...FIRST_PAGE } },
     'POST /invoices': { query: { store: ids.store }, file: buildInvoiceXml(buildInvoiceFields({ number: 7001 })) },
     'GET /invoices/import-status': { query: { store: ids.store } },
+    'GET /invoices/archive': { query: { store: ids.store, month: '2026-03' } },
     'GET /invoices/:id': { params: invoiceParams },
     'DELETE /invoices/:id': { params: invoiceParams },
     'GET /invoices/:id/xml': { params: invoiceParams },
