@@ -18,6 +18,7 @@ import PrintDraftsButton from './picker/PrintDraftsButton';
 import ProductPicker from './picker/ProductPicker';
 import PrintButton from './printing/PrintButton';
 import PrintJobSheet from './printing/PrintJobSheet';
+import UnconfirmedJobBanner from './printing/UnconfirmedJobBanner';
 import usePrintJob from './printing/usePrintJob';
 
 const KITCHEN_VIEWS = ['print', 'expiring', 'unprinted', 'expired', 'recent'];
@@ -82,6 +83,7 @@ export default function LabelsTab() {
           onPrint={printJob.sendUnprinted}
         />
       )}
+      <UnconfirmedJobBanner store={store} now={now} printJob={printJob} />
       <PrintJobSheet printJob={printJob} />
     </HomeLayout>
   );

@@ -12,7 +12,7 @@ import { buildPrintedOperation } from './labelOperations';
 import { identifyLabel } from './labelThunks';
 import { selectLabel } from './selectors';
 import sendPrintJob from './sendPrintJob';
-import { printEnded, printStarted } from './slice';
+import { printEnded, printStarted, unconfirmedJobChanged } from './slice';
 
 /** Returns the job that prints those copies of `labels` that are still unprinted, open and in date. */
 export function listUnprintedCopies(labels) {
@@ -36,7 +36,7 @@ export function markLabelsPrinted(labels) {
 
 /** Prints the recorded `labels` of `store` as one job. They become printed only when the whole job succeeds. */
 export function printLabels({ labels, store, printer }) {
-  return async (dispatch, getState, { adapters }) => {
+  return async (dispatch, getState, { adapters, correctedClock }) => {
     if (!printer) throw new AppError('printer_missing', 'The active store has no printer');
 
     const labelIds = labels.map((label) => label.id);
@@ -47,7 +47,9 @@ export function printLabels({ labels, store, printer }) {
     };
     dispatch(printStarted(labelIds));
     try {
-      await sendPrintJob(adapters, printer, job);
+      const { hasAnsweredStatus } = await sendPrintJob(adapters, printer, job);
+      const sentAt = correctedClock.now().toISOString();
+      if (!hasAnsweredStatus) dispatch(unconfirmedJobChanged({ labels, storeId: store.id, sentAt }));
       await dispatch(markLabelsPrinted(labels));
     } finally {
       dispatch(printEnded(labelIds));

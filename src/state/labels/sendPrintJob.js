@@ -14,7 +14,8 @@ const lastJobsByAdapters = new WeakMap();
 
 export const isPrinterError = (error) => error instanceof AppError && error.code.startsWith('printer_');
 /** Tells whether the printer received any of the job before the printer `error`. */
-export const isInterruption = (error) => ['printer_interrupted', 'printer_paper_ended'].includes(error.code);
+export const isInterruption = (error) =>
+  ['printer_interrupted', 'printer_paper_ended', 'printer_unconfirmed'].includes(error.code);
 
 const createPrinterError = ({ host, port }, code, problem) => new AppError(code, `Printer ${host}:${port} ${problem}`);
 

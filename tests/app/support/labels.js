@@ -11,13 +11,13 @@ import { launchSignedInApp, pressControl } from './ui';
  */
 export async function openLabelsTab(
   server,
-  { role = 'staff', hasPrinter = true, labelLocale = 'en', productFields, labelFields = [] } = {},
+  { role = 'staff', hasPrinter = true, labelLocale = 'en', productFields, printerFields, labelFields = [] } = {},
 ) {
   const team = await createTeam(server);
   const { owner, company, manager, store } = team;
   const product = await createProduct(owner, company, productFields);
   if (labelLocale) await manager.put(`/stores/${store.id}/label-locale`, { labelLocale });
-  if (hasPrinter) await createPrinter(manager, store);
+  if (hasPrinter) await createPrinter(manager, store, printerFields);
   const labels = await Promise.all(
     labelFields.map((fields) => createLabel(manager, store, { productId: product.id, ...fields })),
   );

@@ -7,6 +7,8 @@ import useFeedback from '../../../hooks/useFeedback';
 import { refreshLabels } from '../../../state/labels/labelThunks';
 import { listUnprintedCopies, markLabelsPrinted, printLabels } from '../../../state/labels/printThunks';
 import { isPrinterError } from '../../../state/labels/sendPrintJob';
+import { unconfirmedJobChanged } from '../../../state/labels/slice';
+import AppError from '../../../utils/AppError';
 import usePrinter from './usePrinter';
 
 /**
@@ -65,8 +67,15 @@ export default function usePrintJob(store, { onEnd } = {}) {
   async function resumeJob(printedCount) {
     const { printedLabels, missingLabels } = splitPrintJob(failedJob.labels, printedCount);
     await dispatch(markLabelsPrinted(printedLabels));
+    dispatch(unconfirmedJobChanged(null));
     return missingLabels.length > 0 ? sendCopies(missingLabels) : endJob();
   }
 
-  return { printer, failedJob, sendCopies, sendLabels, sendUnprinted, resumeJob, endJob };
+  /** Prints a job's `labels` again. For several copies it first asks how many came out. */
+  function repeatJob(labels) {
+    if (countJobCopies(labels) === 1) return sendCopies(labels);
+    return setFailedJob({ error: new AppError('printer_unconfirmed', 'The printer reported no status'), labels });
+  }
+
+  return { printer, failedJob, sendCopies, sendLabels, sendUnprinted, resumeJob, repeatJob, endJob };
 }
