@@ -125,6 +125,16 @@ test('a photo that keeps failing does not hold back a later reading', async () =
   expect(await waitForAnswers(1)).toMatchObject([{ value: 4 }]);
 });
 
+test('an emptied photo file is rejected, and the rest of its run is stored', async () => {
+  const app = await completeRunOffline([PHOTO_TASK, NUMBER_TASK]);
+  await app.photoFiles.saveBytes((await app.listPhotoFiles())[0], new Uint8Array(0));
+
+  app.connectivity.setOnline(true);
+
+  await screen.findByText(/1 failed to send/);
+  expect(await app.waitForAnswers(1)).toMatchObject([{ value: 4 }]);
+});
+
 test('a device a day ahead warns the user, records the true time and is flagged', async () => {
   const { device, waitForAnswers } = await launchStaffApp(server);
   device.adapters.clock.setTime('2026-03-03T10:00:00Z');
