@@ -24,13 +24,19 @@ export function createFakeSharing(onShare) {
 
 export function createFakeDocumentPicker() {
   let nextFiles = [];
+  let hasCopies = false;
   return {
     async pickFiles() {
       const files = nextFiles;
       nextFiles = [];
+      hasCopies ||= files.length > 0;
       return files.map(({ name, blob }) => ({ name, sizeBytes: blob.size, uploadPart: blob }));
     },
-    deleteCopies: async () => {},
+    async deleteCopies() {
+      hasCopies = false;
+    },
+    /** Tells whether a device's cache would hold a picked file. */
+    hasCopies: () => hasCopies,
     /** Sets the `{name, blob}` files that the user chooses next. */
     setNextFiles(files) {
       nextFiles = files;

@@ -42,6 +42,7 @@ async function submitCertificate(password) {
   await screen.findByText('tempero.pfx');
   await fillField('Certificate password', password);
   await pressControl('Upload certificate');
+  return device;
 }
 
 test('a manager sees that the store has no certificate', async () => {
@@ -50,6 +51,16 @@ test('a manager sees that the store has no certificate', async () => {
   await openInvoices(manager, store);
 
   expect(await screen.findByText(/^No certificate\. Ask the owner/)).toBeOnTheScreen();
+});
+
+test('an uploaded invoice says that SEFAZ has not confirmed it', async () => {
+  const { manager, store } = await createInvoiceTeam(server);
+  await uploadInvoice(manager, store);
+  await openInvoices(manager, store);
+
+  await pressControl(new RegExp(ISSUER_NAME));
+
+  expect(await screen.findByText(/^Uploaded by hand and not confirmed by SEFAZ/)).toBeOnTheScreen();
 });
 
 test('uploading several files shows the result of each', async () => {
@@ -128,6 +139,12 @@ test('an owner uploads the certificate', async () => {
   await submitCertificate(CERTIFICATE_PASSWORD);
 
   expect(await screen.findByText('Valid until 2099-01-01')).toBeOnTheScreen();
+});
+
+test("the device keeps no copy of an uploaded certificate's file", async () => {
+  const { documentPicker } = (await submitCertificate(CERTIFICATE_PASSWORD)).adapters;
+
+  await waitFor(() => expect(documentPicker.hasCopies()).toBe(false));
 });
 
 test('a wrong certificate password has its own message', async () => {

@@ -1,6 +1,6 @@
 import { uploadCertificateSchema } from '@prumo/domain/invoices';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
@@ -30,12 +30,18 @@ export default function CertificateUploadScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const { documentPicker } = useAdapters();
+  const { crashReporter, documentPicker } = useAdapters();
   const { showToast } = useFeedback();
   const { companyId, companyName } = useActiveStore();
   const form = useSchemaForm(formSchema, { fileName: null, password: '' });
   // The form clones its values, so the native file handle stays outside it.
   const [file, setFile] = useState(null);
+
+  // The picker's copy of the file holds the company's private key, so it does not outlive this screen.
+  useEffect(
+    () => () => documentPicker.deleteCopies().catch(crashReporter.recordError),
+    [crashReporter, documentPicker],
+  );
 
   const [pickFile] = useAsyncAction(async () => {
     // File providers disagree on the MIME type of .pfx files.

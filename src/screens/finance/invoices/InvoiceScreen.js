@@ -56,6 +56,7 @@ export default function InvoiceScreen({ route }) {
       <ScrollContent>
         {isVoid && <Banner variant="error" message={t(`invoices.notices.${invoice.status}`)} />}
         {isVoid && invoice.linkedEntryId && <Banner message={t('invoices.notices.voidWithPayables')} />}
+        {!isVoid && !invoice.isDelivered && <Banner variant="info" message={t('invoices.notices.undelivered')} />}
         {isOpen && invoice.status === 'summary' && <Banner variant="info" message={t('invoices.notices.summary')} />}
         {isOpen && !hasPayableAmounts(invoice) && <Banner message={t('errors.invoice_amount_invalid')} />}
         {!isVoid && invoice.convertedAt && needsReview(invoice) && (
