@@ -20,7 +20,7 @@ import sqlite from './sqlite';
 import system from './system';
 import tcpSocket from './tcpSocket';
 
-/** Builds the device's adapters, whose members docs/adapters.md lists. */
+/** Builds the device's adapters, whose contracts docs/adapters.md states. */
 export default function createAdapters({ onBackgroundTask }) {
   const buildFeatures = readBuildFeatures();
   const crashReporter = createCrashReporter(buildFeatures);

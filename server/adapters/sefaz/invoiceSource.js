@@ -4,7 +4,7 @@ import { postSoapRequest } from './soapClient.js';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
-/** The production InvoiceSource, described in docs/nfe.md. Without `trustedRootsPem`, Node's own roots apply. */
+/** The production InvoiceSource, described in docs/adapters.md. Without `trustedRootsPem`, Node's own roots apply. */
 export function createSefazInvoiceSource({
   distributionUrl,
   eventUrl,
