@@ -69,6 +69,7 @@ export function expandTasks(tasks, equipmentList) {
 
 /** Expands the tasks of `run`: with the equipment that it was answered under, or else with `currentEquipmentList`. */
 export function attachEquipment(run, currentEquipmentList) {
-  const equipment = filterEquipmentList(run.tasks, run.startedAt ? run.equipment : currentEquipmentList);
+  // A started run's tasks can be expanded already, and then they no longer name a kind of which the store has none.
+  const equipment = run.startedAt ? (run.equipment ?? null) : filterEquipmentList(run.tasks, currentEquipmentList);
   return { ...run, equipment, tasks: expandTasks(run.tasks, equipment) };
 }

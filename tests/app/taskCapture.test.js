@@ -6,7 +6,7 @@ import { saveEquipment } from '../../src/state/checklists/equipmentThunks';
 import { getReferencePhotoPath } from '../../src/state/photos/files';
 import { buildCoolingTasks, createScheduledChecklist } from '../support/checklists';
 import { createTeam } from '../support/team';
-import { answerReading, launchStaffApp, waitForRunAnswers } from './support/checklists';
+import { answerReading, finishOpenRun, launchStaffApp, waitForRunAnswers } from './support/checklists';
 import { setUpServer } from './support/server';
 import { waitUntilSynced } from './support/sync';
 import { fillField, launchSignedInApp, pressControl, pressControls } from './support/ui';
@@ -121,6 +121,20 @@ test('a delayed task stays closed, with a reminder, until its time', async () =>
   act(() => device.adapters.clock.advanceTime(2 * HOUR_MS));
 
   expect(await screen.findByLabelText('Decimal comma')).toBeOnTheScreen();
+});
+
+test('a run is finished on the server when the store has no equipment of the kind that a task asks for', async () => {
+  const checklist = await createScheduledChecklist(server, { tasks: [FRIDGE_TASK, CHECK_TASK], startTime: '07:00' });
+  await createEquipment(checklist.manager, checklist.store, { name: 'Freezer 1', kind: 'freezer' });
+  const device = await launchSignedInApp(server, checklist.staff, checklist.store);
+  await waitUntilSynced(device.session);
+  device.adapters.connectivity.setOnline(false);
+  await pressControls('Abertura', 'Conforms');
+  await finishOpenRun();
+
+  device.adapters.connectivity.setOnline(true);
+
+  await waitFor(async () => expect((await checklist.manager.get(`/runs/${checklist.runId}`)).status).toBe('done'));
 });
 
 /** Shows Home, offline, to a manager whose own checklist asks for each fridge. The store has one of 0 to 4 °C. */
