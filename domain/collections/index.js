@@ -10,12 +10,15 @@ export function groupBy(items, getKey) {
 }
 
 export function pickFields(record, fieldNames) {
-  return Object.fromEntries(fieldNames.map((fieldName) => [fieldName, record[fieldName]]));
+  const fields = {};
+  for (const fieldName of fieldNames) fields[fieldName] = record[fieldName];
+  return fields;
 }
 
 /** Lists each of `values` that differs from `previousValues` as `{field, from, to}`. A missing value is null. */
 export function listFieldChanges(previousValues, values) {
   return Object.keys(values)
+    .filter((field) => previousValues[field] !== values[field])
     .map((field) => ({ field, from: previousValues[field] ?? null, to: values[field] ?? null }))
     .filter(({ from, to }) => JSON.stringify(from) !== JSON.stringify(to));
 }

@@ -2,15 +2,14 @@ import { listFieldChanges } from '../collections/index.js';
 import { getShelfLifeMinutes, STORAGE_METHODS } from './shelfLife.js';
 
 const PLAIN_FIELD_NAMES = ['name', 'unit', 'groupName', 'isStocked', 'minStock', 'targetStock'];
+const METHOD_FIELD_NAMES = STORAGE_METHODS.map((method) => [method, `storageShelfLives.${method}`]);
 
 function flattenShelfLives(product) {
-  return {
-    ...Object.fromEntries(
-      STORAGE_METHODS.map((method) => [`storageShelfLives.${method}`, product.storageShelfLives[method]]),
-    ),
-    shelfLifeMinutes: getShelfLifeMinutes(product, null) || null,
-    defaultStorageMethod: product.defaultStorageMethod,
-  };
+  const fields = {};
+  for (const [method, fieldName] of METHOD_FIELD_NAMES) fields[fieldName] = product.storageShelfLives[method];
+  fields.shelfLifeMinutes = getShelfLifeMinutes(product, null) || null;
+  fields.defaultStorageMethod = product.defaultStorageMethod;
+  return fields;
 }
 
 /** Lists the differences as `{field, from, to}`. A method's field is `storageShelfLives.<method>`; null is no value. */

@@ -24,7 +24,7 @@ export const getOverrideId = (productId, storeId) => `${productId}:${storeId}`;
 
 /** Builds the override of a store that has never saved one. */
 export function createOverride(productId, storeId) {
-  return { ...EMPTY_OVERRIDE, id: getOverrideId(productId, storeId), productId, storeId, version: 1 };
+  return { id: getOverrideId(productId, storeId), productId, storeId, version: 1, ...EMPTY_OVERRIDE };
 }
 
 function mergeShelfLives(product, override) {
@@ -51,15 +51,14 @@ function extractOwnShelfLives(product, shelfLives) {
 
 /** Returns `product` with the values that apply in the store of `override`. */
 export function resolveStoreProduct(product, override) {
-  return {
-    ...product,
-    ...mergeShelfLives(product, override),
+  // Adding fields after a spread makes V8 build a hidden class per call, which is several times slower.
+  return Object.assign({}, product, mergeShelfLives(product, override), {
     storeId: override.storeId,
     storeVersion: override.version,
     isStocked: override.isStocked ?? product.isStockedByDefault,
     minStock: override.minStock ?? product.minStock,
     targetStock: override.targetStock ?? product.targetStock,
-  };
+  });
 }
 
 export function hasOwnShelfLives({ storageShelfLives, defaultStorageMethod, shelfLifeMinutes }) {

@@ -2,6 +2,8 @@ import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 
 const IDLE_TIMEOUT_MS = 30_000;
+// V8's default of 48 MB stays resident after one large file.
+const YOUNG_GENERATION_MB = 12;
 
 export class WorkerTimeoutError extends Error {}
 
@@ -17,7 +19,7 @@ export function createWorkerRunner(workerUrl, { timeoutMs, maxHeapMb }) {
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: IDLE_TIMEOUT_MS,
-    resourceLimits: { maxOldGenerationSizeMb: maxHeapMb },
+    resourceLimits: { maxOldGenerationSizeMb: maxHeapMb, maxYoungGenerationSizeMb: YOUNG_GENERATION_MB },
   });
   // Tasks wait here instead of in the pool, so that waiting does not count towards their timeout.
   const limitConcurrency = pLimit(1);

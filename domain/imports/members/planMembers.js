@@ -84,7 +84,7 @@ function resolveRows(index, rows) {
     const { storeIds, code, name } = row.storeNames ? parseStoreList(index, row.storeNames) : {};
     if (code) return rejectRow(row, 'storeNames', code, { value: name });
 
-    const resolvedRow = { ...row, storeIds };
+    const resolvedRow = { storeIds, ...row };
     const key = row.email ?? getAccessKey(applyRow(getDefaultAccess(index.member), resolvedRow));
     const otherRowNumber = rowNumbersByKey.get(key);
     if (otherRowNumber) return rejectRow(row, row.email ? 'email' : 'name', 'duplicate_person', { otherRowNumber });

@@ -6,7 +6,8 @@ import { createRowError } from '../rowErrors.js';
 export const LEVEL_FIELDS = ['targetStock', 'minStock'];
 export const SHELF_LIFE_FIELDS = ['shelfLifeMinutes', ...STORAGE_METHODS];
 
-const normalizeValue = (value) => (typeof value === 'string' ? normalizeText(value) : value);
+const isSameValue = (left, right) =>
+  left === right || (typeof left === 'string' && normalizeText(left) === normalizeText(right));
 
 /** Returns the `cells` of `fields` in `rows`, and `errors` for each value that contradicts an earlier row. */
 export function mergeCells(rows, fields) {
@@ -15,7 +16,7 @@ export function mergeCells(rows, fields) {
   for (const row of rows) {
     for (const field of fields.filter((name) => name in row)) {
       cells[field] ??= { value: row[field], rowNumber: row.rowNumber };
-      if (normalizeValue(cells[field].value) !== normalizeValue(row[field])) {
+      if (!isSameValue(cells[field].value, row[field])) {
         errors.push(createRowError(row, field, 'conflicting_value', { otherRowNumber: cells[field].rowNumber }));
       }
     }
@@ -52,8 +53,7 @@ function applyShelfLifeCells(product, cells) {
 
 /** Returns the fields of `product` that `cells` set. */
 export function buildProductEdit(product, cells) {
-  return {
-    ...Object.fromEntries(LEVEL_FIELDS.filter((field) => cells[field]).map((field) => [field, cells[field].value])),
-    ...(SHELF_LIFE_FIELDS.some((field) => cells[field]) && applyShelfLifeCells(product, cells)),
-  };
+  const edit = SHELF_LIFE_FIELDS.some((field) => cells[field]) ? applyShelfLifeCells(product, cells) : {};
+  for (const field of LEVEL_FIELDS.filter((name) => cells[name])) edit[field] = cells[field].value;
+  return edit;
 }

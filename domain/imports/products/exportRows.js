@@ -1,4 +1,3 @@
-import { pickFields } from '../../collections/index.js';
 import { sortByName } from '../../input/index.js';
 import { isServingStore } from '../../inventory/index.js';
 import { MINUTES_PER_UNIT } from '../../products/index.js';
@@ -29,18 +28,22 @@ function listExampleRows([store], locale) {
 
 /** Lists the company's row and the stores' rows of `product`. Each further price of one of them adds a row. */
 function listRowsOfProduct(index, suppliersById, product) {
+  const { name, unit, groupName } = product;
   const overrides = index.listOverrides(product.id);
   const prices = sortByName(
-    index.listPrices(product.id).map((price) => ({ ...suppliersById.get(price.supplierId), ...price })),
-  ).filter((price) => !price.storeId || isServingStore(price, price.storeId));
+    index
+      .listPrices(product.id)
+      .filter(({ supplierId, storeId }) => !storeId || isServingStore(suppliersById.get(supplierId), storeId))
+      .map((price) => ({ name: suppliersById.get(price.supplierId).name, ...price })),
+  );
 
   function listScopeRows(store, values) {
-    const description = { ...pickFields(product, ['name', 'unit', 'groupName']), storeName: store?.name };
     const [firstPrice, ...otherPrices] = prices
       .filter((price) => price.storeId === (store?.id ?? null))
-      .map(({ name, priceCents, packSize }) => ({ supplierName: name, priceCents, packSize }));
+      .map(({ name: supplierName, priceCents, packSize }) => ({ supplierName, priceCents, packSize }));
     if (store && !firstPrice && Object.values(values).every((value) => value === null)) return [];
-    return [{ ...values, ...firstPrice }, ...otherPrices].map((fields) => ({ ...description, ...fields }));
+    const buildRow = (price, rowValues) => ({ name, unit, groupName, storeName: store?.name, ...rowValues, ...price });
+    return [buildRow(firstPrice, values), ...otherPrices.map((price) => buildRow(price))];
   }
 
   const storeIds = new Set([...overrides, ...prices].map(({ storeId }) => storeId));

@@ -39,15 +39,16 @@ function planSupplierPrices(index, productId, supplier, rows) {
     storeId,
     ...mergeCells(storeRows, PRICE_FIELDS),
   }));
-  const storedPrices = index.listPrices(productId).filter((price) => price.supplierId === supplier.id);
+  const { id, isUsedOutsideScope } = supplier;
+  const storedPrices = index.listPrices(productId).filter((price) => price.supplierId === id);
   const servedStoreIds = index.member.storeIds.filter((storeId) => isServingStore(supplier, storeId));
-  const prices = resolvePrices({ ...supplier, prices: storedPrices }, requests, servedStoreIds).filter(
+  const prices = resolvePrices({ id, isUsedOutsideScope, prices: storedPrices }, requests, servedStoreIds).filter(
     ({ changes }) => changes.length > 0,
   );
   return {
     prices: prices.map((price) => pickFields(price, ['supplierId', 'productId', 'storeId', ...PRICE_FIELDS])),
     changes: prices.flatMap(({ storeId, changes }) =>
-      changes.map((change) => ({ ...change, storeId, supplierName: supplier.name })),
+      changes.map((change) => ({ storeId, supplierName: supplier.name, ...change })),
     ),
     errors: [
       ...requests.flatMap(({ errors }) => errors),

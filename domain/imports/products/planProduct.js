@@ -24,11 +24,11 @@ function createBlankProduct(member, { name, unit }, id) {
 
 /** Returns `{row}` with its `storeId`, which is null for the company, or `{error}`. */
 function resolveStore(index, row) {
-  if (!row.storeName) return { row: { ...row, storeId: null } };
+  if (!row.storeName) return { row: { storeId: null, ...row } };
   const stores = index.listStoresByName(row.storeName);
   const code = getStoreErrorCode(stores);
   if (code) return { error: createRowError(row, 'storeName', code, { value: row.storeName }) };
-  return { row: { ...row, storeId: stores[0].id } };
+  return { row: { storeId: stores[0].id, ...row } };
 }
 
 /** Returns the `groupName` that `rows` give `product`, and the `errors` of their units and groups. */
@@ -67,7 +67,7 @@ export function planProduct(index, rows, createId) {
   const pricing = planPrices(index, storedProduct.id, resolvedRows);
 
   const product = { ...values.product, groupName: description.groupName };
-  const companyChanges = listProductChanges(storedProduct, product).map((change) => ({ ...change, storeId: null }));
+  const companyChanges = listProductChanges(storedProduct, product).map((change) => ({ storeId: null, ...change }));
   const changes = [...companyChanges, ...values.changes, ...pricing.changes];
   return {
     id: product.id,

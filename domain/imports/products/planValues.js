@@ -60,8 +60,8 @@ function planStoreValues(index, { storedProduct, product, companyCells }, stored
     override,
     isChanged: listFieldChanges(storedOverride, override).length > 0,
     changes: listProductChanges(resolveStoreProduct(product, storedOverride), storeProduct).map((change) => ({
-      ...change,
       storeId,
+      ...change,
     })),
     errors: [
       ...(canExtend ? [] : listExtensionErrors(cells, storeProduct, [product, inheritedProduct])),

@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
-const COMPUTE_BATCH_SIZE = 200;
+// Small, because the response to each statement of a concurrent write waits for the batch in progress.
+const COMPUTE_BATCH_SIZE = 25;
 // Keeps each statement far below the statement timeout.
 const WRITE_BATCH_SIZE = 2000;
 

@@ -18,15 +18,18 @@ async function loadTeam(client, member) {
   };
 }
 
-async function planTeam(team, rows) {
+/** Yields one plan, because the schedules of an edited member can pass to any of the new members. */
+async function* generateTeamPlans(team, rows) {
   const index = indexTeam(team, rows);
   const rowGroups = [...groupBy(rows, getPersonKey).values()];
-  return { items: await flatMapInBatches(rowGroups, (personRows) => planMembers(index, personRows)) };
+  yield { items: await flatMapInBatches(rowGroups, (personRows) => planMembers(index, personRows)) };
 }
 
 async function saveMembers({ dependencies, client, member, now }, { items }) {
-  const people = items.filter(({ status }) => status === 'created').map((item) => ({ ...item, id: randomUUID() }));
-  await writeInBatches(client, people, (batch) => insertMembers(client, member, batch, now));
+  const people = items
+    .filter(({ status }) => status === 'created')
+    .map(({ name, email, role, storeIds }) => ({ id: randomUUID(), name, email, role, storeIds }));
+  await writeInBatches(client, people, (batch) => insertMembers(client, member, batch, now.toISOString()));
 
   const invitees = people.filter(({ email }) => email);
   let unsentInviteCount = 0;
@@ -40,4 +43,4 @@ async function saveMembers({ dependencies, client, member, now }, { items }) {
   return { codeMemberCount: people.length - invitees.length, unsentInviteCount };
 }
 
-export const memberImporter = { loadRecords: loadTeam, planImport: planTeam, savePlan: saveMembers };
+export const memberImporter = { loadRecords: loadTeam, generatePlans: generateTeamPlans, savePlan: saveMembers };

@@ -16,6 +16,8 @@ import {
   upsertProducts,
 } from './productQueries.js';
 
+const PLAN_PRODUCT_COUNT = 1000;
+
 async function loadCatalog(client, member) {
   const { companyId, storeIds } = member;
   const suppliers = (await listCompanySuppliers(client, companyId))
@@ -31,7 +33,8 @@ async function loadCatalog(client, member) {
   };
 }
 
-async function planProducts(catalog, rows) {
+/** Yields a plan of the new suppliers, and then one per PLAN_PRODUCT_COUNT products. */
+async function* generateProductPlans(catalog, rows) {
   const storeIds = getDefaultStoreIds(catalog.member);
   const newSuppliers = listNewSupplierNames(catalog.suppliers, rows).map((name) => ({
     id: randomUUID(),
@@ -39,10 +42,14 @@ async function planProducts(catalog, rows) {
     storeIds,
   }));
   const index = indexCatalog({ ...catalog, suppliers: [...catalog.suppliers, ...newSuppliers] }, rows);
-  const keyedRows = await flatMapInBatches(rows, (row) => ({ ...row, productKey: getProductKey(index, row) }));
-  const rowGroups = [...groupBy(keyedRows, (row) => row.productKey).values()];
-  const items = await flatMapInBatches(rowGroups, (productRows) => planProduct(index, productRows, randomUUID));
-  return { items, newSuppliers };
+  const keysByRow = new Map(await flatMapInBatches(rows, (row) => [[row, getProductKey(index, row)]]));
+  const rowGroups = [...groupBy(rows, (row) => keysByRow.get(row)).values()];
+  yield { items: [], newSuppliers };
+  for (let start = 0; start < rowGroups.length; start += PLAN_PRODUCT_COUNT) {
+    const batch = rowGroups.slice(start, start + PLAN_PRODUCT_COUNT);
+    const items = await flatMapInBatches(batch, (productRows) => planProduct(index, productRows, randomUUID));
+    yield { items, newSuppliers: [] };
+  }
 }
 
 /** Lists the events that the product routes would record for the same changes. */
@@ -72,13 +79,15 @@ async function saveProducts({ client, member, now }, { items, newSuppliers }) {
   await writeInBatches(client, listRecords('products'), (batch) => upsertProducts(client, companyId, batch));
   await writeInBatches(client, listRecords('overrides'), (batch) => upsertOverrides(client, companyId, batch));
   await writeInBatches(client, listRecords('prices'), (batch) => upsertCompanyPrices(client, companyId, batch, now));
-  const events = await flatMapInBatches(items, (item) => listAuditEvents(item, now));
+  // JSON.stringify is slow on a Date.
+  const createdAt = now.toISOString();
+  const events = items.flatMap((item) => listAuditEvents(item, createdAt));
   await writeInBatches(client, events, (batch) => insertAuditEvents(client, member, batch));
 }
 
 export const productImporter = {
   lockRecords: lockCatalog,
   loadRecords: loadCatalog,
-  planImport: planProducts,
+  generatePlans: generateProductPlans,
   savePlan: saveProducts,
 };
