@@ -29,7 +29,6 @@ const INJECTED_GLOBALS = [
   'Reflect',
   'Set',
   'String',
-  'Symbol',
   'WeakMap',
   'performance',
 ];
@@ -40,7 +39,9 @@ const IOS_TESTS = ['<rootDir>/tests/app/platform/*.test.js', '<rootDir>/tests/ap
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
 
 function createProject(platform, testMatch) {
-  const [, babelOptions] = require(`jest-expo/${platform}/jest-preset`).transform[SCRIPT_PATTERN];
+  const [, { caller }] = require(`jest-expo/${platform}/jest-preset`).transform[SCRIPT_PATTERN];
+  // Metro names the engine too. Without it, Babel compiles classes and async functions that the app ships as they are.
+  const babelOptions = { caller: { ...caller, engine: 'hermes' } };
   return {
     preset: `jest-expo/${platform}`,
     // The id names the transform cache. Its default derives from the checkout's path.

@@ -1,4 +1,6 @@
 import { configure } from '@testing-library/react-native';
+import React from 'react';
+import jsxRuntime from 'react/jsx-runtime';
 
 // The test renderer has no layout, so FlashList gets a fixed viewport.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
@@ -14,8 +16,22 @@ jest.mock('react-native/Libraries/Utilities/warnOnce');
 // The preset's jest.fn retains a record of each call, and React calls it for every fiber.
 performance.now = Date.now;
 
-// React captures a stack for each element, so Jest's limit of 100 frames slows every render.
-Error.stackTraceLimit = 10;
+// Testing Library creates an error on each failed poll, so Jest's limit of 100 frames slows every wait.
+const STACK_TRACE_LIMIT = 10;
+Error.stackTraceLimit = STACK_TRACE_LIMIT;
+
+/** React's development build captures a stack trace for each element, which only its developer tools show. */
+function disableStackTraces(createElement) {
+  return (...parameters) => {
+    Error.stackTraceLimit = 0;
+    const element = createElement(...parameters);
+    Error.stackTraceLimit = STACK_TRACE_LIMIT;
+    return element;
+  };
+}
+React.createElement = disableStackTraces(React.createElement);
+jsxRuntime.jsx = disableStackTraces(jsxRuntime.jsx);
+jsxRuntime.jsxs = disableStackTraces(jsxRuntime.jsxs);
 
 configure({ asyncUtilTimeout: 20_000 });
 
