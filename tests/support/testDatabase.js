@@ -58,6 +58,8 @@ export async function createMigratedDatabase(databaseName) {
       await createTemplate(client, templateName);
     }
     await client.query(`CREATE DATABASE ${databaseName} TEMPLATE ${templateName}`);
+    // No test crashes PostgreSQL, so a commit need not wait for the disk.
+    await client.query(`ALTER DATABASE ${databaseName} SET synchronous_commit = off`);
   } finally {
     await client.end();
   }

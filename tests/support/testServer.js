@@ -37,6 +37,8 @@ export async function startTestServer(overrides = {}, createData = createMigrate
 
   const fakePrinter = await startFakePrinterServer();
   const httpServer = createDevApp(dependencies, fakePrinter).listen(0, '127.0.0.1');
+  // A client whose event loop was blocked for the default 5 s would send its next request on a closed connection.
+  httpServer.keepAliveTimeout = 0;
   const waitForPendingRequests = trackPendingRequests(httpServer);
   await once(httpServer, 'listening');
   attachPrinterBridge(httpServer, fakePrinter);

@@ -25,12 +25,17 @@ async function addColumnLists(pool, table) {
   return { ...table, ...lists };
 }
 
-/** Builds a procedure, which unlike a query is planned only once, that writes the rows that differ from their copies. */
+/**
+ * Builds a procedure, which unlike a query is planned only once. In each table of `changed_names`, it writes the rows
+ * that differ from their copies.
+ */
 function buildRestoreProcedure(tables) {
-  const deletions = tables.map(
+  const buildStatements = (buildSql) =>
+    tables.map((table) => `IF '${table.name}' = ANY(changed_names) THEN ${buildSql(table)} END IF;`);
+  const deletions = buildStatements(
     ({ name, keyList }) => `DELETE FROM ${name} WHERE (${keyList}) NOT IN (SELECT ${keyList} FROM snapshot.${name});`,
   );
-  const insertions = tables.map(
+  const insertions = buildStatements(
     ({ name, columnList, keyList, updatableList }) =>
       `INSERT INTO ${name} (${columnList}) OVERRIDING SYSTEM VALUE
        SELECT ${columnList} FROM snapshot.${name} copy WHERE copy::text NOT IN (SELECT t::text FROM ${name} t)
@@ -38,8 +43,7 @@ function buildRestoreProcedure(tables) {
        SET (${updatableList}) = ROW(${updatableList.split(',').map((column) => `excluded.${column}`)});`,
   );
   return `
-    CREATE PROCEDURE snapshot.restore_rows() LANGUAGE plpgsql AS $$ BEGIN
-      SET LOCAL synchronous_commit = off;
+    CREATE PROCEDURE snapshot.restore_rows(changed_names text[]) LANGUAGE plpgsql AS $$ BEGIN
       SET CONSTRAINTS ALL DEFERRED;
       DELETE FROM rate_limits;
       ${[...deletions, ...insertions].join('\n')}
@@ -49,7 +53,8 @@ function buildRestoreProcedure(tables) {
 /** Copies every table, so that each request of a test can start from the same rows. */
 export async function createSnapshot(pool) {
   const dataTables = (await listDataTables(pool)).filter(({ name }) => name !== 'rate_limits');
-  const tables = await Promise.all(dataTables.map((table) => addColumnLists(pool, table)));
+  const tables = [];
+  for (const table of dataTables) tables.push(await addColumnLists(pool, table));
   const copySql = tables.map(({ name }) => `CREATE TABLE snapshot.${name} AS TABLE ${name}`).join(';');
 
   async function aggregateTables(aggregateSql) {
@@ -62,10 +67,13 @@ export async function createSnapshot(pool) {
 
   await pool.query(MAKE_FOREIGN_KEYS_DEFERRABLE_SQL);
   await pool.query(`CREATE SCHEMA snapshot; ${copySql}; ${buildRestoreProcedure(tables)}`);
-  return {
-    checksums: await readChecksums(),
-    readChecksums,
-    readRowCounts: () => aggregateTables('count(*)'),
-    restoreRows: () => pool.query('CALL snapshot.restore_rows()'),
-  };
+  const checksums = await readChecksums();
+
+  async function restoreRows() {
+    const currentChecksums = await readChecksums();
+    const changedNames = Object.keys(checksums).filter((name) => currentChecksums[name] !== checksums[name]);
+    await pool.query('CALL snapshot.restore_rows($1)', [changedNames]);
+  }
+
+  return { checksums, readChecksums, readRowCounts: () => aggregateTables('count(*)'), restoreRows };
 }
