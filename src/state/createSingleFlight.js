@@ -3,7 +3,7 @@ export default function createSingleFlight() {
   const promisesByKey = new Map();
 
   /** Starts `task`, or returns the promise of the one that is running under `key`. */
-  function join(key, task) {
+  function joinTask(key, task) {
     if (!promisesByKey.has(key)) {
       const promise = task().finally(() => promisesByKey.delete(key));
       promisesByKey.set(key, promise);
@@ -12,11 +12,11 @@ export default function createSingleFlight() {
   }
 
   return {
-    join,
-    /** Like `join`, but always with a task that starts after this call. */
-    async joinNext(key, task) {
+    joinTask,
+    /** Like `joinTask`, but always with a task that starts after this call. */
+    async joinNextTask(key, task) {
       if (promisesByKey.has(key)) await Promise.allSettled([promisesByKey.get(key)]);
-      return join(key, task);
+      return joinTask(key, task);
     },
     isIdle: () => promisesByKey.size === 0,
   };

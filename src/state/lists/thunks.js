@@ -89,13 +89,13 @@ function fetchList(source, cursor) {
 /** Loads `source` and updates it from the API, or joins the fetch in flight. A failure becomes the list's `error`. */
 export function refreshList(source, cursor = null) {
   return (dispatch, getState, { singleFlight }) =>
-    singleFlight.join(getListKey(source), () => dispatch(fetchList(source, cursor)));
+    singleFlight.joinTask(getListKey(source), () => dispatch(fetchList(source, cursor)));
 }
 
 /** Like `refreshList`, but always with a request that starts after this call. Use it after an online write. */
 export function refetchList(source) {
   return (dispatch, getState, { singleFlight }) =>
-    singleFlight.joinNext(getListKey(source), () => dispatch(fetchList(source, null)));
+    singleFlight.joinNextTask(getListKey(source), () => dispatch(fetchList(source, null)));
 }
 
 export function loadNextPage(source) {

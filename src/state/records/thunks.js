@@ -19,7 +19,7 @@ export const loadStartRecords = () => loadRecords({ isRemainder: false });
 export function loadRemainingRecords() {
   return async (dispatch, getState, { singleFlight }) => {
     if (selectAreRecordsLoaded(getState())) return;
-    await singleFlight.join('records', () => dispatch(loadRecords({ isRemainder: true })));
+    await singleFlight.joinTask('records', () => dispatch(loadRecords({ isRemainder: true })));
   };
 }
 

@@ -85,7 +85,7 @@ function downloadChanges() {
 /** Brings the records up to date with a download that starts after this call. A failure becomes `selectSyncError`. */
 export function syncRecords() {
   return (dispatch, getState, { adapters, singleFlight }) =>
-    singleFlight.joinNext('sync', () =>
+    singleFlight.joinNextTask('sync', () =>
       dispatch(downloadChanges()).catch((error) => {
         reportUnexpectedError(adapters, error);
         dispatch(syncFailed(serializeError(error)));
