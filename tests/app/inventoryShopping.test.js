@@ -12,7 +12,7 @@ const server = setUpServer();
 async function openWithList(role, ...controlNames) {
   const team = await createTeam(server);
   const { owner, company, store } = team;
-  const { id: productId } = await createProduct(owner, company, { name: 'Alho', targetStock: 1 });
+  const { id: productId } = await createProduct(owner, company, { name: 'Alho', minStock: 1, targetStock: 1 });
   await createProduct(owner, company, { name: 'Sal' });
   await createSupplier(owner, company, { name: 'Safra', prices: [{ productId, priceCents: 1715 }] });
   await createSupplier(owner, company, { name: 'Feira', prices: [{ productId, priceCents: 2000 }] });

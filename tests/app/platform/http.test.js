@@ -1,3 +1,4 @@
+import './nativeModules';
 import { File, Paths } from 'expo-file-system';
 import ReactNativeFormData from 'react-native/Libraries/Network/FormData';
 import createApiClient from '../../../src/api/createApiClient';
