@@ -4,43 +4,21 @@ import { test } from 'node:test';
 import { addMember } from '../../dev/demo/accounts.js';
 import {
   buildAnswer,
-  CHECK_TASK,
   createEquipment,
   createTemplate,
-  finishRun,
   FRIDGE_TASK,
   NUMBER_TASK,
   startUnscheduledRun,
   uploadPhoto,
 } from '../../dev/demo/checklists.js';
 import { addActionComment, assignAction, listOpenActions } from '../../dev/demo/correctiveActions.js';
-import { createScheduledChecklist } from '../support/checklists.js';
-import { listEmailTexts, listNotificationData } from '../support/notices.js';
+import { createOpenAction } from '../support/correctiveActions.js';
 import { JPEG } from '../support/photos.js';
 import { downloadReplica } from '../support/replica.js';
-import { finishRunAt } from '../support/runHistory.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { createTeam, TEST_START_TIME } from '../support/team.js';
 
 const server = await setUpTestServer();
-
-const ALERT_SUBJECT = /^Alert/;
-const ESCALATION_SUBJECT = /^(Corrective actions|Ações corretivas)/;
-
-async function setUpAction() {
-  const checklist = await createScheduledChecklist(server);
-  const { manager, staff, store, runId, template } = checklist;
-  async function sendReading(value, fields) {
-    const answer = buildAnswer(template.tasks[0], server.clock.now().toISOString(), { value, ...fields });
-    await staff.post(`/runs/${runId}/answers`, { answers: [answer] });
-    return answer;
-  }
-  const alert = await sendReading(9);
-  const [action] = await listOpenActions(manager, store);
-  const path = `/corrective-actions/${action.id}`;
-  const closeAction = (fields) => manager.post(`${path}/close`, { note: 'Termostato trocado', ...fields });
-  return { ...checklist, action, alert, path, sendReading, closeAction };
-}
 
 async function answerUnscheduledRun(person, template, store, value) {
   const { id } = await startUnscheduledRun(person, template, store, '2026-03-02');
@@ -49,11 +27,9 @@ async function answerUnscheduledRun(person, template, store, value) {
 }
 
 const listSummaries = (actions) => actions.map(({ title, alertCount }) => `${title}: ${alertCount}`).sort();
-const listEscalations = async (owner) =>
-  (await listNotificationData(owner, 'action_escalated')).map((data) => data.variant);
 
 test('three failures of one task form one corrective action', async () => {
-  const { manager, store, sendReading } = await setUpAction();
+  const { manager, store, sendReading } = await createOpenAction(server);
 
   await sendReading(10);
   await sendReading(11);
@@ -82,7 +58,7 @@ test('one task that fails in two stores forms an action in each', async () => {
 });
 
 test('a synced action marks an alert as replaced once its task is answered again', async () => {
-  const { manager, action, sendReading } = await setUpAction();
+  const { manager, action, sendReading } = await createOpenAction(server);
   const replica = await downloadReplica(manager);
 
   await sendReading(4);
@@ -92,7 +68,7 @@ test('a synced action marks an alert as replaced once its task is answered again
 });
 
 test('closing an action resolves its alerts with the note, at the time when the manager acted', async () => {
-  const { manager, sendReading, closeAction } = await setUpAction();
+  const { manager, sendReading, closeAction } = await createOpenAction(server);
   await sendReading(10);
   server.clock.setTime('2026-03-02T11:50:00-03:00');
 
@@ -106,7 +82,7 @@ test('closing an action resolves its alerts with the note, at the time when the 
 });
 
 test('an alert that the closing manager has not seen stays open in a new action', async () => {
-  const { manager, store, action, sendReading, closeAction } = await setUpAction();
+  const { manager, store, action, sendReading, closeAction } = await createOpenAction(server);
   await sendReading(12);
 
   await closeAction({ lastAlertId: action.lastAlertId });
@@ -119,7 +95,7 @@ test('an alert that the closing manager has not seen stays open in a new action'
 });
 
 test('a failure after the closing opens a new action', async () => {
-  const { manager, store, sendReading, closeAction } = await setUpAction();
+  const { manager, store, sendReading, closeAction } = await createOpenAction(server);
   await closeAction();
 
   await sendReading(12);
@@ -128,7 +104,7 @@ test('a failure after the closing opens a new action', async () => {
 });
 
 test("a second person's closing leaves the first in place", async () => {
-  const { owner, path, closeAction } = await setUpAction();
+  const { owner, path, closeAction } = await createOpenAction(server);
   await closeAction();
 
   const action = await owner.post(`${path}/close`, { note: 'Outra nota' });
@@ -137,7 +113,7 @@ test("a second person's closing leaves the first in place", async () => {
 });
 
 test("a second person's closing becomes one comment with its photo, also when it is replayed", async () => {
-  const { owner, store, path, closeAction } = await setUpAction();
+  const { owner, store, path, closeAction } = await createOpenAction(server);
   const closing = { note: 'Outra nota', photoKey: await uploadPhoto(owner, store, JPEG), writeId: randomUUID() };
   await closeAction();
 
@@ -151,7 +127,7 @@ test("a second person's closing becomes one comment with its photo, also when it
 });
 
 test('an action closes when the last of its alerts is resolved', async () => {
-  const { manager, alert, path, sendReading } = await setUpAction();
+  const { manager, alert, path, sendReading } = await createOpenAction(server);
   const secondAlert = await sendReading(10);
   await manager.post(`/alerts/${alert.id}/resolve`, { note: 'Porta fechada' });
 
@@ -166,7 +142,7 @@ for (const [description, resolvedAt, expectedMinute] of [
   ['dated before its alert gets the time of the alert', '2026-02-01T08:40:00-03:00', '2026-03-02T10:00'],
 ]) {
   test(`a resolution ${description}`, async () => {
-    const { manager, alert } = await setUpAction();
+    const { manager, alert } = await createOpenAction(server);
     server.clock.setTime('2026-03-02T11:50:00-03:00');
 
     const resolvedAlert = await manager.post(`/alerts/${alert.id}/resolve`, { note: 'Porta fechada', resolvedAt });
@@ -176,7 +152,7 @@ for (const [description, resolvedAt, expectedMinute] of [
 }
 
 test("an assignment based on an old version does not overwrite a colleague's", async () => {
-  const { manager, owner, staff, action, path } = await setUpAction();
+  const { manager, owner, staff, action, path } = await createOpenAction(server);
   await assignAction(manager, action, staff, '2026-03-05');
 
   const assignment = { assigneeId: owner.user.id, dueDate: '2026-03-09', baseVersion: action.version };
@@ -185,14 +161,14 @@ test("an assignment based on an old version does not overwrite a colleague's", a
 });
 
 test('an action cannot be assigned to someone from another store', async () => {
-  const { owner, otherStore, action } = await setUpAction();
+  const { owner, otherStore, action } = await createOpenAction(server);
   const otherStaff = await addMember(owner, 'staff', [otherStore]);
 
   await assert.rejects(assignAction(owner, action, otherStaff, '2026-03-05'), /assignee_not_in_store/);
 });
 
 test('staff sync an action only while it is assigned to them', async () => {
-  const { manager, staff, action } = await setUpAction();
+  const { manager, staff, action } = await createOpenAction(server);
   const replica = await downloadReplica(staff);
   const actionCounts = [replica.list('correctiveAction').length];
 
@@ -206,7 +182,7 @@ test('staff sync an action only while it is assigned to them', async () => {
 });
 
 test("staff do not list a colleague's action", async () => {
-  const { manager, staff, store, action } = await setUpAction();
+  const { manager, staff, store, action } = await createOpenAction(server);
 
   await assignAction(manager, action, manager, '2026-03-05');
 
@@ -214,7 +190,7 @@ test("staff do not list a colleague's action", async () => {
 });
 
 test('a previous assignee can still deliver a comment, also after the closing', async () => {
-  const { manager, staff, action, path, closeAction } = await setUpAction();
+  const { manager, staff, action, path, closeAction } = await createOpenAction(server);
   for (const assignee of [staff, manager]) await assignAction(manager, action, assignee, '2026-03-05');
   await closeAction();
 
@@ -224,7 +200,7 @@ test('a previous assignee can still deliver a comment, also after the closing', 
 });
 
 test('different text under the id of a stored comment returns 409', async () => {
-  const { manager, action } = await setUpAction();
+  const { manager, action } = await createOpenAction(server);
   const id = randomUUID();
   await addActionComment(manager, action, 'Quinta', { id });
 
@@ -232,7 +208,7 @@ test('different text under the id of a stored comment returns 409', async () => 
 });
 
 test("an assignee opens the photo of an alert in someone else's run", async () => {
-  const { owner, staff, store, action, sendReading } = await setUpAction();
+  const { owner, staff, store, action, sendReading } = await createOpenAction(server);
   const { photoKey } = await sendReading(10, { photoKey: await uploadPhoto(staff, store, JPEG) });
   const colleague = await addMember(owner, 'staff', [store]);
   const fetchStatus = async () => (await colleague.send('GET', `/media/${photoKey}`)).status;
@@ -244,7 +220,7 @@ test("an assignee opens the photo of an alert in someone else's run", async () =
 });
 
 test('an action becomes unassigned when its assignee is removed', async () => {
-  const { owner, manager, staff, action } = await setUpAction();
+  const { owner, manager, staff, action } = await createOpenAction(server);
   await assignAction(manager, action, staff, '2026-03-05');
   const replica = await downloadReplica(manager);
 
@@ -255,7 +231,7 @@ test('an action becomes unassigned when its assignee is removed', async () => {
 });
 
 test('the cleanup job keeps the photos of comments and closings', async () => {
-  const { manager, store, action, closeAction } = await setUpAction();
+  const { manager, store, action, closeAction } = await createOpenAction(server);
   const photoKeys = [await uploadPhoto(manager, store, JPEG), await uploadPhoto(manager, store, JPEG)];
   await addActionComment(manager, action, 'Peça nova', { photoKey: photoKeys[0] });
   await closeAction({ photoKey: photoKeys[1] });
@@ -265,115 +241,8 @@ test('the cleanup job keeps the photos of comments and closings', async () => {
   for (const photoKey of photoKeys) assert.deepEqual(await manager.get(`/media/${photoKey}`), JPEG);
 });
 
-test('a repeat on the same day notifies again and sends no second e-mail', async () => {
-  const { manager, sendReading } = await setUpAction();
-
-  await sendReading(10);
-
-  await server.runJobs();
-  assert.equal((await listNotificationData(manager, 'out_of_range')).length, 2);
-  assert.equal(listEmailTexts(server, manager, ALERT_SUBJECT).length, 1);
-});
-
-test("a repeat on the store's next day sends another e-mail", async () => {
-  const checklist = await setUpAction();
-  server.clock.setTime('2026-03-03T09:00:00-03:00');
-
-  await finishRunAt(checklist, '2026-03-03T08:30', { value: 10 });
-
-  await server.runJobs();
-  assert.equal(listEmailTexts(server, checklist.manager, ALERT_SUBJECT).length, 2);
-});
-
-async function answerAudit() {
-  const tasks = ['Piso', 'Ralos', 'Telas'].map((title) => ({ ...CHECK_TASK, title }));
-  const audit = await createScheduledChecklist(server, { tasks, isScored: true });
-  for (const task of audit.template.tasks) {
-    await audit.staff.post(`/runs/${audit.runId}/answers`, {
-      answers: [buildAnswer(task, TEST_START_TIME, { value: false })],
-    });
-    await server.runJobs();
-  }
-  return audit;
-}
-
-const listEmailedTitles = (manager) =>
-  listEmailTexts(server, manager, ALERT_SUBJECT).map((text) => text.match(/Piso|Ralos|Telas/g));
-
-test('a finished audit sends one summary of its failures', async () => {
-  const { manager, staff, runId } = await answerAudit();
-
-  await finishRun(staff, runId, TEST_START_TIME);
-
-  await server.runJobs();
-  assert.deepEqual(listEmailedTitles(manager), [['Piso', 'Ralos', 'Telas']]);
-});
-
-test('an audit that is never finished sends its summary when its day ends', async () => {
-  const { manager } = await answerAudit();
-
-  await server.runJobsAt('2026-03-03T00:01:00-03:00');
-
-  assert.deepEqual(listEmailedTitles(manager), [['Piso', 'Ralos', 'Telas']]);
-});
-
-test('an assignment notifies the assignee', async () => {
-  const { manager, staff, action } = await setUpAction();
-
-  await assignAction(manager, action, staff, '2026-03-05');
-
-  assert.deepEqual(await listNotificationData(staff, 'action_assigned'), [
-    { actionId: action.id, title: 'Geladeira 1', dueDate: '2026-03-05' },
-  ]);
-});
-
-test("the assignee's done report notifies the manager", async () => {
-  const { manager, staff, action } = await setUpAction();
-  await assignAction(manager, action, staff, '2026-03-05');
-
-  await addActionComment(staff, action, 'Borracha trocada', { isDoneReport: true });
-
-  assert.deepEqual(await listNotificationData(manager, 'action_reported'), [
-    { actionId: action.id, title: 'Geladeira 1' },
-  ]);
-});
-
-test('the owner is told when an action has been unassigned for a day', async () => {
-  const { owner } = await setUpAction();
-  await server.runJobsAt('2026-03-03T06:55:00-03:00');
-  assert.deepEqual(await listEscalations(owner), []);
-
-  await server.runJobsAt('2026-03-03T07:05:00-03:00');
-
-  assert.deepEqual(await listEscalations(owner), ['action_unassigned']);
-});
-
-test('the owner is told on the morning after the due date', async () => {
-  const { owner, manager, staff, action } = await setUpAction();
-  await assignAction(manager, action, staff, '2026-03-05');
-  await server.runJobsAt('2026-03-05T23:30:00-03:00');
-  assert.deepEqual(await listEscalations(owner), []);
-
-  await server.runJobsAt('2026-03-06T08:00:00-03:00');
-
-  assert.deepEqual(await listEscalations(owner), ['action_overdue']);
-});
-
-test('several stalled actions send the owner one e-mail, once', async () => {
-  const { owner } = await answerAudit();
-
-  await server.runJobsAt('2026-03-03T09:00:00-03:00');
-  await server.runJobsAt('2026-03-04T09:00:00-03:00');
-
-  const texts = listEmailTexts(server, owner, ESCALATION_SUBJECT);
-  assert.deepEqual(
-    texts.map((text) => text.match(/Centro · \w+/g)),
-    [['Centro · Piso', 'Centro · Ralos', 'Centro · Telas']],
-  );
-});
-
 test("the dashboard counts a store's open and overdue actions", async () => {
-  const { manager, staff, action } = await setUpAction();
+  const { manager, staff, action } = await createOpenAction(server);
   await assignAction(manager, action, staff, '2026-03-01');
 
   const [row] = (await manager.get('/dashboard')).stores;

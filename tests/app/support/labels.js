@@ -3,7 +3,7 @@ import { createProduct } from '../../../dev/demo/inventory';
 import { createLabel, createPrinter } from '../../../dev/demo/labels';
 import { createTeam } from '../../support/team';
 import { waitUntilSynced } from './sync';
-import { launchSignedInApp, pressControl } from './ui';
+import { fillField, launchSignedInApp, pressControl } from './ui';
 
 /**
  * Opens the Labels tab as `role` in a store with English labels, the product "Molho de tomate" (3 days), the ZPL
@@ -37,6 +37,13 @@ export async function openLabelsTab(
 export async function printOneLabel(productName = 'Molho de tomate') {
   await pressControl(`One more: ${productName}`);
   await pressControl('Print 1 label');
+}
+
+export async function chooseCopies(countText) {
+  await pressControl('Molho de tomate');
+  await fillField('Number of labels', countText);
+  await pressControl('Add to the print job');
+  await screen.findByLabelText('Chosen labels');
 }
 
 export async function scanQrCode(device, text) {
