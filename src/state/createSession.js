@@ -28,6 +28,8 @@ const REDUCERS = {
   ...featureReducers,
 };
 const SAGAS = [runUploadQueue, runSync, runPhotoCleanup, ...featureSagas];
+// Subscribers learn of the progress of uploads at most this often, so that rendering does not slow a long queue.
+const PROGRESS_INTERVAL_MS = 100;
 
 function subscribeToDevice({ connectivity, appState }, dispatch) {
   return [
@@ -70,6 +72,8 @@ export default async function createSession({ userId, token, onUnauthorized, ...
         immutableCheck: false,
         serializableCheck: false,
       }).concat(sagaMiddleware),
+    enhancers: (getDefaultEnhancers) =>
+      getDefaultEnhancers({ autoBatch: { type: 'timer', timeout: PROGRESS_INTERVAL_MS } }),
   });
   const { dispatch } = reduxStore;
 

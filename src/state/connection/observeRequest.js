@@ -16,8 +16,10 @@ export default function observeRequest(method, onUnauthorized) {
 
     return function handleResult({ status, error }) {
       // A request from before NetInfo's latest event says nothing about the current connection.
-      const isCurrent = selectConnection(getState()).connectivityEventCount === initialEventCount;
-      if (isCurrent) dispatch(onlineChanged(status !== null));
+      const { connectivityEventCount, isOnline } = selectConnection(getState());
+      const hasResponse = status !== null;
+      if (connectivityEventCount === initialEventCount && hasResponse !== isOnline)
+        dispatch(onlineChanged(hasResponse));
       if (method === 'GET') detectRecovery(status);
       if (status === 401) onUnauthorized(error);
       if (status === 403) dispatch(refreshRequested());

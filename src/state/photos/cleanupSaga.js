@@ -1,6 +1,6 @@
 import { call, debounce, select, takeEvery } from 'redux-saga/effects';
 import { selectUnsentOperations } from '../queue/selectors';
-import { operationsRemoved, operationsSaved } from '../queue/slice';
+import { operationsAcknowledged, operationsRemoved, operationsSaved } from '../queue/slice';
 import { getPhotoDirectory, getPhotoPath } from './files';
 
 const CLEANUP_DEBOUNCE_MS = 1000;
@@ -25,7 +25,7 @@ export default function* runPhotoCleanup({ adapters: { photoFiles, crashReporter
   }
 
   yield takeEvery(operationsSaved.type, ({ payload: operations }) => addCandidates(listPhotoPaths(operations)));
-  yield debounce(CLEANUP_DEBOUNCE_MS, [operationsSaved.type, operationsRemoved.type], deleteUnqueuedPhotos);
+  yield debounce(CLEANUP_DEBOUNCE_MS, [operationsAcknowledged.type, operationsRemoved.type], deleteUnqueuedPhotos);
   addCandidates(yield call(photoFiles.listFiles, getPhotoDirectory(userId)));
   yield call(deleteUnqueuedPhotos);
 }

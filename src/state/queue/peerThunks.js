@@ -20,6 +20,7 @@ function filterVisibleOperations(state, operations) {
 
 /** These need not be visible: an account that has just signed in knows no membership until its first sync. */
 function listAwaitedOperations(state, signedInOperations, signedOutOperations) {
+  if (signedInOperations.length + signedOutOperations.length === 0) return [];
   const awaitedIds = new Set(selectUnsentOperations(state).flatMap(({ peerOperationIds }) => peerOperationIds));
   const describeAwaited = (operations, isSignedOut) =>
     operations.filter(({ id }) => awaitedIds.has(id)).map(({ id, userName }) => ({ id, userName, isSignedOut }));

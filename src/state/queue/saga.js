@@ -9,10 +9,23 @@ import { saveLocalChanges } from '../records/thunks';
 import { refreshRequested, syncCommitted } from '../sync/slice';
 import { notifyPeers, refreshPeerOperations, shareAcknowledgement } from './peerThunks';
 import { computeRetryDelayMs, selectNextBatches, selectSupersededOperations } from './scheduling';
-import { operationsRemoved, operationsSaved, operationsUpdated, peerOperationsChanged } from './slice';
+import {
+  operationsAcknowledged,
+  operationsRemoved,
+  operationsSaved,
+  operationsUpdated,
+  peerOperationsChanged,
+  uploadsStarted,
+} from './slice';
 import { acknowledgeOperations, discardOperations, markOperationFailed } from './thunks';
 
-const isQueueChange = isAnyOf(operationsSaved, operationsUpdated, operationsRemoved, peerOperationsChanged);
+const isQueueChange = isAnyOf(
+  operationsSaved,
+  operationsAcknowledged,
+  operationsUpdated,
+  operationsRemoved,
+  peerOperationsChanged,
+);
 const updateBatch = (batch, fields) => put(operationsUpdated({ operationIds: batch.map(({ id }) => id), fields }));
 
 // A 401 ends the session, and the operations are sent after the next sign-in.
@@ -89,10 +102,9 @@ export default function* runUploadQueue(services) {
     const supersededOperations = yield select(selectSupersededOperations);
     if (supersededOperations.length > 0) yield putSafely(services, discardOperations(supersededOperations));
 
-    for (const batch of yield select(selectNextBatches)) {
-      yield updateBatch(batch, { status: 'sending' });
-      yield fork(sendBatchOrScheduleRetry, services, batch);
-    }
+    const batches = yield select(selectNextBatches);
+    if (batches.length > 0) yield put(uploadsStarted(batches.flat().map(({ id }) => id)));
+    for (const batch of batches) yield fork(sendBatchOrScheduleRetry, services, batch);
     yield take(changes);
   }
 }

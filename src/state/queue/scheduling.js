@@ -1,4 +1,3 @@
-import { groupBy } from '@prumo/domain/collections';
 import {
   isApplied,
   mergeOperations,
@@ -11,6 +10,8 @@ import {
 
 const RETRY_DELAYS_MS = [5_000, 30_000, 120_000, 600_000];
 const MAX_BATCH_SIZE = 100;
+// Once a lane has its batches, the search for more of their members ends after this many other operations.
+const MAX_SKIPPED_COUNT = 100;
 
 // Each lane has its own limit of batches in flight, so slow photos delay neither other writes nor an alert.
 const LANE_LIMITS = { urgent: 2, json: 3, photo: 2 };
@@ -38,9 +39,9 @@ export function selectSupersededOperations(state) {
   return operations.filter((operation, index) => isBlocked(operation) && isSuperseded(operation, index));
 }
 
-/** Selects the waiting operations that no earlier operation holds back, in this queue or in another account's. */
-function selectReadyOperations(state) {
-  const peerOperations = selectPeerOperations(state);
+/** Yields, in order, the waiting operations that no earlier operation holds back, in this queue or in another account's. */
+function* iterateReadyOperations(state) {
+  const peerOperations = new Set(selectPeerOperations(state));
   const awaitedIds = new Set(selectAwaitedOperations(state).map(({ id }) => id));
   const earlierSubjectIds = new Set();
   const isUnsent = (subjectId) => earlierSubjectIds.has(subjectId);
@@ -49,35 +50,51 @@ function selectReadyOperations(state) {
     !isUnsent(subjectId) &&
     !dependencyIds.some(isUnsent) &&
     !peerOperationIds.some((id) => awaitedIds.has(id));
-  const readyOperations = [];
-  for (const operation of mergeOperations(selectUnsentOperations(state), peerOperations).filter(isApplied)) {
-    if (isReady(operation) && !peerOperations.includes(operation)) readyOperations.push(operation);
-    earlierSubjectIds.add(operation.subjectId);
+  for (const operation of mergeOperations(selectUnsentOperations(state), peerOperations)) {
+    if (isReady(operation) && !peerOperations.has(operation)) yield operation;
+    if (isApplied(operation)) earlierSubjectIds.add(operation.subjectId);
   }
-  return readyOperations;
 }
 
-/** Selects the batches that can be sent now, the urgent ones first. */
-export function selectNextBatches(state) {
-  const operations = selectUnsentOperations(state);
+/** Returns the function that gives each of the unsent `operations` its lane. */
+function createLaneResolver(operations) {
   const urgentOperations = operations.filter((operation) => operation.isUrgent);
   const urgentSubjectIds = new Set(
     urgentOperations.flatMap(({ subjectId, dependencyIds }) => [subjectId, ...dependencyIds]),
   );
-  function getLane({ subjectId, photoKeys }) {
+  return function getLane({ subjectId, photoKeys }) {
     if (urgentSubjectIds.has(subjectId)) return 'urgent';
     return photoKeys.length > 0 ? 'photo' : 'json';
-  }
+  };
+}
 
-  const sendingOperations = operations.filter(({ status }) => status === 'sending');
-  const readyOperations = selectReadyOperations(state);
-  return Object.entries(LANE_LIMITS).flatMap(([lane, limit]) => {
-    const isInLane = (operation) => getLane(operation) === lane;
-    const sendingKeys = new Set(sendingOperations.filter(isInLane).map(({ batchKey }) => batchKey));
+/** Selects up to `limit` batches of the lane's operations, counting those in flight. */
+function selectLaneBatches(state, isInLane, limit) {
+  const operations = selectUnsentOperations(state);
+  const sendingOperations = operations.filter((operation) => operation.status === 'sending' && isInLane(operation));
+  const sendingKeys = new Set(sendingOperations.map(({ batchKey }) => batchKey));
+  const freeCount = limit - sendingKeys.size;
+  if (freeCount <= 0 || !operations.some((operation) => operation.status === 'waiting' && isInLane(operation)))
+    return [];
+
+  const batchesByKey = new Map();
+  let skippedCount = 0;
+  for (const operation of iterateReadyOperations(state)) {
+    const { batchKey } = operation;
     // What arrives while its batch is in flight waits, and is then sent together.
-    const laneOperations = readyOperations.filter(isInLane).filter(({ batchKey }) => !sendingKeys.has(batchKey));
-    return [...groupBy(laneOperations, ({ batchKey }) => batchKey).values()]
-      .slice(0, Math.max(0, limit - sendingKeys.size))
-      .map((batch) => batch.slice(0, MAX_BATCH_SIZE));
-  });
+    if (!isInLane(operation) || sendingKeys.has(batchKey)) continue;
+    if (!batchesByKey.has(batchKey) && batchesByKey.size < freeCount) batchesByKey.set(batchKey, []);
+    if (batchesByKey.get(batchKey)?.length < MAX_BATCH_SIZE) batchesByKey.get(batchKey).push(operation);
+    else if (batchesByKey.size === freeCount) skippedCount += 1;
+    if (skippedCount === MAX_SKIPPED_COUNT) break;
+  }
+  return [...batchesByKey.values()];
+}
+
+/** Selects the batches that can be sent now, the urgent ones first. */
+export function selectNextBatches(state) {
+  const getLane = createLaneResolver(selectUnsentOperations(state));
+  return Object.entries(LANE_LIMITS).flatMap(([lane, limit]) =>
+    selectLaneBatches(state, (operation) => getLane(operation) === lane, limit),
+  );
 }

@@ -1,5 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+const NO_USER_NAMES = new Map();
+
 const isFailed = (operation) => operation.status === 'failed';
 const isAcknowledged = (operation) => operation.status === 'acknowledged';
 const getGroupId = (operation) => operation.summary.groupId;
@@ -9,13 +11,18 @@ export function isApplied(operation) {
   return !isFailed(operation) || operation.definition.isAppliedWhenFailed(operation.payload);
 }
 
-/** Tells whether two lists of operations differ at most in the progress of their uploads. */
-export function haveSameEffect(leftOperations, rightOperations) {
+/** Tells whether `operations` start with `firstOperations`, apart from the progress of their uploads. */
+export function startsWithOperations(operations, firstOperations) {
   const isSame = (left, right) => left.payload === right.payload && isFailed(left) === isFailed(right);
   return (
-    leftOperations.length === rightOperations.length &&
-    leftOperations.every((left, index) => isSame(left, rightOperations[index]))
+    operations.length >= firstOperations.length &&
+    firstOperations.every((operation, index) => isSame(operation, operations[index]))
   );
+}
+
+/** Tells whether two lists of operations differ at most in the progress of their uploads. */
+export function haveSameEffect(leftOperations, rightOperations) {
+  return leftOperations.length === rightOperations.length && startsWithOperations(leftOperations, rightOperations);
 }
 
 /** Merges two lists in the order in which their operations were saved. Every account on the device gets the same order. */
@@ -57,6 +64,8 @@ export const selectAwaitedUserNames = createSelector(
   selectAwaitedOperations,
   (operations, awaitedOperations) => {
     const signedOutOperations = awaitedOperations.filter(({ isSignedOut }) => isSignedOut);
+    if (signedOutOperations.length === 0) return NO_USER_NAMES;
+
     const userNamesById = new Map();
     for (const { id, peerOperationIds } of operations) {
       const awaitedOperation = signedOutOperations.find((operation) => peerOperationIds.includes(operation.id));

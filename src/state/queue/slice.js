@@ -7,14 +7,18 @@
 //   failed        Rejected with a 4xx. Only the user resends, replaces or discards it.
 //   acknowledged  Stored by the server. The next sync stores its result and deletes it.
 // After a restart, the first four are all waiting.
-import { createAction } from '@reduxjs/toolkit';
+import { createAction, prepareAutoBatched } from '@reduxjs/toolkit';
 import { isRetryTrigger } from '../connection/slice';
 import { syncCommitted } from '../sync/slice';
 
 /** Appends operations, or replaces them at their index. */
 export const operationsSaved = createAction('queue/operationsSaved');
+/** Like `operationsSaved`. It and the next two report progress, of which subscribers are notified in batches. */
+export const operationsAcknowledged = createAction('queue/operationsAcknowledged', prepareAutoBatched());
+/** Marks the operations with these ids as sending. */
+export const uploadsStarted = createAction('queue/uploadsStarted', prepareAutoBatched());
 /** Sets `fields` of `operationIds`. */
-export const operationsUpdated = createAction('queue/operationsUpdated');
+export const operationsUpdated = createAction('queue/operationsUpdated', prepareAutoBatched());
 export const operationsRemoved = createAction('queue/operationsRemoved');
 /** Sets `peerOperations` and `awaitedOperations`. */
 export const peerOperationsChanged = createAction('queue/peerOperationsChanged');
@@ -24,11 +28,22 @@ export const peerOperationsChanged = createAction('queue/peerOperationsChanged')
 const INITIAL_STATE = { operations: [], peerOperations: [], awaitedOperations: [] };
 
 function saveOperations(operations, savedOperations) {
-  return [...new Map([...operations, ...savedOperations].map((operation) => [operation.id, operation])).values()];
+  const remainingById = new Map(savedOperations.map((operation) => [operation.id, operation]));
+  const nextOperations = operations.map((operation) => {
+    const savedOperation = remainingById.get(operation.id);
+    if (savedOperation) remainingById.delete(operation.id);
+    return savedOperation ?? operation;
+  });
+  return nextOperations.concat([...remainingById.values()]);
 }
 
 function updateOperations(operations, shouldUpdate, fields) {
   return operations.map((operation) => (shouldUpdate(operation) ? { ...operation, ...fields } : operation));
+}
+
+function updateOperationsById(operations, operationIds, fields) {
+  const updatedIds = new Set(operationIds);
+  return updateOperations(operations, ({ id }) => updatedIds.has(id), fields);
 }
 
 function removeOperations(operations, operationIds) {
@@ -38,13 +53,11 @@ function removeOperations(operations, operationIds) {
 
 function reduceOperations(operations, action) {
   const { payload } = action;
-  if (operationsSaved.match(action)) return saveOperations(operations, payload);
+  if (operationsSaved.match(action) || operationsAcknowledged.match(action)) return saveOperations(operations, payload);
   if (operationsRemoved.match(action)) return removeOperations(operations, payload);
   if (syncCommitted.match(action)) return removeOperations(operations, payload.operationIds);
-  if (operationsUpdated.match(action)) {
-    const updatedIds = new Set(payload.operationIds);
-    return updateOperations(operations, ({ id }) => updatedIds.has(id), payload.fields);
-  }
+  if (uploadsStarted.match(action)) return updateOperationsById(operations, payload, { status: 'sending' });
+  if (operationsUpdated.match(action)) return updateOperationsById(operations, payload.operationIds, payload.fields);
   // One action ends every delay, so that operations with the same batchKey become ready together.
   if (isRetryTrigger(action)) {
     return updateOperations(operations, ({ status }) => status === 'delayed', { status: 'waiting' });

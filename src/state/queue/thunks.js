@@ -12,7 +12,7 @@ import {
   selectOperations,
   selectPeerOperations,
 } from './selectors';
-import { operationsRemoved, operationsSaved } from './slice';
+import { operationsAcknowledged, operationsRemoved, operationsSaved } from './slice';
 
 /** Commits `storedOperations` and `localChanges` in one transaction, and then shows them. */
 function commitOperations(storedOperations, localChanges = []) {
@@ -104,7 +104,7 @@ export function acknowledgeOperations(sentOperations) {
     await database
       .runTransaction((connection) => writeOperations(connection, operations))
       .catch((error) => reportUnexpectedError(adapters, error));
-    dispatch(operationsSaved(operations));
+    dispatch(operationsAcknowledged(operations));
   };
 }
 

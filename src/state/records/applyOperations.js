@@ -1,9 +1,9 @@
 /**
  * Applies `operations` in order without modifying `storedByType`, and returns what they change: per type, a Map from id
- * to the new record, or to null for a deleted one.
+ * to the new record, or to null for a deleted one. It continues `earlierChanges`, an earlier result, without modifying it.
  */
-export default function applyOperations(storedByType, operations) {
-  const changesByType = {};
+export default function applyOperations(storedByType, operations, earlierChanges = {}) {
+  const changesByType = { ...earlierChanges };
 
   function getRecord(type, id) {
     const changes = changesByType[type];
@@ -11,7 +11,7 @@ export default function applyOperations(storedByType, operations) {
   }
 
   function setRecord(type, id, record) {
-    changesByType[type] ??= new Map();
+    if (changesByType[type] === earlierChanges[type]) changesByType[type] = new Map(earlierChanges[type]);
     changesByType[type].set(id, record);
   }
 

@@ -2,12 +2,12 @@
 import { groupBy } from '@prumo/domain/collections';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { selectAppliedOperations } from '../queue/selectors';
-import applyOperations from './applyOperations';
+import computeChanges from './computeChanges';
 
 const NO_RECORDS = [];
 const NO_RECORDS_BY_ID = new Map();
 
-const selectChangesByType = createSelector((state) => state.records.server, selectAppliedOperations, applyOperations);
+const selectChangesByType = createSelector((state) => state.records.server, selectAppliedOperations, computeChanges);
 const selectChangesById = (state, type) => selectChangesByType(state)[type] ?? NO_RECORDS_BY_ID;
 const selectStoredById = ({ records }, type) => records.server[type] ?? records.local[type] ?? NO_RECORDS_BY_ID;
 
@@ -17,11 +17,22 @@ const groupByField = weakMapMemoize((recordsById, fieldName) =>
 );
 const getGroup = (recordsById, fieldName, value) => groupByField(recordsById, fieldName).get(value) ?? NO_RECORDS;
 
+const listsByLastRecord = new WeakMap();
+
+/** Returns the previous array with the same `records` if there is one, so that a write to one run recomputes no other. */
+function reuseEqualList(records) {
+  if (records.length === 0) return NO_RECORDS;
+  const list = listsByLastRecord.get(records.at(-1));
+  if (list?.length === records.length && list.every((record, index) => record === records[index])) return list;
+  listsByLastRecord.set(records.at(-1), records);
+  return records;
+}
+
 /** Returns `storedRecords` itself when no change concerns them, so that what derives from them is not recomputed. */
 const replaceChangedRecords = weakMapMemoize((storedRecords, changesById, changedRecords) => {
   const keptRecords = storedRecords.filter((record) => !changesById.has(record.id));
   const isUnchanged = keptRecords.length === storedRecords.length && changedRecords.length === 0;
-  return isUnchanged ? storedRecords : [...keptRecords, ...changedRecords];
+  return isUnchanged ? storedRecords : reuseEqualList([...keptRecords, ...changedRecords]);
 });
 
 /** Tells whether every type has been read from SQLite. Until then only the features' `startRecordTypes` have. */
