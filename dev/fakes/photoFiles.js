@@ -1,5 +1,6 @@
 /** Keeps photos as data URIs under `document/` in `storage`. `encodeJpeg(svg, options)` returns such a URI. */
 export function createFakePhotoFiles(storage, { encodeJpeg, fetch }) {
+  let availableBytes = Infinity;
   const listKeys = (prefix) => [...storage.keys()].filter((key) => key.startsWith(prefix));
   const deleteKeys = (prefix) => listKeys(prefix).forEach((key) => storage.delete(key));
 
@@ -12,6 +13,7 @@ export function createFakePhotoFiles(storage, { encodeJpeg, fetch }) {
       const binaryText = Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
       storage.set(`document/${path}`, `data:image/jpeg;base64,${btoa(binaryText)}`);
     },
+    getAvailableBytes: () => availableBytes,
     hasFile: (path) => storage.has(`document/${path}`),
     getUri: (path) => storage.get(`document/${path}`) ?? `file:///documents/${path}`,
     async getUploadPart(path) {
@@ -24,6 +26,9 @@ export function createFakePhotoFiles(storage, { encodeJpeg, fetch }) {
     deleteDirectory: async (directoryPath) => deleteKeys(`document/${directoryPath}/`),
     deleteCapture: async (uri) => deleteKeys(uri),
 
+    setAvailableBytes(value) {
+      availableBytes = value;
+    },
     clearCacheDirectory: () => deleteKeys('cache/'),
   };
 }

@@ -48,8 +48,17 @@ async function migrateToVersion2(connection, userId) {
   await connection.execAsync('DROP TABLE upload_queue; DROP TABLE local_changes;');
 }
 
+const VERSION_3_SQL = `
+  CREATE TABLE sent_operations (id TEXT PRIMARY KEY, synced_at TEXT NOT NULL, photo_keys TEXT, data TEXT NOT NULL);
+  CREATE INDEX sent_operations_by_time ON sent_operations (synced_at);
+  CREATE INDEX sent_photos ON sent_operations (synced_at, photo_keys) WHERE photo_keys IS NOT NULL;`;
+
 // Append only: a device at user_version N has applied the first N entries.
-const MIGRATIONS = [(connection) => connection.execAsync(VERSION_1_SQL), migrateToVersion2];
+const MIGRATIONS = [
+  (connection) => connection.execAsync(VERSION_1_SQL),
+  migrateToVersion2,
+  (connection) => connection.execAsync(VERSION_3_SQL),
+];
 
 /** Applies each pending migration in a transaction. After a failure, closing the connection rolls it back. */
 export async function migrateDatabase(connection, userId) {

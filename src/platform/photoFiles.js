@@ -43,6 +43,7 @@ export default {
     temporaryFile.write(bytes);
     await moveToPath(temporaryFile, path);
   },
+  getAvailableBytes: () => Paths.availableDiskSpace,
   hasFile: (path) => getFile(path).exists,
   getUri: (path) => getFile(path).uri,
   async getUploadPart(path) {

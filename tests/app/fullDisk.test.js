@@ -13,11 +13,12 @@ import { launchApp, pressControl } from './support/ui';
 
 const server = setUpServer();
 
-function fillDisk({ adapters: { crashReporter, secureStorage, sqlite } }) {
+function fillDisk({ adapters: { crashReporter, photoFiles, secureStorage, sqlite } }) {
   const { recordError } = crashReporter;
   crashReporter.recordError = (error) => error.message.includes('disk is full') || recordError(error);
   jest.spyOn(secureStorage, 'setItem').mockRejectedValue(new Error('disk is full'));
   sqlite.setDiskFull(true);
+  photoFiles.setAvailableBytes(0);
 }
 
 /** Finishes a run with a photo offline, closes the app and fills the disk. */

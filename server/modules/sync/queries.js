@@ -7,9 +7,14 @@ export const RESET_TYPE = 'reset';
 const READ_DATABASE_STATE = prepareStatement(`
   SELECT pg_current_snapshot()::text AS snapshot,
     concat_ws('/', extract(epoch FROM pg_postmaster_start_time()), 'sync.changes'::regclass::oid,
-      (SELECT oid FROM pg_database WHERE datname = current_database()), (SELECT count(*) FROM migrations)) AS generation`);
+      (SELECT oid FROM pg_database WHERE datname = current_database()), (SELECT count(*) FROM migrations)) AS generation,
+    concat_ws('/', (pg_control_system()).system_identifier, 'sync.changes'::regclass::oid,
+      (SELECT oid FROM pg_database WHERE datname = current_database())) AS origin`);
 
-/** Returns the transaction's `snapshot`, and a `generation` that changes with each restart, restore and migration. */
+/**
+ * Returns the transaction's `snapshot`, a `generation` that changes with each restart, restore and migration, and an
+ * `origin` that changes only when a dump is restored.
+ */
 export function readDatabaseState(client) {
   return queryRow(client, READ_DATABASE_STATE);
 }

@@ -56,6 +56,7 @@ export const buildCreateRunOperation = defineOperation({
   isVisibleTo: isRunVisibleTo,
   isAppliedWhenFailed: () => true,
   defersSync: true,
+  isEvidence: true,
   applyOperation(records, { payload: { run, tasks }, userName }) {
     records.insert('run', { ...run, tasks, assigneeName: userName });
   },
@@ -77,6 +78,7 @@ export const buildAnswerOperation = defineOperation({
   listPhotoKeys: ({ answer }) => (answer.photoKey ? [answer.photoKey] : []),
   isVisibleTo: isRunVisibleTo,
   defersSync: true,
+  isEvidence: true,
 
   applyOperation(records, { payload: { run, tasks, task, answer }, userId, userName }) {
     const storedRun = records.get('run', run.id);
@@ -105,13 +107,21 @@ export const buildAnswerOperation = defineOperation({
   },
 });
 
-/** The payload is `{run, finishId, finishedAt, hasEarlyAnswer, answerIds, countedAnswerIds}`, with ids of unsent answers. */
+/**
+ * The payload is `{run, finishId, finishedAt, hasEarlyAnswer, answerIds, countedAnswerIds}`, with ids of unsent answers,
+ * and `storedAnswerIds`, which a database restore can make unsent again.
+ */
 export const buildFinishOperation = defineOperation({
   type: 'run/finish',
   describeOperation: describeRun,
   getSubjectId: ({ run }) => `${run.id}/finish`,
   // A finished run never changes, so an unsent extension must arrive first.
-  listDependencyIds: ({ run, answerIds }) => [run.id, getActionSubjectId({ run }), ...answerIds],
+  listDependencyIds: ({ run, answerIds, storedAnswerIds = [] }) => [
+    run.id,
+    getActionSubjectId({ run }),
+    ...answerIds,
+    ...storedAnswerIds,
+  ],
   supersedesOperation: () => true,
   // When someone else finished first, the server has kept this user's answers, so nothing is left to send.
   isAlreadyApplied: (_payload, error) => error.code === 'run_already_finished',
@@ -121,6 +131,7 @@ export const buildFinishOperation = defineOperation({
   },
   isVisibleTo: isRunVisibleTo,
   defersSync: true,
+  isEvidence: true,
 
   applyOperation(
     records,

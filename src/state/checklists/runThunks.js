@@ -46,6 +46,7 @@ export function finishRun(shownRun) {
     if (run.finishedAt) return;
 
     const listUnsentIds = (answers) => answers.filter((answer) => !answer.receivedAt).map((answer) => answer.id);
+    const storedAnswers = run.answers.filter((answer) => answer.receivedAt);
     const operation = buildFinishOperation({
       run: pickRunFields(run),
       finishId: adapters.crypto.createUuid(),
@@ -53,6 +54,7 @@ export function finishRun(shownRun) {
       hasEarlyAnswer: run.answers.some((answer) => isEarlyForRun(run, answer.answeredAt)),
       answerIds: listUnsentIds(selectRecordsWhere(getState(), 'answer', 'runId', run.id)),
       countedAnswerIds: listUnsentIds(run.answers),
+      storedAnswerIds: storedAnswers.map((answer) => answer.id),
     });
     await dispatch(enqueueOperations([operation]));
   };

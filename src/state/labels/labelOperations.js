@@ -14,6 +14,7 @@ function defineLabelOperation(fields) {
     listDependencyIds: ({ labelId, dependencyIds = [] }) => [labelId, ...dependencyIds],
     getBatchKey: ({ storeId }) => storeId,
     isVisibleTo: (payload, member) => KITCHEN_ROLES.includes(member.role),
+    isEvidence: true,
     ...fields,
   });
 }

@@ -26,6 +26,8 @@ const DEFAULTS = {
   describeConflict: () => null,
   /** `applyOperation` predicts all that the author needs to see, so the acknowledgement starts no sync. */
   defersSync: false,
+  /** Evidence is kept after its upload, and sent again after a database restore. A late replay must change nothing. */
+  isEvidence: false,
 };
 
 /**

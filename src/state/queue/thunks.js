@@ -28,10 +28,13 @@ function commitOperations(storedOperations, localChanges = []) {
   };
 }
 
-/** The device's clock can go back, so a counter orders the operations of its accounts. */
-function selectNextSequence(state) {
+/**
+ * The sequence orders the operations of the device's accounts. It follows the clock, so that it also orders those that
+ * have left the queue, and counts on when the clock goes back.
+ */
+function selectNextSequence(state, now) {
   const operations = [...selectOperations(state), ...selectPeerOperations(state)];
-  return operations.reduce((maxSequence, { sequence }) => Math.max(maxSequence, sequence), 0) + 1;
+  return operations.reduce((maxSequence, { sequence }) => Math.max(maxSequence, sequence), now.getTime()) + 1;
 }
 
 /**
@@ -40,7 +43,8 @@ function selectNextSequence(state) {
  */
 export function enqueueOperations(contents, { localChanges } = {}) {
   return (dispatch, getState, { adapters, correctedClock, definitionsByType, userId }) => {
-    const sequence = selectNextSequence(getState());
+    const now = correctedClock.now();
+    const sequence = selectNextSequence(getState(), now);
     const operations = contents.map(({ id = adapters.crypto.createUuid(), type, payload, isHeld }) => ({
       id,
       type,
@@ -48,7 +52,7 @@ export function enqueueOperations(contents, { localChanges } = {}) {
       payload: JSON.parse(JSON.stringify(payload)),
       userId,
       userName: selectUser(getState())?.name ?? null,
-      createdAt: correctedClock.now().toISOString(),
+      createdAt: now.toISOString(),
       sequence,
       status: isHeld ? 'held' : 'waiting',
       error: null,
@@ -126,11 +130,17 @@ export function discardFailedOperations(operations) {
   return discardOperations([...failedOperations, ...blockedOperations]);
 }
 
-export function loadOperations() {
-  return async (dispatch, getState, { database, definitionsByType }) => {
-    const operations = (await database.runTransaction(readOperations))
+/** Adds operations that SQLite holds to the queue in Redux. */
+export function showStoredOperations(storedOperations) {
+  return (dispatch, getState, { definitionsByType }) => {
+    const operations = storedOperations
       .map((operation) => (operation.status === 'held' ? { ...operation, status: 'waiting' } : operation))
       .map((operation) => attachDefinition(definitionsByType, operation));
     dispatch(operationsSaved(operations));
   };
+}
+
+export function loadOperations() {
+  return async (dispatch, getState, { database }) =>
+    dispatch(showStoredOperations(await database.runTransaction(readOperations)));
 }

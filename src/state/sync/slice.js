@@ -6,7 +6,7 @@ export const refreshRequested = createAction('sync/refreshRequested');
 const syncSlice = createSlice({
   name: 'sync',
   initialState: {
-    /** `{cursor, syncedAt, storeFilter}` of the stored records. Null until the first sync has ended. */
+    /** `{cursor, syncedAt, storeFilter, databaseId}` of the stored records. Null until the first sync has ended. */
     checkpoint: null,
     /** The pages of an unfinished download. They are stored together, so that screens never see half of one. */
     pages: [],

@@ -2,14 +2,23 @@ import isDeepEqual from 'fast-deep-equal';
 import { deleteLists } from '../../database/listQueries';
 import { deleteOperations } from '../../database/operationQueries';
 import { deleteServerRecords, readCheckpoint, writeChanges, writeCheckpoint } from '../../database/recordQueries';
+import { copySentOperations, deleteSentOperations } from '../../database/sentOperationQueries';
 import { reportUnexpectedError, serializeError } from '../../utils/AppError';
 import buildPath from '../../utils/buildPath';
 import deleteCachedFiles from '../device/deleteCachedFiles';
 import { selectAcknowledgedIds } from '../queue/selectors';
+import { showStoredOperations } from '../queue/thunks';
 import { selectProfile, selectRecentStoreIds } from '../scope/selectors';
 import { keepOnlyStoreActive } from '../scope/thunks';
 import buildDeviceReport from './buildDeviceReport';
-import { computeStoreFilter, isAccessReduced } from './scopeChanges';
+import {
+  deleteExpiredEvidence,
+  requeueEvidence,
+  resendForbiddenOperations,
+  resendRejectedEvidence,
+  selectOwnEvidence,
+} from './recovery';
+import { computeStoreFilter, isAccessReduced, listAddedMemberships } from './scopeChanges';
 import { checkpointLoaded, pageReceived, selectCheckpoint, selectPages, syncCommitted, syncFailed } from './slice';
 
 export function loadCheckpoint() {
@@ -44,26 +53,41 @@ function fetchNextPage() {
   };
 }
 
-/** Stores the downloaded pages and deletes the operations whose results they hold, in one transaction. */
+/** Stores the downloaded pages and takes the operations whose results they hold off the queue, in one transaction. */
 function commitPages() {
-  return async (dispatch, getState, { adapters, database }) => {
-    const pages = selectPages(getState());
+  return async (dispatch, getState, { adapters, database, userId }) => {
+    const state = getState();
+    const pages = selectPages(state);
     // A download holds every write that was acknowledged before its first request, and possibly no later one.
     const { isReset, sentAt, acknowledgedIds: operationIds } = pages[0];
-    const { cursor, storeFilter } = pages.at(-1);
-    const checkpoint = { cursor, storeFilter, syncedAt: sentAt };
-    const hasLostAccess = isAccessReduced(selectProfile(getState()), selectLatestProfile(getState()));
+    const { cursor, storeFilter, databaseId } = pages.at(-1);
+    const checkpoint = { cursor, storeFilter, databaseId, syncedAt: sentAt };
+    const isRestored = (selectCheckpoint(state)?.databaseId ?? databaseId) !== databaseId;
+    const hasLostAccess = isAccessReduced(selectProfile(state), selectLatestProfile(state));
+    const addedMemberships = listAddedMemberships(selectProfile(state), selectLatestProfile(state));
 
-    await database.runTransaction(async (connection) => {
+    const requeuedOperations = await database.runTransaction(async (connection) => {
       if (isReset) await deleteServerRecords(connection);
-      // Any cached list can hold data of a lost store, such as the history of all stores.
-      if (hasLostAccess) await deleteLists(connection);
       for (const page of pages) await writeChanges(connection, 'records', page.changes);
-      await deleteOperations(connection, operationIds);
       await writeCheckpoint(connection, checkpoint);
+      await copySentOperations(connection, selectOwnEvidence(state, operationIds, userId), sentAt);
+      await deleteOperations(connection, operationIds);
+      const operations = isRestored ? await requeueEvidence(connection) : [];
+      await deleteExpiredEvidence(connection, sentAt);
+      if (hasLostAccess) {
+        // Any cached list can hold data of a lost store, such as the history of all stores.
+        await deleteLists(connection);
+        await deleteSentOperations(connection);
+      }
+      return operations;
     });
     const changes = pages.flatMap((page) => page.changes);
     dispatch(syncCommitted({ checkpoint, isReset, changes, operationIds, hasLostAccess }));
+    if (isRestored) {
+      dispatch(showStoredOperations(requeuedOperations));
+      await dispatch(resendRejectedEvidence());
+    }
+    if (addedMemberships.length > 0) await dispatch(resendForbiddenOperations(addedMemberships));
     if (hasLostAccess) await deleteCachedFiles(adapters);
   };
 }
