@@ -42,6 +42,14 @@ const queueUnsentItems = chainSteps(
   'Back',
 );
 
+/** Offline, the owner undoes a cook's unsent discard and then signs the cook out. */
+const queueItemOfSignedOutColleague = chainSteps(
+  ...[addAccount, signInAsStaff, enterPin, enterPin, 'More', 'Discards without a label', goOffline],
+  ...['Record a discard', 'Product', /^Molho de tomate/, 'Leftover', 'Save', 'Back', 'Switch account', /^Olívia/],
+  ...[enterPin, 'More', 'Discards without a label', /^Undo: Molho de tomate/, 'Undo', 'Back'],
+  ...['Switch account', /^Ana/, 'Remove from this phone', 'Remove', 'Back'],
+);
+
 /** Restarts the app with adapters that `breakAdapters`, which runs in the page, has changed. */
 function createBrokenStartStep(breakAdapters) {
   return async (page) => {
@@ -154,6 +162,7 @@ export default [
       'unsent-items': [queueUnsentItems, 'Unsent items'],
       'sign-out-confirmation': [queueUnsentItems, 'Settings', switchToPortuguese, 'Sair'],
       'discard-item-confirmation': [queueUnsentItems, 'Unsent items', switchToPortuguese, 'Descartar'],
+      'unsent-awaiting-colleague': [queueItemOfSignedOutColleague, 'Unsent items'],
       'sign-in-unsent': [queueUnsentItems, 'Settings', 'Sign out', 'Sign out anyway'],
     },
   ),
