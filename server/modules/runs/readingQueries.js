@@ -8,14 +8,15 @@ function buildSummarySql(runsSql, includesTasks) {
       CASE WHEN ${includesTasks} OR v.uses_equipment OR v.is_scored THEN v.tasks END AS tasks,
       ${RUN_EQUIPMENT_SQL} AS equipment,
       (SELECT name FROM users WHERE id = r.assignee_id) AS assignee_name,
-      (SELECT name FROM users WHERE id = r.finished_by_user_id) AS finished_by_user_name, totals.*
+      (SELECT name FROM users WHERE id = r.finished_by_user_id) AS finished_by_user_name,
+      (SELECT count(*) FROM jsonb_array_elements(v.tasks) task
+        WHERE (task ->> 'id')::uuid = ANY(totals.task_ids)) AS answered_count,
+      CASE WHEN v.uses_equipment THEN totals.task_ids END AS answered_task_ids,
+      totals.conflicting_count, totals.alert_count, totals.open_alert_count, totals.flags
     FROM (${runsSql}) r
     JOIN template_versions v ON v.template_id = r.template_id AND v.version = r.template_version
     CROSS JOIN LATERAL (
-      SELECT count(DISTINCT a.task_def_id) FILTER (
-          WHERE NOT a.is_conflicting AND v.tasks @> jsonb_build_array(jsonb_build_object('id', a.task_def_id))
-        ) AS answered_count,
-        array_agg(a.task_def_id) FILTER (WHERE NOT a.is_conflicting AND v.uses_equipment) AS answered_task_ids,
+      SELECT array_agg(a.task_def_id) FILTER (WHERE NOT a.is_conflicting) AS task_ids,
         count(DISTINCT a.id) FILTER (WHERE a.is_conflicting) AS conflicting_count,
         count(DISTINCT alerts.id) AS alert_count,
         count(DISTINCT alerts.id) FILTER (WHERE alerts.resolved_at IS NULL) AS open_alert_count,
