@@ -33,16 +33,18 @@ export function getCountedQuantity(product, line) {
   return line && isSameUnit(line.unit, product.unit) ? line.qty : null;
 }
 
+const hasQuantity = (line) => line.qty !== null;
 const isSameQuantity = (line, otherLine) => line.qty === otherLine?.qty && isSameUnit(line.unit, otherLine.unit);
 
 /** Lists each author's latest quantity and latest late quantity among one product's `lines`, newest first. */
 function listUnreplacedLines(lines) {
+  if (lines.length === 1) return lines.filter(hasQuantity);
   const sortedLines = [...lines].sort(
     (left, right) => Date.parse(right.countedAt) - Date.parse(left.countedAt) || (left.id < right.id ? 1 : -1),
   );
   return [...groupBy(sortedLines, ({ countedBy, isLate }) => `${countedBy}:${isLate}`).values()]
     .map(([latestLine]) => latestLine)
-    .filter(({ qty }) => qty !== null);
+    .filter(hasQuantity);
 }
 
 /** Merges one product's `lines` into the `line` that counts, if any, and the `otherLines` that differ from it. */

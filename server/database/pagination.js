@@ -2,7 +2,7 @@ import { idSchema } from '@prumo/domain/validation';
 import { InvalidCursorError } from './errors.js';
 
 const CURSOR_SEPARATOR = '_';
-const MAX_PAGE_CHILD_COUNT = 10_000;
+export const MAX_PAGE_CHILD_COUNT = 10_000;
 
 /** Returns the sort values in `cursor`, parsed with `valueSchemas`, or one null per schema for the first page. */
 export function parseCursor(cursor, valueSchemas) {

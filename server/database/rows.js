@@ -3,6 +3,7 @@ import { hash } from 'node:crypto';
 import pg from 'pg';
 
 export const UNIQUE_VIOLATION_SQLSTATE = '23505';
+const BATCH_ROW_COUNT = 150;
 
 /** Caches `compute` by its argument without eviction, so the arguments must come from the source code. */
 function memoizeByKey(compute) {
@@ -31,6 +32,20 @@ export async function queryRows(client, statement, values = []) {
     fieldNames.forEach((fieldName, index) => (row[fieldName] = columnValues[index]));
     return row;
   });
+}
+
+/**
+ * Yields the rows of one query in batches, so that other requests are served between them. `client` must be in a
+ * transaction, and can run other queries meanwhile.
+ */
+export async function* queryRowBatches(client, text, values) {
+  await client.query(`DECLARE row_batches NO SCROLL CURSOR FOR ${text}`, values);
+  let rows;
+  do {
+    rows = await queryRows(client, `FETCH ${BATCH_ROW_COUNT} FROM row_batches`);
+    yield rows;
+  } while (rows.length === BATCH_ROW_COUNT);
+  await client.query('CLOSE row_batches');
 }
 
 /** Returns the first row, or null. */

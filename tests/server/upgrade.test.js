@@ -7,6 +7,7 @@ import { dropDatabase, ensureDatabase } from '../../dev/server/databases.js';
 import { migrateDatabase } from '../../server/database/migrate.js';
 import { createPool } from '../../server/database/pool.js';
 import { queryRow, queryRows } from '../../server/database/rows.js';
+import { serializePage } from '../../server/http/nestedPages.js';
 import { listActions } from '../../server/modules/correctiveActions/service.js';
 import { listCounts } from '../../server/modules/inventory/countService.js';
 import { listShoppingLists } from '../../server/modules/inventory/listService.js';
@@ -42,8 +43,10 @@ const { companyId, storeId, riceId, oilId, supplierId } = await queryRow(
      get_id('oil') AS oil_id, get_id('supplier') AS supplier_id`,
 );
 
+const readPage = async (listItems) => JSON.parse(serializePage(await listItems({ pool }, storeId, { limit: 10 })));
+
 async function readListLines(status) {
-  const { items: lists } = await listShoppingLists({ pool }, storeId, { limit: 10 });
+  const { items: lists } = await readPage(listShoppingLists);
   return lists.find((list) => list.status === status).lines;
 }
 
@@ -79,7 +82,7 @@ test("an upgrade keeps a schedule's former assignee, as replaced by its last sav
 });
 
 test('an upgrade keeps the lines of each count', async () => {
-  const counts = (await listCounts({ pool }, storeId, { limit: 10 })).items.toReversed();
+  const counts = (await readPage(listCounts)).items.toReversed();
 
   const quantities = counts.map(({ lines }) => Object.fromEntries(lines.map((line) => [line.productId, line.qty])));
 
@@ -87,7 +90,7 @@ test('an upgrade keeps the lines of each count', async () => {
 });
 
 test("an upgrade keeps a second count of a week as late metrics of that week's submitted count", async () => {
-  const { items } = await listCounts({ pool }, storeId, { limit: 10 });
+  const { items } = await readPage(listCounts);
 
   const { status, otherLines } = items.find((count) => count.weekStart === '2026-02-23');
 

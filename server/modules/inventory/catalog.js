@@ -1,7 +1,11 @@
+import { groupBy } from '@prumo/domain/collections';
 import { createSupplierSelector } from '@prumo/domain/inventory';
 import { queryRows } from '../../database/rows.js';
 import { ForbiddenError } from '../../http/errors.js';
-import { attachPrices, listStoreSuppliers } from '../suppliers/queries.js';
+import { listPrices, listStoreSuppliers } from '../suppliers/queries.js';
+
+// Parsing one query's prices blocks every other request.
+const PRICE_BATCH_PRODUCT_COUNT = 500;
 
 /**
  * Returns the `name`, `unit` and `isStocked` of the product of each of `lines`, by id. A deleted one is not stocked.
@@ -22,14 +26,24 @@ export async function readLineProducts(client, { companyId, storeId }, lines) {
   return new Map(products.map((product) => [product.id, product]));
 }
 
+async function attachStorePrices(client, suppliers, { storeId, productIds }) {
+  const prices = [];
+  for (let index = 0; index < productIds.length; index += PRICE_BATCH_PRODUCT_COUNT) {
+    const filter = { storeIds: [storeId], productIds: productIds.slice(index, index + PRICE_BATCH_PRODUCT_COUNT) };
+    prices.push(await listPrices(client, suppliers, filter));
+  }
+  const pricesBySupplierId = groupBy(prices.flat(), (price) => price.supplierId);
+  return suppliers.map((supplier) => ({ ...supplier, prices: pricesBySupplierId.get(supplier.id) ?? [] }));
+}
+
 /** Reads what `resolveShoppingLines` needs for `lines` of the store of `list`, and no other product's prices. */
 export async function readCatalog(client, list, lines) {
   const productsById = await readLineProducts(client, list, lines);
   const suppliers = await listStoreSuppliers(client, list);
-  const pricedSuppliers = await attachPrices(
+  const pricedSuppliers = await attachStorePrices(
     client,
     suppliers.filter((supplier) => !supplier.deletedAt),
-    { storeIds: [list.storeId], productIds: [...productsById.keys()] },
+    { storeId: list.storeId, productIds: [...productsById.keys()] },
   );
   return {
     productsById,

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { groupBy } from '@prumo/domain/collections';
 import { diffCountLines, mapByProductId, mergeCountLines } from '@prumo/domain/inventory';
-import { buildNestedPage } from '../../database/pagination.js';
 import { runTransaction } from '../../database/pool.js';
 import { insertRow, lockRow, updateRow } from '../../database/rows.js';
 import { isWriteApplied, recordWrite, updateVersioned } from '../../database/writes.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.js';
+import { SerializedArray } from '../../http/nestedPages.js';
 import { readLineProducts } from './catalog.js';
 import {
   acceptLateLines,
@@ -13,8 +13,9 @@ import {
   hasLineInOtherCount,
   insertCountLines,
   listCountLines,
-  listStoredCounts,
   lockCountOfWeek,
+  readCountLineBatches,
+  readCountPage,
 } from './countQueries.js';
 import { clearShoppingList, fillShoppingList } from './listService.js';
 
@@ -24,19 +25,35 @@ function createAlreadySubmittedError({ weekStart }) {
   return new ConflictError('count_already_submitted', `The store has a submitted count for weekStart ${weekStart}`);
 }
 
-function toPublicCount({ childCount, ...count }, storedLines = []) {
+function toPublicCount(count, storedLines) {
   return { ...count, ...mergeCountLines(storedLines) };
 }
 
-export async function readCount({ pool }, countId) {
-  return toPublicCount(await findCount(pool, countId), await listCountLines(pool, [countId]));
+export async function readCount(client, countId) {
+  return toPublicCount(await findCount(client, countId), await listCountLines(client, countId));
 }
 
-export async function listCounts({ pool }, storeId, query) {
-  const page = buildNestedPage(await listStoredCounts(pool, storeId, query), query.limit, (count) => [count.weekStart]);
-  const countIds = page.items.map(({ id }) => id);
-  const linesByCountId = groupBy(await listCountLines(pool, countIds), (line) => line.countId);
-  return { ...page, items: page.items.map((count) => toPublicCount(count, linesByCountId.get(count.id))) };
+/** Returns `counts` with their serialized `lines` and `otherLines`. */
+async function attachLines(client, counts) {
+  const itemsById = new Map(
+    counts.map((count) => [count.id, { ...count, lines: new SerializedArray(), otherLines: new SerializedArray() }]),
+  );
+  for await (const batch of readCountLineBatches(client, [...itemsById.keys()])) {
+    for (const [countId, storedLines] of groupBy(batch, (line) => line.countId)) {
+      const item = itemsById.get(countId);
+      const { lines, otherLines } = mergeCountLines(storedLines);
+      item.lines.append(lines);
+      item.otherLines.append(otherLines);
+    }
+  }
+  return [...itemsById.values()];
+}
+
+export function listCounts({ pool }, storeId, query) {
+  return runTransaction(pool, async (client) => {
+    const { items, nextCursor } = await readCountPage(client, storeId, query);
+    return { items: await attachLines(client, items), nextCursor };
+  });
 }
 
 /** Locks the store's count of `weekStart`, which is created as a draft with `id` if there is none. */
@@ -47,10 +64,10 @@ async function ensureCount(client, { companyId }, { id = randomUUID(), storeId, 
   return count;
 }
 
-async function markSubmitted(client, member, count, { now, submittedAt = now }) {
+async function markSubmitted(client, member, count, storedLines, { now, submittedAt = now }) {
   const submission = { status: 'submitted', submittedBy: member.userId, submittedAt, submissionReceivedAt: now };
   await updateRow(client, 'inventory_counts', count.id, submission);
-  await fillShoppingList(client, count, mergeCountLines(await listCountLines(client, [count.id])).lines);
+  await fillShoppingList(client, count, mergeCountLines(storedLines).lines);
 }
 
 /** Gives each of `lines` that has no unit the current one of its product. */
@@ -59,17 +76,22 @@ async function fillUnits(client, count, lines) {
   return lines.map((line) => ({ unit: productsById.get(line.productId).unit, ...line }));
 }
 
-/** Merges `lines`, all the quantities of `member`, into the locked `count`, and submits a draft if `status` says so. */
+/**
+ * Merges `lines`, all the quantities of `member`, into the locked `count`, and submits a draft if `status` says so.
+ * Returns the count with its lines.
+ */
 async function mergeWholeCount(client, member, count, { status, lines }, now) {
   const quantities = await fillUnits(client, count, lines);
-  const storedLines = await listCountLines(client, [count.id]);
-  const newLines = diffCountLines(storedLines, quantities, {
+  const previousLines = await listCountLines(client, count.id);
+  const newLines = diffCountLines(previousLines, quantities, {
     countedBy: member.userId,
     isLate: isSubmitted(count),
     now,
   });
   await insertCountLines(client, count, newLines, { countedBy: member.userId, receivedAt: now });
-  if (status === 'submitted' && !isSubmitted(count)) await markSubmitted(client, member, count, { now });
+  const storedLines = newLines.length > 0 ? await listCountLines(client, count.id) : previousLines;
+  if (status === 'submitted' && !isSubmitted(count)) await markSubmitted(client, member, count, storedLines, { now });
+  return toPublicCount(await findCount(client, count.id), storedLines);
 }
 
 async function isCreationReplay(client, count, { id, lines }) {
@@ -79,7 +101,7 @@ async function isCreationReplay(client, count, { id, lines }) {
   if (!wasSubmittedWithId) return false;
   if (count.version > 1) return true;
 
-  const submittedLines = mapByProductId(mergeCountLines(await listCountLines(client, [count.id])).lines);
+  const submittedLines = mapByProductId(mergeCountLines(await listCountLines(client, count.id)).lines);
   return lines.every(({ productId, qty }) => submittedLines.get(productId)?.qty === qty);
 }
 
@@ -87,38 +109,44 @@ async function isCreationReplay(client, count, { id, lines }) {
 export async function createCount({ pool, clock }, member, body) {
   const { count, isLate } = await runTransaction(pool, async (client) => {
     const weekCount = await ensureCount(client, member, body);
-    if (await isCreationReplay(client, weekCount, body)) return { count: weekCount, isLate: false };
+    if (await isCreationReplay(client, weekCount, body)) return { count: await readCount(client, weekCount.id) };
 
-    await mergeWholeCount(client, member, weekCount, body, clock.now());
     if (isSubmitted(body) && !isSubmitted(weekCount)) await recordWrite(client, weekCount, body.id);
-    return { count: weekCount, isLate: isSubmitted(weekCount) };
+    return {
+      count: await mergeWholeCount(client, member, weekCount, body, clock.now()),
+      isLate: isSubmitted(weekCount),
+    };
   });
   if (isLate) throw createAlreadySubmittedError(count);
-  return readCount({ pool }, count.id);
+  return count;
 }
 
-/** Like `createCount`, as a versioned edit of `count`. */
-export async function updateCount({ pool, clock }, member, count, { status, lines, ...edit }) {
-  const { isLate } = await runTransaction(pool, async (client) => {
-    const lockedCount = await lockRow(client, 'inventory_counts', count.id);
-    if (await isWriteApplied(client, count, edit.writeId)) return { isLate: false };
+/** Like `createCount`, as a versioned edit of the count `countId`. */
+export async function updateCount({ pool, clock }, member, countId, { status, lines, ...edit }) {
+  const { count, isLate } = await runTransaction(pool, async (client) => {
+    const lockedCount = await lockRow(client, 'inventory_counts', countId);
+    if (await isWriteApplied(client, lockedCount, edit.writeId)) return { count: await readCount(client, countId) };
 
     // count_already_submitted tells the user more than stale_edit, so a submitted count skips the version check.
-    if (!isSubmitted(lockedCount)) await updateVersioned(client, 'inventory_counts', count.id, edit);
-    await mergeWholeCount(client, member, lockedCount, { status, lines }, clock.now());
-    return { isLate: isSubmitted(lockedCount) };
+    if (!isSubmitted(lockedCount)) await updateVersioned(client, 'inventory_counts', countId, edit);
+    return {
+      count: await mergeWholeCount(client, member, lockedCount, { status, lines }, clock.now()),
+      isLate: isSubmitted(lockedCount),
+    };
   });
   if (isLate) throw createAlreadySubmittedError(count);
-  return readCount({ pool }, count.id);
+  return count;
 }
 
 export function addCountLines({ pool, clock }, member, { lines, ...week }) {
   return runTransaction(pool, async (client) => {
     const count = await ensureCount(client, member, week);
     const quantities = await fillUnits(client, count, lines);
-    if (await hasLineInOtherCount(client, count.id, lines))
+    const author = { countedBy: member.userId, receivedAt: clock.now() };
+    const insertedCount = await insertCountLines(client, count, quantities, author);
+    if (insertedCount < lines.length && (await hasLineInOtherCount(client, count.id, lines))) {
       throw new ForbiddenError('A line id belongs to another count');
-    await insertCountLines(client, count, quantities, { countedBy: member.userId, receivedAt: clock.now() });
+    }
   });
 }
 
@@ -135,7 +163,8 @@ export function submitCount({ pool, clock }, member, { writeId, baseVersion, sub
         version,
       });
     }
-    await markSubmitted(client, member, count, { now: clock.now(), submittedAt });
+    const storedLines = await listCountLines(client, count.id);
+    await markSubmitted(client, member, count, storedLines, { now: clock.now(), submittedAt });
   });
 }
 

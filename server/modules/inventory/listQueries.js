@@ -1,4 +1,5 @@
-import { queryRow, queryRows } from '../../database/rows.js';
+import { queryRow, queryRowBatches, queryRows } from '../../database/rows.js';
+import { buildWeekPage } from './weekPages.js';
 
 /** The list `l` is hidden while its count is reopened, unless it holds an order. */
 export const IS_LIST_VISIBLE_SQL = `(
@@ -9,25 +10,44 @@ export const SHOPPING_LINE_COLUMNS_SQL = `
   list_id, product_id, product_name, unit, qty, supplier_id, supplier_name, is_supplier_manual, unit_price_cents,
   pack_size, is_ordered, ordered_by, ordered_at`;
 
+const LINES_SQL = `SELECT ${SHOPPING_LINE_COLUMNS_SQL} FROM shopping_lines WHERE list_id = ANY($1) ORDER BY product_id`;
+
 export function findListOfCount(client, countId) {
   return queryRow(client, 'SELECT * FROM shopping_lists WHERE count_id = $1', [countId]);
 }
 
-export function listStoredLists(client, storeId, { beforeWeekStart, limit }) {
-  return queryRows(
+export async function readListPage(client, storeId, { beforeWeekStart, limit }) {
+  const lists = await queryRows(
     client,
-    `SELECT *, (SELECT count(*) FROM shopping_lines WHERE list_id = l.id) AS child_count FROM shopping_lists l
+    `SELECT * FROM shopping_lists l
      WHERE store_id = $1 AND ($2::date IS NULL OR week_start < $2) AND ${IS_LIST_VISIBLE_SQL}
      ORDER BY week_start DESC LIMIT $3`,
     [storeId, beforeWeekStart, limit + 1],
   );
+  return buildWeekPage(client, lists, limit, { tableName: 'shopping_lines', columnName: 'list_id' });
 }
 
-export function listShoppingLines(client, listIds) {
+export function listShoppingLines(client, listId) {
+  return queryRows(client, LINES_SQL, [[listId]]);
+}
+
+export function readShoppingLineBatches(client, listIds) {
+  return queryRowBatches(client, LINES_SQL, [listIds]);
+}
+
+/** Lists `{productId}` for each product that has a line in `listIds` that is not ordered. */
+export function listOpenProducts(client, listIds) {
+  const sql = 'SELECT DISTINCT product_id FROM shopping_lines WHERE list_id = ANY($1) AND NOT is_ordered';
+  return queryRows(client, sql, [listIds]);
+}
+
+/** Lists the ordered lines that are not in the order that `orderedBy` placed at `orderedAt`. */
+export function listOtherOrderLines(client, listId, { orderedBy, orderedAt }) {
   return queryRows(
     client,
-    `SELECT ${SHOPPING_LINE_COLUMNS_SQL} FROM shopping_lines WHERE list_id = ANY($1) ORDER BY product_id`,
-    [listIds],
+    `SELECT product_id, product_name FROM shopping_lines
+     WHERE list_id = $1 AND is_ordered AND (ordered_by, ordered_at) IS DISTINCT FROM ($2, $3) ORDER BY product_id`,
+    [listId, orderedBy, orderedAt],
   );
 }
 
@@ -64,6 +84,13 @@ export async function deleteOpenLines(client, listId, productIds = null) {
     'DELETE FROM shopping_lines WHERE list_id = $1 AND NOT is_ordered AND ($2::uuid[] IS NULL OR product_id = ANY($2))',
     [listId, productIds],
   );
+}
+
+export async function deleteOtherOpenLines(client, listId, keptProductIds) {
+  await client.query('DELETE FROM shopping_lines WHERE list_id = $1 AND NOT is_ordered AND product_id <> ALL($2)', [
+    listId,
+    keptProductIds,
+  ]);
 }
 
 export async function reopenOrderedLines(client, listId, { productIds, orderedAt }) {

@@ -9,19 +9,23 @@ import {
   priceShoppingLine,
   resolveShoppingLines,
 } from '@prumo/domain/inventory';
-import { buildNestedPage } from '../../database/pagination.js';
 import { runTransaction } from '../../database/pool.js';
 import { findRow, insertRow, lockRow, updateRow } from '../../database/rows.js';
 import { updateVersioned } from '../../database/writes.js';
 import { ConflictError } from '../../http/errors.js';
+import { SerializedArray } from '../../http/nestedPages.js';
 import { listStockTargets } from '../products/queries.js';
 import { requireCompanyProducts } from '../products/service.js';
 import { readCatalog, readRequestCatalog } from './catalog.js';
 import {
   deleteOpenLines,
+  deleteOtherOpenLines,
   findListOfCount,
+  listOpenProducts,
+  listOtherOrderLines,
   listShoppingLines,
-  listStoredLists,
+  readListPage,
+  readShoppingLineBatches,
   reopenOrderedLines,
   upsertShoppingLines,
 } from './listQueries.js';
@@ -47,41 +51,38 @@ async function beginListEdit(client, list, edit) {
   return { count, ...(await updateVersioned(client, 'shopping_lists', list.id, edit)) };
 }
 
-/** Reads the lines of `lists`, which belong to one store. Those that are not ordered get the current prices. */
-async function readResolvedLines(client, lists) {
+/** Returns a function that gives the current prices to lines of `lists`, which belong to one store, unless ordered. */
+async function createLineResolver(client, lists) {
   const listIds = lists.map(({ id }) => id);
-  const lines = await listShoppingLines(client, listIds);
-  const openLines = lines.filter(isOpenLine);
-  return openLines.length > 0 ? resolveShoppingLines(lines, await readCatalog(client, lists[0], openLines)) : lines;
+  const openProducts = await listOpenProducts(client, listIds);
+  const catalog = openProducts.length > 0 ? await readCatalog(client, lists[0], openProducts) : null;
+  return (lines) => resolveShoppingLines(lines, catalog);
+}
+
+async function readResolvedLines(client, list) {
+  const resolveLines = await createLineResolver(client, [list]);
+  return resolveLines(await listShoppingLines(client, list.id));
 }
 
 async function readOpenLines(client, list) {
-  return (await readResolvedLines(client, [list])).filter(isOpenLine);
+  return (await readResolvedLines(client, list)).filter(isOpenLine);
 }
 
-function toPublicList({ childCount, ...list }, resolvedLines = []) {
-  const lines = resolvedLines.map(({ listId, ...line }) => ({ ...line, orderQty: computeOrderQuantity(line) }));
-  return { ...list, lines, totalCents: computeTotalCents(lines) };
+const toPublicLine = ({ listId, ...line }) => ({ orderQty: computeOrderQuantity(line), ...line });
+
+function resolveRequestedLine(line, catalog) {
+  const { productId, qty, supplierId, unitPriceCents, packSize } = line;
+  const { isSupplierManual = supplierId !== null, unit = catalog.productsById.get(productId).unit } = line;
+  const pricedLine = priceShoppingLine({ productId, qty, unit, supplierId, isSupplierManual }, catalog);
+  if (unitPriceCents === undefined) return pricedLine;
+  // An order can upload days after it was placed, so it keeps the supplier and price that the device showed.
+  const supplierName = catalog.supplierNamesById.get(supplierId);
+  return Object.assign(pricedLine, { supplierId, supplierName, unitPriceCents, packSize });
 }
 
 async function resolveRequestedLines(client, list, requestedLines) {
   const catalog = await readRequestCatalog(client, list, requestedLines);
-  return requestedLines
-    .filter((line) => line.qty > 0)
-    .map((line) => {
-      const { productId, supplierId, unitPriceCents, packSize } = line;
-      const defaults = { isSupplierManual: supplierId !== null, unit: catalog.productsById.get(productId).unit };
-      const pricedLine = priceShoppingLine({ ...defaults, ...line }, catalog);
-      if (unitPriceCents === undefined) return pricedLine;
-      // An order can upload days after it was placed, so it keeps the supplier and price that the device showed.
-      return {
-        ...pricedLine,
-        supplierId,
-        supplierName: catalog.supplierNamesById.get(supplierId),
-        unitPriceCents,
-        packSize,
-      };
-    });
+  return requestedLines.filter((line) => line.qty > 0).map((line) => resolveRequestedLine(line, catalog));
 }
 
 /** Creates or refills the list of the locked `count`. Products that the list has already ordered stay as they are. */
@@ -100,10 +101,27 @@ export async function clearShoppingList(client, countId) {
   await deleteOpenLines(client, list.id);
 }
 
-export async function listShoppingLists({ pool }, storeId, query) {
-  const page = buildNestedPage(await listStoredLists(pool, storeId, query), query.limit, (list) => [list.weekStart]);
-  const linesByListId = groupBy(await readResolvedLines(pool, page.items), (line) => line.listId);
-  return { ...page, items: page.items.map((list) => toPublicList(list, linesByListId.get(list.id))) };
+/** Returns `lists`, which belong to one store, with their serialized `lines` and their `totalCents`. */
+async function attachLines(client, lists) {
+  const itemsById = new Map(lists.map((list) => [list.id, { ...list, lines: new SerializedArray(), totalCents: 0 }]));
+  const resolveLines = await createLineResolver(client, lists);
+  for await (const batch of readShoppingLineBatches(client, [...itemsById.keys()])) {
+    for (const [listId, lines] of groupBy(resolveLines(batch), (line) => line.listId)) {
+      const item = itemsById.get(listId);
+      item.lines.append(lines.map(toPublicLine));
+      item.totalCents += computeTotalCents(lines);
+    }
+  }
+  return [...itemsById.values()];
+}
+
+export function listShoppingLists({ pool }, storeId, query) {
+  return runTransaction(pool, async (client) => {
+    // The products and the lines come from separate statements.
+    await client.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
+    const { items, nextCursor } = await readListPage(client, storeId, query);
+    return { items: await attachLines(client, items), nextCursor };
+  });
 }
 
 /** Replaces all lines that are not ordered, and orders them if `status` says so. */
@@ -117,10 +135,12 @@ export function updateShoppingList({ pool, clock }, member, list, { lines: reque
         ? await resolveRequestedLines(client, list, requestedLines)
         : await readOpenLines(client, list);
       const order = { orderedBy: member.userId, orderedAt: clock.now(), receivedAt: clock.now() };
-      await deleteOpenLines(client, list.id);
+      const productIds = lines.map((line) => line.productId);
+      await deleteOtherOpenLines(client, list.id, productIds);
       await upsertShoppingLines(client, list, lines, edit.status === 'ordered' ? order : null);
     }
-    return toPublicList(row, await readResolvedLines(client, [list]));
+    const storedLines = await readResolvedLines(client, list);
+    return { ...row, lines: storedLines.map(toPublicLine), totalCents: computeTotalCents(storedLines) };
   });
 }
 
@@ -153,20 +173,18 @@ async function closeListIfOrdered(client, list) {
 
 /** Stores `lines` as ordered. Throws 409 when another order holds some of them, after storing the rest. */
 export async function createOrder({ pool, clock }, member, list, { writeId, orderedAt, closesList, lines }) {
-  const storedLines = await runTransaction(pool, async (client) => {
+  const otherOrderLines = await runTransaction(pool, async (client) => {
     const { count, isApplied } = await beginListEdit(client, list, { writeId });
+    const order = { orderedBy: member.userId, orderedAt, receivedAt: clock.now() };
     if (isApplied) {
-      const order = { orderedBy: member.userId, orderedAt, receivedAt: clock.now() };
       await upsertShoppingLines(client, list, await resolveRequestedLines(client, list, lines), order);
       if (closesList && count.status === 'submitted') await closeListIfOrdered(client, list);
     }
-    return listShoppingLines(client, [list.id]);
+    return listOtherOrderLines(client, list.id, order);
   });
 
   const productIds = new Set(lines.map((line) => line.productId));
-  const duplicateLines = storedLines
-    .filter((line) => line.isOrdered && productIds.has(line.productId))
-    .filter((line) => line.orderedBy !== member.userId || line.orderedAt !== orderedAt);
+  const duplicateLines = otherOrderLines.filter((line) => productIds.has(line.productId));
   if (duplicateLines.length > 0) throw createAlreadyOrderedError(duplicateLines);
 }
 

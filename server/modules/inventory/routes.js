@@ -10,9 +10,9 @@ import {
   updateShoppingLineSchema,
   updateShoppingListSchema,
 } from '@prumo/domain/inventory';
-import { dateSchema, editSchema, storePageSchema } from '@prumo/domain/validation';
-import { parseCursor } from '../../database/pagination.js';
+import { editSchema, storePageSchema } from '@prumo/domain/validation';
 import { authorizeRequest } from '../../http/authorize.js';
+import { handleNestedPage } from '../../http/nestedPages.js';
 import { requireRowRole, requireStoreRole } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
 import {
@@ -25,6 +25,7 @@ import {
   updateCount,
 } from './countService.js';
 import { cancelOrder, createOrder, listShoppingLists, updateShoppingLine, updateShoppingList } from './listService.js';
+import { parseWeekPage } from './weekPages.js';
 
 const requireCountListAccess = requireStoreRole(KITCHEN_ROLES, 'query.store');
 const requireCountCreateAccess = requireStoreRole(KITCHEN_ROLES, 'body.storeId');
@@ -39,11 +40,7 @@ export function addInventoryRoutes(router, dependencies) {
     '/inventory-counts',
     authorizeRequest(requireCountListAccess),
     validateQuery(storePageSchema),
-    async (request, response) => {
-      const { store: storeId, cursor, limit } = request.validQuery;
-      const [beforeWeekStart] = parseCursor(cursor, [dateSchema]);
-      response.json(await listCounts(dependencies, storeId, { beforeWeekStart, limit }));
-    },
+    handleNestedPage(({ validQuery }) => listCounts(dependencies, validQuery.store, parseWeekPage(validQuery))),
   );
 
   router.post(
@@ -90,7 +87,7 @@ export function addInventoryRoutes(router, dependencies) {
     authorizeRequest(requireCountEditAccess),
     validateBody(updateCountSchema),
     async (request, response) => {
-      response.json(await updateCount(dependencies, request.member, request.row, request.body));
+      response.json(await updateCount(dependencies, request.member, request.row.id, request.body));
     },
   );
 
@@ -101,7 +98,7 @@ export function addInventoryRoutes(router, dependencies) {
     async (request, response) => {
       const { storeId, weekStart } = request.row;
       await reopenCount(dependencies, { storeId, weekStart, ...request.body });
-      response.json(await readCount(dependencies, request.row.id));
+      response.json(await readCount(dependencies.pool, request.row.id));
     },
   );
 
@@ -109,11 +106,7 @@ export function addInventoryRoutes(router, dependencies) {
     '/shopping-lists',
     authorizeRequest(requireShoppingListListAccess),
     validateQuery(storePageSchema),
-    async (request, response) => {
-      const { store: storeId, cursor, limit } = request.validQuery;
-      const [beforeWeekStart] = parseCursor(cursor, [dateSchema]);
-      response.json(await listShoppingLists(dependencies, storeId, { beforeWeekStart, limit }));
-    },
+    handleNestedPage(({ validQuery }) => listShoppingLists(dependencies, validQuery.store, parseWeekPage(validQuery))),
   );
 
   router.put(

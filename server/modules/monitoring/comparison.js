@@ -41,11 +41,8 @@ async function measurePeriod(pool, { storeIds, managedStores, now }, localPeriod
   function completeStore({ userId, ...store }) {
     const { isCountDone, ...problems } = problemsByStoreId.get(store.storeId);
     const { costCents: wasteCents = 0, discardCount = 0 } = wasteByStoreId.get(store.storeId) ?? {};
-    return {
-      ...store,
-      ...problems,
-      ...(managedStoreIds.has(store.storeId) && { wasteCents, discardCount, isCountDone }),
-    };
+    const managerMetrics = managedStoreIds.has(store.storeId) ? { wasteCents, discardCount, isCountDone } : {};
+    return Object.assign(store, problems, managerMetrics);
   }
   return {
     stores: rankByOnTimePercent(outcomes.filter((row) => row.storeId).map(completeStore)),
