@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { access, constants, mkdir, open, opendir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import fs from 'node:fs';
+import { access, constants, mkdir, open, opendir, readFile, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
+import { promisify } from 'node:util';
+
+// Every upload calls these. They take less CPU time than those of fs/promises, which build a FileHandle.
+const [writeFile, openDescriptor, syncDescriptor, closeDescriptor] = [fs.writeFile, fs.open, fs.fsync, fs.close].map(
+  promisify,
+);
 
 // Every file is written here and then renamed. Only `initialize` creates this directory, so a write to the mount point
 // of an unmounted volume fails, with no check that could be outdated by the time of the write.
@@ -14,11 +21,11 @@ function ignoreMissingFile(error) {
 }
 
 async function syncDirectory(directoryPath) {
-  const directory = await open(directoryPath);
+  const descriptor = await openDescriptor(directoryPath);
   try {
-    await directory.sync();
+    await syncDescriptor(descriptor);
   } finally {
-    await directory.close();
+    await closeDescriptor(descriptor);
   }
 }
 

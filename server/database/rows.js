@@ -11,8 +11,15 @@ function memoizeByKey(compute) {
   return (key) => results.get(key) ?? results.set(key, compute(key)).get(key);
 }
 
-const toFieldName = memoizeByKey((name) => name.replace(/_(\w)/g, (_match, letter) => letter.toUpperCase()));
+const toFieldName = (name) => name.replace(/_(\w)/g, (_match, letter) => letter.toUpperCase());
 const toColumnName = memoizeByKey((name) => pg.escapeIdentifier(name.replace(/[A-Z]/g, '_$&').toLowerCase()));
+
+// Rows are copies of `emptyRow`, because V8 turns an object that gains many fields one by one into a hash table,
+// which is slow to copy and serialize.
+const getRowShape = memoizeByKey((columnList) => {
+  const fieldNames = columnList ? columnList.split(',').map(toFieldName) : [];
+  return { fieldNames, emptyRow: Object.fromEntries(fieldNames.map((fieldName) => [fieldName, null])) };
+});
 
 /**
  * Returns `text` as a statement that each connection parses and plans once. Use it for frequent lookups and writes
@@ -24,9 +31,7 @@ export const prepareStatement = memoizeByKey((text) => ({ text, name: hash('sha2
 export async function queryRows(client, statement, values = []) {
   const { name, text } = typeof statement === 'string' ? { text: statement } : statement;
   const { fields, rows } = await client.query({ name, text, values, rowMode: 'array' });
-  const fieldNames = fields.map((field) => toFieldName(field.name));
-  // V8 turns an object that gains many fields one by one into a hash table, which is slow to copy and serialize.
-  const emptyRow = Object.fromEntries(fieldNames.map((fieldName) => [fieldName, null]));
+  const { fieldNames, emptyRow } = getRowShape(fields.map((field) => field.name).join());
   return rows.map((columnValues) => {
     const row = { ...emptyRow };
     fieldNames.forEach((fieldName, index) => (row[fieldName] = columnValues[index]));

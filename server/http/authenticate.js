@@ -67,5 +67,5 @@ export async function authenticateRequest(request, { pool, clock }) {
   if (!lastUsedAt || now - new Date(lastUsedAt) >= USE_RECORDING_INTERVAL_MS) {
     await updateRow(pool, 'sessions', sessionId, buildSessionUse(now));
   }
-  return { ...user, session: { id: sessionId, device }, ...computeSessionAccess(companies, now) };
+  return { session: { id: sessionId, device }, ...user, ...computeSessionAccess(companies, now) };
 }

@@ -15,7 +15,7 @@ export function authorizeRequest(policy) {
     const { dependencies } = request.app.locals;
     request.user = await authenticateRequest(request, dependencies);
     const member = await policy(request, dependencies);
-    request.member = member && { ...member, actedAt: parseInput(actedAtSchema, request.body?.actedAt, 'body.actedAt') };
+    request.member = member && { actedAt: parseInput(actedAtSchema, request.body?.actedAt, 'body.actedAt'), ...member };
     next();
   };
 }

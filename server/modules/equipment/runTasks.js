@@ -32,5 +32,5 @@ export async function expandAnsweredVersion(client, run, templateVersion, submis
   const templateTasks = templateVersion.tasks;
   const usesEquipment = templateTasks.some((task) => task.equipmentKind);
   const equipmentList = usesEquipment ? await resolveEquipmentList(client, run, submission.equipment) : null;
-  return { ...applyEquipmentList(templateVersion, equipmentList), templateTasks };
+  return { templateTasks, ...applyEquipmentList(templateVersion, equipmentList) };
 }

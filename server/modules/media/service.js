@@ -1,4 +1,4 @@
-import { hash } from 'node:crypto';
+import { subtle } from 'node:crypto';
 import { addMilliseconds, DAY_MS } from '@prumo/domain/time';
 import { runTransaction } from '../../database/pool.js';
 import { ConflictError, ForbiddenError, NotFoundError, UnavailableError } from '../../http/errors.js';
@@ -23,7 +23,8 @@ function requireSamePhoto(storedPhoto, { id, storeId, sha256 }) {
  */
 export async function storeFile(dependencies, { companyId, key, bytes }, saveRow) {
   const { pool, mediaStorage } = dependencies;
-  const sha256 = hash('sha256', bytes);
+  // Unlike `hash`, `subtle.digest` runs outside the main thread.
+  const sha256 = Buffer.from(await subtle.digest('SHA-256', bytes)).toString('hex');
 
   // The row decides which bytes own the id, and commits only after its file is stored. The slow write comes before
   // the transaction, so that it holds no database connection.
@@ -46,7 +47,7 @@ export async function storeJpeg(dependencies, file, saveRow) {
 export async function savePhoto(dependencies, { companyId, userId }, { id, storeId, bytes }) {
   const fields = { id, storeId, companyId, byUserId: userId, uploadedAt: dependencies.clock.now() };
   await storeJpeg(dependencies, { companyId, key: getPhotoKey(fields), bytes }, async (client, sha256) => {
-    const photo = { ...fields, sha256 };
+    const photo = { sha256, ...fields };
     const isNew = await insertPhoto(client, photo);
     if (!isNew) requireSamePhoto(await renewPhoto(client, photo), photo);
     return isNew;

@@ -76,7 +76,7 @@ export function addRunRoutes(router, dependencies) {
   router.post(
     '/runs/:id/answers',
     authorizeRequest(requireRunAnswerAccess),
-    validateBody(submitAnswersSchema),
+    validateBody(z.compile(submitAnswersSchema)),
     async (request, response) => {
       const run = await submitAnswers(dependencies, request.member, request.target, request.body);
       sendSubmittedRun(request, response, run);
@@ -86,7 +86,7 @@ export function addRunRoutes(router, dependencies) {
   router.post(
     '/runs/:id/finish',
     authorizeRequest(requireRunAnswerAccess),
-    validateBody(finishRunSchema),
+    validateBody(z.compile(finishRunSchema)),
     async (request, response) => {
       const run = await finishRun(dependencies, request.member, request.target, request.body);
       sendSubmittedRun(request, response, run);

@@ -36,14 +36,14 @@ async function commitSubmission(dependencies, member, target, submission) {
 
 async function receiveSubmission(dependencies, member, target, body) {
   const receivedAt = dependencies.clock.now().toISOString();
-  const plan = await commitSubmission(dependencies, member, target, { ...body, receivedAt }).catch((error) => {
+  const plan = await commitSubmission(dependencies, member, target, { receivedAt, ...body }).catch((error) => {
     throw translateAnswerError(error, body.answers);
   });
 
   // A previous assignee may deliver answers but not read the run, so the response holds only the sender's own.
   const ownAnswers = plan.allAnswers.filter((answer) => answer.byUserId === member.userId);
   const answers = ownAnswers.map(({ task, ...answer }) => answer);
-  return { ...plan, run: { ...addRunStatus(plan.run, receivedAt), answers } };
+  return { ...plan, run: addRunStatus({ answers, ...plan.run }, receivedAt) };
 }
 
 export async function submitAnswers(dependencies, member, target, body) {

@@ -55,7 +55,7 @@ function planFinish(member, { finishId, finishedAt: deviceFinishedAt, receivedAt
   const finishedAt = deviceFinishedAt < receivedAt ? deviceFinishedAt : receivedAt;
   const { extraAnswerIds, ...timing } = resolveFinish({ tasks, answers, userId: member.userId, finishedAt });
   const receipt = { finishId, finishReceivedAt: receivedAt, finishedByUserId: member.userId };
-  return { finish: { ...receipt, ...timing, excusedAt: null, excuseReason: null }, extraAnswerIds };
+  return { finish: { excusedAt: null, excuseReason: null, ...receipt, ...timing }, extraAnswerIds };
 }
 
 /** Lists the start of the run's date, and the times that the device gave to the answers and the finish. */
