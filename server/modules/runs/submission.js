@@ -36,7 +36,7 @@ async function commitSubmission(dependencies, member, target, submission) {
 
 async function receiveSubmission(dependencies, member, target, body) {
   const receivedAt = dependencies.clock.now().toISOString();
-  const plan = await commitSubmission(dependencies, member, target, { receivedAt, ...body }).catch((error) => {
+  const plan = await commitSubmission(dependencies, member, target, { ...body, receivedAt }).catch((error) => {
     throw translateAnswerError(error, body.answers);
   });
 
