@@ -14,8 +14,18 @@ function listTestFiles(directoryName) {
     .map((fileName) => `${directoryName}/${fileName}`);
 }
 
+/** Ends the process if the file fails to load, because a server that it has started would keep the process alive. */
+async function loadTestFile(filePath) {
+  try {
+    await import(new URL(filePath, TESTS_URL));
+  } catch (error) {
+    console.error(`tests/${filePath} failed to load:`, error);
+    process.exit(1);
+  }
+}
+
 for (const filePath of [...SLOWEST_FILE_PATHS, ...listTestFiles('server'), ...listTestFiles('domain')]) {
   if (!claimFile(path.join(process.env.CLAIM_DIRECTORY, filePath))) continue;
-  await describe(`tests/${filePath}`, () => import(new URL(filePath, TESTS_URL)));
+  await describe(`tests/${filePath}`, () => loadTestFile(filePath));
   mock.reset();
 }

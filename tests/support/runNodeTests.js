@@ -14,8 +14,7 @@ const WORKER_COUNT = Math.min(availableParallelism(), 4);
 process.env.CLAIM_DIRECTORY = mkdtempSync(path.join(tmpdir(), 'prumo-claims-'));
 process.on('exit', () => rmSync(process.env.CLAIM_DIRECTORY, { recursive: true }));
 
-// A file that fails while it loads can leave its server listening, hence `forceExit`.
-run({ files: Array(WORKER_COUNT).fill(WORKER_PATH), concurrency: WORKER_COUNT, forceExit: true })
+run({ files: Array(WORKER_COUNT).fill(WORKER_PATH), concurrency: WORKER_COUNT })
   .on('test:fail', () => (process.exitCode = 1))
   .compose(spec)
   .pipe(process.stdout);
