@@ -1,6 +1,7 @@
 import { addMilliseconds, MINUTE_MS } from '@prumo/domain/time';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addCountLines, createProduct, submitCount } from '../../dev/demo/inventory';
+import { selectRecords } from '../../src/state/records/selectors';
 import { createTeam } from '../support/team';
 import { openInventory } from './support/inventory';
 import { createDevice } from './support/device';
@@ -182,6 +183,30 @@ test('a quantity reaches the server when its field loses the focus', async () =>
       { status: 'draft', lines: [{ qty: 8 }] },
     ]),
   );
+});
+
+test('a quantity reaches the server once, although its field loses the focus only later', async () => {
+  const { device } = await startCount();
+  const listLines = () => selectRecords(device.session.reduxStore.getState(), 'countLine');
+  await fillField('Arroz (kg)', '8');
+  await waitFor(() => expect(listLines()).toHaveLength(1));
+
+  await pressControls('Submit count', 'Submit');
+  await waitUntilSynced(device.session);
+
+  expect(listLines()).toMatchObject([{ qty: 8, isLate: false }]);
+});
+
+test("a field that is being edited does not give its quantity a colleague's name", async () => {
+  const { device, manager, store, products } = await startCount();
+  await fillField('Arroz (kg)', '1');
+  const countedAt = addMilliseconds(await server.getTime(), MINUTE_MS);
+
+  await addCountLines(manager, store, [{ productId: products[0].id, qty: 3, unit: 'kg', countedAt }]);
+  await waitUntilSynced(device.session);
+
+  expect(await screen.findByText('Marcos Lima counted 3 kg')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Counted by/)).not.toBeOnTheScreen();
 });
 
 test('a sum can be typed without a plus key', async () => {

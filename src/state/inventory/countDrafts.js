@@ -1,5 +1,5 @@
 // A draft is the text in one field of a count. It is saved on each keystroke, and becomes a count line when the user
-// leaves the field. Text that is not a quantity stays a draft.
+// pauses or leaves the field. Text that is not a quantity stays a draft.
 import { groupBy } from '@prumo/domain/collections';
 import { computeCountedAt, findQuantityIssue, getCountKey, parseCountedQuantity } from '@prumo/domain/inventory';
 import { createAction } from '@reduxjs/toolkit';
@@ -8,7 +8,7 @@ import { readRecords } from '../../database/recordQueries';
 import { putSafely } from '../effects';
 import { selectRecord } from '../records/selectors';
 import { recordsLoaded } from '../records/slice';
-import { saveLocalRecord } from '../records/thunks';
+import { saveLocalChanges, saveLocalRecord } from '../records/thunks';
 import { addCountLines } from './countOperations';
 import { selectProductLines } from './selectors';
 
@@ -44,19 +44,38 @@ async function readDrafts(database) {
   return [...(recordsByType[DRAFT_TYPE]?.values() ?? [])];
 }
 
-/** Queues the valid drafts as count lines. Pass `productId` while the user can be typing in another field. */
+const toQuantity = ({ id, week, text, ...quantity }) => ({ ...quantity, qty: parseCountedQuantity(text) });
+
+function selectHasLine(state, draft) {
+  const { productId, countedAt, qty } = toQuantity(draft);
+  return selectProductLines(state, getCountKey(draft.week), productId).some(
+    (line) => line.countedAt === countedAt && line.qty === qty,
+  );
+}
+
+/** Queues the quantity of a field that still has the focus. Its draft stays, because a keystroke can follow. */
+export function shareDraft(week, productId) {
+  return async (dispatch, getState) => {
+    const draft = selectRecord(getState(), DRAFT_TYPE, getDraftId(week, productId));
+    if (!draft || !isValidText(draft.text) || selectHasLine(getState(), draft)) return;
+    await dispatch(addCountLines(draft.week, [toQuantity(draft)]));
+  };
+}
+
+/** Replaces the valid drafts with count lines. Pass `productId` while the user can be typing in another field. */
 export function commitDrafts({ productId } = {}) {
   return async (dispatch, getState, { database }) => {
     const drafts = (await readDrafts(database))
       .filter((draft) => productId === undefined || draft.productId === productId)
       .filter((draft) => isValidText(draft.text));
     for (const weekDrafts of groupBy(drafts, (draft) => getCountKey(draft.week)).values()) {
-      const quantities = weekDrafts.map(({ id, week, text, ...quantity }) => ({
-        ...quantity,
-        qty: parseCountedQuantity(text),
-      }));
+      const quantities = weekDrafts.filter((draft) => !selectHasLine(getState(), draft)).map(toQuantity);
       const localChanges = weekDrafts.map(({ id }) => ({ type: DRAFT_TYPE, id, record: null }));
-      await dispatch(addCountLines(weekDrafts[0].week, quantities, { localChanges }));
+      await dispatch(
+        quantities.length > 0
+          ? addCountLines(weekDrafts[0].week, quantities, { localChanges })
+          : saveLocalChanges(localChanges),
+      );
     }
   };
 }

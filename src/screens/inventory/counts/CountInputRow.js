@@ -6,26 +6,29 @@ import {
   mergeProductLines,
   parseCountedQuantity,
 } from '@prumo/domain/inventory';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import TextField from '../../../components/fields/TextField';
+import useAdapters from '../../../hooks/useAdapters';
 import useFeedback from '../../../hooks/useFeedback';
 import useFormatters from '../../../hooks/useFormatters';
-import { commitDrafts, saveDraftText, selectDraftText } from '../../../state/inventory/countDrafts';
+import { commitDrafts, saveDraftText, selectDraftText, shareDraft } from '../../../state/inventory/countDrafts';
 import { selectProductLines } from '../../../state/inventory/selectors';
 import { selectUser } from '../../../state/scope/selectors';
 import translateIssue from '../../../utils/translateIssue';
 import CountRowFrame from './CountRowFrame';
 
 const MAX_INLINE_UNIT_LENGTH = 4;
+const SHARE_DELAY_MS = 3000;
 
 export default function CountInputRow({ week, product }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const { clock } = useAdapters();
   const { showToast } = useFeedback();
   const { formatError, formatNumberInput, formatReading } = useFormatters();
   const userId = useSelector((state) => selectUser(state).id);
@@ -44,7 +47,22 @@ export default function CountInputRow({ week, product }) {
   const isUnitInline = product.unit.length <= MAX_INLINE_UNIT_LENGTH;
 
   const hasFormerUnit = line !== undefined && savedQty === null;
-  const colleagueLine = hasFormerUnit || line?.countedBy === userId ? undefined : line;
+  const isOwnLine = ({ countedBy }) => countedBy === userId;
+  const isLineInField = savedQty !== null && savedQty === qty;
+  // While the field has a draft, it stands for the user's own lines.
+  const notedLines = (isLineInField || !line ? otherLines : [line, ...otherLines]).filter(
+    (notedLine) => hasFormerUnit || draftText === undefined || !isOwnLine(notedLine),
+  );
+
+  // The last field of a shelf keeps the focus, and a colleague can submit the count meanwhile.
+  const shareText = useEffectEvent(() =>
+    dispatch(shareDraft(week, product.id)).catch((error) => showToast(formatError(error), 'error')),
+  );
+  useEffect(() => {
+    if (draftText === undefined) return undefined;
+    const timer = clock.setTimeout(() => shareText(), SHARE_DELAY_MS);
+    return () => clock.clearTimeout(timer);
+  }, [clock, draftText]);
 
   async function saveText(newText) {
     setTypedText(newText);
@@ -71,8 +89,8 @@ export default function CountInputRow({ week, product }) {
       product={product}
       qty={qty}
       isLow={isBelowMinStock(product, qty)}
-      line={colleagueLine}
-      otherLines={hasFormerUnit ? [line, ...otherLines] : otherLines}
+      line={isLineInField && !isOwnLine(line) ? line : undefined}
+      otherLines={notedLines}
       hint={[
         qty !== null && text.includes('+') && `= ${formatReading(qty, product.unit)}`,
         !isUnitInline && `${t('products.unit')}: ${product.unit}`,
