@@ -50,8 +50,8 @@ function inferDefault(storageShelfLives, givenMinutes) {
   const methods = STORAGE_METHODS.filter((method) => storageShelfLives[method]);
   if (methods.length === 0) return { ...NO_SHELF_LIVES, shelfLifeMinutes: givenMinutes };
 
-  const shelfLifeMinutes = givenMinutes || Math.min(...Object.values(storageShelfLives));
   const candidates = givenMinutes || methods.length > 1 ? methods.filter((method) => method !== 'thawing') : methods;
+  const shelfLifeMinutes = givenMinutes || Math.min(...candidates.map((method) => storageShelfLives[method]));
   const defaultStorageMethod = candidates.find((method) => storageShelfLives[method] === shelfLifeMinutes) ?? null;
   return { storageShelfLives, defaultStorageMethod, shelfLifeMinutes };
 }

@@ -137,3 +137,11 @@ test("adding a short method for the company keeps a store's other method", () =>
 test('a group typed without its accents or case joins the existing group', () => {
   assert.equal(matchGroupName('hortifruti', ['Carnes', 'Hortifrúti']), 'Hortifrúti');
 });
+
+test('normalizeShelfLives leaves a shorter thawing value aside when it infers the default method', () => {
+  const storageShelfLives = { chilled: 2880, frozen: 43_200, thawing: 1440 };
+
+  const { defaultStorageMethod, shelfLifeMinutes } = normalizeShelfLives({ storageShelfLives, shelfLifeMinutes: 0 });
+
+  assert.deepEqual([defaultStorageMethod, shelfLifeMinutes], ['chilled', 2880]);
+});

@@ -7,8 +7,11 @@ const PRODUCTS_KEY = /^\/products\?store=(.+)$/;
 // sync must not overwrite those unseen, so it is based on a version that no product has and shows both.
 const UNKNOWN_VERSION = 2 ** 31 - 1;
 
+/** Keeps the default label's duration, which was the shortest value, thawing included, as server migration 0025 does. */
 function convertShelfLives({ shelfLifeMinutes, storageShelfLives = {} }) {
-  return normalizeShelfLives({ shelfLifeMinutes, storageShelfLives });
+  const methodMinutes = Object.values(storageShelfLives);
+  const shortestMinutes = methodMinutes.length > 1 ? Math.min(...methodMinutes) : 0;
+  return normalizeShelfLives({ shelfLifeMinutes: shelfLifeMinutes || shortestMinutes, storageShelfLives });
 }
 
 function convertOwnShelfLives(storeProduct) {
