@@ -2,7 +2,7 @@
 import { groupBy } from '../collections/index.js';
 import { getRunStatus, isEarlyForRun, isRunOutstanding } from './runStatus.js';
 
-const SECTION_NAMES = ['yesterday', 'late', 'now', 'later', 'done'];
+const SECTION_NAMES = ['yesterday', 'late', 'now', 'later', 'done', 'excused'];
 const UPCOMING_SECTION_NAMES = ['now', 'later'];
 
 const getRoundKey = (run) => (run.scheduleId ? `${run.templateId}/${run.date}` : run.id);
@@ -14,7 +14,7 @@ export function isRoundLocked(run, runs, now) {
 }
 
 function getSectionName(run, now) {
-  if (!isRunOutstanding(run)) return 'done';
+  if (!isRunOutstanding(run)) return run.finishedAt ? 'done' : 'excused';
   if (now >= run.missedAt) return 'yesterday';
   if (getRunStatus(run, now) === 'late') return 'late';
   return isEarlyForRun(run, now) ? 'later' : 'now';

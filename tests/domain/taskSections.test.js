@@ -105,3 +105,15 @@ test('a closed date that is not uploaded yet excuses the stored runs of that dat
     [now],
   );
 });
+
+test('an excused run is not listed as done', () => {
+  const now = toInstant('02T09:00');
+  const [run] = listRuns([ROUNDS[0]], now);
+
+  const sections = listTaskSections([{ ...run, excusedAt: now }], now);
+
+  assert.deepEqual(
+    sections.map(({ name }) => name),
+    ['excused'],
+  );
+});
