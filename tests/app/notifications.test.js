@@ -52,6 +52,21 @@ test('the background task shows a server notification once, also across restarts
   expect(device.adapters.pushGateway.scheduleCalls).toMatchObject([{ title: ALERT_TITLE, sendAt: null }]);
 });
 
+test('the notification of a reading that was uploaded late says when it was taken', async () => {
+  const { manager, staff, runId, buildFirstAnswer } = await createScheduledChecklist(server);
+  const device = await createDevice(server);
+  await device.signIn(manager);
+  await device.kill();
+  await setBothClocks(server, device, '2026-03-02T11:00:00-03:00');
+  await staff.post(`/runs/${runId}/answers`, { answers: [buildFirstAnswer({ value: 9 })] });
+
+  await runBackgroundSync(device.adapters);
+
+  expect(device.adapters.pushGateway.scheduleCalls).toContainEqual(
+    expect.objectContaining({ body: 'Geladeira 1: 9 °C (Abertura, 2026-03-02 07:00)' }),
+  );
+});
+
 test('starting the app registers the background task', async () => {
   const device = await createDevice(server);
   const registerSpy = jest.spyOn(device.adapters.backgroundTask, 'register');

@@ -32,9 +32,9 @@ export async function openAlerts(dependencies, client, { run, runName, isScored,
   const emailedAnswers = [];
   await lockStoreActions(client, storeId);
   for (const answer of alertAnswers) {
-    const { id: refId, task, value, receivedAt: sendAt } = answer;
+    const { id: refId, task, value, answeredAt, receivedAt: sendAt } = answer;
     const action = await insertAlert(client, { companyId, storeId, awaitsSummary: isScored }, answer);
-    const data = { runId: run.id, runName, taskTitle: task.title, value, unit: task.unit };
+    const data = { runId: run.id, runName, taskTitle: task.title, value, unit: task.unit, answeredAt };
     await insertNotifications(client, recipientIds, { companyId, storeId, type: 'out_of_range', refId, sendAt, data });
     if (!isScored && action.emailedDate !== today) {
       await updateRow(client, 'corrective_actions', action.id, { emailedDate: today });

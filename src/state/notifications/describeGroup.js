@@ -1,10 +1,12 @@
 import { isAboutAction, isAboutBill } from '@prumo/domain/notifications';
+import { MINUTE_MS } from '@prumo/domain/time';
 import { getFormatters } from '../../hooks/useFormatters';
 
 const MAX_DETAIL_COUNT = 3;
+const LATE_UPLOAD_MS = 15 * MINUTE_MS;
 
 function describeNotification(i18n, { type, variant, store, sendAt, data, isReplaced }) {
-  const { formatAnswerValue, formatDate, formatMoney, formatTime } = getFormatters(i18n);
+  const { formatAnswerValue, formatDate, formatDateTime, formatMoney, formatTime } = getFormatters(i18n);
   const describeDeadline = (name, instant) =>
     i18n.t(`notifications.details.${type}`, { name, time: formatTime(instant, store.timezone) });
 
@@ -19,7 +21,10 @@ function describeNotification(i18n, { type, variant, store, sendAt, data, isRepl
   if (isAboutBill({ type })) return `${data.description}: ${formatMoney(data.amountCents)}`;
 
   const task = { evidence: data.value === false ? 'check' : 'number', unit: data.unit };
-  const text = `${data.taskTitle}: ${formatAnswerValue(task, data)} (${data.runName})`;
+  // Without its own time, an answer that was uploaded late reads as current.
+  const isUploadedLate = Date.parse(sendAt) - Date.parse(data.answeredAt) > LATE_UPLOAD_MS;
+  const origin = isUploadedLate ? `${data.runName}, ${formatDateTime(data.answeredAt, store.timezone)}` : data.runName;
+  const text = `${data.taskTitle}: ${formatAnswerValue(task, data)} (${origin})`;
   return isReplaced ? `${i18n.t('evidence.kinds.replaced')} · ${text}` : text;
 }
 
