@@ -75,6 +75,24 @@ test("the PDF opens with each day's temperatures, their limits, authors and mark
   );
 });
 
+test('the temperature sheet says that the store was closed on a day without readings', async () => {
+  const checklist = await createFreezerHistory();
+  await checklist.manager.put(`/stores/${checklist.store.id}`, { closedDates: ['2026-03-01'] });
+
+  const { html } = await shareReport(await openReportForm(checklist));
+
+  expect(getPlainText(html)).toContain('01 Closed 02 08:30');
+});
+
+test("the PDF's totals account for an excused run", async () => {
+  const checklist = await createFreezerHistory();
+  await checklist.manager.put(`/stores/${checklist.store.id}`, { closedDates: ['2026-03-03'] });
+
+  const { html } = await shareReport(await openReportForm(checklist));
+
+  expect(getPlainText(html)).toMatch(/2 Checklists 1 Done on time 0 Done late 0 Missed 1 Excused/);
+});
+
 test("the PDF lists an audit's score by section", async () => {
   const audit = await createScheduledChecklist(server, {
     tasks: [{ ...CHECK_TASK, section: 'Higiene' }],

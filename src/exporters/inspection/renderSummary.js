@@ -29,12 +29,15 @@ export default function renderSummary(report, localization) {
   const excusedRuns = runs.filter((run) => run.status === 'excused');
   const earlyCount = runs.filter((run) => run.timing === 'early').length;
   const unverifiedCount = runs.filter((run) => run.timing === 'unverified').length;
+  const unscheduledCount = runs.filter((run) => run.status === 'done' && !run.timing).length;
   const metrics = {
     runs: runs.length,
     onTime: runs.filter((run) => ['on_time', 'unverified'].includes(run.timing)).length,
     late: runs.filter((run) => run.timing === 'late').length,
     ...(earlyCount > 0 && { early: earlyCount }),
+    ...(unscheduledCount > 0 && { unscheduled: unscheduledCount }),
     missed: missedRuns.length,
+    ...(excusedRuns.length > 0 && { excused: excusedRuns.length }),
     unfinished: runs.filter((run) => ['pending', 'in_progress', 'late'].includes(run.status)).length,
     alerts: alerts.length,
     flagged: entries.filter(({ row }) => row.isFlagged).length,

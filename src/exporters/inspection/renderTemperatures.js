@@ -50,7 +50,8 @@ function renderGrid({ month, dates }, columns, store, localization) {
   const rows = cellsByDay.map((cells, dayIndex) =>
     renderRow([
       dates[dayIndex].slice(8),
-      formatRoundTimes(cells.flat(), formatters),
+      formatRoundTimes(cells.flat(), formatters) ||
+        (store.closedDates?.includes(dates[dayIndex]) && t('dashboard.closed')),
       ...cells.map((readings) => readings.map((reading) => renderReading(reading, initialsByName, localization))),
     ]),
   );
