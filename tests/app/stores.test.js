@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createCompany, createStore, signUpUser } from '../../dev/demo/accounts';
-import { createSchedule, createTemplate, NUMBER_TASK } from '../../dev/demo/checklists';
+import { createEquipment, createSchedule, createTemplate, NUMBER_TASK } from '../../dev/demo/checklists';
 import { createDocument } from '../../dev/demo/documents';
 import { createProduct, submitCount } from '../../dev/demo/inventory';
 import { createLabel, createWasteEntry } from '../../dev/demo/labels';
@@ -222,6 +222,17 @@ test('the audit log says that a checklist was paused', async () => {
   await pressControls('More', 'Audit log');
 
   expect(await screen.findByText('Status: Active → Paused')).toBeOnTheScreen();
+});
+
+test('the audit log says that a piece of equipment was taken out of service', async () => {
+  const { owner, store } = await createTeam(server);
+  const fridge = await createEquipment(owner, store);
+  await owner.put(`/equipment/${fridge.id}`, { ...fridge, isInService: false });
+  await launchSignedInApp(server, owner, store);
+
+  await pressControls('More', 'Audit log');
+
+  expect(await screen.findByText('In service: Yes → No')).toBeOnTheScreen();
 });
 
 test('the store form says when another store has the name', async () => {
