@@ -8,6 +8,7 @@ import { createTeam } from '../support/team';
 import { openSetting, typePin } from './support/accounts';
 import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
+import { waitUntilSynced } from './support/sync';
 import { fillField, launchApp, launchSignedInApp, pressControl, pressControls } from './support/ui';
 
 const CODE_PATTERN = /[A-Z2-9]{5}-[A-Z2-9]{5}/;
@@ -185,5 +186,17 @@ describe('devices', () => {
     await launchSignedInApp(server, manager, store);
 
     expect(await screen.findByText(/^No staff phone at Centro has synced since .*07:00/)).toBeOnTheScreen();
+  });
+
+  test('Today stops reporting the silent devices of a store that is closed for the day', async () => {
+    const { manager, store } = await createTeam(server);
+    await server.setTime('2026-03-02T14:00:00Z');
+    const device = await launchSignedInApp(server, manager, store);
+    await screen.findByText(/^No staff phone at Centro/);
+
+    await manager.put(`/stores/${store.id}`, { closedDates: ['2026-03-02'] });
+    await waitUntilSynced(device.session);
+
+    await waitFor(() => expect(screen.queryByText(/^No staff phone at Centro/)).not.toBeOnTheScreen());
   });
 });
