@@ -48,6 +48,11 @@ export default function createFormatters(t, locale) {
         day: Number(date.slice(8)),
         month: getMonthName(date),
       }),
+    /** Formats a date as "Qui, 07/01". */
+    formatShortDate(date) {
+      const [, month, day] = date.split('-');
+      return t('calendar.shortDate', { weekday: t(`calendar.shortWeekdays.${getWeekday(date)}`), month, day });
+    },
     formatMonth(month) {
       const text = t('calendar.month', { month: getMonthName(month), year: month.slice(0, 4) });
       return text[0].toUpperCase() + text.slice(1);

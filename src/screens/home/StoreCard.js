@@ -33,7 +33,7 @@ function selectSyncIcon(state) {
 export default function StoreCard({ title, subtitle }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatLongDate } = useFormatters();
+  const { formatShortDate } = useFormatters();
   const { width } = useWindowDimensions();
   const isCompact = useIsCompactHeight();
   const navigation = useNavigation();
@@ -66,7 +66,7 @@ export default function StoreCard({ title, subtitle }) {
             <Icon name="chevron-down" color="onHeader" />
           </Row>
           <AppText variant="caption" color="onHeader" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-            {subtitle ?? `${firstName} · ${formatLongDate(today)}`}
+            {subtitle ?? `${firstName} · ${formatShortDate(today)}`}
           </AppText>
         </Fill>
       </Touchable>

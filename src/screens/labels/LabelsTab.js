@@ -21,7 +21,8 @@ import PrintJobSheet from './printing/PrintJobSheet';
 import UnconfirmedJobBanner from './printing/UnconfirmedJobBanner';
 import usePrintJob from './printing/usePrintJob';
 
-const KITCHEN_VIEWS = ['print', 'expiring', 'unprinted', 'expired', 'recent'];
+// Only three chips fit a narrow screen, and the count of expired labels must be among them.
+const KITCHEN_VIEWS = ['print', 'expiring', 'expired', 'unprinted', 'recent'];
 const READ_ONLY_VIEWS = ['expiring', 'expired', 'recent'];
 
 /** Shows the view named by the route parameter `view`. */

@@ -35,6 +35,7 @@ export default function StorePickerScreen() {
   const showsAllStores = useSelector(selectShowsAllStores);
   const [query, setQuery] = useState('');
   const hasCompany = memberships.length > 0;
+  const noCompanyTitleKey = user.email ? 'stores.picker.welcome' : 'common.noAccess';
 
   function listCompanyItems(membership) {
     const { companyId, companyName, role } = membership;
@@ -95,7 +96,7 @@ export default function StorePickerScreen() {
 
   return (
     <Screen
-      title={t(hasCompany ? 'stores.picker.title' : 'stores.picker.welcome')}
+      title={t(hasCompany ? 'stores.picker.title' : noCompanyTitleKey)}
       subtitle={user.name}
       headerActions={[
         {

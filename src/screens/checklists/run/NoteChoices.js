@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Chip from '../../../components/Chip';
 import Row from '../../../components/Row';
@@ -10,7 +10,7 @@ export default function NoteChoices({ label, notes, disabled = false, onChoose }
   return (
     <View>
       <AppText variant="label">{label}</AppText>
-      <Row isWrapped gap={0} style={styles.choices}>
+      <Row isWrapped style={{ rowGap: 0 }}>
         {notes.map((note) => (
           <Chip key={note} label={note} disabled={disabled || isSaving} onPress={() => chooseNote(note)} />
         ))}
@@ -18,7 +18,3 @@ export default function NoteChoices({ label, notes, disabled = false, onChoose }
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  choices: { columnGap: 8 },
-});

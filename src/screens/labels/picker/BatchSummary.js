@@ -46,7 +46,7 @@ export default function BatchSummary({ now }) {
           </AppText>
         </Fill>
         <AppText variant="label" color="primary" maxFontSizeMultiplier={1.2}>
-          {drafts.length > 1 ? t('labels.chosen.seeAll', { total: drafts.length }) : t('labels.chosen.see')}
+          {t(drafts.length > 1 ? 'labels.chosen.seeAll' : 'labels.chosen.see')}
         </AppText>
         <Icon name="chevron-right" color="primary" />
       </Touchable>
