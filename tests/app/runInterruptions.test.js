@@ -196,7 +196,8 @@ test('discarding a failed photo that was taken again keeps the finish', async ()
   await waitFor(async () => expect((await getRun()).status).toBe('done'));
 });
 
-test('one discard removes a finished unscheduled run whose creation was rejected', async () => {
+/** Finishes an unscheduled run whose creation the server rejects. */
+async function finishRejectedRun() {
   const { manager, staff, company, store } = await createTeam(server);
   await createTemplate(manager, company.id, { name: 'Recebimento', tasks: [NUMBER_TASK], allowUnscheduled: true });
   const device = await launchSignedInApp(server, staff, store);
@@ -205,6 +206,19 @@ test('one discard removes a finished unscheduled run whose creation was rejected
   );
   await pressControls('Start a checklist on demand', 'Recebimento');
   await answerReading('4');
+}
+
+test('"Send now" is not offered when all that waits depends on a rejected item', async () => {
+  await finishRejectedRun();
+
+  await pressControl(/1 failed to send/);
+
+  await screen.findByLabelText('Resend');
+  expect(screen.queryByLabelText('Send now')).not.toBeOnTheScreen();
+});
+
+test('one discard removes a finished unscheduled run whose creation was rejected', async () => {
+  await finishRejectedRun();
   await finishOpenRun();
 
   await pressControls(/1 failed to send/, 'Discard', 'Discard permanently');

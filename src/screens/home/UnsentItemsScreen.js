@@ -15,7 +15,8 @@ export default function UnsentItemsScreen() {
   const groups = useSelector(selectUnsentGroups);
   const isOnline = useSelector(selectIsOnline);
   const requestSync = () => dispatch(syncRequested());
-  const hasWaitingItems = groups.some((group) => group.operations.some(({ status }) => status !== 'failed'));
+  // The rest of a group with a rejected operation waits for that one to be resent.
+  const hasWaitingItems = groups.some((group) => group.operations.every(({ status }) => status !== 'failed'));
 
   return (
     <Screen
