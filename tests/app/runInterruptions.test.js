@@ -206,6 +206,7 @@ async function finishRejectedRun() {
   );
   await pressControls('Start a checklist on demand', 'Recebimento');
   await answerReading('4');
+  await finishOpenRun();
 }
 
 test('"Send now" is not offered when all that waits depends on a rejected item', async () => {
@@ -219,7 +220,6 @@ test('"Send now" is not offered when all that waits depends on a rejected item',
 
 test('one discard removes a finished unscheduled run whose creation was rejected', async () => {
   await finishRejectedRun();
-  await finishOpenRun();
 
   await pressControls(/1 failed to send/, 'Discard', 'Discard permanently');
 
