@@ -23,7 +23,11 @@ async function readNotification({ dispatch, listRecords, drawItem }) {
   const notification = drawItem(listRecords('notification'));
   if (!notification) return undefined;
   await dispatch(markNotificationsRead([notification]));
-  return { storedSql: 'SELECT FROM notifications WHERE id = $1 AND read_at IS NOT NULL', values: [notification.id] };
+  // A restore can have removed the notification that the device still showed.
+  return {
+    storedSql: 'SELECT WHERE NOT EXISTS (SELECT FROM notifications WHERE id = $1 AND read_at IS NULL)',
+    values: [notification.id],
+  };
 }
 
 export default {
