@@ -46,6 +46,24 @@ test('storageShelfLives omits the methods without a value', async () => {
   assert.deepEqual((await findProduct(staff, store, product)).storageShelfLives, { chilled: 60 });
 });
 
+test("a store's targetStock is stored although a colleague has raised the company's minStock above it", async () => {
+  const product = await createProduct(owner, company, { minStock: 2, targetStock: 10 });
+  await owner.put(`/products/${product.id}`, { minStock: 8 });
+
+  await manager.put(getOverridePath(product, store), { targetStock: 4 });
+
+  const { minStock, targetStock } = await findProduct(staff, store, product);
+  assert.deepEqual({ minStock, targetStock }, { minStock: 8, targetStock: 4 });
+});
+
+test('an edit with minStock above targetStock, as release 1.1.0 can queue, is stored', async () => {
+  const product = await createProduct(owner, company);
+
+  await manager.put(getOverridePath(product, store), { minStock: 8, targetStock: 2 });
+
+  assert.equal((await findProduct(staff, store, product)).minStock, 8);
+});
+
 test("a store's own targetStock does not change another store", async () => {
   const product = await createProduct(owner, company, { targetStock: 10 });
 

@@ -19,7 +19,6 @@ import { ForbiddenError, HttpError, NotFoundError } from '../../http/errors.js';
 import { insertAuditEvent } from '../audit/queries.js';
 import { ensureOverrideRows, listOverrideRows } from './overrideQueries.js';
 import { deleteProductPrices, findIdsUsedOutsideScope, findUnknownProductIds } from './queries.js';
-import { requireValidStockLevels } from './stockLevels.js';
 
 const COMPANY_FIELD_NAMES = ['name', 'unit', 'groupName'];
 
@@ -47,9 +46,9 @@ async function isUsedOutsideScope({ client, member }, productId) {
 }
 
 /** Runs `callback(context, product)` in a transaction that holds the lock of the product, and so of its overrides. */
-function runProductWrite({ pool, clock }, { member, body }, productId, callback) {
+function runProductWrite({ pool, clock }, member, productId, callback) {
   return runTransaction(pool, async (client) =>
-    callback({ client, member, body, now: clock.now() }, await lockRow(client, 'products', productId)),
+    callback({ client, member, now: clock.now() }, await lockRow(client, 'products', productId)),
   );
 }
 
@@ -73,7 +72,6 @@ export function createProduct({ pool, clock }, member, fields) {
     const { row, isApplied } = await insertOnce(client, 'products', { ...fields, ...shelfLives, isStockedByDefault });
     if (!isApplied) return row;
 
-    requireValidStockLevels({ member, body: fields }, null, row);
     if (!isStockedByDefault) await ensureOverrideRows(client, row, member.storeIds, { isStocked: true });
     const changes = listProductChanges({ ...row, ...NO_SHELF_LIVES }, row);
     await insertProductEvent({ client, member, now: clock.now() }, row, 'created', { changes });
@@ -92,7 +90,6 @@ async function saveOverride(context, product, override, edit) {
   const { row } = await updateVersioned(context.client, 'product_overrides', override.id, fields);
   const [previousProduct, storeProduct] = [override, row].map((values) => resolveStoreProduct(product, values));
   if (context.member.role !== 'owner') requireNoExtension(storeProduct, [product, previousProduct]);
-  requireValidStockLevels(context, previousProduct, storeProduct);
   await auditChanges(context, previousProduct, storeProduct);
   return storeProduct;
 }
@@ -118,13 +115,11 @@ async function updateSharedProduct(context, productId, { writeId, baseVersion, b
 async function pruneOverrides(context, previousProduct, product, { writeId, clearsUnitValues }) {
   for (const override of await listOverrideRows(context.client, product.id)) {
     const prunedOverride = applyCompanyEdit(override, previousProduct, product, { clearsUnitValues });
-    const storeProduct = resolveStoreProduct(product, prunedOverride);
-    requireValidStockLevels(context, resolveStoreProduct(previousProduct, override), storeProduct);
     if (isDeepStrictEqual(prunedOverride, override)) continue;
 
     const fields = pickFields(prunedOverride, Object.keys(EMPTY_OVERRIDE));
     await updateVersioned(context.client, 'product_overrides', override.id, { ...fields, writeId });
-    await auditChanges(context, resolveStoreProduct(product, override), storeProduct);
+    await auditChanges(context, resolveStoreProduct(product, override), resolveStoreProduct(product, prunedOverride));
   }
 }
 
@@ -135,7 +130,6 @@ async function updateCompanyProduct(context, previousProduct, { clearsUnitValues
   if (!isApplied) return product;
 
   if (!canExtendCompanyShelfLives(member.role, product)) requireNoExtension(product, [previousProduct]);
-  requireValidStockLevels(context, previousProduct, product);
   await auditChanges(context, previousProduct, product);
   await pruneOverrides(context, previousProduct, product, { writeId: edit.writeId, clearsUnitValues });
   if (clearsUnitValues && product.unit !== previousProduct.unit) await deleteProductPrices(client, product.id);
@@ -144,7 +138,7 @@ async function updateCompanyProduct(context, previousProduct, { clearsUnitValues
 
 /** Edits the company's values, or those of the stores of `member` when a store outside their scope stocks it. */
 export function updateProduct(dependencies, member, productId, edit) {
-  return runProductWrite(dependencies, { member, body: edit }, productId, async (context, product) =>
+  return runProductWrite(dependencies, member, productId, async (context, product) =>
     (await isUsedOutsideScope(context, productId))
       ? updateSharedProduct(context, productId, edit)
       : updateCompanyProduct(context, product, edit),
@@ -153,7 +147,7 @@ export function updateProduct(dependencies, member, productId, edit) {
 
 /** Edits one store's own values. `baseVersion` is checked against the product's `storeVersion` there. */
 export function updateStoreProduct(dependencies, member, { productId, storeId }, edit) {
-  return runProductWrite(dependencies, { member, body: edit }, productId, async (context, product) => {
+  return runProductWrite(dependencies, member, productId, async (context, product) => {
     if (product.deletedAt) throw new NotFoundError(`Product ${productId} is deleted`);
     const [override] = await ensureOverrideRows(context.client, product, [storeId]);
     return saveOverride(context, product, override, edit);
@@ -161,7 +155,7 @@ export function updateStoreProduct(dependencies, member, { productId, storeId },
 }
 
 export function deleteProduct(dependencies, member, productId, edit) {
-  return runProductWrite(dependencies, { member, body: edit }, productId, async (context, product) => {
+  return runProductWrite(dependencies, member, productId, async (context, product) => {
     if (await isUsedOutsideScope(context, productId)) {
       throw new ForbiddenError(`A store out of scope stocks product ${productId}`);
     }
