@@ -7,10 +7,12 @@ const REJECTION = { status: 400, code: 'import_unsupported_encoding' };
 
 // Each name is the only accented text of its file, which gives the rule the least to go by.
 const ACCENTED_NAMES = `Feijão, Café, Açaí, Maracujá, Água, Óleo, Jiló, Limões, Pêssego, Rúcula, Jalapeño, Lívia, Luís,
-  Fábio, Antônio, Ícaro, Frango à moda, Carne de 2ª, Álcool 70°, PÃO, JOÃO, MAÇÃ, LIMÕES, MARACUJÁ, LÍQUIDO, PORÇÕES,
-  AÇÚCAR, LEITE EM PÓ`.split(/,\s+/);
-const NAMES_WITH_SYMBOLS = `Hellmann’s, D’Avila, Sant’Anna, Pingo d’ouro, Molho – tomate, Molho — tomate, Frango ½,
-  Filtro nº 103, Oreo™, Nutella® 3kg, Müsli, Häagen-Dazs, Crème brûlée, Bœuf, Molho “especial”, ALMOÇO`.split(/,\s+/);
+  Fábio, Antônio, Ícaro, Álcool 70°, PÃO, JOÃO, MAÇÃ, MARACUJÁ, LÍQUIDO, PORÇÕES,
+  AÇÚCAR, LEITE EM PÓ, SEBASTIÃO, JOSÉ, Tânia, Thaís, Cauã`.split(/,\s+/);
+const NAMES_WITH_SYMBOLS = ['D’Ávila', 'Frango ½', 'Filtro nº 103', 'Nutella® 3kg', 'Müsli', 'Crème brûlée'];
+// Their bytes also spell a plausible name in another code page: ALMOÃO, Hellmannís, LIMÍES, Frango Ó moda.
+const AMBIGUOUS_NAMES = `ALMOÇO, Hellmann’s, LIMÕES, Frango à moda, Carne de 2ª, Oreo™, Molho – tomate,
+  Molho “especial”`.split(/,\s+/);
 
 const encodeCsv = (names, encoding) =>
   iconv.encode(['Produto;Unidade', ...names.map((name) => `${name};kg`)].join('\r'), encoding);
@@ -21,7 +23,7 @@ async function parseNames(bytes) {
 }
 
 for (const encoding of ['macintosh', 'cp850']) {
-  for (const name of ACCENTED_NAMES) {
+  for (const name of [...ACCENTED_NAMES, 'LIMÕES', 'Frango à moda', 'Carne de 2ª']) {
     test(`${name} in ${encoding} is rejected`, () =>
       assert.rejects(parseNames(encodeCsv([name], encoding)), REJECTION));
   }
@@ -33,9 +35,17 @@ for (const name of [...ACCENTED_NAMES, ...NAMES_WITH_SYMBOLS]) {
   });
 }
 
-test('an ambiguous symbol is read when another name has a Windows-1252 accent', async () => {
-  assert.deepEqual(await parseNames(encodeCsv(['Nonna’s', 'Feijão'], 'windows-1252')), ['Nonna’s', 'Feijão']);
-});
+for (const name of AMBIGUOUS_NAMES) {
+  test(`${name} alone in Windows-1252 is rejected`, () =>
+    assert.rejects(parseNames(encodeCsv([name], 'windows-1252')), REJECTION));
+
+  test(`${name} in Windows-1252 is read beside an accent that tells the code page`, async () => {
+    assert.deepEqual(await parseNames(encodeCsv([name, 'Feijão'], 'windows-1252')), [name, 'Feijão']);
+  });
+}
+
+test('a name in Mac Roman whose bytes are a Portuguese accent in Windows-1252 does not admit the file', () =>
+  assert.rejects(parseNames(encodeCsv(['McÁfee', 'Tânia', 'Luís'], 'macintosh')), REJECTION));
 
 for (const encoding of ['utf-8', 'utf-16']) {
   test(`any symbol is read from ${encoding}`, async () => {

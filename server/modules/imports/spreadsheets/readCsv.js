@@ -1,20 +1,14 @@
 import { isUtf8 } from 'node:buffer';
-import {
-  findHeader,
-  isBlankRow,
-  isGarbledText,
-  MAX_IMPORT_ROW_COUNT,
-  MAX_TITLE_ROW_COUNT,
-} from '@prumo/domain/imports';
+import { findHeader, isBlankRow, MAX_IMPORT_ROW_COUNT, MAX_TITLE_ROW_COUNT } from '@prumo/domain/imports';
 import iconv from 'iconv-lite';
 import jschardet from 'jschardet';
 import Papa from 'papaparse';
 import { BadRequestError } from '../../../http/errors.js';
+import { isSupportedCodePage, SUPPORTED_CODE_PAGE } from './codePage.js';
 import { createRowLimitError } from './limits.js';
 
-const DEFAULT_ENCODING = 'windows-1252';
 // Without this list, the detector takes some Portuguese text for ISO-8859-2.
-const ENCODINGS = ['UTF-8', 'UTF-16', DEFAULT_ENCODING];
+const ENCODINGS = ['UTF-8', 'UTF-16', SUPPORTED_CODE_PAGE];
 const DELIMITERS = [';', ',', '\t', '|'];
 const HEADER_SAMPLE_LENGTH = 16_384;
 const MAX_TABLE_ROW_COUNT = MAX_TITLE_ROW_COUNT + 1 + MAX_IMPORT_ROW_COUNT;
@@ -27,11 +21,11 @@ function detectEncoding(bytes) {
   // The detector reads only the start of a file, and the first accent can come later.
   if (isUtf8(bytes)) return 'UTF-8';
   const { encoding } = jschardet.detect(bytes, { detectEncodings: ENCODINGS });
-  return /^UTF-16/i.test(encoding) ? encoding : DEFAULT_ENCODING;
+  return /^UTF-16/i.test(encoding) ? encoding : SUPPORTED_CODE_PAGE;
 }
 
 function createEncodingError() {
-  const message = 'The file is not UTF-8, UTF-16 or Windows-1252; save it as CSV UTF-8 or .xlsx';
+  const message = 'The file is not clearly UTF-8, UTF-16 or Windows-1252; save it as CSV UTF-8 or .xlsx';
   return new BadRequestError('import_unsupported_encoding', message);
 }
 
@@ -86,6 +80,6 @@ export function readCsv(bytes, columns) {
   const text = iconv.decode(bytes, encoding).split('\r\n').join('\n').split('\r').join('\n');
   const delimiter = chooseDelimiter(text, columns);
   if (!delimiter) return [];
-  if (encoding === DEFAULT_ENCODING && isGarbledText(text)) throw createEncodingError();
+  if (encoding === SUPPORTED_CODE_PAGE && !isSupportedCodePage(bytes)) throw createEncodingError();
   return parseRows(text, delimiter);
 }
