@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { addMember } from '../../dev/demo/accounts';
 import { uploadInvoice } from '../../dev/demo/invoices';
 import { createInvoiceTeam } from '../support/invoiceTeam';
@@ -7,12 +7,12 @@ import { launchSignedInApp, pressControls } from './support/ui';
 
 const server = setUpServer();
 
-async function openAccountantInvoices() {
+async function openAccountantInvoices(invoiceFields) {
   const { owner, store } = await createInvoiceTeam(server);
-  const invoice = await uploadInvoice(owner, store);
+  const invoice = await uploadInvoice(owner, store, invoiceFields);
   const device = await launchSignedInApp(server, await addMember(owner, 'accountant', [store]), store);
   await pressControls('Finance', 'Invoices');
-  return { invoice, sharedItems: device.adapters.sharing.sharedItems };
+  return { invoice, connectivity: device.adapters.connectivity, sharedItems: device.adapters.sharing.sharedItems };
 }
 
 const getText = ({ bytes }) => Buffer.from(bytes).toString();
@@ -41,4 +41,22 @@ test('sharing a month without invoices says so', async () => {
   await pressControls("Share a month's XML", 'January 2026');
 
   expect(await screen.findByText('This store has no invoices issued in that month.')).toBeOnTheScreen();
+});
+
+test("a cancelled invoice's XML is named as cancelled", async () => {
+  const { invoice, sharedItems } = await openAccountantInvoices({ protocolCode: 101 });
+
+  await pressControls(/Laticínios Serra Azul/, 'Share XML');
+
+  await waitFor(() => expect(sharedItems).toMatchObject([{ fileName: `${invoice.accessKey}-Cancelled.xml` }]));
+});
+
+test('sharing a month offline says that the server cannot be reached', async () => {
+  const { connectivity } = await openAccountantInvoices();
+  await screen.findByText(/Laticínios Serra Azul/);
+  act(() => connectivity.setOnline(false));
+
+  await pressControls("Share a month's XML", 'March 2026');
+
+  expect(await screen.findByText(/^Could not reach the server/)).toBeOnTheScreen();
 });

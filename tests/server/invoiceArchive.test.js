@@ -4,7 +4,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { addMember } from '../../dev/demo/accounts.js';
 import { uploadInvoice, uploadXml } from '../../dev/demo/invoices.js';
 import { buildEventXml, buildInvoiceFields, buildInvoiceXml, buildSummaryXml } from '../../dev/fakes/invoiceXml.js';
-import { createInvoiceTeam } from '../support/invoiceTeam.js';
+import { createInvoiceTeam, UNRELATED_TAX_ID } from '../support/invoiceTeam.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 
 const server = await setUpTestServer();
@@ -35,16 +35,73 @@ test("the archive's month begins and ends in the store's time zone", async () =>
   assert.deepEqual(await listFileNames(owner, store), invoices.slice(1, 3).map(getFileName));
 });
 
-test('summaries and cancelled invoices have their own directories', async () => {
+test('a summary has its own directory', async () => {
   const { owner, store } = await createInvoiceTeam(server);
-  const summary = await uploadXml(owner, store, buildSummaryXml(buildFields(1)));
-  const cancelledInvoice = await uploadXml(owner, store, buildInvoiceXml(buildFields(2)));
-  await uploadXml(owner, store, buildEventXml(buildFields(2)));
+  const { accessKey } = await uploadXml(owner, store, buildSummaryXml(buildFields(1)));
 
-  assert.deepEqual(await listFileNames(owner, store), [
-    `resumos/${summary.accessKey}.xml`,
-    `canceladas/${cancelledInvoice.accessKey}.xml`,
-  ]);
+  assert.deepEqual(await listFileNames(owner, store), [`resumos/${accessKey}.xml`]);
+});
+
+test('a cancelled invoice is named as such, beside its cancellation event', async () => {
+  const { owner, store } = await createInvoiceTeam(server);
+  const [invoiceXml, eventXml] = [buildInvoiceXml(buildFields(1)), buildEventXml(buildFields(1))];
+  const { accessKey } = await uploadXml(owner, store, invoiceXml);
+  await uploadXml(owner, store, eventXml);
+
+  const files = await readArchive(owner, store);
+
+  assert.deepEqual(
+    Object.entries(files).map(([name, bytes]) => [name, strFromU8(bytes)]),
+    [
+      [`canceladas/${accessKey}-cancelada.xml`, invoiceXml],
+      [`canceladas/${accessKey}-evento-de-cancelamento.xml`, eventXml],
+    ],
+  );
+});
+
+test("an invoice that its own protocol cancels is named as such, in the user's language", async () => {
+  const { owner, store } = await createInvoiceTeam(server);
+  await owner.put('/me', { locale: 'en' });
+  const { accessKey } = await uploadXml(owner, store, buildInvoiceXml({ ...buildFields(1), protocolCode: 101 }));
+
+  assert.deepEqual(await listFileNames(owner, store), [`cancelled/${accessKey}-cancelled.xml`]);
+});
+
+test("the archive omits another company's cancellation of the same access key", async () => {
+  const [team, otherTeam] = await Promise.all([createInvoiceTeam(server), createInvoiceTeam(server)]);
+  const xml = buildInvoiceXml({ ...buildFields(1), protocolCode: 101 });
+  const { accessKey } = await uploadXml(team.owner, team.store, xml);
+  await uploadXml(otherTeam.owner, otherTeam.store, buildEventXml(buildFields(1)));
+
+  assert.deepEqual(await listFileNames(team.owner, team.store), [`canceladas/${accessKey}-cancelada.xml`]);
+});
+
+test('the archive omits a cancellation that does not apply to the store', async () => {
+  const { owner, store, branch } = await createInvoiceTeam(server);
+  await uploadXml(await addMember(owner, 'manager', [branch]), branch, buildEventXml(buildFields(1)));
+  const invoice = await uploadXml(owner, store, buildInvoiceXml(buildFields(1)));
+
+  assert.deepEqual(await listFileNames(owner, store), [getFileName(invoice)]);
+});
+
+for (const [description, fields] of [
+  ['a test invoice', { environment: 2 }],
+  ["another recipient's invoice", { recipientTaxId: UNRELATED_TAX_ID }],
+]) {
+  test(`${description} that nobody has confirmed is apart from the valid ones`, async () => {
+    const { owner, store } = await createInvoiceTeam(server);
+    const { accessKey } = await uploadXml(owner, store, buildInvoiceXml({ ...buildFields(1), ...fields }));
+
+    assert.deepEqual(await listFileNames(owner, store), [`a-conferir/${accessKey}.xml`]);
+  });
+}
+
+test("an owner gets a deleted store's archive", async () => {
+  const { owner, branch } = await createInvoiceTeam(server);
+  const invoice = await uploadInvoice(owner, branch, { issuedAt: buildFields(1).issuedAt });
+  await owner.delete(`/stores/${branch.id}`);
+
+  assert.deepEqual(await listFileNames(owner, branch), [getFileName(invoice)]);
 });
 
 test("the archive omits another store's invoices", async () => {
@@ -64,10 +121,11 @@ test('a month whose only invoice is deleted returns 404 no_invoices', async () =
   await assert.rejects(owner.get(getArchivePath(store)), /404.*no_invoices/);
 });
 
-test('a lost file returns 404 instead of an incomplete archive', async () => {
+test('a lost file is named in the archive, which has the rest of the month', async () => {
   const { owner, store } = await createInvoiceTeam(server);
-  const { id } = await uploadXml(owner, store, buildInvoiceXml(buildFields(1)));
+  const { id, accessKey } = await uploadXml(owner, store, buildInvoiceXml(buildFields(1)));
+  const invoice = await uploadXml(owner, store, buildInvoiceXml(buildFields(2)));
   await server.pool.query("UPDATE invoices SET xml_key = 'lost.xml' WHERE id = $1", [id]);
 
-  await assert.rejects(owner.get(getArchivePath(store)), /404.*not_found/);
+  assert.deepEqual(await listFileNames(owner, store), [`xml-faltando/${accessKey}.txt`, getFileName(invoice)]);
 });

@@ -6,9 +6,11 @@ import { test } from 'node:test';
 import pino from 'pino';
 import sharp from 'sharp';
 import { buildAnswer, PHOTO_TASK, uploadPhoto } from '../../dev/demo/checklists.js';
+import { uploadInvoice } from '../../dev/demo/invoices.js';
 import { getPhotoKey } from '../../server/modules/media/keys.js';
 import { prepareMediaStorage } from '../../server/modules/media/volume.js';
 import { createScheduledChecklist } from '../support/checklists.js';
+import { createInvoiceTeam } from '../support/invoiceTeam.js';
 import { JPEG } from '../support/photos.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 import { TEST_START_TIME } from '../support/team.js';
@@ -113,6 +115,14 @@ test('an upgrade removes the temporary files that were left beside photos', asyn
   await server.runJobs();
 
   assert.deepEqual(await readdir(path.dirname(photoPath)), [path.basename(photoPath)]);
+});
+
+test("an invoice archive of an unmounted volume fails instead of naming the month's files as lost", async (testContext) => {
+  const { owner, store } = await createInvoiceTeam(server);
+  await uploadInvoice(owner, store);
+  await unmountVolume(testContext);
+
+  await assert.rejects(owner.get(`/invoices/archive?store=${store.id}&month=2026-03`));
 });
 
 test("a killed process's staged file is removed, and a recent one is kept", async () => {

@@ -1,18 +1,34 @@
 import { promisify } from 'node:util';
+import { needsReview } from '@prumo/domain/invoices';
 import { addMonths, getInstant } from '@prumo/domain/time';
 import ZipStream from 'zip-stream';
 import { findRow } from '../../database/rows.js';
-import { HttpError, NotFoundError } from '../../http/errors.js';
+import { HttpError } from '../../http/errors.js';
 import { listInvoiceFiles } from './queries.js';
 
-// The XML of a cancelled invoice still reads as authorized, so its directory has to state the status.
+// The XML of a cancelled invoice still reads as authorized, so its path has to state the status.
 const DIRECTORY_NAMES = {
-  'pt-BR': { complete: 'notas', summary: 'resumos', cancelled: 'canceladas', denied: 'denegadas' },
-  en: { complete: 'invoices', summary: 'summaries', cancelled: 'cancelled', denied: 'denied' },
+  'pt-BR': {
+    complete: 'notas',
+    summary: 'resumos',
+    review: 'a-conferir',
+    cancelled: 'canceladas',
+    denied: 'denegadas',
+    missing: 'xml-faltando',
+  },
+  en: {
+    complete: 'invoices',
+    summary: 'summaries',
+    review: 'needs-review',
+    cancelled: 'cancelled',
+    denied: 'denied',
+    missing: 'missing-xml',
+  },
 };
-
-export const createMissingXmlError = (invoice) =>
-  new NotFoundError(`The XML of invoice ${invoice.id} is missing from the media directory`);
+const FILE_NAME_SUFFIXES = {
+  'pt-BR': { cancelled: '-cancelada', denied: '-denegada', cancellation: '-evento-de-cancelamento' },
+  en: { cancelled: '-cancelled', denied: '-denied', cancellation: '-cancellation-event' },
+};
 
 /** Lists the invoices that were issued in `month`, in the time zone of their store. */
 async function listMonthInvoices(pool, storeId, month) {
@@ -21,25 +37,40 @@ async function listMonthInvoices(pool, storeId, month) {
   return listInvoiceFiles(pool, storeId, { issuedFrom: getMonthStart(0), issuedBefore: getMonthStart(1) });
 }
 
-/** Each entry waits for the reader of `archive`, so one file is in memory at a time. */
-async function writeEntries(archive, mediaStorage, invoices, locale) {
+/** Lists the XML of `invoice` and that of its cancellation, if one is stored. */
+function listInvoiceEntries(invoice, locale) {
+  const { accessKey, status, issuedAt, xmlKey, cancellationXmlKey } = invoice;
+  const directoryName = DIRECTORY_NAMES[locale][status === 'complete' && needsReview(invoice) ? 'review' : status];
+  const buildEntry = (mediaKey, suffix = '') => ({ mediaKey, directoryName, baseName: accessKey + suffix, issuedAt });
+  const suffixes = FILE_NAME_SUFFIXES[locale];
+  return [
+    buildEntry(xmlKey, suffixes[status]),
+    ...(cancellationXmlKey ? [buildEntry(cancellationXmlKey, suffixes.cancellation)] : []),
+  ];
+}
+
+/**
+ * Each entry waits for the reader of `archive`, so one file is in memory at a time. An empty file names each XML that
+ * the media directory has lost, so that the rest of the month can still be shared.
+ */
+async function writeEntries(archive, mediaStorage, entries, locale) {
   const addEntry = promisify(archive.entry).bind(archive);
-  for (const { xmlKey, status, accessKey, issuedAt } of invoices) {
-    const name = `${DIRECTORY_NAMES[locale][status]}/${accessKey}.xml`;
-    await addEntry(await mediaStorage.findFile(xmlKey), { name, date: issuedAt });
+  for (const { mediaKey, directoryName, baseName, issuedAt } of entries) {
+    const xmlBytes = await mediaStorage.findFile(mediaKey);
+    const name = xmlBytes ? `${directoryName}/${baseName}.xml` : `${DIRECTORY_NAMES[locale].missing}/${baseName}.txt`;
+    await addEntry(xmlBytes ?? '', { name, date: issuedAt });
   }
   archive.finalize();
 }
 
-/** Returns a stream of a zip file with the XML of a store's `month`. Throws 404 if it has none, or a file is missing. */
+/** Returns a stream of a zip file with the XML of a store's `month`. Throws 404 if the month has no invoice. */
 export async function openInvoiceArchive({ pool, mediaStorage }, { storeId, month, locale }) {
   const invoices = await listMonthInvoices(pool, storeId, month);
-  if (invoices.length === 0)
+  if (invoices.length === 0) {
     throw new HttpError(404, 'no_invoices', `Store ${storeId} has no invoice of month ${month}`);
-  for (const invoice of invoices) {
-    if (!(await mediaStorage.hasFile(invoice.xmlKey))) throw createMissingXmlError(invoice);
   }
+  const entries = invoices.flatMap((invoice) => listInvoiceEntries(invoice, locale));
   const archive = new ZipStream();
-  writeEntries(archive, mediaStorage, invoices, locale).catch((error) => archive.destroy(error));
+  writeEntries(archive, mediaStorage, entries, locale).catch((error) => archive.destroy(error));
   return archive;
 }

@@ -33,10 +33,16 @@ export function listInvoices(client, storeIds, { issuedBefore, cursorIssuedAt, c
   return queryRows(client, invoicesSql, [storeIds, cursorIssuedAt, cursorId, limit + 1, issuedBefore]);
 }
 
+/** A cancelled invoice has the `cancellationXmlKey` of its stored event, if any, and SEFAZ's before an upload's. */
 export function listInvoiceFiles(client, storeId, { issuedFrom, issuedBefore }) {
   return queryRows(
     client,
-    `SELECT id, access_key, status, issued_at, xml_key FROM invoices
+    `SELECT access_key, status, issued_at, xml_key, review_reasons, confirmed_reasons, (
+       SELECT c.xml_key FROM invoice_cancellations c
+       WHERE i.status = 'cancelled' AND c.company_id = i.company_id AND c.access_key = i.access_key
+       ORDER BY c.uploaded_by_user_id NULLS FIRST LIMIT 1
+     ) AS cancellation_xml_key
+     FROM invoices i
      WHERE store_id = $1 AND deleted_at IS NULL AND issued_at >= $2 AND issued_at < $3
      ORDER BY issued_at, id`,
     [storeId, issuedFrom, issuedBefore],

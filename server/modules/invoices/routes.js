@@ -12,7 +12,7 @@ import { requireRowRole, requireScopeRole, requireStoreRole } from '../../http/p
 import { sendStream } from '../../http/sendStream.js';
 import { readUploadedFile } from '../../http/upload.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
-import { createMissingXmlError, openInvoiceArchive } from './archive.js';
+import { openInvoiceArchive } from './archive.js';
 import { addCertificateRoutes } from './certificates/routes.js';
 import { requireUndeletedInvoice } from './guards.js';
 import { getImportStatus } from './imports/status.js';
@@ -76,7 +76,7 @@ export function addInvoiceRoutes(router, dependencies) {
   router.get('/invoices/:id/xml', authorizeRequest(requireInvoiceReadAccess), async (request, response) => {
     const { xmlKey, accessKey } = requireUndeletedInvoice(request.row);
     const xmlBytes = await dependencies.mediaStorage.findFile(xmlKey);
-    if (!xmlBytes) throw createMissingXmlError(request.row);
+    if (!xmlBytes) throw new NotFoundError(`The XML of invoice ${request.row.id} is missing from the media directory`);
     response.attachment(`${accessKey}.xml`).send(xmlBytes);
   });
 

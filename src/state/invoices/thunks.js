@@ -39,8 +39,8 @@ function shareDownload(path, file) {
     adapters.sharing.shareFile({ ...file, bytes: await api.downloadFile(path) });
 }
 
-export function shareInvoiceXml({ id, accessKey }) {
-  return shareDownload(`/invoices/${id}/xml`, { fileName: `${accessKey}.xml`, mimeType: 'application/xml' });
+export function shareInvoiceXml({ id }, title) {
+  return shareDownload(`/invoices/${id}/xml`, { fileName: `${title}.xml`, mimeType: 'application/xml' });
 }
 
 /** Shares the XML of the invoices that were issued to `store` in `month`, as a zip file. */

@@ -26,6 +26,8 @@ export default function InvoiceScreen({ route }) {
   const isVoid = isInvoiceVoid(invoice);
   const isOpen = !isVoid && !invoice.convertedAt;
   const isEditable = isManagerRole(store.role) && !store.deletedAt;
+  // The XML of a cancelled invoice still reads as authorized.
+  const fileTitle = isVoid ? `${invoice.accessKey}-${t(`invoices.badges.${invoice.status}`)}` : invoice.accessKey;
 
   async function confirmReview() {
     const confirmation = {
@@ -81,7 +83,7 @@ export default function InvoiceScreen({ route }) {
           isCompact
           icon="share-variant-outline"
           label={t('invoices.shareXml')}
-          onPress={() => dispatch(shareInvoiceXml(invoice))}
+          onPress={() => dispatch(shareInvoiceXml(invoice, fileTitle))}
         />
         {isEditable && !invoice.convertedAt && (
           <>
