@@ -6,7 +6,16 @@ import claimFile from './claimFile.cjs';
 
 const TESTS_URL = new URL('../', import.meta.url);
 // These start first, so that no process is left with one at the end.
-const SLOWEST_FILE_PATHS = ['server/badInput.test.js', 'server/access.test.js', 'server/deletionRaces.test.js'];
+const SLOWEST_FILE_PATHS = [
+  'server/badInput.test.js',
+  'server/access.test.js',
+  'server/deployment.test.js',
+  'server/faults.test.js',
+  'server/deletionScan.test.js',
+  'server/deletionRaces.test.js',
+  'server/syncTracking.test.js',
+  'domain/labelLayout.test.js',
+];
 
 function listTestFiles(directoryName) {
   return readdirSync(new URL(directoryName, TESTS_URL), { recursive: true })
