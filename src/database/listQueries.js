@@ -16,15 +16,27 @@ export async function readList(connection, listKey, limit = NO_LIMIT) {
   };
 }
 
+async function isStoredList(connection, listKey, itemTexts) {
+  const rows = await connection.getAllAsync('SELECT data FROM list_items WHERE list_key = ? ORDER BY sort_index', [
+    listKey,
+  ]);
+  return rows.length === itemTexts.length && rows.every((row, index) => row.data === itemTexts[index]);
+}
+
 /** Stores a response, replacing the list unless `isNextPage`. */
 export async function writeList(connection, { listKey, records, nextCursor, fetchedAt, isNextPage }) {
   await connection.runAsync('INSERT OR REPLACE INTO lists VALUES (?, ?, ?)', [listKey, nextCursor, fetchedAt]);
-  if (!isNextPage) await connection.runAsync('DELETE FROM list_items WHERE list_key = ?', [listKey]);
+  const itemTexts = records.map((record) => JSON.stringify(record));
+  if (!isNextPage) {
+    // Most refreshes return the stored items, and reading those is several times faster than writing them.
+    if (await isStoredList(connection, listKey, itemTexts)) return;
+    await connection.runAsync('DELETE FROM list_items WHERE list_key = ?', [listKey]);
+  }
   await connection.runAsync(
     `INSERT OR REPLACE INTO list_items
      SELECT ?1, value ->> 'id', key + (SELECT coalesce(max(sort_index), 0) + 1 FROM list_items WHERE list_key = ?1), value
      FROM json_each(?2)`,
-    [listKey, JSON.stringify(records)],
+    [listKey, `[${itemTexts.join(',')}]`],
   );
 }
 

@@ -32,3 +32,25 @@ test('loadNextPage reads the remaining cached records without a connection', asy
 
   expect(selectList(getState(), SOURCE).records).toHaveLength(2);
 });
+
+test('a refresh with an unchanged response keeps the same records', async () => {
+  const { owner } = await createTeam(server);
+  const { dispatch, getState } = (await (await createDevice(server)).signIn(owner)).reduxStore;
+  await dispatch(refreshList(SOURCE));
+  const { records } = selectList(getState(), SOURCE);
+
+  await dispatch(refreshList(SOURCE));
+
+  expect(selectList(getState(), SOURCE).records).toBe(records);
+});
+
+test('a refresh stores a response that differs in one field', async () => {
+  const { owner, store } = await createTeam(server);
+  const { dispatch, getState } = (await (await createDevice(server)).signIn(owner)).reduxStore;
+  await dispatch(refreshList(SOURCE));
+  await owner.put(`/stores/${store.id}`, { name: 'Paulista' });
+
+  await dispatch(refreshList(SOURCE));
+
+  expect(selectList(getState(), SOURCE).records.map(({ name }) => name)).toContain('Paulista');
+});

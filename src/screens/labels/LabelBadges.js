@@ -1,4 +1,4 @@
-import { countOutcomes, getLabelStatus, listUnprintedCopyNumbers } from '@prumo/domain/labels';
+import { countOutcomes, listUnprintedCopyNumbers } from '@prumo/domain/labels';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../components/Badge';
 import Row from '../../components/Row';
@@ -14,9 +14,8 @@ export const STATUS_STYLES = {
   cleared: { color: 'missed', icon: 'archive-outline' },
 };
 
-export default function LabelBadges({ label, now }) {
+export default function LabelBadges({ label, status }) {
   const { t } = useTranslation();
-  const status = getLabelStatus(label, now);
   const outcomeCounts = countOutcomes(label);
 
   function renderOutcome([outcome, count]) {

@@ -1,4 +1,5 @@
 import { addMilliseconds, DAY_MS } from '@prumo/domain/time';
+import isDeepEqual from 'fast-deep-equal';
 import { deleteLists, readList, writeList } from '../../database/listQueries';
 import { reportUnexpectedError, serializeError } from '../../utils/AppError';
 import { selectAccessLossCount } from '../sync/slice';
@@ -28,7 +29,10 @@ export async function fetchRecords(api, source, startCursor, minRecordCount = 0)
 function reloadList(listKey, limit) {
   return async (dispatch, getState, { database }) => {
     const list = await database.runTransaction((connection) => readList(connection, listKey, limit));
-    dispatch(listLoaded({ listKey, list }));
+    // The same objects let a screen skip rendering their rows again.
+    const shownRecords = getState().lists[listKey]?.records;
+    const records = isDeepEqual(list.records, shownRecords) ? shownRecords : list.records;
+    dispatch(listLoaded({ listKey, list: { ...list, records } }));
   };
 }
 

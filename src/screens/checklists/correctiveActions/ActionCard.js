@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import Card from '../../../components/Card';
 import useNow from '../../../hooks/useNow';
 import { getActionColor } from './ActionBadges';
 import ActionSummary from './ActionSummary';
 
-export default function ActionCard({ action, showsStore = false }) {
+function ActionCard({ action, showsStore = false }) {
   const navigation = useNavigation();
   const now = useNow();
   return (
@@ -16,3 +17,5 @@ export default function ActionCard({ action, showsStore = false }) {
     </Card>
   );
 }
+
+export default memo(ActionCard);

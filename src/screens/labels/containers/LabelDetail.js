@@ -42,7 +42,8 @@ export default function LabelDetail({ label, store, scannedNumber }) {
   const copyNumbers = openNumbers.filter((copyNumber) => chosenNumbers?.includes(copyNumber) ?? true);
   const containers = copyNumbers.map((copyNumber) => ({ label, copyNumber }));
   const outcomes = label.outcomes.filter((outcome) => !outcome.undoneAt);
-  const isExpired = getLabelStatus(label, now) === 'expired';
+  const status = getLabelStatus(label, now);
+  const isExpired = status === 'expired';
   const unprintedCount = listUnprintedCopyNumbers(label).length;
   const printCount = isExpired || !canAct ? 0 : unprintedCount || copyNumbers.length;
 
@@ -66,7 +67,7 @@ export default function LabelDetail({ label, store, scannedNumber }) {
       <ScrollContent>
         {isExpired && <Banner variant="error" message={t('labels.detail.expired')} />}
         <Card>
-          <LabelBadges label={label} now={now} />
+          <LabelBadges label={label} status={status} />
           {label.copyCount > 1 && openNumbers.length > 0 && (
             <ChipsField
               label={t('labels.detail.chosenContainers', { count: copyNumbers.length, total: openNumbers.length })}

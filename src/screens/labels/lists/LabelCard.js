@@ -1,5 +1,6 @@
 import { getLabelStatus, listOpenCopyNumbers, listUnprintedCopyNumbers } from '@prumo/domain/labels';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -10,15 +11,13 @@ import useFormatters from '../../../hooks/useFormatters';
 import { selectRecord } from '../../../state/records/selectors';
 import LabelBadges, { STATUS_STYLES } from '../LabelBadges';
 
-/** A recorded label in a list. `action` is an IconButton beside it. `showsOrigin` adds its store, brand and lot. */
-export default function LabelCard({ label, now, action, showsOrigin = false, onPress }) {
+function StatusCard({ label, status, action, showsOrigin = false, onPress }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDateTime, formatPersonName } = useFormatters();
   const store = useSelector((state) => selectRecord(state, 'store', label.storeId));
   if (!store) return null;
 
-  const status = getLabelStatus(label, now);
   const expiry = t('labels.expiry', { time: formatDateTime(label.expiresAt, store.timezone) });
   const details = [
     label.copyCount > 1 && t('labels.copyCount', { count: label.copyCount }),
@@ -54,11 +53,19 @@ export default function LabelCard({ label, now, action, showsOrigin = false, onP
         <AppText variant="caption" numberOfLines={1} style={styles.details}>
           {details.filter(Boolean).join(' · ')}
         </AppText>
-        <LabelBadges label={label} now={now} />
+        <LabelBadges label={label} status={status} />
       </Touchable>
       {action}
     </Card>
   );
+}
+
+// `now` differs in each render of a list, whereas a label's status rarely does.
+const MemoizedStatusCard = memo(StatusCard);
+
+/** A recorded label in a list. `action` is an IconButton beside it. `showsOrigin` adds its store, brand and lot. */
+export default function LabelCard({ now, ...cardProps }) {
+  return <MemoizedStatusCard status={getLabelStatus(cardProps.label, now)} {...cardProps} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../../components/AppText';
 import Card from '../../../../components/Card';
@@ -7,7 +8,7 @@ import Row from '../../../../components/Row';
 import useFormatters from '../../../../hooks/useFormatters';
 import { getScoreColor } from './ScoreBadge';
 
-export default function ScoreRunCard({ score, timezone }) {
+function ScoreRunCard({ score, timezone }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDateTime, formatPersonName } = useFormatters();
@@ -27,3 +28,5 @@ export default function ScoreRunCard({ score, timezone }) {
     </Card>
   );
 }
+
+export default memo(ScoreRunCard);

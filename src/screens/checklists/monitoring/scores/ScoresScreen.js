@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import CardList from '../../../../components/CardList';
@@ -29,7 +29,7 @@ export default function ScoresScreen({ route }) {
   const [store, setStore] = useState({ id: storeId, name: storeName, timezone });
   const periodChoice = usePeriodChoice(route.params, INITIAL_DAY_COUNT);
   const list = useList(getScoresSource(store.id, templateId, periodChoice.period));
-  const scores = list.records.filter((score) => score.scorePercent !== null);
+  const scores = useMemo(() => list.records.filter((score) => score.scorePercent !== null), [list.records]);
 
   const header = (
     <>

@@ -1,4 +1,5 @@
 import { computeScoreStatistics } from '@prumo/domain/checklists';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import MetricTiles from '../MetricTiles';
 import TrendChart from '../TrendChart';
@@ -7,7 +8,7 @@ import TrendChart from '../TrendChart';
 const PERCENT_TICKS = [0, 25, 50, 75, 100];
 
 /** The statistics and chart of one or more `scores`, oldest first. */
-export default function ScoresSummary({ scores, timezone }) {
+function ScoresSummary({ scores, timezone }) {
   const { t } = useTranslation();
   const { latestPercent, meanPercent, minPercent } = computeScoreStatistics(scores);
   return (
@@ -28,3 +29,5 @@ export default function ScoresSummary({ scores, timezone }) {
     </>
   );
 }
+
+export default memo(ScoresSummary);
