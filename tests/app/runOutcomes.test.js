@@ -10,6 +10,7 @@ import {
   startUnscheduledRun,
 } from '../../dev/demo/checklists';
 import { extendRun } from '../../src/state/checklists/runActions';
+import { selectRecords } from '../../src/state/records/selectors';
 import { createScheduledChecklist } from '../support/checklists';
 import { toInstant } from '../support/runTimeline';
 import { answerReading, finishOpenRun, typeReading } from './support/checklists';
@@ -141,6 +142,23 @@ test("a finish that arrives after a colleague's is reported once, and leaves not
 
   expect(await getStoredRun()).toMatchObject({ conflictingCount: 1 });
   expect(screen.queryByText(/They were kept as extra answers/)).not.toBeOnTheScreen();
+});
+
+test("answers that counted are not reported as extra when a colleague's finish arrives before the user's", async () => {
+  const { device, manager, runId } = await launchRunApp('staff');
+  device.adapters.connectivity.setOnline(false);
+  await pressControl('Abertura');
+  await answerReading('4');
+  await finishOpenRun();
+  device.adapters.http.setInterceptor(async (url, init, sendRequest) => {
+    if (url.endsWith('/finish')) await manager.post(`/runs/${runId}/close`, {});
+    return sendRequest();
+  });
+
+  device.adapters.connectivity.setOnline(true);
+  await waitUntilSynced(device.session);
+
+  expect(selectRecords(device.session.reduxStore.getState(), 'extraAnswerNotice')).toEqual([]);
 });
 
 test('an unscheduled run that was started by mistake is cancelled from Tasks', async () => {

@@ -1,7 +1,7 @@
 import { ConflictError } from '../../http/errors.js';
 
-export function createFinishedError(runId, finishId) {
-  return new ConflictError('run_already_finished', `Run ${runId} is already finished`, { finishId });
+export function createFinishedError(runId, finishId, details) {
+  return new ConflictError('run_already_finished', `Run ${runId} is already finished`, { finishId, ...details });
 }
 
 export function createIncompleteError(runId, unansweredTasks) {

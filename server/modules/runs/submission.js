@@ -54,7 +54,10 @@ export async function submitAnswers(dependencies, member, target, body) {
 /** Finishes the run. A rejected finish throws after the commit, so the answers that came with it are kept. */
 export async function finishRun(dependencies, member, target, body) {
   const { run, previousFinishId, unansweredTasks } = await receiveSubmission(dependencies, member, target, body);
-  if (previousFinishId) throw createFinishedError(run.id, previousFinishId);
+  if (previousFinishId) {
+    const hasConflictingAnswers = run.answers.some((answer) => answer.isConflicting);
+    throw createFinishedError(run.id, previousFinishId, { hasConflictingAnswers });
+  }
   if (unansweredTasks.length > 0) throw createIncompleteError(run.id, unansweredTasks);
   return run;
 }

@@ -125,8 +125,8 @@ export const buildFinishOperation = defineOperation({
   supersedesOperation: () => true,
   // When someone else finished first, the server has kept this user's answers, so nothing is left to send.
   isAlreadyApplied: (_payload, error) => error.code === 'run_already_finished',
-  listNoticeChanges({ run: { id, name, date }, finishId, answerIds }, error) {
-    const hasExtraAnswers = error.details.finishId !== finishId && answerIds.length > 0;
+  listNoticeChanges({ run: { id, name, date }, finishId, answerIds }, { details }) {
+    const hasExtraAnswers = details.finishId !== finishId && answerIds.length > 0 && details.hasConflictingAnswers;
     return hasExtraAnswers ? [{ type: 'extraAnswerNotice', id, record: { id, name, date } }] : [];
   },
   isVisibleTo: isRunVisibleTo,
