@@ -123,6 +123,15 @@ test('a delayed task stays closed, with a reminder, until its time', async () =>
   expect(await screen.findByLabelText('Decimal comma')).toBeOnTheScreen();
 });
 
+test('Tasks says when the delayed task of a waiting run opens', async () => {
+  await openRun(buildCoolingTasks());
+
+  await answerReading('4');
+  await pressControl('Come back later');
+
+  expect(await screen.findByText(/^The next task opens at 09:0\d/)).toBeOnTheScreen();
+});
+
 test('a run is finished on the server when the store has no equipment of the kind that a task asks for', async () => {
   const checklist = await createScheduledChecklist(server, { tasks: [FRIDGE_TASK, CHECK_TASK], startTime: '07:00' });
   await createEquipment(checklist.manager, checklist.store, { name: 'Freezer 1', kind: 'freezer' });

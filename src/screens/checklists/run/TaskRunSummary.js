@@ -1,5 +1,5 @@
-import { isRunOutstanding } from '@prumo/domain/checklists';
-import { getLocalDate } from '@prumo/domain/time';
+import { findNextTask, getTaskDelay, isRunOutstanding } from '@prumo/domain/checklists';
+import { getLocalDate, getLocalTime } from '@prumo/domain/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
@@ -14,10 +14,20 @@ import FinishTimingBadge from '../FinishTimingBadge';
 import ScoreBadge from '../monitoring/scores/ScoreBadge';
 import useRunTimeText from './useRunTimeText';
 
+function describeNextStep(t, run, now) {
+  if (!isRunOutstanding(run)) return null;
+  const nextTask = findNextTask(run, now);
+  if (!nextTask) return t('tasks.awaitsFinish');
+
+  const opensAt = getTaskDelay(nextTask, run)?.opensAt;
+  if (opensAt && opensAt > now) return t('tasks.nextTaskOpensAt', { time: getLocalTime(opensAt, run.timezone) });
+  return run.status === 'missed' ? t('tasks.canFinishLate') : null;
+}
+
 export default function TaskRunSummary({ run, now, onPress }) {
   const { t } = useTranslation();
   const describeRunTime = useRunTimeText(now);
-  const awaitsFinish = isRunOutstanding(run) && run.answeredCount === run.taskCount;
+  const nextStep = describeNextStep(t, run, now);
   // Yesterday's overnight run is listed beside today's run of the same name.
   const isFromYesterday = run.date !== getLocalDate(now, run.timezone) && run.status !== 'missed';
 
@@ -39,9 +49,9 @@ export default function TaskRunSummary({ run, now, onPress }) {
         </Fill>
         <AppText variant="caption">{t('evidence.answeredCount', { replace: run })}</AppText>
       </Row>
-      {(awaitsFinish || run.status === 'missed') && (
+      {nextStep && (
         <AppText variant="label" color="primary">
-          {t(awaitsFinish ? 'tasks.awaitsFinish' : 'tasks.canFinishLate')}
+          {nextStep}
         </AppText>
       )}
     </Touchable>

@@ -10,7 +10,11 @@ export default function useRunTimeText(now) {
 
   return function describeRunTime(run) {
     if (run.finishedAt) return t('tasks.finishedAt', { time: formatTime(run.finishedAt, run.timezone) });
-    if (!run.scheduleId) return t('tasks.unscheduled');
+    if (!run.scheduleId) {
+      return run.startedAt
+        ? t('tasks.unscheduledSince', { time: formatTime(run.startedAt, run.timezone) })
+        : t('tasks.unscheduled');
+    }
     if (run.excusedAt) return `${formatRunWindow(run)} · ${formatExcuse(run)}`;
     if (getRunStatus(run, now) !== 'late') return formatRunWindow(run);
 
