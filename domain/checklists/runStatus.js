@@ -42,14 +42,17 @@ export function getFinishTiming(run) {
   return Date.parse(run.finishReceivedAt) > Date.parse(earliestDueAt) + RECEIPT_TOLERANCE_MS ? 'unverified' : 'on_time';
 }
 
-/** Returns `run` with the fields that follow from its instants at `now`. */
-export function addRunStatus(run, now) {
+/** Returns the fields that follow from the instants of `run` at `now`. */
+export function computeStatusFields(run, now) {
   const timing = getFinishTiming(run);
   return {
-    ...run,
     status: getRunStatus(run, now),
     finishedLate: timing === 'late',
     finishedEarly: timing === 'early',
     isFinishUnverified: timing === 'unverified',
   };
+}
+
+export function addRunStatus(run, now) {
+  return { ...run, ...computeStatusFields(run, now) };
 }

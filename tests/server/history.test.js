@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { addDays } from '@prumo/domain/time';
 import sharp from 'sharp';
 import { addMember } from '../../dev/demo/accounts.js';
 import { NUMBER_TASK, uploadPhoto } from '../../dev/demo/checklists.js';
@@ -42,6 +43,19 @@ for (const [query, expectedDates] of Object.entries(EXPECTED_DATES_BY_QUERY)) {
     assert.deepEqual(await listDates(query), expectedDates);
   });
 }
+
+test('GET /runs returns a long page newest first, each run with its own answers', async () => {
+  const checklist = await createScheduledChecklist(server);
+  await finishRunAt(checklist, '2026-03-02T07:00', { value: 4 });
+  await server.runJobsAt('2026-04-30T09:00:00-03:00');
+
+  const { items } = await checklist.manager.get('/runs?from=2026-03-01&include=answers');
+
+  assert.deepEqual(
+    items.map((run) => [run.date, run.answers.length]),
+    Array.from({ length: 60 }, (_value, index) => [addDays('2026-04-30', -index), index === 59 ? 1 : 0]),
+  );
+});
 
 test('GET /runs with exclude=upcoming lists an unanswered run only from its start time', async () => {
   const { manager } = await createScheduledChecklist(server);

@@ -149,22 +149,21 @@ function buildScans(filter, bindValue) {
 }
 
 /**
- * Returns the ids of up to `limit + 1` runs of `storeIds`, newest first. `assignee` is a member, `search` is normalized
- * text, and `cursorValues` is a run's date, startAt and id.
+ * Returns `{id, date, startAt}` of up to `limit + 1` runs of `storeIds`, newest first. `assignee` is a member, `search`
+ * is normalized text, and `cursorValues` is a run's date, startAt and id.
  */
-export async function listRunIds(client, filter) {
+export function listRunKeys(client, filter) {
   const values = [filter.storeIds];
   const bindValue = (value) => `$${values.push(value)}`;
-  const rows = await queryRows(
+  return queryRows(
     client,
     `WITH scope_companies AS (SELECT DISTINCT company_id FROM stores WHERE id = ANY($1)),
        matching_versions AS (
          SELECT v.template_id, v.version
          FROM scope_companies JOIN templates t USING (company_id) JOIN template_versions v ON v.template_id = t.id
          WHERE strpos(v.search_name, ${bindValue(filter.search)}) > 0)
-     SELECT id FROM ((${buildScans(filter, bindValue).join(') UNION (')})) matches
+     SELECT id, date, start_at FROM ((${buildScans(filter, bindValue).join(') UNION (')})) matches
      ${NEWEST_FIRST} LIMIT ${bindValue(filter.limit + 1)}`,
     values,
   );
-  return rows.map((row) => row.id);
 }

@@ -1,29 +1,44 @@
 import { isMonitoringRole } from '@prumo/domain/access';
-import { addRunStatus, groupAnswers } from '@prumo/domain/checklists';
+import { groupAnswers } from '@prumo/domain/checklists';
 import { normalizeText } from '@prumo/domain/input';
 import { addDays, getLocalDate } from '@prumo/domain/time';
 import { dateSchema, idSchema, instantSchema } from '@prumo/domain/validation';
 import { buildPage, parseCursor } from '../../database/pagination.js';
 import { findRow } from '../../database/rows.js';
-import { listRunIds } from './historyQueries.js';
+import { listRunKeys } from './historyQueries.js';
 import { findRunSummary, listRunAnswers, listRunSummaries } from './readingQueries.js';
 import { completeRunSummaries } from './summaries.js';
 
-async function addAnswers(pool, runs, isMonitoring) {
+// Building a batch of runs and their answers blocks every other request.
+const RUN_BATCH_SIZE = 50;
+
+async function assignAnswers(pool, runs, isMonitoring) {
   const answersByRunId = new Map(runs.map((run) => [run.id, []]));
   for (const answer of await listRunAnswers(pool, [...answersByRunId.keys()], { includesAlerts: isMonitoring })) {
     answersByRunId.get(answer.runId).push(answer);
   }
   const hiddenGroups = !isMonitoring && { previousAnswers: [], conflictingAnswers: [] };
-  return runs.map((run) => ({ ...run, ...groupAnswers(answersByRunId.get(run.id)), ...hiddenGroups }));
+  for (const run of runs) Object.assign(run, groupAnswers(answersByRunId.get(run.id)), hiddenGroups);
 }
 
 export async function getRun({ pool, clock }, member, runId) {
-  const [row] = await completeRunSummaries(pool, [await findRunSummary(pool, runId)], { includesTasks: true });
-  const summary = addRunStatus(row, clock.now().toISOString());
-  const [run] = await addAnswers(pool, [summary], isMonitoringRole(member.role));
+  const row = await findRunSummary(pool, runId);
+  const [run] = await completeRunSummaries(pool, [row], { includesTasks: true, now: clock.now().toISOString() });
+  await assignAnswers(pool, [run], isMonitoringRole(member.role));
   const { lat, lng, radiusM } = await findRow(pool, 'stores', run.storeId);
   return { ...run, storePosition: lat === null ? null : { lat, lng, radiusM } };
+}
+
+async function loadRuns(pool, runIds, { includesAnswers, isMonitoring, now }) {
+  const runs = [];
+  for (let offset = 0; offset < runIds.length; offset += RUN_BATCH_SIZE) {
+    const batchIds = runIds.slice(offset, offset + RUN_BATCH_SIZE);
+    const rows = await listRunSummaries(pool, batchIds, { includesTasks: includesAnswers });
+    const batch = await completeRunSummaries(pool, rows, { includesTasks: includesAnswers, now });
+    if (includesAnswers) await assignAnswers(pool, batch, isMonitoring);
+    runs.push(...batch);
+  }
+  return runs;
 }
 
 /** Without dates or history filters, one store's list is its today, with yesterday's overnight runs. */
@@ -40,7 +55,7 @@ export async function listRuns({ pool, clock }, member, storeIds, query) {
   const now = clock.now().toISOString();
   const isMonitoring = !member || isMonitoringRole(member.role);
   const includesAnswers = query.include === 'answers';
-  const runIds = await listRunIds(pool, {
+  const runKeys = await listRunKeys(pool, {
     ...query,
     ...(await resolvePeriod(pool, query, now)),
     storeIds,
@@ -50,10 +65,7 @@ export async function listRuns({ pool, clock }, member, storeIds, query) {
     cursorValues: parseCursor(query.cursor, [dateSchema, instantSchema, idSchema]),
     excludesUpcoming: query.exclude === 'upcoming',
   });
-  const rows = await listRunSummaries(pool, runIds, { includesTasks: includesAnswers });
-
-  const { items, nextCursor } = buildPage(rows, query.limit, (run) => [run.date, run.startAt, run.id]);
-  const summaries = await completeRunSummaries(pool, items, { includesTasks: includesAnswers });
-  const runs = summaries.map((run) => addRunStatus(run, now));
-  return { items: includesAnswers ? await addAnswers(pool, runs, isMonitoring) : runs, nextCursor };
+  const { items, nextCursor } = buildPage(runKeys, query.limit, ({ date, startAt, id }) => [date, startAt, id]);
+  const runIds = items.map(({ id }) => id);
+  return { items: await loadRuns(pool, runIds, { includesAnswers, isMonitoring, now }), nextCursor };
 }
