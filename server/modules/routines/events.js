@@ -8,7 +8,6 @@ const AUDITED_FIELD_NAMES = [
   'assigneeRole',
   'weekdays',
   'monthDay',
-  'monthInterval',
   'startDate',
   'active',
   'allowStoreTimes',
@@ -21,6 +20,7 @@ export async function insertRoutineEvent(client, member, { previousRoutine, rout
     template: names.get(row.templateId),
     windows: row.windows.map(formatWindow),
     ...pickFields(row, AUDITED_FIELD_NAMES),
+    monthInterval: row.monthDay ? row.monthInterval : null,
   });
   const changes = listFieldChanges(previousRoutine ? getValues(previousRoutine) : {}, {
     ...getValues(routine),
