@@ -60,7 +60,7 @@ function createProject(platform, testMatch) {
 module.exports = {
   projects: [createProject('android', ALL_TESTS), createProject('ios', IOS_TESTS)],
   testTimeout: 120_000,
-  // Each worker has a server with 10 connections. PostgreSQL allows 100 by default, and `npm test` runs two parts at once.
+  // Each worker has a server with up to 10 connections. PostgreSQL allows 100 by default, for all parts of `npm test`.
   maxWorkers: Math.min(availableParallelism(), 4),
   // Jest gives a worker 500 ms to exit, and releasing its memory takes about 200 ms per GB.
   workerIdleMemoryLimit: '1200MB',
