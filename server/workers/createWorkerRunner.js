@@ -1,25 +1,24 @@
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 
-const IDLE_TIMEOUT_MS = 30_000;
-// V8's default of 48 MB stays resident after one large file.
-const YOUNG_GENERATION_MB = 12;
+const DEFAULT_IDLE_TIMEOUT_MS = 30_000;
 
 export class WorkerTimeoutError extends Error {}
 
 /**
  * Returns `runTask(input)`, which calls the default export of the module at `workerUrl` on a worker thread, one task
  * at a time. A task that runs longer than `timeoutMs` is terminated and rejects with WorkerTimeoutError.
- * One whose heap exceeds the optional `maxHeapMb` rejects with the code ERR_WORKER_OUT_OF_MEMORY.
- * The thread starts on demand and ends when idle, which frees its memory.
+ * One whose heap exceeds the optional `maxHeapMb` rejects with the code ERR_WORKER_OUT_OF_MEMORY, unless the process
+ * has --max-old-space-size, which replaces the limit of every thread.
+ * The thread starts on demand and ends after `idleTimeoutMs` without a task, which frees its memory.
  */
-export function createWorkerRunner(workerUrl, { timeoutMs, maxHeapMb }) {
+export function createWorkerRunner(workerUrl, { timeoutMs, maxHeapMb, idleTimeoutMs = DEFAULT_IDLE_TIMEOUT_MS }) {
   const pool = new Piscina({
     filename: workerUrl.href,
     minThreads: 0,
     maxThreads: 1,
-    idleTimeout: IDLE_TIMEOUT_MS,
-    resourceLimits: { maxOldGenerationSizeMb: maxHeapMb, maxYoungGenerationSizeMb: YOUNG_GENERATION_MB },
+    idleTimeout: idleTimeoutMs,
+    resourceLimits: { maxOldGenerationSizeMb: maxHeapMb },
   });
   // Tasks wait here instead of in the pool, so that waiting does not count towards their timeout.
   const limitConcurrency = pLimit(1);

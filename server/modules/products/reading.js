@@ -11,7 +11,7 @@ export async function addScopeFlags(client, member, products) {
   if (!isManagerRole(member.role)) return products;
   const productIds = products.map((product) => product.id);
   const sharedIds = member.role === 'owner' ? new Set() : await findIdsUsedOutsideScope(client, member, productIds);
-  return products.map((product) => ({ ...product, isUsedOutsideScope: sharedIds.has(product.id) }));
+  return products.map((product) => ({ isUsedOutsideScope: sharedIds.has(product.id), ...product }));
 }
 
 export async function listStoreProducts({ pool }, member, storeId, page) {

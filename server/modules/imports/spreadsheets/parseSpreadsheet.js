@@ -3,8 +3,6 @@ import { findHeader, IMPORT_COLUMNS, MAX_IMPORT_ROW_COUNT, parseTable } from '@p
 import yauzl from 'yauzl';
 import { BadRequestError } from '../../../http/errors.js';
 import { createRowLimitError } from './limits.js';
-import { readCsv } from './readCsv.js';
-import { readWorkbook } from './readWorkbook.js';
 
 const UNSUPPORTED_EXTENSIONS = ['.xls', '.xlsb', '.ods', '.numbers', '.pdf'];
 
@@ -23,7 +21,9 @@ async function readTables(bytes, fileName, columns) {
   }
   // Some Android apps share a file under a name without its extension.
   const isWorkbook = extension === '.xlsx' || (await isZipArchive(bytes));
-  return isWorkbook ? readWorkbook(bytes) : [readCsv(bytes, columns)];
+  // Each reader's libraries take about 7 MB, so only the one in use is loaded.
+  if (isWorkbook) return (await import('./readWorkbook.js')).readWorkbook(bytes);
+  return [(await import('./readCsv.js')).readCsv(bytes, columns)];
 }
 
 /** Returns the only table that has the required columns, or else the first that has any. */

@@ -2,7 +2,12 @@ import { BadRequestError } from '../../../http/errors.js';
 import { createWorkerRunner, WorkerTimeoutError } from '../../../workers/createWorkerRunner.js';
 import { createWorkbookLimitError } from './limits.js';
 
-const runTask = createWorkerRunner(new URL('./worker.js', import.meta.url), { timeoutMs: 30_000, maxHeapMb: 256 });
+// The thread ends soon after its task, so that its memory is free while the main thread plans the import.
+const runTask = createWorkerRunner(new URL('./worker.js', import.meta.url), {
+  timeoutMs: 30_000,
+  maxHeapMb: 256,
+  idleTimeoutMs: 200,
+});
 
 /** Returns the result of `parseSpreadsheet`, or throws 400. */
 export async function parseSpreadsheetInWorker(input) {

@@ -1,8 +1,10 @@
 import { BadRequestError } from '../../../http/errors.js';
-import { parseSpreadsheet } from './parseSpreadsheet.js';
-import { writeWorkbook } from './writeWorkbook.js';
 
-const TASKS = { parseSpreadsheet, writeWorkbook };
+// A thread rarely runs both tasks, so each loads its own libraries.
+const TASKS = {
+  parseSpreadsheet: async (input) => (await import('./parseSpreadsheet.js')).parseSpreadsheet(input),
+  writeWorkbook: async (input) => (await import('./writeWorkbook.js')).writeWorkbook(input),
+};
 
 /** Returns `{result}` or `{rejection}`, because an error loses its class and fields between threads. */
 export default async function tryRunTask({ taskName, input }) {
