@@ -11,13 +11,14 @@ function hasRequestInFlight({ reduxStore, services }) {
   return isSending || !services.singleFlight.isIdle();
 }
 
-async function syncSession(session, clock, deadlineMs) {
-  const { dispatch, getState } = session.reduxStore;
-  dispatch(syncRequested());
+/** All must be idle in the same interval, because one account's upload can start when another's ends. */
+async function waitUntilIdle(sessions, clock, deadlineMs) {
   while (clock.now().getTime() < deadlineMs) {
-    const previousState = getState();
+    const previousStates = sessions.map(({ reduxStore }) => reduxStore.getState());
     await new Promise((resolve) => clock.setTimeout(resolve, IDLE_INTERVAL_MS));
-    if (getState() === previousState && !hasRequestInFlight(session)) return;
+    const isIdle = (session, index) =>
+      session.reduxStore.getState() === previousStates[index] && !hasRequestInFlight(session);
+    if (sessions.every(isIdle)) return;
   }
 }
 
@@ -26,6 +27,8 @@ export default async function runBackgroundSync(adapters) {
   const deadlineMs = adapters.clock.now().getTime() + SYNC_TIMEOUT_MS;
   const runtime = getRuntime(adapters);
   await runtime.start();
-  await Promise.all([...runtime.sessions.values()].map((session) => syncSession(session, adapters.clock, deadlineMs)));
+  const sessions = [...runtime.sessions.values()];
+  sessions.forEach(({ reduxStore }) => reduxStore.dispatch(syncRequested()));
+  if (sessions.length > 0) await waitUntilIdle(sessions, adapters.clock, deadlineMs);
   await runtime.notifier.flushChanges();
 }

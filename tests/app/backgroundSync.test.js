@@ -1,10 +1,18 @@
+import { addMember } from '../../dev/demo/accounts';
+import { finishRun } from '../../src/state/checklists/runThunks';
+import { selectRun } from '../../src/state/checklists/selectors';
 import { selectUnsentCount } from '../../src/state/queue/selectors';
 import runBackgroundSync from '../../src/state/runBackgroundSync';
 import { selectStores } from '../../src/state/scope/selectors';
 import { updateStore } from '../../src/state/stores/thunks';
+import { createScheduledChecklist } from '../support/checklists';
 import { createTeam } from '../support/team';
+import answerTasks from './support/answerTasks';
 import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
+
+// It exceeds two of the intervals after which a background sync counts as idle.
+const SLOW_UPLOAD_MS = 2500;
 
 const server = setUpServer();
 
@@ -59,4 +67,24 @@ test('a background sync ends after 25 s while an upload is still in flight', asy
   await sync;
 
   expect(selectUnsentCount(reduxStore.getState())).toBe(1);
+});
+
+test("a background sync lasts until an upload that waited for another account's has ended", async () => {
+  const { owner, manager, staff, store, runId } = await createScheduledChecklist(server, { assigneeRole: 'staff' });
+  const device = await createDevice(server);
+  const authorSession = await device.signIn(staff);
+  const { reduxStore } = await device.signIn(await addMember(owner, 'staff', [store], { name: 'Bruno Dias' }));
+  device.adapters.connectivity.setOnline(false);
+  await answerTasks(authorSession, runId, 1);
+  await reduxStore.dispatch(finishRun(selectRun(reduxStore.getState(), runId)));
+  await device.kill();
+  device.adapters.connectivity.setOnline(true);
+  device.adapters.http.setInterceptor(async (url, init, sendRequest) => {
+    if (init.method === 'POST') await new Promise((resolve) => setTimeout(resolve, SLOW_UPLOAD_MS));
+    return sendRequest();
+  });
+
+  await runBackgroundSync(device.adapters);
+
+  expect(await manager.get(`/runs/${runId}`)).toMatchObject({ status: 'done' });
 });
