@@ -83,6 +83,8 @@ function createRuntime(adapters) {
     async stop() {
       unsubscribeFromDevice?.();
       await Promise.all([notifier.stop(), ...[...sessions.values()].map((session) => session.close())]);
+      // A late 401 then finds no session to end.
+      sessions.clear();
     },
   };
 }

@@ -7,6 +7,7 @@ import { getTokenKey } from '../../src/state/device/secureKeys';
 import { signOut } from '../../src/state/device/sessionThunks';
 import { selectRecords } from '../../src/state/records/selectors';
 import { loadRemainingRecords, saveLocalRecord } from '../../src/state/records/thunks';
+import { syncRecords } from '../../src/state/sync/thunks';
 import { createTeam } from '../support/team';
 import { openSetting, submitSignInForm } from './support/accounts';
 import { answerPhoto, launchStaffApp } from './support/checklists';
@@ -130,4 +131,17 @@ test('signing out deletes the last export from the cache', async () => {
   await signOutPerson();
 
   expect(device.adapters.sharing.hasExport()).toBe(false);
+});
+
+test('a 401 that reaches a stopped runtime leaves the next one signed in', async () => {
+  const { person, device } = await signInNewUser();
+  const { reduxStore } = (await device.startRuntime()).sessions.get(person.user.id);
+  await device.kill();
+  await server.queryDatabase('DELETE FROM sessions WHERE user_id = $1', [person.user.id]);
+  await device.signIn(person);
+
+  await reduxStore.dispatch(syncRecords());
+
+  await device.kill();
+  expect((await device.startRuntime()).sessions.has(person.user.id)).toBe(true);
 });
