@@ -5,6 +5,7 @@ import AREAS from './model/commands';
 import createWorld, { signInAccount } from './model/createWorld';
 import EVENTS from './model/events';
 import {
+  expectIncrementalChangesToEqualFullOnes,
   expectNoEditToOverwriteUnseenEdit,
   expectNoWriteToVanish,
   expectDevicesToEqualDownloads,
@@ -45,6 +46,7 @@ async function runRandomSteps(world, stepCount) {
     const hasRole = ({ accesses }) => accesses.some(({ role }) => command.roles.includes(role));
     await runCommand(world, random.drawItem(accounts.filter(hasRole)), command);
     if (random.drawChance(60)) await random.drawItem(EVENTS)(world, random.drawItem(accounts));
+    await expectIncrementalChangesToEqualFullOnes(world);
   }
 }
 

@@ -3,6 +3,7 @@ import { syncRequested } from '../../../src/state/connection/slice';
 import { selectNextBatches } from '../../../src/state/queue/scheduling';
 import { selectAppliedOperations, selectOperations } from '../../../src/state/queue/selectors';
 import applyOperations from '../../../src/state/records/applyOperations';
+import computeChanges from '../../../src/state/records/computeChanges';
 import { loadRemainingRecords } from '../../../src/state/records/thunks';
 import { syncRecords } from '../../../src/state/sync/thunks';
 import { downloadReplica } from '../../support/replica';
@@ -30,9 +31,19 @@ export async function waitUntilIdle(world) {
 
 /** After a lost response, each of the new `operations` is applied to records that already hold its result. */
 export function expectOperationsToBeIdempotent(initialState, operations) {
-  const computeChanges = (newOperations) =>
+  const applyNewOperations = (newOperations) =>
     applyOperations(initialState.records.server, [...selectAppliedOperations(initialState), ...newOperations]);
-  expect(computeChanges(operations.flatMap((operation) => [operation, operation]))).toEqual(computeChanges(operations));
+  expect(applyNewOperations(operations.flatMap((operation) => [operation, operation]))).toEqual(
+    applyNewOperations(operations),
+  );
+}
+
+export async function expectIncrementalChangesToEqualFullOnes({ accounts }) {
+  for (const account of accounts) {
+    const state = (await getSession(account)).reduxStore.getState();
+    const parameters = [state.records.server, selectAppliedOperations(state)];
+    expect(computeChanges(...parameters)).toEqual(applyOperations(...parameters));
+  }
 }
 
 /** Restarts each device offline, so that this compares what SQLite holds. */
