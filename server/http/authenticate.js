@@ -1,5 +1,6 @@
 import { COMPANY_RESTORE_DAY_COUNT, SESSION_IDLE_DAY_COUNT } from '@prumo/domain/accounts';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '@prumo/domain/time';
+import { readDatabaseId } from '../database/identity.js';
 import { prepareStatement, queryRow, updateRow } from '../database/rows.js';
 import { UnauthorizedError } from './errors.js';
 import { hashSecret } from './secrets.js';
@@ -60,7 +61,9 @@ export async function authenticateRequest(request, { pool, clock }) {
   if (row?.deletedAt) throw new UnauthorizedError('account_deleted', `User ${row.id} is deleted`, { userId: row.id });
   const now = clock.now();
   if (!row || new Date(row.expiresAt) <= now) {
-    throw new UnauthorizedError('unauthorized', 'Authorization must be the bearer token of an active session');
+    // A restore removes the sessions that began after its backup, and their devices must then keep their evidence.
+    const details = token && { databaseId: await readDatabaseId(pool) };
+    throw new UnauthorizedError('unauthorized', 'Authorization must be the bearer token of an active session', details);
   }
 
   const { sessionId, expiresAt, lastUsedAt, device, companies, ...user } = row;

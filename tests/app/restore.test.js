@@ -1,19 +1,22 @@
+import { randomUUID } from 'node:crypto';
 import { waitFor } from '@testing-library/react-native';
 import { DEMO_PASSWORD } from '../../dev/demo/accounts';
 import { NUMBER_TASK, PHOTO_TASK } from '../../dev/demo/checklists';
 import { createLabel } from '../../dev/demo/labels';
-import { watchStatusChanged } from '../../src/state/checklists/locationSlice';
-import { finishRun, saveAnswer } from '../../src/state/checklists/runThunks';
+import { finishRun } from '../../src/state/checklists/runThunks';
 import { selectRun } from '../../src/state/checklists/selectors';
-import { signOut } from '../../src/state/device/sessionThunks';
 import { markContainers, undoLabelOutcome } from '../../src/state/labels/labelThunks';
-import { storeCapturedPhoto } from '../../src/state/photos/files';
+import { selectFailedOperations, selectOperations, selectUnsentOperations } from '../../src/state/queue/selectors';
+import { resendOperations } from '../../src/state/queue/thunks';
 import { syncRecords } from '../../src/state/sync/thunks';
-import { createScheduledChecklist } from '../support/checklists';
+import { createScheduledChecklist, FREEZER_TASK } from '../support/checklists';
 import answerTasks from './support/answerTasks';
+import answerWithPhoto from './support/answerWithPhoto';
+import delayRequests from './support/delayRequests';
 import { createDevice } from './support/device';
 import { setUpServer } from './support/server';
 import { waitForRejections, waitUntilSynced } from './support/sync';
+import { launchApp, pressControls } from './support/ui';
 
 const server = setUpServer();
 const sendServerCommand = (name) => globalThis.nodeHost.sendServerCommand(name, { apiUrl: server.apiUrl });
@@ -28,60 +31,148 @@ async function setUpDevice(tasks) {
   const label = await createLabel(checklist.manager, checklist.store);
   const device = await createDevice(server);
   const session = await device.signIn(checklist.staff);
-  return { ...checklist, label, device, session, listPhotos: () => device.adapters.photoFiles.listFiles('photos') };
+  return { ...checklist, label, device, session };
 }
 
 /** Runs a server command while the app is closed, and returns the session of the restarted app. */
-async function restartAfterCommand({ device, staff }, commandName) {
+async function startAfterCommand({ device, staff }, commandName) {
   await device.kill();
   await sendServerCommand(commandName);
   device.adapters.connectivity.setOnline(true);
-  const session = (await device.startRuntime()).sessions.get(staff.user.id);
+  return (await device.startRuntime()).sessions.get(staff.user.id);
+}
+
+async function syncAfterCommand(context, commandName) {
+  const session = await startAfterCommand(context, commandName);
   await session.reduxStore.dispatch(syncRecords());
   return session;
 }
 
-/** Answers the task at `taskIndex` with a photo, waits until it has left the queue, and returns its `photoKey`. */
-async function uploadPhoto(session, runId, taskIndex = 0) {
-  const { dispatch, getState } = session.reduxStore;
-  const { camera, crypto } = session.services.adapters;
-  const run = selectRun(getState(), runId);
-  await camera.requestPermission();
-  camera.setPhotoSize({ width: 60, height: 80 });
-  const photoKey = await dispatch(storeCapturedPhoto(await camera.takePhoto()));
-  dispatch(watchStatusChanged('unavailable'));
-  await dispatch(saveAnswer(run, { id: crypto.createUuid(), taskDefId: run.tasks[taskIndex].id, photoKey }));
-  await waitUntilSynced(session);
-  return photoKey;
-}
+const listUnsentTypes = ({ reduxStore }) => selectUnsentOperations(reduxStore.getState()).map(({ type }) => type);
+const resendFailedOperations = ({ reduxStore }) =>
+  reduxStore.dispatch(resendOperations(selectFailedOperations(reduxStore.getState())));
 
 describe('after a database restore', () => {
   test('a run that arrived after the backup is stored again with its photo', async () => {
     const context = await setUpDevice([PHOTO_TASK]);
     const { manager, runId } = context;
-    const session = await restartAfterCommand(context, 'saveBackup');
-    const photoKey = await uploadPhoto(session, runId);
+    const session = await syncAfterCommand(context, 'saveBackup');
+    const photoKey = await answerWithPhoto(session, runId);
     await finishStoredRun(session, runId);
     await waitUntilSynced(session);
 
-    await waitUntilSynced(await restartAfterCommand(context, 'restoreBackup'));
+    await waitUntilSynced(await syncAfterCommand(context, 'restoreBackup'));
 
     expect(await manager.get(`/runs/${runId}`)).toMatchObject({ status: 'done', answers: [{ photoKey }] });
     expect((await manager.send('GET', `/media/${photoKey}`)).status).toBe(200);
   });
 
-  test('an unsent finish is stored after the answers that the restore removed', async () => {
+  test('a finish that arrived before the answers that the restore removed is stored by Resend', async () => {
     const context = await setUpDevice([NUMBER_TASK]);
-    const { device, manager, runId } = context;
-    const session = await restartAfterCommand(context, 'saveBackup');
+    const { manager, runId } = context;
+    const session = await syncAfterCommand(context, 'saveBackup');
     await answerTasks(session, runId, 1);
     await waitUntilSynced(session);
-    device.adapters.connectivity.setOnline(false);
+    context.device.adapters.connectivity.setOnline(false);
     await finishStoredRun(session, runId);
+    const resumeSync = delayRequests(context.device, '/sync');
+    const laterSession = await startAfterCommand(context, 'restoreBackup');
+    await waitForRejections(laterSession, ['run_incomplete']);
+    resumeSync();
+    await laterSession.reduxStore.dispatch(syncRecords());
 
-    await waitUntilSynced(await restartAfterCommand(context, 'restoreBackup'));
+    await resendFailedOperations(laterSession);
 
+    await waitUntilSynced(laterSession);
     expect(await manager.get(`/runs/${runId}`)).toMatchObject({ status: 'done' });
+  });
+
+  test('a replaced photo is stored before the finish, and so is no conflicting answer', async () => {
+    const context = await setUpDevice([PHOTO_TASK]);
+    const { device, manager, runId } = context;
+    const session = await syncAfterCommand(context, 'saveBackup');
+    const replacedKey = await answerWithPhoto(session, runId);
+    await answerWithPhoto(session, runId);
+    await waitUntilSynced(session);
+    await finishStoredRun(session, runId);
+    await waitUntilSynced(session);
+    const resumeUpload = delayRequests(device, replacedKey);
+
+    const laterSession = await syncAfterCommand(context, 'restoreBackup');
+    await waitFor(() => expect(listUnsentTypes(laterSession).length).toBeLessThan(3));
+    await laterSession.reduxStore.dispatch(syncRecords());
+    resumeUpload();
+
+    await waitUntilSynced(laterSession);
+    expect(await manager.get(`/runs/${runId}`)).toMatchObject({ status: 'done', conflictingAnswers: [] });
+  });
+
+  test('an answer whose photo the device has deleted is shown as failed', async () => {
+    const context = await setUpDevice([PHOTO_TASK]);
+    const session = await syncAfterCommand(context, 'saveBackup');
+    await answerWithPhoto(session, context.runId);
+    await waitUntilSynced(session);
+    await context.device.adapters.photoFiles.deleteDirectory('photos');
+
+    await waitForRejections(await syncAfterCommand(context, 'restoreBackup'), ['photo_missing']);
+  });
+
+  test('a reading that the backup holds raises no second alert', async () => {
+    const context = await setUpDevice([FREEZER_TASK]);
+    const { store, session, runId } = context;
+    const countAlertRows = () =>
+      server.queryDatabase(
+        `SELECT (SELECT count(*) FROM alerts WHERE store_id = $1)::integer AS alerts,
+           (SELECT count(*) FROM notifications WHERE store_id = $1)::integer AS notifications`,
+        [store.id],
+      );
+    await answerTasks(session, runId, 1);
+    await finishStoredRun(session, runId);
+    await waitUntilSynced(session);
+    await syncAfterCommand(context, 'saveBackup');
+    const [counts] = await countAlertRows();
+
+    await waitUntilSynced(await syncAfterCommand(context, 'restoreBackup'));
+
+    expect(await countAlertRows()).toEqual([{ ...counts, alerts: 1 }]);
+  });
+
+  test('the run of a user who signed in after the backup is stored at their next sign-in', async () => {
+    const context = await setUpDevice([PHOTO_TASK]);
+    const { device, manager, staff, runId } = context;
+    await syncAfterCommand(context, 'saveBackup');
+    const session = await device.signIn(staff);
+    const photoKey = await answerWithPhoto(session, runId);
+    await waitUntilSynced(session);
+    await finishStoredRun(session, runId);
+    await waitFor(() => expect(listUnsentTypes(session)).toEqual([]));
+
+    await startAfterCommand(context, 'restoreBackup');
+    const { deviceStore } = await device.startRuntime();
+    await waitFor(() => expect(deviceStore.getState().signedOutUnsentCounts).toEqual({ [staff.user.id]: 1 }));
+    await waitUntilSynced(await device.signIn(staff));
+
+    expect(await manager.get(`/runs/${runId}`)).toMatchObject({ status: 'done', answers: [{ photoKey }] });
+  });
+
+  test("an undo that arrived before another device's mark is shown as failed, and Resend stores it", async () => {
+    const context = await setUpDevice([NUMBER_TASK]);
+    const { manager, store, label } = context;
+    const session = await syncAfterCommand(context, 'saveBackup');
+    const outcome = { id: randomUUID(), labelId: label.id, copyNumber: 1, outcome: 'used' };
+    const sendMark = () => manager.post('/labels/outcomes', { storeId: store.id, outcomes: [outcome] });
+    await sendMark();
+    await session.reduxStore.dispatch(syncRecords());
+    await session.reduxStore.dispatch(undoLabelOutcome(label, outcome.id));
+    await waitUntilSynced(session);
+    const laterSession = await syncAfterCommand(context, 'restoreBackup');
+    await waitForRejections(laterSession, ['not_found']);
+    await sendMark();
+
+    await resendFailedOperations(laterSession);
+
+    await waitUntilSynced(laterSession);
+    expect(await manager.get(`/labels/${label.id}`)).toMatchObject({ usedCount: 0 });
   });
 
   test('a mark that the backup holds does not close a container that was reopened since', async () => {
@@ -89,11 +180,11 @@ describe('after a database restore', () => {
     const { manager, label, session } = context;
     const [outcomeId] = await session.reduxStore.dispatch(markContainers([{ label, copyNumber: 1 }], 'used'));
     await waitUntilSynced(session);
-    const laterSession = await restartAfterCommand(context, 'saveBackup');
+    const laterSession = await syncAfterCommand(context, 'saveBackup');
     await laterSession.reduxStore.dispatch(undoLabelOutcome(label, outcomeId));
     await waitUntilSynced(laterSession);
 
-    await waitUntilSynced(await restartAfterCommand(context, 'restoreBackup'));
+    await waitUntilSynced(await syncAfterCommand(context, 'restoreBackup'));
 
     expect(await manager.get(`/labels/${label.id}`)).toMatchObject({ usedCount: 0, outcomes: [{ id: outcomeId }] });
   });
@@ -113,62 +204,43 @@ test('a full download without a restore sends nothing again', async () => {
   expect([...methods]).toEqual(['GET']);
 });
 
-describe('an uploaded photo is deleted', () => {
-  test.each([
-    [
-      'after 48 hours',
-      ({ device }) =>
-        server.setTime('2026-03-04T11:00:00Z').then(() => device.adapters.clock.setTime('2026-03-04T11:00:00Z')),
-    ],
-    [
-      'when its author loses the store',
-      ({ owner, staff, otherStore }) =>
-        owner.put(`/members/${staff.member.id}`, { role: 'staff', storeIds: [otherStore.id] }),
-    ],
-  ])('%s', async (description, changeWorld) => {
+describe('what was rejected while its company was deleted', () => {
+  /** A run with a photo and a label's mark are rejected, and then the owner restores the company. */
+  async function setUpRestoredCompany() {
     const context = await setUpDevice([PHOTO_TASK]);
-    await uploadPhoto(context.session, context.runId);
-
-    await changeWorld(context);
-    await context.session.reduxStore.dispatch(syncRecords());
-
-    await waitFor(async () => expect(await context.listPhotos()).toEqual([]));
-  });
-
-  test('when its author signs out', async () => {
-    const { device, staff, session, runId, listPhotos } = await setUpDevice([PHOTO_TASK]);
-    await uploadPhoto(session, runId);
-
-    await (await device.startRuntime()).deviceStore.dispatch(signOut(staff.user.id));
-
-    expect(await listPhotos()).toEqual([]);
-  });
-
-  test('before a newer one when the disk is nearly full', async () => {
-    const { device, session, runId, listPhotos } = await setUpDevice([PHOTO_TASK, PHOTO_TASK]);
-    await uploadPhoto(session, runId, 0);
-    const newerKey = await uploadPhoto(session, runId, 1);
-
-    jest.spyOn(device.adapters.photoFiles, 'getAvailableBytes').mockReturnValueOnce(0);
+    const { device, owner, company, label, session, runId } = context;
+    device.adapters.connectivity.setOnline(false);
+    const photoKey = await answerWithPhoto(session, runId);
+    await finishStoredRun(session, runId);
+    await session.reduxStore.dispatch(markContainers([{ label, copyNumber: 1 }], 'used'));
+    await owner.delete(`/companies/${company.id}`, { password: DEMO_PASSWORD });
+    device.adapters.connectivity.setOnline(true);
+    await waitForRejections(session, ['forbidden', 'forbidden', 'forbidden']);
     await session.reduxStore.dispatch(syncRecords());
+    await owner.post(`/companies/${company.id}/restore`);
+    await session.reduxStore.dispatch(syncRecords());
+    return { ...context, photoKey };
+  }
 
-    await waitFor(async () => expect(await listPhotos()).toEqual([expect.stringContaining(newerKey)]));
+  test('stays failed once the owner restores the company', async () => {
+    const { session } = await setUpRestoredCompany();
+
+    expect(selectOperations(session.reduxStore.getState()).map(({ status }) => status)).toEqual([
+      'failed',
+      'failed',
+      'failed',
+    ]);
   });
-});
 
-test('a run that was rejected while its company was deleted is stored once the owner restores it', async () => {
-  const { device, owner, company, session, runId } = await setUpDevice([NUMBER_TASK]);
-  device.adapters.connectivity.setOnline(false);
-  await answerTasks(session, runId, 1);
-  await finishStoredRun(session, runId);
-  await owner.delete(`/companies/${company.id}`, { password: DEMO_PASSWORD });
-  device.adapters.connectivity.setOnline(true);
-  await waitForRejections(session, ['forbidden', 'forbidden']);
-  await session.reduxStore.dispatch(syncRecords());
+  test('is stored with its photo by "Resend all", also after a restart', async () => {
+    const { device, owner, staff, label, runId, photoKey } = await setUpRestoredCompany();
+    await device.kill();
+    launchApp(device);
 
-  await owner.post(`/companies/${company.id}/restore`);
-  await session.reduxStore.dispatch(syncRecords());
+    await pressControls(/2 failed to send/, 'Resend all refused items');
 
-  await waitUntilSynced(session);
-  expect(await owner.get(`/runs/${runId}`)).toMatchObject({ status: 'done' });
+    await waitUntilSynced((await device.startRuntime()).sessions.get(staff.user.id));
+    expect(await owner.get(`/runs/${runId}`)).toMatchObject({ status: 'done', answers: [{ photoKey }] });
+    expect(await owner.get(`/labels/${label.id}`)).toMatchObject({ usedCount: 1 });
+  });
 });

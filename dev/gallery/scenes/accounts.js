@@ -42,6 +42,16 @@ const queueUnsentItems = chainSteps(
   'Back',
 );
 
+/** Queues edits of two stores, which the server rejects as stale. */
+const queueRejectedItems = chainSteps(
+  openMoreTab,
+  'Stores',
+  ...[/^Manaus/, (page, { team }) => team.owner.put(`/stores/${team.stores[2].id}`, { closedDates: [] }), 'Save'],
+  ...[/^Centro/, (page, { team }) => team.owner.put(`/stores/${team.stores[0].id}`, { closedDates: [] }), 'Save'],
+  'Back',
+  (page) => waitForText(page, '2 failed to send'),
+);
+
 /** Offline, the owner undoes a cook's unsent discard and then signs the cook out. */
 const queueItemOfSignedOutColleague = chainSteps(
   ...[addAccount, signInAsStaff, enterPin, enterPin, 'More', 'Discards without a label', goOffline],
@@ -162,6 +172,7 @@ export default [
       'unsent-items': [queueUnsentItems, 'Unsent items'],
       'sign-out-confirmation': [queueUnsentItems, 'Settings', switchToPortuguese, 'Sair'],
       'discard-item-confirmation': [queueUnsentItems, 'Unsent items', switchToPortuguese, 'Descartar'],
+      'unsent-resend-all': [queueRejectedItems, 'Unsent items'],
       'unsent-awaiting-colleague': [queueItemOfSignedOutColleague, 'Unsent items'],
       'sign-in-unsent': [queueUnsentItems, 'Settings', 'Sign out', 'Sign out anyway'],
     },

@@ -1,4 +1,5 @@
 // A section is one record type for one membership: `{recordType, member, storeIds, filteredStoreIds}`.
+import { DATABASE_ID_SQL } from '../../database/identity.js';
 import { prepareStatement, queryRow, queryRows } from '../../database/rows.js';
 
 export const RESET_TYPE = 'reset';
@@ -8,12 +9,11 @@ const READ_DATABASE_STATE = prepareStatement(`
   SELECT pg_current_snapshot()::text AS snapshot,
     concat_ws('/', extract(epoch FROM pg_postmaster_start_time()), 'sync.changes'::regclass::oid,
       (SELECT oid FROM pg_database WHERE datname = current_database()), (SELECT count(*) FROM migrations)) AS generation,
-    concat_ws('/', (pg_control_system()).system_identifier, 'sync.changes'::regclass::oid,
-      (SELECT oid FROM pg_database WHERE datname = current_database())) AS origin`);
+    ${DATABASE_ID_SQL} AS database_id`);
 
 /**
- * Returns the transaction's `snapshot`, a `generation` that changes with each restart, restore and migration, and an
- * `origin` that changes only when a dump is restored.
+ * Returns the transaction's `snapshot`, a `generation` that changes with each restart, restore and migration, and the
+ * `databaseId`.
  */
 export function readDatabaseState(client) {
   return queryRow(client, READ_DATABASE_STATE);

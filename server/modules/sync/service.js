@@ -83,7 +83,7 @@ export function isIncrementalCursor({ cipher }, cursor) {
 export function getChangesJson({ pool, clock, cipher }, user, { cursor, stores: storeFilter }) {
   return runTransaction(pool, async (client) => {
     await client.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
-    const { snapshot, generation, origin } = await readDatabaseState(client);
+    const { snapshot, generation, databaseId } = await readDatabaseState(client);
     const checkpoint = { snapshot, date: getLocalDate(clock.now(), 'UTC') };
     const scopeHash = computeScopeHash(user.memberships, storeFilter, generation);
     const state = cursor ? decodeCursor(cipher, cursor) : null;
@@ -102,7 +102,7 @@ export function getChangesJson({ pool, clock, cipher }, user, { cursor, stores: 
     const nextDownload = nextPosition ? { ...download, position: nextPosition } : { since: download.until };
     const nextCursor = encodeCursor(cipher, { scopeHash, profileHash, download: nextDownload });
     const hasMore = nextPosition !== null;
-    const fields = `"cursor":"${nextCursor}","hasMore":${hasMore},"isReset":${isReset},"databaseId":"${hashJson(origin)}"`;
+    const fields = `"cursor":"${nextCursor}","hasMore":${hasMore},"isReset":${isReset},"databaseId":"${databaseId}"`;
     return `{${fields},"changes":[${serializedChanges}]}`;
   });
 }

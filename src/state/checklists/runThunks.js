@@ -46,15 +46,15 @@ export function finishRun(shownRun) {
     if (run.finishedAt) return;
 
     const listUnsentIds = (answers) => answers.filter((answer) => !answer.receivedAt).map((answer) => answer.id);
-    const storedAnswers = run.answers.filter((answer) => answer.receivedAt);
+    const allAnswers = selectRecordsWhere(getState(), 'answer', 'runId', run.id);
     const operation = buildFinishOperation({
       run: pickRunFields(run),
       finishId: adapters.crypto.createUuid(),
       finishedAt: correctedClock.now().toISOString(),
       hasEarlyAnswer: run.answers.some((answer) => isEarlyForRun(run, answer.answeredAt)),
-      answerIds: listUnsentIds(selectRecordsWhere(getState(), 'answer', 'runId', run.id)),
+      answerIds: listUnsentIds(allAnswers),
       countedAnswerIds: listUnsentIds(run.answers),
-      storedAnswerIds: storedAnswers.map((answer) => answer.id),
+      storedAnswerIds: allAnswers.filter((answer) => answer.receivedAt).map((answer) => answer.id),
     });
     await dispatch(enqueueOperations([operation]));
   };

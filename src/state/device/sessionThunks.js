@@ -2,6 +2,7 @@ import { isDiskFullError } from '../../database/createDatabase';
 import createSession from '../createSession';
 import { reportUnexpectedError } from '../../utils/AppError';
 import { selectUser } from '../scope/selectors';
+import { requeueEvidenceBeforeSignOut, selectIsDatabaseRestored } from '../sync/recovery';
 import { deletePin } from './pinThunks';
 import { closeSession, eraseAccount, isAccountDeletedError } from './removalThunks';
 import { queueRevocation, sendRevocations } from './revocationThunks';
@@ -23,7 +24,13 @@ function updateAccount(user) {
 function openSession(userId, token) {
   return async (dispatch, getState, { adapters, correctedClock, sessions, signedOutQueues }) => {
     let session = null;
-    function handleUnauthorized(error) {
+    async function handleUnauthorized(error) {
+      const { reduxStore } = session;
+      if (selectIsDatabaseRestored(reduxStore.getState(), error.details?.databaseId)) {
+        await reduxStore
+          .dispatch(requeueEvidenceBeforeSignOut())
+          .catch((cause) => reportUnexpectedError(adapters, cause));
+      }
       // A late 401 for a replaced token must not end the newer session.
       if (sessions.get(userId) !== session) return;
       const isDeleted = isAccountDeletedError(error);

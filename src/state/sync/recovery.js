@@ -1,17 +1,24 @@
-// A restored database lacks what arrived after its backup, and a restored company rejected what arrived while it was
-// deleted. In both cases the device sends those operations again.
+// A restored database lacks what arrived after its backup, so the device keeps acknowledged evidence and sends it again.
 import { addMilliseconds, HOUR_MS } from '@prumo/domain/time';
 import { writeOperations } from '../../database/operationQueries';
 import {
+  copySentOperations,
   deleteSentOperations,
   deleteSentOperationsBefore,
   readSentOperations,
 } from '../../database/sentOperationQueries';
-import { selectFailedOperations, selectOperations } from '../queue/selectors';
-import { resendOperations } from '../queue/thunks';
+import { selectAcknowledgedIds, selectOperations } from '../queue/selectors';
+import { showStoredOperations } from '../queue/thunks';
+import { selectCheckpoint } from './slice';
 
 // It covers a daily backup, also when the latest one is unusable.
 const EVIDENCE_RETENTION_MS = 48 * HOUR_MS;
+
+/** Tells whether `databaseId` differs from that of the last sync. It is false while either is unknown. */
+export function selectIsDatabaseRestored(state, databaseId) {
+  const syncedId = selectCheckpoint(state)?.databaseId;
+  return Boolean(syncedId && databaseId) && syncedId !== databaseId;
+}
 
 /** Selects the evidence among `operationIds` whose author is `userId`. Only its author can send it again. */
 export function selectOwnEvidence(state, operationIds, userId) {
@@ -34,19 +41,14 @@ export function deleteExpiredEvidence(connection, now) {
   return deleteSentOperationsBefore(connection, addMilliseconds(now, -EVIDENCE_RETENTION_MS));
 }
 
-/** The restored database can have rejected evidence for lack of the operations that are now queued again. */
-export function resendRejectedEvidence() {
-  return (dispatch, getState) =>
-    dispatch(resendOperations(selectFailedOperations(getState()).filter(({ definition }) => definition.isEvidence)));
-}
-
-/** Resends what the server forbade while the user lacked `memberships`. An operation of no store can be of any company. */
-export function resendForbiddenOperations(memberships) {
-  return (dispatch, getState) => {
-    const storeIds = memberships.flatMap((member) => member.storeIds);
-    const operations = selectFailedOperations(getState()).filter(
-      ({ error, summary: { storeId } }) => error.code === 'forbidden' && (!storeId || storeIds.includes(storeId)),
-    );
-    return dispatch(resendOperations(operations));
+/** Makes all acknowledged evidence unsent again, so that it survives the sign-out of a session that a restore removed. */
+export function requeueEvidenceBeforeSignOut() {
+  return async (dispatch, getState, { correctedClock, database, userId }) => {
+    const evidence = selectOwnEvidence(getState(), selectAcknowledgedIds(getState()), userId);
+    const operations = await database.runTransaction(async (connection) => {
+      await copySentOperations(connection, evidence, correctedClock.now().toISOString());
+      return requeueEvidence(connection);
+    });
+    dispatch(showStoredOperations(operations));
   };
 }

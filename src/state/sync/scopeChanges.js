@@ -22,9 +22,3 @@ export function isAccessReduced(previousProfile, nextProfile) {
     return member?.role !== role || !storeIds.every((storeId) => member.storeIds.includes(storeId));
   });
 }
-
-/** Lists the memberships of `nextProfile` in the companies that `previousProfile` lacks. A first profile adds none. */
-export function listAddedMemberships(previousProfile, nextProfile) {
-  const isKnown = ({ companyId }) => previousProfile.memberships.some((member) => member.companyId === companyId);
-  return previousProfile ? nextProfile.memberships.filter((member) => !isKnown(member)) : [];
-}

@@ -11,14 +11,8 @@ import { showStoredOperations } from '../queue/thunks';
 import { selectProfile, selectRecentStoreIds } from '../scope/selectors';
 import { keepOnlyStoreActive } from '../scope/thunks';
 import buildDeviceReport from './buildDeviceReport';
-import {
-  deleteExpiredEvidence,
-  requeueEvidence,
-  resendForbiddenOperations,
-  resendRejectedEvidence,
-  selectOwnEvidence,
-} from './recovery';
-import { computeStoreFilter, isAccessReduced, listAddedMemberships } from './scopeChanges';
+import { deleteExpiredEvidence, requeueEvidence, selectIsDatabaseRestored, selectOwnEvidence } from './recovery';
+import { computeStoreFilter, isAccessReduced } from './scopeChanges';
 import { checkpointLoaded, pageReceived, selectCheckpoint, selectPages, syncCommitted, syncFailed } from './slice';
 
 export function loadCheckpoint() {
@@ -62,9 +56,8 @@ function commitPages() {
     const { isReset, sentAt, acknowledgedIds: operationIds } = pages[0];
     const { cursor, storeFilter, databaseId } = pages.at(-1);
     const checkpoint = { cursor, storeFilter, databaseId, syncedAt: sentAt };
-    const isRestored = (selectCheckpoint(state)?.databaseId ?? databaseId) !== databaseId;
+    const isRestored = selectIsDatabaseRestored(state, databaseId);
     const hasLostAccess = isAccessReduced(selectProfile(state), selectLatestProfile(state));
-    const addedMemberships = listAddedMemberships(selectProfile(state), selectLatestProfile(state));
 
     const requeuedOperations = await database.runTransaction(async (connection) => {
       if (isReset) await deleteServerRecords(connection);
@@ -83,11 +76,7 @@ function commitPages() {
     });
     const changes = pages.flatMap((page) => page.changes);
     dispatch(syncCommitted({ checkpoint, isReset, changes, operationIds, hasLostAccess }));
-    if (isRestored) {
-      dispatch(showStoredOperations(requeuedOperations));
-      await dispatch(resendRejectedEvidence());
-    }
-    if (addedMemberships.length > 0) await dispatch(resendForbiddenOperations(addedMemberships));
+    if (isRestored) dispatch(showStoredOperations(requeuedOperations));
     if (hasLostAccess) await deleteCachedFiles(adapters);
   };
 }
