@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR_MS } from '@prumo/domain/time';
-import { addMember, createCompany, reportDevice, signInAgain } from '../../dev/demo/accounts.js';
+import { addMember, createCompany, DEMO_PASSWORD, reportDevice, signInAgain } from '../../dev/demo/accounts.js';
 import { queryRow } from '../../server/database/rows.js';
 import { listStoreNames } from '../support/members.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
@@ -88,6 +88,16 @@ test('a device counts the unsent items of the signed-out members whom the viewer
     [unsentCount, signedOutMembers],
     [3, [{ id: colleague.member.id, name: 'Bruno Dias', unsentCount: 2 }]],
   );
+});
+
+test('a device does not count the unsent items of a deleted account, which can never send them', async () => {
+  const { owner, manager, staff, company } = await createTeam(server);
+  await staff.delete('/me', { password: DEMO_PASSWORD });
+
+  const deviceId = await reportDevice(manager, { unsentCount: 0, signedOutUnsent: `${staff.user.id}:2` });
+
+  const { unsentCount, signedOutMembers } = await findDevice(owner, company, deviceId);
+  assert.deepEqual([unsentCount, signedOutMembers], [0, []]);
 });
 
 test("a colleague's outdated report does not count a member who has signed in again", async () => {

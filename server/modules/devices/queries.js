@@ -44,7 +44,7 @@ export function listDevices(client, viewer, { storeIds, currentSessionId, now },
            AS signed_out_members
        FROM jsonb_each_text(nullif(signed_out_counts, 'null')) report
        JOIN members m ON m.user_id = report.key::uuid AND m.user_id <> ALL(user_ids) AND ${IS_VISIBLE_SQL}
-       JOIN users u ON u.id = m.user_id
+       JOIN users u ON u.id = m.user_id AND u.deleted_at IS NULL
        CROSS JOIN LATERAL (SELECT report.value::integer AS item_count) item_counts
      ) signed_out
      WHERE $7::uuid IS NULL OR id > $7 ORDER BY id LIMIT $8`,
