@@ -91,6 +91,17 @@ test('after a restart, a waiting finish names the colleague whose sign-in it nee
   expect(await screen.findByText(/when Ana Souza signs in on this phone again/)).toBeOnTheScreen();
 });
 
+test('"Send now" is not offered while every item waits for a colleague', async () => {
+  const { device, signOutAuthor } = await setUpDependentFinish();
+  await signOutAuthor();
+  launchApp(device);
+
+  await pressControl(/1 unsent/);
+
+  await screen.findByText('Waiting for a colleague');
+  expect(screen.queryByText('Send now')).not.toBeOnTheScreen();
+});
+
 test('a finish waits when its own author signed out first and returns first', async () => {
   const { device, deviceStore, colleague, signOutAuthor } = await setUpDependentFinish();
   await deviceStore.dispatch(signOut(colleague.user.id));

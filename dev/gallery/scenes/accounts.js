@@ -42,13 +42,18 @@ const queueUnsentItems = chainSteps(
   'Back',
 );
 
-/** Queues edits of two stores, which the server rejects as stale. */
+function forbidEdits(page) {
+  return page.evaluate(() => {
+    const headers = { 'X-Server-Time': window.adapters.clock.now().toISOString() };
+    const buildResponse = () => Response.json({ error: { code: 'forbidden' } }, { status: 403, headers });
+    window.adapters.http.setInterceptor(async (url, init, sendRequest) =>
+      init.method === 'PUT' ? buildResponse() : sendRequest(),
+    );
+  });
+}
+
 const queueRejectedItems = chainSteps(
-  openMoreTab,
-  'Stores',
-  ...[/^Manaus/, (page, { team }) => team.owner.put(`/stores/${team.stores[2].id}`, { closedDates: [] }), 'Save'],
-  ...[/^Centro/, (page, { team }) => team.owner.put(`/stores/${team.stores[0].id}`, { closedDates: [] }), 'Save'],
-  'Back',
+  ...[openMoreTab, forbidEdits, 'Stores', /^Manaus/, 'Save', /^Centro/, 'Save', 'Back'],
   (page) => waitForText(page, '2 failed to send'),
 );
 

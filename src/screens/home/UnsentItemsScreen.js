@@ -6,23 +6,26 @@ import CardList from '../../components/CardList';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import { selectIsOnline, syncRequested } from '../../state/connection/slice';
-import { selectFailedGroupIds, selectFailedOperations, selectUnsentGroups } from '../../state/queue/selectors';
+import { selectAwaitedUserNames, selectUnsentGroups } from '../../state/queue/selectors';
 import { resendOperations } from '../../state/queue/thunks';
 import UnsentGroupCard from './UnsentGroupCard';
+
+// A conflict with a colleague's edit needs the user's choice on its own card.
+const isResendable = ({ status, error }) => status === 'failed' && error.code !== 'stale_edit';
 
 export default function UnsentItemsScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const groups = useSelector(selectUnsentGroups);
-  const failedOperations = useSelector(selectFailedOperations);
-  const showsResendAll = useSelector(selectFailedGroupIds).size > 1;
+  const awaitedUserNames = useSelector(selectAwaitedUserNames);
   const isOnline = useSelector(selectIsOnline);
   const requestSync = () => dispatch(syncRequested());
-  // The payloads are unchanged, so an edit that conflicts with a colleague's is rejected again.
-  const resendAll = () => dispatch(resendOperations(failedOperations));
-  // The rest of a group with a rejected operation waits for that one to be resent.
-  const hasWaitingItems = groups.some((group) => group.operations.every(({ status }) => status !== 'failed'));
+  const resendAll = () => dispatch(resendOperations(groups.flatMap((group) => group.operations).filter(isResendable)));
+  // The rest of a group waits for its rejected operation to be resent, or for a colleague to sign in.
+  const isBlocked = ({ id, status }) => status === 'failed' || awaitedUserNames.has(id);
+  const hasWaitingItems = groups.some((group) => !group.operations.some(isBlocked));
   const showsOfflineBanner = !isOnline && hasWaitingItems;
+  const showsResendAll = groups.filter((group) => group.operations.some(isResendable)).length > 1;
 
   return (
     <Screen

@@ -23,7 +23,7 @@ async function readNotification({ dispatch, listRecords, drawItem }) {
   const notification = drawItem(listRecords('notification'));
   if (!notification) return undefined;
   await dispatch(markNotificationsRead([notification]));
-  // A restore can have removed the notification that the device still showed.
+  // Assigning a corrective action again deletes its notification, and so can a restore.
   return {
     storedSql: 'SELECT WHERE NOT EXISTS (SELECT FROM notifications WHERE id = $1 AND read_at IS NULL)',
     values: [notification.id],
