@@ -3,45 +3,16 @@ import { test } from 'node:test';
 import { readSheet } from 'read-excel-file/node';
 import { createStore } from '../../dev/demo/accounts.js';
 import { createProduct, createSupplier } from '../../dev/demo/inventory.js';
-import { createImportTeam, listCounts, listErrors } from '../support/imports.js';
+import { listCounts, listErrors } from '../support/imports.js';
+import { CATALOG_LINES, createCatalog, createProductTeam } from '../support/productImport.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
 
 const DAY = 1440;
-const CATALOG_LINES = [
-  'Produto;Unidade;Grupo;Validade;Refrigerado;Congelado;Loja;Estoque mínimo;Estoque ideal;Fornecedor;Preço;Embalagem',
-  'Molho;L;Preparos;;3 dias;30 dias;;;;;;',
-  'Brioche;un;Padaria;8 horas;;;;10;60;Forno Bom;R$ 1,20;',
-  'Cebola;kg;Feira;;;;;5;20;Sítio;4,90;10',
-  'Cebola;kg;;;;;;;;Horta;5,5;',
-  'Cebola;kg;;;;;Centro;2,5;8;Sítio;4,50;',
-  'Molho;L;;;2d;;Manaus;;;Horta;9;',
-];
 
 const server = await setUpTestServer();
 
-async function setUpCompany() {
-  const team = await createImportTeam(server, 'products');
-  const listProducts = async (store = team.store) => (await team.owner.get(`/products?store=${store.id}`)).items;
-  const listSuppliers = async () => (await team.owner.get(`/suppliers?company=${team.company.id}`)).items;
-  return {
-    ...team,
-    listProducts,
-    listSuppliers,
-    findProduct: async (name, store) => (await listProducts(store)).find((product) => product.name === name),
-    async listPrices(supplierName) {
-      const { prices } = (await listSuppliers()).find(({ name }) => name === supplierName);
-      return prices.map(({ storeId, priceCents, packSize }) => [storeId, priceCents, packSize]);
-    },
-  };
-}
-
-async function setUpCatalog() {
-  const team = await setUpCompany();
-  return { ...team, firstReport: await team.importLines(team.owner, CATALOG_LINES) };
-}
-
 // Tests that leave the catalog unchanged share this one.
-const catalog = await setUpCatalog();
+const catalog = await createCatalog(server);
 
 test('an import counts products, however many rows each has', () => {
   assert.deepEqual(listCounts(catalog.firstReport), [3, 0, 0]);
@@ -83,7 +54,7 @@ test('importing a file again changes nothing', async () => {
 });
 
 test('concurrent copies of an import create each product once', async () => {
-  const { importLines, listProducts, owner } = await setUpCompany();
+  const { importLines, listProducts, owner } = await createProductTeam(server);
 
   await Promise.all([importLines(owner, CATALOG_LINES), importLines(owner, CATALOG_LINES)]);
 
@@ -134,7 +105,7 @@ test("a company's minimum above a store's own target names that store", async ()
 });
 
 test('a name that two products, suppliers or stores have is an error', async () => {
-  const { importLines, owner, company } = await setUpCompany();
+  const { importLines, owner, company } = await createProductTeam(server);
   await createStore(owner, company, { name: 'centro' });
   for (const name of ['Sal', 'sal']) {
     await createProduct(owner, company, { name, unit: 'kg' });
@@ -155,7 +126,7 @@ test('a name that two products, suppliers or stores have is an error', async () 
 });
 
 test('of two suppliers with one name, a row changes the one that has a price for the product', async () => {
-  const { importLines, owner, company } = await setUpCatalog();
+  const { importLines, owner, company } = await createCatalog(server);
   await createSupplier(owner, company, { name: 'Forno Bom' });
 
   const { items } = await importLines(owner, ['Produto;Unidade;Fornecedor;Preço', 'Brioche;un;Forno Bom;1,10']);
@@ -164,7 +135,7 @@ test('of two suppliers with one name, a row changes the one that has a price for
 });
 
 test('a blank cell keeps the stored value', async () => {
-  const { importLines, listPrices, owner } = await setUpCatalog();
+  const { importLines, listPrices, owner } = await createCatalog(server);
 
   await importLines(owner, ['Produto;Unidade;Fornecedor;Preço;Embalagem', 'Cebola;kg;Sítio;6,00;']);
 
@@ -172,7 +143,7 @@ test('a blank cell keeps the stored value', async () => {
 });
 
 test("shortening the company's shelf life removes a store's longer one", async () => {
-  const { importLines, findProduct, owner, otherStore } = await setUpCatalog();
+  const { importLines, findProduct, owner, otherStore } = await createCatalog(server);
 
   await importLines(owner, ['Produto;Unidade;Refrigerado', 'Molho;L;1 dia']);
 
@@ -180,7 +151,7 @@ test("shortening the company's shelf life removes a store's longer one", async (
 });
 
 test("a general shelf life beside another method's does not lengthen the default method", async () => {
-  const { importLines, findProduct, owner } = await setUpCatalog();
+  const { importLines, findProduct, owner } = await createCatalog(server);
 
   await importLines(owner, ['Produto;Unidade;Validade;Congelado', 'Molho;L;30 dias;30 dias']);
 
@@ -196,64 +167,6 @@ test("an import makes a device's older edit of the store's values stale", async 
   assert.equal(status, 409);
 });
 
-test("a manager's values for a shared product are saved for the manager's store", async () => {
-  const { importLines, findProduct, manager, otherStore } = await setUpCatalog();
-
-  await importLines(manager, ['Produto;Unidade;Estoque ideal', 'Brioche;un;70']);
-
-  const products = [await findProduct('Brioche'), await findProduct('Brioche', otherStore)];
-  assert.deepEqual(
-    products.map(({ targetStock }) => targetStock),
-    [70, 60],
-  );
-});
-
-test("a manager's values leave the own values of a store out of scope alone", async () => {
-  const { importLines, findProduct, manager, otherStore } = await setUpCatalog();
-  const expectedProduct = await findProduct('Molho', otherStore);
-
-  await importLines(manager, ['Produto;Unidade;Estoque ideal;Refrigerado', 'Molho;L;70;1 dia']);
-
-  assert.deepEqual(await findProduct('Molho', otherStore), expectedProduct);
-});
-
-test("a manager's price at a shared supplier is saved for the manager's store", async () => {
-  const { importLines, listPrices, manager, store } = await setUpCatalog();
-
-  await importLines(manager, ['Produto;Unidade;Fornecedor;Preço', 'Brioche;un;Forno Bom;1,10']);
-
-  assert.deepEqual(await listPrices('Forno Bom'), [
-    [null, 120, null],
-    [store.id, 110, null],
-  ]);
-});
-
-test("a manager's new product and supplier belong to the manager's stores", async () => {
-  const { importLines, findProduct, listSuppliers, manager, store, otherStore } = await setUpCompany();
-
-  await importLines(manager, ['Produto;Unidade;Fornecedor;Preço', 'Alho;kg;Feira;20']);
-
-  const products = [await findProduct('Alho'), await findProduct('Alho', otherStore)];
-  assert.deepEqual(
-    products.map(({ isStocked }) => isStocked),
-    [true, false],
-  );
-  assert.deepEqual((await listSuppliers())[0].storeIds, [store.id]);
-});
-
-const MANAGER_ERROR_CASES = [
-  ['lengthen a shelf life', 'Refrigerado', 'Molho;L;4 dias', 'shelf_life_extended'],
-  ['regroup a shared product', 'Grupo', 'Molho;L;Outros', 'shared_product'],
-  ['name a store out of scope', 'Loja', 'Molho;L;Manaus', 'unknown_store'],
-];
-for (const [action, title, line, expectedCode] of MANAGER_ERROR_CASES) {
-  test(`a manager's file cannot ${action}`, async () => {
-    const report = await catalog.importLines(catalog.manager, [`Produto;Unidade;${title}`, line]);
-
-    assert.deepEqual(listErrors(report), [[2, title, expectedCode]]);
-  });
-}
-
 test('an import is audited with its counts', async () => {
   const [{ action, details }] = await catalog.listEvents('import');
 
@@ -264,7 +177,7 @@ test('an import is audited with its counts', async () => {
 });
 
 test('a shelf life that an import changes is audited with both values', async () => {
-  const { importLines, listEvents, owner } = await setUpCatalog();
+  const { importLines, listEvents, owner } = await createCatalog(server);
 
   await importLines(owner, ['Produto;Unidade;Validade', 'Brioche;un;6 h']);
 
@@ -296,7 +209,7 @@ test("a manager's export has the company's rows and those of the manager's store
 });
 
 test('a company without products exports an example that imports', async () => {
-  const { reimportExport, owner } = await setUpCompany();
+  const { reimportExport, owner } = await createProductTeam(server);
 
   const report = await reimportExport(owner);
 

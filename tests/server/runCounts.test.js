@@ -78,3 +78,16 @@ test("History's pending runs are those that the dashboard counts", async () => {
     [runId],
   );
 });
+
+test("answeredCount leaves out an answer to another template version's task", async () => {
+  const { manager, staff, template, runId, answerRun, getRun } = await createRunTimeline(server);
+  await answerRun(staff, '07:00');
+  const newTask = { ...template.tasks[0], id: crypto.randomUUID(), order: 1 };
+  await manager.put(`/templates/${template.id}`, { ...template, tasks: [...template.tasks, newTask] });
+
+  const answers = [buildAnswer(newTask, toInstant('07:00'), { value: 4 })];
+  await manager.post(`/runs/${runId}/answers`, { templateVersion: 2, answers });
+
+  const { answeredCount, taskCount } = await getRun();
+  assert.deepEqual({ answeredCount, taskCount }, { answeredCount: 1, taskCount: 1 });
+});
