@@ -11,6 +11,8 @@ import { SCENES } from './scenes/index.js';
 const OUTPUT_DIRECTORY_URL = new URL('../../.data/gallery/', import.meta.url);
 // Late on a Thursday afternoon, the demo has done, late and pending checklists.
 const GALLERY_TIME = '2026-03-19T17:20:00-03:00';
+// A scene mostly waits, and each group has its own server and browser.
+const CONCURRENT_GROUP_COUNT = 6;
 
 async function saveImage(scene, image, problems) {
   const fileUrl = new URL(`${scene.path}.png`, OUTPUT_DIRECTORY_URL);
@@ -35,12 +37,12 @@ async function captureScene(scene, { browser, server, team }) {
   }
 }
 
-async function captureDataset(loadDataset, scenes) {
+async function captureGroup(scenes) {
   const server = await startTestServer();
   const browser = await startPreviewBrowser(server);
   try {
     server.clock.setTime(GALLERY_TIME);
-    const team = await loadDataset(server);
+    const team = await LOADERS_BY_DATASET[scenes[0].dataset](server);
     for (const scene of scenes) {
       server.clock.setTime(GALLERY_TIME);
       await captureScene(scene, { browser, server, team });
@@ -51,12 +53,21 @@ async function captureDataset(loadDataset, scenes) {
   }
 }
 
+/** Splits `scenes` into the groups that share a database, largest first: one group per area and dataset. */
+function groupScenes(scenes) {
+  const scenesByGroup = new Map();
+  for (const scene of scenes) {
+    const groupKey = `${scene.area}.${scene.dataset}`;
+    scenesByGroup.set(groupKey, [...(scenesByGroup.get(groupKey) ?? []), scene]);
+  }
+  return [...scenesByGroup.values()].sort((left, right) => right.length - left.length);
+}
+
 const pathPattern = new RegExp(process.argv[2] ?? '');
+const pendingGroups = groupScenes(SCENES.filter((scene) => pathPattern.test(scene.path)));
 await buildPreview();
-// A scene mostly waits, and each dataset has its own server and browser.
 await Promise.all(
-  Object.entries(LOADERS_BY_DATASET).map(async ([dataset, loadDataset]) => {
-    const scenes = SCENES.filter((scene) => scene.dataset === dataset && pathPattern.test(scene.path));
-    if (scenes.length > 0) await captureDataset(loadDataset, scenes);
+  Array.from({ length: CONCURRENT_GROUP_COUNT }, async () => {
+    while (pendingGroups.length > 0) await captureGroup(pendingGroups.shift());
   }),
 );

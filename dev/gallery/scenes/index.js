@@ -1,6 +1,6 @@
 // A scene is `{name, dataset, login?, isScrolled?, openScreen(page, {server, team})}`. `dataset` is one or several keys
 // of LOADERS_BY_DATASET and `login` a key of DEMO_LOGINS. `openScreen` taps its way to the screen on an English 390×844
-// device, and `isScrolled` captures the screen's end. The scenes of a dataset share its database.
+// device, and `isScrolled` captures the screen's end. The scenes of one area and dataset share a database.
 import accounts from './accounts.js';
 import capture from './capture.js';
 import checklists from './checklists.js';
@@ -33,6 +33,6 @@ const SCENES_BY_AREA = {
 
 export const SCENES = Object.entries(SCENES_BY_AREA).flatMap(([area, scenes]) =>
   scenes.flatMap((scene) =>
-    [scene.dataset].flat().map((dataset) => ({ ...scene, dataset, path: `${area}/${scene.name}.${dataset}` })),
+    [scene.dataset].flat().map((dataset) => ({ ...scene, area, dataset, path: `${area}/${scene.name}.${dataset}` })),
   ),
 );
