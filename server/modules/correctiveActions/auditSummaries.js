@@ -3,7 +3,7 @@ import { runTransaction } from '../../database/pool.js';
 import { queryRows } from '../../database/rows.js';
 import { enqueueNotices } from '../mail/service.js';
 import { IS_REPLACED_SQL } from '../monitoring/replacedAnswers.js';
-import { listResponsibleUsers } from '../notifications/queries.js';
+import { listEmailRecipients } from '../notifications/queries.js';
 import { buildAlertEmail } from '../runs/alertEmail.js';
 
 /** Returns, once each, the answers whose alerts await a summary and whose run is finished or missed. */
@@ -30,7 +30,7 @@ export function sendAuditSummaries(dependencies) {
     const claimedAnswers = await claimSummaryAnswers(client, dependencies.clock.now());
     for (const answers of groupBy(claimedAnswers, (answer) => answer.runId).values()) {
       const [{ companyId, storeId, storeName, timezone, runName }] = answers;
-      const users = await listResponsibleUsers(client, storeId);
+      const users = await listEmailRecipients(client, storeId);
       await enqueueNotices(dependencies, client, { companyId, users }, (locale) =>
         buildAlertEmail(locale, { runName, store: { name: storeName, timezone }, answers }),
       );

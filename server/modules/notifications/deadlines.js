@@ -5,6 +5,7 @@ import { runTransaction } from '../../database/pool.js';
 import { queryRows } from '../../database/rows.js';
 import { enqueueNotices } from '../mail/service.js';
 import { buildDeadlineEmail } from './deadlineEmail.js';
+import { buildHasManagerEmailSql } from './queries.js';
 
 // A store's date advances at 08:00 here, so that nobody is notified at midnight.
 const DATE_DELAY_MS = 8 * HOUR_MS;
@@ -14,7 +15,10 @@ async function listNoticeDates(client, now) {
   return rows.map(({ timezone }) => ({ timezone, date: getLocalDate(addMilliseconds(now, -DATE_DELAY_MS), timezone) }));
 }
 
-/** Stores the notifications that are new or whose `data` has changed, and returns them with their recipients. */
+/**
+ * Stores the notifications that are new or whose `data` has changed, and returns each once per recipient of its e-mail:
+ * its user, and for a manager's also the owners if no manager of the store has a confirmed address.
+ */
 async function upsertNotifications(client, type, noticesSql, now) {
   return queryRows(
     client,
@@ -28,10 +32,18 @@ async function upsertNotifications(client, type, noticesSql, now) {
        ON CONFLICT (user_id, type, ref_id) DO UPDATE SET data = excluded.data, send_at = $1, read_at = NULL
        WHERE n.data - 'title' <> excluded.data - 'title'
        RETURNING *
+     ), emailed AS (
+       SELECT user_id, company_id, store_id, ref_id, data FROM saved
+       UNION
+       SELECT owner.user_id, saved.company_id, saved.store_id, saved.ref_id, saved.data
+       FROM saved
+       JOIN member_scopes notified USING (user_id, store_id)
+       JOIN member_scopes owner ON owner.store_id = saved.store_id AND owner.role = 'owner'
+       WHERE notified.role = 'manager' AND NOT ${buildHasManagerEmailSql('saved.store_id')}
      )
-     SELECT saved.user_id, saved.company_id, saved.data, s.name AS store_name, u.email, u.locale
-     FROM saved JOIN users u ON u.id = saved.user_id JOIN stores s ON s.id = saved.store_id
-     ORDER BY s.name, saved.data ->> 'title'`,
+     SELECT emailed.user_id, emailed.company_id, emailed.data, s.name AS store_name, u.email, u.locale
+     FROM emailed JOIN users u ON u.id = emailed.user_id JOIN stores s ON s.id = emailed.store_id
+     ORDER BY s.name, emailed.data ->> 'title'`,
     [now, JSON.stringify(await listNoticeDates(client, now)), type],
   );
 }

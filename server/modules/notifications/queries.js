@@ -101,11 +101,27 @@ export async function deleteLateRunNotifications(client, runId) {
 export async function listResponsibleUsers(client, storeId) {
   const users = await queryRows(
     client,
-    `SELECT u.id, u.email, u.locale, scope.role
-     FROM member_scopes scope JOIN users u ON u.id = scope.user_id
-     WHERE scope.store_id = $1 AND scope.role IN ('owner', 'manager')`,
+    "SELECT user_id AS id, role FROM member_scopes WHERE store_id = $1 AND role IN ('owner', 'manager')",
     [storeId],
   );
   const managers = users.filter((user) => user.role === 'manager');
   return managers.length > 0 ? managers : users;
+}
+
+/** Builds the condition that a manager of the store has a confirmed address. Otherwise its owners get the e-mails. */
+export function buildHasManagerEmailSql(storeIdSql) {
+  return `EXISTS (
+    SELECT FROM member_scopes manager JOIN users ON users.id = manager.user_id
+    WHERE manager.store_id = ${storeIdSql} AND manager.role = 'manager' AND users.email IS NOT NULL)`;
+}
+
+/** Lists the users who are e-mailed about `storeId`: its managers, or the owners when none has a confirmed address. */
+export function listEmailRecipients(client, storeId) {
+  return queryRows(
+    client,
+    `SELECT u.id, u.email, u.locale FROM member_scopes scope JOIN users u ON u.id = scope.user_id
+     WHERE scope.store_id = $1
+       AND (scope.role = 'manager' OR (scope.role = 'owner' AND NOT ${buildHasManagerEmailSql('$1')}))`,
+    [storeId],
+  );
 }

@@ -4,7 +4,7 @@ import { getLocalDate } from '@prumo/domain/time';
 import { insertRow, updateRow } from '../../database/rows.js';
 import { lockStoreActions, upsertOpenAction } from '../correctiveActions/writingQueries.js';
 import { enqueueNotices } from '../mail/service.js';
-import { insertNotifications, listResponsibleUsers } from '../notifications/queries.js';
+import { insertNotifications, listEmailRecipients, listResponsibleUsers } from '../notifications/queries.js';
 import { buildAlertEmail } from './alertEmail.js';
 
 export const isAlertAnswer = ({ task, value }) => isAlertValue(task, value);
@@ -26,8 +26,7 @@ export async function openAlerts(dependencies, client, { run, runName, isScored,
   if (alertAnswers.length === 0) return;
 
   const { companyId, storeId } = await updateRow(client, 'runs', run.id, { hasAlert: true });
-  const recipients = await listResponsibleUsers(client, storeId);
-  const recipientIds = recipients.map((user) => user.id);
+  const recipientIds = (await listResponsibleUsers(client, storeId)).map((user) => user.id);
   const today = getLocalDate(dependencies.clock.now(), store.timezone);
   const emailedAnswers = [];
   await lockStoreActions(client, storeId);
@@ -43,7 +42,8 @@ export async function openAlerts(dependencies, client, { run, runName, isScored,
   }
   if (emailedAnswers.length === 0) return;
 
-  await enqueueNotices(dependencies, client, { companyId, users: recipients }, (locale) =>
+  const users = await listEmailRecipients(client, storeId);
+  await enqueueNotices(dependencies, client, { companyId, users }, (locale) =>
     buildAlertEmail(locale, { runName, store, answers: emailedAnswers }),
   );
 }
