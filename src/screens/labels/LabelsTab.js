@@ -4,6 +4,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ChipRow from '../../components/ChipRow';
 import useActiveStore from '../../hooks/useActiveStore';
@@ -21,7 +22,7 @@ import PrintJobSheet from './printing/PrintJobSheet';
 import UnconfirmedJobBanner from './printing/UnconfirmedJobBanner';
 import usePrintJob from './printing/usePrintJob';
 
-// Only three chips fit a narrow screen, and the count of expired labels must be among them.
+// Only three chips fit a narrow screen, and the count of expired labels must be among them. Unprinted has a banner.
 const KITCHEN_VIEWS = ['print', 'expiring', 'expired', 'unprinted', 'recent'];
 const READ_ONLY_VIEWS = ['expiring', 'expired', 'recent'];
 
@@ -48,8 +49,19 @@ export default function LabelsTab() {
     value,
     label: [t(`labels.views.${value}`), countLabels(value)].filter(Boolean).join(' '),
   }));
-  const viewChips = (
-    <ChipRow options={viewOptions} value={view} onChange={(value) => navigation.setParams({ view: value })} />
+  const openView = (value) => navigation.setParams({ view: value });
+  const showsUnprintedBanner = views.includes('unprinted') && view !== 'unprinted' && countLabels('unprinted') > 0;
+  const header = (
+    <>
+      <ChipRow options={viewOptions} value={view} onChange={openView} />
+      {showsUnprintedBanner && (
+        <Banner
+          icon="printer-off-outline"
+          message={t('labels.unprintedNotice')}
+          onPress={() => openView('unprinted')}
+        />
+      )}
+    </>
   );
 
   function renderMainAction() {
@@ -70,12 +82,12 @@ export default function LabelsTab() {
 
   return (
     <HomeLayout mainAction={renderMainAction()}>
-      {view === 'print' && <ProductPicker header={viewChips} now={now} />}
-      {view === 'recent' && <RecentLabelList header={viewChips} labels={labels} now={now} />}
+      {view === 'print' && <ProductPicker header={header} now={now} />}
+      {view === 'recent' && <RecentLabelList header={header} labels={labels} now={now} />}
       {labelsByView[view] && (
         <OpenLabelList
           key={view}
-          header={viewChips}
+          header={header}
           view={view}
           labelsByView={labelsByView}
           now={now}
