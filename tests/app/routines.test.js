@@ -42,7 +42,7 @@ test('the form says that a time which has passed starts tomorrow', async () => {
 
   await pressControls('More', 'Templates', 'Schedule Abertura');
 
-  expect(await screen.findByText(/^Starts Tue 2026-03-03 at 08:00\. .*no checklist today/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Starts on Tuesday, 2026-03-03, at 08:00\. .*no checklist today/)).toBeOnTheScreen();
 });
 
 test('the form rejects a duplicate of a routine that is not uploaded yet', async () => {

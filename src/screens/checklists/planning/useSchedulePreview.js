@@ -44,10 +44,9 @@ export default function useSchedulePreview(listChanges) {
   }
 
   function describeFirstRun({ date, startTime, isToday }) {
-    const day = isToday
-      ? t('schedules.today')
-      : `${t(`calendar.shortWeekdays.${getWeekday(date)}`)} ${formatDate(date)}`;
-    return t('schedules.firstRun', { day, time: startTime });
+    if (isToday) return t('schedules.firstRunToday', { time: startTime });
+    const weekday = t(`schedules.firstRunWeekdays.${getWeekday(date)}`);
+    return t('schedules.firstRun', { weekday, date: formatDate(date), time: startTime });
   }
 
   const problemText = describeProblem();
