@@ -28,6 +28,25 @@ async function openHistory() {
   return device;
 }
 
+test("Today counts yesterday's missed run after 06:00, and opens History on it", async () => {
+  await launchWithHistory();
+
+  await pressControl('1 checklist missed yesterday');
+
+  await waitForHeadings(['Tuesday, March 3']);
+});
+
+test('Today does not count a run that was missed before yesterday', async () => {
+  const { manager, store } = await createScheduledChecklist(server, { weekdays: [1, 3] });
+  await server.setTime('2026-03-04T09:00:00-03:00');
+  await server.runJobs();
+
+  await launchSignedInApp(server, manager, store);
+
+  await screen.findAllByText('Abertura');
+  expect(screen.queryByText(/missed yesterday/)).toBeNull();
+});
+
 test('History shows its saved runs with their age after midnight passes offline', async () => {
   const { adapters } = await openHistory();
   adapters.connectivity.setOnline(false);

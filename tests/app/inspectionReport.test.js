@@ -93,6 +93,12 @@ test("the PDF's totals account for an excused run", async () => {
   expect(getPlainText(html)).toMatch(/2 Checklists 1 Done on time 0 Done late 0 Missed 1 Excused/);
 });
 
+test("the PDF's total of one alert is singular", async () => {
+  const { html } = await shareReport(await openReportForm(await createFreezerHistory()));
+
+  expect(getPlainText(html)).toContain('Still open 1 Alert ');
+});
+
 test("the PDF lists an audit's score by section", async () => {
   const audit = await createScheduledChecklist(server, {
     tasks: [{ ...CHECK_TASK, section: 'Higiene' }],

@@ -43,7 +43,7 @@ export default function renderSummary(report, localization) {
     flagged: entries.filter(({ row }) => row.isFlagged).length,
   };
   const metricCells = Object.entries(metrics).map(
-    ([name, value]) => buildMarkup`<b>${value}</b>${localization.t(`inspection.metrics.${name}`)}`,
+    ([name, count]) => buildMarkup`<b>${count}</b>${localization.t(`inspection.metrics.${name}`, { count })}`,
   );
 
   return [

@@ -18,12 +18,14 @@ export default function AllStoresOverview({ dashboard, setupCard }) {
   const showsCompany = hasSeveralCompanies(stores);
   const sumField = (field) => stores.reduce((total, store) => total + store[field], 0);
   const openActionCount = sumField('openActionCount');
+  const totals = TOTAL_FIELDS.map((field) => {
+    const count = sumField(field);
+    return { label: t(`dashboard.totals.${field}`, { count }), value: count };
+  });
 
   const header = (
     <>
-      <MetricTiles
-        metrics={TOTAL_FIELDS.map((field) => ({ label: t(`dashboard.totals.${field}`), value: sumField(field) }))}
-      />
+      <MetricTiles metrics={totals} />
       {openActionCount > 0 && (
         <Banner
           variant="error"

@@ -15,6 +15,7 @@ import useAdapters from '../../../../hooks/useAdapters';
 import useFormatters from '../../../../hooks/useFormatters';
 import useNow from '../../../../hooks/useNow';
 import { SIZES } from '../../../../theme';
+import MissedYesterdayRow from './MissedYesterdayRow';
 import PlanningButton from './PlanningButton';
 
 const COUNTED_STATUSES = ['done', 'late', 'pending'];
@@ -82,6 +83,7 @@ export default function StoreProgressCard({ store, title, subtitle, onPress }) {
           />
         )}
       </Summary>
+      <MissedYesterdayRow storeId={store.storeId} />
       {store.expiredDocumentCount > 0 && (
         <View style={styles.button}>
           <Banner
