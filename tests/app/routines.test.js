@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createStore } from '../../dev/demo/accounts';
 import { buildWindow, createRoutine, createSchedule, createTemplate } from '../../dev/demo/checklists';
+import { selectRunPlan } from '../../src/state/checklists/selectors';
 import { createTeam } from '../support/team';
 import { setUpServer } from './support/server';
-import { waitUntilSynced } from './support/sync';
+import { waitForRejections, waitUntilSynced } from './support/sync';
 import { launchSignedInApp, pickDateTime, pressControl, pressControls } from './support/ui';
 
 const server = setUpServer();
@@ -54,6 +55,37 @@ test('the form rejects a duplicate of a routine that is not uploaded yet', async
   await pressControl('Schedule Abertura');
 
   expect(await screen.findByText(/^Centro already has this checklist from 08:00 to 10:00/)).toBeOnTheScreen();
+});
+
+test('a routine that a colleague created first gives no run whose answers the server would reject', async () => {
+  const { device, owner, template, store } = await launchPlanningApp('manager');
+  device.adapters.connectivity.setOnline(false);
+  await pressControls('More', 'Templates', 'Schedule Abertura', 'Save');
+  await screen.findByText(/· scheduled/);
+  const listRoutineIds = () =>
+    selectRunPlan(device.session.reduxStore.getState(), store.id).schedules.map(({ routineId }) => routineId);
+  expect(listRoutineIds()).toEqual([]);
+  const ownerRoutine = await createRoutine(owner, template);
+
+  device.adapters.connectivity.setOnline(true);
+
+  await waitForRejections(device.session, ['duplicate_schedule']);
+  await waitFor(() => expect(listRoutineIds()).toEqual([ownerRoutine.id]));
+});
+
+test('a schedule that is resumed offline is rejected when a colleague added an identical one', async () => {
+  const { device, owner, template, store } = await launchPlanningApp('manager', (team) =>
+    createSchedule(team.owner, team.template, team.store, { active: false }),
+  );
+  await pressControls('More', 'Schedules', 'Every day');
+  device.adapters.connectivity.setOnline(false);
+  fireEvent(await screen.findByLabelText('Active'), 'valueChange', true);
+  await pressControl('Save');
+  await createSchedule(owner, template, store);
+
+  device.adapters.connectivity.setOnline(true);
+
+  await waitForRejections(device.session, ['duplicate_schedule']);
 });
 
 test('a routine that is created and edited offline is stored with the edit', async () => {

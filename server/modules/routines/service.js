@@ -3,9 +3,10 @@ import { canEditRoutine, findDuplicateSchedule, listScheduleChanges } from '@pru
 import { getLocalDate } from '@prumo/domain/time';
 import { findRow, findRows, insertRow, updateRow } from '../../database/rows.js';
 import { deleteVersioned, lockVersioned } from '../../database/writes.js';
-import { ConflictError, ForbiddenError } from '../../http/errors.js';
+import { ForbiddenError } from '../../http/errors.js';
 import { requireWritableStores } from '../../http/scope.js';
 import { requireAssigneeInStore } from '../runs/actions.js';
+import { createDuplicateError } from '../schedules/errors.js';
 import { saveSchedules } from '../schedules/saving.js';
 import { requireUsableTemplate, runPlanningTransaction } from '../schedules/service.js';
 import { insertRoutineEvent } from './events.js';
@@ -56,11 +57,7 @@ async function applyRoutineChange(client, member, { previousRoutine, routine, as
     now,
   });
   const duplicate = findDuplicateSchedule(changedSchedules, schedules);
-  if (duplicate) {
-    const { id, storeId, startTime, dueTime } = duplicate;
-    const message = `Schedule ${id} already has this template, store and window`;
-    throw new ConflictError('duplicate_schedule', message, { scheduleId: id, storeId, startTime, dueTime });
-  }
+  if (duplicate) throw createDuplicateError(duplicate);
   await saveSchedules(client, changedSchedules, now);
   await insertRoutineEvent(client, member, { previousRoutine, routine, assigneeId, now });
 }

@@ -41,19 +41,18 @@ export function findNamedTemplate(client, templateId) {
   );
 }
 
-/** Tells whether another active schedule already gives the runs that the weekly `schedule` would from `date` on. */
-export async function hasIdenticalSchedule(client, schedule, date) {
+/** Returns another active schedule that gives the runs that the weekly `schedule` would from `date` on, or null. */
+export function findIdenticalSchedule(client, schedule, date) {
   const { id, storeId, templateId, assigneeId, assigneeRole, weekdays, startTime, dueTime } = schedule;
-  const row = await queryRow(
+  return queryRow(
     client,
-    `SELECT FROM schedules
+    `SELECT * FROM schedules
      WHERE id <> $1 AND store_id = $2 AND template_id = $3 AND (assignee_id = $4 OR assignee_role = $5)
        AND weekdays = $6 AND start_time = $7 AND due_time = $8
        AND active AND deleted_at IS NULL AND (start_date IS NULL OR start_date <= $9)
      LIMIT 1`,
     [id, storeId, templateId, assigneeId, assigneeRole, weekdays, startTime, dueTime, date],
   );
-  return row !== null;
 }
 
 export function lockSchedules(client, scheduleIds) {

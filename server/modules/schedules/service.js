@@ -7,8 +7,9 @@ import { insertOnce, lockVersioned, requireCurrentBase } from '../../database/wr
 import { ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.js';
 import { parseInput } from '../../http/validate.js';
 import { requireAssigneeInStore } from '../runs/actions.js';
+import { createDuplicateError } from './errors.js';
 import { insertScheduleEvents } from './events.js';
-import { findNamedTemplate, hasIdenticalSchedule, lockPlanning } from './queries.js';
+import { findIdenticalSchedule, findNamedTemplate, lockPlanning } from './queries.js';
 import { saveSchedules } from './saving.js';
 
 export function toPublicSchedule({ templateHistory, replacedVersions, nextRunDate, nextRunAt, ...schedule }) {
@@ -41,14 +42,12 @@ async function requireStoreChange(client, previousSchedule, schedule) {
   }
 }
 
-/**
- * Returns `schedule`, paused if an identical one is active. Two devices can each create it offline. A rejection would
- * also reject the answers that the second has queued for its runs, whereas a paused schedule accepts them.
- */
-async function pauseIfIdentical(client, schedule, now) {
+/** Throws 409 if `schedule` is standalone and active, and an identical one is active. */
+async function requireUniqueSchedule(client, schedule, now) {
+  if (schedule.routineId || !schedule.active) return;
   const { timezone } = await findRow(client, 'stores', schedule.storeId);
-  const isIdentical = await hasIdenticalSchedule(client, schedule, getLocalDate(now, timezone));
-  return isIdentical ? { ...schedule, active: false } : schedule;
+  const identicalSchedule = await findIdenticalSchedule(client, schedule, getLocalDate(now, timezone));
+  if (identicalSchedule) throw createDuplicateError(identicalSchedule);
 }
 
 async function saveSchedule(client, member, { previousSchedule, schedule }, now) {
@@ -65,7 +64,8 @@ export function createSchedule(dependencies, member, fields) {
     if (!isApplied) return toPublicSchedule(schedule);
 
     await requireAssigneeInStore(client, schedule.assigneeId, schedule.storeId);
-    return saveSchedule(client, member, { schedule: await pauseIfIdentical(client, schedule, now) }, now);
+    await requireUniqueSchedule(client, schedule, now);
+    return saveSchedule(client, member, { schedule }, now);
   });
 }
 
@@ -80,8 +80,8 @@ export function editSchedule(dependencies, member, scheduleId, { writeId, baseVe
     else parseInput(standaloneScheduleSchema, fields, 'body');
     await requireUsableTemplate(client, member, schedule);
     await requireAssigneeInStore(client, schedule.assigneeId, schedule.storeId);
-    const savedSchedule = schedule.routineId ? schedule : await pauseIfIdentical(client, schedule, now);
-    return saveSchedule(client, member, { previousSchedule, schedule: savedSchedule }, now);
+    await requireUniqueSchedule(client, schedule, now);
+    return saveSchedule(client, member, { previousSchedule, schedule }, now);
   });
 }
 
