@@ -34,11 +34,13 @@ export function serializePage({ items, nextCursor }) {
 
 /**
  * Builds the handler of a list whose items have a SerializedArray, and responds with `readPage(request)`.
- * Reading a page holds a database connection throughout, so a company's requests take turns.
+ * Reading a page holds a database connection throughout, so a company's requests take turns. One whose client has
+ * disconnected by its turn reads nothing.
  */
 export function handleNestedPage(readPage) {
   return async (request, response) => {
-    const page = await runInCompanyQueue(request.member.companyId, () => readPage(request));
-    response.type('json').send(serializePage(page));
+    await runInCompanyQueue(request.member.companyId, async () => {
+      if (!response.closed) response.type('json').send(serializePage(await readPage(request)));
+    });
   };
 }

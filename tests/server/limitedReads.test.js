@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { runTransaction } from '../../server/database/pool.js';
+import { handleNestedPage } from '../../server/http/nestedPages.js';
 import { countBlockedQueries } from '../support/locks.js';
 import { waitUntil } from '../support/productionServer.js';
 import { setUpTestServer } from '../support/setUpTestServer.js';
@@ -64,6 +66,17 @@ test('a company with 100 History requests waiting gets 503 for the next', async 
     statuses.filter((status) => status !== 200),
     [503],
   );
+});
+
+test('a waiting request for counts reads nothing after its client has disconnected', async (testContext) => {
+  const readPage = testContext.mock.fn();
+  const response = { closed: false };
+
+  const handling = handleNestedPage(readPage)({ member: { companyId: randomUUID() } }, response);
+  response.closed = true;
+  await handling;
+
+  assert.equal(readPage.mock.callCount(), 0);
 });
 
 test("a company's waiting full downloads do not hold up its incremental syncs", async () => {
