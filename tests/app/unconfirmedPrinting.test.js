@@ -23,6 +23,24 @@ test('one tap sends the same label again to a printer that reports no status', a
   expect(listJobs()[1]).toBe(listJobs()[0]);
 });
 
+test('a repeat that did not reach the printer is sent by Try again', async () => {
+  const { device, listJobs } = await openWithSilentPrinter();
+  await printOneLabel();
+  await screen.findByText('1 label sent to Cozinha');
+  const { tcpSocket, clock } = device.adapters;
+  const socketCount = tcpSocket.sockets.length;
+  tcpSocket.setRejecting(true);
+  await pressControl(BANNER_TEXT);
+  await waitFor(() => expect(tcpSocket.sockets.length).toBeGreaterThan(socketCount));
+  clock.advanceTime(5000);
+  await screen.findByText('Printer not reachable');
+  tcpSocket.setRejecting(false);
+
+  await pressControl('Try again');
+
+  await waitFor(() => expect(listJobs()).toHaveLength(2));
+});
+
 test('an unconfirmed job is repeated from the first label that did not come out', async () => {
   const { listJobs } = await openWithSilentPrinter();
   await printThreeLabels();

@@ -48,8 +48,12 @@ export function printLabels({ labels, store, printer }) {
     dispatch(printStarted(labelIds));
     try {
       const { hasAnsweredStatus } = await sendPrintJob(adapters, printer, job);
-      const sentAt = correctedClock.now().toISOString();
-      if (!hasAnsweredStatus) dispatch(unconfirmedJobChanged({ labels, storeId: store.id, sentAt }));
+      if (!hasAnsweredStatus) {
+        // With their new printedCount, a failed repeat of the labels is retried as a reprint.
+        const sentLabels = labels.map((label) => ({ ...label, printedCount: computePrintedCount(label) }));
+        const sentAt = correctedClock.now().toISOString();
+        dispatch(unconfirmedJobChanged({ labels: sentLabels, storeId: store.id, sentAt }));
+      }
       await dispatch(markLabelsPrinted(labels));
     } finally {
       dispatch(printEnded(labelIds));
