@@ -218,6 +218,15 @@ test("the audit log has a routine's changed values", async () => {
   ]);
 });
 
+test("a weekly routine's audit event has no monthInterval", async () => {
+  const { owner, company } = await createOwnerRoutine({ weekdays: [1] });
+
+  const [event] = (await owner.get(`/audit-events?company=${company.id}&subjectType=routine`)).items;
+
+  const recurrenceChanges = event.details.changes.filter(({ field }) => ['weekdays', 'monthInterval'].includes(field));
+  assert.deepEqual(recurrenceChanges, [{ field: 'weekdays', from: null, to: [1] }]);
+});
+
 test("the audit log has a schedule's changed values", async () => {
   const { owner, company, editSchedule } = await createOwnerRoutine({ allowStoreTimes: true });
 
