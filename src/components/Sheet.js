@@ -40,7 +40,7 @@ export default function Sheet({ title, onClose, footer, children }) {
             </Fill>
             <IconButton icon="close" color="secondaryText" label={t('common.close')} onPress={onClose} />
           </Row>
-          <ScrollContent>{children}</ScrollContent>
+          <ScrollContent contentContainerStyle={footer && styles.contentAboveFooter}>{children}</ScrollContent>
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
         <Toast />
@@ -60,5 +60,7 @@ const styles = StyleSheet.create({
   },
   header: { alignItems: 'flex-start', paddingTop: 8, paddingLeft: SIZES.gutter, paddingRight: 6 },
   title: { paddingTop: SIZES.gap },
-  footer: { gap: 8, paddingHorizontal: SIZES.gutter, paddingBottom: SIZES.gap },
+  // The footer holds this gap, so that it stays while the content scrolls.
+  contentAboveFooter: { paddingBottom: 0 },
+  footer: { gap: 8, paddingHorizontal: SIZES.gutter, paddingVertical: SIZES.gap },
 });

@@ -50,11 +50,10 @@ export default function LabelsTab() {
     label: [t(`labels.views.${value}`), countLabels(value)].filter(Boolean).join(' '),
   }));
   const openView = (value) => navigation.setParams({ view: value });
-  const showsUnprintedBanner = views.includes('unprinted') && view !== 'unprinted' && countLabels('unprinted') > 0;
   const header = (
     <>
       <ChipRow options={viewOptions} value={view} onChange={openView} />
-      {showsUnprintedBanner && (
+      {view === 'print' && countLabels('unprinted') > 0 && (
         <Banner
           icon="printer-off-outline"
           message={t('labels.unprintedNotice')}

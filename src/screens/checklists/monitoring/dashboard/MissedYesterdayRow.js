@@ -47,5 +47,6 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
     marginTop: -SIZES.gap,
     paddingHorizontal: SIZES.gutter,
+    paddingVertical: SIZES.gap,
   },
 });
