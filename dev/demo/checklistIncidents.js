@@ -38,7 +38,7 @@ export const INCIDENTS = {
   'Manaus/Abertura da cozinha/1': {
     answers: { 8: { value: false, note: 'Formigas perto do estoque seco. Limpei e afastei os sacos da parede.' } },
   },
-  'Manaus/Temperaturas da tarde/2': UNANSWERED,
+  'Manaus/Temperaturas da tarde/1': UNANSWERED,
   'Manaus/Abertura da cozinha/3': LATE,
   'Manaus/Fechamento da cozinha/4': { photoSeed: 0, answers: { 5: { isMocked: true } } },
   'Manaus/Temperaturas da manhã/5': LATE,

@@ -33,6 +33,12 @@ export const switchToPortuguese = (page) => page.evaluate(() => window.setLangua
 
 export const goOffline = (page) => setOnline(page, false);
 
+export async function restartApp(page) {
+  await page.evaluate(() => window.waitForStorage());
+  await page.reload();
+  await page.waitForFunction(() => window.setLanguage);
+}
+
 /** Takes an owner or a manager past the store picker, which a company with one store does not show. */
 export async function openHome(page, { team }) {
   if (team.stores.length > 1) await pressControls(page, /^Centro/);

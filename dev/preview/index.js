@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import * as indexedDb from 'idb-keyval';
 import App from '../../src/App';
 import { preferencesChanged } from '../../src/state/device/slice';
 import getRuntime from '../../src/state/runtime';
@@ -12,6 +13,8 @@ createPreviewAdapters(parameters.get('api') ?? process.env.EXPO_PUBLIC_API_URL).
   window.adapters = adapters;
   // The gallery changes the language without leaving the open screen.
   window.setLanguage = (language) => getRuntime(adapters).deviceStore.dispatch(preferencesChanged({ language }));
+  // IndexedDB runs this read after the pending writes, which a reload would abort.
+  window.waitForStorage = () => indexedDb.keys();
   registerRootComponent(function Preview() {
     return (
       <>

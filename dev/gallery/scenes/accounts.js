@@ -10,6 +10,7 @@ import {
   goOffline,
   openHome,
   openMoreTab,
+  restartApp,
   switchToPortuguese,
 } from '../steps.js';
 
@@ -74,10 +75,10 @@ function createBrokenStartStep(breakAdapters) {
   };
 }
 
-function failStoreRequests(page) {
+function failSyncRequests(page) {
   return page.evaluate(() =>
     window.adapters.http.setInterceptor((url, init, sendRequest) =>
-      url.includes('/stores') ? Promise.reject(new TypeError('Network request failed')) : sendRequest(),
+      url.includes('/sync') ? Promise.reject(new TypeError('Network request failed')) : sendRequest(),
     ),
   );
 }
@@ -88,7 +89,7 @@ async function expireSession(page, { server }) {
   await signInOnPage(page, user.email);
   await waitForText(page, 'Welcome to Prumo');
   await server.pool.query('DELETE FROM sessions WHERE user_id = $1', [user.id]);
-  await page.reload();
+  await restartApp(page);
 }
 
 // The settings screen throws when it converts this value to text.
@@ -118,7 +119,7 @@ export default [
       'reset-password': [createFillStep({ 'E-mail': LONG_EMAIL }), 'I forgot my password', 'Send code'],
       'missing-api-url': [createBrokenStartStep((adapters) => (adapters.config.apiUrl = null))],
       'storage-failure': [createBrokenStartStep((adapters) => (adapters.preferenceStorage.getItem = null))],
-      'first-load-failure': [waitForSignIn, failStoreRequests, signInAsStaff],
+      'first-load-failure': [waitForSignIn, failSyncRequests, signInAsStaff],
     },
   ),
   ...buildScenes(

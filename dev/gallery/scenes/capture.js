@@ -1,5 +1,5 @@
 import { waitForText } from '../../../tests/support/preview.js';
-import { buildScenes, chainSteps, createFillStep, goOffline, openMoreTab } from '../steps.js';
+import { buildScenes, chainSteps, createFillStep, goOffline, openMoreTab, switchToPortuguese } from '../steps.js';
 
 const waitForTask = (position) => (page) => waitForText(page, new RegExp(`^Task ${position} of`));
 const scrollToText = (text) => (page) =>
@@ -42,7 +42,14 @@ export default [
     {
       'step-after-conforms': [/^Centro/, startAudit, 'Conforms', waitForTask(2)],
       'step-non-conforming': [/^Centro/, startAudit, 'Does not conform'],
-      'equipment-new': [openEquipment, 'Add equipment', 'Freezer', createFillStep({ Name: 'freezer' }), 'Save'],
+      'equipment-new': [
+        openEquipment,
+        'Add equipment',
+        'Freezer',
+        createFillStep({ Name: 'freezer' }),
+        switchToPortuguese,
+        'Salvar',
+      ],
       'equipment-form': [openEquipment, /^Geladeira de carnes/],
       'task-sheet-equipment': [openTemplate('Temperaturas'), /^Geladeira/, scrollToText('Evidence')],
       'task-sheet-delay': [openTemplate('Resfriamento'), /^Temperatura após/, scrollToText('Reference photo')],

@@ -1,6 +1,14 @@
 import { DAY_MS, HOUR_MS } from '@prumo/domain/time';
 import { waitForText } from '../../../tests/support/preview.js';
-import { buildScenes, chainSteps, createFillStep, goOffline, openMoreTab, switchToPortuguese } from '../steps.js';
+import {
+  buildScenes,
+  chainSteps,
+  createFillStep,
+  goOffline,
+  openMoreTab,
+  restartApp,
+  switchToPortuguese,
+} from '../steps.js';
 
 const READINGS_RUN = /^Temperaturas.*Late/;
 
@@ -17,10 +25,19 @@ const failAdapterMethod = (adapterName, methodName) => (page) =>
     [adapterName, methodName],
   );
 
-async function restartOnNextDay(page, { server }) {
+/** Today's runs have then left the device's records, and their notifications have not. */
+async function restartAfterFourDays(page, { server }) {
   await waitForText(page, READINGS_RUN);
-  server.clock.advanceTime(DAY_MS);
-  await page.reload({ waitUntil: 'networkidle' });
+  server.clock.advanceTime(4 * DAY_MS);
+  await restartApp(page);
+}
+
+/** The list renders only the rows near its viewport. */
+async function scrollToLateNotification(page) {
+  await page.waitForFunction(() => {
+    for (const element of document.querySelectorAll('div')) element.scrollTop = element.scrollHeight;
+    return document.body.textContent.includes('Checklist is late');
+  });
 }
 
 const openClosingRun = chainSteps(/^Fechamento da cozinha/, 'Start early anyway');
@@ -64,10 +81,10 @@ export default [
       'step-missed-run': [READINGS_RUN, goOffline, advanceClock(DAY_MS)],
       'step-corrective-action': [openOptionalTask, '9', 'Confirm'],
       'skip-reason-sheet': [openOptionalTask, 'Not applicable'],
-      'run-unavailable': [restartOnNextDay, /^Notifications/, /^Checklist is late/],
+      'run-unavailable': [restartAfterFourDays, /^Notifications/, scrollToLateNotification, /^Checklist is late/],
       'overview-unanswered': [openClosingRun, 'All tasks'],
       'overview-answered': [answerAllTasks],
-      'finish-confirmation': [answerAllTasks, 'Finish'],
+      'finish-confirmation': [answerAllTasks, switchToPortuguese, 'Concluir'],
       'overview-finished': [/^Temperaturas.*Done/],
     },
   ),
@@ -80,9 +97,9 @@ export default [
     {
       'template-form': [openTemplates, /^Recebimento/],
       'task-sheet': [openTemplates, /^Recebimento/, /^Temperatura dos congelados/],
-      'template-deletion': [openTemplates, /^Recebimento/, 'Delete'],
+      'template-deletion': [openTemplates, /^Recebimento/, switchToPortuguese, 'Excluir'],
       'schedule-form': [openSchedules, /^Abertura/],
-      'schedule-form-errors': [openSchedules, 'Add schedule', 'Save'],
+      'schedule-form-errors': [openSchedules, 'Add schedule', switchToPortuguese, 'Salvar'],
       'schedule-paused': [openSchedules, /^Temperaturas.*09:00/, /^Active/, goOffline, 'Save'],
       'schedule-deletion': [openSchedules, /^Abertura/, switchToPortuguese, 'Excluir'],
       'schedule-template-sheet': [openSchedules, /^Abertura/, 'Template'],
@@ -101,7 +118,7 @@ export default [
     {
       'starter-sheet': [openTemplates, 'Add template'],
       'first-template': [openTemplates, 'Add template', 'Limpeza semanal', goOffline, 'Save'],
-      'template-form-errors': [openBlankTemplate, 'Save'],
+      'template-form-errors': [openBlankTemplate, switchToPortuguese, 'Salvar'],
       'task-sheet': [openBlankTemplate, 'Add task'],
       'task-sheet-errors': [
         openBlankTemplate,

@@ -1,5 +1,5 @@
 import { createDocument, uploadDocumentFile } from '../../demo/documents.js';
-import { buildScenes, chainSteps, openMoreTab } from '../steps.js';
+import { buildScenes, chainSteps, openMoreTab, switchToPortuguese } from '../steps.js';
 
 const openActions = chainSteps(openMoreTab, 'Corrective actions');
 const openAssignedAction = chainSteps(openActions, /Being fixed/);
@@ -23,7 +23,7 @@ export default [
       action: [openAssignedAction],
       'action-assign': [openAssignedAction, 'Change assignee or date'],
       'action-close': [openAssignedAction, 'Close action', 'Add photo', 'Take photo'],
-      'document-form': [openDocuments, 'Add document', 'Save'],
+      'document-form': [openDocuments, switchToPortuguese, 'Adicionar documento', 'Salvar'],
       'document-photo': [addPhotoDocument, openDocuments, 'Open: Coifa'],
     },
   ),

@@ -1,4 +1,3 @@
-import { DAY_MS } from '@prumo/domain/time';
 import { createCompany, createStore } from '../../demo/accounts.js';
 import { buildAnswer } from '../../demo/checklists.js';
 import { buildScenes, chainSteps, createNewUserStep, goOffline, openHome, openMoreTab } from '../steps.js';
@@ -12,7 +11,6 @@ const expandFlaggedRun = chainSteps(openHistory, 'Flags', 'Away from the store',
 const pressFirst = (name) => (page) => page.getByRole('button', { name }).first().click();
 const openAlertRun = chainSteps(openAlerts, pressFirst(/^Geladeira de carnes/));
 const openReadings = chainSteps(openAlertRun, pressFirst('Readings over time'));
-const advanceServerClock = (_page, { server }) => server.clock.advanceTime(10 * DAY_MS);
 const blockPhotos = (page) => page.route('**/media/**', (route) => route.abort());
 const stallPhotos = (page) => page.route(/\/thumbnails\?/, () => {});
 const removeMap = (page) => page.evaluate(() => Object.assign(window.adapters.map, { PinMap: null }));
@@ -61,7 +59,7 @@ export default [
       'photo-viewer': [openAlertRun, /^Open photo/],
       'photo-viewer-failed': [blockPhotos, openAlertRun, /^Open photo/],
       readings: [openReadings],
-      'readings-empty': [advanceServerClock, openReadings, '7 days'],
+      'readings-empty': [openMoreTab, 'Equipment', 'Readings of Freezer de sorvetes', '7 days'],
       'alerts-resolved': [openAlerts, 'Resolved'],
       'resolve-alert': [openAlertRun, 'Resolve'],
       'history-expanded': [openHistory, pressFirst(/^Temperaturas/), goOffline],

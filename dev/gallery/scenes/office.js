@@ -1,6 +1,6 @@
 import { pressControls } from '../../../tests/support/preview.js';
 import { createCompany, createStore } from '../../demo/accounts.js';
-import { createSchedule, createTemplate } from '../../demo/checklists.js';
+import { createRoutine, createSchedule, createTemplate } from '../../demo/checklists.js';
 import { createEntry } from '../../demo/finance.js';
 import { buildMembersCsv, sendImport } from '../../demo/imports.js';
 import { buildScenes, chainSteps, createFillStep, createNewUserStep } from '../steps.js';
@@ -27,6 +27,7 @@ async function createAuditTrail(owner) {
   await sendImport(owner, company, CHANGED_CSV);
   await owner.put(`/schedules/${schedule.id}`, { ...schedule, active: false, dueTime: '11:00' });
   await owner.put(`/templates/${template.id}`, { ...template, tasks: [{ ...template.tasks[1], max: 7 }] });
+  await createRoutine(owner, template, { weekdays: [1] });
 }
 
 async function createBillInOtherStore(owner) {

@@ -2,7 +2,16 @@ import { HOUR_MS } from '@prumo/domain/time';
 import { setOnline, waitForText } from '../../../tests/support/preview.js';
 import { createCompany, createStore } from '../../demo/accounts.js';
 import { buildAnswer, createSchedule, createTemplate, finishRun, NUMBER_TASK } from '../../demo/checklists.js';
-import { buildScenes, chainSteps, createNewUserStep, goOffline, openHome, openMoreTab } from '../steps.js';
+import {
+  buildScenes,
+  chainSteps,
+  createNewUserStep,
+  goOffline,
+  openHome,
+  openMoreTab,
+  restartApp,
+  switchToPortuguese,
+} from '../steps.js';
 
 const LATE_ROUND = /^Ronda.*Late/;
 
@@ -36,6 +45,12 @@ async function closeStoreToday(owner) {
   await owner.put(`/stores/${store.id}`, { closedDates: ['2026-03-19'] });
 }
 
+async function restartOnNextMorning(page, { server }) {
+  await waitForText(page, 'Fechamento');
+  await server.runJobsAt('2026-03-20T07:00:00-03:00');
+  await restartApp(page);
+}
+
 /** Finishes the run as a device does that has not received the schedule's edit. */
 async function finishWithOutdatedWindow(owner) {
   const { store, template, schedule } = await createEveningChecklist(owner);
@@ -51,6 +66,7 @@ export default [
     {
       'vacant-role': [createNewUserStep(createEveningChecklist), 'My tasks'],
       'closed-today': [createNewUserStep(closeStoreToday)],
+      'missed-yesterday': [createNewUserStep(createEveningChecklist), restartOnNextMorning],
       'outdated-window': [createNewUserStep(finishWithOutdatedWindow), /^Fechamento/],
     },
   ),
@@ -60,7 +76,7 @@ export default [
       rounds: ['1 more round'],
       'tasks-yesterday': [LATE_ROUND, goOffline, passMidnight, 'Back'],
       'early-run': [/^Fechamento/],
-      'leave-unfinished': [answerRound, 'Back'],
+      'leave-unfinished': [answerRound, switchToPortuguese, 'Voltar'],
     },
   ),
   ...buildScenes({ dataset: 'long', login: 'staff', isScrolled: true }, { 'tasks-later-and-done': [] }),

@@ -1,7 +1,9 @@
 import { createInvite } from '../../../tests/support/members.js';
 import { createCompany, createStore, signUpUser } from '../../demo/accounts.js';
+import { createDocument } from '../../demo/documents.js';
 import { createEntry } from '../../demo/finance.js';
 import { createProduct, submitCount } from '../../demo/inventory.js';
+import { uploadInvoice } from '../../demo/invoices.js';
 import { createLabel, createLabelOutcome } from '../../demo/labels.js';
 import { ALL_DATASETS, LONG_EMAIL } from '../datasets.js';
 import {
@@ -27,6 +29,8 @@ async function createDeletedStore(owner) {
   const store = await createStore(owner, company);
   const product = await createProduct(owner, company);
   await createEntry(owner, store);
+  await createDocument(owner, store);
+  await uploadInvoice(owner, store, { number: 1201, recipientTaxId: company.taxId });
   await createLabelOutcome(owner, await createLabel(owner, store), { outcome: 'discarded' });
   await submitCount(owner, store, [{ productId: product.id, qty: 1 }]);
   await owner.delete(`/stores/${store.id}`);
@@ -57,6 +61,12 @@ export default [
       'picker-deleted-store': [createNewUserStep(createDeletedStore)],
       'deleted-store-history': [createNewUserStep(createDeletedStore), 'Centro'],
       'deleted-store-finance': [createNewUserStep(createDeletedStore), 'Bills and invoices'],
+      'deleted-store-entry': [createNewUserStep(createDeletedStore), 'Bills and invoices', /^Aluguel/],
+      'deleted-store-invoice': [createNewUserStep(createDeletedStore), 'Bills and invoices', 'Invoices', /NF-e 1201/],
+      'deleted-store-waste': [createNewUserStep(createDeletedStore), 'Waste report'],
+      'deleted-store-actions': [createNewUserStep(createDeletedStore), 'Corrective actions'],
+      'deleted-store-documents': [createNewUserStep(createDeletedStore), 'Store documents'],
+      'deleted-store-lists': [createNewUserStep(createDeletedStore), 'All shopping lists'],
       'deleted-store-counts': [createNewUserStep(createDeletedStore), 'Inventory counts'],
       'deleted-store-count': [createNewUserStep(createDeletedStore), 'Inventory counts', /Submitted on/],
       'deleted-store-label': [createNewUserStep(createDeletedStore), 'Labels', 'Molho de tomate'],
