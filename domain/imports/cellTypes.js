@@ -16,6 +16,9 @@ const SHELF_LIFE_UNIT_NAMES = {
   en: { days: 'day', hours: 'hour', minutes: 'minute' },
 };
 
+// Symbols that no name has, or none has inside a word. They replace accents after a save in the wrong encoding.
+const MISPLACED_SYMBOL_PATTERN = /[\u0080-\u009f\ufffd‚ƒ„†‡ˆ‰‹›˜¢¤]|\p{L}[¡£§©™€]\p{L}|\p{Ll}[ÆŽ]/u;
+
 const ROLE_NAMES = {
   owner: { 'pt-BR': 'Proprietário', en: 'Owner', aliases: ['Proprietária', 'Dono', 'Dona'] },
   manager: { 'pt-BR': 'Gerente', en: 'Manager' },
@@ -40,7 +43,10 @@ const validateNumber = (schema, result) =>
   result.invalidReason ? result : validateValue(schema, result.value, 'out_of_range');
 
 const createTextType = (schema) => ({
-  parseText: (text) => validateValue(schema, text.normalize().replace(/\s+/g, ' '), 'too_long'),
+  parseText: (text) =>
+    MISPLACED_SYMBOL_PATTERN.test(text)
+      ? { invalidReason: 'garbled_text' }
+      : validateValue(schema, text.normalize().replace(/\s+/g, ' '), 'too_long'),
 });
 
 function parseShelfLife(text) {

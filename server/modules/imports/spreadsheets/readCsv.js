@@ -4,11 +4,10 @@ import iconv from 'iconv-lite';
 import jschardet from 'jschardet';
 import Papa from 'papaparse';
 import { BadRequestError } from '../../../http/errors.js';
-import { isSupportedCodePage, SUPPORTED_CODE_PAGE } from './codePage.js';
 import { createRowLimitError } from './limits.js';
 
 // Without this list, the detector takes some Portuguese text for ISO-8859-2.
-const ENCODINGS = ['UTF-8', 'UTF-16', SUPPORTED_CODE_PAGE];
+const ENCODINGS = ['UTF-8', 'UTF-16', 'windows-1252'];
 const DELIMITERS = [';', ',', '\t', '|'];
 const HEADER_SAMPLE_LENGTH = 16_384;
 const MAX_TABLE_ROW_COUNT = MAX_TITLE_ROW_COUNT + 1 + MAX_IMPORT_ROW_COUNT;
@@ -17,16 +16,10 @@ const MAX_LINE_COUNT = 5 * MAX_IMPORT_ROW_COUNT;
 // The parser holds all cells and quote errors of a row until the row ends, so a row must end in every chunk.
 const CHUNK_LENGTH = 256 * 1024;
 
-function detectEncoding(bytes) {
+function decodeText(bytes) {
   // The detector reads only the start of a file, and the first accent can come later.
-  if (isUtf8(bytes)) return 'UTF-8';
-  const { encoding } = jschardet.detect(bytes, { detectEncodings: ENCODINGS });
-  return /^UTF-16/i.test(encoding) ? encoding : SUPPORTED_CODE_PAGE;
-}
-
-function createEncodingError() {
-  const message = 'The file is not clearly UTF-8, UTF-16 or Windows-1252; save it as CSV UTF-8 or .xlsx';
-  return new BadRequestError('import_unsupported_encoding', message);
+  const encoding = isUtf8(bytes) ? 'UTF-8' : jschardet.detect(bytes, { detectEncodings: ENCODINGS }).encoding;
+  return iconv.decode(bytes, encoding ?? 'windows-1252');
 }
 
 function createQuoteError(rowNumber) {
@@ -75,11 +68,8 @@ function chooseDelimiter(text, columns) {
 
 /** Returns the table of a CSV file, which is empty if the file names none of `columns`. */
 export function readCsv(bytes, columns) {
-  const encoding = detectEncoding(bytes);
   // With millions of line breaks, `replace` takes several times this memory.
-  const text = iconv.decode(bytes, encoding).split('\r\n').join('\n').split('\r').join('\n');
+  const text = decodeText(bytes).split('\r\n').join('\n').split('\r').join('\n');
   const delimiter = chooseDelimiter(text, columns);
-  if (!delimiter) return [];
-  if (encoding === SUPPORTED_CODE_PAGE && !isSupportedCodePage(bytes)) throw createEncodingError();
-  return parseRows(text, delimiter);
+  return delimiter ? parseRows(text, delimiter) : [];
 }
