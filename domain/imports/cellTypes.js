@@ -17,7 +17,8 @@ const SHELF_LIFE_UNIT_NAMES = {
 };
 
 // Symbols that no name has, or none has inside a word. They replace accents after a save in the wrong encoding.
-const MISPLACED_SYMBOL_PATTERN = /[\u0080-\u009f\ufffd‚ƒ„†‡ˆ‰‹›˜¢¤]|\p{L}[¡£§©™€]\p{L}|\p{Ll}[ÆŽ]/u;
+const MISPLACED_SYMBOL_PATTERN =
+  /[\u0080-\u009f\ufffd‚ƒ„†‡ˆ‰‹›˜¢¤]|\p{L}[¡£§©™€]\p{L}|\p{L}[ÆŽ]\p{Ll}|\p{Ll}[ÆŽ]|\p{Lu}[Ìµ]/u;
 
 const ROLE_NAMES = {
   owner: { 'pt-BR': 'Proprietário', en: 'Owner', aliases: ['Proprietária', 'Dono', 'Dona'] },
@@ -34,6 +35,8 @@ const ROLES_BY_NAME = new Map(
   ),
 );
 
+export const isGarbledText = (text) => MISPLACED_SYMBOL_PATTERN.test(text);
+
 function validateValue(schema, value, defaultReason) {
   const { data, error } = schema.safeParse(value);
   return error ? { invalidReason: error.issues[0].params?.reason ?? defaultReason } : { value: data };
@@ -44,7 +47,7 @@ const validateNumber = (schema, result) =>
 
 const createTextType = (schema) => ({
   parseText: (text) =>
-    MISPLACED_SYMBOL_PATTERN.test(text)
+    isGarbledText(text)
       ? { invalidReason: 'garbled_text' }
       : validateValue(schema, text.normalize().replace(/\s+/g, ' '), 'too_long'),
 });

@@ -1,6 +1,7 @@
 // A table is a list of `{rowNumber, cells, isCommaSeparated?}` without its blank rows.
 // A cell is text, a number, a Date, a boolean or null.
 import { normalizeText } from '../input/index.js';
+import { isGarbledText } from './cellTypes.js';
 import { createRowError } from './rowErrors.js';
 
 // How many rows that are not blank, such as titles, can precede the header.
@@ -64,7 +65,10 @@ export function findHeader(table, columns) {
 
 function listHeaderErrors(header, columns) {
   const isRepeated = (column) => header.knownColumns.filter(({ field }) => field === column.field).length > 1;
+  // Ignoring a garbled title would drop its column, such as the members' roles.
+  const garbledTitles = header.ignoredColumnNames.filter(isGarbledText);
   return [
+    ...garbledTitles.map((value) => createRowError(header, null, 'garbled_text', { value })),
     ...header.missingColumns.map(({ field }) => createRowError(header, field, 'missing_column')),
     ...columns.filter(isRepeated).map(({ field }) => createRowError(header, field, 'duplicate_column')),
   ];

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import iconv from 'iconv-lite';
 import { parseSpreadsheet } from '../../server/modules/imports/spreadsheets/parseSpreadsheet.js';
 
-const COMMON_NAMES = ['Feijão', 'Café', 'Açaí', 'Pêssego', 'Maçã', 'Tânia', 'Pão francês'];
+const COMMON_NAMES = ['Feijão', 'Café', 'Açaí', 'Pêssego', 'Maçã', 'Tânia', 'Jéssica', 'Pão francês'];
 const UNUSUAL_NAMES =
   `Maracujá, Água, Jiló, Limões, Jalapeño, Frango à moda, Carne de 2ª, Álcool 70°, SEBASTIÃO, ALMOÇO,
   Hellmann’s, D´Ávila, Molho – tomate, Frango ½, Filtro nº 103, Oreo™, Nutella® 3kg, Müsli, Crème brûlée, Bœuf,
@@ -23,6 +23,19 @@ for (const encoding of ['macintosh', 'cp850']) {
   for (const name of COMMON_NAMES) {
     test(`${name} in ${encoding} is reported as garbled`, async () => {
       assert.deepEqual(await listErrorCodes(encodeCsv([name], encoding)), ['garbled_text']);
+    });
+  }
+
+  for (const title of ['Função', 'FUNÇÃO']) {
+    test(`the column title ${title} in ${encoding} is reported instead of ignored`, async () => {
+      const bytes = iconv.encode(`Nome;${title};Lojas\rAna;Gerente;Centro`, encoding);
+
+      const { errors } = await parseSpreadsheet({ kind: 'members', bytes, fileName: 'file.csv' });
+
+      assert.deepEqual(
+        errors.map(({ rowNumber, code }) => [rowNumber, code]),
+        [[1, 'garbled_text']],
+      );
     });
   }
 }
