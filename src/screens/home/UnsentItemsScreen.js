@@ -6,7 +6,7 @@ import CardList from '../../components/CardList';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import { selectIsOnline, syncRequested } from '../../state/connection/slice';
-import { selectAwaitedUserNames, selectUnsentGroups } from '../../state/queue/selectors';
+import { isBlocked, selectAwaitedUserNames, selectUnsentGroups } from '../../state/queue/selectors';
 import { resendOperations } from '../../state/queue/thunks';
 import UnsentGroupCard from './UnsentGroupCard';
 
@@ -22,8 +22,9 @@ export default function UnsentItemsScreen() {
   const requestSync = () => dispatch(syncRequested());
   const resendAll = () => dispatch(resendOperations(groups.flatMap((group) => group.operations).filter(isResendable)));
   // The rest of a group waits for its rejected operation to be resent, or for a colleague to sign in.
-  const isBlocked = ({ id, status }) => status === 'failed' || awaitedUserNames.has(id);
-  const hasWaitingItems = groups.some((group) => !group.operations.some(isBlocked));
+  const hasWaitingItems = groups.some(
+    (group) => !group.operations.some((operation) => isBlocked(operation, awaitedUserNames)),
+  );
   const showsOfflineBanner = !isOnline && hasWaitingItems;
   const showsResendAll = groups.filter((group) => group.operations.some(isResendable)).length > 1;
 

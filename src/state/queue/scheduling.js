@@ -1,5 +1,6 @@
 import {
   isApplied,
+  isBlocked,
   mergeOperations,
   selectAwaitedOperations,
   selectAwaitedUserNames,
@@ -30,13 +31,14 @@ export function listPrerequisiteIds({ subjectId, dependencyIds }, peerOperations
 export function selectSupersededOperations(state) {
   const operations = selectOperations(state);
   const awaitedUserNames = selectAwaitedUserNames(state);
-  const isBlocked = ({ id, status }) => status === 'failed' || awaitedUserNames.has(id);
   const isSuperseded = (failedOperation, index) =>
     operations
       .slice(index + 1)
       .filter(({ subjectId }) => subjectId === failedOperation.subjectId)
       .some(({ definition, payload }) => definition.supersedesOperation(payload, failedOperation));
-  return operations.filter((operation, index) => isBlocked(operation) && isSuperseded(operation, index));
+  return operations.filter(
+    (operation, index) => isBlocked(operation, awaitedUserNames) && isSuperseded(operation, index),
+  );
 }
 
 /** Yields, in order, the waiting operations that no earlier operation holds back, in this queue or in another account's. */

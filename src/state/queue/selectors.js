@@ -75,6 +75,11 @@ export const selectAwaitedUserNames = createSelector(
   },
 );
 
+/** Tells whether `operation` needs a user: it has failed, or it is in the result of `selectAwaitedUserNames`. */
+export function isBlocked(operation, awaitedUserNames) {
+  return isFailed(operation) || awaitedUserNames.has(operation.id);
+}
+
 /** Selects the set of `groupId`s with unsent operations. Users see a group, such as a run's answers, as one item. */
 export const selectUnsentGroupIds = createSelector(
   selectUnsentOperations,
