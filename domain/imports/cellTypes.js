@@ -16,9 +16,8 @@ const SHELF_LIFE_UNIT_NAMES = {
   en: { days: 'day', hours: 'hour', minutes: 'minute' },
 };
 
-// Symbols that no name has, or none has inside a word. They replace accents after a save in the wrong encoding.
-const MISPLACED_SYMBOL_PATTERN =
-  /[\u0080-\u009f\ufffd‚ƒ„†‡ˆ‰‹›˜¢¤]|\p{L}[¡£§©™€]\p{L}|\p{L}[ÆŽ]\p{Ll}|\p{Ll}[ÆŽ]|\p{Lu}[Ìµ]/u;
+// What an earlier decoding fault left in the text: U+FFFD, a C1 control, or UTF-8 read as Windows-1252 (FeijÃ£o).
+const DAMAGED_TEXT_PATTERN = /[\ufffd\u0080-\u009f]|Ã[¡£§©ª³µº]/;
 
 const ROLE_NAMES = {
   owner: { 'pt-BR': 'Proprietário', en: 'Owner', aliases: ['Proprietária', 'Dono', 'Dona'] },
@@ -35,8 +34,6 @@ const ROLES_BY_NAME = new Map(
   ),
 );
 
-export const isGarbledText = (text) => MISPLACED_SYMBOL_PATTERN.test(text);
-
 function validateValue(schema, value, defaultReason) {
   const { data, error } = schema.safeParse(value);
   return error ? { invalidReason: error.issues[0].params?.reason ?? defaultReason } : { value: data };
@@ -47,8 +44,8 @@ const validateNumber = (schema, result) =>
 
 const createTextType = (schema) => ({
   parseText: (text) =>
-    isGarbledText(text)
-      ? { invalidReason: 'garbled_text' }
+    DAMAGED_TEXT_PATTERN.test(text)
+      ? { invalidReason: 'invalid_character' }
       : validateValue(schema, text.normalize().replace(/\s+/g, ' '), 'too_long'),
 });
 

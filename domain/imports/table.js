@@ -1,7 +1,7 @@
-// A table is a list of `{rowNumber, cells, isCommaSeparated?}` without its blank rows.
+// A table is a list of `{rowNumber, cells, isCommaSeparated?, isWindows1252?}` without its blank rows.
 // A cell is text, a number, a Date, a boolean or null.
 import { normalizeText } from '../input/index.js';
-import { isGarbledText } from './cellTypes.js';
+import { isGarbledText } from './garbledText.js';
 import { createRowError } from './rowErrors.js';
 
 // How many rows that are not blank, such as titles, can precede the header.
@@ -40,21 +40,21 @@ export function findHeader(table, columns) {
       [...Object.values(column.names), ...(column.aliases ?? [])].map((name) => [getHeaderKey(name), column]),
     ),
   );
-  function readHeader({ rowNumber, cells }) {
+  function readHeader({ rowNumber, cells, isWindows1252 }) {
     const titledColumns = cells.slice(0, MAX_COLUMN_COUNT).flatMap((cell, index) => {
       const title = truncateText(getCellText(cell));
       return title ? { ...columnsByKey.get(getHeaderKey(title)), index, title } : [];
     });
     const knownColumns = titledColumns.filter(({ field }) => field);
+    const ignoredColumns = titledColumns.filter(({ field }) => !field).slice(0, MAX_IGNORED_COLUMN_COUNT);
     const isMissing = (column) => column.isRequired && !knownColumns.some(({ field }) => field === column.field);
     return {
       rowNumber,
       cellCount: cells.length,
       knownColumns,
       missingColumns: columns.filter(isMissing),
-      ignoredColumnNames: titledColumns
-        .flatMap(({ field, title }) => (field ? [] : title))
-        .slice(0, MAX_IGNORED_COLUMN_COUNT),
+      ignoredColumnNames: ignoredColumns.map(({ title }) => title),
+      garbledColumns: ignoredColumns.filter(({ index }) => isWindows1252 && isGarbledText(cells[index])),
     };
   }
 
@@ -65,10 +65,9 @@ export function findHeader(table, columns) {
 
 function listHeaderErrors(header, columns) {
   const isRepeated = (column) => header.knownColumns.filter(({ field }) => field === column.field).length > 1;
-  // Ignoring a garbled title would drop its column, such as the members' roles.
-  const garbledTitles = header.ignoredColumnNames.filter(isGarbledText);
   return [
-    ...garbledTitles.map((value) => createRowError(header, null, 'garbled_text', { value })),
+    // Ignoring a garbled title would drop its column, such as the members' roles.
+    ...header.garbledColumns.map(({ title }) => createRowError(header, null, 'garbled_text', { value: title })),
     ...header.missingColumns.map(({ field }) => createRowError(header, field, 'missing_column')),
     ...columns.filter(isRepeated).map(({ field }) => createRowError(header, field, 'duplicate_column')),
   ];
@@ -79,7 +78,7 @@ function parseCell({ type, isRequired }, text) {
   return FORMULA_ERROR_PATTERN.test(text) ? { invalidReason: 'formula_error' } : type.parseText(text);
 }
 
-function parseRow({ rowNumber, cells, isCommaSeparated }, header) {
+function parseRow({ rowNumber, cells, isCommaSeparated, isWindows1252 }, header) {
   const row = { rowNumber };
   // An unquoted separator inside a value shifts the cells after it into other columns. Values often have commas, so
   // in a comma-separated row even a blank extra cell is an error.
@@ -92,7 +91,9 @@ function parseRow({ rowNumber, cells, isCommaSeparated }, header) {
   for (const column of header.knownColumns) {
     const { field, index } = column;
     const text = getCellText(cells[index]);
-    const { value, invalidReason } = parseCell(column, text);
+    // The cell is checked untrimmed, because a misread final á is a no-break space.
+    const isGarbled = isWindows1252 && text && isGarbledText(cells[index]);
+    const { value, invalidReason } = isGarbled ? { invalidReason: 'garbled_text' } : parseCell(column, text);
     if (invalidReason) errors.push(createRowError(row, field, invalidReason, { value: truncateText(text) }));
     else if (text) row[field] = value;
   }

@@ -1,4 +1,3 @@
-import { isUtf8 } from 'node:buffer';
 import { findHeader, isBlankRow, MAX_IMPORT_ROW_COUNT, MAX_TITLE_ROW_COUNT } from '@prumo/domain/imports';
 import iconv from 'iconv-lite';
 import jschardet from 'jschardet';
@@ -6,7 +5,7 @@ import Papa from 'papaparse';
 import { BadRequestError } from '../../../http/errors.js';
 import { createRowLimitError } from './limits.js';
 
-// Without this list, the detector takes some Portuguese text for ISO-8859-2.
+// The detector confuses further code pages, such as ISO-8859-2, Mac Roman and cp850, with Windows-1252.
 const ENCODINGS = ['UTF-8', 'UTF-16', 'windows-1252'];
 const DELIMITERS = [';', ',', '\t', '|'];
 const HEADER_SAMPLE_LENGTH = 16_384;
@@ -16,10 +15,12 @@ const MAX_LINE_COUNT = 5 * MAX_IMPORT_ROW_COUNT;
 // The parser holds all cells and quote errors of a row until the row ends, so a row must end in every chunk.
 const CHUNK_LENGTH = 256 * 1024;
 
-function decodeText(bytes) {
-  // The detector reads only the start of a file, and the first accent can come later.
-  const encoding = isUtf8(bytes) ? 'UTF-8' : jschardet.detect(bytes, { detectEncodings: ENCODINGS }).encoding;
-  return iconv.decode(bytes, encoding ?? 'windows-1252');
+/** Returns the detector's name for the encoding of `bytes`, or null if they are not text. */
+function detectEncoding(bytes) {
+  // The detector reads only 200 KB, and takes a title such as "BM Grill" for the signature of a binary format.
+  // In an ASCII file the index is -1, and the last byte gives an encoding that is compatible with ASCII.
+  const firstNonAsciiIndex = bytes.findIndex((byte) => byte > 0x7f);
+  return jschardet.detect(bytes.subarray(firstNonAsciiIndex), { detectEncodings: ENCODINGS }).encoding;
 }
 
 function createQuoteError(rowNumber) {
@@ -32,7 +33,7 @@ function createRowLengthError(rowNumber) {
 }
 
 /** Returns the table of `text`. Throws 400 at the first row that is malformed or beyond a limit. */
-function parseRows(text, delimiter) {
+function parseRows(text, delimiter, encoding) {
   const table = [];
   let rowNumber = 0;
   let previousChunkRowNumber = 0;
@@ -41,7 +42,7 @@ function parseRows(text, delimiter) {
     if (rowNumber > MAX_LINE_COUNT) throw createRowLimitError();
     if (isBlankRow(cells)) return;
     if (errors.length > 0) throw createQuoteError(rowNumber);
-    table.push({ rowNumber, cells, isCommaSeparated: delimiter === ',' });
+    table.push({ rowNumber, cells, isCommaSeparated: delimiter === ',', isWindows1252: encoding === 'Windows-1252' });
     if (table.length > MAX_TABLE_ROW_COUNT) throw createRowLimitError();
   }
   function requireNewRow() {
@@ -66,10 +67,12 @@ function chooseDelimiter(text, columns) {
   return maxCount > 0 ? DELIMITERS[counts.indexOf(maxCount)] : null;
 }
 
-/** Returns the table of a CSV file, which is empty if the file names none of `columns`. */
+/** Returns the table of a CSV file, which is empty if the file is not text or names none of `columns`. */
 export function readCsv(bytes, columns) {
+  const encoding = detectEncoding(bytes);
+  if (!encoding) return [];
   // With millions of line breaks, `replace` takes several times this memory.
-  const text = decodeText(bytes).split('\r\n').join('\n').split('\r').join('\n');
+  const text = iconv.decode(bytes, encoding).split('\r\n').join('\n').split('\r').join('\n');
   const delimiter = chooseDelimiter(text, columns);
-  return delimiter ? parseRows(text, delimiter) : [];
+  return delimiter ? parseRows(text, delimiter, encoding) : [];
 }
