@@ -21,6 +21,7 @@ const IMPORT_ZONES = [
   { target: './server', from: ['./src', './dev', './tests', './bench'] },
   { target: './server/database', from: ['./server/http', './server/modules'] },
   { target: './src', from: ['./server', './dev', './tests', './bench'] },
+  { target: './src/state', from: ['./src/hooks', './src/components', './src/forms', './src/screens'] },
   {
     target: ['./src/screens', './src/components', './src/forms'],
     from: ['./src/api', './src/database', './src/platform'],

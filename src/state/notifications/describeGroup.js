@@ -1,6 +1,6 @@
 import { isAboutAction, isAboutBill } from '@prumo/domain/notifications';
 import { MINUTE_MS } from '@prumo/domain/time';
-import { getFormatters } from '../../hooks/useFormatters';
+import getFormatters from '../../utils/getFormatters';
 
 const MAX_DETAIL_COUNT = 3;
 const LATE_UPLOAD_MS = 15 * MINUTE_MS;
