@@ -78,6 +78,17 @@ test('a late replay of an undone outcome leaves the copy open', async () => {
   assert.equal((await createLabelOutcome(staff, label, fields)).usedCount, 0);
 });
 
+test('a discard that arrives after its undo leaves the copy open and is no waste', async () => {
+  const { staff, manager, store, label, undoOutcome } = await setUpLabel();
+  const id = randomUUID();
+  await undoOutcome(id);
+
+  const { discardedCount } = await createLabelOutcome(staff, label, { id, copyNumber: 2, outcome: 'discarded' });
+
+  const { discardCount } = await manager.get(`/waste/summary?store=${store.id}&month=2026-03`);
+  assert.deepEqual([discardedCount, discardCount], [0, 0]);
+});
+
 test('undoing a discard removes it from the waste', async () => {
   const { staff, manager, store, label, undoOutcome } = await setUpLabel();
   const id = randomUUID();

@@ -52,7 +52,8 @@ export async function insertOutcome(context, label, fields) {
     labelId: label.id,
     byUserId: member.userId,
   });
-  if (row.labelId !== label.id || row.outcome !== outcome) {
+  // A row without `outcome` is this outcome's undo, which arrived first.
+  if (row.labelId !== label.id || (row.outcome ?? outcome) !== outcome) {
     throw new ConflictError('duplicate', `Outcome ${id} is stored with another label or outcome`);
   }
   if (!isApplied) return label;
@@ -83,20 +84,36 @@ export function saveOutcomes({ pool, clock }, member, storeId, outcomes) {
   });
 }
 
-/** Opens the copies of an outcome again, and returns the label. */
+/** Stores the undo of an outcome that has not arrived, so that the outcome closes nothing when it does. */
+async function insertEarlyUndo({ client, member, now }, label, outcomeId, undoFields) {
+  const { row } = await insertOnce(client, 'label_outcomes', {
+    ...undoFields,
+    id: outcomeId,
+    recordedAt: undoFields.undoneAt,
+    receivedAt: now,
+    copyNumbers: [],
+    companyId: label.companyId,
+    labelId: label.id,
+    byUserId: member.userId,
+  });
+  return row;
+}
+
+/** Opens the copies of an outcome again, and returns the label. The outcome and its undo can arrive in either order. */
 export function undoLabelOutcome({ pool, clock }, member, { storeId, id: labelId }, { outcomeId, undoneAt }) {
   return runTransaction(pool, async (client) => {
     const context = { client, member, now: clock.now() };
     const label = (await lockStoreLabels(client, storeId, [labelId])).get(labelId);
-    const row = await findRow(client, 'label_outcomes', outcomeId);
-    if (!row) throw new NotFoundError(`label_outcomes has no row with id ${outcomeId}`);
+    const undoFields = { undoneAt: undoneAt ?? context.now, undoneByUserId: member.userId };
+    const row =
+      (await findRow(client, 'label_outcomes', outcomeId)) ??
+      (await insertEarlyUndo(context, label, outcomeId, undoFields));
     if (row.labelId !== labelId) throw new ForbiddenError(`Outcome ${outcomeId} belongs to another label`);
     if (row.outcome === 'relabelled') {
       throw new ConflictError('relabel_final', `Outcome ${outcomeId} started another label and cannot be undone`);
     }
     if (row.undoneAt || row.copyCount === 0) return label;
 
-    const undoFields = { undoneAt: undoneAt ?? context.now, undoneByUserId: member.userId };
     await updateRow(client, 'label_outcomes', outcomeId, undoFields);
     if (row.outcome === 'discarded') await deleteWasteEntry(client, outcomeId, context.now);
     await updateCounts(context, undoOutcome(label, outcomeId, undoFields.undoneAt));

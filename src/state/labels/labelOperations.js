@@ -76,13 +76,10 @@ export const buildOutcomeOperation = defineLabelOperation({
   },
 });
 
-/** The payload's `isOutcomeStored` tells that the outcome was not in an upload queue of this device. */
 export const buildUndoOperation = defineLabelOperation({
   type: 'label/undoOutcome',
   getSubjectId: ({ outcomeId }) => getUndoSubjectId(outcomeId),
   getBatchKey: () => null,
-  // A rejected outcome needs no undo. A stored one is missing only after a restore, until its device sends it again.
-  isAlreadyApplied: ({ isOutcomeStored }, error) => !isOutcomeStored && error.code === 'not_found',
   applyOperation(records, { payload: { labelId, outcomeId }, createdAt }) {
     const label = records.get('label', labelId);
     if (label) records.put('label', undoOutcome(label, outcomeId, createdAt));

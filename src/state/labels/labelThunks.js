@@ -10,7 +10,6 @@ import {
 import AppError from '../../utils/AppError';
 import { refetchList } from '../lists/thunks';
 import { selectStoreProductsById, selectUnsentProductIds } from '../products/selectors';
-import { selectPeerOperations, selectUnsentOperations } from '../queue/selectors';
 import { enqueueOperations } from '../queue/thunks';
 import { syncRecords } from '../sync/thunks';
 import { buildDraftsChange } from './draftThunks';
@@ -113,12 +112,7 @@ export function markContainers(containers, outcome) {
 }
 
 export function undoLabelOutcome(label, outcomeId) {
-  return (dispatch, getState) => {
-    const operations = [...selectUnsentOperations(getState()), ...selectPeerOperations(getState())];
-    const isOutcomeStored = !operations.some(({ subjectId }) => subjectId === outcomeId);
-    const payload = { ...identifyLabel(label), outcomeId, isOutcomeStored, dependencyIds: [outcomeId] };
-    return dispatch(enqueueOperations([buildUndoOperation(payload)]));
-  };
+  return enqueueOperations([buildUndoOperation({ ...identifyLabel(label), outcomeId, dependencyIds: [outcomeId] })]);
 }
 
 /** Clears the whole backlog of `storeId`, which takes a connection and can take several requests. */

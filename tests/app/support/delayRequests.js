@@ -1,9 +1,9 @@
-/** Delays the requests of `device` whose URL includes `urlPart`, until the returned function is called. */
-export default function delayRequests(device, urlPart) {
+/** Delays the requests of `device` whose URL or Authorization header includes `text`, until the returned function is called. */
+export default function delayRequests(device, text) {
   let resumeRequests;
   const resumption = new Promise((resolve) => (resumeRequests = resolve));
   device.adapters.http.setInterceptor((url, init, sendRequest) =>
-    url.includes(urlPart) ? resumption.then(() => sendRequest()) : sendRequest(),
+    `${url} ${init.headers.Authorization}`.includes(text) ? resumption.then(() => sendRequest()) : sendRequest(),
   );
   return resumeRequests;
 }
