@@ -123,6 +123,23 @@ test("a manager sees the devices of their stores' members, and an owner sees all
   ]);
 });
 
+test('GET /devices?member lists the devices that the member uses or left unsent items on', async () => {
+  const { owner, manager, staff, company } = await createTeam(server);
+  await reportDevice(manager, { signedOutUnsent: `${staff.user.id}:2` });
+
+  const { items } = await owner.get(`/devices?company=${company.id}&member=${staff.member.id}`);
+
+  assert.deepEqual(listNames(items), ['Ana Souza', 'Marcos Lima']);
+});
+
+test('GET /devices?member lists nothing for a member whom the viewer cannot see', async () => {
+  const { manager, otherStaff, company } = await createDeviceOfTwoStores();
+
+  const { items } = await manager.get(`/devices?company=${company.id}&member=${otherStaff.member.id}`);
+
+  assert.deepEqual(items, []);
+});
+
 test("nextCursor leads to the rest of a store's devices", async () => {
   const { owner, store } = await createTeam(server);
 

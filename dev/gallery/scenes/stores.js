@@ -131,6 +131,7 @@ export default [
       'copy-source': [openStores, 'Create store', 'Copy schedules and items from'],
       'invite-stores': [openMembers, 'Invite member', 'Stores'],
       'store-filter': [openMembers, 'Store'],
+      'edit-member-unsent': [openStaffActions, 'Change role or stores', 'Accountant'],
       replacements: [openStaffActions, 'Remove member', 'Who takes over'],
     },
   ),

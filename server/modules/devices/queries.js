@@ -13,9 +13,10 @@ const IS_VISIBLE_SQL = buildIsMemberVisibleSql({ companyId: '$2', role: '$3', st
 
 /**
  * Lists the devices on which a member of `storeIds` is signed in, or any member when that is null. Each has all of its
- * members whom `viewer` can see, and as `signedOutMembers` those who left unsent items on it.
+ * members whom `viewer` can see, and as `signedOutMembers` those who left unsent items on it. With `memberId`, only
+ * those that have this member in either list.
  */
-export function listDevices(client, viewer, { storeIds, currentSessionId, now }, { afterId, limit }) {
+export function listDevices(client, viewer, { storeIds, memberId = null, currentSessionId, now }, { afterId, limit }) {
   return queryRows(
     client,
     `SELECT id, synced_at, model, app_version, is_current, members, has_members_out_of_scope,
@@ -47,8 +48,10 @@ export function listDevices(client, viewer, { storeIds, currentSessionId, now },
        JOIN users u ON u.id = m.user_id AND u.deleted_at IS NULL
        CROSS JOIN LATERAL (SELECT report.value::integer AS item_count) item_counts
      ) signed_out
-     WHERE $7::uuid IS NULL OR id > $7 ORDER BY id LIMIT $8`,
-    [now, viewer.companyId, viewer.role, viewer.storeIds, storeIds, currentSessionId, afterId, limit + 1],
+     WHERE ($7::uuid IS NULL OR id > $7)
+       AND ($9::uuid IS NULL OR members || signed_out_members @> jsonb_build_array(jsonb_build_object('id', $9::uuid)))
+     ORDER BY id LIMIT $8`,
+    [now, viewer.companyId, viewer.role, viewer.storeIds, storeIds, currentSessionId, afterId, limit + 1, memberId],
   );
 }
 

@@ -12,7 +12,7 @@ const requireDeviceListAccess = (request) =>
   request.query.store === undefined ? requireCompanyDeviceAccess(request) : requireStoreDeviceAccess(request);
 const requireOfflineStoreListAccess = requireScopeRole(MONITORING_ROLES);
 
-const deviceQuerySchema = pageSchema.extend({ store: idSchema.optional() });
+const deviceQuerySchema = pageSchema.extend({ store: idSchema.optional(), member: idSchema.optional() });
 
 export function addDeviceRoutes(router, dependencies) {
   router.get(
@@ -21,7 +21,8 @@ export function addDeviceRoutes(router, dependencies) {
     validateQuery(deviceQuerySchema),
     async ({ user, member, validQuery }, response) => {
       const page = parseIdPage(validQuery);
-      const devices = await listVisibleDevices(dependencies, { user, member, storeId: validQuery.store }, page);
+      const filter = { storeId: validQuery.store, memberId: validQuery.member };
+      const devices = await listVisibleDevices(dependencies, { user, member, ...filter }, page);
       response.json(buildPage(devices, page.limit));
     },
   );

@@ -20,11 +20,11 @@ export async function saveDeviceReport({ pool }, session, device) {
   await updateRow(pool, 'sessions', session.id, { device });
 }
 
-/** Lists the devices of `storeId`, or without it of the whole scope of `member`. */
-export async function listVisibleDevices({ pool, clock }, { user, member, storeId }, page) {
+/** Lists the devices of `storeId`, or without it of the whole scope of `member`. `memberId` narrows them. */
+export async function listVisibleDevices({ pool, clock }, { user, member, storeId, memberId }, page) {
   const scopeStoreIds = member.role === 'owner' ? null : member.storeIds;
   const storeIds = storeId ? [storeId] : scopeStoreIds;
-  const filter = { storeIds, currentSessionId: user.session.id, now: clock.now() };
+  const filter = { storeIds, memberId, currentSessionId: user.session.id, now: clock.now() };
   const devices = await listDevices(pool, member, filter, page);
   return devices.map((device) => ({ ...device, isRevocable: canRevokeDevice(member, device.members) }));
 }

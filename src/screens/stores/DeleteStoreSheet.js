@@ -7,6 +7,7 @@ import TextField from '../../components/fields/TextField';
 import Sheet from '../../components/Sheet';
 import OpenBillsWarning from '../finance/OpenBillsWarning';
 import ConnectionNotice from './ConnectionNotice';
+import UnsentWorkBanner from './devices/UnsentWorkBanner';
 
 export default function DeleteStoreSheet({ store, onConfirm, onClose }) {
   const { t } = useTranslation();
@@ -24,6 +25,7 @@ export default function DeleteStoreSheet({ store, onConfirm, onClose }) {
       <ConnectionNotice />
       <OpenBillsWarning store={store} />
       <AppText>{t('stores.delete.message')}</AppText>
+      <UnsentWorkBanner storeId={store.id} />
       <TextField
         label={t('stores.delete.typeName', { name: store.name })}
         autoCorrect={false}

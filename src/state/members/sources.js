@@ -3,6 +3,6 @@ import getScopeParameters from '../scope/getScopeParameters';
 
 export const OFFLINE_STORES_SOURCE = { path: '/offline-stores' };
 
-export function getDevicesSource(scope) {
-  return { path: buildPath('/devices', getScopeParameters(scope)), isPaged: true };
+export function getDevicesSource({ memberId, ...scope }) {
+  return { path: buildPath('/devices', { ...getScopeParameters(scope), member: memberId }), isPaged: true };
 }

@@ -1,5 +1,4 @@
 import { isDeviceOffline } from '@prumo/domain/accounts';
-import { sortByName } from '@prumo/domain/input';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import AppText from '../../../components/AppText';
@@ -11,11 +10,7 @@ import Row from '../../../components/Row';
 import useFeedback from '../../../hooks/useFeedback';
 import useFormatters from '../../../hooks/useFormatters';
 import { revokeDevice } from '../../../state/members/thunks';
-
-const formatNames = (members) =>
-  sortByName(members)
-    .map((member) => member.name)
-    .join(', ');
+import formatMemberNames from './formatMemberNames';
 
 /** `fetchedAt` is when the server reported `device`. */
 export default function DeviceCard({ device, fetchedAt, timezone, onRevoked }) {
@@ -25,9 +20,9 @@ export default function DeviceCard({ device, fetchedAt, timezone, onRevoked }) {
   const { requestConfirmation, showToast } = useFeedback();
   const { formatDateTime } = useFormatters();
   const model = device.model ?? t('devices.unknownModel');
-  const names = formatNames(members);
+  const names = formatMemberNames(members);
   // A list that an earlier release cached has no `signedOutMembers`.
-  const signedOutNames = formatNames(device.signedOutMembers ?? []);
+  const signedOutNames = formatMemberNames(device.signedOutMembers ?? []);
   const isOffline = isDeviceOffline(device, fetchedAt);
 
   async function confirmRevocation() {

@@ -11,6 +11,7 @@ import useSchemaForm from '../../../hooks/useSchemaForm';
 import { updateMember } from '../../../state/members/thunks';
 import { selectUser } from '../../../state/scope/selectors';
 import ConnectionNotice from '../ConnectionNotice';
+import UnsentWorkBanner from '../devices/UnsentWorkBanner';
 import AccessFields from './AccessFields';
 import ReplacementField from './ReplacementField';
 import StoresField from './StoresField';
@@ -25,6 +26,7 @@ export default function EditMemberScreen({ navigation, route }) {
   const [role, storeIds] = useWatch({ control: form.control, name: ['role', 'storeIds'] });
   const checklistStoreIds = CHECKLIST_ROLES.includes(role) ? storeIds : [];
   const leftStoreIds = role === 'owner' ? [] : subtractStoreIds(member.storeIds, checklistStoreIds);
+  const losesChecklists = CHECKLIST_ROLES.includes(member.role) && leftStoreIds.length > 0;
   const storesHint = member.status === 'active' ? t('members.access.storesHint') : null;
 
   function confirmDemotion() {
@@ -55,6 +57,12 @@ export default function EditMemberScreen({ navigation, route }) {
         <>
           <StoresField form={form} hint={storesHint} />
           <Banner variant="info" message={t('errors.member_without_email')} />
+        </>
+      )}
+      {member.status === 'active' && losesChecklists && (
+        <>
+          <Banner icon="cloud-upload-outline" message={t('members.access.unsentWarning')} />
+          <UnsentWorkBanner memberId={member.id} />
         </>
       )}
       {member.status === 'active' && (

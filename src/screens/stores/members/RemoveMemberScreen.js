@@ -10,8 +10,8 @@ import useFeedback from '../../../hooks/useFeedback';
 import { removeMember } from '../../../state/members/thunks';
 import { selectActiveMembership } from '../../../state/scope/selectors';
 import ConnectionNotice from '../ConnectionNotice';
+import UnsentWorkBanner from '../devices/UnsentWorkBanner';
 import ReplacementField from './ReplacementField';
-import UnsyncedDeviceBanners from './UnsyncedDeviceBanners';
 
 export default function RemoveMemberScreen({ navigation, route }) {
   const { member } = route.params;
@@ -39,7 +39,7 @@ export default function RemoveMemberScreen({ navigation, route }) {
         <ConnectionNotice />
         <AppText>{t(messageKey, { name: member.name, companyName: actor.companyName })}</AppText>
         <Banner icon="cloud-upload-outline" message={t('members.remove.unsentWarning')} />
-        <UnsyncedDeviceBanners member={member} />
+        <UnsentWorkBanner memberId={member.id} />
         <ReplacementField member={member} value={reassignToUserId} onChange={setReassignToUserId} />
       </ScrollContent>
     </Screen>
