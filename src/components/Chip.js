@@ -4,13 +4,35 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-/** `opensSheet` marks a chip that opens a list of options instead of selecting itself. */
-export default function Chip({ label, icon, isSelected = false, opensSheet = false, ...touchableProps }) {
+/**
+ * `opensSheet` marks a chip that opens a list of options instead of selecting itself.
+ * `isFlexible` has less padding, and grows to fill its row.
+ */
+export default function Chip({
+  label,
+  icon,
+  isSelected = false,
+  opensSheet = false,
+  isFlexible = false,
+  ...touchableProps
+}) {
   const { colors } = useTheme();
   const contentColor = isSelected ? 'onPrimary' : 'primary';
   return (
-    <Touchable aria-label={label} aria-selected={isSelected} style={styles.target} {...touchableProps}>
-      <View style={[styles.chip, { borderColor: colors.primary }, isSelected && { backgroundColor: colors.primary }]}>
+    <Touchable
+      aria-label={label}
+      aria-selected={isSelected}
+      style={[styles.target, isFlexible && styles.flexibleTarget]}
+      {...touchableProps}
+    >
+      <View
+        style={[
+          styles.chip,
+          isFlexible && styles.flexibleChip,
+          { borderColor: colors.primary },
+          isSelected && { backgroundColor: colors.primary },
+        ]}
+      >
         {icon && <Icon name={icon} color={contentColor} size={16} />}
         <AppText variant="label" color={contentColor} numberOfLines={1} style={styles.label}>
           {label}
@@ -33,5 +55,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: 20,
   },
+  flexibleTarget: { flexGrow: 1, maxWidth: '100%' },
+  flexibleChip: { paddingHorizontal: 6 },
   label: { flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { CHECK_TASK, createTemplate, NUMBER_TASK, PHOTO_TASK } from '../../dev/demo/checklists.js';
-import { createPrinter } from '../../dev/demo/labels.js';
+import { createLabel, createPrinter } from '../../dev/demo/labels.js';
 import { createScheduledChecklist } from '../support/checklists.js';
 import { createInvite } from '../support/members.js';
 import {
@@ -156,6 +156,18 @@ test("the dev panel's clock makes a run late on the device and on the server", a
 
   await waitForText(page, /^Due 07:30 · .* late$/);
   assert.equal((await staff.get(`/runs/${runId}`)).status, 'late');
+});
+
+test('the Unprinted chip is whole on a narrow screen', async (testContext) => {
+  const { staff, store } = await createTeam(server);
+  await createLabel(staff, store, { printed: false });
+  const page = await openDevice(testContext, { viewport: { width: 320, height: 568 }, locale: 'pt-BR' });
+  await signInOnPage(page, staff.user.email);
+
+  await pressControls(page, 'Etiquetas');
+
+  const { x, width } = await getControl(page, 'Não impressas 1').boundingBox();
+  assert.ok(x + width <= 320, `The chip ends at x = ${x + width}`);
 });
 
 test('the dev panel shows sent mail', async (testContext) => {

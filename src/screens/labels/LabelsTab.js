@@ -4,9 +4,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import Banner from '../../components/Banner';
 import Button from '../../components/Button';
-import ChipRow from '../../components/ChipRow';
 import useActiveStore from '../../hooks/useActiveStore';
 import useNow from '../../hooks/useNow';
 import { selectStoreLabels } from '../../state/labels/selectors';
@@ -21,8 +19,8 @@ import PrintButton from './printing/PrintButton';
 import PrintJobSheet from './printing/PrintJobSheet';
 import UnconfirmedJobBanner from './printing/UnconfirmedJobBanner';
 import usePrintJob from './printing/usePrintJob';
+import ViewChips from './ViewChips';
 
-// Only three chips fit a narrow screen, and the count of expired labels must be among them. Unprinted has a banner.
 const KITCHEN_VIEWS = ['print', 'expiring', 'expired', 'unprinted', 'recent'];
 const READ_ONLY_VIEWS = ['expiring', 'expired', 'recent'];
 
@@ -49,18 +47,8 @@ export default function LabelsTab() {
     value,
     label: [t(`labels.views.${value}`), countLabels(value)].filter(Boolean).join(' '),
   }));
-  const openView = (value) => navigation.setParams({ view: value });
   const header = (
-    <>
-      <ChipRow options={viewOptions} value={view} onChange={openView} />
-      {view === 'print' && countLabels('unprinted') > 0 && (
-        <Banner
-          icon="printer-off-outline"
-          message={t('labels.unprintedNotice')}
-          onPress={() => openView('unprinted')}
-        />
-      )}
-    </>
+    <ViewChips options={viewOptions} value={view} onChange={(value) => navigation.setParams({ view: value })} />
   );
 
   function renderMainAction() {
