@@ -24,10 +24,12 @@ export const excuseRunSchema = runActionSchema.extend({ reason: noteSchema.min(1
 export const extendRunSchema = runActionSchema.extend({ dueAt: instantSchema });
 export const reassignRunSchema = assigneeSchema.safeExtend(actionFields);
 
-export function createExtensionFormSchema(run) {
-  const dueTime = timeOfDaySchema.refine(
-    (time) => isValidExtension(run, getExtendedDueAt(run, time)),
-    describeIssue('extension_too_long', "must be no later than the day after the run's date"),
-  );
+export function createExtensionFormSchema(run, now) {
+  const dueTime = timeOfDaySchema
+    .refine((time) => getExtendedDueAt(run, time, now) > now, describeIssue('extension_in_past', 'must be ahead'))
+    .refine(
+      (time) => isValidExtension(run, getExtendedDueAt(run, time, now)),
+      describeIssue('extension_too_long', "must be no later than the day after the run's date"),
+    );
   return z.object({ dueTime });
 }

@@ -42,9 +42,9 @@ export function isValidExtension(run, dueAt) {
   return dueAt > run.dueAt && dueAt < getEndOfDay(addDays(run.date, 1), run.timezone);
 }
 
-/** Returns the first instant after the run's due time at which the store's clocks show `dueTime`. */
-export function getExtendedDueAt({ dueAt, timezone }, dueTime) {
-  const dueDate = getLocalDate(dueAt, timezone);
+/** Returns the first instant after the run's due time, today or later, at which the store's clocks show `dueTime`. */
+export function getExtendedDueAt({ dueAt, timezone }, dueTime, now) {
+  const dueDate = getLocalDate(dueAt > now ? dueAt : now, timezone);
   const sameDayInstant = getInstant(dueDate, dueTime, timezone);
   return sameDayInstant > dueAt ? sameDayInstant : getInstant(addDays(dueDate, 1), dueTime, timezone);
 }

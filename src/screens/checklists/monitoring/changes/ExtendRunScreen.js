@@ -16,8 +16,10 @@ export default function ExtendRunScreen({ route }) {
   const { formatDateTime } = useFormatters();
   const now = useNow();
   const suggestedDueAt = addMilliseconds(now > run.dueAt ? now : run.dueAt, HOUR_MS);
-  const form = useSchemaForm(createExtensionFormSchema(run), { dueTime: getLocalTime(suggestedDueAt, run.timezone) });
-  const dueAt = getExtendedDueAt(run, useWatch({ control: form.control, name: 'dueTime' }));
+  const form = useSchemaForm(createExtensionFormSchema(run, now), {
+    dueTime: getLocalTime(suggestedDueAt, run.timezone),
+  });
+  const dueAt = getExtendedDueAt(run, useWatch({ control: form.control, name: 'dueTime' }), now);
 
   return (
     <RunChangeForm action="extend" run={run} form={form} buildThunk={() => extendRun(run, dueAt)}>
