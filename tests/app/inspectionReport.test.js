@@ -11,11 +11,12 @@ import {
   finishRun,
   FRIDGE_TASK,
   NUMBER_TASK,
+  startUnscheduledRun,
   uploadPhoto,
 } from '../../dev/demo/checklists';
 import { createScheduledChecklist, FREEZER_TASK } from '../support/checklists';
 import { finishRunAt } from '../support/runHistory';
-import { createTeam, renewTeamSessions } from '../support/team';
+import { createTeam, renewTeamSessions, TEST_START_TIME } from '../support/team';
 import countPdfPages from './support/countPdfPages';
 import { setUpServer } from './support/server';
 import { launchSignedInApp, pressControl, pressControls } from './support/ui';
@@ -97,6 +98,21 @@ test("the PDF's total of one alert is singular", async () => {
   const { html } = await shareReport(await openReportForm(await createFreezerHistory()));
 
   expect(getPlainText(html)).toContain('Still open 1 Alert ');
+});
+
+test("the PDF's totals account for a run on demand that was never finished", async () => {
+  const team = await createTeam(server);
+  const { manager, staff, company, store } = team;
+  const template = await createTemplate(manager, company.id, { tasks: [NUMBER_TASK], allowUnscheduled: true });
+  const run = await startUnscheduledRun(staff, template, store, '2026-03-02');
+  await staff.post(`/runs/${run.id}/answers`, {
+    answers: [buildAnswer(template.tasks[0], TEST_START_TIME, { value: 4 })],
+  });
+  await server.setTime('2026-03-04T09:00:00-03:00');
+
+  const { html } = await shareReport(await openReportForm(team));
+
+  expect(getPlainText(html)).toMatch(/1 Checklist 0 Done on time 0 Done late 0 Missed 1 Cancelled or not finished/);
 });
 
 test("the PDF lists an audit's score by section", async () => {

@@ -30,6 +30,7 @@ export default function renderSummary(report, localization) {
   const earlyCount = runs.filter((run) => run.timing === 'early').length;
   const unverifiedCount = runs.filter((run) => run.timing === 'unverified').length;
   const unscheduledCount = runs.filter((run) => run.status === 'done' && !run.timing).length;
+  const abandonedCount = runs.filter((run) => ['abandoned', 'cancelled'].includes(run.status)).length;
   const metrics = {
     runs: runs.length,
     onTime: runs.filter((run) => ['on_time', 'unverified'].includes(run.timing)).length,
@@ -38,6 +39,7 @@ export default function renderSummary(report, localization) {
     ...(unscheduledCount > 0 && { unscheduled: unscheduledCount }),
     missed: missedRuns.length,
     ...(excusedRuns.length > 0 && { excused: excusedRuns.length }),
+    ...(abandonedCount > 0 && { abandoned: abandonedCount }),
     unfinished: runs.filter((run) => ['pending', 'in_progress', 'late'].includes(run.status)).length,
     alerts: alerts.length,
     flagged: entries.filter(({ row }) => row.isFlagged).length,
