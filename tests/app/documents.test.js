@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildPdf, createDocument } from '../../dev/demo/documents';
+import { buildPdf, createDocument, uploadDocumentFile } from '../../dev/demo/documents';
 import { getDownloadDirectory } from '../../src/state/documents/files';
 import { downloadDocument, pickDocumentFile } from '../../src/state/documents/thunks';
 import { createTeam } from '../support/team';
@@ -43,6 +43,38 @@ test('a document opens offline once it has been downloaded', async () => {
   await pressControl('Open: Alvará');
 
   await waitFor(() => expect(adapters.sharing.sharedItems[1]).toMatchObject({ fileName: 'Alvará.pdf' }));
+});
+
+test("a conflict with a colleague's edit says that the files differ", async () => {
+  const { owner, manager, store } = await createTeam(server);
+  const document = await createDocument(manager, store, { name: 'Alvará' });
+  const { adapters } = await launchSignedInApp(server, manager, store);
+  adapters.connectivity.setOnline(false);
+  setPickedFile(adapters, buildPdf('Alvará de Marcos'));
+  await pressControls('More', 'Store documents', 'Edit: Alvará', 'Choose a file');
+  await screen.findByText('PDF attached.');
+  await pressControl('Save');
+  const fileKey = await uploadDocumentFile(owner, store, buildPdf('Alvará de Olívia'));
+  await owner.put(`/documents/${document.id}`, { ...document, fileKey });
+
+  adapters.connectivity.setOnline(true);
+  await pressControl(/1 failed to send/);
+
+  expect(await screen.findByText(/Another file$/)).toBeOnTheScreen();
+});
+
+test("a deleted store's document is not said to open offline", async () => {
+  const { owner, store, otherStore } = await createTeam(server);
+  await createDocument(owner, otherStore, { name: 'Alvará' });
+  await owner.delete(`/stores/${otherStore.id}`);
+  await launchSignedInApp(server, owner, store);
+
+  await pressControls('More', 'Stores');
+  await screen.findByText('Deleted stores');
+  await pressControl('Store documents');
+
+  await screen.findByText('Alvará');
+  expect(screen.queryByText(/offline/)).toBeNull();
 });
 
 test("a deleted document's download is erased at the next sync", async () => {

@@ -1,7 +1,7 @@
 import { getDocumentStatus, PDF_MIME_TYPE } from '@prumo/domain/documents';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
@@ -15,6 +15,7 @@ import useFormatters from '../../hooks/useFormatters';
 import useSessionServices from '../../hooks/useSessionServices';
 import { getDownloadPath } from '../../state/documents/files';
 import { downloadDocument, openInSystemViewer, shareDocument } from '../../state/documents/thunks';
+import { selectRecord } from '../../state/records/selectors';
 
 const STATUS_STYLES = {
   valid: { color: 'done', icon: 'check' },
@@ -39,6 +40,8 @@ export default function DocumentCard({ document, today, onEdit }) {
     else navigation.navigate('DocumentPhoto', { title: name, uri: await dispatch(downloadDocument(document)) });
   });
   const isDownloaded = adapters.photoFiles.hasFile(getDownloadPath(userId, document));
+  // The download of a deleted or unsynced store's document lasts only until the next sync.
+  const isKeptOffline = useSelector((state) => Boolean(selectRecord(state, 'document', id)));
   const statusText = expiryDate
     ? t(`documents.statuses.${status}`, { date: formatDate(expiryDate) })
     : t('documents.noExpiry');
@@ -50,7 +53,9 @@ export default function DocumentCard({ document, today, onEdit }) {
         <Badge {...STATUS_STYLES[status]} label={statusText} />
         <UnsentBadge groupId={id} />
       </Row>
-      <AppText variant="caption">{t(isDownloaded ? 'documents.downloaded' : 'documents.notDownloaded')}</AppText>
+      {isKeptOffline && (
+        <AppText variant="caption">{t(isDownloaded ? 'documents.downloaded' : 'documents.notDownloaded')}</AppText>
+      )}
       <Row gap={0}>
         <Button
           variant="secondary"

@@ -5,9 +5,12 @@ export const documentOperations = defineRecordOperations({
   recordType: 'document',
   collectionPath: '/documents',
   labelKey: 'uploads.document',
-  describeFields: ({ name, kind, expiryDate }, { t, formatters }) => ({
+  describeFields: ({ id, name, kind, fileKey, expiryDate }, { t, formatters, getRecord }) => ({
     [t('common.name')]: name,
     [t('documents.kind')]: t(`documents.kinds.${kind}`),
+    [t('documents.file')]: t(
+      fileKey === getRecord('document', id).fileKey ? 'documents.currentFile' : 'documents.otherFile',
+    ),
     [t('documents.expiryDate')]: expiryDate ? formatters.formatDate(expiryDate) : t('documents.noExpiry'),
   }),
 });
