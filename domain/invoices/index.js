@@ -1,4 +1,5 @@
 export * from './accessKey.js';
+export * from './certificates.js';
 export * from './distribution.js';
 export * from './listing.js';
 export * from './payableChanges.js';

@@ -141,6 +141,17 @@ test('an owner uploads the certificate', async () => {
   expect(await screen.findByText('Valid until 2099-01-01')).toBeOnTheScreen();
 });
 
+test('a certificate that expires within 30 days is marked in its list', async () => {
+  const { owner, company, store } = await createInvoiceTeam(server);
+  const certificate = createCompanyCertificate(company.taxId, { expiresAt: '2026-03-25T12:00:00Z' });
+  await uploadCertificate(owner, company, certificate);
+  await launchSignedInApp(server, owner, store);
+
+  await pressControls('More', 'NF-e certificate');
+
+  expect(await screen.findByText('Expires on 2026-03-25')).toBeOnTheScreen();
+});
+
 test("the device keeps no copy of an uploaded certificate's file", async () => {
   const { documentPicker } = (await submitCertificate(CERTIFICATE_PASSWORD)).adapters;
 

@@ -1,4 +1,4 @@
-import { getTaxIdRoot } from '@prumo/domain/invoices';
+import { getCertificateStatus, getTaxIdRoot } from '@prumo/domain/invoices';
 import { getLocalDate } from '@prumo/domain/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,8 +18,11 @@ import useNow from '../../../hooks/useNow';
 import { deleteCertificate, setAwarenessEnabled } from '../../../state/invoices/thunks';
 import { SIZES } from '../../../theme';
 
-const VALID_BADGE = { labelKey: 'certificates.validUntil', color: 'done', icon: 'check' };
-const EXPIRED_BADGE = { labelKey: 'certificates.expiredOn', color: 'late', icon: 'alert-outline' };
+const BADGES_BY_STATUS = {
+  valid: { labelKey: 'certificates.validUntil', color: 'done', icon: 'check' },
+  expiring: { labelKey: 'certificates.expiresOn', color: 'pending', icon: 'clock-outline' },
+  expired: { labelKey: 'certificates.expiredOn', color: 'late', icon: 'alert-outline' },
+};
 
 export default function CertificateCard({ certificate }) {
   const { t } = useTranslation();
@@ -27,7 +30,7 @@ export default function CertificateCard({ certificate }) {
   const { requestConfirmation } = useFeedback();
   const { formatDate, formatTaxId } = useFormatters();
   const { companyId, timezone } = useActiveStore();
-  const { labelKey, color, icon } = certificate.expiresAt > useNow() ? VALID_BADGE : EXPIRED_BADGE;
+  const { labelKey, color, icon } = BADGES_BY_STATUS[getCertificateStatus(certificate.expiresAt, useNow())];
   const expiryDate = formatDate(getLocalDate(certificate.expiresAt, timezone));
   const storeNames = useCompanyStores()
     .filter((store) => store.taxId?.startsWith(getTaxIdRoot(certificate.taxId)))
