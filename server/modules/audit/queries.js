@@ -24,7 +24,7 @@ export async function insertAuditEvents(client, member, events) {
   await client.query(
     `INSERT INTO audit_events (company_id, by_user_id, acted_at, subject_type, subject_id, action, details, created_at)
      SELECT $1, $2, $3, "subjectType", "subjectId", action, coalesce(details, '{}'), "createdAt"
-     FROM json_to_recordset($4)
+     FROM jsonb_to_recordset($4)
        AS input ("subjectType" text, "subjectId" uuid, action text, details jsonb, "createdAt" timestamptz)`,
     [member.companyId, member.userId, member.actedAt, JSON.stringify(events)],
   );
