@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
+  addProductDetails,
   findHeader,
   formatTable,
   IMPORT_COLUMNS,
@@ -41,11 +42,13 @@ const rowArbitrary = fc.record({
 const fileArbitrary = fc.uniqueArray(rowArbitrary, { minLength: 1, selector: (row) => row.storeName });
 const historyArbitrary = fc.array(fileArbitrary, { minLength: 1, maxLength: 3 });
 
+const buildIndex = (catalog, rows) => addProductDetails(indexCatalog(catalog, rows), catalog);
+
 function planFile(catalog, fileRows) {
   const columns = IMPORT_COLUMNS.products;
   const table = formatTable(fileRows, columns, 'pt-BR').map((cells, index) => ({ rowNumber: index + 1, cells }));
   const { rows } = parseTable(table, findHeader(table, columns), columns);
-  return planProduct(indexCatalog(catalog, rows), rows, () => 'molho');
+  return planProduct(buildIndex(catalog, rows), rows, () => 'molho');
 }
 
 function applyFile(catalog, fileRows) {
@@ -93,7 +96,7 @@ for (const role of ['owner', 'manager']) {
   test(`any export of the ${role} imports without a change`, () => {
     const property = fc.property(historyArbitrary, (files) => {
       const catalog = buildCatalog(files);
-      assertUnchanged(planFile(catalog, listProductRows(catalog, 'pt-BR')));
+      assertUnchanged(planFile(catalog, listProductRows(buildIndex(catalog), catalog.products[0])));
     });
 
     fc.assert(property, PROPERTY_OPTIONS);

@@ -4,7 +4,6 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import writeExcelFile from 'write-excel-file/node';
 import { parseSpreadsheet } from '../../server/modules/imports/spreadsheets/parseSpreadsheet.js';
-import { parseSpreadsheetInWorker } from '../../server/modules/imports/spreadsheets/runInWorker.js';
 
 const CLEAN_TEXT = 'Produto;Unidade;Validade;Estoque mínimo;Preço\nFeijão;kg;3 dias;2,5;1234,56';
 const EXPECTED_ROW = { name: 'Feijão', unit: 'kg', shelfLifeMinutes: 4320, minStock: 2.5, priceCents: 123456 };
@@ -158,9 +157,9 @@ test('a workbook that expands beyond 50 MB is rejected', async () => {
   await assert.rejects(parseContent(bytes), { code: 'import_too_complex' });
 });
 
-test("a small workbook that exhausts the worker's heap is rejected, and the next file is read", async () => {
+test('a small workbook whose range has 300 million cells is rejected, and the next file is read', async () => {
   const bytes = await buildWorkbookWithSheetXml('<row r="20000"><c r="XFD20000"><v>1</v></c></row>');
 
-  await assert.rejects(parseSpreadsheetInWorker(buildInput(bytes)), { code: 'import_too_complex' });
-  assert.equal((await parseSpreadsheetInWorker(buildInput(CLEAN_TEXT))).rows.length, 1);
+  await assert.rejects(parseSpreadsheet(buildInput(bytes)), { code: 'import_too_complex' });
+  assert.equal((await parseSpreadsheet(buildInput(CLEAN_TEXT))).rows.length, 1);
 });

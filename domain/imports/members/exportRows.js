@@ -15,14 +15,12 @@ function listExampleMembers(actor, locale) {
   ].filter(({ role }) => listGrantableRoles(actor).includes(role));
 }
 
-/** Lists the rows of the other members whom `member` manages, or example rows when there are none. */
-export function listMemberRows({ member: actor, members, stores }, locale) {
+/** Lists the other members whom `member` manages, or example members when there are none. */
+export function listExportedMembers({ member: actor, members }, locale) {
   const managedMembers = members.filter((member) => member.id !== actor.id && canManageMember(actor, member));
-  const people = managedMembers.length > 0 ? sortByName(managedMembers) : listExampleMembers(actor, locale);
-  return people.map(({ name, email, role, storeIds }) => ({
-    name,
-    email,
-    role,
-    storeNames: role === 'owner' ? null : formatStoreList(listStoreNames(stores, storeIds)),
-  }));
+  return managedMembers.length > 0 ? sortByName(managedMembers) : listExampleMembers(actor, locale);
+}
+
+export function buildMemberRow(stores, { name, email, role, storeIds }) {
+  return { name, email, role, storeNames: role === 'owner' ? null : formatStoreList(listStoreNames(stores, storeIds)) };
 }

@@ -1,5 +1,5 @@
-// A catalog holds the company's `products` and `overrides`, and the `stores`, `suppliers` and `prices` in the scope of
-// `member`. Products and suppliers have `isUsedOutsideScope`.
+// A catalog holds the company's `products`, and the `stores` and `suppliers` in the scope of `member`. Products and
+// suppliers have `isUsedOutsideScope`.
 import { groupBy } from '../../collections/index.js';
 import { normalizeText } from '../../input/index.js';
 import { isSameUnit } from '../../inventory/index.js';
@@ -14,20 +14,28 @@ export function listNewSupplierNames(suppliers, rows) {
 }
 
 /** Returns the lookups into `catalog`. A group is spelled as the catalog, or else the first of `rows`, spells it. */
-export function indexCatalog({ member, stores, products, overrides, suppliers, prices }, rows = []) {
-  const overridesByProductId = groupBy(overrides, (override) => override.productId);
-  const pricesByProductId = groupBy(prices, (price) => price.productId);
+export function indexCatalog({ member, stores, products, suppliers }, rows = []) {
   const groupNames = new Set([...products, ...rows].flatMap(({ groupName }) => groupName ?? []));
   const groupSpellings = groupBy(groupNames, normalizeText);
   return {
     member,
     storesById: new Map(stores.map((store) => [store.id, store])),
+    suppliersById: new Map(suppliers.map((supplier) => [supplier.id, supplier])),
     listStoresByName: createNameIndex(stores),
     listProductsByName: createNameIndex(products),
     listSuppliersByName: createNameIndex(suppliers),
+    getGroupSpelling: (groupName) => groupSpellings.get(normalizeText(groupName))[0],
+  };
+}
+
+/** Returns `index` with every store's `overrides`, and the `prices` in scope, of the products to plan or export. */
+export function addProductDetails(index, { overrides, prices }) {
+  const overridesByProductId = groupBy(overrides, (override) => override.productId);
+  const pricesByProductId = groupBy(prices, (price) => price.productId);
+  return {
+    ...index,
     listOverrides: (productId) => overridesByProductId.get(productId) ?? [],
     listPrices: (productId) => pricesByProductId.get(productId) ?? [],
-    getGroupSpelling: (groupName) => groupSpellings.get(normalizeText(groupName))[0],
   };
 }
 

@@ -1,7 +1,6 @@
 import { sortByName } from '../../input/index.js';
 import { isServingStore } from '../../inventory/index.js';
 import { MINUTES_PER_UNIT } from '../../products/index.js';
-import { indexCatalog } from './catalog.js';
 import { convertToRowFields } from './cells.js';
 
 const EXAMPLE_NAMES = {
@@ -15,7 +14,7 @@ const EXAMPLE_NAMES = {
   en: { dish: 'Cooked beans', dishes: 'Prepared food', item: 'Tomato', items: 'Produce', supplier: 'Example Supplier' },
 };
 
-function listExampleRows([store], locale) {
+export function listExampleProductRows([store], locale) {
   const names = EXAMPLE_NAMES[locale];
   const item = { name: names.item, unit: 'kg', groupName: names.items };
   const { days } = MINUTES_PER_UNIT;
@@ -26,8 +25,9 @@ function listExampleRows([store], locale) {
   ];
 }
 
-/** Lists the company's row and the stores' rows of `product`. Each further price of one of them adds a row. */
-function listRowsOfProduct(index, suppliersById, product) {
+/** Lists the rows that import `product` unchanged: the company's, the stores', and one for each further price. */
+export function listProductRows(index, product) {
+  const { suppliersById } = index;
   const { name, unit, groupName } = product;
   const overrides = index.listOverrides(product.id);
   const prices = sortByName(
@@ -56,12 +56,4 @@ function listRowsOfProduct(index, suppliersById, product) {
       return listScopeRows(store, override ? convertToRowFields(override) : {});
     }),
   ];
-}
-
-/** Lists the rows that import `catalog` unchanged, or example rows when it has no product. */
-export function listProductRows(catalog, locale) {
-  if (catalog.products.length === 0) return listExampleRows(catalog.stores, locale);
-  const index = indexCatalog(catalog);
-  const suppliersById = new Map(catalog.suppliers.map((supplier) => [supplier.id, supplier]));
-  return sortByName(catalog.products).flatMap((product) => listRowsOfProduct(index, suppliersById, product));
 }

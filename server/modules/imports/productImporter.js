@@ -1,13 +1,24 @@
-import { randomUUID } from 'node:crypto';
 import { groupBy, pickFields } from '@prumo/domain/collections';
-import { getProductKey, indexCatalog, listNewSupplierNames, planProduct } from '@prumo/domain/imports';
+import {
+  addProductDetails,
+  getProductKey,
+  indexCatalog,
+  listExampleProductRows,
+  listMatchingProducts,
+  listNewSupplierNames,
+  listProductRows,
+  planProduct,
+} from '@prumo/domain/imports';
+import { sortByName } from '@prumo/domain/input';
+// Ordered ids fill indexes faster than random ones.
+import { v7 as createOrderedId } from 'uuid';
 import { findRows } from '../../database/rows.js';
 import { insertAuditEvents } from '../audit/queries.js';
-import { listCompanyOverrides } from '../products/overrideQueries.js';
+import { listProductOverrides } from '../products/overrideQueries.js';
 import { addScopeFlags } from '../products/reading.js';
 import { listCompanySuppliers, listPrices, upsertCompanyPrices } from '../suppliers/queries.js';
 import { getDefaultStoreIds, isSupplierInScope, restrictSupplierToScope } from '../suppliers/scope.js';
-import { flatMapInBatches, writeInBatches } from './batches.js';
+import { flatMapInBatches, groupInBatches, iterateInBatches, splitIntoBatches, writeInBatches } from './batches.js';
 import {
   insertSuppliers,
   listCompanyProducts,
@@ -16,7 +27,8 @@ import {
   upsertProducts,
 } from './productQueries.js';
 
-const PLAN_PRODUCT_COUNT = 1000;
+// Only this many products have their overrides, prices and plans in memory.
+const BATCH_SIZE = 500;
 
 async function loadCatalog(client, member) {
   const { companyId, storeIds } = member;
@@ -28,27 +40,47 @@ async function loadCatalog(client, member) {
     suppliers,
     stores: await findRows(client, 'stores', storeIds),
     products: await addScopeFlags(client, member, await listCompanyProducts(client, companyId)),
-    overrides: await listCompanyOverrides(client, companyId),
-    prices: await listPrices(client, suppliers, { storeIds }),
   };
 }
 
-/** Yields a plan of the new suppliers, and then one per PLAN_PRODUCT_COUNT products. */
-async function* generateProductPlans(catalog, rows) {
+async function loadProductDetails(client, { member, suppliers }, productIds) {
+  if (productIds.length === 0) return { overrides: [], prices: [] };
+  return {
+    overrides: await listProductOverrides(client, productIds),
+    prices: await listPrices(client, suppliers, { storeIds: member.storeIds, productIds }),
+  };
+}
+
+/** Yields a planner for each batch of new suppliers, and then for each batch of products. */
+async function* generateProductPlanners(client, catalog, rows) {
   const storeIds = getDefaultStoreIds(catalog.member);
   const newSuppliers = listNewSupplierNames(catalog.suppliers, rows).map((name) => ({
-    id: randomUUID(),
+    id: createOrderedId(),
     name,
     storeIds,
   }));
+  for (const batch of splitIntoBatches(newSuppliers, BATCH_SIZE)) yield () => ({ items: [], newSuppliers: batch });
+
   const index = indexCatalog({ ...catalog, suppliers: [...catalog.suppliers, ...newSuppliers] }, rows);
-  const keysByRow = new Map(await flatMapInBatches(rows, (row) => [[row, getProductKey(index, row)]]));
-  const rowGroups = [...groupBy(rows, (row) => keysByRow.get(row)).values()];
-  yield { items: [], newSuppliers };
-  for (let start = 0; start < rowGroups.length; start += PLAN_PRODUCT_COUNT) {
-    const batch = rowGroups.slice(start, start + PLAN_PRODUCT_COUNT);
-    const items = await flatMapInBatches(batch, (productRows) => planProduct(index, productRows, randomUUID));
-    yield { items, newSuppliers: [] };
+  const rowGroups = await groupInBatches(rows, (row) => getProductKey(index, row));
+  for (const batch of splitIntoBatches(rowGroups, BATCH_SIZE)) {
+    const productIds = batch.flatMap(([row]) => listMatchingProducts(index, row)[0]?.id ?? []);
+    const batchIndex = addProductDetails(index, await loadProductDetails(client, catalog, productIds));
+    yield async () => ({
+      items: await flatMapInBatches(batch, (productRows) => planProduct(batchIndex, productRows, createOrderedId)),
+    });
+  }
+}
+
+async function* generateProductRows(client, catalog, locale) {
+  if (catalog.products.length === 0) yield listExampleProductRows(catalog.stores, locale);
+  const index = indexCatalog({ ...catalog, products: [] });
+  for (const batch of splitIntoBatches(sortByName(catalog.products), BATCH_SIZE)) {
+    const productIds = batch.map(({ id }) => id);
+    const batchIndex = addProductDetails(index, await loadProductDetails(client, catalog, productIds));
+    for await (const products of iterateInBatches(batch)) {
+      yield products.flatMap((product) => listProductRows(batchIndex, product));
+    }
   }
 }
 
@@ -72,22 +104,23 @@ function listAuditEvents({ id, name, status, changes }, createdAt) {
   }));
 }
 
-async function saveProducts({ client, member, now }, { items, newSuppliers }) {
+async function saveProducts({ client, member, now }, { items, newSuppliers = [] }) {
   const { companyId } = member;
   const listRecords = (name) => items.flatMap((item) => item[name]);
-  await writeInBatches(client, newSuppliers, (batch) => insertSuppliers(client, companyId, batch));
-  await writeInBatches(client, listRecords('products'), (batch) => upsertProducts(client, companyId, batch));
-  await writeInBatches(client, listRecords('overrides'), (batch) => upsertOverrides(client, companyId, batch));
-  await writeInBatches(client, listRecords('prices'), (batch) => upsertCompanyPrices(client, companyId, batch, now));
+  if (newSuppliers.length > 0) await insertSuppliers(client, companyId, newSuppliers);
+  await writeInBatches(listRecords('products'), (batch) => upsertProducts(client, companyId, batch));
+  await writeInBatches(listRecords('overrides'), (batch) => upsertOverrides(client, companyId, batch));
+  await writeInBatches(listRecords('prices'), (batch) => upsertCompanyPrices(client, companyId, batch, now));
   // JSON.stringify is slow on a Date.
   const createdAt = now.toISOString();
   const events = items.flatMap((item) => listAuditEvents(item, createdAt));
-  await writeInBatches(client, events, (batch) => insertAuditEvents(client, member, batch));
+  await writeInBatches(events, (batch) => insertAuditEvents(client, member, batch));
 }
 
 export const productImporter = {
   lockRecords: lockCatalog,
   loadRecords: loadCatalog,
-  generatePlans: generateProductPlans,
+  generatePlanners: generateProductPlanners,
   savePlan: saveProducts,
+  generateExportRows: generateProductRows,
 };

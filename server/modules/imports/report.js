@@ -1,7 +1,7 @@
 import { groupBy } from '@prumo/domain/collections';
 import { IMPORT_COLUMNS } from '@prumo/domain/imports';
 
-const MAX_LISTED_COUNT = 1000;
+export const MAX_LISTED_COUNT = 1000;
 const MAX_LISTED_CHANGE_COUNT = 50;
 
 /** Lists the errors in row order. One cell can fail the same rule for several stores, which is listed once. */
@@ -62,7 +62,7 @@ export function createReportBuilder(upload, stores) {
         createdSupplierCount: supplierNames.length,
         createdSupplierNames: supplierNames.slice(0, MAX_LISTED_COUNT),
         ignoredColumnNames: upload.file.ignoredColumnNames,
-        errorCount: errors.length,
+        errorCount: errors.length + upload.file.omittedErrorCount,
         errors: errors.slice(0, MAX_LISTED_COUNT),
         isApplied: false,
       };

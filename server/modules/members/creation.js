@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { v7 as createOrderedId } from 'uuid';
 import { requireWritableStores } from '../../http/scope.js';
 import { insertAuditEvents } from '../audit/queries.js';
 import { requireGrantableAccess, requireValidAccess } from './guards.js';
@@ -20,7 +20,7 @@ export async function insertMembers(client, actor, people, now) {
     id,
     role,
     storeIds: role === 'owner' ? [] : storeIds,
-    ...(email ? { status: 'invited', email } : { status: 'active', userId: randomUUID(), name }),
+    ...(email ? { status: 'invited', email } : { status: 'active', userId: createOrderedId(), name }),
   }));
   await insertMemberRows(client, actor, members, now);
 

@@ -50,11 +50,11 @@ export function listVisibleMembers(client, viewer, { afterId, limit }) {
   );
 }
 
-/** Lists all the active and invited members that `viewer` can see. */
+/** Lists all the active and invited members that `viewer` can see, with only the fields that a spreadsheet needs. */
 export function listCurrentMembers(client, viewer) {
   return queryRows(
     client,
-    `${MEMBER_SQL}
+    `SELECT id, role, name, email, is_email_unverified, store_ids FROM (${MEMBER_SQL}) m
      WHERE ${buildIsMemberVisibleSql({ companyId: '$1', role: '$2', storeIds: '$3' })} AND m.status <> 'removed'`,
     [viewer.companyId, viewer.role, viewer.storeIds],
   );
@@ -68,6 +68,18 @@ export function findOtherOwner(client, member) {
   );
 }
 
+async function insertMemberStores(client, companyId, members) {
+  await client.query(
+    `INSERT INTO member_stores (company_id, member_id, store_id)
+     SELECT $1, * FROM unnest($2::uuid[], $3::uuid[]) ON CONFLICT DO NOTHING`,
+    [
+      companyId,
+      members.flatMap(({ id, storeIds }) => storeIds.map(() => id)),
+      members.flatMap(({ storeIds }) => storeIds),
+    ],
+  );
+}
+
 /**
  * Replaces the stores of each of `members`, which have `id` and `storeIds`. The rows of deleted stores stay: they are
  * outside the scope, and admit only the evidence that the member has yet to send.
@@ -78,12 +90,7 @@ export async function replaceMemberStores(client, companyId, members) {
      WHERE ms.member_id = ANY($1) AND s.id = ms.store_id AND s.deleted_at IS NULL`,
     [members.map(({ id }) => id)],
   );
-  await client.query(
-    `INSERT INTO member_stores (company_id, member_id, store_id)
-     SELECT $1, id, unnest("storeIds") FROM json_to_recordset($2) AS input (id uuid, "storeIds" uuid[])
-     ON CONFLICT DO NOTHING`,
-    [companyId, JSON.stringify(members)],
-  );
+  await insertMemberStores(client, companyId, members);
 }
 
 /** Sets the role and stores of `member`. An owner's scope is the company, so an owner has no store rows. */
@@ -95,23 +102,19 @@ export async function saveMemberAccess(client, member, { role, storeIds }) {
 
 /** Inserts `members`: `{id, role, status, storeIds}`, with `email` for an invite, or with a new `userId` and its `name`. */
 export async function insertMemberRows(client, actor, members, now) {
-  const inputSql = `json_to_recordset($1)
-    AS input (id uuid, role text, status text, "storeIds" uuid[], email text, "userId" uuid, name text)`;
-  const input = JSON.stringify(members);
+  const listValues = (records, field) => records.map((record) => record[field] ?? null);
+  const users = members.filter(({ userId }) => userId);
   await client.query(
-    `INSERT INTO users (id, name, locale, created_at)
-     SELECT "userId", name, (SELECT locale FROM users WHERE id = $2), $3 FROM ${inputSql} WHERE "userId" IS NOT NULL`,
-    [input, actor.userId, now],
+    `INSERT INTO users (locale, created_at, id, name)
+     SELECT (SELECT locale FROM users WHERE id = $1), $2, * FROM unnest($3::uuid[], $4::text[])`,
+    [actor.userId, now, listValues(users, 'userId'), listValues(users, 'name')],
   );
   await client.query(
-    `INSERT INTO members (id, user_id, role, status, invite_email, company_id, created_at)
-     SELECT id, "userId", role, status, email, $2, $3 FROM ${inputSql}`,
-    [input, actor.companyId, now],
+    `INSERT INTO members (company_id, created_at, id, user_id, role, status, invite_email)
+     SELECT $1, $2, * FROM unnest($3::uuid[], $4::uuid[], $5::text[], $6::text[], $7::text[])`,
+    [actor.companyId, now, ...['id', 'userId', 'role', 'status', 'email'].map((field) => listValues(members, field))],
   );
-  await client.query(
-    `INSERT INTO member_stores (company_id, member_id, store_id) SELECT $2, id, unnest("storeIds") FROM ${inputSql}`,
-    [input, actor.companyId],
-  );
+  await insertMemberStores(client, actor.companyId, members);
 }
 
 export function findInviteByCode(client, codeHash, now) {

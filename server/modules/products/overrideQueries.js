@@ -29,14 +29,9 @@ export function listOverrideRows(client, productId) {
   return queryRows(client, `SELECT id, ${VALUE_COLUMNS} FROM product_overrides WHERE product_id = $1`, [productId]);
 }
 
-/** Like `findOverrides`, for every store of the company. */
-export function listCompanyOverrides(client, companyId) {
-  return queryRows(
-    client,
-    `SELECT record_id AS id, ${VALUE_COLUMNS} FROM product_overrides
-     WHERE store_id IN (SELECT id FROM stores WHERE company_id = $1)`,
-    [companyId],
-  );
+/** Lists every store's override of `productIds`. */
+export function listProductOverrides(client, productIds) {
+  return queryRows(client, `SELECT ${VALUE_COLUMNS} FROM product_overrides WHERE product_id = ANY($1)`, [productIds]);
 }
 
 /** Returns the override rows of `product` in `storeIds`. Missing rows are created with `isStocked`. */

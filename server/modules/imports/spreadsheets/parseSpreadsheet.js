@@ -1,10 +1,18 @@
 import { extname } from 'node:path';
 import { findHeader, IMPORT_COLUMNS, MAX_IMPORT_ROW_COUNT, parseTable } from '@prumo/domain/imports';
+import pLimit from 'p-limit';
 import yauzl from 'yauzl';
 import { BadRequestError } from '../../../http/errors.js';
+import { iterateInBatches } from '../batches.js';
+import { MAX_LISTED_COUNT } from '../report.js';
 import { createRowLimitError } from './limits.js';
+import { readCsvInWorker } from './readCsvInWorker.js';
+import { readWorkbook } from './readWorkbook.js';
 
 const UNSUPPORTED_EXTENSIONS = ['.xls', '.xlsb', '.ods', '.numbers', '.pdf'];
+
+// One file's tables are in memory at a time.
+const limitConcurrency = pLimit(1);
 
 function isZipArchive(bytes) {
   return yauzl.fromBufferPromise(bytes).then(
@@ -13,7 +21,7 @@ function isZipArchive(bytes) {
   );
 }
 
-async function readTables(bytes, fileName, columns) {
+async function readTables(bytes, fileName, kind) {
   const extension = extname(fileName).toLowerCase();
   if (UNSUPPORTED_EXTENSIONS.includes(extension)) {
     const message = `The file is ${extension}; save it as .xlsx or .csv`;
@@ -21,9 +29,7 @@ async function readTables(bytes, fileName, columns) {
   }
   // Some Android apps share a file under a name without its extension.
   const isWorkbook = extension === '.xlsx' || (await isZipArchive(bytes));
-  // Each reader's libraries take about 7 MB, so only the one in use is loaded.
-  if (isWorkbook) return (await import('./readWorkbook.js')).readWorkbook(bytes);
-  return [(await import('./readCsv.js')).readCsv(bytes, columns)];
+  return isWorkbook ? readWorkbook(bytes, IMPORT_COLUMNS[kind]) : [await readCsvInWorker(bytes, kind)];
 }
 
 /** Returns the only table that has the required columns, or else the first that has any. */
@@ -42,18 +48,45 @@ function chooseTable(tables, columns) {
   return completeCandidates[0] ?? candidates[0];
 }
 
-/**
- * Returns the `rows` and `errors` of an import file, its `ignoredColumnNames`, and `columnTitles`: the header's text by
- * field. Throws 400 for a file that cannot be read or exceeds a limit.
- */
-export async function parseSpreadsheet({ kind, bytes, fileName }) {
+/** Returns `column` with a type that parses each text once. Most columns repeat a few values. */
+function memoizeColumn(column) {
+  const resultsByText = new Map();
+  function parseText(text) {
+    if (!resultsByText.has(text)) resultsByText.set(text, column.type.parseText(text));
+    return resultsByText.get(text);
+  }
+  return { ...column, type: { parseText } };
+}
+
+/** Does what `parseTable` does, but lets other requests run, and only counts the errors that no report lists. */
+async function parseTableInBatches(table, header, columns) {
+  // Without rows, the result has the header's errors.
+  const result = { ...parseTable([], header, columns), omittedErrorCount: 0 };
+  if (result.errors.length > 0) return result;
+  const memoizedHeader = { ...header, knownColumns: header.knownColumns.map(memoizeColumn) };
+  for await (const batch of iterateInBatches(table)) {
+    const { rows, errors } = parseTable(batch, memoizedHeader, columns);
+    result.rows.push(...rows);
+    if (result.errors.length < MAX_LISTED_COUNT) result.errors.push(...errors);
+    else result.omittedErrorCount += errors.length;
+  }
+  return result;
+}
+
+async function parseFile({ kind, bytes, fileName }) {
   const columns = IMPORT_COLUMNS[kind];
-  const { table, header } = chooseTable(await readTables(Buffer.from(bytes), fileName, columns), columns);
+  const { table, header } = chooseTable(await readTables(bytes, fileName, kind), columns);
   const rowCount = table.filter(({ rowNumber }) => rowNumber > header.rowNumber).length;
   if (rowCount > MAX_IMPORT_ROW_COUNT) throw createRowLimitError();
   return {
-    ...parseTable(table, header, columns),
+    ...(await parseTableInBatches(table, header, columns)),
     ignoredColumnNames: header.ignoredColumnNames,
     columnTitles: Object.fromEntries(header.knownColumns.map(({ field, title }) => [field, title])),
   };
 }
+
+/**
+ * Returns the `rows`, `errors`, `omittedErrorCount` and `ignoredColumnNames` of `{kind, bytes, fileName}`, and
+ * `columnTitles`: the header's text by field. Throws 400 for a file that cannot be read or exceeds a limit.
+ */
+export const parseSpreadsheet = (file) => limitConcurrency(parseFile, file);
