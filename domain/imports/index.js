@@ -1,4 +1,5 @@
 export * from './columns.js';
+export * from './garbledText.js';
 export * from './members/exportRows.js';
 export * from './members/planMembers.js';
 export * from './products/catalog.js';

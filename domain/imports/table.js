@@ -1,7 +1,6 @@
-// A table is a list of `{rowNumber, cells, isCommaSeparated?, isWindows1252?}` without its blank rows.
+// A table is a list of `{rowNumber, cells, isCommaSeparated?}` without its blank rows.
 // A cell is text, a number, a Date, a boolean or null.
 import { normalizeText } from '../input/index.js';
-import { isGarbledText } from './garbledText.js';
 import { createRowError } from './rowErrors.js';
 
 // How many rows that are not blank, such as titles, can precede the header.
@@ -40,21 +39,21 @@ export function findHeader(table, columns) {
       [...Object.values(column.names), ...(column.aliases ?? [])].map((name) => [getHeaderKey(name), column]),
     ),
   );
-  function readHeader({ rowNumber, cells, isWindows1252 }) {
+  function readHeader({ rowNumber, cells }) {
     const titledColumns = cells.slice(0, MAX_COLUMN_COUNT).flatMap((cell, index) => {
       const title = truncateText(getCellText(cell));
       return title ? { ...columnsByKey.get(getHeaderKey(title)), index, title } : [];
     });
     const knownColumns = titledColumns.filter(({ field }) => field);
-    const ignoredColumns = titledColumns.filter(({ field }) => !field).slice(0, MAX_IGNORED_COLUMN_COUNT);
     const isMissing = (column) => column.isRequired && !knownColumns.some(({ field }) => field === column.field);
     return {
       rowNumber,
       cellCount: cells.length,
       knownColumns,
       missingColumns: columns.filter(isMissing),
-      ignoredColumnNames: ignoredColumns.map(({ title }) => title),
-      garbledColumns: ignoredColumns.filter(({ index }) => isWindows1252 && isGarbledText(cells[index])),
+      ignoredColumnNames: titledColumns
+        .flatMap(({ field, title }) => (field ? [] : title))
+        .slice(0, MAX_IGNORED_COLUMN_COUNT),
     };
   }
 
@@ -66,8 +65,6 @@ export function findHeader(table, columns) {
 function listHeaderErrors(header, columns) {
   const isRepeated = (column) => header.knownColumns.filter(({ field }) => field === column.field).length > 1;
   return [
-    // Ignoring a garbled title would drop its column, such as the members' roles.
-    ...header.garbledColumns.map(({ title }) => createRowError(header, null, 'garbled_text', { value: title })),
     ...header.missingColumns.map(({ field }) => createRowError(header, field, 'missing_column')),
     ...columns.filter(isRepeated).map(({ field }) => createRowError(header, field, 'duplicate_column')),
   ];
@@ -78,7 +75,7 @@ function parseCell({ type, isRequired }, text) {
   return FORMULA_ERROR_PATTERN.test(text) ? { invalidReason: 'formula_error' } : type.parseText(text);
 }
 
-function parseRow({ rowNumber, cells, isCommaSeparated, isWindows1252 }, header) {
+function parseRow({ rowNumber, cells, isCommaSeparated }, header) {
   const row = { rowNumber };
   // An unquoted separator inside a value shifts the cells after it into other columns. Values often have commas, so
   // in a comma-separated row even a blank extra cell is an error.
@@ -91,9 +88,7 @@ function parseRow({ rowNumber, cells, isCommaSeparated, isWindows1252 }, header)
   for (const column of header.knownColumns) {
     const { field, index } = column;
     const text = getCellText(cells[index]);
-    // The cell is checked untrimmed, because a misread final á is a no-break space.
-    const isGarbled = isWindows1252 && text && isGarbledText(cells[index]);
-    const { value, invalidReason } = isGarbled ? { invalidReason: 'garbled_text' } : parseCell(column, text);
+    const { value, invalidReason } = parseCell(column, text);
     if (invalidReason) errors.push(createRowError(row, field, invalidReason, { value: truncateText(text) }));
     else if (text) row[field] = value;
   }

@@ -8,49 +8,48 @@ const splitNames = (text) => text.split(/,\s+/);
 
 const COMMON_NAMES = splitNames(
   `Feijão, Café, Açaí, Pêssego, Maçã, Tânia, Jéssica, Pão francês, Líquido, Óleo, Água, Chá, Jiló, Limões, Músculo,
-  Luís, Mário, Ítalo, Eloá Costa, Antônio, Bistrô, Balneário, Jalapeño, Frango à moda, Carne de 2ª, 1º andar, JOÃO,
-  SEBASTIÃO, FEIJÃO, CAMARÃO, SIMÕES, CLÁUDIO, FÍGADO, RÚCULA, LEITE EM PÓ, ALMOÇO, FRANGO À MODA`,
+  Luís, Mário, Ítalo, Eloá Costa, Antônio, Bistrô, Balneário, Jalapeño, JOÃO,
+  SEBASTIÃO, FEIJÃO, CAMARÃO, CLÁUDIO, FÍGADO, RÚCULA, MUÇARELA`,
 );
+const AMBIGUOUS_NAMES = splitNames('Frango à moda, Carne de 2ª, 1º andar, LEITE EM PÓ, ALMOÇO, SIMÕES');
 const UNUSUAL_NAMES = splitNames(
   `Álcool 70°, Hellmann’s, Nonna’s, Caixa d’água, Sant’Anna, D´Ávila, Molho – tomate, Frango ½, Filtro nº 103, Oreo™,
   Nutella® 3kg, Müsli, Crème brûlée, CRÈME BRÛLÉE, Bœuf, Mini éclair, Molho “especial”, Pudim ‘da vó’, Vale de 5€,
-  Bebidas › Sucos, Outros…, Zé, GARÇOM, PÇ, Pç`,
+  Bebidas › Sucos, Outros…, Zé, GARÇOM, PÇ, Pç, MARÇO, CAFé, FEIJãO, Coca–Cola, KIT · FESTA`,
 );
 const NAME_WITH_SYMBOLS = 'Æbleskiver †Ž© ‹寿司›';
 const LONG_ASCII_TEXT = `Produto;Unidade;Nota${`\nSal;kg;${'a'.repeat(1000)}`.repeat(300)}`;
 
 const encodeCsv = (name, encoding) => iconv.encode(`Produto;Unidade\r${name};kg`, encoding);
-const parseFile = (bytes, kind = 'products') => parseSpreadsheet({ kind, bytes, fileName: 'file' });
+const parseFile = (bytes) => parseSpreadsheet({ kind: 'products', bytes, fileName: 'file' });
 
 async function readLastName(bytes) {
   const { rows } = await parseFile(bytes);
   return rows.at(-1)?.name;
 }
 
-async function listErrorCodes(...parameters) {
-  const { errors } = await parseFile(...parameters);
+async function listErrorCodes(bytes) {
+  const { errors } = await parseFile(bytes);
   return errors.map(({ code }) => code);
 }
 
+const AMBIGUOUS_ERROR = { code: 'import_ambiguous_encoding' };
+
 for (const encoding of ['macintosh', 'cp850']) {
-  for (const name of COMMON_NAMES) {
-    test(`${name} in ${encoding} is reported as garbled`, async () => {
-      assert.deepEqual(await listErrorCodes(encodeCsv(name, encoding)), ['garbled_text']);
-    });
-  }
+  test(`a file in ${encoding} is rejected whichever common name is its only accent`, async () => {
+    for (const name of [...COMMON_NAMES, ...AMBIGUOUS_NAMES]) {
+      await assert.rejects(parseFile(encodeCsv(name, encoding)), AMBIGUOUS_ERROR, name);
+    }
+  });
 
-  for (const title of ['Estoque mínimo', 'Preço', 'PREÇO']) {
-    test(`the column title ${title} in ${encoding} is reported instead of ignored`, async () => {
-      const bytes = iconv.encode(`Produto;Unidade;${title}\rSal;kg;2`, encoding);
+  test(`a file in ${encoding} is rejected although one of its symbols reads as an accent`, async () => {
+    await assert.rejects(parseFile(encodeCsv('Kit · Feijão e café', encoding)), AMBIGUOUS_ERROR);
+  });
 
-      assert.deepEqual(await listErrorCodes(bytes), ['garbled_text']);
-    });
-  }
+  test(`a column title in ${encoding} is rejected instead of ignored`, async () => {
+    const bytes = iconv.encode('Produto;Unidade;Estoque mínimo\rSal;kg;2', encoding);
 
-  test(`a role in ${encoding} is reported as garbled instead of unknown`, async () => {
-    const bytes = iconv.encode('Nome;Role\rAna;Funcionária', encoding);
-
-    assert.deepEqual(await listErrorCodes(bytes, 'members'), ['garbled_text']);
+    await assert.rejects(parseFile(bytes), AMBIGUOUS_ERROR);
   });
 
   test(`an ASCII file in ${encoding} is read`, async () => {
@@ -58,11 +57,24 @@ for (const encoding of ['macintosh', 'cp850']) {
   });
 }
 
-for (const name of [...COMMON_NAMES, ...UNUSUAL_NAMES]) {
-  test(`${name} in Windows-1252 is read`, async () => {
-    assert.equal(await readLastName(encodeCsv(name, 'windows-1252')), name);
-  });
-}
+test('a file in Windows-1252 is read whichever common name is its only accent', async () => {
+  for (const name of COMMON_NAMES) assert.equal(await readLastName(encodeCsv(name, 'windows-1252')), name);
+});
+
+test('unusual names in Windows-1252 are read beside a certain accent', async () => {
+  const names = ['Feijão', ...AMBIGUOUS_NAMES, ...UNUSUAL_NAMES];
+
+  const { rows } = await parseFile(encodeCsv(names.join(';kg\r'), 'windows-1252'));
+
+  assert.deepEqual(
+    rows.map((row) => row.name),
+    names,
+  );
+});
+
+test('a file in Windows-1252 whose only accent can be a misread one is rejected', async () => {
+  await assert.rejects(parseFile(encodeCsv('Lu’s', 'windows-1252')), AMBIGUOUS_ERROR);
+});
 
 test('no-break spaces in Windows-1252 are read as spaces', async () => {
   const bytes = iconv.encode('Produto;Unidade;Preço\nLeite\u00a0integral\u00a0;L;R$\u00a05,90', 'windows-1252');
@@ -103,10 +115,10 @@ for (const encoding of ['utf-8', 'windows-1252']) {
   });
 }
 
-test('a UTF-8 row in a Windows-1252 file is reported as garbled', async () => {
+test('a UTF-8 row in a Windows-1252 file is rejected', async () => {
   const bytes = Buffer.concat([encodeCsv('Feijão', 'utf-8'), iconv.encode('\rLimão;kg', 'windows-1252')]);
 
-  assert.deepEqual(await listErrorCodes(bytes), ['garbled_text']);
+  await assert.rejects(parseFile(bytes), AMBIGUOUS_ERROR);
 });
 
 for (const name of ['FeijÃ£o', 'Feij\ufffdo']) {

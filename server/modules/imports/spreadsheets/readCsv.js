@@ -1,4 +1,10 @@
-import { findHeader, isBlankRow, MAX_IMPORT_ROW_COUNT, MAX_TITLE_ROW_COUNT } from '@prumo/domain/imports';
+import {
+  findHeader,
+  isBlankRow,
+  isPossiblyGarbled,
+  MAX_IMPORT_ROW_COUNT,
+  MAX_TITLE_ROW_COUNT,
+} from '@prumo/domain/imports';
 import iconv from 'iconv-lite';
 import jschardet from 'jschardet';
 import Papa from 'papaparse';
@@ -33,7 +39,7 @@ function createRowLengthError(rowNumber) {
 }
 
 /** Returns the table of `text`. Throws 400 at the first row that is malformed or beyond a limit. */
-function parseRows(text, delimiter, encoding) {
+function parseRows(text, delimiter) {
   const table = [];
   let rowNumber = 0;
   let previousChunkRowNumber = 0;
@@ -42,7 +48,7 @@ function parseRows(text, delimiter, encoding) {
     if (rowNumber > MAX_LINE_COUNT) throw createRowLimitError();
     if (isBlankRow(cells)) return;
     if (errors.length > 0) throw createQuoteError(rowNumber);
-    table.push({ rowNumber, cells, isCommaSeparated: delimiter === ',', isWindows1252: encoding === 'Windows-1252' });
+    table.push({ rowNumber, cells, isCommaSeparated: delimiter === ',' });
     if (table.length > MAX_TABLE_ROW_COUNT) throw createRowLimitError();
   }
   function requireNewRow() {
@@ -74,5 +80,9 @@ export function readCsv(bytes, columns) {
   // With millions of line breaks, `replace` takes several times this memory.
   const text = iconv.decode(bytes, encoding).split('\r\n').join('\n').split('\r').join('\n');
   const delimiter = chooseDelimiter(text, columns);
-  return delimiter ? parseRows(text, delimiter, encoding) : [];
+  if (!delimiter) return [];
+  if (encoding === 'Windows-1252' && isPossiblyGarbled(text)) {
+    throw new BadRequestError('import_ambiguous_encoding', 'The encoding is ambiguous; save as CSV UTF-8 or .xlsx');
+  }
+  return parseRows(text, delimiter);
 }
