@@ -30,7 +30,7 @@ export const prepareStatement = memoizeByKey((text) => ({ text, name: hash('sha2
 /** `statement` is SQL text or the result of `prepareStatement`. */
 export async function queryRows(client, statement, values = []) {
   const { name, text } = typeof statement === 'string' ? { text: statement } : statement;
-  const { fields, rows } = await client.query({ name, text, values, rowMode: 'array' });
+  const { fields, rows } = await client.query({ name, text, rowMode: 'array' }, values);
   const { fieldNames, emptyRow } = getRowShape(fields.map((field) => field.name).join());
   return rows.map((columnValues) => {
     const row = { ...emptyRow };

@@ -1,14 +1,15 @@
 import { COMPANY_RESTORE_DAY_COUNT, SESSION_IDLE_DAY_COUNT } from '@prumo/domain/accounts';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '@prumo/domain/time';
+import { createBatchedLookup } from '../database/batchedLookup.js';
 import { readDatabaseId } from '../database/identity.js';
-import { prepareStatement, queryRow, updateRow } from '../database/rows.js';
+import { updateRow } from '../database/rows.js';
 import { UnauthorizedError } from './errors.js';
 import { hashSecret } from './secrets.js';
 
 // A session's use is stored at most this often, so that polling causes no writes.
 const USE_RECORDING_INTERVAL_MS = 5 * MINUTE_MS;
 
-const SESSION_USER_STATEMENT = prepareStatement(`
+const findSessionUser = createBatchedLookup(`
   SELECT u.id, u.name, u.email, u.unconfirmed_email, u.locale, u.deleted_at,
     s.id AS session_id, s.expires_at, s.last_used_at, s.device, coalesce((
     SELECT json_agg(json_build_object(
@@ -29,7 +30,7 @@ const SESSION_USER_STATEMENT = prepareStatement(`
   ), '[]') AS companies
   FROM sessions s
   JOIN users u ON u.id = s.user_id
-  WHERE s.token_hash = $1`);
+  WHERE s.token_hash = decode(lookup.key, 'hex')`);
 
 /** Returns the fields of a session that is used at `now`. */
 export function buildSessionUse(now) {
@@ -56,7 +57,7 @@ function computeSessionAccess(companies, now) {
 /** Returns the bearer token's user with their `session` and the memberships that it can use, or throws 401. */
 export async function authenticateRequest(request, { pool, clock }) {
   const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
-  const row = token && (await queryRow(pool, SESSION_USER_STATEMENT, [hashSecret(token)]));
+  const row = token && (await findSessionUser(pool, hashSecret(token).toString('hex')));
   // The device erases the account's files on this code, whereas after a revoked session it keeps the unsent items.
   if (row?.deletedAt) throw new UnauthorizedError('account_deleted', `User ${row.id} is deleted`, { userId: row.id });
   const now = clock.now();

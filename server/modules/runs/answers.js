@@ -47,7 +47,7 @@ function requireAnsweredTask({ tasks, templateTasks }, answer) {
 async function findDuplicatePhotoAnswerIds(client, run, member, answers) {
   const photoAnswers = answers.filter((answer) => answer.photoKey);
   const photoKeys = photoAnswers.map((answer) => answer.photoKey);
-  const storePhotos = photoKeys.length > 0 ? await listPhotos(client, run.storeId, photoKeys) : [];
+  const storePhotos = await listPhotos(client, run.storeId, photoKeys);
   // Staff can read the photos of their runs, so attaching someone else's would disclose it to them.
   const photos = storePhotos.filter((photo) => isManagerRole(member.role) || photo.byUserId === member.userId);
   const hashesByKey = new Map(photos.map((photo) => [photo.id, photo.sha256]));

@@ -1,7 +1,8 @@
-import { prepareStatement, queryRow, queryRows } from '../../database/rows.js';
+import { createBatchedLookup } from '../../database/batchedLookup.js';
+import { prepareStatement, queryRow } from '../../database/rows.js';
 
 // xmin is the id of the transaction that last wrote the row.
-const FIND_SNAPSHOT = prepareStatement(`
+const findSnapshotRow = createBatchedLookup(`
   SELECT r.*, r.xmin AS revision,
     (SELECT json_build_object('name', name, 'timezone', timezone, 'lat', lat, 'lng', lng, 'radiusM', radius_m,
        'deletedAt', deleted_at)
@@ -16,14 +17,14 @@ const FIND_SNAPSHOT = prepareStatement(`
          received_at AS "receivedAt"
        FROM answers WHERE run_id = r.id ORDER BY sequence
      ) answer) AS answers
-  FROM runs r WHERE r.id = $1`);
+  FROM runs r WHERE r.id = lookup.key::uuid`);
 
 /**
  * Returns what a submission to the run depends on, or null when the run does not exist. `currentVersion` is the run's
  * template version. `revision` changes with each write of the run, and each submission writes it.
  */
 export async function findRunSnapshot(client, runId) {
-  const row = await queryRow(client, FIND_SNAPSHOT, [runId]);
+  const row = await findSnapshotRow(client, runId);
   if (!row) return null;
 
   const { revision, store, currentVersion, answers, ...run } = row;
@@ -35,20 +36,19 @@ export async function findRunSnapshot(client, runId) {
   return { run, revision, store, currentVersion, storedAnswers };
 }
 
-// With an array parameter instead of JSON, PostgreSQL would plan this statement again on each execution.
-// The lateral subqueries keep a plan that was made while there were few photos from scanning all of them.
-const LIST_PHOTOS = prepareStatement(`
-  SELECT p.id, p.sha256, p.by_user_id, ARRAY(
+// The lateral subquery keeps a plan that was made while there were few answers from scanning all of them.
+const findPhoto = createBatchedLookup(`
+  SELECT p.id, p.store_id, p.sha256, p.by_user_id, ARRAY(
     SELECT a.run_id || '/' || a.task_def_id FROM photos copy
     CROSS JOIN LATERAL (SELECT run_id, task_def_id FROM answers WHERE photo_key = copy.id LIMIT 20) a
     WHERE copy.company_id = p.company_id AND copy.sha256 = p.sha256 LIMIT 20
   ) AS uses
-  FROM json_array_elements_text($2) AS input (id)
-  CROSS JOIN LATERAL (SELECT * FROM photos WHERE id = input.id::uuid AND store_id = $1 LIMIT 1) p`);
+  FROM photos p WHERE p.id = lookup.key::uuid`);
 
 /** Returns the store's photos among `photoKeys`, each with the `runId/taskDefId` of the answers that have its bytes. */
-export function listPhotos(client, storeId, photoKeys) {
-  return queryRows(client, LIST_PHOTOS, [storeId, JSON.stringify(photoKeys)]);
+export async function listPhotos(client, storeId, photoKeys) {
+  const photos = await Promise.all(photoKeys.map((photoKey) => findPhoto(client, photoKey)));
+  return photos.filter((photo) => photo?.storeId === storeId);
 }
 
 const WRITE_SUBMISSION = prepareStatement(`
