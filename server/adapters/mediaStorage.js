@@ -1,13 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import fs from 'node:fs';
-import { access, constants, mkdir, open, opendir, readFile, rename, rm, stat } from 'node:fs/promises';
+import { access, constants, mkdir, open, opendir, readFile, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { promisify } from 'node:util';
-
-// Every upload calls these. They take less CPU time than those of fs/promises, which build a FileHandle.
-const [writeFile, openDescriptor, syncDescriptor, closeDescriptor] = [fs.writeFile, fs.open, fs.fsync, fs.close].map(
-  promisify,
-);
+import { moveFileDurably, syncDirectory, writeFileDurably } from './durableFiles.js';
 
 // Every file is written here and then renamed. Only `initialize` creates this directory, so a write to the mount point
 // of an unmounted volume fails, with no check that could be outdated by the time of the write.
@@ -18,15 +12,6 @@ const MAX_STAGING_AGE_MS = 60_000;
 function ignoreMissingFile(error) {
   if (error.code !== 'ENOENT') throw error;
   return null;
-}
-
-async function syncDirectory(directoryPath) {
-  const descriptor = await openDescriptor(directoryPath);
-  try {
-    await syncDescriptor(descriptor);
-  } finally {
-    await closeDescriptor(descriptor);
-  }
 }
 
 async function* listFilePaths(directoryPath) {
@@ -66,20 +51,22 @@ export function createMediaStorage(mediaDirectory) {
 
   /** The target's directory nearly always exists, so it is created only on demand. */
   async function moveFile(sourcePath, targetPath) {
-    await rename(sourcePath, targetPath).catch(async (error) => {
+    await moveFileDurably(sourcePath, targetPath).catch(async (error) => {
       await confirmMissingFile(error);
       await createDirectory(path.dirname(targetPath));
-      await rename(sourcePath, targetPath);
+      await moveFileDurably(sourcePath, targetPath);
     });
-    await syncDirectory(path.dirname(targetPath));
   }
 
-  /** Writes `bytes` durably, then awaits `commit(publishFile)`, which either calls `publishFile(key)` or throws. */
+  /**
+   * Writes `bytes` durably, then awaits `commit({sha256, publishFile})`, which either calls `publishFile(key)` or throws.
+   * It consumes `bytes`, which the caller must not use again.
+   */
   async function stageFile(bytes, commit) {
     const temporaryPath = path.join(stagingDirectory, randomUUID() + TEMPORARY_EXTENSION);
     try {
-      await writeFile(temporaryPath, bytes, { flush: true });
-      await commit((key) => moveFile(temporaryPath, getFilePath(key)));
+      const sha256 = await writeFileDurably(temporaryPath, bytes);
+      await commit({ sha256, publishFile: (key) => moveFile(temporaryPath, getFilePath(key)) });
     } catch (error) {
       await rm(temporaryPath, { force: true });
       throw error;
@@ -100,7 +87,7 @@ export function createMediaStorage(mediaDirectory) {
 
     stageFile,
     /** Writes `bytes` durably and atomically, replacing the file at `key` if there is one. */
-    saveFile: (key, bytes) => stageFile(bytes, (publishFile) => publishFile(key)),
+    saveFile: (key, bytes) => stageFile(Buffer.from(bytes), ({ publishFile }) => publishFile(key)),
 
     hasFile: async (key) => Boolean(await stat(getFilePath(key)).catch(ignoreMissingFile)),
     /** Returns the file's bytes, or null when the volume has no such file. */

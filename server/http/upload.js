@@ -3,9 +3,12 @@ import multer from 'multer';
 import { BadRequestError, PayloadTooLargeError } from './errors.js';
 import { reserveUploadMemory } from './uploadMemory.js';
 
-const parseMultipart = multer({ limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 5, fieldSize: 1024 } }).single(
-  'file',
-);
+const parseMultipart = multer({
+  limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 5, fieldSize: 1024 },
+  // The whole file is kept in memory, so pausing the socket after each chunk would only cost time.
+  highWaterMark: MAX_FILE_BYTES,
+  fileHwm: MAX_FILE_BYTES,
+}).single('file');
 
 /** Middleware that reads the multipart field `file` into `request.file.buffer`. Place it after authorization. */
 export function readUploadedFile(request, response, next) {

@@ -1,12 +1,13 @@
-import { findRow, prepareStatement, queryRow, queryRows } from '../../database/rows.js';
+import { findRow, prepareStatement, queryRows } from '../../database/rows.js';
 
 const INSERT_PHOTO = prepareStatement(`
   INSERT INTO photos (id, store_id, sha256, uploaded_at, company_id, by_user_id) VALUES ($1, $2, $3, $4, $5, $6)
-  ON CONFLICT DO NOTHING RETURNING id`);
+  ON CONFLICT DO NOTHING`);
 
 /** Returns false when a photo is already stored under the id. */
 export async function insertPhoto(client, { id, storeId, sha256, uploadedAt, companyId, byUserId }) {
-  return (await queryRow(client, INSERT_PHOTO, [id, storeId, sha256, uploadedAt, companyId, byUserId])) !== null;
+  const { rowCount } = await client.query(INSERT_PHOTO, [id, storeId, sha256, uploadedAt, companyId, byUserId]);
+  return rowCount === 1;
 }
 
 /** Returns the row stored under the id. If it is the same photo, a renewed `uploadedAt` defers its cleanup. */

@@ -1,4 +1,3 @@
-import { subtle } from 'node:crypto';
 import { addMilliseconds, DAY_MS } from '@prumo/domain/time';
 import { runTransaction } from '../../database/pool.js';
 import { ConflictError, ForbiddenError, NotFoundError, UnavailableError } from '../../http/errors.js';
@@ -18,22 +17,21 @@ function requireSamePhoto(storedPhoto, { id, storeId, sha256 }) {
 }
 
 /**
- * Stores `bytes` durably at `key`, within the company's storage cap. `saveRow(client, sha256)` writes the
- * file's row and returns whether it is new, or throws when the id belongs to other bytes.
+ * Consumes `bytes` and stores them durably at `key`, within the company's storage cap. `saveRow(client, sha256)` writes
+ * the file's row and returns whether it is new, or throws when the id belongs to other bytes.
  */
 export async function storeFile(dependencies, { companyId, key, bytes }, saveRow) {
   const { pool, mediaStorage } = dependencies;
-  // Unlike `hash`, `subtle.digest` runs outside the main thread.
-  const sha256 = Buffer.from(await subtle.digest('SHA-256', bytes)).toString('hex');
+  const byteCount = bytes.length;
 
   // The row decides which bytes own the id, and commits only after its file is stored. The slow write comes before
   // the transaction, so that it holds no database connection.
-  await mediaStorage.stageFile(bytes, (publishFile) =>
+  await mediaStorage.stageFile(bytes, ({ sha256, publishFile }) =>
     runTransaction(pool, async (client) => {
       const isNew = await saveRow(client, sha256);
       if (isNew) await requireFreeStorage(dependencies, client, companyId);
       await publishFile(key);
-      if (isNew) await recordUpload(dependencies, client, companyId, bytes.length);
+      if (isNew) await recordUpload(dependencies, client, companyId, byteCount);
     }),
   );
 }
