@@ -1,4 +1,5 @@
 import { isClockSkewed } from '../time/index.js';
+import { getCaptureTime } from './answers.js';
 import { isEarlyForRun } from './runStatus.js';
 
 export const ANSWER_FLAGS = [
@@ -28,7 +29,8 @@ export function computeDistanceM(from, to) {
 /** Returns the flags of `answer`. `sentAt` is the device's uncorrected time for the request, if it sent one. */
 export function computeAnswerFlags({ answer, task, run, store, sentAt, receivedAt, isDuplicatePhoto }) {
   const distanceM = computeDistanceM(answer, store);
-  const getLeadMs = (instant) => Date.parse(instant) - Date.parse(receivedAt);
+  const receivedMs = Date.parse(receivedAt);
+  const getLeadMs = (instant) => Date.parse(instant) - receivedMs;
   const conditions = {
     no_location: task.requireLocation && answer.lat === null,
     outside_store:
@@ -37,9 +39,9 @@ export function computeAnswerFlags({ answer, task, run, store, sentAt, receivedA
     clock_skew:
       answer.isClockUnconfirmed ||
       isClockSkewed(getLeadMs(sentAt ?? receivedAt)) ||
-      isClockSkewed(Math.max(0, getLeadMs(answer.answeredAt))),
+      (answer.answeredAt > receivedAt && isClockSkewed(getLeadMs(answer.answeredAt))),
     clock_rollback: answer.isClockRolledBack,
-    early_answer: isEarlyForRun(run, answer.answeredAt) || isEarlyForRun(run, receivedAt),
+    early_answer: isEarlyForRun(run, getCaptureTime({ answeredAt: answer.answeredAt, receivedAt })),
     duplicate_photo: isDuplicatePhoto,
   };
   return ANSWER_FLAGS.filter((flag) => conditions[flag]);

@@ -1,6 +1,6 @@
 import pg from 'pg';
 
-const POOL_SIZE = 10;
+const POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 5000;
 const IDLE_CONNECTION_TIMEOUT_MS = 10_000;
 const KEEPALIVE_DELAY_MS = 10_000;
