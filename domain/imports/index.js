@@ -6,4 +6,4 @@ export * from './products/catalog.js';
 export * from './products/exportRows.js';
 export * from './products/planProduct.js';
 export * from './schemas.js';
-export * from './table.js';
+export * from './tables/index.js';

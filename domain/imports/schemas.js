@@ -2,8 +2,6 @@ import { z } from 'zod';
 import { idSchema } from '../validation/index.js';
 
 export const IMPORT_KINDS = ['products', 'members'];
-export const MAX_IMPORT_ROW_COUNT = 20_000;
-export const MAX_EXPANDED_WORKBOOK_BYTES = 50 * 1024 * 1024;
 export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 export const importQuerySchema = z.object({ company: idSchema, mode: z.enum(['preview', 'apply']) });

@@ -1,4 +1,4 @@
-import { MAX_IMPORT_ROW_COUNT } from '@prumo/domain/imports';
+import { MAX_IMPORT_ROW_COUNT } from '@prumo/domain/imports/tables';
 import { BadRequestError } from '../../../http/errors.js';
 
 export function createRowLimitError() {

@@ -6,8 +6,8 @@ import { BadRequestError } from '../../../http/errors.js';
 import { iterateInBatches } from '../batches.js';
 import { MAX_LISTED_COUNT } from '../report.js';
 import { createRowLimitError } from './limits.js';
-import { readCsvInWorker } from './readCsvInWorker.js';
-import { readWorkbook } from './readWorkbook.js';
+import { readCsv } from './readCsv.js';
+import { readWorkbookInWorker } from './readWorkbookInWorker.js';
 
 const UNSUPPORTED_EXTENSIONS = ['.xls', '.xlsb', '.ods', '.numbers', '.pdf'];
 
@@ -21,7 +21,7 @@ function isZipArchive(bytes) {
   );
 }
 
-async function readTables(bytes, fileName, kind) {
+async function readTables(bytes, fileName, columns) {
   const extension = extname(fileName).toLowerCase();
   if (UNSUPPORTED_EXTENSIONS.includes(extension)) {
     const message = `The file is ${extension}; save it as .xlsx or .csv`;
@@ -29,7 +29,7 @@ async function readTables(bytes, fileName, kind) {
   }
   // Some Android apps share a file under a name without its extension.
   const isWorkbook = extension === '.xlsx' || (await isZipArchive(bytes));
-  return isWorkbook ? readWorkbook(bytes, IMPORT_COLUMNS[kind]) : [await readCsvInWorker(bytes, kind)];
+  return isWorkbook ? readWorkbookInWorker(bytes, columns) : [await readCsv(bytes, columns)];
 }
 
 /** Returns the only table that has the required columns, or else the first that has any. */
@@ -75,7 +75,7 @@ async function parseTableInBatches(table, header, columns) {
 
 async function parseFile({ kind, bytes, fileName }) {
   const columns = IMPORT_COLUMNS[kind];
-  const { table, header } = chooseTable(await readTables(bytes, fileName, kind), columns);
+  const { table, header } = chooseTable(await readTables(bytes, fileName, columns), columns);
   const rowCount = table.filter(({ rowNumber }) => rowNumber > header.rowNumber).length;
   if (rowCount > MAX_IMPORT_ROW_COUNT) throw createRowLimitError();
   return {

@@ -1,82 +1,69 @@
-import { posix } from 'node:path';
+import { finished } from 'node:stream/promises';
+import { findHeader, isBlankRow, MAX_EXPANDED_WORKBOOK_BYTES, MAX_TABLE_ROW_COUNT } from '@prumo/domain/imports/tables';
+import readExcelFile from 'read-excel-file/node';
+import yauzl from 'yauzl';
 import { BadRequestError } from '../../../http/errors.js';
-import { decodeText, isBuiltInDateFormat, isDateFormatCode } from './cellValues.js';
-import { openWorkbook } from './openWorkbook.js';
-import { readSheet } from './readSheet.js';
+import { createComplexityError } from './limits.js';
+import { readSheetDetails } from './readSheetDetails.js';
 
-const EPOCH_1900_MS = Date.UTC(1899, 11, 30);
-const EPOCH_1904_MS = Date.UTC(1904, 0, 1);
-const ITEM_BYTES = 32;
-const ELEMENT_BYTES = 1024;
+const FORMULA_ERROR_TEXT = '#VALUE!';
+// read-excel-file also allocates a sheet's blank cells, at 8 bytes or more. This many would fill the worker's heap.
+const MAX_CELL_COUNT = 20_000_000;
 
-/** Lists the attributes of each element of the part at `path`, by each of `names`. */
-async function listElements({ readPart, reserveMemory }, path, names) {
-  const elementsByName = Object.fromEntries(names.map((name) => [name, []]));
-  const createHandler = (name) => (attributes) => {
-    reserveMemory(ELEMENT_BYTES + JSON.stringify(attributes).length);
-    elementsByName[name].push(structuredClone(attributes));
-  };
-  await readPart(path, { onOpen: Object.fromEntries(names.map((name) => [name, createHandler(name)])) });
-  return elementsByName;
+/**
+ * Returns `openEntry(path)`, or throws 400 if the archive expands beyond the limit, because a worker's heap limit does
+ * not bound decompression. yauzl fails an entry that exceeds its declared size.
+ */
+async function openArchive(bytes) {
+  const archive = await yauzl.fromBufferPromise(bytes);
+  const entriesByPath = new Map();
+  let expandedBytes = 0;
+  for await (const entry of archive.eachEntry()) {
+    expandedBytes += entry.uncompressedSize;
+    if (expandedBytes > MAX_EXPANDED_WORKBOOK_BYTES) {
+      throw createComplexityError(`The workbook expands beyond ${MAX_EXPANDED_WORKBOOK_BYTES} bytes`);
+    }
+    await finished((await archive.openReadStreamPromise(entry)).resume());
+    entriesByPath.set(`/${entry.fileName}`, entry);
+  }
+  return (path) => archive.openReadStreamPromise(entriesByPath.get(path));
 }
 
-async function readSharedStrings({ readPart, reserveMemory }, path) {
-  const sharedStrings = [];
-  function addString(text) {
-    reserveMemory(ITEM_BYTES);
-    sharedStrings.push(decodeText(text));
+/** Repeats a merged cell's value in each of its rows, and gives a failed formula the text that a CSV file would have. */
+function restoreCells(rows, { mergedRanges, errorAddresses }) {
+  for (const { rowIndex, columnIndex } of errorAddresses) {
+    if (rows[rowIndex]?.[columnIndex] === null) rows[rowIndex][columnIndex] = FORMULA_ERROR_TEXT;
   }
-  if (path) await readPart(path, { onClose: { si: addString } });
-  return sharedStrings;
+  for (const [{ rowIndex, columnIndex }, lastAddress] of mergedRanges) {
+    for (const cells of rows.slice(rowIndex + 1, lastAddress.rowIndex + 1)) {
+      cells[columnIndex] = rows[rowIndex][columnIndex];
+    }
+  }
 }
 
-/** A date is stored as a number, and only its cell's style tells it from a quantity. */
-async function readDateStyleIndexes({ readPart, reserveMemory }, path) {
-  const dateFormatIds = new Set();
-  const dateStyleIndexes = new Set();
-  let styleIndex = null;
-  function addFormat({ numFmtId, formatCode }) {
-    reserveMemory(ITEM_BYTES);
-    if (isDateFormatCode(formatCode)) dateFormatIds.add(Number(numFmtId));
+/** Returns only what an import reads, because the main thread blocks while it receives the table. */
+function convertToTable(rows, details, columns) {
+  // A row that has only merged cells and failed formulas stays blank.
+  const table = rows.flatMap((cells, index) => (isBlankRow(cells) ? [] : { rowNumber: index + 1, cells }));
+  restoreCells(rows, details);
+  const header = findHeader(table, columns);
+  if (!header) return [];
+  for (const { rowNumber, cells } of table) {
+    if (rowNumber > header.rowNumber) cells.length = header.knownColumns.at(-1).index + 1;
   }
-  function addStyle({ numFmtId }) {
-    if (styleIndex === null) return;
-    reserveMemory(ITEM_BYTES);
-    if (isBuiltInDateFormat(numFmtId) || dateFormatIds.has(Number(numFmtId))) dateStyleIndexes.add(styleIndex);
-    styleIndex += 1;
-  }
-  const onOpen = { numFmt: addFormat, cellXfs: () => (styleIndex = 0), xf: addStyle };
-  if (path) await readPart(path, { onOpen, onClose: { cellXfs: () => (styleIndex = null) } });
-  return dateStyleIndexes;
+  return table.slice(0, MAX_TABLE_ROW_COUNT + 1);
 }
 
-async function readTables(bytes, columns) {
-  const archive = await openWorkbook(bytes);
-  const { Relationship: parts } = await listElements(archive, '/xl/_rels/workbook.xml.rels', ['Relationship']);
-  const { sheet: tabs, workbookPr } = await listElements(archive, '/xl/workbook.xml', ['sheet', 'workbookPr']);
-  const listParts = (type) => parts.filter(({ Type }) => Type.endsWith(`/${type}`));
-  const getPath = (part) => part && posix.resolve('/xl', part.Target);
-  const workbook = {
-    ...archive,
-    sharedStrings: await readSharedStrings(archive, getPath(listParts('sharedStrings')[0])),
-    dateStyleIndexes: await readDateStyleIndexes(archive, getPath(listParts('styles')[0])),
-    epochMs: ['1', 'true'].includes(workbookPr[0]?.date1904) ? EPOCH_1904_MS : EPOCH_1900_MS,
-  };
-
-  const worksheetsById = new Map(listParts('worksheet').map((part) => [part.Id, part]));
-  const tables = [];
-  for (const tab of tabs) {
-    const worksheet = worksheetsById.get(tab[Object.keys(tab).find((name) => name.endsWith(':id'))]);
-    // A tab that holds only a chart has no worksheet.
-    if (worksheet) tables.push(await readSheet(workbook, getPath(worksheet), columns));
-  }
-  return tables;
-}
-
-/** Returns the table of each sheet of an .xlsx file, in the order of the tabs. */
+/** Returns the table of each sheet of an .xlsx file, which is empty if the sheet names none of `columns`. */
 export async function readWorkbook(bytes, columns) {
   try {
-    return await readTables(bytes, columns);
+    const sheetDetails = await readSheetDetails(await openArchive(bytes));
+    if (sheetDetails.reduce((sum, { cellCount }) => sum + cellCount, 0) > MAX_CELL_COUNT) {
+      throw createComplexityError(`The sheets span more than ${MAX_CELL_COUNT} cells`);
+    }
+    // A tab that holds only a chart has no data.
+    const worksheets = (await readExcelFile(bytes)).filter(({ data }) => data);
+    return worksheets.map(({ data }, index) => convertToTable(data, sheetDetails[index], columns));
   } catch (error) {
     if (error instanceof BadRequestError) throw error;
     throw new BadRequestError('import_unreadable', `The file is not a readable .xlsx workbook: ${error.message}`);

@@ -1,10 +1,9 @@
 // A table is a list of `{rowNumber, cells, isCommaSeparated?}` without its blank rows.
 // A cell is text, a number, a Date, a boolean or null.
-import { normalizeText } from '../input/index.js';
-import { createRowError } from './rowErrors.js';
+import { normalizeText } from '../../input/index.js';
+import { createRowError } from '../rowErrors.js';
+import { MAX_TITLE_ROW_COUNT } from './limits.js';
 
-// How many rows that are not blank, such as titles, can precede the header.
-export const MAX_TITLE_ROW_COUNT = 50;
 const MAX_COLUMN_COUNT = 1000;
 const MAX_QUOTED_LENGTH = 60;
 const MAX_IGNORED_COLUMN_COUNT = 50;
