@@ -1,10 +1,8 @@
 // File operations that are on disk when they resolve. Each is one task of a worker thread, whereas node:fs would return
 // to the main thread after each of its system calls.
-import { Piscina } from 'piscina';
+import { createThreadPool } from '../workers/createThreadPool.js';
 
-const threadPool = new Piscina({
-  filename: new URL('./durableFilesWorker.js', import.meta.url).href,
-  minThreads: 0,
+const runOnThread = createThreadPool(new URL('./durableFilesWorker.js', import.meta.url), {
   maxThreads: 3,
   // A thread starts its next task without waiting for the main thread.
   concurrentTasksPerWorker: 8,
@@ -13,7 +11,7 @@ const threadPool = new Piscina({
 });
 
 async function runTask(taskName, parameters, transferList) {
-  const { result, failure } = await threadPool.run({ taskName, parameters }, { transferList });
+  const { result, failure } = await runOnThread({ taskName, parameters }, { transferList });
   if (failure) throw Object.assign(new Error(failure.message), failure);
   return result;
 }

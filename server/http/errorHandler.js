@@ -21,7 +21,8 @@ const RESPONSES_BY_ERROR_CLASS = new Map([
 ]);
 
 function isTransientError(error) {
-  return Boolean(error.syscall) || TRANSIENT_SQLSTATE.test(error.code) || isConnectionFailure(error);
+  const isSystemFailure = Boolean(error.syscall) || error.code === 'ERR_WORKER_INIT_FAILED';
+  return isSystemFailure || TRANSIENT_SQLSTATE.test(error.code) || isConnectionFailure(error);
 }
 
 function toHttpError(error) {

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { Piscina } from 'piscina';
+import { createThreadPool } from './createThreadPool.js';
 
 const DEFAULT_IDLE_TIMEOUT_MS = 30_000;
 
@@ -13,9 +13,7 @@ export class WorkerTimeoutError extends Error {}
  * The thread starts on demand and ends after `idleTimeoutMs` without a task, which frees its memory.
  */
 export function createWorkerRunner(workerUrl, { timeoutMs, maxHeapMb, idleTimeoutMs = DEFAULT_IDLE_TIMEOUT_MS }) {
-  const pool = new Piscina({
-    filename: workerUrl.href,
-    minThreads: 0,
+  const runOnThread = createThreadPool(workerUrl, {
     maxThreads: 1,
     idleTimeout: idleTimeoutMs,
     resourceLimits: { maxOldGenerationSizeMb: maxHeapMb },
@@ -26,7 +24,7 @@ export function createWorkerRunner(workerUrl, { timeoutMs, maxHeapMb, idleTimeou
   async function runWithTimeout(input) {
     const signal = AbortSignal.timeout(timeoutMs);
     try {
-      return await pool.run(input, { signal });
+      return await runOnThread(input, { signal });
     } catch (error) {
       throw signal.aborted ? new WorkerTimeoutError(`The task exceeded timeoutMs ${timeoutMs}`) : error;
     }

@@ -166,6 +166,14 @@ test('GET /media/:id returns 404 for a photo whose file is missing', async () =>
   await assert.rejects(staff.get(`/media/${photoKey}`), /returned 404/);
 });
 
+test('an upload returns 503 when no worker thread can start', async (testContext) => {
+  const { sendPhoto } = await setUpStore();
+  const threadError = Object.assign(new Error('EMFILE'), { code: 'ERR_WORKER_INIT_FAILED' });
+  testContext.mock.method(server.mediaStorage, 'stageFile', () => Promise.reject(threadError));
+
+  await assert.rejects(sendPhoto(), /returned 503/);
+});
+
 test('GET /thumbnails works on a full disk', async (testContext) => {
   const { sendPhoto, listThumbnailKeys } = await setUpStore();
   const photoKey = await sendPhoto();
