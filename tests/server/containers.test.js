@@ -153,6 +153,29 @@ test('a relabelling cannot be undone', async () => {
   await assert.rejects(undoOutcome(id), /409.*relabel_final/);
 });
 
+test('a relabelling that arrives after an undo of its id closes its source container', async () => {
+  const { relabelCopy, undoOutcome, readLabel } = await setUpLabel();
+  const id = randomUUID();
+  await undoOutcome(id);
+
+  await relabelCopy('frozen', { id });
+
+  const { outcomes } = await readLabel();
+  assert.deepEqual(
+    outcomes.map(({ outcome, copyNumbers, undoneAt }) => [outcome, copyNumbers, undoneAt]),
+    [['relabelled', [2], null]],
+  );
+});
+
+test("an undo with the id of another company's outcome returns 403", async () => {
+  const { staff, label } = await setUpLabel();
+  const id = randomUUID();
+  await createLabelOutcome(staff, label, { id });
+  const { undoOutcome } = await setUpLabel();
+
+  await assert.rejects(undoOutcome(id), /403/);
+});
+
 test('a closed label leaves the working set after 7 days, and an expired open one stays', async () => {
   const { staff, store, label } = await setUpLabel();
   await createLabelOutcome(staff, await createLabel(staff, store));

@@ -5,7 +5,7 @@ import { insertOnce } from '../../database/writes.js';
 import { BadRequestError, ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.js';
 import { deleteWasteEntry } from '../waste/queries.js';
 import { insertWasteEntry } from '../waste/service.js';
-import { findLabels, lockLabels } from './queries.js';
+import { deleteEarlyUndo, findLabels, lockLabels } from './queries.js';
 
 /** Locks the labels and returns them by id. Throws 403 for a label of another store, and 404 for an unknown one. */
 export async function lockStoreLabels(client, storeId, labelIds) {
@@ -42,6 +42,8 @@ function requireMarkableCopy(label, { copyNumber, outcome }) {
 export async function insertOutcome(context, label, fields) {
   const { client, member, now } = context;
   const { id, outcome, recordedAt = now, reason, quantity, unit } = fields;
+  // A relabelling is final, whether its undo arrives before or after it.
+  if (outcome === 'relabelled') await deleteEarlyUndo(client, label.id, id);
   const { row, isApplied } = await insertOnce(client, 'label_outcomes', {
     id,
     outcome,

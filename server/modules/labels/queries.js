@@ -122,3 +122,8 @@ export function countLabelsByProduct(client, storeId, { minPreparedAt, afterId, 
     [storeId, minPreparedAt, afterId, limit + 1],
   );
 }
+
+export async function deleteEarlyUndo(client, labelId, outcomeId) {
+  const text = 'DELETE FROM label_outcomes WHERE id = $1 AND label_id = $2 AND outcome IS NULL';
+  await client.query(text, [outcomeId, labelId]);
+}
