@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createCodeMember, reportDevice } from '../../dev/demo/accounts';
+import { createCodeMember, reportDevice, signInAgain } from '../../dev/demo/accounts';
 import { PHOTO_TASK } from '../../dev/demo/checklists';
 import { finishRun } from '../../src/state/checklists/runThunks';
 import { selectRun } from '../../src/state/checklists/selectors';
@@ -70,6 +70,18 @@ describe('before a member or a store loses access', () => {
     await launchOwnerApp(team, 'Stores', 'Manaus', 'Delete store');
 
     expect(await screen.findByText(UNSENT_WARNING)).toBeOnTheScreen();
+  });
+
+  test('a device with unsent items is named before one that is only silent', async () => {
+    const team = await createTeam(server);
+    // The server orders devices by id.
+    await reportDevice(team.staff, { deviceId: 'ffffffff-ffff-4fff-bfff-ffffffffffff', unsentCount: 2 });
+    await signInAgain(team.staff);
+    await server.setTime('2026-03-02T14:00:00Z');
+
+    await launchOwnerApp(team, 'Members', 'Ana Souza', 'Remove member');
+
+    expect(await screen.findByText(/has 2 unsent items\..*has not synced since/s)).toBeOnTheScreen();
   });
 });
 

@@ -26,6 +26,7 @@ export default function UnsentWorkBanner({ storeId, memberId }) {
     return t('devices.isSilent', { model, names, time: formatDateTime(syncedAt, timezone) });
   }
 
-  const lines = list.records.map(describeDevice).filter(Boolean);
+  const devices = [...list.records].sort((left, right) => (right.unsentCount ?? 0) - (left.unsentCount ?? 0));
+  const lines = devices.map(describeDevice).filter(Boolean);
   return lines.length > 0 && <Banner variant="error" icon="cellphone-off" message={lines.join('\n\n')} />;
 }
