@@ -60,7 +60,7 @@ test("a conflict with a colleague's edit says that the files differ", async () =
   adapters.connectivity.setOnline(true);
   await pressControl(/1 failed to send/);
 
-  expect(await screen.findByText(/Another file$/)).toBeOnTheScreen();
+  expect(await screen.findByText(/The file you chose$/)).toBeOnTheScreen();
 });
 
 test("a deleted store's document is not said to open offline", async () => {

@@ -9,7 +9,7 @@ export const documentOperations = defineRecordOperations({
     [t('common.name')]: name,
     [t('documents.kind')]: t(`documents.kinds.${kind}`),
     [t('documents.file')]: t(
-      fileKey === getRecord('document', id).fileKey ? 'documents.currentFile' : 'documents.otherFile',
+      fileKey === getRecord('document', id).fileKey ? 'documents.currentFile' : 'documents.chosenFile',
     ),
     [t('documents.expiryDate')]: expiryDate ? formatters.formatDate(expiryDate) : t('documents.noExpiry'),
   }),
