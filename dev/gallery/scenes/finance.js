@@ -38,6 +38,7 @@ function addImportProblems(_page, { server }) {
 }
 
 const expireCertificate = createCertificateExpiryStep('2026-03-10T12:00:00Z');
+const shortenCertificate = createCertificateExpiryStep('2026-03-30T12:00:00Z');
 const scrollToChart = (page) => page.getByText('Net by week').evaluate((element) => element.scrollIntoView());
 
 const createSqlStep =
@@ -115,9 +116,10 @@ export default [
   ...buildScenes(
     { dataset: 'long', login: 'owner' },
     {
+      'certificate-expiring': [shortenCertificate, ...OPEN_CERTIFICATES],
       'certificate-expired': [expireCertificate, ...OPEN_CERTIFICATES],
       'invoices-certificate-expired': [expireCertificate, ...OPEN_INVOICES],
-      'invoices-warnings': [createCertificateExpiryStep('2026-03-30T12:00:00Z'), addImportProblems, ...OPEN_INVOICES],
+      'invoices-warnings': [shortenCertificate, addImportProblems, ...OPEN_INVOICES],
     },
   ),
   ...buildScenes(

@@ -5,6 +5,7 @@ import { buildAnswer, createSchedule, createTemplate, finishRun, NUMBER_TASK } f
 import {
   buildScenes,
   chainSteps,
+  createFillStep,
   createNewUserStep,
   goOffline,
   openHome,
@@ -18,6 +19,7 @@ const LATE_ROUND = /^Ronda.*Late/;
 const openSchedules = chainSteps(openMoreTab, 'Schedules');
 const openRoutine = chainSteps(openSchedules, /^Ronda/);
 const openLateRun = chainSteps(openHome, /^Temperaturas.*Late/);
+const pickPastDueTime = chainSteps(/^New due time/, createFillStep({ 'HH:mm': '17:10' }), 'Done');
 const answerRound = chainSteps(LATE_ROUND, goOffline, '6', '5', 'Confirm', 'Conforms', (page) =>
   waitForText(page, 'Finish'),
 );
@@ -86,6 +88,7 @@ export default [
       'run-changes': [openLateRun],
       excuse: [openLateRun, 'Excuse'],
       extend: [openLateRun, 'Extend'],
+      'extend-in-past': [openLateRun, 'Extend', pickPastDueTime, switchToPortuguese, 'Confirmar'],
       reassign: [openLateRun, 'Reassign'],
       'store-values': [openRoutine],
     },
