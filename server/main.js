@@ -19,6 +19,9 @@ const SEFAZ_ENDPOINTS = {
   eventUrl: 'https://www.nfe.fazenda.gov.br/NFeRecepcaoEvento4/NFeRecepcaoEvento4.asmx',
 };
 
+// An upload holds its connection while its file is moved, which must leave some for other requests.
+const REQUEST_POOL_SIZE = 16;
+
 // Longer than a query's timeout, and shorter than the 30 s after which orchestrators send SIGKILL.
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
@@ -31,7 +34,7 @@ function exitOnShutdownTimeout() {
 
 async function serveUntilSignal() {
   const config = readConfig(process.env);
-  const pool = createPool(config.databaseUrl, logger);
+  const pool = createPool(config.databaseUrl, logger, { size: REQUEST_POOL_SIZE });
   const dependencies = {
     pool,
     logger,

@@ -1,6 +1,6 @@
 import pg from 'pg';
 
-const POOL_SIZE = 16;
+const DEFAULT_POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5000;
 const IDLE_CONNECTION_TIMEOUT_MS = 10_000;
 const KEEPALIVE_DELAY_MS = 10_000;
@@ -63,11 +63,11 @@ async function enableConnectionCheck(client) {
   }
 }
 
-export function createPool(databaseUrl, logger, timeouts = QUERY_TIMEOUTS) {
+export function createPool(databaseUrl, logger, { size = DEFAULT_POOL_SIZE, timeouts = QUERY_TIMEOUTS } = {}) {
   const pool = new pg.Pool({
     Client: SelfClosingClient,
     connectionString: databaseUrl,
-    max: POOL_SIZE,
+    max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     keepAlive: true,
@@ -87,7 +87,7 @@ export function createPool(databaseUrl, logger, timeouts = QUERY_TIMEOUTS) {
 /** Wraps `run(dependencies, …)`, a migration or job whose statements can take minutes, to use a pool of its own. */
 export function withoutQueryTimeouts(run) {
   return async (dependencies, ...parameters) => {
-    const pool = createPool(dependencies.pool.options.connectionString, dependencies.logger, {});
+    const pool = createPool(dependencies.pool.options.connectionString, dependencies.logger, { timeouts: {} });
     try {
       return await run({ ...dependencies, pool }, ...parameters);
     } finally {
