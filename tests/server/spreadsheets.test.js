@@ -157,6 +157,14 @@ test('a workbook that expands beyond 50 MB is rejected', async () => {
   await assert.rejects(parseContent(bytes), { code: 'import_too_complex' });
 });
 
+test("a workbook that exhausts the worker's heap is rejected, and the next file is read", async () => {
+  const buildRowXml = (_value, index) => `<row><c r="C${index + 2}"><v>1</v></c></row>`;
+  const bytes = await buildWorkbookWithSheetXml(Array.from({ length: 1_000_000 }, buildRowXml).join(''));
+
+  await assert.rejects(parseSpreadsheet(buildInput(bytes)), { code: 'import_too_complex' });
+  assert.equal((await parseSpreadsheet(buildInput(CLEAN_TEXT))).rows.length, 1);
+});
+
 test('a small workbook whose range has 300 million cells is rejected, and the next file is read', async () => {
   const bytes = await buildWorkbookWithSheetXml('<row r="20000"><c r="XFD20000"><v>1</v></c></row>');
 

@@ -8,7 +8,7 @@ import { readSheetDetails } from './readSheetDetails.js';
 
 const FORMULA_ERROR_TEXT = '#VALUE!';
 // read-excel-file also allocates a sheet's blank cells, at 8 bytes or more. This many would fill the worker's heap.
-const MAX_CELL_COUNT = 20_000_000;
+const MAX_CELL_COUNT = 10_000_000;
 
 /**
  * Returns `openEntry(path)`, or throws 400 if the archive expands beyond the limit, because a worker's heap limit does

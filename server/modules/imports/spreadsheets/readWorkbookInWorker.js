@@ -5,7 +5,7 @@ import { createComplexityError } from './limits.js';
 // The thread ends soon after its task, so that its memory is free while the main thread plans the import.
 const runReader = createWorkerRunner(new URL('./worker.js', import.meta.url), {
   timeoutMs: 30_000,
-  maxHeapMb: 256,
+  maxHeapMb: 128,
   idleTimeoutMs: 20,
 });
 
