@@ -121,6 +121,14 @@ test('a UTF-8 row in a Windows-1252 file is rejected', async () => {
   await assert.rejects(parseFile(bytes), AMBIGUOUS_ERROR);
 });
 
+test('a UTF-8 file with one invalid byte is rejected whichever common name is its only accent', async () => {
+  for (const name of [...COMMON_NAMES, ...AMBIGUOUS_NAMES]) {
+    const bytes = Buffer.concat([encodeCsv(name, 'utf-8'), Buffer.from([0x96])]);
+
+    await assert.rejects(parseFile(bytes), AMBIGUOUS_ERROR, name);
+  }
+});
+
 for (const name of ['FeijÃ£o', 'Feij\ufffdo']) {
   test(`${name}, which was damaged before it was saved as UTF-8, is reported as an invalid character`, async () => {
     assert.deepEqual(await listErrorCodes(encodeCsv(name, 'utf-8')), ['invalid_character']);
