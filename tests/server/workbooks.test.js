@@ -88,6 +88,7 @@ test('another library reads the text and numbers that writeWorkbook wrote', asyn
     ['=1+1', 2.5],
     ['<b> & "Pão" 🍞\nCentro', null],
     ['a\u000bb _x0041_', 0],
+    ['_x0041\u000bb', 1],
     [null, '007'],
   ];
 

@@ -5,7 +5,7 @@ import { writeXlsxStream } from 'hucre/xlsx';
 const COLUMN_WIDTH = 18;
 
 /** A workbook reads `_x0041_` as `A`, and hucre does not escape text of that form. */
-const escapeCell = (cell) => (typeof cell === 'string' ? cell.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_') : cell);
+const escapeCell = (cell) => (typeof cell === 'string' ? cell.replace(/_(?=x[\da-f]{4})/gi, '_x005F_') : cell);
 
 async function* generateRows(rowBatches) {
   for await (const batch of rowBatches) yield* batch.map((cells) => cells.map(escapeCell));
