@@ -2,9 +2,13 @@ export function removeAccents(text) {
   return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
 }
 
-/** Returns `text` without accents, case or repeated spaces, for comparison. */
+/** Returns `text` without accents, case, zero-width or repeated spaces, for comparison. */
 export function normalizeText(text) {
-  return removeAccents(text).toLowerCase().replace(/\s+/g, ' ').trim();
+  return removeAccents(text)
+    .toLowerCase()
+    .replace(/[\u200b\ufeff]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 /** Tells whether `text` contains each word of `query`, ignoring case and accents. */
