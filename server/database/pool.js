@@ -138,3 +138,11 @@ export async function runTransaction(pool, callback) {
     client.release(shouldClose);
   }
 }
+
+/** Runs `callback(client)` in a read-only transaction, whose statements all read the same snapshot. */
+export function runSnapshotTransaction(pool, callback) {
+  return runTransaction(pool, async (client) => {
+    await client.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
+    return callback(client);
+  });
+}

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { pickFields } from '@prumo/domain/collections';
 import { formatTable, hasImportChanges, IMPORT_COLUMNS } from '@prumo/domain/imports';
+import { runSnapshotTransaction } from '../../database/pool.js';
 import { createCompanyQueues } from '../../http/companyQueues.js';
 import { insertAuditEvent } from '../audit/queries.js';
 import { runMemberTransaction } from '../members/guards.js';
@@ -89,9 +90,10 @@ export function importFile(dependencies, member, { kind, mode, locale, bytes, fi
   });
 }
 
-async function* generateExportCells(pool, member, { kind, locale }) {
+async function* generateExportCells(client, member, { kind, locale }) {
   const importer = IMPORTERS[kind];
-  for await (const rows of importer.generateExportRows(pool, await importer.loadRecords(pool, member), locale)) {
+  const records = await importer.loadRecords(client, member);
+  for await (const rows of importer.generateExportRows(client, records, locale)) {
     yield formatTable(rows, IMPORT_COLUMNS[kind], locale).slice(1);
   }
 }
@@ -100,6 +102,8 @@ async function* generateExportCells(pool, member, { kind, locale }) {
 export function exportFile({ pool }, member, { kind, locale }) {
   const [titles] = formatTable([], IMPORT_COLUMNS[kind], locale);
   return runInCompanyQueue(member.companyId, () =>
-    writeWorkbook(titles, generateExportCells(pool, member, { kind, locale })),
+    runSnapshotTransaction(pool, (client) =>
+      writeWorkbook(titles, generateExportCells(client, member, { kind, locale })),
+    ),
   );
 }

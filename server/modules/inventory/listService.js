@@ -9,7 +9,7 @@ import {
   priceShoppingLine,
   resolveShoppingLines,
 } from '@prumo/domain/inventory';
-import { runTransaction } from '../../database/pool.js';
+import { runSnapshotTransaction, runTransaction } from '../../database/pool.js';
 import { findRow, insertRow, lockRow, updateRow } from '../../database/rows.js';
 import { updateVersioned } from '../../database/writes.js';
 import { ConflictError } from '../../http/errors.js';
@@ -116,9 +116,8 @@ async function attachLines(client, lists) {
 }
 
 export function listShoppingLists({ pool }, storeId, query) {
-  return runTransaction(pool, async (client) => {
-    // The products and the lines come from separate statements.
-    await client.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
+  // The products and the lines come from separate statements.
+  return runSnapshotTransaction(pool, async (client) => {
     const { items, nextCursor } = await readListPage(client, storeId, query);
     return { items: await attachLines(client, items), nextCursor };
   });

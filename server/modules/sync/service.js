@@ -3,7 +3,7 @@
 // `until`, which the next download sends again.
 import { hash } from 'node:crypto';
 import { addDays, getLocalDate } from '@prumo/domain/time';
-import { runTransaction } from '../../database/pool.js';
+import { runSnapshotTransaction } from '../../database/pool.js';
 import { buildProfile } from '../accounts/profile.js';
 import { decodeCursor, encodeCursor } from './cursor.js';
 import { readPage } from './pages.js';
@@ -81,8 +81,7 @@ export function isIncrementalCursor({ cipher }, cursor) {
 
 /** Returns the JSON of the next page of the changes to the working set of `user` since `cursor`. */
 export function getChangesJson({ pool, clock, cipher }, user, { cursor, stores: storeFilter }) {
-  return runTransaction(pool, async (client) => {
-    await client.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
+  return runSnapshotTransaction(pool, async (client) => {
     const { snapshot, generation, databaseId } = await readDatabaseState(client);
     const checkpoint = { snapshot, date: getLocalDate(clock.now(), 'UTC') };
     const scopeHash = computeScopeHash(user.memberships, storeFilter, generation);
