@@ -144,6 +144,7 @@ const REJECTION_CASES = [
   ['two sheets of products', buildInput(await buildWorkbook(SHEET, SHEET)), 'import_several_sheets'],
   ['an unclosed quote', buildInput('Produto;Unidade\n"Sal;kg\nAlho;kg'), 'import_invalid_quotes'],
   ['a row of a million cells', buildInput(`Produto;Unidade\nSal${';'.repeat(1_000_000)}`), 'import_row_too_long'],
+  ['a row of 16,385 cells', buildInput(`Produto;Unidade\nSal;kg${';'.repeat(16_383)}`), 'import_row_too_long'],
   ['a row of misplaced quotes', buildInput(`Produto;Unidade\n${'"a\n'.repeat(300_000)}`), 'import_row_too_long'],
   ['20,001 rows', buildInput(`Produto;Unidade${'\nSal;kg'.repeat(20_001)}`), 'import_too_many_rows'],
 ];

@@ -22,15 +22,17 @@ const HEADER_SAMPLE_LENGTH = 16_384;
 const MAX_LINE_COUNT = 5 * MAX_IMPORT_ROW_COUNT;
 // The parser holds all cells and quote errors of a row until the row ends.
 const MAX_ROW_LENGTH = 512 * 1024;
-// Up to 8,192 characters, without splitting CRLF.
-const CHUNK_PATTERN = /.{1,8192}\n?/gs;
+// A spreadsheet has at most this many columns. The main thread reads every cell of a row.
+const MAX_ROW_CELL_COUNT = 16_384;
+// 8,192 characters and the rest of their last line, because the parser reads an unfinished row again with each chunk.
+const CHUNK_PATTERN = /.{1,8192}[^\r\n]*\r?\n?/gs;
 
 function createQuoteError(rowNumber) {
   return new BadRequestError('import_invalid_quotes', `Row ${rowNumber} has an unbalanced quote`, { rowNumber });
 }
 
 function createRowLengthError(rowNumber) {
-  const message = `Row ${rowNumber} has more than ${MAX_ROW_LENGTH} characters, or an unclosed quote`;
+  const message = `Row ${rowNumber} exceeds ${MAX_ROW_LENGTH} characters or ${MAX_ROW_CELL_COUNT} cells, or has an unclosed quote`;
   return new BadRequestError('import_row_too_long', message, { rowNumber });
 }
 
@@ -45,6 +47,7 @@ async function parseRows(text, delimiter) {
     rowNumber += 1;
     rowLength = 0;
     if (rowNumber > MAX_LINE_COUNT) throw createRowLimitError();
+    if (cells.length > MAX_ROW_CELL_COUNT) throw createRowLengthError(rowNumber);
     if (isBlankRow(cells)) return;
     if (errors.length > 0) throw createQuoteError(rowNumber);
     table.push({ rowNumber, cells, isCommaSeparated: delimiter === ',' });
