@@ -17,7 +17,7 @@ const SHELF_LIFE_UNIT_NAMES = {
 };
 
 // What an earlier decoding fault left in the text: U+FFFD, a C1 control, or UTF-8 read as Windows-1252 (FeijÃ£o).
-const DAMAGED_TEXT_PATTERN = /[\ufffd\u0080-\u009f]|Ã[¡£§©ª³µº]/;
+const DAMAGED_TEXT_PATTERN = /[\ufffd\u0080-\u009f]|Ã[¡¢£§©ª\u00ad³´µº]|Ã“\p{L}|â€/u;
 
 const ROLE_NAMES = {
   owner: { 'pt-BR': 'Proprietário', en: 'Owner', aliases: ['Proprietária', 'Dono', 'Dona'] },

@@ -5,7 +5,7 @@ const MISREAD_ACCENT_PATTERN = /[\u0080-\u009f\ufffd‚ƒ†‡ˆ‰¢ÆÌŽ]|\p
 // An accent of Portuguese in a position where those files give none. That excludes çgua, FEIJÇO and HellmannÕs,
 // and AntÃ´nio from a UTF-8 file with an invalid byte.
 const CERTAIN_ACCENT_PATTERN =
-  /[áãíóôõúüñÁÚÜ]|[ÂÃ](?!\P{ASCII})|[a-z][âçéê]|[A-Z][âçéê][a-z]|[A-Z][ÉÊÔ]|Ó\p{L}|Í[^E]|[AE]Ç|Ç[AU]/u;
+  /[áãíóôõúüñÁÚÜ]|[ÂÃ](?!\P{ASCII})|[a-z][âçéê]|[A-Z][âçéê][a-z]|[A-Z][ÉÊÔ]|[ÉÓ]\p{L}|Í[^E]|[AE]Ç|Ç[AU]/u;
 
 /** Tells whether a file's `text`, read as Windows-1252, may be garbled. Alone, `Lu’s` can be a misread `Luís`. */
 export function isPossiblyGarbled(text) {

@@ -8,7 +8,7 @@ const splitNames = (text) => text.split(/,\s+/);
 
 const COMMON_NAMES = splitNames(
   `Feijão, Café, Açaí, Pêssego, Maçã, Tânia, Jéssica, Pão francês, Líquido, Óleo, Água, Chá, Jiló, Limões, Músculo,
-  Luís, Mário, Ítalo, Eloá Costa, Antônio, Bistrô, Balneário, Jalapeño, JOÃO,
+  Luís, Érica, Mário, Ítalo, Eloá Costa, Antônio, Bistrô, Balneário, Jalapeño, JOÃO,
   SEBASTIÃO, FEIJÃO, CAMARÃO, CLÁUDIO, FÍGADO, RÚCULA, MUÇARELA`,
 );
 const AMBIGUOUS_NAMES = splitNames('Frango à moda, Carne de 2ª, 1º andar, LEITE EM PÓ, ALMOÇO, SIMÕES');
@@ -129,7 +129,7 @@ test('a UTF-8 file with one invalid byte is rejected whichever common name is it
   }
 });
 
-for (const name of ['FeijÃ£o', 'Feij\ufffdo']) {
+for (const name of ['FeijÃ£o', 'AntÃ´nio', 'Ã“leo', 'Hellmannâ€™s', 'Feij\ufffdo']) {
   test(`${name}, which was damaged before it was saved as UTF-8, is reported as an invalid character`, async () => {
     assert.deepEqual(await listErrorCodes(encodeCsv(name, 'utf-8')), ['invalid_character']);
   });
