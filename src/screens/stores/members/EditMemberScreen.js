@@ -26,7 +26,7 @@ export default function EditMemberScreen({ navigation, route }) {
   const [role, storeIds] = useWatch({ control: form.control, name: ['role', 'storeIds'] });
   const checklistStoreIds = CHECKLIST_ROLES.includes(role) ? storeIds : [];
   const leftStoreIds = role === 'owner' ? [] : subtractStoreIds(member.storeIds, checklistStoreIds);
-  const losesChecklists = CHECKLIST_ROLES.includes(member.role) && leftStoreIds.length > 0;
+  const isLosingChecklists = CHECKLIST_ROLES.includes(member.role) && leftStoreIds.length > 0;
   const storesHint = member.status === 'active' ? t('members.access.storesHint') : null;
 
   function confirmDemotion() {
@@ -59,7 +59,7 @@ export default function EditMemberScreen({ navigation, route }) {
           <Banner variant="info" message={t('errors.member_without_email')} />
         </>
       )}
-      {member.status === 'active' && losesChecklists && (
+      {member.status === 'active' && isLosingChecklists && (
         <>
           <Banner icon="cloud-upload-outline" message={t('members.access.unsentWarning')} />
           <UnsentWorkBanner memberId={member.id} />
