@@ -2,10 +2,10 @@
 
 // What their common accents become and no name has, as in FeijÆo, CafŽ, L¡quido and PRE€O.
 const MISREAD_ACCENT_PATTERN = /[\u0080-\u009f\ufffd‚ƒ†‡ˆ‰¢ÆÌŽ]|\p{L}[¡£‹€µ]\p{L}/u;
-// An accent of Portuguese in a position where those files give none. That excludes çgua, FEIJÇO and HellmannÕs,
-// and AntÃ´nio from a UTF-8 file with an invalid byte.
+// An accent of Portuguese in a position where those files give none. That excludes çgua, LEÇO (LEÃO), HellmannÕs and
+// OUTROSÉ (OUTROS…), and AntÃ´nio from a UTF-8 file with an invalid byte.
 const CERTAIN_ACCENT_PATTERN =
-  /[áãíóôõúüñÁÚÜ]|[ÂÃ](?!\P{ASCII})|[a-z][âçéê]|[A-Z][âçéê][a-z]|[A-Z][ÉÊÔ]|[ÉÓ]\p{L}|Í[^E]|[AE]Ç|Ç[AU]/u;
+  /[ãíôÁÚ]|[ÂÃ](?!\P{ASCII})|Í[^E]|[a-z][áâçéêñóõú](?![A-Z])|[A-Z][áâçéêóõú][a-z]|[A-Z]Ç[AU]|PREÇO|(?<!\w)[ÉÓ]\p{L}/u;
 
 /** Tells whether a file's `text`, read as Windows-1252, may be garbled. Alone, `Lu’s` can be a misread `Luís`. */
 export function isPossiblyGarbled(text) {

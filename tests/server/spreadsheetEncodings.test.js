@@ -11,7 +11,8 @@ const COMMON_NAMES = splitNames(
   Luís, Érica, Mário, Ítalo, Eloá Costa, Antônio, Bistrô, Balneário, Jalapeño, JOÃO,
   SEBASTIÃO, FEIJÃO, CAMARÃO, CLÁUDIO, FÍGADO, RÚCULA, MUÇARELA`,
 );
-const AMBIGUOUS_NAMES = splitNames('Frango à moda, Carne de 2ª, 1º andar, LEITE EM PÓ, ALMOÇO, SIMÕES');
+const AMBIGUOUS_NAMES = splitNames('Frango à moda, Carne de 2ª, 1º andar, LEITE EM PÓ, ALMOÇO, SIMÕES, LEÃO, CAFÉ');
+const SYMBOLS = [...'‘’“”…–—•·°ºª½¼¾²³®™©€´«»×±§\u00a0'];
 const UNUSUAL_NAMES = splitNames(
   `Álcool 70°, Hellmann’s, Nonna’s, Caixa d’água, Sant’Anna, D´Ávila, Molho – tomate, Frango ½, Filtro nº 103, Oreo™,
   Nutella® 3kg, Müsli, Crème brûlée, CRÈME BRÛLÉE, Bœuf, Mini éclair, Molho “especial”, Pudim ‘da vó’, Vale de 5€,
@@ -42,6 +43,19 @@ for (const encoding of ['macintosh', 'cp850']) {
     }
   });
 
+  test(`a file in ${encoding} is rejected whichever symbol is its only character beyond ASCII`, async () => {
+    const encodableSymbols = SYMBOLS.filter(
+      (symbol) => iconv.decode(iconv.encode(symbol, encoding), encoding) === symbol,
+    );
+    for (const name of encodableSymbols.flatMap((symbol) => [
+      `Kit ${symbol} festa`,
+      `OUTROS${symbol}`,
+      `2${symbol}kg`,
+    ])) {
+      await assert.rejects(parseFile(encodeCsv(name, encoding)), AMBIGUOUS_ERROR, name);
+    }
+  });
+
   test(`a file in ${encoding} is rejected although one of its symbols reads as an accent`, async () => {
     await assert.rejects(parseFile(encodeCsv('Kit · Feijão e café', encoding)), AMBIGUOUS_ERROR);
   });
@@ -59,6 +73,10 @@ for (const encoding of ['macintosh', 'cp850']) {
 
 test('a file in Windows-1252 is read whichever common name is its only accent', async () => {
   for (const name of COMMON_NAMES) assert.equal(await readLastName(encodeCsv(name, 'windows-1252')), name);
+});
+
+test('a file in Windows-1252 whose only accent is in the title PREÇO is read', async () => {
+  assert.equal(await readLastName(iconv.encode('PRODUTO;UNIDADE;PREÇO\nSAL;KG;2', 'windows-1252')), 'SAL');
 });
 
 test('unusual names in Windows-1252 are read beside a certain accent', async () => {
@@ -82,9 +100,17 @@ test('no-break spaces in Windows-1252 are read as spaces', async () => {
   assert.equal(await readLastName(bytes), 'Leite integral');
 });
 
-for (const encoding of ['utf-8', 'utf-16']) {
+for (const encoding of ['utf-8', 'utf-16le', 'utf-16be']) {
   test(`a name in ${encoding} can have any symbol`, async () => {
     assert.equal(await readLastName(encodeCsv(NAME_WITH_SYMBOLS, encoding)), NAME_WITH_SYMBOLS);
+  });
+}
+
+for (const encoding of ['utf-16le', 'utf-16be']) {
+  test(`a file in ${encoding} is read after its byte order mark`, async () => {
+    const bytes = iconv.encode('Produto;Unidade\nFeijão;kg', encoding, { addBOM: true });
+
+    assert.equal(await readLastName(bytes), 'Feijão');
   });
 }
 

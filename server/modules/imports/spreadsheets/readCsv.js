@@ -15,7 +15,7 @@ import { createRowLimitError } from './limits.js';
 
 // iconv-lite's encodings by the detector's names. The detector returns the first in which the whole file is valid, and
 // any bytes are valid as its UNICODE. Statistical detectors take 70 MB, or up to seconds per file.
-const ENCODINGS = { UTF8: 'utf-8', UTF16: 'utf-16', UNICODE: 'windows-1252' };
+const ENCODINGS = { UTF8: 'utf-8', UTF16LE: 'utf-16le', UTF16BE: 'utf-16be', UNICODE: 'windows-1252' };
 const DELIMITERS = [';', ',', '\t', '|'];
 const HEADER_SAMPLE_LENGTH = 16_384;
 // Blank rows do not count towards the row limit, but they take time to parse.
