@@ -1,5 +1,5 @@
 // How edits of schedules and stores, and managers' actions, change a stored run. Each function returns the new run.
-import { addDays, getInstant, getLocalDate } from '../time/index.js';
+import { addDays, addMilliseconds, getInstant, getLocalDate, HOUR_MS, MINUTE_MS } from '../time/index.js';
 import { getAssignee, getAssigneeKey } from './assignees.js';
 import { buildRunWindow, getEndOfDay, isScheduledOn } from './runs.js';
 
@@ -37,9 +37,24 @@ export function applyClosedDates(run, store, now) {
   return isExcusedByClosure(run) ? { ...run, excusedAt: null } : run;
 }
 
+const getExtensionLimit = (run) => getEndOfDay(addDays(run.date, 1), run.timezone);
+
 /** Tells whether `dueAt` is after the run's due time, and no later than the day after its date. */
 export function isValidExtension(run, dueAt) {
-  return dueAt > run.dueAt && dueAt < getEndOfDay(addDays(run.date, 1), run.timezone);
+  return dueAt > run.dueAt && dueAt < getExtensionLimit(run);
+}
+
+/** Returns an hour after `now` or the due time, whichever is later, but at most the last minute that is valid. */
+export function getSuggestedDueAt(run, now) {
+  const hourLaterAt = addMilliseconds(now > run.dueAt ? now : run.dueAt, HOUR_MS);
+  const lastValidAt = addMilliseconds(getExtensionLimit(run), -MINUTE_MS);
+  return hourLaterAt < lastValidAt ? hourLaterAt : lastValidAt;
+}
+
+/** Tells whether any time after `now` is a valid extension. */
+export function canExtendRun(run, now) {
+  const dueAt = getSuggestedDueAt(run, now);
+  return dueAt > now && isValidExtension(run, dueAt);
 }
 
 /** Returns the first instant after the run's due time, today or later, at which the store's clocks show `dueTime`. */

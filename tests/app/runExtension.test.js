@@ -39,3 +39,35 @@ test('a due time that has passed is rejected beside its field', async () => {
 
   expect(await screen.findByText('Choose a time that has not passed.')).toBeOnTheScreen();
 });
+
+/** At `now`, a manager opens the run of 2026-03-02 that was extended to 22:00 of the next day. */
+async function openExtendedRun(now) {
+  const { manager, store, schedule, runId } = await createScheduledChecklist(server, { weekdays: [1] });
+  await manager.post(`/runs/${runId}/extend`, {
+    dueAt: '2026-03-04T01:00:00.000Z',
+    scheduleId: schedule.id,
+    date: '2026-03-02',
+  });
+  await server.setTime(now);
+  const { session } = await launchSignedInApp(server, manager, store);
+  await pressControl('Abertura');
+  return { manager, runId, session };
+}
+
+test("after 23:00, the suggested time for yesterday's run is today's last minute", async () => {
+  const { manager, runId, session } = await openExtendedRun('2026-03-03T23:20:00-03:00');
+
+  await pressControls('Extend', 'Confirm');
+
+  await screen.findByText('Due time extended');
+  await waitUntilSynced(session);
+  expect(await manager.get(`/runs/${runId}`)).toMatchObject({ dueAt: '2026-03-04T02:59:00.000Z' });
+});
+
+test('a run that no time can extend has no Extend button', async () => {
+  await openExtendedRun('2026-03-04T00:20:00-03:00');
+
+  await screen.findByText('Reassign');
+
+  expect(screen.queryByText('Extend')).not.toBeOnTheScreen();
+});

@@ -1,5 +1,5 @@
-import { createExtensionFormSchema, getExtendedDueAt } from '@prumo/domain/checklists';
-import { addMilliseconds, getLocalTime, HOUR_MS } from '@prumo/domain/time';
+import { createExtensionFormSchema, getExtendedDueAt, getSuggestedDueAt } from '@prumo/domain/checklists';
+import { getLocalTime } from '@prumo/domain/time';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import DateTimeField from '../../../../components/fields/DateTimeField';
@@ -15,9 +15,8 @@ export default function ExtendRunScreen({ route }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const now = useNow();
-  const suggestedDueAt = addMilliseconds(now > run.dueAt ? now : run.dueAt, HOUR_MS);
   const form = useSchemaForm(createExtensionFormSchema(run, now), {
-    dueTime: getLocalTime(suggestedDueAt, run.timezone),
+    dueTime: getLocalTime(getSuggestedDueAt(run, now), run.timezone),
   });
   const dueAt = getExtendedDueAt(run, useWatch({ control: form.control, name: 'dueTime' }), now);
 

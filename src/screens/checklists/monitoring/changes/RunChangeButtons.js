@@ -1,5 +1,5 @@
 import { isManagerRole } from '@prumo/domain/access';
-import { isRunOutstanding, isWithinCarryOver } from '@prumo/domain/checklists';
+import { canExtendRun, isRunOutstanding, isWithinCarryOver } from '@prumo/domain/checklists';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,7 +18,8 @@ export default function RunChangeButtons({ run }) {
   const { requestConfirmation } = useFeedback();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const isCurrent = isWithinCarryOver(run, useNow());
+  const now = useNow();
+  const isCurrent = isWithinCarryOver(run, now);
   const role = useSelector((state) => selectStore(state, run.storeId)?.role);
   if (!isManagerRole(role) || !isRunOutstanding(run)) return null;
 
@@ -46,7 +47,10 @@ export default function RunChangeButtons({ run }) {
   return (
     <Row isWrapped>
       {run.answeredCount === run.taskCount && renderButton('close', 'check-all', confirmClosing)}
-      {run.scheduleId && isCurrent && renderButton('extend', 'clock-plus-outline', openForm('ExtendRun'))}
+      {run.scheduleId &&
+        isCurrent &&
+        canExtendRun(run, now) &&
+        renderButton('extend', 'clock-plus-outline', openForm('ExtendRun'))}
       {run.scheduleId && isCurrent && renderButton('reassign', 'account-switch-outline', openForm('ReassignRun'))}
       {run.scheduleId && renderButton('excuse', 'calendar-remove-outline', openForm('ExcuseRun'))}
       <CancelRunButton run={run} />
