@@ -5,6 +5,7 @@ import helmet from 'helmet';
 import { NotFoundError } from './http/errors.js';
 import { createErrorHandler } from './http/errorHandler.js';
 import { routeRegistrars } from './modules/index.js';
+import { deferEarlyResend } from './modules/sync/resends.js';
 
 // Below this size compression saves less than a round trip's worth of packets.
 const COMPRESSION_THRESHOLD_BYTES = 8192;
@@ -27,6 +28,7 @@ export function createApp(dependencies) {
     addRoutes(app.router, dependencies);
   }
 
+  app.use(deferEarlyResend);
   app.use((request) => {
     throw new NotFoundError(`No route matches ${request.method} ${request.path}`);
   });

@@ -40,6 +40,7 @@ export const actionCommentSchema = actionNoteSchema.extend({
 
 export const closeActionSchema = actionNoteSchema.extend({
   lastAlertId: allowNull(idSchema),
+  alertIds: z.array(idSchema).optional(),
   closedAt: instantSchema.optional(),
   writeId: editFields.writeId,
 });

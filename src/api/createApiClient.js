@@ -20,6 +20,7 @@ export default function createApiClient({ adapters, correctedClock, token, onReq
     if (!serverTime) throw new Error(`status ${response.status} without X-Server-Time`);
 
     correctedClock.recordServerTime(serverTime, sentAt);
+    if (init.method === 'HEAD') return { status: response.status, body: response.ok };
     if (response.ok && isBinary) return { status: response.status, body: new Uint8Array(await response.arrayBuffer()) };
     const body = response.status === 204 ? null : JSON.parse(await response.text());
     if (response.ok) return { status: response.status, body };
@@ -67,6 +68,8 @@ export default function createApiClient({ adapters, correctedClock, token, onReq
     uploadFile,
     /** Resolves to the bytes of the response, as a Uint8Array. */
     downloadFile: (path) => sendRequest(path, { method: 'GET', isBinary: true }, FILE_TIMEOUT_MS),
+    /** Resolves to whether the API serves a file at `path`, without downloading it. */
+    hasFile: (path) => sendRequest(path, { method: 'HEAD' }),
     get: (path) => sendJson('GET', path),
     post: (path, body) => sendJson('POST', path, body),
     put: (path, body) => sendJson('PUT', path, body),

@@ -9,6 +9,7 @@ const STORED_FIELD_NAMES = [
   'createdAt',
   'sequence',
   'peerOperationIds',
+  'resentAt',
   'status',
   'error',
 ];

@@ -46,9 +46,9 @@ function subscribeToDevice({ connectivity, appState }, dispatch) {
 
 /**
  * Opens one account's SQLite file and Redux store. It uploads and syncs only after `start()`.
- * `deviceServices` has `adapters`, `correctedClock`, `deviceId`, `isAccountActive()` and `getSignedOutUnsentCounts()`.
- * For queue/peerThunks.js alone it has `listPeerStores()`, which returns the Redux stores of the other accounts, and
- * `listSignedOutOperations()`.
+ * `deviceServices` has `adapters`, `correctedClock`, `deviceId`, `isAccountActive()`, `getSignedOutUnsentCounts()` and
+ * `onDatabaseChanged()`. For queue/peerThunks.js alone it has `listPeerStores()`, which returns the Redux stores of the
+ * other accounts, and `listSignedOutOperations()`.
  */
 export default async function createSession({ userId, token, onUnauthorized, ...deviceServices }) {
   const { adapters, correctedClock } = deviceServices;

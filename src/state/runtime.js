@@ -2,6 +2,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import createApiClient from '../api/createApiClient';
 import createCorrectedClock from '../api/createCorrectedClock';
 import { createI18n, resolveLocale } from '../locales';
+import createLocks from './createLocks';
 import { restoreSessions } from './device/sessionThunks';
 import deviceReducer, {
   clockOffsetMeasured,
@@ -26,6 +27,7 @@ function createRuntime(adapters) {
     getMinimumTimeMs: () => deviceStore.getState().minimumTimeMs,
     setMinimumTimeMs: (timeMs) => deviceStore.dispatch(minimumTimeSaved(timeMs)),
   });
+  let isStopped = false;
   const services = {
     adapters,
     correctedClock,
@@ -33,6 +35,9 @@ function createRuntime(adapters) {
     sessions,
     signedOutQueues: new Map(),
     pendingCloses: new Map(),
+    /** By user id. A sign-in, an erasure and a check of retained evidence must not use the account's files at once. */
+    accountLocks: createLocks(),
+    isStopped: () => isStopped,
     anonymousApi: createApiClient({ adapters, correctedClock }),
   };
   const deviceStore = configureStore({
@@ -81,7 +86,9 @@ function createRuntime(adapters) {
     /** Opens the session of each signed-in account, once. After a failure it can be called again. */
     start: () => (startPromise ??= restoreDevice()),
     async stop() {
+      isStopped = true;
       unsubscribeFromDevice?.();
+      await services.accountLocks.waitUntilReleased();
       await Promise.all([notifier.stop(), ...[...sessions.values()].map((session) => session.close())]);
       // A late 401 then finds no session to end.
       sessions.clear();

@@ -1,6 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 import { PHOTO_TASK } from '../../dev/demo/checklists';
-import { signOut } from '../../src/state/device/sessionThunks';
+import { DEMO_PASSWORD } from '../../dev/demo/accounts';
+import { readSentPhotoKeys } from '../../src/database/sentOperationQueries';
+import { deleteAccount } from '../../src/state/device/sessionThunks';
 import { syncRecords } from '../../src/state/sync/thunks';
 import { createScheduledChecklist } from '../support/checklists';
 import answerWithPhoto from './support/answerWithPhoto';
@@ -24,6 +26,16 @@ async function uploadPhoto(session, runId, taskIndex) {
   return photoKey;
 }
 
+test('an uploaded photo stays when its author is promoted', async () => {
+  const { owner, staff, store, session, runId } = await setUpDevice([PHOTO_TASK]);
+  const photoKey = await uploadPhoto(session, runId);
+
+  await owner.put(`/members/${staff.member.id}`, { role: 'manager', storeIds: [store.id] });
+  await session.reduxStore.dispatch(syncRecords());
+
+  expect(await session.services.database.runTransaction(readSentPhotoKeys)).toEqual([photoKey]);
+});
+
 describe('an uploaded photo is deleted', () => {
   test.each([
     [
@@ -46,11 +58,11 @@ describe('an uploaded photo is deleted', () => {
     await waitFor(async () => expect(await context.listPhotos()).toEqual([]));
   });
 
-  test('when its author signs out', async () => {
+  test('when its author deletes their account', async () => {
     const { device, staff, session, runId, listPhotos } = await setUpDevice([PHOTO_TASK]);
     await uploadPhoto(session, runId);
 
-    await (await device.startRuntime()).deviceStore.dispatch(signOut(staff.user.id));
+    await (await device.startRuntime()).deviceStore.dispatch(deleteAccount(staff.user.id, DEMO_PASSWORD));
 
     expect(await listPhotos()).toEqual([]);
   });

@@ -15,14 +15,14 @@ import answerTasks from './support/answerTasks';
 import answerWithPhoto from './support/answerWithPhoto';
 import delayRequests from './support/delayRequests';
 import { createDevice } from './support/device';
+import { runDatabaseCommand } from './support/restores';
 import { setUpServer } from './support/server';
 import { waitForRejections, waitUntilSynced } from './support/sync';
 import { launchApp, pressControls } from './support/ui';
 
 const server = setUpServer();
-const sendServerCommand = (name) => globalThis.nodeHost.sendServerCommand(name, { apiUrl: server.apiUrl });
 
-afterEach(() => sendServerCommand('dropBackup'));
+afterEach(() => runDatabaseCommand(server, 'dropBackup'));
 
 const finishStoredRun = ({ reduxStore }, runId) =>
   reduxStore.dispatch(finishRun(selectRun(reduxStore.getState(), runId)));
@@ -37,8 +37,7 @@ async function setUpDevice(tasks) {
 
 /** Runs a server command while the app is closed, and returns the session of the restarted app. */
 async function startAfterCommand({ device, staff }, commandName) {
-  await device.kill();
-  await sendServerCommand(commandName);
+  await runDatabaseCommand(server, commandName, device);
   device.adapters.connectivity.setOnline(true);
   return (await device.startRuntime()).sessions.get(staff.user.id);
 }

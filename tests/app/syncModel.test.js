@@ -40,7 +40,7 @@ async function runEachCommand(world) {
 
 async function runRandomSteps(world, stepCount) {
   const { random, accounts } = world;
-  world.losesResponses = true;
+  Object.assign(world, { losesResponses: true, hasResendWaitEnded: false });
   for (let stepIndex = 0; stepIndex < stepCount; stepIndex += 1) {
     const command = random.drawItem(COMMANDS);
     const hasRole = ({ accesses }) => accesses.some(({ role }) => command.roles.includes(role));

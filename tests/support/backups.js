@@ -23,4 +23,13 @@ export async function restoreBackup(server) {
   await queryServer(`ALTER DATABASE ${getBackupName(databaseName)} RENAME TO ${databaseName}`);
 }
 
+/** Shadows `pg_postmaster_start_time()` in the database of `server`, because a test cannot restart PostgreSQL. */
+export async function simulateRestart(server) {
+  await server.pool.query(`
+    CREATE OR REPLACE FUNCTION public.pg_postmaster_start_time() RETURNS timestamptz
+      RETURN '${new Date().toISOString()}'::timestamptz;
+    ALTER DATABASE ${server.databaseName} SET search_path = public, pg_catalog`);
+  await closeConnections(server);
+}
+
 export const dropBackup = ({ databaseName }) => dropDatabase(getBackupName(databaseName));

@@ -12,12 +12,22 @@ async function moveToNewAction(client, closedAction, alerts) {
 }
 
 /**
- * Closes `action` and resolves its alerts with `resolution`, `{userId, note, resolvedAt, receivedAt}`. The user has not
- * seen those that arrived after `lastAlertId`, so they stay open in a new action. Call it under `lockStoreActions`.
+ * The user has not seen an alert that arrived after `lastAlertId`. A restore changes the order of arrival, so a resent
+ * closing has `alertIds`, and of the other alerts covers only those that were stored when it was made.
  */
-export async function closeOpenAction(client, action, { photoKey, lastAlertId, ...resolution }) {
+function wasAlertSeen({ id, isUnseen, createdAt }, { lastAlertId, alertIds, resolvedAt }) {
+  if (!alertIds) return !isUnseen;
+  return id === lastAlertId || alertIds.includes(id) || (!isUnseen && createdAt < resolvedAt);
+}
+
+/**
+ * Closes `action` and resolves its alerts with `resolution`, `{userId, note, resolvedAt, receivedAt}`. Those that the
+ * user has not seen stay open in a new action. Call it under `lockStoreActions`.
+ */
+export async function closeOpenAction(client, action, { photoKey, lastAlertId, alertIds, ...resolution }) {
   const alerts = await listOpenAlerts(client, action.id, lastAlertId);
-  await resolveAlerts(client, listIds(alerts.filter((alert) => !alert.isUnseen)), resolution);
+  const isSeen = (alert) => wasAlertSeen(alert, { lastAlertId, alertIds, ...resolution });
+  await resolveAlerts(client, listIds(alerts.filter(isSeen)), resolution);
   await updateRow(client, 'corrective_actions', action.id, {
     closedAt: resolution.resolvedAt,
     closingReceivedAt: resolution.receivedAt,
@@ -27,6 +37,6 @@ export async function closeOpenAction(client, action, { photoKey, lastAlertId, .
   });
   await deleteSubjectNotifications(client, action.id);
 
-  const unseenAlerts = alerts.filter((alert) => alert.isUnseen);
+  const unseenAlerts = alerts.filter((alert) => !isSeen(alert));
   if (unseenAlerts.length > 0) await moveToNewAction(client, action, unseenAlerts);
 }

@@ -1,32 +1,17 @@
-import { CHECKLIST_ROLES, KITCHEN_ROLES, MANAGER_ROLES, MONITORING_ROLES } from '@prumo/domain/access';
 import { actionCommentSchema, assignActionSchema, closeActionSchema } from '@prumo/domain/correctiveActions';
 import { instantSchema, pageSchema } from '@prumo/domain/validation';
 import { z } from 'zod';
 import { authorizeRequest } from '../../http/authorize.js';
-import { ForbiddenError } from '../../http/errors.js';
-import { requireRowRole, requireStoreOrScopeRole } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
+import { canAwaitResends } from '../sync/resends.js';
+import {
+  requireActionChangeAccess,
+  requireActionListAccess,
+  requireActionReadAccess,
+  requireCommentAccess,
+} from './policies.js';
 import { findAction } from './readingQueries.js';
 import { addComment, assignAction, closeAction, listActions } from './service.js';
-
-/** Admits `roles` of the action's store, but staff only if `isOwnAction(action, userId)`. */
-function requireActionRole(roles, isOwnAction) {
-  return async (request, dependencies) => {
-    const member = await requireRowRole(roles, 'corrective_actions')(request, dependencies);
-    if (member.role === 'staff' && !isOwnAction(request.row, member.userId)) {
-      throw new ForbiddenError(`Corrective action ${request.row.id} is not assigned to the user`);
-    }
-    return member;
-  };
-}
-
-const requireActionListAccess = requireStoreOrScopeRole(CHECKLIST_ROLES, MONITORING_ROLES);
-const requireActionReadAccess = requireActionRole(CHECKLIST_ROLES, (action, userId) => action.assigneeId === userId);
-// A previous assignee may deliver a comment that they wrote offline.
-const requireCommentAccess = requireActionRole(KITCHEN_ROLES, (action, userId) =>
-  action.assigneeHistory.includes(userId),
-);
-const requireActionChangeAccess = requireRowRole(MANAGER_ROLES, 'corrective_actions');
 
 const listQuerySchema = pageSchema.extend({
   status: z.enum(['open', 'closed', 'all']).default('open'),
@@ -71,7 +56,8 @@ export function addCorrectiveActionRoutes(router, dependencies) {
     authorizeRequest(requireActionChangeAccess),
     validateBody(closeActionSchema),
     async (request, response) => {
-      response.json(await closeAction(dependencies, request.member, request.row, request.body));
+      const closing = { ...request.body, canAwaitResends: canAwaitResends(request) };
+      response.json(await closeAction(dependencies, request.member, request.row, closing));
     },
   );
 }

@@ -6,7 +6,7 @@ import { clampDeviceTime } from '@prumo/domain/time';
 import { idSchema, instantSchema } from '@prumo/domain/validation';
 import { buildPage, parseCursor } from '../../database/pagination.js';
 import { runTransaction } from '../../database/pool.js';
-import { findRow, updateRow } from '../../database/rows.js';
+import { findRow, findRows, updateRow } from '../../database/rows.js';
 import { insertOnce, lockVersioned } from '../../database/writes.js';
 import { BadRequestError, ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.js';
 import {
@@ -15,6 +15,7 @@ import {
   insertNotifications,
   listResponsibleUsers,
 } from '../notifications/queries.js';
+import { createAwaitingError } from '../sync/resends.js';
 import { closeOpenAction } from './closing.js';
 import { findAction, findActions, listActionIds } from './readingQueries.js';
 import { countComments, findStoreRole, lockStoreActions } from './writingQueries.js';
@@ -52,6 +53,11 @@ async function requireActionAlert(client, actionId, alertId) {
   if (alertId && (await findRow(client, 'alerts', alertId))?.correctiveActionId !== actionId) {
     throw new ForbiddenError(`lastAlertId ${alertId} is not an alert of corrective action ${actionId}`);
   }
+}
+
+async function requireResentAlerts(client, storeId, alertIds = []) {
+  const alerts = (await findRows(client, 'alerts', alertIds)).filter((alert) => alert.storeId === storeId);
+  if (alerts.length < new Set(alertIds).size) throw createAwaitingError('An alert of alertIds has not arrived');
 }
 
 /** Notifies `userIds` about `action`, except for the user who caused the event. */
@@ -126,13 +132,15 @@ export function addComment(dependencies, member, target, fields) {
  * Keeps the first closing. The same note and photo from the same user is its replay. Any other closing becomes a
  * comment, so that its note and photo are not lost.
  */
-export function closeAction(dependencies, { userId }, target, { note, photoKey, lastAlertId, closedAt, writeId }) {
+export function closeAction(dependencies, { userId }, target, closing) {
+  const { note, photoKey, lastAlertId, alertIds, closedAt, writeId, canAwaitResends } = closing;
   return changeAction(dependencies, target, async (client, action, timeBounds) => {
     if (!action.closedAt) {
       await requireStorePhoto(client, action.storeId, photoKey);
       await requireActionAlert(client, action.id, lastAlertId);
+      if (canAwaitResends) await requireResentAlerts(client, action.storeId, alertIds);
       const times = { resolvedAt: clampDeviceTime(closedAt, timeBounds), receivedAt: timeBounds.receivedAt };
-      await closeOpenAction(client, action, { userId, note, photoKey, lastAlertId, ...times });
+      await closeOpenAction(client, action, { userId, note, photoKey, lastAlertId, alertIds, ...times });
     } else if (action.closedByUserId !== userId || action.closingNote !== note || action.photoKey !== photoKey) {
       const comment = { note, photoKey, isDoneReport: false, byUserId: userId, commentedAt: closedAt };
       await insertComment(client, action, timeBounds, { ...comment, id: writeId ?? randomUUID() });

@@ -6,6 +6,7 @@ import { insertRow, lockRow, updateRow } from '../../database/rows.js';
 import { isWriteApplied, recordWrite, updateVersioned } from '../../database/writes.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../http/errors.js';
 import { SerializedArray } from '../../http/nestedPages.js';
+import { createAwaitingError } from '../sync/resends.js';
 import { readLineProducts } from './catalog.js';
 import {
   acceptLateLines,
@@ -151,11 +152,14 @@ export function addCountLines({ pool, clock }, member, { lines, ...week }) {
 }
 
 /** Throws 409 when the count is submitted, or has been reopened since the user saw it at `baseVersion`. */
-export function submitCount({ pool, clock }, member, { writeId, baseVersion, submittedAt, ...week }) {
+export function submitCount({ pool, clock }, member, { writeId, baseVersion, submittedAt, canAwaitResends, ...week }) {
   return runTransaction(pool, async (client) => {
     const count = await ensureCount(client, member, week);
     const { isReplay } = await recordWrite(client, count, writeId);
     if (isReplay) return;
+    if (canAwaitResends && baseVersion > count.version) {
+      throw createAwaitingError(`The reopening that made version ${baseVersion} of the count has not arrived`);
+    }
     if (isSubmitted(count)) throw createAlreadySubmittedError(count);
     if (baseVersion < count.version) {
       const { version } = count;
@@ -169,10 +173,14 @@ export function submitCount({ pool, clock }, member, { writeId, baseVersion, sub
 }
 
 /** Makes the week's count a draft that includes its late lines. Throws 409 when its shopping list is ordered. */
-export function reopenCount({ pool }, { storeId, weekStart, ...edit }) {
+export function reopenCount({ pool }, { storeId, weekStart, canAwaitResends, ...edit }) {
   return runTransaction(pool, async (client) => {
     const count = await lockCountOfWeek(client, { storeId, weekStart });
     if (!count) throw new NotFoundError(`The store has no count for weekStart ${weekStart}`);
+    const lastSubmittedVersion = isSubmitted(count) ? count.version : count.version - 1;
+    if (canAwaitResends && edit.baseVersion > lastSubmittedVersion) {
+      throw createAwaitingError(`The submission of version ${edit.baseVersion} of the count has not arrived`);
+    }
     if (!isSubmitted(count)) {
       await recordWrite(client, count, edit.writeId);
       return;

@@ -15,6 +15,7 @@ import { authorizeRequest } from '../../http/authorize.js';
 import { handleNestedPage } from '../../http/nestedPages.js';
 import { requireRowRole, requireStoreRole } from '../../http/policies.js';
 import { validateBody, validateQuery } from '../../http/validate.js';
+import { canAwaitResends } from '../sync/resends.js';
 import {
   addCountLines,
   createCount,
@@ -67,7 +68,7 @@ export function addInventoryRoutes(router, dependencies) {
     authorizeRequest(requireCountCreateAccess),
     validateBody(submitCountSchema),
     async (request, response) => {
-      await submitCount(dependencies, request.member, request.body);
+      await submitCount(dependencies, request.member, { ...request.body, canAwaitResends: canAwaitResends(request) });
       response.status(204).end();
     },
   );
@@ -77,7 +78,7 @@ export function addInventoryRoutes(router, dependencies) {
     authorizeRequest(requireWeekReopenAccess),
     validateBody(reopenCountSchema),
     async (request, response) => {
-      await reopenCount(dependencies, request.body);
+      await reopenCount(dependencies, { ...request.body, canAwaitResends: canAwaitResends(request) });
       response.status(204).end();
     },
   );

@@ -1,3 +1,4 @@
+import { extendDatabasePeriod } from '../../database/identity.js';
 import { deleteChangesOlderThan } from './queries.js';
 import { MAX_CURSOR_AGE_DAYS } from './service.js';
 
@@ -8,4 +9,11 @@ function deleteOldChanges({ pool }) {
   return deleteChangesOlderThan(pool, RETENTION_DAYS);
 }
 
-export const syncJobs = [{ name: 'delete_old_changes', cron: '50 6 * * *', run: deleteOldChanges }];
+export const syncJobs = [
+  { name: 'delete_old_changes', cron: '50 6 * * *', run: deleteOldChanges },
+  {
+    name: 'extend_database_period',
+    cron: '* * * * *',
+    run: ({ pool, clock }) => extendDatabasePeriod(pool, clock.now()),
+  },
+];

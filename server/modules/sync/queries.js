@@ -4,17 +4,11 @@ import { prepareStatement, queryRow, queryRows } from '../../database/rows.js';
 
 export const RESET_TYPE = 'reset';
 
-// Transaction ids are not comparable across a restore, which changes the start time or an OID.
 const READ_DATABASE_STATE = prepareStatement(`
-  SELECT pg_current_snapshot()::text AS snapshot,
-    concat_ws('/', extract(epoch FROM pg_postmaster_start_time()), 'sync.changes'::regclass::oid,
-      (SELECT oid FROM pg_database WHERE datname = current_database()), (SELECT count(*) FROM migrations)) AS generation,
-    ${DATABASE_ID_SQL} AS database_id`);
+  SELECT pg_current_snapshot()::text AS snapshot, ${DATABASE_ID_SQL} AS database_id,
+    (SELECT count(*) FROM migrations) AS migration_count`);
 
-/**
- * Returns the transaction's `snapshot`, a `generation` that changes with each restart, restore and migration, and the
- * `databaseId`.
- */
+/** Returns the transaction's `snapshot`, which is comparable only under the same `databaseId`, and `migrationCount`. */
 export function readDatabaseState(client) {
   return queryRow(client, READ_DATABASE_STATE);
 }

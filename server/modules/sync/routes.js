@@ -1,7 +1,8 @@
 import { deviceReportSchema } from '@prumo/domain/accounts';
 import { storeIdsSchema } from '@prumo/domain/validation';
 import { z } from 'zod';
-import { requireSession } from '../../http/authorize.js';
+import { readDatabaseStatus } from '../../database/identity.js';
+import { allowAnonymous, requireSession } from '../../http/authorize.js';
 import { createCompanyQueues } from '../../http/companyQueues.js';
 import { validateQuery } from '../../http/validate.js';
 import { saveDeviceReport } from '../devices/service.js';
@@ -20,6 +21,13 @@ const syncQuerySchema = z.object({
     .optional(),
 });
 
+const statusQuerySchema = z.object({
+  previousId: z
+    .string()
+    .regex(/^[0-9a-f]{16}$/)
+    .optional(),
+});
+
 export function addSyncRoutes(router, dependencies) {
   router.get('/sync', requireSession, validateQuery(syncQuerySchema), async (request, response) => {
     const { user, validQuery } = request;
@@ -28,5 +36,10 @@ export function addSyncRoutes(router, dependencies) {
     await runDownload(user.memberships[0]?.companyId ?? user.id, async () => {
       if (!response.closed) response.type('json').send(await getChangesJson(dependencies, user, validQuery));
     });
+  });
+
+  // It is public, because a device asks it for accounts that have signed out.
+  router.get('/sync/database', allowAnonymous, validateQuery(statusQuerySchema), async (request, response) => {
+    response.json(await readDatabaseStatus(dependencies.pool, request.validQuery.previousId));
   });
 }

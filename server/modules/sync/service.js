@@ -82,9 +82,9 @@ export function isIncrementalCursor({ cipher }, cursor) {
 /** Returns the JSON of the next page of the changes to the working set of `user` since `cursor`. */
 export function getChangesJson({ pool, clock, cipher }, user, { cursor, stores: storeFilter }) {
   return runSnapshotTransaction(pool, async (client) => {
-    const { snapshot, generation, databaseId } = await readDatabaseState(client);
+    const { snapshot, databaseId, migrationCount } = await readDatabaseState(client);
     const checkpoint = { snapshot, date: getLocalDate(clock.now(), 'UTC') };
-    const scopeHash = computeScopeHash(user.memberships, storeFilter, generation);
+    const scopeHash = computeScopeHash(user.memberships, storeFilter, [databaseId, migrationCount]);
     const state = cursor ? decodeCursor(cipher, cursor) : null;
     const savedDownload = isCursorValid(state, scopeHash, checkpoint.date) ? state.download : null;
 

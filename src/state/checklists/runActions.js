@@ -22,6 +22,7 @@ function defineRunAction(action, applyAction) {
     isVisibleTo: isRunVisibleTo,
     // A finished run never changes, and the next sync shows it as finished.
     isAlreadyApplied: (_payload, error) => error.code === 'run_already_finished',
+    isEvidence: true,
 
     applyOperation(records, { payload, createdAt }) {
       if (payload.tasks) records.insert('run', { ...payload.run, tasks: payload.tasks });

@@ -21,7 +21,8 @@ export default function observeRequest(method, onUnauthorized) {
       if (connectivityEventCount === initialEventCount && hasResponse !== isOnline)
         dispatch(onlineChanged(hasResponse));
       if (method === 'GET') detectRecovery(status);
-      if (status === 401) onUnauthorized(error);
+      // The response to a HEAD has no `error`, without which a 401 cannot be handled.
+      if (status === 401 && error) onUnauthorized(error);
       if (status === 403) dispatch(refreshRequested());
     };
   };

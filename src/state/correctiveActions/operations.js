@@ -22,6 +22,8 @@ export const buildAssignOperation = defineOperation({
   describeOperation: ({ action }) => describeAction('uploads.actionAssignment', action),
   isVisibleTo: ({ action, assignment }, member) => canReadAction(member, { ...action, ...assignment }),
   supersedesOperation: () => true,
+  // An assignee's comment needs it. Its base version keeps it from replacing a later assignment.
+  isEvidence: true,
 
   applyOperation(records, { id: writeId, createdAt, payload: { action, assignment } }) {
     const { baseVersion, baseWriteIds } = getEditBase(action);
@@ -33,7 +35,7 @@ export const buildAssignOperation = defineOperation({
 
   buildRequests({ id: writeId, createdAt: assignedAt, payload: { action, assignment } }) {
     const { assigneeId, dueDate } = assignment;
-    const body = { assigneeId, dueDate, assignedAt, writeId, ...getEditBase(action) };
+    const body = { assigneeId, dueDate, assignedAt, writeId, lastAlertId: action.lastAlertId, ...getEditBase(action) };
     return [{ method: 'PUT', path: getPath(action), body }];
   },
 
@@ -53,9 +55,11 @@ const NOTE_OPERATION_FIELDS = {
   listDependencyIds: (payload) => [getAssignmentSubjectId(payload)],
   listPhotoKeys: ({ photoKey }) => (photoKey ? [photoKey] : []),
   isVisibleTo: ({ action }, member) => canReadAction(member, action),
+  isEvidence: true,
 };
 
-function buildNoteRequests(action, routeName, body) {
+function buildNoteRequests(action, routeName, fields) {
+  const body = { ...fields, lastAlertId: action.lastAlertId };
   const request = { method: 'POST', path: `${getPath(action)}/${routeName}`, body };
   return body.photoKey ? [buildPhotoRequest(action.storeId, body.photoKey), request] : [request];
 }
@@ -87,6 +91,6 @@ export const buildCloseOperation = defineOperation({
     applyActionClosing(records, action.id, operation);
   },
 
-  buildRequests: ({ id: writeId, createdAt: closedAt, payload: { action, note, photoKey } }) =>
-    buildNoteRequests(action, 'close', { note, photoKey, lastAlertId: action.lastAlertId, closedAt, writeId }),
+  buildRequests: ({ id: writeId, createdAt: closedAt, resentAt, payload: { action, note, photoKey, alertIds } }) =>
+    buildNoteRequests(action, 'close', { note, photoKey, closedAt, writeId, ...(resentAt && { alertIds }) }),
 });

@@ -2,33 +2,88 @@
 import createDatabase, { getDatabaseName } from '../../database/createDatabase';
 import { deleteLists } from '../../database/listQueries';
 import { deleteAcknowledgedOperations, readOperations } from '../../database/operationQueries';
-import { deleteServerRecords } from '../../database/recordQueries';
-import { deleteSentOperations } from '../../database/sentOperationQueries';
+import { deleteServerRecords, readCheckpoint, writeCheckpoint } from '../../database/recordQueries';
+import {
+  copySentOperations,
+  deleteSentOperations,
+  hasSentOperations,
+  readSentPhotoKeys,
+} from '../../database/sentOperationQueries';
 import { getDownloadDirectory } from '../documents/files';
 import { definitionsByType } from '../features';
-import { getPhotoDirectory, getPhotoPath, getReferencePhotoDirectory } from '../photos/files';
+import { getPhotoDirectory, getPhotoPath, getReferencePhotoDirectory, isDiskNearlyFull } from '../photos/files';
+import { attachDefinition } from '../queue/defineOperation';
+import { deleteExpiredEvidence, filterOwnEvidence, hasDatabaseChanged, requeueEvidence } from '../sync/recovery';
 
-async function deleteUploadedPhotos({ photoFiles }, userId, unsentOperations) {
-  const photoKeys = unsentOperations.flatMap(({ type, payload }) => definitionsByType.get(type).listPhotoKeys(payload));
-  const unsentPaths = new Set(photoKeys.map((photoKey) => getPhotoPath(userId, photoKey)));
-  for (const path of await photoFiles.listFiles(getPhotoDirectory(userId))) {
-    if (!unsentPaths.has(path)) await photoFiles.deleteFile(path);
+async function readQueue(connection) {
+  return (await readOperations(connection)).map((operation) => attachDefinition(definitionsByType, operation));
+}
+
+async function deleteUnneededPhotos({ photoFiles }, userId, { unsentOperations, sentPhotoKeys }) {
+  const getPath = (photoKey) => getPhotoPath(userId, photoKey);
+  const unsentPaths = new Set(unsentOperations.flatMap(({ photoKeys }) => photoKeys).map(getPath));
+  const storedPaths = await photoFiles.listFiles(getPhotoDirectory(userId));
+  const deletablePaths = new Set(storedPaths.filter((path) => !unsentPaths.has(path)));
+  const retainedPaths = new Set(sentPhotoKeys.map(getPath).filter((path) => deletablePaths.has(path)));
+  for (const path of deletablePaths) {
+    if (!retainedPaths.has(path)) await photoFiles.deleteFile(path);
+  }
+  for (const path of retainedPaths) {
+    if (!isDiskNearlyFull(photoFiles)) return;
+    await photoFiles.deleteFile(path);
   }
 }
 
-/** Deletes what the account downloaded or has uploaded. Its unsent items, their photos and its drafts stay. */
-export async function clearDownloadedData(adapters, userId) {
+/**
+ * Runs `writeChange(connection)` on the account's SQLite file, and deletes the photos that it no longer needs.
+ * Returns what is left: `{unsentOperations, hasEvidence, databaseId}`.
+ */
+async function changeAccountData(adapters, userId, writeChange) {
   const database = createDatabase(adapters, userId);
-  const unsentOperations = await database.runTransaction(async (connection) => {
+  const contents = await database
+    .runTransaction(async (connection) => {
+      await writeChange(connection);
+      return {
+        unsentOperations: await readQueue(connection),
+        sentPhotoKeys: await readSentPhotoKeys(connection),
+        hasEvidence: await hasSentOperations(connection),
+        databaseId: (await readCheckpoint(connection))?.databaseId,
+      };
+    })
+    .finally(database.close);
+  await deleteUnneededPhotos(adapters, userId, contents);
+  return contents;
+}
+
+/** Deletes what the account downloaded. Its unsent items and drafts stay, and with `keepsEvidence` its uploaded evidence. */
+export async function clearDownloadedData({ adapters, correctedClock }, userId, { keepsEvidence }) {
+  const contents = await changeAccountData(adapters, userId, async (connection) => {
+    const checkpoint = await readCheckpoint(connection);
     await deleteServerRecords(connection);
     await deleteLists(connection);
+    if (keepsEvidence) {
+      const operations = (await readQueue(connection)).filter(({ status }) => status === 'acknowledged');
+      await copySentOperations(connection, filterOwnEvidence(operations, userId), correctedClock.now().toISOString());
+      await writeCheckpoint(connection, { databaseId: checkpoint?.databaseId });
+    } else {
+      await deleteSentOperations(connection);
+    }
     await deleteAcknowledgedOperations(connection);
-    await deleteSentOperations(connection);
-    return readOperations(connection);
   });
-  await database.close();
-  await deleteUploadedPhotos(adapters, userId, unsentOperations);
   await adapters.photoFiles.deleteDirectory(getDownloadDirectory(userId));
+  return contents;
+}
+
+/** Queues the evidence that the database may lack, given its status for `previousId`, and deletes the expired rest. */
+export function applyDatabaseStatus({ adapters, correctedClock }, userId, { previousId, databaseId, intactUntil }) {
+  return changeAccountData(adapters, userId, async (connection) => {
+    // The account has signed in and out again since the status was requested.
+    if ((await readCheckpoint(connection))?.databaseId !== previousId) return;
+    const now = correctedClock.now().toISOString();
+    if (hasDatabaseChanged(previousId, databaseId)) await requeueEvidence(connection, intactUntil, now);
+    await deleteExpiredEvidence(connection, now);
+    await writeCheckpoint(connection, { databaseId });
+  });
 }
 
 export async function deleteAccountData({ photoFiles, sqlite }, userId) {

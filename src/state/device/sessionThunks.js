@@ -2,9 +2,11 @@ import { isDiskFullError } from '../../database/createDatabase';
 import createSession from '../createSession';
 import { reportUnexpectedError } from '../../utils/AppError';
 import { selectUser } from '../scope/selectors';
-import { requeueEvidenceBeforeSignOut, selectIsDatabaseRestored } from '../sync/recovery';
+import { hasDatabaseChanged } from '../sync/recovery';
+import { selectSyncedDatabaseId } from '../sync/slice';
 import { deletePin } from './pinThunks';
 import { closeSession, eraseAccount, isAccountDeletedError } from './removalThunks';
+import { checkSignedOutEvidence } from './retentionThunks';
 import { queueRevocation, sendRevocations } from './revocationThunks';
 import { getTokenKey } from './secureKeys';
 import { detachSession, loadSignedOutQueue } from './signedOutQueues';
@@ -20,22 +22,25 @@ function updateAccount(user) {
   };
 }
 
+/** The device may be lost, so a session that the server ended keeps no evidence, unless a restore can have ended it. */
+function expireSession({ reduxStore, services: { userId } }, error) {
+  return async (dispatch) => {
+    const keepsEvidence = hasDatabaseChanged(selectSyncedDatabaseId(reduxStore.getState()), error.details?.databaseId);
+    dispatch(sessionExpired(userId));
+    await dispatch(closeSession(userId, { keepsEvidence }));
+    await dispatch(checkSignedOutEvidence());
+  };
+}
+
 /** Returns the account's new session, which has yet to be started. */
 function openSession(userId, token) {
   return async (dispatch, getState, { adapters, correctedClock, sessions, signedOutQueues }) => {
     let session = null;
-    async function handleUnauthorized(error) {
-      const { reduxStore } = session;
-      if (selectIsDatabaseRestored(reduxStore.getState(), error.details?.databaseId)) {
-        await reduxStore
-          .dispatch(requeueEvidenceBeforeSignOut())
-          .catch((cause) => reportUnexpectedError(adapters, cause));
-      }
+    function handleUnauthorized(error) {
       // A late 401 for a replaced token must not end the newer session.
       if (sessions.get(userId) !== session) return;
-      const isDeleted = isAccountDeletedError(error);
-      if (!isDeleted) dispatch(sessionExpired(userId));
-      dispatch(isDeleted ? eraseAccount(userId) : closeSession(userId)).catch(adapters.crashReporter.recordError);
+      const thunk = isAccountDeletedError(error) ? eraseAccount(userId) : expireSession(session, error);
+      dispatch(thunk).catch(adapters.crashReporter.recordError);
     }
 
     await dispatch(detachSession(userId))?.close();
@@ -46,6 +51,7 @@ function openSession(userId, token) {
       userId,
       token,
       onUnauthorized: handleUnauthorized,
+      onDatabaseChanged: () => dispatch(checkSignedOutEvidence()),
       isAccountActive: () => getState().activeUserId === userId,
       listPeerStores: () => [...sessions].filter(([peerId]) => peerId !== userId).map(([, peer]) => peer.reduxStore),
       listSignedOutOperations: () => [...signedOutQueues.values()].flat(),
@@ -102,17 +108,19 @@ export function restoreSessions() {
 
 /** Posts `body` to `path` and opens the session in the response, which replaces the account's earlier token and PIN. */
 function startSession(path, body) {
-  return async (dispatch, getState, { adapters, anonymousApi, pendingCloses }) => {
+  return async (dispatch, getState, { accountLocks, adapters, anonymousApi, pendingCloses }) => {
     const { token, user } = await anonymousApi.post(path, body);
     // Open screens must not outlive the session that they read from.
     if (getState().activeUserId === user.id) dispatch(deviceLocked());
     await pendingCloses.get(user.id);
-    await dispatch(queueRevocation(user.id));
-    await dispatch(deletePin(user.id));
-    await adapters.secureStorage.setItem(getTokenKey(user.id), token);
-    const session = await dispatch(openSession(user.id, token));
-    session.start();
-    dispatch(accountSignedIn({ userId: user.id, name: user.name, email: user.email }));
+    await accountLocks.runExclusively(user.id, async () => {
+      await dispatch(queueRevocation(user.id));
+      await dispatch(deletePin(user.id));
+      await adapters.secureStorage.setItem(getTokenKey(user.id), token);
+      const session = await dispatch(openSession(user.id, token));
+      session.start();
+      dispatch(accountSignedIn({ userId: user.id, name: user.name, email: user.email }));
+    });
     dispatch(sendRevocations());
   };
 }

@@ -4,7 +4,12 @@ import createDatabase from '../../database/createDatabase';
 import { readOperations } from '../../database/operationQueries';
 import { definitionsByType } from '../features';
 import { attachDefinition } from '../queue/defineOperation';
+import { refreshPeerOperations } from '../queue/peerThunks';
 import { selectUnsentOperations } from '../queue/selectors';
+
+export function refreshQueues(sessions) {
+  sessions.forEach(({ reduxStore }) => reduxStore.dispatch(refreshPeerOperations()));
+}
 
 /** Takes the account's session, if it has one, out of `sessions` and returns it. */
 export function detachSession(userId) {

@@ -21,6 +21,10 @@ export const selectSignedOutUnsentCount = (state) =>
 /** Selects the part of the state that is saved in preference storage. */
 export const selectSavedState = ({ startStatus, isAddingAccount, ...savedState }) => savedState;
 
+function removeRetainedUser(state, userId) {
+  state.retainedUserIds = state.retainedUserIds.filter((id) => id !== userId);
+}
+
 const deviceSlice = createSlice({
   name: 'device',
   initialState: {
@@ -36,6 +40,8 @@ const deviceSlice = createSlice({
     hasSessionExpired: false,
     /** Counts of unsent items by the user id of a signed-out account. */
     signedOutUnsentCounts: {},
+    /** User ids of signed-out accounts whose files can hold uploaded evidence. */
+    retainedUserIds: [],
     /** Ids of the tokens in secure storage whose server sessions have yet to be revoked. */
     revocationIds: [],
     /** User ids of deleted accounts whose files have yet to be erased. */
@@ -58,15 +64,23 @@ const deviceSlice = createSlice({
       const otherAccounts = state.accounts.filter(({ userId }) => userId !== account.userId);
       state.accounts = [...otherAccounts, { ...account, pinStatus: 'none' }];
       delete state.signedOutUnsentCounts[account.userId];
+      removeRetainedUser(state, account.userId);
       deviceSlice.caseReducers.accountUnlocked(state, { payload: account.userId });
     },
     accountUpdated(state, { payload: { userId, name, email } }) {
       Object.assign(selectAccount(state, userId), { name, email });
     },
-    accountSignedOut(state, { payload: { userId, unsentCount } }) {
+    accountSignedOut(state, { payload: { userId, unsentCount, keepsEvidence } }) {
       state.accounts = state.accounts.filter((account) => account.userId !== userId);
       if (state.activeUserId === userId) state.activeUserId = null;
+      deviceSlice.caseReducers.signedOutDataChanged(state, {
+        payload: { userId, unsentCount, hasEvidence: keepsEvidence },
+      });
+    },
+    signedOutDataChanged(state, { payload: { userId, unsentCount, hasEvidence } }) {
       if (unsentCount > 0) state.signedOutUnsentCounts[userId] = unsentCount;
+      removeRetainedUser(state, userId);
+      if (hasEvidence) state.retainedUserIds.push(userId);
     },
     accountDeleted(state, { payload: userId }) {
       if (!state.deletedUserIds.includes(userId)) state.deletedUserIds.push(userId);
@@ -74,6 +88,7 @@ const deviceSlice = createSlice({
     accountDataDeleted(state, { payload: userId }) {
       state.deletedUserIds = state.deletedUserIds.filter((id) => id !== userId);
       delete state.signedOutUnsentCounts[userId];
+      removeRetainedUser(state, userId);
       state.hasSessionExpired = false;
     },
     sessionExpired(state, { payload: userId }) {
@@ -118,6 +133,7 @@ export const {
   accountSignedIn,
   accountUpdated,
   accountSignedOut,
+  signedOutDataChanged,
   accountDeleted,
   accountDataDeleted,
   sessionExpired,

@@ -1,14 +1,30 @@
 import { BACKGROUND_LOCK_DELAY_MS } from '@prumo/domain/accounts';
+import { HOUR_MS } from '@prumo/domain/time';
+import { checkSignedOutEvidence } from './retentionThunks';
 import { sendRevocations } from './revocationThunks';
 import { deviceLocked, selectActiveAccountHasPin } from './slice';
 
+const EVIDENCE_CHECK_INTERVAL_MS = HOUR_MS;
+
 /**
- * Retries queued revocations, saves the clock's minimum time and locks an account that was left open.
- * Returns the unsubscribe function.
+ * Retries queued revocations, checks the evidence of signed-out accounts, saves the clock's minimum time and locks an
+ * account that was left open. Returns the unsubscribe function.
  */
 export default function subscribeToDeviceEvents({ adapters, correctedClock }, { dispatch, getState }) {
   const { appState, clock, connectivity } = adapters;
   let backgroundStartedAt = null;
+  let checkTimer = null;
+
+  function checkEvidence() {
+    clock.clearTimeout(checkTimer);
+    checkTimer = clock.setTimeout(checkEvidence, EVIDENCE_CHECK_INTERVAL_MS);
+    dispatch(checkSignedOutEvidence());
+  }
+
+  function contactServer() {
+    dispatch(sendRevocations());
+    checkEvidence();
+  }
 
   function lockAfterBackground(isForeground) {
     if (!isForeground) {
@@ -24,8 +40,10 @@ export default function subscribeToDeviceEvents({ adapters, correctedClock }, { 
   const unsubscribers = [
     appState.subscribe(correctedClock.recordAppStateChange),
     appState.subscribe(lockAfterBackground),
-    appState.subscribe((isForeground) => isForeground && dispatch(sendRevocations())),
-    connectivity.subscribe((isConnected) => isConnected && dispatch(sendRevocations())),
+    appState.subscribe((isForeground) => isForeground && contactServer()),
+    connectivity.subscribe((isConnected) => isConnected && contactServer()),
+    () => clock.clearTimeout(checkTimer),
   ];
+  checkEvidence();
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }

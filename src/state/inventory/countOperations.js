@@ -20,6 +20,7 @@ function defineCountOperation({ labelKey = 'uploads.inventoryCount', path, build
     }),
     listDependencyIds: ({ dependencyIds }) => dependencyIds,
     isVisibleTo: (payload, member) => KITCHEN_ROLES.includes(member.role),
+    isEvidence: true,
     buildRequests(operation, batch) {
       const { storeId, weekStart } = operation.payload;
       return [{ method: 'POST', path, body: { storeId, weekStart, ...buildBody(operation, batch) } }];

@@ -15,6 +15,7 @@ export const buildResolveAlertOperation = defineOperation({
     storeId,
     groupId: id,
   }),
+  isEvidence: true,
   applyOperation(records, operation) {
     const { id, actionId, closesAction } = operation.payload;
     applyAlertResolution(records, id, operation);

@@ -4,10 +4,9 @@ import { reportUnexpectedError } from '../../utils/AppError';
 import { selectOperations, selectUnsentOperations } from '../queue/selectors';
 import { operationsAcknowledged, operationsRemoved, operationsSaved } from '../queue/slice';
 import { syncCommitted } from '../sync/slice';
-import { getPhotoDirectory, getPhotoPath } from './files';
+import { getPhotoDirectory, getPhotoPath, isDiskNearlyFull } from './files';
 
 const CLEANUP_DEBOUNCE_MS = 1000;
-const MIN_AVAILABLE_BYTES = 200 * 1024 * 1024;
 
 /**
  * Deletes a photo once neither an unsent operation nor retained evidence has it. While the disk is nearly full, retained
@@ -43,7 +42,7 @@ export default function* runPhotoCleanup({ adapters, database, userId }) {
       if (!retainedPaths.has(path)) yield call(deletePhoto, path);
     }
     for (const path of [...retainedPaths].filter(isDeletable)) {
-      if (photoFiles.getAvailableBytes() >= MIN_AVAILABLE_BYTES) return;
+      if (!isDiskNearlyFull(photoFiles)) return;
       yield call(deletePhoto, path);
     }
   }

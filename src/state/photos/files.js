@@ -1,6 +1,11 @@
 import { computePhotoSize, PHOTO_QUALITY } from '@prumo/domain/checklists';
 import AppError from '../../utils/AppError';
 
+const MIN_AVAILABLE_BYTES = 200 * 1024 * 1024;
+
+/** Tells whether photos that the server already has must make room for new ones. */
+export const isDiskNearlyFull = (photoFiles) => photoFiles.getAvailableBytes() < MIN_AVAILABLE_BYTES;
+
 // Relative to the document directory, which iOS can move on an update.
 export const getPhotoDirectory = (userId) => `photos/${userId}`;
 export const getPhotoPath = (userId, photoKey) => `${getPhotoDirectory(userId)}/${photoKey}.jpg`;
@@ -28,5 +33,5 @@ export function storeCapturedPhoto(capture) {
 
 /** Builds the request of an operation that uploads `photoKey` to `storeId`. */
 export function buildPhotoRequest(storeId, photoKey) {
-  return { path: `/media?store=${storeId}&id=${photoKey}`, photoKey };
+  return { path: `/media?store=${storeId}&id=${photoKey}`, photoKey, storedPath: `/media/${photoKey}` };
 }

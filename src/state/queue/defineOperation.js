@@ -26,7 +26,7 @@ const DEFAULTS = {
   describeConflict: () => null,
   /** `applyOperation` predicts all that the author needs to see, so the acknowledgement starts no sync. */
   defersSync: false,
-  /** Evidence is kept after its upload, and sent again after a database restore. A late replay must change nothing. */
+  /** Evidence is kept after its upload, and sent again after a database restore. A late replay must overwrite nothing. */
   isEvidence: false,
 };
 
@@ -37,8 +37,8 @@ const DEFAULTS = {
  * - `applyOperation(records, operation)`: predicts the result. It must be idempotent, because after a lost response
  *   the stored records already hold the result.
  * - `buildRequests(operation, batch)`: the requests to send in order, each `{method, path, body, includesSentAt?}` or
- *   `{path, photoKey}`. A retry repeats all of them. Every `body` gets the operation's `createdAt` as `actedAt`, and
- *   `includesSentAt` adds the device's uncorrected time.
+ *   `{path, photoKey, storedPath?}`. A retry repeats all of them. Every `body` gets the operation's `createdAt` as
+ *   `actedAt`, and `includesSentAt` adds the device's uncorrected time. A resend skips a photo found at `storedPath`.
  * - `describeOperation(payload)`: `{labelKey, name?, storeId?, groupId?, countKey?}` for the unsent-items screen.
  *   Users see a group, by default the subject, as one item. `countKey` translates how many of this type it has.
  */

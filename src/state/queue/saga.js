@@ -31,7 +31,8 @@ const updateBatch = (batch, fields) => put(operationsUpdated({ operationIds: bat
 // A 401 ends the session, and the operations are sent after the next sign-in.
 const isRejection = (error) => error.status >= 400 && error.status < 500 && error.status !== 401;
 
-async function uploadPhoto({ adapters, api, userId }, { path, photoKey }) {
+async function uploadPhoto({ adapters, api, userId }, { path, photoKey, storedPath }, { resentAt }) {
+  if (resentAt && storedPath && (await api.hasFile(storedPath))) return;
   const uploadPart = await adapters.photoFiles.getUploadPart(getPhotoPath(userId, photoKey));
   // The file can be gone because it was already uploaded. Otherwise the server rejects the request that refers to it.
   if (uploadPart) await api.uploadFile(path, uploadPart);
@@ -40,7 +41,8 @@ async function uploadPhoto({ adapters, api, userId }, { path, photoKey }) {
 function sendJson({ adapters, api }, { method, path, body, includesSentAt }, operation) {
   const sentAt = includesSentAt ? adapters.clock.now().toISOString() : undefined;
   // The result arrives through the next sync, so the response needs no body.
-  return api.sendJson(method, path, { actedAt: operation.createdAt, sentAt, ...body }, { Prefer: 'return=minimal' });
+  const headers = { Prefer: 'return=minimal', ...(operation.resentAt && { 'X-Resent-At': operation.resentAt }) };
+  return api.sendJson(method, path, { actedAt: operation.createdAt, sentAt, ...body }, headers);
 }
 
 /** Returns the local changes that the response calls for. */
@@ -48,7 +50,7 @@ async function sendRequests(services, batch) {
   const [operation] = batch;
   try {
     for (const request of operation.definition.buildRequests(operation, batch)) {
-      await (request.photoKey ? uploadPhoto(services, request) : sendJson(services, request, operation));
+      await (request.photoKey ? uploadPhoto(services, request, operation) : sendJson(services, request, operation));
     }
     return [];
   } catch (error) {
@@ -65,14 +67,14 @@ function* sendBatch(services, batch) {
     yield putResolve(acknowledgeOperations(batch));
     if (!batch[0].definition.defersSync) yield put(refreshRequested());
   } catch (error) {
-    if (!isRejection(error)) throw error;
-    if (batch.length === 1) {
-      yield putResolve(markOperationFailed(batch[0], serializeError(error)));
-      yield put(refreshRequested());
-    } else {
-      // Sent one by one, only the rejected operations fail.
+    if (batch.length > 1 && (isRejection(error) || error.code === 'awaiting_resend')) {
+      // Sent one by one, only the operations that caused it fail or wait.
       yield put(operationsSaved(batch.map((operation) => ({ ...operation, batchKey: operation.id }))));
+      return;
     }
+    if (!isRejection(error)) throw error;
+    yield putResolve(markOperationFailed(batch[0], serializeError(error)));
+    yield put(refreshRequested());
   }
 }
 

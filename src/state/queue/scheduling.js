@@ -41,11 +41,20 @@ export function selectSupersededOperations(state) {
   );
 }
 
+/**
+ * A payload names only the dependencies that were unsent when it was saved. So the resent operations of a group keep
+ * their order, apart from those of one type, which can share a batch.
+ */
+function followsResentOperation({ resentAt, type, summary }, resentTypesByGroupId) {
+  return Boolean(resentAt) && [...(resentTypesByGroupId.get(summary.groupId) ?? [])].some((other) => other !== type);
+}
+
 /** Yields, in order, the waiting operations that no earlier operation holds back, in this queue or in another account's. */
 function* iterateReadyOperations(state) {
   const peerOperations = new Set(selectPeerOperations(state));
   const awaitedIds = new Set(selectAwaitedOperations(state).map(({ id }) => id));
   const earlierSubjectIds = new Set();
+  const resentTypesByGroupId = new Map();
   const isUnsent = (subjectId) => earlierSubjectIds.has(subjectId);
   const isReady = ({ status, subjectId, dependencyIds, peerOperationIds }) =>
     status === 'waiting' &&
@@ -53,8 +62,13 @@ function* iterateReadyOperations(state) {
     !dependencyIds.some(isUnsent) &&
     !peerOperationIds.some((id) => awaitedIds.has(id));
   for (const operation of mergeOperations(selectUnsentOperations(state), peerOperations)) {
-    if (isReady(operation) && !peerOperations.has(operation)) yield operation;
-    if (isApplied(operation)) earlierSubjectIds.add(operation.subjectId);
+    const { subjectId, resentAt, type, summary } = operation;
+    const isInOrder = !followsResentOperation(operation, resentTypesByGroupId);
+    if (isReady(operation) && isInOrder && !peerOperations.has(operation)) yield operation;
+    if (!isApplied(operation)) continue;
+    earlierSubjectIds.add(subjectId);
+    if (resentAt)
+      resentTypesByGroupId.set(summary.groupId, new Set(resentTypesByGroupId.get(summary.groupId)).add(type));
   }
 }
 

@@ -1,5 +1,6 @@
 // An operation is `{id, type, payload, userId, userName, createdAt, sequence, peerOperationIds, status, error}`.
-// `peerOperationIds` are the other accounts' unsent operations that it was built on. Its status is one of:
+// `peerOperationIds` are the other accounts' unsent operations that it was built on. One that was queued again
+// after a database restore has `resentAt`. Its status is one of:
 //   held          Not complete yet, such as an answer that awaits its location fix.
 //   waiting       Ready to send once the operations that it depends on are acknowledged.
 //   sending       In flight.

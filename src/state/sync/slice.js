@@ -6,7 +6,7 @@ export const refreshRequested = createAction('sync/refreshRequested');
 const syncSlice = createSlice({
   name: 'sync',
   initialState: {
-    /** `{cursor, syncedAt, storeFilter, databaseId}` of the stored records. Null until the first sync has ended. */
+    /** `{cursor, syncedAt, storeFilter, databaseId}` of the stored records. A sign-out leaves only `databaseId`. */
     checkpoint: null,
     /** The pages of an unfinished download. They are stored together, so that screens never see half of one. */
     pages: [],
@@ -34,7 +34,9 @@ const syncSlice = createSlice({
 export const { checkpointLoaded, pageReceived, syncCommitted, syncFailed } = syncSlice.actions;
 export default syncSlice.reducer;
 
-export const selectCheckpoint = (state) => state.sync.checkpoint;
+/** Null until the first sync since the sign-in has ended. */
+export const selectCheckpoint = ({ sync: { checkpoint } }) => (checkpoint?.cursor ? checkpoint : null);
+export const selectSyncedDatabaseId = (state) => state.sync.checkpoint?.databaseId;
 export const selectPages = (state) => state.sync.pages;
 export const selectSyncError = (state) => state.sync.error;
 export const selectAccessLossCount = (state) => state.sync.accessLossCount;

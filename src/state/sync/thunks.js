@@ -2,18 +2,33 @@ import isDeepEqual from 'fast-deep-equal';
 import { deleteLists } from '../../database/listQueries';
 import { deleteOperations } from '../../database/operationQueries';
 import { deleteServerRecords, readCheckpoint, writeChanges, writeCheckpoint } from '../../database/recordQueries';
-import { copySentOperations, deleteSentOperations } from '../../database/sentOperationQueries';
+import { copySentOperations } from '../../database/sentOperationQueries';
 import { reportUnexpectedError, serializeError } from '../../utils/AppError';
 import buildPath from '../../utils/buildPath';
 import deleteCachedFiles from '../device/deleteCachedFiles';
-import { selectAcknowledgedIds } from '../queue/selectors';
+import { selectAcknowledgedIds, selectOperations } from '../queue/selectors';
 import { showStoredOperations } from '../queue/thunks';
 import { selectProfile, selectRecentStoreIds } from '../scope/selectors';
 import { keepOnlyStoreActive } from '../scope/thunks';
 import buildDeviceReport from './buildDeviceReport';
-import { deleteExpiredEvidence, requeueEvidence, selectIsDatabaseRestored, selectOwnEvidence } from './recovery';
+import {
+  deleteEvidenceOutsideScope,
+  deleteExpiredEvidence,
+  fetchIntactUntil,
+  filterOwnEvidence,
+  hasDatabaseChanged,
+  requeueEvidence,
+} from './recovery';
 import { computeStoreFilter, isAccessReduced } from './scopeChanges';
-import { checkpointLoaded, pageReceived, selectCheckpoint, selectPages, syncCommitted, syncFailed } from './slice';
+import {
+  checkpointLoaded,
+  pageReceived,
+  selectCheckpoint,
+  selectPages,
+  selectSyncedDatabaseId,
+  syncCommitted,
+  syncFailed,
+} from './slice';
 
 export function loadCheckpoint() {
   return async (dispatch, getState, { database }) => {
@@ -49,34 +64,42 @@ function fetchNextPage() {
 
 /** Stores the downloaded pages and takes the operations whose results they hold off the queue, in one transaction. */
 function commitPages() {
-  return async (dispatch, getState, { adapters, database, userId }) => {
+  return async (dispatch, getState, services) => {
+    const { adapters, api, correctedClock, database, definitionsByType, userId } = services;
     const state = getState();
     const pages = selectPages(state);
     // A download holds every write that was acknowledged before its first request, and possibly no later one.
     const { isReset, sentAt, acknowledgedIds: operationIds } = pages[0];
     const { cursor, storeFilter, databaseId } = pages.at(-1);
     const checkpoint = { cursor, storeFilter, databaseId, syncedAt: sentAt };
-    const isRestored = selectIsDatabaseRestored(state, databaseId);
-    const hasLostAccess = isAccessReduced(selectProfile(state), selectLatestProfile(state));
+    const isDatabaseChanged = hasDatabaseChanged(selectSyncedDatabaseId(state), databaseId);
+    const intactUntil = isDatabaseChanged ? await fetchIntactUntil(api, selectSyncedDatabaseId(state)) : null;
+    const profile = selectLatestProfile(state);
+    const hasLostAccess = isAccessReduced(selectProfile(state), profile);
+    const syncedIds = new Set(operationIds);
+    const evidence = filterOwnEvidence(selectOperations(state), userId).filter(({ id }) => syncedIds.has(id));
 
     const requeuedOperations = await database.runTransaction(async (connection) => {
       if (isReset) await deleteServerRecords(connection);
       for (const page of pages) await writeChanges(connection, 'records', page.changes);
       await writeCheckpoint(connection, checkpoint);
-      await copySentOperations(connection, selectOwnEvidence(state, operationIds, userId), sentAt);
+      await copySentOperations(connection, evidence, sentAt);
       await deleteOperations(connection, operationIds);
-      const operations = isRestored ? await requeueEvidence(connection) : [];
+      const now = correctedClock.now().toISOString();
+      const operations = isDatabaseChanged ? await requeueEvidence(connection, intactUntil, now) : [];
       await deleteExpiredEvidence(connection, sentAt);
-      if (hasLostAccess) {
-        // Any cached list can hold data of a lost store, such as the history of all stores.
-        await deleteLists(connection);
-        await deleteSentOperations(connection);
-      }
+      // A full download follows each change of scope, also one that happened while the user was signed out.
+      if (isReset) await deleteEvidenceOutsideScope(connection, profile, definitionsByType);
+      // Any cached list can hold data of a lost store, such as the history of all stores.
+      if (hasLostAccess) await deleteLists(connection);
       return operations;
     });
     const changes = pages.flatMap((page) => page.changes);
     dispatch(syncCommitted({ checkpoint, isReset, changes, operationIds, hasLostAccess }));
-    if (isRestored) dispatch(showStoredOperations(requeuedOperations));
+    if (isDatabaseChanged) {
+      dispatch(showStoredOperations(requeuedOperations));
+      services.onDatabaseChanged();
+    }
     if (hasLostAccess) await deleteCachedFiles(adapters);
   };
 }

@@ -8,6 +8,7 @@ import { getWasteEntriesSource } from './sources';
 const sharedFields = {
   describeOperation: ({ storeId, productName }) => ({ labelKey: 'uploads.waste', name: productName, storeId }),
   isVisibleTo: (payload, member) => KITCHEN_ROLES.includes(member.role),
+  isEvidence: true,
 };
 
 export const buildCreateWasteOperation = defineOperation({

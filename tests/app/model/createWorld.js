@@ -11,10 +11,12 @@ function interceptRequests(world, device, random) {
   device.adapters.http.setInterceptor(async (url, init, sendRequest) => {
     const account = device.accounts.find(({ authorization }) => authorization === init.headers.Authorization);
     const firstAccessIndex = account?.currentAccessIndex;
+    // Without the header the server rejects a write whose subject a restore removed, as it does after a day.
+    if (world.hasResendWaitEnded) delete init.headers['X-Resent-At'];
     const request = sendRequest();
     world.pendingRequests.add(request);
     const response = await request.finally(() => world.pendingRequests.delete(request));
-    if (account && url.includes('/sync') && response.ok) {
+    if (account && url.includes('/sync?') && response.ok) {
       // The access can have changed while the request was in flight.
       const isAllowed = (change) =>
         account.accesses.slice(firstAccessIndex).some((access) => isChangeAllowed(change, access));

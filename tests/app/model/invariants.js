@@ -17,7 +17,7 @@ function isQueueIdle(state) {
 
 /** Connects every device, and waits until each has only failed operations and those that wait for one. */
 export async function waitUntilIdle(world) {
-  world.losesResponses = false;
+  Object.assign(world, { losesResponses: false, hasResendWaitEnded: true });
   world.devices.forEach((device) => device.adapters.connectivity.setOnline(true));
   const reduxStores = (await Promise.all(world.accounts.map(getSession))).map(({ reduxStore }) => reduxStore);
   const syncAll = () => Promise.all(reduxStores.map(({ dispatch }) => dispatch(syncRecords())));

@@ -40,6 +40,7 @@ export const ADMITTED_CALLERS = {
   'POST /companies': SIGNED_IN,
   'GET /stores': SIGNED_IN,
   'GET /sync': SIGNED_IN,
+  'GET /sync/database': ANYONE,
   'POST /invites/accept': SIGNED_IN,
   'GET /notifications': SIGNED_IN,
   'POST /notifications/read': SIGNED_IN,
