@@ -19,8 +19,8 @@ export default buildMarkup`
   th { font-size: 7.5pt; color: ${colors.secondaryText}; }
   th.title { font-size: 9pt; color: ${colors.text}; background: ${colors.surface}; }
   .store { font-size: 11pt; }
-  .metrics { margin-top: 8pt; }
-  .metrics td { padding: 5pt 2pt; border: 0.5pt solid ${colors.border}; text-align: center; }
+  .metrics { margin-top: 8pt; table-layout: auto; overflow-wrap: normal; }
+  .metrics td { width: 1%; padding: 5pt 2pt; border: 0.5pt solid ${colors.border}; text-align: center; }
   .metrics b { display: block; font-size: 15pt; }
   .annotations, .photos { break-before: avoid; }
   .annotations td { padding: 0 4pt 3pt 14pt; border-top-style: hidden; }
