@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { DEMO_PASSWORD } from '../../dev/demo/accounts';
 import { selectIsOnline } from '../../src/state/connection/slice';
+import { checkSignedOutEvidence } from '../../src/state/device/retentionThunks';
 import { syncRecords } from '../../src/state/sync/thunks';
 import { createTeam } from '../support/team';
 import { createDevice } from './support/device';
@@ -67,6 +68,7 @@ test("one account's unreadable database signs out only that account", async () =
 
   const { deviceStore } = await device.startRuntime();
 
+  await deviceStore.dispatch(checkSignedOutEvidence());
   crashReporter.recordedErrors.splice(0);
   expect(deviceStore.getState()).toMatchObject({ startStatus: 'started', accounts: [{ userId: staff.user.id }] });
 });

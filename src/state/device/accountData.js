@@ -15,6 +15,9 @@ import { getPhotoDirectory, getPhotoPath, getReferencePhotoDirectory, isDiskNear
 import { attachDefinition } from '../queue/defineOperation';
 import { deleteExpiredEvidence, filterOwnEvidence, hasDatabaseChanged, requeueEvidence } from '../sync/recovery';
 
+const writeSignedOutCheckpoint = (connection, databaseId) =>
+  writeCheckpoint(connection, { databaseId, isSignedOut: true });
+
 async function readQueue(connection) {
   return (await readOperations(connection)).map((operation) => attachDefinition(definitionsByType, operation));
 }
@@ -64,7 +67,7 @@ export async function clearDownloadedData({ adapters, correctedClock }, userId, 
     if (keepsEvidence) {
       const operations = (await readQueue(connection)).filter(({ status }) => status === 'acknowledged');
       await copySentOperations(connection, filterOwnEvidence(operations, userId), correctedClock.now().toISOString());
-      await writeCheckpoint(connection, { databaseId: checkpoint?.databaseId });
+      await writeSignedOutCheckpoint(connection, checkpoint?.databaseId);
     } else {
       await deleteSentOperations(connection);
     }
@@ -82,7 +85,7 @@ export function applyDatabaseStatus({ adapters, correctedClock }, userId, { prev
     const now = correctedClock.now().toISOString();
     if (hasDatabaseChanged(previousId, databaseId)) await requeueEvidence(connection, intactUntil, now);
     await deleteExpiredEvidence(connection, now);
-    await writeCheckpoint(connection, { databaseId });
+    await writeSignedOutCheckpoint(connection, databaseId);
   });
 }
 

@@ -6,7 +6,7 @@ export const refreshRequested = createAction('sync/refreshRequested');
 const syncSlice = createSlice({
   name: 'sync',
   initialState: {
-    /** `{cursor, syncedAt, storeFilter, databaseId}` of the stored records. A sign-out leaves only `databaseId`. */
+    /** `{cursor, syncedAt, storeFilter, databaseId}` of the stored records. A sign-out leaves `{databaseId, isSignedOut}`. */
     checkpoint: null,
     /** The pages of an unfinished download. They are stored together, so that screens never see half of one. */
     pages: [],
@@ -35,7 +35,7 @@ export const { checkpointLoaded, pageReceived, syncCommitted, syncFailed } = syn
 export default syncSlice.reducer;
 
 /** Null until the first sync since the sign-in has ended. */
-export const selectCheckpoint = ({ sync: { checkpoint } }) => (checkpoint?.cursor ? checkpoint : null);
+export const selectCheckpoint = ({ sync: { checkpoint } }) => (checkpoint?.isSignedOut ? null : checkpoint);
 export const selectSyncedDatabaseId = (state) => state.sync.checkpoint?.databaseId;
 export const selectPages = (state) => state.sync.pages;
 export const selectSyncError = (state) => state.sync.error;
