@@ -55,9 +55,14 @@ async function requireActionAlert(client, actionId, alertId) {
   }
 }
 
-async function requireResentAlerts(client, storeId, alertIds = []) {
-  const alerts = (await findRows(client, 'alerts', alertIds)).filter((alert) => alert.storeId === storeId);
-  if (alerts.length < new Set(alertIds).size) throw createAwaitingError('An alert of alertIds has not arrived');
+async function requireResentAlerts(client, storeId, { alertIds = [], lastAlertId }) {
+  const ids = [...new Set([...alertIds, lastAlertId])].filter(Boolean);
+  const alerts = (await findRows(client, 'alerts', ids)).filter((alert) => alert.storeId === storeId);
+  if (alerts.length < ids.length) throw createAwaitingError('An alert of alertIds or lastAlertId has not arrived');
+}
+
+async function isStoredComment(client, userId, commentId) {
+  return Boolean(commentId) && (await findRow(client, 'corrective_action_comments', commentId))?.byUserId === userId;
 }
 
 /** Notifies `userIds` about `action`, except for the user who caused the event. */
@@ -135,10 +140,13 @@ export function addComment(dependencies, member, target, fields) {
 export function closeAction(dependencies, { userId }, target, closing) {
   const { note, photoKey, lastAlertId, alertIds, closedAt, writeId, canAwaitResends } = closing;
   return changeAction(dependencies, target, async (client, action, timeBounds) => {
+    // The replay of a closing that became a comment can reach the open action to which `lastAlertId` has moved.
+    if (await isStoredComment(client, userId, writeId)) return findAction(client, action.id);
+
     if (!action.closedAt) {
       await requireStorePhoto(client, action.storeId, photoKey);
+      if (canAwaitResends) await requireResentAlerts(client, action.storeId, closing);
       await requireActionAlert(client, action.id, lastAlertId);
-      if (canAwaitResends) await requireResentAlerts(client, action.storeId, alertIds);
       const times = { resolvedAt: clampDeviceTime(closedAt, timeBounds), receivedAt: timeBounds.receivedAt };
       await closeOpenAction(client, action, { userId, note, photoKey, lastAlertId, alertIds, ...times });
     } else if (action.closedByUserId !== userId || action.closingNote !== note || action.photoKey !== photoKey) {

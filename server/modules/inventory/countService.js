@@ -152,15 +152,17 @@ export function addCountLines({ pool, clock }, member, { lines, ...week }) {
 }
 
 /** Throws 409 when the count is submitted, or has been reopened since the user saw it at `baseVersion`. */
-export function submitCount({ pool, clock }, member, { writeId, baseVersion, submittedAt, canAwaitResends, ...week }) {
-  return runTransaction(pool, async (client) => {
+export async function submitCount({ pool, clock }, member, submission) {
+  const { writeId, baseVersion, submittedAt, canAwaitResends, ...week } = submission;
+  const isLate = await runTransaction(pool, async (client) => {
     const count = await ensureCount(client, member, week);
     const { isReplay } = await recordWrite(client, count, writeId);
-    if (isReplay) return;
+    if (isReplay) return false;
     if (canAwaitResends && baseVersion > count.version) {
       throw createAwaitingError(`The reopening that made version ${baseVersion} of the count has not arrived`);
     }
-    if (isSubmitted(count)) throw createAlreadySubmittedError(count);
+    // This commits `writeId`, so that its replay after a reopening is no stale edit.
+    if (isSubmitted(count)) return true;
     if (baseVersion < count.version) {
       const { version } = count;
       throw new ConflictError('stale_edit', `baseVersion is ${baseVersion}, but the count has version ${version}`, {
@@ -169,7 +171,9 @@ export function submitCount({ pool, clock }, member, { writeId, baseVersion, sub
     }
     const storedLines = await listCountLines(client, count.id);
     await markSubmitted(client, member, count, storedLines, { now: clock.now(), submittedAt });
+    return false;
   });
+  if (isLate) throw createAlreadySubmittedError(week);
 }
 
 /** Makes the week's count a draft that includes its late lines. Throws 409 when its shopping list is ordered. */

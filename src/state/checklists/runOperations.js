@@ -57,6 +57,7 @@ export const buildCreateRunOperation = defineOperation({
   isAppliedWhenFailed: () => true,
   defersSync: true,
   isEvidence: true,
+  isAppliedWhenResent: true,
   applyOperation(records, { payload: { run, tasks }, userName }) {
     records.insert('run', { ...run, tasks, assigneeName: userName });
   },
@@ -79,6 +80,7 @@ export const buildAnswerOperation = defineOperation({
   isVisibleTo: isRunVisibleTo,
   defersSync: true,
   isEvidence: true,
+  isAppliedWhenResent: true,
 
   applyOperation(records, { payload: { run, tasks, task, answer }, userId, userName }) {
     const storedRun = records.get('run', run.id);
@@ -132,6 +134,7 @@ export const buildFinishOperation = defineOperation({
   isVisibleTo: isRunVisibleTo,
   defersSync: true,
   isEvidence: true,
+  isAppliedWhenResent: true,
 
   applyOperation(
     records,

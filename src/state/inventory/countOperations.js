@@ -41,6 +41,7 @@ export const buildAddLinesOperation = defineCountOperation({
   getBatchKey: getCountKey,
   buildBody: (operation, batch) => ({ lines: batch.flatMap(({ payload }) => payload.lines) }),
   defersSync: true,
+  isAppliedWhenResent: true,
   applyOperation(records, { payload, userId, userName }) {
     const count = ensureCount(records, payload);
     const fields = {

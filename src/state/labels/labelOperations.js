@@ -28,6 +28,7 @@ export const buildLabelOperation = defineLabelOperation({
   listDependencyIds: ({ dependencyIds }) => dependencyIds,
   // The label is on food whatever the server answers.
   isAppliedWhenFailed: () => true,
+  isAppliedWhenResent: true,
 
   applyOperation(records, { payload: { storeId, fields }, userId, userName }) {
     const { id, copyCount, preparedAt, sourceLabelId, sourceCopyNumber } = fields;
@@ -49,6 +50,7 @@ export const buildLabelOperation = defineLabelOperation({
 export const buildPrintedOperation = defineLabelOperation({
   type: 'label/markPrinted',
   getSubjectId: ({ labelId }) => `${labelId}/printed`,
+  isAppliedWhenResent: true,
   applyOperation(records, { payload: { labelId, printedCount } }) {
     if (records.get('label', labelId)?.printedCount < printedCount) records.update('label', labelId, { printedCount });
   },

@@ -28,6 +28,8 @@ const DEFAULTS = {
   defersSync: false,
   /** Evidence is kept after its upload, and sent again after a database restore. A late replay must overwrite nothing. */
   isEvidence: false,
+  /** Whether screens show the result during a resend. The server can already have it, and a later change too. */
+  isAppliedWhenResent: false,
 };
 
 /**

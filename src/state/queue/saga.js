@@ -55,7 +55,8 @@ async function sendRequests(services, batch) {
     return [];
   } catch (error) {
     if (batch.length > 1 || !operation.definition.isAlreadyApplied(operation.payload, error)) throw error;
-    return operation.definition.listNoticeChanges(operation.payload, error);
+    // The first upload gave the notice, which the user may have dismissed.
+    return operation.resentAt ? [] : operation.definition.listNoticeChanges(operation.payload, error);
   }
 }
 

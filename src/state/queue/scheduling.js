@@ -31,10 +31,13 @@ export function listPrerequisiteIds({ subjectId, dependencyIds }, peerOperations
 export function selectSupersededOperations(state) {
   const operations = selectOperations(state);
   const awaitedUserNames = selectAwaitedUserNames(state);
+  // A resent operation is appended to the queue, so only its sequence shows that it is older.
   const isSuperseded = (failedOperation, index) =>
     operations
       .slice(index + 1)
-      .filter(({ subjectId }) => subjectId === failedOperation.subjectId)
+      .filter(
+        ({ subjectId, sequence }) => subjectId === failedOperation.subjectId && sequence >= failedOperation.sequence,
+      )
       .some(({ definition, payload }) => definition.supersedesOperation(payload, failedOperation));
   return operations.filter(
     (operation, index) => isBlocked(operation, awaitedUserNames) && isSuperseded(operation, index),

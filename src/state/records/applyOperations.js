@@ -29,6 +29,9 @@ export default function applyOperations(storedByType, operations, earlierChanges
       if (record) setRecord(type, id, { ...record, ...fields });
     },
   };
-  for (const operation of operations) operation.definition.applyOperation(records, operation);
+  for (const operation of operations) {
+    const { definition, resentAt } = operation;
+    if (!resentAt || definition.isAppliedWhenResent) definition.applyOperation(records, operation);
+  }
   return changesByType;
 }
