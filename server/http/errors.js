@@ -26,6 +26,9 @@ export class ForbiddenError extends HttpError {
   }
 }
 
+/** The user works in the store, but the run or corrective action is someone else's. */
+export class NotAssignedError extends ForbiddenError {}
+
 export class NotFoundError extends HttpError {
   constructor(message) {
     super(404, 'not_found', message);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { addMilliseconds, HOUR_MS } from '@prumo/domain/time';
+import { addMember } from '../../dev/demo/accounts.js';
 import { listOpenActions } from '../../dev/demo/correctiveActions.js';
 import { createScheduledChecklist } from '../support/checklists.js';
 import { createOpenAction } from '../support/correctiveActions.js';
@@ -57,6 +58,21 @@ test('a resent comment waits for the assignment that permits it', async () => {
   );
 });
 
+test('a resent answer waits for the reassignment that permits it', async () => {
+  const { owner, store, runId, schedule, buildFirstAnswer } = await createScheduledChecklist(server);
+  const colleague = await addMember(owner, 'staff', [store]);
+  const body = { scheduleId: schedule.id, date: '2026-03-02', answers: [buildFirstAnswer()] };
+
+  assert.equal(await resendWrite(colleague, `/runs/${runId}/answers`, body), '503 awaiting_resend');
+});
+
+test("a resent write to a store outside the user's scope is rejected at once", async () => {
+  const { staff, otherStore } = await createTeam(server);
+  const entry = { id: randomUUID(), storeId: otherStore.id, productName: 'Alface', reason: 'spoiled' };
+
+  assert.equal(await resendWrite(staff, '/waste', entry), '403 forbidden');
+});
+
 test('a comment reaches an action that has a new id through its alert', async () => {
   const { manager, alert, path } = await createOpenAction(server);
   const comment = { id: randomUUID(), note: 'Técnico chamado', lastAlertId: alert.id };
@@ -82,6 +98,13 @@ test('a resent closing waits for each alert that it resolved', async () => {
     await resendWrite(manager, `${path}/close`, buildClosing([randomUUID(), alert.id])),
     '503 awaiting_resend',
   );
+});
+
+test('a resent closing waits for its last alert', async () => {
+  const { manager, path } = await createOpenAction(server);
+  const closing = { ...buildClosing([]), lastAlertId: randomUUID() };
+
+  assert.equal(await resendWrite(manager, `${path}/close`, closing), '503 awaiting_resend');
 });
 
 test('a resent closing leaves open a later alert that was resent before its own', async () => {

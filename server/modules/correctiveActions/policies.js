@@ -1,6 +1,6 @@
 import { CHECKLIST_ROLES, KITCHEN_ROLES, MANAGER_ROLES, MONITORING_ROLES } from '@prumo/domain/access';
 import { findRow } from '../../database/rows.js';
-import { ForbiddenError, NotFoundError } from '../../http/errors.js';
+import { NotAssignedError, NotFoundError } from '../../http/errors.js';
 import { readRequestId, requireStoreOrScopeRole, requireStoreRequestAccess } from '../../http/policies.js';
 
 async function findActionOfLastAlert(pool, request) {
@@ -27,7 +27,7 @@ function requireActionRole(roles, isOwnAction = () => false) {
 
     const member = requireStoreRequestAccess(request, request.row.storeId, roles);
     if (member.role === 'staff' && !isOwnAction(request.row, member.userId)) {
-      throw new ForbiddenError(`Corrective action ${request.params.id} is not assigned to the user`);
+      throw new NotAssignedError(`Corrective action ${request.params.id} is not assigned to the user`);
     }
     return member;
   };

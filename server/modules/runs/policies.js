@@ -2,7 +2,7 @@ import { CHECKLIST_ROLES, isManagerRole, isMonitoringRole, MONITORING_ROLES } fr
 import { deriveRunId, isAssignedTo, isScheduleAssignee, parseAssigneeKey } from '@prumo/domain/checklists';
 import { dateSchema } from '@prumo/domain/validation';
 import { findRow } from '../../database/rows.js';
-import { ForbiddenError, NotFoundError } from '../../http/errors.js';
+import { ForbiddenError, NotAssignedError, NotFoundError } from '../../http/errors.js';
 import { requireRowRole, requireScopeRole, readRequestId } from '../../http/policies.js';
 import { requireWritableStores } from '../../http/scope.js';
 import { parseInput } from '../../http/validate.js';
@@ -60,7 +60,7 @@ export async function requireRunAnswerAccess(request, { pool }) {
 
   const member = await requireEvidenceAccess(pool, request.user, run.storeId);
   if (!isManagerRole(member.role) && !(await isRunAssignee(pool, member, run))) {
-    throw new ForbiddenError(`Run ${runId} is assigned to someone else`);
+    throw new NotAssignedError(`Run ${runId} is assigned to someone else`);
   }
   request.target = { runId, storeId: run.storeId, snapshot };
   return member;

@@ -1,11 +1,12 @@
 // After a restore, devices resend their evidence in any order, so a write can arrive before one that it builds on.
 import { DAY_MS } from '@prumo/domain/time';
 import { RowNotFoundError } from '../../database/errors.js';
-import { UnavailableError } from '../../http/errors.js';
+import { NotAssignedError, NotFoundError, UnavailableError } from '../../http/errors.js';
 
 // Every shift has used its device by then.
 const MAX_WAIT_MS = DAY_MS;
-const MISSING_WRITE_CODES = ['not_found', 'forbidden', 'run_incomplete'];
+// No device resends a membership or a product, so any other 403 is final.
+const MISSING_WRITE_ERRORS = [NotFoundError, RowNotFoundError, NotAssignedError];
 
 /** Tells whether `request` is resent after a restore, and so recently that other devices' writes can still arrive. */
 export function canAwaitResends(request) {
@@ -17,6 +18,7 @@ export const createAwaitingError = (message) => new UnavailableError(message, 'a
 
 /** An error middleware that turns a rejection which another resent write can end into a 503, so that it is retried. */
 export function deferEarlyResend(error, request, response, next) {
-  const isWriteMissing = error instanceof RowNotFoundError || MISSING_WRITE_CODES.includes(error.code);
+  const isWriteMissing =
+    error.code === 'run_incomplete' || MISSING_WRITE_ERRORS.some((ErrorClass) => error instanceof ErrorClass);
   next(isWriteMissing && canAwaitResends(request) ? createAwaitingError(error.message) : error);
 }
