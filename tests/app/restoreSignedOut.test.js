@@ -118,3 +118,15 @@ test('the photo is deleted early when the disk is nearly full', async () => {
 
   expect(await listPhotos()).toEqual([]);
 });
+
+test('the photo is deleted also when the disk is too full for SQLite to write', async () => {
+  const { device, listPhotos } = await uploadPhotoAndSignOut(await createChecklist());
+  const { crashReporter, photoFiles, sqlite } = device.adapters;
+  jest.spyOn(photoFiles, 'getAvailableBytes').mockReturnValue(0);
+  sqlite.setDiskFull(true);
+
+  await checkEvidence(device);
+
+  expect(await listPhotos()).toEqual([]);
+  expect(crashReporter.recordedErrors.splice(0)).toMatchObject([{ message: 'database or disk is full' }]);
+});

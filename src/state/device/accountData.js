@@ -37,25 +37,33 @@ async function deleteUnneededPhotos({ photoFiles }, userId, { unsentOperations, 
   }
 }
 
+async function readContents(connection) {
+  return {
+    unsentOperations: await readQueue(connection),
+    sentPhotoKeys: await readSentPhotoKeys(connection),
+    hasEvidence: await hasSentOperations(connection),
+    databaseId: (await readCheckpoint(connection))?.databaseId,
+  };
+}
+
 /**
  * Runs `writeChange(connection)` on the account's SQLite file, and deletes the photos that it no longer needs.
  * Returns what is left: `{unsentOperations, hasEvidence, databaseId}`.
  */
 async function changeAccountData(adapters, userId, writeChange) {
   const database = createDatabase(adapters, userId);
-  const contents = await database
-    .runTransaction(async (connection) => {
-      await writeChange(connection);
-      return {
-        unsentOperations: await readQueue(connection),
-        sentPhotoKeys: await readSentPhotoKeys(connection),
-        hasEvidence: await hasSentOperations(connection),
-        databaseId: (await readCheckpoint(connection))?.databaseId,
-      };
-    })
-    .finally(database.close);
-  await deleteUnneededPhotos(adapters, userId, contents);
-  return contents;
+  try {
+    // On a full disk, `writeChange` needs the space of the photos.
+    if (isDiskNearlyFull(adapters.photoFiles)) {
+      await deleteUnneededPhotos(adapters, userId, await database.runTransaction(readContents));
+    }
+    await database.runTransaction(writeChange);
+    const contents = await database.runTransaction(readContents);
+    await deleteUnneededPhotos(adapters, userId, contents);
+    return contents;
+  } finally {
+    await database.close();
+  }
 }
 
 /** Deletes what the account downloaded. Its unsent items and drafts stay, and with `keepsEvidence` its uploaded evidence. */
