@@ -43,15 +43,22 @@ const queueUnsentItems = chainSteps(
   'Back',
 );
 
-function forbidEdits(page) {
-  return page.evaluate(() => {
-    const headers = { 'X-Server-Time': window.adapters.clock.now().toISOString() };
-    const buildResponse = () => Response.json({ error: { code: 'forbidden' } }, { status: 403, headers });
-    window.adapters.http.setInterceptor(async (url, init, sendRequest) =>
-      init.method === 'PUT' ? buildResponse() : sendRequest(),
+function createFailEditsStep(status, code) {
+  return (page) =>
+    page.evaluate(
+      ({ status, code }) => {
+        const headers = { 'X-Server-Time': window.adapters.clock.now().toISOString() };
+        const buildResponse = () => Response.json({ error: { code } }, { status, headers });
+        window.adapters.http.setInterceptor(async (url, init, sendRequest) =>
+          init.method === 'PUT' ? buildResponse() : sendRequest(),
+        );
+      },
+      { status, code },
     );
-  });
 }
+
+const forbidEdits = createFailEditsStep(403, 'forbidden');
+const deferEdits = createFailEditsStep(503, 'awaiting_resend');
 
 const queueRejectedItems = chainSteps(
   ...[openMoreTab, forbidEdits, 'Stores', /^Manaus/, 'Save', /^Centro/, 'Save', 'Back'],
@@ -179,6 +186,7 @@ export default [
       'sign-out-confirmation': [queueUnsentItems, 'Settings', switchToPortuguese, 'Sair'],
       'discard-item-confirmation': [queueUnsentItems, 'Unsent items', switchToPortuguese, 'Descartar'],
       'unsent-resend-all': [queueRejectedItems, 'Unsent items'],
+      'unsent-awaiting-resend': [openMoreTab, deferEdits, 'Stores', /^Manaus/, 'Save', 'Back', 'Unsent items'],
       'unsent-awaiting-colleague': [queueItemOfSignedOutColleague, 'Unsent items'],
       'sign-in-unsent': [queueUnsentItems, 'Settings', 'Sign out', 'Sign out anyway'],
     },
