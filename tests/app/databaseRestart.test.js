@@ -9,7 +9,7 @@ import { waitUntilSynced } from './support/sync';
 const server = setUpServer();
 
 /** A photo is uploaded at 10:00 UTC, and PostgreSQL restarts at `restartedAt`. Returns the device's later POSTs. */
-async function listPostsAfterRestart(restartedAt) {
+async function listPostsAfterRestart(restartedAt, changeServer) {
   const { staff, runId } = await createScheduledChecklist(server, { tasks: [PHOTO_TASK] });
   const device = await createDevice(server);
   const session = await device.signIn(staff);
@@ -17,6 +17,7 @@ async function listPostsAfterRestart(restartedAt) {
   await waitUntilSynced(session);
   await runJobsAt(server, device, restartedAt);
   await runDatabaseCommand(server, 'simulateRestart', device);
+  await changeServer?.();
   const urls = [];
   device.adapters.http.setInterceptor((url, init, sendRequest) => {
     if (init.method === 'POST') urls.push(url);
@@ -33,4 +34,13 @@ test('a restart sends nothing again that the database has confirmed', async () =
 
 test('a restart right after an upload sends the answer again without its photo', async () => {
   expect(await listPostsAfterRestart('2026-03-02T10:01:00Z')).toEqual([expect.stringMatching(/\/answers$/)]);
+});
+
+test('the documented step for an older media directory has a missing photo uploaded again', async () => {
+  const urls = await listPostsAfterRestart('2026-03-02T10:10:00Z', async () => {
+    await runDatabaseCommand(server, 'deletePhotoFiles');
+    await server.queryDatabase('DELETE FROM sync.database_periods');
+  });
+
+  expect(urls).toEqual([expect.stringContaining('/media?'), expect.stringMatching(/\/answers$/)]);
 });

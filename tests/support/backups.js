@@ -1,3 +1,5 @@
+import { readdir, rm } from 'node:fs/promises';
+import path from 'node:path';
 import { dropDatabase, queryServer } from '../../dev/server/databases.js';
 
 const getBackupName = (databaseName) => `${databaseName}_backup`;
@@ -30,6 +32,12 @@ export async function simulateRestart(server) {
       RETURN '${new Date().toISOString()}'::timestamptz;
     ALTER DATABASE ${server.databaseName} SET search_path = public, pg_catalog`);
   await closeConnections(server);
+}
+
+/** Makes the media directory of `server` a copy from before its first photo. */
+export async function deletePhotoFiles({ mediaDirectory }) {
+  const photoPaths = (await readdir(mediaDirectory, { recursive: true })).filter((name) => name.endsWith('.jpg'));
+  await Promise.all(photoPaths.map((photoPath) => rm(path.join(mediaDirectory, photoPath))));
 }
 
 export const dropBackup = ({ databaseName }) => dropDatabase(getBackupName(databaseName));

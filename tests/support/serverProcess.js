@@ -1,5 +1,5 @@
 // Runs the test servers of one Jest worker. Each message is a command, which gets one reply.
-import { dropBackup, restoreBackup, saveBackup, simulateRestart } from './backups.js';
+import { deletePhotoFiles, dropBackup, restoreBackup, saveBackup, simulateRestart } from './backups.js';
 import { readFixture } from './releases.js';
 import { startTestServer } from './testServer.js';
 
@@ -26,6 +26,7 @@ const COMMANDS = {
   saveBackup: ({ apiUrl }) => saveBackup(serversByApiUrl.get(apiUrl)),
   restoreBackup: ({ apiUrl }) => restoreBackup(serversByApiUrl.get(apiUrl)),
   simulateRestart: ({ apiUrl }) => simulateRestart(serversByApiUrl.get(apiUrl)),
+  deletePhotoFiles: ({ apiUrl }) => deletePhotoFiles(serversByApiUrl.get(apiUrl)),
   dropBackup: ({ apiUrl }) => dropBackup(serversByApiUrl.get(apiUrl)),
   queryDatabase: async ({ apiUrl, text, values }) => (await serversByApiUrl.get(apiUrl).pool.query(text, values)).rows,
 };
