@@ -19,6 +19,9 @@ const SHELF_LIFE_UNIT_NAMES = {
 // What an earlier decoding fault left in the text: U+FFFD, a C1 control, or UTF-8 read as Windows-1252 (FeijÃ£o).
 const DAMAGED_TEXT_PATTERN = /[\ufffd\u0080-\u009f]|Ã[¡¢£§©ª\u00ad³´µº]|Ã“\p{L}|â€/u;
 
+// A CSV file has a number as it was displayed, so `1.20E+02` can be anything from 119.5 to 120.5.
+const SCIENTIFIC_PATTERN = /^-?\d+([.,]\d*)?e[-+]?\d+$/i;
+
 const ROLE_NAMES = {
   owner: { 'pt-BR': 'Proprietário', en: 'Owner', aliases: ['Proprietária', 'Dono', 'Dona'] },
   manager: { 'pt-BR': 'Gerente', en: 'Manager' },
@@ -39,8 +42,13 @@ function validateValue(schema, value, defaultReason) {
   return error ? { invalidReason: error.issues[0].params?.reason ?? defaultReason } : { value: data };
 }
 
-const validateNumber = (schema, result) =>
-  result.invalidReason ? result : validateValue(schema, result.value, 'out_of_range');
+const createNumberType = (schema, parseNumber) => ({
+  parseText(text) {
+    if (SCIENTIFIC_PATTERN.test(text)) return { invalidReason: 'scientific_notation' };
+    const result = parseNumber(text);
+    return result.invalidReason ? result : validateValue(schema, result.value, 'out_of_range');
+  },
+});
 
 const createTextType = (schema) => ({
   parseText: (text) =>
@@ -77,11 +85,8 @@ export const CELL_TYPES = {
   nameList: { parseText: (text) => ({ value: text }) },
   email: { parseText: (text) => validateValue(emailSchema, text, 'invalid_email') },
   role: { parseText: parseRole, formatValue: (role, locale) => ROLE_NAMES[role][locale] },
-  quantity: { parseText: (text) => validateNumber(quantitySchema, parseDecimal(text)) },
-  packSize: { parseText: (text) => validateNumber(packSizeSchema, parseDecimal(text)) },
-  price: {
-    parseText: (text) => validateNumber(amountCentsSchema, parseCents(text)),
-    formatValue: (priceCents) => priceCents / 100,
-  },
+  quantity: createNumberType(quantitySchema, parseDecimal),
+  packSize: createNumberType(packSizeSchema, parseDecimal),
+  price: { ...createNumberType(amountCentsSchema, parseCents), formatValue: (priceCents) => priceCents / 100 },
   shelfLife: { parseText: parseShelfLife, formatValue: formatShelfLife },
 };

@@ -144,6 +144,16 @@ test("the owner's export imports without a change", async () => {
   assert.deepEqual([listCounts(report), report.errors], [[0, 0, 4], []]);
 });
 
+test('the export of people named - and #N/A imports without a change', async () => {
+  const { owner, importLines, reimportExport } = await createImportTeam(server, 'members');
+  const { items } = await importLines(owner, [HEADER, "'-;;Equipe;Centro", "'#N/A;;Equipe;Centro"]);
+
+  const report = await reimportExport(owner);
+
+  assert.deepEqual([items[0].name, items[1].name], ['-', '#N/A']);
+  assert.deepEqual([listCounts(report), report.errors], [[0, 0, 4], []]);
+});
+
 test("a manager's export lists only the staff of the manager's stores", async () => {
   const rows = await readSheet(await team.downloadExport(team.manager));
 

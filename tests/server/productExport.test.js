@@ -27,3 +27,15 @@ test('the export of a name that was pasted with a zero-width space imports witho
 
   assert.deepEqual(listCounts(await reimportExport(owner)), [0, 0, 1]);
 });
+
+for (const name of ['-', '#N/A', "'-"]) {
+  test(`the export of a product and a supplier named ${name} imports without a change`, async () => {
+    const { owner, importLines, reimportExport, listProducts } = await createProductTeam(server);
+    await importLines(owner, ['Produto;Unidade;Fornecedor;Preço', `'${name};kg;'${name};5`]);
+
+    const report = await reimportExport(owner);
+
+    assert.equal((await listProducts())[0].name, name);
+    assert.deepEqual([listCounts(report), report.createdSupplierCount, report.errors], [[0, 0, 1], 0, []]);
+  });
+}

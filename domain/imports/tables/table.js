@@ -13,6 +13,15 @@ const BLANK_PATTERN = /^(R\$\s*)?[-–—]?$/;
 // A failed formula's result in English or Portuguese, such as #N/A, #N/D, #REF! or #NOME?.
 const FORMULA_ERROR_PATTERN = /^#(N\/[AD]|[\p{Lu}/0]+[!?])$/u;
 
+/** A name can look like a blank cell or a failed formula. An apostrophe before it, as in `'-`, makes it plain text. */
+function needsApostrophe(text) {
+  const bareText = text.replace(/^'+/, '');
+  return bareText !== '' && (BLANK_PATTERN.test(bareText) || FORMULA_ERROR_PATTERN.test(bareText));
+}
+
+const escapeText = (text) => (needsApostrophe(text) ? `'${text}` : text);
+const unescapeText = (text) => (text.startsWith("'") && needsApostrophe(text) ? text.slice(1) : text);
+
 function getCellText(cell) {
   // 15 digits drop the binary residue, and the decimal comma makes 1.250 unambiguous.
   if (typeof cell === 'number') return String(Number(cell.toPrecision(15))).replace('.', ',');
@@ -71,7 +80,7 @@ function listHeaderErrors(header, columns) {
 
 function parseCell({ type, isRequired }, text) {
   if (!text) return { invalidReason: isRequired && 'required' };
-  return FORMULA_ERROR_PATTERN.test(text) ? { invalidReason: 'formula_error' } : type.parseText(text);
+  return FORMULA_ERROR_PATTERN.test(text) ? { invalidReason: 'formula_error' } : type.parseText(unescapeText(text));
 }
 
 function parseRow({ rowNumber, cells, isCommaSeparated }, header) {
@@ -113,7 +122,8 @@ export function parseTable(table, header, columns) {
 export function formatTable(rows, columns, locale) {
   function formatCell({ field, type }, row) {
     const value = row[field] ?? null;
-    return value !== null && type.formatValue ? type.formatValue(value, locale) : value;
+    const cell = value !== null && type.formatValue ? type.formatValue(value, locale) : value;
+    return typeof cell === 'string' ? escapeText(cell) : cell;
   }
   return [
     columns.map(({ names }) => names[locale]),
