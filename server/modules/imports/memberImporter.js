@@ -12,30 +12,32 @@ import { flatMapInBatches, groupInBatches, iterateInBatches, splitIntoBatches, w
 
 const BATCH_PERSON_COUNT = 1000;
 
-async function loadTeam(client, member) {
-  const members = await listCurrentMembers(client, member);
-  // Members with the same stores share one array, which halves the memory of a large team.
-  for (const group of groupBy(members, ({ storeIds }) => storeIds.join()).values()) {
-    const { storeIds } = restrictToScope(member, group[0]);
-    for (const groupMember of group) groupMember.storeIds = storeIds;
-  }
-  return { member, members, stores: await findRows(client, 'stores', member.storeIds) };
+/** Copies `members` with only the stores of `actor`. Equal lists share one array, which halves a large team's memory. */
+function restrictTeamToScope(actor, members) {
+  const groups = groupBy(members, ({ storeIds }) => storeIds.join());
+  return [...groups.values()].flatMap((group) => {
+    const { storeIds } = restrictToScope(actor, group[0]);
+    return group.map((member) => ({ ...member, storeIds }));
+  });
 }
 
-/** The last plan has all `edits`, because the schedules of an edited member can pass to any of the new members. */
-async function* generateTeamPlanners(_client, team, rows) {
+async function loadTeam(client, member) {
+  return {
+    member,
+    members: restrictTeamToScope(member, await listCurrentMembers(client, member)),
+    stores: await findRows(client, 'stores', member.storeIds),
+  };
+}
+
+async function* loadTeamBatches(_client, team, rows) {
   const index = indexTeam(team, rows);
-  const edits = [];
-  async function planBatch(rowGroups) {
-    const items = await flatMapInBatches(rowGroups, (personRows) => planMembers(index, personRows));
-    const updatedItems = items.filter(({ status }) => status === 'updated');
-    for (const item of updatedItems) edits.push(pickFields(item, ['id', 'role', 'storeIds']));
-    return { items };
+  for (const rowGroups of splitIntoBatches(await groupInBatches(rows, getPersonKey), BATCH_PERSON_COUNT)) {
+    yield { index, rowGroups };
   }
-  for (const batch of splitIntoBatches(await groupInBatches(rows, getPersonKey), BATCH_PERSON_COUNT)) {
-    yield () => planBatch(batch);
-  }
-  yield () => ({ items: [], edits });
+}
+
+async function planTeamBatch({ index, rowGroups }) {
+  return { items: await flatMapInBatches(rowGroups, (personRows) => planMembers(index, personRows)) };
 }
 
 async function* generateMemberRows(_client, team, locale) {
@@ -44,26 +46,39 @@ async function* generateMemberRows(_client, team, locale) {
   }
 }
 
-async function saveMembers({ dependencies, client, member, now }, { items, edits = [] }) {
-  const people = items
-    .filter(({ status }) => status === 'created')
-    .map(({ name, email, role, storeIds }) => ({ id: createOrderedId(), name, email, role, storeIds }));
-  await writeInBatches(people, (batch) => insertMembers(client, member, batch, now.toISOString()));
+/** The edits wait for `finish`, because the schedules of an edited member can pass to any of the new members. */
+function createTeamWriter({ dependencies, client, member, now }) {
+  const edits = [];
+  const totals = { codeMemberCount: 0, unsentInviteCount: 0 };
 
-  const invitees = people.filter(({ email }) => email);
-  let unsentInviteCount = 0;
-  await writeInBatches(invitees, async (batch) => {
-    const invites = await issueInviteCodes(dependencies, client, member, batch);
-    unsentInviteCount += invites.filter(({ emailStatus }) => emailStatus !== 'queued').length;
-  });
+  async function savePlan({ items }) {
+    const updatedItems = items.filter(({ status }) => status === 'updated');
+    edits.push(...updatedItems.map((item) => pickFields(item, ['id', 'role', 'storeIds'])));
 
-  await writeInBatches(edits, (batch) => saveMemberEdits(dependencies, client, member, batch));
-  return { codeMemberCount: people.length - invitees.length, unsentInviteCount };
+    const people = items
+      .filter(({ status }) => status === 'created')
+      .map(({ name, email, role, storeIds }) => ({ id: createOrderedId(), name, email, role, storeIds }));
+    await writeInBatches(people, (batch) => insertMembers(client, member, batch, now.toISOString()));
+
+    const invitees = people.filter(({ email }) => email);
+    totals.codeMemberCount += people.length - invitees.length;
+    await writeInBatches(invitees, async (batch) => {
+      const invites = await issueInviteCodes(dependencies, client, member, batch);
+      totals.unsentInviteCount += invites.filter(({ emailStatus }) => emailStatus !== 'queued').length;
+    });
+  }
+
+  async function finish() {
+    await writeInBatches(edits, (batch) => saveMemberEdits(dependencies, client, member, batch));
+    return totals;
+  }
+  return { savePlan, finish };
 }
 
 export const memberImporter = {
   loadRecords: loadTeam,
-  generatePlanners: generateTeamPlanners,
-  savePlan: saveMembers,
+  loadBatches: loadTeamBatches,
+  planBatch: planTeamBatch,
+  createWriter: createTeamWriter,
   generateExportRows: generateMemberRows,
 };

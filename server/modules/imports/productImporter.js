@@ -51,25 +51,28 @@ async function loadProductDetails(client, { member, suppliers }, productIds) {
   };
 }
 
-/** Yields a planner for each batch of new suppliers, and then for each batch of products. */
-async function* generateProductPlanners(client, catalog, rows) {
+/** Yields the batches of new suppliers, and then those of products. */
+async function* loadProductBatches(client, catalog, rows) {
   const storeIds = getDefaultStoreIds(catalog.member);
   const newSuppliers = listNewSupplierNames(catalog.suppliers, rows).map((name) => ({
     id: createOrderedId(),
     name,
     storeIds,
   }));
-  for (const batch of splitIntoBatches(newSuppliers, BATCH_SIZE)) yield () => ({ items: [], newSuppliers: batch });
+  for (const batch of splitIntoBatches(newSuppliers, BATCH_SIZE)) yield { rowGroups: [], newSuppliers: batch };
 
   const index = indexCatalog({ ...catalog, suppliers: [...catalog.suppliers, ...newSuppliers] }, rows);
   const rowGroups = await groupInBatches(rows, (row) => getProductKey(index, row));
   for (const batch of splitIntoBatches(rowGroups, BATCH_SIZE)) {
     const productIds = batch.flatMap(([row]) => listMatchingProducts(index, row)[0]?.id ?? []);
-    const batchIndex = addProductDetails(index, await loadProductDetails(client, catalog, productIds));
-    yield async () => ({
-      items: await flatMapInBatches(batch, (productRows) => planProduct(batchIndex, productRows, createOrderedId)),
-    });
+    const details = await loadProductDetails(client, catalog, productIds);
+    yield { index: addProductDetails(index, details), rowGroups: batch, newSuppliers: [] };
   }
+}
+
+async function planProductBatch({ index, rowGroups, newSuppliers }) {
+  const items = await flatMapInBatches(rowGroups, (productRows) => planProduct(index, productRows, createOrderedId));
+  return { items, newSuppliers };
 }
 
 async function* generateProductRows(client, catalog, locale) {
@@ -104,7 +107,7 @@ function listAuditEvents({ id, name, status, changes }, createdAt) {
   }));
 }
 
-async function saveProducts({ client, member, now }, { items, newSuppliers = [] }) {
+async function saveProducts({ client, member, now }, { items, newSuppliers }) {
   const { companyId } = member;
   const listRecords = (name) => items.flatMap((item) => item[name]);
   if (newSuppliers.length > 0) await insertSuppliers(client, companyId, newSuppliers);
@@ -120,7 +123,8 @@ async function saveProducts({ client, member, now }, { items, newSuppliers = [] 
 export const productImporter = {
   lockRecords: lockCatalog,
   loadRecords: loadCatalog,
-  generatePlanners: generateProductPlanners,
-  savePlan: saveProducts,
+  loadBatches: loadProductBatches,
+  planBatch: planProductBatch,
+  createWriter: (context) => ({ savePlan: (plan) => saveProducts(context, plan) }),
   generateExportRows: generateProductRows,
 };
