@@ -1,7 +1,10 @@
 // read-excel-file returns merged cells and failed formulas as blank cells, and a blank `Loja` means every store.
 import { posix } from 'node:path';
 import { Parser } from 'saxen';
+import { createComplexityError } from './limits.js';
 
+// The parser reads an unfinished text again with each chunk. A spreadsheet's cell has at most 50,000 characters.
+const MAX_TEXT_LENGTH = 1024 * 1024;
 const LETTER_COUNT = 26;
 const LETTER_CODE_OFFSET = 'A'.charCodeAt(0) - 1;
 
@@ -21,11 +24,17 @@ function parseRange(range) {
 /** Calls `handlers[name](attributes)` for each element of the XML in `stream`. Names lose their namespace prefix. */
 async function visitElements(stream, handlers) {
   const parser = new Parser();
+  let textLength = 0;
   parser.on('openTag', (qualifiedName, getAttributes) => {
+    textLength = 0;
     const name = qualifiedName.slice(qualifiedName.indexOf(':') + 1);
     if (Object.hasOwn(handlers, name)) handlers[name](getAttributes());
   });
-  for await (const chunk of stream.setEncoding('utf8')) parser.write(chunk);
+  for await (const chunk of stream.setEncoding('utf8')) {
+    textLength += chunk.length;
+    if (textLength > MAX_TEXT_LENGTH) throw createComplexityError(`A cell exceeds ${MAX_TEXT_LENGTH} characters`);
+    parser.write(chunk);
+  }
   parser.end();
 }
 
@@ -47,9 +56,11 @@ async function readDetails(sheetStream) {
   const errorAddresses = [];
   let cellAddress;
   let rowCount = 0;
+  let filledRowCount = 0;
   let columnCount = 0;
   function extendRange() {
     const { rowIndex, columnIndex } = parseAddress(cellAddress);
+    if (rowIndex >= rowCount) filledRowCount += 1;
     rowCount = Math.max(rowCount, rowIndex + 1);
     columnCount = Math.max(columnCount, columnIndex + 1);
   }
@@ -62,12 +73,12 @@ async function readDetails(sheetStream) {
     v: extendRange,
     is: extendRange,
   });
-  return { mergedRanges, errorAddresses, cellCount: rowCount * columnCount };
+  return { mergedRanges, errorAddresses, filledRowCount, cellCount: rowCount * columnCount };
 }
 
 /**
- * Lists the `mergedRanges`, the failed formulas' `errorAddresses` and the `cellCount` from A1 to the last value of each
- * worksheet, in the order of the tabs. `openEntry(path)` returns a stream of an entry of the workbook's archive.
+ * Lists each worksheet's `mergedRanges`, failed formulas' `errorAddresses`, `filledRowCount` and `cellCount` from A1 to
+ * the last value, in the order of the tabs. `openEntry(path)` returns a stream of an entry of the workbook's archive.
  */
 export async function readSheetDetails(openEntry) {
   const sheetDetails = [];

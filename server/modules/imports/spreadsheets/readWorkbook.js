@@ -1,14 +1,22 @@
 import { finished } from 'node:stream/promises';
-import { findHeader, isBlankRow, MAX_EXPANDED_WORKBOOK_BYTES, MAX_TABLE_ROW_COUNT } from '@prumo/domain/imports/tables';
+import {
+  findHeader,
+  isBlankRow,
+  MAX_EXPANDED_WORKBOOK_BYTES,
+  MAX_IMPORT_ROW_COUNT,
+  MAX_TABLE_ROW_COUNT,
+} from '@prumo/domain/imports/tables';
 import readExcelFile from 'read-excel-file/node';
 import yauzl from 'yauzl';
 import { BadRequestError } from '../../../http/errors.js';
-import { createComplexityError } from './limits.js';
+import { createComplexityError, createRowLimitError } from './limits.js';
 import { readSheetDetails } from './readSheetDetails.js';
 
 const FORMULA_ERROR_TEXT = '#VALUE!';
 // read-excel-file also allocates a sheet's blank cells, at 8 bytes or more. This many would fill the worker's heap.
 const MAX_CELL_COUNT = 10_000_000;
+// Leaves room for sheets that are not imported, and for formulas that give blank text.
+const MAX_FILLED_ROW_COUNT = 10 * MAX_IMPORT_ROW_COUNT;
 
 /**
  * Returns `openEntry(path)`, or throws 400 if the archive expands beyond the limit, because a worker's heap limit does
@@ -27,6 +35,15 @@ async function openArchive(bytes) {
     entriesByPath.set(`/${entry.fileName}`, entry);
   }
   return (path) => archive.openReadStreamPromise(entriesByPath.get(path));
+}
+
+/** Throws 400 before read-excel-file loads the whole workbook. */
+function requireReadableSize(sheetDetails) {
+  const sumField = (fieldName) => sheetDetails.reduce((sum, details) => sum + details[fieldName], 0);
+  if (sumField('filledRowCount') > MAX_FILLED_ROW_COUNT) throw createRowLimitError();
+  if (sumField('cellCount') > MAX_CELL_COUNT) {
+    throw createComplexityError(`The sheets span more than ${MAX_CELL_COUNT} cells`);
+  }
 }
 
 /** Repeats a merged cell's value in each of its rows, and gives a failed formula the text that a CSV file would have. */
@@ -58,9 +75,7 @@ function convertToTable(rows, details, columns) {
 export async function readWorkbook(bytes, columns) {
   try {
     const sheetDetails = await readSheetDetails(await openArchive(bytes));
-    if (sheetDetails.reduce((sum, { cellCount }) => sum + cellCount, 0) > MAX_CELL_COUNT) {
-      throw createComplexityError(`The sheets span more than ${MAX_CELL_COUNT} cells`);
-    }
+    requireReadableSize(sheetDetails);
     // A tab that holds only a chart has no data.
     const worksheets = (await readExcelFile(bytes)).filter(({ data }) => data);
     return worksheets.map(({ data }, index) => convertToTable(data, sheetDetails[index], columns));
