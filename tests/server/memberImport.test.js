@@ -154,6 +154,13 @@ test('the export of people named - and #N/A imports without a change', async () 
   assert.deepEqual([listCounts(report), report.errors], [[0, 0, 4], []]);
 });
 
+test('the export of a member of two stores imports without a change when a third store has both names', async () => {
+  const { owner, company, reimportExport } = await setUpTeam();
+  await createStore(owner, company, { name: 'Centro, Manaus' });
+
+  assert.deepEqual(listCounts(await reimportExport(owner)), [0, 0, 4]);
+});
+
 test("a manager's export lists only the staff of the manager's stores", async () => {
   const rows = await readSheet(await team.downloadExport(team.manager));
 

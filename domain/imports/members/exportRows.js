@@ -1,6 +1,6 @@
 import { sortByName } from '../../input/index.js';
 import { canManageMember, listGrantableRoles } from '../../members/index.js';
-import { formatStoreList, listStoreNames } from './storeLists.js';
+import { formatStoreList } from './storeLists.js';
 
 const EXAMPLE_NAMES = {
   'pt-BR': { staff: 'Cozinheira Exemplo', manager: 'Gerente Exemplo' },
@@ -22,5 +22,5 @@ export function listExportedMembers({ member: actor, members }, locale) {
 }
 
 export function buildMemberRow(stores, { name, email, role, storeIds }) {
-  return { name, email, role, storeNames: role === 'owner' ? null : formatStoreList(listStoreNames(stores, storeIds)) };
+  return { name, email, role, storeNames: role === 'owner' ? null : formatStoreList(stores, storeIds) };
 }

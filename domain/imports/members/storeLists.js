@@ -24,7 +24,8 @@ export function listStoreNames(stores, storeIds) {
   return sortByName(stores.filter((store) => storeIds.includes(store.id))).map((store) => store.name);
 }
 
-/** Joins `names` so that `parseStoreList` splits them again. */
-export function formatStoreList(names) {
-  return names.join(names.some((name) => /[;,]/.test(name)) ? '\n' : ', ');
+/** Joins the names of `storeIds` so that `parseStoreList` splits them again, and finds no other of `stores` in them. */
+export function formatStoreList(stores, storeIds) {
+  const separator = stores.some(({ name }) => /[;,]/.test(name)) ? '\n' : ', ';
+  return listStoreNames(stores, storeIds).join(separator);
 }
