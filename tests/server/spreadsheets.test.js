@@ -52,6 +52,17 @@ test('a numeric cell of 1.125 is not ambiguous', async () => {
   assert.equal(rows[0].minStock, 1.125);
 });
 
+for (const [number, expectedCode] of [
+  [1e-7, 'too_many_decimals'],
+  [1e21, 'out_of_range'],
+]) {
+  test(`a numeric cell of ${number} gives ${expectedCode}`, async () => {
+    const { errors } = await parseContent(await buildWorkbook([TITLES, ['Sal', 'kg', null, number]]));
+
+    assert.equal(errors[0].code, expectedCode);
+  });
+}
+
 test('row numbers count title rows and blank rows', async () => {
   const { rows } = await parseContent(await buildWorkbook([[null], ['Lista'], TITLES, [null], SHEET[1]]));
 

@@ -22,9 +22,17 @@ function needsApostrophe(text) {
 const escapeText = (text) => (needsApostrophe(text) ? `'${text}` : text);
 const unescapeText = (text) => (text.startsWith("'") && needsApostrophe(text) ? text.slice(1) : text);
 
+// Constructed on first use, because the app also loads this module, and the constructor is slow on Hermes.
+let numberFormat;
+
+/** 15 digits drop the binary residue, and the decimal comma makes 1.250 unambiguous. The text has no exponent. */
+function formatNumber(number) {
+  numberFormat ??= new Intl.NumberFormat('pt-BR', { maximumSignificantDigits: 15, useGrouping: false });
+  return numberFormat.format(number);
+}
+
 function getCellText(cell) {
-  // 15 digits drop the binary residue, and the decimal comma makes 1.250 unambiguous.
-  if (typeof cell === 'number') return String(Number(cell.toPrecision(15))).replace('.', ',');
+  if (typeof cell === 'number') return formatNumber(cell);
   if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? '';
   const text = String(cell ?? '')
     .replace(/[\u200b\ufeff]/g, '')
