@@ -86,6 +86,7 @@ const formatRows = (count, columnName, text) =>
 const COMPLEXITY_CASES = [
   ['51 MB of XML', /expands/, () => ({ rowsXml: ' '.repeat(51 * 1024 * 1024) })],
   ['a cell of 2 MB', /cell exceeds/, () => ({ rowsXml: formatRows(1, 'A', 'a'.repeat(2e6)) })],
+  ['a shared string of 2 MB', /cell exceeds/, () => ({ stringsXml: formatStrings(`<t>${'a'.repeat(2e6)}</t>`) })],
   ['a range of 16 million cells', /span/, () => ({ rowsXml: formatRows(1000, 'XFD', 'a') })],
 ];
 for (const [description, message, buildParts] of COMPLEXITY_CASES) {

@@ -38,6 +38,9 @@ async function visitElements(stream, handlers) {
   parser.end();
 }
 
+/** Throws 400 if the XML in `stream` has a text that is too long for a cell. */
+export const requireReadableTexts = (stream) => visitElements(stream, {});
+
 async function listWorksheetPaths(openEntry) {
   const pathsById = new Map();
   await visitElements(await openEntry('/xl/_rels/workbook.xml.rels'), {

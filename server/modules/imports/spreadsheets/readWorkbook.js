@@ -10,9 +10,11 @@ import readExcelFile from 'read-excel-file/node';
 import yauzl from 'yauzl';
 import { BadRequestError } from '../../../http/errors.js';
 import { createComplexityError, createRowLimitError } from './limits.js';
-import { readSheetDetails } from './readSheetDetails.js';
+import { readSheetDetails, requireReadableTexts } from './readSheetDetails.js';
 
 const FORMULA_ERROR_TEXT = '#VALUE!';
+// Spreadsheet programs store the text of cells here, and not in the sheets.
+const SHARED_STRINGS_PATH = 'xl/sharedStrings.xml';
 // read-excel-file also allocates a sheet's blank cells, at 8 bytes or more. This many would fill the worker's heap.
 const MAX_CELL_COUNT = 10_000_000;
 // Leaves room for sheets that are not imported, and for formulas that give blank text.
@@ -31,7 +33,9 @@ async function openArchive(bytes) {
     if (expandedBytes > MAX_EXPANDED_WORKBOOK_BYTES) {
       throw createComplexityError(`The workbook expands beyond ${MAX_EXPANDED_WORKBOOK_BYTES} bytes`);
     }
-    await finished((await archive.openReadStreamPromise(entry)).resume());
+    const stream = await archive.openReadStreamPromise(entry);
+    if (entry.fileName === SHARED_STRINGS_PATH) await requireReadableTexts(stream);
+    else await finished(stream.resume());
     entriesByPath.set(`/${entry.fileName}`, entry);
   }
   return (path) => archive.openReadStreamPromise(entriesByPath.get(path));
