@@ -46,7 +46,7 @@ async function* generateMemberRows(_client, team, locale) {
   }
 }
 
-/** The edits wait for `finish`, because the schedules of an edited member can pass to any of the new members. */
+/** The edits wait for `finishWrites`, because the schedules of an edited member can pass to any of the new members. */
 function createTeamWriter({ dependencies, client, member, now }) {
   const edits = [];
   const totals = { codeMemberCount: 0, unsentInviteCount: 0 };
@@ -68,11 +68,11 @@ function createTeamWriter({ dependencies, client, member, now }) {
     });
   }
 
-  async function finish() {
+  async function finishWrites() {
     await writeInBatches(edits, (batch) => saveMemberEdits(dependencies, client, member, batch));
     return totals;
   }
-  return { savePlan, finish };
+  return { savePlan, finishWrites };
 }
 
 export const memberImporter = {

@@ -68,7 +68,7 @@ async function saveUpload(dependencies, client, member, upload) {
   if (!hasImportChanges(report)) return { ...report, isApplied: true };
 
   await discardQueryPlans(client);
-  const totals = await writer.finish?.();
+  const totals = await writer.finishWrites?.();
   await insertAuditEvent(client, member, {
     subjectType: 'import',
     subjectId: randomUUID(),
