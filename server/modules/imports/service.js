@@ -3,6 +3,7 @@ import { pickFields } from '@prumo/domain/collections';
 import { formatTable, hasImportChanges, IMPORT_COLUMNS } from '@prumo/domain/imports';
 import { runSnapshotTransaction } from '../../database/pool.js';
 import { createCompanyQueues } from '../../http/companyQueues.js';
+import { waitForAll } from '../../workers/waitForAll.js';
 import { insertAuditEvent } from '../audit/queries.js';
 import { runMemberTransaction } from '../members/guards.js';
 import { memberImporter } from './memberImporter.js';
@@ -26,12 +27,6 @@ class InvalidImportError extends Error {
   }
 }
 
-/** Like `Promise.all`, but rejects only after every task has ended, so that no write follows a rollback. */
-async function waitForAll(tasks) {
-  await Promise.allSettled(tasks);
-  return Promise.all(tasks);
-}
-
 /** Returns the report of `upload`. Until the first error, it passes each plan to the optional `savePlan`. */
 async function planUpload(client, member, upload, savePlan) {
   const importer = IMPORTERS[upload.kind];
@@ -43,7 +38,7 @@ async function planUpload(client, member, upload, savePlan) {
   }
 
   for await (const batch of importer.loadBatches(client, records, upload.file.rows)) {
-    // This batch is planned while PostgreSQL stores the one before it.
+    // This batch is planned while PostgreSQL stores the one before it. Both end first, so no write follows a rollback.
     const [plan] = await waitForAll([importer.planBatch(batch), saveLastPlan()]);
     reportBuilder.addPlan(plan);
     lastPlan = plan;

@@ -2,6 +2,7 @@ import { IMPORT_INTERVAL_MS } from '@prumo/domain/invoices';
 import { addMilliseconds, MINUTE_MS } from '@prumo/domain/time';
 import pLimit from 'p-limit';
 import { queryRow, updateRow } from '../../../database/rows.js';
+import { waitForAll } from '../../../workers/waitForAll.js';
 import { listStoresByTaxId } from '../documents/queries.js';
 import { importFeed } from './importFeed.js';
 import { claimDueFeed, insertMissingFeeds } from './queries.js';
@@ -48,8 +49,7 @@ async function importDueFeeds(dependencies) {
     importFeedsUntil(dependencies, startedAt.getTime() + CLAIM_TIMEOUT_MS),
   );
   // The job's lock is held until every loop has ended, also when one of them fails.
-  const failure = (await Promise.allSettled(importLoops)).find(({ status }) => status === 'rejected');
-  if (failure) throw failure.reason;
+  await waitForAll(importLoops);
 }
 
 /** Imports each due feed. Returns at once while any process runs an import, so a slow SEFAZ occupies one worker. */
