@@ -1,5 +1,6 @@
 // A signed-out account has no sync, so the device checks for it whether a restore has removed its uploaded evidence.
 import { reportUnexpectedError } from '../../utils/AppError';
+import { collectGroupIds } from '../queue/selectors';
 import { fetchDatabaseStatus } from '../sync/recovery';
 import { applyDatabaseStatus, clearDownloadedData } from './accountData';
 import { refreshQueues } from './signedOutQueues';
@@ -14,7 +15,7 @@ function changeSignedOutData(userId, changeFiles) {
 
       const contents = await changeFiles(services);
       const { unsentOperations, hasEvidence } = contents;
-      const unsentCount = new Set(unsentOperations.map(({ summary }) => summary.groupId)).size;
+      const unsentCount = collectGroupIds(unsentOperations).size;
       dispatch(signedOutDataChanged({ userId, unsentCount, hasEvidence }));
       signedOutQueues.set(userId, unsentOperations);
       refreshQueues(sessions);

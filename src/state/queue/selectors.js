@@ -6,6 +6,9 @@ const isFailed = (operation) => operation.status === 'failed';
 const isAcknowledged = (operation) => operation.status === 'acknowledged';
 const getGroupId = (operation) => operation.summary.groupId;
 
+/** Returns the groups of `operations`, each of which users see as one item. */
+export const collectGroupIds = (operations) => new Set(operations.map(getGroupId));
+
 /** Tells whether screens show the result of `operation`. */
 export function isApplied(operation) {
   return !isFailed(operation) || operation.definition.isAppliedWhenFailed(operation.payload);
@@ -81,10 +84,7 @@ export function isBlocked(operation, awaitedUserNames) {
 }
 
 /** Selects the set of `groupId`s with unsent operations. Users see a group, such as a run's answers, as one item. */
-export const selectUnsentGroupIds = createSelector(
-  selectUnsentOperations,
-  (operations) => new Set(operations.map(getGroupId)),
-);
+export const selectUnsentGroupIds = createSelector(selectUnsentOperations, collectGroupIds);
 
 export const selectFailedGroupIds = createSelector(
   selectFailedOperations,
